@@ -1,0 +1,82 @@
+import { defineConfig, globalIgnores } from "eslint/config";
+import expo from "eslint-config-expo/flat.js";
+
+const APP = "mobile/src";
+
+/** Each folder, and the folders that it may not import from. */
+const DIRECTIONS = [
+  [["domain"], ["server", "mobile", "dev", "e2e", "bench"]],
+  [["server"], ["mobile", "dev", "e2e", "bench"]],
+  [["mobile"], ["server", "dev", "e2e", "bench"]],
+  [
+    [`${APP}/components`, `${APP}/hooks`],
+    [`${APP}/screens`, `${APP}/navigation`],
+  ],
+  [
+    [`${APP}/store`, `${APP}/sync`],
+    ["screens", "navigation", "components", "hooks"].map((folder) => `${APP}/${folder}`),
+  ],
+  [
+    ["mobile/api", `${APP}/device`],
+    ["screens", "navigation", "components", "hooks", "store", "sync"].map((folder) => `${APP}/${folder}`),
+  ],
+];
+
+const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**"];
+
+export default defineConfig(
+  globalIgnores(["dist", ".build", "data", "screens", "**/generated", "mobile/{ios,android,.expo}"]),
+  expo,
+  {
+    settings: { react: { version: "19.2" } },
+    rules: {
+      eqeqeq: ["error", "smart"],
+      "prefer-const": "error",
+      "import/order": [
+        "error",
+        { "newlines-between": "ignore", alphabetize: { order: "asc", caseInsensitive: true } },
+      ],
+      // The type checker covers these, and they are the slowest rules by far.
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/export": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/ban-ts-comment": "error",
+      "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: [...TESTS, "e2e/**"],
+    rules: {
+      "@typescript-eslint/no-non-null-assertion": "error",
+      "import/no-restricted-paths": [
+        "error",
+        { basePath: import.meta.dirname, zones: DIRECTIONS.map(([target, from]) => ({ target, from })) },
+      ],
+    },
+  },
+  {
+    files: ["domain/**/*.ts"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-imports": ["error", { patterns: ["node:*", "react", "react-*", "expo", "expo-*"] }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",
+          message: "The rules have no clock: take `now` as an argument.",
+        },
+      ],
+    },
+  },
+);
