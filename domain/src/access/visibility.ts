@@ -1,0 +1,79 @@
+import type { ChangedField, ChangeEntry } from "../schemas/change";
+import type { TourDocument } from "../schemas/document";
+import type { TourEvent } from "../schemas/event";
+import type { Member, Role } from "../schemas/member";
+import { may, type Viewer } from "./permissions";
+
+type Connected = Pick<TourEvent, "connectedUserIds">;
+
+export function maySeeEvent(viewer: Viewer, event: Connected): boolean {
+  return may(viewer.role, "seeEverything") || event.connectedUserIds.includes(viewer.userId);
+}
+
+export function visibleLegs<L extends { id: string }>(
+  viewer: Viewer,
+  legs: L[],
+  visibleEvents: Pick<TourEvent, "legId">[],
+): L[] {
+  if (may(viewer.role, "seeEverything")) return legs;
+  const legIds = new Set(visibleEvents.map((event) => event.legId));
+  return legs.filter((leg) => legIds.has(leg.id));
+}
+
+export function maySeeDocument(
+  viewer: Viewer,
+  { eventId }: Pick<TourDocument, "eventId">,
+  connectedEventIds: { has(id: string): boolean },
+): boolean {
+  return may(viewer.role, "seeEverything") || (eventId !== null && connectedEventIds.has(eventId));
+}
+
+export const FIELDS_HIDDEN_FROM_PROMOTERS: ChangedField[] = ["legId", "connectedUserIds"];
+
+/** `connectedAt` maps each of the viewer's events to the tour's cursor when they were connected to it. */
+export function maySeeEntry(
+  viewer: Viewer,
+  entry: Pick<ChangeEntry, "eventId" | "field" | "changedAt">,
+  connectedAt: ReadonlyMap<string, string>,
+): boolean {
+  if (may(viewer.role, "seeEverything")) return true;
+  const since = entry.eventId === null ? undefined : connectedAt.get(entry.eventId);
+  return (
+    since !== undefined && entry.changedAt >= since && !FIELDS_HIDDEN_FROM_PROMOTERS.includes(entry.field)
+  );
+}
+
+/** The members that the viewer may see, each without what the viewer may not know of them. */
+export function visibleMembers(viewer: Viewer, members: Member[], visibleEvents: Connected[]): Member[] {
+  const seesAll = may(viewer.role, "seeEverything");
+  const colleagues = new Set(seesAll ? [] : visibleEvents.flatMap((event) => event.connectedUserIds));
+  const isSelf = (member: Member) => member.userId === viewer.userId;
+  return members
+    .filter((member) => member.status !== "removed")
+    .filter(
+      (member) => seesAll || isSelf(member) || may(member.role, "plan") || colleagues.has(member.userId),
+    )
+    .map((member) => ({
+      ...member,
+      email: seesAll ? member.email : null,
+      seenAt: isSelf(member) || may(viewer.role, "seeWhoHasSeen") ? member.seenAt : null,
+    }));
+}
+
+/**
+ * A connection means "travels" for crew and "may see" for a promoter, so it cannot carry over between the two.
+ * `to` is null for someone who leaves.
+ */
+export function losesConnections(from: Role, to: Role | null): boolean {
+  return (from === "promoter") !== (to === "promoter");
+}
+
+/** An event is mine when I am connected to it, or when nobody but promoters is. */
+export function whichAreMine(
+  userId: string,
+  members: Pick<Member, "userId" | "role">[],
+): (event: Connected) => boolean {
+  const promoters = new Set(members.filter(({ role }) => role === "promoter").map((member) => member.userId));
+  return ({ connectedUserIds }) =>
+    connectedUserIds.includes(userId) || connectedUserIds.every((id) => promoters.has(id));
+}

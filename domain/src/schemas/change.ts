@@ -1,0 +1,43 @@
+import * as z from "zod";
+
+import { type EventFields, eventTypeSchema } from "./event";
+import { date, id, idInput, instant, instantInput } from "./fields";
+
+export type ChangedField =
+  | Exclude<keyof EventFields, "lat" | "lng" | "destinationLat" | "destinationLng">
+  | "pin"
+  | "destinationPin"
+  | "event"
+  | "document"
+  | "flightStatus";
+
+export const changeEntrySchema = z.object({
+  id,
+  tourId: id,
+  /** Null for a document that is attached to no event. */
+  eventId: id.nullable(),
+  documentId: id.nullable(),
+  field: z.string() as z.ZodType<ChangedField>,
+  /** As text: lists and a flight's `{status, estDeparture}` as JSON, pins as `lat,lng`. */
+  oldValue: z.string().nullable(),
+  newValue: z.string().nullable(),
+  /** Null when the operator's flight data made the change, or the author's account is gone. */
+  changedBy: id.nullable(),
+  changedByName: z.string().nullable(),
+  /** The tour's cursor at the save, which all entries of one save share. */
+  changedAt: instant,
+  editId: z.string(),
+  eventTitle: z.string().nullable(),
+  /** The event's date, or the document's. */
+  eventDate: date,
+  eventType: eventTypeSchema.nullable(),
+});
+export type ChangeEntry = z.infer<typeof changeEntrySchema>;
+
+export const changesQueryInput = z
+  .object({ since: instantInput, before: instantInput, eventId: idInput })
+  .partial();
+export type ChangesQuery = z.infer<typeof changesQueryInput>;
+
+export const changesPageSchema = z.object({ changes: z.array(changeEntrySchema), more: z.boolean() });
+export type ChangesPage = z.infer<typeof changesPageSchema>;

@@ -1,0 +1,58 @@
+import * as z from "zod";
+
+import { LIMITS } from "../limits";
+import { date, dateInput, id, idInput, instant, optional, optionalLine } from "./fields";
+
+export const documentKindSchema = z.enum(["ticket", "voucher", "other"]);
+export type DocumentKind = z.infer<typeof documentKindSchema>;
+
+/** What can be read from a ticket or voucher, in the order in which it is shown. */
+export const extractedFieldSchema = z.enum([
+  "passenger",
+  "flightNumber",
+  "from",
+  "to",
+  "date",
+  "time",
+  "seat",
+  "hotel",
+  "address",
+  "checkIn",
+  "checkOut",
+  "bookingReference",
+]);
+export type ExtractedField = z.infer<typeof extractedFieldSchema>;
+
+export const extractedSchema = z.partialRecord(extractedFieldSchema, z.string().nullable());
+export type Extracted = z.infer<typeof extractedSchema>;
+
+export const documentSchema = z.object({
+  id,
+  tourId: id,
+  eventId: id.nullable(),
+  date,
+  kind: documentKindSchema,
+  fileName: z.string(),
+  mimeType: z.string(),
+  sizeBytes: z.number(),
+  sha256: z.string(),
+  storagePath: z.string(),
+  forUserId: id.nullable(),
+  extracted: extractedSchema.nullable(),
+  uploadedBy: id.nullable(),
+  createdAt: instant,
+});
+export type TourDocument = z.infer<typeof documentSchema>;
+
+export const documentDetailsInput = z.object({
+  date: dateInput,
+  kind: documentKindSchema,
+  eventId: optional(idInput).optional(),
+  forUserId: optional(idInput).optional(),
+});
+export type DocumentDetails = z.infer<typeof documentDetailsInput>;
+
+export const documentPatchInput = documentDetailsInput
+  .extend({ extracted: z.partialRecord(extractedFieldSchema, optionalLine(LIMITS.address)).nullable() })
+  .partial();
+export type DocumentPatch = z.infer<typeof documentPatchInput>;

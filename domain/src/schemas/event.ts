@@ -1,0 +1,117 @@
+import * as z from "zod";
+
+import { LIMITS } from "../limits";
+import { type Edit, editInput } from "./edit";
+import {
+  date,
+  dateInput,
+  id,
+  idInput,
+  instant,
+  latitudeInput,
+  localTime,
+  localTimeInput,
+  longitudeInput,
+  optional,
+  optionalLine,
+  optionalText,
+  requiredLine,
+  zoneInput,
+} from "./fields";
+import { flightStatusSchema } from "./flight";
+
+export const eventTypeSchema = z.enum([
+  "pickup",
+  "journey_flight",
+  "journey_ground",
+  "hotel_checkin",
+  "show",
+  "call_time",
+]);
+export type EventType = z.infer<typeof eventTypeSchema>;
+
+export function isJourney(type: EventType): boolean {
+  return type === "pickup" || type === "journey_flight" || type === "journey_ground";
+}
+
+/** The fields that can be marked unconfirmed, in the order in which `unconfirmedFields` lists them. */
+export const flagSchema = z.enum([
+  "title",
+  "date",
+  "startLocal",
+  "timezone",
+  "endLocal",
+  "endTimezone",
+  "locationName",
+  "address",
+  "destinationName",
+  "destinationAddress",
+  "carrier",
+  "flightNumber",
+  "notes",
+]);
+export type Flag = z.infer<typeof flagSchema>;
+
+const text = z.string().nullable();
+const degrees = z.number().nullable();
+
+export const eventSchema = z.object({
+  id,
+  tourId: id,
+  legId: id,
+  type: eventTypeSchema,
+  title: z.string(),
+  /** The day that it is listed under: that of its start, or the night before. */
+  date,
+  startLocal: localTime.nullable(),
+  timezone: z.string(),
+  endLocal: localTime.nullable(),
+  /** Null: the same as `timezone`. */
+  endTimezone: text,
+  locationName: text,
+  address: text,
+  lat: degrees,
+  lng: degrees,
+  destinationName: text,
+  destinationAddress: text,
+  destinationLat: degrees,
+  destinationLng: degrees,
+  carrier: text,
+  flightNumber: text,
+  notes: text,
+  unconfirmedFields: z.array(flagSchema),
+  connectedUserIds: z.array(id),
+  flightStatus: flightStatusSchema.nullable(),
+  updatedBy: id.nullable(),
+  updatedAt: instant,
+});
+export type TourEvent = z.infer<typeof eventSchema>;
+
+export const eventFieldsInput = z.object({
+  legId: idInput,
+  type: eventTypeSchema,
+  title: requiredLine(LIMITS.title),
+  date: dateInput,
+  startLocal: optional(localTimeInput),
+  timezone: zoneInput,
+  endLocal: optional(localTimeInput),
+  endTimezone: optional(zoneInput),
+  locationName: optionalLine(LIMITS.place),
+  address: optionalText(LIMITS.address),
+  lat: latitudeInput.nullable(),
+  lng: longitudeInput.nullable(),
+  destinationName: optionalLine(LIMITS.place),
+  destinationAddress: optionalText(LIMITS.address),
+  destinationLat: latitudeInput.nullable(),
+  destinationLng: longitudeInput.nullable(),
+  carrier: optionalLine(LIMITS.place),
+  flightNumber: optionalLine(LIMITS.name),
+  notes: optionalText(LIMITS.notes),
+  unconfirmedFields: z.array(flagSchema).max(100),
+  connectedUserIds: z.array(idInput).max(2 * LIMITS.membersPerTour),
+});
+/** The part of an event that people edit. */
+export type EventFields = z.infer<typeof eventFieldsInput>;
+
+export const eventEditInput = editInput(eventFieldsInput);
+export type EventEdit = Edit<EventFields>;

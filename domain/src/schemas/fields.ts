@@ -1,0 +1,90 @@
+import * as z from "zod";
+
+import { isRefusalCode, Refusal } from "../refusal";
+import { findZone } from "../time/zones";
+
+// Input schemas clean what people type and name each failure by its refusal code.
+// Record schemas describe what is stored, and neither clean nor refuse.
+
+/** PostgreSQL cannot store NUL or half a surrogate pair, and no one means to type other control codes. */
+const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}\u200B\uFEFF]/gu;
+
+export function cleanText(text: string): string {
+  return text.replace(/\r\n?/g, "\n").replace(UNSTORABLE, "").normalize("NFC").trim();
+}
+
+export function cleanLine(text: string): string {
+  return cleanText(text).replace(/\s+/g, " ");
+}
+
+const string = () => z.string({ error: ({ input }) => (input == null ? "required" : "invalid") });
+
+export const requiredLine = (max: number) =>
+  string().overwrite(cleanLine).min(1, "required").max(max, "too_long");
+
+/** Reads an empty or blank text as null. */
+export function optional<T>(schema: z.ZodType<T, string>) {
+  return string()
+    .nullable()
+    .transform((text) => (text !== null && cleanText(text) ? text : null))
+    .pipe(schema.nullable());
+}
+
+export const optionalLine = (max: number) => optional(requiredLine(max));
+export const optionalText = (max: number) => optional(string().overwrite(cleanText).max(max, "too_long"));
+
+/** Keeps a mistyped year, such as 0027, out of the itinerary. */
+const PLAUSIBLE_YEAR = /^(19[7-9]|20\d)\d-/;
+
+export const idInput = string().toLowerCase().check(z.guid("invalid"));
+export const dateInput = string()
+  .trim()
+  .check(z.iso.date("invalid_date"))
+  .regex(PLAUSIBLE_YEAR, "invalid_date");
+export const localTimeInput = string()
+  .trim()
+  .check(z.iso.datetime({ local: true, precision: -1, error: "invalid_time" }))
+  .length(16, "invalid_time")
+  .regex(PLAUSIBLE_YEAR, "invalid_time");
+export const instantInput = string()
+  .check(z.iso.datetime({ offset: true, error: "invalid" }))
+  .regex(/^[1-9]/, "invalid")
+  .transform((text) => new Date(text).toISOString())
+  .pipe(z.iso.datetime("invalid"));
+export const zoneInput = string()
+  .overwrite((name) => findZone(name) ?? name)
+  .refine((name) => findZone(name) !== null, "unknown_timezone");
+export const countryInput = string()
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{2}$/, "unknown_country");
+export const emailInput = string()
+  .overwrite((text) => cleanText(text).normalize("NFKC").toLowerCase())
+  .min(1, "required")
+  .max(254, "too_long")
+  .check(z.email("invalid_email"));
+export const latitudeInput = z.number("invalid_position").min(-90).max(90);
+export const longitudeInput = z.number("invalid_position").min(-180).max(180);
+
+export const id = z.string().meta({ format: "uuid" });
+export const date = z.string().meta({ format: "date" });
+export const localTime = z.string().meta({ description: "Wall-clock time, such as 2027-03-05T07:30" });
+export const instant = z.string().meta({ format: "date-time" });
+
+/** The refusal for a failed parse: its first issue, beside the field that caused it. */
+export function refusalOf(error: z.ZodError): Refusal {
+  const [issue] = error.issues;
+  const field = issue?.path.filter((key) => typeof key === "string").at(-1);
+  const code = isRefusalCode(issue?.message) ? issue.message : "invalid";
+  const isOverlong = code === "too_long" && issue?.code === "too_big";
+  return new Refusal(code, {
+    field,
+    message: isOverlong ? `At most ${issue.maximum} characters.` : undefined,
+  });
+}
+
+export function parseOrRefuse<T>(schema: z.ZodType<T>, input: unknown): T {
+  const result = schema.safeParse(input);
+  if (!result.success) throw refusalOf(result.error);
+  return result.data;
+}

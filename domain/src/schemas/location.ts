@@ -1,0 +1,25 @@
+import * as z from "zod";
+
+import { id, instant, instantInput, latitudeInput, longitudeInput } from "./fields";
+
+export const locationShareSchema = z.object({
+  userId: id,
+  tourId: id,
+  lat: z.number(),
+  lng: z.number(),
+  accuracyM: z.number(),
+  updatedAt: instant,
+  /** Null: until turned off. */
+  expiresAt: instant.nullable(),
+});
+export type LocationShare = z.infer<typeof locationShareSchema>;
+
+export const positionInput = z.object({
+  lat: latitudeInput,
+  lng: longitudeInput,
+  accuracyM: z.number().min(0).max(20_000_000),
+});
+export type Position = z.infer<typeof positionInput>;
+
+export const shareInput = positionInput.extend({ expiresAt: instantInput.nullable() });
+export type ShareInput = z.infer<typeof shareInput>;

@@ -1,0 +1,52 @@
+import * as z from "zod";
+
+import { emailInput, id, instant, optional } from "./fields";
+
+export const roleSchema = z.enum(["owner", "editor", "member", "promoter"]);
+export type Role = z.infer<typeof roleSchema>;
+
+export const memberSchema = z.object({
+  tourId: id,
+  /** For someone invited by e-mail, an id that stands for them until an account takes the code. */
+  userId: id,
+  role: roleSchema,
+  status: z.enum(["invited", "active", "removed"]),
+  displayName: z.string().nullable(),
+  email: z.string().nullable(),
+  invitedAt: instant,
+  /** Their seen mark in the feed. Only they, the owner and editors get it. */
+  seenAt: instant.nullable(),
+});
+export type Member = z.infer<typeof memberSchema>;
+
+const invitedRoleSchema = roleSchema.exclude(["owner"]);
+export type InvitedRole = z.infer<typeof invitedRoleSchema>;
+
+export const inviteSchema = z.object({
+  id,
+  inviteCode: z.string(),
+  role: invitedRoleSchema,
+  email: z.string().nullable(),
+  expiresAt: instant,
+});
+export type Invite = z.infer<typeof inviteSchema>;
+
+export const inviteInput = z.object({ role: invitedRoleSchema, email: optional(emailInput).optional() });
+export type InviteInput = z.infer<typeof inviteInput>;
+
+export const INVITE_CODE_LENGTH = 8;
+/** No 0, O, 1, I or L, which people misread. */
+export const INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
+
+/** Reads a code whatever its case or spacing, also out of a pasted invite link. */
+export function readInviteCode(text: string): string {
+  const typed = /\/join\/(\w+)/.exec(text)?.[1] ?? text;
+  return typed
+    .normalize("NFKC")
+    .replace(/[^\p{L}\p{N}]/gu, "")
+    .toUpperCase();
+}
+
+export const acceptInviteInput = z.object({
+  inviteCode: z.string().max(2000, "too_long").overwrite(readInviteCode).min(1, "required"),
+});

@@ -1,0 +1,33 @@
+import * as z from "zod";
+
+import { LIMITS } from "../limits";
+import { type Edit, editInput } from "./edit";
+import { date, id, instant, requiredLine, zoneInput } from "./fields";
+import { roleSchema } from "./member";
+
+export const tourStatusSchema = z.enum(["active", "archived"]);
+export type TourStatus = z.infer<typeof tourStatusSchema>;
+
+export const tourSchema = z.object({
+  id,
+  ownerId: id,
+  name: z.string(),
+  defaultTimezone: z.string(),
+  status: tourStatusSchema,
+  createdAt: instant,
+  updatedAt: instant,
+  startDate: date.nullable(),
+  endDate: date.nullable(),
+  memberCount: z.number(),
+  role: roleSchema,
+});
+export type Tour = z.infer<typeof tourSchema>;
+
+export const listedTourSchema = tourSchema.extend({ cursor: instant });
+export type ListedTour = z.infer<typeof listedTourSchema>;
+
+export const tourFieldsInput = z.object({ name: requiredLine(LIMITS.name), defaultTimezone: zoneInput });
+export type TourFields = z.infer<typeof tourFieldsInput>;
+
+export const tourEditInput = editInput(tourFieldsInput);
+export type TourEdit = Edit<TourFields>;

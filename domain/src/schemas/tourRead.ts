@@ -1,0 +1,29 @@
+import * as z from "zod";
+
+import { changeEntrySchema } from "./change";
+import { documentSchema } from "./document";
+import { eventSchema } from "./event";
+import { id, instant } from "./fields";
+import { legSchema } from "./leg";
+import { memberSchema } from "./member";
+import { type Tour, tourSchema } from "./tour";
+
+/** The answer to reading a tour: all of it (`full`), or what changed after a cursor. */
+export const tourReadSchema = z.object({
+  cursor: instant,
+  full: z.boolean(),
+  tour: tourSchema.nullable(),
+  legs: z.array(legSchema),
+  events: z.array(eventSchema),
+  /** Invited and active members. One who was removed is in `removed`. */
+  members: z.array(memberSchema),
+  documents: z.array(documentSchema),
+  /** Newest first. */
+  changes: z.array(changeEntrySchema),
+  unseenChanges: z.number(),
+  removed: z.array(id),
+});
+export type TourRead = z.infer<typeof tourReadSchema>;
+
+/** Everything that one person may see of a tour. Only `changes` has an order. */
+export type TourCopy = Omit<TourRead, "full" | "removed" | "tour"> & { tour: Tour };

@@ -1,0 +1,78 @@
+import * as z from "zod";
+
+import { LIMITS } from "../limits";
+import { emailInput, id, instant, instantInput, optionalLine, requiredLine } from "./fields";
+
+export const localeSchema = z.enum(["en", "ko"]);
+export type Locale = z.infer<typeof localeSchema>;
+
+export const userSchema = z.object({
+  id,
+  email: z.string(),
+  /** Null until the person has given a name, which is how the app knows to ask. */
+  displayName: z.string().nullable(),
+  locale: localeSchema,
+  urgentMailOn: z.boolean(),
+  createdAt: instant,
+  lastChangesSeenAt: z.record(id, instant),
+});
+export type User = z.infer<typeof userSchema>;
+
+const planSchema = z.enum(["free", "premium", "legacy_paid"]);
+const periodSchema = z.enum(["monthly", "yearly"]);
+export type Period = z.infer<typeof periodSchema>;
+
+export const entitlementSchema = z.object({
+  userId: id,
+  plan: planSchema,
+  period: periodSchema.nullable(),
+  expiresAt: instant.nullable(),
+  /** Whether the grant includes the AI features. */
+  ai: z.boolean(),
+});
+export type Entitlement = z.infer<typeof entitlementSchema>;
+
+export const meSchema = z.object({ user: userSchema, entitlement: entitlementSchema });
+export type Me = z.infer<typeof meSchema>;
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const serverInfoSchema = z.object({
+  product: z.literal("lobbycall"),
+  version: z.string(),
+  appleSignIn: z.boolean(),
+  tileUrl: z.string().nullable(),
+});
+export type ServerInfo = z.infer<typeof serverInfoSchema>;
+
+export const codeRequestInput = z.object({ email: emailInput, locale: localeSchema.optional() });
+
+export const emailSessionInput = z.object({
+  email: emailInput,
+  code: z
+    .string()
+    .max(40)
+    .overwrite((code) => code.normalize("NFKC").replace(/[\s-]/g, "")),
+});
+
+export const appleSessionInput = z.object({
+  identityToken: z.string().max(8000),
+  nonce: z.string().min(16).max(200),
+  displayName: optionalLine(LIMITS.name).optional(),
+  locale: localeSchema.optional(),
+});
+export type AppleSessionInput = z.input<typeof appleSessionInput>;
+
+export const profileInput = z
+  .object({ displayName: requiredLine(LIMITS.name), locale: localeSchema, urgentMailOn: z.boolean() })
+  .partial();
+export type ProfileInput = z.infer<typeof profileInput>;
+
+export const grantInput = z.object({
+  plan: planSchema,
+  period: periodSchema.nullish(),
+  expiresAt: instantInput.nullish(),
+  ai: z.boolean().optional(),
+});
+export type Grant = z.infer<typeof grantInput>;
