@@ -1,0 +1,82 @@
+import moment from "moment-timezone/builds/moment-timezone-with-data-10-year-range.js";
+import places from "moment-timezone/data/meta/latest.json";
+
+import { DAY, MINUTE } from "./dates";
+
+// The rules are bundled, and never asked of the device, so that an old phone and the server agree.
+
+const ZONES: Record<string, { countries: string[] }> = places.zones;
+const COUNTRIES: Record<string, { zones: string[] }> = places.countries;
+
+const knownRules = new Map<string, moment.MomentZone>();
+
+function rulesOf(zone: string): moment.MomentZone {
+  const rules = knownRules.get(zone) ?? moment.tz.zone(zone);
+  if (!rules) throw new RangeError(`Unknown time zone: ${zone}`);
+  knownRules.set(zone, rules);
+  return rules;
+}
+
+const readWallClock = (local: string) => Date.parse(`${local}:00Z`);
+const writeWallClock = (wallClock: number) => new Date(wallClock).toISOString().slice(0, 16);
+
+/** The zone's name as it is properly spelled, or null if there is no such zone. */
+export function findZone(name: string): string | null {
+  return moment.tz.zone(name.trim())?.name ?? null;
+}
+
+/** East of Greenwich is positive. */
+export function offsetMinutes(instant: number, zone: string): number {
+  return 0 - rulesOf(zone).utcOffset(instant);
+}
+
+/** A time that the clocks repeat means the first. One that they skip moves forward with them. */
+export function toInstant(local: string, zone: string): number {
+  const wallClock = readWallClock(local);
+  return wallClock + rulesOf(zone).parse(wallClock) * MINUTE;
+}
+
+export function toLocal(instant: number, zone: string): string {
+  return writeWallClock(instant + offsetMinutes(instant, zone) * MINUTE);
+}
+
+/** KST or, where a zone has no abbreviation, UTC+4. */
+export function zoneLabel(instant: number, zone: string): string {
+  const abbreviation = rulesOf(zone).abbr(instant);
+  const offset = /^([+-])(\d\d)(\d\d)?$/.exec(abbreviation);
+  if (!offset) return abbreviation;
+  const [, sign, hours, minutes] = offset;
+  return `UTC${sign === "+" ? "+" : "−"}${Number(hours)}${minutes ? `:${minutes}` : ""}`;
+}
+
+/** `suggestion` is a whole local time: what the clocks show in place of the skipped one. */
+type ClockQuirk = { kind: "skipped"; suggestion: string } | { kind: "repeated" };
+
+export function clockQuirk(local: string, zone: string): ClockQuirk | null {
+  const instant = toInstant(local, zone);
+  const shown = toLocal(instant, zone);
+  if (shown !== local) return { kind: "skipped", suggestion: shown };
+  const setBack = (offsetMinutes(instant, zone) - offsetMinutes(instant + DAY, zone)) * MINUTE;
+  return setBack > 0 && toLocal(instant + setBack, zone) === local ? { kind: "repeated" } : null;
+}
+
+/** The zones worth offering: those of real places, and UTC. `findZone` knows their old names too. */
+export function zoneNames(): string[] {
+  return [...Object.keys(ZONES), "UTC"].sort();
+}
+
+export function countryCodes(): string[] {
+  return Object.keys(COUNTRIES);
+}
+
+/** The zone's own country comes first. */
+export function countriesOfZone(zone: string): string[] {
+  return ZONES[zone]?.countries ?? [];
+}
+
+/** The zones named after a place in the country, the most populous first. */
+export function zonesOfCountry(code: string): string[] {
+  return (COUNTRIES[code]?.zones ?? [])
+    .filter((zone) => countriesOfZone(zone)[0] === code)
+    .sort((a, b) => rulesOf(b).population - rulesOf(a).population);
+}
