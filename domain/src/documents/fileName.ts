@@ -1,0 +1,32 @@
+import { LIMITS } from "../limits";
+import { cleanLine } from "../schemas/fields";
+import { FILE_TYPES, type FileType } from "./fileType";
+
+/** These would let "fdp.exe" read as "exe.pdf". */
+const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/g;
+/** File systems allow 255 bytes, and a character takes up to four. */
+const EXPORTED_STEM_LENGTH = 60;
+
+export function splitFileName(name: string): { stem: string; extension: string } {
+  const extension = /.(\.[a-z][a-z\d]{1,4})$/i.exec(name)?.[1] ?? "";
+  return { stem: name.slice(0, name.length - extension.length), extension };
+}
+
+/** The name that a document is listed under: in its own script, on one line and without folders. */
+export function cleanFileName(sent: string): string {
+  const last = sent.replace(DIRECTION_OVERRIDES, "").split(/[/\\]/).at(-1) ?? "";
+  const { stem, extension } = splitFileName(cleanLine(last));
+  const name = shorten(stem, LIMITS.title - extension.length) + extension;
+  return /^\.*$/.test(name) ? "file" : name;
+}
+
+/** A name that any file system takes, whose extension tells other apps the file's real type. */
+export function exportedFileName(name: string, type: FileType): string {
+  const { stem, extension } = splitFileName(name.replace(/[/\\:*?"<>|]|^\./g, "_"));
+  const fits = FILE_TYPES[type].some((known) => extension.toLowerCase() === `.${known}`);
+  return shorten(stem, EXPORTED_STEM_LENGTH) + (fits ? extension : `.${FILE_TYPES[type][0]}`);
+}
+
+function shorten(text: string, length: number): string {
+  return [...text].slice(0, length).join("");
+}

@@ -1,0 +1,50 @@
+import { eq, lte } from "drizzle-orm";
+
+import type { Context } from "../context";
+import type { Db } from "../db/db";
+import type { Job } from "../jobs/jobs";
+import { sweepIncoming } from "./incoming";
+import { fileRemovals } from "./tables";
+import { HOUR } from "@lobbycall/domain/time/dates";
+
+// Storage has no transactions. A file is written before its record and removed after it, and in between it
+// stands on a list of removals. So whenever a server dies, no record lacks its file and no file is left behind.
+
+/** Stores a file that goes again within hours, unless a transaction calls `keepFile`. */
+export async function storeFile(ctx: Context, path: string, localPath: string): Promise<void> {
+  await listForRemoval(ctx.db, [path], ctx.now() + HOUR);
+  await ctx.storage.put(path, localPath);
+}
+
+/** Call it in the transaction that writes the file's record. */
+export async function keepFile(tx: Db, path: string): Promise<void> {
+  await tx.delete(fileRemovals).where(eq(fileRemovals.path, path));
+}
+
+/** Call it in the transaction that deletes the files' records. A path with a final slash is a folder. */
+export async function discardFiles(ctx: Context, tx: Db, paths: string[]): Promise<void> {
+  if (paths.length === 0) return;
+  await listForRemoval(tx, paths, ctx.now());
+  await ctx.jobs.send(fileSweep, {}, { tx });
+}
+
+async function listForRemoval(db: Db, paths: string[], due: number): Promise<void> {
+  const dueAt = new Date(due).toISOString();
+  await db
+    .insert(fileRemovals)
+    .values([...new Set(paths)].map((path) => ({ path, dueAt })))
+    .onConflictDoUpdate({ target: fileRemovals.path, set: { dueAt } });
+}
+
+export const fileSweep: Job<object> = {
+  name: "file-sweep",
+  cron: "*/15 * * * *",
+  async run(ctx) {
+    await sweepIncoming(ctx.storage);
+    const isDue = lte(fileRemovals.dueAt, new Date(ctx.now()).toISOString());
+    for (const { path } of await ctx.db.select().from(fileRemovals).where(isDue)) {
+      await ctx.storage.remove(path);
+      await ctx.db.delete(fileRemovals).where(eq(fileRemovals.path, path));
+    }
+  },
+};

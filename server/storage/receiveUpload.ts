@@ -1,0 +1,82 @@
+import { createHash } from "node:crypto";
+import { type FileHandle, open } from "node:fs/promises";
+import type { MultipartFile } from "@fastify/multipart";
+import type { FastifyRequest } from "fastify";
+import { withIncomingFile } from "./incoming";
+import { type Storage, orUnavailable } from "./storage";
+import { cleanFileName } from "@lobbycall/domain/documents/fileName";
+import { checkFile, type FileType } from "@lobbycall/domain/documents/fileType";
+import { LIMITS } from "@lobbycall/domain/limits";
+import { Refusal } from "@lobbycall/domain/refusal";
+
+export type ReceivedFile = {
+  localPath: string;
+  fileName: string;
+  mimeType: FileType;
+  sizeBytes: number;
+  sha256: string;
+};
+type Upload = { fields: Record<string, unknown>; file: ReceivedFile };
+
+const FORM_LIMITS = { fileSize: LIMITS.fileBytes, files: 1, fields: 20, fieldSize: 4096, parts: 21 };
+
+/**
+ * Streams the one file of a multipart request to a local file, checks it, and lends it to `work`.
+ * The local file is gone afterwards, whatever happened.
+ */
+export function receiveUpload<T>(
+  storage: Storage,
+  request: FastifyRequest,
+  work: (upload: Upload) => Promise<T>,
+): Promise<T> {
+  return withIncomingFile(storage, async (localPath) => {
+    const handle = await orUnavailable(open(localPath, "ax+", 0o600));
+    const { fields, file } = await readForm(request, handle)
+      .catch(refuseBrokenForm)
+      .finally(() => {
+        // A sender that is still writing reads no answer until the rest of its body has been taken.
+        request.raw.unpipe().resume();
+        return handle.close();
+      });
+    return work({ fields, file: { ...file, localPath } });
+  });
+}
+
+async function readForm(request: FastifyRequest, handle: FileHandle) {
+  const fields: Upload["fields"] = {};
+  let written;
+  for await (const part of request.parts({ limits: FORM_LIMITS })) {
+    if (part.type === "file") written = await writePart(part, handle);
+    else fields[part.fieldname] = part.value;
+  }
+  if (!written) throw new Refusal("required", { field: "file" });
+
+  const { sizeBytes, sha256, headerName } = written;
+  const mimeType = await checkFile({
+    sizeBytes,
+    read: async (start, end) =>
+      (await orUnavailable(handle.read(Buffer.alloc(end - start), 0, end - start, start))).buffer,
+  });
+  // Each platform escapes the name in the part's header in its own way, so a `fileName` field outranks it.
+  const fileName = cleanFileName(typeof fields.fileName === "string" ? fields.fileName : headerName);
+  return { fields, file: { fileName, mimeType, sizeBytes, sha256 } };
+}
+
+async function writePart({ file, filename = "" }: MultipartFile, handle: FileHandle) {
+  const tooLarge = new Refusal("file_too_large", { field: "file" });
+  file.once("limit", () => file.destroy(tooLarge));
+  const hash = createHash("sha256");
+  let sizeBytes = 0;
+  for await (const chunk of file as AsyncIterable<Buffer>) {
+    hash.update(chunk);
+    sizeBytes += chunk.length;
+    await orUnavailable(handle.appendFile(chunk));
+  }
+  if (file.truncated) throw tooLarge;
+  return { sizeBytes, sha256: hash.digest("hex"), headerName: filename.replaceAll("%22", '"') };
+}
+
+function refuseBrokenForm(error: unknown): never {
+  if (error instanceof Refusal) throw error;
+  throw new Refusal("invalid", { field: "file", message: "Send a whole multipart form with one file." });
+}
