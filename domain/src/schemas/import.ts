@@ -1,0 +1,72 @@
+import * as z from "zod";
+import { LIMITS } from "../limits";
+import type { RefusalCode } from "../refusal";
+import { extractedFieldSchema, extractedSchema } from "./document";
+import { eventFieldsInput, eventSchema } from "./event";
+import { id, idInput, instant, requiredLine } from "./fields";
+import { legFieldsInput, legSchema } from "./leg";
+
+/** The line of the file that an item was read from. */
+const source = z.string();
+
+const draftLegSchema = legSchema.omit({ tourId: true }).extend({
+  /** Null, as is the country, where the file names no known city: the reviewer must give one. */
+  city: z.string().nullable(),
+  countryCode: z.string().nullable(),
+  /** Whether the city is a guess, such as the larger of two Portlands. */
+  unconfirmed: z.boolean(),
+  source,
+});
+export type DraftLeg = z.infer<typeof draftLegSchema>;
+
+const draftEventSchema = eventSchema
+  .omit({ tourId: true, flightStatus: true, updatedBy: true, updatedAt: true })
+  .extend({ source });
+export type DraftEvent = z.infer<typeof draftEventSchema>;
+
+const draftSchema = z.object({
+  name: z.string(),
+  legs: z.array(draftLegSchema),
+  events: z.array(draftEventSchema),
+  /** The lines that gave no leg and no event, in the file's order. */
+  unreadLines: z.array(z.string()),
+});
+export type Draft = z.infer<typeof draftSchema>;
+
+export const importJobSchema = z.object({
+  id,
+  userId: id,
+  status: z.enum(["uploading", "analyzing", "review", "saved", "failed", "discarded"]),
+  fileName: z.string(),
+  /** Null once the file is deleted, which saving and discarding both do. */
+  sourcePath: z.string().nullable(),
+  pagesRead: z.number(),
+  /** Null until the job's turn has come and the file is open. */
+  pageCount: z.number().nullable(),
+  draft: draftSchema.nullable(),
+  error: (z.string() as z.ZodType<RefusalCode>).nullable(),
+  /** The tour that it was saved as. */
+  tourId: id.nullable(),
+  createdAt: instant,
+});
+export type ImportJob = z.infer<typeof importJobSchema>;
+
+/** A draft as its reviewer left it. A new tour has no crew yet, so nobody can be connected. */
+export const reviewedDraftInput = z.object({
+  name: requiredLine(LIMITS.name),
+  legs: z
+    .array(legFieldsInput.partial({ sortIndex: true }).extend({ id: idInput }))
+    .min(1, "required")
+    .max(LIMITS.legsPerTour, "too_many_legs"),
+  events: z
+    .array(eventFieldsInput.omit({ connectedUserIds: true }).partial())
+    .max(LIMITS.eventsPerTour, "too_many_events"),
+});
+export type ReviewedDraft = z.infer<typeof reviewedDraftInput>;
+
+export const documentReadingSchema = z.object({
+  fields: extractedSchema,
+  /** The fields that were guessed, or read from a picture with doubt. */
+  unconfirmedFields: z.array(extractedFieldSchema),
+});
+export type DocumentReading = z.infer<typeof documentReadingSchema>;
