@@ -1,9 +1,10 @@
-import moment from "moment-timezone/builds/moment-timezone-with-data-10-year-range.js";
+import moment from "moment-timezone";
 import places from "moment-timezone/data/meta/latest.json";
 
 import { DAY, MINUTE } from "./dates";
 
 // The rules are bundled, and never asked of the device, so that an old phone and the server agree.
+// The smaller builds of this data are silently an hour off outside their years, which the schemas accept.
 
 const ZONES: Record<string, { countries: string[] }> = places.zones;
 const COUNTRIES: Record<string, { zones: string[] }> = places.countries;
