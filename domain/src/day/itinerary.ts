@@ -1,0 +1,80 @@
+import { whichAreMine } from "../access/visibility";
+import { withDelays } from "../journey/delays";
+import { isJourney, type TourEvent } from "../schemas/event";
+import type { Leg } from "../schemas/leg";
+import type { Member } from "../schemas/member";
+import type { Tour } from "../schemas/tour";
+import { dateOf } from "../time/dates";
+import { compareEvents, inTimeOrder, type Timed } from "./order";
+
+type Source = { tour: Tour; legs: Leg[]; events: TourEvent[]; members: Member[] };
+
+/** A tour as one person follows it, sorted once so that asking about a day or a moment is cheap. */
+export type Itinerary = Source & {
+  userId: string;
+  isMine: (event: TourEvent) => boolean;
+  /** Everyone's events, by the date that they are listed under. */
+  listed: Map<string, TourEvent[]>;
+  /** Everyone's journeys and stays that end on another date, by that date. */
+  ending: Map<string, TourEvent[]>;
+  /** My events that have a time, hotel stays aside, in planned order and with delays applied. */
+  myTimed: Timed[];
+  myJourneys: Timed[];
+  myUntimedJourneys: TourEvent[];
+  myStays: TourEvent[];
+};
+
+export const isStay = (event: TourEvent) => event.type === "hotel_checkin";
+
+function otherEndDate(event: TourEvent): string | null {
+  if (event.endLocal === null || !(isJourney(event.type) || isStay(event))) return null;
+  return dateOf(event.endLocal) === event.date ? null : dateOf(event.endLocal);
+}
+
+function byDate(events: TourEvent[], dateFor: (event: TourEvent) => string | null) {
+  const groups = new Map<string, TourEvent[]>();
+  for (const event of events) {
+    const date = dateFor(event);
+    if (date === null) continue;
+    const group = groups.get(date);
+    if (group) group.push(event);
+    else groups.set(date, [event]);
+  }
+  return groups;
+}
+
+function index({ tour, legs, events, members }: Source, userId: string): Itinerary {
+  const isMine = whichAreMine(userId, members);
+  const mine = events.filter(isMine);
+  const myTimed = withDelays(inTimeOrder(mine.filter((event) => !isStay(event))));
+  return {
+    tour,
+    legs,
+    events,
+    members,
+    userId,
+    isMine,
+    listed: byDate(events, (event) => event.date),
+    ending: byDate(events, otherEndDate),
+    myTimed,
+    myJourneys: myTimed.filter(({ event }) => isJourney(event.type)),
+    myUntimedJourneys: mine.filter((event) => isJourney(event.type) && !event.startLocal).sort(compareEvents),
+    myStays: mine.filter(isStay).sort(compareEvents),
+  };
+}
+
+const indexed = new WeakMap<TourEvent[], Itinerary>();
+
+/** Gives the same object for as long as the tour's records stay the same. */
+export function itineraryOf(source: Source, userId: string): Itinerary {
+  const known = indexed.get(source.events);
+  const isCurrent =
+    known?.userId === userId &&
+    known.tour === source.tour &&
+    known.legs === source.legs &&
+    known.members === source.members;
+  if (isCurrent) return known;
+  const itinerary = index(source, userId);
+  indexed.set(source.events, itinerary);
+  return itinerary;
+}

@@ -1,0 +1,29 @@
+import type { TourEvent } from "../schemas/event";
+import { endInstant, startInstant } from "../time/eventTimes";
+
+/** An event that has a time, with its start and end as instants. */
+export type Timed = { event: TourEvent; start: number; end: number | null };
+
+/** By code point, since `localeCompare` differs from phone to phone. */
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
+}
+
+/** Those of the events that have a time, by instant and then by id. */
+export function inTimeOrder(events: TourEvent[]): Timed[] {
+  const timed: Timed[] = [];
+  for (const event of events) {
+    const start = startInstant(event);
+    if (start !== null) timed.push({ event, start, end: endInstant(event) });
+  }
+  return timed.sort((a, b) => a.start - b.start || compareText(a.event.id, b.event.id));
+}
+
+type Listed = Pick<TourEvent, "id" | "date" | "startLocal" | "timezone">;
+
+const placeInDay = (event: Listed) => startInstant(event) ?? Number.MAX_SAFE_INTEGER;
+
+/** The order of any list of events: by day, then by instant with the untimed last, then by id. */
+export function compareEvents(a: Listed, b: Listed): number {
+  return compareText(a.date, b.date) || placeInDay(a) - placeInDay(b) || compareText(a.id, b.id);
+}
