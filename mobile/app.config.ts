@@ -1,0 +1,106 @@
+// Lets this file import the project's other TypeScript.
+import "tsx/cjs";
+
+import { queriedSchemes } from "@lobbycall/domain/handoff/apps";
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "../package.json";
+import { permissionTexts } from "./plugins/permissionTexts";
+
+const APP_ID = process.env.LOBBYCALL_APP_ID ?? "app.lobbycall";
+const PRIMARY = "#2158E8";
+const GROUND = "#F7F9FB";
+
+const icon = (name: string) => `./src/assets/generated/icons/${name}.png`;
+
+const fonts = Object.entries({ Medium: 500, SemiBold: 600, Bold: 700, ExtraBold: 800, Black: 900 }).map(
+  ([style, weight]) => ({
+    weight,
+    path: `../node_modules/pretendard/dist/public/static/Pretendard-${style}.otf`,
+  }),
+);
+
+/** What the template and the libraries ask for, and the app never uses: the system's pickers need no permission. */
+const UNUSED_ANDROID_PERMISSIONS = [
+  "ACCESS_BACKGROUND_LOCATION",
+  "ACTIVITY_RECOGNITION",
+  "READ_EXTERNAL_STORAGE",
+  "SYSTEM_ALERT_WINDOW",
+  "WRITE_EXTERNAL_STORAGE",
+  "WRITE_SETTINGS",
+];
+
+const config: ExpoConfig = {
+  name: "Lobbycall",
+  slug: "lobbycall",
+  description: "One shared tour itinerary for artists, tour managers, crew and promoters.",
+  version,
+  scheme: "lobbycall",
+  orientation: "portrait",
+  userInterfaceStyle: "light",
+  backgroundColor: GROUND,
+  primaryColor: PRIMARY,
+  icon: icon("icon"),
+  locales: {
+    en: { ios: permissionTexts.en },
+    ko: { ios: { ...permissionTexts.ko, CFBundleDisplayName: "로비콜" }, android: { app_name: "로비콜" } },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: queriedSchemes("ios") },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: icon("adaptive"),
+      monochromeImage: icon("monochrome"),
+      backgroundColor: PRIMARY,
+    },
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
+  },
+  web: { bundler: "metro", output: "single", themeColor: GROUND },
+  plugins: [
+    "expo-apple-authentication",
+    "expo-asset",
+    [
+      "expo-font",
+      {
+        ios: { fonts: fonts.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: "Pretendard", fontDefinitions: fonts }] },
+      },
+    ],
+    [
+      "expo-image-picker",
+      {
+        photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ["expo-localization", { supportedLocales: ["en", "ko"] }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: permissionTexts.en.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: permissionTexts.en.NSMotionUsageDescription,
+        // A share that began on screen goes on in the pocket, under the system's own indicator.
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: icon("notification"),
+      },
+    ],
+    ["expo-notifications", { icon: icon("notification"), color: PRIMARY }],
+    ["expo-secure-store", { faceIDPermission: false }],
+    ["expo-sensors", { motionPermission: permissionTexts.en.NSMotionUsageDescription }],
+    ["expo-splash-screen", { image: icon("splash"), imageWidth: 96, backgroundColor: GROUND }],
+    ["./plugins/withAndroidQueries", queriedSchemes("android")],
+    ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
+  ],
+};
+
+export default config;

@@ -1,0 +1,18 @@
+const ES_MODULES =
+  "react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|nanoid|p-limit|yocto-queue";
+
+module.exports = {
+  // A cold start compiles React Native inside the first test.
+  testTimeout: 120_000,
+  projects: ["ios", "android"].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ["<rootDir>", "<rootDir>/../dev"],
+    testMatch: ["**/*.test.tsx"],
+    setupFiles: ["<rootDir>/testing/nativeMocks.js"],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${ES_MODULES})`,
+      "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",
+    ],
+  })),
+};

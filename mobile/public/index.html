@@ -1,0 +1,50 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="only light" />
+    <title>Lobbycall</title>
+    <link rel="icon" type="image/svg+xml" href="/generated/icons/logo.svg" />
+    <link rel="apple-touch-icon" href="/generated/icons/touch.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        background: #f7f9fb;
+        /* Korean wraps between words. */
+        word-break: keep-all;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      #root:empty {
+        background: url(/generated/icons/logo.svg) center / 96px no-repeat;
+      }
+      /* Inside the control, where no card clips it, and in two colours, so that it shows on any ground. */
+      :focus-visible:not(input, textarea, [tabindex="-1"]) {
+        outline: 2px solid #1c2534;
+        outline-offset: -2px;
+        box-shadow: inset 0 0 0 4px #fff;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript
+      >Lobbycall needs JavaScript. <span lang="ko">로비콜을 쓰려면 자바스크립트를 켜 주세요.</span></noscript
+    >
+    <div id="root"></div>
+    <!-- Down here, the font does not hold up the first paint. -->
+    <link rel="stylesheet" href="/generated/fonts/pretendard.css" />
+  </body>
+</html>

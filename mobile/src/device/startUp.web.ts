@@ -1,0 +1,31 @@
+import { Workbox } from "workbox-window";
+import * as z from "zod";
+
+const OPEN_TAB_LOCK = "lobbycall-open-tab";
+
+// Otherwise zod tries `new Function`, which the content security policy reports.
+z.config({ jitless: true });
+
+// Browsers offer a service worker only on https and localhost, and may refuse one; the app then needs the network to start.
+if (!__DEV__ && "serviceWorker" in navigator) keepAppOffline().catch(console.warn);
+
+/**
+ * A new release takes over only while there is nothing to lose: before the first touch, and with no other tab
+ * still running the old one. Otherwise it waits for the next launch.
+ */
+async function keepAppOffline(): Promise<void> {
+  const worker = new Workbox("/sw.js");
+  let touched = false;
+  for (const type of ["pointerdown", "keydown", "input"]) {
+    addEventListener(type, () => (touched = true), { capture: true, once: true });
+  }
+  void navigator.locks.request(OPEN_TAB_LOCK, { mode: "shared" }, () => new Promise(() => {}));
+
+  worker.addEventListener("waiting", async () => {
+    const { held = [] } = await navigator.locks.query();
+    if (touched || held.filter(({ name }) => name === OPEN_TAB_LOCK).length > 1) return;
+    worker.addEventListener("controlling", () => location.reload());
+    worker.messageSkipWaiting();
+  });
+  await worker.register();
+}
