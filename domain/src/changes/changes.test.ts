@@ -1,0 +1,89 @@
+import { describe, expect, it } from "vitest";
+
+import { aMember, anEntry, anEvent, OWNER_ID } from "../testing/records";
+import { HOUR } from "../time/dates";
+import { feedOf, whoHasNotSeen } from "./feed";
+import { marksOf, shiftBetween } from "./marks";
+
+const pickup = anEvent({ startLocal: "2027-03-05T07:00", timezone: "UTC" });
+const at = (day, time = "12:00") => `2027-03-0${day}T${time}:00.000Z`;
+const moved = (from, to, changedAt) =>
+  anEntry(pickup, {
+    field: "startLocal",
+    oldValue: `2027-03-05T${from}`,
+    newValue: `2027-03-05T${to}`,
+    changedAt,
+  });
+const reader = (seenAt) => ({ userId: "me", seenAt });
+
+describe("the feed", () => {
+  it("groups a save's entries, the time first", () => {
+    const notes = anEntry(pickup, { field: "notes", changedAt: at(2) });
+    const feed = feedOf(
+      [notes, moved("07:30", "07:00", at(2)), moved("08:00", "07:30", at(1))],
+      reader(at(1)),
+    );
+    expect(feed.map(({ entries, unseen }) => [entries.map(({ field }) => field), unseen])).toEqual([
+      [["startLocal", "notes"], true],
+      [["startLocal"], false],
+    ]);
+  });
+
+  it("groups a run of uploads, until a long pause", () => {
+    const uploads = ["12:40", "12:08", "12:00"].map((time) =>
+      anEntry(pickup, { field: "document", changedAt: at(2, time) }),
+    );
+    expect(feedOf(uploads, reader(at(1))).map(({ entries }) => entries.length)).toEqual([1, 2]);
+  });
+
+  it("never calls my own save unseen", () => {
+    expect(feedOf([moved("08:00", "07:00", at(2))], { userId: OWNER_ID, seenAt: at(1) })[0].unseen).toBe(
+      false,
+    );
+  });
+
+  it("names those who may see a change and have not", () => {
+    const person = (userId, fields) => aMember({ userId, seenAt: at(1), ...fields });
+    const members = [
+      person(OWNER_ID, { role: "owner" }),
+      person("behind"),
+      person("up-to-date", { seenAt: at(2) }),
+      person("invited", { status: "invited" }),
+      ...["connected", "newcomer", "elsewhere"].map((id) => person(id, { role: "promoter" })),
+    ];
+    const event = { ...pickup, connectedUserIds: ["connected", "newcomer"] };
+    const joined = anEntry(event, { field: "connectedUserIds", oldValue: '["connected"]', changedAt: at(3) });
+    const change = moved("08:00", "07:00", at(2));
+    expect(whoHasNotSeen(change, members, event, [joined, change]).map(({ userId }) => userId)).toEqual([
+      "behind",
+      "connected",
+    ]);
+  });
+});
+
+describe("an event's marks", () => {
+  const marks = (entries, seenAt, now) => marksOf(pickup, entries, reader(seenAt), Date.parse(now));
+
+  it("hold the time that I last saw, however many changes followed", () => {
+    const entries = [moved("07:30", "07:00", at(2, "13:00")), moved("08:00", "07:30", at(2))];
+    expect(marks(entries, at(1), at(3))).toEqual({ startLocal: "2027-03-05T08:00" });
+    expect(marks(entries, at(2), at(3))).toEqual({ startLocal: "2027-03-05T07:30" });
+    expect(marks(entries, at(3), at(3))).toEqual({});
+  });
+
+  it("never say that a time was what it is", () => {
+    const entries = [moved("07:30", "07:00", at(2, "13:00")), moved("07:00", "07:30", at(2))];
+    expect(marks(entries, at(1), at(3))).toEqual({ startLocal: "2027-03-05T07:30" });
+  });
+
+  it("keep a time changed at short notice until the event has passed, seen or not", () => {
+    const entries = [anEntry(pickup, { field: "notes", changedAt: at(4) }), moved("08:00", "07:00", at(4))];
+    expect(marks(entries, at(4), at(5, "07:15"))).toEqual({ startLocal: "2027-03-05T08:00" });
+    expect(marks(entries, at(4), at(5, "08:00"))).toEqual({});
+  });
+
+  it("measure a shift across a change of clocks in real time", () => {
+    const zone = "Europe/Berlin";
+    expect(shiftBetween({ local: "2027-03-28T01:30", zone }, { local: "2027-03-28T03:30", zone })).toBe(HOUR);
+  });
+});

@@ -1,0 +1,72 @@
+import { maySeeEntry, maySeeEvent } from "../access/visibility";
+import type { ChangeEntry } from "../schemas/change";
+import type { TourEvent } from "../schemas/event";
+import type { Member } from "../schemas/member";
+import { MINUTE } from "../time/dates";
+import { EDITED_FIELDS } from "./entries";
+
+export type Reader = Pick<Member, "userId" | "seenAt">;
+
+/** One save of one event, or a run of uploads. `head` is its newest entry. */
+export type FeedItem = { head: ChangeEntry; entries: ChangeEntry[]; unseen: boolean };
+
+/** Files that one person adds with no longer pause than this are one piece of news. */
+const UPLOAD_PAUSE = 10 * MINUTE;
+
+export function isUnseen(entry: ChangeEntry, { userId, seenAt }: Reader): boolean {
+  return entry.changedBy !== userId && seenAt !== null && entry.changedAt > seenAt;
+}
+
+export function isUpload(entry: ChangeEntry): boolean {
+  return entry.field === "document" && entry.oldValue === null;
+}
+
+export function isRemoval(entry: ChangeEntry): boolean {
+  return entry.field === "event" && entry.newValue === null;
+}
+
+function belongTogether(newer: ChangeEntry, older: ChangeEntry): boolean {
+  if (newer.changedBy !== older.changedBy) return false;
+  if (isUpload(newer) && isUpload(older)) {
+    return Date.parse(newer.changedAt) - Date.parse(older.changedAt) <= UPLOAD_PAUSE;
+  }
+  return (
+    newer.changedAt === older.changedAt &&
+    newer.eventId === older.eventId &&
+    newer.documentId === older.documentId
+  );
+}
+
+const place = (entry: ChangeEntry) => EDITED_FIELDS.findIndex((field) => field === entry.field);
+
+/** Groups entries, which come newest first. */
+export function feedOf(entries: ChangeEntry[], reader: Reader): FeedItem[] {
+  const items: FeedItem[] = [];
+  for (const entry of entries) {
+    const unseen = isUnseen(entry, reader);
+    const item = items.at(-1);
+    const newer = item?.entries.at(-1);
+    if (item && newer && item.unseen === unseen && belongTogether(newer, entry)) item.entries.push(entry);
+    else items.push({ head: entry, entries: [entry], unseen });
+  }
+  for (const item of items) item.entries.sort((a, b) => place(a) - place(b));
+  return items;
+}
+
+/** Those on the tour who may see an entry and have not. `history` is its event's entries, newest first. */
+export function whoHasNotSeen(
+  entry: ChangeEntry,
+  members: Member[],
+  event: TourEvent | undefined,
+  history: ChangeEntry[],
+): Member[] {
+  return members.filter((member) => {
+    if (member.status !== "active" || !isUnseen(entry, member)) return false;
+    const connection = history.find(
+      ({ field, oldValue }) => field === "connectedUserIds" && !oldValue?.includes(member.userId),
+    );
+    const connectedAt =
+      event && maySeeEvent(member, event) ? ([[event.id, connection?.changedAt ?? ""]] as const) : [];
+    return maySeeEntry(member, entry, new Map(connectedAt));
+  });
+}

@@ -1,0 +1,32 @@
+import { losesConnections } from "../access/visibility";
+import { Refusal } from "../refusal";
+import type { EventEdit } from "../schemas/event";
+import type { Member } from "../schemas/member";
+
+/** `formerIds` stood for the person while they were only invited. */
+export type KnownPerson = Pick<Member, "userId" | "role" | "status"> & { formerIds?: string[] };
+
+/**
+ * Brings the people of an edit up to date, since it may have waited in a queue while someone joined or left.
+ * `people` includes removed members. Those already on the event need not be known: their account may be gone.
+ */
+export function withPresentPeople(edit: EventEdit, people: KnownPerson[], connectedNow: string[]): EventEdit {
+  const { set, base } = edit;
+  if (!set.connectedUserIds) return edit;
+  const byId = new Map(
+    people.flatMap((person) => [person.userId, ...(person.formerIds ?? [])].map((id) => [id, person])),
+  );
+  const update = (ids: string[]) =>
+    ids.flatMap((id) => {
+      const person = byId.get(id);
+      if (person)
+        return person.status === "removed" && losesConnections(person.role, null) ? [] : person.userId;
+      if (connectedNow.includes(id) || base?.connectedUserIds?.includes(id)) return id;
+      throw new Refusal("unknown_member", { field: "connectedUserIds" });
+    });
+  return {
+    ...edit,
+    set: { ...set, connectedUserIds: update(set.connectedUserIds) },
+    base: base?.connectedUserIds ? { ...base, connectedUserIds: update(base.connectedUserIds) } : base,
+  };
+}

@@ -1,0 +1,50 @@
+import type { EventFields } from "../schemas/event";
+import type { LegFields } from "../schemas/leg";
+import type { TourFields } from "../schemas/tour";
+import { EVENT_FIELDS } from "./editEvent";
+import { LEG_FIELDS } from "./editLeg";
+import { TOUR_FIELDS } from "./editTour";
+import { AUTOMATIC_FLAGS, followThrough } from "./eventRules";
+import { isSame, pick, touchedUnits } from "./merge";
+import { ADDRESS_UNITS, LEG_DATES, TIME_FIELDS } from "./units";
+
+/** The `set` and `base` of an edit. An empty `set` means that nothing changed. */
+export type Difference<Fields> = { set: Partial<Fields>; base: Partial<Fields> };
+
+function changedBetween<F>(before: F | null, after: F, keys: readonly (keyof F)[]): Partial<F> {
+  return pick(
+    after,
+    keys.filter((key) => !before || !isSame(before[key], after[key])),
+  );
+}
+
+function withBase<F>(
+  before: F | null,
+  set: Partial<F>,
+  units: (readonly (keyof F & string)[])[],
+): Difference<F> {
+  const keys = [...(Object.keys(set) as (keyof F)[]), ...touchedUnits<keyof F & string>(units, set).flat()];
+  return { set, base: before ? pick(before, keys) : {} };
+}
+
+/** The edit that turns what its author saw (null for a new event) into exactly `after`. */
+export function eventEditBetween(before: EventFields | null, after: EventFields): Difference<EventFields> {
+  const set = changedBetween(before, after, EVENT_FIELDS);
+  if (before) {
+    // A date, pin or flag that the author kept has to be sent, or it would follow the field that they changed.
+    Object.assign(set, changedBetween(followThrough(before, set), after, EVENT_FIELDS));
+    const keepsFlag = AUTOMATIC_FLAGS.some(
+      (flag) => set[flag] && !before[flag] && after.unconfirmedFields.includes(flag),
+    );
+    if (keepsFlag) set.unconfirmedFields = after.unconfirmedFields;
+  }
+  return withBase(before, set, [TIME_FIELDS, ...ADDRESS_UNITS]);
+}
+
+export function legEditBetween(before: LegFields | null, after: LegFields): Difference<LegFields> {
+  return withBase(before, changedBetween(before, after, LEG_FIELDS), [LEG_DATES]);
+}
+
+export function tourEditBetween(before: TourFields, after: TourFields): Difference<TourFields> {
+  return withBase(before, changedBetween(before, after, TOUR_FIELDS), []);
+}

@@ -1,0 +1,107 @@
+import { mayEditField, requirePermission } from "../access/permissions";
+import { type EntryDraft, eventEntries } from "../changes/entries";
+import { Refusal } from "../refusal";
+import { type EventFields, eventFieldsInput, type TourEvent } from "../schemas/event";
+import { readFlightNumber } from "../schemas/flight";
+import type { Role } from "../schemas/member";
+import { dateOf } from "../time/dates";
+import { followThrough, pinProblem, timeProblem, withAutomaticFlags } from "./eventRules";
+import { firstStamps, overlay, type Stamp, type Stamped, stampOf, touchedUnits } from "./merge";
+import { mergeEvent } from "./mergeEvent";
+import { type Decision, type EditRequest, required } from "./request";
+import { TIME_UNITS } from "./units";
+
+export const EVENT_FIELDS = eventFieldsInput.keyof().options;
+
+/** An event's optional fields, before anything is known of them. */
+export const EMPTY_DETAILS = {
+  startLocal: null,
+  endLocal: null,
+  endTimezone: null,
+  locationName: null,
+  address: null,
+  lat: null,
+  lng: null,
+  destinationName: null,
+  destinationAddress: null,
+  destinationLat: null,
+  destinationLng: null,
+  carrier: null,
+  flightNumber: null,
+  notes: null,
+  unconfirmedFields: [],
+  connectedUserIds: [],
+} satisfies Partial<EventFields>;
+
+export type EventRequest = EditRequest<EventFields> & {
+  id: string;
+  tourId: string;
+  current: Stamped<TourEvent> | null;
+  /** The zone of the leg that `set.legId` names. Left out, that leg does not exist. */
+  legTimezone?: string;
+  /** The tour's cursor after this write. */
+  changedAt: string;
+};
+
+/** Takes the keys of `set` as they were sent, since a forbidden edit is refused before a malformed one. */
+export function requireMayEditEvent(role: Role, isNew: boolean, keys: string[]): void {
+  requirePermission(role, isNew ? "plan" : "editEvent");
+  const field = EVENT_FIELDS.find((name) => keys.includes(name) && !mayEditField(role, name));
+  if (field) throw new Refusal("forbidden", { field });
+}
+
+/** The flight whose status an event shows, if it is one. */
+export function flightOf(
+  event: Pick<EventFields, "type" | "flightNumber" | "startLocal" | "date">,
+): { flightNumber: string; date: string } | null {
+  const flightNumber =
+    event.type === "journey_flight" && event.flightNumber && readFlightNumber(event.flightNumber);
+  return flightNumber
+    ? { flightNumber, date: event.startLocal ? dateOf(event.startLocal) : event.date }
+    : null;
+}
+
+function propose(seen: EventFields, set: Partial<EventFields>): EventFields {
+  const proposed = followThrough(seen, set);
+  // Stored times are not judged again: newer zone rules must not block an edit of the notes.
+  const problem = (touchedUnits(TIME_UNITS, set).length > 0 && timeProblem(proposed)) || pinProblem(proposed);
+  if (problem) throw problem;
+  return proposed;
+}
+
+function create({ edit: { set }, legTimezone }: EventRequest, stamp: Stamp) {
+  const blank: EventFields = {
+    ...EMPTY_DETAILS,
+    legId: required(set, "legId"),
+    type: required(set, "type"),
+    title: required(set, "title"),
+    date: set.startLocal ? dateOf(set.startLocal) : required(set, "date"),
+    timezone: legTimezone ?? required(set, "timezone"),
+  };
+  const fields = propose(blank, set);
+  fields.unconfirmedFields = withAutomaticFlags(fields.unconfirmedFields, fields);
+  fields.connectedUserIds = [...new Set(fields.connectedUserIds)];
+  return { fields, stamps: firstStamps(stamp), conflicts: [] };
+}
+
+function update({ edit: { set, base } }: EventRequest, { record, stamps }: Stamped<TourEvent>, stamp: Stamp) {
+  const seen = overlay<EventFields>(record, base);
+  return mergeEvent(set, { current: record, seen, proposed: propose(seen, set), stamps, stamp });
+}
+
+/** Decides an edit of an event: the new record, its change entries, and the conflicts to tell its author of. */
+export function editEvent(request: EventRequest): Decision<TourEvent> & { entries: EntryDraft[] } {
+  const { id, tourId, current, edit, author, changedAt } = request;
+  if (edit.set.legId && !request.legTimezone) throw new Refusal("unknown_leg", { field: "legId" });
+  const stamp = stampOf(author, request.arrivedAt, edit.ageMs);
+  const { fields, stamps, conflicts } = current ? update(request, current, stamp) : create(request, stamp);
+
+  const status = current?.record.flightStatus;
+  const flight = flightOf(fields);
+  const flightStatus =
+    status && status.flightNumber === flight?.flightNumber && status.date === flight.date ? status : null;
+  const record = { ...fields, id, tourId, flightStatus, updatedBy: author.userId, updatedAt: changedAt };
+  const entries = eventEntries(current?.record ?? null, record, { editId: edit.editId, author, changedAt });
+  const changed = entries.length > 0;
+  return { record: current && !changed ? current.record : record, stamps, changed, conflicts, entries };
+}

@@ -1,0 +1,23 @@
+import { type TourFields, tourFieldsInput } from "../schemas/tour";
+import { mergeUnits, overlay, pick, type Stamped, stampOf, touchedUnits } from "./merge";
+import type { Decision, EditRequest } from "./request";
+
+export const TOUR_FIELDS = tourFieldsInput.keyof().options;
+
+const UNITS = TOUR_FIELDS.map((field) => [field]);
+
+type TourRequest = EditRequest<TourFields> & { current: Stamped<TourFields> };
+
+export function editTour({
+  current: { record, stamps },
+  edit,
+  author,
+  arrivedAt,
+}: TourRequest): Decision<TourFields> {
+  const current = pick(record, TOUR_FIELDS);
+  const seen = overlay(current, edit.base);
+  const stamp = stampOf(author, arrivedAt, edit.ageMs);
+  const contest = { current, seen, proposed: overlay(seen, edit.set), stamps, stamp };
+  const { fields, ...merged } = mergeUnits(touchedUnits(UNITS, edit.set), contest);
+  return { ...merged, record: fields, changed: TOUR_FIELDS.some((key) => fields[key] !== current[key]) };
+}

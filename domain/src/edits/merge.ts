@@ -1,0 +1,109 @@
+import type { Conflict } from "../schemas/edit";
+
+/** When a field's last edit was made, and by whom. */
+export type Stamp = { madeAt: number; sessionId: string; name: string | null };
+/** By field name, or `field:element` for a list. `created` stands in for fields that nobody has edited since. */
+export type Stamps = Record<string, Stamp>;
+export type Stamped<T> = { record: T; stamps: Stamps };
+
+export type Author = { userId: string; sessionId: string; name: string | null };
+
+type Value = string | number | null;
+type Fields<Key extends string> = Record<Key, Value>;
+
+/** One edit against the present record. `seen` is what its author saw, and `proposed` what they made of it. */
+export type Contest<F> = { current: F; seen: F; proposed: F; stamps: Stamps; stamp: Stamp };
+
+export function stampOf(author: Author, arrivedAt: number, ageMs?: number | null): Stamp {
+  const madeAt = Math.max(0, arrivedAt - Math.max(0, ageMs ?? 0));
+  return { madeAt, sessionId: author.sessionId, name: author.name };
+}
+
+/** No edit can precede the record, so none loses to its creation. */
+export function firstStamps(stamp: Stamp): Stamps {
+  return { created: { ...stamp, madeAt: 0 } };
+}
+
+export function pick<T, Key extends keyof T>(record: T, keys: readonly Key[]): Pick<T, Key> {
+  return Object.fromEntries(keys.map((key) => [key, record[key]])) as Pick<T, Key>;
+}
+
+/** Whether the edit wins these keys, the stamps that follow, and the other person whose edit it met. */
+function contend(keys: readonly string[], stamps: Stamps, stamp: Stamp) {
+  const earlier = keys
+    .flatMap((key) => stamps[key] ?? stamps.created ?? [])
+    .sort((a, b) => b.madeAt - a.madeAt);
+  const rival = earlier.find(({ sessionId }) => sessionId !== stamp.sessionId);
+  if (rival && rival.madeAt > stamp.madeAt) return { wins: false, rival, stamps };
+  const latest = { ...stamp, madeAt: Math.max(stamp.madeAt, earlier[0]?.madeAt ?? 0) };
+  return {
+    wins: true,
+    rival,
+    stamps: { ...stamps, ...Object.fromEntries(keys.map((key) => [key, latest])) },
+  };
+}
+
+/** Merges each unit, a list of fields that stand or fall together, in favour of the edit made last. */
+export function mergeUnits<Key extends string, F extends Fields<Key>>(
+  units: (readonly Key[])[],
+  { current, seen, proposed, stamps, stamp }: Contest<F>,
+): { fields: F; stamps: Stamps; conflicts: Conflict[] } {
+  const merged = { fields: { ...current }, stamps, conflicts: [] as Conflict[] };
+  for (const unit of units) {
+    const { wins, rival, stamps: next } = contend(unit, merged.stamps, stamp);
+    merged.stamps = next;
+    if (wins) Object.assign(merged.fields, pick(proposed, unit));
+
+    const disputed = unit.filter((key) => proposed[key] !== current[key]);
+    const [field] = disputed;
+    const replacesUnseen = disputed.some((key) => seen[key] !== current[key]);
+    if (!rival || !field || (wins && !replacesUnseen)) continue;
+    merged.conflicts.push({
+      field,
+      kept: wins ? "yours" : "theirs",
+      yours: proposed[field],
+      theirs: current[field],
+      changedByName: rival.name,
+      yourFields: pick<Fields<Key>, Key>(proposed, unit),
+      theirFields: pick<Fields<Key>, Key>(current, unit),
+    });
+  }
+  return merged;
+}
+
+/** Merges a list element by element: only what the author added or took out is contended. */
+export function mergeList<Element extends string>(
+  field: string,
+  { current, seen, proposed, stamps, stamp }: Contest<Element[]>,
+): { list: Element[]; stamps: Stamps } {
+  const list = new Set(current);
+  let merged = stamps;
+  for (const element of new Set([...proposed, ...seen])) {
+    const isWanted = proposed.includes(element);
+    if (isWanted === seen.includes(element)) continue;
+    const { wins, stamps: next } = contend([`${field}:${element}`], merged, stamp);
+    merged = next;
+    if (wins && isWanted) list.add(element);
+    else if (wins) list.delete(element);
+  }
+  return { list: [...list], stamps: merged };
+}
+
+export function touchedUnits<Key extends string>(
+  units: readonly (readonly Key[])[],
+  set: Partial<Record<Key, unknown>>,
+): (readonly Key[])[] {
+  return units.filter((unit) => unit.some((key) => set[key] !== undefined));
+}
+
+/** Like a spread, but a key that holds undefined changes nothing. */
+export function overlay<F extends object>(fields: F, changes?: Partial<F> | null): F {
+  const given = Object.entries(changes ?? {}).filter(([, value]) => value !== undefined);
+  return { ...fields, ...Object.fromEntries(given) };
+}
+
+/** Lists are sets: their order means nothing. */
+export function isSame(a: unknown, b: unknown): boolean {
+  if (!Array.isArray(a) || !Array.isArray(b)) return a === b;
+  return a.every((element) => b.includes(element)) && b.every((element) => a.includes(element));
+}

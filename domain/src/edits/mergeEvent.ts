@@ -1,0 +1,70 @@
+import type { Conflict } from "../schemas/edit";
+import type { EventFields, Flag } from "../schemas/event";
+import { dateOf } from "../time/dates";
+import { AUTOMATIC_FLAGS, chosenFlags, timeProblem, withAutomaticFlags } from "./eventRules";
+import { type Contest, mergeList, mergeUnits, type Stamps, touchedUnits } from "./merge";
+import { ADDRESS_UNITS, LONE_EVENT_FIELDS, TIME_FIELDS, TIME_UNITS } from "./units";
+
+type Changes = Partial<EventFields>;
+type Merged = { fields: EventFields; stamps: Stamps; conflicts: Conflict[] };
+
+const OTHER_UNITS = [...ADDRESS_UNITS, ...LONE_EVENT_FIELDS.map((field) => [field])];
+
+function isOnAnotherDay(a: EventFields, b: EventFields): boolean {
+  const startsOnSameDate = a.startLocal && b.startLocal && dateOf(a.startLocal) === dateOf(b.startLocal);
+  return a.date !== b.date && !startsOnSameDate;
+}
+
+/** One person's start and another's end both stand, unless the mix is something that neither meant. */
+function mergeTimes(set: Changes, contest: Contest<EventFields>): Merged {
+  const units = touchedUnits(TIME_UNITS, set);
+  const mixed = mergeUnits(units, contest);
+  if (units.length === 0) return mixed;
+  const { current, seen, proposed } = contest;
+  const wasMoved = isOnAnotherDay(seen, proposed) || isOnAnotherDay(seen, current);
+  return wasMoved || timeProblem(mixed.fields) ? mergeUnits([TIME_FIELDS], contest) : mixed;
+}
+
+function mergeFlags(
+  set: Changes,
+  contest: Contest<EventFields>,
+  merged: Merged,
+): { list: Flag[]; stamps: Stamps } {
+  const { current, seen, proposed, stamp } = contest;
+  const { list, stamps } = mergeList("unconfirmedFields", {
+    current: current.unconfirmedFields,
+    seen: chosenFlags(seen.unconfirmedFields, [seen, proposed]),
+    proposed: chosenFlags(proposed.unconfirmedFields, [seen, proposed]),
+    stamps: merged.stamps,
+    stamp,
+  });
+  const filled: Flag[] = AUTOMATIC_FLAGS.filter(
+    (flag) =>
+      set[flag] && merged.fields[flag] === set[flag] && (seen[flag] === null || current[flag] === null),
+  );
+  const stillDoubted = filled.filter((flag) => set.unconfirmedFields?.includes(flag));
+  const flags = [...list.filter((flag) => !filled.includes(flag)), ...stillDoubted];
+  return { list: withAutomaticFlags(flags, merged.fields), stamps };
+}
+
+export function mergeEvent(set: Changes, contest: Contest<EventFields>): Merged {
+  const times = mergeTimes(set, contest);
+  const rest = mergeUnits(touchedUnits(OTHER_UNITS, set), {
+    ...contest,
+    current: times.fields,
+    stamps: times.stamps,
+  });
+  const flags = mergeFlags(set, contest, rest);
+  const people = mergeList("connectedUserIds", {
+    current: contest.current.connectedUserIds,
+    seen: contest.seen.connectedUserIds,
+    proposed: contest.proposed.connectedUserIds,
+    stamps: flags.stamps,
+    stamp: contest.stamp,
+  });
+  return {
+    fields: { ...rest.fields, unconfirmedFields: flags.list, connectedUserIds: people.list },
+    stamps: people.stamps,
+    conflicts: [...times.conflicts, ...rest.conflicts],
+  };
+}

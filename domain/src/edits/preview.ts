@@ -1,0 +1,44 @@
+import { Refusal } from "../refusal";
+import type { EventEdit, TourEvent } from "../schemas/event";
+import type { Leg, LegEdit } from "../schemas/leg";
+import type { Tour } from "../schemas/tour";
+import { editEvent } from "./editEvent";
+import { editLeg } from "./editLeg";
+
+// A queued edit shows at once, decided by the server's own rules on the assumption that it wins.
+// One that those rules refuse leaves the record as it is, until the server says why.
+
+type Plan = { tour: Pick<Tour, "id" | "defaultTimezone">; legs: Leg[] };
+type Queued<E> = { id: string; edit: E; userId: string; madeAt: number };
+
+function unopposed<T, E>({ tour }: Plan, record: T | null, { id, edit, userId, madeAt }: Queued<E>) {
+  const author = { userId, sessionId: "", name: null };
+  return { id, tourId: tour.id, current: record && { record, stamps: {} }, edit, author, arrivedAt: madeAt };
+}
+
+function unlessRefused<T>(decide: () => { record: T }, current: T | null): T | null {
+  try {
+    return decide().record;
+  } catch (error) {
+    if (error instanceof Refusal) return current;
+    throw error;
+  }
+}
+
+export function previewEvent(
+  plan: Plan,
+  current: TourEvent | null,
+  queued: Queued<EventEdit>,
+): TourEvent | null {
+  const legTimezone = plan.legs.find((leg) => leg.id === queued.edit.set.legId)?.timezone;
+  const changedAt = new Date(queued.madeAt).toISOString();
+  return unlessRefused(
+    () => editEvent({ ...unopposed(plan, current, queued), legTimezone, changedAt }),
+    current,
+  );
+}
+
+export function previewLeg(plan: Plan, current: Leg | null, queued: Queued<LegEdit>): Leg | null {
+  const defaults = { timezone: plan.tour.defaultTimezone, sortIndex: plan.legs.length };
+  return unlessRefused(() => editLeg({ ...unopposed(plan, current, queued), defaults }), current);
+}

@@ -1,0 +1,17 @@
+import { Refusal } from "../refusal";
+import type { Conflict, Edit } from "../schemas/edit";
+import type { Author, Stamped } from "./merge";
+
+export type EditRequest<Fields> = { edit: Edit<Fields>; author: Author; arrivedAt: number };
+
+/** The stamps are to be stored even when `changed` is false: an edit that changed nothing was still made. */
+export type Decision<T> = Stamped<T> & { changed: boolean; conflicts: Conflict[] };
+
+export function required<Fields, Key extends keyof Fields & string>(
+  set: Fields,
+  field: Key,
+): NonNullable<Fields[Key]> {
+  const value = set[field];
+  if (value == null) throw new Refusal("required", { field });
+  return value;
+}
