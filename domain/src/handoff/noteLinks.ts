@@ -1,0 +1,20 @@
+export type NotePiece = { text: string; link?: string };
+
+const WEB_LINK = /https:\/\/[^\s<>"]*[^\s<>".,;:!?)\]'’”]/;
+/** International, national with a leading zero, or North American: never a date, a time or a bare booking number. */
+const PHONE_NUMBER =
+  /\+\d(?:[ .()-]{0,2}\d){6,14}|\(?\b0\d{1,4}\)?[ -]\d{3,4}[ -]?\d{3,4}|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}/;
+const LINK = new RegExp(`(${WEB_LINK.source}|(?:${PHONE_NUMBER.source})(?![\\d]|:\\d))`);
+
+function linkOf(text: string): string {
+  // In +44 (0)20…, the zero is dialled only from within the country.
+  return text.startsWith("https:") ? text : `tel:${text.replace("(0)", "").replace(/[^+\d]/g, "")}`;
+}
+
+/** Splits notes into plain text and the phone numbers and https links that can be tapped. */
+export function notePieces(notes: string): NotePiece[] {
+  return notes
+    .split(LINK)
+    .map((text, index) => (index % 2 === 1 ? { text, link: linkOf(text) } : { text }))
+    .filter(({ text }) => text !== "");
+}
