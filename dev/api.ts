@@ -1,0 +1,55 @@
+import type { Inbox } from "./inbox";
+import type { Locale, Session } from "@lobbycall/domain/schemas/user";
+
+export type Api = ReturnType<typeof createApi>;
+export type Account = Awaited<ReturnType<typeof signUp>>;
+
+export class ApiError extends Error {
+  readonly status: number;
+
+  constructor(status: number, message: string) {
+    super(message);
+    this.status = status;
+  }
+}
+
+/** Calls a running server as any other program would. Answers with the JSON body, and throws unless it succeeded. */
+export function createApi(serverUrl: string, token?: string) {
+  const method =
+    (name: string) =>
+    async <Answer>(path: string, body?: object): Promise<Answer> => {
+      const isJson = body !== undefined && !(body instanceof FormData);
+      const response = await fetch(`${serverUrl}/api/v1${path}`, {
+        method: name,
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(isJson && { "content-type": "application/json" }),
+        },
+        body: body instanceof FormData ? body : JSON.stringify(body),
+        signal: AbortSignal.timeout(60_000),
+      });
+      const text = await response.text();
+      if (!response.ok) throw new ApiError(response.status, `${name} ${path}: ${response.status} ${text}`);
+      return JSON.parse(text || "null");
+    };
+  return {
+    get: method("GET"),
+    post: method("POST"),
+    put: method("PUT"),
+    patch: method("PATCH"),
+    delete: method("DELETE"),
+  };
+}
+
+export type Person = { email: string; name: string; locale?: Locale };
+
+/** Signs in with a mailed code, and gives the name that onboarding asks for. */
+export async function signUp(serverUrl: string, inbox: Inbox, { email, name, locale = "en" }: Person) {
+  const visitor = createApi(serverUrl);
+  await visitor.post("/auth/email/code", { email, locale });
+  const code = await inbox.takeCode(email);
+  const { token, user } = await visitor.post<Session>("/auth/email/session", { email, code });
+  const api = createApi(serverUrl, token);
+  await api.patch("/me", { displayName: name, locale });
+  return { id: user.id, email, name, locale, token, api };
+}

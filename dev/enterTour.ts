@@ -1,0 +1,52 @@
+import { randomUUID } from "node:crypto";
+import type { Account } from "./api";
+import type { DocumentDetails, TourDocument } from "@lobbycall/domain/schemas/document";
+import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
+import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
+import type { InvitedRole } from "@lobbycall/domain/schemas/member";
+import type { Tour, TourFields } from "@lobbycall/domain/schemas/tour";
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+
+export type EnteredTour = Awaited<ReturnType<typeof enterTour>>;
+export type Upload = DocumentDetails & { fileName: string; bytes: Uint8Array };
+
+const edit = (set: object) => ({ editId: randomUUID(), set });
+
+/** The multipart body of an upload: its fields, then the file. */
+export function formOf({ fileName, bytes, ...fields }: Pick<Upload, "fileName" | "bytes">): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) if (value) form.append(name, String(value));
+  form.append("file", new Blob([new Uint8Array(bytes)]), fileName);
+  return form;
+}
+
+/** Creates a tour through the API, and answers with the calls that fill it. Each is the owner's unless `by` says otherwise. */
+export async function enterTour(owner: Account, fields: Partial<TourFields> = {}) {
+  const { tour } = await owner.api.post<{ tour: Tour }>("/tours", {
+    name: "Spring Tour",
+    defaultTimezone: "Asia/Seoul",
+    ...fields,
+  });
+  const path = `/tours/${tour.id}`;
+
+  const editEvent = async (id: string, set: Partial<EventFields>, by = owner) =>
+    (await by.api.put<{ event: TourEvent }>(`${path}/events/${id}`, edit(set))).event;
+  const invite = async (role: InvitedRole, email?: string) =>
+    (await owner.api.post<{ inviteCode: string }>(`${path}/invites`, { role, email })).inviteCode;
+
+  return {
+    id: tour.id,
+    path,
+    invite,
+    editEvent,
+    read: (by = owner) => by.api.get<TourRead>(path),
+    addLeg: async (set: Partial<LegFields>) =>
+      (await owner.api.put<{ leg: Leg }>(`${path}/legs/${randomUUID()}`, edit(set))).leg,
+    addEvent: (set: Partial<EventFields>, by = owner) => editEvent(randomUUID(), set, by),
+    removeEvent: (id: string, by = owner) => by.api.delete(`${path}/events/${id}`),
+    addMember: async (account: Account, role: InvitedRole) =>
+      account.api.post("/invites/accept", { inviteCode: await invite(role) }),
+    upload: async (upload: Upload, by = owner) =>
+      (await by.api.post<{ document: TourDocument }>(`${path}/documents`, formOf(upload))).document,
+  };
+}

@@ -1,0 +1,63 @@
+import { spawn, type SpawnOptions } from "node:child_process";
+import { once } from "node:events";
+import { mkdtempSync, rmSync } from "node:fs";
+import { type AddressInfo, createServer } from "node:net";
+import { tmpdir } from "node:os";
+import path from "node:path";
+import { setTimeout as sleep } from "node:timers/promises";
+
+const READY_WITHIN_MS = 120_000;
+const KEPT_OUTPUT = 200_000;
+
+/** What must not outlive this process. The newest goes first, so that a program ends before its folder does. */
+const cleanUps: (() => unknown)[] = [];
+process.once("exit", () => cleanUps.toReversed().forEach((cleanUp) => cleanUp()));
+
+/** An empty folder that is removed when this process ends. */
+export function scratchFolder(): string {
+  const folder = mkdtempSync(path.join(tmpdir(), "lobbycall-"));
+  cleanUps.push(() => rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
+  return folder;
+}
+
+export async function freePort(): Promise<number> {
+  const probe = createServer().listen(0, "127.0.0.1");
+  await once(probe, "listening");
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), "close");
+  return port;
+}
+
+export type Program = Awaited<ReturnType<typeof startProgram>>;
+
+/** Starts a program, and waits until `isReady` says so. If it ends first, the error holds its output. */
+export async function startProgram(
+  [command = "", ...args]: string[],
+  isReady: () => Promise<boolean>,
+  options: SpawnOptions = {},
+) {
+  const child = spawn(command, args, { ...options, stdio: ["ignore", "pipe", "pipe"] });
+  cleanUps.push(() => child.kill(options.killSignal ?? "SIGKILL"));
+  let output = "";
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding("utf8").on("data", (text) => (output = (output + text).slice(-KEPT_OUTPUT)));
+  }
+  await once(child, "spawn");
+  const ended = once(child, "exit");
+
+  const deadline = Date.now() + READY_WITHIN_MS;
+  while (!(await isReady().catch(() => false))) {
+    if (child.exitCode !== null || Date.now() > deadline)
+      throw new Error(`${command} did not start:\n${output}`);
+    await sleep(50);
+  }
+  return {
+    pid: child.pid,
+    output: () => output,
+    /** Answers with the exit code. */
+    async stop(signal: NodeJS.Signals = "SIGTERM"): Promise<number | null> {
+      child.kill(signal);
+      return (await ended)[0];
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import { createRequire } from "node:module";
+import type { BrowserContext, Page } from "@playwright/test";
+import { createInstance } from "i18next";
+import type { Locale } from "@lobbycall/domain/schemas/user";
+
+// The app's files are CommonJS to Playwright, which finds no named exports in them.
+const require = createRequire(import.meta.url);
+const DICTIONARIES = {
+  en: require("../../mobile/src/i18n/en").en,
+  ko: require("../../mobile/src/i18n/ko").ko,
+};
+
+export type Translate = (key: string, values?: Record<string, unknown>) => string;
+
+export function translator(language: Locale): Translate {
+  const i18n = createInstance();
+  void i18n.init({
+    lng: language,
+    resources: { [language]: { translation: DICTIONARIES[language] } },
+    interpolation: { escapeValue: false },
+    parseMissingKeyHandler(key) {
+      throw new Error(`The dictionary has no "${key}".`);
+    },
+  });
+  return (key, values) => i18n.t(key, values);
+}
+
+/** Codes such as KST and KE17 read the same in every language, and so do addresses and file names. */
+function latinWords(text: string): string[] {
+  return text.replace(/\{\{.*?\}\}|\S+@\S+|https?:\S+/g, " ").match(/[A-Za-z][a-z]+/g) ?? [];
+}
+
+function textsIn(value: unknown): string[] {
+  if (typeof value === "string") return [value];
+  return value && typeof value === "object" ? Object.values(value).flatMap(textsIn) : [];
+}
+
+const usersWords = new WeakMap<BrowserContext, Set<string>>();
+
+/** Notes the words that the server sends this phone: people wrote those, so they are no part of the interface. */
+export function collectUsersWords(context: BrowserContext): void {
+  const words = new Set(textsIn(DICTIONARIES.ko).flatMap(latinWords));
+  usersWords.set(context, words);
+  context.on("response", async (response) => {
+    if (!response.ok() || !response.headers()["content-type"]?.startsWith("application/json")) return;
+    const body = await response.json().catch(() => null);
+    for (const word of textsIn(body).flatMap(latinWords)) words.add(word);
+  });
+}
+
+/** The lines of a Korean screen, accessible names too, with a word that is neither the users' nor the Korean dictionary's. */
+export async function findEnglish(page: Page, typed: string[]): Promise<string[]> {
+  const lines = await page.evaluate(() =>
+    [...document.querySelectorAll("body *")]
+      .filter((element) => element.checkVisibility())
+      .flatMap((element) => [
+        ...[...element.childNodes].map((node) => (node instanceof Text ? node.data : "")),
+        ...["aria-label", "placeholder", "alt", "title"].map((name) => element.getAttribute(name) ?? ""),
+      ]),
+  );
+  const inFields = await page
+    .locator("input, textarea")
+    .evaluateAll((fields: HTMLInputElement[]) => fields.map(({ value }) => value));
+  const known = new Set([
+    ...(usersWords.get(page.context()) ?? []),
+    ...[...typed, ...inFields].flatMap(latinWords),
+  ]);
+  return [...new Set(lines)].filter((line) => latinWords(line).some((word) => !known.has(word)));
+}

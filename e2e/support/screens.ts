@@ -1,0 +1,82 @@
+import { AxeBuilder } from "@axe-core/playwright";
+import type { Page } from "@playwright/test";
+
+import { inRoot } from "../../scripts/lib/paths.js";
+import { findEnglish } from "./language";
+import { test as base, expect } from "./test";
+
+/** `typed` is Latin text that is on a Korean screen by right, though the server never sent it. */
+type Shot = (page: Page, name: string, options?: { typed?: string[] }) => Promise<void>;
+
+/** Scenes run once in each language. `shot` takes the picture, and checks accessibility and language. */
+export const test = base.extend<{ shot: Shot }>({
+  shot: ({ language }, provide) =>
+    provide(async (page, name, { typed = [] } = {}) => {
+      const picture = (variant: string) =>
+        takePicture(page, inRoot("screens", variant, `${name}.${language}.png`));
+      await picture("390");
+      expect.soft(await findViolations(page), `Accessibility of ${name}`).toEqual([]);
+      if (language === "ko") expect.soft(await findEnglish(page, typed), `English on ${name}`).toEqual([]);
+      if (process.env.SCREENS_ALL_SIZES) await takeOtherSizes(page, picture);
+    }),
+});
+
+export { expect };
+
+async function takePicture(page: Page, path: string): Promise<void> {
+  await page.evaluate(async () => {
+    // Lists measure themselves in one frame, and draw in the next.
+    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    await document.fonts.ready;
+  });
+  await page.screenshot({ path, animations: "disabled" });
+}
+
+async function findViolations(page: Page): Promise<string[]> {
+  // The legacy mode works in the page itself, where the other opens a second one for each check.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ iframes: false, preload: false, resultTypes: ["violations"] })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.replace(/ class=".*?"/g, "")}`),
+  );
+}
+
+async function takeOtherSizes(page: Page, picture: (variant: string) => Promise<void>): Promise<void> {
+  const usual = page.viewportSize()!;
+  for (const size of [
+    { width: 320, height: 568 },
+    { width: 1280, height: 800 },
+  ]) {
+    await page.setViewportSize(size);
+    await picture(String(size.width));
+  }
+  await page.setViewportSize(usual);
+  const undo = await page.evaluateHandle(doubleText);
+  await picture("large-text");
+  await undo.evaluate((restore) => restore());
+}
+
+/** Does what a phone's text size setting does, up to the limit in a text's `data-max-scale`. Icons keep their size. */
+function doubleText(): () => void {
+  const texts = [...document.querySelectorAll<HTMLElement>("body *")]
+    .filter(
+      (element) =>
+        element.matches("input, textarea") || [...element.childNodes].some((node) => node instanceof Text),
+    )
+    .map((element) => {
+      const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+      return { element, fontSize, lineHeight, fontFamily };
+    })
+    .filter(({ fontFamily }) => !/ionicons/i.test(fontFamily));
+  const enlargements = texts.map(({ element, fontSize, lineHeight }) => {
+    const scale = element.closest<HTMLElement>("[data-max-scale]")?.dataset.maxScale ?? 2;
+    const larger = {
+      fontSize: `calc(${fontSize} * ${scale})`,
+      lineHeight: lineHeight === "normal" ? lineHeight : `calc(${lineHeight} * ${scale})`,
+    };
+    return element.animate(larger, { fill: "forwards" });
+  });
+  return () => enlargements.forEach((enlargement) => enlargement.cancel());
+}

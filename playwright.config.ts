@@ -1,0 +1,29 @@
+import { defineConfig } from "@playwright/test";
+
+import { chromiumOptions } from "./scripts/lib/chromium.js";
+
+export default defineConfig<{ language: string }>({
+  testDir: "e2e",
+  globalSetup: "./e2e/support/globalSetup.ts",
+  forbidOnly: Boolean(process.env.CI),
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: "list",
+  use: {
+    launchOptions: chromiumOptions(),
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    actionTimeout: 15_000,
+    screenshot: "only-on-failure",
+  },
+  projects: [
+    { name: "app", testMatch: "*.spec.ts" },
+    ...["en", "ko"].map((language) => ({
+      name: `screens-${language}`,
+      testMatch: "*.screens.ts",
+      timeout: 300_000,
+      use: { language },
+    })),
+  ],
+});

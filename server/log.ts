@@ -1,0 +1,29 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import type { FastifyBaseLogger, FastifyRequest } from "fastify";
+import { pino } from "pino";
+
+import type { Settings } from "./settings";
+
+/** JSON lines on standard output, which hold nothing that would let a reader in. */
+export function createLog(level: Settings["logLevel"]): FastifyBaseLogger {
+  return pino({
+    level,
+    serializers: {
+      // The route, since the address of an invite holds its code.
+      req: (request: FastifyRequest) => ({
+        method: request.method,
+        route: request.routeOptions.url,
+        ip: request.ip,
+      }),
+      err: describeError,
+    },
+  });
+}
+
+/** Libraries attach whole connections, passwords included, to their errors, and Drizzle quotes a query's values. */
+function describeError(error: unknown): unknown {
+  if (error instanceof DrizzleQueryError) return { query: error.query, cause: describeError(error.cause) };
+  if (!(error instanceof Error)) return error;
+  const { name, message, code, stack, cause } = error as NodeJS.ErrnoException;
+  return { type: name, message, code, stack, cause: describeError(cause) };
+}
