@@ -112,9 +112,10 @@ CREATE TABLE "documents" (
 	"size_bytes" integer NOT NULL,
 	"sha256" text NOT NULL,
 	"storage_path" text NOT NULL,
-	"has_preview" boolean DEFAULT false NOT NULL,
+	"preview_path" text,
 	"for_user_id" uuid,
 	"extracted" jsonb,
+	"upload_id" text,
 	"uploaded_by" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL
