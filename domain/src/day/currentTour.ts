@@ -1,7 +1,9 @@
+import type { Tour } from "../schemas/tour";
+import type { TourCopy } from "../schemas/tourRead";
 import { dateOf, DAY } from "../time/dates";
 import { startInstant } from "../time/eventTimes";
 import { toInstant, toLocal } from "../time/zones";
-import type { Itinerary } from "./itinerary";
+import { type Itinerary, itineraryOf } from "./itinerary";
 import { compareText } from "./order";
 import { LATE_GRACE } from "./today";
 
@@ -16,22 +18,39 @@ function nearestEventAt({ events, isMine, myJourneys }: Itinerary, now: number):
     .reduce((nearest, at) => Math.min(nearest, at), Infinity);
 }
 
-type Choice = {
+type MyTours = {
+  userId: string;
+  tours: Tour[];
+  /** A tour may be listed before its copy has arrived. */
+  copies: Record<string, TourCopy>;
   /** Picked by hand, created or joined since the app started. */
-  chosenId: string | null;
-  lastOpenedId: string | null;
+  chosenTourId: string | null;
+  lastOpenedTourId: string | null;
 };
 
-export function currentTourOf(tours: Itinerary[], choice: Choice, now: number): Itinerary | null {
-  const chosen = tours.find(({ tour }) => tour.id === choice.chosenId);
-  if (chosen || tours.length < 2) return chosen ?? tours[0] ?? null;
+export function activeItineraries(copies: MyTours["copies"], userId: string): Itinerary[] {
+  return Object.values(copies)
+    .filter(({ tour }) => tour.status === "active")
+    .map((copy) => itineraryOf(copy, userId));
+}
 
-  const newestFirst = [...tours].sort((a, b) => compareText(b.tour.createdAt, a.tour.createdAt));
-  const active = newestFirst.filter(({ tour }) => tour.status === "active");
-  const [nearest] = active
-    .map((itinerary) => ({ itinerary, at: nearestEventAt(itinerary, now) }))
+function nearestTourId({ copies, userId }: MyTours, now: number): string | undefined {
+  return activeItineraries(copies, userId)
+    .map((itinerary) => ({ id: itinerary.tour.id, at: nearestEventAt(itinerary, now) }))
     .filter(({ at }) => at < Infinity)
-    .sort((a, b) => a.at - b.at);
-  const lastOpened = tours.find(({ tour }) => tour.id === choice.lastOpenedId);
-  return nearest?.itinerary ?? lastOpened ?? active[0] ?? newestFirst[0] ?? null;
+    .sort((a, b) => a.at - b.at || compareText(a.id, b.id))[0]?.id;
+}
+
+export function currentTourOf(mine: MyTours, now: number): Tour | null {
+  const newestFirst = [...mine.tours].sort((a, b) => compareText(b.createdAt, a.createdAt));
+  const [newest = null] = newestFirst;
+  if (newestFirst.length < 2) return newest;
+  const find = (id?: string | null) => newestFirst.find((tour) => tour.id === id);
+  return (
+    find(mine.chosenTourId) ??
+    find(nearestTourId(mine, now)) ??
+    find(mine.lastOpenedTourId) ??
+    newestFirst.find((tour) => tour.status === "active") ??
+    newest
+  );
 }

@@ -1,6 +1,6 @@
 import { describe, expect, test } from "vitest";
 
-import { aTour, uuid } from "../testing/records";
+import { aCopy, aTour, uuid } from "../testing/records";
 import { currentTourOf } from "./currentTour";
 import {
   at,
@@ -8,6 +8,7 @@ import {
   COLLEAGUE,
   flight,
   march,
+  ME,
   onEveryDevice,
   reported,
   show,
@@ -62,8 +63,8 @@ test("I arrive when a delayed flight does, and never on a cancelled one", () => 
 
 describe("the current tour", () => {
   const named = (number, name, events, status = "active") =>
-    tourOf(events, { tour: aTour({ id: uuid(number), name, status }) });
-  const tours = [
+    aCopy({ events, tour: aTour({ id: uuid(number), name, status }) });
+  const copies = [
     named(41, "later", [
       show("show", "20 20:00 Seoul"),
       call("theirs", "5 13:00 Seoul", null, { connectedUserIds: [COLLEAGUE] }),
@@ -71,21 +72,25 @@ describe("the current tour", () => {
     named(42, "sooner", [show("show", "8 ? Seoul")]),
     named(43, "archived", [show("show", "6 20:00 Seoul")], "archived"),
   ];
-  const current = (moment, choice = {}) =>
-    currentTourOf(tours, { chosenId: null, lastOpenedId: null, ...choice }, at(moment))?.tour.name;
+  const mine = {
+    userId: ME,
+    tours: copies.map(({ tour }) => tour),
+    copies: Object.fromEntries(copies.map((copy) => [copy.tour.id, copy])),
+  };
+  const current = (moment, choice = {}) => currentTourOf({ ...mine, ...choice }, at(moment))?.name;
 
   test("is the active one with my nearest coming event", () => {
-    expect(current("5 12:00 Seoul", { lastOpenedId: uuid(41) })).toBe("sooner");
+    expect(current("5 12:00 Seoul", { lastOpenedTourId: uuid(41) })).toBe("sooner");
     expect(current("8 22:00 Seoul")).toBe("sooner");
     expect(current("9 12:00 Seoul")).toBe("later");
   });
 
   test("is the one last opened when nothing is to come", () => {
-    expect(current("25 12:00 Seoul", { lastOpenedId: uuid(42) })).toBe("sooner");
+    expect(current("25 12:00 Seoul", { lastOpenedTourId: uuid(42) })).toBe("sooner");
   });
 
   test("stays the one chosen by hand, unless that one has gone", () => {
-    expect(current("5 12:00 Seoul", { chosenId: uuid(43) })).toBe("archived");
-    expect(current("5 12:00 Seoul", { chosenId: uuid(99) })).toBe("sooner");
+    expect(current("5 12:00 Seoul", { chosenTourId: uuid(43) })).toBe("archived");
+    expect(current("5 12:00 Seoul", { chosenTourId: uuid(99) })).toBe("sooner");
   });
 });

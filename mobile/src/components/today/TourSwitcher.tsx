@@ -1,0 +1,96 @@
+import { compareText } from "@lobbycall/domain/day/order";
+import type { Tour } from "@lobbycall/domain/schemas/tour";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useActions } from "../../hooks/useActions";
+import { useAppState } from "../../hooks/useAppState";
+import { useCurrentTour } from "../../hooks/useCurrentTour";
+import { useFormat } from "../../hooks/useFormat";
+import { useToday } from "../../hooks/useToday";
+import { sizes } from "../../theme";
+import { ChoiceRow } from "../ui/ChoiceRow";
+import { Group } from "../ui/Group";
+import { Icon } from "../ui/Icon";
+import { Row } from "../ui/Layout";
+import { Sheet } from "../ui/Sheet";
+import { Tag } from "../ui/Tag";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+type Props = {
+  /** As the screen's title. Otherwise it is a quiet line, for under a tab's own title. */
+  large?: boolean;
+  sub?: string;
+};
+
+/** The current tour's name, which opens the list of my tours. */
+export function TourSwitcher({ large, sub }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const tour = useCurrentTour();
+  const [isOpen, setOpen] = useState(false);
+  if (!tour) return null;
+  return (
+    <>
+      <Touchable
+        aria-label={[tour.name, sub, t("today.switchTour")].filter(Boolean).join(", ")}
+        onPress={() => setOpen(true)}
+        style={styles.switcher}
+      >
+        <Row gap={4}>
+          <Text font={large ? "h2" : "label"} color={large ? "ink" : "body"} numberOfLines={1}>
+            {tour.name}
+          </Text>
+          <Icon name="chevron-down" size={large ? 18 : 15} />
+        </Row>
+        {!!sub && (
+          <Text font="sub" numberOfLines={1}>
+            {sub}
+          </Text>
+        )}
+      </Touchable>
+      {isOpen && <TourSheet current={tour} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function TourSheet({ current, onClose }: { current: Tour; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday(current.id);
+  const { chooseTour } = useActions();
+  const tours = [...useAppState((state) => state.tours)].sort(
+    (a, b) => compareText(a.status, b.status) || compareText(a.startDate ?? today, b.startDate ?? today),
+  );
+  return (
+    <Sheet title={t("today.switchTour")} onClose={onClose}>
+      <Group role="radiogroup" aria-label={t("common.tabs.Tours")}>
+        {tours.map(({ id, name, startDate, endDate, status }) => (
+          <ChoiceRow
+            key={id}
+            role="radio"
+            checked={id === current.id}
+            title={name}
+            sub={startDate && endDate && format.range(startDate, endDate, today)}
+            trailing={status === "archived" && <Tag label={t("today.archived")} />}
+            onPress={() => {
+              chooseTour(id);
+              onClose();
+            }}
+          />
+        ))}
+      </Group>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: {
+    flexShrink: 1,
+    minWidth: sizes.touch,
+    maxWidth: "100%",
+    minHeight: sizes.touch,
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+
+export type SwipeProps = Pick<ViewProps, "children" | "style"> & {
+  /** How far the finger went sideways, in points. Rightwards is positive. */
+  onSwipe: (distance: number) => void;
+};
+
+export function Swipe({ onSwipe, style, children }: SwipeProps): ReactElement {
+  const pan = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetX([-20, 20])
+    .failOffsetY([-14, 14])
+    .onEnd(({ translationX }, isComplete) => isComplete && onSwipe(translationX));
+  return (
+    <GestureHandlerRootView style={[styles.root, style]}>
+      <GestureDetector gesture={pan}>
+        <View collapsable={false} style={styles.area}>
+          {children}
+        </View>
+      </GestureDetector>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flexGrow: 0 }, area: { flexGrow: 1 } });
