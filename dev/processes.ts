@@ -6,6 +6,9 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { findProgram } from "../scripts/lib/programs.js";
+import { OperatorError } from "../server/operatorError";
+
 const READY_WITHIN_MS = 120_000;
 const KEPT_OUTPUT = 200_000;
 
@@ -28,10 +31,31 @@ export async function freePort(): Promise<number> {
   return port;
 }
 
-export type Program = Awaited<ReturnType<typeof startProgram>>;
+export function requireProgram(name: string): string {
+  const program = findProgram(name);
+  if (!program) throw new OperatorError(`This needs \`${name}\` on the PATH: see docs/contributing.md.`);
+  return program;
+}
 
 /** Starts a program, and waits until `isReady` says so. If it ends first, the error holds its output. */
-export async function startProgram(
+export async function startProgram(...how: Parameters<typeof launch>) {
+  let running = await launch(...how);
+  return {
+    pid: () => running.child.pid,
+    output: () => running.output(),
+    /** Answers with the exit code. */
+    async stop(signal: NodeJS.Signals = "SIGTERM"): Promise<number | null> {
+      running.child.kill(signal);
+      return (await running.ended)[0];
+    },
+    /** Starts it again after `stop`. */
+    async start(): Promise<void> {
+      running = await launch(...how);
+    },
+  };
+}
+
+async function launch(
   [command = "", ...args]: string[],
   isReady: () => Promise<boolean>,
   options: SpawnOptions = {},
@@ -51,13 +75,5 @@ export async function startProgram(
       throw new Error(`${command} did not start:\n${output}`);
     await sleep(50);
   }
-  return {
-    pid: child.pid,
-    output: () => output,
-    /** Answers with the exit code. */
-    async stop(signal: NodeJS.Signals = "SIGTERM"): Promise<number | null> {
-      child.kill(signal);
-      return (await ended)[0];
-    },
-  };
+  return { child, ended, output: () => output };
 }

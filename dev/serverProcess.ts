@@ -33,34 +33,23 @@ export async function startServerProcess({ settings, webFolder = "", command, cw
     ...settings,
   };
   const url = `http://127.0.0.1:${env.PORT}`;
-  const launch = () =>
-    startProgram(
-      command ?? [process.execPath, "--import", "tsx", inRoot("dev/serve.ts"), webFolder],
-      () =>
-        createApi(url)
-          .get("/health")
-          .then(() => true),
-      { env, cwd },
-    );
-  let program = await launch().catch((error) => inbox.close().then(() => Promise.reject(error)));
+  const program = await startProgram(
+    command ?? [process.execPath, "--import", "tsx", inRoot("dev/serve.ts"), webFolder],
+    () =>
+      createApi(url)
+        .get("/health")
+        .then(() => true),
+    { env, cwd },
+  ).catch((error) => inbox.close().then(() => Promise.reject(error)));
 
   return {
+    ...program,
     url,
     inbox,
     dataDir: env.DATA_DIR,
     admin: createApi(url, env.ADMIN_TOKEN),
-    pid: () => program.pid,
-    output: () => program.output(),
     signUp: (name: string, person: Partial<Person> = {}) =>
       signUp(url, inbox, { name, email: `crew-${randomUUID().slice(0, 8)}@example.com`, ...person }),
-    stop: (signal?: NodeJS.Signals) => program.stop(signal),
-    /** After `stop`: the same address and data. */
-    async start(): Promise<void> {
-      program = await launch();
-    },
-    async close(): Promise<void> {
-      await program.stop();
-      await inbox.close();
-    },
+    close: () => program.stop().then(inbox.close),
   };
 }

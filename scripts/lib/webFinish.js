@@ -25,8 +25,6 @@ async function writeServiceWorker(folder) {
   const { warnings } = await generateSW({
     globDirectory: folder,
     globPatterns: ["**/*"],
-    // The default leaves out node_modules, under which Expo files the icon font.
-    globIgnores: [],
     swDest: path.join(folder, "sw.js"),
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     maximumFileSizeToCacheInBytes: 20 * 2 ** 20,
