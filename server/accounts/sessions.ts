@@ -1,0 +1,62 @@
+import { randomBytes } from "node:crypto";
+import { eq } from "drizzle-orm";
+
+import type { Context } from "../context";
+import { toIso } from "../db/columns";
+import type { Db } from "../db/db";
+import { given, prepared } from "../db/prepared";
+import { sha256 } from "./hash";
+import { sessions, users } from "./tables";
+import type { Locale } from "@lobbycall/domain/schemas/user";
+import { DAY, HOUR } from "@lobbycall/domain/time/dates";
+
+/** A session's last use is written down this rarely, so that reading a tour costs no write. */
+const USE_NOTED_EVERY_MS = HOUR;
+/** Ninety days from the last use, which may be that much later than the one written down. */
+export const SESSION_IDLE_MS = 90 * DAY + USE_NOTED_EVERY_MS;
+
+export type Caller = {
+  userId: string;
+  sessionId: string;
+  email: string;
+  displayName: string | null;
+  locale: Locale;
+};
+
+/** Returns the token. Only its hash is kept. */
+export async function openSession(db: Db, userId: string, now: number): Promise<string> {
+  const token = randomBytes(32).toString("base64url");
+  await db.insert(sessions).values({ tokenHash: sha256(token), userId, lastUsedAt: toIso(now) });
+  return token;
+}
+
+const sessionByToken = prepared("session_by_token", (db) =>
+  db
+    .select({
+      userId: sessions.userId,
+      sessionId: sessions.id,
+      lastUsedAt: sessions.lastUsedAt,
+      email: users.email,
+      displayName: users.displayName,
+      locale: users.locale,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(eq(sessions.tokenHash, given("tokenHash"))),
+);
+
+/** One look-up by index. Nothing is cached, so signing out takes effect on every server at once. */
+export async function findCaller({ db, now }: Context, token: string): Promise<Caller | null> {
+  const [found] = await sessionByToken(db, { tokenHash: sha256(token) });
+  if (!found) return null;
+  const { lastUsedAt, ...caller } = found;
+  const idleMs = now() - Date.parse(lastUsedAt);
+  if (idleMs >= SESSION_IDLE_MS) return null;
+  if (idleMs >= USE_NOTED_EVERY_MS) {
+    await db
+      .update(sessions)
+      .set({ lastUsedAt: toIso(now()) })
+      .where(eq(sessions.id, caller.sessionId));
+  }
+  return caller;
+}

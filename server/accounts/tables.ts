@@ -1,0 +1,43 @@
+import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { instant } from "../db/columns";
+import type { Locale } from "@lobbycall/domain/schemas/user";
+
+export const users = pgTable("users", {
+  id: uuid().primaryKey().defaultRandom(),
+  email: text().notNull().unique("users_email"),
+  displayName: text(),
+  locale: text().$type<Locale>().notNull(),
+  urgentMailOn: boolean().notNull().default(true),
+  appleSubject: text().unique("users_apple_subject"),
+  createdAt: instant().notNull(),
+});
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    tokenHash: text().notNull().unique("sessions_token"),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    lastUsedAt: instant().notNull(),
+  },
+  (table) => [index("sessions_user").on(table.userId)],
+);
+
+/** An address has one code at a time: a new one replaces it. */
+export const signInCodes = pgTable("sign_in_codes", {
+  email: text().primaryKey(),
+  codeHash: text().notNull(),
+  /** The language that it was asked for in, which a new account starts with. */
+  locale: text().$type<Locale>().notNull(),
+  tries: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+export const allowances = pgTable("allowances", {
+  key: text().primaryKey(),
+  spent: integer().notNull(),
+  renewsAt: instant().notNull(),
+});

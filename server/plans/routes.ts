@@ -1,0 +1,25 @@
+import * as z from "zod";
+
+import { findOrCreateUser } from "../accounts/users";
+import type { Routes } from "../http/routes";
+import { grantPlan } from "./entitlements";
+import { emailInput } from "@lobbycall/domain/schemas/fields";
+import { entitlementSchema, grantInput } from "@lobbycall/domain/schemas/user";
+
+export const planRoutes: Routes = async (app, { db, now }) => {
+  app.put(
+    "/admin/entitlements",
+    {
+      config: { access: "admin" },
+      schema: {
+        summary: "Grant a plan, also to someone who has yet to sign in",
+        body: grantInput.extend({ email: emailInput }),
+        response: { 200: z.object({ entitlement: entitlementSchema }) },
+      },
+    },
+    async ({ body: { email, ...grant } }) => {
+      const user = await findOrCreateUser(db, { email, locale: "en" }, now());
+      return { entitlement: await grantPlan(db, user.id, grant, now()) };
+    },
+  );
+};

@@ -1,0 +1,19 @@
+import { eq, sql } from "drizzle-orm";
+
+import type { Db } from "../db/db";
+import { tours } from "../tours/tables";
+import { readEntitlement } from "./entitlements";
+import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
+
+/**
+ * Refuses unless one more tour may become the owner's and active. Call it in the transaction that makes it so:
+ * simultaneous claims for one owner then wait for each other.
+ */
+export async function claimTourSlot(tx: Db, ownerId: string, now: number): Promise<void> {
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`tour-slot:${ownerId}`}, 0))`);
+  const owned = await tx
+    .select({ ownerId: tours.ownerId, status: tours.status })
+    .from(tours)
+    .where(eq(tours.ownerId, ownerId));
+  requireTourSlot(await readEntitlement(tx, ownerId, now), countedTours(owned, ownerId), now);
+}
