@@ -1,4 +1,5 @@
 import type { TourEvent } from "../schemas/event";
+import type { Leg } from "../schemas/leg";
 import { endInstant, startInstant } from "../time/eventTimes";
 
 /** An event that has a time, with its start and end as instants. */
@@ -26,4 +27,12 @@ const placeInDay = (event: Listed) => startInstant(event) ?? Number.MAX_SAFE_INT
 /** The order of any list of events: by day, then by instant with the untimed last, then by id. */
 export function compareEvents(a: Listed, b: Listed): number {
   return compareText(a.date, b.date) || placeInDay(a) - placeInDay(b) || compareText(a.id, b.id);
+}
+
+type Dated = Pick<Leg, "startDate" | "endDate" | "sortIndex">;
+
+export function compareLegs(a: Dated, b: Dated): number {
+  return (
+    compareText(a.startDate, b.startDate) || compareText(a.endDate, b.endDate) || a.sortIndex - b.sortIndex
+  );
 }

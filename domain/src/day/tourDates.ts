@@ -1,6 +1,6 @@
 import type { Scope } from "./day";
 import type { Itinerary } from "./itinerary";
-import { compareText } from "./order";
+import { compareLegs } from "./order";
 
 /** The dates that have something on them, in order. */
 export function busyDates({ listed, ending, isMine }: Itinerary, scope: Scope): string[] {
@@ -19,9 +19,7 @@ export function citiesOf({ legs, listed }: Itinerary, date: string): string[] {
   const legIds = new Set(listed.get(date)?.map((event) => event.legId));
   const cities = legs
     .filter((leg) => (leg.startDate <= date && date <= leg.endDate) || legIds.has(leg.id))
-    .sort(
-      (a, b) => compareText(a.startDate + a.endDate, b.startDate + b.endDate) || a.sortIndex - b.sortIndex,
-    )
+    .sort(compareLegs)
     .map((leg) => leg.city);
   return [...new Set(cities)];
 }
