@@ -1,0 +1,29 @@
+import { authApi, meApi, serverApi } from "./accounts";
+import { invitesApi, locationsApi, membersApi } from "./crew";
+import { documentsApi } from "./documents";
+import { flightsApi } from "./flights";
+import { createHttp, type HttpOptions } from "./http";
+import { changesApi, eventsApi, legsApi, toursApi } from "./tours";
+
+export function createHttpBackend(options: HttpOptions) {
+  const http = createHttp(options);
+  return {
+    server: serverApi(http),
+    auth: authApi(http),
+    me: meApi(http),
+    tours: toursApi(http),
+    legs: legsApi(http),
+    events: eventsApi(http),
+    changes: changesApi(http),
+    invites: invitesApi(http),
+    members: membersApi(http),
+    locations: locationsApi(http),
+    documents: documentsApi(http),
+    flights: flightsApi(http),
+  };
+}
+
+/** Every call rejects with a `Refusal` when our server says no, and with `Unreachable` when it says nothing. */
+export type Backend = ReturnType<typeof createHttpBackend>;
+
+export type CreateBackend = (options: HttpOptions) => Backend;

@@ -1,0 +1,46 @@
+import { locationShareSchema, type Position, type ShareInput } from "@lobbycall/domain/schemas/location";
+import { type InviteInput, inviteSchema, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
+import * as z from "zod";
+
+import { MAIL_TIMEOUT_MS } from "./accounts";
+import type { Http } from "./http";
+import { path } from "./path";
+
+const inviteList = z.object({ invites: z.array(inviteSchema) }).transform(({ invites }) => invites);
+const newCode = z.object({ inviteCode: z.string() }).transform(({ inviteCode }) => inviteCode);
+const joinedTour = z.object({ tourId: z.string() }).transform(({ tourId }) => tourId);
+const oneMember = z.object({ member: memberSchema }).transform(({ member }) => member);
+const shareList = z
+  .object({ locations: z.array(locationShareSchema) })
+  .transform(({ locations }) => locations);
+
+export const invitesApi = (http: Http) => ({
+  list: (tourId: string) => http.json(inviteList, { url: path`/tours/${tourId}/invites` }),
+  create: (tourId: string, data: InviteInput) =>
+    http.json(newCode, {
+      method: "POST",
+      url: path`/tours/${tourId}/invites`,
+      data,
+      timeout: MAIL_TIMEOUT_MS,
+    }),
+  revoke: (tourId: string, id: string) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/invites/${id}` }),
+  accept: (inviteCode: string) =>
+    http.json(joinedTour, { method: "POST", url: "/invites/accept", data: { inviteCode } }),
+});
+
+export const membersApi = (http: Http) => ({
+  setRole: (tourId: string, userId: string, role: Role) =>
+    http.json(oneMember, { method: "PATCH", url: path`/tours/${tourId}/members/${userId}`, data: { role } }),
+  remove: (tourId: string, userId: string) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/members/${userId}` }),
+});
+
+export const locationsApi = (http: Http) => ({
+  list: (tourId: string) => http.json(shareList, { url: path`/tours/${tourId}/locations` }),
+  start: (tourId: string, data: ShareInput) =>
+    http.empty({ method: "PUT", url: path`/tours/${tourId}/location`, data }),
+  move: (tourId: string, data: Position) =>
+    http.empty({ method: "PATCH", url: path`/tours/${tourId}/location`, data }),
+  stop: (tourId: string) => http.empty({ method: "DELETE", url: path`/tours/${tourId}/location` }),
+});

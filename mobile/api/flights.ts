@@ -1,0 +1,14 @@
+import { type FlightReport, flightStatusSchema } from "@lobbycall/domain/schemas/flight";
+import * as z from "zod";
+
+import type { Http } from "./http";
+import { path } from "./path";
+
+const oneFlight = z.object({ flight: flightStatusSchema }).transform(({ flight }) => flight);
+
+export const flightsApi = (http: Http) => ({
+  read: (tourId: string, { flightNumber, date }: Pick<FlightReport, "flightNumber" | "date">) =>
+    http.json(oneFlight, { url: path`/flights/${flightNumber}/${date}`, params: { tourId } }),
+  report: (tourId: string, data: FlightReport) =>
+    http.empty({ method: "PUT", url: path`/tours/${tourId}/flights`, data }),
+});

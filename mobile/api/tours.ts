@@ -1,0 +1,66 @@
+import { changesPageSchema, type ChangesQuery } from "@lobbycall/domain/schemas/change";
+import { conflictSchema } from "@lobbycall/domain/schemas/edit";
+import { type EventEdit, eventSchema } from "@lobbycall/domain/schemas/event";
+import { type LegEdit, legSchema } from "@lobbycall/domain/schemas/leg";
+import {
+  listedTourSchema,
+  type TourEdit,
+  type TourFields,
+  tourSchema,
+  type TourStatus,
+} from "@lobbycall/domain/schemas/tour";
+import { tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
+import * as z from "zod";
+
+import { ANSWER_TIMEOUT_MS, type Http } from "./http";
+import { path } from "./path";
+
+/** A whole tour can be megabytes, on a slow connection. */
+const READ_TIMEOUT_MS = 60_000;
+
+const conflicts = z.array(conflictSchema);
+const oneTour = z.object({ tour: tourSchema }).transform(({ tour }) => tour);
+const tourList = z.object({ tours: z.array(listedTourSchema) }).transform(({ tours }) => tours);
+const editedTour = z.object({ tour: tourSchema, conflicts });
+const editedLeg = z.object({ leg: legSchema, conflicts });
+const editedEvent = z.object({ event: eventSchema, conflicts });
+
+type ReadOptions = { since?: string; wait?: number; signal?: AbortSignal };
+
+export const toursApi = (http: Http) => ({
+  list: () => http.json(tourList, { url: "/tours" }),
+  create: (data: TourFields) => http.json(oneTour, { method: "POST", url: "/tours", data }),
+  read: (tourId: string, { since, wait, signal }: ReadOptions = {}) =>
+    http.json(tourReadSchema, {
+      url: path`/tours/${tourId}`,
+      params: { since, wait },
+      timeout: wait ? wait * 1000 + ANSWER_TIMEOUT_MS : READ_TIMEOUT_MS,
+      signal,
+    }),
+  edit: (tourId: string, data: TourEdit) =>
+    http.json(editedTour, { method: "PUT", url: path`/tours/${tourId}`, data }),
+  setStatus: (tourId: string, status: TourStatus) =>
+    http.json(oneTour, { method: "PATCH", url: path`/tours/${tourId}`, data: { status } }),
+  delete: (tourId: string) => http.empty({ method: "DELETE", url: path`/tours/${tourId}` }),
+});
+
+export const legsApi = (http: Http) => ({
+  edit: (tourId: string, id: string, data: LegEdit) =>
+    http.json(editedLeg, { method: "PUT", url: path`/tours/${tourId}/legs/${id}`, data }),
+  delete: (tourId: string, id: string) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/legs/${id}` }),
+});
+
+export const eventsApi = (http: Http) => ({
+  edit: (tourId: string, id: string, data: EventEdit) =>
+    http.json(editedEvent, { method: "PUT", url: path`/tours/${tourId}/events/${id}`, data }),
+  delete: (tourId: string, id: string) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/events/${id}` }),
+});
+
+export const changesApi = (http: Http) => ({
+  list: (tourId: string, params: ChangesQuery = {}) =>
+    http.json(changesPageSchema, { url: path`/tours/${tourId}/changes`, params }),
+  markSeen: (tourId: string, changedAt: string) =>
+    http.empty({ method: "PUT", url: path`/tours/${tourId}/changes/seen`, data: { changedAt } }),
+});

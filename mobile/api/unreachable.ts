@@ -1,0 +1,13 @@
+import type { RefusalCode } from "@lobbycall/domain/refusal";
+
+/** Our server did not answer: no network, a time-out, a 5xx, or someone else's page in its place. */
+export class Unreachable extends Error {
+  /** The code of our own 5xx, which says what is down. */
+  readonly code: RefusalCode | "offline";
+
+  constructor(code: RefusalCode | "offline" = "offline") {
+    super("The server did not answer.");
+    this.name = "Unreachable";
+    this.code = code;
+  }
+}

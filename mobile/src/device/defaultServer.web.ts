@@ -1,0 +1,1 @@
+export const defaultServerUrl: string = location.origin;

@@ -1,0 +1,7 @@
+import type { Tabs } from "./deviceTypes";
+
+export const onlyTab: Tabs = {
+  exclusively: (task) => task(),
+  announce() {},
+  onAnnouncement: () => () => {},
+};

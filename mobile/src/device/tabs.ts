@@ -1,0 +1,1 @@
+export { onlyTab as tabs } from "./onlyTab";

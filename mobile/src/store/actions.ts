@@ -1,0 +1,52 @@
+import type { TourFields, TourStatus } from "@lobbycall/domain/schemas/tour";
+import type { AppleSessionInput, Locale, ProfileInput } from "@lobbycall/domain/schemas/user";
+
+import type { EmailCode } from "../../api/accounts";
+import type { Draft } from "../sync/drafts";
+import type { Preferences } from "./preferences";
+
+/** All but `signOut` and `browseSaved` need the server, and reject as the `Backend` does. */
+export type SessionActions = {
+  /** Checks that a Lobbycall server answers there, and makes it the one to sign in to. Signs out of another. */
+  chooseServer(serverUrl: string): Promise<void>;
+  signInWithCode(input: EmailCode): Promise<void>;
+  signInWithApple(input: AppleSessionInput): Promise<void>;
+  /** Wipes the device, unsent edits included: warn of `queue` first. */
+  signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
+  updateProfile(profile: ProfileInput): Promise<void>;
+  browseSaved(browsing: boolean): void;
+};
+
+/** All but `chooseTour` and `refresh` need the server, and reject as the `Backend` does. */
+export type TourActions = {
+  /** Resolves to the id of the tour, which becomes the current one. */
+  createTour(fields: TourFields): Promise<string>;
+  /** Resolves to the id of the tour, which becomes the current one. */
+  joinTour(inviteCode: string): Promise<string>;
+  setTourStatus(tourId: string, status: TourStatus): Promise<void>;
+  deleteTour(tourId: string): Promise<void>;
+  leaveTour(tourId: string): Promise<void>;
+  chooseTour(tourId: string): void;
+  /** Catches up with the server now. Resolves when that is done or has failed: see `online`. */
+  refresh(): Promise<void>;
+};
+
+/** These work offline. */
+export type EditActions = {
+  newId(): string;
+  /** Resolves once the edits are stored on the device, all or none. Rejects with `StorageFull`. */
+  save(tourId: string, drafts: Draft[]): Promise<void>;
+  markSeen(tourId: string, changedAt: string): Promise<void>;
+  /** Choosing the side that was not kept saves it as a new edit. */
+  resolveConflict(noticeId: string, side: "yours" | "theirs"): Promise<void>;
+  dismissRefused(editId: string): Promise<void>;
+};
+
+export type PreferenceActions = {
+  /** Works signed out and offline, and reaches the server when it can. */
+  setLocale(locale: Locale): void;
+  setPreference<Name extends keyof Preferences>(name: Name, value: Preferences[Name]): void;
+};
+
+export type Actions = SessionActions & TourActions & EditActions & PreferenceActions;

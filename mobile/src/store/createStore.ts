@@ -1,0 +1,47 @@
+import type { AppStore } from "./appStore";
+import { type Core, createCore, type Device } from "./core";
+import { createEditActions } from "./editActions";
+import { createSession, type Session } from "./session";
+import { createSessionActions } from "./sessionActions";
+import { createTourActions } from "./tourActions";
+
+export function storeOver(core: Core, session: Session): Omit<AppStore, "start"> {
+  const { getState, getInitialState, subscribe, device, listeners } = core;
+  return {
+    getState,
+    getInitialState,
+    subscribe,
+    now: device.now,
+    onWipe: listeners.wipe.add,
+    onChanges: listeners.changes.add,
+    actions: {
+      ...createSessionActions(core, session),
+      ...createTourActions(core, session),
+      ...createEditActions(core, session),
+      setPreference: session.preferences.set,
+      setLocale(locale) {
+        session.preferences.set("localeUnsent", true);
+        session.preferences.set("locale", locale);
+        session.open.sync?.wake();
+      },
+    },
+  };
+}
+
+export function createStore(device: Device): AppStore {
+  const core = createCore(device);
+  const session = createSession(core);
+  const { open } = session;
+  return {
+    ...storeOver(core, session),
+    start() {
+      const stops = [
+        session.start(),
+        device.tabs.onAnnouncement(() => void session.load()),
+        device.onNetworkChange(() => void open.sync?.refresh()),
+        device.onVisibilityChange((isVisible) => (isVisible ? void open.sync?.refresh() : open.sync?.wake())),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { onNetworkChange } from "../device/connectivity";
+import { defaultServerUrl } from "../device/defaultServer";
+import { isForeground, onForegroundChange } from "../device/foreground";
+import { newId } from "../device/newId";
+import { secret } from "../device/secret";
+import { storage } from "../device/storage";
+import { tabs } from "../device/tabs";
+import { createBackend } from "../services/backend";
+import type { AppStore } from "./appStore";
+import { createStore } from "./createStore";
+
+export function createDeviceStore(): AppStore {
+  return createStore({
+    createBackend,
+    defaultServerUrl,
+    storage,
+    secret,
+    tabs,
+    now: () => Date.now(),
+    newId,
+    isVisible: isForeground,
+    onVisibilityChange: onForegroundChange,
+    onNetworkChange,
+  });
+}

@@ -1,0 +1,72 @@
+import type { Locale } from "@lobbycall/domain/schemas/user";
+import * as z from "zod";
+
+import type { DeviceStorage } from "../device/deviceTypes";
+import { keepIfEqual } from "../sync/records";
+import { folderOf, storedFormat } from "../sync/stored";
+import type { Core } from "./core";
+import { DEVICE_PREFERENCES, type Preferences, preferencesSchema } from "./preferences";
+
+type Name = keyof Preferences;
+type Holder = Core & { storage: DeviceStorage };
+
+const format = storedFormat(1, z.unknown());
+const folderIn = ({ storage }: Holder) => folderOf(storage, "preferences");
+const isOfDevice = (name: Name) => (DEVICE_PREFERENCES as readonly Name[]).includes(name);
+const USER_PREFERENCES = preferencesSchema.keyof().options.filter((name) => !isOfDevice(name));
+
+export type PreferenceKeeper = ReturnType<typeof createPreferenceKeeper>;
+
+/** Stores each preference under its own key: the user's with their account, the others with the device. */
+export function createPreferenceKeeper(core: Core, getAccount: () => Holder | null) {
+  const ofDevice = { ...core, storage: core.device.storage };
+  /** Set here, and not yet stored. Loading what another tab wrote must not undo these. */
+  const unstored: Partial<Preferences>[] = [];
+
+  function show(values: Partial<Preferences>): void {
+    const { preferences } = core.getState();
+    const changed = Object.entries(values).filter(([name, value]) => {
+      const known = preferences[name as Name];
+      return keepIfEqual(known, value) !== known;
+    });
+    if (changed.length > 0) core.update({ preferences: { ...preferences, ...Object.fromEntries(changed) } });
+  }
+
+  const load = (holder: Holder, names: readonly Name[]) =>
+    holder.inTurn(async () => {
+      const texts = await folderIn(holder).read([...names]);
+      const values = names.map((name, index) => [
+        name,
+        preferencesSchema.shape[name].parse(format.decode(texts[index])),
+      ]);
+      if (holder === ofDevice || holder === getAccount())
+        show(Object.assign(Object.fromEntries(values), ...unstored));
+    });
+
+  /** With a full storage, the choice lasts until the app restarts. */
+  function set<N extends Name>(name: N, value: Preferences[N]): void {
+    const holder = isOfDevice(name) ? ofDevice : getAccount();
+    if (!holder || core.getState().preferences[name] === value) return;
+    const choice = { [name]: value };
+    unstored.push(choice);
+    show(choice);
+    const stored = holder.inTurn(() => folderIn(holder).write([[name, format.encode(value)]]));
+    void Promise.allSettled([stored.then(core.device.tabs.announce)]).then(() =>
+      unstored.splice(unstored.indexOf(choice), 1),
+    );
+  }
+
+  return {
+    set,
+    loadDevices: () => load(ofDevice, DEVICE_PREFERENCES),
+    loadUsers: (account: Holder) => load(account, USER_PREFERENCES),
+
+    /** The account's language applies, unless one was chosen here that the server has yet to hear of. */
+    hearLocale(locale: Locale): void {
+      const { preferences } = core.getState();
+      if (preferences.localeUnsent && preferences.locale !== locale) return;
+      set("locale", locale);
+      set("localeUnsent", false);
+    },
+  };
+}

@@ -1,0 +1,32 @@
+import { localeSchema } from "@lobbycall/domain/schemas/user";
+import * as z from "zod";
+
+const appByCountry = z.record(z.string(), z.string()).catch({});
+
+/** Each falls back to its default when it is missing or unreadable. */
+export const preferencesSchema = z.object({
+  /** Null: the device's language. */
+  locale: localeSchema.nullable().catch(null),
+  /** Whether the server has yet to hear of the chosen language. */
+  localeUnsent: z.boolean().catch(false),
+  /** The server to sign in to. Null: the one that this build names. */
+  serverUrl: z.string().nullable().catch(null),
+  /** From a link that was opened while signed out. */
+  pendingInviteCode: z.string().nullable().catch(null),
+  lastOpenedTourId: z.string().nullable().catch(null),
+  notifyOnDevice: z.boolean().catch(false),
+  /** Null: not offered yet. */
+  keepNextDaysSaved: z.boolean().nullable().catch(null),
+  practiceOffered: z.boolean().catch(false),
+  mapsApps: appByCountry,
+  taxiApps: appByCountry,
+  /** By document id. */
+  viewerPages: z.record(z.string(), z.number()).catch({}),
+  locationShare: z.object({ tourId: z.string(), expiresAt: z.string().nullable() }).nullable().catch(null),
+});
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
+
+/** These say nothing of a user, and are needed to sign in, so they outlast signing out. */
+export const DEVICE_PREFERENCES = ["locale", "localeUnsent", "serverUrl", "pendingInviteCode"] as const;

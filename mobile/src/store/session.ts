@@ -1,0 +1,177 @@
+import { pick } from "@lobbycall/domain/edits/merge";
+import { type Me, meSchema } from "@lobbycall/domain/schemas/user";
+import pLimit from "p-limit";
+import * as z from "zod";
+
+import type { Connection } from "../../api/http";
+import { createCopies } from "../sync/copies";
+import type { Replica } from "../sync/exchange";
+import { createOutbox } from "../sync/outbox";
+import { keepIfEqual } from "../sync/records";
+import { storedFormat } from "../sync/stored";
+import { startSync, type Sync } from "../sync/syncLoop";
+import { openAccount, type Owner, wipeAccounts } from "./account";
+import { type Core, NOBODY } from "./core";
+import { createPreferenceKeeper } from "./preferenceKeeper";
+import { DEFAULT_PREFERENCES, DEVICE_PREFERENCES } from "./preferences";
+
+/** A null token is a session that has expired. */
+type StoredSession = Connection & { me: Me };
+
+const format = storedFormat(
+  1,
+  z.object({ serverUrl: z.string(), token: z.string().nullable(), me: meSchema }),
+);
+
+/** The keychain is for short texts, so it goes without the seen marks, which each tour's copy holds too. */
+const encode = ({ serverUrl, token, me }: StoredSession) =>
+  format.encode({ serverUrl, token, me: { ...me, user: { ...me.user, lastChangesSeenAt: {} } } });
+
+export function openReplica(core: Core, owner: Owner): Replica {
+  const account = openAccount(core, owner);
+  const outbox = createOutbox(account);
+  return { ...account, outbox, copies: createCopies(account, outbox) };
+}
+
+export type Session = ReturnType<typeof createSession>;
+
+/** Decides whose data the device holds, and runs the sync while their token lasts. */
+export function createSession(core: Core) {
+  const { device, getState, update, inTurn } = core;
+  const open: { replica: Replica | null; sync: Sync | null } = { replica: null, sync: null };
+  const preferences = createPreferenceKeeper(core, () => open.replica);
+  const oneAtATime = pLimit(1);
+  let isRunning = false;
+
+  const readStored = async () => format.decode(await device.secret.read().catch(() => null));
+
+  /** Amends the stored session, unless another tab has ended or replaced it. */
+  function amendStored(token: string | null, changes: Partial<StoredSession>): void {
+    const amended = inTurn(async () => {
+      const stored = await readStored();
+      if (stored?.token !== token || encode(stored) === encode({ ...stored, ...changes })) return;
+      await device.secret.write(encode({ ...stored, ...changes }));
+      device.tabs.announce();
+    });
+    // If that fails, the server says the same again after the next launch.
+    amended.catch(() => {});
+  }
+
+  function stopSync(): void {
+    open.sync?.stop();
+    open.sync = null;
+  }
+
+  function backendFor(connection: Connection, signal?: AbortSignal) {
+    function onUnauthorized(): void {
+      if (getState().connection.token !== connection.token) return;
+      stopSync();
+      update({ session: "expired", online: false, ...connectedTo({ ...connection, token: null }) });
+      amendStored(connection.token, { token: null });
+    }
+    return device.createBackend({ ...connection, signal, onUnauthorized });
+  }
+
+  function connectedTo({ serverUrl, token }: Connection) {
+    const connection = keepIfEqual(getState().connection, { serverUrl, token });
+    return connection === getState().connection ? {} : { connection, backend: backendFor(connection) };
+  }
+
+  function acceptMe(me: Me): void {
+    if (open.replica?.userId !== me.user.id) return;
+    preferences.hearLocale(me.user.locale);
+    if (keepIfEqual(getState().me, me) === getState().me) return;
+    update({ me });
+    amendStored(getState().connection.token, { me });
+  }
+
+  function showSignedOut(): void {
+    stopSync();
+    open.replica?.close();
+    open.replica = null;
+    const kept = pick(getState().preferences, DEVICE_PREFERENCES);
+    const connection = { serverUrl: kept.serverUrl ?? device.defaultServerUrl, token: null };
+    update({ ...NOBODY, ...connectedTo(connection), preferences: { ...DEFAULT_PREFERENCES, ...kept } });
+  }
+
+  async function enter({ serverUrl, token, me }: StoredSession): Promise<void> {
+    const owner = { serverUrl, userId: me.user.id };
+    const toursThatAre = (status: string) =>
+      getState().listed?.filter((tour) => tour.status === status) ?? [];
+    const isOpen = open.replica?.userId === owner.userId && open.replica.serverUrl === serverUrl;
+    if (!isOpen) showSignedOut();
+    const replica = (open.replica ??= openReplica(core, owner));
+
+    // Whatever part cannot be read, the others still open.
+    await Promise.allSettled([
+      preferences.loadUsers(replica),
+      replica.outbox.load(),
+      isOpen || replica.copies.loadList().then(() => replica.copies.load(toursThatAre("active"))),
+    ]);
+    if (!isOpen || token !== getState().connection.token) {
+      stopSync();
+      const session = token ? "signedIn" : "expired";
+      update({
+        hydrated: true,
+        session,
+        browsingSaved: false,
+        online: !!token,
+        me,
+        ...connectedTo({ serverUrl, token }),
+      });
+    }
+    if (!isOpen) await replica.copies.load(toursThatAre("archived"));
+
+    const { connection } = getState();
+    open.sync?.wake();
+    if (!connection.token || !isRunning) return;
+    open.sync ??= startSync(replica, { connect: (signal) => backendFor(connection, signal), acceptMe });
+  }
+
+  /** Takes up what is stored: on launch, and after another tab has written. */
+  const load = () =>
+    oneAtATime(async () => {
+      await Promise.allSettled([preferences.loadDevices()]);
+      const stored = await readStored();
+      if (open.replica && open.replica.userId !== stored?.me.user.id) await core.listeners.wipe.tell(null);
+      if (stored) return enter(stored);
+      showSignedOut();
+      update({ hydrated: true });
+    });
+
+  return {
+    open,
+    preferences,
+    acceptMe,
+    load,
+
+    start(): () => void {
+      isRunning = true;
+      void load();
+      return () => {
+        isRunning = false;
+        stopSync();
+      };
+    },
+
+    begin: (session: StoredSession) =>
+      oneAtATime(async () => {
+        const owner = { serverUrl: session.serverUrl, userId: session.me.user.id };
+        if (open.replica?.userId !== owner.userId || open.replica.serverUrl !== owner.serverUrl)
+          showSignedOut();
+        await wipeAccounts(core, owner);
+        await inTurn(() => device.secret.write(encode(session)));
+        preferences.hearLocale(session.me.user.locale);
+        await enter(session);
+        device.tabs.announce();
+      }),
+
+    /** The token goes last: a wipe that is cut short leaves someone signed in, who will sign out again. */
+    end: () =>
+      oneAtATime(async () => {
+        showSignedOut();
+        await wipeAccounts(core).finally(() => inTurn(device.secret.remove));
+        device.tabs.announce();
+      }),
+  };
+}

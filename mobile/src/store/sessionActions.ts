@@ -1,0 +1,47 @@
+import { entitlementOf, NO_HOLDINGS } from "@lobbycall/domain/plans/grants";
+import type { Session as NewSession } from "@lobbycall/domain/schemas/user";
+
+import type { Backend } from "../../api/backend";
+import type { SessionActions } from "./actions";
+import type { Core } from "./core";
+import type { Session } from "./session";
+
+export function createSessionActions({ device, getState, update }: Core, session: Session): SessionActions {
+  async function signIn(ask: (backend: Backend) => Promise<NewSession>): Promise<void> {
+    const { backend, connection } = getState();
+    const { token, user } = await ask(backend);
+    // The code is used up, so nothing more may fail now. The real plan comes with the list of tours.
+    const entitlement = entitlementOf(user.id, NO_HOLDINGS, device.now());
+    await session.begin({ serverUrl: connection.serverUrl, token, me: { user, entitlement } });
+  }
+
+  async function signOut(): Promise<void> {
+    const { backend, connection } = getState();
+    // Signing out works offline too. The token is then forgotten here, and lapses on the server.
+    await Promise.all([session.end(), connection.token && backend.auth.signOut().catch(() => {})]);
+  }
+
+  return {
+    async chooseServer(serverUrl) {
+      await device.createBackend({ serverUrl, token: null }).server.info();
+      if (serverUrl === getState().connection.serverUrl) return;
+      session.preferences.set("serverUrl", serverUrl);
+      await (getState().me ? signOut() : session.load());
+    },
+    signInWithCode: (input) => signIn(({ auth }) => auth.signInWithCode(input)),
+    signInWithApple: (input) => signIn(({ auth }) => auth.signInWithApple(input)),
+    signOut,
+    async deleteAccount() {
+      await getState().backend.me.delete();
+      await session.end();
+    },
+    async updateProfile(profile) {
+      const me = await getState().backend.me.update(profile);
+      if (profile.locale) session.preferences.set("localeUnsent", false);
+      session.acceptMe(me);
+      // An answer that is still on its way holds the old profile.
+      void session.open.sync?.refresh();
+    },
+    browseSaved: (browsingSaved) => update({ browsingSaved }),
+  };
+}

@@ -1,0 +1,45 @@
+import type { Tour } from "@lobbycall/domain/schemas/tour";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import type { Me } from "@lobbycall/domain/schemas/user";
+
+import type { Backend } from "../../api/backend";
+import type { Connection } from "../../api/http";
+import type { ConflictNotice, OutboxItem, QueuedEdit, RefusedEdit } from "../sync/outboxItems";
+import type { Preferences } from "./preferences";
+
+/** What the server has said, and what it has yet to hear. Screens read the two together, as a `View`. */
+export type Sources = {
+  listed: Tour[] | null;
+  confirmed: Record<string, TourCopy>;
+  outbox: OutboxItem[];
+};
+
+export type View = {
+  tours: Tour[];
+  /** False until the list was first fetched: an empty `tours` then means "not known", not "none". */
+  toursKnown: boolean;
+  /** By tour id, with unsent edits laid over them. A listed tour has none until it is fetched. */
+  copies: Record<string, TourCopy>;
+  queue: QueuedEdit[];
+  /** The edits that were set aside. */
+  refused: RefusedEdit[];
+  conflicts: ConflictNotice[];
+};
+
+export type AppState = View & {
+  hydrated: boolean;
+  /** An expired session keeps its user's itinerary and edits until someone else signs in. */
+  session: "signedOut" | "signedIn" | "expired";
+  /** Whether someone whose session expired chose to go on to the saved itinerary. */
+  browsingSaved: boolean;
+  connection: Connection;
+  backend: Backend;
+  me: Me | null;
+  /** Whether our server answered when it was last asked. */
+  online: boolean;
+  /** When each tour's copy was last known to be current, by the device's clock. */
+  updatedAt: Record<string, number>;
+  /** Chosen by hand, created or joined since the app started. */
+  chosenTourId: string | null;
+  preferences: Preferences;
+};

@@ -1,0 +1,55 @@
+import type { Tour } from "@lobbycall/domain/schemas/tour";
+
+import type { TourActions } from "./actions";
+import type { Core } from "./core";
+import type { Session } from "./session";
+
+export function createTourActions({ getState, update }: Core, { open, preferences }: Session): TourActions {
+  const refresh = async () => open.sync?.refresh();
+
+  function chooseTour(tourId: string): void {
+    update({ chosenTourId: tourId });
+    preferences.set("lastOpenedTourId", tourId);
+    open.sync?.wake();
+  }
+
+  /** Shows what the server has just done, even if the connection drops before the list is fetched again. */
+  async function relist(change: (tours: Tour[]) => Tour[]): Promise<void> {
+    await Promise.all([open.replica?.copies.setList(change(getState().listed ?? [])), refresh()]);
+  }
+
+  const unlist = (tourId: string) => relist((tours) => tours.filter(({ id }) => id !== tourId));
+
+  return {
+    async createTour(fields) {
+      const tour = await getState().backend.tours.create(fields);
+      chooseTour(tour.id);
+      await relist((tours) => [...tours.filter(({ id }) => id !== tour.id), tour]);
+      return tour.id;
+    },
+    async joinTour(inviteCode) {
+      const tourId = await getState().backend.invites.accept(inviteCode);
+      chooseTour(tourId);
+      await refresh();
+      return tourId;
+    },
+    async setTourStatus(tourId, status) {
+      // An archived tour would refuse the edits that are still on their way.
+      if (getState().queue.length > 0) await refresh();
+      await getState().backend.tours.setStatus(tourId, status);
+      if (status === "archived" && getState().chosenTourId === tourId) update({ chosenTourId: null });
+      await refresh();
+    },
+    async deleteTour(tourId) {
+      await getState().backend.tours.delete(tourId);
+      await unlist(tourId);
+    },
+    async leaveTour(tourId) {
+      const { backend, me } = getState();
+      if (me) await backend.members.remove(tourId, me.user.id);
+      await unlist(tourId);
+    },
+    chooseTour,
+    refresh,
+  };
+}

@@ -1,0 +1,35 @@
+import { isEdit, isLaidOver, itemsThatAre } from "../sync/outboxItems";
+import { overlaid } from "../sync/overlay";
+import { keepIfSame } from "../sync/records";
+import type { Sources, View } from "./state";
+
+export const EMPTY_VIEW: View = {
+  tours: [],
+  toursKnown: false,
+  copies: {},
+  queue: [],
+  refused: [],
+  conflicts: [],
+};
+
+/** What screens show of these sources, sharing all that it can with what they show now. */
+export function viewOf({ listed, confirmed, outbox }: Sources, userId: string, shown: View): View {
+  const pending = outbox.filter(isLaidOver);
+  const copies = Object.fromEntries(
+    Object.entries(confirmed).map(([id, copy]) => {
+      const items = pending.filter(({ tourId }) => tourId === id);
+      return [id, overlaid(copy, items, userId, shown.copies[id])];
+    }),
+  );
+  return {
+    tours: keepIfSame(
+      shown.tours,
+      (listed ?? []).map((tour) => copies[tour.id]?.tour ?? tour),
+    ),
+    toursKnown: listed !== null,
+    copies: keepIfSame(shown.copies, copies),
+    queue: keepIfSame(shown.queue, itemsThatAre("waiting", outbox).filter(isEdit)),
+    refused: keepIfSame(shown.refused, itemsThatAre("refused", outbox).filter(isEdit)),
+    conflicts: keepIfSame(shown.conflicts, itemsThatAre("conflict", outbox)),
+  };
+}

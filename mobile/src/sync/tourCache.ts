@@ -1,0 +1,127 @@
+import { type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import * as z from "zod";
+
+import type { DeviceStorage } from "../device/deviceTypes";
+import { haveSameElements } from "./records";
+import { folderOf, storedFormat } from "./stored";
+
+const CACHE_VERSION = 1;
+
+/** Few enough that a piece of the longest possible events stays under Android's 2 MB a row. */
+const RECORDS_PER_PIECE = 32;
+
+const LISTS = ["legs", "events", "members", "documents", "changes"] as const;
+type List = (typeof LISTS)[number];
+
+const pieceSchema = z.object({ list: z.enum(LISTS), key: z.string(), length: z.number() });
+type Piece = z.infer<typeof pieceSchema> & { records: unknown[] };
+
+const listFormat = storedFormat(CACHE_VERSION, z.array(tourSchema));
+const headFormat = storedFormat(
+  CACHE_VERSION,
+  z.object({
+    cursor: z.string(),
+    tour: tourSchema,
+    unseenChanges: z.number(),
+    updatedAt: z.number(),
+    pieces: z.array(pieceSchema),
+  }),
+);
+
+export type CachedTour = { copy: TourCopy; updatedAt: number };
+
+function sliced(copy: TourCopy): { list: List; records: unknown[] }[] {
+  return LISTS.flatMap((list) =>
+    Array.from({ length: Math.ceil(copy[list].length / RECORDS_PER_PIECE) }, (_, index) => ({
+      list,
+      records: copy[list].slice(index * RECORDS_PER_PIECE, (index + 1) * RECORDS_PER_PIECE),
+    })),
+  );
+}
+
+/**
+ * Stores each tour as a head that names its pieces. A piece is never overwritten, and the head is written last,
+ * so a write that is cut short leaves the tour as it was. A change writes only the pieces that it touches.
+ */
+export function createTourCache(storage: DeviceStorage, newKey: () => string) {
+  const written = new Map<string, { copy: TourCopy; pieces: Piece[] }>();
+
+  const readHead = async (folder: DeviceStorage) => headFormat.decode((await folder.read(["head"]))[0]);
+
+  async function load(tourId: string): Promise<CachedTour | null> {
+    const folder = folderOf(storage, tourId);
+    const head = await readHead(folder);
+    if (!head) return null;
+    const { pieces: named, updatedAt, ...fields } = head;
+    const texts = await folder.read(named.map(({ key }) => key));
+    if (named.some(({ length }, index) => texts[index]?.length !== length)) return null;
+
+    const pieces: Piece[] = named.map((piece, index) => ({
+      ...piece,
+      records: JSON.parse(texts[index] ?? ""),
+    }));
+    const lists = LISTS.map((list) => [
+      list,
+      pieces.flatMap((piece) => (piece.list === list ? piece.records : [])),
+    ]);
+    const copy: TourCopy = { ...fields, ...Object.fromEntries(lists) };
+    written.set(tourId, { copy, pieces });
+    return { copy, updatedAt };
+  }
+
+  async function save({ copy, updatedAt }: CachedTour): Promise<void> {
+    const { cursor, tour, unseenChanges } = copy;
+    const folder = folderOf(storage, tour.id);
+    const head = await readHead(folder);
+    const before = written.get(tour.id);
+    if (head && before?.copy === copy && head.cursor === cursor) {
+      return folder.write([["head", headFormat.encode({ ...head, updatedAt })]]);
+    }
+
+    // Another tab may have replaced the pieces that this one wrote.
+    const storedKeys = new Set(head?.pieces.map(({ key }) => key));
+    const intact = before?.pieces.filter(({ key }) => storedKeys.has(key)) ?? [];
+    const byFirstRecord = new Map(intact.map((piece) => [piece.records[0], piece]));
+    const texts = new Map<string, string>();
+    const pieces = sliced(copy).map(({ list, records }): Piece => {
+      const known = byFirstRecord.get(records[0]);
+      if (known && haveSameElements(known.records, records)) return known;
+      const [key, text] = [newKey(), JSON.stringify(records)];
+      texts.set(key, text);
+      return { list, key, length: text.length, records };
+    });
+
+    const named = pieces.map(({ list, key, length }) => ({ list, key, length }));
+    try {
+      await folder.write([...texts]);
+      await folder.write([
+        ["head", headFormat.encode({ cursor, tour, unseenChanges, updatedAt, pieces: named })],
+      ]);
+    } catch (error) {
+      await folder.remove([...texts.keys()]);
+      throw error;
+    }
+    written.set(tour.id, { copy, pieces });
+
+    const kept = new Set(["head", ...named.map(({ key }) => key)]);
+    const earlier = intact.length > 0 ? [...storedKeys] : await folder.keys();
+    await folder.remove(earlier.filter((key) => !kept.has(key)));
+  }
+
+  return {
+    loadList: async () => listFormat.decode((await storage.read(["list"]))[0]) ?? null,
+
+    /** Also removes every tour that is not on the list. */
+    async saveList(tours: Tour[]): Promise<void> {
+      const isListed = (key: string) => key === "list" || tours.some(({ id }) => key.startsWith(id));
+      for (const tourId of written.keys()) if (!isListed(tourId)) written.delete(tourId);
+      await storage.remove((await storage.keys()).filter((key) => !isListed(key)));
+      await storage.write([["list", listFormat.encode(tours)]]);
+    },
+
+    /** Null for a tour that is missing or damaged, which is then fetched again. */
+    load: (tourId: string) => load(tourId).catch(() => null),
+    save,
+  };
+}
