@@ -7,7 +7,8 @@ import { findCities, searchCities } from "./cities";
 import { findCountry, searchCountries } from "./countries";
 import { AIRPORTS } from "./generated/airports";
 import { CITIES } from "./generated/cities";
-import { cityOfZone, searchZones } from "./zoneSearch";
+import { zonePlaceName } from "./zonePlaceName";
+import { searchZones } from "./zoneSearch";
 
 describe("airports", () => {
   test("an airport fills a place, an address and a zone, and no pin", () => {
@@ -99,7 +100,7 @@ describe("zones", () => {
   });
 
   test("a zone has a Korean name", () => {
-    expect(cityOfZone("America/Los_Angeles").koreanNames[0]).toBe("로스앤젤레스");
+    expect(zonePlaceName("America/Los_Angeles", "ko")).toBe("로스앤젤레스");
   });
 
   test("every zone of a city or an airport is in the bundled zone data", () => {

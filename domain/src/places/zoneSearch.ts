@@ -7,7 +7,7 @@ import { zonePlaceName } from "./zonePlaceName";
 /** `city` is the one that was searched for or, failing that, the one that the zone is named after. */
 export type ZoneMatch = { timezone: string; city: City | null };
 
-export function cityOfZone(timezone: string): City | null {
+function cityOfZone(timezone: string): City | null {
   const [country] = countriesOfZone(timezone);
   return findCities(zonePlaceName(timezone)).find((city) => city.countryCode === country) ?? null;
 }

@@ -1,0 +1,62 @@
+import { EMPTY_DETAILS, EVENT_FIELDS } from "../edits/editEvent";
+import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
+import { pick } from "../edits/merge";
+import { END_FIELDS } from "../handoff/place";
+import type { EventFields } from "../schemas/event";
+import { daysBetween } from "../time/dates";
+import { inLegOrder, isWithinLeg, type Plan } from "./plan";
+import { movedByDays } from "./retime";
+
+/** What is true of one city only. */
+const LOCAL_FIELDS = [
+  ...Object.values(END_FIELDS.start),
+  ...Object.values(END_FIELDS.destination),
+  "carrier",
+  "flightNumber",
+  "notes",
+] as const;
+
+export type EventCopy = {
+  fields: EventFields;
+  changesLeg: boolean;
+  /** The clocks skip one of its times on the new day, so that time was left empty. */
+  lostTime: boolean;
+};
+
+function withPossibleTimes(event: EventFields): EventFields {
+  const field = timeProblem(event)?.field;
+  if (!field) return event;
+  return withPossibleTimes({ ...event, [field === "endLocal" ? field : "startLocal"]: null });
+}
+
+/**
+ * The event at the same wall-clock times on another day. In another leg it takes that leg's zone and leaves
+ * the last city's promoters behind, and its places too unless they are asked for.
+ */
+export function copyEventTo(
+  date: string,
+  event: EventFields,
+  { legs, members }: Pick<Plan, "legs" | "members">,
+  { keepDetails = false } = {},
+): EventCopy {
+  const own = legs.find((leg) => leg.id === event.legId);
+  const covering = inLegOrder(legs).filter((leg) => isWithinLeg(date, leg));
+  const other = own && covering.includes(own) ? undefined : covering.at(-1);
+  const copy = movedByDays(pick(event, EVENT_FIELDS), daysBetween(event.date, date));
+  if (other) {
+    const promoters = members.filter(({ role }) => role === "promoter").map(({ userId }) => userId);
+    copy.legId = other.id;
+    copy.connectedUserIds = copy.connectedUserIds.filter((id) => !promoters.includes(id));
+    if (!keepDetails) Object.assign(copy, pick(EMPTY_DETAILS, LOCAL_FIELDS));
+    // A flight that keeps its airports keeps their zones.
+    if (!keepDetails || copy.type !== "journey_flight")
+      Object.assign(copy, { timezone: other.timezone, endTimezone: null });
+  }
+  const fields = withPossibleTimes(copy);
+  const flags = withAutomaticFlags(chosenFlags(event.unconfirmedFields, [event]), fields);
+  return {
+    fields: { ...fields, unconfirmedFields: flags },
+    changesLeg: other !== undefined,
+    lostTime: fields !== copy,
+  };
+}

@@ -1,0 +1,115 @@
+import * as z from "zod";
+
+import { EMPTY_DETAILS, EVENT_FIELDS } from "../edits/editEvent";
+import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
+import { pick } from "../edits/merge";
+import { TIME_FIELDS } from "../edits/units";
+import { END_FIELDS } from "../handoff/place";
+import { type EventFields, eventFieldsInput, type EventType } from "../schemas/event";
+import { shiftDate } from "../time/dates";
+import { readPastedPin } from "./pastedPin";
+import type { PlannedLeg } from "./plan";
+import { readTypedTime } from "./typedTime";
+
+const TEXT_READERS = {
+  startText: readTypedTime,
+  endText: readTypedTime,
+  pinText: readPastedPin,
+  destinationPinText: readPastedPin,
+};
+
+/** A field that is typed as text and read into others. It holds null while it just shows their value. */
+export type TypedField = keyof typeof TEXT_READERS;
+
+/** A null title follows the suggestion. The flags are only those chosen, without the automatic ones. */
+export type EventFormValues = Omit<EventFields, "title"> & Record<"title" | TypedField, string | null>;
+
+const DESTINATION = Object.values(END_FIELDS.destination);
+const TRAVEL_FIELDS = [...DESTINATION, "endTimezone", "carrier", "flightNumber"] as const;
+type TravelField = (typeof TRAVEL_FIELDS)[number];
+
+const TRAVEL_FIELDS_BY_TYPE: Record<EventType, readonly TravelField[]> = {
+  journey_flight: TRAVEL_FIELDS,
+  journey_ground: [...DESTINATION, "endTimezone", "carrier"],
+  pickup: [...DESTINATION, "endTimezone", "carrier"],
+  hotel_checkin: [],
+  show: [],
+  call_time: [],
+};
+
+/** The fields of other types. Those that a saved event already uses stay, until its type is changed. */
+export function hiddenFields(type: EventType, opened: EventFields): TravelField[] {
+  const isUsed = (field: TravelField) => type === opened.type && opened[field] !== null;
+  const shown = [...TRAVEL_FIELDS_BY_TYPE[type], ...(DESTINATION.some(isUsed) ? DESTINATION : [])];
+  return TRAVEL_FIELDS.filter((field) => !shown.includes(field) && !isUsed(field));
+}
+
+export function blankEvent(type: EventType, leg: PlannedLeg, date = leg.startDate): EventFields {
+  return { ...EMPTY_DETAILS, legId: leg.id, type, title: "", date, timezone: leg.timezone };
+}
+
+/** A stay usually lasts to the end of its leg, and at least a night. */
+export function usualCheckOutDate(checkInDate: string, leg?: PlannedLeg): string {
+  return leg && leg.endDate > checkInDate ? leg.endDate : shiftDate(checkInDate, 1);
+}
+
+export function formValuesOf(event: EventFields, suggestedTitle: string): EventFormValues {
+  return {
+    ...pick(event, EVENT_FIELDS),
+    title: event.title === "" || event.title === suggestedTitle ? null : event.title,
+    unconfirmedFields: chosenFlags(event.unconfirmedFields, [event]),
+    startText: null,
+    endText: null,
+    pinText: null,
+    destinationPinText: null,
+  };
+}
+
+const typedText = (field: TypedField) =>
+  z
+    .string()
+    .nullable()
+    .superRefine((text, context) => {
+      const reading = text?.trim() ? TEXT_READERS[field](text) : null;
+      if (reading && "problem" in reading) context.addIssue({ code: "custom", message: reading.problem });
+    });
+
+const INPUT_OF: Record<string, TypedField> = { startLocal: "startText", endLocal: "endText" };
+
+/** The server's own rules, with each failure named by a code and placed at the input that can mend it. */
+export function eventFormSchema(opened: EventFields) {
+  return eventFieldsInput
+    .extend({
+      startText: typedText("startText"),
+      endText: typedText("endText"),
+      pinText: typedText("pinText"),
+      destinationPinText: typedText("destinationPinText"),
+    })
+    .superRefine((values, context) => {
+      const isRetimed = TIME_FIELDS.some((field) => values[field] !== opened[field]);
+      const { code, field = "date" } = (isRetimed && timeProblem(values)) || {};
+      if (code) context.addIssue({ code: "custom", message: code, path: [INPUT_OF[field] ?? field] });
+    })
+    .transform((values): EventFields => {
+      const fields = pick(values, EVENT_FIELDS);
+      const repeatsZone = fields.endTimezone === fields.timezone && fields.endTimezone !== opened.endTimezone;
+      return {
+        ...fields,
+        endTimezone: repeatsZone ? null : fields.endTimezone,
+        unconfirmedFields: withAutomaticFlags(fields.unconfirmedFields, fields),
+      };
+    });
+}
+
+/** The form keeps what was typed for another type, in case the person changes back, but does not save it. */
+export function withoutHidden(values: EventFormValues, opened: EventFields): EventFormValues {
+  const hidden = hiddenFields(values.type, opened);
+  return {
+    ...values,
+    ...pick(EMPTY_DETAILS, hidden),
+    destinationPinText: hidden.includes("destinationLat") ? null : values.destinationPinText,
+    unconfirmedFields: values.unconfirmedFields.filter(
+      (flag) => values.type === opened.type || !hidden.some((field) => field === flag),
+    ),
+  };
+}

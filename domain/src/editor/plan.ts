@@ -1,0 +1,59 @@
+import { compareLegs } from "../day/order";
+import type { EventFields } from "../schemas/event";
+import type { LegFields } from "../schemas/leg";
+import type { Member } from "../schemas/member";
+import { dateOf, shiftDate } from "../time/dates";
+import { endZone } from "../time/eventTimes";
+
+export type PlannedLeg = LegFields & { id: string };
+
+/** What an editor knows of the rest of the tour: a tour's copy, or an import's draft. */
+export type Plan = { legs: PlannedLeg[]; events: EventFields[]; members: Member[] };
+
+export function isWithinLeg(date: string, leg: Pick<LegFields, "startDate" | "endDate">): boolean {
+  return leg.startDate <= date && date <= leg.endDate;
+}
+
+export function inLegOrder<L extends LegFields>(legs: L[]): L[] {
+  return [...legs].sort(compareLegs);
+}
+
+/** The leg in which a day begins. Between legs it is the one to come, and after them all the last. */
+export function legFor(date: string, legs: PlannedLeg[]): PlannedLeg | undefined {
+  const ordered = inLegOrder(legs);
+  return ordered.find((leg) => date <= leg.endDate) ?? ordered.at(-1);
+}
+
+export function legsAround(
+  legId: string,
+  legs: PlannedLeg[],
+): Partial<Record<"previous" | "leg" | "next", PlannedLeg>> {
+  const ordered = inLegOrder(legs);
+  const index = ordered.findIndex((leg) => leg.id === legId);
+  return index < 0 ? {} : { previous: ordered[index - 1], leg: ordered[index], next: ordered[index + 1] };
+}
+
+/** A new leg follows on from the last one, unless it is wanted for a certain date. */
+export function blankLeg(
+  legs: LegFields[],
+  first: { date: string; timezone: string },
+  date?: string,
+): LegFields {
+  const last = inLegOrder(legs).at(-1);
+  const startDate = date ?? (last ? shiftDate(last.endDate, 1) : first.date);
+  const sortIndex = Math.max(-1, ...legs.map((leg) => leg.sortIndex)) + 1;
+  return { city: "", countryCode: "", startDate, endDate: startDate, timezone: first.timezone, sortIndex };
+}
+
+/** The zones of a day's events and legs, and of the leg that the party was in the day before. */
+export function zonesOfDay(date: string, { legs, events }: Pick<Plan, "legs" | "events">): string[] {
+  const cameFrom = inLegOrder(legs)
+    .filter((leg) => leg.startDate < date)
+    .slice(-1);
+  const zones = [
+    ...events.filter((event) => event.date === date).map((event) => event.timezone),
+    ...events.filter(({ endLocal }) => endLocal !== null && dateOf(endLocal) === date).map(endZone),
+    ...[...cameFrom, ...legs.filter((leg) => isWithinLeg(date, leg))].map((leg) => leg.timezone),
+  ];
+  return [...new Set(zones)];
+}

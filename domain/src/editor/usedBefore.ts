@@ -1,0 +1,74 @@
+import { type End, END_FIELDS } from "../handoff/place";
+import { itemsStartingWith, type Keyed, keysFromEachWord } from "../places/searchKey";
+import type { EventFields } from "../schemas/event";
+import { dateOf, daysBetween } from "../time/dates";
+import { endZone } from "../time/eventTimes";
+import type { Pin } from "./pastedPin";
+import type { Plan } from "./plan";
+
+export type KnownPlace = { name: string; address: string | null; pin: Pin | null; timezone: string };
+type Visit = KnownPlace & { daysAway: number };
+
+type PlaceFields = Pick<EventFields, (typeof END_FIELDS)[End][keyof (typeof END_FIELDS)[End]]>;
+
+export function pinAt(end: End, event: PlaceFields): Pin | null {
+  const [lat, lng] = [event[END_FIELDS[end].lat], event[END_FIELDS[end].lng]];
+  return lat === null || lng === null ? null : { lat, lng };
+}
+
+export function pinFields(end: End, pin: Pin | null): Partial<PlaceFields> {
+  return { [END_FIELDS[end].lat]: pin?.lat ?? null, [END_FIELDS[end].lng]: pin?.lng ?? null };
+}
+
+/** A place replaces the address and the pin too, even with nothing: the old ones were another place's. */
+export function placeFields(end: End, { name, address, pin }: KnownPlace): Partial<PlaceFields> {
+  return { [END_FIELDS[end].name]: name, [END_FIELDS[end].address]: address, ...pinFields(end, pin) };
+}
+
+/** Each of the tour's places once, nearest to `date` first. */
+export function placesUsed(date: string, { legs, events }: Pick<Plan, "legs" | "events">): Keyed<Visit>[] {
+  const legEnds = new Map(legs.map((leg) => [leg.id, leg.endDate]));
+  const visits = new Map<string, Visit>();
+  for (const event of events) {
+    const stayEnd = event.type === "hotel_checkin" ? legEnds.get(event.legId) : undefined;
+    const lastDate = event.endLocal ? dateOf(event.endLocal) : (stayEnd ?? event.date);
+    const daysAway = Math.max(
+      0,
+      date < event.date ? daysBetween(date, event.date) : daysBetween(lastDate, date),
+    );
+    for (const end of ["start", "destination"] as const) {
+      const [name, address] = [event[END_FIELDS[end].name], event[END_FIELDS[end].address]];
+      if (name === null) continue;
+      const timezone = end === "start" ? event.timezone : endZone(event);
+      const visit = { name, address, pin: pinAt(end, event), timezone, daysAway };
+      const key = `${name}\n${address}`;
+      const known = visits.get(key) ?? visit;
+      const [nearer, farther] = known.daysAway <= daysAway ? [known, visit] : [visit, known];
+      visits.set(key, { ...nearer, pin: nearer.pin ?? farther.pin });
+    }
+  }
+  const addressed = new Set([...visits.values()].filter(({ address }) => address).map(({ name }) => name));
+  return [...visits.values()]
+    .filter(({ name, address }) => address || !addressed.has(name))
+    .sort((a, b) => a.daysAway - b.daysAway)
+    .map((item) => ({ item, keys: keysFromEachWord(item.name) }));
+}
+
+/** Before anything is typed, the places of that day and the days beside it. */
+export function suggestPlaces(places: Keyed<Visit>[], typed: string, limit: number): KnownPlace[] {
+  return itemsStartingWith(places, typed, limit).filter(({ daysAway }) => typed.trim() || daysAway <= 1);
+}
+
+/** The groups of crew that have travelled apart from the rest, the most used first. */
+export function travellerGroups({ events, members }: Pick<Plan, "events" | "members">): string[][] {
+  const crew = new Set(members.filter(({ role }) => role !== "promoter").map(({ userId }) => userId));
+  const uses = new Map<string, number>();
+  for (const { connectedUserIds } of events) {
+    const group = connectedUserIds
+      .filter((id) => crew.has(id))
+      .sort()
+      .join();
+    if (group) uses.set(group, (uses.get(group) ?? 0) + 1);
+  }
+  return [...uses].sort(([, a], [, b]) => b - a).map(([group]) => group.split(","));
+}
