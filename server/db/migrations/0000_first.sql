@@ -9,12 +9,13 @@ CREATE TABLE "sessions" (
 	"token_hash" text NOT NULL,
 	"user_id" uuid NOT NULL,
 	"last_used_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+	CONSTRAINT "sessions_token" UNIQUE("token_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "sign_in_codes" (
 	"email" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
+	"locale" text NOT NULL,
 	"tries" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
@@ -27,8 +28,8 @@ CREATE TABLE "users" (
 	"urgent_mail_on" boolean DEFAULT true NOT NULL,
 	"apple_subject" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "users_email_unique" UNIQUE("email"),
-	CONSTRAINT "users_apple_subject_unique" UNIQUE("apple_subject")
+	CONSTRAINT "users_email" UNIQUE("email"),
+	CONSTRAINT "users_apple_subject" UNIQUE("apple_subject")
 );
 --> statement-breakpoint
 CREATE TABLE "changes" (
@@ -51,12 +52,13 @@ CREATE TABLE "changes" (
 );
 --> statement-breakpoint
 CREATE TABLE "urgent_notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
 	"tour_id" uuid NOT NULL,
 	"event_id" uuid NOT NULL,
 	"changed_at" timestamp (3) with time zone NOT NULL,
 	"due_at" timestamp (3) with time zone NOT NULL,
-	CONSTRAINT "urgent_notices_user_id_tour_id_event_id_changed_at_pk" PRIMARY KEY("user_id","tour_id","event_id","changed_at")
+	"news" jsonb NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "invites" (
@@ -267,6 +269,7 @@ ALTER TABLE "tours" ADD CONSTRAINT "tours_owner_id_users_id_fk" FOREIGN KEY ("ow
 ALTER TABLE "writes" ADD CONSTRAINT "writes_tour_id_tours_id_fk" FOREIGN KEY ("tour_id") REFERENCES "public"."tours"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "changes_event" ON "changes" USING btree ("event_id","changed_at");--> statement-breakpoint
+CREATE INDEX "urgent_notices_user" ON "urgent_notices" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "urgent_notices_due" ON "urgent_notices" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "invites_tour" ON "invites" USING btree ("tour_id");--> statement-breakpoint
 CREATE INDEX "memberships_tour" ON "memberships" USING btree ("tour_id");--> statement-breakpoint
