@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, type Tone, tones } from "../../theme";
+import { initialsOf, toneOfName } from "../../utils/initials";
+import { Text } from "./Text";
+
+type BadgeProps = { text: string; tone: Tone; size: number };
+
+function Badge({ text, tone, size }: BadgeProps): ReactElement {
+  const { color, tint } = tones[tone];
+  return (
+    <View aria-hidden style={[styles.badge, { width: size, height: size, backgroundColor: colors[tint] }]}>
+      <Text font={size > 44 ? "h3" : "tag"} color={color} allowFontScaling={false} numberOfLines={1}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+export function Avatar({ name, size = 36 }: { name: string; size?: number }): ReactElement {
+  return <Badge text={initialsOf(name)} tone={toneOfName(name)} size={size} />;
+}
+
+const STACKED = 3;
+
+export function AvatarStack({ names }: { names: string[] }): ReactElement {
+  return (
+    <View style={styles.stack}>
+      {names.slice(0, STACKED).map((name, index) => (
+        <Avatar key={index} name={name} size={32} />
+      ))}
+      {names.length > STACKED && <Badge text={`+${names.length - STACKED}`} tone="neutral" size={32} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: { borderRadius: radii.pill, alignItems: "center", justifyContent: "center" },
+  stack: { flexDirection: "row" },
+});

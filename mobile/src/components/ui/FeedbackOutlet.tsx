@@ -1,0 +1,82 @@
+import { type ReactElement, useEffect, useId } from "react";
+import { useTranslation } from "react-i18next";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useStore } from "zustand";
+
+import { type Feedback, useFeedback } from "../../hooks/useFeedback";
+import { column, radii, shadows, sizes } from "../../theme";
+import { Button } from "./Button";
+import { Note } from "./Note";
+import { SheetPanel, SheetWindow } from "./SheetPanel";
+import { Text } from "./Text";
+
+const TOAST_MS = 4000;
+
+function QuestionSheet({ question }: { question: NonNullable<Feedback["question"]> }): ReactElement {
+  const { t } = useTranslation();
+  const { title, text, confirm, cancel = t("common.cancel"), destructive, answer } = question;
+  const frame = { title, onClose: () => answer(false) };
+  const footer = (
+    <>
+      <Button
+        size="large"
+        kind={destructive ? "danger" : "primary"}
+        label={confirm}
+        onPress={() => answer(true)}
+      />
+      <Button size="large" kind="outline" label={cancel} onPress={frame.onClose} />
+    </>
+  );
+  const panel = (
+    <SheetPanel {...frame} footer={footer}>
+      {!!text && <Text>{text}</Text>}
+    </SheetPanel>
+  );
+  // iOS presents one modal at a time, and a question often follows a sheet that is still closing.
+  return Platform.OS === "ios" ? panel : <SheetWindow {...frame}>{panel}</SheetWindow>;
+}
+
+function ToastNote({ toast }: { toast: NonNullable<Feedback["toast"]> }): ReactElement {
+  const feedback = useFeedback();
+  const { top } = useSafeAreaInsets();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.text);
+    const timer = setTimeout(() => feedback.setState({ toast: null }), TOAST_MS);
+    return () => clearTimeout(timer);
+  }, [feedback, toast]);
+  return (
+    <View role="status" style={[styles.toast, { top: top + 8 }]}>
+      <View style={styles.lifted}>
+        <Note
+          text={toast.text}
+          tone={toast.failed ? "danger" : "ink"}
+          icon={toast.failed ? undefined : "checkmark-circle"}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Shows questions and toasts. The app has one, and so has each sheet, which would otherwise cover them. */
+export function FeedbackOutlet(): ReactElement | null {
+  const id = useId();
+  const feedback = useFeedback();
+  const { question, toast, outlets } = useStore(feedback);
+  useEffect(() => {
+    feedback.setState((state) => ({ outlets: [...state.outlets, id] }));
+    return () => feedback.setState((state) => ({ outlets: state.outlets.filter((other) => other !== id) }));
+  }, [feedback, id]);
+  if (outlets.at(-1) !== id) return null;
+  return (
+    <>
+      {question && <QuestionSheet question={question} />}
+      {toast && <ToastNote toast={toast} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { position: "absolute", left: sizes.margin, right: sizes.margin, pointerEvents: "none" },
+  lifted: { ...column, borderRadius: radii.control, boxShadow: shadows.floating },
+});

@@ -1,0 +1,18 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { type Color, colors } from "../../theme";
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; color?: Color };
+
+/** Decoration: whatever an icon says, the words beside it or its button's name say too. */
+export function Icon({ name, size = 20, color = "ink" }: Props): ReactElement {
+  return (
+    <View aria-hidden style={{ width: size, height: size }}>
+      <Ionicons name={name} size={size} color={colors[color]} style={{ lineHeight: size }} />
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { Color } from "../../theme";
+import { Icon, type IconName } from "./Icon";
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+export type ListRowProps = Omit<TouchableProps, "children"> & {
+  title: string;
+  sub?: ReactNode;
+  color?: Color;
+  icon?: IconName;
+  /** A disc, tile or avatar, in place of `icon`. */
+  leading?: ReactNode;
+  /** A value or tag inside the row's own target. It drops under the title when there is no room. */
+  trailing?: ReactNode;
+  /** What ends the row's target: a chevron if the row can be pressed, unless this says otherwise. */
+  mark?: ReactNode;
+  /** Buttons of their own, beside the row's target. */
+  actions?: ReactNode;
+};
+
+const worded = (node: ReactNode) =>
+  typeof node === "string" ? node !== "" && <Text font="sub">{node}</Text> : node;
+
+export function ListRow(props: ListRowProps): ReactElement {
+  const { title, sub, color, icon, leading, trailing, mark, actions, style, testID, ...touchable } = props;
+  const chevron = touchable.onPress && !actions && <Icon name="chevron-forward" size={18} color="muted" />;
+  const content = (
+    <>
+      {leading ?? (icon && <Icon name={icon} size={22} color={color ?? "body"} />)}
+      <Row grow wrap gap={4} style={styles.middle}>
+        <Column style={styles.words}>
+          <Text font="h4" color={color}>
+            {title}
+          </Text>
+          {worded(sub)}
+        </Column>
+        {worded(trailing)}
+      </Row>
+      {mark === undefined ? chevron : mark}
+    </>
+  );
+  return (
+    <View testID={testID} style={[styles.row, style]}>
+      {touchable.onPress ? (
+        <Touchable style={styles.target} {...touchable}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.target}>{content}</View>
+      )}
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 12,
+    minHeight: 56,
+    paddingVertical: 8,
+    paddingHorizontal: 14,
+  },
+  middle: { columnGap: 8 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  actions: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    maxWidth: "100%",
+    padding: 6,
+    paddingLeft: 0,
+    paddingRight: 10,
+  },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { colors, radii, shadows, sizes } from "../../theme";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+type Props = Omit<TouchableProps, "children"> & {
+  label: string;
+  icon?: IconName;
+  /** Given, the pill is one of a set of choices. Left out, it is a button, such as a suggestion. */
+  selected?: boolean;
+};
+
+export function Pill({ label, icon, selected, style, ...props }: Props): ReactElement {
+  const color = selected ? "white" : "body";
+  return (
+    <Touchable
+      role={selected === undefined ? "button" : "radio"}
+      aria-checked={selected}
+      style={[styles.pill, selected && styles.selected, style]}
+      {...props}
+    >
+      {icon && <Icon name={icon} size={15} color={color} />}
+      <Text font={selected ? "strong" : "label"} color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 5,
+    minHeight: sizes.touch,
+    minWidth: sizes.touch,
+    maxWidth: "100%",
+    paddingHorizontal: 13,
+    borderRadius: radii.pill,
+    backgroundColor: colors.fill,
+  },
+  selected: { paddingHorizontal: 16, backgroundColor: colors.primary, boxShadow: shadows.primary },
+});

@@ -1,0 +1,66 @@
+import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, column, sizes } from "../../theme";
+
+type Props = {
+  /** Stays above the scrolling content: a header, and any banner. */
+  header?: ReactNode;
+  /** Stays under it, above the keyboard: the main action. */
+  footer?: ReactNode;
+  /** The content scrolls by itself or fills the screen. A list pads its end with `useBottomClearance`. */
+  fixed?: boolean;
+  dark?: boolean;
+  scrollProps?: ScrollViewProps & { ref?: Ref<ScrollView> };
+  children?: ReactNode;
+};
+
+export function useTabBarOffset(): number {
+  return Math.max(useSafeAreaInsets().bottom, sizes.margin);
+}
+
+/** The room that scrolling content leaves for the tab bar and the home bar. */
+export function useBottomClearance(): number {
+  const isUnderTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  return useTabBarOffset() + sizes.margin + (isUnderTabs ? sizes.tabBar : 0);
+}
+
+export function Screen({ header, footer, fixed, dark, scrollProps, children }: Props): ReactElement {
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const clearance = useBottomClearance();
+  const insets = { paddingTop: top + 6, paddingLeft: left, paddingRight: right };
+  return (
+    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, dark && styles.dark, insets]}>
+      {dark && <StatusBar style="light" />}
+      {header && <View style={column}>{header}</View>}
+      {fixed ? (
+        <View style={styles.fixed}>{children}</View>
+      ) : (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, { paddingBottom: footer ? sizes.margin : clearance }]}
+          {...scrollProps}
+        >
+          {children}
+        </ScrollView>
+      )}
+      {footer && (
+        <View style={[!dark && styles.footerGround, { paddingBottom: Math.max(bottom, 12) }]}>
+          <View style={styles.footer}>{footer}</View>
+        </View>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  dark: { backgroundColor: colors.ink },
+  fixed: { ...column, flex: 1 },
+  content: { ...column, flexGrow: 1, gap: sizes.cardGap, paddingTop: 4, paddingHorizontal: sizes.margin },
+  footerGround: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
+  footer: { ...column, gap: 8, paddingTop: 12, paddingHorizontal: sizes.margin },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, sizes } from "../../theme";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+type Props<Value> = {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => unknown;
+};
+
+export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-checked={isChosen}
+            onPress={() => onChange(option.value)}
+            style={styles.option}
+          >
+            <View style={[styles.thumb, isChosen && styles.chosen]}>
+              <Text font="label" color={isChosen ? "primary" : "body"} align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: "row", maxWidth: "100%", borderRadius: radii.hero, backgroundColor: colors.fill },
+  option: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touch, padding: 4 },
+  thumb: {
+    flexGrow: 1,
+    justifyContent: "center",
+    paddingHorizontal: 10,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.fill,
+  },
+  chosen: { backgroundColor: colors.card, borderColor: colors.border },
+});

@@ -1,0 +1,99 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Appear } from "../../device/Appear";
+import { colors, column, radii } from "../../theme";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+
+export type SheetPanelProps = {
+  title: string;
+  sub?: string | null;
+  onClose: () => void;
+  /** Stays under the scrolling content: the actions. */
+  footer?: ReactNode;
+  /** Takes the full height, so that it does not jump while a search narrows its list. */
+  tall?: boolean;
+  children?: ReactNode;
+};
+
+export function SheetPanel({ title, sub, onClose, footer, tall, children }: SheetPanelProps): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      accessibilityViewIsModal
+      style={[styles.scrim, { paddingTop: top + 24 }]}
+    >
+      <View
+        style={StyleSheet.absoluteFill}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={onClose}
+      />
+      <Appear
+        from="below"
+        style={[styles.panel, tall && styles.tall, { paddingBottom: Math.max(bottom, 16) }]}
+      >
+        <View style={styles.handle} />
+        <Row align="top" style={styles.head}>
+          <Column grow gap={2} style={styles.words}>
+            <Text font="h2" heading={2}>
+              {title}
+            </Text>
+            {!!sub && <Text>{sub}</Text>}
+          </Column>
+          <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+        </Row>
+        {children && (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </Appear>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** The window that a sheet lies in: it holds the focus, and closes on Escape and Android's back button. */
+export function SheetWindow({ title, onClose, children }: SheetPanelProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { position: "absolute", inset: 0, justifyContent: "flex-end", backgroundColor: colors.scrim },
+  panel: {
+    ...column,
+    flexShrink: 1,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+  },
+  tall: { flexGrow: 1 },
+  handle: {
+    alignSelf: "center",
+    width: 40,
+    height: 5,
+    marginTop: 8,
+    borderRadius: 3,
+    backgroundColor: colors.handle,
+  },
+  head: { paddingTop: 6, paddingBottom: 8, paddingLeft: 20, paddingRight: 10 },
+  words: { paddingTop: 8 },
+  content: { gap: 12, paddingHorizontal: 20, paddingVertical: 4 },
+  footer: { gap: 8, paddingTop: 10, paddingHorizontal: 20 },
+});

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { colors, radii, type Tone, tones } from "../../theme";
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+
+type Props = { label: string; tone?: Tone; icon?: IconName; large?: boolean };
+
+export function Tag({ label, tone = "neutral", icon, large }: Props): ReactElement {
+  const { color, tint } = tones[tone];
+  const options = [large && styles.large, tone === "unconfirmed" && styles.dashed];
+  return (
+    <View style={[styles.tag, options, { backgroundColor: colors[tint] }]}>
+      {icon && <Icon name={icon} size={13} color={color} />}
+      <Text font={large ? "label" : "tag"} color={color}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function UnconfirmedTag({ large }: Pick<Props, "large">): ReactElement {
+  const { t } = useTranslation();
+  return <Tag label={t("common.unconfirmed")} tone="unconfirmed" large={large} />;
+}
+
+const styles = StyleSheet.create({
+  tag: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 3,
+    minHeight: 22,
+    maxWidth: "100%",
+    paddingHorizontal: 7,
+    borderRadius: radii.tag,
+  },
+  large: { minHeight: 28, paddingHorizontal: 9, borderRadius: 9 },
+  dashed: { borderWidth: 1, borderStyle: "dashed", borderColor: colors.unconfirmedEdge },
+});

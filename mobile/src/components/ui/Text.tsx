@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "react-native";
+
+import { type Color, colors, type Font, fonts } from "../../theme";
+
+type Props = TextProps & { font?: Font; color?: Color; align?: "center" | "right"; heading?: 1 | 2 | 3 };
+
+const USUAL_COLORS: Partial<Record<Font, Color>> = { body: "body", sub: "muted", caption: "muted" };
+/** These are read at arm's length already, and doubled they would no longer fit a phone. */
+const MOST_SCALING: Partial<Record<Font, number>> = { display: 1.3, big: 1.4, h1: 1.5 };
+
+export function Text({ font = "body", color, align, heading, style, ...props }: Props): ReactElement {
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={MOST_SCALING[font]}
+      style={[
+        styles.text,
+        styles[font],
+        inks[color ?? USUAL_COLORS[font] ?? "ink"],
+        align && styles[align],
+        style,
+      ]}
+      {...(heading && { role: "heading", "aria-level": heading })}
+      {...props}
+    />
+  );
+}
+
+const inks: Record<string, TextStyle> = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
+
+const styles = StyleSheet.create({
+  ...fonts,
+  text: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+  center: { textAlign: "center" },
+  right: { textAlign: "right" },
+});

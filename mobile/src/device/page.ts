@@ -1,0 +1,7 @@
+/** Makes a browser ask before it closes or reloads the page, until the returned function is called. */
+export function holdPage(): (() => void) | undefined {
+  return undefined;
+}
+
+/** Tells a browser's screen reader which language the page is in. Phones have no page. */
+export function setPageLanguage(_locale: string): void {}

@@ -1,0 +1,55 @@
+import { createContext, type ReactElement, type ReactNode, useContext, useState } from "react";
+import { createStore, type StoreApi } from "zustand";
+
+type Question = { title: string; text?: string; confirm: string; cancel?: string; destructive?: boolean };
+type Toast = { text: string; failed: boolean };
+
+export type Feedback = {
+  question: (Question & { answer: (yes: boolean) => void }) | null;
+  toast: Toast | null;
+  /** The mounted outlets. The last lies on top, and shows the question and the toast. */
+  outlets: string[];
+  ask: (question: Question) => Promise<boolean>;
+  say: (text: string, options?: { failed?: boolean }) => void;
+};
+
+function createFeedback(): StoreApi<Feedback> {
+  return createStore<Feedback>((set, get) => ({
+    question: null,
+    toast: null,
+    outlets: [],
+    ask: (question) =>
+      new Promise((resolve) => {
+        get().question?.answer(false);
+        const answer = (yes: boolean) => {
+          set({ question: null });
+          resolve(yes);
+        };
+        set({ question: { ...question, answer } });
+      }),
+    say: (text, { failed = false } = {}) => set({ toast: { text, failed } }),
+  }));
+}
+
+const FeedbackContext = createContext<StoreApi<Feedback> | null>(null);
+
+export function FeedbackProvider({ children }: { children: ReactNode }): ReactElement {
+  const [feedback] = useState(createFeedback);
+  return <FeedbackContext value={feedback}>{children}</FeedbackContext>;
+}
+
+export function useFeedback(): StoreApi<Feedback> {
+  const feedback = useContext(FeedbackContext);
+  if (!feedback) throw new Error("FeedbackProvider is missing.");
+  return feedback;
+}
+
+/** Asks a yes-or-no question in a sheet. */
+export function useConfirm(): Feedback["ask"] {
+  return useFeedback().getState().ask;
+}
+
+/** Says for a few seconds what just happened. */
+export function useToast(): Feedback["say"] {
+  return useFeedback().getState().say;
+}

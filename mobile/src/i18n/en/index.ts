@@ -1,0 +1,39 @@
+import { account } from "./account";
+import { changes } from "./changes";
+import { common } from "./common";
+import { crew } from "./crew";
+import { documents } from "./documents";
+import { editor } from "./editor";
+import { errors } from "./errors";
+import { event } from "./event";
+import { fields } from "./fields";
+import { handoff } from "./handoff";
+import { imports } from "./imports";
+import { location } from "./location";
+import { plans } from "./plans";
+import { practice } from "./practice";
+import { settings } from "./settings";
+import { sync } from "./sync";
+import { today } from "./today";
+import { tours } from "./tours";
+
+export const en = {
+  account,
+  changes,
+  common,
+  crew,
+  documents,
+  editor,
+  errors,
+  event,
+  fields,
+  handoff,
+  imports,
+  location,
+  plans,
+  practice,
+  settings,
+  sync,
+  today,
+  tours,
+};

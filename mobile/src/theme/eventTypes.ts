@@ -1,0 +1,13 @@
+import type { EventType } from "@lobbycall/domain/schemas/event";
+
+import type { IconName } from "../components/ui/Icon";
+import type { Tone } from ".";
+
+export const EVENT_LOOKS = {
+  show: { icon: "musical-notes", tone: "pink" },
+  journey_flight: { icon: "airplane", tone: "primary" },
+  journey_ground: { icon: "bus", tone: "teal" },
+  pickup: { icon: "car", tone: "saved" },
+  hotel_checkin: { icon: "bed", tone: "violet" },
+  call_time: { icon: "alarm", tone: "neutral" },
+} as const satisfies Record<EventType, { icon: IconName; tone: Tone }>;

@@ -1,0 +1,103 @@
+import { Platform, type TextStyle } from "react-native";
+
+export const colors = {
+  primary: "#2158E8",
+  tint: "#EAF1FF",
+  ground: "#F7F9FB",
+  card: "#FFFFFF",
+  white: "#FFFFFF",
+  fill: "#EDF1F7",
+  wash: "#F2F7FF",
+  ink: "#1C2534",
+  body: "#44526A",
+  muted: "#5B6B82",
+  changed: "#B23C08",
+  changedTint: "#FFEDE0",
+  unconfirmed: "#775400",
+  unconfirmedTint: "#FFF8DC",
+  unconfirmedEdge: "#A67C12",
+  saved: "#0B7347",
+  savedTint: "#E2F6EB",
+  danger: "#C0202E",
+  dangerTint: "#FDECEE",
+  pink: "#B01E78",
+  pinkTint: "#FCE8F4",
+  teal: "#096C80",
+  tealTint: "#DFF4F8",
+  violet: "#6A3BD2",
+  violetTint: "#F0EAFE",
+  /** Never text on a light ground. */
+  brass: "#FFC94D",
+  border: "#DDE6F2",
+  hairline: "#EBF0F6",
+  control: "#8090A8",
+  handle: "#C9D3E1",
+  glow: "#B9DCFF",
+  sky: "#D7E9FF",
+  path: "#9DB7F5",
+  inkRaised: "#36425A",
+  mutedOnInk: "#C9D3E1",
+  savedOnInk: "#8FE3B8",
+  scrim: "#0F172A80",
+  clear: "#F7F9FB00",
+} as const;
+export type Color = keyof typeof colors;
+
+/** A colour on its own tint, for discs, tags and notes. Each pair has a contrast of at least 5. */
+export const tones = {
+  neutral: { color: "body", tint: "fill" },
+  primary: { color: "primary", tint: "tint" },
+  changed: { color: "changed", tint: "changedTint" },
+  unconfirmed: { color: "unconfirmed", tint: "unconfirmedTint" },
+  saved: { color: "saved", tint: "savedTint" },
+  danger: { color: "danger", tint: "dangerTint" },
+  pink: { color: "pink", tint: "pinkTint" },
+  teal: { color: "teal", tint: "tealTint" },
+  violet: { color: "violet", tint: "violetTint" },
+  ink: { color: "white", tint: "ink" },
+} as const satisfies Record<string, { color: Color; tint: Color }>;
+export type Tone = keyof typeof tones;
+
+const fontFamily = Platform.select({ web: "Pretendard, system-ui, sans-serif", default: "Pretendard" });
+
+function font(fontSize: number, lineHeight: number, fontWeight: TextStyle["fontWeight"], letterSpacing = 0) {
+  return { fontFamily, fontSize, lineHeight, fontWeight, letterSpacing };
+}
+
+export const fonts = {
+  display: font(54, 56, "900", -2),
+  big: font(36, 40, "900", -1.1),
+  h1: font(28, 34, "900", -0.8),
+  h2: font(22, 27, "900", -0.6),
+  h3: font(19, 24, "800", -0.4),
+  h4: font(16, 21, "800", -0.25),
+  /** A field's value. */
+  value: font(16, 21, "700", -0.1),
+  body: font(15, 21, "500", -0.1),
+  strong: font(15, 20, "800", -0.1),
+  label: font(14, 19, "800", -0.1),
+  sub: font(14, 19, "600", -0.1),
+  caption: font(12, 16, "700"),
+  tag: font(12, 16, "800"),
+} as const;
+export type Font = keyof typeof fonts;
+
+export const radii = { tag: 7, tile: 12, control: 14, card: 18, hero: 22, sheet: 28, pill: 999 } as const;
+
+export const sizes = {
+  /** The least that a thumb can hit. */
+  touch: 44,
+  margin: 16,
+  cardGap: 10,
+  tabBar: 58,
+  /** On a wide window the app stays one readable column. */
+  column: 600,
+} as const;
+
+export const shadows = {
+  hero: "0 6px 20px #74B8FF5C",
+  primary: "0 4px 10px #2158E83D",
+  floating: "0 6px 18px #0F172A1A",
+} as const;
+
+export const column = { width: "100%", maxWidth: sizes.column, alignSelf: "center" } as const;

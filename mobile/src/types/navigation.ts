@@ -1,0 +1,59 @@
+import type { End } from "@lobbycall/domain/handoff/place";
+import type { EventType } from "@lobbycall/domain/schemas/event";
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import type { CompositeScreenProps, NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
+
+// Every parameter is a string, since on the web it stands in the address.
+
+export type TabRoutes = {
+  Today: { date?: string } | undefined;
+  Tours: undefined;
+  Documents: undefined;
+  Crew: undefined;
+  Settings: undefined;
+};
+
+type InTour<More = unknown> = { tourId: string } & More;
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Code: { email: string };
+  Server: { address?: string; code?: string } | undefined;
+  Profile: undefined;
+  Practice: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Join: { code?: string; server?: string } | undefined;
+  TourEditor: { tourId?: string } | undefined;
+  LegEditor: InTour<{ legId?: string; date?: string }>;
+  EventEditor: InTour<{ eventId?: string; legId?: string; type?: EventType; date?: string }>;
+  Event: InTour<{ eventId: string }>;
+  Driver: InTour<{ eventId: string; end: End }>;
+  Changes: InTour;
+  Outbox: undefined;
+  Viewer: InTour<{ documentId: string }>;
+  Upload: InTour<{ date?: string; eventId?: string }>;
+  DocumentDetails: InTour<{ documentId: string }>;
+  DocumentReading: InTour<{ documentId: string }>;
+  Import: { jobId?: string } | undefined;
+  Invite: InTour;
+  Compass: InTour<{ userId: string }>;
+  Paywall: { reason?: "tours" | "ai" } | undefined;
+  Storage: undefined;
+  Credits: undefined;
+  DeleteAccount: undefined;
+};
+
+export type StackNavigation = NativeStackNavigationProp<StackRoutes>;
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<"Tabs">
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- this is how the library is told our routes
+    interface RootParamList extends StackRoutes {}
+  }
+}

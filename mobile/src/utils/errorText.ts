@@ -1,0 +1,11 @@
+import type { TFunction } from "i18next";
+
+import { errors } from "../i18n/en/errors";
+
+type Code = Exclude<keyof typeof errors, "atMost">;
+
+/** Words a failure, or the code of one, in the user's language. A raw message never reaches a screen. */
+export function errorText(t: TFunction, error: unknown): string {
+  const code = error instanceof Object && "code" in error ? error.code : error;
+  return t(`errors.${typeof code === "string" && Object.hasOwn(errors, code) ? (code as Code) : "internal"}`);
+}
