@@ -1,0 +1,86 @@
+import type { Conflict } from "@lobbycall/domain/schemas/edit";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { useActions } from "../../hooks/useActions";
+import { useAppState } from "../../hooks/useAppState";
+import { useFeedback } from "../../hooks/useFeedback";
+import { useTask } from "../../hooks/useTask";
+import { useTourCopy } from "../../hooks/useTourCopy";
+import { draftTaking } from "../../sync/drafts";
+import type { ConflictNotice } from "../../sync/outboxItems";
+import { disputedTime } from "../../utils/editText";
+import { fieldLabel } from "../../utils/fieldText";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Layout";
+import { Note } from "../ui/Note";
+import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
+import { ConflictSide } from "./ConflictSide";
+import { EditSubject } from "./EditSubject";
+
+/** Shows the oldest conflict notice, over whichever screen is open. */
+export function ConflictSheet(): ReactElement | null {
+  const [notice, ...others] = useAppState((state) => state.conflicts);
+  const isAnySheetOpen = useStore(useFeedback(), ({ outlets }) => outlets.length > 1);
+  const [isOpen, setIsOpen] = useState(false);
+  // iOS shows one sheet at a time, so a notice waits for the one that the person is using.
+  const mayBeOpen = notice !== undefined && (isOpen || !isAnySheetOpen);
+  if (mayBeOpen !== isOpen) setIsOpen(mayBeOpen);
+  return notice && isOpen ? <NoticeSheet notice={notice} others={others} /> : null;
+}
+
+type Props = { notice: ConflictNotice; others: ConflictNotice[] };
+
+function NoticeSheet({ notice, others }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { resolveConflict } = useActions();
+  const { run: choose, error } = useTask((side: Conflict["kept"]) => resolveConflict(notice.id, side));
+  const copy = useTourCopy(notice.tourId);
+  const { change, conflict } = notice;
+  const { kept } = conflict;
+  const replaced = kept === "yours" ? "theirs" : "yours";
+  const isOnlyConflict = others.every(({ order }) => order !== notice.order);
+  const isRestSaved =
+    isOnlyConflict && Object.keys(change.set).some((field) => !(field in conflict.yourFields));
+
+  function label(verb: "keep" | "take", side: Conflict["kept"]): string {
+    const time = disputedTime(conflict, side);
+    return time ? t(`sync.conflict.${verb}Time`, { time }) : t(`sync.conflict.${verb}.${side}`);
+  }
+
+  return (
+    <Sheet
+      title={t("sync.conflict.title", { name: conflict.changedByName ?? t("common.someone") })}
+      sub={t("sync.conflict.text")}
+      onClose={() => choose(kept)}
+      footer={
+        <>
+          <Note tone="danger" text={error} />
+          <Button kind="primary" size="large" label={label("keep", kept)} onPress={() => choose(kept)} />
+          {copy && draftTaking(replaced, notice, copy) && (
+            <Button
+              kind="outline"
+              size="large"
+              label={label("take", replaced)}
+              onPress={() => choose(replaced)}
+            />
+          )}
+        </>
+      }
+    >
+      <EditSubject subject={change.subject} what={fieldLabel(t, conflict.field)} />
+      <Row wrap align="stretch">
+        <ConflictSide notice={notice} side={replaced} />
+        <ConflictSide notice={notice} side={kept} />
+      </Row>
+      {isRestSaved && <Note tone="saved" text={t("sync.conflict.restSaved")} />}
+      {others.length > 0 && (
+        <Text font="sub" align="center">
+          {t("sync.conflict.more", { count: others.length })}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

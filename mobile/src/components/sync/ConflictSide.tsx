@@ -1,0 +1,59 @@
+import type { Conflict } from "@lobbycall/domain/schemas/edit";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { useNow } from "../../hooks/useNow";
+import type { ConflictNotice } from "../../sync/outboxItems";
+import { colors } from "../../theme";
+import { disputedTime, disputedValues, fieldLines } from "../../utils/editText";
+import { Card } from "../ui/Card";
+import { Row } from "../ui/Layout";
+import { Tag } from "../ui/Tag";
+import { Text } from "../ui/Text";
+import { FieldLines } from "./FieldLines";
+import { useEditWording } from "./useEditWording";
+
+type Props = { notice: ConflictNotice; side: Conflict["kept"] };
+
+export function ConflictSide({ notice: { tourId, madeAt, conflict }, side }: Props): ReactElement {
+  const wording = useEditWording(tourId);
+  const { t, format } = wording;
+  const now = useNow();
+  const isKept = side === conflict.kept;
+  const time = disputedTime(conflict, side);
+  const lines = fieldLines(wording, disputedValues(conflict, side));
+  const authors = {
+    yours: `${t("common.you")} · ${format.moment(madeAt, now)}`,
+    theirs: conflict.changedByName ?? t("common.someone"),
+  };
+  return (
+    <Card
+      testID={`conflict-${side}`}
+      gap={4}
+      style={[time ? styles.half : styles.whole, isKept && styles.kept]}
+    >
+      <Row>
+        {isKept ? (
+          <Tag label={t("sync.conflict.kept")} tone="saved" icon="checkmark-circle" />
+        ) : (
+          <Tag label={t("sync.conflict.replaced")} />
+        )}
+      </Row>
+      {time ? (
+        <Text font="big" color={isKept ? "ink" : "muted"} style={!isKept && styles.struck}>
+          {time}
+        </Text>
+      ) : (
+        <FieldLines lines={lines} unlabelled={lines.length === 1} struck={!isKept} />
+      )}
+      <Text font="caption">{authors[side]}</Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, minWidth: "45%" },
+  whole: { width: "100%" },
+  kept: { borderWidth: 2, borderColor: colors.primary, backgroundColor: colors.wash },
+  struck: { textDecorationLine: "line-through" },
+});

@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppState } from "../../hooks/useAppState";
+import { useAppStore } from "../../hooks/useAppStore";
+import { useToast } from "../../hooks/useFeedback";
+import { useTask } from "../../hooks/useTask";
+import type { StackNavigation } from "../../types/navigation";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Disc } from "../ui/Disc";
+import { Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+import { useLastUpdated } from "./useLastUpdated";
+
+/** Why the copy may be behind, and what to do about it. */
+export function ConnectionCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation<StackNavigation>();
+  const store = useAppStore();
+  const toast = useToast();
+  const online = useAppState((state) => state.online);
+  const isExpired = useAppState((state) => state.session === "expired");
+  const lastUpdated = useLastUpdated();
+  const retry = useTask(async () => {
+    await store.actions.refresh();
+    if (!store.getState().online) toast(t("sync.outbox.stillOffline"), { failed: true });
+  });
+  if (online) return null;
+
+  const cause = lastUpdated ? "offline" : "neverFetched";
+  return (
+    <Card gap={10}>
+      <Row gap={10}>
+        <Disc icon="cloud-offline" tone="ink" />
+        <Text font="h4" heading={2}>
+          {lastUpdated ?? t("sync.noConnection")}
+        </Text>
+      </Row>
+      <Text>{t(`sync.outbox.${isExpired ? "expired" : cause}`)}</Text>
+      {isExpired ? (
+        <Button kind="primary" label={t("sync.signInAgain")} onPress={() => navigation.popTo("Welcome")} />
+      ) : (
+        <Button icon="refresh" label={t("common.retry")} busy={retry.busy} onPress={retry.run} />
+      )}
+    </Card>
+  );
+}

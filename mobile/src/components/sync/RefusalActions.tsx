@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { copyText } from "../../device/clipboard";
+import { useActions } from "../../hooks/useActions";
+import { useConfirm, useToast } from "../../hooks/useFeedback";
+import type { RefusedEdit } from "../../sync/outboxItems";
+import type { FieldLine } from "../../utils/editText";
+import { errorText } from "../../utils/errorText";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Layout";
+import { Note } from "../ui/Note";
+
+type Props = { edit: RefusedEdit; lines: FieldLine[] };
+
+/** Why an edit was refused, and the ways to rescue its text or let it go. */
+export function RefusalActions({ edit, lines }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { dismissRefused } = useActions();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const typed = lines.map(({ label, text }) => `${label}: ${text}`).join("\n");
+
+  async function copy(): Promise<void> {
+    const isCopied = await copyText(typed);
+    toast(t(isCopied ? "sync.outbox.copied" : "common.copyFailed"), { failed: !isCopied });
+  }
+
+  async function discard(): Promise<void> {
+    const question = {
+      title: t("sync.outbox.discardTitle"),
+      text: t("sync.outbox.discardText"),
+      confirm: t("sync.outbox.discard"),
+      destructive: true,
+    };
+    if (!typed || (await confirm(question))) await dismissRefused(edit.id);
+  }
+
+  return (
+    <>
+      <Note tone="changed" text={errorText(t, edit.reason)} />
+      <Row wrap>
+        {!!typed && (
+          <Button grow size="small" icon="copy-outline" label={t("sync.outbox.copy")} onPress={copy} />
+        )}
+        <Button grow size="small" kind="outline" label={t("sync.outbox.discard")} onPress={discard} />
+      </Row>
+    </>
+  );
+}

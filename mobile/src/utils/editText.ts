@@ -1,0 +1,50 @@
+import { ADDRESS_UNITS } from "@lobbycall/domain/edits/units";
+import type { Conflict } from "@lobbycall/domain/schemas/edit";
+import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+
+import { fieldLabel, fieldValue, type Wording } from "./fieldText";
+
+type Values = Partial<Record<string, string | number | string[] | null>>;
+
+export type FieldLine = { label: string; text: string };
+
+/** The values of an edit in words. A date is told by its start, and a longitude with its latitude. */
+export function fieldLines(wording: Wording, values: Values): FieldLine[] {
+  const told = { ...values };
+  if (told.startLocal) delete told.date;
+  for (const [, lat, lng] of ADDRESS_UNITS) {
+    if (lat in told || lng in told)
+      told[lat] = [told[lat], told[lng]].filter((part) => part != null).join(", ") || null;
+    delete told[lng];
+  }
+  return Object.entries(told).map(([field, value = null]) => ({
+    label: fieldLabel(wording.t, field),
+    text: fieldValue(wording, field, value),
+  }));
+}
+
+/** What someone entered for a new record, without its blanks and what the app filled in. */
+export function entered(values: Values): Values {
+  const isEntered = ([field, value]: [string, Values[string]]) =>
+    field !== "sortIndex" && String(value ?? "") !== "";
+  return Object.fromEntries(Object.entries(values).filter(isEntered));
+}
+
+/** The fields in which one side of a conflict differs from the other. */
+export function disputedValues({ yourFields, theirFields }: Conflict, side: Conflict["kept"]): Values {
+  const fields = Object.entries(side === "yours" ? yourFields : theirFields);
+  return Object.fromEntries(fields.filter(([field]) => yourFields[field] !== theirFields[field]));
+}
+
+/** "07:30", if a time of day is all that the two sides differ in. */
+export function disputedTime(conflict: Conflict, side: Conflict["kept"]): string | null {
+  const { field, yours, theirs } = conflict;
+  if (
+    (field !== "startLocal" && field !== "endLocal") ||
+    typeof yours !== "string" ||
+    typeof theirs !== "string"
+  )
+    return null;
+  const isAll = dateOf(yours) === dateOf(theirs) && Object.keys(disputedValues(conflict, side)).length === 1;
+  return isAll ? timeOf({ yours, theirs }[side]) : null;
+}
