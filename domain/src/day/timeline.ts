@@ -21,7 +21,7 @@ function overAt({ myJourneys }: Itinerary, { kind, event, at }: DayRow): number 
   if (isStay(event) || start === null) return at;
   const end = kind === "start" ? endInstant(event) : at;
   const mine = myJourneys.find((journey) => journey.event === event);
-  return (end ?? start) + (mine?.start ?? expectedStart({ event, start, end })) - start;
+  return (end ?? start) + (mine?.start ?? expectedStart({ event, start })) - start;
 }
 
 /** By how much I set my watch on arriving, if this row is where the day shows that arrival. */

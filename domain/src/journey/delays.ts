@@ -1,10 +1,11 @@
 import type { Timed } from "../day/order";
 import { isJourney, type TourEvent } from "../schemas/event";
+import { startInstant } from "../time/eventTimes";
 
 export const isCancelled = (event: TourEvent) => event.flightStatus?.status === "cancelled";
 
 /** A flight's estimate still holds once it has left. One before the planned time is not relied on. */
-export function expectedStart({ event, start }: Timed): number {
+export function expectedStart({ event, start }: Pick<Timed, "event" | "start">): number {
   const estimate = event.flightStatus?.estDeparture;
   return estimate && !isCancelled(event) ? Math.max(start, Date.parse(estimate)) : start;
 }
@@ -23,4 +24,9 @@ export function withDelays(planned: Timed[]): Timed[] {
     if (expected > timed.start) heldUntil = end ?? start;
     return { event: timed.event, start, end };
   });
+}
+
+/** Whether a journey from `withDelays` is waiting for an earlier flight. */
+export function isHeldBack({ event, start }: Pick<Timed, "event" | "start">): boolean {
+  return start > expectedStart({ event, start: startInstant(event) ?? start });
 }

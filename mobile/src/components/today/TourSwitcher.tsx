@@ -23,14 +23,22 @@ type Props = {
   /** As the screen's title. Otherwise it is a quiet line, for under a tab's own title. */
   large?: boolean;
   sub?: string;
+  onSwitch?: () => void;
 };
 
 /** The current tour's name, which opens the list of my tours. */
-export function TourSwitcher({ large, sub }: Props): ReactElement | null {
+export function TourSwitcher({ large, sub, onSwitch }: Props): ReactElement | null {
   const { t } = useTranslation();
   const tour = useCurrentTour();
   const [isOpen, setOpen] = useState(false);
+  const { chooseTour } = useActions();
   if (!tour) return null;
+
+  const choose = (tourId: string) => {
+    setOpen(false);
+    chooseTour(tourId);
+    onSwitch?.();
+  };
   return (
     <>
       <Touchable
@@ -50,16 +58,17 @@ export function TourSwitcher({ large, sub }: Props): ReactElement | null {
           </Text>
         )}
       </Touchable>
-      {isOpen && <TourSheet current={tour} onClose={() => setOpen(false)} />}
+      {isOpen && <TourSheet current={tour} onChoose={choose} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
-function TourSheet({ current, onClose }: { current: Tour; onClose: () => void }): ReactElement {
+type SheetProps = { current: Tour; onChoose: (tourId: string) => void; onClose: () => void };
+
+function TourSheet({ current, onChoose, onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday(current.id);
-  const { chooseTour } = useActions();
   const tours = [...useAppState((state) => state.tours)].sort(
     (a, b) => compareText(a.status, b.status) || compareText(a.startDate ?? today, b.startDate ?? today),
   );
@@ -74,10 +83,7 @@ function TourSheet({ current, onClose }: { current: Tour; onClose: () => void })
             title={name}
             sub={startDate && endDate && format.range(startDate, endDate, today)}
             trailing={status === "archived" && <Tag label={t("today.archived")} />}
-            onPress={() => {
-              chooseTour(id);
-              onClose();
-            }}
+            onPress={() => onChoose(id)}
           />
         ))}
       </Group>

@@ -74,6 +74,8 @@ export const today: Korean<typeof english> = {
   },
   share: {
     action: "하루 일정 공유",
+    delayed: "지연, {{time}} 출발 예정",
+    cancelled: "결항",
     copied: "복사했어요. 채팅방에 붙여 넣어 보세요.",
     failed: "공유하거나 복사하지 못했어요. 앱 권한을 확인해 주세요.",
   },

@@ -1,0 +1,124 @@
+import type { Timed } from "@lobbycall/domain/day/order";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { endZone } from "@lobbycall/domain/time/eventTimes";
+import { toLocal } from "@lobbycall/domain/time/zones";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { useFormat } from "../../hooks/useFormat";
+import { useOpenEvent } from "../../hooks/useOpenEvent";
+import { colors, sizes } from "../../theme";
+import { EVENT_LOOKS } from "../../theme/eventTypes";
+import { airportsText, destinationText, joined, momentText, timeText, zoneText } from "../../utils/eventText";
+import { ChangeTags } from "../changes/ChangeTags";
+import { TicketChips } from "../documents/TicketChips";
+import { FlightStatusTag } from "../event/FlightStatusTag";
+import { Icon } from "../ui/Icon";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+import { Detail } from "./Detail";
+
+type ComingProps = {
+  label: string;
+  event: TourEvent;
+  /** The line spells out its date and its zone unless they are these. */
+  dateInView: string;
+  zoneInView?: string;
+  onPress?: () => void;
+};
+
+export function ComingLine({ dateInView, zoneInView, ...line }: ComingProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { event } = line;
+  const { startLocal, timezone, date } = event;
+  const when = startLocal
+    ? joined(
+        [
+          momentText(format, startLocal, dateInView),
+          timezone !== zoneInView && zoneText(startLocal, timezone),
+        ],
+        " ",
+      )
+    : joined([date !== dateInView && format.day(date), t("today.card.noTime")], ", ");
+  return (
+    <Line {...line} where={airportsText(event)} when={when}>
+      <Detail event={event} fields={startLocal ? ["date", "startLocal"] : ["date"]}>
+        <FlightStatusTag event={event} />
+        <ChangeTags event={event} variant="row" />
+      </Detail>
+    </Line>
+  );
+}
+
+export function UnderWayLine({
+  journey: { event, end },
+  today,
+}: {
+  journey: Timed;
+  today: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const zone = endZone(event);
+  const destination = destinationText(event);
+  return (
+    <Line
+      label={t("today.card.underWay")}
+      event={event}
+      where={airportsText(event) ?? (destination && `→ ${destination}`)}
+      when={end === null ? "" : t("today.card.arrives", { time: timeText(toLocal(end, zone), zone, today) })}
+    />
+  );
+}
+
+type Props = Pick<ComingProps, "label" | "event" | "onPress"> & {
+  where: string | null;
+  when: string;
+  children?: ReactNode;
+};
+
+function Line({ label, event, where, when, onPress, children }: Props): ReactElement {
+  const openEvent = useOpenEvent();
+  const name = (where && event.flightNumber) || event.title;
+  return (
+    <Row wrap gap={0} style={styles.line}>
+      <Touchable onPress={onPress ?? (() => openEvent(event))} style={styles.target}>
+        <Icon name={EVENT_LOOKS[event.type].icon} size={16} color="primary" />
+        <Column grow>
+          <Text font="sub" color="body">
+            {label} <Text font="label">{name}</Text> {where ?? (when && "·")} <Text font="label">{when}</Text>
+          </Text>
+          {children}
+        </Column>
+      </Touchable>
+      <TicketChips event={event} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The edges overlap, so that two lines share one and the card clips the outermost.
+  line: {
+    justifyContent: "flex-end",
+    columnGap: 6,
+    marginTop: -1,
+    paddingLeft: 16,
+    paddingRight: 12,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.sky,
+    backgroundColor: colors.wash,
+  },
+  target: {
+    flexDirection: "row",
+    alignItems: "center",
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160,
+    gap: 6,
+    minHeight: sizes.touch + 2,
+    paddingVertical: 6,
+  },
+});

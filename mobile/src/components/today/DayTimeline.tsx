@@ -1,0 +1,84 @@
+import { timelineOf } from "@lobbycall/domain/day/timeline";
+import { myZone } from "@lobbycall/domain/day/today";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { timeOf } from "@lobbycall/domain/time/dates";
+import { toLocal } from "@lobbycall/domain/time/zones";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { TourDay } from "../../hooks/useTourDay";
+import { zoneText } from "../../utils/eventText";
+import { Card } from "../ui/Card";
+import { SectionTitle } from "../ui/SectionTitle";
+import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
+import { TimelineRow } from "./TimelineRow";
+
+export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactElement {
+  const { t } = useTranslation();
+
+  const withoutTimes = (events: TourEvent[], title: string, caption: string) =>
+    events.length > 0 && (
+      <>
+        <SectionTitle title={title} />
+        <Card flush>
+          {events.map((event) => (
+            <TimelineRow
+              key={event.id}
+              itinerary={itinerary}
+              row={{ kind: "start", event }}
+              time="– : –"
+              caption={caption}
+            />
+          ))}
+        </Card>
+      </>
+    );
+
+  const items = timelineOf(itinerary, day, today, now);
+  const roomForNow = [
+    items[0]?.kind === "now" && styles.nowFirst,
+    items.at(-1)?.kind === "now" && styles.nowLast,
+  ];
+  const timeline = items.map((item) => {
+    if (item.kind === "now") return <NowLine key="now" time={timeOf(toLocal(now, myZone(itinerary, now)))} />;
+    if (item.kind === "afterMidnight") return <MidnightBand key="midnight" date={item.date} />;
+    const { row } = item;
+    if (item.kind === "clockChange") {
+      return (
+        <ClockBand
+          key={`clocks ${row.event.id}`}
+          minutes={item.minutes}
+          date={day.date}
+          isSameDay={row.kind === "start"}
+        />
+      );
+    }
+    return (
+      <TimelineRow
+        key={row.event.id}
+        itinerary={itinerary}
+        row={row}
+        state={item.state}
+        time={timeOf(row.local)}
+        caption={zoneText(row.local, row.zone, day.date)}
+        railAbove={row !== day.rows[0]}
+        railBelow={row !== day.rows.at(-1)}
+      />
+    );
+  });
+
+  return (
+    <>
+      {withoutTimes(day.underWay, t("today.row.underWay"), t("today.row.allDay"))}
+      {timeline.length > 0 && (
+        <Card flush style={roomForNow}>
+          {timeline}
+        </Card>
+      )}
+      {withoutTimes(day.untimed, t("today.row.untimed"), t("today.row.noTime"))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ nowFirst: { paddingTop: 18 }, nowLast: { paddingBottom: 18 } });

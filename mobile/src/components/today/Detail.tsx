@@ -1,0 +1,42 @@
+import type { Flag, TourEvent } from "@lobbycall/domain/schemas/event";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { Color, Font } from "../../theme";
+import { Doubted } from "../event/Doubted";
+import { Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+
+type Props = {
+  event: TourEvent;
+  /** The fields that this line stands for. */
+  fields: Flag[];
+  text?: string | null;
+  font?: Font;
+  color?: Color;
+  /** More tags. */
+  children?: ReactNode;
+};
+
+/** A line about an event, followed by its tag when it is in doubt. Without text, it names what is unconfirmed. */
+export function Detail({ event, fields, text, font = "sub", color, children }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const doubts = fields.filter((field) => event.unconfirmedFields.includes(field));
+  const words = text || doubts.map((field) => t(`fields.${field}`)).join(", ");
+  if (words === "" && !children) return null;
+  return (
+    <Row wrap gap={2} style={styles.detail}>
+      {words !== "" && (
+        <Doubted event={event} flags={fields} gap={2} style={styles.detail}>
+          <Text font={font} color={color}>
+            {words}
+          </Text>
+        </Doubted>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ detail: { columnGap: 6 } });

@@ -1,0 +1,50 @@
+import { hotelOf } from "@lobbycall/domain/day/hotel";
+import { placeOf } from "@lobbycall/domain/handoff/place";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../hooks/useFormat";
+import { useOpenEvent } from "../../hooks/useOpenEvent";
+import type { TourDay } from "../../hooks/useTourDay";
+import { EVENT_LOOKS } from "../../theme/eventTypes";
+import { momentText } from "../../utils/eventText";
+import { TicketChips } from "../documents/TicketChips";
+import { AddressActions } from "../handoff/AddressActions";
+import { Card } from "../ui/Card";
+import { Disc } from "../ui/Disc";
+import { Column, Row } from "../ui/Layout";
+import { SectionTitle } from "../ui/SectionTitle";
+import { Touchable } from "../ui/Touchable";
+import { Detail } from "./Detail";
+
+export function HotelCard({ itinerary, day: { date } }: TourDay): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const openEvent = useOpenEvent();
+  const hotel = hotelOf(itinerary, date);
+  if (!hotel) return null;
+
+  const { stay, isCheckOutDay } = hotel;
+  const { name, address } = placeOf(stay, "start");
+  return (
+    <>
+      <SectionTitle
+        title={t(isCheckOutDay ? "today.hotel.leaving" : "today.hotel.tonight")}
+        aside={stay.endLocal && t("today.hotel.checkOut", { time: momentText(format, stay.endLocal, date) })}
+      />
+      <Card testID="day-hotel" gap={10}>
+        <Touchable onPress={() => openEvent(stay)}>
+          <Row gap={12}>
+            <Disc {...EVENT_LOOKS.hotel_checkin} tile size={44} />
+            <Column grow>
+              <Detail event={stay} fields={["locationName"]} text={name ?? stay.title} font="h4" />
+              <Detail event={stay} fields={["address"]} text={address} font="body" />
+            </Column>
+          </Row>
+        </Touchable>
+        <AddressActions event={stay} end="start" variant="row" />
+        <TicketChips event={stay} />
+      </Card>
+    </>
+  );
+}

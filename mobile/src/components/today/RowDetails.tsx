@@ -1,0 +1,74 @@
+import type { DayRow } from "@lobbycall/domain/day/day";
+import { isStay, type Itinerary } from "@lobbycall/domain/day/itinerary";
+import { type Flag, isJourney } from "@lobbycall/domain/schemas/event";
+import { timeOf } from "@lobbycall/domain/time/dates";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../hooks/useFormat";
+import type { Color } from "../../theme";
+import { rowTitle } from "../../utils/dayText";
+import {
+  airportsText,
+  carrierText,
+  dayMark,
+  destinationText,
+  joined,
+  originText,
+  travellersText,
+} from "../../utils/eventText";
+import { ChangeTags } from "../changes/ChangeTags";
+import { TicketSavedTag } from "../documents/TicketSavedTag";
+import { FlightStatusTag } from "../event/FlightStatusTag";
+import { Icon } from "../ui/Icon";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+import { Detail } from "./Detail";
+import { JourneyEnds } from "./JourneyEnds";
+
+/** These have no line of their own for a tag to follow. */
+const OTHER_FIELDS: Flag[] = ["date", "timezone", "endLocal", "endTimezone", "notes"];
+
+type Props = { itinerary: Itinerary; row: Pick<DayRow, "kind" | "event">; color: Color };
+
+export function RowDetails({ itinerary, row, color }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { event } = row;
+  const { startLocal, endLocal, date, type } = event;
+  const ends = isJourney(type) && startLocal && endLocal ? { startLocal, endLocal } : null;
+  const until =
+    !isJourney(type) &&
+    !isStay(event) &&
+    endLocal &&
+    joined([timeOf(endLocal), dayMark(endLocal, date)], " ");
+  // The inset has both airports' codes, and their full names would take four lines.
+  const [origin, destination] =
+    ends && airportsText(event) ? [] : [originText(event), destinationText(event)];
+  const travellers = travellersText({ t, format }, itinerary, event);
+  return (
+    <Column gap={2}>
+      <Detail event={event} fields={["title"]} text={rowTitle(t, row)} font="h4" color={color}>
+        <FlightStatusTag event={event} />
+        <ChangeTags event={event} variant="row" />
+        <TicketSavedTag event={event} />
+      </Detail>
+      <Detail event={event} fields={startLocal ? ["startLocal", ...OTHER_FIELDS] : OTHER_FIELDS} />
+      <Detail event={event} fields={["carrier", "flightNumber"]} text={carrierText(event)} />
+      <Detail event={event} fields={["locationName", "address"]} text={origin} />
+      <Detail
+        event={event}
+        fields={["destinationName", "destinationAddress"]}
+        text={destination && `→ ${destination}`}
+      />
+      {!!until && <Text font="sub">{t("today.row.until", { time: until })}</Text>}
+      {travellers !== "" && (
+        <Row gap={4}>
+          <Icon name="people" size={14} color="muted" />
+          <Text font="sub">{travellers}</Text>
+        </Row>
+      )}
+      {ends && <JourneyEnds event={event} color={color} {...ends} />}
+    </Column>
+  );
+}

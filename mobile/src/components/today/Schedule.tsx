@@ -1,0 +1,64 @@
+import { shiftDate } from "@lobbycall/domain/time/dates";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Appear } from "../../device/Appear";
+import { Swipe } from "../../device/Swipe";
+import { useFormat } from "../../hooks/useFormat";
+import type { TourDay } from "../../hooks/useTourDay";
+import { sizes } from "../../theme";
+import { RemovedEvents } from "../changes/RemovedEvents";
+import { Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
+import { DayActions } from "./DayActions";
+import { DayTimeline } from "./DayTimeline";
+import { EmptyDay } from "./EmptyDay";
+import { HotelCard } from "./HotelCard";
+import { ScopeSwitch } from "./ScopeSwitch";
+
+const LEAST_SWIPE = 56;
+
+export function Schedule(tourDay: TourDay): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { itinerary, day, today, showDate } = tourDay;
+  const turn = (distance: number) => {
+    if (Math.abs(distance) >= LEAST_SWIPE) showDate(shiftDate(day.date, -Math.sign(distance)));
+  };
+  return (
+    <Swipe onSwipe={turn} style={styles.page}>
+      <DayPage date={day.date}>
+        {(!day.isEmpty || day.hasOthers) && (
+          <Row spread wrap style={styles.heading}>
+            <Text font="h3" heading={2}>
+              {day.date === today ? t("today.schedule") : format.day(day.date)}
+            </Text>
+            <ScopeSwitch {...tourDay} />
+          </Row>
+        )}
+        {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} />}
+        <RemovedEvents tourId={itinerary.tour.id} date={day.date} />
+        <HotelCard {...tourDay} />
+        {!day.isEmpty && <DayActions {...tourDay} />}
+      </DayPage>
+    </Swipe>
+  );
+}
+
+/** A later day slides in from the right, and an earlier one from the left. The first is simply there. */
+function DayPage({ date, children }: { date: string; children: ReactNode }): ReactElement {
+  const [shown, setShown] = useState<{ date: string; from?: "left" | "right" }>({ date });
+  if (shown.date !== date) setShown({ date, from: date > shown.date ? "right" : "left" });
+  if (!shown.from) return <View style={styles.page}>{children}</View>;
+  return (
+    <Appear key={date} from={shown.from} style={styles.page}>
+      {children}
+    </Appear>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flexGrow: 1, gap: sizes.cardGap },
+  heading: { minHeight: sizes.touch, alignContent: "center", paddingLeft: 4, marginBottom: -4 },
+});

@@ -1,0 +1,71 @@
+import type { DayRow } from "@lobbycall/domain/day/day";
+import type { Itinerary } from "@lobbycall/domain/day/itinerary";
+import type { RowState } from "@lobbycall/domain/day/timeline";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useOpenEvent } from "../../hooks/useOpenEvent";
+import { colors } from "../../theme";
+import { EVENT_LOOKS } from "../../theme/eventTypes";
+import { Disc } from "../ui/Disc";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+import { RowDetails } from "./RowDetails";
+
+type Props = {
+  itinerary: Itinerary;
+  row: Pick<DayRow, "kind" | "event">;
+  time: string;
+  caption: string;
+  state?: RowState;
+  railAbove?: boolean;
+  railBelow?: boolean;
+};
+
+export function TimelineRow({
+  itinerary,
+  row,
+  time,
+  caption,
+  state,
+  railAbove,
+  railBelow,
+}: Props): ReactElement {
+  const openEvent = useOpenEvent();
+  const { icon, tone } = EVENT_LOOKS[row.event.type];
+  const color = state === "past" ? "muted" : "ink";
+  return (
+    <Touchable
+      testID="day-row"
+      onPress={() => openEvent(row.event)}
+      style={[styles.row, state === "next" && styles.next]}
+    >
+      <View style={styles.when}>
+        <Text font="h3" color={color} style={styles.time}>
+          {time}
+        </Text>
+        <Text font="caption">{caption}</Text>
+      </View>
+      <View style={styles.track}>
+        <View style={[styles.above, railAbove && styles.rail]} />
+        <Disc icon={icon} tone={state === "past" ? "neutral" : tone} />
+        <View style={[styles.below, railBelow && styles.rail]} />
+      </View>
+      <View style={styles.details}>
+        <RowDetails itinerary={itinerary} row={row} color={color} />
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: 10, minHeight: 60, paddingLeft: 14, paddingRight: 12 },
+  next: { backgroundColor: colors.wash },
+  when: { minWidth: 56, paddingVertical: 11 },
+  time: { fontVariant: ["tabular-nums"], letterSpacing: -0.7, lineHeight: 22 },
+  track: { alignItems: "center" },
+  above: { width: 2, height: 13 },
+  below: { width: 2, flexGrow: 1 },
+  rail: { backgroundColor: colors.border },
+  details: { flex: 1, paddingVertical: 11 },
+});

@@ -1,0 +1,87 @@
+import type { Itinerary } from "@lobbycall/domain/day/itinerary";
+import { addressLine } from "@lobbycall/domain/handoff/place";
+import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
+import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
+import { dateOf, DAY, daysBetween, MINUTE, timeOf } from "@lobbycall/domain/time/dates";
+import { toLocal } from "@lobbycall/domain/time/zones";
+import type { TFunction } from "i18next";
+
+import type { Format } from "./format";
+import { zoneAt } from "./timeWithZone";
+
+export type Wording = { t: TFunction; format: Format };
+
+const NAMED_TRAVELLERS = 3;
+
+export const joined = (parts: (string | false | null | undefined)[], by = " · ") =>
+  parts.filter(Boolean).join(by);
+
+/** "+1" or "−1" for a time on another date than the one that it is shown under. */
+export function dayMark(local: string, shownUnder: string): string {
+  const days = daysBetween(shownUnder, dateOf(local));
+  return days === 0 ? "" : `${days > 0 ? "+" : "−"}${Math.abs(days)}`;
+}
+
+/** "PST +1" */
+export function zoneText(local: string, zone: string, shownUnder = dateOf(local)): string {
+  return joined([zoneAt(local, zone), dayMark(local, shownUnder)], " ");
+}
+
+/** "01:30 PST +1" */
+export function timeText(local: string, zone: string, shownUnder?: string): string {
+  return `${timeOf(local)} ${zoneText(local, zone, shownUnder)}`;
+}
+
+/** "14:30", with its day when that is not the date in view. */
+export function momentText(format: Format, local: string, dateInView: string): string {
+  return joined([dateOf(local) !== dateInView && format.day(dateOf(local)), timeOf(local)], " ");
+}
+
+export function originText({ locationName, address }: TourEvent): string | null {
+  return locationName ?? (address && addressLine(address));
+}
+
+export function destinationText({ type, destinationName, destinationAddress }: TourEvent): string | null {
+  return isJourney(type)
+    ? (destinationName ?? (destinationAddress && addressLine(destinationAddress)))
+    : null;
+}
+
+/** "ICN → LAX", if both ends are airports. */
+export function airportsText(event: TourEvent): string | null {
+  const [from, to] = [event.locationName, event.destinationName].map(airportCodeIn);
+  return from && to ? `${from} → ${to}` : null;
+}
+
+/** The carrier and flight number, as far as the title has not said them. */
+export function carrierText({ title, carrier, flightNumber }: TourEvent): string {
+  return joined(
+    [carrier, flightNumber].filter((part) => part && !title.includes(part)),
+    " ",
+  );
+}
+
+/** "You, Mina, Theo +4". Empty for an event that is everyone's. */
+export function travellersText(
+  { t, format }: Wording,
+  { members, userId }: Pick<Itinerary, "members"> & { userId: string | null },
+  event: TourEvent,
+): string {
+  const names = [...event.connectedUserIds]
+    .sort((a, b) => Number(b === userId) - Number(a === userId))
+    .map((id) => members.find((member) => member.userId === id))
+    .filter((member) => member?.role !== "promoter")
+    .map((member) => (member?.userId === userId ? t("common.you") : format.person(member)));
+  const named = names.slice(0, NAMED_TRAVELLERS).join(", ");
+  const others = names.length - NAMED_TRAVELLERS;
+  return others > 0 ? t("today.row.andOthers", { names: named, others }) : named;
+}
+
+/** "in 42 min", "15 min ago" or, from a day away, "in 2 days" as a calendar counts them. */
+export function countdownText({ t, format }: Wording, start: number, zone: string, now: number): string {
+  const left = Math.ceil((start - now) / MINUTE) * MINUTE;
+  if (left === 0) return t("today.card.now");
+  if (left < 0) return t("common.ago", { length: format.duration(left) });
+  const days = daysBetween(dateOf(toLocal(now, zone)), dateOf(toLocal(start, zone)));
+  return t("today.card.in", { length: format.duration(left < DAY || days === 0 ? left : days * DAY) });
+}
