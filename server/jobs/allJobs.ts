@@ -1,5 +1,9 @@
 import { signInSweep } from "../accounts/sweep";
+import { urgentMailJob } from "../changes/urgentMailJob";
+import { inviteSweep } from "../crew/invites";
+import { locationSweep } from "../crew/locations";
 import { vacuumJob } from "../db/vacuum";
+import { fileSweep } from "../storage/files";
 import type { Job } from "./jobs";
 
-export const ALL_JOBS: Job[] = [vacuumJob, signInSweep];
+export const ALL_JOBS: Job[] = [vacuumJob, fileSweep, inviteSweep, locationSweep, urgentMailJob, signInSweep];

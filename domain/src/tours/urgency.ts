@@ -1,0 +1,72 @@
+import { may, type Viewer } from "../access/permissions";
+import { maySeeEvent, whichAreMine } from "../access/visibility";
+import type { ChangedField, ChangeEntry } from "../schemas/change";
+import type { TourEvent } from "../schemas/event";
+import { DAY } from "../time/dates";
+import { startInstant } from "../time/eventTimes";
+import { toInstant } from "../time/zones";
+
+type Entry = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
+
+/** One save of one event. `before` is null for a new event, `after` for a deleted one. */
+export type EventChange = { before: TourEvent | null; after: TourEvent | null; entries: Entry[] };
+
+const URGENT_FIELDS = [
+  "date",
+  "startLocal",
+  "timezone",
+  "endLocal",
+  "endTimezone",
+  "locationName",
+  "address",
+  "pin",
+  "destinationName",
+  "destinationAddress",
+  "destinationPin",
+  "flightStatus",
+] as const satisfies ChangedField[];
+export type UrgentField = (typeof URGENT_FIELDS)[number];
+export type UrgentEntry = Entry & { field: UrgentField };
+
+/** What a change means for one person. `gained`: they were put on the event; `lost`: taken off it. */
+export type Urgency = "added" | "removed" | "gained" | "lost" | "changed";
+
+/** The entries about an event's time, place or flight status. A first word that all is as planned is no news. */
+export function urgentEntries(entries: Entry[]): UrgentEntry[] {
+  return entries.flatMap(({ field: name, oldValue, newValue }) => {
+    const field = URGENT_FIELDS.find((urgent) => urgent === name);
+    const isAsPlanned = field === "flightStatus" && oldValue === null && newValue?.includes('"scheduled"');
+    return field && !isAsPlanned ? { field, oldValue, newValue } : [];
+  });
+}
+
+/** An event without a time may be at any hour of its day, and a delayed flight is still to come. */
+function isWithinADay(event: TourEvent, now: number): boolean {
+  const start = startInstant(event);
+  const earliest = start ?? toInstant(`${event.date}T00:00`, event.timezone);
+  const estimate = event.flightStatus?.status === "delayed" ? event.flightStatus.estDeparture : null;
+  const latest = Math.max(start ?? earliest + DAY, estimate ? Date.parse(estimate) : 0);
+  return earliest <= now + DAY && now <= latest;
+}
+
+/** Whether the event lies in the next 24 hours, before or after the change. */
+export function isImminent({ before, after }: EventChange, now: number): boolean {
+  return [before, after].some((event) => event && isWithinADay(event, now));
+}
+
+/** For an imminent change: null if this person need not hear of it at once. */
+export function urgencyFor(
+  person: Viewer,
+  members: Viewer[],
+  { before, after, entries }: EventChange,
+): Urgency | null {
+  const isMine = may(person.role, "seeEverything")
+    ? whichAreMine(person.userId, members)
+    : (event: TourEvent) => maySeeEvent(person, event);
+  const was = before !== null && isMine(before);
+  const is = after !== null && isMine(after);
+  if (was && is) return urgentEntries(entries).length > 0 ? "changed" : null;
+  if (is) return before ? "gained" : "added";
+  if (was) return after ? "lost" : "removed";
+  return null;
+}

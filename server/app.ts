@@ -1,0 +1,53 @@
+import compress from "@fastify/compress";
+import swagger from "@fastify/swagger";
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
+import { serializerCompiler } from "fastify-type-provider-zod";
+
+import type { Context } from "./context";
+import { authenticate } from "./http/authentication";
+import { sendError } from "./http/errors";
+import { FEATURES } from "./http/features";
+import { openApiOptions } from "./http/openApi";
+import type { Routes } from "./http/routes";
+import { allowEmptyJson, validateWithZod } from "./http/validation";
+import { Refusal } from "@lobbycall/domain/refusal";
+
+export const API_PREFIX = "/api/v1";
+
+/** A save and its delta are smaller than this, and would take longer to compress than to send. */
+const COMPRESS_FROM_BYTES = 2000;
+
+export type AppOptions = FastifyServerOptions & {
+  /** Set up on the root, before the API, so that their hooks cover it. */
+  plugins?: ((app: FastifyInstance, ctx: Context) => unknown)[];
+  /** Served as part of the API. */
+  extraRoutes?: Routes[];
+};
+
+export async function buildApp(
+  ctx: Context,
+  { plugins = [], extraRoutes = [], ...options }: AppOptions = {},
+): Promise<FastifyInstance> {
+  const app = Fastify({ loggerInstance: ctx.log, frameworkErrors: sendError, ...options });
+  app.setErrorHandler(sendError);
+  for (const plugin of plugins) await plugin(app, ctx);
+
+  await app.register(
+    async (api) => {
+      api.setValidatorCompiler(validateWithZod);
+      api.setSerializerCompiler(serializerCompiler);
+      api.setNotFoundHandler((request, reply) => sendError(new Refusal("not_found"), request, reply));
+      allowEmptyJson(api);
+      api.decorateRequest("caller");
+      api.addHook("onRequest", async (request, reply) => {
+        reply.header("cache-control", "no-store");
+        if (!request.is404) await authenticate(ctx, request);
+      });
+      await api.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
+      await api.register(swagger, openApiOptions);
+      for (const routes of [...FEATURES, ...extraRoutes]) await api.register(routes, ctx);
+    },
+    { prefix: API_PREFIX },
+  );
+  return app;
+}

@@ -1,0 +1,95 @@
+import { and, asc, count, desc, eq, exists, gte, lt, lte, notInArray, type SQL, sql } from "drizzle-orm";
+
+import { recordColumns } from "../db/columns";
+import type { Db } from "../db/db";
+import { given, prepared } from "../db/prepared";
+import { eventConnections } from "../events/tables";
+import { changedSince, inTour, THE_BEGINNING } from "../tours/conditions";
+import { changes } from "./tables";
+import { FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
+import { LIMITS } from "@lobbycall/domain/limits";
+import { changeEntrySchema, type ChangesPage, type ChangesQuery } from "@lobbycall/domain/schemas/change";
+
+export const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
+
+/** With `promoterId`, only the entries that this promoter may see. */
+type Scope = { tourId: string; promoterId?: string };
+
+/** `maySeeEntry` as a condition, since a page has to be full after it and not before. */
+function isSeenByPromoter(db: Db): SQL | undefined {
+  const connection = and(
+    inTour(eventConnections),
+    eq(eventConnections.userId, given("promoterId")),
+    eq(eventConnections.eventId, changes.eventId),
+    lte(eventConnections.connectedAt, changes.changedAt),
+  );
+  return and(
+    exists(db.select().from(eventConnections).where(connection)),
+    notInArray(changes.field, FIELDS_HIDDEN_FROM_PROMOTERS),
+  );
+}
+
+function feed(name: string, narrowed: (db: Db) => SQL | undefined) {
+  const isAsked = (db: Db) =>
+    and(changedSince(changes), lt(changes.changedAt, given("before")), narrowed(db));
+  const times = (db: Db) =>
+    db
+      .select({ changedAt: changes.changedAt })
+      .from(changes)
+      .where(isAsked(db))
+      .orderBy(desc(changes.changedAt));
+
+  return {
+    newest: prepared(`${name}_newest`, (db) => times(db).limit(1)),
+    page: prepared(`${name}_page`, (db) => {
+      // The page runs on to the end of the save that fills it.
+      const lastSave = times(db)
+        .limit(1)
+        .offset(LIMITS.changesPerPage - 1);
+      return db
+        .select(ENTRY_COLUMNS)
+        .from(changes)
+        .where(and(isAsked(db), gte(changes.changedAt, sql`coalesce(${lastSave}, ${THE_BEGINNING})`)))
+        .orderBy(desc(changes.changedAt), asc(changes.position));
+    }),
+    byOthers: prepared(`${name}_by_others`, (db) =>
+      db
+        .select({ count: count() })
+        .from(changes)
+        .where(
+          and(
+            changedSince(changes),
+            narrowed(db),
+            sql`${changes.changedBy} is distinct from ${given("userId")}`,
+          ),
+        ),
+    ),
+  };
+}
+
+const isOfEvent = eq(changes.eventId, given("eventId"));
+const CREW = { tour: feed("tour_feed", () => undefined), event: feed("event_feed", () => isOfEvent) };
+const PROMOTER = {
+  tour: feed("promoter_tour_feed", isSeenByPromoter),
+  event: feed("promoter_event_feed", (db) => and(isOfEvent, isSeenByPromoter(db))),
+};
+
+function feedOf({ promoterId, eventId }: Scope & ChangesQuery) {
+  return (promoterId ? PROMOTER : CREW)[eventId ? "event" : "tour"];
+}
+
+/** The newest page of the entries made after `since` and before `before`. */
+export async function readChanges(db: Db, asked: Scope & ChangesQuery): Promise<ChangesPage> {
+  const values = { ...asked, since: asked.since ?? THE_BEGINNING, before: asked.before ?? "infinity" };
+  const { page, newest } = feedOf(asked);
+  const entries = await page(db, values);
+  if (entries.length < LIMITS.changesPerPage) return { changes: entries, more: false };
+  const older = await newest(db, { ...values, before: entries.at(-1)?.changedAt });
+  return { changes: entries, more: older.length > 0 };
+}
+
+/** The entries after `since` that someone other than `userId` made. */
+export async function countUnseen(db: Db, asked: Scope & { userId: string; since: string }): Promise<number> {
+  const [unseen] = await feedOf(asked).byOthers(db, asked);
+  return unseen?.count ?? 0;
+}

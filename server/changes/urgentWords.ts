@@ -1,0 +1,106 @@
+import type { FlightState } from "@lobbycall/domain/schemas/flight";
+import type { Locale } from "@lobbycall/domain/schemas/user";
+import type { Urgency, UrgentField } from "@lobbycall/domain/tours/urgency";
+
+export type Words = {
+  day: Intl.DateTimeFormat;
+  subject(title: string, others: number): string;
+  opening: string;
+  urgencies: Record<Exclude<Urgency, "changed">, string>;
+  fields: Record<UrgentField, string>;
+  flightStates: Record<FlightState, string>;
+  unconfirmed: string;
+  by(name: string): string;
+  closing(publicUrl: string): string[];
+};
+
+export const URGENT_WORDS: Record<Locale, Words> = {
+  en: {
+    day: new Intl.DateTimeFormat("en-GB", {
+      timeZone: "UTC",
+      weekday: "short",
+      day: "numeric",
+      month: "short",
+    }),
+    subject: (title, others) => `Schedule change: ${title}${others > 0 ? ` and ${others} more` : ""}`,
+    opening: "Your next 24 hours have changed.",
+    urgencies: {
+      added: "Added to your schedule.",
+      removed: "Removed from the schedule.",
+      gained: "You are now on this.",
+      lost: "You are no longer on this.",
+    },
+    fields: {
+      date: "Date",
+      startLocal: "Start",
+      timezone: "Time zone",
+      endLocal: "End",
+      endTimezone: "Arrival time zone",
+      locationName: "Place",
+      address: "Address",
+      pin: "Map pin",
+      destinationName: "Destination",
+      destinationAddress: "Destination address",
+      destinationPin: "Destination pin",
+      flightStatus: "Flight status (check with the airline)",
+    },
+    flightStates: {
+      scheduled: "scheduled",
+      delayed: "delayed",
+      departed: "departed",
+      landed: "landed",
+      cancelled: "cancelled",
+      unknown: "unknown",
+    },
+    unconfirmed: "unconfirmed",
+    by: (name) => `Changed by ${name}`,
+    closing: (publicUrl) => [
+      `The itinerary as it stands now:\n${publicUrl}`,
+      "You can turn these mails off in Lobbycall, under Settings › By e-mail.",
+    ],
+  },
+  ko: {
+    day: new Intl.DateTimeFormat("ko-KR", {
+      timeZone: "UTC",
+      weekday: "short",
+      day: "numeric",
+      month: "long",
+    }),
+    subject: (title, others) => `일정 변경: ${title}${others > 0 ? ` 외 ${others}건` : ""}`,
+    opening: "24시간 안에 있는 내 일정이 바뀌었어요.",
+    urgencies: {
+      added: "일정이 추가됐어요.",
+      removed: "일정이 삭제됐어요.",
+      gained: "이 일정에 배정됐어요.",
+      lost: "이 일정에서 빠졌어요.",
+    },
+    fields: {
+      date: "날짜",
+      startLocal: "시작",
+      timezone: "시간대",
+      endLocal: "종료",
+      endTimezone: "도착 시간대",
+      locationName: "장소",
+      address: "주소",
+      pin: "지도 핀",
+      destinationName: "도착지",
+      destinationAddress: "도착지 주소",
+      destinationPin: "도착지 핀",
+      flightStatus: "운항 상태(항공사에 확인해 주세요)",
+    },
+    flightStates: {
+      scheduled: "예정",
+      delayed: "지연",
+      departed: "출발",
+      landed: "도착",
+      cancelled: "결항",
+      unknown: "알 수 없음",
+    },
+    unconfirmed: "미확정",
+    by: (name) => `${name} 님이 변경`,
+    closing: (publicUrl) => [
+      `최신 일정은 여기에서 볼 수 있어요.\n${publicUrl}`,
+      "이 메일은 로비콜의 설정 › 이메일로에서 끌 수 있어요.",
+    ],
+  },
+};

@@ -1,0 +1,18 @@
+import { DrizzleQueryError } from "drizzle-orm";
+import { DatabaseError } from "pg";
+
+/** The classes of SQLSTATE for a lost connection, a full disk, a shutdown and a failed read or write. */
+const OUTAGE = /^(08|53|57|58)/;
+
+/** Whether a query failed because the database is down, and not through a fault of its own. */
+export function isOutage(error: unknown): boolean {
+  if (!(error instanceof DrizzleQueryError)) return false;
+  return !(error.cause instanceof DatabaseError) || OUTAGE.test(error.cause.code ?? "");
+}
+
+/** A failed query's error holds its values, which are people's data and must not reach a log. */
+export function loggable(error: unknown): unknown {
+  return error instanceof DrizzleQueryError
+    ? new Error(`${error.cause?.message}, in: ${error.query}`)
+    : error;
+}

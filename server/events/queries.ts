@@ -1,0 +1,46 @@
+import { and, type AnyColumn, count, eq, inArray, type SQL } from "drizzle-orm";
+
+import { recordColumns } from "../db/columns";
+import type { Db } from "../db/db";
+import { given, prepared } from "../db/prepared";
+import { inTour, isRecord } from "../tours/conditions";
+import { eventConnections, events } from "./tables";
+import { eventSchema, type TourEvent } from "@lobbycall/domain/schemas/event";
+
+export const EVENT_COLUMNS = recordColumns(events, eventSchema);
+
+export const stampedEvent = prepared("stamped_event", (db) =>
+  db.select({ record: EVENT_COLUMNS, stamps: events.stamps }).from(events).where(isRecord(events)),
+);
+
+export async function findEvent(db: Db, tourId: string, id: string): Promise<TourEvent | undefined> {
+  const [found] = await stampedEvent(db, { tourId, id });
+  return found?.record;
+}
+
+export function findEvents(db: Db, tourId: string, condition: SQL): Promise<TourEvent[]> {
+  return db
+    .select(EVENT_COLUMNS)
+    .from(events)
+    .where(and(eq(events.tourId, tourId), condition));
+}
+
+/** For a prepared query: the column names an event that the given `userId` is connected to. */
+export function isConnected(db: Db, eventId: AnyColumn): SQL {
+  const connected = db
+    .select({ id: eventConnections.eventId })
+    .from(eventConnections)
+    .where(and(inTour(eventConnections), eq(eventConnections.userId, given("userId"))));
+  return inArray(eventId, connected);
+}
+
+export const connectedEvents = prepared("connected_events", (db) =>
+  db
+    .select({ record: EVENT_COLUMNS, changedAt: events.changedAt })
+    .from(events)
+    .where(and(inTour(events), isConnected(db, events.id))),
+);
+
+export const countEvents = prepared("count_events", (db) =>
+  db.select({ count: count() }).from(events).where(inTour(events)),
+);

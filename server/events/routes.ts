@@ -1,0 +1,36 @@
+import * as z from "zod";
+
+import { noContent, recordParams, type Routes } from "../http/routes";
+import { bodyCheckedLast } from "../http/validation";
+import { writeTour } from "../tours/writeTour";
+import { deleteEvent, saveEvent } from "./saveEvent";
+import { conflictSchema } from "@lobbycall/domain/schemas/edit";
+import { eventEditInput, eventSchema } from "@lobbycall/domain/schemas/event";
+
+export const eventRoutes: Routes = async (app, ctx) => {
+  app.put(
+    "/tours/:tourId/events/:id",
+    {
+      ...bodyCheckedLast,
+      schema: {
+        summary: "Add or edit an event",
+        params: recordParams,
+        body: eventEditInput,
+        response: { 200: z.object({ event: eventSchema, conflicts: z.array(conflictSchema) }) },
+      },
+    },
+    (request) => {
+      const { caller, params } = request;
+      return writeTour(ctx, caller, params.tourId, (write) => saveEvent(write, params.id, request));
+    },
+  );
+
+  app.delete(
+    "/tours/:tourId/events/:id",
+    { schema: { summary: "Delete an event", params: recordParams, response: { 204: noContent } } },
+    async ({ caller, params }, reply) => {
+      await writeTour(ctx, caller, params.tourId, (write) => deleteEvent(write, params.id));
+      return reply.code(204).send();
+    },
+  );
+};

@@ -1,0 +1,26 @@
+import { timingSafeEqual } from "node:crypto";
+import type { FastifyRequest } from "fastify";
+
+import { sha256 } from "../accounts/hash";
+import { findCaller } from "../accounts/sessions";
+import type { Context } from "../context";
+import { Refusal } from "@lobbycall/domain/refusal";
+
+/** Digests have one length, so comparing them tells nothing of the token's. */
+const digest = (text: string) => Buffer.from(sha256(text));
+
+function requireOperator(adminToken: string | null, token: string): void {
+  if (!adminToken) throw new Refusal("not_found");
+  if (!timingSafeEqual(digest(token), digest(adminToken))) throw new Refusal("unauthorized");
+}
+
+/** Every route needs a session unless it says otherwise, so that none is left open by mistake. */
+export async function authenticate(ctx: Context, request: FastifyRequest): Promise<void> {
+  const { access } = request.routeOptions.config;
+  if (access === "public") return;
+  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
+  if (access === "admin") return requireOperator(ctx.settings.adminToken, token);
+  const caller = token && (await findCaller(ctx, token));
+  if (!caller) throw new Refusal("unauthorized");
+  request.caller = caller;
+}

@@ -1,0 +1,85 @@
+import type { FastifyBaseLogger } from "fastify";
+import type { Pool, PoolClient, QueryResult } from "pg";
+import PgBoss from "pg-boss";
+
+import type { Context } from "../context";
+import type { Database } from "../db/database";
+import type { Db } from "../db/db";
+import { loggable } from "../db/failures";
+
+export type Job<Data extends object = object> = {
+  name: string;
+  run(ctx: Context, data: Data): Promise<void>;
+  /** Runs it on this schedule, in UTC, and never twice at once, however many servers there are. */
+  cron?: string;
+  retryLimit?: number;
+  /** A run that takes longer counts as failed, as does one whose server died. */
+  expireInSeconds?: number;
+};
+
+/** With `tx`, the job exists only if that transaction commits. */
+type SendOptions = { tx?: Db; delaySeconds?: number };
+
+export type Jobs = {
+  send<Data extends object>(job: Job<Data>, data: Data, options?: SendOptions): Promise<void>;
+  /** Makes this server run jobs and schedules until it stops. */
+  work(ctx: Context): Promise<void>;
+  stop(): Promise<void>;
+};
+
+const STOP_TIMEOUT_MS = 5_000;
+const EXPIRE_IN_SECONDS = 300;
+const RETRY_DELAY_SECONDS = 5;
+
+const through = (client: Pool | PoolClient): PgBoss.Db => ({
+  executeSql: (text, values) => client.query(text, values),
+});
+
+export async function openJobs(database: Database, jobs: Job[], log: FastifyBaseLogger): Promise<Jobs> {
+  const noteOutage = ({ message }: Error) =>
+    log.warn({ reason: message }, "the job queue could not be reached");
+  const background = through(database.pool);
+  const boss = new PgBoss({ db: background }).on("error", noteOutage);
+  await database.alone(async () => {
+    await boss.start();
+    for (const { name, cron } of jobs) {
+      await boss.createQueue(name, { name, policy: cron ? "stately" : "standard" });
+    }
+  });
+  // pg-boss does not await its note that a job has ended, so an outage just then would end the process.
+  // It takes a result without rows in its stride, and runs that job again later.
+  background.executeSql = (text, values) =>
+    database.pool.query(text, values).catch((error: Error) => {
+      noteOutage(error);
+      return {} as QueryResult;
+    });
+  const workers = new Map<string, string>();
+
+  return {
+    async send(
+      { name, retryLimit = 2, expireInSeconds = EXPIRE_IN_SECONDS },
+      data,
+      { tx = database.db, delaySeconds = 0 } = {},
+    ) {
+      const retries = { retryLimit, retryDelay: RETRY_DELAY_SECONDS, retryBackoff: true, expireInSeconds };
+      await boss.send(name, data, { ...retries, startAfter: delaySeconds, db: through(tx.$client) });
+      const worker = workers.get(name);
+      if (worker) boss.notifyWorker(worker);
+    },
+
+    async work(ctx) {
+      for (const job of jobs) {
+        const run = ({ data }: PgBoss.Job<object>) =>
+          job.run(ctx, data).catch((error: unknown) => {
+            log.error({ job: job.name, err: loggable(error) }, "a job failed");
+            throw loggable(error);
+          });
+        workers.set(job.name, await boss.work<object>(job.name, (batch) => Promise.all(batch.map(run))));
+        const { name, cron, expireInSeconds = EXPIRE_IN_SECONDS } = job;
+        if (cron) await boss.schedule(name, cron, {}, { retryLimit: 0, expireInSeconds });
+      }
+    },
+
+    stop: () => boss.stop({ timeout: STOP_TIMEOUT_MS }),
+  };
+}

@@ -1,0 +1,66 @@
+import { randomUUID } from "node:crypto";
+import { type Client, ok } from "./client";
+import type { Person, TestServer } from "./testServer";
+import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
+import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
+import type { InvitedRole } from "@lobbycall/domain/schemas/member";
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+
+export type TestTour = Awaited<ReturnType<typeof planTour>>;
+
+export const anEdit = (set: object, extra: object = {}) => ({ editId: randomUUID(), set, ...extra });
+
+export const SEOUL = { city: "Seoul", countryCode: "KR", startDate: "2027-03-04", endDate: "2027-03-06" };
+export const PICKUP = { type: "pickup", title: "Hotel to arena", startLocal: "2027-03-05T08:00" };
+
+/** A tour with one leg in Seoul, entered through the API. */
+export async function planTour(server: TestServer, givenOwner?: Person) {
+  const owner = givenOwner ?? (await server.signIn("Mina"));
+  const { tour } = await ok(owner.post("/tours", { name: "Spring Tour", defaultTimezone: "Asia/Seoul" }));
+  const path = `/tours/${tour.id}`;
+
+  async function addLeg(fields: Partial<LegFields> = {}): Promise<Leg> {
+    return (await ok(owner.put(`${path}/legs/${randomUUID()}`, anEdit({ ...SEOUL, ...fields })))).leg;
+  }
+  const legId = (await addLeg()).id;
+
+  const edit = (person: Client, eventId: string, set: object, extra?: object) =>
+    person.put(`${path}/events/${eventId}`, anEdit(set, extra));
+
+  async function addEvent(fields: Partial<EventFields> = {}): Promise<TourEvent> {
+    const when = fields.date && !fields.startLocal ? { startLocal: null } : {};
+    return (await ok(edit(owner, randomUUID(), { legId, ...PICKUP, ...when, ...fields }))).event;
+  }
+
+  async function invite(role: InvitedRole, email?: string): Promise<string> {
+    return (await ok(owner.post(`${path}/invites`, { role, email }))).inviteCode;
+  }
+
+  async function join(role: InvitedRole, name: string = role): Promise<Person> {
+    const person = await server.signIn(name);
+    await ok(person.post("/invites/accept", { inviteCode: await invite(role) }));
+    return person;
+  }
+
+  const read = (person: Client = owner, since?: string): Promise<TourRead> =>
+    ok(person.get(since ? `${path}?since=${since}` : path));
+
+  return { id: tour.id as string, path, legId, owner, addLeg, addEvent, edit, invite, join, read };
+}
+
+/** Reaches a limit quickly: adds copies of one of a tour's rows, each with a new id. */
+export async function multiplyRows(
+  server: TestServer,
+  table: string,
+  tourId: string,
+  copies: number,
+  idColumn = "id",
+) {
+  await server.ctx.db.$client.query(
+    `insert into ${table} select made.*
+     from (select * from ${table} where tour_id = $1 limit 1) original,
+       (select gen_random_uuid() as id from generate_series(1, $2::int)) ids,
+       jsonb_populate_record(null::${table}, to_jsonb(original) || jsonb_build_object($3::text, ids.id)) made`,
+    [tourId, copies, idColumn],
+  );
+}

@@ -1,0 +1,40 @@
+import { and, sql } from "drizzle-orm";
+
+import { membersSince } from "../../crew/queries";
+import type { Db } from "../../db/db";
+import { given, prepared } from "../../db/prepared";
+import { connectedEvents } from "../../events/queries";
+import type { Access } from "../access";
+import { inTour, THE_BEGINNING } from "../conditions";
+import { LEG_COLUMNS } from "../legQueries";
+import { legs } from "../tables";
+import { visibleMembers } from "@lobbycall/domain/access/visibility";
+import { countMembers, spanOf } from "@lobbycall/domain/tours/summary";
+
+const legsById = prepared("legs_by_id", (db) =>
+  db
+    .select({ record: LEG_COLUMNS, changedAt: legs.changedAt })
+    .from(legs)
+    .where(and(inTour(legs), sql`${legs.id} = any(${given("ids")})`)),
+);
+
+/** A promoter's events, the legs and people that those show them, and the tour's figures from these alone. */
+export async function readPromoterView(db: Db, { tour, viewer }: Access) {
+  const tourId = tour.id;
+  const events = await connectedEvents(db, { tourId, userId: viewer.userId });
+  const eventRecords = events.map(({ record }) => record);
+  const legs = await legsById(db, { tourId, ids: eventRecords.map((event) => event.legId) });
+  const everyone = await membersSince(db, { tourId, since: THE_BEGINNING });
+  const known = visibleMembers(
+    viewer,
+    everyone.map(({ record }) => record),
+    eventRecords,
+  );
+  const knownIds = new Set(known.map((member) => member.userId));
+  return {
+    events,
+    legs,
+    members: everyone.filter(({ record }) => knownIds.has(record.userId)),
+    summary: { ...spanOf(legs.map(({ record }) => record)), memberCount: countMembers(known) },
+  };
+}

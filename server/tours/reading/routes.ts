@@ -1,0 +1,59 @@
+import * as z from "zod";
+
+import { type Routes, tourParams } from "../../http/routes";
+import { type Hold, holdForNews } from "./hold";
+import { createReader } from "./reader";
+import { LIMITS } from "@lobbycall/domain/limits";
+import { instantInput } from "@lobbycall/domain/schemas/fields";
+import { tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
+
+const readQuery = z.object({
+  since: instantInput.optional().describe("The cursor of the copy that the caller has"),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .default(0)
+    .describe(`Seconds to hold the answer until there is news, ${LIMITS.waitSeconds} at most`),
+});
+
+export const readingRoutes: Routes = async (app, { db, waker }) => {
+  const readTour = createReader(db);
+  const holds = new Set<Hold>();
+  let isStopping = false;
+
+  app.addHook("preClose", async () => {
+    isStopping = true;
+    for (const hold of holds) hold.release();
+  });
+
+  app.get(
+    "/tours/:tourId",
+    {
+      schema: {
+        summary: "Read a tour, or what changed in it",
+        params: tourParams,
+        querystring: readQuery,
+        response: { 200: tourReadSchema },
+      },
+      // The queries select by the same schemas, and checking thousands of records again would take as long as they do.
+      serializerCompiler: () => (answer) => JSON.stringify(answer),
+    },
+    async ({ caller, params: { tourId }, query: { since, wait } }, reply) => {
+      const read = (hasWaited: boolean) => readTour(tourId, { caller, since, hasWaited });
+      if (wait === 0 || isStopping) return read(false);
+
+      const hold = holdForNews(waker, tourId, read);
+      const timer = setTimeout(hold.release, Math.min(wait, LIMITS.waitSeconds) * 1000);
+      reply.raw.once("close", hold.release);
+      holds.add(hold);
+      try {
+        return await hold.answer;
+      } finally {
+        holds.delete(hold);
+        clearTimeout(timer);
+        // A connection that was kept alive would keep the server from stopping.
+        if (isStopping) reply.header("connection", "close");
+      }
+    },
+  );
+};

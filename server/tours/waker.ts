@@ -1,0 +1,29 @@
+import { EventEmitter } from "node:events";
+import { sql } from "drizzle-orm";
+
+import type { Engine } from "../db/engine";
+import { tours } from "./tables";
+
+const TOUR_CHANNEL = "tour_written";
+
+/** For the `returning` of a statement on `tours`. The database delivers it to every server, on commit. */
+export const wakeReaders = sql`pg_notify(${TOUR_CHANNEL}, ${tours.id}::text)`;
+
+export type Waker = {
+  /** Calls `wake` whenever the tour may have been written to, on any server. Returns the way to stop that. */
+  watch(tourId: string, wake: () => void): () => void;
+};
+
+export async function openWaker(engine: Engine): Promise<Waker> {
+  const watchers = new EventEmitter().setMaxListeners(0);
+  await engine.listen(TOUR_CHANNEL, {
+    onMessage: (tourId) => watchers.emit(tourId),
+    onGap: () => watchers.eventNames().forEach((tourId) => watchers.emit(tourId)),
+  });
+  return {
+    watch(tourId, wake) {
+      watchers.on(tourId, wake);
+      return () => watchers.off(tourId, wake);
+    },
+  };
+}
