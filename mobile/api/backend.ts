@@ -3,6 +3,7 @@ import { invitesApi, locationsApi, membersApi } from "./crew";
 import { documentsApi } from "./documents";
 import { flightsApi } from "./flights";
 import { createHttp, type HttpOptions } from "./http";
+import { importsApi } from "./imports";
 import { changesApi, eventsApi, legsApi, toursApi } from "./tours";
 
 export function createHttpBackend(options: HttpOptions) {
@@ -20,6 +21,7 @@ export function createHttpBackend(options: HttpOptions) {
     locations: locationsApi(http),
     documents: documentsApi(http),
     flights: flightsApi(http),
+    imports: importsApi(http),
   };
 }
 

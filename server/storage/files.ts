@@ -16,6 +16,30 @@ export async function storeFile(ctx: Context, path: string, localPath: string): 
   await ctx.storage.put(path, localPath);
 }
 
+/** Stores a file for `record` to keep. If it does not, as when it is refused, the file goes at once. */
+export async function withStoredFile<T>(
+  ctx: Context,
+  path: string,
+  localPath: string,
+  record: () => Promise<T>,
+): Promise<T> {
+  await storeFile(ctx, path, localPath);
+  try {
+    return await record();
+  } finally {
+    // Should this fail, the file is still on the list, and the sweep takes it.
+    await removeIfListed(ctx, path).catch(() => undefined);
+  }
+}
+
+async function removeIfListed({ db, storage }: Context, path: string): Promise<void> {
+  const isPath = eq(fileRemovals.path, path);
+  // The lock waits for a transaction that is keeping the file, such as one whose commit went unanswered.
+  if ((await db.select().from(fileRemovals).where(isPath).for("update")).length === 0) return;
+  await storage.remove(path);
+  await db.delete(fileRemovals).where(isPath);
+}
+
 /** Call it in the transaction that writes the file's record. */
 export async function keepFile(tx: Db, path: string): Promise<void> {
   await tx.delete(fileRemovals).where(eq(fileRemovals.path, path));
@@ -36,15 +60,14 @@ async function listForRemoval(db: Db, paths: string[], due: number): Promise<voi
     .onConflictDoUpdate({ target: fileRemovals.path, set: { dueAt } });
 }
 
-export const fileSweep: Job<object> = {
+export const fileSweep: Job = {
   name: "file-sweep",
   cron: "*/15 * * * *",
   async run(ctx) {
     await sweepIncoming(ctx.storage);
     const isDue = lte(fileRemovals.dueAt, new Date(ctx.now()).toISOString());
     for (const { path } of await ctx.db.select().from(fileRemovals).where(isDue)) {
-      await ctx.storage.remove(path);
-      await ctx.db.delete(fileRemovals).where(eq(fileRemovals.path, path));
+      await removeIfListed(ctx, path);
     }
   },
 };

@@ -2,6 +2,8 @@ import sharp, { type Sharp } from "sharp";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
 
+type Size = { width: number; height: number };
+
 /**
  * A JPEG, PNG or HEIC, the right way up. Decoding a HEIC blocks its thread for a second or more,
  * so this is for child processes.
@@ -25,11 +27,12 @@ async function openHeic(buffer: Uint8Array): Promise<Sharp> {
   const { default: decode } = await import("heic-decode");
   const [picture] = await decode.all({ buffer });
   if (!picture) throw new Refusal("damaged_file");
-  requireFewPixels(picture);
+  // The size is there before decoding, though the package's types leave it out.
+  requireFewPixels(picture as typeof picture & Size);
   const { data, width, height } = await picture.decode();
   return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
-function requireFewPixels({ width, height }: { width: number; height: number }): void {
+function requireFewPixels({ width, height }: Size): void {
   if (width * height > LIMITS.importPixels) throw new Refusal("too_many_pixels");
 }

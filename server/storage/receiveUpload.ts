@@ -2,6 +2,8 @@ import { createHash } from "node:crypto";
 import { type FileHandle, open } from "node:fs/promises";
 import type { MultipartFile } from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
+import * as z from "zod";
+
 import { withIncomingFile } from "./incoming";
 import { type Storage, orUnavailable } from "./storage";
 import { cleanFileName } from "@lobbycall/domain/documents/fileName";
@@ -19,6 +21,16 @@ export type ReceivedFile = {
 type Upload = { fields: Record<string, unknown>; file: ReceivedFile };
 
 const FORM_LIMITS = { fileSize: LIMITS.fileBytes, files: 1, fields: 20, fieldSize: 4096, parts: 21 };
+
+/** Describes a route's form in the OpenAPI document. Its handler checks the fields, which arrive with the file. */
+export function uploadForm(fields: z.ZodObject = z.object({})) {
+  const form = fields.extend({ fileName: z.string().optional(), file: z.file() });
+  const { properties, required } = z.toJSONSchema(form, { io: "input" });
+  return {
+    consumes: ["multipart/form-data"],
+    body: z.unknown().meta({ type: "object", properties, required }),
+  };
+}
 
 /**
  * Streams the one file of a multipart request to a local file, checks it, and lends it to `work`.

@@ -1,9 +1,11 @@
 import { LIMITS } from "../limits";
 import { cleanLine } from "../schemas/fields";
-import { FILE_TYPES, type FileType } from "./fileType";
+import { extensionsOf } from "./fileType";
 
 /** These would let "fdp.exe" read as "exe.pdf". */
 const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/g;
+/** What Windows refuses in a name, what Android refuses in a file's URI, and a dot that would hide the file. */
+const UNPORTABLE = /[/\\:*?"<>|[\]{}^`]|^\./g;
 /** File systems allow 255 bytes, and a character takes up to four. */
 const EXPORTED_STEM_LENGTH = 60;
 
@@ -21,10 +23,10 @@ export function cleanFileName(sent: string): string {
 }
 
 /** A name that any file system takes, whose extension tells other apps the file's real type. */
-export function exportedFileName(name: string, type: FileType): string {
-  const { stem, extension } = splitFileName(name.replace(/[/\\:*?"<>|]|^\./g, "_"));
-  const fits = FILE_TYPES[type].some((known) => extension.toLowerCase() === `.${known}`);
-  return shorten(stem, EXPORTED_STEM_LENGTH) + (fits ? extension : `.${FILE_TYPES[type][0]}`);
+export function exportedFileName(name: string, mimeType: string): string {
+  const { stem, extension } = splitFileName(name.replace(UNPORTABLE, "_"));
+  const fits = extensionsOf(mimeType).some((known) => extension.toLowerCase() === `.${known}`);
+  return shorten(stem, EXPORTED_STEM_LENGTH) + (fits ? extension : `.${extensionsOf(mimeType)[0]}`);
 }
 
 function shorten(text: string, length: number): string {

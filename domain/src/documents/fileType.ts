@@ -10,6 +10,13 @@ export const FILE_TYPES = {
 } as const;
 export type FileType = keyof typeof FILE_TYPES;
 
+/** Only Apple's devices draw HEIC, so it is shown through a JPEG that the server makes. */
+export const needsPreview = (mimeType: string) => mimeType === "image/heic";
+
+export function extensionsOf(mimeType: string): readonly string[] {
+  return Object.entries(FILE_TYPES).find(([type]) => type === mimeType)?.[1] ?? [];
+}
+
 /** A file that is read in pieces, so that checking it never holds it whole. `end` is never past its size. */
 export type ByteSource = { sizeBytes: number; read(start: number, end: number): Promise<Uint8Array> };
 

@@ -1,0 +1,70 @@
+import { may, mayChangeDocument, requireActive, type Viewer } from "../access/permissions";
+import { maySeeEvent } from "../access/visibility";
+import type { Itinerary } from "../day/itinerary";
+import { compareEvents } from "../day/order";
+import { LIMITS } from "../limits";
+import { Refusal } from "../refusal";
+import {
+  type DocumentDetails,
+  type DocumentPatch,
+  documentDetailsInput,
+  type TourDocument,
+} from "../schemas/document";
+import type { TourEvent } from "../schemas/event";
+import { requiredLine } from "../schemas/fields";
+import type { Member } from "../schemas/member";
+import type { TourStatus } from "../schemas/tour";
+
+/** With an `uploadId` made on the device, an upload that is sent again makes no second document. */
+export const uploadInput = documentDetailsInput.extend({ uploadId: requiredLine(LIMITS.name).optional() });
+
+type Links = Pick<TourDocument, "eventId" | "forUserId" | "uploadedBy">;
+/** What the tour holds under a document's `eventId` and `forUserId`. */
+type Linked = { event?: Pick<TourEvent, "connectedUserIds">; isMemberKnown: boolean };
+
+export function requireChangeable(viewer: Viewer, status: TourStatus, document: Links): void {
+  if (!mayChangeDocument(viewer, document)) throw new Refusal("forbidden");
+  requireActive(status);
+}
+
+/** Checks where a document is being put. `before` is null for an upload. */
+export function requireValidLinks(viewer: Viewer, before: Links | null, after: Links, linked: Linked): void {
+  if (!mayChangeDocument(viewer, after)) throw new Refusal("forbidden", { field: "eventId" });
+  if (after.eventId !== null && !(linked.event && maySeeEvent(viewer, linked.event))) {
+    throw new Refusal(may(viewer.role, "seeEverything") ? "unknown_event" : "not_found", {
+      field: "eventId",
+    });
+  }
+  // A ticket stays that of someone who has left, so only a new name is checked.
+  if (after.forUserId !== null && after.forUserId !== before?.forUserId && !linked.isMemberKnown) {
+    throw new Refusal("unknown_member", { field: "forUserId" });
+  }
+}
+
+export function patchDocument<D extends TourDocument>(document: D, patch: DocumentPatch): D {
+  const { date = document.date, kind = document.kind, extracted = document.extracted } = patch;
+  const { eventId = document.eventId, forUserId = document.forUserId } = patch;
+  return { ...document, date, kind, eventId, forUserId, extracted };
+}
+
+/** The promoters who will see a document that is attached to this event. */
+export function promotersOf(event: Pick<TourEvent, "connectedUserIds">, members: Member[]): Member[] {
+  return members.filter((member) => member.role === "promoter" && maySeeEvent(member, event));
+}
+
+export function hasDetails(document: TourDocument, details: Partial<DocumentDetails>): boolean {
+  const patched = patchDocument(document, details);
+  return documentDetailsInput.keyof().options.every((field) => patched[field] === document[field]);
+}
+
+/** The events to offer for a document: its own and those of its date or, to a promoter, all of theirs. */
+export function attachableEvents(
+  { tour, events }: Itinerary,
+  date: string,
+  eventId: string | null,
+): TourEvent[] {
+  const offersAll = !may(tour.role, "seeEverything");
+  return events
+    .filter((event) => offersAll || event.date === date || event.id === eventId)
+    .sort(compareEvents);
+}

@@ -1,0 +1,103 @@
+import { hotelOf } from "../day/hotel";
+import type { Itinerary } from "../day/itinerary";
+import { compareEvents, compareText } from "../day/order";
+import { searchKey } from "../places/searchKey";
+import { documentKindSchema, type TourDocument } from "../schemas/document";
+import type { TourEvent } from "../schemas/event";
+import type { Member } from "../schemas/member";
+import { dateOf, shiftDate } from "../time/dates";
+
+export type Filed = {
+  document: TourDocument;
+  event: TourEvent | null;
+  /** Whose it is, if they are still on the tour. */
+  holder: Member | null;
+  isForMe: boolean;
+  /** For me, or for nobody in particular and not attached to someone else's event. */
+  isMine: boolean;
+};
+
+/** A tour's documents as one person looks through them. Each list has mine first, and the dates are in order. */
+export type Shelf = {
+  itinerary: Itinerary;
+  byId: Map<string, Filed>;
+  byDate: Map<string, Filed[]>;
+  byEvent: Map<string, Filed[]>;
+};
+
+const DAYS_AHEAD = 3;
+
+const closeness = ({ isForMe, isMine }: Filed) => (isForMe ? 0 : isMine ? 1 : 2);
+const kindOrder = ({ document }: Filed) => documentKindSchema.options.indexOf(document.kind);
+
+function compareFiled(a: Filed, b: Filed): number {
+  return (
+    closeness(a) - closeness(b) ||
+    (a.event && b.event ? compareEvents(a.event, b.event) : Number(!a.event) - Number(!b.event)) ||
+    kindOrder(a) - kindOrder(b) ||
+    compareText(a.document.fileName.toLowerCase(), b.document.fileName.toLowerCase()) ||
+    compareText(a.document.id, b.document.id)
+  );
+}
+
+function grouped(all: Filed[], keyOf: (filed: Filed) => string | null): Map<string, Filed[]> {
+  const groups = new Map<string, Filed[]>();
+  for (const filed of all) {
+    const key = keyOf(filed);
+    if (key !== null && !groups.get(key)?.push(filed)) groups.set(key, [filed]);
+  }
+  for (const group of groups.values()) group.sort(compareFiled);
+  return new Map([...groups].sort(([a], [b]) => compareText(a, b)));
+}
+
+function index(itinerary: Itinerary, documents: TourDocument[]): Shelf {
+  const events = new Map(itinerary.events.map((event) => [event.id, event]));
+  const members = new Map(itinerary.members.map((member) => [member.userId, member]));
+  const all = documents.map((document): Filed => {
+    const event = events.get(document.eventId ?? "") ?? null;
+    const isForMe = document.forUserId === itinerary.userId;
+    const isMine = isForMe || (document.forUserId === null && (!event || itinerary.isMine(event)));
+    return { document, event, holder: members.get(document.forUserId ?? "") ?? null, isForMe, isMine };
+  });
+  return {
+    itinerary,
+    byId: new Map(all.map((filed) => [filed.document.id, filed])),
+    byDate: grouped(all, ({ document }) => document.date),
+    byEvent: grouped(all, ({ document }) => document.eventId),
+  };
+}
+
+const indexed = new WeakMap<TourDocument[], Shelf>();
+
+/** Gives the same object for as long as the tour's records stay the same. */
+export function shelfOf(itinerary: Itinerary, documents: TourDocument[]): Shelf {
+  const known = indexed.get(documents);
+  if (known?.itinerary === itinerary) return known;
+  const shelf = index(itinerary, documents);
+  indexed.set(documents, shelf);
+  return shelf;
+}
+
+export function myDocumentsOf(shelf: Shelf, eventId: string): Filed[] {
+  return shelf.byEvent.get(eventId)?.filter(({ isMine }) => isMine) ?? [];
+}
+
+/** Whether each typed word is part of the file's name, its holder's or its event's. */
+export function matchesSearch({ document, holder, event }: Filed, typed: string): boolean {
+  const known = searchKey(
+    [document.fileName, holder?.displayName, event?.title, event?.flightNumber].join(" "),
+  );
+  return typed.split(/\s+/).every((word) => known.includes(searchKey(word)));
+}
+
+/** My documents for today and the two days after it, with those of a stay or a journey that is not over yet. */
+export function myNextDays({ byDate, itinerary }: Shelf, today: string): Filed[] {
+  const last = shiftDate(today, DAYS_AHEAD - 1);
+  const tonight = hotelOf(itinerary, today)?.stay;
+  const overlaps = (from: string, to: string) => from <= last && (to > from ? to : from) >= today;
+  const isNeeded = ({ document, event }: Filed) =>
+    overlaps(document.date, document.date) ||
+    (event !== null &&
+      (event === tonight || overlaps(event.date, dateOf(event.endLocal ?? event.startLocal ?? event.date))));
+  return [...byDate.values()].flat().filter((filed) => filed.isMine && isNeeded(filed));
+}

@@ -1,0 +1,48 @@
+import { listenToApp, sendToApp } from "../bridge";
+import { fromBase64 } from "./embedded";
+import type { FromViewer, OpenMessage, ToViewer } from "./messages";
+import { openPdf } from "./pdf";
+import { openPicture } from "./picture";
+import { type Sheets, showSheets } from "./sheets";
+import { enableZoom } from "./zoom";
+
+const send: (message: FromViewer) => void = sendToApp;
+
+const scroller = document.body.appendChild(document.createElement("div"));
+const column = scroller.appendChild(document.createElement("div"));
+scroller.className = "scroller";
+scroller.tabIndex = 0;
+column.className = "column";
+
+const chunks: Uint8Array<ArrayBuffer>[] = [];
+let sheets: Sheets | undefined;
+let tryPassword: ((password: string) => void) | undefined;
+const zoomBy = enableZoom(scroller, column, () => sheets?.sharpen());
+
+async function open({ mimeType, name, page }: OpenMessage): Promise<void> {
+  const file = new Blob(chunks.splice(0), { type: mimeType });
+  const source =
+    mimeType === "application/pdf"
+      ? await openPdf(file, (answer, wasWrong) => {
+          tryPassword = answer;
+          send({ type: "locked", wasWrong });
+        })
+      : await openPicture(file, name);
+  sheets = showSheets({ scroller, column, source, send });
+  sheets.goTo(page);
+}
+
+listenToApp<ToViewer>((message) => {
+  switch (message.type) {
+    case "chunk":
+      return chunks.push(fromBase64(message.base64));
+    case "open":
+      return open(message).catch(() => send({ type: "damaged" }));
+    case "password":
+      return tryPassword?.(message.password);
+    case "goTo":
+      return sheets?.goTo(message.page);
+    case "zoom":
+      return zoomBy(message.factor);
+  }
+});

@@ -1,0 +1,21 @@
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useOpenDocument } from "../../hooks/useOpenDocument";
+import { useMyDocuments } from "../../hooks/useShelf";
+import { lookOf } from "../../theme/documentLooks";
+import { Button } from "../ui/Button";
+
+type Props = { event: TourEvent };
+
+export function OpenTicketButton({ event }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const openDocument = useOpenDocument();
+  const ticket = useMyDocuments(event).find(({ document }) => document.kind !== "other")?.document;
+  if (!ticket) return null;
+  const label = t(ticket.kind === "ticket" ? "documents.openTicket" : "documents.openVoucher");
+  return (
+    <Button kind="primary" icon={lookOf(ticket).icon} label={label} onPress={() => openDocument(ticket)} />
+  );
+}

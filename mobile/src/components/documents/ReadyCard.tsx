@@ -1,0 +1,75 @@
+import type { Filed } from "@lobbycall/domain/documents/shelf";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppState } from "../../hooks/useAppState";
+import { useFormat } from "../../hooks/useFormat";
+import { usePreference } from "../../hooks/usePreference";
+import { useMissingCount, useSavedFiles, useUnsaved } from "../../hooks/useSavedFiles";
+import { useSaveFailure } from "../../hooks/useSaveState";
+import { totalBytes } from "../../store/files/offlineFile";
+import { canDownload } from "../../store/files/upkeep";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { FieldError } from "../ui/Field";
+import { Row } from "../ui/Layout";
+import { ProgressBar } from "../ui/ProgressBar";
+import { Text } from "../ui/Text";
+import { dotted } from "./documentText";
+
+type Props = { nextDays: Filed[] };
+
+export function ReadyCard({ nextDays }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const savedFiles = useSavedFiles();
+  const isOnline = useAppState(canDownload);
+  const [keepsSaved, setKeepsSaved] = usePreference("keepNextDaysSaved");
+  const documents = nextDays.map(({ document }) => document);
+  const unsaved = useUnsaved(documents);
+  const failure = useSaveFailure(documents);
+  const total = documents.length;
+  const saved = total - useMissingCount(documents);
+
+  return (
+    <Card hero gap={10} testID="ready-card">
+      <Row spread wrap>
+        <Text font="h4" heading={2}>
+          {t("documents.ready.title")}
+        </Text>
+        <Text font="sub">{t("documents.ready.count", { saved, total })}</Text>
+      </Row>
+      <ProgressBar label={t("documents.ready.title")} fraction={saved / total} />
+      <FieldError message={failure} />
+      {isOnline && saved < total && (
+        <Button
+          kind="primary"
+          icon="arrow-down-circle"
+          busy={unsaved.length === 0}
+          label={dotted(t("documents.ready.save"), unsaved.length > 0 && format.bytes(totalBytes(unsaved)))}
+          onPress={() => savedFiles.save(unsaved)}
+        />
+      )}
+      {saved === total && keepsSaved === null && (
+        <>
+          <Text>{t("documents.ready.offer")}</Text>
+          <Row wrap>
+            <Button
+              grow
+              size="small"
+              label={t("documents.ready.accept")}
+              onPress={() => setKeepsSaved(true)}
+            />
+            <Button
+              grow
+              size="small"
+              kind="outline"
+              label={t("documents.ready.decline")}
+              onPress={() => setKeepsSaved(false)}
+            />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}

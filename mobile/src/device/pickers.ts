@@ -1,0 +1,40 @@
+import { getDocumentAsync } from "expo-document-picker";
+import { File, FileMode } from "expo-file-system";
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+import type { PickedFile } from "../../api/upload";
+
+type Options = { multiple: boolean };
+
+/** Offers files of every type, since a ticket may be labelled wrongly: `checkFile` goes by its bytes. */
+export async function pickFiles({ multiple }: Options): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ multiple, copyToCacheDirectory: true });
+  return assets?.map(({ uri, name }) => pickedFile(uri, name)) ?? [];
+}
+
+/** The system's own photo picker, which needs no permission. */
+export async function pickPhotos({ multiple }: Options): Promise<PickedFile[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: "images",
+    allowsMultipleSelection: multiple,
+  });
+  return assets?.map(({ uri, fileName }) => pickedFile(uri, fileName)) ?? [];
+}
+
+function pickedFile(uri: string, name?: string | null): PickedFile {
+  const file = new File(uri);
+  return {
+    name: name ?? file.name,
+    sizeBytes: file.size,
+    part: { uri, name: "file", type: "application/octet-stream" },
+    async read(start, end) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
+  };
+}

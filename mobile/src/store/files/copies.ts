@@ -1,0 +1,87 @@
+import { bytesSource, checkFile, needsPreview } from "@lobbycall/domain/documents/fileType";
+import type { TourDocument } from "@lobbycall/domain/schemas/document";
+
+import type { Backend } from "../../../api/backend";
+import type { Transfer } from "../../../api/transfer";
+import { Unreachable } from "../../../api/unreachable";
+import { StorageFull } from "../../sync/storageFull";
+import type { Bytes, FileStore } from "../../types/fileStore";
+import { namesOf, type OfflineFile, previewName, wholeCopies } from "./offlineFile";
+
+/** `sha256` names the version of the document, also when the bytes are its preview. */
+export type Content = { bytes: Bytes; mimeType: string; sha256: string };
+export type Digest = (bytes: Bytes) => Promise<Uint8Array>;
+
+type Version = Pick<TourDocument, "sha256" | "mimeType">;
+
+type Part = "file" | "preview";
+
+const shownPart = ({ mimeType }: Version): Part => (needsPreview(mimeType) ? "preview" : "file");
+
+/** Moves documents between the server, the file store and the screen, and lets only whole ones through. */
+export function createCopies(fileStore: FileStore, sha256: Digest, backend: () => Backend) {
+  async function verified(bytes: Bytes, version: Version, part: Part): Promise<Content | null> {
+    if (part === "preview") {
+      const mimeType = await checkFile(bytesSource(bytes)).catch(() => null);
+      return mimeType === "image/jpeg" ? { bytes, mimeType, sha256: version.sha256 } : null;
+    }
+    const hash = Array.from(await sha256(bytes), (byte) => byte.toString(16).padStart(2, "0")).join("");
+    return hash === version.sha256 ? { bytes, mimeType: version.mimeType, sha256: hash } : null;
+  }
+
+  async function fetch(
+    document: TourDocument,
+    transfer: Transfer,
+    part = shownPart(document),
+  ): Promise<Content> {
+    const content = await verified(
+      await backend().documents.download(document.id, part, transfer),
+      document,
+      part,
+    );
+    // It was cut off, or a hotel's login page came in its place.
+    if (!content) throw new Unreachable();
+    return content;
+  }
+
+  /** A file that will not go now goes with the leftovers of a later launch. */
+  async function remove(names: string[]): Promise<void> {
+    await Promise.allSettled(names.map((name) => fileStore.remove(name)));
+  }
+
+  return {
+    fetch,
+    remove: (files: OfflineFile[]) => remove(files.flatMap(namesOf)),
+
+    /** The newest whole copy of each document. Anything else was left by an interrupted save, and goes. */
+    async load(): Promise<Record<string, OfflineFile>> {
+      const stored = await fileStore.list();
+      const files = Object.fromEntries(wholeCopies(stored).map((file) => [file.documentId, file]));
+      const kept = new Set(Object.values(files).flatMap(namesOf));
+      await remove(stored.map(({ name }) => name).filter((name) => !kept.has(name)));
+      return files;
+    },
+
+    /** Null if the copy has vanished or is no longer what was saved. */
+    async read(file: OfflineFile): Promise<Content | null> {
+      const bytes = await fileStore.read(
+        shownPart(file) === "preview" ? previewName(file.localUri) : file.localUri,
+      );
+      return bytes && verified(bytes, file, shownPart(file));
+    },
+
+    async save(document: TourDocument, localUri: string, transfer: Transfer): Promise<OfflineFile[]> {
+      const parts = [{ name: localUri, ...(await fetch(document, transfer, "file")) }];
+      if (needsPreview(document.mimeType)) {
+        parts.push({ name: previewName(localUri), ...(await fetch(document, { signal: transfer.signal })) });
+      }
+      try {
+        for (const { name, bytes } of parts) await fileStore.write(name, bytes);
+      } catch (cause) {
+        await remove(parts.map(({ name }) => name));
+        throw new StorageFull(cause);
+      }
+      return wholeCopies(parts.map(({ name, bytes }) => ({ name, sizeBytes: bytes.length })));
+    },
+  };
+}

@@ -1,0 +1,161 @@
+import type { TourDocument } from "@lobbycall/domain/schemas/document";
+import pLimit from "p-limit";
+import { createStore } from "zustand/vanilla";
+
+import type { Transfer } from "../../../api/transfer";
+import { Unreachable } from "../../../api/unreachable";
+import type { FileStore } from "../../types/fileStore";
+import type { AppStore } from "../appStore";
+import { type Content, createCopies, type Digest } from "./copies";
+import { type Attempt, type FilesState, needsSaving, without } from "./filesState";
+import { nameFor } from "./offlineFile";
+import { canDownload, dueDocuments, strayCopies } from "./upkeep";
+
+const DOWNLOADS_AT_ONCE = 2;
+/** Upkeep waits this long after a change, so that it never holds up the screen that shows it. */
+const UPKEEP_DELAY_MS = 250;
+
+type Options = {
+  app: Pick<AppStore, "getState" | "subscribe" | "now" | "onWipe">;
+  fileStore: FileStore;
+  sha256: Digest;
+};
+
+export type SavedFiles = ReturnType<typeof createSavedFiles>;
+
+/** The documents that are saved on this device, for the user whose itinerary `app` holds. */
+export function createSavedFiles({ app, fileStore, sha256 }: Options) {
+  const { setState, ...store } = createStore<FilesState>(() => ({ loaded: false, files: {}, attempts: {} }));
+  const copies = createCopies(fileStore, sha256, () => app.getState().backend);
+  const inTurn = pLimit(DOWNLOADS_AT_ONCE);
+  const running = new Map<string, AbortController>();
+  let loading: Promise<void> | undefined;
+  let wasOffline = false;
+
+  /** A store that cannot be listed holds nothing that could be opened, and saving to it will say so. */
+  const load = () =>
+    (loading ??= copies.load().then(
+      (files) => setState({ files, loaded: true }),
+      () => setState({ loaded: true }),
+    ));
+
+  function note(id: string, attempt: Attempt): void {
+    setState(({ attempts }) => ({ attempts: { ...attempts, [id]: attempt } }));
+  }
+
+  async function saveOne(document: TourDocument, userId: string): Promise<void> {
+    const { id, tourId, sha256 } = document;
+    const before = store.getState().attempts[id];
+    const tries = before?.state === "failed" ? before.tries + 1 : 1;
+    const controller = new AbortController();
+    const { signal } = controller;
+    const onProgress = (fraction: number) =>
+      signal.aborted || note(id, { tourId, sha256, state: "saving", fraction });
+    running.set(id, controller);
+    onProgress(0);
+    try {
+      const [file] = await inTurn(() =>
+        copies.save(document, nameFor(userId, document, app.now()), { signal, onProgress }),
+      );
+      const replaced = signal.aborted ? file : store.getState().files[id];
+      if (file && !signal.aborted) {
+        setState(({ files, attempts }) => ({
+          files: { ...files, [id]: file },
+          attempts: without(attempts, [id]),
+        }));
+      }
+      if (replaced && replaced.localUri !== store.getState().files[id]?.localUri)
+        await copies.remove([replaced]);
+    } catch (failure) {
+      if (!signal.aborted) note(id, { tourId, sha256, state: "failed", failure, tries });
+    } finally {
+      if (running.get(id) === controller) running.delete(id);
+    }
+  }
+
+  /** Never rejects: what became of each document is in the state. */
+  async function save(documents: TourDocument[]): Promise<void> {
+    await load();
+    const userId = app.getState().me?.user.id;
+    if (userId)
+      await Promise.all(
+        documents.map((document) => needsSaving(store.getState(), document) && saveOne(document, userId)),
+      );
+  }
+
+  async function forget(ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    const { files, attempts } = store.getState();
+    for (const id of ids) running.get(id)?.abort();
+    setState({ files: without(files, ids), attempts: without(attempts, ids) });
+    await copies.remove(ids.flatMap((id) => files[id] ?? []));
+  }
+
+  /** Takes one tour's files, or with null all of them. */
+  async function wipe(tourId: string | null): Promise<void> {
+    await load();
+    const { files, attempts } = store.getState();
+    const known = Object.entries({ ...files, ...attempts });
+    await forget(known.filter(([, entry]) => !tourId || entry.tourId === tourId).map(([id]) => id));
+    if (!tourId) await fileStore.clear();
+  }
+
+  function cancel({ id, tourId, sha256 }: TourDocument): void {
+    running.get(id)?.abort();
+    note(id, { tourId, sha256, state: "declined" });
+  }
+
+  async function keepUp(): Promise<void> {
+    await load();
+    const state = app.getState();
+    if (!state.hydrated || !state.me) return;
+    const due = dueDocuments(state, store.getState(), app.now(), wasOffline);
+    wasOffline = !state.online;
+    await Promise.all([forget(strayCopies(state, store.getState())), save(due)]);
+  }
+
+  return {
+    ...store,
+    save,
+    cancel,
+    wipe,
+    keepUp,
+
+    async remove(document: TourDocument): Promise<void> {
+      const removing = forget([document.id]);
+      cancel(document);
+      await removing;
+    },
+
+    /** The saved copy, even an outdated one. A copy that turns out lost or damaged no longer counts as saved. */
+    async readSaved(id: string): Promise<Content | null> {
+      await load();
+      const file = store.getState().files[id];
+      const content = file ? await copies.read(file) : null;
+      if (file && !content && store.getState().files[id] === file) await forget([id]);
+      return content;
+    },
+
+    /** Fetches a document to look at, without saving it. */
+    async fetch(document: TourDocument, transfer: Transfer = {}): Promise<Content> {
+      if (!canDownload(app.getState())) throw new Unreachable();
+      return copies.fetch(document, transfer);
+    },
+
+    /** Follows the itinerary until the result is called. Every answer of the server is a change to it. */
+    start(): () => void {
+      let timer: ReturnType<typeof setTimeout> | undefined;
+      const schedule = () => {
+        wasOffline ||= !app.getState().online;
+        timer ??= setTimeout(() => {
+          timer = undefined;
+          void keepUp();
+        }, UPKEEP_DELAY_MS);
+      };
+      const stops = [app.subscribe(schedule), app.onWipe(wipe), () => clearTimeout(timer)];
+      void load();
+      schedule();
+      return () => stops.forEach((stop) => stop());
+    },
+  };
+}

@@ -1,0 +1,37 @@
+import type { OpenMessage, ToViewer } from "../../frames/viewer/messages";
+import viewerHtml from "../assets/generated/viewer.html";
+import type { FramePort } from "../device/frameMessages";
+import { readPage } from "../device/readPage";
+
+/** A WebView takes each message as one script, so a large file goes in pieces. */
+const CHUNK_BYTES = 512 * 1024;
+const ARGUMENTS_AT_ONCE = 16 * 1024;
+
+let page: Promise<string> | undefined;
+
+export function loadViewerPage(): Promise<string> {
+  page ??= readPage(viewerHtml);
+  page.catch(() => (page = undefined));
+  return page;
+}
+
+export async function showInViewer(
+  port: FramePort<ToViewer>,
+  bytes: Uint8Array,
+  file: Omit<OpenMessage, "type">,
+): Promise<void> {
+  for (let start = 0; start < bytes.length; start += CHUNK_BYTES) {
+    // Lets a tap on Close through while a large file is on its way.
+    if (start > 0) await new Promise((resolve) => setTimeout(resolve));
+    port.send({ type: "chunk", base64: toBase64(bytes.subarray(start, start + CHUNK_BYTES)) });
+  }
+  port.send({ type: "open", ...file });
+}
+
+function toBase64(bytes: Uint8Array): string {
+  const pieces: string[] = [];
+  for (let start = 0; start < bytes.length; start += ARGUMENTS_AT_ONCE) {
+    pieces.push(Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + ARGUMENTS_AT_ONCE)));
+  }
+  return btoa(pieces.join(""));
+}

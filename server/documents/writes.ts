@@ -1,0 +1,157 @@
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+import { eq } from "drizzle-orm";
+
+import type { Caller } from "../accounts/sessions";
+import type { Context } from "../context";
+import { findMember } from "../crew/queries";
+import { findEvent } from "../events/queries";
+import { keepFile, withStoredFile } from "../storage/files";
+import type { ReceivedFile } from "../storage/receiveUpload";
+import type { Access } from "../tours/access";
+import { noteDocument } from "../tours/documentLinks";
+import { type MemberWrite, writeTour } from "../tours/writeTour";
+import { discardDocumentFile } from "./cleanup";
+import { newFilePath } from "./paths";
+import { findUpload, requireChangeableDocument, requireDocument } from "./queries";
+import { type DocumentRow, documents } from "./tables";
+import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
+import { documentEntry } from "@lobbycall/domain/changes/entries";
+import { patchDocument, requireValidLinks } from "@lobbycall/domain/documents/details";
+import { LIMITS } from "@lobbycall/domain/limits";
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { DocumentDetails, DocumentPatch } from "@lobbycall/domain/schemas/document";
+
+export function requireMayUpload({ tour, viewer }: Access): void {
+  requirePermission(viewer.role, "upload");
+  requireActive(tour.status);
+}
+
+export function addDocument(
+  ctx: Context,
+  caller: Caller,
+  tourId: string,
+  { uploadId, eventId = null, forUserId = null, ...details }: DocumentDetails & { uploadId?: string },
+  { localPath, ...file }: ReceivedFile,
+): Promise<DocumentRow> {
+  const storagePath = newFilePath(tourId);
+  return withStoredFile(ctx, storagePath, localPath, () =>
+    writeTour(ctx, caller, tourId, async (write) => {
+      const repeated = uploadId && (await findUpload(write.tx, tourId, caller.userId, uploadId));
+      if (repeated) return (await requireDocument(write.tx, caller.userId, repeated.id)).document;
+      requireMayUpload(write);
+      if ((await write.tx.$count(documents, eq(documents.tourId, tourId))) >= LIMITS.documentsPerTour) {
+        throw new Refusal("too_many_documents");
+      }
+
+      const document: DocumentRow = {
+        id: randomUUID(),
+        tourId,
+        eventId,
+        forUserId,
+        ...details,
+        ...file,
+        storagePath,
+        previewPath: null,
+        extracted: null,
+        uploadId: uploadId ?? null,
+        uploadedBy: caller.userId,
+        createdAt: write.cursor,
+        changedAt: write.cursor,
+      };
+      await checkLinks(write, null, document);
+      await write.tx.insert(documents).values(document);
+      await keepFile(write.tx, storagePath);
+      await announce(write, null, document);
+      return document;
+    }),
+  );
+}
+
+export function updateDocument(
+  ctx: Context,
+  caller: Caller,
+  target: DocumentRow,
+  patch: DocumentPatch,
+): Promise<DocumentRow> {
+  return changeDocument(ctx, caller, target, async (write, before) => {
+    const after = patchDocument(before, patch);
+    if (isDeepStrictEqual(before, after)) return before;
+    await checkLinks(write, before, after);
+    await overwrite(write, after);
+    await noteDocument(write, before, after);
+    return after;
+  });
+}
+
+export function replaceFile(
+  ctx: Context,
+  caller: Caller,
+  target: DocumentRow,
+  { localPath, ...file }: ReceivedFile,
+): Promise<DocumentRow> {
+  const storagePath = newFilePath(target.tourId);
+  return withStoredFile(ctx, storagePath, localPath, () =>
+    changeDocument(ctx, caller, target, async (write, before) => {
+      const isSameFile = before.sha256 === file.sha256;
+      if (isSameFile && before.fileName === file.fileName) return before;
+      // What was read from the old ticket, such as its seat, may be wrong for the new one.
+      const extracted = isSameFile ? before.extracted : null;
+      const after = { ...before, ...file, storagePath, previewPath: null, extracted };
+      await overwrite(write, after);
+      await keepFile(write.tx, storagePath);
+      await discardDocumentFile(ctx, write.tx, before);
+      await announce(write, before, after);
+      return after;
+    }),
+  );
+}
+
+export function deleteDocument(ctx: Context, caller: Caller, target: DocumentRow): Promise<void> {
+  return changeDocument(ctx, caller, target, async (write, document) => {
+    await write.tx.delete(documents).where(eq(documents.id, document.id));
+    await discardDocumentFile(ctx, write.tx, document);
+    await announce(write, document, null);
+  });
+}
+
+/** Reads the document anew under the tour's lock, since it may have changed while a file was arriving. */
+function changeDocument<T>(
+  ctx: Context,
+  caller: Caller,
+  { id, tourId }: DocumentRow,
+  work: (write: MemberWrite, document: DocumentRow) => Promise<T>,
+): Promise<T> {
+  return writeTour(ctx, caller, tourId, async (write) => {
+    // A preview is recorded without the tour's lock, so the row needs its own.
+    await write.tx.select({ id: documents.id }).from(documents).where(eq(documents.id, id)).for("update");
+    return work(write, await requireChangeableDocument(write.tx, caller.userId, id));
+  });
+}
+
+async function overwrite({ tx, cursor }: MemberWrite, document: DocumentRow): Promise<void> {
+  await tx
+    .update(documents)
+    .set({ ...document, changedAt: cursor })
+    .where(eq(documents.id, document.id));
+}
+
+const eventOf = async ({ tx }: MemberWrite, { tourId, eventId }: DocumentRow) =>
+  eventId === null ? undefined : findEvent(tx, tourId, eventId);
+
+async function checkLinks(write: MemberWrite, before: DocumentRow | null, after: DocumentRow): Promise<void> {
+  const member = after.forUserId && (await findMember(write.tx, after.tourId, after.forUserId));
+  requireValidLinks(write.viewer, before, after, {
+    event: await eventOf(write, after),
+    isMemberKnown: Boolean(member),
+  });
+}
+
+/** Tells the tour's readers and its feed of a file that was added, replaced or deleted. */
+async function announce(write: MemberWrite, before: DocumentRow | null, after: DocumentRow | null) {
+  await noteDocument(write, before, after);
+  const document = after ?? before;
+  if (!document) return;
+  const names = { oldName: before?.fileName ?? null, newName: after?.fileName ?? null };
+  write.log([documentEntry(document, (await eventOf(write, document)) ?? null, names, write.save)]);
+}
