@@ -35,6 +35,11 @@ describe("a new start time", () => {
     expect(earlier).toMatchObject({ startLocal: "2027-03-05T23:30", date: "2027-03-05" });
   });
 
+  test("that corrects a slip before the first save stays on its day", () => {
+    const slip = anEvent({ startLocal: "2027-03-05T01:30" });
+    expect(withStartTime(slip, "13:45", { wasSaved: false }).startLocal).toBe("2027-03-05T13:45");
+  });
+
   test("moved from the evening to the morning keeps its date", () => {
     expect(withStartTime(show, "07:00").startLocal).toBe("2027-03-05T07:00");
   });

@@ -41,10 +41,15 @@ export function withStartDate(times: Times, date: string): Times {
   return movedByDays(times, daysBetween(startDateOf(times), date));
 }
 
-/** Leaves the end alone, unless the start would pass it: then the length is kept. */
-export function withStartTime(times: Times, time: string | null): Times {
+/**
+ * Leaves the end alone, unless the start would pass it: then the length is kept.
+ * A time that was never saved does not leave its day: `1:30` corrected to `1:45 pm` was a slip.
+ */
+export function withStartTime(times: Times, time: string | null, { wasSaved = true } = {}): Times {
   if (time === null) return { ...times, startLocal: null };
-  const startLocal = times.startLocal ? retyped(times.startLocal, time) : `${times.date}T${time}`;
+  const onItsDay = `${times.date}T${time}`;
+  const nearest = times.startLocal ? retyped(times.startLocal, time) : onItsDay;
+  const startLocal = wasSaved || nearest > onItsDay ? nearest : onItsDay;
   // A bus put back past midnight stays on the day where the crew look for it.
   const date = isListedNightBefore({ date: times.date, startLocal }) ? times.date : dateOf(startLocal);
   const moved = { ...times, date, startLocal };

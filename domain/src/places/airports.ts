@@ -1,5 +1,5 @@
 import { airportPlaceName } from "./airportCode";
-import { searchCities } from "./cities";
+import { findCities, searchCities } from "./cities";
 import { findCountry } from "./countries";
 import { AIRPORTS } from "./generated/airports";
 import { itemsStartingWith, keysFromEachWord, searchKey } from "./searchKey";
@@ -22,16 +22,18 @@ export function findAirport(code: string): Airport | null {
   return airports().find(({ item }) => item.code === wanted)?.item ?? null;
 }
 
+function serving(cityKey: string, countryCode?: string): Airport[] {
+  return airports()
+    .filter((entry) => entry.cityKey === cityKey)
+    .map(({ item }) => item)
+    .filter((airport) => !countryCode || airport.countryCode === countryCode);
+}
+
 /** By code first, then by the city served (largest first), then by any word of the name. */
 export function searchAirports(text: string, limit: number): Airport[] {
   const name = text.normalize("NFC").replace(/\s*(국제)?\s*공항\s*$/, "");
   const typed = searchKey(name);
   if (typed.length < 2) return [];
-  const serving = (cityKey: string, countryCode?: string) =>
-    airports()
-      .filter((entry) => entry.cityKey === cityKey)
-      .map(({ item }) => item)
-      .filter((airport) => airport.countryCode === (countryCode ?? airport.countryCode));
   const found = [
     findAirport(name),
     ...searchCities(name, 3).flatMap((city) => serving(searchKey(city.name), city.countryCode)),
@@ -50,4 +52,12 @@ export function airportPlace(airport: Airport): { name: string; address: string;
     address: `${airport.name}, ${country}`,
     timezone: airport.timezone,
   };
+}
+
+/** The airports of a leg's city. Its country and zone tell which Portland is meant. */
+export function airportsOfCity(leg: { city: string; countryCode: string; timezone: string }): Airport[] {
+  const city = findCities(leg.city).find(({ countryCode }) => countryCode === leg.countryCode);
+  return city
+    ? serving(searchKey(city.name), city.countryCode).filter(({ timezone }) => timezone === leg.timezone)
+    : [];
 }

@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useFormat } from "../../hooks/useFormat";
+import { colors, radii, sizes } from "../../theme";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
+
+export type DayChoice = {
+  /** The chosen days. For a single date, both are that date. */
+  first: string;
+  last: string;
+  today?: string;
+  /** The dates that get a dot. */
+  busyDates?: readonly string[];
+  onPick: (date: string) => void;
+};
+
+type Props = DayChoice & { date: string };
+
+export function CalendarDay({ date, first, last, today, busyDates, onPick }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isEdge = date === first || date === last;
+  const isChosen = isEdge || (first < date && date < last);
+  const isBusy = busyDates?.includes(date);
+  const label = [
+    format.longDay(date),
+    date === today && t("editor.calendar.today"),
+    isBusy && t("editor.calendar.busy"),
+    isChosen && t("editor.calendar.chosen"),
+  ];
+  return (
+    <Touchable aria-label={label.filter(Boolean).join(", ")} onPress={() => onPick(date)} style={styles.cell}>
+      {isChosen && first < last && (
+        <View style={[styles.band, date === first && styles.opens, date === last && styles.closes]} />
+      )}
+      <View style={[styles.disc, date === today && styles.today, isEdge && styles.edge]}>
+        <Text
+          font={isChosen ? "strong" : "body"}
+          color={isEdge ? "white" : "ink"}
+          maxFontSizeMultiplier={1.5}
+          numberOfLines={1}
+        >
+          {Number(date.slice(8))}
+        </Text>
+        {isBusy && <View style={[styles.dot, isEdge && styles.dotOnEdge]} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { alignSelf: "stretch", height: sizes.touch, alignItems: "center", justifyContent: "center" },
+  band: { position: "absolute", top: 2, bottom: 2, left: 0, right: 0, backgroundColor: colors.sky },
+  opens: { left: "50%" },
+  closes: { right: "50%" },
+  disc: { width: 40, height: 40, borderRadius: radii.pill, alignItems: "center", justifyContent: "center" },
+  today: { boxShadow: `inset 0 0 0 1.5px ${colors.primary}` },
+  edge: { backgroundColor: colors.primary },
+  dot: {
+    position: "absolute",
+    bottom: 4,
+    width: 4,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: colors.primary,
+  },
+  dotOnEdge: { backgroundColor: colors.white },
+});

@@ -1,0 +1,27 @@
+import { type ComponentProps, type ReactElement, useState } from "react";
+
+import { useFormat } from "../../hooks/useFormat";
+import { PickerField } from "../ui/Field";
+import { DateSheet } from "./DateSheet";
+
+type Props = Omit<ComponentProps<typeof PickerField>, "value" | "onPress"> & {
+  date: string;
+  onPick: (date: string) => void;
+};
+
+export function DateField({ date, onPick, ...field }: Props): ReactElement {
+  const format = useFormat();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <PickerField {...field} value={format.day(date)} onPress={() => setIsOpen(true)} />
+      <DateSheet
+        visible={isOpen}
+        title={field.label}
+        date={date}
+        onPick={onPick}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}

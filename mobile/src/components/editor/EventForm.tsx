@@ -1,0 +1,83 @@
+import type { Plan } from "@lobbycall/domain/editor/plan";
+import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { Role } from "@lobbycall/domain/schemas/member";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../ui/Button";
+import { Column } from "../ui/Layout";
+import { Note } from "../ui/Note";
+import { DetailsSection, TitleSection } from "./EventDetails";
+import { type FormFrame, FormScreen } from "./FormScreen";
+import { OutsideLegWarning } from "./LegChoice";
+import { PeopleSection } from "./PeopleSection";
+import { PlaceSection } from "./PlaceSection";
+import { TimesSection } from "./TimesSection";
+import { TypePills } from "./TypePills";
+import { useEventForm } from "./useEventForm";
+import { usePlaceSuggestions } from "./usePlaceSuggestions";
+
+type Props = FormFrame<EventFields> & {
+  initial: EventFields;
+  plan: Plan;
+  isNew?: boolean;
+  role?: Role;
+  /** What has happened to the event since the form was opened. */
+  news?: string | null;
+  onCopy?: (fields: EventFields) => void;
+  onAddLeg?: (date: string) => void;
+};
+
+export function EventForm(props: Props): ReactElement {
+  const { initial, plan, isNew = false, role = "owner", news, onCopy, onAddLeg, children, ...frame } = props;
+  const { t } = useTranslation();
+  const form = useEventForm(initial, plan, role, isNew);
+  const suggestions = usePlaceSuggestions(form);
+  const hasCrew = plan.members.length > 0;
+  const count = form.changeCount;
+
+  const handleSubmit = (onValid: (fields: EventFields) => unknown) => () => {
+    suggestions.fillTypedCode("start");
+    suggestions.fillTypedCode("destination");
+    return form.handleSubmit(onValid)();
+  };
+
+  const when = (
+    <Column key="when" gap={10}>
+      <TimesSection form={form} />
+      <OutsideLegWarning form={form} onAddLeg={onAddLeg} />
+    </Column>
+  );
+  const where = (
+    <Column key="where" gap={10}>
+      <PlaceSection form={form} end="start" suggestions={suggestions} />
+      {form.shows("destinationName") && (
+        <PlaceSection form={form} end="destination" suggestions={suggestions} />
+      )}
+    </Column>
+  );
+  return (
+    <FormScreen
+      {...frame}
+      form={{ isDirty: form.isDirty, handleSubmit }}
+      summary={hasCrew && !isNew && count ? t("editor.event.crewWillSee", { count }) : null}
+    >
+      <Note tone="changed" text={news} />
+      {form.mayEdit("type") && <TypePills form={form} />}
+      <TitleSection form={form} />
+      {/* A flight's airports come first, because they set the zones of its times. */}
+      {form.values.type === "journey_flight" ? [where, when] : [when, where]}
+      {hasCrew && form.mayEdit("connectedUserIds") && <PeopleSection form={form} />}
+      <DetailsSection form={form} />
+      {children}
+      {onCopy && (
+        <Button
+          kind="outline"
+          icon="copy-outline"
+          label={t("editor.copy.event")}
+          onPress={handleSubmit(onCopy)}
+        />
+      )}
+    </FormScreen>
+  );
+}

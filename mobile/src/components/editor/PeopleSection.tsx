@@ -1,0 +1,41 @@
+import { compareText } from "@lobbycall/domain/day/order";
+import { travellerGroups } from "@lobbycall/domain/editor/usedBefore";
+import { type ReactElement, useMemo } from "react";
+
+import { useFormat } from "../../hooks/useFormat";
+import { Group } from "../ui/Group";
+import { PeopleField } from "./PeopleField";
+import type { EventFormState } from "./useEventForm";
+
+const MOST_GROUPS = 4;
+
+type Props = { form: EventFormState };
+
+/** Two rows over the one list of connected members: for crew it means "travels", for a promoter "may see". */
+export function PeopleSection({ form }: Props): ReactElement {
+  const format = useFormat();
+  const { plan, change } = form;
+  const groups = useMemo(() => travellerGroups(plan).slice(0, MOST_GROUPS), [plan]);
+  const members = [...plan.members].sort((a, b) => compareText(format.person(a), format.person(b)));
+  const promoters = members.filter(({ role }) => role === "promoter");
+  const isPromoter = (id: string) => promoters.some(({ userId }) => userId === id);
+  const connected = form.values.connectedUserIds.filter(isPromoter);
+  const travellers = form.values.connectedUserIds.filter((id) => !isPromoter(id));
+  return (
+    <Group>
+      <PeopleField
+        kind="travellers"
+        people={members.filter(({ role }) => role !== "promoter")}
+        chosen={travellers}
+        groups={groups}
+        onChange={(ids) => change({ connectedUserIds: [...ids, ...connected] })}
+      />
+      <PeopleField
+        kind="promoters"
+        people={promoters}
+        chosen={connected}
+        onChange={(ids) => change({ connectedUserIds: [...travellers, ...ids] })}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "../ui/Button";
+import { TextField } from "../ui/Field";
+import { Note } from "../ui/Note";
+import { FlagBox } from "./FlagBox";
+import type { EventFormState } from "./useEventForm";
+import { type Edge, useTimeField } from "./useTimeField";
+
+type Props = { form: EventFormState; edge: Edge; label: string };
+
+export function TimeField({ form, edge, label }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { input, error, hint, caution, offer } = useTimeField(form, edge);
+  return (
+    <TextField
+      {...input}
+      label={label}
+      placeholder={t(edge === "startLocal" ? "editor.time.example" : "editor.optional")}
+      keyboardType="numbers-and-punctuation"
+      error={error}
+      hint={hint}
+      unconfirmed={form.isFlagged(edge)}
+      accessory={<FlagBox form={form} flag={edge} field={label} />}
+    >
+      {offer ? <Button size="small" {...offer} /> : caution && <Note tone="changed" text={caution} />}
+    </TextField>
+  );
+}
