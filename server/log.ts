@@ -1,7 +1,7 @@
-import { DrizzleQueryError } from "drizzle-orm";
 import type { FastifyBaseLogger, FastifyRequest } from "fastify";
 import { pino } from "pino";
 
+import { loggable } from "./db/failures";
 import type { Settings } from "./settings";
 
 /** JSON lines on standard output, which hold nothing that would let a reader in. */
@@ -20,10 +20,9 @@ export function createLog(level: Settings["logLevel"]): FastifyBaseLogger {
   });
 }
 
-/** Libraries attach whole connections, passwords included, to their errors, and Drizzle quotes a query's values. */
+/** Libraries attach whole connections, passwords included, to their errors. */
 function describeError(error: unknown): unknown {
-  if (error instanceof DrizzleQueryError) return { query: error.query, cause: describeError(error.cause) };
   if (!(error instanceof Error)) return error;
-  const { name, message, code, stack, cause } = error as NodeJS.ErrnoException;
+  const { name, message, code, stack, cause } = loggable(error) as NodeJS.ErrnoException;
   return { type: name, message, code, stack, cause: describeError(cause) };
 }

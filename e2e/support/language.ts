@@ -1,29 +1,15 @@
 import { createRequire } from "node:module";
 import type { BrowserContext, Page } from "@playwright/test";
-import { createInstance } from "i18next";
 import type { Locale } from "@lobbycall/domain/schemas/user";
 
 // The app's files are CommonJS to Playwright, which finds no named exports in them.
 const require = createRequire(import.meta.url);
-const DICTIONARIES = {
-  en: require("../../mobile/src/i18n/en").en,
-  ko: require("../../mobile/src/i18n/ko").ko,
-};
+const { createTranslator } = require("../../mobile/src/i18n");
+const { ko } = require("../../mobile/src/i18n/ko");
 
 export type Translate = (key: string, values?: Record<string, unknown>) => string;
 
-export function translator(language: Locale): Translate {
-  const i18n = createInstance();
-  void i18n.init({
-    lng: language,
-    resources: { [language]: { translation: DICTIONARIES[language] } },
-    interpolation: { escapeValue: false },
-    parseMissingKeyHandler(key) {
-      throw new Error(`The dictionary has no "${key}".`);
-    },
-  });
-  return (key, values) => i18n.t(key, values);
-}
+export const translator = (language: Locale): Translate => createTranslator(language).t;
 
 /** Codes such as KST and KE17 read the same in every language, and so do addresses and file names. */
 function latinWords(text: string): string[] {
@@ -39,7 +25,7 @@ const usersWords = new WeakMap<BrowserContext, Set<string>>();
 
 /** Notes the words that the server sends this phone: people wrote those, so they are no part of the interface. */
 export function collectUsersWords(context: BrowserContext): void {
-  const words = new Set(textsIn(DICTIONARIES.ko).flatMap(latinWords));
+  const words = new Set(textsIn(ko).flatMap(latinWords));
   usersWords.set(context, words);
   context.on("response", async (response) => {
     if (!response.ok() || !response.headers()["content-type"]?.startsWith("application/json")) return;

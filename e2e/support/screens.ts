@@ -58,20 +58,22 @@ async function takeOtherSizes(page: Page, picture: (variant: string) => Promise<
   await undo.evaluate((restore) => restore());
 }
 
-/** Does what a phone's text size setting does, up to the limit in a text's `data-max-scale`. Icons keep their size. */
+/** Does what a phone's text size setting does, with the limits that the app sets there. */
 function doubleText(): () => void {
+  const mostScaling: Record<string, number> = { "54px": 1.3, "36px": 1.4, "28px": 1.5 };
+  const unscaled = '[data-testid^="tab-"], [data-testid="changes-badge"], [aria-hidden="true"] *';
   const texts = [...document.querySelectorAll<HTMLElement>("body *")]
     .filter(
       (element) =>
         element.matches("input, textarea") || [...element.childNodes].some((node) => node instanceof Text),
     )
     .map((element) => {
-      const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-      return { element, fontSize, lineHeight, fontFamily };
+      const { fontSize, lineHeight } = getComputedStyle(element);
+      return { element, fontSize, lineHeight };
     })
-    .filter(({ fontFamily }) => !/ionicons/i.test(fontFamily));
+    .filter(({ element }) => !element.closest(unscaled));
   const enlargements = texts.map(({ element, fontSize, lineHeight }) => {
-    const scale = element.closest<HTMLElement>("[data-max-scale]")?.dataset.maxScale ?? 2;
+    const scale = mostScaling[fontSize] ?? 2;
     const larger = {
       fontSize: `calc(${fontSize} * ${scale})`,
       lineHeight: lineHeight === "normal" ? lineHeight : `calc(${lineHeight} * ${scale})`,

@@ -8,6 +8,7 @@ import {
 
 import type { Account, Person } from "../../dev/api";
 import { type ServerProcess, startServerProcess } from "../../dev/serverProcess";
+import { createTestDatabase } from "../../server/testing/databases";
 import { enterMailedCode } from "./app";
 import { watchForProblems } from "./guards";
 import { collectUsersWords, type Translate, translator } from "./language";
@@ -44,9 +45,13 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     // Playwright reads a fixture's needs from this pattern, and this one has none.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      const server = await startServerProcess({ webFolder: process.env.E2E_WEB_FOLDER });
+      const database = await createTestDatabase(null);
+      const server = await startServerProcess({
+        webFolder: process.env.E2E_WEB_FOLDER,
+        settings: { DATA_DIR: database.dataDir },
+      });
       await provide(server);
-      await server.close();
+      await server.close().then(database.remove);
     },
     { scope: "worker", timeout: 120_000 },
   ],

@@ -1,5 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { existsSync } from "node:fs";
-import { mkdir, mkdtemp, readdir, rename, rm, stat } from "node:fs/promises";
+import { mkdir, readdir, rename, rm, stat } from "node:fs/promises";
 import path from "node:path";
 
 import { runExpo, STAND_INS } from "./expo.js";
@@ -32,7 +33,7 @@ export async function ensureWebBuild(kind) {
 
   await mkdir(BUILDS, { recursive: true });
   await removeOldBuilds();
-  const draft = await mkdtemp(path.join(BUILDS, "draft-"));
+  const draft = path.join(BUILDS, `draft-${randomUUID()}`);
   try {
     await withProgress(`Building the web app (${kind})`, async () => {
       const [{ finishWebBuild }] = await Promise.all([

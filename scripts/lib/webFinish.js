@@ -13,7 +13,7 @@ import { listFiles } from "./files.js";
  * @param {{ smallest: boolean }} options whether to spend seconds on the last few percent of size
  */
 export async function finishWebBuild(folder, { smallest }) {
-  await rm(path.join(folder, "metadata.json"));
+  await rm(path.join(folder, "metadata.json"), { force: true });
   await writeServiceWorker(folder);
   const texts = listFiles(folder).filter((file) => /\.(js|css|html|svg|ttf|json|wasm)$/.test(file));
   await Promise.all(texts.map((file) => compress(file, smallest)));

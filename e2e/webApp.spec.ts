@@ -1,0 +1,62 @@
+import { cp, readFile, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+import type { Page } from "@playwright/test";
+
+import { scratchFolder } from "../dev/processes";
+import { startServerProcess } from "../dev/serverProcess";
+import { listFiles } from "../scripts/lib/files.js";
+import { waitUntilInstalled } from "./support/app";
+import { expect, test } from "./support/test";
+
+test("the app draws Korean in Pretendard, and wraps it between words", async ({ people }) => {
+  const page = await people.visit({ language: "ko" });
+  await expect(page.getByTestId("sign-in-send")).toHaveCSS("word-break", "keep-all");
+  const loaded = () =>
+    page.evaluate(
+      () =>
+        [...document.fonts].filter((font) => font.family === "Pretendard" && font.status === "loaded").length,
+    );
+  await expect.poll(loaded).toBeGreaterThan(0);
+  expect(await loaded(), "only the slices that the page uses").toBeLessThan(20);
+});
+
+/** Stands for a later release: the same build, with a mark on its page. */
+async function publishNextRelease(folder: string) {
+  for (const file of listFiles(folder)) if (/\.(br|gz)$|script-hashes/.test(file)) await rm(file);
+  const index = path.join(folder, "index.html");
+  await writeFile(index, (await readFile(index, "utf8")).replace("<body>", '<body class="next">'));
+  const { finishWebBuild } = await import("../scripts/lib/webFinish.js");
+  await finishWebBuild(folder, { smallest: false });
+}
+
+const isReleaseWaiting = (page: Page) =>
+  page.evaluate(async () => Boolean((await navigator.serviceWorker.ready).waiting));
+
+test("the app starts with no network, and a new release waits until nothing typed can be lost", async ({
+  people,
+}) => {
+  const webFolder = scratchFolder();
+  await cp(process.env.E2E_WEB_FOLDER!, webFolder, { recursive: true });
+  const server = await startServerProcess({ webFolder });
+  const page = await people.visit({ baseURL: server.url, serviceWorkers: "allow" });
+  await waitUntilInstalled(page);
+
+  await server.stop();
+  await page.reload();
+  await page.getByTestId("sign-in-email").fill("mina@exam");
+
+  await publishNextRelease(webFolder);
+  await server.start();
+  await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
+  await expect.poll(() => isReleaseWaiting(page)).toBe(true);
+  const secondTab = await page.context().newPage();
+  await secondTab.goto("/");
+  await expect(secondTab.getByTestId("sign-in-email")).toBeVisible();
+  await secondTab.close();
+  expect(await isReleaseWaiting(page)).toBe(true);
+  await expect(page.getByTestId("sign-in-email")).toHaveValue("mina@exam");
+
+  await page.reload();
+  await expect(page.locator("body.next").getByTestId("sign-in-email")).toBeVisible();
+  await server.close();
+});
