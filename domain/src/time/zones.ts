@@ -1,5 +1,5 @@
 import moment from "moment-timezone";
-import places from "moment-timezone/data/meta/latest.json";
+import places from "moment-timezone/data/meta/latest.json" with { type: "json" };
 
 import { DAY, MINUTE } from "./dates";
 

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { copyText } from "../device/clipboard";
-import { openShareSheet } from "../device/shareSheet";
+import { openShareSheet } from "../device/share";
 import { useToast } from "./useFeedback";
 
 /** Hands text to the share sheet or, where there is none, copies it and says so. */
