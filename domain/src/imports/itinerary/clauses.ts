@@ -1,0 +1,66 @@
+import { hasWords, tidy } from "../language/text";
+import { type Clock, findTimes } from "../language/times";
+import { ARRIVAL_WORDS, typeOf } from "../language/vocabulary";
+
+/** A time with the words that go with it. `written` is the time as it stood in the text. */
+export type Clause = { words: string; written: string; start: Clock | null; end: Clock | null };
+
+const LAST_PHRASE = /^(.*(?:[\t|·•,;(]|\s[-–—/]\s|\.\s))(.*\p{L}.*)$/su;
+
+/** "Berlin, Lido – doors" is a place, and then the label of the time that follows. */
+function splitLead(lead: string): { heading: string; label: string } {
+  const [, heading = "", phrase = lead] = LAST_PHRASE.exec(lead) ?? [];
+  return typeOf(phrase) || /:\s*$/.test(phrase) ? { heading, label: phrase } : { heading: lead, label: "" };
+}
+
+/**
+ * Cuts "Doors 19:00 / Show 20:00" or "14:00 rehearsal, 19:00 show" into a clause for each time.
+ * `heading` is what the line says besides.
+ */
+export function splitClauses(text: string, military: boolean): { heading: string; clauses: Clause[] } {
+  const times = findTimes(text, military);
+  const between = [...times, null].map((time, index) => text.slice(times[index - 1]?.end, time?.start));
+  const [lead = "", tail = ""] = [between[0], between.at(-1)];
+  const clauses = times.map(({ start, end, from, until }) => ({
+    words: "",
+    written: text.slice(start, end),
+    start: from,
+    end: until,
+  }));
+  if (clauses.length < 2) {
+    return {
+      heading: clauses.length > 0 ? "" : text,
+      clauses: clauses.map((clause) => ({ ...clause, words: between.join("\t") })),
+    };
+  }
+
+  const { heading, label } = splitLead(lead);
+  const labelsLead = label !== "" && typeOf(tail) === null;
+  const merged: Clause[] = [];
+  clauses.forEach((clause, index) => {
+    const [before = "", after = "", last] = [between[index], between[index + 1], merged.at(-1)];
+    const words = labelsLead ? (index === 0 ? label : before) : after;
+    const arrival = new RegExp(`(?:${ARRIVAL_WORDS.source})[^\\t,]{0,20}$`, "i");
+    if (last && !last.end && arrival.test(tidy(before))) {
+      const ownWords = `${last.words.trim().replace(arrival, "")}\t${labelsLead ? "" : after}`;
+      Object.assign(last, {
+        end: clause.start,
+        words: ownWords,
+        written: `${last.written} ${clause.written}`,
+      });
+    } else {
+      merged.push({ ...clause, words: /^\W*(and|or)\W*$/i.test(words) ? "" : words });
+    }
+  });
+  // "Shows 14:00 & 19:00" names both at once.
+  const shared = (index: number) =>
+    (labelsLead ? merged.slice(0, index).reverse() : merged.slice(index)).find(({ words }) =>
+      hasWords(words),
+    );
+  return {
+    heading: labelsLead ? `${heading}\t${tail}` : lead,
+    clauses: merged.map((clause, index) =>
+      hasWords(clause.words) ? clause : { ...clause, words: shared(index)?.words ?? "" },
+    ),
+  };
+}

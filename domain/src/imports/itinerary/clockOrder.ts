@@ -1,0 +1,69 @@
+import { mayBelongToNightBefore } from "../../edits/eventRules";
+import { type Clock, otherHalf } from "../language/times";
+import { flagsWhere, type Item } from "./entry";
+
+const EVENING = "17:00";
+/** Without am or pm, an hour before this is taken for the afternoon, unless it opens the day with a journey. */
+const EARLIEST_CALL = "07:00";
+
+/** Times that fall back by more than this may belong to another day, whose date we failed to read. */
+const SETBACK_HOURS = 2;
+
+const isSmallHours = (time: string) => mayBelongToNightBefore(`0000-00-00T${time}`);
+
+/** Whether a file's times can be taken as they stand: it has a 19:00 or an 07:30, and never says pm. */
+export function writes24Hours(texts: string[]): boolean {
+  const has = (pattern: RegExp) => texts.filter((text) => pattern.test(text)).length;
+  return (
+    has(/(?<![\d.])(?:0\d|1[3-9]|2[0-3])(?:[:.h]?[0-5][05](?![\d.])|시)/i) >
+    2 * has(/\d ?[ap]\.?m\b|오[전후]/i)
+  );
+}
+
+function settleHalf(item: Item, start: Clock, previous: string | null): Item {
+  const later = otherHalf(start.time);
+  const opensEarly = previous === null && item.type !== "call_time" && item.type !== null;
+  const isAfterMidnight = previous !== null && previous > later && isSmallHours(start.time);
+  const isLater =
+    item.type === "show"
+      ? start.time < "11:00" || (previous ?? "") > start.time
+      : previous
+        ? previous > start.time
+        : start.time < EARLIEST_CALL && !opensEarly;
+  const time = isLater && !isAfterMidnight ? later : start.time;
+  const endsLater = item.end?.eitherHalf && item.end.time < time && otherHalf(item.end.time) > time;
+  const end = item.end && endsLater ? { ...item.end, time: otherHalf(item.end.time) } : item.end;
+  return {
+    ...item,
+    start: { ...start, time },
+    end,
+    doubts: [...item.doubts, ...flagsWhere({ startLocal: true, endLocal: end })],
+  };
+}
+
+/**
+ * Reads a day's times in their order: 4:30 after lunch is the afternoon, and 01:30 after the show is the next
+ * morning. Both are guesses, and are marked so.
+ */
+export function inClockOrder(items: Item[], is24Hours: boolean): Item[] {
+  let previous: string | null = null;
+  let isPastMidnight = false;
+  let hasStartedOver = false;
+  return items.map((written, index) => {
+    const item =
+      written.start?.eitherHalf && !is24Hours ? settleHalf(written, written.start, previous) : written;
+    if (!item.start) return item;
+    const { time } = item.start;
+    const followsEvening = previous !== null && previous >= EVENING && isSmallHours(time);
+    isPastMidnight = followsEvening || (isPastMidnight && time < "12:00");
+    hasStartedOver ||=
+      index > 1 && !isPastMidnight && parseInt(previous ?? time) - parseInt(time) > SETBACK_HOURS;
+    previous = time;
+    const isGuessedNight = isPastMidnight && item.start.addedDays === 0;
+    return {
+      ...item,
+      start: isGuessedNight ? { ...item.start, addedDays: 1 } : item.start,
+      doubts: [...item.doubts, ...flagsWhere({ date: hasStartedOver, startLocal: isGuessedNight })],
+    };
+  });
+}

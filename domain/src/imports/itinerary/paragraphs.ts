@@ -1,0 +1,103 @@
+import { monthOfHeading } from "../language/dateMentions";
+import type { Role } from "../language/labels";
+import { findFlightNumber } from "../language/routes";
+import { hasWords, without } from "../language/text";
+import { findTimes } from "../language/times";
+import { isAddress, townOfAddress } from "../language/towns";
+import { HOTEL_WORDS, typeOf } from "../language/vocabulary";
+import type { Field, Row } from "../layout/rows";
+import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
+
+/** Booking details, such as who operates a flight, may stand between a flight and its times. */
+const LINES_BETWEEN = 3;
+const OPENING_WORD =
+  /^\W*(?:(?<from>dep(?:art(?:s|ure|ing)?)?\b|출발)|(?<to>arr(?:iv(?:es?|al|ing))?\b|도착))\.?/i;
+
+const has = (row: Row, ...roles: Role[]) => fieldsFor(row, ...roles).length > 0;
+const wholeText = (row: Row) => row.fields.map(({ text }) => text).join("\t");
+const timesOf = (row: Row) => findTimes(wholeText(row), row.military);
+const isPlain = (row: Row) =>
+  row.fields.every(({ role }) => !role) && datesOf(row).length + timesOf(row).length === 0;
+
+function join(first: Row, second: Row, fields: Field[] = [...first.fields, ...second.fields]): Row {
+  return {
+    ...first,
+    fields,
+    source: `${first.source}\n${second.source}`,
+    doubtfulWords: [...first.doubtfulWords, ...second.doubtfulWords],
+  };
+}
+
+function extend(first: Row, second: Row, separator: string): Row {
+  const fields = first.fields.map((field, index) =>
+    index < first.fields.length - 1
+      ? field
+      : { ...field, text: [field.text, wholeText(second)].filter(Boolean).join(separator) },
+  );
+  return join(first, second, fields);
+}
+
+/** The two rows as one, if the second only finishes the first. */
+function continued(first: Row, second: Row): Row | null {
+  const last = first.fields.at(-1);
+  if (!last || !isPlain(second) || monthOfHeading(second.source)) return null;
+  const text = wholeText(second);
+  if (has(first, "venue", "place", "hotel", "address", "city") && !last.text)
+    return extend(first, second, "");
+  if (isAddress(last.text) || last.role === "address") {
+    return /\d/.test(text) && townOfAddress(`, ${text}`) ? extend(first, second, ", ") : null;
+  }
+  if (isAddress(text) && (has(first, "venue", "place", "hotel") || timesOf(first).length > 0))
+    return extend(first, second, "\t");
+  const isBareTime =
+    timesOf(first).length > 0 && !hasWords(last.label + without(wholeText(first), timesOf(first)));
+  return isBareTime && datesOf(first).length === 0 ? extend(first, second, "\t") : null;
+}
+
+/** "Depart 09:40 Oslo" means what "Departure: 09:40 Oslo" does. */
+function withTravelRole(row: Row): Row {
+  const [field, ...others] = row.fields;
+  const opening = field && !field.role ? OPENING_WORD.exec(field.text) : null;
+  if (!field || !opening) return row;
+  const role = opening.groups?.from ? "from" : "to";
+  return {
+    ...row,
+    fields: [{ ...field, role, label: opening[0], text: field.text.slice(opening[0].length) }, ...others],
+  };
+}
+
+/** Whether `row` holds a detail, such as an arrival or a check-out, that the booking in `head` still lacks. */
+function completes(head: Row, row: Row): boolean {
+  const lacks = (role: Role) =>
+    has(row, role) &&
+    (!has(head, role) || (findTimes(textFor(head, role)).length === 0 && timesOf(row).length > 0));
+  const isJourney =
+    has(head, "flight", "from") ||
+    findFlightNumber(freeTextOf(head)) ||
+    typeOf(head.source)?.startsWith("journey");
+  if (isJourney && findTimes(freeTextOf(head)).length === 0 && (lacks("from") || lacks("to"))) return true;
+  if (has(head, "from") && timesOf(head).length === 0 && lacks("flight")) return true;
+  if (has(head, "flight") && has(row, "date", "route", "carrier")) return timesOf(head).length === 0;
+  const isStay = has(head, "hotel", "checkIn") || (isPlain(head) && HOTEL_WORDS.test(head.source));
+  if (isStay && datesOf(row).length > 0 && (lacks("checkIn") || lacks("checkOut")))
+    return !has(head, "checkOut");
+  return (
+    has(head, "hotel", "venue") && has(row, "address") && row.fields.length === 1 && !has(head, "address")
+  );
+}
+
+/** Joins the lines that make one statement: a flight and its two ends, a hotel and its dates, a wrapped address. */
+export function joinParagraphs(rows: Row[]): Row[] {
+  const joined: Row[] = [];
+  const mayJoin = (row: Row) => !row.inTable && !row.isAside;
+  for (const row of rows) {
+    const detail = withTravelRole(row);
+    const recent = mayJoin(row) ? joined.slice(-1 - LINES_BETWEEN).filter(mayJoin) : [];
+    const [head, last] = [recent.findLast((other) => completes(other, detail)), joined.at(-1)];
+    const whole = last && recent.includes(last) ? continued(last, row) : null;
+    if (head) joined[joined.lastIndexOf(head)] = join(head, detail);
+    else if (whole) joined[joined.length - 1] = whole;
+    else joined.push(row);
+  }
+  return joined;
+}

@@ -1,0 +1,109 @@
+import * as z from "zod";
+import { LIMITS } from "../limits";
+import { searchKey } from "../places/searchKey";
+import { eventTypeSchema } from "../schemas/event";
+import { dateInput } from "../schemas/fields";
+import { readFlightNumber } from "../schemas/flight";
+import type { Draft } from "../schemas/import";
+import { groundPlace } from "./itinerary/bookings";
+import { toLegsAndEvents } from "./itinerary/draft";
+import { anItem, clockAt, type Entry, flagsWhere } from "./itinerary/entry";
+import { findDates } from "./language/calendar";
+import { flightPlace } from "./language/routes";
+import { hasHangul } from "./language/text";
+import { findTimes } from "./language/times";
+import { findTown } from "./language/towns";
+import { type Line, textOf } from "./layout/lines";
+import { isDoubtful } from "./layout/rows";
+import { isWorthListing, type Occasion, tourName } from "./readItinerary";
+
+const text = z.string().nullable();
+const time = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/)
+  .nullable()
+  .describe("Local time as HH:mm");
+
+/** What an operator's language model is asked for. Zones and legs are worked out by us, not by it. */
+export const modelAnswerSchema = z.object({
+  name: text.describe("The tour's name"),
+  events: z
+    .array(
+      z.object({
+        line: z.int().describe("The number of the line that names the event"),
+        type: eventTypeSchema,
+        title: z.string(),
+        date: dateInput,
+        start: time,
+        end: time,
+        city: text.describe("The city of that day, with its state or country if the file gives one"),
+        place: text.describe("The venue or hotel, or where a journey starts"),
+        address: text,
+        destination: text,
+        flightNumber: text,
+      }),
+    )
+    .max(LIMITS.eventsPerTour),
+});
+export type ModelAnswer = z.infer<typeof modelAnswerSchema>;
+
+/**
+ * Makes a draft of a model's answer, trusting it no further than the file bears it out: words that the file
+ * does not hold are dropped, and a date or time that our own rules do not see there is marked unconfirmed.
+ */
+export function draftFromModel(
+  answer: ModelAnswer,
+  lines: Line[],
+  { today, fileName, newId }: Occasion,
+): Draft {
+  const texts = lines.map(textOf);
+  const wholeFile = searchKey(texts.join(" "));
+  const quoted = (words: string | null) => (words && wholeFile.includes(searchKey(words)) ? words : null);
+  const sureDates = new Set(
+    findDates(texts, today).flatMap((found) => found.filter(({ unsure }) => !unsure).map(({ date }) => date)),
+  );
+
+  const entries = answer.events.flatMap((event): Entry[] => {
+    const [line, source = ""] = [lines[event.line - 1], texts[event.line - 1]];
+    if (!line) return [];
+    const sureTimes = findTimes(source)
+      .filter(({ start, end }) => !isDoubtful(line, source.slice(start, end)))
+      .flatMap(({ from, until }) => [from.time, until?.time]);
+    const placeOf = (name: string | null) =>
+      event.type === "journey_flight"
+        ? flightPlace(quoted(name) ?? "", hasHangul(source))
+        : groundPlace(quoted(name) ?? "");
+    const [place, town] = [placeOf(event.place), findTown(event.city ?? "")?.town];
+    const item = anItem(source, {
+      title: event.title,
+      start: clockAt(event.start),
+      end: clockAt(event.end),
+      place: { name: null, town: null, ...place, address: quoted(event.address) ?? place?.address ?? null },
+      destination: placeOf(event.destination),
+      flightNumber: readFlightNumber(quoted(event.flightNumber) ?? ""),
+      doubts: flagsWhere({
+        title: !quoted(event.title),
+        date: !sureDates.has(event.date),
+        startLocal: event.start && !sureTimes.includes(event.start),
+        endLocal: event.end && !sureTimes.includes(event.end),
+        flightNumber: event.flightNumber && line.scanned,
+      }),
+    });
+    const isNamed = quoted(event.city?.split(",")[0] ?? null) !== null;
+    return [
+      {
+        ...item,
+        type: event.type,
+        date: event.date,
+        town: town ? { ...town, unsure: town.unsure || !isNamed } : null,
+      },
+    ];
+  });
+
+  const cited = new Set(answer.events.map(({ line }) => line - 1));
+  return {
+    name: tourName(quoted(answer.name), fileName),
+    ...toLegsAndEvents(entries, newId),
+    unreadLines: texts.filter((line, index) => !cited.has(index) && isWorthListing(line)),
+  };
+}
