@@ -18,7 +18,9 @@ export function Row({
   ...props
 }: RowProps): ReactElement {
   const options = [grow && styles.grow, wrap && styles.wrap, spread && styles.spread];
-  return <View style={[styles.row, styles[align], { gap }, options, style]} {...props} />;
+  return (
+    <View style={[styles.row, styles[align], { rowGap: gap, columnGap: gap }, options, style]} {...props} />
+  );
 }
 
 export function Column({ gap = 0, grow, style, ...props }: Props): ReactElement {

@@ -11,6 +11,8 @@ type Props = {
   header?: ReactNode;
   /** Stays under it, above the keyboard: the main action. */
   footer?: ReactNode;
+  /** Hovers over the end of the content, above the tab bar. */
+  floating?: ReactNode;
   /** The content scrolls by itself or fills the screen. A list pads its end with `useBottomClearance`. */
   fixed?: boolean;
   dark?: boolean;
@@ -28,9 +30,18 @@ export function useBottomClearance(): number {
   return useTabBarOffset() + sizes.margin + (isUnderTabs ? sizes.tabBar : 0);
 }
 
-export function Screen({ header, footer, fixed, dark, scrollProps, children }: Props): ReactElement {
+export function Screen({
+  header,
+  footer,
+  floating,
+  fixed,
+  dark,
+  scrollProps,
+  children,
+}: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
+  const paddingBottom = (footer ? sizes.margin : clearance) + (floating ? sizes.touch + 8 : 0);
   const insets = { paddingTop: top + 6, paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, dark && styles.dark, insets]}>
@@ -41,12 +52,13 @@ export function Screen({ header, footer, fixed, dark, scrollProps, children }: P
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom: footer ? sizes.margin : clearance }]}
+          contentContainerStyle={[styles.content, { paddingBottom }]}
           {...scrollProps}
         >
           {children}
         </ScrollView>
       )}
+      {floating && <View style={[styles.floating, { bottom: clearance - 6 }]}>{floating}</View>}
       {footer && (
         <View style={[!dark && styles.footerGround, { paddingBottom: Math.max(bottom, 12) }]}>
           <View style={styles.footer}>{footer}</View>
@@ -61,6 +73,7 @@ const styles = StyleSheet.create({
   dark: { backgroundColor: colors.ink },
   fixed: { ...column, flex: 1 },
   content: { ...column, flexGrow: 1, gap: sizes.cardGap, paddingTop: 4, paddingHorizontal: sizes.margin },
+  floating: { position: "absolute", alignSelf: "center" },
   footerGround: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   footer: { ...column, gap: 8, paddingTop: 12, paddingHorizontal: sizes.margin },
 });

@@ -1,0 +1,37 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppState } from "../hooks/useAppState";
+import { useGoBack } from "../hooks/useGoBack";
+import { Button } from "./ui/Button";
+import { EmptyState, Loading } from "./ui/EmptyState";
+import { NavHeader } from "./ui/Header";
+import { Screen } from "./ui/Screen";
+
+type Props = { tourId: string };
+
+/** Stands in for a screen whose tour, or whose part of it, is not on the device: not yet, or not any more. */
+export function MissingTour({ tourId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const goBack = useGoBack();
+  const state = useAppState(({ toursKnown, tours, copies, online }) => {
+    const isAwaited = !copies[tourId] && (!toursKnown || tours.some(({ id }) => id === tourId));
+    if (!isAwaited) return "gone";
+    return online ? "loading" : "offline";
+  });
+  return (
+    <Screen header={<NavHeader title={t("common.appName")} />}>
+      {state === "loading" ? (
+        <Loading />
+      ) : (
+        <EmptyState
+          picture={state === "gone" ? "eye-off" : "cloud-offline"}
+          title={t(`common.missing.${state}`)}
+          text={t(state === "gone" ? "errors.not_found" : "errors.offline")}
+        >
+          <Button size="large" kind="primary" label={t("common.missing.leave")} onPress={goBack} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import type { End } from "@lobbycall/domain/handoff/place";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import { radii } from "../../theme";
+import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
+import { Row } from "../ui/Layout";
+import { useHandoff } from "./useHandoff";
+import { usePlace } from "./usePlace";
+
+type Props = {
+  event: TourEvent;
+  end: End;
+  /** `full` spells out each action. `card` is one row with Maps picked out, and `row` the same without emphasis. */
+  variant: "full" | "card" | "row";
+};
+
+export function AddressActions({ event, end, variant }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const place = usePlace(event, end);
+  const hasAddress = place.address !== null;
+  const showDriver = () => navigation.navigate("Driver", { tourId: event.tourId, eventId: event.id, end });
+  const handoff = useHandoff(place, hasAddress ? showDriver : undefined);
+  if (!hasAddress && !place.pin) return null;
+
+  const isFull = variant === "full";
+  const length = isFull ? "long" : "short";
+  const shared = { grow: true, style: isFull && styles.half };
+  const app = (purpose: "maps" | "taxi") => ({
+    ...shared,
+    testID: `open-${purpose}`,
+    label: t(`handoff.${purpose}.${length}`),
+    onPress: () => handoff.open(purpose),
+    onLongPress: () => handoff.choose(purpose),
+  });
+  return (
+    <Row wrap align="stretch">
+      {hasAddress && (
+        <Button
+          {...shared}
+          testID="copy-address"
+          icon="copy-outline"
+          label={t(`handoff.copy.${length}`)}
+          onPress={handoff.copy}
+        />
+      )}
+      <Button {...app("maps")} icon="navigate" kind={variant === "row" ? "tint" : "primary"} />
+      {handoff.can("taxi") && <Button {...app("taxi")} icon="car-outline" />}
+      {hasAddress && isFull && (
+        <Button {...shared} icon="expand" label={t("handoff.driver")} onPress={showDriver} />
+      )}
+      {hasAddress && !isFull && (
+        <IconButton
+          kind="tint"
+          icon="expand"
+          label={t("handoff.driver")}
+          onPress={showDriver}
+          style={styles.square}
+        />
+      )}
+      {isFull && handoff.hasChoice && (
+        <Button
+          kind="link"
+          size="small"
+          label={t("handoff.another")}
+          onPress={() => handoff.choose("maps")}
+          style={styles.another}
+        />
+      )}
+      {handoff.sheet}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { minWidth: "48%" },
+  square: { width: 48, height: "auto", minHeight: 48, borderRadius: radii.control },
+  another: { width: "100%", marginTop: -4, marginBottom: -10 },
+});

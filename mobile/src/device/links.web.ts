@@ -1,0 +1,18 @@
+export function ownAppId(): string {
+  return location.origin;
+}
+
+/** A page cannot tell, so it offers https links alone. */
+export function isInstalled(): Promise<boolean> {
+  return Promise.resolve(false);
+}
+
+/** Opens a new tab, so that the itinerary stays where it is. */
+export function openLink(url: string): Promise<boolean> {
+  // With "noopener" a blocked tab could not be told from an opened one.
+  const tab = window.open(url, "_blank");
+  if (tab) tab.opener = null;
+  return Promise.resolve(tab !== null);
+}
+
+export const openSystemSettings = null;
