@@ -3,7 +3,8 @@ import { describe, expect, it } from "vitest";
 import { aMember, anEntry, anEvent, OWNER_ID } from "../testing/records";
 import { HOUR } from "../time/dates";
 import { feedOf, whoHasNotSeen } from "./feed";
-import { marksOf, shiftBetween } from "./marks";
+import { marksOf } from "./marks";
+import { shiftBetween } from "./shifts";
 
 const pickup = anEvent({ startLocal: "2027-03-05T07:00", timezone: "UTC" });
 const at = (day, time = "12:00") => `2027-03-0${day}T${time}:00.000Z`;

@@ -39,11 +39,11 @@ function belongTogether(newer: ChangeEntry, older: ChangeEntry): boolean {
 
 const place = (entry: ChangeEntry) => EDITED_FIELDS.findIndex((field) => field === entry.field);
 
-/** Groups entries, which come newest first. */
-export function feedOf(entries: ChangeEntry[], reader: Reader): FeedItem[] {
+/** Groups entries, which come newest first. Without a reader, all are new. */
+export function feedOf(entries: ChangeEntry[], reader?: Reader): FeedItem[] {
   const items: FeedItem[] = [];
   for (const entry of entries) {
-    const unseen = isUnseen(entry, reader);
+    const unseen = !reader || isUnseen(entry, reader);
     const item = items.at(-1);
     const newer = item?.entries.at(-1);
     if (item && newer && item.unseen === unseen && belongTogether(newer, entry)) item.entries.push(entry);

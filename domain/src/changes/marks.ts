@@ -46,10 +46,3 @@ export function marksOf(event: TourEvent, newestFirst: ChangeEntry[], reader: Re
   }
   return marks;
 }
-
-type ZonedTime = { local: string; zone: string };
-
-/** How much later a time has become, which across a change of clocks is not the difference of the two readings. */
-export function shiftBetween(before: ZonedTime, after: ZonedTime): number {
-  return toInstant(after.local, after.zone) - toInstant(before.local, before.zone);
-}

@@ -111,6 +111,11 @@ export function createFormat(t: TFunction, locale: Locale) {
         : `${Number((size / 2 ** 20).toFixed(1))} MB`;
     },
 
+    distance(metres: number): string {
+      if (metres < 999.5) return `${Math.round(metres)} m`;
+      return `${(metres / 1000).toFixed(metres < 100_000 ? 1 : 0)} km`;
+    },
+
     person(member?: Pick<Member, "displayName" | "email"> | null): string {
       return member ? (member.displayName ?? member.email ?? t("common.someone")) : t("common.formerMember");
     },

@@ -1,0 +1,9 @@
+import type { Notifier } from "../../mobile/src/types/notifier";
+import { onOpened, requestPermission, show } from "./systemNotices";
+
+/** Raises a notification from the changes feed, for as long as the app runs. No push service is involved. */
+export const notifier: Notifier = {
+  requestPermission,
+  register: (feed) => feed((notice) => void show(notice)),
+  onMessage: onOpened,
+};

@@ -1,0 +1,63 @@
+import { type Marks, marksOf, PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
+import { shiftBetween } from "@lobbycall/domain/changes/shifts";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+import type { TFunction } from "i18next";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppState } from "../../hooks/useAppState";
+import { useFormat } from "../../hooks/useFormat";
+import { useNow } from "../../hooks/useNow";
+import { useReader } from "../../hooks/useReader";
+import type { Format } from "../../utils/format";
+import { timeWithZone } from "../../utils/timeWithZone";
+import { Tag } from "../ui/Tag";
+
+/** A card says what the time was ("was 08:00"), and a row how far it moved ("30 min earlier"). */
+type Props = { event: TourEvent; variant: "card" | "row" };
+
+function startLabel({ event, variant }: Props, marks: Marks, t: TFunction, format: Format): string | null {
+  if (marks.startLocal === null) return t("changes.marks.time");
+  const { startLocal, timezone } = event;
+  const local = marks.startLocal ?? (marks.timezone && startLocal);
+  if (!local) return marks.date ? t("changes.marks.was", { value: format.day(marks.date) }) : null;
+
+  const zone = marks.timezone ?? timezone;
+  const shift = startLocal && shiftBetween({ local, zone }, { local: startLocal, zone: timezone });
+  if (variant === "row" && shift) return format.shift(shift);
+  const time = marks.timezone ? timeWithZone(local, zone) : timeOf(local);
+  const isSameDay = dateOf(local) === dateOf(startLocal ?? event.date);
+  return t("changes.marks.was", { value: isSameDay ? time : `${format.monthDay(dateOf(local))} ${time}` });
+}
+
+/** Renders its tags side by side into a wrapping row. */
+export function ChangeTags({ event, variant }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const changes = useAppState((state) => state.copies[event.tourId]?.changes);
+  const marks = marksOf(event, changes ?? [], useReader(event.tourId), useNow());
+
+  const labels = [
+    startLabel({ event, variant }, marks, t, format),
+    PLACE_FIELDS.some((field) => field in marks) ? t("changes.marks.place") : null,
+  ].filter((label) => label !== null);
+  const isAdded = "event" in marks;
+  // A flight's status has a tag of its own.
+  const [other] = Object.keys(marks).filter((field) => field !== "flightStatus");
+  if (labels.length === 0 && !isAdded && other) {
+    labels.push(t(`changes.marks.${other === "endLocal" || other === "document" ? other : "other"}`));
+  }
+
+  const large = variant === "card";
+  return (
+    <>
+      {isAdded && labels.length === 0 && (
+        <Tag label={t("changes.added")} icon="add" tone="saved" large={large} />
+      )}
+      {labels.map((label) => (
+        <Tag key={label} label={label} tone="changed" large={large} />
+      ))}
+    </>
+  );
+}

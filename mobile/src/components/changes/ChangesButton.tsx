@@ -1,0 +1,52 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { useAppState } from "../../hooks/useAppState";
+import { colors, radii } from "../../theme";
+import { IconButton } from "../ui/IconButton";
+import { Text } from "../ui/Text";
+
+type Props = { tourId: string };
+
+const MOST_SHOWN = 99;
+
+export function ChangesButton({ tourId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useAppState((state) => state.copies[tourId]?.unseenChanges ?? 0);
+  return (
+    <IconButton
+      kind="outline"
+      icon="notifications-outline"
+      label={count > 0 ? t("changes.button", { count }) : t("changes.title")}
+      onPress={() => navigation.navigate("Changes", { tourId })}
+    >
+      {count > 0 && (
+        <View testID="changes-badge" style={styles.badge}>
+          <Text font="tag" color="white" allowFontScaling={false} numberOfLines={1}>
+            {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
+          </Text>
+        </View>
+      )}
+    </IconButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: "absolute",
+    top: -5,
+    right: -5,
+    minWidth: 23,
+    minHeight: 23,
+    alignItems: "center",
+    justifyContent: "center",
+    paddingHorizontal: 4,
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.ground,
+    backgroundColor: colors.changed,
+  },
+});

@@ -1,0 +1,73 @@
+import { feedOf } from "@lobbycall/domain/changes/feed";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+
+import type { ChangeHistory } from "../../hooks/useChangeHistory";
+import { useReader } from "../../hooks/useReader";
+import { Avatar } from "../ui/Avatar";
+import { Button } from "../ui/Button";
+import { Group } from "../ui/Group";
+import { Column, Row } from "../ui/Layout";
+import { SectionTitle } from "../ui/SectionTitle";
+import { Tag } from "../ui/Tag";
+import { Text } from "../ui/Text";
+import { ChangeLines } from "./ChangeLines";
+import { NotSeenBy } from "./NotSeenBy";
+import { OlderChanges } from "./OlderChanges";
+import { type SaveProps, useSaveText } from "./useSaveText";
+
+const SAVES_AT_A_TIME = 10;
+
+function HistoryRow({ item, copy }: SaveProps): ReactElement {
+  const { t } = useTranslation();
+  const { title, tag, lines, author, byline, notSeenBy } = useSaveText({ item, copy });
+  return (
+    <Row gap={12} align="top" style={styles.row}>
+      <Avatar name={author} />
+      <Column grow gap={3}>
+        {tag ? (
+          <Row wrap gap={6}>
+            <Tag {...tag} />
+            {item.head.field === "document" && <Text font="label">{title}</Text>}
+          </Row>
+        ) : (
+          <ChangeLines lines={lines} />
+        )}
+        <Text font="caption" color={item.unseen ? "changed" : "muted"}>
+          {item.unseen ? t("changes.newByline", { byline }) : byline}
+        </Text>
+        <NotSeenBy names={notSeenBy} />
+      </Column>
+    </Row>
+  );
+}
+
+type Props = { copy: TourCopy; history: ChangeHistory };
+
+export function EventHistory({ copy, history }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(SAVES_AT_A_TIME);
+  const items = feedOf(history.entries, useReader(copy.tour.id));
+  if (items.length === 0 && history.older === "none") return null;
+  return (
+    <>
+      <SectionTitle title={t("changes.history")} />
+      {items.length > 0 && (
+        <Group>
+          {items.slice(0, shown).map((item) => (
+            <HistoryRow key={item.head.id} item={item} copy={copy} />
+          ))}
+        </Group>
+      )}
+      {items.length > shown ? (
+        <Button kind="outline" label={t("changes.older")} onPress={() => setShown(shown + SAVES_AT_A_TIME)} />
+      ) : (
+        <OlderChanges history={history} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: 10, paddingHorizontal: 14 } });

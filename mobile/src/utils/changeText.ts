@@ -1,0 +1,117 @@
+import type { FlightNews } from "@lobbycall/domain/changes/entries";
+import { type FeedItem, isUpload } from "@lobbycall/domain/changes/feed";
+import { shiftBetween, zonesAround } from "@lobbycall/domain/changes/shifts";
+import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+import { toLocal } from "@lobbycall/domain/time/zones";
+
+import type { Tone } from "../theme";
+import { fieldLabel, fieldValue, namesOf, type Wording } from "./fieldText";
+import { timeWithZone } from "./timeWithZone";
+
+export type ChangeLine = { label: string; before?: string; after: string; shift?: string; isTime?: boolean };
+type SaveText = { title: string; tag?: { label: string; tone: Tone }; lines: ChangeLine[] };
+
+const listOf = (json: string | null) => JSON.parse(json ?? "[]") as string[];
+const without = (list: string[], others: string[]) => list.filter((element) => !others.includes(element));
+
+function timeLine(entry: ChangeEntry, item: FeedItem, event: TourEvent | undefined, wording: Wording) {
+  const { oldValue: from, newValue: to } = entry;
+  if (from === null || to === null) return {};
+  const zones = zonesAround(entry, item.entries, event);
+  const shift = shiftBetween({ local: from, zone: zones.before }, { local: to, zone: zones.after });
+  const times = dateOf(from) === dateOf(to) && { before: timeOf(from), after: timeOf(to), isTime: true };
+  return { ...times, shift: shift === 0 ? undefined : wording.format.shift(shift) };
+}
+
+function peopleLines({ oldValue, newValue }: ChangeEntry, wording: Wording): ChangeLine[] {
+  const { t, copy } = wording;
+  const [before, after] = [listOf(oldValue), listOf(newValue)];
+  const promoters = copy.members.filter(({ role }) => role === "promoter").map(({ userId }) => userId);
+  const isForEveryone = (ids: string[]) => without(ids, promoters).length === 0;
+  // Naming the first traveller takes everybody else off, which a list of additions would hide.
+  if (isForEveryone(before) !== isForEveryone(after)) {
+    const party = (ids: string[]) => fieldValue(wording, "connectedUserIds", isForEveryone(ids) ? [] : ids);
+    return [{ label: t("fields.connectedUserIds"), before: party(before), after: party(after) }];
+  }
+  return [
+    { label: t("changes.putOn"), after: namesOf(wording, without(after, before)) },
+    { label: t("changes.takenOff"), after: namesOf(wording, without(before, after)) },
+  ].filter((line) => line.after);
+}
+
+function flagLines({ oldValue, newValue }: ChangeEntry, { t }: Wording): ChangeLine[] {
+  const [before, after] = [listOf(oldValue), listOf(newValue)];
+  const state = (flags: string[], flag: string) =>
+    t(flags.includes(flag) ? "common.unconfirmed" : "changes.confirmed");
+  return [...without(before, after), ...without(after, before)].map((flag) => ({
+    label: fieldLabel(t, flag),
+    before: state(before, flag),
+    after: state(after, flag),
+  }));
+}
+
+function flightText(json: string, event: TourEvent | undefined, { t }: Wording): string {
+  const { status, estDeparture } = JSON.parse(json) as FlightNews;
+  const estimate = estDeparture && event && timeOf(toLocal(Date.parse(estDeparture), event.timezone));
+  return [t(`event.flight.states.${status}`), estimate].filter(Boolean).join(" ");
+}
+
+function linesOf(
+  entry: ChangeEntry,
+  item: FeedItem,
+  event: TourEvent | undefined,
+  wording: Wording,
+): ChangeLine[] {
+  const { field, oldValue, newValue } = entry;
+  if (field === "connectedUserIds") return peopleLines(entry, wording);
+  if (field === "unconfirmedFields") return flagLines(entry, wording);
+  const text = (value: string | null) =>
+    field === "flightStatus" && value ? flightText(value, event, wording) : fieldValue(wording, field, value);
+  const line = {
+    label: fieldLabel(wording.t, field),
+    before: oldValue === null ? undefined : text(oldValue),
+    after: text(newValue),
+  };
+  return [
+    field === "startLocal" || field === "endLocal"
+      ? { ...line, ...timeLine(entry, item, event, wording) }
+      : line,
+  ];
+}
+
+function describeDocuments({ head, entries }: FeedItem, { t }: Wording): SaveText {
+  const title = head.newValue ?? head.oldValue ?? "";
+  if (head.newValue === null)
+    return { title, tag: { label: t("changes.removed"), tone: "danger" }, lines: [] };
+  if (!isUpload(head)) return { title, tag: { label: t("changes.replaced"), tone: "changed" }, lines: [] };
+  if (entries.length === 1)
+    return { title, tag: { label: t("changes.newDocument"), tone: "primary" }, lines: [] };
+  const names = entries.map(({ newValue }) => newValue).join(", ");
+  return {
+    title: t("changes.newDocuments", { count: entries.length }),
+    lines: [{ label: t("changes.files"), after: names }],
+  };
+}
+
+/** A save in plain words. */
+export function describeSave(item: FeedItem, wording: Wording): SaveText {
+  const { t, copy } = wording;
+  const { field, eventId, eventTitle, newValue } = item.head;
+  if (field === "document") return describeDocuments(item, wording);
+  const title = eventTitle ?? "";
+  const event = copy.events.find(({ id }) => id === eventId);
+  if (field !== "event")
+    return { title, lines: item.entries.flatMap((entry) => linesOf(entry, item, event, wording)) };
+  if (newValue === null) return { title, tag: { label: t("changes.removed"), tone: "danger" }, lines: [] };
+  // The event's present time is the one that it was added with only if nobody has edited it since.
+  const start =
+    event?.updatedAt === item.head.changedAt &&
+    event.startLocal &&
+    timeWithZone(event.startLocal, event.timezone);
+  const lines = start
+    ? [{ label: t("fields.startLocal"), after: [start, event.locationName].filter(Boolean).join(" · ") }]
+    : [];
+  return { title, tag: { label: t("changes.added"), tone: "saved" }, lines };
+}

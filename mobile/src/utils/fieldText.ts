@@ -1,0 +1,61 @@
+import type { EventType } from "@lobbycall/domain/schemas/event";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+import type { TFunction } from "i18next";
+
+import { fields } from "../i18n/en/fields";
+import type { Format } from "./format";
+
+/** What it takes to put a tour's stored values into words. */
+export type Wording<Copy = TourCopy> = { t: TFunction; format: Format; copy: Copy };
+type ValueWording = Wording<Pick<TourCopy, "legs" | "members">>;
+
+type FieldName = keyof typeof fields;
+
+const PIN_PARTS: Record<string, FieldName> = {
+  lat: "pin",
+  lng: "pin",
+  destinationLat: "destinationPin",
+  destinationLng: "destinationPin",
+};
+
+export function fieldLabel(t: TFunction, field: string): string {
+  return t(`fields.${PIN_PARTS[field] ?? (field in fields ? (field as FieldName) : "event")}`);
+}
+
+export function namesOf({ format, copy }: ValueWording, userIds: string[]): string {
+  return userIds.map((id) => format.person(copy.members.find(({ userId }) => userId === id))).join(", ");
+}
+
+export function fieldValue(
+  wording: ValueWording,
+  field: string,
+  value: string | number | string[] | null,
+): string {
+  const { t, format, copy } = wording;
+  if (Array.isArray(value)) {
+    if (field === "connectedUserIds") return namesOf(wording, value) || t("common.everyone");
+    return value.map((flag) => fieldLabel(t, flag)).join(", ") || t("changes.none");
+  }
+  if (value === null) return t("changes.none");
+  const text = String(value);
+  switch (field) {
+    case "startLocal":
+    case "endLocal":
+      return `${format.day(dateOf(text))} ${timeOf(text)}`;
+    case "date":
+    case "startDate":
+    case "endDate":
+      return format.day(text);
+    case "timezone":
+    case "endTimezone":
+    case "defaultTimezone":
+      return text.replaceAll("_", " ");
+    case "type":
+      return t(`common.types.${text as EventType}`);
+    case "legId":
+      return copy.legs.find(({ id }) => id === text)?.city ?? t("changes.removed");
+    default:
+      return text;
+  }
+}
