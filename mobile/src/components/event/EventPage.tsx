@@ -1,0 +1,96 @@
+import { mayNow } from "@lobbycall/domain/access/permissions";
+import { isRemoval } from "@lobbycall/domain/changes/feed";
+import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useChangeHistory } from "../../hooks/useChangeHistory";
+import { useEvent } from "../../hooks/useEvent";
+import { EventHistory } from "../changes/EventHistory";
+import { EventDocuments } from "../documents/EventDocuments";
+import { MissingTour } from "../MissingTour";
+import { SyncBanner } from "../sync/SyncBanner";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { NavHeader } from "../ui/Header";
+import { Note } from "../ui/Note";
+import { Screen } from "../ui/Screen";
+import { isDoubted } from "./Doubted";
+import { EventFacts } from "./EventFacts";
+import { EventHero } from "./EventHero";
+import { EventTitle } from "./EventTitle";
+import { FlightHero } from "./FlightHero";
+import { FlightStatusCard } from "./FlightStatusCard";
+import { PlaceBlock } from "./PlaceBlock";
+
+function EventDetails({ event, copy }: { event: TourEvent; copy: TourCopy }): ReactElement {
+  const { t } = useTranslation();
+  const city = copy.legs.find(({ id }) => id === event.legId)?.city;
+  const hasDestination =
+    (event.destinationName ?? event.destinationAddress ?? event.destinationLat) !== null ||
+    isDoubted(event, ["destinationName", "destinationAddress"]);
+  return (
+    <>
+      <EventTitle {...event} city={city} unconfirmed={isDoubted(event, ["title", "date"])} />
+      {event.type === "journey_flight" ? (
+        <>
+          <FlightHero event={event} />
+          <FlightStatusCard event={event} tour={copy.tour} />
+          <Card>
+            <PlaceBlock event={event} end="start" caption={t("event.departureAddress")} variant="row" />
+          </Card>
+        </>
+      ) : (
+        <EventHero event={event} />
+      )}
+      {isJourney(event.type) && hasDestination && (
+        <Card>
+          <PlaceBlock event={event} end="destination" caption={t("event.destination")} variant="row" />
+        </Card>
+      )}
+      <EventFacts event={event} copy={copy} />
+      <EventDocuments event={event} />
+    </>
+  );
+}
+
+type Props = { copy: TourCopy; eventId: string };
+
+/** An event with its history, or the history alone of one that was removed. */
+export function EventPage({ copy, eventId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const tourId = copy.tour.id;
+  const event = useEvent(tourId, eventId);
+  const history = useChangeHistory(copy, eventId);
+  const removal = history.entries.find(isRemoval);
+  if (!event && !removal && history.older !== "loading") return <MissingTour tourId={tourId} />;
+
+  const header = (
+    <>
+      <NavHeader>
+        {event && mayNow(copy.tour, "editEvent") && (
+          <Button
+            kind="link"
+            size="large"
+            label={t("common.edit")}
+            onPress={() => navigation.navigate("EventEditor", { tourId, eventId })}
+          />
+        )}
+      </NavHeader>
+      <SyncBanner tourId={tourId} />
+    </>
+  );
+  return (
+    <Screen header={header}>
+      {event && <EventDetails event={event} copy={copy} />}
+      {removal?.eventType && (
+        <EventTitle type={removal.eventType} title={removal.eventTitle ?? ""} date={removal.eventDate} />
+      )}
+      <Note tone="danger" icon="close-circle" text={removal && t("event.wasRemoved")} />
+      <EventHistory copy={copy} history={history} />
+    </Screen>
+  );
+}

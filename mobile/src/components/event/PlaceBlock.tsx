@@ -1,0 +1,34 @@
+import { type End, END_FIELDS } from "@lobbycall/domain/handoff/place";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AddressActions } from "../handoff/AddressActions";
+import { Column, Row } from "../ui/Layout";
+import { UnconfirmedTag } from "../ui/Tag";
+import { Text } from "../ui/Text";
+import { Doubted, isDoubted } from "./Doubted";
+
+type Props = { event: TourEvent; end: End; caption?: string; variant: "full" | "row" };
+
+export function PlaceBlock({ event, end, caption, variant }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { name, address } = END_FIELDS[end];
+  return (
+    <Column gap={10} testID={`place-${end}`}>
+      <Column gap={2}>
+        {caption !== undefined && <Text font="caption">{caption}</Text>}
+        {event[name] !== null && (
+          <Doubted event={event} flags={[name]}>
+            <Text font={variant === "full" ? "h3" : "h4"}>{event[name]}</Text>
+          </Doubted>
+        )}
+        <Row wrap gap={6}>
+          <Text selectable>{event[address] ?? t("event.noAddress")}</Text>
+          {(event[address] === null || isDoubted(event, [address])) && <UnconfirmedTag />}
+        </Row>
+      </Column>
+      <AddressActions event={event} end={end} variant={variant} />
+    </Column>
+  );
+}

@@ -1,0 +1,78 @@
+import { aCopy, anEntry, anEvent, OWNER_ID, TOUR_ID, uuid } from "@lobbycall/domain/testing/records";
+import { NavigationContainer } from "@react-navigation/native";
+import { render, screen, userEvent } from "@testing-library/react-native";
+import { setStringAsync } from "expo-clipboard";
+import { canOpenURL, openURL } from "expo-linking";
+import { Platform } from "react-native";
+
+import { AppProviders } from "../components/AppProviders";
+import { SavedFilesProvider } from "../hooks/useSavedFiles";
+import { ScreenStack, tourScreens } from "../navigation/Stack";
+import { memoryFileStore } from "../store/files/memoryFileStore";
+import { createSeededStore } from "../store/seededStore";
+
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock("expo-linking", () => ({ canOpenURL: jest.fn(), openURL: jest.fn(async () => true) }));
+jest.mock("expo-constants", () => ({
+  expoConfig: { ios: { bundleIdentifier: "app.ios" }, android: { package: "app.android" } },
+}));
+jest.useFakeTimers();
+
+const pickup = anEvent({
+  startLocal: "2027-03-05T07:30",
+  locationName: "Hotel Maru",
+  address: "112 Yanghwa-ro\nSeoul",
+});
+const moved = { field: "startLocal", oldValue: "2027-03-05T08:00", newValue: pickup.startLocal };
+const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
+
+async function openPickup(installed) {
+  jest.clearAllMocks();
+  // The system may answer no, or reject.
+  canOpenURL.mockImplementation(
+    async (url) => installed.includes(url) || (url === "uber://" && Promise.reject(new Error())),
+  );
+  const changes = [anEntry(pickup, { ...moved, changedBy: uuid(9), changedAt: "2027-03-04T14:10:00.000Z" })];
+  const copies = [aCopy({ events: [pickup], changes })];
+  const store = createSeededStore({
+    me: { user: { id: OWNER_ID } },
+    copies,
+    now: () => Date.parse("2027-03-04T21:48Z"),
+  });
+  render(
+    <AppProviders store={store}>
+      <SavedFilesProvider fileStore={memoryFileStore()}>
+        <NavigationContainer
+          initialState={{ routes: [{ name: "Event", params: { tourId: TOUR_ID, eventId: pickup.id } }] }}
+        >
+          <ScreenStack>{tourScreens}</ScreenStack>
+        </NavigationContainer>
+      </SavedFilesProvider>
+    </AppProviders>,
+  );
+  expect(await screen.findByText("was 08:00")).toBeVisible();
+}
+
+it("offers the installed maps apps, no taxi without one, and remembers the choice", async () => {
+  await openPickup(["nmap://"]);
+  await press("Open in maps");
+  expect(screen.queryByText("KakaoMap")).toBeNull();
+  expect(screen.queryByText("Open taxi app")).toBeNull();
+  expect(screen.queryAllByText("Apple Maps")).toHaveLength(Platform.OS === "ios" ? 1 : 0);
+  await press(/Naver Map/);
+  await press("Open in maps");
+  const link = `nmap://search?query=112%20Yanghwa-ro%2C%20Seoul&appname=app.${Platform.OS}`;
+  expect(openURL.mock.calls).toEqual([[link], [link]]);
+});
+
+it("copies the address before a taxi app opens, and offers the others when it does not", async () => {
+  await openPickup(["kakaot://", "bolt://"]);
+  openURL.mockRejectedValueOnce(new Error("No activity found"));
+  await press("Open taxi app");
+  await press(/Kakao T/);
+  expect(setStringAsync).toHaveBeenCalledWith("112 Yanghwa-ro, Seoul");
+  expect(setStringAsync.mock.invocationCallOrder[0]).toBeLessThan(openURL.mock.invocationCallOrder[0]);
+  expect(await screen.findByText(/Kakao T didn’t open/)).toBeVisible();
+  await press(/Bolt/);
+  expect(openURL).toHaveBeenLastCalledWith("bolt://");
+});
