@@ -11,7 +11,7 @@ const CARRIER =
   /(?:\p{Lu}[\p{L}]+ ){1,2}(?:Air ?[Ll]ines|Airways|Air|AIR ?LINES|AIRWAYS|AIR)\b|\bAir \p{Lu}\p{L}+|[가-힣]{2,}항공(?!편)/u;
 /** As reservation systems print a flight: ICNLAX HK1 1430 0830. */
 const RESERVATION_LINE = /\b([A-Z]{3})([A-Z]{3})\W+[A-Z]{2}\d+\s+(\d\d)(\d\d)\s+(\d\d)(\d\d)/;
-const NOT_TRAVEL_TIME = /(?:boarding|check[ -]?in|duration|gate closes?|탑승|수속|소요)\W*$/i;
+const NOT_TRAVEL_TIME = /(?:boarding|check[ -]?in|duration|gate closes?|탑승|수속|소요)[\s:]*$/i;
 
 export function groundPlace(text: string): Place | null {
   const name = tidy(text);

@@ -49,7 +49,7 @@ export function splitClauses(text: string, military: boolean): { heading: string
         written: `${last.written} ${clause.written}`,
       });
     } else {
-      merged.push({ ...clause, words: /^\W*(and|or)\W*$/i.test(words) ? "" : words });
+      merged.push({ ...clause, words: /^[\s,]*(and|or|및)\s*$/i.test(words) ? "" : words });
     }
   });
   // "Shows 14:00 & 19:00" names both at once.

@@ -11,7 +11,7 @@ import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 /** Booking details, such as who operates a flight, may stand between a flight and its times. */
 const LINES_BETWEEN = 3;
 const OPENING_WORD =
-  /^\W*(?:(?<from>dep(?:art(?:s|ure|ing)?)?\b|출발)|(?<to>arr(?:iv(?:es?|al|ing))?\b|도착))\.?/i;
+  /^[-•*\s]*(?:(?<from>dep(?:art(?:s|ure|ing)?)?\b|출발)|(?<to>arr(?:iv(?:es?|al|ing))?\b|도착))\.?/i;
 
 const has = (row: Row, ...roles: Role[]) => fieldsFor(row, ...roles).length > 0;
 const wholeText = (row: Row) => row.fields.map(({ text }) => text).join("\t");

@@ -46,7 +46,7 @@ function readLooseLine(said: Said, row: Row, sheet: Sheet, followsSheet: boolean
   const name = place ?? title;
   if (
     monthOfHeading(row.source) ||
-    (!address && (row.source.length > LONGEST_HEADING || /[.!?:]$|: |^\W*\p{Ll}/u.test(row.source)))
+    (!address && (row.source.length > LONGEST_HEADING || /[.!?:]$|: |^\P{L}*\p{Ll}/u.test(row.source)))
   )
     return null;
   const isUnderDate = followsSheet && sheet.days.length > 0 && sheet.items.length === 0 && !sheet.venue?.name;
