@@ -16,14 +16,23 @@ const map = L.map(document.body.appendChild(document.createElement("div")), {
   maxZoom: 18,
 });
 const shown = L.layerGroup().addTo(map);
+let tiles: L.TileLayer | undefined;
 let framed: string | undefined;
 
-function drawGround({ tileUrl, land, words }: ToMap): void {
+function drawGround({ land, words }: ToMap): void {
   document.documentElement.lang = words.language;
   L.control.scale({ imperial: false }).addTo(map);
   L.control.zoom({ position: "topright", zoomInTitle: words.zoomIn, zoomOutTitle: words.zoomOut }).addTo(map);
-  if (tileUrl) return void L.tileLayer(tileUrl).addTo(map);
-  const style = { color: land.edge, weight: 1, fillColor: land.fill, fillOpacity: 1, interactive: false };
+  // Under the tiles, if there are any, so that the outline shows wherever one fails to load.
+  map.createPane("outline").style.zIndex = "100";
+  const style = {
+    pane: "outline",
+    color: land.edge,
+    weight: 1,
+    fillColor: land.fill,
+    fillOpacity: 1,
+    interactive: false,
+  };
   for (const polygon of countryPolygons()) L.polygon(polygon, style).addTo(map);
 }
 
@@ -57,6 +66,7 @@ listenToApp<ToMap>((message) => {
   if (party !== framed)
     map.fitBounds(L.latLngBounds(people), { padding: [56, 40], maxZoom: 16, animate: false });
   if (framed === undefined) drawGround(message);
+  if (message.tileUrl) tiles ??= L.tileLayer(message.tileUrl).addTo(map);
   framed = party;
   shown.clearLayers();
   for (const marker of message.markers) markerOf(marker).addTo(shown);

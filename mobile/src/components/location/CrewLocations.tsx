@@ -1,0 +1,20 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import type { ReactElement } from "react";
+
+import { usePositions } from "../../hooks/usePositions";
+import { CrewMap } from "./CrewMap";
+import { ShareCard } from "./ShareCard";
+
+type Props = { copy: TourCopy };
+
+export function CrewLocations({ copy }: Props): ReactElement {
+  const { id, role } = copy.tour;
+  const { positions } = usePositions(id);
+  return (
+    <>
+      <ShareCard key={id} tourId={id} />
+      {may(role, "seePositions") && positions.length > 0 && <CrewMap copy={copy} positions={positions} />}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { SHARE_HOURS } from "@lobbycall/domain/location/share";
+import { HOUR } from "@lobbycall/domain/time/dates";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Platform, StyleSheet } from "react-native";
+
+import { openSystemSettings } from "../../device/links";
+import { useFormat } from "../../hooks/useFormat";
+import { useLocationShare } from "../../hooks/useLocationShare";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Column } from "../ui/Layout";
+import { Note } from "../ui/Note";
+import { Segmented } from "../ui/Segmented";
+import { SwitchRow } from "../ui/SwitchRow";
+
+type Props = { tourId: string };
+
+export function ShareCard({ tourId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { share, hours, problem, busy, error, setOn, chooseHours } = useLocationShare(tourId);
+  const isWeb = Platform.OS === "web";
+  const running = share?.expiresAt
+    ? t("location.until", { time: format.clock(share.expiresAt) })
+    : t("location.untilTurnedOff");
+  const options = SHARE_HOURS.map((value) => ({
+    value,
+    label: value ? format.duration(value * HOUR) : t("location.untilOff"),
+  }));
+
+  return (
+    <Card flush>
+      <SwitchRow
+        title={t("location.share")}
+        sub={busy ? t("location.finding") : share ? running : t("location.off")}
+        value={share !== null}
+        onChange={setOn}
+      />
+      <Column gap={8} style={styles.rest}>
+        <Segmented label={t("location.howLong")} options={options} value={hours} onChange={chooseHours} />
+        {isWeb && share && <Note text={t("location.whilePageOpen")} />}
+        {problem === "denied" && (
+          <Note tone="changed" text={t(isWeb ? "location.deniedInBrowser" : "location.denied")}>
+            {openSystemSettings && (
+              <Button
+                size="small"
+                kind="outline"
+                label={t("common.openSettings")}
+                onPress={openSystemSettings}
+              />
+            )}
+          </Note>
+        )}
+        <Note tone="danger" text={problem === "noPosition" ? t("location.noPosition") : error} />
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ rest: { paddingHorizontal: 14, paddingTop: 2, paddingBottom: 14 } });

@@ -1,0 +1,33 @@
+import { isRunning } from "@lobbycall/domain/location/share";
+import type { LocationShare } from "@lobbycall/domain/schemas/location";
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import { useBackend } from "./useBackend";
+import { useIsForeground } from "./useIsForeground";
+import { useNow } from "./useNow";
+import { usePreference } from "./usePreference";
+
+const ASK_EVERY_MS = 10_000;
+
+/** The positions that are being shared with a tour, kept fresh while this screen is looked at. */
+export function usePositions(tourId: string): { positions: LocationShare[]; isLoading: boolean } {
+  const backend = useBackend();
+  const now = useNow();
+  const [myShare] = usePreference("locationShare");
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+  const { data, isLoading } = useQuery({
+    queryKey: ["positions", tourId, myShare],
+    queryFn: () => backend.locations.list(tourId),
+    enabled: isFocused && isForeground,
+    refetchInterval: ASK_EVERY_MS,
+    placeholderData: keepPreviousData,
+  });
+  const positions = useMemo(
+    () => data?.filter((share) => share.tourId === tourId && isRunning(share, now)) ?? [],
+    [data, tourId, now],
+  );
+  return { positions, isLoading };
+}
