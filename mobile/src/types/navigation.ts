@@ -21,7 +21,7 @@ export type StackRoutes = {
   Code: { email: string };
   Server: { address?: string; code?: string } | undefined;
   Profile: undefined;
-  Practice: undefined;
+  Practice: { from?: "onboarding" } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Join: { code?: string; server?: string } | undefined;
   TourEditor: { tourId?: string } | undefined;

@@ -1,0 +1,44 @@
+import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
+import { I18nextProvider } from "react-i18next";
+import { useStore } from "zustand";
+
+import { deviceLocale } from "../device/locale";
+import { setPageLanguage } from "../device/page";
+import { FeedbackProvider } from "../hooks/useFeedback";
+import { createTranslator } from "../i18n";
+import type { AppStore } from "../store/appStore";
+import { StoreContext } from "../store/StoreContext";
+import { FeedbackOutlet } from "./ui/FeedbackOutlet";
+
+type Props = { store: AppStore; children: ReactNode };
+
+/** Only our server's answer tells whether we are online, so a query is always tried, once. */
+const createQueries = () =>
+  new QueryClient({ defaultOptions: { queries: { networkMode: "always", retry: false } } });
+
+/** All that a screen expects around it, over one store. */
+export function AppProviders({ store, children }: Props): ReactElement {
+  const locale = useStore(store, (state) => state.preferences.locale) ?? deviceLocale();
+  const [translator] = useState(() => createTranslator(locale));
+  const [queries] = useState(createQueries);
+
+  useEffect(() => {
+    if (translator.language !== locale) void translator.changeLanguage(locale);
+    setPageLanguage(locale);
+  }, [translator, locale]);
+  useEffect(() => store.onWipe(() => queries.clear()), [store, queries]);
+
+  return (
+    <StoreContext value={store}>
+      <I18nextProvider i18n={translator}>
+        <QueryClientProvider client={queries}>
+          <FeedbackProvider>
+            {children}
+            <FeedbackOutlet />
+          </FeedbackProvider>
+        </QueryClientProvider>
+      </I18nextProvider>
+    </StoreContext>
+  );
+}

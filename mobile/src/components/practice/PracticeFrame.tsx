@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, StyleSheet, View } from "react-native";
+import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { colors, column, radii, shadows, sizes } from "../../theme";
+import { Button } from "../ui/Button";
+import { Row } from "../ui/Layout";
+import { Tag } from "../ui/Tag";
+import { Text } from "../ui/Text";
+
+const STEPS = ["pickup", "change", "ticket"] as const;
+export type Step = (typeof STEPS)[number];
+
+type Props = {
+  step: Step;
+  onStep: (step: Step) => void;
+  onReplay: () => void;
+  onLeave: () => void;
+  children: ReactNode;
+};
+
+/** The frame keeps clear of the notch and the home bar, so the screens within need not. */
+const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
+
+/** The guide around the real screens. */
+export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
+  const index = STEPS.indexOf(step);
+  const [previous, next] = [STEPS[index - 1], STEPS[index + 1]];
+  const words = t(`practice.steps.${step}`, { returnObjects: true });
+  return (
+    <View style={[styles.frame, { paddingTop: top }]}>
+      <Row role="banner" spread wrap style={styles.bar}>
+        <Tag large tone="primary" icon="school" label={t("practice.label")} />
+        <Button
+          testID="practice-skip"
+          kind="link"
+          size="large"
+          color="body"
+          label={t("practice.skip")}
+          onPress={onLeave}
+        />
+      </Row>
+      <SafeAreaInsetsContext value={NO_INSETS}>{children}</SafeAreaInsetsContext>
+      <View role="complementary" style={[styles.guide, { paddingBottom: Math.max(bottom, 12) }]}>
+        <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
+          <Row gap={6}>
+            {STEPS.map((name, place) => (
+              <View key={name} style={[styles.stretch, place <= index && styles.reached]} />
+            ))}
+          </Row>
+          <Text font="sub" color="primary">
+            {t("practice.step", { number: index + 1, total: STEPS.length })}
+          </Text>
+          <Text font="h2" heading={2}>
+            {words.title}
+          </Text>
+          <Text>{words.text}</Text>
+          <Row wrap style={styles.buttons}>
+            {previous && next && (
+              <Button
+                kind="outline"
+                icon="chevron-back"
+                label={t("common.back")}
+                onPress={() => onStep(previous)}
+              />
+            )}
+            {!next && (
+              <Button kind="outline" icon="refresh" label={t("practice.replay")} onPress={onReplay} />
+            )}
+            <Button grow kind="primary" label={words.next} onPress={next ? () => onStep(next) : onLeave} />
+          </Row>
+        </ScrollView>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.ground },
+  bar: { ...column, paddingTop: 4, paddingLeft: sizes.margin, paddingRight: 8 },
+  guide: {
+    ...column,
+    maxHeight: "45%",
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  content: { gap: 6, paddingTop: 20, paddingBottom: 8, paddingHorizontal: 20 },
+  stretch: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.sky },
+  reached: { backgroundColor: colors.primary },
+  buttons: { marginTop: 6 },
+});

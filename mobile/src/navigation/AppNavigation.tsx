@@ -1,0 +1,59 @@
+import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ConflictSheet } from "../components/sync/ConflictSheet";
+import { isWebPage } from "../device/build";
+import { useNotifications } from "../hooks/useNotifications";
+import { useSharingUpkeep } from "../hooks/useSharingUpkeep";
+import { CodeScreen } from "../screens/CodeScreen";
+import { JoinScreen } from "../screens/JoinScreen";
+import { PracticeScreen } from "../screens/PracticeScreen";
+import { ProfileScreen } from "../screens/ProfileScreen";
+import { ServerScreen } from "../screens/ServerScreen";
+import { WelcomeScreen } from "../screens/WelcomeScreen";
+import { colors } from "../theme";
+import type { StackRoutes } from "../types/navigation";
+import { linking } from "./linking";
+import { ScreenStack, Stack, tourScreens } from "./Stack";
+import { Tabs } from "./Tabs";
+import { useStage } from "./useStage";
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+
+/** What a user is told of whichever screen is open. */
+function Notices(): ReactElement {
+  useNotifications();
+  return <ConflictSheet />;
+}
+
+export function AppNavigation(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigationContainerRef<StackRoutes>();
+  const stage = useStage(navigation);
+  const [isReady, setReady] = useState(false);
+  useSharingUpkeep();
+  return (
+    <NavigationContainer
+      ref={navigation}
+      theme={THEME}
+      linking={linking}
+      documentTitle={{ formatter: () => t("common.appName") }}
+      onReady={() => setReady(true)}
+    >
+      <ScreenStack>
+        {stage === "tours" && <Stack.Screen name="Tabs" component={Tabs} />}
+        {stage === "tours" && tourScreens}
+        {stage === "tours" && <Stack.Screen name="Practice" component={PracticeScreen} />}
+        <Stack.Group navigationKey={stage}>
+          {stage === "signIn" && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
+          {stage === "signIn" && <Stack.Screen name="Code" component={CodeScreen} />}
+          {stage !== "signIn" && <Stack.Screen name="Profile" component={ProfileScreen} />}
+          <Stack.Screen name="Join" component={JoinScreen} />
+          {!isWebPage && <Stack.Screen name="Server" component={ServerScreen} />}
+        </Stack.Group>
+      </ScreenStack>
+      {stage === "tours" && isReady && <Notices />}
+    </NavigationContainer>
+  );
+}

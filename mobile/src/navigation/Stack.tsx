@@ -1,0 +1,64 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement, ReactNode } from "react";
+import { enableScreens } from "react-native-screens";
+
+import { ChangesScreen } from "../screens/ChangesScreen";
+import { CompassScreen } from "../screens/CompassScreen";
+import { CreditsScreen } from "../screens/CreditsScreen";
+import { DeleteAccountScreen } from "../screens/DeleteAccountScreen";
+import { DocumentDetailsScreen } from "../screens/DocumentDetailsScreen";
+import { DocumentReadingScreen } from "../screens/DocumentReadingScreen";
+import { DriverScreen } from "../screens/DriverScreen";
+import { EventEditorScreen } from "../screens/EventEditorScreen";
+import { EventScreen } from "../screens/EventScreen";
+import { ImportScreen } from "../screens/ImportScreen";
+import { InviteScreen } from "../screens/InviteScreen";
+import { LegEditorScreen } from "../screens/LegEditorScreen";
+import { OutboxScreen } from "../screens/OutboxScreen";
+import { PaywallScreen } from "../screens/PaywallScreen";
+import { StorageScreen } from "../screens/StorageScreen";
+import { TourEditorScreen } from "../screens/TourEditorScreen";
+import { UploadScreen } from "../screens/UploadScreen";
+import { ViewerScreen } from "../screens/ViewerScreen";
+import { colors } from "../theme";
+import type { StackRoutes } from "../types/navigation";
+import { withSafetyNet } from "./SafetyNet";
+
+// On the web too, so that a tab that is not shown is out of the keyboard's way.
+enableScreens();
+
+export const Stack = createNativeStackNavigator<StackRoutes>();
+
+const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.ground } };
+
+export function ScreenStack({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={OPTIONS} screenLayout={withSafetyNet}>
+      {children}
+    </Stack.Navigator>
+  );
+}
+
+/** The screens that open over the tabs. */
+export const tourScreens = (
+  <>
+    <Stack.Screen name="Event" component={EventScreen} />
+    <Stack.Screen name="Driver" component={DriverScreen} />
+    <Stack.Screen name="Changes" component={ChangesScreen} />
+    <Stack.Screen name="Outbox" component={OutboxScreen} />
+    <Stack.Screen name="TourEditor" component={TourEditorScreen} />
+    <Stack.Screen name="LegEditor" component={LegEditorScreen} />
+    <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+    <Stack.Screen name="Viewer" component={ViewerScreen} />
+    <Stack.Screen name="Upload" component={UploadScreen} />
+    <Stack.Screen name="DocumentDetails" component={DocumentDetailsScreen} />
+    <Stack.Screen name="DocumentReading" component={DocumentReadingScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="Invite" component={InviteScreen} />
+    <Stack.Screen name="Compass" component={CompassScreen} />
+    <Stack.Screen name="Paywall" component={PaywallScreen} />
+    <Stack.Screen name="Storage" component={StorageScreen} />
+    <Stack.Screen name="Credits" component={CreditsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </>
+);

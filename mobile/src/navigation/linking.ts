@@ -1,0 +1,46 @@
+import type { LinkingOptions } from "@react-navigation/native";
+
+import type { StackRoutes } from "../types/navigation";
+
+/** Each screen's address: on the web, for Back and reload, and on phones under `lobbycall://`. */
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: ["lobbycall://"],
+  config: {
+    initialRouteName: "Tabs",
+    screens: {
+      Welcome: "welcome",
+      Code: "code",
+      Server: "server",
+      Profile: "profile",
+      Practice: "practice",
+      Tabs: {
+        screens: {
+          Today: "today",
+          Tours: "tours",
+          Documents: "documents",
+          Crew: "crew",
+          Settings: "settings",
+        },
+      },
+      Join: "join/:code?",
+      TourEditor: "tour/:tourId?",
+      LegEditor: "tour/:tourId/edit-leg/:legId?",
+      EventEditor: "tour/:tourId/edit-event/:eventId?",
+      Event: "tour/:tourId/event/:eventId",
+      Driver: "tour/:tourId/event/:eventId/driver/:end(start|destination)",
+      Changes: "tour/:tourId/changes",
+      Viewer: "tour/:tourId/document/:documentId",
+      DocumentDetails: "tour/:tourId/document/:documentId/details",
+      DocumentReading: "tour/:tourId/document/:documentId/reading",
+      Upload: "tour/:tourId/upload",
+      Invite: "tour/:tourId/invite",
+      Compass: "tour/:tourId/find/:userId",
+      Outbox: "waiting",
+      Import: "import/:jobId?",
+      Paywall: "premium",
+      Storage: "storage",
+      Credits: "credits",
+      DeleteAccount: "delete-account",
+    },
+  },
+};
