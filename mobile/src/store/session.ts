@@ -120,12 +120,11 @@ export function createSession(core: Core) {
         ...connectedTo({ serverUrl, token }),
       });
     }
-    if (!isOpen) await replica.copies.load(toursThatAre("archived"));
 
-    const { connection } = getState();
     open.sync?.wake();
-    if (!connection.token || !isRunning) return;
-    open.sync ??= startSync(replica, { connect: (signal) => backendFor(connection, signal), acceptMe });
+    const connect = (signal: AbortSignal) => backendFor({ serverUrl, token }, signal);
+    if (token && isRunning) open.sync ??= startSync(replica, { connect, acceptMe });
+    if (!isOpen) await replica.copies.load(toursThatAre("archived"));
   }
 
   /** Takes up what is stored: on launch, and after another tab has written. */

@@ -1,15 +1,12 @@
-import { LIMITS } from "@lobbycall/domain/limits";
+import { newestPage } from "@lobbycall/domain/changes/page";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourCopy, TourRead } from "@lobbycall/domain/schemas/tourRead";
 
 import { idOf, keepIfEqual, keepIfSame, withRecords } from "./records";
 
-function newestPage(known: ChangeEntry[], read: TourRead): ChangeEntry[] {
-  if (read.full) return keepIfEqual(known, read.changes);
-  if (read.changes.length === 0) return known;
-  const entries = [...read.changes, ...known];
-  const last = entries[LIMITS.changesPerPage - 1];
-  return last ? entries.filter((entry) => entry.changedAt >= last.changedAt) : entries;
+function entriesAfter(known: ChangeEntry[], { full, changes }: TourRead): ChangeEntry[] {
+  if (full) return keepIfEqual(known, changes);
+  return changes.length > 0 ? newestPage([...changes, ...known]) : known;
 }
 
 /** The old copy plus the server's answer, which equals a fresh read. */
@@ -32,6 +29,6 @@ export function applyRead(copy: TourCopy | undefined, read: TourRead): TourCopy 
     events: merged(copy?.events, read.events, idOf),
     members: merged(copy?.members, read.members, (member) => member.userId),
     documents: merged(copy?.documents, read.documents, idOf),
-    changes: newestPage(copy?.changes ?? [], read),
+    changes: entriesAfter(copy?.changes ?? [], read),
   });
 }

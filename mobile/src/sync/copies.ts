@@ -30,6 +30,11 @@ export function createCopies(account: Account, outbox: Outbox) {
     };
   }
 
+  function isMissing(tourId: string): boolean {
+    const { listed, confirmed } = getState();
+    return !confirmed[tourId] && (listed ?? []).some(({ id }) => id === tourId);
+  }
+
   /** `included` are the sent items that the copy already shows. */
   function keep(copy: TourCopy, included: OutboxItem[] = []): Promise<void> {
     const cached = { copy, updatedAt: device.now() };
@@ -66,7 +71,7 @@ export function createCopies(account: Account, outbox: Outbox) {
     load: (tours: Tour[]) =>
       inTurn(async () => {
         for (const cached of await Promise.all(tours.map(({ id }) => cache.load(id)))) {
-          if (cached) update(holding(cached));
+          if (cached && isMissing(cached.copy.tour.id)) update(holding(cached));
         }
       }),
 

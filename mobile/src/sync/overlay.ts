@@ -4,6 +4,7 @@ import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Leg } from "@lobbycall/domain/schemas/leg";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { spanOf } from "@lobbycall/domain/tours/summary";
 
 import type { FieldChange, OutboxItem } from "./outboxItems";
 import { idOf, keepIfEqual, keepIfSame, withRecords } from "./records";
@@ -21,12 +22,7 @@ function previewed<T>(change: FieldChange, before: T | null, decide: () => T | n
 
 function withLeg(copy: TourCopy, id: string, leg: Leg | null): TourCopy {
   const legs = withRecords(copy.legs, new Map([[id, leg]]), idOf);
-  const dates = legs.flatMap(({ startDate, endDate }) => [startDate, endDate]).sort();
-  return {
-    ...copy,
-    legs,
-    tour: { ...copy.tour, startDate: dates[0] ?? null, endDate: dates.at(-1) ?? null },
-  };
+  return { ...copy, legs, tour: { ...copy.tour, ...spanOf(legs) } };
 }
 
 export function unseenEntries({ changes, members }: TourCopy, userId: string): ChangeEntry[] {

@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -6,7 +5,6 @@ import { useAppState } from "../../hooks/useAppState";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useToast } from "../../hooks/useFeedback";
 import { useTask } from "../../hooks/useTask";
-import type { StackNavigation } from "../../types/navigation";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";
@@ -17,7 +15,6 @@ import { useLastUpdated } from "./useLastUpdated";
 /** Why the copy may be behind, and what to do about it. */
 export function ConnectionCard(): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation<StackNavigation>();
   const store = useAppStore();
   const toast = useToast();
   const online = useAppState((state) => state.online);
@@ -40,7 +37,11 @@ export function ConnectionCard(): ReactElement | null {
       </Row>
       <Text>{t(`sync.outbox.${isExpired ? "expired" : cause}`)}</Text>
       {isExpired ? (
-        <Button kind="primary" label={t("sync.signInAgain")} onPress={() => navigation.popTo("Welcome")} />
+        <Button
+          kind="primary"
+          label={t("sync.signInAgain")}
+          onPress={() => store.actions.browseSaved(false)}
+        />
       ) : (
         <Button icon="refresh" label={t("common.retry")} busy={retry.busy} onPress={retry.run} />
       )}

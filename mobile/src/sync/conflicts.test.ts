@@ -1,0 +1,151 @@
+import { aLeg } from "@lobbycall/domain/testing/records";
+import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
+import { expect, test } from "vitest";
+
+import { setUpCrew } from "./testing/crew";
+import { isEdit, noSignal, working } from "./testing/phone";
+
+const { server, appOf, onTour } = setUpCrew();
+
+async function reconnect(app) {
+  app.moveTo(working);
+  await app.refresh();
+}
+
+/** Mina moves the pickup to 07:30 offline, and Marcus to 08:15 five minutes later. */
+async function overtaken(clockErrorMs = 0) {
+  const scene = await onTour();
+  const { app, tour, pickup, editOn } = scene;
+  app.phone.clockErrorMs = clockErrorMs;
+  app.moveTo(noSignal);
+  await editOn(app, { startLocal: "2027-03-05T07:30" });
+  server.clock.advance(5 * MINUTE);
+  await tour.edit(tour.owner, pickup.id, { startLocal: "2027-03-05T08:15" });
+  server.clock.advance(5 * MINUTE);
+  return scene;
+}
+
+test("an offline edit made later wins field by field, with one notice for the value that it replaced", async () => {
+  const { app, tour, pickup, eventOn, editOn, feed } = await onTour({ startLocal: "2027-07-02T08:00" });
+  const theo = await appOf(await tour.join("editor", "Theo"));
+  app.moveTo(noSignal);
+  server.clock.advance(60 * MINUTE);
+  await editOn(theo, { startLocal: "2027-07-02T08:15", address: "Gate 3", unconfirmedFields: [] });
+  await theo.refresh();
+  server.clock.advance(5 * MINUTE);
+  await editOn(app, { startLocal: "2027-07-02T07:30", notes: "Bring passports" });
+  server.clock.advance(25 * MINUTE);
+  await reconnect(app);
+  await theo.until(() => eventOn(theo).notes);
+
+  const agreed = { startLocal: "2027-07-02T07:30", address: "Gate 3", notes: "Bring passports" };
+  expect([eventOn(app), eventOn(theo)]).toMatchObject([agreed, agreed]);
+  expect(app.state().conflicts).toMatchObject([
+    {
+      change: { id: pickup.id },
+      conflict: { field: "startLocal", kept: "yours", theirs: "2027-07-02T08:15", changedByName: "Theo" },
+    },
+  ]);
+  expect((await feed()).filter((line) => line.includes("2027"))).toEqual([
+    "Theo: 2027-07-02T08:00 → 2027-07-02T08:15",
+    "Mina: 2027-07-02T08:15 → 2027-07-02T07:30",
+  ]);
+});
+
+test.each([0, DAY, -DAY])(
+  "an edit made earlier loses, with a phone clock that is %i ms off",
+  async (error) => {
+    const { app, eventOn } = await overtaken(error);
+    await reconnect(app);
+    expect(eventOn(app).startLocal).toBe("2027-03-05T08:15");
+    expect(app.state().conflicts).toMatchObject([
+      { conflict: { kept: "theirs", yours: "2027-03-05T07:30" } },
+    ]);
+  },
+);
+
+test("a notice outlasts a restart, and taking the other value saves it", async () => {
+  const { app, tour } = await overtaken();
+  await reconnect(app);
+  const again = await app.relaunch();
+  await again.resolveConflict(again.state().conflicts[0].id, "yours");
+  await again.refresh();
+  expect((await tour.read()).events).toMatchObject([{ startLocal: "2027-03-05T07:30" }]);
+  expect((await again.relaunch()).state().conflicts).toEqual([]);
+});
+
+test("keeping the value that won sends nothing", async () => {
+  const { app } = await overtaken();
+  await reconnect(app);
+  await app.resolveConflict(app.state().conflicts[0].id, "theirs");
+  expect(app.state()).toMatchObject({ conflicts: [], queue: [] });
+});
+
+test("a value that lost is not shown any more, even if the signal goes before the next read", async () => {
+  const { app, eventOn } = await overtaken();
+  app.moveTo((request, send) => {
+    if (isEdit(request)) app.phone.network = noSignal;
+    return send();
+  });
+  await app.until(({ conflicts }) => conflicts.length);
+  expect(eventOn(await app.relaunch()).startLocal).toBe("2027-03-05T08:15");
+});
+
+test("a later edit of the same field withdraws the notice, and one of another field does not", async () => {
+  const { app, editOn } = await overtaken();
+  await reconnect(app);
+  await editOn(app, { notes: "Side door" });
+  expect(app.state().conflicts).toHaveLength(1);
+  await editOn(app, { startLocal: "2027-03-05T08:20" });
+  expect(app.state().conflicts).toEqual([]);
+});
+
+test("two offline edits of one field give one notice, about the last", async () => {
+  const { app, editOn } = await overtaken();
+  await editOn(app, { startLocal: "2027-03-05T07:45" });
+  await reconnect(app);
+  expect(app.state().conflicts).toMatchObject([{ conflict: { kept: "yours", yours: "2027-03-05T07:45" } }]);
+});
+
+test("a refused edit is set aside with its text and the reason, and the queue goes on", async () => {
+  const { app, tour, pickup, copyOn, editOn } = await onTour();
+  const show = await tour.addEvent({
+    type: "show",
+    startLocal: "2027-09-10T20:00",
+    timezone: "Europe/London",
+  });
+  await app.refresh();
+  app.moveTo(noSignal);
+  await editOn(app, { notes: "Bring passports" });
+  await editOn(app, { startLocal: "2027-09-10T20:30" }, show.id);
+  await tour.owner.delete(`${tour.path}/events/${pickup.id}`);
+  await reconnect(app);
+
+  const again = await app.relaunch();
+  await again.refresh();
+  expect((await tour.read()).events).toMatchObject([{ id: show.id, startLocal: "2027-09-10T20:30" }]);
+  expect(copyOn(again).events).toHaveLength(1);
+  expect(again.requests.filter(isEdit)).toEqual([]);
+  const change = { set: { notes: "Bring passports" }, subject: { title: pickup.title } };
+  expect(again.state()).toMatchObject({ queue: [], refused: [{ reason: "event_deleted", change }] });
+  await again.dismissRefused(again.state().refused[0].id);
+  expect((await again.relaunch()).state().refused).toEqual([]);
+});
+
+test("the edits that depend on a refused one are set aside with it, unsent", async () => {
+  const { app, tour, mina, copyOn, addOn, editOn } = await onTour();
+  app.moveTo(noSignal);
+  const legId = app.newId();
+  await app.save(tour.id, [{ kind: "leg", id: legId, before: null, after: aLeg({ city: "Busan" }) }]);
+  await editOn(app, { notes: "Platform 4" }, await addOn(app, { legId, title: "KTX" }));
+  await tour.owner.patch(`${tour.path}/members/${mina.id}`, { role: "member" });
+  await reconnect(app);
+
+  expect(app.state().refused.map(({ reason, change }) => `${reason} ${change.subject.title}`)).toEqual([
+    "forbidden Busan",
+    "forbidden KTX",
+    "forbidden KTX",
+  ]);
+  expect(app.requests.filter(isEdit)).toHaveLength(1);
+  expect([copyOn(app).legs.length, copyOn(app).events.length]).toEqual([1, 1]);
+});

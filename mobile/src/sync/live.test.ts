@@ -1,0 +1,119 @@
+import { aLeg } from "@lobbycall/domain/testing/records";
+import { MINUTE } from "@lobbycall/domain/time/dates";
+import { expect, onTestFinished, test, vi } from "vitest";
+
+import { planTour } from "../../../server/testing/tours";
+import { comparable, setUpCrew } from "./testing/crew";
+import { noSignal, working } from "./testing/phone";
+
+const { server, appOf, onTour } = setUpCrew();
+
+const heldBy = (app) =>
+  app.requests.filter(({ params, signal }) => params?.wait && !signal.aborted).map(({ url }) => url);
+
+test("a change shows by itself, and listeners hear of other people's saves alone", async () => {
+  const { app, tour, pickup, copyOn, editOn } = await onTour();
+  const heard = vi.fn();
+  app.store.onChanges(heard);
+  await editOn(app, { notes: "Mine" });
+  await tour.edit(tour.owner, pickup.id, { startLocal: "2027-03-05T07:30" });
+  await app.until(() => copyOn(app).unseenChanges === 1);
+  await app.refresh();
+  expect(heard.mock.calls).toMatchObject([[tour.id, [{ field: "startLocal", changedByName: "Marcus" }]]]);
+});
+
+test("only a visible app holds a request, and it catches up on coming back", async () => {
+  const { app, tour, pickup, eventOn } = await onTour();
+  await vi.waitFor(() => expect(heldBy(app)).toEqual([tour.path]));
+  app.setVisible(false);
+  await tour.edit(tour.owner, pickup.id, { notes: "Side door" });
+  expect([heldBy(app), eventOn(app).notes]).toEqual([[], null]);
+  app.setVisible(true);
+  await app.until(() => eventOn(app).notes === "Side door");
+});
+
+test("the other tours are read when the list, once a minute, shows a newer cursor", async () => {
+  vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+  onTestFinished(() => void vi.useRealTimers());
+  const { app, tour, mina } = await onTour();
+  const other = await planTour(server, mina);
+  app.chooseTour(tour.id);
+  await app.refresh();
+  await other.addEvent();
+  expect(heldBy(app)).toEqual([tour.path]);
+  app.requests.length = 0;
+  vi.advanceTimersByTime(MINUTE);
+  await app.until(({ copies }) => copies[other.id].events.length === 1);
+  expect(app.requests.map(({ url }) => url)).toEqual(["/tours", "/me", other.path]);
+});
+
+test("a promoter loses an event the moment that it is disconnected, from the storage too", async () => {
+  const { tour, pickup, copyOn } = await onTour();
+  const promoter = await tour.join("promoter");
+  await tour.edit(tour.owner, pickup.id, { connectedUserIds: [promoter.id] });
+  const app = await appOf(promoter);
+  expect(copyOn(app).events).toHaveLength(1);
+  await tour.edit(tour.owner, pickup.id, { connectedUserIds: [] });
+  await app.until(() => copyOn(app).events.length === 0);
+  await vi.waitFor(() => expect([...app.phone.stored.values()].join()).not.toContain(pickup.title));
+});
+
+test("changes can be marked seen offline, and the mark follows to my other devices", async () => {
+  const { app, tour, pickup, mina, copyOn } = await onTour();
+  await tour.edit(tour.owner, pickup.id, { notes: "Seen" });
+  await app.refresh();
+  app.moveTo(noSignal);
+  await app.markSeen(tour.id, copyOn(app).changes[0].changedAt);
+  const again = await app.relaunch();
+  expect([copyOn(again).unseenChanges, again.state().queue]).toEqual([0, []]);
+
+  await tour.edit(tour.owner, pickup.id, { notes: "Not seen" });
+  again.moveTo(working);
+  await again.refresh();
+  expect([copyOn(again).unseenChanges, copyOn(await appOf(mina)).unseenChanges]).toEqual([1, 1]);
+});
+
+test("edits of legs and of the tour show at once, as the server will decide them", async () => {
+  const { app, tour, mina, copyOn } = await onTour();
+  const before = copyOn(app).tour;
+  app.moveTo(noSignal);
+  await app.save(tour.id, [
+    { kind: "tour", before, after: { ...before, name: "봄 투어" } },
+    {
+      kind: "leg",
+      id: app.newId(),
+      before: null,
+      after: aLeg({ startDate: "2027-04-01", endDate: "2027-04-02" }),
+    },
+    { kind: "deleteLeg", id: tour.legId },
+  ]);
+  const expected = {
+    tour: { name: "봄 투어", startDate: "2027-04-01" },
+    legs: [{ endDate: "2027-04-02" }],
+    events: [],
+  };
+  expect([copyOn(app), app.state().tours]).toMatchObject([expected, [expected.tour]]);
+  app.moveTo(working);
+  await app.refresh();
+  expect(copyOn(app)).toMatchObject(expected);
+  expect(comparable(copyOn(app))).toEqual(comparable(await tour.read(mina)));
+});
+
+test("a saved value never flickers back, and what did not change stays the same object", async () => {
+  const { app, tour, copyOn, eventOn, editOn } = await onTour();
+  const show = await tour.addEvent({ type: "show" });
+  await app.refresh();
+  const untouched = () => [eventOn(app, show.id), copyOn(app).legs, copyOn(app).members, app.state().tours];
+  const before = untouched();
+  await editOn(app, { notes: "Side door" });
+  const shown = new Set();
+  app.store.subscribe(() => shown.add(eventOn(app).notes));
+  await app.refresh();
+  expect([...shown]).toEqual(["Side door"]);
+  untouched().forEach((part, index) => expect(part).toBe(before[index]));
+
+  const { copies } = app.state();
+  await editOn(app, { notes: "Side door" });
+  await app.refresh();
+  expect(app.state().copies).toBe(copies);
+});

@@ -1,0 +1,41 @@
+import { expect, test } from "vitest";
+
+import sample from "./testing/device-v1.json";
+import { createHardware, launch, noSignal } from "./testing/phone";
+
+// The sample is what release 1.0 left on a phone. Never edit it: a new format adds its own beside it.
+test("the cache, queue, preferences and session of version 1 still open", async () => {
+  const phone = {
+    ...createHardware("", () => 0),
+    stored: new Map(Object.entries(sample.storage)),
+    network: noSignal,
+  };
+  await phone.secret.write(sample.secret);
+  const state = (await launch(phone)).state();
+
+  expect(state).toMatchObject({
+    session: "signedIn",
+    connection: { serverUrl: "https://tour.example.com" },
+    me: { user: { displayName: "Mina" } },
+    preferences: { locale: "ko", mapsApps: { KR: "naver" } },
+    tours: [{ name: "봄 투어" }],
+    refused: [{ reason: "event_deleted", change: { set: { notes: "Bring passports" } } }],
+    conflicts: [{ conflict: { yours: "2027-03-05T07:30", theirs: "2027-03-05T08:15" } }],
+  });
+  expect(state.queue.map(({ change }) => change.kind)).toEqual([
+    "tour",
+    "leg",
+    "event",
+    "deleteEvent",
+    "deleteLeg",
+  ]);
+  expect(Object.values(state.copies)).toMatchObject([
+    {
+      legs: [{ city: "Seoul" }, { city: "부산" }],
+      events: [{ startLocal: "2027-03-05T08:15" }, { title: "KTX" }],
+      members: [{}, {}],
+      documents: [{ fileName: "탑승권.pdf" }],
+      unseenChanges: 0,
+    },
+  ]);
+});

@@ -1,0 +1,81 @@
+import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { anEvent } from "@lobbycall/domain/testing/records";
+import { beforeAll } from "vitest";
+
+import { type Person, setUpServer } from "../../../../server/testing/testServer";
+import { planTour } from "../../../../server/testing/tours";
+import { type App, createHardware, launch } from "./phone";
+
+/** Only `changes` has an order. */
+export function comparable({
+  cursor,
+  tour,
+  unseenChanges,
+  changes,
+  legs,
+  events,
+  members,
+  documents,
+}: TourCopy) {
+  const byId = (records) => Object.fromEntries(records.map((record) => [record.id ?? record.userId, record]));
+  const lists = [legs, events, members, documents].map((records) => [records.length, byId(records)]);
+  return { cursor, tour, unseenChanges, changes, lists };
+}
+
+/** The real server on loopback, for all the tests of a file, and phones that are signed in to it. */
+export function setUpCrew() {
+  const server = setUpServer();
+  let serverUrl = "";
+  beforeAll(async () => void (serverUrl = await server.listen()));
+
+  const newApp = () => launch(createHardware(serverUrl, server.clock.now));
+
+  async function signIn(app: App, { email }: Pick<Person, "email">) {
+    await app.state().backend.auth.requestCode({ email });
+    const [code] = server.mails.findLast(({ to }) => to === email).subject.match(/\d{6}/);
+    await app.signInWithCode({ email, code });
+    await app.refresh();
+    return app;
+  }
+
+  const appOf = async (person: Person) => signIn(await newApp(), person);
+
+  const endSession = (app: App) =>
+    server.anonymous.send("DELETE", "/auth/session", undefined, {
+      authorization: `Bearer ${app.state().connection.token}`,
+    });
+
+  /** Marcus's tour with one pickup, and the phone of Mina, an editor. */
+  async function onTour(pickupFields: Partial<EventFields> = {}) {
+    const tour = await planTour(server, await server.signIn("Marcus"));
+    const pickup = await tour.addEvent(pickupFields);
+    const mina = await tour.join("editor", "Mina");
+    const copyOn = (app: App) => app.state().copies[tour.id];
+    const eventOn = (app: App, id = pickup.id) => copyOn(app).events.find((event) => event.id === id);
+
+    function editOn(app: App, fields: Partial<EventFields>, id = pickup.id) {
+      const before = eventOn(app, id);
+      return app.save(tour.id, [{ kind: "event", id, before, after: { ...before, ...fields } }]);
+    }
+
+    async function addOn(app: App, fields: Partial<EventFields> = {}) {
+      const id = app.newId();
+      await app.save(tour.id, [
+        { kind: "event", id, before: null, after: anEvent({ legId: tour.legId, ...fields }) },
+      ]);
+      return id;
+    }
+
+    /** Oldest first, without the adding of the pickup. */
+    const feed = async () =>
+      (await tour.read()).changes
+        .map(({ oldValue, newValue, changedByName }) => `${changedByName}: ${oldValue} → ${newValue}`)
+        .reverse()
+        .slice(1);
+
+    return { tour, pickup, mina, app: await appOf(mina), copyOn, eventOn, editOn, addOn, feed };
+  }
+
+  return { server, newApp, signIn, appOf, endSession, onTour };
+}

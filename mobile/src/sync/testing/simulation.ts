@@ -1,0 +1,89 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import { aLeg, anEvent } from "@lobbycall/domain/testing/records";
+import { shiftDate } from "@lobbycall/domain/time/dates";
+import fc from "fast-check";
+
+import type { Draft } from "../drafts";
+
+export function seededChance(seed: number) {
+  let batch: number[] = [];
+  let batches = 0;
+  function below(limit: number) {
+    if (batch.length === 0)
+      batch = fc.sample(fc.nat(), { seed: seed * 1000 + batches++, numRuns: 5000, unbiased: true });
+    return batch.pop() % limit;
+  }
+  return { below, oneOf: <T>(list: readonly T[]): T => list[below(list.length)] };
+}
+
+export type Chance = ReturnType<typeof seededChance>;
+
+/** Something that a person might do to the copy that they see. `text` occurs in no other edit. */
+export function randomDraft({ below, oneOf }: Chance, copy, id: string, text: string): Draft | undefined {
+  // Few events get most of the edits, so that edits meet.
+  const event = oneOf(
+    [...copy.events].sort((a, b) => (a.title < b.title ? -1 : 1)).slice(0, below(3) ? 3 : undefined),
+  );
+  const leg = oneOf(copy.legs);
+  const time = () => `2027-03-0${4 + below(2)}T${10 + below(10)}:${below(6)}0`;
+  const toggled = (list, element) =>
+    list.includes(element) ? list.filter((e) => e !== element) : [...list, element];
+  const edit = (fields) =>
+    event && { kind: "event", id: event.id, before: event, after: { ...event, ...fields(event) } };
+  const people = () => copy.members.filter(() => below(2)).map(({ userId }) => userId);
+
+  const anyone = [
+    () => edit(() => ({ notes: text })),
+    () => edit(() => ({ notes: text, startLocal: `${event.date}T09:${below(6)}0` })),
+    () => edit(() => ({ locationName: text })),
+    () => edit(() => ({ address: text, lat: 37 + below(9) / 10, lng: 127 })),
+    () => edit(() => ({ endLocal: time() })),
+    () => edit((_, startLocal = time()) => ({ startLocal, date: startLocal.slice(0, 10), endLocal: null })),
+    () =>
+      edit(({ unconfirmedFields }) => ({ unconfirmedFields: toggled(unconfirmedFields, "locationName") })),
+  ];
+  const add = () =>
+    leg && {
+      kind: "event",
+      id,
+      before: null,
+      after: anEvent({ legId: leg.id, title: text, startLocal: time(), connectedUserIds: people() }),
+    };
+  const planners = [
+    add,
+    () => (copy.events.length > 8 ? { kind: "deleteEvent", id: event.id } : add()),
+    () =>
+      edit(({ connectedUserIds }) => ({
+        connectedUserIds: toggled(connectedUserIds, oneOf(copy.members).userId),
+      })),
+    () => leg && edit(() => ({ legId: leg.id })),
+    () =>
+      copy.legs.length > 4
+        ? { kind: "deleteLeg", id: leg.id }
+        : { kind: "leg", id, before: null, after: aLeg({ city: text }) },
+    () =>
+      leg && {
+        kind: "leg",
+        id: leg.id,
+        before: leg,
+        after: { ...leg, endDate: shiftDate(leg.startDate, below(9)) },
+      },
+    () => ({ kind: "tour", before: copy.tour, after: { ...copy.tour, name: text } }),
+  ];
+  return oneOf(may(copy.tour.role, "plan") ? [...anyone, ...anyone, add, ...planners] : anyone)();
+}
+
+/** What an answer to a promoter holds that is not theirs. `known` is the copy that they had. */
+export function leaksIn(read, userId: string, known): unknown[] {
+  const events = [...read.events, ...(read.full ? [] : known.events)];
+  const eventIds = events.map(({ id }) => id);
+  return [
+    ...read.events.filter(({ connectedUserIds }) => !connectedUserIds.includes(userId)),
+    ...read.legs.filter(({ id }) => !events.some(({ legId }) => legId === id)),
+    ...read.changes.filter(
+      ({ eventId, field }) => !eventIds.includes(eventId) || /^(legId|connected)/.test(field),
+    ),
+    ...read.members.filter((member) => member.email || (member.seenAt && member.userId !== userId)),
+    ...read.removed,
+  ];
+}
