@@ -1,0 +1,96 @@
+import type { Backend } from "../../mobile/api/backend";
+import { claimTourSlot } from "./tours";
+import { accessTo, beginWrite, type Caller, found, type HeldTour, nowIn } from "./world";
+import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
+import { losesConnections } from "@lobbycall/domain/access/visibility";
+import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
+import { Refusal } from "@lobbycall/domain/refusal";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { positionInput, type ShareInput, shareInput } from "@lobbycall/domain/schemas/location";
+import { type Member, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
+
+/** Gives a person's places on events to someone else, or to nobody. */
+export function passConnections(tour: HeldTour, from: string, to?: string): void {
+  for (const event of tour.events.values()) {
+    const { [from]: since, ...others } = event.connectedAt;
+    if (!since) continue;
+    event.connectedAt = to ? { [to]: since, ...others } : others;
+    event.record = { ...event.record, connectedUserIds: Object.keys(event.connectedAt) };
+  }
+}
+
+function memberOf(tour: HeldTour, userId: string) {
+  const member = tour.members.get(userId);
+  return found(member?.status !== "removed" && member);
+}
+
+export function setRole(tour: HeldTour, member: Member, role: Role): void {
+  if (losesConnections(member.role, role)) passConnections(tour, member.userId);
+  member.role = role;
+}
+
+export function dropInvitesOf(tour: HeldTour, userId: string): void {
+  for (const [code, { inviteeId }] of tour.invites) if (inviteeId === userId) tour.invites.delete(code);
+}
+
+export function removeMember(caller: Caller, tour: HeldTour, userId: string): void {
+  const member = memberOf(tour, userId);
+  if (losesConnections(member.role, null)) passConnections(tour, userId);
+  member.status = "removed";
+  member.removedAt = beginWrite(caller, tour).changedAt;
+  tour.shares.delete(userId);
+  dropInvitesOf(tour, userId);
+}
+
+export function crewResources(caller: Caller): Pick<Backend, "members" | "locations"> {
+  const { world } = caller;
+  const isRunning = ({ expiresAt }: ShareInput) => expiresAt === null || expiresAt > nowIn(world);
+  return {
+    members: {
+      async setRole(tourId, userId, role) {
+        const { tour, viewer } = accessTo(caller, tourId);
+        requirePermission(viewer.role, "manageCrew");
+        const member = memberOf(tour, userId);
+        if (member.role === role) return memberSchema.parse(member);
+        requireRoleFits(member, role);
+        if (role === "owner") {
+          if (tour.record.status === "active") claimTourSlot(world, userId);
+          tour.record = { ...tour.record, ownerId: userId };
+          setRole(tour, viewer, ROLE_AFTER_HANDING_OVER);
+        }
+        setRole(tour, member, role);
+        beginWrite(caller, tour);
+        return memberSchema.parse(member);
+      },
+      async remove(tourId, userId) {
+        const { tour, viewer } = accessTo(caller, tourId);
+        requireMayRemove(viewer, userId);
+        removeMember(caller, tour, userId);
+      },
+    },
+    locations: {
+      async list(tourId) {
+        const { tour, viewer } = accessTo(caller, tourId);
+        const running = [...tour.shares.values()].filter(isRunning);
+        return running.filter(({ userId }) => may(viewer.role, "seePositions") || userId === viewer.userId);
+      },
+      async start(tourId, input) {
+        const { tour, viewer } = accessTo(caller, tourId);
+        const share = parseOrRefuse(shareInput, input);
+        requireActive(tour.record.status);
+        if (!isRunning(share)) throw new Refusal("already_expired", { field: "expiresAt" });
+        tour.shares.set(viewer.userId, { ...share, tourId, userId: viewer.userId, updatedAt: nowIn(world) });
+      },
+      async move(tourId, input) {
+        const { tour, viewer } = accessTo(caller, tourId);
+        const share = tour.shares.get(viewer.userId);
+        const moved = { ...parseOrRefuse(positionInput, input), updatedAt: nowIn(world) };
+        tour.shares.set(viewer.userId, { ...found(share && isRunning(share) && share), ...moved });
+      },
+      async stop(tourId) {
+        const { tour, viewer } = accessTo(caller, tourId);
+        tour.shares.delete(viewer.userId);
+      },
+    },
+  };
+}

@@ -1,0 +1,110 @@
+import { customAlphabet } from "nanoid";
+import type { Backend } from "../../mobile/api/backend";
+import { newId } from "../../mobile/src/device/newId";
+import { dropInvitesOf, passConnections, removeMember, setRole } from "./crew";
+import { accessTo, activeMember, addMember, beginWrite, type Caller, found, type HeldTour } from "./world";
+import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
+import { losesConnections } from "@lobbycall/domain/access/visibility";
+import {
+  INVITE_LIFE_MS,
+  letsIn,
+  mayInviteAs,
+  requireMayInviteAs,
+  requireRoomInCrew,
+} from "@lobbycall/domain/crew/invites";
+import { Refusal } from "@lobbycall/domain/refusal";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import {
+  acceptInviteInput,
+  INVITE_CODE_ALPHABET,
+  INVITE_CODE_LENGTH,
+  inviteInput,
+  type Role,
+} from "@lobbycall/domain/schemas/member";
+
+const newCode = customAlphabet(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
+
+const memberWith = (tour: HeldTour, email: string | null) =>
+  [...tour.members.values()].find((member) => member.email === email && member.status !== "removed");
+
+export function inviteResource(caller: Caller): Backend["invites"] {
+  const { world, author } = caller;
+  const user = () => found(world.accounts.get(author().userId)).user;
+
+  function admit(tour: HeldTour, role: Role) {
+    const { id: userId, displayName, email } = user();
+    const earlier = tour.members.get(userId);
+    requireActive(tour.record.status);
+    if (earlier && losesConnections(earlier.role, role)) passConnections(tour, userId);
+    beginWrite(caller, tour);
+    return addMember(tour, { userId, role, status: "active", displayName, email });
+  }
+
+  return {
+    async list(tourId) {
+      const { tour, viewer } = accessTo(caller, tourId);
+      requirePermission(viewer.role, "invite");
+      const open = [...tour.invites.values()].filter((invite) => letsIn(invite, null, world.now()));
+      return open.filter(({ role }) => mayInviteAs(viewer.role, role));
+    },
+
+    async create(tourId, input) {
+      const { tour, viewer } = accessTo(caller, tourId);
+      const { role, email = null } = parseOrRefuse(inviteInput, input);
+      requireMayInviteAs(viewer.role, role);
+      requireActive(tour.record.status);
+      let invitee = memberWith(tour, email);
+      if (invitee?.status === "active") throw new Refusal("already_member", { field: "email" });
+      if (!invitee) requireRoomInCrew([...tour.members.values()]);
+      if (email) {
+        beginWrite(caller, tour);
+        invitee ??= addMember(tour, { userId: newId(), role, status: "invited", displayName: null, email });
+        setRole(tour, invitee, role);
+        dropInvitesOf(tour, invitee.userId);
+      }
+      const inviteCode = newCode();
+      const life = { madeAt: tour.cursor, expiresAt: new Date(world.now() + INVITE_LIFE_MS).toISOString() };
+      tour.invites.set(inviteCode, {
+        id: newId(),
+        inviteCode,
+        role,
+        email,
+        inviteeId: invitee?.userId ?? null,
+        ...life,
+      });
+      return inviteCode;
+    },
+
+    async revoke(tourId, id) {
+      const { tour, viewer } = accessTo(caller, tourId);
+      requirePermission(viewer.role, "invite");
+      const invite = found([...tour.invites.values()].find((open) => open.id === id));
+      requireMayInviteAs(viewer.role, invite.role);
+      tour.invites.delete(invite.inviteCode);
+      if (invite.inviteeId) removeMember(caller, tour, invite.inviteeId);
+    },
+
+    async accept(typed) {
+      const { id: userId, email } = user();
+      const { inviteCode } = parseOrRefuse(acceptInviteInput, { inviteCode: typed });
+      const tour = [...world.tours.values()].find(({ invites }) => invites.has(inviteCode));
+      const invite = tour?.invites.get(inviteCode);
+      if (!tour || !invite || !letsIn(invite, tour.members.get(userId)?.removedAt ?? null, world.now())) {
+        throw new Refusal("invalid_invite", { field: "inviteCode" });
+      }
+      const named = memberWith(tour, invite.email ?? email);
+      const invitee = named?.status === "invited" ? named : undefined;
+      const member = activeMember(tour, userId) ?? admit(tour, invitee?.role ?? invite.role);
+      if (invitee && !losesConnections(invitee.role, member.role)) {
+        passConnections(tour, invitee.userId, userId);
+        member.formerIds.push(invitee.userId);
+      }
+      for (const document of tour.documents.values()) {
+        if (document.record.forUserId === invitee?.userId)
+          document.record = { ...document.record, forUserId: userId };
+      }
+      if (invitee) removeMember(caller, tour, invitee.userId);
+      return tour.record.id;
+    },
+  };
+}

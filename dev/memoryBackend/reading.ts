@@ -1,0 +1,50 @@
+import { type HeldTour, recordsOf } from "./world";
+import {
+  maySeeDocument,
+  maySeeEntry,
+  maySeeEvent,
+  visibleLegs,
+  visibleMembers,
+} from "@lobbycall/domain/access/visibility";
+import { isUnseen } from "@lobbycall/domain/changes/feed";
+import { newestPage } from "@lobbycall/domain/changes/page";
+import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
+import { type Member, memberSchema } from "@lobbycall/domain/schemas/member";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { countMembers, spanOf } from "@lobbycall/domain/tours/summary";
+
+type Access = { tour: HeldTour; viewer: Member };
+
+function connectionsOf({ tour, viewer }: Access): Map<string, string> {
+  return new Map(
+    [...tour.events].flatMap(([id, { connectedAt }]) => {
+      const since = connectedAt[viewer.userId];
+      return since ? [[id, since] as const] : [];
+    }),
+  );
+}
+
+export function entriesFor(access: Access): ChangeEntry[] {
+  const connections = connectionsOf(access);
+  return access.tour.changes.filter((entry) => maySeeEntry(access.viewer, entry, connections));
+}
+
+export function copyFor(access: Access): TourCopy {
+  const { tour, viewer } = access;
+  const connections = connectionsOf(access);
+  const entries = entriesFor(access);
+  const events = recordsOf(tour.events).filter((event) => maySeeEvent(viewer, event));
+  const legs = visibleLegs(viewer, recordsOf(tour.legs), events);
+  const everyone = [...tour.members.values()].map((member) => memberSchema.parse(member));
+  const members = visibleMembers(viewer, everyone, events);
+  return {
+    cursor: tour.cursor,
+    tour: { ...tour.record, ...spanOf(legs), memberCount: countMembers(members), role: viewer.role },
+    legs,
+    events,
+    members,
+    documents: recordsOf(tour.documents).filter((document) => maySeeDocument(viewer, document, connections)),
+    changes: newestPage(entries),
+    unseenChanges: entries.filter((entry) => isUnseen(entry, viewer)).length,
+  };
+}

@@ -1,0 +1,107 @@
+import type { Backend } from "../../mobile/api/backend";
+import { newId } from "../../mobile/src/device/newId";
+import { saveTour } from "./edits";
+import { copyFor, entriesFor } from "./reading";
+import {
+  accessTo,
+  activeMember,
+  addMember,
+  beginWrite,
+  type Caller,
+  found,
+  type HeldTour,
+  nowIn,
+  recordsOf,
+  type World,
+} from "./world";
+import { requirePermission } from "@lobbycall/domain/access/permissions";
+import { newestPage } from "@lobbycall/domain/changes/page";
+import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
+import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
+import { entitlementOf } from "@lobbycall/domain/plans/grants";
+import { changesQueryInput } from "@lobbycall/domain/schemas/change";
+import { instantInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { tourFieldsInput } from "@lobbycall/domain/schemas/tour";
+import { movedSeenMark } from "@lobbycall/domain/tours/cursor";
+
+export function claimTourSlot(world: World, userId: string): void {
+  const entitlement = entitlementOf(userId, found(world.accounts.get(userId)).holdings, world.now());
+  requireTourSlot(entitlement, countedTours(recordsOf(world.tours), userId), world.now());
+}
+
+export function tourResources(caller: Caller): Pick<Backend, "tours" | "changes"> {
+  const { world, author } = caller;
+  return {
+    tours: {
+      async list() {
+        const { userId } = author();
+        return [...world.tours.values()].flatMap((tour) => {
+          const viewer = activeMember(tour, userId);
+          return viewer ? { ...copyFor({ tour, viewer }).tour, cursor: tour.cursor } : [];
+        });
+      },
+      async create(input) {
+        const { id: userId, displayName, email } = found(world.accounts.get(author().userId)).user;
+        const fields = parseOrRefuse(tourFieldsInput, input);
+        claimTourSlot(world, userId);
+        const cursor = nowIn(world);
+        const tour: HeldTour = {
+          record: {
+            ...fields,
+            id: newId(),
+            ownerId: userId,
+            status: "active",
+            createdAt: cursor,
+            updatedAt: cursor,
+          },
+          stamps: firstStamps(stampOf(author(), world.now())),
+          cursor,
+          legs: new Map(),
+          events: new Map(),
+          members: new Map(),
+          documents: new Map(),
+          invites: new Map(),
+          shares: new Map(),
+          changes: [],
+          deletedIds: new Set(),
+          receipts: new Map(),
+        };
+        world.tours.set(tour.record.id, tour);
+        const viewer = addMember(tour, { userId, role: "owner", status: "active", displayName, email });
+        return copyFor({ tour, viewer }).tour;
+      },
+      read: async (tourId) => ({ ...copyFor(accessTo(caller, tourId)), full: true, removed: [] }),
+      edit: async (tourId, edit) => saveTour(caller, tourId, edit),
+      async setStatus(tourId, status) {
+        const { tour, viewer } = accessTo(caller, tourId);
+        requirePermission(viewer.role, "editTour");
+        if (status !== tour.record.status) {
+          if (status === "active") claimTourSlot(world, tour.record.ownerId);
+          else tour.shares.clear();
+          tour.record = { ...tour.record, status, updatedAt: beginWrite(caller, tour).changedAt };
+        }
+        return copyFor({ tour, viewer }).tour;
+      },
+      async delete(tourId) {
+        requirePermission(accessTo(caller, tourId).viewer.role, "deleteTour");
+        world.tours.delete(tourId);
+      },
+    },
+    changes: {
+      async list(tourId, query = {}) {
+        const { since = "", before, eventId } = parseOrRefuse(changesQueryInput, query);
+        const asked = entriesFor(accessTo(caller, tourId))
+          .filter(({ changedAt }) => changedAt > since && (!before || changedAt < before))
+          .filter((entry) => !eventId || entry.eventId === eventId);
+        const changes = newestPage(asked);
+        return { changes, more: changes.length < asked.length };
+      },
+      async markSeen(tourId, changedAt) {
+        const { tour, viewer } = accessTo(caller, tourId);
+        const seenAt = movedSeenMark(viewer.seenAt, parseOrRefuse(instantInput, changedAt), tour.cursor);
+        if (seenAt !== viewer.seenAt) beginWrite(caller, tour);
+        viewer.seenAt = seenAt;
+      },
+    },
+  };
+}
