@@ -1,8 +1,6 @@
-import * as z from "zod";
-
-import type { Routes } from "../server/http/routes";
+import { noContent, type Routes } from "../server/http/routes";
 import { grantPlan } from "../server/plans/entitlements";
-import { entitlementSchema, grantInput } from "@lobbycall/domain/schemas/user";
+import { grantInput } from "@lobbycall/domain/schemas/user";
 
 /** Takes the local billing's word for a purchase. A real billing system reports through the admin route. */
 export const billingRoutes: Routes = async (app, { db, now }) => {
@@ -12,11 +10,12 @@ export const billingRoutes: Routes = async (app, { db, now }) => {
       schema: {
         hide: true,
         body: grantInput.pick({ period: true, expiresAt: true }),
-        response: { 200: z.object({ entitlement: entitlementSchema }) },
+        response: { 204: noContent },
       },
     },
-    async ({ caller, body }) => ({
-      entitlement: await grantPlan(db, caller.userId, { plan: "premium", ...body }, now()),
-    }),
+    async ({ caller, body }, reply) => {
+      await grantPlan(db, caller.userId, { plan: "premium", ...body }, now());
+      return reply.code(204).send();
+    },
   );
 };

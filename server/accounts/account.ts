@@ -6,6 +6,7 @@ import { announceName, seenMarksOf, withdrawFromTours } from "../crew/people";
 import type { Db } from "../db/db";
 import { readEntitlement } from "../plans/entitlements";
 import { discardFiles } from "../storage/files";
+import { lockAccount } from "./accountLock";
 import { type Caller, openSession } from "./sessions";
 import { sessions, signInCodes, users } from "./tables";
 import type { UserRow } from "./users";
@@ -59,6 +60,7 @@ export async function updateProfile(
 /** Their own tours go for everyone. Sessions, plan, positions and imports go with their row. */
 export function deleteAccount(ctx: Context, { userId, email }: Caller): Promise<void> {
   return ctx.db.transaction(async (tx) => {
+    await lockAccount(tx, userId);
     await withdrawFromTours(ctx, tx, userId);
     await discardFiles(ctx, tx, [`imports/${userId}/`]);
     await tx.delete(signInCodes).where(eq(signInCodes.email, email));

@@ -13,9 +13,10 @@ type Options = {
   onFailure?: (error: unknown) => void;
 };
 
+/** By RFC 3463's codes for a bad mailbox, domain or syntax: a bare 550 may as well mean "relaying denied". */
 function isUnknownRecipient(error: unknown): boolean {
-  const { command, responseCode } = error as { command?: string; responseCode?: number };
-  return command === "RCPT TO" && responseCode === 550;
+  const { command, response = "" } = error as { command?: string; response?: string };
+  return command === "RCPT TO" && /^5\d\d[ -]5\.1\.[123]\b/.test(response);
 }
 
 export function createSmtpMailer({ url, from, onFailure }: Options): Mailer {

@@ -1,6 +1,7 @@
-import { eq, sql } from "drizzle-orm";
+import { eq } from "drizzle-orm";
 
 import type { Db } from "../db/db";
+import { lockName } from "../db/lockName";
 import { tours } from "../tours/tables";
 import { readEntitlement } from "./entitlements";
 import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
@@ -10,7 +11,7 @@ import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitleme
  * simultaneous claims for one owner then wait for each other.
  */
 export async function claimTourSlot(tx: Db, ownerId: string, now: number): Promise<void> {
-  await tx.execute(sql`select pg_advisory_xact_lock(hashtextextended(${`tour-slot:${ownerId}`}, 0))`);
+  await lockName(tx, `tour-slot:${ownerId}`);
   const owned = await tx
     .select({ ownerId: tours.ownerId, status: tours.status })
     .from(tours)

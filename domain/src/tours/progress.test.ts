@@ -1,0 +1,16 @@
+import { expect, test } from "vitest";
+
+import { progressOf } from "./progress";
+
+test.each([
+  ["2027-02-27", { stage: "ahead", daysToGo: 3 }],
+  ["2027-03-02", { stage: "onTheRoad", day: 1, days: 22 }],
+  ["2027-03-23", { stage: "onTheRoad", day: 22, days: 22 }],
+  ["2027-03-24", { stage: "over" }],
+])("on %s, a tour from 2 to 23 March is %o", (today, progress) => {
+  expect(progressOf({ startDate: "2027-03-02", endDate: "2027-03-23" }, today)).toEqual(progress);
+});
+
+test("a tour without legs is undated", () => {
+  expect(progressOf({ startDate: null, endDate: null }, "2027-03-02")).toEqual({ stage: "undated" });
+});

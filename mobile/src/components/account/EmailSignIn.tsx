@@ -1,0 +1,37 @@
+import { emailInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useAppState } from "../../hooks/useAppState";
+import { useBackend } from "../../hooks/useBackend";
+import { useFormat } from "../../hooks/useFormat";
+import { useTask } from "../../hooks/useTask";
+import { Button } from "../ui/Button";
+import { EmailField } from "./EmailField";
+
+export function EmailSignIn(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { auth } = useBackend();
+  const { locale } = useFormat();
+  const [text, setText] = useState(useAppState((state) => state.me?.user.email ?? ""));
+  const send = useTask(async () => {
+    const email = parseOrRefuse(emailInput, text);
+    await auth.requestCode({ email, locale });
+    navigation.navigate("Code", { email });
+  });
+  return (
+    <>
+      <EmailField testID="sign-in-email" value={text} onChangeText={setText} task={send} />
+      <Button
+        testID="sign-in-send"
+        kind="primary"
+        size="large"
+        label={t("account.welcome.send")}
+        busy={send.busy}
+        onPress={send.run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { inviteAppLink } from "@lobbycall/domain/crew/inviteLink";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { openInApp } from "../../device/openInApp";
+import { useActions } from "../../hooks/useActions";
+import { useAppState } from "../../hooks/useAppState";
+import { usePreference } from "../../hooks/usePreference";
+import { useServerUrl } from "../../hooks/useServerUrl";
+import { Button } from "../ui/Button";
+import { Note } from "../ui/Note";
+
+export function PendingInviteNote(): ReactElement | null {
+  const { t } = useTranslation();
+  const serverUrl = useServerUrl();
+  const [code] = usePreference("pendingInviteCode");
+  if (!code) return null;
+  return (
+    <Note tone="primary" icon="ticket" text={t("account.welcome.invited")}>
+      {openInApp && (
+        <Button
+          kind="outline"
+          size="small"
+          icon="phone-portrait-outline"
+          label={t("account.welcome.openInApp")}
+          onPress={() => openInApp?.(inviteAppLink(serverUrl, code))}
+        />
+      )}
+    </Note>
+  );
+}
+
+/** Signing in needs signal and a mailbox, and the pickup time cannot wait for either. */
+export function ExpiredSessionNote(): ReactElement | null {
+  const { t } = useTranslation();
+  const { browseSaved } = useActions();
+  const isExpired = useAppState((state) => state.session === "expired");
+  const hasSaved = useAppState((state) => state.tours.length > 0);
+  if (!isExpired) return null;
+  return (
+    <Note tone="unconfirmed" text={t("account.welcome.expired")}>
+      {hasSaved && (
+        <Button
+          kind="outline"
+          size="small"
+          label={t("account.welcome.openSaved")}
+          onPress={() => browseSaved(true)}
+        />
+      )}
+    </Note>
+  );
+}

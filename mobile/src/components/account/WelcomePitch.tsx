@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { Text } from "../ui/Text";
+import { LobbyPicture } from "./LobbyPicture";
+
+export function WelcomePitch(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.pitch}>
+      <View style={styles.picture}>
+        <View style={StyleSheet.absoluteFill}>
+          <LobbyPicture />
+        </View>
+      </View>
+      <Text font="h1" align="center" heading={1}>
+        {t("account.welcome.title")}
+      </Text>
+      <Text align="center" style={styles.text}>
+        {t("account.welcome.text")}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, justifyContent: "center", gap: 8, paddingBottom: 12 },
+  // The picture takes only the room that is left, so it gives way to the keyboard and to a small screen.
+  picture: { flexGrow: 1, maxHeight: 264 },
+  text: { alignSelf: "center", maxWidth: 300 },
+});

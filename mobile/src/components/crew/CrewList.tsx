@@ -1,0 +1,83 @@
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { countMembers } from "@lobbycall/domain/tours/summary";
+import { type ReactElement, type ReactNode, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { useMe } from "../../hooks/useMe";
+import { colors, radii, sizes } from "../../theme";
+import { inCrewOrder } from "../../utils/crewOrder";
+import { useWhereabouts } from "../location/useWhereabouts";
+import { Column } from "../ui/Layout";
+import { useBottomClearance } from "../ui/Screen";
+import { SectionTitle } from "../ui/SectionTitle";
+import { MemberRow } from "./MemberRow";
+import { MemberSheet } from "./MemberSheet";
+
+type Props = {
+  copy: TourCopy;
+  /** These scroll with the members, of whom there may be 500. */
+  above?: ReactNode;
+  below?: ReactNode;
+};
+
+export function CrewList({ copy, above, below }: Props): ReactElement {
+  const { t } = useTranslation();
+  const myId = useMe().user.id;
+  const whereabouts = useWhereabouts(copy.tour.id);
+  const paddingBottom = useBottomClearance();
+  const members = useMemo(() => inCrewOrder(copy.members, myId), [copy.members, myId]);
+  const [managedId, setManagedId] = useState<string | null>(null);
+  const managed = members.find(({ userId }) => userId === managedId);
+  const count = countMembers(members);
+  const invited = members.length - count;
+  return (
+    <>
+      <FlatList
+        tabIndex={0}
+        data={members}
+        keyExtractor={({ userId }) => userId}
+        initialNumToRender={14}
+        windowSize={5}
+        contentContainerStyle={[styles.content, { paddingBottom }]}
+        ListHeaderComponent={
+          <Column gap={sizes.cardGap} style={styles.above}>
+            {above}
+            <SectionTitle
+              title={t("crew.members", { count })}
+              aside={whereabouts.summary ?? (invited > 0 ? t("crew.invitedCount", { invited }) : null)}
+            />
+          </Column>
+        }
+        renderItem={({ item, index }) => (
+          <View
+            style={[styles.row, index === 0 && styles.first, index === members.length - 1 && styles.last]}
+          >
+            <MemberRow copy={copy} member={item} where={whereabouts.of(item)} onManage={setManagedId} />
+          </View>
+        )}
+        ListFooterComponent={<Column gap={sizes.cardGap}>{below}</Column>}
+      />
+      {managed && <MemberSheet tour={copy.tour} member={managed} onClose={() => setManagedId(null)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: sizes.margin },
+  above: { marginBottom: sizes.cardGap },
+  row: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    borderBottomColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: {
+    marginBottom: sizes.cardGap,
+    borderBottomColor: colors.border,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+});

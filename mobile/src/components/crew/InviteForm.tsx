@@ -1,0 +1,75 @@
+import { invitableRoles } from "@lobbycall/domain/access/permissions";
+import { INVITE_LIFE_MS } from "@lobbycall/domain/crew/invites";
+import type { Tour } from "@lobbycall/domain/schemas/tour";
+import { DAY } from "@lobbycall/domain/time/dates";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useInviteForm } from "../../hooks/useInviteForm";
+import { EmailField } from "../account/EmailField";
+import { Button } from "../ui/Button";
+import { Note } from "../ui/Note";
+import { SectionTitle } from "../ui/SectionTitle";
+import { Segmented } from "../ui/Segmented";
+import { InviteCard } from "./InviteCard";
+import { RoleChoice } from "./RoleChoice";
+
+type Props = { tour: Tour };
+
+export function InviteForm({ tour }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { makeLink, send, ...form } = useInviteForm(tour.id);
+  const ways = [
+    { value: "link", label: t("crew.invite.byLink") },
+    { value: "email", label: t("crew.invite.byEmail") },
+  ] as const;
+  return (
+    <>
+      <SectionTitle title={t("crew.role")} aside={tour.name} />
+      <RoleChoice roles={invitableRoles(tour.role)} value={form.role} onChange={form.setRole} />
+      <SectionTitle title={t("crew.invite.how")} />
+      <Segmented label={t("crew.invite.how")} options={ways} value={form.way} onChange={form.setWay} />
+      {form.way === "link" ? (
+        <>
+          <Note text={t("crew.invite.linkHint", { days: INVITE_LIFE_MS / DAY })} />
+          <Note tone="danger" text={makeLink.error} />
+          {form.linkCode ? (
+            <InviteCard code={form.linkCode} tourName={tour.name} />
+          ) : (
+            <Button
+              kind="primary"
+              size="large"
+              icon="link"
+              label={t("crew.invite.makeLink")}
+              busy={makeLink.busy}
+              onPress={makeLink.run}
+            />
+          )}
+        </>
+      ) : (
+        <>
+          <EmailField
+            autoFocus
+            autoComplete="off"
+            submitBehavior="submit"
+            hint={t("crew.invite.emailHint")}
+            value={form.address}
+            onChangeText={form.setAddress}
+            task={send}
+          />
+          <Button
+            kind="primary"
+            size="large"
+            icon="mail"
+            label={t("crew.invite.send")}
+            busy={send.busy}
+            onPress={send.run}
+          />
+          {form.sentTo.map((email) => (
+            <Note key={email} tone="saved" text={t("crew.invite.sent", { email })} />
+          ))}
+        </>
+      )}
+    </>
+  );
+}

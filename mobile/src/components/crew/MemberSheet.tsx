@@ -1,0 +1,74 @@
+import { invitableRoles, mayNow } from "@lobbycall/domain/access/permissions";
+import type { InvitedRole, Member } from "@lobbycall/domain/schemas/member";
+import type { Tour } from "@lobbycall/domain/schemas/tour";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCrewChanges } from "../../hooks/useCrewChanges";
+import { useConfirm, useToast } from "../../hooks/useFeedback";
+import { useFormat } from "../../hooks/useFormat";
+import { useHandOver } from "../../hooks/useHandOver";
+import { useTask } from "../../hooks/useTask";
+import { Button } from "../ui/Button";
+import { Note } from "../ui/Note";
+import { Sheet } from "../ui/Sheet";
+import { RoleChoice } from "./RoleChoice";
+
+type Props = { tour: Tour; member: Member; onClose: () => void };
+
+/** What the owner can do about someone else. */
+export function MemberSheet({ tour, member, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const changes = useCrewChanges(tour.id);
+  const name = useFormat().person(member);
+  const isInvited = member.status === "invited";
+  const roles = invitableRoles(tour.role);
+
+  const handOver = useHandOver(tour.id, onClose);
+  const setRole = useTask((role: InvitedRole) => changes.setRole(member, role));
+  const inviteAgain = useTask(async () => {
+    const { role, email } = member;
+    if (role !== "owner") await changes.invite({ role, email });
+    toast(t("crew.invite.sent", { email }));
+  });
+  const remove = useTask(async () => {
+    const words = { title: t("crew.remove.question", { name }), text: t("crew.remove.text") };
+    if (await confirm({ ...words, confirm: t("crew.remove.action"), destructive: true }))
+      await changes.remove(member).then(onClose);
+  });
+
+  return (
+    <Sheet title={name} sub={isInvited ? t("crew.invited") : member.email} onClose={onClose}>
+      <RoleChoice roles={roles} value={member.role} onChange={setRole.run} busy={setRole.busy} />
+      <Note tone="danger" text={setRole.error ?? inviteAgain.error ?? remove.error ?? handOver.error} />
+      {isInvited && mayNow(tour, "invite") && (
+        <Button
+          kind="outline"
+          icon="mail-outline"
+          label={t("crew.invite.again")}
+          busy={inviteAgain.busy}
+          onPress={inviteAgain.run}
+        />
+      )}
+      {!isInvited && (
+        <Button
+          kind="outline"
+          icon="swap-horizontal"
+          label={t("crew.handOver.action")}
+          busy={handOver.busy}
+          onPress={() => handOver.run(member)}
+        />
+      )}
+      <Button
+        kind="outline"
+        color="danger"
+        icon="person-remove-outline"
+        label={t("crew.remove.action")}
+        busy={remove.busy}
+        onPress={remove.run}
+      />
+    </Sheet>
+  );
+}

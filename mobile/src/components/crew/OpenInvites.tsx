@@ -1,0 +1,92 @@
+import type { Invite } from "@lobbycall/domain/schemas/member";
+import type { Tour } from "@lobbycall/domain/schemas/tour";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useCrewChanges } from "../../hooks/useCrewChanges";
+import { useConfirm } from "../../hooks/useFeedback";
+import { useFormat } from "../../hooks/useFormat";
+import { useNow } from "../../hooks/useNow";
+import { useOpenInvites } from "../../hooks/useOpenInvites";
+import { useTask } from "../../hooks/useTask";
+import { errorText } from "../../utils/errorText";
+import { Button } from "../ui/Button";
+import { Disc } from "../ui/Disc";
+import { Group } from "../ui/Group";
+import { ListRow } from "../ui/ListRow";
+import { Note } from "../ui/Note";
+import { SectionTitle } from "../ui/SectionTitle";
+import { Sheet } from "../ui/Sheet";
+import { InviteCard } from "./InviteCard";
+
+export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { open, error, retry } = useOpenInvites(copy);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const chosen = open.find(({ id }) => id === chosenId);
+  const wordsOf = ({ email, role, expiresAt }: Invite) => ({
+    title: email ?? t("crew.invite.link"),
+    sub: t("crew.invite.until", { role: t(`common.roles.${role}`), date: format.moment(expiresAt, now) }),
+  });
+
+  if (open.length === 0 && !error) return null;
+  return (
+    <>
+      <SectionTitle title={t("crew.invite.open")} />
+      {open.length === 0 ? (
+        <Note text={errorText(t, error)}>
+          {error !== "offline" && (
+            <Button kind="outline" size="small" label={t("common.retry")} onPress={retry} />
+          )}
+        </Note>
+      ) : (
+        <Group>
+          {open.map((invite) => (
+            <ListRow
+              key={invite.id}
+              testID="open-invite"
+              leading={<Disc tone="neutral" icon={invite.email ? "mail" : "link"} />}
+              {...wordsOf(invite)}
+              onPress={() => setChosenId(invite.id)}
+            />
+          ))}
+        </Group>
+      )}
+      {chosen && (
+        <InviteSheet
+          tour={copy.tour}
+          invite={chosen}
+          {...wordsOf(chosen)}
+          onClose={() => setChosenId(null)}
+        />
+      )}
+    </>
+  );
+}
+
+type SheetProps = { tour: Tour; invite: Invite; title: string; sub: string; onClose: () => void };
+
+function InviteSheet({ tour, invite, ...sheet }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const changes = useCrewChanges(tour.id);
+  const { email, inviteCode } = invite;
+  const label = t("crew.invite.revoke");
+  const revoke = useTask(async () => {
+    const text = email ? t("crew.invite.revokeEmailText", { email }) : t("crew.invite.revokeLinkText");
+    const question = { title: t("crew.invite.revokeQuestion"), text, confirm: label, destructive: true };
+    if (await confirm(question)) await changes.revoke(invite);
+  });
+  return (
+    <Sheet
+      {...sheet}
+      footer={<Button kind="outline" color="danger" label={label} busy={revoke.busy} onPress={revoke.run} />}
+    >
+      <InviteCard code={inviteCode} tourName={tour.name} />
+      <Note tone="danger" text={revoke.error} />
+    </Sheet>
+  );
+}

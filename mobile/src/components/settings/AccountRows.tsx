@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { isWebPage } from "../../device/build";
+import { useActions } from "../../hooks/useActions";
+import { useConfirmSignOut } from "../../hooks/useConfirmSignOut";
+import { useServerUrl } from "../../hooks/useServerUrl";
+import { useTask } from "../../hooks/useTask";
+import { serverName } from "../../utils/serverAddress";
+import { Group } from "../ui/Group";
+import { ListRow } from "../ui/ListRow";
+
+export function AccountRows(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const actions = useActions();
+  const serverUrl = useServerUrl();
+  const confirmSignOut = useConfirmSignOut();
+  const signOut = useTask(async () => (await confirmSignOut()) && actions.signOut());
+  return (
+    <>
+      <Group>
+        {!isWebPage && (
+          <ListRow icon="server-outline" title={t("settings.server")} trailing={serverName(serverUrl)} />
+        )}
+        <ListRow icon="log-out-outline" title={t("settings.signOut")} mark={null} onPress={signOut.run} />
+      </Group>
+      <Group>
+        <ListRow
+          icon="trash-outline"
+          color="danger"
+          title={t("settings.deletion.action")}
+          mark={null}
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
+      </Group>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { profileInput } from "@lobbycall/domain/schemas/user";
+import { useState } from "react";
+
+import { useActions } from "./useActions";
+import { useFormat } from "./useFormat";
+import { useGoBack } from "./useGoBack";
+import { useLeaveGuard } from "./useLeaveGuard";
+import { useMe } from "./useMe";
+import { useTask } from "./useTask";
+
+export function useProfileForm() {
+  const { displayName } = useMe().user;
+  const { locale } = useFormat();
+  const { updateProfile } = useActions();
+  const goBack = useGoBack();
+  const [isOnboarding] = useState(displayName === null);
+  const [name, setName] = useState(displayName ?? "");
+  const release = useLeaveGuard(!isOnboarding && name !== displayName);
+
+  const save = useTask(async () => {
+    await updateProfile(parseOrRefuse(profileInput, { displayName: name, locale }));
+    release();
+    // After onboarding the navigator moves on by itself.
+    if (!isOnboarding) goBack();
+  });
+
+  return { isOnboarding, name, setName, save };
+}

@@ -1,0 +1,40 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { StackRoutes } from "../types/navigation";
+import { readServerAddress, serverName } from "../utils/serverAddress";
+import { useActions } from "./useActions";
+import { useAppState } from "./useAppState";
+import { useConfirmSignOut } from "./useConfirmSignOut";
+import { useGoBack } from "./useGoBack";
+import { useServerUrl } from "./useServerUrl";
+import { useTask } from "./useTask";
+
+export function useServerChoice(invite: StackRoutes["Server"]) {
+  const { t } = useTranslation();
+  const { chooseServer, setPreference } = useActions();
+  const goBack = useGoBack();
+  const confirmSignOut = useConfirmSignOut();
+  const signsOut = useAppState((state) => state.me !== null);
+  const current = useServerUrl();
+  const [typed, setText] = useState(serverName(current));
+  // What is shown for a link is the server that it really leads to, whatever else it holds.
+  const text = invite?.address ? serverName(readServerAddress(invite.address) ?? "") : typed;
+  const [isMalformed, setMalformed] = useState(false);
+
+  const choose = useTask(async (address: string) => {
+    if (signsOut && address !== current && !(await confirmSignOut())) return;
+    await chooseServer(address);
+    if (invite?.code || address !== current) setPreference("pendingInviteCode", invite?.code || null);
+    goBack();
+  });
+
+  function submit(): void {
+    const address = readServerAddress(text);
+    setMalformed(!address);
+    if (address) void choose.run(address);
+  }
+
+  const error = isMalformed ? t("account.server.malformed") : choose.error && t("account.server.notFound");
+  return { text, setText, submit, error, busy: choose.busy };
+}

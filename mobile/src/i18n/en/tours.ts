@@ -1,0 +1,18 @@
+export const tours = {
+  new: "New tour",
+  create: "Create a tour",
+  import: "Import itinerary",
+  join: "Join with code",
+  emptyTitle: "No tours yet",
+  emptyText: "Start with cities and dates, then add shows and journeys as they firm up.",
+  active: "Active",
+  archived: "Archived",
+  used: "{{used}} of {{limit}} free tours used",
+  joined: "Joined",
+  noDates: "No dates yet",
+  moreCities: "{{cities}} and {{more}} more",
+  startsIn_one: "Starts tomorrow",
+  startsIn_other: "Starts in {{count}} days",
+  onTheRoad: "On the road · day {{day}} of {{days}}",
+  over: "Ended",
+};

@@ -1,0 +1,61 @@
+import type { crew as english } from "../en/crew";
+import type { Korean } from "../korean";
+
+export const crew: Korean<typeof english> = {
+  members_other: "{{count}}명",
+  invitedCount: "{{invited}}명 초대 중",
+  you: "{{name}} (나)",
+  invited: "초대 중",
+  connectedEvents_other: "연결된 일정 {{count}}개",
+  role: "역할",
+  roleRights: {
+    member: "투어 전체 일정과 문서를 봐요",
+    editor: "일정을 짜고, 문서를 올리고, 초대해요",
+    promoter: "연결된 일정만 보고 수정해요",
+  },
+  inviteCode: "초대 코드",
+  invite: {
+    action: "초대",
+    title: "투어에 초대",
+    how: "초대 방법",
+    byLink: "링크",
+    byEmail: "이메일",
+    linkHint: "단체 대화방에 링크 하나만 올리면 돼요. {{days}}일 동안 링크가 있는 누구나 참여할 수 있어요.",
+    emailHint: "참여하기 전에도 일정과 티켓을 배정할 수 있어요.",
+    makeLink: "초대 링크 만들기",
+    send: "초대 보내기",
+    sent: "{{email}} 주소로 초대를 보냈어요",
+    again: "초대 다시 보내기",
+    link: "초대 링크",
+    copy: "링크 복사",
+    copied: "링크를 복사했어요",
+    share: "공유",
+    message: "로비콜에서 ‘{{tour}}’에 참여해 주세요: {{link}}\n초대 코드: {{code}}",
+    open: "보낸 초대",
+    until: "{{role}} · {{date}}까지",
+    revoke: "초대 철회",
+    revokeQuestion: "이 초대를 철회할까요?",
+    revokeLinkText: "링크와 코드를 더는 쓸 수 없어요. 이미 참여한 사람은 그대로 남아요.",
+    revokeEmailText: "코드를 더는 쓸 수 없고, {{email}} 님은 크루 목록에서 빠져요.",
+  },
+  remove: {
+    action: "투어에서 내보내기",
+    question: "{{name}} 님을 내보낼까요?",
+    text: "그분의 기기에서 일정과 파일이 지워져요. 다시 참여하려면 새 초대가 필요해요.",
+  },
+  leave: {
+    action: "투어 나가기",
+    question: "‘{{tour}}’에서 나갈까요?",
+    text: "내 기기에서 이 투어의 일정과 파일이 지워져요. 다시 참여하려면 새 초대가 필요해요.",
+    ownerHint: "멤버를 누르면 역할을 바꾸거나, 내보내거나, 투어를 넘길 수 있어요.",
+    aloneHint: "아직 혼자예요. 아티스트와 크루, 프로모터를 초대해 일정을 함께 보세요.",
+  },
+  handOver: {
+    action: "투어 소유권 넘기기",
+    short: "넘기기",
+    question: "{{name}} 님에게 투어를 넘길까요?",
+    text: "나는 편집자로 남아요. 되돌리는 건 새 소유자만 할 수 있어요.",
+    atLimit:
+      "{{name}} 님은 무료 플랜의 투어 {{limit}}개를 모두 쓰고 있어요. 투어 하나를 보관하거나 프리미엄을 구독하면 넘길 수 있어요.",
+  },
+};

@@ -1,0 +1,47 @@
+import type { settings as english } from "../en/settings";
+import type { Korean } from "../korean";
+
+export const settings: Korean<typeof english> = {
+  plan: "플랜",
+  freeUsage: "무료 · 투어 {{used}}/{{limit}}",
+  preferences: "환경 설정",
+  notifications: "알림",
+  onDevice: "오프라인과 도움말",
+  replayPractice: "연습 다시 하기",
+  account: "계정",
+  server: "서버",
+  signOut: "로그아웃",
+  signOutQuestion: "로그아웃할까요?",
+  signOutText: "이 기기에서 일정과 저장한 파일이 지워져요. 다시 로그인하려면 인터넷 연결이 필요해요.",
+  unsentWarning_other:
+    "아직 보내지 못한 수정이 {{count}}건 있어요. 로그아웃하면 지워져서 크루에게 전달되지 않아요.",
+  signOutAnyway: "그래도 로그아웃",
+  version: "로비콜 {{version}}",
+  deletion: {
+    action: "계정 삭제",
+    title: "계정을 삭제할까요?",
+    text: "프로필, 플랜, 가져온 파일, 공유한 위치가 지워지고 모든 투어에서 나가게 돼요. 다른 사람의 투어에 추가한 내용과 변경 기록 속 이름은 남아요.",
+    subscription: "구독은 자동으로 해지되지 않아요. 결제한 곳에서 따로 해지해 주세요.",
+    owned: "모두에게서 함께 삭제되는 투어",
+    ownedHint: "일정과 문서도 함께 지워져요. 계속 진행할 투어는 먼저 다른 멤버에게 넘겨 주세요.",
+    onlyYou: "나만 참여 중",
+    handOverTour: "{{tour}} 넘기기",
+    chooseHeir: "누구에게 넘길까요?",
+    question: "{{email}} 계정을 영구 삭제할까요?",
+    final: "삭제하면 되돌릴 수 없어요.",
+    finalWithTours_other: "투어 {{count}}개도 모두에게서 삭제돼요. 삭제하면 되돌릴 수 없어요.",
+    confirm: "영구 삭제",
+    done: "계정을 삭제했어요.",
+  },
+  credits: {
+    title: "출처와 라이선스",
+    text: "인터넷이 없어도 쓸 수 있도록 로비콜에 담은 글꼴과 데이터예요.",
+    typeface: "글꼴",
+    icons: "아이콘",
+    cities: "도시",
+    airports: "공항",
+    map: "지도 윤곽",
+    zones: "시간대",
+    publicDomain: "퍼블릭 도메인",
+  },
+};

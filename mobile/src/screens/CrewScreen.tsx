@@ -1,0 +1,65 @@
+import { mayNow } from "@lobbycall/domain/access/permissions";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CrewList } from "../components/crew/CrewList";
+import { LeaveTour } from "../components/crew/LeaveTour";
+import { OpenInvites } from "../components/crew/OpenInvites";
+import { CrewLocations } from "../components/location/CrewLocations";
+import { SyncBanner } from "../components/sync/SyncBanner";
+import { NoTour } from "../components/today/NoTour";
+import { TourSwitcher } from "../components/today/TourSwitcher";
+import { Button } from "../components/ui/Button";
+import { TabHeader } from "../components/ui/Header";
+import { Screen } from "../components/ui/Screen";
+import { useCurrentTour } from "../hooks/useCurrentTour";
+import { useTourCopy } from "../hooks/useTourCopy";
+import type { TabProps } from "../types/navigation";
+
+export function CrewScreen({ navigation }: TabProps<"Crew">): ReactElement {
+  const { t } = useTranslation();
+  const tour = useCurrentTour();
+  const copy = useTourCopy(tour?.id);
+
+  const header = (
+    <>
+      <TabHeader title={t("common.tabs.Crew")}>
+        {tour && mayNow(tour, "invite") && (
+          <Button
+            kind="primary"
+            size="small"
+            icon="person-add"
+            label={t("crew.invite.action")}
+            onPress={() => navigation.navigate("Invite", { tourId: tour.id })}
+          />
+        )}
+      </TabHeader>
+      <SyncBanner tourId={tour?.id} />
+    </>
+  );
+  if (!copy) {
+    return (
+      <Screen header={header}>
+        <TourSwitcher />
+        <NoTour />
+      </Screen>
+    );
+  }
+  const above = (
+    <>
+      <TourSwitcher />
+      <CrewLocations copy={copy} />
+    </>
+  );
+  const below = (
+    <>
+      <OpenInvites copy={copy} />
+      <LeaveTour copy={copy} />
+    </>
+  );
+  return (
+    <Screen fixed header={header}>
+      <CrewList key={copy.tour.id} copy={copy} above={above} below={below} />
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppleSignIn } from "../components/account/AppleSignIn";
+import { EmailSignIn } from "../components/account/EmailSignIn";
+import { WelcomeHeader } from "../components/account/WelcomeHeader";
+import { ExpiredSessionNote, PendingInviteNote } from "../components/account/WelcomeNotes";
+import { WelcomePitch } from "../components/account/WelcomePitch";
+import { Button } from "../components/ui/Button";
+import { Screen } from "../components/ui/Screen";
+import { apple } from "../device/apple";
+import { isWebPage } from "../device/build";
+import { useServerUrl } from "../hooks/useServerUrl";
+import type { ScreenProps } from "../types/navigation";
+import { serverName } from "../utils/serverAddress";
+
+export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElement {
+  const { t } = useTranslation();
+  const name = serverName(useServerUrl());
+  const chooseServer = () => navigation.navigate("Server");
+  return (
+    <Screen header={<WelcomeHeader />}>
+      <WelcomePitch />
+      <ExpiredSessionNote />
+      <PendingInviteNote />
+      {name ? (
+        <>
+          <EmailSignIn />
+          {apple && <AppleSignIn apple={apple} />}
+          {!isWebPage && (
+            <Button
+              kind="link"
+              size="small"
+              icon="server-outline"
+              label={t("account.welcome.server", { name })}
+              onPress={chooseServer}
+            />
+          )}
+        </>
+      ) : (
+        <Button
+          kind="primary"
+          size="large"
+          label={t("account.welcome.chooseServer")}
+          onPress={chooseServer}
+        />
+      )}
+    </Screen>
+  );
+}
