@@ -6,6 +6,7 @@ import { crewRoutes } from "../crew/routes";
 import { documentRoutes } from "../documents/routes";
 import { eventRoutes } from "../events/routes";
 import { flightRoutes } from "../flights/routes";
+import { importRoutes } from "../imports/routes";
 import { planRoutes } from "../plans/routes";
 import { legRoutes } from "../tours/legRoutes";
 import { readingRoutes } from "../tours/reading/routes";
@@ -27,4 +28,5 @@ export const FEATURES: Routes[] = [
   signInRoutes,
   accountRoutes,
   planRoutes,
+  importRoutes,
 ];

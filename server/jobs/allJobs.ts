@@ -3,7 +3,17 @@ import { urgentMailJob } from "../changes/urgentMailJob";
 import { inviteSweep } from "../crew/invites";
 import { locationSweep } from "../crew/locations";
 import { vacuumJob } from "../db/vacuum";
+import { importAnalysis, importUpkeep } from "../imports/analysis";
 import { fileSweep } from "../storage/files";
 import type { Job } from "./jobs";
 
-export const ALL_JOBS: Job[] = [vacuumJob, fileSweep, inviteSweep, locationSweep, urgentMailJob, signInSweep];
+export const ALL_JOBS: Job[] = [
+  vacuumJob,
+  fileSweep,
+  inviteSweep,
+  locationSweep,
+  urgentMailJob,
+  signInSweep,
+  importAnalysis,
+  importUpkeep,
+];
