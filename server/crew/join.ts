@@ -1,5 +1,6 @@
 import { and, eq } from "drizzle-orm";
 
+import { lockAccount } from "../accounts/accountLock";
 import { refund, spend } from "../accounts/allowances";
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
@@ -101,9 +102,10 @@ export async function acceptInvite(
   if (!invite) throw new Refusal("invalid_invite", { field: "inviteCode" });
   await refund(db, WRONG_CODES, caller.userId);
 
-  const isIn = await db.transaction((tx) =>
-    writeUnsigned(tx, invite.tourId, now(), (write) => join(write, caller, inviteCode)),
-  );
+  const isIn = await db.transaction(async (tx) => {
+    await lockAccount(tx, caller.userId);
+    return writeUnsigned(tx, invite.tourId, now(), (write) => join(write, caller, inviteCode));
+  });
   if (!isIn) throw new Refusal("invalid_invite", { field: "inviteCode" });
   return invite.tourId;
 }

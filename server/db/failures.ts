@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from "drizzle-orm";
-import { DatabaseError } from "pg";
+import type { DatabaseError } from "pg";
 
 /** The classes of SQLSTATE for a lost connection, a full disk, a shutdown and a failed read or write. */
 const OUTAGE = /^(08|53|57|58)/;
@@ -7,7 +7,9 @@ const OUTAGE = /^(08|53|57|58)/;
 /** Whether a query failed because the database is down, and not through a fault of its own. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof DrizzleQueryError)) return false;
-  return !(error.cause instanceof DatabaseError) || OUTAGE.test(error.cause.code ?? "");
+  // Only an error that the database itself sent has a severity.
+  const { severity, code = "" } = error.cause as Partial<DatabaseError>;
+  return severity === undefined || OUTAGE.test(code);
 }
 
 /** A failed query's error holds its values, which are people's data and must not reach a log. */

@@ -22,6 +22,8 @@ type SendOptions = { tx?: Db; delaySeconds?: number };
 
 export type Jobs = {
   send<Data extends object>(job: Job<Data>, data: Data, options?: SendOptions): Promise<void>;
+  /** Starts a job that was sent in a transaction now that it has committed, and not at the next poll. */
+  wake(job: Pick<Job, "name">): void;
   /** Makes this server run jobs and schedules until it stops. */
   work(ctx: Context): Promise<void>;
   stop(): Promise<void>;
@@ -55,6 +57,11 @@ export async function openJobs(database: Database, jobs: Job[], log: FastifyBase
     });
   const workers = new Map<string, string>();
 
+  function wake({ name }: Pick<Job, "name">): void {
+    const worker = workers.get(name);
+    if (worker) boss.notifyWorker(worker);
+  }
+
   return {
     async send(
       { name, retryLimit = 2, expireInSeconds = EXPIRE_IN_SECONDS },
@@ -63,9 +70,10 @@ export async function openJobs(database: Database, jobs: Job[], log: FastifyBase
     ) {
       const retries = { retryLimit, retryDelay: RETRY_DELAY_SECONDS, retryBackoff: true, expireInSeconds };
       await boss.send(name, data, { ...retries, startAfter: delaySeconds, db: through(tx.$client) });
-      const worker = workers.get(name);
-      if (worker) boss.notifyWorker(worker);
+      wake({ name });
     },
+
+    wake,
 
     async work(ctx) {
       for (const job of jobs) {

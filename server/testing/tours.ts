@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { type Client, ok } from "./client";
 import type { Person, TestServer } from "./testServer";
+import type { DocumentDetails, TourDocument } from "@lobbycall/domain/schemas/document";
 import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
@@ -12,6 +13,14 @@ export const anEdit = (set: object, extra: object = {}) => ({ editId: randomUUID
 
 export const SEOUL = { city: "Seoul", countryCode: "KR", startDate: "2027-03-04", endDate: "2027-03-06" };
 export const PICKUP = { type: "pickup", title: "Hotel to arena", startLocal: "2027-03-05T08:00" };
+
+export function aTicket(details: Partial<DocumentDetails> = {}): FormData {
+  const form = new FormData();
+  for (const field of Object.entries({ date: "2027-03-05", kind: "ticket", ...details }))
+    form.append(...field);
+  form.append("file", new Blob([`%PDF-1.4\n% ${randomUUID()}\n%%EOF\n`]), "ticket.pdf");
+  return form;
+}
 
 /** A tour with one leg in Seoul, entered through the API. */
 export async function planTour(server: TestServer, givenOwner?: Person) {
@@ -42,10 +51,14 @@ export async function planTour(server: TestServer, givenOwner?: Person) {
     return person;
   }
 
+  async function upload(details: Partial<DocumentDetails> = {}, by: Client = owner): Promise<TourDocument> {
+    return (await ok(by.post(`${path}/documents`, aTicket(details)))).document;
+  }
+
   const read = (person: Client = owner, since?: string): Promise<TourRead> =>
     ok(person.get(since ? `${path}?since=${since}` : path));
 
-  return { id: tour.id as string, path, legId, owner, addLeg, addEvent, edit, invite, join, read };
+  return { id: tour.id as string, path, legId, owner, addLeg, addEvent, edit, invite, join, upload, read };
 }
 
 /** Reaches a limit quickly: adds copies of one of a tour's rows, each with a new id. */

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 
+import { lockAccount } from "../accounts/accountLock";
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
 import { newMembership } from "../crew/store";
@@ -23,6 +24,7 @@ import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { Tour, TourEdit, TourFields, TourStatus } from "@lobbycall/domain/schemas/tour";
 
 export async function createTour(tx: Db, caller: Caller, fields: TourFields, now: number): Promise<Tour> {
+  await lockAccount(tx, caller.userId);
   await claimTourSlot(tx, caller.userId, now);
   const cursor = toIso(now);
   const tour: TourRow = {
