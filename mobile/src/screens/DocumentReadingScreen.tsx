@@ -1,0 +1,64 @@
+import { mayChangeDocument, mayNow } from "@lobbycall/domain/access/permissions";
+import { useQuery } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DocumentGone } from "../components/documents/DocumentGone";
+import { ExtractedFields } from "../components/documents/ExtractedFields";
+import { ReadingForm } from "../components/imports/ReadingForm";
+import { Button } from "../components/ui/Button";
+import { EmptyState, Loading } from "../components/ui/EmptyState";
+import { NavHeader } from "../components/ui/Header";
+import { Note } from "../components/ui/Note";
+import { Screen } from "../components/ui/Screen";
+import { useBackend } from "../hooks/useBackend";
+import { usePremiumCall, usePremiumScreen } from "../hooks/usePremium";
+import { useShelf } from "../hooks/useShelf";
+import type { ScreenProps } from "../types/navigation";
+import { errorText } from "../utils/errorText";
+
+export function DocumentReadingScreen({ route }: ScreenProps<"DocumentReading">): ReactElement | null {
+  const { tourId, documentId } = route.params;
+  const { t } = useTranslation();
+  const backend = useBackend();
+  const isAllowed = usePremiumScreen();
+  const withPremium = usePremiumCall();
+  const shelf = useShelf(tourId);
+  const document = shelf?.byId.get(documentId)?.document;
+  const {
+    data: reading,
+    error,
+    isPending,
+    refetch,
+  } = useQuery({
+    queryKey: ["reading", documentId],
+    queryFn: ({ signal }) => withPremium(backend.imports.readDocument(documentId, signal)),
+    enabled: isAllowed && document !== undefined,
+    staleTime: Infinity,
+    gcTime: 0,
+    refetchOnWindowFocus: false,
+  });
+
+  if (!isAllowed) return null;
+  if (!shelf || !document) return <DocumentGone />;
+  const { tour, userId } = shelf.itinerary;
+  const mayKeep = mayNow(tour, "upload") && mayChangeDocument({ userId, role: tour.role }, document);
+  if (reading && mayKeep) return <ReadingForm document={document} reading={reading} />;
+
+  return (
+    <Screen header={<NavHeader title={t("imports.document.title")} />}>
+      {isPending && (
+        <EmptyState picture="scan" title={t("imports.document.reading")} text={document.fileName}>
+          <Loading />
+        </EmptyState>
+      )}
+      {error && (
+        <EmptyState picture="document-text" title={t("imports.document.failed")} text={errorText(t, error)}>
+          <Button kind="primary" size="large" label={t("common.retry")} onPress={refetch} />
+        </EmptyState>
+      )}
+      {reading && <Note tone="primary" icon="sparkles" text={t("imports.document.readOnly")} />}
+      {reading && <ExtractedFields extracted={reading.fields} unconfirmed={reading.unconfirmedFields} />}
+    </Screen>
+  );
+}
