@@ -114,7 +114,7 @@ test("today on tour", async ({ people, shot, t, language }) => {
   await scene("delayed", "05T09:00+09:00", "17:30");
   await scene("in-the-air", "06T01:00+09:00", t("today.card.held", { time: "11:30" }));
   await scene("check-out", "08T09:00-08:00", t("today.card.also"));
-  await scene("no-time", "09T08:00-08:00", t("today.row.noTime"));
+  await scene("no-time", "09T08:00-08:00", t("today.card.noTimeYet"));
   await scene("tour-over", "12T09:00+09:00", t("today.card.over"));
 
   await scene("evening", "05T21:30-08:00", "01:30");

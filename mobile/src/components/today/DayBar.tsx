@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useFormat } from "../../hooks/useFormat";
 import type { TourDay } from "../../hooks/useTourDay";
-import { colors, sizes } from "../../theme";
+import { colors, sizes, TIGHT_SCALING } from "../../theme";
 import { DateSheet } from "../calendar/DateSheet";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Layout";
@@ -32,7 +32,9 @@ export function DayBar({ isPinned, ...tourDay }: Props): ReactElement {
             onPress={openCalendar}
             style={styles.date}
           >
-            <Text font="h3">{format.day(day.date)}</Text>
+            <Text font="h3" maxFontSizeMultiplier={TIGHT_SCALING}>
+              {format.day(day.date)}
+            </Text>
             <Icon name="chevron-down" size={16} />
           </Touchable>
           <ScopeSwitch {...tourDay} />

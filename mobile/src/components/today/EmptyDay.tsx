@@ -45,7 +45,7 @@ export function EmptyDay({ itinerary, day: { date, hasOthers }, today, showDate 
         )}
         {nearest && (
           <Button
-            icon="arrow-forward"
+            icon={next ? "arrow-forward" : "arrow-back"}
             label={t("today.empty.goTo", { day: format.day(nearest) })}
             onPress={() => showDate(nearest)}
           />

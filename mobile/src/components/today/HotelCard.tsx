@@ -28,11 +28,8 @@ export function HotelCard({ itinerary, day: { date } }: TourDay): ReactElement |
   const { name, address } = placeOf(stay, "start");
   return (
     <>
-      <SectionTitle
-        title={t(isCheckOutDay ? "today.hotel.leaving" : "today.hotel.tonight")}
-        aside={stay.endLocal && t("today.hotel.checkOut", { time: momentText(format, stay.endLocal, date) })}
-      />
-      <Card testID="day-hotel" gap={10}>
+      <SectionTitle title={t(isCheckOutDay ? "today.hotel.leaving" : "today.hotel.tonight")} />
+      <Card testID="day-hotel" gap={6}>
         <Touchable onPress={() => openEvent(stay)}>
           <Row gap={12}>
             <Disc {...EVENT_LOOKS.hotel_checkin} tile size={44} />
@@ -42,8 +39,17 @@ export function HotelCard({ itinerary, day: { date } }: TourDay): ReactElement |
             </Column>
           </Row>
         </Touchable>
+        <Row wrap spread gap={4}>
+          <Detail
+            event={stay}
+            fields={["endLocal"]}
+            text={
+              stay.endLocal && t("today.hotel.checkOut", { time: momentText(format, stay.endLocal, date) })
+            }
+          />
+          <TicketChips event={stay} />
+        </Row>
         <AddressActions event={stay} end="start" variant="row" />
-        <TicketChips event={stay} />
       </Card>
     </>
   );

@@ -18,35 +18,30 @@ type Props = { event: TourEvent; startLocal: string; endLocal: string; color: Co
 export function JourneyEnds({ event, startLocal, endLocal, color }: Props): ReactElement {
   const format = useFormat();
   const length = toInstant(endLocal, endZone(event)) - toInstant(startLocal, event.timezone);
+  const start = zoneText(startLocal, event.timezone);
+  const end = zoneText(endLocal, endZone(event), dateOf(startLocal));
   return (
-    <View style={styles.inset}>
-      <Row wrap spread gap={0} style={styles.times}>
+    <Row wrap gap={4} style={styles.inset}>
+      <View>
         <Text font="h3" color={color}>
           {timeOf(startLocal)}
         </Text>
-        <Row gap={4} style={styles.path}>
-          <View style={styles.line} />
-          <Text font="tag" color="primary">
-            {format.duration(length)}
-          </Text>
-          <View style={styles.line} />
-        </Row>
+        <Text font="caption">{joined([airportCodeIn(event.locationName), start])}</Text>
+      </View>
+      <Row gap={3} style={styles.path}>
+        <View style={styles.line} />
+        <Text font="tag" color="primary" align="center">
+          {format.duration(length).replace(/ (?=\d)/g, "\n")}
+        </Text>
+        <View style={styles.line} />
+      </Row>
+      <View style={styles.arrival}>
         <Text font="h3" color={color}>
           {timeOf(endLocal)}
         </Text>
-      </Row>
-      <Row spread align="top">
-        <Text font="caption">
-          {joined([airportCodeIn(event.locationName), zoneText(startLocal, event.timezone)])}
-        </Text>
-        <Text font="caption" align="right">
-          {joined([
-            airportCodeIn(event.destinationName),
-            zoneText(endLocal, endZone(event), dateOf(startLocal)),
-          ])}
-        </Text>
-      </Row>
-    </View>
+        <Text font="caption">{joined([airportCodeIn(event.destinationName), end])}</Text>
+      </View>
+    </Row>
   );
 }
 
@@ -58,7 +53,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.tile,
     backgroundColor: colors.tint,
   },
-  times: { columnGap: 4 },
+  arrival: { alignItems: "flex-end", marginLeft: "auto" },
   path: { flexGrow: 1 },
   line: { flexGrow: 1, height: 2, borderRadius: 1, backgroundColor: colors.path },
 });

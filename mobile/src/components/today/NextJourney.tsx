@@ -9,7 +9,7 @@ import { StyleSheet, View } from "react-native";
 
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenEvent } from "../../hooks/useOpenEvent";
-import { colors, radii } from "../../theme";
+import { colors, radii, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { carrierText, countdownText, joined, momentText, zoneText } from "../../utils/eventText";
 import { ChangeTags } from "../changes/ChangeTags";
@@ -34,13 +34,13 @@ export function NextJourney({ journey, today, now }: Props): ReactElement {
   const date = dateOf(event.startLocal ?? event.date);
   const title = joined([event.title, carrierText(event)]);
   return (
-    <Column gap={10} style={styles.journey}>
+    <Column style={styles.journey}>
       <Touchable onPress={() => openEvent(event)}>
         <Row wrap gap={4} style={styles.head}>
           <Row style={styles.label}>
             <Disc {...EVENT_LOOKS[event.type]} size={28} />
-            <Text font="sub">
-              <Text font="strong" color="primary">
+            <Text font="sub" maxFontSizeMultiplier={TIGHT_SCALING}>
+              <Text font="strong" color="primary" maxFontSizeMultiplier={TIGHT_SCALING}>
                 {t("today.card.title")}
               </Text>
               {` · ${t(`common.types.${event.type}`)}`}
@@ -62,11 +62,15 @@ export function NextJourney({ journey, today, now }: Props): ReactElement {
         <Departure {...journey} />
         <Detail event={event} fields={["locationName"]} text={name ?? title} font="h3" />
         <Detail event={event} fields={["address"]} text={address} font="body" />
-        <Detail event={event} fields={["title", "carrier", "flightNumber"]} text={name && title} />
         <Detail event={event} fields={["date", "timezone", "destinationName", "destinationAddress"]} />
       </Touchable>
+      <Row wrap gap={4} style={styles.title}>
+        <View style={styles.label}>
+          <Detail event={event} fields={["title", "carrier", "flightNumber"]} text={name && title} />
+        </View>
+        <TicketChips event={event} />
+      </Row>
       <AddressActions event={event} end="start" variant="card" />
-      <TicketChips event={event} />
     </Column>
   );
 }
@@ -86,7 +90,7 @@ function Departure({ event, start }: Journey): ReactElement {
           </Text>
         </Row>
       ) : (
-        <Text font="big">{t("today.row.noTime")}</Text>
+        <Text font="big">{t("today.card.noTimeYet")}</Text>
       )}
       <Row wrap gap={4} style={styles.tags}>
         {event.unconfirmedFields.includes("startLocal") && <UnconfirmedTag large />}
@@ -117,6 +121,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.ink,
   },
   date: { marginTop: 5 },
+  title: { marginBottom: 8 },
   departure: { columnGap: 8 },
   tags: { paddingVertical: 3 },
 });

@@ -52,7 +52,7 @@ export const NextJourneyCard = memo(function NextJourneyCard({
           <ComingLine
             label={t("today.card.first")}
             event={callTime.event}
-            dateInView={cardDate}
+            dateInView={today}
             zoneInView={next?.event.timezone}
           />
         )}

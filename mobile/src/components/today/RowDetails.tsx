@@ -4,6 +4,7 @@ import { type Flag, isJourney } from "@lobbycall/domain/schemas/event";
 import { timeOf } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useFormat } from "../../hooks/useFormat";
 import type { Color } from "../../theme";
@@ -19,6 +20,7 @@ import {
 } from "../../utils/eventText";
 import { ChangeTags } from "../changes/ChangeTags";
 import { TicketSavedTag } from "../documents/TicketSavedTag";
+import { isDoubted } from "../event/Doubted";
 import { FlightStatusTag } from "../event/FlightStatusTag";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
@@ -37,31 +39,37 @@ export function RowDetails({ itinerary, row, color }: Props): ReactElement {
   const { event } = row;
   const { startLocal, endLocal, date, type } = event;
   const ends = isJourney(type) && startLocal && endLocal ? { startLocal, endLocal } : null;
+  const hasFinish = endLocal !== null && !isJourney(type) && !isStay(event);
   const until =
-    !isJourney(type) &&
-    !isStay(event) &&
-    endLocal &&
-    joined([timeOf(endLocal), dayMark(endLocal, date)], " ");
+    hasFinish && t("today.row.until", { time: joined([timeOf(endLocal), dayMark(endLocal, date)], " ") });
   // The inset has both airports' codes, and their full names would take four lines.
   const [origin, destination] =
     ends && airportsText(event) ? [] : [originText(event), destinationText(event)];
+  const isPlaceDoubted = isDoubted(event, ["locationName", "address"]);
+  const place = joined([origin, !isPlaceDoubted && until]);
+  const carrier = carrierText(event);
   const travellers = travellersText({ t, format }, itinerary, event);
   return (
     <Column gap={2}>
-      <Detail event={event} fields={["title"]} text={rowTitle(t, row)} font="h4" color={color}>
+      <Detail event={event} fields={["title"]} text={rowTitle(t, row)} font="h4" color={color} />
+      <Detail event={event} fields={startLocal ? ["startLocal", ...OTHER_FIELDS] : OTHER_FIELDS} />
+      <Row wrap gap={2} style={styles.facts}>
+        <Detail
+          event={event}
+          fields={["carrier", "flightNumber"]}
+          text={carrier && place ? `${carrier} ·` : carrier}
+        />
+        <Detail event={event} fields={["locationName", "address"]} text={place} />
+        <Detail
+          event={event}
+          fields={["destinationName", "destinationAddress"]}
+          text={destination && `→ ${destination}`}
+        />
+        {!!until && isPlaceDoubted && <Text font="sub">{until}</Text>}
         <FlightStatusTag event={event} />
         <ChangeTags event={event} variant="row" />
         <TicketSavedTag event={event} />
-      </Detail>
-      <Detail event={event} fields={startLocal ? ["startLocal", ...OTHER_FIELDS] : OTHER_FIELDS} />
-      <Detail event={event} fields={["carrier", "flightNumber"]} text={carrierText(event)} />
-      <Detail event={event} fields={["locationName", "address"]} text={origin} />
-      <Detail
-        event={event}
-        fields={["destinationName", "destinationAddress"]}
-        text={destination && `→ ${destination}`}
-      />
-      {!!until && <Text font="sub">{t("today.row.until", { time: until })}</Text>}
+      </Row>
       {travellers !== "" && (
         <Row gap={4}>
           <Icon name="people" size={14} color="muted" />
@@ -72,3 +80,5 @@ export function RowDetails({ itinerary, row, color }: Props): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ facts: { columnGap: 6 } });

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useOpenEvent } from "../../hooks/useOpenEvent";
-import { colors } from "../../theme";
+import { colors, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { Disc } from "../ui/Disc";
 import { Text } from "../ui/Text";
@@ -41,10 +41,12 @@ export function TimelineRow({
       style={[styles.row, state === "next" && styles.next]}
     >
       <View style={styles.when}>
-        <Text font="h3" color={color} style={styles.time}>
+        <Text font="h3" maxFontSizeMultiplier={TIGHT_SCALING} color={color} style={styles.time}>
           {time}
         </Text>
-        <Text font="caption">{caption}</Text>
+        <Text font="caption" maxFontSizeMultiplier={TIGHT_SCALING}>
+          {caption}
+        </Text>
       </View>
       <View style={styles.track}>
         <View style={[styles.above, railAbove && styles.rail]} />

@@ -9,7 +9,7 @@ import { useAppState } from "../../hooks/useAppState";
 import { useCurrentTour } from "../../hooks/useCurrentTour";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
-import { sizes } from "../../theme";
+import { sizes, TIGHT_SCALING } from "../../theme";
 import { ChoiceRow } from "../ui/ChoiceRow";
 import { Group } from "../ui/Group";
 import { Icon } from "../ui/Icon";
@@ -47,13 +47,18 @@ export function TourSwitcher({ large, sub, onSwitch }: Props): ReactElement | nu
         style={styles.switcher}
       >
         <Row gap={4}>
-          <Text font={large ? "h2" : "label"} color={large ? "ink" : "body"} numberOfLines={1}>
+          <Text
+            font={large ? "h2" : "label"}
+            color={large ? "ink" : "body"}
+            numberOfLines={1}
+            maxFontSizeMultiplier={TIGHT_SCALING}
+          >
             {tour.name}
           </Text>
           <Icon name="chevron-down" size={large ? 18 : 15} />
         </Row>
         {!!sub && (
-          <Text font="sub" numberOfLines={1}>
+          <Text font="sub" numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALING}>
             {sub}
           </Text>
         )}

@@ -24,6 +24,7 @@ export const today = {
     elsewhere: "Earlier in {{tour}}:",
     arrives: "arrives {{time}}",
     noTime: "time unconfirmed",
+    noTimeYet: "No time yet",
     held: "About {{time}}, as your flight is late",
     none: "No journey ahead",
     noneText: "Your next pickup, flight or drive will show here.",

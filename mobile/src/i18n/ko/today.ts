@@ -27,6 +27,7 @@ export const today: Korean<typeof english> = {
     elsewhere: "{{tour}}에서 먼저",
     arrives: "{{time}} 도착",
     noTime: "시간 미확정",
+    noTimeYet: "시간 미정",
     held: "항공편 지연으로 {{time}}쯤 예상",
     none: "예정된 이동이 없어요",
     noneText: "픽업, 항공편, 육로 이동이 잡히면 여기에 보여요.",
