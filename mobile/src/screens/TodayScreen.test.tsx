@@ -1,0 +1,82 @@
+import { aCopy, anEvent } from "@lobbycall/domain/testing/records";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { act, screen, userEvent } from "@testing-library/react-native";
+import { AppState, Share } from "react-native";
+import { GestureDetector } from "react-native-gesture-handler";
+import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
+
+import { renderScreens } from "../../testing/renderScreens";
+import { TodayScreen } from "./TodayScreen";
+
+jest.useFakeTimers();
+
+const { Navigator, Screen } = createNativeStackNavigator();
+const events = [
+  anEvent({ startLocal: "2027-03-05T07:30", address: "112 Yanghwa-ro" }),
+  anEvent({ type: "show", title: "Night Ferry live", startLocal: "2027-03-06T20:00" }),
+];
+
+async function openToday(params?, locale = "en") {
+  jest.clearAllMocks();
+  jest.setSystemTime(Date.parse("2027-03-05T06:48+09:00"));
+  const navigator = (
+    <Navigator>
+      <Screen name="Today" component={TodayScreen} initialParams={params} />
+    </Navigator>
+  );
+  renderScreens(navigator, { copies: [aCopy({ events })], now: () => Date.now(), preferences: { locale } });
+  return screen.findByTestId("next-journey");
+}
+
+const chosenDay = () => screen.getByRole("button", { name: /open calendar/ });
+
+function swipeSchedule(translationX) {
+  const { gesture } = screen.UNSAFE_getAllByType(GestureDetector).at(-1).props;
+  return act(async () => fireGestureHandler(gesture, [{ translationX: 0 }, { translationX }]));
+}
+
+it("counts down by itself", async () => {
+  const card = await openToday();
+  expect(card).toHaveTextContent(/in 42 min.*07:30.*KST/);
+  await act(async () => jest.advanceTimersByTime(2 * 60_000));
+  expect(card).toHaveTextContent(/in 40 min/);
+});
+
+it("speaks Korean", async () => {
+  expect(await openToday(undefined, "ko")).toHaveTextContent(/다음 이동 · 픽업.*42분 후/);
+  expect(screen.getByText("오늘 3월 5일 (금)")).toBeVisible();
+});
+
+it("turns the day on a swipe, and not on a slip of the thumb", async () => {
+  await openToday();
+  await swipeSchedule(-25);
+  expect(chosenDay()).toHaveTextContent(/Today, Fri 5 Mar/);
+  await swipeSchedule(-150);
+  expect(screen.getByTestId("day-row")).toHaveTextContent(/20:00.*Night Ferry live.*Unconfirmed/);
+});
+
+it("is on today again after days in the background, though it was left on another day", async () => {
+  await openToday({ date: "2027-03-06" });
+  const become = (state) =>
+    act(async () => AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)));
+  await become("background");
+  jest.setSystemTime(Date.parse("2027-03-07T09:00+09:00"));
+  await become("active");
+  expect(chosenDay()).toHaveTextContent(/Today, Sun 7 Mar/);
+  expect(screen.getByText("Nothing scheduled today")).toBeVisible();
+});
+
+it("shows today when a link names no real date", async () => {
+  await openToday({ date: "2027-02-30" });
+  expect(chosenDay()).toHaveTextContent(/Today, Fri 5 Mar/);
+});
+
+it("hands the day to the system's share sheet", async () => {
+  await openToday();
+  const share = jest.spyOn(Share, "share").mockResolvedValue({ action: Share.dismissedAction });
+  await userEvent.press(screen.getByRole("button", { name: "Share this day" }));
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringContaining("07:30 KST · Van to the airport\n112 Yanghwa-ro"),
+  });
+  expect(screen.queryByText(/Copied|Couldn’t/)).toBeNull();
+});
