@@ -31,7 +31,7 @@ const variables = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, "must be an address such as postgres://user@db.example.com/lobbycall")
     .optional(),
-  SMTP_URL: url(/^smtps?$/, "smtps://user:password@mail.example.com, since people sign in by mail"),
+  SMTP_URL: url(/^smtps?$/, "smtps://USER:PASSWORD@mail.example.com, since people sign in by mail"),
   MAIL_FROM: z
     .string()
     .regex(
@@ -83,13 +83,24 @@ const GROUPS: (keyof Variables)[][] = [
 
 export const SETTING_NAMES = variables.keyof().options;
 
-export type Settings = ReturnType<typeof toSettings>;
+export type Settings = ReturnType<typeof readSettings>;
+export type DataSettings = Pick<Settings, "dataDir" | "databaseUrl" | "s3" | "logLevel">;
 export type Environment = Record<string, string | undefined>;
 
-/** Reads the server's settings. The error names each wrong one, and never repeats a value: it may be a secret. */
-export function readSettings(env: Environment): Settings {
+export function readSettings(env: Environment) {
+  const parsed = parse(variables, env);
+  return { ...toSettings(parsed), smtpUrl: parsed.SMTP_URL };
+}
+
+/** For the commands that send no mail. */
+export function readDataSettings(env: Environment): DataSettings {
+  return toSettings(parse(variables.omit({ SMTP_URL: true }), env));
+}
+
+/** The error names each wrong setting, and never repeats a value: it may be a secret. */
+function parse<Parsed>(schema: z.ZodType<Parsed>, env: Environment): Parsed {
   const given = Object.fromEntries(SETTING_NAMES.map((name) => [name, env[name]?.trim() || undefined]));
-  const parsed = variables.safeParse(given);
+  const parsed = schema.safeParse(given);
   const problems = [
     ...(parsed.error?.issues ?? []).map((issue) => `${String(issue.path[0])} ${issue.message}.`),
     ...GROUPS.flatMap((group) => {
@@ -100,10 +111,10 @@ export function readSettings(env: Environment): Settings {
     }),
   ];
   if (!parsed.success || problems.length > 0) throw new OperatorError([...new Set(problems)].join("\n"));
-  return toSettings(parsed.data);
+  return parsed.data;
 }
 
-function toSettings(env: Variables) {
+function toSettings(env: Omit<Variables, "SMTP_URL">) {
   const publicUrl = env.PUBLIC_URL ?? new URL(`http://${hostInUrl(env.HOST)}:${env.PORT}`);
   return {
     port: env.PORT,
@@ -112,7 +123,6 @@ function toSettings(env: Variables) {
     publicUrl: publicUrl.origin,
     dataDir: path.resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL ?? null,
-    smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? `Lobbycall <lobbycall@${env.PUBLIC_URL?.hostname ?? "localhost"}>`,
     adminToken: env.ADMIN_TOKEN ?? null,
     trustedProxies: env.TRUSTED_PROXIES,

@@ -23,6 +23,8 @@ export function runExpo(args, options) {
     ...options,
     env: {
       ...options?.env,
+      // Expo sets this itself for each command, unless it inherits a test runner's.
+      NODE_ENV: undefined,
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} ${preload}`,
