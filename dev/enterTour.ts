@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 import type { Account } from "./api";
 import type { DocumentDetails, TourDocument } from "@lobbycall/domain/schemas/document";
 import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
+import type { ImportJob } from "@lobbycall/domain/schemas/import";
 import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
 import type { Tour, TourFields } from "@lobbycall/domain/schemas/tour";
@@ -13,7 +15,7 @@ export type Upload = DocumentDetails & { fileName: string; bytes: Uint8Array };
 const edit = (set: object) => ({ editId: randomUUID(), set });
 
 /** The multipart body of an upload: its fields, then the file. */
-export function formOf({ fileName, bytes, ...fields }: Pick<Upload, "fileName" | "bytes">): FormData {
+function formOf({ fileName, bytes, ...fields }: Pick<Upload, "fileName" | "bytes">): FormData {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) if (value) form.append(name, String(value));
   form.append("file", new Blob([new Uint8Array(bytes)]), fileName);
@@ -49,4 +51,18 @@ export async function enterTour(owner: Account, fields: Partial<TourFields> = {}
     upload: async (upload: Upload, by = owner) =>
       (await by.api.post<{ document: TourDocument }>(`${path}/documents`, formOf(upload))).document,
   };
+}
+
+/** Uploads an itinerary, and answers with its job once that is in review or has failed. */
+export async function importFile(
+  { api }: Account,
+  file: Pick<Upload, "fileName" | "bytes">,
+): Promise<ImportJob> {
+  const signal = AbortSignal.timeout(180_000);
+  let { job } = await api.post<{ job: ImportJob }>("/imports", formOf(file));
+  while (job.status === "uploading" || job.status === "analyzing") {
+    await sleep(100, null, { signal });
+    ({ job } = await api.get<{ job: ImportJob }>(`/imports/${job.id}`));
+  }
+  return job;
 }

@@ -1,12 +1,20 @@
 import { randomUUID } from "node:crypto";
+import { rename } from "node:fs/promises";
+import path from "node:path";
 
 import { inRoot, ROOT } from "../scripts/lib/paths.js";
 import { type Environment, SETTING_NAMES } from "../server/settings";
+import { createTestDatabase } from "../server/testing/databases";
 import { createApi, type Person, signUp } from "./api";
 import { startInbox } from "./inbox";
 import { freePort, scratchFolder, startProgram } from "./processes";
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
+
+export const SERVE_FROM_SOURCE = [process.execPath, "--import", "tsx", inRoot("dev/serve.ts")];
+
+/** A setting left in the shell must not point a test's server at someone's real data. */
+export const NO_SETTINGS = Object.fromEntries(SETTING_NAMES.map((name) => [name, undefined]));
 
 type Options = {
   settings?: Environment;
@@ -17,16 +25,21 @@ type Options = {
   cwd?: string;
 };
 
-/** The real server in a process of its own: a free loopback port, an empty data folder and an inbox for its mail. */
+async function preparedDataFolder(): Promise<string> {
+  const folder = path.join(scratchFolder(), "data");
+  await rename((await createTestDatabase(null)).dataDir, folder);
+  return folder;
+}
+
+/** The real server in a process of its own: a free loopback port, an empty database and an inbox for its mail. */
 export async function startServerProcess({ settings, webFolder = "", command, cwd = ROOT }: Options = {}) {
   const inbox = await startInbox();
   const env = {
     ...process.env,
-    // A setting left in the shell must not point this server at someone's real data.
-    ...Object.fromEntries(SETTING_NAMES.map((name) => [name, undefined])),
+    ...NO_SETTINGS,
     AWS_EC2_METADATA_DISABLED: "true",
     PORT: String(await freePort()),
-    DATA_DIR: scratchFolder(),
+    DATA_DIR: settings?.DATA_DIR ?? (await preparedDataFolder()),
     SMTP_URL: inbox.url,
     ADMIN_TOKEN: randomUUID(),
     LOG_LEVEL: "warn",
@@ -34,7 +47,7 @@ export async function startServerProcess({ settings, webFolder = "", command, cw
   };
   const url = `http://127.0.0.1:${env.PORT}`;
   const program = await startProgram(
-    command ?? [process.execPath, "--import", "tsx", inRoot("dev/serve.ts"), webFolder],
+    command ?? [...SERVE_FROM_SOURCE, webFolder],
     () =>
       createApi(url)
         .get("/health")
@@ -42,14 +55,24 @@ export async function startServerProcess({ settings, webFolder = "", command, cw
     { env, cwd },
   ).catch((error) => inbox.close().then(() => Promise.reject(error)));
 
+  const admin = createApi(url, env.ADMIN_TOKEN);
+
   return {
     ...program,
     url,
     inbox,
+    admin,
     dataDir: env.DATA_DIR,
-    admin: createApi(url, env.ADMIN_TOKEN),
-    signUp: (name: string, person: Partial<Person> = {}) =>
-      signUp(url, inbox, { name, email: `crew-${randomUUID().slice(0, 8)}@example.com`, ...person }),
+    async signUp(name: string, { premium, ...person }: Partial<Person> & { premium?: boolean } = {}) {
+      const account = await signUp(url, inbox, {
+        name,
+        email: `crew-${randomUUID().slice(0, 8)}@example.com`,
+        ...person,
+      });
+      if (premium)
+        await admin.put("/admin/entitlements", { email: account.email, plan: "premium", period: "yearly" });
+      return account;
+    },
     close: () => program.stop().then(inbox.close),
   };
 }

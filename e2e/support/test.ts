@@ -6,9 +6,8 @@ import {
   type Page,
 } from "@playwright/test";
 
-import type { Account, Person } from "../../dev/api";
+import type { Account } from "../../dev/api";
 import { type ServerProcess, startServerProcess } from "../../dev/serverProcess";
-import { createTestDatabase } from "../../server/testing/databases";
 import { enterMailedCode } from "./app";
 import { watchForProblems } from "./guards";
 import { collectUsersWords, type Translate, translator } from "./language";
@@ -23,7 +22,7 @@ type PhoneOptions = BrowserContextOptions & {
 
 export type People = {
   /** An account that has finished onboarding, made through the API. */
-  create(name: string, options?: Partial<Person> & { premium?: boolean }): Promise<Account>;
+  create: ServerProcess["signUp"];
   /** A new browser with nobody signed in. */
   visit(options?: PhoneOptions): Promise<Page>;
   /** A new browser in which this person has signed in with a mailed code. */
@@ -45,13 +44,9 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     // Playwright reads a fixture's needs from this pattern, and this one has none.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      const database = await createTestDatabase(null);
-      const server = await startServerProcess({
-        webFolder: process.env.E2E_WEB_FOLDER,
-        settings: { DATA_DIR: database.dataDir },
-      });
+      const server = await startServerProcess({ webFolder: process.env.E2E_WEB_FOLDER });
       await provide(server);
-      await server.close().then(database.remove);
+      await server.close();
     },
     { scope: "worker", timeout: 120_000 },
   ],
@@ -94,16 +89,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
 
     await provide({
       visit,
-      async create(name, { premium, ...person } = {}) {
-        const account = await server.signUp(name, { locale: usualLanguage, ...person });
-        if (premium)
-          await server.admin.put("/admin/entitlements", {
-            email: account.email,
-            plan: "premium",
-            period: "yearly",
-          });
-        return account;
-      },
+      create: (name, person) => server.signUp(name, { locale: usualLanguage, ...person }),
       async signIn(account, { path, ...options } = {}) {
         const page = await visit({ language: account.locale, ...options });
         await enterMailedCode(page, server.inbox, account.email);

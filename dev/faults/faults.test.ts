@@ -1,0 +1,11 @@
+import { test } from "vitest";
+
+import { findProgram } from "../../scripts/lib/programs.js";
+import { PORTABLE_FAULTS } from "./allFaults";
+
+// Each fault asserts for itself, since `npm run faults` runs it too, at full size.
+for (const { name, needs, run } of PORTABLE_FAULTS) {
+  test.skipIf(!needs.every(findProgram))(`the server survives ${name}`, { timeout: 240_000 }, () =>
+    run({ quick: true }),
+  );
+}

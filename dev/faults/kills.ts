@@ -1,0 +1,55 @@
+import assert from "node:assert/strict";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import type { Environment } from "../../server/settings";
+import { startPostgres } from "../postgres";
+import { startServerProcess } from "../serverProcess";
+import { assertNoneLost, checkFiles, type Fault, smallTour, unlessDown } from "./fault";
+
+type Saved = { id: string };
+
+async function killWhileWriting(quick: boolean, settings?: Environment): Promise<string> {
+  const kills = quick ? 2 : 20;
+  const server = await startServerProcess({ settings });
+  const events: Saved[] = [];
+  const documents: Saved[] = [];
+  const tour = await smallTour(await server.signUp("Mina"));
+
+  for (let round = 0; round < kills; round++) {
+    let killed: Promise<unknown> | undefined;
+    async function writeUntilDown(write: () => Promise<Saved>, acknowledged: Saved[]): Promise<void> {
+      for (let saved: Saved | null; (saved = await unlessDown(write()));) {
+        acknowledged.push(saved);
+        // Each round strikes at another moment after its first upload.
+        if (acknowledged === documents) killed ??= sleep(40 + 23 * round).then(() => server.stop("SIGKILL"));
+      }
+    }
+    await Promise.all(
+      [1, 2].flatMap(() => [writeUntilDown(tour.saveOne, events), writeUntilDown(tour.uploadOne, documents)]),
+    );
+    assert.ok(killed, "No upload succeeded.");
+    await killed;
+    await server.start();
+  }
+
+  const copy = await tour.read();
+  assertNoneLost([...events, ...documents], [...copy.events, ...copy.documents]);
+  await checkFiles(server, tour);
+  await server.close();
+  return `${kills} kills: all ${events.length} acknowledged saves and ${documents.length} uploads are there, each with its file`;
+}
+
+export const killEmbedded: Fault = {
+  name: "kill-embedded",
+  needs: [],
+  run: ({ quick }) => killWhileWriting(quick),
+};
+
+export const killOnPostgres: Fault = {
+  name: "kill-postgres",
+  needs: ["postgres"],
+  async run({ quick }) {
+    const postgres = await startPostgres();
+    return killWhileWriting(quick, { DATABASE_URL: postgres.url }).finally(postgres.stop);
+  },
+};
