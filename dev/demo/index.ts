@@ -1,0 +1,4 @@
+// `npm run demo`
+import { runDemo } from "./runDemo";
+
+await runDemo();

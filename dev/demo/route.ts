@@ -1,0 +1,55 @@
+// The cities, venues and airports are real. The band, its people, its hotels and its bookings are invented.
+
+export type Place = { name: string; address: string; lat?: number; lng?: number };
+export type Stop = {
+  leg: { city: string; countryCode: string; timezone: string };
+  airport: string;
+  venue: Place;
+  hotel: Place;
+  /** To the next stop. */
+  flight?: { carrier: string; flightNumber: string; minutes: number };
+};
+
+export const TOKYO: Stop = {
+  leg: { city: "Tokyo", countryCode: "JP", timezone: "Asia/Tokyo" },
+  airport: "NRT",
+  venue: { name: "Zepp Haneda", address: "東京都大田区羽田空港1-1-4" },
+  hotel: { name: "Hotel Tsukikage", address: "東京都港区高輪4丁目" },
+  flight: { carrier: "Korean Air", flightNumber: "KE704", minutes: 165 },
+};
+
+export const SEOUL: Stop = {
+  leg: { city: "Seoul", countryCode: "KR", timezone: "Asia/Seoul" },
+  airport: "ICN",
+  venue: { name: "YES24 Live Hall", address: "서울특별시 광진구 구천면로 20", lat: 37.5457, lng: 127.1079 },
+  hotel: { name: "Hotel Noeul Mapo", address: "서울특별시 마포구 양화로 45", lat: 37.5509, lng: 126.9139 },
+  flight: { carrier: "Korean Air", flightNumber: "KE17", minutes: 660 },
+};
+
+export const LOS_ANGELES: Stop = {
+  leg: { city: "Los Angeles", countryCode: "US", timezone: "America/Los_Angeles" },
+  airport: "LAX",
+  venue: {
+    name: "The Wiltern",
+    address: "3790 Wilshire Blvd, Los Angeles, CA 90010",
+    lat: 34.0615,
+    lng: -118.3089,
+  },
+  hotel: { name: "The Marigold", address: "3500 W 6th St, Los Angeles, CA 90020" },
+  flight: { carrier: "British Airways", flightNumber: "BA280", minutes: 625 },
+};
+
+export const LONDON: Stop = {
+  leg: { city: "London", countryCode: "GB", timezone: "Europe/London" },
+  airport: "LHR",
+  venue: { name: "Roundhouse", address: "Chalk Farm Rd, London NW1 8EH", lat: 51.5432, lng: -0.1519 },
+  hotel: { name: "The Lockkeeper", address: "Jamestown Rd, London NW1 7BY" },
+  flight: { carrier: "British Airways", flightNumber: "BA984", minutes: 115 },
+};
+
+export const BERLIN: Stop = {
+  leg: { city: "Berlin", countryCode: "DE", timezone: "Europe/Berlin" },
+  airport: "BER",
+  venue: { name: "Columbiahalle", address: "Columbiadamm 13-21, 10965 Berlin" },
+  hotel: { name: "Hotel in Kreuzberg", address: "" },
+};

@@ -1,0 +1,18 @@
+// `npm run phone [-- EXPO_START_ARGS]`
+import { lanNetwork } from "lan-network";
+
+import { runExpo, STAND_INS } from "../scripts/lib/expo.js";
+import { runDemo } from "./demo/runDemo";
+
+const host = process.env.HOST || (await lanNetwork({ noProbe: true, noDhcp: true })).address;
+const url = await runDemo(host);
+console.log(`\nAnyone on your network can reach this demo. If your phone cannot reach ${host}, set HOST.\n`);
+
+const ending = new AbortController();
+process.once("exit", () => ending.abort());
+await runExpo(["start", ...process.argv.slice(2)], {
+  env: { ...STAND_INS.local, EXPO_PUBLIC_SERVER_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: host },
+  signal: ending.signal,
+});
+// Expo's prompt takes Ctrl-C for itself.
+process.emit("SIGINT");
