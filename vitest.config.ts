@@ -1,11 +1,26 @@
-import { defineConfig } from "vitest/config";
+import { defaultExclude, defineConfig } from "vitest/config";
+
+const RELEASE = "dev/release/*.test.ts";
+const GIT_INSTALL = "dev/release/gitInstall.test.ts";
+
+const project = (name: string, include: string, exclude: string[], testTimeout: number) => ({
+  test: {
+    name,
+    include: [include],
+    exclude: [...defaultExclude, ...exclude],
+    testTimeout,
+    hookTimeout: 2 * testTimeout,
+    env: { AWS_EC2_METADATA_DISABLED: "true" },
+  },
+});
 
 export default defineConfig({
   test: {
-    include: ["{domain,server,dev,mobile,bench,scripts}/**/*.test.ts"],
-    // A new embedded database takes seconds to make on a busy machine.
-    testTimeout: 60_000,
-    hookTimeout: 120_000,
-    env: { AWS_EC2_METADATA_DISABLED: "true" },
+    projects: [
+      // A new embedded database takes seconds to make on a busy machine.
+      project("unit", "{domain,server,dev,mobile,bench,scripts}/**/*.test.ts", [RELEASE], 90_000),
+      project("release", RELEASE, [GIT_INSTALL], 900_000),
+      project("git-install", GIT_INSTALL, [], 1_800_000),
+    ],
   },
 });

@@ -1,0 +1,13 @@
+import { pathToFileURL } from "node:url";
+import { expect, test } from "vitest";
+
+import { ROOT } from "../../scripts/lib/paths.js";
+import { installGlobally, serveAndUse } from "./installed";
+
+test("installed from a git URL, the last commit builds itself and serves a tour", async () => {
+  const { server, tour } = await serveAndUse(
+    await installGlobally("--install-links", `git+${pathToFileURL(ROOT)}`),
+  );
+  expect((await tour.read()).events).toHaveLength(1);
+  await server.close();
+});
