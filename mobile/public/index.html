@@ -31,6 +31,9 @@
       #root:empty {
         background: url(/generated/icons/logo.svg) center / 96px no-repeat;
       }
+      textarea {
+        field-sizing: content;
+      }
       /* Inside the control, where no card clips it, and in two colours, so that it shows on any ground. */
       :focus-visible:not(input, textarea, [tabindex="-1"]) {
         outline: 2px solid #1c2534;
