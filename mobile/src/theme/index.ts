@@ -82,6 +82,9 @@ export const fonts = {
 } as const;
 export type Font = keyof typeof fonts;
 
+/** The most that text grows in a bar or a narrow column. */
+export const TIGHT_SCALING = 1.3;
+
 export const radii = { tag: 7, tile: 12, control: 14, card: 18, hero: 22, sheet: 28, pill: 999 } as const;
 
 export const sizes = {

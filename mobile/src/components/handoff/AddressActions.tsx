@@ -3,7 +3,7 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { radii } from "../../theme";
 import { Button } from "../ui/Button";
@@ -19,15 +19,20 @@ type Props = {
   variant: "full" | "card" | "row";
 };
 
+/** On a narrower phone, the driver's screen is reached from the chooser or the event's page. */
+const ROOM_FOR_FOUR = 385;
+
 export function AddressActions({ event, end, variant }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const place = usePlace(event, end);
   const hasAddress = place.address !== null;
   const showDriver = () => navigation.navigate("Driver", { tourId: event.tourId, eventId: event.id, end });
   const handoff = useHandoff(place, hasAddress ? showDriver : undefined);
   if (!hasAddress && !place.pin) return null;
 
+  const hasRoom = width >= ROOM_FOR_FOUR || !handoff.can("taxi");
   const isFull = variant === "full";
   const length = isFull ? "long" : "short";
   const shared = { grow: true, style: isFull && styles.half };
@@ -54,7 +59,7 @@ export function AddressActions({ event, end, variant }: Props): ReactElement | n
       {hasAddress && isFull && (
         <Button {...shared} icon="expand" label={t("handoff.driver")} onPress={showDriver} />
       )}
-      {hasAddress && !isFull && (
+      {hasAddress && !isFull && hasRoom && (
         <IconButton
           kind="tint"
           icon="expand"

@@ -5,6 +5,8 @@ export const errors = {
   offline: "No connection to the server. Try again when you have signal.",
   storage_full: "This device’s storage is full, so nothing was saved. Free some space and try again.",
   atMost: "Use at most {{max}} characters.",
+  waitMinutes: "Too many tries. Try again in {{minutes}} min.",
+  waitHours: "Too many tries. Try again in {{hours}} h.",
   invalid: "That isn’t valid. Check it and try again.",
   required: "Fill this in.",
   too_long: "That is too long. Shorten it a little.",
@@ -55,4 +57,4 @@ export const errors = {
   unavailable: "The server is having trouble. Try again in a moment.",
   mail_unavailable: "The email couldn’t be sent. Try again in a moment.",
   storage_unavailable: "The server couldn’t reach its files. Try again in a moment.",
-} satisfies Record<RefusalCode | "offline" | "storage_full" | "atMost", string>;
+} satisfies Record<RefusalCode, string> & Record<string, string>;

@@ -7,6 +7,8 @@ export const errors: Korean<typeof english> = {
   offline: "서버에 연결할 수 없어요. 인터넷이 연결되면 다시 시도해 주세요.",
   storage_full: "기기 저장 공간이 부족해 저장하지 못했어요. 공간을 비운 뒤 다시 시도해 주세요.",
   atMost: "{{max}}자까지 입력할 수 있어요.",
+  waitMinutes: "시도가 너무 많았어요. {{minutes}}분 뒤에 다시 시도해 주세요.",
+  waitHours: "시도가 너무 많았어요. {{hours}}시간 뒤에 다시 시도해 주세요.",
   invalid: "입력한 내용을 다시 확인해 주세요.",
   required: "꼭 입력해야 하는 항목이에요.",
   too_long: "너무 길어요. 조금 줄여 주세요.",
