@@ -4,7 +4,9 @@ import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 
+import { sendError } from "./http/errors";
 import type { Settings } from "./settings";
+import { Refusal } from "@lobbycall/domain/refusal";
 
 /** The build names such a file by its content, so it never changes. */
 const HASHED_NAME = /[0-9a-f]{32}/;
@@ -57,9 +59,10 @@ export async function serveWeb(
   });
 
   // Any other page, such as an invite's link, is a screen of the app.
-  app.get("/*", { schema: { hide: true } }, (request, reply) => {
+  app.setNotFoundHandler((request, reply) => {
     const [pathname = ""] = request.url.split("?");
-    const isPage = !pathname.startsWith("/api/") && !path.extname(pathname);
-    return isPage ? reply.sendFile("index.html") : reply.callNotFound();
+    const isPage =
+      ["GET", "HEAD"].includes(request.method) && !pathname.startsWith("/api/") && !path.extname(pathname);
+    return isPage ? reply.sendFile("index.html") : sendError(new Refusal("not_found"), request, reply);
   });
 }
