@@ -6,6 +6,8 @@ import { listFiles } from "./files.js";
 import { inRoot, ROOT } from "./paths.js";
 
 const SERVER = inRoot("server");
+/** The zone data is inside, so that it is the app's own. Any other package that gets in is missing from `dependencies`. */
+const BUNDLED = /^(server|domain\/src|node_modules\/(moment|moment-timezone|date-fns-tz))\/|^package\.json/;
 
 /**
  * Bundles the command and each child process, with `domain` inside, into the same places that they have in server/.
@@ -41,9 +43,8 @@ async function bundle(entry, outfile) {
     metafile: true,
     plugins: [keepModuleUrls(entry)],
   });
-  // A package that got in is missing from `dependencies`.
   const strangers = Object.keys(metafile.inputs).filter(
-    (input) => !/^(server\/|domain\/src\/|package\.json)/.test(input) || input.includes("/testing/"),
+    (input) => !BUNDLED.test(input) || input.includes("/testing/"),
   );
   if (strangers.length > 0) throw new Error(`These do not belong in a release:\n${strangers.join("\n")}`);
 }
