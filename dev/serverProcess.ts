@@ -1,3 +1,4 @@
+import { execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { rename } from "node:fs/promises";
 import path from "node:path";
@@ -63,6 +64,7 @@ export async function startServerProcess({ settings, webFolder = "", command, cw
     inbox,
     admin,
     dataDir: env.DATA_DIR,
+    memoryMb: () => Number(execFileSync("ps", ["-o", "rss=", "-p", String(program.pid())])) / 1024,
     async signUp(name: string, { premium, ...person }: Partial<Person> & { premium?: boolean } = {}) {
       const account = await signUp(url, inbox, {
         name,

@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-import { execFileSync } from "node:child_process";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { openSession } from "../../server/accounts/sessions";
@@ -19,8 +18,6 @@ const MOST_GROWTH = 1.15;
 
 const percentile = (values: number[], share: number) =>
   Math.round(values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) * share)] ?? NaN);
-const megabytesOf = (server: ServerProcess) =>
-  Number(execFileSync("ps", ["-o", "rss=", "-p", String(server.pid())])) / 1024;
 
 /** The accounts are written to the database, since one network address may not ask for this many codes. */
 async function enterCrews({ url, dataDir }: ServerProcess, databaseUrl: string, tours: number) {
@@ -75,7 +72,7 @@ export const load: Fault = {
     }
 
     const memory: number[] = [];
-    const sampler = setInterval(() => memory.push(megabytesOf(server)), 1_000);
+    const sampler = setInterval(() => memory.push(server.memoryMb()), 1_000);
     const saves = savesASecond * seconds;
     const started = Date.now();
     // Each save leaves on time, whether or not earlier ones were answered, and carries that time.
