@@ -9,8 +9,8 @@ import { fileHeaders } from "./fileHeaders";
 import { createPreviews } from "./preview";
 import { requireChangeableDocument, requireDocument } from "./queries";
 import type { DocumentRow } from "./tables";
-import { addDocument, deleteDocument, replaceFile, requireMayUpload, updateDocument } from "./writes";
-import { uploadInput } from "@lobbycall/domain/documents/details";
+import { addDocument, deleteDocument, replaceFile, updateDocument } from "./writes";
+import { requireMayUpload, uploadInput } from "@lobbycall/domain/documents/details";
 import { exportedFileName } from "@lobbycall/domain/documents/fileName";
 import { FILE_TYPES, needsPreview } from "@lobbycall/domain/documents/fileType";
 import { documentPatchInput, documentSchema } from "@lobbycall/domain/schemas/document";
@@ -44,7 +44,8 @@ export const documentRoutes: Routes = async (app, ctx) => {
     },
     async (request, reply) => {
       const { caller, params } = request;
-      requireMayUpload(await requireAccess(ctx.db, caller.userId, params.tourId));
+      const { tour, viewer } = await requireAccess(ctx.db, caller.userId, params.tourId);
+      requireMayUpload(viewer, tour.status);
       const document = await receiveUpload(ctx.storage, request, ({ fields, file }) =>
         addDocument(ctx, caller, params.tourId, parseOrRefuse(uploadInput, fields), file),
       );

@@ -8,24 +8,20 @@ import { findMember } from "../crew/queries";
 import { findEvent } from "../events/queries";
 import { keepFile, withStoredFile } from "../storage/files";
 import type { ReceivedFile } from "../storage/receiveUpload";
-import type { Access } from "../tours/access";
 import { noteDocument } from "../tours/documentLinks";
 import { type MemberWrite, writeTour } from "../tours/writeTour";
 import { discardDocumentFile } from "./cleanup";
 import { newFilePath } from "./paths";
 import { findUpload, requireChangeableDocument, requireDocument } from "./queries";
 import { type DocumentRow, documents } from "./tables";
-import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import { documentEntry } from "@lobbycall/domain/changes/entries";
-import { patchDocument, requireValidLinks } from "@lobbycall/domain/documents/details";
-import { LIMITS } from "@lobbycall/domain/limits";
-import { Refusal } from "@lobbycall/domain/refusal";
+import {
+  patchDocument,
+  requireMayUpload,
+  requireValidLinks,
+  withFile,
+} from "@lobbycall/domain/documents/details";
 import type { DocumentDetails, DocumentPatch } from "@lobbycall/domain/schemas/document";
-
-export function requireMayUpload({ tour, viewer }: Access): void {
-  requirePermission(viewer.role, "upload");
-  requireActive(tour.status);
-}
 
 export function addDocument(
   ctx: Context,
@@ -39,10 +35,11 @@ export function addDocument(
     writeTour(ctx, caller, tourId, async (write) => {
       const repeated = uploadId && (await findUpload(write.tx, tourId, caller.userId, uploadId));
       if (repeated) return (await requireDocument(write.tx, caller.userId, repeated.id)).document;
-      requireMayUpload(write);
-      if ((await write.tx.$count(documents, eq(documents.tourId, tourId))) >= LIMITS.documentsPerTour) {
-        throw new Refusal("too_many_documents");
-      }
+      requireMayUpload(
+        write.viewer,
+        write.tour.status,
+        await write.tx.$count(documents, eq(documents.tourId, tourId)),
+      );
 
       const document: DocumentRow = {
         id: randomUUID(),
@@ -93,11 +90,8 @@ export function replaceFile(
   const storagePath = newFilePath(target.tourId);
   return withStoredFile(ctx, storagePath, localPath, () =>
     changeDocument(ctx, caller, target, async (write, before) => {
-      const isSameFile = before.sha256 === file.sha256;
-      if (isSameFile && before.fileName === file.fileName) return before;
-      // What was read from the old ticket, such as its seat, may be wrong for the new one.
-      const extracted = isSameFile ? before.extracted : null;
-      const after = { ...before, ...file, storagePath, previewPath: null, extracted };
+      const after = withFile({ ...before, storagePath, previewPath: null }, file);
+      if (!after) return before;
       await overwrite(write, after);
       await keepFile(write.tx, storagePath);
       await discardDocumentFile(ctx, write.tx, before);

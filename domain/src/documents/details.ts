@@ -1,4 +1,4 @@
-import { may, mayChangeDocument, requireActive, type Viewer } from "../access/permissions";
+import { may, mayChangeDocument, requireActive, requirePermission, type Viewer } from "../access/permissions";
 import { maySeeEvent } from "../access/visibility";
 import type { Itinerary } from "../day/itinerary";
 import { compareEvents } from "../day/order";
@@ -67,4 +67,20 @@ export function attachableEvents(
   return events
     .filter((event) => offersAll || event.date === date || event.id === eventId)
     .sort(compareEvents);
+}
+
+type FileFacts = Pick<TourDocument, "fileName" | "mimeType" | "sizeBytes" | "sha256">;
+
+/** The document with another file. Null if that is the file it has, as when a replacement is sent again. */
+export function withFile<D extends TourDocument>(document: D, file: FileFacts): D | null {
+  const isSame = document.sha256 === file.sha256;
+  if (isSame && document.fileName === file.fileName) return null;
+  // What was read from the old ticket, such as its seat, may be wrong for the new one.
+  return { ...document, ...file, extracted: isSame ? document.extracted : null };
+}
+
+export function requireMayUpload(viewer: Viewer, status: TourStatus, documentCount = 0): void {
+  requirePermission(viewer.role, "upload");
+  requireActive(status);
+  if (documentCount >= LIMITS.documentsPerTour) throw new Refusal("too_many_documents");
 }

@@ -17,8 +17,12 @@ type Options = {
   send(message: FromViewer): void;
 };
 
+/** A page starts whole, so that its barcode is in view. A strip narrower than this fills the width instead. */
+const NARROWEST_WHOLE = 0.25;
+
 /** Lays the pages out in a column, draws those near the view, and lets go of the others. */
 export function showSheets({ scroller, column, source, send }: Options): Sheets {
+  if (source.ratio >= NARROWEST_WHOLE) column.style.setProperty("--whole-page", `${source.ratio * 99}vh`);
   const sheets = Array.from({ length: source.count }, (_, index): Sheet => {
     const element = column.appendChild(document.createElement("div"));
     element.className = "sheet";
@@ -30,10 +34,12 @@ export function showSheets({ scroller, column, source, send }: Options): Sheets 
   let current = 0;
   /** Where `goTo` left the view. The last pages cannot reach the top, and still count as the one asked for. */
   let placedAt = -1;
+  let columnWidth = column.offsetWidth;
   let isDrawing = false;
   let hasDrawn = false;
 
   async function sharpen(): Promise<void> {
+    columnWidth = column.offsetWidth;
     if (isDrawing) return;
     const wanted = (sheet: Sheet) => Math.round(sheet.element.offsetWidth * Math.max(devicePixelRatio, 2));
     const [sheet] = [...near]
@@ -108,7 +114,11 @@ export function showSheets({ scroller, column, source, send }: Options): Sheets 
   );
   for (const { element } of sheets) observer.observe(element);
   scroller.addEventListener("scroll", followScroll, { passive: true });
-  window.addEventListener("resize", sharpen);
+  // Turning the phone, or being hidden under another screen, moves every page.
+  new ResizeObserver(() => {
+    if (column.offsetWidth !== columnWidth) goTo(current);
+    void sharpen();
+  }).observe(scroller, { box: "border-box" });
   return { goTo, sharpen };
 }
 

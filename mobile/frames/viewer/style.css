@@ -18,6 +18,7 @@ body {
 
 .column {
   box-sizing: border-box;
+  width: calc(var(--zoom, 1) * min(100%, var(--whole-page, 100%) + 16px));
   margin: 0 auto;
   padding: 0 8px;
 }
@@ -39,4 +40,11 @@ body {
   width: 100%;
   height: 100%;
   pointer-events: none;
+}
+
+/* A scanner needs white around a barcode, which a cropped picture of one lacks. */
+.sheet > img {
+  box-sizing: border-box;
+  padding: 12px;
+  object-fit: contain;
 }

@@ -1,10 +1,8 @@
-const MAX_ZOOM = 6;
+const MAX_ZOOM = 8;
 const DOUBLE_TAP_ZOOM = 2.5;
 const DOUBLE_TAP_MS = 350;
 /** Pages are stretched during a pinch, and drawn anew once it has rested this long. */
 const SETTLE_MS = 120;
-/** On a wide screen a page starts at a readable width, not the window's. */
-const WIDEST_FIT = 900;
 
 /** Zooms by pinch, double tap and Ctrl with the wheel. Returns a way to zoom about the middle. */
 export function enableZoom(
@@ -20,7 +18,7 @@ export function enableZoom(
   function zoomBy(factor: number, x = scroller.clientWidth / 2, y = scroller.clientHeight / 2): void {
     const before = column.getBoundingClientRect();
     zoom = Math.min(Math.max(zoom * factor, 1), MAX_ZOOM);
-    fit();
+    column.style.setProperty("--zoom", String(zoom));
     const after = column.getBoundingClientRect();
     scroller.scrollBy(
       after.left + ((x - before.left) / before.width) * after.width - x,
@@ -28,10 +26,6 @@ export function enableZoom(
     );
     window.clearTimeout(settling);
     settling = window.setTimeout(onSettled, SETTLE_MS);
-  }
-
-  function fit(): void {
-    column.style.width = `min(${100 * zoom}%, ${WIDEST_FIT * zoom}px)`;
   }
 
   function pinch(event: TouchEvent): void {
@@ -61,6 +55,5 @@ export function enableZoom(
   scroller.addEventListener("touchmove", pinch, { passive: false });
   scroller.addEventListener("wheel", wheel, { passive: false });
   scroller.addEventListener("click", tap);
-  fit();
   return zoomBy;
 }

@@ -89,7 +89,12 @@ export function useUploads(tourId: string, members: Member[]) {
 
     async add(files: PickedFile[]): Promise<void> {
       const added = await Promise.all(files.map(itemOf));
-      setItems((all) => [...all, ...added]);
+      // Those that cannot go come first, where they will not be overlooked.
+      setItems((all) => [
+        ...added.filter(({ error }) => error),
+        ...all,
+        ...added.filter(({ error }) => !error),
+      ]);
     },
 
     /** Resolves to whether every file arrived. */

@@ -6,7 +6,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { useFormat } from "../../hooks/useFormat";
-import { colors, radii, sizes } from "../../theme";
+import { sizes } from "../../theme";
+import { CardSlice } from "../ui/CardSlice";
 import { EmptyState } from "../ui/EmptyState";
 import { useBottomClearance } from "../ui/Screen";
 import { SectionTitle } from "../ui/SectionTitle";
@@ -63,9 +64,9 @@ export function DocumentList({ shelf, today, search }: Props): ReactElement {
   function renderItem({ item }: { item: Item }): ReactElement {
     if (item.type === "document") {
       return (
-        <View style={[styles.row, item.isFirst && styles.first, item.isLast && styles.last]}>
+        <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
           <DocumentRow filed={item.filed} />
-        </View>
+        </CardSlice>
       );
     }
     if (item.type === "ready") {
@@ -114,19 +115,4 @@ const styles = StyleSheet.create({
   ready: { paddingTop: 6, paddingHorizontal: sizes.margin, paddingBottom: sizes.cardGap },
   date: { paddingHorizontal: sizes.margin, paddingBottom: sizes.cardGap },
   saveDay: { alignSelf: "flex-start", marginLeft: -8, marginBottom: -sizes.cardGap },
-  row: {
-    marginHorizontal: sizes.margin,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    borderTopColor: colors.hairline,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopColor: colors.border, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: {
-    marginBottom: sizes.cardGap,
-    borderBottomWidth: 1,
-    borderBottomLeftRadius: radii.card,
-    borderBottomRightRadius: radii.card,
-  },
 });

@@ -1,14 +1,17 @@
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useAppState } from "../../hooks/useAppState";
 import { useFilesState, useMissingCount, useSavedFiles, useUnsaved } from "../../hooks/useSavedFiles";
 import { useSaveFailure } from "../../hooks/useSaveState";
 import { useMyDocuments } from "../../hooks/useShelf";
 import { canDownload } from "../../store/files/upkeep";
+import { colors, radii } from "../../theme";
 import { Button } from "../ui/Button";
-import { Note } from "../ui/Note";
+import { FieldError } from "../ui/Field";
+import { ListRow } from "../ui/ListRow";
 
 type Props = { events: TourEvent[] };
 
@@ -23,16 +26,28 @@ export function UnsavedTicketWarning({ events }: Props): ReactElement | null {
   const count = useMissingCount(documents);
   const isLoaded = useFilesState((state) => state.loaded);
   if (!isLoaded || !isOnline || count === 0) return null;
+  const areTickets = documents.every(({ kind }) => kind === "ticket");
   return (
-    <Note tone="changed" text={[t("documents.unsavedWarning", { count }), failure].filter(Boolean).join(" ")}>
-      <Button
-        kind="outline"
-        size="small"
-        icon="arrow-down"
-        label={t("documents.saveOffline")}
-        busy={unsaved.length === 0}
-        onPress={() => savedFiles.save(unsaved)}
-      />
-    </Note>
+    <ListRow
+      testID="unsaved-warning"
+      icon="warning"
+      color="changed"
+      title={t(areTickets ? "documents.unsavedTickets" : "documents.unsavedFiles", { count })}
+      sub={<FieldError message={failure} />}
+      style={styles.warning}
+      actions={
+        <Button
+          kind="outline"
+          size="small"
+          label={t("documents.saveOffline")}
+          busy={unsaved.length === 0}
+          onPress={() => savedFiles.save(unsaved)}
+        />
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  warning: { borderRadius: radii.card, backgroundColor: colors.changedTint },
+});

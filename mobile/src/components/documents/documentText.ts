@@ -18,11 +18,13 @@ export function typeText(t: TFunction, mimeType: string): string {
   return mimeType.startsWith("image/") ? t("documents.image") : "PDF";
 }
 
-/** "Yours · Ticket · 14:30 KST", or with neither holder nor event "Image · 1.8 MB". */
+/** "Yours · 14:30 KST", or with neither holder nor event "Image · 1.8 MB". */
 export function summaryOf(t: TFunction, format: Format, { document, event, holder, isForMe }: Filed): string {
+  const whose = isForMe ? t("documents.yours") : format.person(holder);
+  const what =
+    document.kind === "other" ? typeText(t, document.mimeType) : t(`documents.kinds.${document.kind}`);
   return dotted(
-    document.forUserId && (isForMe ? t("documents.yours") : format.person(holder)),
-    document.kind === "other" ? typeText(t, document.mimeType) : t(`documents.kinds.${document.kind}`),
+    document.forUserId ? whose : what,
     (event && startText(event)) ?? format.bytes(document.sizeBytes),
   );
 }

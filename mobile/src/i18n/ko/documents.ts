@@ -26,7 +26,8 @@ export const documents: Korean<typeof english> = {
   openVoucher: "바우처 열기",
   ticketSaved: "티켓 저장됨",
   voucherSaved: "바우처 저장됨",
-  unsavedWarning_other: "이번 이동에 필요한 문서 {{count}}개가 아직 기기에 저장되지 않았어요.",
+  unsavedTickets_other: "저장 안 된 티켓 {{count}}장",
+  unsavedFiles_other: "저장 안 된 문서 {{count}}개",
   add: "문서 추가",
   search: "문서 검색",
   searchHint: "파일 이름, 사람, 일정",
@@ -92,7 +93,6 @@ export const documents: Korean<typeof english> = {
   details: {
     title: "문서 정보",
     addedBy: "올린 사람: {{name}} · {{when}}",
-    onDevice: "이 기기",
     removeCopy: "기기에서 지우기",
     read: "AI로 읽기",
     extracted: "파일에서 읽은 내용",

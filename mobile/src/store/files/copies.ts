@@ -10,7 +10,7 @@ import { namesOf, type OfflineFile, previewName, wholeCopies } from "./offlineFi
 
 /** `sha256` names the version of the document, also when the bytes are its preview. */
 export type Content = { bytes: Bytes; mimeType: string; sha256: string };
-export type Digest = (bytes: Bytes) => Promise<Uint8Array>;
+export type Digest = (bytes: Bytes) => Promise<string>;
 
 type Version = Pick<TourDocument, "sha256" | "mimeType">;
 
@@ -25,7 +25,7 @@ export function createCopies(fileStore: FileStore, sha256: Digest, backend: () =
       const mimeType = await checkFile(bytesSource(bytes)).catch(() => null);
       return mimeType === "image/jpeg" ? { bytes, mimeType, sha256: version.sha256 } : null;
     }
-    const hash = Array.from(await sha256(bytes), (byte) => byte.toString(16).padStart(2, "0")).join("");
+    const hash = await sha256(bytes);
     return hash === version.sha256 ? { bytes, mimeType: version.mimeType, sha256: hash } : null;
   }
 
