@@ -6,13 +6,21 @@ import type { StackNavigation } from "../types/navigation";
 import { useActions } from "./useActions";
 import { usePlan } from "./usePlan";
 
-/** Swaps the screen for the paywall unless it was opened with Premium. A plan that ends later takes no edits away. */
+/** Swaps the screen for the paywall unless I have Premium. A plan that ends later takes no edits away. */
 export function usePremiumScreen(): boolean {
   const navigation = useNavigation<StackNavigation>();
-  const [isAllowed] = useState(usePlan().mayUseAi);
+  const { refresh } = useActions();
+  const { mayUseAi } = usePlan();
+  const [isAllowed, setIsAllowed] = useState(mayUseAi);
+  const [hasAsked, setHasAsked] = useState(false);
+  if (mayUseAi && !isAllowed) setIsAllowed(true);
+
   useEffect(() => {
-    if (!isAllowed) navigation.replace("Paywall", { reason: "ai" });
-  }, [isAllowed, navigation]);
+    if (isAllowed) return;
+    // Premium may have been bought elsewhere since this device last heard.
+    if (hasAsked) navigation.replace("Paywall", { reason: "ai" });
+    else void refresh().then(() => setHasAsked(true));
+  }, [isAllowed, hasAsked, navigation, refresh]);
   return isAllowed;
 }
 

@@ -17,7 +17,7 @@ import { useShelf } from "../hooks/useShelf";
 import type { ScreenProps } from "../types/navigation";
 import { errorText } from "../utils/errorText";
 
-export function DocumentReadingScreen({ route }: ScreenProps<"DocumentReading">): ReactElement | null {
+export function DocumentReadingScreen({ route }: ScreenProps<"DocumentReading">): ReactElement {
   const { tourId, documentId } = route.params;
   const { t } = useTranslation();
   const backend = useBackend();
@@ -39,7 +39,6 @@ export function DocumentReadingScreen({ route }: ScreenProps<"DocumentReading">)
     refetchOnWindowFocus: false,
   });
 
-  if (!isAllowed) return null;
   if (!shelf || !document) return <DocumentGone />;
   const { tour, userId } = shelf.itinerary;
   const mayKeep = mayNow(tour, "upload") && mayChangeDocument({ userId, role: tour.role }, document);
@@ -47,7 +46,8 @@ export function DocumentReadingScreen({ route }: ScreenProps<"DocumentReading">)
 
   return (
     <Screen header={<NavHeader title={t("imports.document.title")} />}>
-      {isPending && (
+      {!isAllowed && <Loading />}
+      {isAllowed && isPending && (
         <EmptyState picture="scan" title={t("imports.document.reading")} text={document.fileName}>
           <Loading />
         </EmptyState>

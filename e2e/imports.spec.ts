@@ -1,0 +1,105 @@
+import type { Page } from "@playwright/test";
+
+import type { Account } from "../dev/api";
+import { importFile } from "../dev/enterTour";
+import { EUROPE, pdfOf } from "../server/imports/testing/pdfs";
+import { enterTicket, pickFile } from "./support/imports";
+import { expect, test } from "./support/test";
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+
+const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
+
+async function openImport(page: Page): Promise<void> {
+  await page.getByRole("tab", { name: "Tours" }).click();
+  await button(page, "Import itinerary").click();
+}
+
+async function onlyTourOf({ api }: Account): Promise<TourRead> {
+  const { tours } = await api.get<{ tours: { id: string }[] }>("/tours");
+  expect(tours).toHaveLength(1);
+  return api.get(`/tours/${tours[0]!.id}`);
+}
+
+test("acceptance 8: a free user who taps Import itinerary gets the paywall", async ({ people }) => {
+  const page = await people.signIn(await people.create("Theo"));
+  await openImport(page);
+  await expect(page.getByRole("heading", { name: "Lobbycall Premium" })).toBeVisible();
+
+  await page.goto("/import");
+  await expect(page.getByRole("heading", { name: "Lobbycall Premium" })).toBeVisible();
+});
+
+test("acceptance 8: a Premium user's PDF becomes a draft, and a tour without the event they deleted", async ({
+  people,
+}) => {
+  const mina = await people.create("Mina", { premium: true });
+  const page = await people.signIn(mina);
+  await openImport(page);
+  await pickFile(page, "Choose file", "rider.pdf", Buffer.from("Still water, please."));
+  await expect(page.getByText("File type not supported")).toBeVisible();
+
+  await pickFile(page, "Choose file", "europe.pdf", await pdfOf(EUROPE));
+  await expect(page.getByText("2 legs and 5 events from europe.pdf")).toBeVisible({ timeout: 60_000 });
+  await button(page, "Remove Berlin").click();
+  await button(page, "Undo").click();
+  await button(page, "Remove Soundcheck").click();
+  await button(page, "Save as tour").click();
+  await expect(page.getByText("Tour saved")).toBeVisible();
+
+  const { tour, events } = await onlyTourOf(mina);
+  expect(tour.name).toBe("Europe tour, autumn 2027");
+  expect(events.map(({ title }) => title).sort()).toEqual([
+    "BA984 London → Berlin",
+    "Hotel check-in",
+    "Live at Kranhalle Ost",
+    "Live at Tanner's Hall",
+  ]);
+});
+
+test("a draft waits for its reviewer, asks for a missing city, and loses no edit without a question", async ({
+  people,
+  t,
+}) => {
+  const mina = await people.create("Mina", { premium: true });
+  await importFile(mina, {
+    fileName: "friday.pdf",
+    bytes: await pdfOf("Friday 5 March 2027\n19:00 Doors\n20:30 Show"),
+  });
+  const page = await people.signIn(mina);
+  await openImport(page);
+  await page.getByRole("button", { name: "friday.pdf" }).click();
+
+  await page.getByTestId("draft-event").getByText("Show", { exact: true }).click();
+  await expect(page.getByText("20:30 Show")).toBeVisible();
+  await page.getByRole("textbox", { name: "Title" }).fill("Opening night");
+  await button(page, "Done").click();
+  await button(page, "Back").click();
+  await button(page, t("common.unsaved.cancel")).click();
+
+  await button(page, "Save as tour").click();
+  await page.getByRole("textbox", { name: "City" }).fill("Busan");
+  await page.getByRole("button", { name: "Busan" }).first().click();
+  await button(page, "Done").click();
+  await expect(page.getByText("Fri 5 Mar · 20:30 KST")).toBeVisible();
+  await button(page, "Save as tour").click();
+  await expect(page.getByText("Tour saved")).toBeVisible();
+  expect((await onlyTourOf(mina)).events).toContainEqual(
+    expect.objectContaining({ title: "Opening night", timezone: "Asia/Seoul" }),
+  );
+});
+
+test("a ticket is read into a form, and kept with its document once reviewed", async ({ people }) => {
+  const mina = await people.create("Mina", { premium: true });
+  const path = await enterTicket(mina);
+  const page = await people.signIn(mina);
+  await page.goto(`${path}/details`);
+  await button(page, "Read with AI").click();
+  await expect(page.getByRole("textbox", { name: "Flight" })).toHaveValue("KE17", { timeout: 60_000 });
+  await page.getByRole("textbox", { name: "Seat" }).fill("2K");
+  await button(page, "Keep with document").click();
+  await expect(button(page, "Read with AI")).toBeVisible();
+  await expect(page.getByText("PARK/MINA")).toBeVisible();
+  expect((await onlyTourOf(mina)).documents).toMatchObject([
+    { extracted: { flightNumber: "KE17", seat: "2K" } },
+  ]);
+});
