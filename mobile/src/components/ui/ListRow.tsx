@@ -9,6 +9,7 @@ import { Touchable, type TouchableProps } from "./Touchable";
 
 export type ListRowProps = Omit<TouchableProps, "children"> & {
   title: string;
+  titleLines?: number;
   sub?: ReactNode;
   color?: Color;
   icon?: IconName;
@@ -26,14 +27,27 @@ const worded = (node: ReactNode) =>
   typeof node === "string" ? node !== "" && <Text font="sub">{node}</Text> : node;
 
 export function ListRow(props: ListRowProps): ReactElement {
-  const { title, sub, color, icon, leading, trailing, mark, actions, style, testID, ...touchable } = props;
+  const {
+    title,
+    titleLines,
+    sub,
+    color,
+    icon,
+    leading,
+    trailing,
+    mark,
+    actions,
+    style,
+    testID,
+    ...touchable
+  } = props;
   const chevron = touchable.onPress && !actions && <Icon name="chevron-forward" size={18} color="muted" />;
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} size={22} color={color ?? "body"} />)}
       <Row grow wrap gap={4} style={styles.middle}>
         <Column style={styles.words}>
-          <Text font="h4" color={color}>
+          <Text font="h4" color={color} numberOfLines={titleLines}>
             {title}
           </Text>
           {worded(sub)}
