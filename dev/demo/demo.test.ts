@@ -10,7 +10,7 @@ import { toInstant } from "@lobbycall/domain/time/zones";
 test("at any hour of any season the demo is a valid tour, with a pickup within the hour", () => {
   for (let now = Date.parse("2027-01-01"); now < Date.parse("2028-01-01"); now += 1_013 * MINUTE) {
     const events = planVisits(now).flatMap((visit) =>
-      eventsOf(visit).map((event) => ({
+      eventsOf(visit, { band: [], crew: [] }).map((event) => ({
         ...legOf(visit),
         date: event.startLocal.slice(0, 10),
         endLocal: null,

@@ -3,7 +3,7 @@ import { type EnteredTour, enterTour } from "../enterTour";
 import type { Inbox } from "../inbox";
 import { boardingPass, paper } from "./papers";
 import { BERLIN, LONDON, LOS_ANGELES, SEOUL, type Stop } from "./route";
-import { eventsOf, legOf, planVisits, type Visit } from "./schedule";
+import { eventsOf, legOf, type Parties, planVisits, type Visit } from "./schedule";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { dateOf, MINUTE } from "@lobbycall/domain/time/dates";
 import { startInstant } from "@lobbycall/domain/time/eventTimes";
@@ -34,8 +34,9 @@ export async function enterDemo({ url, inbox, admin }: Server, now: number) {
   for (const [account, role] of joiners) await tour.addMember(account, role);
 
   const party = [owner, editor, member, drummer];
+  const parties = { band: [owner.id, member.id, drummer.id], crew: [editor.id] };
   const entered = new Map<Stop, TourEvent[]>();
-  for (const visit of planVisits(now)) entered.set(visit.stop, await enterVisit(tour, visit, party));
+  for (const visit of planVisits(now)) entered.set(visit.stop, await enterVisit(tour, visit, party, parties));
   function find(stop: Stop, title: string): TourEvent {
     const event = entered.get(stop)?.find((each) => each.title.startsWith(title));
     if (!event) throw new Error(`The demo has no "${title}" in ${stop.leg.city}.`);
@@ -49,8 +50,12 @@ export async function enterDemo({ url, inbox, admin }: Server, now: number) {
       startLocal: toLocal((startInstant(event) ?? now) + 30 * MINUTE, event.timezone),
     });
   }
-  for (const { id } of [find(LOS_ANGELES, "Load-in"), find(LOS_ANGELES, "Soundcheck"), show]) {
-    await tour.editEvent(id, { connectedUserIds: [promoter.id] });
+  for (const { id, connectedUserIds } of [
+    find(LOS_ANGELES, "Load-in"),
+    find(LOS_ANGELES, "Soundcheck"),
+    show,
+  ]) {
+    await tour.editEvent(id, { connectedUserIds: [...connectedUserIds, promoter.id] });
   }
   await tour.editEvent(find(LONDON, "Soundcheck").id, { unconfirmedFields: ["startLocal"] });
   const { legId, date } = find(BERLIN, "Show");
@@ -69,10 +74,16 @@ export async function enterDemo({ url, inbox, admin }: Server, now: number) {
   return { tour, logins: { owner, editor, member, promoter, "member, in Korean": drummer } };
 }
 
-async function enterVisit(tour: EnteredTour, visit: Visit, party: Account[]): Promise<TourEvent[]> {
+async function enterVisit(
+  tour: EnteredTour,
+  visit: Visit,
+  party: Account[],
+  parties: Parties,
+): Promise<TourEvent[]> {
   const leg = await tour.addLeg(legOf(visit));
   const events: TourEvent[] = [];
-  for (const fields of eventsOf(visit)) events.push(await tour.addEvent({ legId: leg.id, ...fields }));
+  for (const fields of eventsOf(visit, parties))
+    events.push(await tour.addEvent({ legId: leg.id, ...fields }));
 
   for (const { id: eventId, type, date, title, address, flightNumber, startLocal, endLocal } of events) {
     if (type === "hotel_checkin" && address && endLocal) {

@@ -55,7 +55,13 @@ export function legOf({ stop, arrival, departure }: Visit) {
   return { ...stop.leg, startDate: date(arrival - NIGHT_ENDS), endDate: date(departure) };
 }
 
-export function eventsOf({ stop, arrival, showDate, departure, next }: Visit): Partial<EventFields>[] {
+/** The crew goes ahead with the gear, and the band follows. */
+export type Parties = { band: string[]; crew: string[] };
+
+export function eventsOf(
+  { stop, arrival, showDate, departure, next }: Visit,
+  { band, crew }: Parties,
+): Partial<EventFields>[] {
   const { hotel, venue, flight, leg } = stop;
   const local = (instant: number) => toLocal(instant, leg.timezone);
   const event = (type: EventType, title: string, startLocal: string, details: Partial<EventFields>) => ({
@@ -78,8 +84,17 @@ export function eventsOf({ stop, arrival, showDate, departure, next }: Visit): P
       date: dateOf(local(checkIn - NIGHT_ENDS)),
       endLocal: local(pickup - 20 * MINUTE),
     }),
-    event("call_time", "Load-in", `${showDate}T12:00`, at(venue)),
-    event("pickup", "Van to the venue", `${showDate}T15:00`, { ...at(hotel), ...to(venue) }),
+    event("pickup", "Crew van to the venue", `${showDate}T11:15`, {
+      ...at(hotel),
+      ...to(venue),
+      connectedUserIds: crew,
+    }),
+    event("call_time", "Load-in", `${showDate}T12:00`, { ...at(venue), connectedUserIds: crew }),
+    event("pickup", "Van to the venue", `${showDate}T15:00`, {
+      ...at(hotel),
+      ...to(venue),
+      connectedUserIds: band,
+    }),
     event("call_time", "Soundcheck", `${showDate}T16:30`, at(venue)),
     event("show", `Show at ${venue.name}`, `${showDate}T20:00`, {
       ...at(venue),
@@ -99,6 +114,12 @@ export function eventsOf({ stop, arrival, showDate, departure, next }: Visit): P
       ...at(hotel),
       ...to(airportOf(stop)),
       endLocal: local(pickup + HOUR),
+      connectedUserIds: band,
+    }),
+    event("pickup", "Gear van to the airport", local(pickup + QUARTER_HOUR), {
+      ...at(hotel),
+      ...to(airportOf(stop)),
+      connectedUserIds: crew,
     }),
     event("journey_flight", `${leg.city} to ${next.leg.city}`, local(departure), {
       ...at(airportOf(stop)),
