@@ -1,8 +1,11 @@
 // `npm run phone [-- EXPO_START_ARGS]`
-import { lanNetwork } from "lan-network";
+import { createRequire } from "node:module";
+import type * as Lan from "lan-network";
 
 import { runExpo, STAND_INS } from "../scripts/lib/expo.js";
 import { runDemo } from "./demo/runDemo";
+
+const { lanNetwork }: typeof Lan = createRequire(import.meta.url)("lan-network");
 
 const host = process.env.HOST || (await lanNetwork({ noProbe: true, noDhcp: true })).address;
 const url = await runDemo(host);
