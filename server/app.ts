@@ -11,11 +11,15 @@ import { openApiOptions } from "./http/openApi";
 import type { Routes } from "./http/routes";
 import { allowEmptyJson, validateWithZod } from "./http/validation";
 import { Refusal } from "@lobbycall/domain/refusal";
+import { MINUTE } from "@lobbycall/domain/time/dates";
 
 export const API_PREFIX = "/api/v1";
 
 /** A save and its delta are smaller than this, and would take longer to compress than to send. */
 const COMPRESS_FROM_BYTES = 2000;
+
+/** Time for the largest file to arrive over a poor connection. Without a limit, a stalled sender stays for ever. */
+const RECEIVE_WITHIN_MS = 15 * MINUTE;
 
 export type AppOptions = FastifyServerOptions & {
   /** Set up on the root, before the API, so that their hooks cover it. */
@@ -28,7 +32,12 @@ export async function buildApp(
   ctx: Context,
   { plugins = [], extraRoutes = [], ...options }: AppOptions = {},
 ): Promise<FastifyInstance> {
-  const app = Fastify({ loggerInstance: ctx.log, frameworkErrors: sendError, ...options });
+  const app = Fastify({
+    loggerInstance: ctx.log,
+    frameworkErrors: sendError,
+    requestTimeout: RECEIVE_WITHIN_MS,
+    ...options,
+  });
   app.setErrorHandler(sendError);
   for (const plugin of plugins) await plugin(app, ctx);
 

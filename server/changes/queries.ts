@@ -1,37 +1,45 @@
-import { and, asc, count, desc, eq, exists, gte, lt, lte, notInArray, type SQL, sql } from "drizzle-orm";
+import { and, asc, count, desc, eq, gt, gte, lt, notInArray, type SQL, sql } from "drizzle-orm";
 
 import { recordColumns } from "../db/columns";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
 import { eventConnections } from "../events/tables";
-import { changedSince, inTour, THE_BEGINNING } from "../tours/conditions";
+import { inTour, THE_BEGINNING } from "../tours/conditions";
 import { changes } from "./tables";
 import { FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { changeEntrySchema, type ChangesPage, type ChangesQuery } from "@lobbycall/domain/schemas/change";
 
-export const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
+const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
 
 /** With `promoterId`, only the entries that this promoter may see. */
 type Scope = { tourId: string; promoterId?: string };
 
+/** Compared as text so that the planner goes by the events' index, and not through all of the tour's entries. */
+const alsoInTour = sql`${changes.tourId}::text = ${given("tourId")}`;
+
+const isOfEvent = and(eq(changes.eventId, given("eventId")), alsoInTour);
+
 /** `maySeeEntry` as a condition, since a page has to be full after it and not before. */
 function isSeenByPromoter(db: Db): SQL | undefined {
-  const connection = and(
-    inTour(eventConnections),
-    eq(eventConnections.userId, given("promoterId")),
-    eq(eventConnections.eventId, changes.eventId),
-    lte(eventConnections.connectedAt, changes.changedAt),
-  );
+  const { userId, eventId, connectedAt } = eventConnections;
+  const isTheirs = and(inTour(eventConnections), eq(userId, given("promoterId")));
+  const theirEvents = db.select({ eventId }).from(eventConnections).where(isTheirs);
+  const connectedSince = db
+    .select({ connectedAt })
+    .from(eventConnections)
+    .where(and(isTheirs, eq(eventId, changes.eventId)));
   return and(
-    exists(db.select().from(eventConnections).where(connection)),
+    sql`${changes.eventId} = any(array${theirEvents})`,
+    alsoInTour,
+    gte(changes.changedAt, connectedSince),
     notInArray(changes.field, FIELDS_HIDDEN_FROM_PROMOTERS),
   );
 }
 
-function feed(name: string, narrowed: (db: Db) => SQL | undefined) {
-  const isAsked = (db: Db) =>
-    and(changedSince(changes), lt(changes.changedAt, given("before")), narrowed(db));
+function feed(name: string, isInFeed: (db: Db) => SQL | undefined) {
+  const isNew = (db: Db) => and(isInFeed(db), gt(changes.changedAt, given("since")));
+  const isAsked = (db: Db) => and(isNew(db), lt(changes.changedAt, given("before")));
   const times = (db: Db) =>
     db
       .select({ changedAt: changes.changedAt })
@@ -56,19 +64,12 @@ function feed(name: string, narrowed: (db: Db) => SQL | undefined) {
       db
         .select({ count: count() })
         .from(changes)
-        .where(
-          and(
-            changedSince(changes),
-            narrowed(db),
-            sql`${changes.changedBy} is distinct from ${given("userId")}`,
-          ),
-        ),
+        .where(and(isNew(db), sql`${changes.changedBy} is distinct from ${given("userId")}`)),
     ),
   };
 }
 
-const isOfEvent = eq(changes.eventId, given("eventId"));
-const CREW = { tour: feed("tour_feed", () => undefined), event: feed("event_feed", () => isOfEvent) };
+const CREW = { tour: feed("tour_feed", () => inTour(changes)), event: feed("event_feed", () => isOfEvent) };
 const PROMOTER = {
   tour: feed("promoter_tour_feed", isSeenByPromoter),
   event: feed("promoter_event_feed", (db) => and(isOfEvent, isSeenByPromoter(db))),

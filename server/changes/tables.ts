@@ -5,7 +5,7 @@ import { tourReference } from "../tours/tables";
 import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { EventType, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
-import type { Urgency, UrgentEntry } from "@lobbycall/domain/tours/urgency";
+import type { FieldChange, Urgency } from "@lobbycall/domain/tours/urgency";
 
 export const changes = pgTable(
   "changes",
@@ -41,7 +41,7 @@ export type UrgentNews = {
     TourEvent,
     "title" | "date" | "startLocal" | "timezone" | "locationName" | "address" | "unconfirmedFields"
   >;
-  entries: UrgentEntry[];
+  entries: FieldChange[];
   changedByName: string | null;
 };
 

@@ -4,7 +4,9 @@ import { ok } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
 import { urgentMailJob } from "./urgentMailJob";
+import { URGENT_WORDS } from "./urgentWords";
 import { MINUTE } from "@lobbycall/domain/time/dates";
+import { URGENT_FIELDS } from "@lobbycall/domain/tours/urgency";
 
 const server = setUpServer();
 
@@ -120,4 +122,8 @@ test("a mail that the mail server did not take is tried again", async () => {
   expect(await t.mailsAfter(10)).toEqual([]);
   outage.mockRestore();
   expect(await t.mailsAfter(1)).toHaveLength(1);
+});
+
+test.each(Object.keys(URGENT_WORDS))("every urgent field has a name in %s", (locale) => {
+  expect(Object.keys(URGENT_WORDS[locale].fields).sort()).toEqual(URGENT_FIELDS.toSorted());
 });

@@ -2,10 +2,10 @@ import { mailTemplate } from "../mail/template";
 import type { UrgentNews } from "./tables";
 import { URGENT_WORDS, type Words } from "./urgentWords";
 import type { FlightNews } from "@lobbycall/domain/changes/entries";
+import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { Flag } from "@lobbycall/domain/schemas/event";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import { toInstant, toLocal, zoneLabel } from "@lobbycall/domain/time/zones";
-import type { UrgentField } from "@lobbycall/domain/tours/urgency";
 
 export type UrgentChange = UrgentNews & { tourName: string };
 type Facts = { changes: UrgentChange[]; publicUrl: string };
@@ -19,7 +19,7 @@ function timeText(words: Words, local: string, event: Brief): string {
   return isSameDay ? timeOf(local) : `${dayText(words, dateOf(local))} ${timeOf(local)}`;
 }
 
-function valueText(words: Words, field: UrgentField, value: string | null, event: Brief): string {
+function valueText(words: Words, field: ChangedField, value: string | null, event: Brief): string {
   if (value === null) return "–";
   if (field === "date") return dayText(words, value);
   if (field === "startLocal" || field === "endLocal") return timeText(words, value, event);

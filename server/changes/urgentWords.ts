@@ -1,13 +1,14 @@
+import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { FlightState } from "@lobbycall/domain/schemas/flight";
 import type { Locale } from "@lobbycall/domain/schemas/user";
-import type { Urgency, UrgentField } from "@lobbycall/domain/tours/urgency";
+import type { Urgency } from "@lobbycall/domain/tours/urgency";
 
 export type Words = {
   day: Intl.DateTimeFormat;
   subject(title: string, others: number): string;
   opening: string;
   urgencies: Record<Exclude<Urgency, "changed">, string>;
-  fields: Record<UrgentField, string>;
+  fields: Partial<Record<ChangedField, string>>;
   flightStates: Record<FlightState, string>;
   unconfirmed: string;
   by(name: string): string;
@@ -56,7 +57,7 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     by: (name) => `Changed by ${name}`,
     closing: (publicUrl) => [
       `The itinerary as it stands now:\n${publicUrl}`,
-      "You can turn these mails off in Lobbycall, under Settings › By e-mail.",
+      "You can turn these mails off in Lobbycall, under Settings › By email.",
     ],
   },
   ko: {
@@ -86,21 +87,21 @@ export const URGENT_WORDS: Record<Locale, Words> = {
       destinationName: "도착지",
       destinationAddress: "도착지 주소",
       destinationPin: "도착지 핀",
-      flightStatus: "운항 상태(항공사에 확인해 주세요)",
+      flightStatus: "운항 정보(항공사에 확인해 주세요)",
     },
     flightStates: {
-      scheduled: "예정",
+      scheduled: "정상 운항",
       delayed: "지연",
-      departed: "출발",
-      landed: "도착",
+      departed: "출발함",
+      landed: "도착함",
       cancelled: "결항",
-      unknown: "알 수 없음",
+      unknown: "정보 없음",
     },
     unconfirmed: "미확정",
     by: (name) => `${name} 님이 변경`,
     closing: (publicUrl) => [
       `최신 일정은 여기에서 볼 수 있어요.\n${publicUrl}`,
-      "이 메일은 로비콜의 설정 › 이메일로에서 끌 수 있어요.",
+      "이 메일은 로비콜의 설정 › 이메일로 받기에서 끌 수 있어요.",
     ],
   },
 };

@@ -18,7 +18,12 @@ export async function openPostgres(url: string, log: FastifyBaseLogger): Promise
   };
   // A connection that breaks emits an error, and one that nobody hears would end the process.
   const noteLoss = ({ message }: Error) => log.warn({ reason: message }, "lost a database connection");
-  const pool = new Pool({ ...config, query_timeout: QUERY_TIMEOUT_MS });
+  const pool = new Pool({
+    ...config,
+    query_timeout: QUERY_TIMEOUT_MS,
+    // A server that is cut off in the middle of a save must not keep that tour locked for the others.
+    idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+  });
   pool.on("connect", (client) => client.on("error", noteLoss));
   pool.on("error", () => log.debug("dropped an idle database connection"));
 

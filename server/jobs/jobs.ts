@@ -18,7 +18,7 @@ export type Job<Data extends object = object> = {
 };
 
 /** With `tx`, the job exists only if that transaction commits. */
-type SendOptions = { tx?: Db; delaySeconds?: number };
+type SendOptions = { tx?: Db };
 
 export type Jobs = {
   send<Data extends object>(job: Job<Data>, data: Data, options?: SendOptions): Promise<void>;
@@ -66,10 +66,10 @@ export async function openJobs(database: Database, jobs: Job[], log: FastifyBase
     async send(
       { name, retryLimit = 2, expireInSeconds = EXPIRE_IN_SECONDS },
       data,
-      { tx = database.db, delaySeconds = 0 } = {},
+      { tx = database.db } = {},
     ) {
       const retries = { retryLimit, retryDelay: RETRY_DELAY_SECONDS, retryBackoff: true, expireInSeconds };
-      await boss.send(name, data, { ...retries, startAfter: delaySeconds, db: through(tx.$client) });
+      await boss.send(name, data, { ...retries, db: through(tx.$client) });
       wake({ name });
     },
 

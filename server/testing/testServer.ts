@@ -52,7 +52,7 @@ export async function startTestServer({ settings: overrides, database: shared, .
     return { ...client, id: user.id as string, email: address, name, token: token as string };
   }
 
-  /** Runs what is queued for a job, whatever its delay. A job on a schedule runs once. */
+  /** Runs what is queued for a job. A job on a schedule runs once. */
   async function runJobs<Data extends object>(job: Job<Data>) {
     const taken = "delete from pgboss.job where name = $1 and state = 'created' returning data";
     const { rows } = await ctx.db.$client.query(taken, [job.name]);

@@ -1,43 +1,29 @@
 import { may, type Viewer } from "../access/permissions";
 import { maySeeEvent, whichAreMine } from "../access/visibility";
+import { TIME_AND_PLACE_FIELDS } from "../changes/marks";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import { DAY } from "../time/dates";
 import { startInstant } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
 
-type Entry = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
+export type FieldChange = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
 
 /** One save of one event. `before` is null for a new event, `after` for a deleted one. */
-export type EventChange = { before: TourEvent | null; after: TourEvent | null; entries: Entry[] };
+export type EventChange = { before: TourEvent | null; after: TourEvent | null; entries: FieldChange[] };
 
-const URGENT_FIELDS = [
-  "date",
-  "startLocal",
-  "timezone",
-  "endLocal",
-  "endTimezone",
-  "locationName",
-  "address",
-  "pin",
-  "destinationName",
-  "destinationAddress",
-  "destinationPin",
-  "flightStatus",
-] as const satisfies ChangedField[];
-export type UrgentField = (typeof URGENT_FIELDS)[number];
-export type UrgentEntry = Entry & { field: UrgentField };
+export const URGENT_FIELDS: ChangedField[] = [...TIME_AND_PLACE_FIELDS, "flightStatus"];
 
 /** What a change means for one person. `gained`: they were put on the event; `lost`: taken off it. */
 export type Urgency = "added" | "removed" | "gained" | "lost" | "changed";
 
 /** The entries about an event's time, place or flight status. A first word that all is as planned is no news. */
-export function urgentEntries(entries: Entry[]): UrgentEntry[] {
-  return entries.flatMap(({ field: name, oldValue, newValue }) => {
-    const field = URGENT_FIELDS.find((urgent) => urgent === name);
-    const isAsPlanned = field === "flightStatus" && oldValue === null && newValue?.includes('"scheduled"');
-    return field && !isAsPlanned ? { field, oldValue, newValue } : [];
-  });
+export function urgentEntries(entries: FieldChange[]): FieldChange[] {
+  const isAsPlanned = ({ field, oldValue, newValue }: FieldChange) =>
+    field === "flightStatus" && oldValue === null && JSON.parse(newValue ?? "{}").status === "scheduled";
+  return entries
+    .filter((entry) => URGENT_FIELDS.includes(entry.field) && !isAsPlanned(entry))
+    .map(({ field, oldValue, newValue }) => ({ field, oldValue, newValue }));
 }
 
 /** An event without a time may be at any hour of its day, and a delayed flight is still to come. */
