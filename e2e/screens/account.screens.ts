@@ -1,9 +1,6 @@
-import type { Page } from "@playwright/test";
-
 import { enterTour } from "../../dev/enterTour";
+import { tap } from "../support/account";
 import { expect, test } from "../support/screens";
-
-const tap = (page: Page, name: string) => page.getByRole("button", { name }).last().click();
 
 const CITIES = [
   ["Tokyo", "JP", "02", "04"],

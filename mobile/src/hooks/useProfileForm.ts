@@ -1,6 +1,8 @@
-import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { LIMITS } from "@lobbycall/domain/limits";
+import { cleanLine, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { profileInput } from "@lobbycall/domain/schemas/user";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { useActions } from "./useActions";
 import { useFormat } from "./useFormat";
@@ -10,6 +12,7 @@ import { useMe } from "./useMe";
 import { useTask } from "./useTask";
 
 export function useProfileForm() {
+  const { t } = useTranslation();
   const { displayName } = useMe().user;
   const { locale } = useFormat();
   const { updateProfile } = useActions();
@@ -25,5 +28,6 @@ export function useProfileForm() {
     if (!isOnboarding) goBack();
   });
 
-  return { isOnboarding, name, setName, save };
+  const error = cleanLine(name).length > LIMITS.name ? t("errors.atMost", { max: LIMITS.name }) : save.error;
+  return { isOnboarding, name, setName, save, error };
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useId } from "react";
+import { type ReactElement, useEffect, useId } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CodeBoxes } from "../components/account/CodeBoxes";
@@ -19,7 +19,9 @@ export function CodeScreen({ route }: ScreenProps<"Code">): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const errorId = useId();
-  const { email } = route.params;
+  // On the web, an address typed by hand may lack it.
+  const email = route.params?.email;
+  useEffect(() => void (email || goBack()), [email, goBack]);
   const { digits, type, signIn, resend, secondsToResend } = useCodeEntry(email);
   return (
     <Screen header={<NavHeader />}>

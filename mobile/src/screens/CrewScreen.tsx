@@ -1,6 +1,7 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { CrewList } from "../components/crew/CrewList";
 import { LeaveTour } from "../components/crew/LeaveTour";
@@ -11,6 +12,7 @@ import { NoTour } from "../components/today/NoTour";
 import { TourSwitcher } from "../components/today/TourSwitcher";
 import { Button } from "../components/ui/Button";
 import { TabHeader } from "../components/ui/Header";
+import { Row } from "../components/ui/Layout";
 import { Screen } from "../components/ui/Screen";
 import { useCurrentTour } from "../hooks/useCurrentTour";
 import { useTourCopy } from "../hooks/useTourCopy";
@@ -34,23 +36,21 @@ export function CrewScreen({ navigation }: TabProps<"Crew">): ReactElement {
           />
         )}
       </TabHeader>
+      {tour && (
+        <Row style={styles.switcher}>
+          <TourSwitcher />
+        </Row>
+      )}
       <SyncBanner tourId={tour?.id} />
     </>
   );
   if (!copy) {
     return (
       <Screen header={header}>
-        <TourSwitcher />
         <NoTour />
       </Screen>
     );
   }
-  const above = (
-    <>
-      <TourSwitcher />
-      <CrewLocations copy={copy} />
-    </>
-  );
   const below = (
     <>
       <OpenInvites copy={copy} />
@@ -59,7 +59,9 @@ export function CrewScreen({ navigation }: TabProps<"Crew">): ReactElement {
   );
   return (
     <Screen fixed header={header}>
-      <CrewList key={copy.tour.id} copy={copy} above={above} below={below} />
+      <CrewList key={copy.tour.id} copy={copy} above={<CrewLocations copy={copy} />} below={below} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ switcher: { marginTop: -12, paddingHorizontal: 20 } });

@@ -1,4 +1,4 @@
-import { type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Intro } from "../components/account/Intro";
@@ -14,7 +14,7 @@ import { useProfileForm } from "../hooks/useProfileForm";
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { signOut } = useActions();
-  const { isOnboarding, name, setName, save } = useProfileForm();
+  const { isOnboarding, name, setName, save, error } = useProfileForm();
   const header = isOnboarding ? (
     <NavHeader leave="cancel" onLeave={signOut} />
   ) : (
@@ -41,7 +41,7 @@ export function ProfileScreen(): ReactElement {
         onChangeText={setName}
         onChange={save.clearError}
         onSubmitEditing={() => save.run()}
-        error={save.error}
+        error={error}
       />
       <Group>
         <LanguageRow />

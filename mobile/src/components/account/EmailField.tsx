@@ -15,6 +15,7 @@ export function EmailField({ task, ...props }: Props): ReactElement {
     <TextField
       alone
       label={t("account.email")}
+      placeholder="name@example.com"
       inputMode="email"
       autoComplete="email"
       autoCapitalize="none"

@@ -8,24 +8,29 @@ import { useAppState } from "../../hooks/useAppState";
 import { usePreference } from "../../hooks/usePreference";
 import { useServerUrl } from "../../hooks/useServerUrl";
 import { Button } from "../ui/Button";
+import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 
 export function PendingInviteNote(): ReactElement | null {
   const { t } = useTranslation();
   const serverUrl = useServerUrl();
-  const [code] = usePreference("pendingInviteCode");
+  const [code, setCode] = usePreference("pendingInviteCode");
   if (!code) return null;
   return (
     <Note tone="primary" icon="ticket" text={t("account.welcome.invited")}>
-      {openInApp && (
-        <Button
-          kind="outline"
-          size="small"
-          icon="phone-portrait-outline"
-          label={t("account.welcome.openInApp")}
-          onPress={() => openInApp?.(inviteAppLink(serverUrl, code))}
-        />
-      )}
+      <Row wrap>
+        {openInApp && (
+          <Button
+            grow
+            kind="outline"
+            size="small"
+            icon="phone-portrait-outline"
+            label={t("account.welcome.openInApp")}
+            onPress={() => openInApp?.(inviteAppLink(serverUrl, code))}
+          />
+        )}
+        <Button kind="link" size="small" label={t("account.welcome.decline")} onPress={() => setCode(null)} />
+      </Row>
     </Note>
   );
 }

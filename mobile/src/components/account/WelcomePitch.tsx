@@ -1,18 +1,22 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Text } from "../ui/Text";
 import { LobbyPicture } from "./LobbyPicture";
 
+const LEAST_PICTURE_HEIGHT = 80;
+
 export function WelcomePitch(): ReactElement {
   const { t } = useTranslation();
+  const [hasRoom, setHasRoom] = useState(true);
   return (
     <View style={styles.pitch}>
-      <View style={styles.picture}>
-        <View style={StyleSheet.absoluteFill}>
-          <LobbyPicture />
-        </View>
+      <View
+        style={styles.picture}
+        onLayout={({ nativeEvent }) => setHasRoom(nativeEvent.layout.height >= LEAST_PICTURE_HEIGHT)}
+      >
+        <View style={StyleSheet.absoluteFill}>{hasRoom && <LobbyPicture />}</View>
       </View>
       <Text font="h1" align="center" heading={1}>
         {t("account.welcome.title")}

@@ -58,7 +58,7 @@ export function CrewList({ copy, above, below }: Props): ReactElement {
         )}
         ListFooterComponent={<Column gap={sizes.cardGap}>{below}</Column>}
       />
-      {managed && <MemberSheet tour={copy.tour} member={managed} onClose={() => setManagedId(null)} />}
+      {managed && <MemberSheet copy={copy} member={managed} onClose={() => setManagedId(null)} />}
     </>
   );
 }

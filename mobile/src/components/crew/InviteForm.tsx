@@ -48,11 +48,11 @@ export function InviteForm({ tour }: Props): ReactElement {
         </>
       ) : (
         <>
+          <Note text={t("crew.invite.emailHint")} />
           <EmailField
             autoFocus
             autoComplete="off"
             submitBehavior="submit"
-            hint={t("crew.invite.emailHint")}
             value={form.address}
             onChangeText={form.setAddress}
             task={send}

@@ -1,6 +1,7 @@
 import { invitableRoles, mayNow } from "@lobbycall/domain/access/permissions";
+import { losesConnections } from "@lobbycall/domain/access/visibility";
 import type { InvitedRole, Member } from "@lobbycall/domain/schemas/member";
-import type { Tour } from "@lobbycall/domain/schemas/tour";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,10 +15,10 @@ import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
 import { RoleChoice } from "./RoleChoice";
 
-type Props = { tour: Tour; member: Member; onClose: () => void };
+type Props = { copy: TourCopy; member: Member; onClose: () => void };
 
 /** What the owner can do about someone else. */
-export function MemberSheet({ tour, member, onClose }: Props): ReactElement {
+export function MemberSheet({ copy: { tour, events }, member, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
@@ -27,7 +28,16 @@ export function MemberSheet({ tour, member, onClose }: Props): ReactElement {
   const roles = invitableRoles(tour.role);
 
   const handOver = useHandOver(tour.id, onClose);
-  const setRole = useTask((role: InvitedRole) => changes.setRole(member, role));
+  const setRole = useTask(async (role: InvitedRole) => {
+    const count = events.filter((event) => event.connectedUserIds.includes(member.userId)).length;
+    const question = {
+      title: t("crew.changeRole.question", { name }),
+      text: t("crew.changeRole.text", { count }),
+      confirm: t("crew.changeRole.action"),
+    };
+    const isHarmless = count === 0 || !losesConnections(member.role, role);
+    if (isHarmless || (await confirm(question))) await changes.setRole(member, role);
+  });
   const inviteAgain = useTask(async () => {
     const { role, email } = member;
     if (role !== "owner") await changes.invite({ role, email });

@@ -12,6 +12,8 @@ import { SectionTitle } from "../ui/SectionTitle";
 import { CurrentTourCard } from "./CurrentTourCard";
 import { TourRow } from "./TourRow";
 
+const AFTER_ALL_DATES = "9999";
+
 type Props = { tours: Tour[] };
 
 export function TourList({ tours }: Props): ReactElement {
@@ -20,7 +22,7 @@ export function TourList({ tours }: Props): ReactElement {
   const current = useCurrentTour();
   const today = useToday(current?.id);
   const byDate = [...tours].sort((a, b) =>
-    compareText(a.startDate ?? a.createdAt, b.startDate ?? b.createdAt),
+    compareText(a.startDate ?? AFTER_ALL_DATES, b.startDate ?? AFTER_ALL_DATES),
   );
   const active = byDate.filter(({ status }) => status === "active");
   const archived = byDate.filter(({ status }) => status === "archived").reverse();

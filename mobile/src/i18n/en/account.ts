@@ -12,6 +12,7 @@ export const account = {
     chooseServer: "Enter your team’s server",
     invited: "You’re invited to a tour. Sign in with your email to join it.",
     openInApp: "Open in the app",
+    decline: "Don’t join",
     expired: "You were signed out. Sign in again to get updates and send your edits.",
     openSaved: "Open the saved itinerary",
   },

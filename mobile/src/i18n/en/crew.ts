@@ -37,6 +37,12 @@ export const crew = {
     revokeLinkText: "The link and its code stop working. Those who have joined stay.",
     revokeEmailText: "The code stops working, and {{email}} comes off the crew list.",
   },
+  changeRole: {
+    action: "Change role",
+    question: "Change {{name}}’s role?",
+    text_one: "Moving between crew and promoter takes them off the event they are connected to.",
+    text_other: "Moving between crew and promoter takes them off the {{count}} events they are connected to.",
+  },
   remove: {
     action: "Remove from tour",
     question: "Remove {{name}}?",

@@ -15,6 +15,7 @@ export const account: Korean<typeof english> = {
     chooseServer: "팀 서버 입력하기",
     invited: "투어에 초대받았어요. 이메일로 로그인하면 바로 참여해요.",
     openInApp: "앱에서 열기",
+    decline: "참여 안 함",
     expired: "로그인이 만료됐어요. 새 소식을 받고 수정한 내용을 보내려면 다시 로그인해 주세요.",
     openSaved: "저장된 일정 보기",
   },

@@ -38,6 +38,11 @@ export const crew: Korean<typeof english> = {
     revokeLinkText: "링크와 코드를 더는 쓸 수 없어요. 이미 참여한 사람은 그대로 남아요.",
     revokeEmailText: "코드를 더는 쓸 수 없고, {{email}} 님은 크루 목록에서 빠져요.",
   },
+  changeRole: {
+    action: "역할 변경",
+    question: "{{name}} 님의 역할을 바꿀까요?",
+    text_other: "크루와 프로모터 사이에서 역할을 바꾸면 연결된 일정 {{count}}개에서 빠지게 돼요.",
+  },
   remove: {
     action: "투어에서 내보내기",
     question: "{{name}} 님을 내보낼까요?",
