@@ -11,7 +11,14 @@ const STATES = new Map([
   ["CA", ["", "AB", "BC", "MB", "NB", "NL", "", "NS", "ON", "PE", "QC", "SK", "YT", "NT", "NU"]],
   ["AU", ["", "ACT", "NSW", "NT", "QLD", "SA", "TAS", "VIC", "WA"]],
 ]);
-/** What crews call the hubs that are not named after their city, each city's main one first. */
+/** The source has no passenger numbers. These are the main airports of cities that have several. */
+const MAIN_AIRPORTS =
+  `ICN GMP PUS HND NRT KIX ITM NGO CTS TPE TSA PEK PKX PVG SHA BKK DMK SIN KUL CGK MNL DXB AUH IST SAW TLV
+  SYD MEL BNE PER AKL LHR LGW STN LTN LCY GLA BFS CDG ORY AMS BRU BER FRA DUS HAM MUC MXP LIN FCO VCE MAD ARN GOT OSL
+  CPH HEL KEF WAW OTP KBP SVO JFK EWR LGA LAX BUR SFO OAK SEA PDX SAN SMF LAS PHX TUS DEN SLC DFW DAL IAH HOU AUS SAT
+  MSY ORD MDW DTW MSP MCI STL CLE CMH CVG PIT PHL IAD DCA BWI BOS ATL MIA MCO TPA ORF YYZ YUL YVR YEG MEX GRU CGH GIG
+  SDU EZE AEP JNB`.split(/\s+/);
+/** What crews call the airports that are not named after their city. The source has no Korean. */
 const AIRPORT_NICKNAMES = new Map(
   Object.entries({
     ICN: "인천",
@@ -115,11 +122,10 @@ function koreanZoneNames(cities) {
   });
 }
 
-/** The source has no passenger numbers, so a name must tell a hub from an airfield.
+/** Past the main airports, only a name tells a hub from an airfield.
  * @param {{ iata: string, name: string }} airport */
 function airportRank({ iata, name }) {
-  const hubs = [...AIRPORT_NICKNAMES.keys()];
-  if (hubs.includes(iata)) return hubs.indexOf(iata) - hubs.length;
+  if (MAIN_AIRPORTS.includes(iata)) return MAIN_AIRPORTS.indexOf(iata) - MAIN_AIRPORTS.length;
   if (name.includes("International")) return 0;
   return / (Base|Executive|Municipal|Aerodrom|Airfield)/.test(name) ? 2 : 1;
 }

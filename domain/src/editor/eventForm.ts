@@ -5,6 +5,7 @@ import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRule
 import { pick } from "../edits/merge";
 import { TIME_FIELDS } from "../edits/units";
 import { END_FIELDS } from "../handoff/place";
+import { airportCodeIn } from "../places/airportCode";
 import { type EventFields, eventFieldsInput, type EventType } from "../schemas/event";
 import { shiftDate } from "../time/dates";
 import { readPastedPin } from "./pastedPin";
@@ -46,6 +47,11 @@ export function hiddenFields(type: EventType, opened: EventFields): TravelField[
 
 export function blankEvent(type: EventType, leg: PlannedLeg, date = leg.startDate): EventFields {
   return { ...EMPTY_DETAILS, legId: leg.id, type, title: "", date, timezone: leg.timezone };
+}
+
+/** Such a flight has its airport's zone, and needs no other suggested. */
+export function leavesFromAirport(event: Pick<EventFields, "type" | "locationName">): boolean {
+  return event.type === "journey_flight" && airportCodeIn(event.locationName) !== null;
 }
 
 /** A stay usually lasts to the end of its leg, and at least a night. */

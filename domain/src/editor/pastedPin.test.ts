@@ -72,6 +72,7 @@ test.each([
   ["37.5, 181", "pin_out_of_range"],
   ["0,0", "pin_out_of_range"],
   ["37,52", "unreadable_pin"],
+  ["30.2672 (97.7431)", "unreadable_pin"],
   [`37°75'15"N 127°07'17"E`, "unreadable_pin"],
   ["424 Olympic-ro, Seoul", "unreadable_pin"],
 ])("%s gives no pin: %s", (text, problem) => {

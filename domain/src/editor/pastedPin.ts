@@ -59,8 +59,10 @@ function readCoordinates(typed: string): Pin | null {
   const text = typed
     .replace(/[′‘’]/g, "'")
     .replace(/''|[“”]/g, '"')
-    .replace(/[\s()[\]]+/g, " ")
+    .replace(/\s+/g, " ")
     .trim()
+    // Only around both numbers: around one, they may be a spreadsheet's minus sign.
+    .replace(/^[([] ?(.*?) ?[)\]]$/, "$1")
     .toUpperCase()
     .replace(/^([NS]) ?(.+?)[,; ]+([EW]) ?(.+)$/, "$2$1 $4$3");
   // Without a decimal point anywhere, a comma between two digits is a decimal comma.
@@ -78,8 +80,12 @@ function onEarth(found: Pin): Pin | null {
   return isInRange && (lat !== 0 || lng !== 0) ? { lat, lng } : null;
 }
 
+/** Far longer than any map link, and short enough to search at each keystroke. */
+const LONGEST_TEXT = 4000;
+
 /** Reads a pin from a map link or from coordinates, with no network. */
 export function readPastedPin(pasted: string): PinReading {
+  if (pasted.length > LONGEST_TEXT) return { problem: "unreadable_pin" };
   const text = pasted
     .replace(/[º˚]/g, "°")
     .normalize("NFKC")

@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { readTypedTime } from "./typedTime";
+import { eveningOf, readTypedTime } from "./typedTime";
 
 test.each(
   Object.entries({
@@ -60,6 +60,10 @@ test.each([
   ["soon", "unreadable_time"],
 ])("%s is refused as %s, and not guessed at", (text, problem) => {
   expect(readTypedTime(text)).toEqual({ problem });
+});
+
+test("only a morning time has an evening that may have been meant", () => {
+  expect(["07:30", "11:00", "01:30", "12:00"].map(eveningOf)).toEqual(["19:30", "23:00", null, null]);
 });
 
 test("every minute of the day is read back from every way of writing it", () => {

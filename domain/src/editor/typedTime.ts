@@ -36,6 +36,12 @@ function hourWithin(hour: number, firstHour: number): number | null {
   return isOn24HourClock && meant !== hour ? null : meant;
 }
 
+/** The evening time that someone who typed a morning one may have meant: 19:30 for 07:30. */
+export function eveningOf(time: string): string | null {
+  const hour = Number(time.slice(0, 2));
+  return hour >= 6 && hour < 12 ? `${hour + 12}${time.slice(2)}` : null;
+}
+
 /** Reads a time as people write it (`730`, `7.30`, `7:30 pm`, `19h30`, `오후 7시 30분`) as HH:mm. */
 export function readTypedTime(typed: string): TimeReading {
   const text = typed

@@ -2,7 +2,7 @@ import { describe, expect, test } from "vitest";
 
 import { findZone } from "../time/zones";
 import { airportCodeIn } from "./airportCode";
-import { airportPlace, findAirport, searchAirports } from "./airports";
+import { airportPlace, airportsOfCity, findAirport, searchAirports } from "./airports";
 import { findCities, searchCities } from "./cities";
 import { findCountry, searchCountries } from "./countries";
 import { AIRPORTS } from "./generated/airports";
@@ -34,6 +34,14 @@ describe("airports", () => {
     ["로스앤", "LAX"],
   ])("%s finds %s first", (text, code) => {
     expect(searchAirports(text, 5)[0].code).toBe(code);
+  });
+
+  test.each([
+    ["Seattle", "US", "America/Los_Angeles", "SEA"],
+    ["Toronto, ON", "CA", "America/Toronto", "YYZ"],
+    ["포틀랜드", "US", "America/New_York", "PWM"],
+  ])("a leg in %s offers its main airport first", (city, countryCode, timezone, code) => {
+    expect(airportsOfCity({ city, countryCode, timezone })[0].code).toBe(code);
   });
 
   test("an unknown code finds nothing", () => {

@@ -39,7 +39,6 @@ export function FlagBox({ form, flag, field, named }: Props): ReactElement {
         font={named ? "sub" : "caption"}
         color={checked ? "unconfirmed" : "muted"}
         maxFontSizeMultiplier={1.4}
-        numberOfLines={1}
       >
         {named ? field : t("common.unconfirmed")}
       </Text>
@@ -55,8 +54,11 @@ export function FlagBox({ form, flag, field, named }: Props): ReactElement {
 const styles = StyleSheet.create({
   box: {
     flexDirection: "row",
+    flexWrap: "wrap",
+    alignContent: "center",
     alignItems: "center",
-    gap: 5,
+    justifyContent: "flex-end",
+    columnGap: 5,
     minHeight: sizes.touch,
     minWidth: sizes.touch,
     paddingRight: 4,

@@ -31,6 +31,8 @@ export type FormFrame<Fields> = {
   removal?: Removal;
   /** A second way to save, after which the form stays. */
   another?: { label: string; onSubmit: (fields: Fields) => unknown };
+  /** Above the fields. */
+  lead?: ReactNode;
   children?: ReactNode;
 };
 
@@ -42,7 +44,7 @@ type Props<Fields> = FormFrame<Fields> & {
 
 /** What every editor has around its fields: saving, removing, and a question before typed text is lost. */
 export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
-  const { heading, submitLabel, onSubmit, onLeave, removal, another, form, summary, children } = props;
+  const { heading, submitLabel, onSubmit, onLeave, removal, another, form, summary, lead, children } = props;
   const { t } = useTranslation();
   const confirm = useConfirm();
   const goBack = useGoBack();
@@ -99,6 +101,7 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
   );
   return (
     <Screen header={<NavHeader title={heading} leave="cancel" onLeave={cancel} />} footer={footer}>
+      {lead}
       {children}
       {removal && (
         <Button

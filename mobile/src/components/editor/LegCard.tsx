@@ -121,5 +121,5 @@ const styles = StyleSheet.create({
   },
   openBadge: { backgroundColor: colors.primary },
   actions: { padding: 12 },
-  action: { minWidth: "48%" },
+  action: { minWidth: "48.4%" },
 });

@@ -1,3 +1,4 @@
+import { leavesFromAirport } from "@lobbycall/domain/editor/eventForm";
 import { inLegOrder, isWithinLeg, type PlannedLeg } from "@lobbycall/domain/editor/plan";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,9 +15,8 @@ import type { EventFormState } from "./useEventForm";
 type Props = { form: EventFormState };
 
 /** A new event that still has its leg's zone takes the new leg's. A saved time is never moved by refiling. */
-function moveToLeg({ values, leg, isNew, change }: EventFormState, to: PlannedLeg) {
-  const hasAirportZone = values.type === "journey_flight" && values.locationName !== null;
-  const follows = isNew && values.timezone === leg?.timezone && !hasAirportZone;
+export function moveToLeg({ values, leg, isNew, change }: EventFormState, to: PlannedLeg) {
+  const follows = isNew && values.timezone === leg?.timezone && !leavesFromAirport(values);
   change({ legId: to.id, timezone: follows ? to.timezone : values.timezone });
 }
 

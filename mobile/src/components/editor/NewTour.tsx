@@ -5,17 +5,17 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useActions } from "../../hooks/useActions";
+import { usePremiumCall } from "../../hooks/usePremium";
 import { useToday } from "../../hooks/useToday";
 import { FormScreen } from "./FormScreen";
 import { TourFieldsGroup, useTourForm } from "./TourFieldsGroup";
-import { useTourSlot } from "./useTourSlot";
 
 type Props = { onCreated: (tourId: string) => void };
 
 export function NewTour({ onCreated }: Props): ReactElement {
   const { t } = useTranslation();
   const actions = useActions();
-  const withSlot = useTourSlot();
+  const withSlot = usePremiumCall();
   const today = useToday();
   const form = useTourForm({
     name: "",

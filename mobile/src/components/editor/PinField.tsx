@@ -31,7 +31,12 @@ export function PinField({ form, end, label, droppedPin, onOwnPin }: Props): Rea
     const reading = text ? readPastedPin(text) : { pin: null };
     const isReadable = "pin" in reading;
     if (isReadable) onOwnPin();
-    return { isReadable, changes: pinFields(end, isReadable ? reading.pin : pinAt(end, before)) };
+    const isPasted = text.length > (form.values[name]?.length ?? 0) + 1;
+    return {
+      isReadable,
+      isWhole: isPasted,
+      changes: pinFields(end, isReadable ? reading.pin : pinAt(end, before)),
+    };
   });
   const reading = input.value.trim() ? readPastedPin(input.value) : null;
   const failure = reading && "problem" in reading ? reading : null;
@@ -73,7 +78,7 @@ export function PinField({ form, end, label, droppedPin, onOwnPin }: Props): Rea
         {actions.length > 0 && (
           <Row wrap gap={6}>
             {actions.map((action) => (
-              <Button key={action.label} grow size="small" {...action} />
+              <Button key={action.label} grow kind="outline" color="primary" size="small" {...action} />
             ))}
           </Row>
         )}

@@ -71,6 +71,9 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
   return (
     <Group>
       <EventTextField
+        // It wraps, to show an airport's whole name, but Enter adds no line.
+        multiline
+        blurOnSubmit
         form={form}
         name={fields.name}
         max={LIMITS.place}

@@ -24,7 +24,11 @@ export function TimeField({ form, edge, label }: Props): ReactElement {
       unconfirmed={form.isFlagged(edge)}
       accessory={<FlagBox form={form} flag={edge} field={label} />}
     >
-      {offer ? <Button size="small" {...offer} /> : caution && <Note tone="changed" text={caution} />}
+      {offer ? (
+        <Button kind="outline" color="primary" size="small" {...offer} />
+      ) : (
+        caution && <Note tone="changed" text={caution} />
+      )}
     </TextField>
   );
 }

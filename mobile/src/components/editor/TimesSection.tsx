@@ -1,3 +1,4 @@
+import { leavesFromAirport } from "@lobbycall/domain/editor/eventForm";
 import { zonesOfDay } from "@lobbycall/domain/editor/plan";
 import { startDateOf, withEndDate, withStartDate } from "@lobbycall/domain/editor/retime";
 import { pick } from "@lobbycall/domain/edits/merge";
@@ -39,7 +40,7 @@ export function TimesSection({ form }: Props): ReactElement {
   const startDate = startDateOf(times);
   const endDate = times.endLocal && dateOf(times.endLocal);
   const zones = useMemo(() => zonesOfDay(date, plan), [date, plan]);
-  const otherZones = zones.filter((zone) => zone !== times.timezone);
+  const otherZones = leavesFromAirport(form.values) ? [] : zones.filter((zone) => zone !== times.timezone);
 
   return (
     <Group>
@@ -87,7 +88,7 @@ export function TimesSection({ form }: Props): ReactElement {
             style={styles.date}
           />
         )}
-        {form.shows("endTimezone") && (endDate ?? times.endTimezone) && (
+        {form.shows("endTimezone") && (endDate !== null || endZone(times) !== times.timezone) && (
           <ZoneField
             label={t("fields.endTimezone")}
             zone={endZone(times)}

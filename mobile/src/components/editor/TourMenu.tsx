@@ -6,12 +6,12 @@ import { useTranslation } from "react-i18next";
 
 import { useActions } from "../../hooks/useActions";
 import { useConfirm } from "../../hooks/useFeedback";
+import { usePremiumCall } from "../../hooks/usePremium";
 import { useTask } from "../../hooks/useTask";
 import type { StackNavigation } from "../../types/navigation";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";
 import { Sheet } from "../ui/Sheet";
-import { useTourSlot } from "./useTourSlot";
 
 type Fate = TourStatus | "deleted";
 
@@ -21,7 +21,7 @@ export function useTourFate(tour: Tour, release: () => void) {
   const navigation = useNavigation<StackNavigation>();
   const actions = useActions();
   const confirm = useConfirm();
-  const withSlot = useTourSlot();
+  const withSlot = usePremiumCall();
 
   return useTask(async (fate: Fate) => {
     if (fate !== "deleted") {

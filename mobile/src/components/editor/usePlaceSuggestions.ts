@@ -56,17 +56,22 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
     );
     // An airport used before has the terminal's address and pin that someone gave it then.
     const all = airports.map((airport) => known.find(({ name }) => name === airport.name) ?? airport);
-    const others = known.filter(({ name }) => !all.some((airport) => airport.name === name));
+    const isHere = (place: KnownPlace) => place.timezone === values.timezone;
+    const others = known
+      .filter(
+        (place) =>
+          !all.some(({ name }) => name === place.name) && (typed || isJourney(type) || isHere(place)),
+      )
+      .sort((a, b) => Number(isHere(b)) - Number(isHere(a)));
     return (isFlight ? [...all, ...others] : [...others, ...all])
       .filter(({ name }) => name !== nameAt(OTHER_END[end]))
       .slice(0, MOST_SUGGESTIONS);
   }
 
   function fill(end: End, place: KnownPlace) {
-    const zone = isFlight && {
-      [end === "start" ? "timezone" : "endTimezone"]:
-        search?.findAirport(airportCodeIn(place.name) ?? "")?.timezone ?? place.timezone,
-    };
+    const { timezone } = (isFlight && search?.findAirport(airportCodeIn(place.name) ?? "")) || place;
+    // A new pickup at the hotel in Seoul is in Seoul's time, whichever leg it is filed under.
+    const zone = (isFlight || form.isNew) && (end === "start" ? { timezone } : { endTimezone: timezone });
     form.change({
       ...placeFields(end, place),
       ...zone,

@@ -8,7 +8,7 @@ import {
   withEndTime,
   withStartTime,
 } from "@lobbycall/domain/editor/retime";
-import { readTypedTime } from "@lobbycall/domain/editor/typedTime";
+import { eveningOf, readTypedTime } from "@lobbycall/domain/editor/typedTime";
 import { pick } from "@lobbycall/domain/edits/merge";
 import { TIME_FIELDS } from "@lobbycall/domain/edits/units";
 import { isJourney } from "@lobbycall/domain/schemas/event";
@@ -96,7 +96,10 @@ export function useTimeField(form: EventFormState, edge: Edge) {
         : length !== null && t("editor.time.lasts", { length: format.duration(length) }),
     ];
     const isRepeated = clockQuirk(time, zone)?.kind === "repeated";
+    const isNewShowTime = values.type === "show" && edge === "startLocal" && time !== opened.startLocal;
+    const evening = isNewShowTime ? eveningOf(timeOf(time)) : null;
     return {
+      offer: evening ? offer(evening, withTime(values, evening)) : undefined,
       hint: parts.filter(Boolean).join(" · "),
       caution: isRepeated ? t("editor.time.repeated", { time: clock(time) }) : undefined,
     };

@@ -5,7 +5,12 @@ import type { TextInputProps } from "react-native";
 
 import type { EventFormState } from "./useEventForm";
 
-type Reading = { changes: Partial<EventFormValues>; isReadable: boolean };
+type Reading = {
+  changes: Partial<EventFormValues>;
+  isReadable: boolean;
+  /** Nothing more is to come, as after a paste, so the next reading starts from this one. */
+  isWhole?: boolean;
+};
 
 type TypedText = {
   input: Omit<TextInputProps, "style"> & { ref: RefCallBack; value: string };
@@ -37,7 +42,7 @@ export function useTypedText(
       Object.entries(typing.last.changes).every(
         ([key, set]) => form.values[key as keyof EventFormValues] === set,
       );
-    const before = isUnbroken ? typing.before : form.values;
+    const before = isUnbroken && !typing.last.isWhole ? typing.before : form.values;
     const last = read(text.trim(), before);
     setTyping({ before, last });
     form.change({ ...last.changes, [name]: text });
@@ -53,7 +58,7 @@ export function useTypedText(
   return {
     input: {
       ...input,
-      selectTextOnFocus: true,
+      selectTextOnFocus: value === null && tidyText !== "",
       autoCorrect: false,
       autoCapitalize: "none",
       autoComplete: "off",
