@@ -8,6 +8,8 @@ import type { Settings } from "./settings";
 export function createLog(level: Settings["logLevel"]): FastifyBaseLogger {
   return pino({
     level,
+    // At the level `trace`, @fastify/multipart logs the headers, and the token with them.
+    redact: ["*.headers"],
     serializers: {
       // The route, since the address of an invite holds its code.
       req: (request: FastifyRequest) => ({
