@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { median, percentile } from "../../bench/part";
 import { openSession } from "../../server/accounts/sessions";
 import { findOrCreateUser } from "../../server/accounts/users";
 import { openDatabase } from "../../server/db/database";
@@ -15,9 +16,6 @@ const PHONES_A_TOUR = 10;
 const MOST_MB = 500;
 /** How far memory may rise from the second quarter of the run to the last, and still count as flat. */
 const MOST_GROWTH = 1.15;
-
-const percentile = (values: number[], share: number) =>
-  Math.round(values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) * share)] ?? NaN);
 
 /** The accounts are written to the database, since one network address may not ask for this many codes. */
 async function enterCrews({ url, dataDir }: ServerProcess, databaseUrl: string, tours: number) {
@@ -72,7 +70,7 @@ export const load: Fault = {
     }
 
     const memory: number[] = [];
-    const sampler = setInterval(() => memory.push(server.memoryMb()), 1_000);
+    const sampler = setInterval(() => memory.push(Math.round(server.memoryMb())), 1_000);
     const saves = savesASecond * seconds;
     const started = Date.now();
     // Each save leaves on time, whether or not earlier ones were answered, and carries that time.
@@ -91,18 +89,18 @@ export const load: Fault = {
     await server.close().then(postgres.stop);
 
     const quarter = (index: number) =>
-      percentile(memory.slice((index * memory.length) / 4, ((index + 1) * memory.length) / 4), 0.5);
+      median(memory.slice((index * memory.length) / 4, ((index + 1) * memory.length) / 4));
     const report =
       `${phones} phones on ${crews.length} tours, ${savesASecond} saves a second for ${seconds} s: ${errors.length} errors, ` +
-      `save to phone ${percentile(delays, 0.5)} ms (p95 ${percentile(delays, 0.95)} ms), ` +
-      `memory by quarter ${[0, 1, 2, 3].map(quarter).join(", ")} MB (peak ${percentile(memory, 1)} MB)`;
+      `save to phone ${median(delays)} ms (p95 ${percentile(delays, 95)} ms), ` +
+      `memory by quarter ${[0, 1, 2, 3].map(quarter).join(", ")} MB (peak ${Math.max(...memory)} MB)`;
     assert.equal(errors.length, 0, `${report}\nThe first: ${errors[0]}`);
     assert.equal(
       delays.length,
       saves * PHONES_A_TOUR,
       `${report}\nOnly ${delays.length} changes reached a phone.`,
     );
-    assert.ok(percentile(memory, 1) < MOST_MB && (quick || quarter(3) <= quarter(1) * MOST_GROWTH), report);
+    assert.ok(Math.max(...memory) < MOST_MB && (quick || quarter(3) <= quarter(1) * MOST_GROWTH), report);
     return report;
   },
 };
