@@ -67,6 +67,26 @@ test("the feed pages through every entry, newest first, and never splits a save"
   expect((await t.read(joon, second.changes[0].changedAt)).full).toBe(false);
 });
 
+test("a moved or removed event that is still to come keeps its entry in a full read, behind the page", async () => {
+  const t = await planTour(server);
+  const pia = await t.join("promoter");
+  const [show, van] = [await t.addEvent({ connectedUserIds: [pia.id] }), await t.addEvent()];
+  await ok(t.edit(t.owner, show.id, { startLocal: "2027-03-05T07:30", notes: "Earlier" }));
+  await ok(t.owner.delete(`${t.path}/events/${van.id}`));
+  const retype = (text) =>
+    ok(t.edit(t.owner, show.id, { title: text, notes: text, carrier: text, flightNumber: text }));
+  for (let save = 0; save < 50; save++) await retype(`Save ${save}`);
+
+  const moved = { eventId: show.id, field: "startLocal" };
+  const { earlierChanges, cursor } = await t.read();
+  expect(earlierChanges).toMatchObject([{ eventId: van.id, field: "event", newValue: null }, moved]);
+  expect((await t.read(pia)).earlierChanges).toMatchObject([moved]);
+
+  server.clock.set("2027-03-07T00:00Z");
+  await see(t, t.owner, cursor);
+  expect((await t.read()).earlierChanges).toEqual([]);
+});
+
 test("entries stay readable after their author's account has gone, and every copy loses the account's id", async () => {
   const t = await planTour(server);
   const theo = await t.join("editor", "Theo");

@@ -1,4 +1,19 @@
-import { and, asc, count, desc, eq, gt, gte, lt, notInArray, type SQL, sql } from "drizzle-orm";
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from "drizzle-orm";
 
 import { recordColumns } from "../db/columns";
 import type { Db } from "../db/db";
@@ -7,8 +22,15 @@ import { eventConnections } from "../events/tables";
 import { inTour, THE_BEGINNING } from "../tours/conditions";
 import { changes } from "./tables";
 import { FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
+import { firstOpenDate } from "@lobbycall/domain/changes/earlier";
+import { TIME_AND_PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
 import { LIMITS } from "@lobbycall/domain/limits";
-import { changeEntrySchema, type ChangesPage, type ChangesQuery } from "@lobbycall/domain/schemas/change";
+import {
+  type ChangeEntry,
+  changeEntrySchema,
+  type ChangesPage,
+  type ChangesQuery,
+} from "@lobbycall/domain/schemas/change";
 
 const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
 
@@ -37,6 +59,15 @@ function isSeenByPromoter(db: Db): SQL | undefined {
   );
 }
 
+/** `stillMarking` as a condition, so that the whole feed need not be read for it. */
+const isStillMarking = and(
+  gte(changes.eventDate, given("openFrom")),
+  or(
+    inArray(changes.field, TIME_AND_PLACE_FIELDS),
+    and(eq(changes.field, "event"), isNull(changes.newValue)),
+  ),
+);
+
 function feed(name: string, isInFeed: (db: Db) => SQL | undefined) {
   const isNew = (db: Db) => and(isInFeed(db), gt(changes.changedAt, given("since")));
   const isAsked = (db: Db) => and(isNew(db), lt(changes.changedAt, given("before")));
@@ -46,6 +77,12 @@ function feed(name: string, isInFeed: (db: Db) => SQL | undefined) {
       .from(changes)
       .where(isAsked(db))
       .orderBy(desc(changes.changedAt));
+  const entries = (db: Db, condition?: SQL) =>
+    db
+      .select(ENTRY_COLUMNS)
+      .from(changes)
+      .where(and(isAsked(db), condition))
+      .orderBy(desc(changes.changedAt), asc(changes.position));
 
   return {
     newest: prepared(`${name}_newest`, (db) => times(db).limit(1)),
@@ -54,12 +91,9 @@ function feed(name: string, isInFeed: (db: Db) => SQL | undefined) {
       const lastSave = times(db)
         .limit(1)
         .offset(LIMITS.changesPerPage - 1);
-      return db
-        .select(ENTRY_COLUMNS)
-        .from(changes)
-        .where(and(isAsked(db), gte(changes.changedAt, sql`coalesce(${lastSave}, ${THE_BEGINNING})`)))
-        .orderBy(desc(changes.changedAt), asc(changes.position));
+      return entries(db, gte(changes.changedAt, sql`coalesce(${lastSave}, ${THE_BEGINNING})`));
     }),
+    marking: prepared(`${name}_marking`, (db) => entries(db, isStillMarking).limit(LIMITS.changesPerPage)),
     byOthers: prepared(`${name}_by_others`, (db) =>
       db
         .select({ count: count() })
@@ -87,6 +121,18 @@ export async function readChanges(db: Db, asked: Scope & ChangesQuery): Promise<
   if (entries.length < LIMITS.changesPerPage) return { changes: entries, more: false };
   const older = await newest(db, { ...values, before: entries.at(-1)?.changedAt });
   return { changes: entries, more: older.length > 0 };
+}
+
+/** The entries behind a page that a device still needs for its marks. */
+export async function readEarlierChanges(
+  db: Db,
+  scope: Scope,
+  page: ChangeEntry[],
+  cursor: string,
+): Promise<ChangeEntry[]> {
+  if (page.length < LIMITS.changesPerPage) return [];
+  const range = { since: THE_BEGINNING, before: page.at(-1)?.changedAt, openFrom: firstOpenDate(cursor) };
+  return feedOf(scope).marking(db, { ...scope, ...range });
 }
 
 /** The entries after `since` that someone other than `userId` made. */

@@ -66,7 +66,7 @@ async function unsignWork(write: TourWrite, userId: string): Promise<void> {
     .update(memberships)
     .set({ concernedAt: cursor, resetAt: cursor })
     .where(eq(memberships.tourId, tour.id));
-  write.touch("changes");
+  for (const part of ["changes", "events", "documents"] as const) write.touch(part);
 }
 
 /** For an account that is being deleted: the tours that it owns go for everyone, and it leaves the others. */

@@ -20,6 +20,8 @@ export const tourReadSchema = z.object({
   documents: z.array(documentSchema),
   /** Newest first. */
   changes: z.array(changeEntrySchema),
+  /** Entries behind that page which still mark an event to come, newest first. Only a full read has any. */
+  earlierChanges: z.array(changeEntrySchema),
   unseenChanges: z.number(),
   removed: z.array(id),
 });

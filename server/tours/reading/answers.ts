@@ -1,6 +1,6 @@
 import { and } from "drizzle-orm";
 
-import { countUnseen, readChanges } from "../../changes/queries";
+import { countUnseen, readChanges, readEarlierChanges } from "../../changes/queries";
 import type { MemberRow } from "../../crew/queries";
 import type { Db } from "../../db/db";
 import { prepared } from "../../db/prepared";
@@ -51,6 +51,7 @@ export function crewAnswer(access: Access, since: string | null, news: News): To
     members: visibleMembers(viewer, members, news.events),
     documents: news.documents,
     ...news.page,
+    earlierChanges: news.earlierChanges,
     unseenChanges: tour.entryCount - viewer.knownEntries,
     removed: since === null ? [] : [...news.deletedIds, ...goneIds],
   };
@@ -68,6 +69,7 @@ export async function promoterAnswer(
     cursor: cursorOf(access),
     full: since === null,
     unseenChanges: await countUnseen(db, { ...scope, since: viewer.seenAt ?? THE_BEGINNING }),
+    earlierChanges: [],
     removed: [],
   };
   if (since !== null && since >= head.cursor) {
@@ -85,6 +87,7 @@ export async function promoterAnswer(
 
   const values = { ...scope, since: since ?? THE_BEGINNING };
   const view = await readPromoterView(db, access);
+  const page = await readChanges(db, values);
   const legs = newRecords(view.legs, since);
   const isTourNew = since === null || tour.updatedAt > since;
   const maySumDiffer = legs.length + newRecords(view.members, since).length > 0;
@@ -95,6 +98,7 @@ export async function promoterAnswer(
     events: newRecords(view.events, since),
     members: visibleMembers(viewer, newMembers(viewer, view.members, since), newRecords(view.events, null)),
     documents: await connectedDocumentsSince(db, values),
-    ...(await readChanges(db, values)),
+    ...page,
+    ...(head.full && { earlierChanges: await readEarlierChanges(db, scope, page.changes, head.cursor) }),
   };
 }

@@ -10,6 +10,7 @@ import {
   visibleLegs,
   visibleMembers,
 } from "@lobbycall/domain/access/visibility";
+import { stillMarking } from "@lobbycall/domain/changes/earlier";
 import { isUnseen } from "@lobbycall/domain/changes/feed";
 import { newestPage } from "@lobbycall/domain/changes/page";
 
@@ -24,7 +25,14 @@ const byId = (records) => Object.fromEntries(records.map((record) => [record.id 
 /** What any client does with an answer. */
 function apply(old, { full, removed, ...answer }) {
   const copy = { ...answer, tour: answer.tour ?? old.tour };
-  copy.changes = newestPage([...answer.changes, ...(full ? [] : old.changes)]);
+  if (!full) {
+    const entries = [...answer.changes, ...old.changes];
+    copy.changes = newestPage(entries);
+    copy.earlierChanges = stillMarking(
+      [...entries.slice(copy.changes.length), ...old.earlierChanges],
+      copy.cursor,
+    );
+  }
   for (const list of LISTS) {
     copy[list] = { ...(full ? {} : old[list]), ...byId(answer[list]) };
     for (const id of removed) delete copy[list][id];

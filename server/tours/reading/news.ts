@@ -1,4 +1,4 @@
-import { readChanges } from "../../changes/queries";
+import { readChanges, readEarlierChanges } from "../../changes/queries";
 import { type MemberRow, membersSince } from "../../crew/queries";
 import { recordColumns } from "../../db/columns";
 import type { Db } from "../../db/db";
@@ -9,7 +9,9 @@ import { events } from "../../events/tables";
 import { changedSince, THE_BEGINNING } from "../conditions";
 import { LEG_COLUMNS } from "../legQueries";
 import { legs, type Part, tombstones, type TourRow } from "../tables";
-import type { ChangesPage } from "@lobbycall/domain/schemas/change";
+import type { ListCache } from "./lists";
+import { firstOpenDate } from "@lobbycall/domain/changes/earlier";
+import type { ChangeEntry, ChangesPage } from "@lobbycall/domain/schemas/change";
 import { documentSchema, type TourDocument } from "@lobbycall/domain/schemas/document";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Leg } from "@lobbycall/domain/schemas/leg";
@@ -23,6 +25,7 @@ export type News = {
   members: MemberRow[];
   documents: TourDocument[];
   page: ChangesPage;
+  earlierChanges: ChangeEntry[];
   deletedIds: string[];
 };
 
@@ -41,17 +44,37 @@ export function hasChanged({ partsChangedAt }: TourRow, part: Part, since: strin
   return since === null || (partsChangedAt[part] ?? "") > since;
 }
 
-/** With `since` null: everything, and the newest page of changes. */
-export async function readNews(db: Db, tour: TourRow, since: string | null): Promise<News> {
-  const values = { tourId: tour.id, since: since ?? THE_BEGINNING };
+export async function readNews(db: Db, tour: TourRow, since: string): Promise<News> {
+  const values = { tourId: tour.id, since };
   const has = (part: Part) => hasChanged(tour, part, since);
-  const deleted = since !== null && has("removed") ? await tombstonesSince(db, values) : [];
   return {
     legs: has("legs") ? await legsSince(db, values) : [],
     events: has("events") ? await eventsSince(db, values) : [],
     members: has("members") ? await membersSince(db, values) : [],
     documents: has("documents") ? await documentsSince(db, values) : [],
     page: has("changes") ? await readChanges(db, values) : { changes: [], more: false },
-    deletedIds: deleted.map(({ id }) => id),
+    earlierChanges: [],
+    deletedIds: has("removed") ? (await tombstonesSince(db, values)).map(({ id }) => id) : [],
+  };
+}
+
+/** The news for someone who has no copy yet. */
+export async function readEverything(db: Db, tour: TourRow, lists: ListCache): Promise<News> {
+  const { id, cursor, partsChangedAt } = tour;
+  const values = { tourId: id, since: THE_BEGINNING };
+  const versionOf = (part: Part) => `${partsChangedAt[part]} ${partsChangedAt.removed}`;
+  const list = <T>(part: Part, read: () => Promise<T[]>) => lists(`${id} ${part}`, versionOf(part), read);
+
+  const changes = await list("changes", async () => (await readChanges(db, values)).changes);
+  return {
+    legs: await list("legs", () => legsSince(db, values)),
+    events: await list("events", () => eventsSince(db, values)),
+    members: await membersSince(db, values),
+    documents: await list("documents", () => documentsSince(db, values)),
+    page: { changes, more: false },
+    earlierChanges: await lists(`${id} earlier`, versionOf("changes") + firstOpenDate(cursor), () =>
+      readEarlierChanges(db, values, changes, cursor),
+    ),
+    deletedIds: [],
   };
 }

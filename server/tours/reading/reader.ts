@@ -9,7 +9,8 @@ import { inTour } from "../conditions";
 import { writes } from "../tables";
 import { crewAnswer, promoterAnswer } from "./answers";
 import { inBatches } from "./batches";
-import { type News, readNews } from "./news";
+import { createListCache, type ListCache } from "./lists";
+import { type News, readEverything, readNews } from "./news";
 import { may } from "@lobbycall/domain/access/permissions";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
@@ -39,7 +40,7 @@ function cached<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value)
 }
 
 /** Reads one moment of one tour for any number of members. Those at the same cursor share their look-ups. */
-function readerOfSnapshot(db: Db): (access: Access, since?: string) => Promise<TourRead> {
+function readerOfSnapshot(db: Db, lists: ListCache): (access: Access, since?: string) => Promise<TourRead> {
   const news = new Map<string | null, Promise<News>>();
   const issued = new Map<string, Promise<unknown[]>>();
 
@@ -51,8 +52,9 @@ function readerOfSnapshot(db: Db): (access: Access, since?: string) => Promise<T
   }
 
   async function read(access: Access, since: string | null): Promise<TourRead> {
+    const lookUp = () => (since ? readNews(db, access.tour, since) : readEverything(db, access.tour, lists));
     const { more, ...answer } = may(access.viewer.role, "seeEverything")
-      ? crewAnswer(access, since, await cached(news, since, () => readNews(db, access.tour, since)))
+      ? crewAnswer(access, since, await cached(news, since, lookUp))
       : await promoterAnswer(db, access, since);
     return more && since !== null ? read(access, null) : answer;
   }
@@ -60,13 +62,18 @@ function readerOfSnapshot(db: Db): (access: Access, since?: string) => Promise<T
   return async (access, since) => read(access, since && (await canCatchUp(access, since)) ? since : null);
 }
 
-async function answerAll(db: Db, tourId: string, questions: Question[]): Promise<(TourRead | Refusal)[]> {
+async function answerAll(
+  db: Db,
+  lists: ListCache,
+  tourId: string,
+  questions: Question[],
+): Promise<(TourRead | Refusal)[]> {
   const granted = await accessOfMany(db, { tourId, userIds: questions.map(({ caller }) => caller.userId) });
   const accessByUser = new Map(granted.map((access) => [access.viewer.userId, access]));
   const ids = questions.filter(({ hasWaited }) => hasWaited).map(({ caller }) => caller.sessionId);
   const live = new Set(ids.length > 0 ? (await liveSessions(db, { ids })).map(({ id }) => id) : []);
 
-  const read = readerOfSnapshot(db);
+  const read = readerOfSnapshot(db, lists);
   const answers: (TourRead | Refusal)[] = [];
   for (const { caller, since, hasWaited } of questions) {
     const access = accessByUser.get(caller.userId);
@@ -78,7 +85,8 @@ async function answerAll(db: Db, tourId: string, questions: Question[]): Promise
 
 /** A save wakes a whole crew at once, so the reads of a tour are answered together, at the cost of one. */
 export function createReader(db: PooledDb): Reader {
+  const lists = createListCache();
   return inBatches<Question, TourRead>((tourId, questions) =>
-    db.snapshot((snapshot) => answerAll(snapshot, tourId, questions)),
+    db.snapshot((snapshot) => answerAll(snapshot, lists, tourId, questions)),
   );
 }

@@ -14,6 +14,7 @@ const NOTHING = {
   members: [],
   documents: [],
   changes: [],
+  earlierChanges: [],
   removed: [],
 };
 

@@ -1,11 +1,13 @@
+import type { FastifyReply } from "fastify";
 import * as z from "zod";
 
 import { type Routes, tourParams } from "../../http/routes";
 import { type Hold, holdForNews } from "./hold";
+import { serializeRead } from "./lists";
 import { createReader } from "./reader";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { instantInput } from "@lobbycall/domain/schemas/fields";
-import { tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
+import { type TourRead, tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
 
 const readQuery = z.object({
   since: instantInput.optional().describe("The cursor of the copy that the caller has"),
@@ -15,6 +17,11 @@ const readQuery = z.object({
     .default(0)
     .describe(`Seconds to hold the answer until there is news, ${LIMITS.waitSeconds} at most`),
 });
+
+/** Past the response schema: the queries select by it, and checking each record would take as long as they do. */
+function sendRead(reply: FastifyReply, answer: TourRead): FastifyReply {
+  return reply.type("application/json; charset=utf-8").send(serializeRead(answer));
+}
 
 export const readingRoutes: Routes = async (app, { db, waker }) => {
   const readTour = createReader(db);
@@ -26,6 +33,20 @@ export const readingRoutes: Routes = async (app, { db, waker }) => {
     for (const hold of holds) hold.release();
   });
 
+  async function held(reply: FastifyReply, hold: Hold, seconds: number): Promise<TourRead> {
+    const timer = setTimeout(hold.release, Math.min(seconds, LIMITS.waitSeconds) * 1000);
+    reply.raw.once("close", hold.release);
+    holds.add(hold);
+    try {
+      return await hold.answer;
+    } finally {
+      holds.delete(hold);
+      clearTimeout(timer);
+      // A connection that was kept alive would keep the server from stopping.
+      if (isStopping) reply.header("connection", "close");
+    }
+  }
+
   app.get(
     "/tours/:tourId",
     {
@@ -35,25 +56,12 @@ export const readingRoutes: Routes = async (app, { db, waker }) => {
         querystring: readQuery,
         response: { 200: tourReadSchema },
       },
-      // The queries select by the same schemas, and checking thousands of records again would take as long as they do.
-      serializerCompiler: () => (answer) => JSON.stringify(answer),
     },
     async ({ caller, params: { tourId }, query: { since, wait } }, reply) => {
       const read = (hasWaited: boolean) => readTour(tourId, { caller, since, hasWaited });
-      if (wait === 0 || isStopping) return read(false);
-
-      const hold = holdForNews(waker, tourId, read);
-      const timer = setTimeout(hold.release, Math.min(wait, LIMITS.waitSeconds) * 1000);
-      reply.raw.once("close", hold.release);
-      holds.add(hold);
-      try {
-        return await hold.answer;
-      } finally {
-        holds.delete(hold);
-        clearTimeout(timer);
-        // A connection that was kept alive would keep the server from stopping.
-        if (isStopping) reply.header("connection", "close");
-      }
+      const answer =
+        wait > 0 && !isStopping ? held(reply, holdForNews(waker, tourId, read), wait) : read(false);
+      return sendRead(reply, await answer);
     },
   );
 };
