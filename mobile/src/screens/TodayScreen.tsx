@@ -6,6 +6,7 @@ import { DayDocuments } from "../components/documents/DayDocuments";
 import { SyncBanner } from "../components/sync/SyncBanner";
 import { BackToToday } from "../components/today/BackToToday";
 import { DayBar } from "../components/today/DayBar";
+import { DaySwipe } from "../components/today/DaySwipe";
 import { NextJourneyCard } from "../components/today/NextJourneyCard";
 import { NoTour } from "../components/today/NoTour";
 import { Schedule } from "../components/today/Schedule";
@@ -45,11 +46,12 @@ function OnTour({ itinerary }: { itinerary: Itinerary }): ReactElement {
   const { t } = useTranslation();
   const { tour } = itinerary;
   const tourDay = useTourDay(itinerary);
-  const { isPinned, measureAbove, scrollProps } = usePinnedSchedule(tourDay.day.date);
+  const { day, today, now, showDate } = tourDay;
+  const { isPinned, measureAbove, scrollProps } = usePinnedSchedule(day.date);
   return (
     <Screen
       scrollProps={scrollProps}
-      floating={tourDay.day.date !== tourDay.today && <BackToToday {...tourDay} />}
+      floating={day.date !== today && <BackToToday {...tourDay} />}
       header={
         <>
           <TodayHeader {...tourDay} />
@@ -60,8 +62,10 @@ function OnTour({ itinerary }: { itinerary: Itinerary }): ReactElement {
     >
       <Column gap={sizes.cardGap} onLayout={measureAbove}>
         {tour.status === "archived" && <Note icon="archive" text={t("today.archivedNote")} />}
-        <NextJourneyCard itinerary={itinerary} today={tourDay.today} now={tourDay.now} />
-        <DayDocuments tourId={tour.id} date={tourDay.day.date} />
+        <DaySwipe date={day.date} onTurn={showDate}>
+          <NextJourneyCard itinerary={itinerary} today={today} now={now} />
+        </DaySwipe>
+        <DayDocuments tourId={tour.id} date={day.date} />
       </Column>
       <Schedule {...tourDay} />
     </Screen>

@@ -26,11 +26,11 @@ function rowTimes({ kind, event, local, zone }: DayRow, date: string): string {
 }
 
 function flightNews(t: TFunction, event: TourEvent): string {
-  if (isCancelled(event)) return t("today.share.cancelled");
+  if (isCancelled(event)) return t("event.flight.states.cancelled");
   const start = startInstant(event);
   const expected = start && expectedStart({ event, start });
   if (!expected || expected === start) return "";
-  return t("today.share.delayed", {
+  return t("event.flight.delayedTo", {
     time: timeText(toLocal(expected, event.timezone), event.timezone, event.date),
   });
 }

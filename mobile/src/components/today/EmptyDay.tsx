@@ -32,7 +32,11 @@ export function EmptyDay({ itinerary, day: { date, hasOthers }, today, showDate 
     <EmptyState
       picture={<DayOffDrawing />}
       title={hasOthers ? t("today.empty.mine") : nothing}
-      text={nearest && t(next ? "today.empty.next" : "today.empty.last", { day: named(nearest) })}
+      text={
+        date === today && nearest
+          ? t(next ? "today.empty.next" : "today.empty.last", { day: named(nearest) })
+          : null
+      }
     >
       <Row wrap style={styles.actions}>
         {mayNow(tour, "plan") && (

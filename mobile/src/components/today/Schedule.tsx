@@ -1,10 +1,8 @@
-import { shiftDate } from "@lobbycall/domain/time/dates";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Appear } from "../../device/Appear";
-import { Swipe } from "../../device/Swipe";
 import { useFormat } from "../../hooks/useFormat";
 import type { TourDay } from "../../hooks/useTourDay";
 import { sizes } from "../../theme";
@@ -12,22 +10,19 @@ import { RemovedEvents } from "../changes/RemovedEvents";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { DayActions } from "./DayActions";
+import { DaySwipe } from "./DaySwipe";
 import { DayTimeline } from "./DayTimeline";
 import { EmptyDay } from "./EmptyDay";
 import { HotelCard } from "./HotelCard";
 import { ScopeSwitch } from "./ScopeSwitch";
 
-const LEAST_SWIPE = 56;
-
 export function Schedule(tourDay: TourDay): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { itinerary, day, today, showDate } = tourDay;
-  const turn = (distance: number) => {
-    if (Math.abs(distance) >= LEAST_SWIPE) showDate(shiftDate(day.date, -Math.sign(distance)));
-  };
+
   return (
-    <Swipe onSwipe={turn} style={styles.page}>
+    <DaySwipe date={day.date} onTurn={showDate} style={styles.page}>
       <DayPage date={day.date}>
         {(!day.isEmpty || day.hasOthers) && (
           <Row spread wrap style={styles.heading}>
@@ -42,7 +37,7 @@ export function Schedule(tourDay: TourDay): ReactElement {
         <HotelCard {...tourDay} />
         {!day.isEmpty && <DayActions {...tourDay} />}
       </DayPage>
-    </Swipe>
+    </DaySwipe>
   );
 }
 

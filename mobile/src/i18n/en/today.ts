@@ -72,8 +72,6 @@ export const today = {
   },
   share: {
     action: "Share this day",
-    delayed: "Delayed to {{time}}",
-    cancelled: "Cancelled",
     copied: "Copied. Paste it into any chat.",
     failed: "Couldn’t share or copy. Check this app’s permissions.",
   },
