@@ -52,8 +52,11 @@ test("a moved pickup shows on an open phone at once, and a removed event leaves 
   await expect(page.getByText("This event was removed from the itinerary.")).toBeVisible();
 });
 
-test("the feed goes on past its first page", async ({ people }) => {
+test("a moved pickup stays marked behind a full page of newer changes, and the feed goes on past that page", async ({
+  people,
+}) => {
   const { joon, tour, show } = await tourWithCrew(people);
+  await tour.editEvent(tour.pickup.id, { startLocal: "2027-03-05T07:00" });
   for (let save = 0; save < 42; save++) {
     const text = `Take ${save}`;
     await tour.editEvent(show.id, {
@@ -64,8 +67,10 @@ test("the feed goes on past its first page", async ({ people }) => {
       notes: text,
     });
   }
-  const page = await people.signIn(joon, { path: `/tour/${tour.id}/changes` });
-  await expect(page.getByText("210 new since you last looked")).toBeVisible();
+  const page = await people.signIn(joon, { now });
+  await expect(page.getByTestId("next-journey")).toContainText("was 07:30");
+  await page.getByTestId("changes-badge").click();
+  await expect(page.getByText("211 new since you last looked")).toBeVisible();
   await expect(async () => {
     await page
       .getByTestId("change-card")

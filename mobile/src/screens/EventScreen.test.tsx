@@ -1,15 +1,11 @@
-import { aCopy, anEntry, anEvent, OWNER_ID, TOUR_ID, uuid } from "@lobbycall/domain/testing/records";
-import { NavigationContainer } from "@react-navigation/native";
-import { render, screen, userEvent } from "@testing-library/react-native";
+import { aCopy, anEntry, anEvent, TOUR_ID, uuid } from "@lobbycall/domain/testing/records";
+import { screen, userEvent } from "@testing-library/react-native";
 import { setStringAsync } from "expo-clipboard";
 import { canOpenURL, openURL } from "expo-linking";
 import { Platform } from "react-native";
 
-import { AppProviders } from "../components/AppProviders";
-import { SavedFilesProvider } from "../hooks/useSavedFiles";
+import { renderScreens } from "../../testing/renderScreens";
 import { ScreenStack, tourScreens } from "../navigation/Stack";
-import { memoryFileStore } from "../store/files/memoryFileStore";
-import { createSeededStore } from "../store/seededStore";
 
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-linking", () => ({ canOpenURL: jest.fn(), openURL: jest.fn(async () => true) }));
@@ -34,22 +30,12 @@ async function openPickup(installed) {
   );
   const changes = [anEntry(pickup, { ...moved, changedBy: uuid(9), changedAt: "2027-03-04T14:10:00.000Z" })];
   const copies = [aCopy({ events: [pickup], changes })];
-  const store = createSeededStore({
-    me: { user: { id: OWNER_ID } },
+  const route = { name: "Event", params: { tourId: TOUR_ID, eventId: pickup.id } };
+  renderScreens(<ScreenStack>{tourScreens}</ScreenStack>, {
     copies,
+    route,
     now: () => Date.parse("2027-03-04T21:48Z"),
   });
-  render(
-    <AppProviders store={store}>
-      <SavedFilesProvider fileStore={memoryFileStore()}>
-        <NavigationContainer
-          initialState={{ routes: [{ name: "Event", params: { tourId: TOUR_ID, eventId: pickup.id } }] }}
-        >
-          <ScreenStack>{tourScreens}</ScreenStack>
-        </NavigationContainer>
-      </SavedFilesProvider>
-    </AppProviders>,
-  );
   expect(await screen.findByText("was 08:00")).toBeVisible();
 }
 

@@ -100,6 +100,7 @@ export function sampleTour(
     ],
     documents: [ticket],
     changes: changes.map((entry) => ({ ...entry, id: newId() })),
+    earlierChanges: [],
     unseenChanges: changes.length,
   };
   return { copy, ticket, now: Date.parse(at("06:48")) };

@@ -6,8 +6,8 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAppState } from "../../hooks/useAppState";
 import { useFormat } from "../../hooks/useFormat";
+import { useHeldChanges } from "../../hooks/useHeldChanges";
 import { useNow } from "../../hooks/useNow";
 import { useReader } from "../../hooks/useReader";
 import type { Format } from "../../utils/format";
@@ -35,8 +35,7 @@ function startLabel({ event, variant }: Props, marks: Marks, t: TFunction, forma
 export function ChangeTags({ event, variant }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const changes = useAppState((state) => state.copies[event.tourId]?.changes);
-  const marks = marksOf(event, changes ?? [], useReader(event.tourId), useNow());
+  const marks = marksOf(event, useHeldChanges(event.tourId), useReader(event.tourId), useNow());
 
   const labels = [
     startLabel({ event, variant }, marks, t, format),

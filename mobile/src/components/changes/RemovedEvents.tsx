@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAppState } from "../../hooks/useAppState";
+import { useHeldChanges } from "../../hooks/useHeldChanges";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";
@@ -14,8 +14,7 @@ type Props = { tourId: string; date: string };
 export function RemovedEvents({ tourId, date }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const changes = useAppState((state) => state.copies[tourId]?.changes);
-  const removals = changes?.filter((entry) => isRemoval(entry) && entry.eventDate === date) ?? [];
+  const removals = useHeldChanges(tourId).filter((entry) => isRemoval(entry) && entry.eventDate === date);
   if (removals.length === 0) return null;
   return (
     <Group>
