@@ -6,6 +6,7 @@ import {
   visibleLegs,
   visibleMembers,
 } from "@lobbycall/domain/access/visibility";
+import { stillMarking } from "@lobbycall/domain/changes/earlier";
 import { isUnseen } from "@lobbycall/domain/changes/feed";
 import { newestPage } from "@lobbycall/domain/changes/page";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
@@ -33,6 +34,7 @@ export function copyFor(access: Access): TourCopy {
   const { tour, viewer } = access;
   const connections = connectionsOf(access);
   const entries = entriesFor(access);
+  const changes = newestPage(entries);
   const events = recordsOf(tour.events).filter((event) => maySeeEvent(viewer, event));
   const legs = visibleLegs(viewer, recordsOf(tour.legs), events);
   const everyone = [...tour.members.values()].map((member) => memberSchema.parse(member));
@@ -44,7 +46,8 @@ export function copyFor(access: Access): TourCopy {
     events,
     members,
     documents: recordsOf(tour.documents).filter((document) => maySeeDocument(viewer, document, connections)),
-    changes: newestPage(entries),
+    changes,
+    earlierChanges: stillMarking(entries.slice(changes.length), tour.cursor),
     unseenChanges: entries.filter((entry) => isUnseen(entry, viewer)).length,
   };
 }

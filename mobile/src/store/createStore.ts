@@ -20,8 +20,7 @@ export function storeOver(core: Core, session: Session): Omit<AppStore, "start">
       ...createEditActions(core, session),
       setPreference: session.preferences.set,
       setLocale(locale) {
-        session.preferences.set("localeUnsent", true);
-        session.preferences.set("locale", locale);
+        session.preferences.chooseLocale(locale);
         session.open.sync?.wake();
       },
     },

@@ -21,15 +21,17 @@ export type PreferenceKeeper = ReturnType<typeof createPreferenceKeeper>;
 export function createPreferenceKeeper(core: Core, getAccount: () => Holder | null) {
   const ofDevice = { ...core, storage: core.device.storage };
   /** Set here, and not yet stored. Loading what another tab wrote must not undo these. */
-  const unstored: Partial<Preferences>[] = [];
+  const unstored = new Set<Partial<Preferences>>();
 
-  function show(values: Partial<Preferences>): void {
+  /** Returns the values that were new. */
+  function show(values: Partial<Preferences>): [string, unknown][] {
     const { preferences } = core.getState();
     const changed = Object.entries(values).filter(([name, value]) => {
       const known = preferences[name as Name];
       return keepIfEqual(known, value) !== known;
     });
     if (changed.length > 0) core.update({ preferences: { ...preferences, ...Object.fromEntries(changed) } });
+    return changed;
   }
 
   const load = (holder: Holder, names: readonly Name[]) =>
@@ -44,29 +46,29 @@ export function createPreferenceKeeper(core: Core, getAccount: () => Holder | nu
     });
 
   /** With a full storage, the choice lasts until the app restarts. */
-  function set<N extends Name>(name: N, value: Preferences[N]): void {
-    const holder = isOfDevice(name) ? ofDevice : getAccount();
-    if (!holder || core.getState().preferences[name] === value) return;
-    const choice = { [name]: value };
-    unstored.push(choice);
-    show(choice);
-    const stored = holder.inTurn(() => folderIn(holder).write([[name, format.encode(value)]]));
-    void Promise.allSettled([stored.then(core.device.tabs.announce)]).then(() =>
-      unstored.splice(unstored.indexOf(choice), 1),
-    );
+  function store(holder: Holder, choice: Partial<Preferences>): void {
+    const entries = show(choice).map(([name, value]): [string, string] => [name, format.encode(value)]);
+    if (entries.length === 0) return;
+    unstored.add(choice);
+    const stored = holder.inTurn(() => folderIn(holder).write(entries)).then(core.device.tabs.announce);
+    void Promise.allSettled([stored]).then(() => unstored.delete(choice));
   }
 
   return {
-    set,
     loadDevices: () => load(ofDevice, DEVICE_PREFERENCES),
     loadUsers: (account: Holder) => load(account, USER_PREFERENCES),
 
-    /** The account's language applies, unless one was chosen here that the server has yet to hear of. */
+    set<N extends Name>(name: N, value: Preferences[N]): void {
+      const holder = isOfDevice(name) ? ofDevice : getAccount();
+      if (holder) store(holder, { [name]: value });
+    },
+
+    chooseLocale: (locale: Locale) => store(ofDevice, { locale, unsentLocale: locale }),
+
+    /** The account's language applies, unless another was chosen here that the server has yet to hear of. */
     hearLocale(locale: Locale): void {
-      const { preferences } = core.getState();
-      if (preferences.localeUnsent && preferences.locale !== locale) return;
-      set("locale", locale);
-      set("localeUnsent", false);
+      const wanted = core.getState().preferences.unsentLocale ?? locale;
+      if (wanted === locale) store(ofDevice, { locale, unsentLocale: null });
     },
   };
 }

@@ -7,8 +7,8 @@ const appByCountry = z.record(z.string(), z.string()).catch({});
 export const preferencesSchema = z.object({
   /** Null: the device's language. */
   locale: localeSchema.nullable().catch(null),
-  /** Whether the server has yet to hear of the chosen language. */
-  localeUnsent: z.boolean().catch(false),
+  /** A language that was chosen here, and that the server has yet to hear of. */
+  unsentLocale: localeSchema.nullable().catch(null),
   /** The server to sign in to. Null: the one that this build names. */
   serverUrl: z.string().nullable().catch(null),
   /** From a link that was opened while signed out. */
@@ -29,4 +29,4 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
 
 /** These say nothing of a user, and are needed to sign in, so they outlast signing out. */
-export const DEVICE_PREFERENCES = ["locale", "localeUnsent", "serverUrl", "pendingInviteCode"] as const;
+export const DEVICE_PREFERENCES = ["locale", "unsentLocale", "serverUrl", "pendingInviteCode"] as const;

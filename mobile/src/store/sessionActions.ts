@@ -37,7 +37,7 @@ export function createSessionActions({ device, getState, update }: Core, session
     },
     async updateProfile(profile) {
       const me = await getState().backend.me.update(profile);
-      if (profile.locale) session.preferences.set("localeUnsent", false);
+      if (profile.locale) session.preferences.set("unsentLocale", null);
       session.acceptMe(me);
       // An answer that is still on its way holds the old profile.
       void session.open.sync?.refresh();

@@ -1,12 +1,25 @@
+import { stillMarking } from "@lobbycall/domain/changes/earlier";
 import { newestPage } from "@lobbycall/domain/changes/page";
-import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourCopy, TourRead } from "@lobbycall/domain/schemas/tourRead";
 
 import { idOf, keepIfEqual, keepIfSame, withRecords } from "./records";
 
-function entriesAfter(known: ChangeEntry[], { full, changes }: TourRead): ChangeEntry[] {
-  if (full) return keepIfEqual(known, changes);
-  return changes.length > 0 ? newestPage([...changes, ...known]) : known;
+type Entries = Pick<TourCopy, "changes" | "earlierChanges">;
+
+function entriesAfter(known: Entries | undefined, read: TourRead): Entries {
+  if (!known || read.full) {
+    return {
+      changes: keepIfEqual(known?.changes, read.changes),
+      earlierChanges: keepIfEqual(known?.earlierChanges, read.earlierChanges),
+    };
+  }
+  const entries = [...read.changes, ...known.changes];
+  const page = newestPage(entries);
+  const earlier = stillMarking([...entries.slice(page.length), ...known.earlierChanges], read.cursor);
+  return {
+    changes: keepIfSame(known.changes, page),
+    earlierChanges: keepIfSame(known.earlierChanges, earlier),
+  };
 }
 
 /** The old copy plus the server's answer, which equals a fresh read. */
@@ -29,6 +42,6 @@ export function applyRead(copy: TourCopy | undefined, read: TourRead): TourCopy 
     events: merged(copy?.events, read.events, idOf),
     members: merged(copy?.members, read.members, (member) => member.userId),
     documents: merged(copy?.documents, read.documents, idOf),
-    changes: entriesAfter(copy?.changes ?? [], read),
+    ...entriesAfter(copy, read),
   });
 }

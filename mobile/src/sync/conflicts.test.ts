@@ -43,6 +43,7 @@ test("an offline edit made later wins field by field, with one notice for the va
   expect(app.state().conflicts).toMatchObject([
     {
       change: { id: pickup.id },
+      isRestSaved: true,
       conflict: { field: "startLocal", kept: "yours", theirs: "2027-07-02T08:15", changedByName: "Theo" },
     },
   ]);

@@ -1,8 +1,7 @@
 import { type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
-import type { TourCopy, TourRead } from "@lobbycall/domain/schemas/tourRead";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 
 import type { Account } from "../store/account";
-import { applyRead } from "./applyRead";
 import type { Outbox } from "./outbox";
 import type { OutboxItem } from "./outboxItems";
 import { afterLosingTour, stepped } from "./outboxRules";
@@ -30,19 +29,31 @@ export function createCopies(account: Account, outbox: Outbox) {
     };
   }
 
-  function isMissing(tourId: string): boolean {
-    const { listed, confirmed } = getState();
-    return !confirmed[tourId] && (listed ?? []).some(({ id }) => id === tourId);
-  }
+  const isWanted = (tourId: string) => (getState().listed ?? []).some(({ id }) => id === tourId);
 
-  /** `included` are the sent items that the copy already shows. */
-  function keep(copy: TourCopy, included: OutboxItem[] = []): Promise<void> {
+  /**
+   * Stores a copy and then shows it, so that what someone has seen is still there if the app is closed that instant.
+   * `included` are the sent items that it already holds.
+   */
+  async function keep(copy: TourCopy, included: OutboxItem[] = []): Promise<void> {
+    const { id } = copy.tour;
     const cached = { copy, updatedAt: device.now() };
-    update({ ...holding(cached), outbox: stepped(getState().outbox, { drop: included }) });
-    return storeIfPossible(async () => {
+    await storeIfPossible(async () => {
       await cache.save(cached);
       await outbox.forget(included);
     });
+    if (!isWanted(id)) return;
+
+    const before = getState().confirmed[id];
+    update({ ...holding(cached), outbox: stepped(getState().outbox, { drop: included }) });
+    const unseen = unseenEntries(getState().copies[id] ?? copy, userId);
+    const news = before ? unseen.filter(({ changedAt }) => changedAt > before.cursor) : [];
+    if (news.length > 0) void listeners.changes.tell(id, news);
+  }
+
+  async function load({ id }: Tour): Promise<void> {
+    const cached = await cache.load(id);
+    if (cached && isWanted(id) && !getState().confirmed[id]) update(holding(cached));
   }
 
   /** Wipes every tour that is not on the list. */
@@ -67,31 +78,9 @@ export function createCopies(account: Account, outbox: Outbox) {
 
   return {
     loadList: () => inTurn(async () => update({ listed: await cache.loadList() })),
-
-    load: (tours: Tour[]) =>
-      inTurn(async () => {
-        for (const cached of await Promise.all(tours.map(({ id }) => cache.load(id)))) {
-          if (cached && isMissing(cached.copy.tour.id)) update(holding(cached));
-        }
-      }),
-
+    load: (tours: Tour[]) => inTurn(async () => void (await Promise.all(tours.map(load)))),
     setList,
-
     drop: (tourId: string) => setList((getState().listed ?? []).filter(({ id }) => id !== tourId)),
-
-    /** Notes that a copy is still current. */
-    confirm: (copy: TourCopy) => keep(copy),
-
-    accept(tourId: string, read: TourRead, included: OutboxItem[]): Promise<void> {
-      const before = getState().confirmed[tourId];
-      const stored = keep(applyRead(before, read), included);
-      const shown = getState().copies[tourId];
-      const news =
-        before && shown
-          ? unseenEntries(shown, userId).filter((entry) => entry.changedAt > before.cursor)
-          : [];
-      if (news.length > 0) void listeners.changes.tell(tourId, news);
-      return stored;
-    },
+    keep,
   };
 }

@@ -6,6 +6,7 @@ import type { Locale, Me } from "@lobbycall/domain/schemas/user";
 import type { Backend } from "../../api/backend";
 import { Unreachable } from "../../api/unreachable";
 import type { Account } from "../store/account";
+import { applyRead } from "./applyRead";
 import type { Copies } from "./copies";
 import type { Outbox } from "./outbox";
 import { itemsThatAre, type OutboxItem } from "./outboxItems";
@@ -56,12 +57,13 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
 
   /** With `until`, the server holds the request until there is news or that signal aborts. Resolves to whether there was. */
   async function read(tourId: string, until?: AbortSignal): Promise<boolean> {
-    const since = getState().confirmed[tourId]?.cursor;
+    const copy = getState().confirmed[tourId];
+    const since = copy?.cursor;
     const sent = itemsThatAre("sent", getState().outbox).filter((item) => item.tourId === tourId);
     const options = until ? { since, wait: LIMITS.waitSeconds, signal: until } : { since };
     try {
       const answer = await unlessAbandoned(backend.tours.read(tourId, options));
-      await copies.accept(tourId, answer, sent);
+      await copies.keep(applyRead(copy, answer), sent);
       return answer.cursor !== since;
     } catch (error) {
       if (!isFinal(error) || error.code !== "not_found") throw error;
@@ -80,7 +82,9 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
       const { confirmed } = getState();
       const behind = tours.filter(({ id, cursor }) => confirmed[id]?.cursor !== cursor);
       const current = tours.flatMap((tour) => (behind.includes(tour) ? [] : (confirmed[tour.id] ?? [])));
-      await unlessAbandoned(Promise.all([copies.setList(tours), ...current.map(copies.confirm)]));
+      await unlessAbandoned(
+        Promise.all([copies.setList(tours), ...current.map((copy) => copies.keep(copy))]),
+      );
       behind.sort((a, b) => Number(a.status === "archived") - Number(b.status === "archived"));
       return { me, behind: behind.map(({ id }) => id) };
     },

@@ -121,6 +121,15 @@ test("reopened with no network, the app shows the stored day and its age, and ca
   expect([eventOn(again).startLocal, copyOn(again).unseenChanges]).toEqual(["2027-03-05T07:30", 1]);
 });
 
+test("a change that was shown is still there if the app is closed that instant", async () => {
+  const { app, tour, pickup, eventOn } = await onTour();
+  app.store.subscribe(() => eventOn(app).notes && app.kill());
+  await tour.edit(tour.owner, pickup.id, { notes: "Side door" });
+  await app.until(() => eventOn(app).notes);
+  app.phone.network = noSignal;
+  expect(eventOn(await app.relaunch()).notes).toBe("Side door");
+});
+
 test("a full storage refuses all of a save, shows none of it, and still shows news", async () => {
   const { app, tour, pickup, eventOn } = await onTour();
   const edit = (notes) => ({ kind: "event", id: pickup.id, before: pickup, after: { ...pickup, notes } });

@@ -58,7 +58,14 @@ export const outboxItemSchema = z.discriminatedUnion("status", [
     change: changeSchema,
     reason: z.custom<RefusalCode>(isRefusalCode),
   }),
-  z.object({ status: z.literal("conflict"), ...made, change: fieldChangeSchema, conflict: conflictSchema }),
+  z.object({
+    status: z.literal("conflict"),
+    ...made,
+    change: fieldChangeSchema,
+    conflict: conflictSchema,
+    /** Whether the edit also changed fields that nobody disputed. */
+    isRestSaved: z.boolean(),
+  }),
 ]);
 export type OutboxItem = z.infer<typeof outboxItemSchema>;
 

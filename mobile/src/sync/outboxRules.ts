@@ -31,14 +31,15 @@ export function afterAnswer(items: OutboxItem[], item: OutboxItem, conflicts: Co
   if (!("set" in change) || conflicts.length === 0) return { put: [{ ...item, status: "sent" }] };
 
   const later = waitingAfter(items, item);
+  const isDisputed = (field: string) => conflicts.some(({ yourFields }) => field in yourFields);
+  const shared = {
+    ...item,
+    status: "conflict",
+    change,
+    isRestSaved: !Object.keys(change.set).every(isDisputed),
+  } as const;
   const notices = conflicts
-    .map((conflict): ConflictNotice => ({
-      ...item,
-      status: "conflict",
-      id: `${item.id}.${conflict.field}`,
-      change,
-      conflict,
-    }))
+    .map((conflict, index) => ({ ...shared, id: `${item.id}.${index}`, conflict }))
     .filter((notice) => !later.some((edit) => withdraws(edit.change, notice)));
   // The connection may drop before the next read, and a value that lost must not stay on show until then.
   const lost = conflicts.filter(({ kept }) => kept === "theirs").map(({ theirFields }) => theirFields);

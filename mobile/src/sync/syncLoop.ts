@@ -88,8 +88,8 @@ export function startSync(replica: Replica, { connect, acceptMe }: Session): Syn
       if (currentId && behind.has(currentId)) return read(currentId);
       const waiting = firstItem("waiting");
       if (waiting) return exchange.send(waiting);
-      const { locale, localeUnsent } = getState().preferences;
-      if (locale && localeUnsent) return exchange.sendLocale(locale).then(acceptMe);
+      const { unsentLocale } = getState().preferences;
+      if (unsentLocale) return exchange.sendLocale(unsentLocale).then(acceptMe);
       const tourId = firstItem("sent")?.tourId ?? [...behind][0];
       return tourId ? read(tourId) : undefined;
     }

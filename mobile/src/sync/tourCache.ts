@@ -11,7 +11,7 @@ const CACHE_VERSION = 1;
 /** Few enough that a piece of the longest possible events stays under Android's 2 MB a row. */
 const RECORDS_PER_PIECE = 32;
 
-const LISTS = ["legs", "events", "members", "documents", "changes"] as const;
+const LISTS = ["legs", "events", "members", "documents", "changes", "earlierChanges"] as const;
 type List = (typeof LISTS)[number];
 
 const pieceSchema = z.object({ list: z.enum(LISTS), key: z.string(), length: z.number() });

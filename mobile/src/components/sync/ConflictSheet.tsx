@@ -19,6 +19,7 @@ import { Sheet } from "../ui/Sheet";
 import { Text } from "../ui/Text";
 import { ConflictSide } from "./ConflictSide";
 import { EditSubject } from "./EditSubject";
+import { useConfirmDiscard } from "./useConfirmDiscard";
 
 /** Shows the oldest conflict notice, over whichever screen is open. */
 export function ConflictSheet(): ReactElement | null {
@@ -28,22 +29,25 @@ export function ConflictSheet(): ReactElement | null {
   // iOS shows one sheet at a time, so a notice waits for the one that the person is using.
   const mayBeOpen = notice !== undefined && (isOpen || !isAnySheetOpen);
   if (mayBeOpen !== isOpen) setIsOpen(mayBeOpen);
-  return notice && isOpen ? <NoticeSheet notice={notice} others={others} /> : null;
+  return notice && isOpen ? <NoticeSheet notice={notice} more={others.length} /> : null;
 }
 
-type Props = { notice: ConflictNotice; others: ConflictNotice[] };
+type Props = { notice: ConflictNotice; more: number };
 
-function NoticeSheet({ notice, others }: Props): ReactElement {
+function NoticeSheet({ notice, more }: Props): ReactElement {
   const { t } = useTranslation();
   const { resolveConflict } = useActions();
   const { run: choose, error } = useTask((side: Conflict["kept"]) => resolveConflict(notice.id, side));
+  const confirmDiscard = useConfirmDiscard();
   const copy = useTourCopy(notice.tourId);
-  const { change, conflict } = notice;
+  const { change, conflict, isRestSaved } = notice;
   const { kept } = conflict;
   const replaced = kept === "yours" ? "theirs" : "yours";
-  const isOnlyConflict = others.every(({ order }) => order !== notice.order);
-  const isRestSaved =
-    isOnlyConflict && Object.keys(change.set).some((field) => !(field in conflict.yourFields));
+
+  /** The sheet opens by itself, and a tap that was meant for the screen behind it must not cost typed text. */
+  async function close(): Promise<void> {
+    if (kept === "yours" || disputedTime(conflict, kept) || (await confirmDiscard())) await choose(kept);
+  }
 
   function label(verb: "keep" | "take", side: Conflict["kept"]): string {
     const time = disputedTime(conflict, side);
@@ -54,7 +58,7 @@ function NoticeSheet({ notice, others }: Props): ReactElement {
     <Sheet
       title={t("sync.conflict.title", { name: conflict.changedByName ?? t("common.someone") })}
       sub={t("sync.conflict.text")}
-      onClose={() => choose(kept)}
+      onClose={close}
       footer={
         <>
           <Note tone="danger" text={error} />
@@ -76,9 +80,9 @@ function NoticeSheet({ notice, others }: Props): ReactElement {
         <ConflictSide notice={notice} side={kept} />
       </Row>
       {isRestSaved && <Note tone="saved" text={t("sync.conflict.restSaved")} />}
-      {others.length > 0 && (
+      {more > 0 && (
         <Text font="sub" align="center">
-          {t("sync.conflict.more", { count: others.length })}
+          {t("sync.conflict.more", { count: more })}
         </Text>
       )}
     </Sheet>

@@ -3,13 +3,14 @@ import { useTranslation } from "react-i18next";
 
 import { copyText } from "../../device/clipboard";
 import { useActions } from "../../hooks/useActions";
-import { useConfirm, useToast } from "../../hooks/useFeedback";
+import { useToast } from "../../hooks/useFeedback";
 import type { RefusedEdit } from "../../sync/outboxItems";
 import type { FieldLine } from "../../utils/editText";
 import { errorText } from "../../utils/errorText";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
+import { useConfirmDiscard } from "./useConfirmDiscard";
 
 type Props = { edit: RefusedEdit; lines: FieldLine[] };
 
@@ -17,7 +18,7 @@ type Props = { edit: RefusedEdit; lines: FieldLine[] };
 export function RefusalActions({ edit, lines }: Props): ReactElement {
   const { t } = useTranslation();
   const { dismissRefused } = useActions();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const toast = useToast();
   const typed = lines.map(({ label, text }) => `${label}: ${text}`).join("\n");
 
@@ -27,13 +28,7 @@ export function RefusalActions({ edit, lines }: Props): ReactElement {
   }
 
   async function discard(): Promise<void> {
-    const question = {
-      title: t("sync.outbox.discardTitle"),
-      text: t("sync.outbox.discardText"),
-      confirm: t("sync.outbox.discard"),
-      destructive: true,
-    };
-    if (!typed || (await confirm(question))) await dismissRefused(edit.id);
+    if (!typed || (await confirmDiscard())) await dismissRefused(edit.id);
   }
 
   return (
