@@ -76,7 +76,7 @@ const styles = StyleSheet.create({
   target: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 150,
+    flexBasis: 180,
     flexDirection: "row",
     alignItems: "center",
     gap: 12,
@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   middle: { columnGap: 8 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 125 },
   actions: {
     flexDirection: "row",
     alignItems: "center",
