@@ -106,6 +106,17 @@ test("the viewer draws pages as they come into view, zooms, reopens at my page, 
   await page.mouse.dblclick(195, 400);
   const myPage = frame.locator("canvas", { hasText: "PARK/MINA" });
   await expect.poll(async () => Number(await myPage.getAttribute("width"))).toBeGreaterThan(1800);
+  const fingers = await page.context().newCDPSession(page);
+  for (const [type, reach] of [
+    ["touchStart", 150],
+    ["touchMove", 100],
+    ["touchMove", 30],
+    ["touchEnd", 0],
+  ] as const) {
+    const touchPoints = reach ? [-reach, reach].map((side) => ({ x: 195 + side, y: 400 })) : [];
+    await fingers.send("Input.dispatchTouchEvent", { type, touchPoints });
+  }
+  await expect.poll(async () => Number(await myPage.getAttribute("width"))).toBeLessThan(800);
 
   await openNext("korean.pdf");
   await expect(frame.locator("canvas")).toHaveText("탑승권 인천");
@@ -179,13 +190,20 @@ test("several files upload at once, bad ones are named, and a retry after a lost
   ]);
 });
 
-test("a saved document is edited, replaced and deleted, and its copy on the device follows", async ({
+test("a document saved on a plain-http page is edited, replaced and deleted, and its copy on the device follows", async ({
   people,
 }) => {
   const mina = await people.create("Mina Park");
   const tour = await enterPacificTour(mina);
   await tour.upload({ ...TICKET, fileName: "old.pdf", bytes: await passFor("Mina Park") });
   const page = await people.signIn(mina, { now, path: "/documents" });
+  await page.addInitScript(() => {
+    // What a plain-http page lacks.
+    Object.defineProperty(window, "isSecureContext", { value: false });
+    Object.defineProperty(crypto, "subtle", { value: undefined });
+    for (const name of ["storage", "wakeLock"]) Object.defineProperty(navigator, name, { value: undefined });
+  });
+  await page.reload();
   await page.getByRole("button", { name: "Save my next 3 days" }).click();
   await expect(page.getByText("1 of 1 saved")).toBeVisible();
   await tapDocument(page, "old.pdf");

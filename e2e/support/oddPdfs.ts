@@ -17,6 +17,7 @@ export async function lockedPdf(password: string): Promise<Uint8Array> {
   pdf.context.trailerInfo.Encrypt = pdf.context.obj({
     Filter: "Standard",
     V: 5,
+    CF: {},
     R: 5,
     Length: 256,
     P: -4,

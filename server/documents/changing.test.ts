@@ -121,10 +121,13 @@ test("a deleted document is dropped by the readers and noted in the feed", async
   });
 });
 
-test.each(["document", "tour", "account"])("deleting a %s deletes its files, and no others", async (what) => {
-  const [tour, other] = [await planTour(server), await planTour(server)];
-  const [{ id }] = [await uploaded(tour), await uploaded(other)];
-  await ok(tour.owner.delete({ document: `/documents/${id}`, tour: tour.path, account: "/me" }[what]));
-  await server.runJobs(fileSweep);
-  expect([filesOf(server, tour).length, filesOf(server, other).length]).toEqual([0, 1]);
-});
+test.each(["document", "tour", "account"])(
+  "deleting the %s deletes its files, and no others",
+  async (what) => {
+    const [tour, other] = [await planTour(server), await planTour(server)];
+    const [{ id }] = [await uploaded(tour), await uploaded(other)];
+    await ok(tour.owner.delete({ document: `/documents/${id}`, tour: tour.path, account: "/me" }[what]));
+    await server.runJobs(fileSweep);
+    expect([filesOf(server, tour).length, filesOf(server, other).length]).toEqual([0, 1]);
+  },
+);

@@ -25,7 +25,7 @@ function convert(heic: Uint8Array): Promise<Buffer> {
       (error, jpeg, stderr) => {
         if (!error) return resolve(jpeg);
         const code = stderr.toString().trim().split("\n").at(-1);
-        reject(new Refusal(isRefusalCode(code) ? code : "damaged_file"));
+        reject(new Refusal(isRefusalCode(code) ? code : "reading_failed"));
       },
     );
     // A process that dies early breaks the pipe, and its exit already tells of that.

@@ -10,12 +10,6 @@ import { HOUR } from "@lobbycall/domain/time/dates";
 // Storage has no transactions. A file is written before its record and removed after it, and in between it
 // stands on a list of removals. So whenever a server dies, no record lacks its file and no file is left behind.
 
-/** Stores a file that goes again within hours, unless a transaction calls `keepFile`. */
-export async function storeFile(ctx: Context, path: string, localPath: string): Promise<void> {
-  await listForRemoval(ctx.db, [path], ctx.now() + HOUR);
-  await ctx.storage.put(path, localPath);
-}
-
 /** Stores a file for `record` to keep. If it does not, as when it is refused, the file goes at once. */
 export async function withStoredFile<T>(
   ctx: Context,
@@ -23,7 +17,8 @@ export async function withStoredFile<T>(
   localPath: string,
   record: () => Promise<T>,
 ): Promise<T> {
-  await storeFile(ctx, path, localPath);
+  await listForRemoval(ctx.db, [path], ctx.now() + HOUR);
+  await ctx.storage.put(path, localPath);
   try {
     return await record();
   } finally {

@@ -37,6 +37,7 @@ export function DocumentRow({ filed, onLeave }: Props): ReactElement {
       testID="document-row"
       leading={<Disc tile {...lookOf(document)} {...(state.status === "connect" && { tone: "neutral" })} />}
       title={document.fileName}
+      titleLines={3}
       sub={
         <Column gap={3}>
           {!isSaving && <Text font="sub">{summaryOf(t, format, filed)}</Text>}
