@@ -1,9 +1,9 @@
 import { latitudeInput, longitudeInput } from "../schemas/fields";
 
 export type Pin = { lat: number; lng: number };
-export type PinTextProblem = "unreadable_pin" | "link_without_pin" | "pin_out_of_range" | "only_viewport";
+type PinTextProblem = "unreadable_pin" | "link_without_pin" | "pin_out_of_range" | "only_viewport";
 /** A viewport is the middle of someone's map window, which can be far from the place: ask before using it. */
-export type PinReading = { pin: Pin } | { problem: PinTextProblem; viewport?: Pin };
+type PinReading = { pin: Pin } | { problem: PinTextProblem; viewport?: Pin };
 
 const NUMBER = String.raw`([-+]?\d{1,3}(?:\.\d+)?)`;
 const PAIR = String.raw`${NUMBER},[ +]*${NUMBER}`;

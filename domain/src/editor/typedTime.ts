@@ -1,5 +1,5 @@
-export type TimeTextProblem = "unreadable_time" | "no_such_hour" | "no_such_minute" | "wrong_half_of_day";
-export type TimeReading = { time: string } | { problem: TimeTextProblem };
+type TimeTextProblem = "unreadable_time" | "no_such_hour" | "no_such_minute" | "wrong_half_of_day";
+type TimeReading = { time: string } | { problem: TimeTextProblem };
 
 const NAMED_TIMES = new Map([
   ["noon", "12:00"],

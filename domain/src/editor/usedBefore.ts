@@ -25,17 +25,32 @@ export function placeFields(end: End, { name, address, pin }: KnownPlace): Parti
   return { [END_FIELDS[end].name]: name, [END_FIELDS[end].address]: address, ...pinFields(end, pin) };
 }
 
+/** The keys wait for the first search, so that a long tour's editor opens as quickly as a short one's. */
+function withKeys(item: Visit): Keyed<Visit> {
+  let keys: string[] | undefined;
+  return {
+    item,
+    get keys() {
+      return (keys ??= keysFromEachWord(item.name));
+    },
+  };
+}
+
 /** Each of the tour's places once, nearest to `date` first. */
 export function placesUsed(date: string, { legs, events }: Pick<Plan, "legs" | "events">): Keyed<Visit>[] {
   const legEnds = new Map(legs.map((leg) => [leg.id, leg.endDate]));
+  const distances = new Map<string, number>();
+  function daysUntil(other: string): number {
+    const days = distances.get(other) ?? daysBetween(date, other);
+    distances.set(other, days);
+    return days;
+  }
+
   const visits = new Map<string, Visit>();
   for (const event of events) {
     const stayEnd = event.type === "hotel_checkin" ? legEnds.get(event.legId) : undefined;
     const lastDate = event.endLocal ? dateOf(event.endLocal) : (stayEnd ?? event.date);
-    const daysAway = Math.max(
-      0,
-      date < event.date ? daysBetween(date, event.date) : daysBetween(lastDate, date),
-    );
+    const daysAway = Math.max(0, daysUntil(event.date), -daysUntil(lastDate));
     for (const end of ["start", "destination"] as const) {
       const [name, address] = [event[END_FIELDS[end].name], event[END_FIELDS[end].address]];
       if (name === null) continue;
@@ -51,7 +66,7 @@ export function placesUsed(date: string, { legs, events }: Pick<Plan, "legs" | "
   return [...visits.values()]
     .filter(({ name, address }) => address || !addressed.has(name))
     .sort((a, b) => a.daysAway - b.daysAway)
-    .map((item) => ({ item, keys: keysFromEachWord(item.name) }));
+    .map(withKeys);
 }
 
 /** Before anything is typed, the places of that day and the days beside it. */

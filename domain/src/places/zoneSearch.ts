@@ -5,7 +5,7 @@ import { itemsStartingWith, keysFromEachWord, searchKey } from "./searchKey";
 import { zonePlaceName } from "./zonePlaceName";
 
 /** `city` is the one that was searched for or, failing that, the one that the zone is named after. */
-export type ZoneMatch = { timezone: string; city: City | null };
+type ZoneMatch = { timezone: string; city: City | null };
 
 function cityOfZone(timezone: string): City | null {
   const [country] = countriesOfZone(timezone);

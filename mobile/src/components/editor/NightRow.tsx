@@ -34,7 +34,7 @@ export function NightRow({ form }: Props): ReactElement | null {
         value={isNightBefore}
         onChange={(value) => form.change(withNightBefore(times, value))}
       />
-      {!isNightBefore && form.opened.startLocal === null && (
+      {!isNightBefore && (form.opened.startLocal === null || isListedNightBefore(form.opened)) && (
         <Button
           size="small"
           label={t("editor.night.meant", {
