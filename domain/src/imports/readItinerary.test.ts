@@ -182,3 +182,13 @@ test("whatever the lines say, the draft can be saved once its cities are named",
     { seed: 8, numRuns: 150 },
   );
 });
+
+test("the head of a printed email is no event", () => {
+  const mail =
+    "From: Sam\nDate: 9 August 2027 at 4:12 PM\nTo: Band\nSubject: Times\nSept 16, 2027 Houston\nLoad in 3pm, set time TBA";
+  expect(startsIn(mail)).toEqual(["2027-09-16 15:00 Load in", "2027-09-16 set time"]);
+});
+
+test("an end whose start could not be read is marked unconfirmed", () => {
+  expect(startsIn("2027년 9월 4일 전주\n1S:OO ~ 16:30 공연")).toEqual([expect.stringContaining("16:30?")]);
+});

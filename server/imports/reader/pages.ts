@@ -1,5 +1,4 @@
 import { openPicture } from "../../storage/picture";
-import { readPicture } from "./ocr";
 import { drawPage, hasPictures, openPdf, printedWords } from "./pdf";
 import { atReadingSize, type Picture } from "./picture";
 import { bytesSource, checkFile } from "@lobbycall/domain/documents/fileType";
@@ -14,6 +13,11 @@ const STAMP_LENGTH = 120;
 /** Some PDFs do not say which letters their shapes are. */
 const isGarbled = (words: Word[]) =>
   words.filter(({ text }) => /[\0\uFFFD]/.test(text)).length > words.length / 20;
+
+/** Most PDFs need no recogniser, and are read sooner without loading it. */
+async function readPicture(picture: Picture, onStep: () => void): Promise<Line[]> {
+  return (await import("./ocr")).readPicture(picture, onStep);
+}
 
 function refuseAsDamaged(): never {
   throw new Refusal("damaged_file");

@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 import { Worker } from "node:worker_threads";
-import { findBarcodes } from "./barcodes";
 import { askModel } from "./model";
 import { openPages, type Page } from "./pages";
 import { type ItineraryTask, type Report, STEP_MS, type Task, type TicketTask } from "./task";
@@ -34,6 +33,7 @@ async function readPages(pages: Page[]): Promise<Line[][]> {
 }
 
 async function barcodesOn(pages: Page[]): Promise<string[]> {
+  const { findBarcodes } = await import("./barcodes");
   const barcodes: string[] = [];
   for (const page of pages) barcodes.push(...(await findBarcodes(await page.draw())));
   return barcodes;

@@ -1,10 +1,12 @@
 import { hasWords, tidy } from "../language/text";
 import { type Clock, findTimes } from "../language/times";
-import { ARRIVAL_WORDS, typeOf } from "../language/vocabulary";
+import { ARRIVAL_WORDS, typeOf, UNDECIDED } from "../language/vocabulary";
 
 /** A time with the words that go with it. `written` is the time as it stood in the text. */
 export type Clause = { words: string; written: string; start: Clock | null; end: Clock | null };
 
+/** "Load-in 17:30, set time TBA" */
+const UNTIMED_LAST = /^(.*)[,;/|]([^\d,;/|]+)$/s;
 const LAST_PHRASE = /^(.*(?:[\t|·•,;(]|\s[-–—/]\s|\.\s))(.*\p{L}.*)$/su;
 
 /** "Berlin, Lido – doors" is a place, and then the label of the time that follows. */
@@ -19,6 +21,12 @@ function splitLead(lead: string): { heading: string; label: string } {
  */
 export function splitClauses(text: string, military: boolean): { heading: string; clauses: Clause[] } {
   const times = findTimes(text, military);
+  const [, timed = "", untimed = ""] = UNTIMED_LAST.exec(text) ?? [];
+  if (times.length > 0 && typeOf(untimed) && UNDECIDED.test(untimed)) {
+    const { heading, clauses } = splitClauses(timed, military);
+    return { heading, clauses: [...clauses, { words: untimed, written: "", start: null, end: null }] };
+  }
+
   const between = [...times, null].map((time, index) => text.slice(times[index - 1]?.end, time?.start));
   const [lead = "", tail = ""] = [between[0], between.at(-1)];
   const clauses = times.map(({ start, end, from, until }) => ({

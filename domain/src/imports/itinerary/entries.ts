@@ -71,7 +71,7 @@ function entriesOf(sheet: Sheet, next: Sheet | undefined, is24Hours: boolean): E
       const title =
         item.title || sheet.title || item.place?.name || (town !== "unknown" && town?.name) || item.source;
       const doubts = flagsWhere({
-        date: unsure,
+        date: unsure || title === item.source,
         title: title === item.source || isMisread(title),
         locationName: isMisread(item.place?.name),
         address: isMisread(item.place?.address),

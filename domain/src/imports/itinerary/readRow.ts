@@ -70,7 +70,10 @@ function toItem(clause: Clause, row: Row, mayNameTown: boolean): Item & { town: 
   const namedAfter =
     type === "hotel_checkin" || type === "pickup" ? /(?:[,:] |\bfrom |\()([^)]+)/.exec(title)?.[1] : null;
   const remarks = `${clause.words} ${textFor(row, "notes")}`;
-  const isUnsure = isDoubtful(row, clause.written) || UNDECIDED.test(remarks) || TENTATIVE.test(remarks);
+  // What follows a lone ~ is an end, whose start we failed to read.
+  const isLoneEnd = !clause.end && row.source.replaceAll("~ ", "~").includes(`~${clause.written}`);
+  const isUnsure =
+    isLoneEnd || isDoubtful(row, clause.written) || UNDECIDED.test(remarks) || TENTATIVE.test(remarks);
   const item = anItem(row.source, {
     type,
     title,

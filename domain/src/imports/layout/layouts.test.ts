@@ -152,3 +152,14 @@ test("a city's heading with a span of dates holds for the days under it", () => 
   expect(legs).toMatchObject([{ city: "Edinburgh", startDate: "2027-03-05", endDate: "2027-03-06" }]);
   expect(events).toMatchObject(Array(3).fill({ type: "show", locationName: "Festival Theatre" }));
 });
+
+test("a day's number over its date is one merged cell", () => {
+  expect(
+    startsIn(`
+    Date         Time    Event
+                 11:00   Interview
+    Day 1        14:00   Rehearsal
+    2027-07-09   19:00   Show
+                 21:30   Dinner`).map((start) => start.slice(8, 16)),
+  ).toEqual(["09 11:00", "09 14:00", "09 19:00", "09 21:30"]);
+});

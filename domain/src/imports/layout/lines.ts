@@ -1,5 +1,4 @@
 import { cleanLine } from "../../schemas/fields";
-import { hasHangul } from "../language/text";
 
 /** A piece of text and its box on the page. A space at its end sets it apart from a touching neighbour. */
 export type Word = {
@@ -45,20 +44,27 @@ function fit(last: Word, word: Word): number {
 const isOverprint = (last: Word, word: Word) =>
   last.text === word.text && word.left - last.left < heightOf(word) * SPACE_GAP;
 
-/** A recognised word's box hugs its ink, so one space of a fixed-width font looks like a gap between cells. */
-function cellGapBefore(word: Word): number {
-  if (word.confidence === undefined || hasHangul(word.text)) return CELL_GAP;
-  const letterWidth = (word.right - word.left) / word.text.trim().length / heightOf(word);
-  return Math.min(Math.max(CELL_GAP, 1.9 * letterWidth), 2 * CELL_GAP);
+const gapBetween = (last: Word, word: Word) =>
+  (word.left - last.right) / Math.max(heightOf(last), heightOf(word));
+
+/** Recognised text comes word by word, and in a fixed-width font one space is as wide as a gap between cells. */
+function cellGapOf(chains: Word[][]): number {
+  const spaces = chains
+    .flatMap((words) =>
+      words.map((word, index) => (word.confidence ? gapBetween(words[index - 1] ?? word, word) : 0)),
+    )
+    .filter((gap) => gap > SPACE_GAP && gap < 1.5 * CELL_GAP)
+    .sort((a, b) => a - b);
+  return Math.max(CELL_GAP, 1.9 * (spaces[spaces.length >> 2] ?? 0));
 }
 
-function toLine(words: Word[]): Line {
+function toLine(words: Word[], cellGap: number): Line {
   const cells: Cell[] = [];
   words.forEach((word, index) => {
     const [last, cell] = [words[index - 1], cells.at(-1)];
     if (last && isOverprint(last, word)) return;
-    const gap = last && cell ? (word.left - cell.right) / Math.max(heightOf(last), heightOf(word)) : Infinity;
-    if (!cell || gap > cellGapBefore(word)) {
+    const gap = last && cell ? gapBetween({ ...last, right: cell.right }, word) : Infinity;
+    if (!cell || gap > cellGap) {
       cells.push({ text: word.text, left: word.left, right: word.right });
     } else {
       cell.text += gap > SPACE_GAP ? ` ${word.text}` : word.text;
@@ -90,5 +96,6 @@ export function toLines(words: Word[]): Line[] {
     if (best.chain) best.chain.push(word);
     else chains.push([word]);
   }
-  return chains.map(toLine).sort((a, b) => middleOf(a) - middleOf(b));
+  const cellGap = cellGapOf(chains);
+  return chains.map((chain) => toLine(chain, cellGap)).sort((a, b) => middleOf(a) - middleOf(b));
 }

@@ -31,6 +31,9 @@ type Statement = { line: Line; fields: Labelled[]; inTable: boolean };
 /** Nobody plans to the second. */
 const TIMESTAMP = /\d:\d\d:(?!00)\d\d/;
 const PAGE_NUMBER = /(?:^|\t)\d\d? ?\/ ?\d\d?$/;
+const MAIL_HEAD = /^(?:from|to|date|sent|(?:보낸 ?)?날짜) ?:/i;
+const MAIL_SUBJECT = /^(?:subject|제목) ?:/i;
+const MAIL_HEAD_LINES = 5;
 const NEXT_LABEL = /(?: [|/·•] |[,;] )(?=[\p{L} -]{2,15}:\s)/u;
 
 export function isDoubtful({ doubtfulWords }: Pick<Row, "doubtfulWords">, text: string): boolean {
@@ -93,8 +96,10 @@ function joinColumns(fields: Labelled[]): Labelled[] {
   return joined;
 }
 
-function isAside({ line, inTable }: Statement): boolean {
+function isAside({ line, inTable }: Statement, index: number, all: Statement[]): boolean {
   const text = textOf(line);
+  const neighbours = all.slice(Math.max(0, index - MAIL_HEAD_LINES), index + MAIL_HEAD_LINES);
+  if (MAIL_HEAD.test(text) && neighbours.some((other) => MAIL_SUBJECT.test(textOf(other.line)))) return true;
   const isItem =
     /^[^\p{L}]*(?:\p{L}{3,9}\W+){0,2}\d/u.test(text.slice(0, text.search(ASIDE_WORDS))) &&
     line.cells.length > 1;
@@ -102,10 +107,10 @@ function isAside({ line, inTable }: Statement): boolean {
 }
 
 export function toRows(pages: Line[][], today: string): Row[] {
-  const statements = statementsOf(pages).map((statement) => ({
+  const statements = statementsOf(pages).map((statement, index, all) => ({
     ...statement,
     fields: joinColumns(statement.fields),
-    aside: isAside(statement),
+    aside: isAside(statement, index, all),
   }));
   const mayHoldDates = ({ role }: Labelled) => role !== "notes" && role !== "address" && role !== "other";
   const texts = statements.flatMap(({ fields, aside }) =>

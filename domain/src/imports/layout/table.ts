@@ -57,13 +57,15 @@ function isRow({ line, values }: Placed, roles: (Role | null)[]): boolean {
 
 /** Copies each centred, merged cell of a column into the rows that it spans. */
 function fillMerged(lines: Placed[], rows: Placed[], column: number, isDate: boolean, height: number): void {
+  // "Day 2" over its date is one cell, but two dates never are.
+  const dated = isDate ? lines.filter(({ values }) => hasDate(values[column] ?? "")) : [];
+  const isWhole = (part: Placed) => (dated.length > 0 ? dated : rows).includes(part);
   const cells: Placed[][] = [];
   const end = Math.max(...rows.map(middle)) + height * WRAP_PITCH;
   for (const placed of lines.filter((other) => other.values[column] && middle(other) < end)) {
     const above = cells.at(-1)?.at(-1);
     const isClose = above && middle(placed) - middle(above) < height * WRAP_PITCH;
-    const joinsTwoRows = rows.includes(placed) && cells.at(-1)?.some((part) => rows.includes(part));
-    if (isClose && !joinsTwoRows) cells.at(-1)?.push(placed);
+    if (isClose && !(isWhole(placed) && cells.at(-1)?.some(isWhole))) cells.at(-1)?.push(placed);
     else cells.push([placed]);
   }
   const middles = cells.map((parts) => parts.reduce((sum, part) => sum + middle(part), 0) / parts.length);

@@ -1,6 +1,7 @@
 import type { Draft } from "@lobbycall/domain/schemas/import";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useDraftReview } from "../../hooks/useDraftReview";
 import { Button } from "../ui/Button";
@@ -45,6 +46,7 @@ export function ImportReview({ jobId, fileName, original }: Props): ReactElement
           color="danger"
           label={t("imports.discard.confirm")}
           disabled={save.busy}
+          style={styles.discard}
           onPress={discard.run}
         />
         <Button
@@ -65,3 +67,5 @@ export function ImportReview({ jobId, fileName, original }: Props): ReactElement
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ discard: { minWidth: 110 } });

@@ -6,9 +6,9 @@ import type { Korean } from "../korean";
 export const imports: Korean<typeof english> = {
   title: "일정표 가져오기",
   choose: {
-    title: "일일이 입력하지 마세요",
+    title: "입력 없이 파일 하나로",
     text: "에이전시에서 받은 PDF나 일정표 사진을 올려 주세요. 초안을 확인한 뒤에 저장돼요.",
-    limits: `한국어나 영어로 된 PDF, JPG, PNG, HEIC 파일을 ${LIMITS.fileBytes / 2 ** 20}MB, ${LIMITS.importPages}쪽까지 읽어요.`,
+    limits: `한국어나 영어로 된 PDF, JPG, PNG, HEIC 파일을\n${LIMITS.fileBytes / 2 ** 20}MB, ${LIMITS.importPages}쪽까지 읽어요.`,
     unfinished: "이어서 하기",
     states: { analyzing: "읽는 중", review: "검토 대기", failed: "읽지 못함" },
   },
