@@ -35,7 +35,7 @@ export const settings = {
   },
   credits: {
     title: "Credits",
-    text: "Lobbycall carries these with it, so that it works with no signal.",
+    text: "These fonts and data come with the app, so that it works with no signal.",
     typeface: "Typeface",
     icons: "Icons",
     cities: "Cities",

@@ -2,7 +2,7 @@ import type { crew as english } from "../en/crew";
 import type { Korean } from "../korean";
 
 export const crew: Korean<typeof english> = {
-  members_other: "{{count}}명",
+  members_other: "크루 {{count}}명",
   invitedCount: "{{invited}}명 초대 중",
   you: "{{name}} (나)",
   invited: "초대 중",
