@@ -192,3 +192,9 @@ test("the head of a printed email is no event", () => {
 test("an end whose start could not be read is marked unconfirmed", () => {
   expect(startsIn("2027년 9월 4일 전주\n1S:OO ~ 16:30 공연")).toEqual([expect.stringContaining("16:30?")]);
 });
+
+test("a show that a sheet's head and its schedule both give is one event", () => {
+  const sheet =
+    "Date: 5 March 2027\nShow time: 21:30\nVenue: Cigale\nCity: Paris\nVenue name: La Cigale\n19:00 Doors\n21:30 Show";
+  expect(startsIn(sheet)).toEqual(["2027-03-05 19:00 Doors", "2027-03-05 21:30 Show"]);
+});

@@ -41,7 +41,7 @@ function headlineItems(sheet: Sheet, next: Sheet | undefined): Item[] {
       type,
       title: sheet.title,
       notes: sheet.notes,
-      doubts: flagsWhere({ date: TENTATIVE.test(source) }),
+      doubts: flagsWhere({ date: TENTATIVE.test(source) || !(opensWithDate || type === "show") }),
     }),
   ];
 }

@@ -85,6 +85,7 @@ function opensSheet(said: Said, row: Row, sheet: Sheet): boolean {
   const isNextVenue =
     said.items.length === 0 &&
     sheet.items.length > 0 &&
+    !sheet.town &&
     said.venue?.name &&
     sheet.venue?.name &&
     said.venue.name !== sheet.venue.name;

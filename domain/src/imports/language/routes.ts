@@ -79,7 +79,7 @@ export function findRoute(text: string): Route | null {
   const unlessVehicle = (word: string) => (typeOf(word)?.startsWith("journey") ? "" : word);
   const origin = tidy((from.split("\t").at(-1) ?? "").replace(/.*(?:\bfrom |: )/i, ""));
   const route = {
-    from: tidy(origin.replace(/^\S+(?: \d+\b)?/, unlessVehicle)),
+    from: tidy(origin.replace(/^(?!\S+ station)\S+(?: \d+\b)?/i, unlessVehicle)),
     to: tidy(tidy(to.split(/\t|, (?![A-Z]{2}\b)/)[0] ?? "").replace(/\S+$/, unlessVehicle)),
   };
   return route.to ? route : null;
