@@ -67,7 +67,7 @@ export function sampleTour(
     eventId: flight.id,
     date,
     kind: "ticket",
-    fileName: `${words.ticket}.png`,
+    fileName: words.ticket,
     mimeType: "image/png",
     storagePath: "",
     forUserId: user.id,

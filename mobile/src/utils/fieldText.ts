@@ -8,7 +8,7 @@ import type { Format } from "./format";
 
 /** What it takes to put a tour's stored values into words. */
 export type Wording<Copy = TourCopy> = { t: TFunction; format: Format; copy: Copy };
-type ValueWording = Wording<Pick<TourCopy, "legs" | "members">>;
+export type ValueWording = Wording<Pick<TourCopy, "legs" | "members">>;
 
 type FieldName = keyof typeof fields;
 
