@@ -3,7 +3,7 @@ import { enterTour } from "../../dev/enterTour";
 import type { EventFields, EventType } from "@lobbycall/domain/schemas/event";
 import type { Locale } from "@lobbycall/domain/schemas/user";
 
-export const LOS_ANGELES = "America/Los_Angeles";
+const LOS_ANGELES = "America/Los_Angeles";
 
 /** Friday 5 March 2027: a pickup in Seoul, the flight across the date line, and the van that meets it. */
 export async function enterPacificTour(owner: Account, language: Locale = "en") {

@@ -10,14 +10,25 @@ export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
 }
 
+/** A save replaces one event of thousands, so the others' instants are kept. */
+const knownTimes = new WeakMap<TourEvent, Timed>();
+
+function timesOf(event: TourEvent): Timed | null {
+  const known = knownTimes.get(event);
+  if (known) return known;
+  const start = startInstant(event);
+  if (start === null) return null;
+  const timed = { event, start, end: endInstant(event) };
+  knownTimes.set(event, timed);
+  return timed;
+}
+
 /** Those of the events that have a time, by instant and then by id. */
 export function inTimeOrder(events: TourEvent[]): Timed[] {
-  const timed: Timed[] = [];
-  for (const event of events) {
-    const start = startInstant(event);
-    if (start !== null) timed.push({ event, start, end: endInstant(event) });
-  }
-  return timed.sort((a, b) => a.start - b.start || compareText(a.event.id, b.event.id));
+  return events
+    .map(timesOf)
+    .filter((timed) => timed !== null)
+    .sort((a, b) => a.start - b.start || compareText(a.event.id, b.event.id));
 }
 
 type Listed = Pick<TourEvent, "id" | "date" | "startLocal" | "timezone">;

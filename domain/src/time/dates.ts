@@ -10,8 +10,14 @@ export const dateOf = (local: string) => local.slice(0, 10);
 /** 07:30 of 2027-03-05T07:30. */
 export const timeOf = (local: string) => local.slice(11, 16);
 
+const midnights = new Map<string, number>();
+
 /** At a fixed offset every day has 24 hours, whatever the device's clocks do that night. */
-const midnightOf = (date: string) => fromZonedTime(date, "+00:00").getTime();
+function midnightOf(date: string): number {
+  const midnight = midnights.get(date) ?? fromZonedTime(date, "+00:00").getTime();
+  midnights.set(date, midnight);
+  return midnight;
+}
 
 export function shiftDate(date: string, days: number): string {
   return dateOf(new Date(midnightOf(date) + days * DAY).toISOString());

@@ -34,7 +34,10 @@ export function offsetMinutes(instant: number, zone: string): number {
 /** A time that the clocks repeat means the first. One that they skip moves forward with them. */
 export function toInstant(local: string, zone: string): number {
   const wallClock = readWallClock(local);
-  return wallClock + rulesOf(zone).parse(wallClock) * MINUTE;
+  const rules = rulesOf(zone);
+  const steady = rules.utcOffset(wallClock - DAY);
+  // `parse` walks the zone's whole history, and is needed only near a change of the clocks.
+  return wallClock + (steady === rules.utcOffset(wallClock + DAY) ? steady : rules.parse(wallClock)) * MINUTE;
 }
 
 export function toLocal(instant: number, zone: string): string {
