@@ -13,6 +13,7 @@ type Source = { tour: Tour; legs: Leg[]; events: TourEvent[]; members: Member[] 
 export type Itinerary = Source & {
   userId: string;
   isMine: (event: TourEvent) => boolean;
+  byId: Map<string, TourEvent>;
   /** Everyone's events, by the date that they are listed under. */
   listed: Map<string, TourEvent[]>;
   /** Everyone's journeys and stays that end on another date, by that date. */
@@ -54,6 +55,7 @@ function index({ tour, legs, events, members }: Source, userId: string): Itinera
     members,
     userId,
     isMine,
+    byId: new Map(events.map((event) => [event.id, event])),
     listed: byDate(events, (event) => event.date),
     ending: byDate(events, otherEndDate),
     myTimed,
