@@ -1,59 +1,18 @@
 import { randomUUID } from "node:crypto";
-import { beforeAll, describe, expect, test } from "vitest";
+import { describe, expect, test } from "vitest";
 
-import { type Backend, createHttpBackend } from "../../mobile/api/backend";
 import { pickedBlob } from "../../mobile/api/upload";
-import { setUpServer } from "../../server/testing/testServer";
-import { anEdit, PICKUP, SEOUL } from "../../server/testing/tours";
-import { SIGN_IN_CODE } from "./accounts";
-import { createMemoryServer } from "./memoryBackend";
+import { anEdit, SEOUL } from "../../server/testing/tours";
+import { setUpBackends, SPRING } from "./testing/backends";
+import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
 
-const server = setUpServer();
-let serverUrl = "";
-beforeAll(async () => void (serverUrl = await server.listen()));
-
-const mailedCode = (email) => server.mails.findLast(({ to }) => to === email).subject.match(/\d{6}/)[0];
-
-const SPRING = { name: "Spring", defaultTimezone: "Asia/Seoul" };
 const POSITION = { lat: 37.55, lng: 126.92, accuracyM: 12 };
 const outcome = (request: Promise<unknown>) =>
   request.then(() => "done").catch((error) => error.code ?? error);
 
-describe.each([
-  ["the server", createHttpBackend, mailedCode],
-  ["the in-memory backend", createMemoryServer(() => server.clock.now()), () => SIGN_IN_CODE],
-])("%s", (_, createBackend, codeFor) => {
-  async function signIn(displayName: string, email = `${randomUUID()}@example.com`) {
-    const { auth } = createBackend({ serverUrl, token: null });
-    await auth.requestCode({ email });
-    const { token, user } = await auth.signInWithCode({
-      email: ` ${email.toUpperCase()}`,
-      code: codeFor(email),
-    });
-    const person = { id: user.id, email, wasSignedOut: false };
-    const backend = createBackend({ serverUrl, token, onUnauthorized: () => (person.wasSignedOut = true) });
-    await backend.me.update({ displayName });
-    return Object.assign(person, backend);
-  }
-
-  async function plan() {
-    const mina = await signIn("Mina");
-    const { id } = await mina.tours.create(SPRING);
-    const { leg } = await mina.legs.edit(id, randomUUID(), anEdit(SEOUL));
-    const add = async (fields = {}) =>
-      (await mina.events.edit(id, randomUUID(), anEdit({ legId: leg.id, ...PICKUP, ...fields }))).event;
-    async function join(role, name = "Theo") {
-      const person = await signIn(name);
-      await person.invites.accept(await mina.invites.create(id, { role }));
-      return person;
-    }
-    const pickup = await add();
-    const edit = (by: Backend, set, extra = {}) => by.events.edit(id, pickup.id, anEdit(set, extra));
-    return { mina, id, leg, pickup, add, join, edit };
-  }
-
+describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
   test("says what it is, and refuses a wrong code", async () => {
-    const { server: about, auth } = createBackend({ serverUrl, token: null });
+    const { server: about, auth } = signedOut();
     expect(await about.info()).toMatchObject({ product: "lobbycall", appleSignIn: false });
     expect(await outcome(auth.requestCode({ email: "mina" }))).toBe("invalid_email");
     expect(await outcome(auth.signInWithCode({ email: "mina@example.com", code: "123456" }))).toBe(
@@ -236,5 +195,25 @@ describe.each([
     const file = pickedBlob(new Blob(["%PDF-1.4\n%%EOF"]), "dates.pdf");
     expect(await outcome(imports.start(file))).toBe("premium_required");
     expect([await imports.listOpen(), await outcome(imports.read(randomUUID()))]).toEqual([[], "not_found"]);
+  });
+
+  test("a document is uploaded once, changed, replaced, kept from a promoter, and deleted", async () => {
+    const { mina, id, pickup, join } = await plan();
+    const dana = await join("promoter");
+    const file = (bytes) => pickedBlob(new Blob([bytes]), '탑승권 "100%".pdf');
+    const fields = { uploadId: "first", date: pickup.date, kind: "ticket", eventId: pickup.id };
+    expect(await outcome(mina.documents.upload(id, fields, file("<html>")))).toBe("unsupported_file");
+    const ticket = await mina.documents.upload(id, fields, file(pdfSaying("34A")));
+    expect(await mina.documents.upload(id, fields, file(pdfSaying("34A")))).toEqual(ticket);
+
+    await mina.documents.update(ticket.id, { forUserId: mina.id });
+    await mina.documents.replace(ticket.id, file(pdfSaying("12C")));
+    expect((await mina.tours.read(id)).documents).toMatchObject([
+      { fileName: '탑승권 "100%".pdf', forUserId: mina.id },
+    ]);
+    expect(await mina.documents.download(ticket.id, "file")).toEqual(pdfSaying("12C"));
+    expect(await outcome(dana.documents.download(ticket.id, "file"))).toBe("not_found");
+    await mina.documents.delete(ticket.id);
+    expect((await mina.tours.read(id)).changes.filter(({ field }) => field === "document")).toHaveLength(3);
   });
 });
