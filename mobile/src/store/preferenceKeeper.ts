@@ -15,8 +15,6 @@ const folderIn = ({ storage }: Holder) => folderOf(storage, "preferences");
 const isOfDevice = (name: Name) => (DEVICE_PREFERENCES as readonly Name[]).includes(name);
 const USER_PREFERENCES = preferencesSchema.keyof().options.filter((name) => !isOfDevice(name));
 
-export type PreferenceKeeper = ReturnType<typeof createPreferenceKeeper>;
-
 /** Stores each preference under its own key: the user's with their account, the others with the device. */
 export function createPreferenceKeeper(core: Core, getAccount: () => Holder | null) {
   const ofDevice = { ...core, storage: core.device.storage };

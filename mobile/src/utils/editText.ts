@@ -2,14 +2,14 @@ import { ADDRESS_UNITS } from "@lobbycall/domain/edits/units";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 
-import { fieldLabel, fieldValue, type Wording } from "./fieldText";
+import { fieldLabel, fieldValue, type ValueWording } from "./fieldText";
 
 type Values = Partial<Record<string, string | number | string[] | null>>;
 
 export type FieldLine = { label: string; text: string };
 
 /** The values of an edit in words. A date is told by its start, and a longitude with its latitude. */
-export function fieldLines(wording: Wording, values: Values): FieldLine[] {
+export function fieldLines(wording: ValueWording, values: Values): FieldLine[] {
   const told = { ...values };
   if (told.startLocal) delete told.date;
   for (const [, lat, lng] of ADDRESS_UNITS) {
