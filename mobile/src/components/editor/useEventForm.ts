@@ -12,7 +12,7 @@ import type { Plan, PlannedLeg } from "@lobbycall/domain/editor/plan";
 import { withAutomaticFlags } from "@lobbycall/domain/edits/eventRules";
 import type { EventFields, Flag } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import type { Resolver } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -38,9 +38,18 @@ export type EventFormState = EditorForm<EventFormValues, EventFields> & {
 
 type EventResolver = Resolver<EventFormValues, unknown, EventFields>;
 
-export function useEventForm(initial: EventFields, plan: Plan, role: Role, isNew: boolean): EventFormState {
+export function useEventForm(
+  initial: EventFields,
+  livePlan: Plan,
+  role: Role,
+  isNew: boolean,
+): EventFormState {
   const { t } = useTranslation();
   const [opened] = useState(initial);
+  // Suggestions come from the events as they were on opening, so that no save has to wait for them to be redone.
+  const [events] = useState(livePlan.events);
+  const { legs, members } = livePlan;
+  const plan = useMemo(() => ({ legs, members, events }), [legs, members, events]);
   const [schema] = useState(() => eventFormSchema(opened));
   const complete = (values: EventFormValues) => ({
     ...withoutHidden(values, opened),
