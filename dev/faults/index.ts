@@ -14,6 +14,9 @@ const known = FAULTS.map(({ name }) => name);
 if (!names.every((name) => known.includes(name)))
   throw new OperatorError(`The faults are: ${known.join(", ")}.`);
 
+// An exit, unlike a signal, ends the servers and removes their folders.
+for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => process.exit(1));
+
 for (const { name, needs, run } of FAULTS.filter(
   (fault) => names.length === 0 || names.includes(fault.name),
 )) {

@@ -14,8 +14,8 @@ const SEED = Number(process.env.SEED ?? 1);
 const ADMIN_TOKEN = randomUUID();
 /** A request may archive the tour or delete from it, so each batch gets a new one, and a new owner. */
 const BATCH = 100;
-/** These take no input to get wrong, or would leave the rest of their batch nothing to reach. */
-const SKIPPED = /^DELETE .*(\/me|\/session|\/tours\/\{\w+\})$/;
+/** These take no body. The deletions would leave their batch nothing to reach, and `damagedFiles` tries the slow reading. */
+const SKIPPED = /^DELETE .*(\/me|\/session|\/tours\/\{\w+\})$|\/reading$/;
 
 async function stage(server: ServerProcess) {
   const tour = await smallTour(await server.signUp("Mina", { premium: true }));
@@ -30,7 +30,7 @@ async function stage(server: ServerProcess) {
     [/^tourId$/, [tour.id]],
     [/^legId$/, [tour.leg.id, tour.leg.id, randomUUID()]],
     [/^eventId$/, [event.id, event.id, randomUUID()]],
-    [/^(documentId|id)$/, [document.id]],
+    [/^id$/, [event.id, tour.leg.id, document.id, randomUUID()]],
     [/userIds?$/i, [member.id, tour.owner.id]],
     [/^(?!edit).*Id$/, [randomUUID()]],
     [/zone$/i, ["Asia/Seoul", "Europe/Berlin"]],
@@ -112,7 +112,7 @@ export const damagedFiles: Fault = {
   name: "damaged-files",
   needs: [],
   async run({ quick }) {
-    const [uploads, readings] = quick ? [60, 2] : [600, 30];
+    const [uploads, readings] = quick ? [60, 1] : [600, 30];
     const server = await startServerProcess();
     const tour = await smallTour(await server.signUp("Mina", { premium: true }));
     const copies = fc.sample(fc.oneof(...(await wholeFiles()).map(damagedCopies)), {
