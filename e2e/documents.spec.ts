@@ -224,5 +224,5 @@ test("a document saved on a plain-http page is edited, replaced and deleted, and
   await button(page, "Delete").click();
   await expect(page.getByText("No documents yet")).toBeVisible();
   await page.getByTestId("tab-settings").click();
-  await expect(page.getByRole("button", { name: "Offline storage" })).toHaveText(/storage0 kB/);
+  await expect(page.getByRole("button", { name: "Offline storage" })).toHaveText(/storage0\skB/);
 });

@@ -51,10 +51,9 @@ function grouped(all: Filed[], keyOf: (filed: Filed) => string | null): Map<stri
 }
 
 function index(itinerary: Itinerary, documents: TourDocument[]): Shelf {
-  const events = new Map(itinerary.events.map((event) => [event.id, event]));
   const members = new Map(itinerary.members.map((member) => [member.userId, member]));
   const all = documents.map((document): Filed => {
-    const event = events.get(document.eventId ?? "") ?? null;
+    const event = itinerary.byId.get(document.eventId ?? "") ?? null;
     const isForMe = document.forUserId === itinerary.userId;
     const isMine = isForMe || (document.forUserId === null && (!event || itinerary.isMine(event)));
     return { document, event, holder: members.get(document.forUserId ?? "") ?? null, isForMe, isMine };

@@ -25,6 +25,8 @@ export function HtmlFrame<Outgoing, Incoming>(props: HtmlFrameProps<Outgoing, In
       }
       onContentProcessDidTerminate={restart}
       onRenderProcessGone={restart}
+      // On Android, a list around the page would otherwise take every drag up or down.
+      nestedScrollEnabled
       allowsLinkPreview={false}
       bounces={false}
       setBuiltInZoomControls={false}
