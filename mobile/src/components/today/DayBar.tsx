@@ -26,7 +26,7 @@ export function DayBar({ isPinned, ...tourDay }: Props): ReactElement {
   return (
     <View style={[styles.bar, isPinned && styles.ruled]}>
       {isPinned ? (
-        <Row spread style={styles.pinned}>
+        <Row wrap spread style={styles.pinned}>
           <Touchable
             aria-label={t("today.openCalendar", { day: format.day(day.date) })}
             onPress={openCalendar}

@@ -8,9 +8,11 @@ import { useTranslation } from "react-i18next";
 
 import { useActions } from "../../hooks/useActions";
 import { useAppState } from "../../hooks/useAppState";
+import { sizes } from "../../theme";
 import { UnsavedTicketWarning } from "../documents/UnsavedTicketWarning";
 import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";
+import { Column } from "../ui/Layout";
 import { ListRow } from "../ui/ListRow";
 import { ComingLine, UnderWayLine } from "./CardLines";
 import { NextJourney } from "./NextJourney";
@@ -35,7 +37,7 @@ export const NextJourneyCard = memo(function NextJourneyCard({
 
   const cardDate = next ? dateOf(next.event.startLocal ?? next.event.date) : today;
   return (
-    <>
+    <Column gap={sizes.cardGap}>
       <Card testID="next-journey" flush hero={next !== null || underWay.length > 0}>
         {underWay.map((journey) => (
           <UnderWayLine key={journey.event.id} journey={journey} today={today} />
@@ -74,7 +76,7 @@ export const NextJourneyCard = memo(function NextJourneyCard({
         )}
       </Card>
       {next && <UnsavedTicketWarning events={after ? [next.event, after.event] : [next.event]} />}
-    </>
+    </Column>
   );
 });
 
