@@ -31,7 +31,7 @@ const PATTERNS = Object.entries(LABELS).map(
 );
 
 /** A label without its case, spacing, bullet or number in a list. */
-export const labelKey = (label: string): string =>
+const labelKey = (label: string): string =>
   label.toLowerCase().replace(/^(\d+|[가나다라마])[.)] |[^\p{L}\p{N}]/gu, "");
 
 export function roleOf(label: string): Role | null {

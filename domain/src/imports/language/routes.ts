@@ -25,7 +25,7 @@ export function findFlightNumber(text: string): { written: string; flightNumber:
   return flightNumber ? { written, flightNumber } : null;
 }
 
-export function airportCodesIn(text: string): string[] {
+function airportCodesIn(text: string): string[] {
   return (text.match(/\b[A-Z]{3}\b/g) ?? []).filter(
     (code) => (!NOT_AIRPORTS.test(code) || text.includes(`(${code})`) || text === code) && findAirport(code),
   );

@@ -1,7 +1,7 @@
 import type { EventType } from "../../schemas/event";
 
 /** English terms match as whole words. Korean ones take endings and loose spacing, so they match anywhere. */
-export function anyOf(english: string, korean: string): RegExp {
+function anyOf(english: string, korean: string): RegExp {
   const terms = (list: string, space: string) => list.trim().split(/,\s*/).join("|").replaceAll(" ", space);
   return new RegExp(`\\b(?:${terms(english, "[ -]?")})s?\\b|${terms(korean, " ?")}`, "i");
 }
