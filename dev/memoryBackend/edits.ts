@@ -26,8 +26,15 @@ function once(tour: HeldTour, { userId }: Viewer, editId: string, decide: () => 
 const arrivalFrom = ({ world, author }: Caller) => ({ author: author(), arrivedAt: world.now() });
 
 /** To a promoter, whatever is not theirs is not there. */
-function accessToRecord(caller: Caller, tourId: string, list: "legs" | "events", id: string) {
+function accessToRecord(
+  caller: Caller,
+  tourId: string,
+  list: "legs" | "events",
+  id: string,
+  isAdding = false,
+) {
   const access = accessTo(caller, tourId);
+  if (isAdding && !access.tour[list].has(id) && !access.tour.deletedIds.has(id)) return access;
   found(may(access.viewer.role, "seeEverything") || copyFor(access)[list].some((record) => record.id === id));
   return access;
 }
@@ -51,7 +58,7 @@ export function saveTour(caller: Caller, tourId: string, sent: TourEdit) {
 }
 
 function saveLeg(caller: Caller, tourId: string, id: string, sent: LegEdit) {
-  const { tour, viewer } = accessToRecord(caller, tourId, "legs", id);
+  const { tour, viewer } = accessToRecord(caller, tourId, "legs", id, "city" in sent.set);
   if (tour.deletedIds.has(id)) throw new Refusal("leg_deleted");
   const conflicts = once(tour, viewer, sent.editId, () => {
     requirePermission(viewer.role, "plan");
@@ -74,7 +81,7 @@ function saveLeg(caller: Caller, tourId: string, id: string, sent: LegEdit) {
 }
 
 function saveEvent(caller: Caller, tourId: string, id: string, sent: EventEdit) {
-  const { tour, viewer } = accessToRecord(caller, tourId, "events", id);
+  const { tour, viewer } = accessToRecord(caller, tourId, "events", id, "legId" in sent.set);
   const { legId = "" } = sent.set;
   if (tour.deletedIds.has(id)) throw new Refusal("event_deleted");
   if (tour.deletedIds.has(legId)) throw new Refusal("leg_deleted", { field: "legId" });

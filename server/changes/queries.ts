@@ -54,7 +54,10 @@ function isSeenByPromoter(db: Db): SQL | undefined {
   return and(
     sql`${changes.eventId} = any(array${theirEvents})`,
     alsoInTour,
-    gte(changes.changedAt, connectedSince),
+    or(
+      gt(changes.changedAt, connectedSince),
+      and(isNull(changes.oldValue), eq(changes.changedAt, connectedSince)),
+    ),
     notInArray(changes.field, FIELDS_HIDDEN_FROM_PROMOTERS),
   );
 }

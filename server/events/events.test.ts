@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 
 import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
-import { anEdit, multiplyRows, PICKUP, planTour } from "../testing/tours";
+import { anEdit, multiplyRows, PICKUP, planTour, SEOUL } from "../testing/tours";
 import { HOUR, MINUTE } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
@@ -212,4 +212,12 @@ test("a document on its event's date moves with the event, and outlives it", asy
   expect(removed).toEqual([eventId]);
   expect(documents).toContainEqual({ ...early, eventId: null });
   expect(documents).toContainEqual({ ...ticket, date: "2027-03-06", eventId: null });
+});
+
+test("a new event or leg cannot take the id of something else, which deleting it would drop from every copy", async () => {
+  const t = await planTour(server);
+  const [event, ticket, newcomer] = [await t.addEvent(), await t.upload(), await server.signIn()];
+  for (const id of [t.legId, ticket.id, t.owner.id, newcomer.id])
+    expect(await outcome(t.edit(t.owner, id, { legId: t.legId, ...PICKUP }))).toBe("400 invalid");
+  expect(await outcome(t.owner.put(`${t.path}/legs/${event.id}`, anEdit(SEOUL)))).toBe("400 invalid");
 });

@@ -2,8 +2,9 @@ import { noticeIfUrgent } from "../changes/urgentNotices";
 import { listPeople } from "../crew/queries";
 import { flightKeyOf, withKnownStatus } from "../flights/reports";
 import { type LateChecked, validBody } from "../http/validation";
-import { firstConflicts, outlineOf, requireWasDeleted, wasDeleted } from "../tours/edits";
+import { firstConflicts, outlineOf } from "../tours/edits";
 import { stampedLeg } from "../tours/legQueries";
+import { requireFreeId, requireNeverUsed, requireWasDeleted, wasDeleted } from "../tours/recordIds";
 import type { MemberWrite } from "../tours/writeTour";
 import { countEvents, stampedEvent } from "./queries";
 import { removeEvents, restampEvent, storeEvent } from "./store";
@@ -18,14 +19,12 @@ import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { EventEdit, TourEvent } from "@lobbycall/domain/schemas/event";
 import { idInput } from "@lobbycall/domain/schemas/fields";
 
-/** A promoter gets the same answer for any id but those of their events, and so learns nothing by trying one. */
 async function visibleEvent(
   { tx, tour, viewer }: MemberWrite,
   id: string,
 ): Promise<Stamped<TourEvent> | null> {
   const [current = null] = await stampedEvent(tx, { tourId: tour.id, id });
-  const mayKnow = current ? maySeeEvent(viewer, current.record) : may(viewer.role, "seeEverything");
-  if (!mayKnow) throw new Refusal("not_found");
+  if (current && !maySeeEvent(viewer, current.record)) throw new Refusal("not_found");
   return current;
 }
 
@@ -52,7 +51,7 @@ export async function saveEvent(
   const { tx, tour, viewer, author } = write;
   const { editId, set } = outlineOf(request.body);
   const current = await visibleEvent(write, id);
-  if (!current && (await wasDeleted(write, id))) throw new Refusal("event_deleted");
+  if (!current) await requireNeverUsed(write, id, { isAdding: "legId" in set, ifDeleted: "event_deleted" });
   const legTimezone = await zoneOfLeg(write, may(viewer.role, "seeEverything") ? set.legId : undefined);
 
   const repeated = await firstConflicts(write, editId);
@@ -62,7 +61,10 @@ export async function saveEvent(
   requireMayEditEvent(viewer.role, !current, Object.keys(set));
   requireActive(tour.status);
   const sent = validBody(request);
-  if (!current) await requireRoomForEvent(write);
+  if (!current) {
+    await requireFreeId(write, id);
+    await requireRoomForEvent(write);
+  }
 
   const before = current?.record ?? null;
   const people = sent.set.connectedUserIds ? await listPeople(tx, { tourId: tour.id }) : [];

@@ -2,11 +2,9 @@ import { and, eq } from "drizzle-orm";
 import * as z from "zod";
 
 import { given, prepared } from "../db/prepared";
-import { inTour, isRecord } from "./conditions";
-import { tombstones, writes } from "./tables";
-import type { TourWrite } from "./tourWrite";
+import { inTour } from "./conditions";
+import { writes } from "./tables";
 import type { MemberWrite } from "./writeTour";
-import { Refusal } from "@lobbycall/domain/refusal";
 import { type Conflict, editInput } from "@lobbycall/domain/schemas/edit";
 
 // An edit is checked in the order 404, 410, repeated `editId`, 403, 409, 400.
@@ -20,19 +18,6 @@ const outlineSchema = z
   .catch({ editId: null, set: {} });
 
 export const outlineOf = (body: unknown) => outlineSchema.parse(body);
-
-const tombstone = prepared("tombstone", (db) =>
-  db.select({ id: tombstones.id }).from(tombstones).where(isRecord(tombstones)),
-);
-
-export async function wasDeleted({ tx, tour }: TourWrite, id: string): Promise<boolean> {
-  return (await tombstone(tx, { tourId: tour.id, id })).length > 0;
-}
-
-/** A deletion may be repeated, but not aimed at what never was. */
-export async function requireWasDeleted(write: TourWrite, id: string): Promise<void> {
-  if (!(await wasDeleted(write, id))) throw new Refusal("not_found");
-}
 
 const receipt = prepared("edit_receipt", (db) =>
   db

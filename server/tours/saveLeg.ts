@@ -4,8 +4,9 @@ import { findEvents } from "../events/queries";
 import { removeEvents } from "../events/store";
 import { events } from "../events/tables";
 import { type LateChecked, validBody } from "../http/validation";
-import { firstConflicts, outlineOf, requireWasDeleted, wasDeleted } from "./edits";
+import { firstConflicts, outlineOf } from "./edits";
 import { legOutlines, stampedLeg } from "./legQueries";
+import { requireFreeId, requireNeverUsed, requireWasDeleted } from "./recordIds";
 import { storeSummary } from "./store";
 import { legs } from "./tables";
 import type { MemberWrite } from "./writeTour";
@@ -28,9 +29,10 @@ async function peopleInLeg(write: MemberWrite, id: string): Promise<string[]> {
 
 async function visibleLeg(write: MemberWrite, id: string): Promise<Stamped<Leg> | null> {
   const { tx, tour, viewer } = write;
+  const [current] = await stampedLeg(tx, { tourId: tour.id, id });
+  if (!current) return null;
   const mayKnow = may(viewer.role, "seeEverything") || (await peopleInLeg(write, id)).includes(viewer.userId);
   if (!mayKnow) throw new Refusal("not_found");
-  const [current = null] = await stampedLeg(tx, { tourId: tour.id, id });
   return current;
 }
 
@@ -50,16 +52,18 @@ export async function saveLeg(
   request: LateChecked<LegEdit>,
 ): Promise<{ leg: Leg; conflicts: Conflict[] }> {
   const { tx, tour, viewer, author, cursor } = write;
+  const { editId, set } = outlineOf(request.body);
   const current = await visibleLeg(write, id);
-  if (!current && (await wasDeleted(write, id))) throw new Refusal("leg_deleted");
+  if (!current) await requireNeverUsed(write, id, { isAdding: "city" in set, ifDeleted: "leg_deleted" });
 
-  const repeated = await firstConflicts(write, outlineOf(request.body).editId);
+  const repeated = await firstConflicts(write, editId);
   if (repeated && current) return { leg: current.record, conflicts: repeated };
   if (repeated) throw new Refusal("not_found");
 
   requirePermission(viewer.role, "plan");
   requireActive(tour.status);
   const edit = validBody(request);
+  if (!current) await requireFreeId(write, id);
   const sortIndex = current?.record.sortIndex ?? (await placeForNewLeg(write));
   const defaults = { timezone: tour.defaultTimezone, sortIndex };
   const decision = editLeg({ id, tourId: tour.id, current, defaults, edit, author, arrivedAt: write.now });

@@ -30,17 +30,19 @@ export function maySeeDocument(
 
 export const FIELDS_HIDDEN_FROM_PROMOTERS: ChangedField[] = ["legId", "connectedUserIds"];
 
-/** `connectedAt` maps each of the viewer's events to the tour's cursor when they were connected to it. */
+/**
+ * `connectedAt` maps each of the viewer's events to the tour's cursor when they were connected to it.
+ * The save that connects a promoter may also take out what they must not read, so its old values stay hidden.
+ */
 export function maySeeEntry(
   viewer: Viewer,
-  entry: Pick<ChangeEntry, "eventId" | "field" | "changedAt">,
+  entry: Pick<ChangeEntry, "eventId" | "field" | "changedAt" | "oldValue">,
   connectedAt: ReadonlyMap<string, string>,
 ): boolean {
   if (may(viewer.role, "seeEverything")) return true;
   const since = entry.eventId === null ? undefined : connectedAt.get(entry.eventId);
-  return (
-    since !== undefined && entry.changedAt >= since && !FIELDS_HIDDEN_FROM_PROMOTERS.includes(entry.field)
-  );
+  if (since === undefined || FIELDS_HIDDEN_FROM_PROMOTERS.includes(entry.field)) return false;
+  return entry.oldValue === null ? entry.changedAt >= since : entry.changedAt > since;
 }
 
 /** The members that the viewer may see, each without what the viewer may not know of them. */

@@ -6,6 +6,13 @@ import type { Member } from "../schemas/member";
 /** `formerIds` stood for the person while they were only invited. */
 export type KnownPerson = Pick<Member, "userId" | "role" | "status"> & { formerIds?: string[] };
 
+/** A former id is also that of a removed member, the invitee. It means whoever took their place. */
+function peopleById(people: KnownPerson[]): Map<string, KnownPerson> {
+  const byId = new Map(people.map((person) => [person.userId, person]));
+  for (const person of people) for (const id of person.formerIds ?? []) byId.set(id, person);
+  return byId;
+}
+
 /**
  * Brings the people of an edit up to date, since it may have waited in a queue while someone joined or left.
  * `people` includes removed members. Those already on the event need not be known: their account may be gone.
@@ -13,9 +20,7 @@ export type KnownPerson = Pick<Member, "userId" | "role" | "status"> & { formerI
 export function withPresentPeople(edit: EventEdit, people: KnownPerson[], connectedNow: string[]): EventEdit {
   const { set, base } = edit;
   if (!set.connectedUserIds) return edit;
-  const byId = new Map(
-    people.flatMap((person) => [person.userId, ...(person.formerIds ?? [])].map((id) => [id, person])),
-  );
+  const byId = peopleById(people);
   const update = (ids: string[]) =>
     ids.flatMap((id) => {
       const person = byId.get(id);

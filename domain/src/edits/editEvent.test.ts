@@ -201,6 +201,7 @@ describe("two people's edits", () => {
 describe("the people of a queued edit", () => {
   const people = [
     { userId: "sora", role: "member", status: "active", formerIds: ["invited-sora"] },
+    { userId: "invited-sora", role: "member", status: "removed" },
     { userId: "left", role: "member", status: "removed" },
     { userId: "dana", role: "promoter", status: "removed" },
   ];

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { ok, outcome } from "../../testing/client";
 import { startWaiting } from "../../testing/holding";
 import { setUpServer } from "../../testing/testServer";
-import { anEdit, planTour } from "../../testing/tours";
+import { anEdit, PICKUP, planTour, SEOUL } from "../../testing/tours";
 
 const server = setUpServer();
 
@@ -74,6 +74,15 @@ test("a promoter sees only the entries made since they were connected, and none 
   expect(changes.map(({ field }) => field)).toEqual(["carrier"]);
 });
 
+test("the save that connects a promoter does not show them what it replaced", async () => {
+  const t = await tourWithPromoter();
+  await ok(t.edit(t.owner, t.other.id, { notes: "Fee: 40,000" }));
+  const shared = { notes: "Dock B", carrier: "Kim Bus", connectedUserIds: [t.promoter.id] };
+  await ok(t.edit(t.owner, t.other.id, shared));
+  const { changes, unseenChanges } = await t.read(t.promoter);
+  expect([changes.map(({ field }) => field), unseenChanges]).toEqual([["carrier", "event"], 2]);
+});
+
 test("a promoter loses an event, its documents and its entries the moment it is disconnected", async () => {
   const t = await tourWithPromoter();
   await t.upload({ eventId: t.show.id });
@@ -107,4 +116,14 @@ test("to a promoter, another event or leg, a deleted one and one that never was 
       expect(await outcome(t.promoter.delete(path))).toBe("404 not_found");
     }
   }
+});
+
+test("a promoter who adds an event or a leg is told that their role does not allow it", async () => {
+  const t = await tourWithPromoter();
+  const pickup = { legId: t.legId, ...PICKUP };
+  expect(await outcome(t.edit(t.promoter, randomUUID(), pickup))).toBe("403 forbidden");
+  expect(await outcome(t.promoter.put(`${t.path}/legs/${randomUUID()}`, anEdit(SEOUL)))).toBe(
+    "403 forbidden",
+  );
+  expect(await outcome(t.edit(t.promoter, t.other.id, pickup))).toBe("404 not_found");
 });
