@@ -46,7 +46,7 @@ export const flightRoutes: Routes = async (app, ctx) => {
       config: { access: "admin" },
       schema: {
         summary: "Supply a flight's status to every tour",
-        body: flightReportInput.extend({ fetchedAt: instantInput.nullish() }),
+        body: flightReportInput.extend({ fetchedAt: optional(instantInput).optional() }),
         response: { 204: noContent },
       },
     },

@@ -1,7 +1,7 @@
 import * as z from "zod";
 
 import { type EventFields, eventTypeSchema } from "./event";
-import { date, id, idInput, instant, instantInput } from "./fields";
+import { date, id, idInput, instant, instantInput, omissible } from "./fields";
 
 export type ChangedField =
   | Exclude<keyof EventFields, "lat" | "lng" | "destinationLat" | "destinationLng">
@@ -34,9 +34,11 @@ export const changeEntrySchema = z.object({
 });
 export type ChangeEntry = z.infer<typeof changeEntrySchema>;
 
-export const changesQueryInput = z
-  .object({ since: instantInput, before: instantInput, eventId: idInput })
-  .partial();
+export const changesQueryInput = z.object({
+  since: omissible(instantInput),
+  before: omissible(instantInput),
+  eventId: omissible(idInput),
+});
 export type ChangesQuery = z.infer<typeof changesQueryInput>;
 
 export const changesPageSchema = z.object({ changes: z.array(changeEntrySchema), more: z.boolean() });

@@ -1,5 +1,7 @@
 import * as z from "zod";
 
+import { isBlank } from "./fields";
+
 /** What someone changed (`set`), and what they saw in those fields when they did (`base`). */
 export type Edit<Fields> = {
   editId: string;
@@ -8,12 +10,38 @@ export type Edit<Fields> = {
   base?: Partial<Fields> | null;
 };
 
-export function editInput<Shape extends z.ZodRawShape>(fields: z.ZodObject<Shape>) {
+function dropBlanks(mayDrop: (key: string, sent: object) => boolean) {
+  return (sent: unknown) =>
+    sent && typeof sent === "object" && !Array.isArray(sent)
+      ? Object.fromEntries(
+          Object.entries(sent).filter(([key, value]) => !(mayDrop(key, sent) && isBlank(value))),
+        )
+      : sent;
+}
+
+/**
+ * A field that cannot be empty, but is sent so, counts as left out of `base`. In `set` it is refused,
+ * unless it takes its default: `defaultsBeside` names the field whose presence gives it one.
+ */
+export function editInput<Shape extends z.ZodRawShape>(
+  fields: z.ZodObject<Shape>,
+  defaultsBeside: Record<string, keyof Shape> = {},
+) {
+  const neverEmpty = Object.entries(fields.shape).flatMap(([key, field]) =>
+    z.safeParse(field, null).success ? [] : key,
+  );
+  const takesDefault = (key: string, sent: object) =>
+    Object.entries(defaultsBeside).some(([field, beside]) => field === key && beside in sent);
   return z.object({
     editId: z.string().regex(/^[!-~]{1,100}$/),
     ageMs: z.number().nullish(),
-    set: fields.partial(),
-    base: fields.partial().nullish(),
+    set: z.preprocess(dropBlanks(takesDefault), fields.partial()),
+    base: z
+      .preprocess(
+        dropBlanks((key) => neverEmpty.includes(key)),
+        fields.partial(),
+      )
+      .nullish(),
   });
 }
 

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { LIMITS } from "../limits";
 import { type Edit, editInput } from "./edit";
 import {
+  blankAs,
   date,
   dateInput,
   id,
@@ -98,20 +99,20 @@ export const eventFieldsInput = z.object({
   endTimezone: optional(zoneInput),
   locationName: optionalLine(LIMITS.place),
   address: optionalText(LIMITS.address),
-  lat: latitudeInput.nullable(),
-  lng: longitudeInput.nullable(),
+  lat: blankAs(null, latitudeInput.nullable()),
+  lng: blankAs(null, longitudeInput.nullable()),
   destinationName: optionalLine(LIMITS.place),
   destinationAddress: optionalText(LIMITS.address),
-  destinationLat: latitudeInput.nullable(),
-  destinationLng: longitudeInput.nullable(),
+  destinationLat: blankAs(null, latitudeInput.nullable()),
+  destinationLng: blankAs(null, longitudeInput.nullable()),
   carrier: optionalLine(LIMITS.place),
   flightNumber: optionalLine(LIMITS.name),
   notes: optionalText(LIMITS.notes),
-  unconfirmedFields: z.array(flagSchema).max(100),
-  connectedUserIds: z.array(idInput).max(2 * LIMITS.membersPerTour),
+  unconfirmedFields: blankAs([], z.array(flagSchema).max(100)),
+  connectedUserIds: blankAs([], z.array(idInput).max(2 * LIMITS.membersPerTour)),
 });
 /** The part of an event that people edit. */
 export type EventFields = z.infer<typeof eventFieldsInput>;
 
-export const eventEditInput = editInput(eventFieldsInput);
+export const eventEditInput = editInput(eventFieldsInput, { date: "startLocal", timezone: "legId" });
 export type EventEdit = Edit<EventFields>;

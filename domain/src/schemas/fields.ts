@@ -22,11 +22,24 @@ const string = () => z.string({ error: ({ input }) => (input == null ? "required
 export const requiredLine = (max: number) =>
   string().overwrite(cleanLine).min(1, "required").max(max, "too_long");
 
+export function isBlank(value: unknown): boolean {
+  return value === null || (typeof value === "string" && !cleanText(value));
+}
+
+/** Reads null and a blank text as `meaning`. */
+export function blankAs<Schema extends z.ZodType>(meaning: z.input<Schema>, schema: Schema) {
+  return z.preprocess((value: z.input<Schema>) => (isBlank(value) ? meaning : value), schema);
+}
+
+/** A field that may be left out, null or blank, which all mean the same. */
+export const omissible = <Schema extends z.ZodType>(schema: Schema) =>
+  blankAs(undefined, schema.optional()).optional();
+
 /** Reads an empty or blank text as null. */
 export function optional<T>(schema: z.ZodType<T, string>) {
   return string()
     .nullable()
-    .transform((text) => (text !== null && cleanText(text) ? text : null))
+    .transform((text) => (isBlank(text) ? null : text))
     .pipe(schema.nullable());
 }
 

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { date, dateInput, instant, instantInput } from "./fields";
+import { date, dateInput, instant, instantInput, optional } from "./fields";
 
 /** `ke 017` and `KE-17` are both KE17. Null if the text is no flight number. */
 export function readFlightNumber(text: string): string | null {
@@ -41,6 +41,6 @@ export const flightReportInput = z.object({
   flightNumber: flightNumberInput,
   date: dateInput,
   status: flightStateSchema,
-  estDeparture: instantInput.nullish(),
+  estDeparture: optional(instantInput).optional(),
 });
 export type FlightReport = z.infer<typeof flightReportInput>;

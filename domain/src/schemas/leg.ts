@@ -27,5 +27,5 @@ export const legFieldsInput = z.object({
 });
 export type LegFields = z.infer<typeof legFieldsInput>;
 
-export const legEditInput = editInput(legFieldsInput);
+export const legEditInput = editInput(legFieldsInput, { timezone: "city", sortIndex: "city" });
 export type LegEdit = Edit<LegFields>;

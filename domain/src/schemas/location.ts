@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { id, instant, instantInput, latitudeInput, longitudeInput } from "./fields";
+import { id, instant, instantInput, latitudeInput, longitudeInput, optional } from "./fields";
 
 export const locationShareSchema = z.object({
   userId: id,
@@ -21,5 +21,5 @@ export const positionInput = z.object({
 });
 export type Position = z.infer<typeof positionInput>;
 
-export const shareInput = positionInput.extend({ expiresAt: instantInput.nullable() });
+export const shareInput = positionInput.extend({ expiresAt: optional(instantInput) });
 export type ShareInput = z.infer<typeof shareInput>;

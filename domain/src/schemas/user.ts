@@ -1,7 +1,16 @@
 import * as z from "zod";
 
 import { LIMITS } from "../limits";
-import { emailInput, id, instant, instantInput, optionalLine, requiredLine } from "./fields";
+import {
+  emailInput,
+  id,
+  instant,
+  instantInput,
+  omissible,
+  optional,
+  optionalLine,
+  requiredLine,
+} from "./fields";
 
 export const localeSchema = z.enum(["en", "ko"]);
 export type Locale = z.infer<typeof localeSchema>;
@@ -46,7 +55,7 @@ export const serverInfoSchema = z.object({
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 
-export const codeRequestInput = z.object({ email: emailInput, locale: localeSchema.optional() });
+export const codeRequestInput = z.object({ email: emailInput, locale: omissible(localeSchema) });
 
 export const emailSessionInput = z.object({
   email: emailInput,
@@ -60,7 +69,7 @@ export const appleSessionInput = z.object({
   identityToken: z.string().max(8000),
   nonce: z.string().min(16).max(200),
   displayName: optionalLine(LIMITS.name).optional(),
-  locale: localeSchema.optional(),
+  locale: omissible(localeSchema),
 });
 export type AppleSessionInput = z.input<typeof appleSessionInput>;
 
@@ -71,8 +80,8 @@ export type ProfileInput = z.infer<typeof profileInput>;
 
 export const grantInput = z.object({
   plan: planSchema,
-  period: periodSchema.nullish(),
-  expiresAt: instantInput.nullish(),
-  ai: z.boolean().optional(),
+  period: optional(periodSchema).optional(),
+  expiresAt: optional(instantInput).optional(),
+  ai: omissible(z.boolean()),
 });
 export type Grant = z.infer<typeof grantInput>;

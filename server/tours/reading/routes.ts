@@ -6,11 +6,11 @@ import { type Hold, holdForNews } from "./hold";
 import { serializeRead } from "./lists";
 import { createReader } from "./reader";
 import { LIMITS } from "@lobbycall/domain/limits";
-import { instantInput } from "@lobbycall/domain/schemas/fields";
+import { instantInput, omissible } from "@lobbycall/domain/schemas/fields";
 import { type TourRead, tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
 
 const readQuery = z.object({
-  since: instantInput.optional().describe("The cursor of the copy that the caller has"),
+  since: omissible(instantInput).describe("The cursor of the copy that the caller has"),
   wait: z.coerce
     .number()
     .min(0)
