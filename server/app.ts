@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastif
 import { serializerCompiler } from "fastify-type-provider-zod";
 
 import type { Context } from "./context";
+import { limitAccounts } from "./http/accountLimit";
 import { authenticate } from "./http/authentication";
 import { sendError } from "./http/errors";
 import { FEATURES } from "./http/features";
@@ -52,6 +53,7 @@ export async function buildApp(
         reply.header("cache-control", "no-store");
         if (!request.is404) await authenticate(ctx, request);
       });
+      await limitAccounts(api, ctx.settings);
       await api.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });
       await api.register(swagger, openApiOptions);
       for (const routes of [...FEATURES, ...extraRoutes]) await api.register(routes, ctx);

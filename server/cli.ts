@@ -20,6 +20,7 @@ Settings are environment variables:
   PUBLIC_URL       the address that people open, for the links in mails
   HOST, PORT       where to listen (127.0.0.1 and 4540)
   TRUSTED_PROXIES  the addresses whose X-Forwarded-For is believed
+  EDITS_PER_MINUTE what one account may send (30000), and four times as many reads
   DATA_DIR         the folder of the embedded database and the files (./data)
   DATABASE_URL     PostgreSQL, in place of the embedded database
   S3_ENDPOINT, S3_BUCKET, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY, S3_REGION

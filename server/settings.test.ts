@@ -34,6 +34,7 @@ describe("settings", () => {
   test.each([
     ["PORT", "80a"],
     ["PORT", "70000"],
+    ["EDITS_PER_MINUTE", "999"],
     ["HOST", "http://localhost"],
     ["PUBLIC_URL", "tour.example.com"],
     ["PUBLIC_URL", "https://example.com/tour"],

@@ -51,6 +51,11 @@ const variables = z.object({
       "must be IP addresses or ranges with commas between, such as 127.0.0.1,10.0.0.0/8",
     )
     .default([]),
+  EDITS_PER_MINUTE: z
+    .string()
+    .regex(/^[1-9]\d{3,8}$/, "must be a whole number from 1000, which a phone's queue may need")
+    .transform(Number)
+    .default(30_000),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info"),
   S3_ENDPOINT: httpUrl("https://s3.example.com").optional(),
   S3_BUCKET: z.string().optional(),
@@ -126,6 +131,7 @@ function toSettings(env: Omit<Variables, "SMTP_URL">) {
     mailFrom: env.MAIL_FROM ?? `Lobbycall <lobbycall@${env.PUBLIC_URL?.hostname ?? "localhost"}>`,
     adminToken: env.ADMIN_TOKEN ?? null,
     trustedProxies: env.TRUSTED_PROXIES,
+    editsPerMinute: env.EDITS_PER_MINUTE,
     logLevel: env.LOG_LEVEL,
     s3:
       env.S3_ENDPOINT && env.S3_BUCKET && env.S3_ACCESS_KEY_ID && env.S3_SECRET_ACCESS_KEY

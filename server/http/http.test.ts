@@ -1,11 +1,12 @@
+import { randomUUID } from "node:crypto";
 import { gunzipSync } from "node:zlib";
 import { expect, test, vi } from "vitest";
 
 import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
-import { planTour } from "../testing/tours";
+import { anEdit, PICKUP, planTour } from "../testing/tours";
 
-const server = setUpServer({ settings: { adminToken: null } });
+const server = setUpServer({ settings: { adminToken: null, editsPerMinute: 10 } });
 const AS_JSON = { "content-type": "application/json" };
 
 test("health answers without a session", async () => {
@@ -64,4 +65,51 @@ test("a large answer is compressed, and no answer may be cached", async () => {
   });
   expect(headers["cache-control"]).toBe("no-store");
   expect(JSON.parse(gunzipSync(rawPayload))).toEqual(await t.read());
+});
+
+test("an account's reads and its edits each have a limit, which holds nobody else up", async () => {
+  const [mina, theo] = [await server.signIn(), await server.signIn()];
+  for (let read = 0; read < 40; read++) await ok(mina.get("/tours"));
+  expect(await outcome(mina.get("/me"))).toBe("429 too_often");
+  for (let edit = 1; edit < 10; edit++) await ok(mina.patch("/me", {}));
+  const { status, headers, body } = await mina.delete(`/tours/${randomUUID()}`);
+  expect([status, body.error.message]).toEqual([429, "An account may make 10 edits a minute."]);
+  expect(Number(headers["retry-after"])).toBeGreaterThan(0);
+  expect([await outcome(theo.get("/me")), await outcome(theo.patch("/me", {}))]).toEqual(["200", "200"]);
+});
+
+test.each([null, "", " "])("a field that need not be filled may be sent as %j", async (blank) => {
+  const blanks = (...keys) => Object.fromEntries(keys.map((key) => [key, blank]));
+  const t = await planTour(server);
+  expect(await t.addLeg(blanks("timezone", "sortIndex"))).toMatchObject({
+    timezone: "Asia/Seoul",
+    sortIndex: 1,
+  });
+  const event = await t.addEvent({
+    ...PICKUP,
+    ...blanks("date", "timezone", "lat", "lng", "unconfirmedFields", "connectedUserIds"),
+  });
+  expect(event).toMatchObject({
+    date: "2027-03-05",
+    timezone: "Asia/Seoul",
+    lat: null,
+    connectedUserIds: [],
+  });
+  await ok(t.edit(t.owner, event.id, { title: "Van" }, { base: blanks("title", "date") }));
+  await ok(server.anonymous.post("/auth/email/code", { email: t.owner.email, locale: blank }));
+  for (const path of ["?since=&wait=", "/changes?since=&before=&eventId="])
+    await ok(t.owner.get(t.path + path));
+
+  for (const field of ["title", "date", "timezone"])
+    expect((await t.edit(t.owner, event.id, blanks(field))).body.error).toMatchObject({ field });
+  expect((await t.owner.put(t.path, anEdit(blanks("defaultTimezone")))).status).toBe(400);
+});
+
+test("the OpenAPI document spells out an edit", async () => {
+  const { paths } = await ok(server.anonymous.get("/openapi.json"));
+  const { content } = paths["/api/v1/tours/{tourId}/events/{id}"].put.requestBody;
+  expect(content["application/json"].schema).toMatchObject({
+    required: ["editId", "set"],
+    properties: { set: { properties: { title: { maxLength: 200 }, connectedUserIds: { type: "array" } } } },
+  });
 });
