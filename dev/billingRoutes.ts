@@ -14,7 +14,7 @@ export const billingRoutes: Routes = async (app, { db, now }) => {
       },
     },
     async ({ caller, body }, reply) => {
-      await grantPlan(db, caller.userId, { plan: "premium", ...body }, now());
+      await db.transaction((tx) => grantPlan(tx, caller.userId, { plan: "premium", ...body }, now()));
       return reply.code(204).send();
     },
   );

@@ -49,8 +49,9 @@ export async function updateProfile(
   profile: ProfileInput,
 ): Promise<void> {
   if (Object.keys(profile).length === 0) return;
-  const isRenamed = profile.displayName !== undefined && profile.displayName !== caller.displayName;
   await db.transaction(async (tx) => {
+    const { displayName } = await lockAccount(tx, caller.userId);
+    const isRenamed = profile.displayName !== undefined && profile.displayName !== displayName;
     // Every transaction locks tours before users, so that no two wait for each other.
     if (isRenamed) await announceName(tx, caller.userId, now());
     await tx.update(users).set(profile).where(eq(users.id, caller.userId));

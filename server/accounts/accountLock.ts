@@ -3,13 +3,16 @@ import { eq } from "drizzle-orm";
 import type { Db } from "../db/db";
 import { lockName } from "../db/lockName";
 import { users } from "./tables";
+import type { UserRow } from "./users";
 import { Refusal } from "@lobbycall/domain/refusal";
 
 /**
- * Creating a tour, joining one and deleting the account take this first, before any tour's lock.
- * So a request that was on its way while the account went leaves no tour or membership behind.
+ * Creating a tour, joining one, and renaming or deleting the account take this first, before any tour's lock.
+ * So no tour misses a new name, and a request that was on its way while the account went leaves nothing behind.
  */
-export async function lockAccount(tx: Db, userId: string): Promise<void> {
+export async function lockAccount(tx: Db, userId: string): Promise<UserRow> {
   await lockName(tx, `account:${userId}`);
-  if ((await tx.$count(users, eq(users.id, userId))) === 0) throw new Refusal("unauthorized");
+  const [user] = await tx.select().from(users).where(eq(users.id, userId));
+  if (!user) throw new Refusal("unauthorized");
+  return user;
 }

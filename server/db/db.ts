@@ -1,6 +1,8 @@
 import { sql } from "drizzle-orm";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type { Pool, PoolClient } from "pg";
+
+import { isDeadlock } from "./failures";
 import { Refusal } from "@lobbycall/domain/refusal";
 
 /** The database, or a transaction in it. */
@@ -10,6 +12,7 @@ type Work<T> = (tx: Db) => Promise<T>;
 
 /** Inside `work`, use only `tx`: the embedded database has one connection, so anything else would wait for ever. */
 export type PooledDb = Db & {
+  /** `work` runs again if it was undone for a deadlock, so it must change nothing outside the database. */
   transaction<T>(work: Work<T>): Promise<T>;
   /** Reads that all see the same moment. */
   snapshot<T>(work: Work<T>): Promise<T>;
@@ -44,8 +47,14 @@ export function pooledDb(pool: Pool): PooledDb {
     }
   }
 
+  const transaction = <T>(work: Work<T>, tries = 3): Promise<T> =>
+    within("begin", work).catch((error: unknown) => {
+      if (tries > 1 && isDeadlock(error)) return transaction(work, tries - 1);
+      throw error;
+    });
+
   return Object.assign(drizzleOn(pool), {
-    transaction: <T>(work: Work<T>) => within("begin", work),
+    transaction,
     snapshot: <T>(work: Work<T>) => within("begin isolation level repeatable read read only", work),
   });
 }

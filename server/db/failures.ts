@@ -12,6 +12,11 @@ export function isOutage(error: unknown): boolean {
   return severity === undefined || OUTAGE.test(code);
 }
 
+/** PostgreSQL undid this transaction to free another one, which it was waiting for in turn. */
+export function isDeadlock(error: unknown): boolean {
+  return error instanceof DrizzleQueryError && (error.cause as Partial<DatabaseError>).code === "40P01";
+}
+
 /** A failed query's error holds its values, which are people's data and must not reach a log. */
 export function loggable(error: unknown): unknown {
   return error instanceof DrizzleQueryError

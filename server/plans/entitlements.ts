@@ -1,6 +1,6 @@
 import { eq } from "drizzle-orm";
 
-import type { Db, PooledDb } from "../db/db";
+import type { Db } from "../db/db";
 import { entitlements } from "./tables";
 import { applyGrant, entitlementOf, NO_HOLDINGS } from "@lobbycall/domain/plans/grants";
 import type { Entitlement, Grant } from "@lobbycall/domain/schemas/user";
@@ -10,13 +10,11 @@ export async function readEntitlement(db: Db, userId: string, now: number): Prom
   return entitlementOf(userId, held, now);
 }
 
-export function grantPlan(db: PooledDb, userId: string, grant: Grant, now: number): Promise<Entitlement> {
-  return db.transaction(async (tx) => {
-    const theirs = eq(entitlements.userId, userId);
-    await tx.insert(entitlements).values({ userId }).onConflictDoNothing();
-    const [before = NO_HOLDINGS] = await tx.select().from(entitlements).where(theirs).for("update");
-    const held = applyGrant(before, grant);
-    await tx.update(entitlements).set(held).where(theirs);
-    return entitlementOf(userId, held, now);
-  });
+export async function grantPlan(tx: Db, userId: string, grant: Grant, now: number): Promise<Entitlement> {
+  const theirs = eq(entitlements.userId, userId);
+  await tx.insert(entitlements).values({ userId }).onConflictDoNothing();
+  const [before = NO_HOLDINGS] = await tx.select().from(entitlements).where(theirs).for("update");
+  const held = applyGrant(before, grant);
+  await tx.update(entitlements).set(held).where(theirs);
+  return entitlementOf(userId, held, now);
 }

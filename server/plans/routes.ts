@@ -17,9 +17,10 @@ export const planRoutes: Routes = async (app, { db, now }) => {
         response: { 200: z.object({ entitlement: entitlementSchema }) },
       },
     },
-    async ({ body: { email, ...grant } }) => {
-      const user = await findOrCreateUser(db, { email, locale: "en" }, now());
-      return { entitlement: await grantPlan(db, user.id, grant, now()) };
-    },
+    ({ body: { email, ...grant } }) =>
+      db.transaction(async (tx) => {
+        const user = await findOrCreateUser(tx, { email, locale: "en" }, now());
+        return { entitlement: await grantPlan(tx, user.id, grant, now()) };
+      }),
   );
 };

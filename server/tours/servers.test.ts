@@ -5,11 +5,13 @@ import { createApi } from "../../dev/api";
 import { startPostgres } from "../../dev/postgres";
 import { scratchFolder } from "../../dev/processes";
 import { findProgram } from "../../scripts/lib/programs.js";
+import { lockName } from "../db/lockName";
 import { clientOf, ok, outcome } from "../testing/client";
 import { createTestDatabase, runSql } from "../testing/databases";
 import { startWaiting } from "../testing/holding";
 import { startTestServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
+import { lockAccess } from "./access";
 
 test("stopping releases held requests, and a phone that saw more than a restored backup corrects itself", async () => {
   const database = await createTestDatabase(null);
@@ -86,6 +88,31 @@ describe.skipIf(!findProgram("postgres"))("two servers, started at once on one P
     expect((await runSql(postgres.url, cut)).rowCount).toBe(2);
     const event = await t.addEvent();
     expect((await ok(answer)).events).toEqual([event]);
+  });
+
+  test("two transactions that wait for each other both end well", async () => {
+    let holding = 0;
+    const lockBoth = ({ ctx }, first, second) =>
+      ctx.db.transaction(async (tx) => {
+        await tx.$client.query("set local deadlock_timeout = 20");
+        await lockName(tx, first);
+        holding++;
+        await vi.waitUntil(() => holding >= 2, { timeout: 20_000 });
+        await lockName(tx, second);
+      });
+    await Promise.all([lockBoth(here, "a", "b"), lockBoth(there, "b", "a")]);
+    expect(holding).toBe(3);
+  });
+
+  test("saves that wait for one busy tour leave the server free for the others", async () => {
+    const [busy, other] = [await planTour(here), await planTour(here)];
+    let saves;
+    await there.ctx.db.transaction(async (tx) => {
+      await lockAccess(tx, busy.owner.id, busy.id);
+      saves = Promise.all(Array.from({ length: 30 }, () => busy.addEvent()));
+      for (let read = 0; read < 3; read++) expect((await other.read()).legs).toHaveLength(1);
+    });
+    expect(await saves).toHaveLength(30);
   });
 
   test("wrong invite codes count across both", async () => {

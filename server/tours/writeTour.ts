@@ -6,6 +6,7 @@ import type { Db } from "../db/db";
 import { type Access, lockAccess } from "./access";
 import { tours } from "./tables";
 import { TourWrite } from "./tourWrite";
+import { inTurn } from "./turns";
 import type { Author } from "@lobbycall/domain/edits/merge";
 
 export type MemberWrite = TourWrite & Access & { author: Author };
@@ -21,7 +22,8 @@ export function writeTour<T>(
   tourId: string,
   work: (write: MemberWrite) => Promise<T>,
 ): Promise<T> {
-  return ctx.db.transaction((tx) => writeWithin(tx, caller, tourId, ctx.now(), work));
+  const arrivedAt = ctx.now();
+  return inTurn(tourId, () => ctx.db.transaction((tx) => writeWithin(tx, caller, tourId, arrivedAt, work)));
 }
 
 /** The same, as one part of a larger transaction. */
