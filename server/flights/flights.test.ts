@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
+import { flightSweep } from "./reports";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
@@ -99,4 +100,22 @@ test("an event whose number, date or type changes shows the status of the flight
   expect(await statusAfter({ startLocal: "2027-03-05T09:00" })).toBe("delayed");
   expect(await statusAfter({ type: "journey_ground" })).toBeUndefined();
   expect(await t.onEvent()).toBeNull();
+});
+
+test("the operator's older data does not replace their newer", async () => {
+  const t = await flying("KE90");
+  await t.byOperator({ status: "cancelled" });
+  await t.byOperator({ status: "scheduled", fetchedAt: "2027-02-28T00:00:00Z" });
+  expect(await t.onEvent()).toMatchObject({ status: "cancelled" });
+});
+
+test("the operator's data is swept a week after the flight, whose event keeps its status", async () => {
+  const t = await flying("KE91");
+  await t.byOperator({ status: "landed" });
+  for (const [day, status] of Object.entries({ "2027-03-11": "landed", "2027-03-12": "unknown" })) {
+    server.clock.set(day);
+    await server.runJobs(flightSweep);
+    expect(await t.askedBy(t.owner, "")).toMatchObject({ status });
+  }
+  expect(await t.onEvent()).toMatchObject({ status: "landed" });
 });

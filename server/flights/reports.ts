@@ -1,9 +1,12 @@
-import { and, asc, desc, eq, isNull, or, sql } from "drizzle-orm";
+import { and, asc, desc, eq, isNull, lte, or, sql } from "drizzle-orm";
+import { toIso } from "../db/columns";
 import type { Db } from "../db/db";
+import type { Job } from "../jobs/jobs";
 import { flightReports } from "./tables";
 import { flightOf } from "@lobbycall/domain/edits/editEvent";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
+import { DAY } from "@lobbycall/domain/time/dates";
 
 export type Flight = Pick<FlightStatus, "flightNumber" | "date">;
 
@@ -14,7 +17,10 @@ export function flightKeyOf(event: TourEvent): string | null {
   return flight && keyOf(flight);
 }
 
-/** `tourId` is null for the operator's data, whose repeats must not outdate what an editor saw at the gate. */
+/**
+ * `tourId` is null for the operator's data. That may arrive out of order, and its repeats must not outdate
+ * what an editor saw at the gate.
+ */
 export async function storeReport(db: Db, tourId: string | null, flight: FlightStatus): Promise<void> {
   const { status, estDeparture, fetchedAt } = flight;
   const isRepeat = sql`${flightReports.flight} @> ${{ status, estDeparture, source: "operator" }}`;
@@ -27,6 +33,7 @@ export async function storeReport(db: Db, tourId: string | null, flight: FlightS
         flight,
         newsAt: sql`case when ${isRepeat} then ${flightReports.newsAt} else excluded.news_at end`,
       },
+      setWhere: tourId ? undefined : lte(sql`${flightReports.flight} ->> 'fetchedAt'`, fetchedAt),
     });
 }
 
@@ -49,3 +56,16 @@ export async function withKnownStatus(db: Db, event: TourEvent): Promise<TourEve
   const flight = flightOf(event);
   return { ...event, flightStatus: flight && (await knownStatus(db, event.tourId, flight)) };
 }
+
+/** The operator's data goes a week after both the flight and the news. Events keep their last status. */
+export const flightSweep: Job = {
+  name: "sweep-flights",
+  cron: "47 3 * * *",
+  async run({ db, now }) {
+    const weekAgo = toIso(now() - 7 * DAY);
+    const hasFlown = lte(sql`(${flightReports.flight} ->> 'date')::date`, weekAgo);
+    await db
+      .delete(flightReports)
+      .where(and(isNull(flightReports.tourId), hasFlown, lte(flightReports.newsAt, weekAgo)));
+  },
+};

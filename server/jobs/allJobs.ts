@@ -3,8 +3,10 @@ import { urgentMailJob } from "../changes/urgentMailJob";
 import { inviteSweep } from "../crew/invites";
 import { locationSweep } from "../crew/locations";
 import { vacuumJob } from "../db/vacuum";
+import { flightSweep } from "../flights/reports";
 import { importAnalysis, importUpkeep } from "../imports/analysis";
 import { fileSweep } from "../storage/files";
+import { cursorSweep } from "../tours/sweep";
 import type { Job } from "./jobs";
 
 export const ALL_JOBS: Job[] = [
@@ -12,6 +14,8 @@ export const ALL_JOBS: Job[] = [
   fileSweep,
   inviteSweep,
   locationSweep,
+  flightSweep,
+  cursorSweep,
   urgentMailJob,
   signInSweep,
   importAnalysis,

@@ -4,6 +4,8 @@ import { ok, outcome } from "../../testing/client";
 import { startWaiting } from "../../testing/holding";
 import { setUpServer } from "../../testing/testServer";
 import { anEdit, planTour } from "../../testing/tours";
+import { cursorSweep } from "../sweep";
+import { DAY } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 const NOTHING = {
@@ -145,4 +147,18 @@ describe("a held request", () => {
     await t.addEvent();
     expect(await outcome(answer)).toBe("401 unauthorized");
   });
+});
+
+test("after a month a cursor may get a full read, but a repeated edit still changes nothing", async () => {
+  const t = await planTour(server);
+  const { id, updatedAt } = await t.addEvent();
+  const send = () => ok(t.edit(t.owner, id, { notes: "First" }, { editId: "first" }));
+  await send();
+  await ok(t.owner.put(`${t.path}/changes/seen`, { changedAt: updatedAt }));
+  const { cursor } = await t.read();
+  const { event } = await ok(t.edit(t.owner, id, { notes: "Second" }));
+  server.clock.advance(31 * DAY);
+  await server.runJobs(cursorSweep);
+  await send();
+  expect(await t.read(t.owner, cursor)).toMatchObject({ full: true, events: [event] });
 });
