@@ -24,7 +24,7 @@ const SAME_ON_BOTH_DATABASES = /^(backup|mail|reader)$|^(settings|web)\./;
 /** @type {Record<string, () => Promise<Partial<import("./lib/testRunners.js").Count>>>} */
 const PARTS = {
   lint: async () => sum(await Promise.all(CHECKS.map(check))),
-  unit: () => vitest(["--project=unit"], { TZ: "UTC", TEST_DATABASE_URL: "" }),
+  unit: () => vitest(["--project=unit", "--project=server"], { TZ: "UTC", TEST_DATABASE_URL: "" }),
   async zones() {
     const counts = [];
     // The rules keep no state, so their test files can share a process.
@@ -38,7 +38,7 @@ const PARTS = {
     const files = listFiles(inRoot("server"), SAME_ON_BOTH_DATABASES).filter((file) =>
       file.endsWith(".test.ts"),
     );
-    return vitest([...files, "--project=unit"], { TEST_DATABASE_URL: postgres.url }).finally(postgres.stop);
+    return vitest([...files, "--project=server"], { TEST_DATABASE_URL: postgres.url }).finally(postgres.stop);
   },
   native: jest,
   browser: () => ensureChromium().then(() => playwright(["--project=app"])),
