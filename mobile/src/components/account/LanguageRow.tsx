@@ -17,7 +17,7 @@ export function LanguageRow(): ReactElement {
     <ListRow
       icon="globe-outline"
       title={title}
-      actions={<Segmented label={title} options={options} value={locale} onChange={setLocale} />}
+      actions={<Segmented compact label={title} options={options} value={locale} onChange={setLocale} />}
     />
   );
 }

@@ -82,28 +82,31 @@ export function LegCard({ leg, number, events, isOpen, mayPlan, onToggle }: Prop
             />
           ))}
       {isOpen && mayPlan && (
-        <Row wrap style={styles.actions}>
-          {ADDABLE.map((type) => (
+        // A phone counts a row's own padding into its children's percentages.
+        <View style={styles.actions}>
+          <Row wrap>
+            {ADDABLE.map((type) => (
+              <Button
+                key={type}
+                grow
+                size="small"
+                icon={EVENT_LOOKS[type].icon}
+                label={t(`editor.leg.add.${type}`)}
+                onPress={() => navigation.navigate("EventEditor", { tourId, legId, type })}
+                style={styles.action}
+              />
+            ))}
             <Button
-              key={type}
               grow
+              kind="outline"
               size="small"
-              icon={EVENT_LOOKS[type].icon}
-              label={t(`editor.leg.add.${type}`)}
-              onPress={() => navigation.navigate("EventEditor", { tourId, legId, type })}
+              icon="create-outline"
+              label={t("editor.leg.edit")}
+              onPress={() => navigation.navigate("LegEditor", { tourId, legId })}
               style={styles.action}
             />
-          ))}
-          <Button
-            grow
-            kind="outline"
-            size="small"
-            icon="create-outline"
-            label={t("editor.leg.edit")}
-            onPress={() => navigation.navigate("LegEditor", { tourId, legId })}
-            style={styles.action}
-          />
-        </Row>
+          </Row>
+        </View>
       )}
     </Group>
   );

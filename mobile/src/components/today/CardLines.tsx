@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { Detail } from "./Detail";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenEvent } from "../../hooks/useOpenEvent";
 import { colors, sizes } from "../../theme";
@@ -18,7 +19,6 @@ import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { Detail } from "./Detail";
 
 type ComingProps = {
   label: string;
@@ -115,7 +115,6 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 160,
     gap: 6,
     minHeight: sizes.touch + 2,

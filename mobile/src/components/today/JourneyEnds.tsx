@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useFormat } from "../../hooks/useFormat";
-import { type Color, colors, radii } from "../../theme";
+import { type Color, colors, radii, TIGHT_SCALING } from "../../theme";
 import { joined, zoneText } from "../../utils/eventText";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
@@ -30,7 +30,7 @@ export function JourneyEnds({ event, startLocal, endLocal, color }: Props): Reac
       </View>
       <Row gap={3} style={styles.path}>
         <View style={styles.line} />
-        <Text font="tag" color="primary" align="center">
+        <Text font="tag" color="primary" align="center" maxFontSizeMultiplier={TIGHT_SCALING}>
           {format.duration(length).replace(/ (?=\d)/g, "\n")}
         </Text>
         <View style={styles.line} />
@@ -54,6 +54,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.tint,
   },
   arrival: { alignItems: "flex-end", marginLeft: "auto" },
-  path: { flexGrow: 1 },
+  // Without a basis, its growing lines would take a whole row on a phone.
+  path: { flexGrow: 1, flexBasis: 44 },
   line: { flexGrow: 1, height: 2, borderRadius: 1, backgroundColor: colors.path },
 });

@@ -7,6 +7,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { Detail } from "./Detail";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenEvent } from "../../hooks/useOpenEvent";
 import { colors, radii, TIGHT_SCALING } from "../../theme";
@@ -21,7 +22,6 @@ import { Column, Row } from "../ui/Layout";
 import { Tag, UnconfirmedTag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { Detail } from "./Detail";
 
 type Props = { journey: Journey; today: string; now: number };
 
@@ -111,7 +111,7 @@ function Departure({ event, start }: Journey): ReactElement {
 const styles = StyleSheet.create({
   journey: { paddingVertical: 12, paddingHorizontal: 16 },
   head: { marginBottom: 3 },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  label: { flexGrow: 1, flexBasis: 140 },
   countdown: {
     justifyContent: "center",
     minHeight: 30,

@@ -11,5 +11,5 @@ export function ScopeSwitch({ day, scope, setScope }: TourDay): ReactElement | n
     { value: "mine", label: t("today.mine") },
     { value: "everyone", label: t("common.everyone") },
   ] as const;
-  return <Segmented label={t("today.scope")} options={options} value={scope} onChange={setScope} />;
+  return <Segmented compact label={t("today.scope")} options={options} value={scope} onChange={setScope} />;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
-import { type Color, colors, radii, shadows, sizes } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { type Color, colors, radii, shadows, sizes } from "../../theme";
 
 const LABEL_COLORS = {
   primary: "white",
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: radii.control,
   },
-  grow: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 8 },
+  grow: { flexGrow: 1, paddingHorizontal: 8 },
   large: { minHeight: 56 },
   medium: { minHeight: 48 },
   small: { minHeight: sizes.touch },

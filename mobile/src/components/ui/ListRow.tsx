@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Color } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+import type { Color } from "../../theme";
 
 export type ListRowProps = Omit<TouchableProps, "children"> & {
   title: string;
@@ -75,7 +75,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
   target: {
     flexGrow: 1,
-    flexShrink: 1,
     flexBasis: 180,
     flexDirection: "row",
     alignItems: "center",
@@ -85,7 +84,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   middle: { columnGap: 8 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 125 },
+  words: { flexGrow: 1, flexBasis: 125, maxWidth: "100%" },
   actions: {
     flexDirection: "row",
     alignItems: "center",

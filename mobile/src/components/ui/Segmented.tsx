@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { colors, radii, sizes } from "../../theme";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { colors, radii, sizes } from "../../theme";
 
 type Props<Value> = {
   /** What is being chosen, for screen readers. */
@@ -11,9 +11,11 @@ type Props<Value> = {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => unknown;
+  /** Only as wide as its words. On a phone, growing options would take a whole row from their neighbours. */
+  compact?: boolean;
 };
 
-export function Segmented<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
+export function Segmented<Value>({ label, options, value, onChange, compact }: Props<Value>): ReactElement {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -24,7 +26,7 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            style={styles.option}
+            style={[styles.option, !compact && styles.grow]}
           >
             <View style={[styles.thumb, isChosen && styles.chosen]}>
               <Text font="label" color={isChosen ? "primary" : "body"} align="center">
@@ -40,7 +42,8 @@ export function Segmented<Value>({ label, options, value, onChange }: Props<Valu
 
 const styles = StyleSheet.create({
   track: { flexDirection: "row", maxWidth: "100%", borderRadius: radii.hero, backgroundColor: colors.fill },
-  option: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touch, padding: 4 },
+  grow: { flexGrow: 1 },
+  option: { flexShrink: 1, minHeight: sizes.touch, padding: 4 },
   thumb: {
     flexGrow: 1,
     justifyContent: "center",
