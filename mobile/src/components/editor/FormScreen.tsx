@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useBackButton } from "../../hooks/useBackButton";
 import { useConfirm } from "../../hooks/useFeedback";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
@@ -49,6 +50,7 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
   const confirm = useConfirm();
   const goBack = useGoBack();
   const release = useLeaveGuard(form.isDirty);
+  useBackButton(onLeave && cancel);
   const task = useTask((work: () => Promise<unknown>) => work());
 
   function leave(way = onLeave ?? goBack) {

@@ -3,6 +3,9 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
+import { ConflictSide } from "./ConflictSide";
+import { EditSubject } from "./EditSubject";
+import { useConfirmDiscard } from "./useConfirmDiscard";
 import { useActions } from "../../hooks/useActions";
 import { useAppState } from "../../hooks/useAppState";
 import { useFeedback } from "../../hooks/useFeedback";
@@ -17,9 +20,6 @@ import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
 import { Text } from "../ui/Text";
-import { ConflictSide } from "./ConflictSide";
-import { EditSubject } from "./EditSubject";
-import { useConfirmDiscard } from "./useConfirmDiscard";
 
 /** Shows the oldest conflict notice, over whichever screen is open. */
 export function ConflictSheet(): ReactElement | null {
@@ -56,6 +56,7 @@ function NoticeSheet({ notice, more }: Props): ReactElement {
 
   return (
     <Sheet
+      interrupts
       title={t("sync.conflict.title", { name: conflict.changedByName ?? t("common.someone") })}
       sub={t("sync.conflict.text")}
       onClose={close}

@@ -1,15 +1,15 @@
 import { type ReactElement, useEffect, useId } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
-import { type Feedback, useFeedback } from "../../hooks/useFeedback";
-import { column, radii, shadows, sizes } from "../../theme";
 import { Button } from "./Button";
 import { Note } from "./Note";
 import { SheetPanel, SheetWindow } from "./SheetPanel";
 import { Text } from "./Text";
+import { type Feedback, useFeedback } from "../../hooks/useFeedback";
+import { column, radii, shadows, sizes } from "../../theme";
 
 const TOAST_MS = 4000;
 
@@ -28,13 +28,13 @@ function QuestionSheet({ question }: { question: NonNullable<Feedback["question"
       <Button size="large" kind="outline" label={cancel} onPress={frame.onClose} />
     </>
   );
-  const panel = (
-    <SheetPanel {...frame} footer={footer}>
-      {!!text && <Text>{text}</Text>}
-    </SheetPanel>
+  return (
+    <SheetWindow interrupts {...frame}>
+      <SheetPanel {...frame} footer={footer}>
+        {!!text && <Text>{text}</Text>}
+      </SheetPanel>
+    </SheetWindow>
   );
-  // iOS presents one modal at a time, and a question often follows a sheet that is still closing.
-  return Platform.OS === "ios" ? panel : <SheetWindow {...frame}>{panel}</SheetWindow>;
 }
 
 function ToastNote({ toast }: { toast: NonNullable<Feedback["toast"]> }): ReactElement {

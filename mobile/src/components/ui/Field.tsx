@@ -8,11 +8,11 @@ import {
   type ViewStyle,
 } from "react-native";
 
-import { colors, fonts, radii } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { colors, fonts, radii } from "../../theme";
 
 type FrameProps = {
   label: string;
@@ -90,6 +90,8 @@ export function TextField(props: TextFieldProps): ReactElement {
         aria-label={label}
         {...(error && { "aria-invalid": true, "aria-describedby": errorId })}
         placeholderTextColor={colors.muted}
+        // It grows with its text. iOS brings its caret above the keyboard only if it cannot scroll by itself.
+        scrollEnabled={false}
         {...input}
         onFocus={(event) => {
           setFocused(true);

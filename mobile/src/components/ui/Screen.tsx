@@ -1,10 +1,13 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, column, sizes } from "../../theme";
+
+const FOOTER_PADDING = 12;
 
 type Props = {
   /** Stays above the scrolling content: a header, and any banner. */
@@ -30,6 +33,11 @@ export function useBottomClearance(): number {
   return useTabBarOffset() + sizes.margin + (isUnderTabs ? sizes.tabBar : 0);
 }
 
+/** A screen stays mounted under the next one, whose light ground would hide a white clock. */
+function LightStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar style="light" /> : null;
+}
+
 export function Screen({
   header,
   footer,
@@ -42,10 +50,17 @@ export function Screen({
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
   const paddingBottom = (footer ? sizes.margin : clearance) + (floating ? sizes.touch + 8 : 0);
+  const homeBar = Math.max(bottom - FOOTER_PADDING, 0);
   const insets = { paddingTop: top + 6, paddingLeft: left, paddingRight: right };
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, dark && styles.dark, insets]}>
-      {dark && <StatusBar style="light" />}
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      // The keyboard covers the home bar, and may cover the room that the footer leaves for it.
+      keyboardVerticalOffset={footer ? -homeBar : 0}
+      style={[styles.screen, dark && styles.dark, insets]}
+    >
+      {dark && top > 0 && <LightStatusBar />}
       {header && <View style={column}>{header}</View>}
       {fixed ? (
         <View style={styles.fixed}>{children}</View>
@@ -60,7 +75,7 @@ export function Screen({
       )}
       {floating && <View style={[styles.floating, { bottom: clearance - 6 }]}>{floating}</View>}
       {footer && (
-        <View style={[!dark && styles.footerGround, { paddingBottom: Math.max(bottom, 12) }]}>
+        <View style={[!dark && styles.footerGround, { paddingBottom: homeBar }]}>
           <View style={styles.footer}>{footer}</View>
         </View>
       )}
@@ -75,5 +90,5 @@ const styles = StyleSheet.create({
   content: { ...column, flexGrow: 1, gap: sizes.cardGap, paddingTop: 4, paddingHorizontal: sizes.margin },
   floating: { position: "absolute", alignSelf: "center" },
   footerGround: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
-  footer: { ...column, gap: 8, paddingTop: 12, paddingHorizontal: sizes.margin },
+  footer: { ...column, gap: 8, paddingVertical: FOOTER_PADDING, paddingHorizontal: sizes.margin },
 });

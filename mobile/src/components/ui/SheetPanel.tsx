@@ -1,13 +1,13 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Appear } from "../../device/Appear";
-import { colors, column, radii } from "../../theme";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+import { Appear } from "../../device/Appear";
+import { colors, column, radii } from "../../theme";
 
 export type SheetPanelProps = {
   title: string;
@@ -59,8 +59,20 @@ export function SheetPanel({ title, sub, onClose, footer, tall, children }: Shee
   );
 }
 
+export type SheetWindowProps = SheetPanelProps & {
+  /** It may open at any moment, and is mounted above the screens. */
+  interrupts?: boolean;
+};
+
 /** The window that a sheet lies in: it holds the focus, and closes on Escape and Android's back button. */
-export function SheetWindow({ title, onClose, children }: SheetPanelProps): ReactElement {
+export function SheetWindow({ title, onClose, interrupts, children }: SheetWindowProps): ReactNode {
+  // iOS never shows a modal that is asked for while a picker, a share sheet or a closing sheet is up.
+  const isInPlace = interrupts && Platform.OS === "ios";
+  useEffect(() => {
+    // Only a modal takes the keyboard down by itself, and a panel does not notice one that was up before it.
+    if (isInPlace) Keyboard.dismiss();
+  }, [isInPlace]);
+  if (isInPlace) return children;
   return (
     <Modal
       transparent
