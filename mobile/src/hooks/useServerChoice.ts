@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { StackRoutes } from "../types/navigation";
-import { readServerAddress, serverName } from "../utils/serverAddress";
 import { useActions } from "./useActions";
 import { useAppState } from "./useAppState";
 import { useConfirmSignOut } from "./useConfirmSignOut";
 import { useGoBack } from "./useGoBack";
 import { useServerUrl } from "./useServerUrl";
 import { useTask } from "./useTask";
+import type { StackRoutes } from "../types/navigation";
+import { readServerAddress, serverName } from "../utils/serverAddress";
 
 export function useServerChoice(invite: StackRoutes["Server"]) {
   const { t } = useTranslation();
@@ -35,6 +35,9 @@ export function useServerChoice(invite: StackRoutes["Server"]) {
     if (address) void choose.run(address);
   }
 
-  const error = isMalformed ? t("account.server.malformed") : choose.error && t("account.server.notFound");
-  return { text, setText, submit, error, busy: choose.busy };
+  // The system refuses plain http to a release build, and that looks like no answer.
+  const isPlain = /^\s*http:/i.test(text);
+  const silence = t(isPlain ? "account.server.needsHttps" : "account.server.notFound");
+  const error = isMalformed ? t("account.server.malformed") : choose.error && silence;
+  return { text, setText, isPlain, submit, error, busy: choose.busy };
 }

@@ -2,6 +2,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement, ReactNode } from "react";
 import { enableScreens } from "react-native-screens";
 
+import { withSafetyNet } from "./SafetyNet";
+import { isWebPage } from "../device/build";
 import { ChangesScreen } from "../screens/ChangesScreen";
 import { CompassScreen } from "../screens/CompassScreen";
 import { CreditsScreen } from "../screens/CreditsScreen";
@@ -22,10 +24,9 @@ import { UploadScreen } from "../screens/UploadScreen";
 import { ViewerScreen } from "../screens/ViewerScreen";
 import { colors } from "../theme";
 import type { StackRoutes } from "../types/navigation";
-import { withSafetyNet } from "./SafetyNet";
 
-// On the web too, so that a tab that is not shown is out of the keyboard's way.
-enableScreens();
+// As on phones, so that a tab that is not shown is out of the keyboard's way.
+if (isWebPage) enableScreens();
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 

@@ -1,10 +1,13 @@
 import type { LinkingOptions } from "@react-navigation/native";
+import { Linking } from "react-native";
 
 import type { StackRoutes } from "../types/navigation";
 
 /** Each screen's address: on the web, for Back and reload, and on phones under `lobbycall://`. */
 export const linking: LinkingOptions<StackRoutes> = {
   prefixes: ["lobbycall://"],
+  // The default drops the link if the system takes over 150 ms to name it, as on a slow phone that is starting.
+  getInitialURL: () => Linking.getInitialURL(),
   config: {
     initialRouteName: "Tabs",
     screens: {

@@ -13,7 +13,7 @@ import type { ScreenProps } from "../types/navigation";
 /** A phone names its team's server, or agrees to the one that an invite names. */
 export function ServerScreen({ route: { params } }: ScreenProps<"Server">): ReactElement {
   const { t } = useTranslation();
-  const { text, setText, submit, error, busy } = useServerChoice(params);
+  const { text, setText, isPlain, submit, error, busy } = useServerChoice(params);
   const field = { alone: true, label: t("account.server.address"), value: text, error };
   return (
     <Screen
@@ -42,7 +42,7 @@ export function ServerScreen({ route: { params } }: ScreenProps<"Server">): Reac
           />
         </>
       )}
-      {/^\s*http:/i.test(text) && <Note tone="unconfirmed" text={t("account.server.unencrypted")} />}
+      {isPlain && <Note tone="unconfirmed" text={t("account.server.unencrypted")} />}
     </Screen>
   );
 }

@@ -43,6 +43,8 @@ export const account = {
     use: "Use this server",
     malformed: "Enter an address, like tour.example.com.",
     notFound: "No Lobbycall server answered there. Check the address and your signal.",
+    needsHttps:
+      "No Lobbycall server answered there. Phones block most http addresses, so ask for the https one.",
     unencrypted: "This address is not encrypted. Use it only on a network that you trust.",
   },
   join: {

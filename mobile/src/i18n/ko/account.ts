@@ -46,6 +46,8 @@ export const account: Korean<typeof english> = {
     use: "이 서버 사용",
     malformed: "tour.example.com 같은 주소를 입력해 주세요.",
     notFound: "이 주소에서 로비콜 서버를 찾지 못했어요. 주소와 연결 상태를 확인해 주세요.",
+    needsHttps:
+      "이 주소에서 로비콜 서버를 찾지 못했어요. 휴대폰은 대부분의 http 주소를 차단하니 https 주소를 받아 주세요.",
     unencrypted: "암호화되지 않는 주소예요. 믿을 수 있는 네트워크에서만 사용해 주세요.",
   },
   join: {
