@@ -59,7 +59,7 @@ test("the compass gives distance, bearing and directions, and says when there is
   await page.goBack();
   await toggle(page).click();
   await page.getByRole("button", { name: "Find Mina" }).click();
-  await expect(page.getByRole("main")).toHaveText(/245 m.*0° N/);
+  await expect(page.getByRole("main")).toHaveText(/245\sm.*0° N/);
   await page.evaluate(() =>
     dispatchEvent(new DeviceOrientationEvent("deviceorientationabsolute", { alpha: 90 })),
   );

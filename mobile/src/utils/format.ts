@@ -107,13 +107,13 @@ export function createFormat(t: TFunction, locale: Locale) {
 
     bytes(size: number): string {
       return size < 1000 * 1024
-        ? `${Math.ceil(size / 1024)} kB`
-        : `${Number((size / 2 ** 20).toFixed(1))} MB`;
+        ? `${Math.ceil(size / 1024)}\u00a0kB`
+        : `${Number((size / 2 ** 20).toFixed(1))}\u00a0MB`;
     },
 
     distance(metres: number): string {
-      if (metres < 999.5) return `${Math.round(metres)} m`;
-      return `${(metres / 1000).toFixed(metres < 100_000 ? 1 : 0)} km`;
+      if (metres < 999.5) return `${Math.round(metres)}\u00a0m`;
+      return `${(metres / 1000).toFixed(metres < 100_000 ? 1 : 0)}\u00a0km`;
     },
 
     person(member?: Pick<Member, "displayName" | "email"> | null): string {

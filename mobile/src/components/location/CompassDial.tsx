@@ -36,10 +36,10 @@ export function CompassDial({ heading, bearing }: Props): ReactElement {
           {CARDINALS.map((point, index) => (
             <Text
               key={point}
-              y={-106}
+              y={7}
               textAnchor="middle"
               fill={point === "n" ? colors.danger : colors.body}
-              transform={`rotate(${index * 90})`}
+              transform={`rotate(${index * 90}) translate(0 -113) rotate(${heading - index * 90})`}
               {...{ fontFamily, fontSize, fontWeight }}
             >
               {t(`location.points.${point}`)}

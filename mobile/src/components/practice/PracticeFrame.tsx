@@ -45,7 +45,7 @@ export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Pro
       </Row>
       <SafeAreaInsetsContext value={NO_INSETS}>{children}</SafeAreaInsetsContext>
       <View role="complementary" style={[styles.guide, { paddingBottom: Math.max(bottom, 12) }]}>
-        <ScrollView aria-live="polite" contentContainerStyle={styles.content}>
+        <ScrollView tabIndex={0} aria-live="polite" contentContainerStyle={styles.content}>
           <Row gap={6}>
             {STEPS.map((name, place) => (
               <View key={name} style={[styles.stretch, place <= index && styles.reached]} />
@@ -58,21 +58,19 @@ export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Pro
             {words.title}
           </Text>
           <Text>{words.text}</Text>
-          <Row wrap style={styles.buttons}>
-            {previous && next && (
-              <Button
-                kind="outline"
-                icon="chevron-back"
-                label={t("common.back")}
-                onPress={() => onStep(previous)}
-              />
-            )}
-            {!next && (
-              <Button kind="outline" icon="refresh" label={t("practice.replay")} onPress={onReplay} />
-            )}
-            <Button grow kind="primary" label={words.next} onPress={next ? () => onStep(next) : onLeave} />
-          </Row>
         </ScrollView>
+        <Row wrap style={styles.buttons}>
+          {previous && next && (
+            <Button
+              kind="outline"
+              icon="chevron-back"
+              label={t("common.back")}
+              onPress={() => onStep(previous)}
+            />
+          )}
+          {!next && <Button kind="outline" icon="refresh" label={t("practice.replay")} onPress={onReplay} />}
+          <Button grow kind="primary" label={words.next} onPress={next ? () => onStep(next) : onLeave} />
+        </Row>
       </View>
     </View>
   );
@@ -91,8 +89,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  content: { gap: 6, paddingTop: 20, paddingBottom: 8, paddingHorizontal: 20 },
+  content: { gap: 6, paddingTop: 20, paddingBottom: 4, paddingHorizontal: 20 },
   stretch: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.sky },
   reached: { backgroundColor: colors.primary },
-  buttons: { marginTop: 6 },
+  buttons: { paddingVertical: 8, paddingHorizontal: 20 },
 });
