@@ -34,7 +34,14 @@ export default defineConfig(
       "prefer-const": "error",
       "import/order": [
         "error",
-        { "newlines-between": "ignore", alphabetize: { order: "asc", caseInsensitive: true } },
+        {
+          groups: [
+            ["builtin", "external", "internal"],
+            ["parent", "sibling", "index"],
+          ],
+          "newlines-between": "always",
+          alphabetize: { order: "asc", caseInsensitive: true },
+        },
       ],
       // The type checker covers these, and they are the slowest rules by far.
       "import/namespace": "off",

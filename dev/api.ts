@@ -1,5 +1,6 @@
-import type { Inbox } from "./inbox";
 import type { Locale, Session } from "@lobbycall/domain/schemas/user";
+
+import type { Inbox } from "./inbox";
 
 export type Api = ReturnType<typeof createApi>;
 export type Account = Awaited<ReturnType<typeof signUp>>;

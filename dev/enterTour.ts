@@ -1,6 +1,3 @@
-import { randomUUID } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
-import type { Account } from "./api";
 import type { DocumentDetails, TourDocument } from "@lobbycall/domain/schemas/document";
 import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ImportJob } from "@lobbycall/domain/schemas/import";
@@ -8,6 +5,10 @@ import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
 import type { Tour, TourFields } from "@lobbycall/domain/schemas/tour";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+import { randomUUID } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
+
+import type { Account } from "./api";
 
 export type EnteredTour = Awaited<ReturnType<typeof enterTour>>;
 export type Upload = DocumentDetails & { fileName: string; bytes: Uint8Array };

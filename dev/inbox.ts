@@ -1,6 +1,6 @@
+import { simpleParser } from "mailparser";
 import { EventEmitter, once } from "node:events";
 import type { AddressInfo } from "node:net";
-import { simpleParser } from "mailparser";
 import { SMTPServer } from "smtp-server";
 
 export type Mail = { to: string; from: string; subject: string; text: string; html: string };

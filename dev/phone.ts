@@ -1,9 +1,9 @@
 // `npm run phone [-- EXPO_START_ARGS]`
-import { createRequire } from "node:module";
 import type * as Lan from "lan-network";
+import { createRequire } from "node:module";
 
-import { runExpo, STAND_INS } from "../scripts/lib/expo.js";
 import { runDemo } from "./demo/runDemo";
+import { runExpo, STAND_INS } from "../scripts/lib/expo.js";
 
 const { lanNetwork }: typeof Lan = createRequire(import.meta.url)("lan-network");
 

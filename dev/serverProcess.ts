@@ -3,12 +3,12 @@ import { randomUUID } from "node:crypto";
 import { rename } from "node:fs/promises";
 import path from "node:path";
 
-import { inRoot, ROOT } from "../scripts/lib/paths.js";
-import { type Environment, SETTING_NAMES } from "../server/settings";
-import { createTestDatabase } from "../server/testing/databases";
 import { createApi, type Person, signUp } from "./api";
 import { startInbox } from "./inbox";
 import { freePort, scratchFolder, startProgram } from "./processes";
+import { inRoot, ROOT } from "../scripts/lib/paths.js";
+import { type Environment, SETTING_NAMES } from "../server/settings";
+import { createTestDatabase } from "../server/testing/databases";
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 

@@ -1,7 +1,8 @@
+import { bytesOf, HEIC, pdfOfSize, pdfSaying } from "@lobbycall/domain/documents/testing/files";
+import { LIMITS } from "@lobbycall/domain/limits";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 
-import { findBarcodes } from "../server/imports/reader/barcodes";
 import { waitUntilInstalled } from "./support/app";
 import {
   button,
@@ -15,8 +16,7 @@ import {
 import { koreanPdf, lockedPdf } from "./support/oddPdfs";
 import { enterPacificTour } from "./support/pacificTour";
 import { expect, test } from "./support/test";
-import { bytesOf, HEIC, pdfOfSize, pdfSaying } from "@lobbycall/domain/documents/testing/files";
-import { LIMITS } from "@lobbycall/domain/limits";
+import { findBarcodes } from "../server/imports/reader/barcodes";
 
 const now = "2027-03-05T06:48+09:00";
 const TICKET = { date: "2027-03-05", kind: "ticket" } as const;

@@ -1,11 +1,11 @@
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import type { Page } from "@playwright/test";
 
 import type { Account } from "../dev/api";
 import { importFile } from "../dev/enterTour";
-import { EUROPE, pdfOf } from "../server/imports/testing/pdfs";
 import { enterTicket, pickFile } from "./support/imports";
 import { expect, test } from "./support/test";
-import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+import { EUROPE, pdfOf } from "../server/imports/testing/pdfs";
 
 const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 

@@ -1,12 +1,12 @@
+import type { Page } from "@playwright/test";
 import { cp, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
-import type { Page } from "@playwright/test";
 
 import { scratchFolder } from "../dev/processes";
 import { startServerProcess } from "../dev/serverProcess";
-import { listFiles } from "../scripts/lib/files.js";
 import { waitUntilInstalled } from "./support/app";
 import { expect, test } from "./support/test";
+import { listFiles } from "../scripts/lib/files.js";
 
 test("the app draws Korean in Pretendard, and wraps it between words", async ({ people }) => {
   const page = await people.visit({ language: "ko" });

@@ -1,5 +1,7 @@
 import compress from "@fastify/compress";
 import swagger from "@fastify/swagger";
+import { Refusal } from "@lobbycall/domain/refusal";
+import { MINUTE } from "@lobbycall/domain/time/dates";
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from "fastify";
 import { serializerCompiler } from "fastify-type-provider-zod";
 
@@ -11,8 +13,6 @@ import { FEATURES } from "./http/features";
 import { openApiOptions } from "./http/openApi";
 import type { Routes } from "./http/routes";
 import { allowEmptyJson, validateWithZod } from "./http/validation";
-import { Refusal } from "@lobbycall/domain/refusal";
-import { MINUTE } from "@lobbycall/domain/time/dates";
 
 export const API_PREFIX = "/api/v1";
 

@@ -1,7 +1,8 @@
 #!/usr/bin/env node
+import { Refusal } from "@lobbycall/domain/refusal";
+import { Command } from "commander";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-import { Command } from "commander";
 
 import { description, version } from "../package.json";
 import { backUp } from "./backup/backUp";
@@ -9,7 +10,7 @@ import { restore } from "./backup/restore";
 import { OperatorError } from "./operatorError";
 import { readDataSettings, readSettings } from "./settings";
 import { startServer, stopOnSignal } from "./start";
-import { Refusal } from "@lobbycall/domain/refusal";
+
 
 const WEB_FOLDER = fileURLToPath(new URL("../web", import.meta.url));
 

@@ -1,13 +1,13 @@
+import Fastify from "fastify";
 import { hash } from "node:crypto";
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 import { brotliDecompressSync } from "node:zlib";
-import Fastify from "fastify";
 import { beforeAll, expect, test } from "vitest";
 
+import { serveWeb } from "./web";
 import { scratchFolder } from "../dev/processes";
 import { finishWebBuild } from "../scripts/lib/webFinish.js";
-import { serveWeb } from "./web";
 
 const folder = scratchFolder();
 const BUNDLE = `index-${"0a".repeat(16)}.js`;

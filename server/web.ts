@@ -1,12 +1,13 @@
-import { readFile } from "node:fs/promises";
-import path from "node:path";
 import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
+import { Refusal } from "@lobbycall/domain/refusal";
 import type { FastifyInstance } from "fastify";
+import { readFile } from "node:fs/promises";
+import path from "node:path";
 
 import { sendError } from "./http/errors";
 import type { Settings } from "./settings";
-import { Refusal } from "@lobbycall/domain/refusal";
+
 
 /** The build names such a file by its content, so it never changes. */
 const HASHED_NAME = /[0-9a-f]{32}/;

@@ -1,10 +1,10 @@
+import { entitlementOf } from "@lobbycall/domain/plans/grants";
+import { type Entitlement, entitlementSchema } from "@lobbycall/domain/schemas/user";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { addMonths } from "date-fns/addMonths";
 
 import { createHttp } from "../../mobile/api/http";
 import type { CreateBilling } from "../../mobile/src/types/billing";
-import { entitlementOf } from "@lobbycall/domain/plans/grants";
-import { type Entitlement, entitlementSchema } from "@lobbycall/domain/schemas/user";
 
 const MONTHS = { monthly: 1, yearly: 12 };
 

@@ -1,11 +1,11 @@
+import { timeProblem } from "@lobbycall/domain/edits/eventRules";
+import { MINUTE } from "@lobbycall/domain/time/dates";
+import { toInstant } from "@lobbycall/domain/time/zones";
 import { expect, onTestFinished, test } from "vitest";
 
 import { startServerProcess } from "../serverProcess";
 import { enterDemo } from "./enterDemo";
 import { eventsOf, legOf, planVisits } from "./schedule";
-import { timeProblem } from "@lobbycall/domain/edits/eventRules";
-import { MINUTE } from "@lobbycall/domain/time/dates";
-import { toInstant } from "@lobbycall/domain/time/zones";
 
 test("at any hour of any season the demo is a valid tour, with a pickup within the hour", () => {
   for (let now = Date.parse("2027-01-01"); now < Date.parse("2028-01-01"); now += 1_013 * MINUTE) {

@@ -1,13 +1,14 @@
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { dateOf, MINUTE } from "@lobbycall/domain/time/dates";
+import { startInstant } from "@lobbycall/domain/time/eventTimes";
+import { toLocal } from "@lobbycall/domain/time/zones";
+
 import { type Account, type Api, signUp } from "../api";
 import { type EnteredTour, enterTour } from "../enterTour";
 import type { Inbox } from "../inbox";
 import { boardingPass, paper } from "./papers";
 import { BERLIN, LONDON, LOS_ANGELES, SEOUL, type Stop } from "./route";
 import { eventsOf, legOf, type Parties, planVisits, type Visit } from "./schedule";
-import type { TourEvent } from "@lobbycall/domain/schemas/event";
-import { dateOf, MINUTE } from "@lobbycall/domain/time/dates";
-import { startInstant } from "@lobbycall/domain/time/eventTimes";
-import { toLocal } from "@lobbycall/domain/time/zones";
 
 type Server = { url: string; inbox: Inbox; admin: Api };
 

@@ -1,6 +1,6 @@
+import { encode } from "bcbp";
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { encode } from "bcbp";
 import { PDFDocument, rgb, StandardFonts } from "pdf-lib";
 import { prepareZXingModule, writeBarcode } from "zxing-wasm/writer";
 

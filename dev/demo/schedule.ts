@@ -1,8 +1,9 @@
-import { BERLIN, LONDON, LOS_ANGELES, type Place, SEOUL, type Stop, TOKYO } from "./route";
 import { airportPlace, findAirport } from "@lobbycall/domain/places/airports";
 import type { EventFields, EventType } from "@lobbycall/domain/schemas/event";
 import { dateOf, HOUR, MINUTE, shiftDate } from "@lobbycall/domain/time/dates";
 import { toInstant, toLocal } from "@lobbycall/domain/time/zones";
+
+import { BERLIN, LONDON, LOS_ANGELES, type Place, SEOUL, type Stop, TOKYO } from "./route";
 
 const PICKUP_BEFORE_FLIGHT = 4 * HOUR;
 const FIRST_PICKUP_IN = 45 * MINUTE;

@@ -1,6 +1,7 @@
-import type { Api } from "../api";
 import { LIMITS } from "@lobbycall/domain/limits";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+
+import type { Api } from "../api";
 
 /** One held request, as a visible app makes it. */
 export const waitForNews = (api: Api, tourPath: string, cursor: string) =>

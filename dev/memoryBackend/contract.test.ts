@@ -1,10 +1,10 @@
+import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 
+import { setUpBackends, SPRING } from "./testing/backends";
 import { pickedBlob } from "../../mobile/api/upload";
 import { anEdit, SEOUL } from "../../server/testing/tours";
-import { setUpBackends, SPRING } from "./testing/backends";
-import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
 
 const POSITION = { lat: 37.55, lng: 126.92, accuracyM: 12 };
 const outcome = (request: Promise<unknown>) =>

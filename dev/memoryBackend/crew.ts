@@ -1,6 +1,3 @@
-import type { Backend } from "../../mobile/api/backend";
-import { claimTourSlot } from "./tours";
-import { accessTo, beginWrite, type Caller, found, type HeldTour, nowIn } from "./world";
 import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
@@ -8,6 +5,10 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { positionInput, type ShareInput, shareInput } from "@lobbycall/domain/schemas/location";
 import { type Member, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
+
+import { claimTourSlot } from "./tours";
+import { accessTo, beginWrite, type Caller, found, type HeldTour, nowIn } from "./world";
+import type { Backend } from "../../mobile/api/backend";
 
 /** Gives a person's places on events to someone else, or to nobody. */
 export function passConnections(tour: HeldTour, from: string, to?: string): void {

@@ -1,10 +1,3 @@
-import { sha256 } from "@noble/hashes/sha2";
-import { bytesToHex } from "@noble/hashes/utils";
-import type { Backend } from "../../mobile/api/backend";
-import type { PickedFile } from "../../mobile/api/upload";
-import { newId } from "../../mobile/src/device/newId";
-import { copyFor } from "./reading";
-import { accessTo, beginWrite, type Caller, found, log, nowIn } from "./world";
 import { documentEntry } from "@lobbycall/domain/changes/entries";
 import {
   patchDocument,
@@ -19,6 +12,14 @@ import { checkFile, needsPreview } from "@lobbycall/domain/documents/fileType";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { documentPatchInput, type TourDocument } from "@lobbycall/domain/schemas/document";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { sha256 } from "@noble/hashes/sha2";
+import { bytesToHex } from "@noble/hashes/utils";
+
+import { copyFor } from "./reading";
+import { accessTo, beginWrite, type Caller, found, log, nowIn } from "./world";
+import type { Backend } from "../../mobile/api/backend";
+import type { PickedFile } from "../../mobile/api/upload";
+import { newId } from "../../mobile/src/device/newId";
 
 type Access = ReturnType<typeof accessTo>;
 

@@ -1,6 +1,3 @@
-import type { Backend } from "../../mobile/api/backend";
-import { copyFor } from "./reading";
-import { accessTo, beginWrite, type Caller, found, type HeldTour, log, recordsOf } from "./world";
 import { may, requireActive, requirePermission, type Viewer } from "@lobbycall/domain/access/permissions";
 import { removalEntry, type Save } from "@lobbycall/domain/changes/entries";
 import { withPresentPeople } from "@lobbycall/domain/edits/connections";
@@ -14,6 +11,10 @@ import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { type LegEdit, legEditInput } from "@lobbycall/domain/schemas/leg";
 import { type TourEdit, tourEditInput } from "@lobbycall/domain/schemas/tour";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
+
+import { copyFor } from "./reading";
+import { accessTo, beginWrite, type Caller, found, type HeldTour, log, recordsOf } from "./world";
+import type { Backend } from "../../mobile/api/backend";
 
 /** Decides an edit the first time that it arrives, and only repeats its conflicts after that. */
 function once(tour: HeldTour, { userId }: Viewer, editId: string, decide: () => Conflict[]): Conflict[] {

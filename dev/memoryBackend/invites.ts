@@ -1,8 +1,3 @@
-import { customAlphabet } from "nanoid";
-import type { Backend } from "../../mobile/api/backend";
-import { newId } from "../../mobile/src/device/newId";
-import { dropInvitesOf, passConnections, removeMember, setRole } from "./crew";
-import { accessTo, activeMember, addMember, beginWrite, type Caller, found, type HeldTour } from "./world";
 import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
 import {
@@ -21,6 +16,12 @@ import {
   inviteInput,
   type Role,
 } from "@lobbycall/domain/schemas/member";
+import { customAlphabet } from "nanoid";
+
+import { dropInvitesOf, passConnections, removeMember, setRole } from "./crew";
+import { accessTo, activeMember, addMember, beginWrite, type Caller, found, type HeldTour } from "./world";
+import type { Backend } from "../../mobile/api/backend";
+import { newId } from "../../mobile/src/device/newId";
 
 const newCode = customAlphabet(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
 

@@ -1,4 +1,8 @@
-import type { Backend, CreateBackend } from "../../mobile/api/backend";
+import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
+import { Refusal, type RefusalCode } from "@lobbycall/domain/refusal";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { flightReportInput } from "@lobbycall/domain/schemas/flight";
+
 import { accountResources } from "./accounts";
 import { crewResources } from "./crew";
 import { documentResource } from "./documents";
@@ -6,10 +10,7 @@ import { itineraryResources } from "./edits";
 import { inviteResource } from "./invites";
 import { tourResources } from "./tours";
 import { accessTo, type Caller, nowIn, type World } from "./world";
-import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
-import { Refusal, type RefusalCode } from "@lobbycall/domain/refusal";
-import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { flightReportInput } from "@lobbycall/domain/schemas/flight";
+import type { Backend, CreateBackend } from "../../mobile/api/backend";
 
 const refusing = (code: RefusalCode) => () => Promise.reject(new Refusal(code));
 

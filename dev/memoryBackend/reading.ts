@@ -1,4 +1,3 @@
-import { type HeldTour, recordsOf } from "./world";
 import {
   maySeeDocument,
   maySeeEntry,
@@ -13,6 +12,8 @@ import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import { type Member, memberSchema } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { countMembers, spanOf } from "@lobbycall/domain/tours/summary";
+
+import { type HeldTour, recordsOf } from "./world";
 
 type Access = { tour: HeldTour; viewer: Member };
 

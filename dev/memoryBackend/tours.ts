@@ -1,5 +1,13 @@
-import type { Backend } from "../../mobile/api/backend";
-import { newId } from "../../mobile/src/device/newId";
+import { requirePermission } from "@lobbycall/domain/access/permissions";
+import { newestPage } from "@lobbycall/domain/changes/page";
+import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
+import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
+import { entitlementOf } from "@lobbycall/domain/plans/grants";
+import { changesQueryInput } from "@lobbycall/domain/schemas/change";
+import { instantInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { tourFieldsInput } from "@lobbycall/domain/schemas/tour";
+import { movedSeenMark } from "@lobbycall/domain/tours/cursor";
+
 import { saveTour } from "./edits";
 import { copyFor, entriesFor } from "./reading";
 import {
@@ -14,15 +22,8 @@ import {
   recordsOf,
   type World,
 } from "./world";
-import { requirePermission } from "@lobbycall/domain/access/permissions";
-import { newestPage } from "@lobbycall/domain/changes/page";
-import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
-import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
-import { entitlementOf } from "@lobbycall/domain/plans/grants";
-import { changesQueryInput } from "@lobbycall/domain/schemas/change";
-import { instantInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { tourFieldsInput } from "@lobbycall/domain/schemas/tour";
-import { movedSeenMark } from "@lobbycall/domain/tours/cursor";
+import type { Backend } from "../../mobile/api/backend";
+import { newId } from "../../mobile/src/device/newId";
 
 export function claimTourSlot(world: World, userId: string): void {
   const entitlement = entitlementOf(userId, found(world.accounts.get(userId)).holdings, world.now());

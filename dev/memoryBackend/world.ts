@@ -1,4 +1,3 @@
-import { newId } from "../../mobile/src/device/newId";
 import type { Viewer } from "@lobbycall/domain/access/permissions";
 import type { EntryDraft, Save } from "@lobbycall/domain/changes/entries";
 import type { Author, Stamped, Stamps } from "@lobbycall/domain/edits/merge";
@@ -14,6 +13,8 @@ import type { Invite, Member } from "@lobbycall/domain/schemas/member";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { User } from "@lobbycall/domain/schemas/user";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
+
+import { newId } from "../../mobile/src/device/newId";
 
 export type HeldTour = {
   record: Omit<Tour, "startDate" | "endDate" | "memberCount" | "role">;

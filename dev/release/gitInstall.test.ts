@@ -1,8 +1,8 @@
 import { pathToFileURL } from "node:url";
 import { expect, test } from "vitest";
 
-import { ROOT } from "../../scripts/lib/paths.js";
 import { installGlobally, serveAndUse } from "./installed";
+import { ROOT } from "../../scripts/lib/paths.js";
 
 test("installed from a git URL, the last commit builds itself and serves a tour", async () => {
   const { server, tour } = await serveAndUse(

@@ -1,3 +1,4 @@
+import { queriedSchemes } from "@lobbycall/domain/handoff/apps";
 import { cpSync, readFileSync, symlinkSync } from "node:fs";
 import path from "node:path";
 import { beforeAll, describe, expect, test } from "vitest";
@@ -6,7 +7,6 @@ import { runExpo, STAND_INS } from "../../scripts/lib/expo.js";
 import { listFiles } from "../../scripts/lib/files.js";
 import { inRoot } from "../../scripts/lib/paths.js";
 import { scratchFolder } from "../processes";
-import { queriedSchemes } from "@lobbycall/domain/handoff/apps";
 
 const all = (text, pattern) => [...text.matchAll(pattern)].map(([, found]) => found).sort();
 

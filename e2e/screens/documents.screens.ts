@@ -1,3 +1,5 @@
+import { bytesOf, HEIC } from "@lobbycall/domain/documents/testing/files";
+
 import { paper } from "../../dev/demo/papers";
 import {
   button,
@@ -11,7 +13,6 @@ import {
 import { lockedPdf } from "../support/oddPdfs";
 import { enterPacificTour } from "../support/pacificTour";
 import { expect, test } from "../support/screens";
-import { bytesOf, HEIC } from "@lobbycall/domain/documents/testing/files";
 
 test("documents", async ({ people, shot, t, language }) => {
   const mina = await people.create(language === "ko" ? "박민아" : "Mina Park");

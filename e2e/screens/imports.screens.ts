@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+
 import { EUROPE, lockedPdf, pdfOf } from "../../server/imports/testing/pdfs";
 import { enterTicket, pickFile } from "../support/imports";
 import { expect, test } from "../support/screens";

@@ -1,6 +1,6 @@
-import { createRequire } from "node:module";
-import type { BrowserContext, Page } from "@playwright/test";
 import type { Locale } from "@lobbycall/domain/schemas/user";
+import type { BrowserContext, Page } from "@playwright/test";
+import { createRequire } from "node:module";
 
 // The app's files are CommonJS to Playwright, which finds no named exports in them.
 const require = createRequire(import.meta.url);

@@ -1,7 +1,8 @@
-import type { Account } from "../../dev/api";
-import { enterTour } from "../../dev/enterTour";
 import type { EventFields, EventType } from "@lobbycall/domain/schemas/event";
 import type { Locale } from "@lobbycall/domain/schemas/user";
+
+import type { Account } from "../../dev/api";
+import { enterTour } from "../../dev/enterTour";
 
 const LOS_ANGELES = "America/Los_Angeles";
 

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { type EnteredTour, enterTour } from "../../dev/enterTour";
 import { expect, type People } from "./test";
+import { type EnteredTour, enterTour } from "../../dev/enterTour";
 
 export const PLANNING_DAY = "2027-03-04T10:00+09:00";
 

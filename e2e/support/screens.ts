@@ -1,9 +1,9 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
-import { inRoot } from "../../scripts/lib/paths.js";
 import { findEnglish } from "./language";
 import { test as base, expect } from "./test";
+import { inRoot } from "../../scripts/lib/paths.js";
 
 /** `typed` is Latin text that is on a Korean screen by right, though the server never sent it. */
 type Shot = (page: Page, name: string, options?: { typed?: string[] }) => Promise<void>;

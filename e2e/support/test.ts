@@ -1,3 +1,4 @@
+import type { Locale } from "@lobbycall/domain/schemas/user";
 import {
   test as base,
   type BrowserContext,
@@ -6,12 +7,11 @@ import {
   type Page,
 } from "@playwright/test";
 
-import type { Account } from "../../dev/api";
-import { type ServerProcess, startServerProcess } from "../../dev/serverProcess";
 import { enterMailedCode } from "./app";
 import { watchForProblems } from "./guards";
 import { collectUsersWords, type Translate, translator } from "./language";
-import type { Locale } from "@lobbycall/domain/schemas/user";
+import type { Account } from "../../dev/api";
+import { type ServerProcess, startServerProcess } from "../../dev/serverProcess";
 
 type PhoneOptions = BrowserContextOptions & {
   /** What the phone's clock says at first. It runs on from there. */

@@ -1,8 +1,8 @@
 // The guided practice's boarding pass, drawn once in each language.
+import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
 import { fileURLToPath } from "node:url";
-import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 import sharp from "sharp";
 
 import { inRoot } from "../lib/paths.js";

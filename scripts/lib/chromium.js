@@ -1,5 +1,5 @@
-import { existsSync } from "node:fs";
 import { chromium } from "@playwright/test";
+import { existsSync } from "node:fs";
 
 import { findProgram } from "./programs.js";
 import { run, runNode, withProgress } from "./run.js";

@@ -1,6 +1,6 @@
+import { build } from "esbuild";
 import { createHash } from "node:crypto";
 import { mkdirSync, readFileSync, writeFileSync } from "node:fs";
-import { build } from "esbuild";
 
 import { inRoot } from "./paths.js";
 

@@ -1,6 +1,6 @@
+import { build } from "esbuild";
 import { cp, readFile } from "node:fs/promises";
 import path from "node:path";
-import { build } from "esbuild";
 
 import { listFiles } from "./files.js";
 import { inRoot, ROOT } from "./paths.js";

@@ -1,17 +1,17 @@
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { Me, ProfileInput, Session, User } from "@lobbycall/domain/schemas/user";
 import { eq } from "drizzle-orm";
 
 import type { Context } from "../context";
+import { lockAccount } from "./accountLock";
+import { type Caller, openSession } from "./sessions";
+import { sessions, signInCodes, users } from "./tables";
+import type { UserRow } from "./users";
 import { endShares } from "../crew/locations";
 import { announceName, seenMarksOf, withdrawFromTours } from "../crew/people";
 import type { Db } from "../db/db";
 import { readEntitlement } from "../plans/entitlements";
 import { discardFiles } from "../storage/files";
-import { lockAccount } from "./accountLock";
-import { type Caller, openSession } from "./sessions";
-import { sessions, signInCodes, users } from "./tables";
-import type { UserRow } from "./users";
-import { Refusal } from "@lobbycall/domain/refusal";
-import type { Me, ProfileInput, Session, User } from "@lobbycall/domain/schemas/user";
 
 async function describeUser(db: Db, row: UserRow): Promise<User> {
   const { id, email, displayName, locale, urgentMailOn, createdAt } = row;

@@ -1,10 +1,10 @@
+import { Refusal } from "@lobbycall/domain/refusal";
 import { eq } from "drizzle-orm";
 
-import type { Db } from "../db/db";
-import { lockName } from "../db/lockName";
 import { users } from "./tables";
 import type { UserRow } from "./users";
-import { Refusal } from "@lobbycall/domain/refusal";
+import type { Db } from "../db/db";
+import { lockName } from "../db/lockName";
 
 /**
  * Creating a tour, joining one, and renaming or deleting the account take this first, before any tour's lock.

@@ -1,10 +1,10 @@
+import { Refusal } from "@lobbycall/domain/refusal";
 import { and, eq, gt, lt, lte, or, sql } from "drizzle-orm";
 
-import { toIso } from "../db/columns";
-import type { Db } from "../db/db";
 import { sha256 } from "./hash";
 import { allowances } from "./tables";
-import { Refusal } from "@lobbycall/domain/refusal";
+import { toIso } from "../db/columns";
+import type { Db } from "../db/db";
 
 /** How often something may be done. It is counted in the database, so it holds across servers and restarts. */
 export type Allowance = { name: string; times: number; perMs: number };

@@ -1,14 +1,14 @@
+import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from "jose";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { createServer } from "node:http";
 import type { AddressInfo } from "node:net";
-import { exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from "jose";
 import { afterAll, expect, test } from "vitest";
 
-import { clientOf, ok, outcome } from "../testing/client";
-import { setUpServer } from "../testing/testServer";
 import { appleSignIn } from "./apple";
 import { sha256 } from "./hash";
+import { clientOf, ok, outcome } from "../testing/client";
+import { setUpServer } from "../testing/testServer";
 
 const keys = await generateKeyPair("RS256");
 const otherKeys = await generateKeyPair("RS256");

@@ -1,3 +1,6 @@
+import { Refusal } from "@lobbycall/domain/refusal";
+import { emailInput } from "@lobbycall/domain/schemas/fields";
+import type { AppleSessionInput } from "@lobbycall/domain/schemas/user";
 import { eq } from "drizzle-orm";
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
 import * as z from "zod";
@@ -8,9 +11,6 @@ import { spend } from "./allowances";
 import { sha256 } from "./hash";
 import { users } from "./tables";
 import { findOrCreateUser, type UserRow } from "./users";
-import { Refusal } from "@lobbycall/domain/refusal";
-import { emailInput } from "@lobbycall/domain/schemas/fields";
-import type { AppleSessionInput } from "@lobbycall/domain/schemas/user";
 
 const ISSUER = "https://appleid.apple.com";
 

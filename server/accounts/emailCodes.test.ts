@@ -1,12 +1,12 @@
+import { Refusal } from "@lobbycall/domain/refusal";
+import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
 import { like } from "drizzle-orm";
 import { beforeEach, describe, expect, onTestFinished, test, vi } from "vitest";
 
+import { allowances, signInCodes } from "./tables";
 import { ok, outcome } from "../testing/client";
 import { createTestDatabase, POSTGRES_URL } from "../testing/databases";
 import { setUpServer, startTestServer } from "../testing/testServer";
-import { allowances, signInCodes } from "./tables";
-import { Refusal } from "@lobbycall/domain/refusal";
-import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 const email = "mina.park@example.com";

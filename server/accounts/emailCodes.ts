@@ -1,16 +1,17 @@
-import { randomInt } from "node:crypto";
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { Locale } from "@lobbycall/domain/schemas/user";
+import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { randomInt } from "node:crypto";
 
 import type { Context } from "../context";
-import { toIso } from "../db/columns";
-import { codeMail } from "../mail/codeMail";
 import { type Allowance, refund, spend } from "./allowances";
 import { sha256 } from "./hash";
 import { signInCodes, users } from "./tables";
 import { findOrCreateUser, type UserRow } from "./users";
-import { Refusal } from "@lobbycall/domain/refusal";
-import type { Locale } from "@lobbycall/domain/schemas/user";
-import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
+import { toIso } from "../db/columns";
+import { codeMail } from "../mail/codeMail";
+
 
 const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;

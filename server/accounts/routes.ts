@@ -1,6 +1,7 @@
-import { noContent, type Routes } from "../http/routes";
-import { deleteAccount, readMe, updateProfile } from "./account";
 import { meSchema, profileInput } from "@lobbycall/domain/schemas/user";
+
+import { deleteAccount, readMe, updateProfile } from "./account";
+import { noContent, type Routes } from "../http/routes";
 
 export const accountRoutes: Routes = async (app, ctx) => {
   app.get("/me", { schema: { summary: "My profile and plan", response: { 200: meSchema } } }, ({ caller }) =>

@@ -1,12 +1,12 @@
+import { DAY, HOUR, MINUTE } from "@lobbycall/domain/time/dates";
 import { eq } from "drizzle-orm";
 import { expect, test } from "vitest";
 
+import { signInSweep } from "./sweep";
+import { allowances, sessions, signInCodes } from "./tables";
 import { clientOf, ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
-import { signInSweep } from "./sweep";
-import { allowances, sessions, signInCodes } from "./tables";
-import { DAY, HOUR, MINUTE } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 const sessionsOf = ({ id }) => server.ctx.db.select().from(sessions).where(eq(sessions.userId, id));

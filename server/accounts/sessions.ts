@@ -1,14 +1,15 @@
-import { randomBytes } from "node:crypto";
+import type { Locale } from "@lobbycall/domain/schemas/user";
+import { DAY, HOUR } from "@lobbycall/domain/time/dates";
 import { eq } from "drizzle-orm";
+import { randomBytes } from "node:crypto";
 
 import type { Context } from "../context";
+import { sha256 } from "./hash";
+import { sessions, users } from "./tables";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
-import { sha256 } from "./hash";
-import { sessions, users } from "./tables";
-import type { Locale } from "@lobbycall/domain/schemas/user";
-import { DAY, HOUR } from "@lobbycall/domain/time/dates";
+
 
 /** A session's last use is written down this rarely, so that reading a tour costs no write. */
 const USE_NOTED_EVERY_MS = HOUR;

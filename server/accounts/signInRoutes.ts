@@ -1,12 +1,4 @@
 import { normalizeIP } from "@fastify/rate-limit";
-import type { FastifyRequest } from "fastify";
-
-import { version } from "../../package.json";
-import { noContent, type Routes } from "../http/routes";
-import { signIn, signOut } from "./account";
-import { type Allowance, spend } from "./allowances";
-import { appleSignIn } from "./apple";
-import { redeemCode, sendCode } from "./emailCodes";
 import { Refusal } from "@lobbycall/domain/refusal";
 import {
   appleSessionInput,
@@ -16,6 +8,14 @@ import {
   sessionSchema,
 } from "@lobbycall/domain/schemas/user";
 import { MINUTE } from "@lobbycall/domain/time/dates";
+import type { FastifyRequest } from "fastify";
+
+import { signIn, signOut } from "./account";
+import { type Allowance, spend } from "./allowances";
+import { appleSignIn } from "./apple";
+import { redeemCode, sendCode } from "./emailCodes";
+import { version } from "../../package.json";
+import { noContent, type Routes } from "../http/routes";
 
 // Room for 200 people on one hotel's Wi-Fi to ask for five codes each, and to try each of those twice.
 const CODES_PER_NETWORK: Allowance = { name: "network-codes", times: 1_000, perMs: 10 * MINUTE };

@@ -1,9 +1,9 @@
 import { lte } from "drizzle-orm";
 
-import { toIso } from "../db/columns";
-import type { Job } from "../jobs/jobs";
 import { SESSION_IDLE_MS } from "./sessions";
 import { allowances, sessions, signInCodes } from "./tables";
+import { toIso } from "../db/columns";
+import type { Job } from "../jobs/jobs";
 
 export const signInSweep: Job = {
   name: "sign-in-sweep",

@@ -1,7 +1,7 @@
+import type { Locale } from "@lobbycall/domain/schemas/user";
 import { boolean, index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../db/columns";
-import type { Locale } from "@lobbycall/domain/schemas/user";
 
 export const users = pgTable("users", {
   id: uuid().primaryKey().defaultRandom(),

@@ -1,9 +1,9 @@
+import type { Locale } from "@lobbycall/domain/schemas/user";
 import { sql } from "drizzle-orm";
 
+import { users } from "./tables";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/db";
-import { users } from "./tables";
-import type { Locale } from "@lobbycall/domain/schemas/user";
 
 export type UserRow = typeof users.$inferSelect;
 

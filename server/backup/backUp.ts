@@ -9,9 +9,9 @@ import { openDatabase } from "../db/database";
 import { createLog } from "../log";
 import { OperatorError } from "../operatorError";
 import type { DataSettings } from "../settings";
-import { moveDurably } from "../storage/moveDurably";
 import { countMigrations, FILES, MANIFEST, type Manifest, TABLES } from "./format";
 import { dumpRows } from "./rows";
+import { moveDurably } from "../storage/moveDurably";
 
 /** Writes the embedded database and its files to one archive. The folder's lock keeps a server from changing them. */
 export async function backUp(settings: DataSettings, file: string): Promise<void> {

@@ -2,6 +2,8 @@ import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { beforeAll, expect, onTestFinished, test } from "vitest";
 
+import { backUp } from "./backUp";
+import { restore } from "./restore";
 import { checkFiles, smallTour } from "../../dev/faults/fault";
 import { startPostgres } from "../../dev/postgres";
 import { scratchFolder } from "../../dev/processes";
@@ -11,8 +13,6 @@ import { findProgram } from "../../scripts/lib/programs.js";
 import { lockFolder } from "../db/folderLock";
 import { readDataSettings } from "../settings";
 import { createTestDatabase } from "../testing/databases";
-import { backUp } from "./backUp";
-import { restore } from "./restore";
 
 const file = path.join(scratchFolder(), "tour.tar.gz");
 const at = (DATA_DIR) => readDataSettings({ DATA_DIR });

@@ -9,7 +9,6 @@ import { openJobs } from "../jobs/jobs";
 import { createLog } from "../log";
 import { OperatorError } from "../operatorError";
 import type { DataSettings } from "../settings";
-import { openStorage, type Storage } from "../storage/storage";
 import {
   copyFirstMigrations,
   countMigrations,
@@ -20,6 +19,7 @@ import {
   TABLES,
 } from "./format";
 import { loadRows } from "./rows";
+import { openStorage, type Storage } from "../storage/storage";
 
 /**
  * Loads a backup into the unused database and the file store that the settings name, whichever kind they are.

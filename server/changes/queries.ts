@@ -1,3 +1,13 @@
+import { FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
+import { firstOpenDate } from "@lobbycall/domain/changes/earlier";
+import { TIME_AND_PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
+import { LIMITS } from "@lobbycall/domain/limits";
+import {
+  type ChangeEntry,
+  changeEntrySchema,
+  type ChangesPage,
+  type ChangesQuery,
+} from "@lobbycall/domain/schemas/change";
 import {
   and,
   asc,
@@ -15,22 +25,12 @@ import {
   sql,
 } from "drizzle-orm";
 
+import { changes } from "./tables";
 import { recordColumns } from "../db/columns";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
 import { eventConnections } from "../events/tables";
 import { inTour, THE_BEGINNING } from "../tours/conditions";
-import { changes } from "./tables";
-import { FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
-import { firstOpenDate } from "@lobbycall/domain/changes/earlier";
-import { TIME_AND_PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
-import { LIMITS } from "@lobbycall/domain/limits";
-import {
-  type ChangeEntry,
-  changeEntrySchema,
-  type ChangesPage,
-  type ChangesQuery,
-} from "@lobbycall/domain/schemas/change";
 
 const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
 

@@ -1,13 +1,13 @@
-import * as z from "zod";
-
-import { noContent, type Routes, tourParams } from "../http/routes";
-import { requireAccess } from "../tours/access";
-import { writeTour } from "../tours/writeTour";
-import { readChanges } from "./queries";
-import { markSeen } from "./seen";
 import { may } from "@lobbycall/domain/access/permissions";
 import { changesPageSchema, changesQueryInput } from "@lobbycall/domain/schemas/change";
 import { instantInput } from "@lobbycall/domain/schemas/fields";
+import * as z from "zod";
+
+import { readChanges } from "./queries";
+import { markSeen } from "./seen";
+import { noContent, type Routes, tourParams } from "../http/routes";
+import { requireAccess } from "../tours/access";
+import { writeTour } from "../tours/writeTour";
 
 export const changeRoutes: Routes = async (app, ctx) => {
   app.get(

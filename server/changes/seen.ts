@@ -1,9 +1,10 @@
+import { movedSeenMark } from "@lobbycall/domain/tours/cursor";
+
+import { countUnseen } from "./queries";
 import { isMembership } from "../crew/queries";
 import { memberships } from "../crew/tables";
 import { cursorOf } from "../tours/access";
 import type { MemberWrite } from "../tours/writeTour";
-import { countUnseen } from "./queries";
-import { movedSeenMark } from "@lobbycall/domain/tours/cursor";
 
 export async function markSeen(write: MemberWrite, changedAt: string): Promise<void> {
   const { tx, tour, viewer } = write;

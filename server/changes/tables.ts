@@ -1,11 +1,12 @@
-import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
-import { users } from "../accounts/tables";
-import { instant } from "../db/columns";
-import { tourReference } from "../tours/tables";
 import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { EventType, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
 import type { FieldChange, Urgency } from "@lobbycall/domain/tours/urgency";
+import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+
+import { users } from "../accounts/tables";
+import { instant } from "../db/columns";
+import { tourReference } from "../tours/tables";
 
 export const changes = pgTable(
   "changes",

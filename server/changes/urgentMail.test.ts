@@ -1,12 +1,12 @@
+import { MINUTE } from "@lobbycall/domain/time/dates";
+import { URGENT_FIELDS } from "@lobbycall/domain/tours/urgency";
 import { expect, test, vi } from "vitest";
 
+import { urgentMailJob } from "./urgentMailJob";
+import { URGENT_WORDS } from "./urgentWords";
 import { ok } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
-import { urgentMailJob } from "./urgentMailJob";
-import { URGENT_WORDS } from "./urgentWords";
-import { MINUTE } from "@lobbycall/domain/time/dates";
-import { URGENT_FIELDS } from "@lobbycall/domain/tours/urgency";
 
 const server = setUpServer();
 

@@ -1,11 +1,12 @@
-import { mailTemplate } from "../mail/template";
-import type { UrgentNews } from "./tables";
-import { URGENT_WORDS, type Words } from "./urgentWords";
 import type { FlightNews } from "@lobbycall/domain/changes/entries";
 import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { Flag } from "@lobbycall/domain/schemas/event";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import { toInstant, toLocal, zoneLabel } from "@lobbycall/domain/time/zones";
+
+import type { UrgentNews } from "./tables";
+import { URGENT_WORDS, type Words } from "./urgentWords";
+import { mailTemplate } from "../mail/template";
 
 export type UrgentChange = UrgentNews & { tourName: string };
 type Facts = { changes: UrgentChange[]; publicUrl: string };

@@ -1,7 +1,12 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import { maySeeEvent } from "@lobbycall/domain/access/visibility";
+import { DAY } from "@lobbycall/domain/time/dates";
 import { eq, inArray, lte } from "drizzle-orm";
 
 import { users } from "../accounts/tables";
 import type { Context } from "../context";
+import { urgentNotices } from "./tables";
+import { type UrgentChange, urgentMail } from "./urgentMail";
 import { memberships } from "../crew/tables";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/db";
@@ -9,11 +14,6 @@ import { loggable } from "../db/failures";
 import { findEvent } from "../events/queries";
 import type { Job } from "../jobs/jobs";
 import { type Access, selectAccess } from "../tours/access";
-import { urgentNotices } from "./tables";
-import { type UrgentChange, urgentMail } from "./urgentMail";
-import { may } from "@lobbycall/domain/access/permissions";
-import { maySeeEvent } from "@lobbycall/domain/access/visibility";
-import { DAY } from "@lobbycall/domain/time/dates";
 
 type Notice = typeof urgentNotices.$inferSelect;
 type Unseen = Notice & { tourName: string };

@@ -1,10 +1,11 @@
-import { listPeople } from "../crew/queries";
-import { toIso } from "../db/columns";
-import type { TourWrite } from "../tours/tourWrite";
-import { type UrgentNews, urgentNotices } from "./tables";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import { type EventChange, isImminent, urgencyFor, urgentEntries } from "@lobbycall/domain/tours/urgency";
+
+import { type UrgentNews, urgentNotices } from "./tables";
+import { listPeople } from "../crew/queries";
+import { toIso } from "../db/columns";
+import type { TourWrite } from "../tours/tourWrite";
 
 /** Long enough for someone whose app is open to see the change there. */
 const MAIL_AFTER_MS = 10 * MINUTE;

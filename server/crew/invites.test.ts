@@ -1,11 +1,11 @@
+import { Refusal } from "@lobbycall/domain/refusal";
+import { DAY, HOUR } from "@lobbycall/domain/time/dates";
 import { describe, expect, test, vi } from "vitest";
 
+import { inviteSweep } from "./invites";
 import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { multiplyRows, planTour } from "../testing/tours";
-import { inviteSweep } from "./invites";
-import { Refusal } from "@lobbycall/domain/refusal";
-import { DAY, HOUR } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 

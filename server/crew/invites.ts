@@ -1,20 +1,3 @@
-import { randomUUID } from "node:crypto";
-import { and, desc, eq, gt, isNull, lte } from "drizzle-orm";
-import { customAlphabet } from "nanoid";
-
-import { refund, spend } from "../accounts/allowances";
-import type { Caller } from "../accounts/sessions";
-import { users } from "../accounts/tables";
-import type { Context } from "../context";
-import { toIso } from "../db/columns";
-import type { Db } from "../db/db";
-import type { Job } from "../jobs/jobs";
-import { inviteMail } from "../mail/inviteMail";
-import { type Access, requireAccess } from "../tours/access";
-import { type MemberWrite, writeTour } from "../tours/writeTour";
-import { findMemberByEmail, listPeople } from "./queries";
-import { addMember, newMembership, removeMember, setRole } from "./store";
-import { invites } from "./tables";
 import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import {
   INVITE_LIFE_MS,
@@ -32,6 +15,24 @@ import {
   type InviteInput,
 } from "@lobbycall/domain/schemas/member";
 import { DAY } from "@lobbycall/domain/time/dates";
+import { and, desc, eq, gt, isNull, lte } from "drizzle-orm";
+import { customAlphabet } from "nanoid";
+import { randomUUID } from "node:crypto";
+
+import { findMemberByEmail, listPeople } from "./queries";
+import { addMember, newMembership, removeMember, setRole } from "./store";
+import { invites } from "./tables";
+import { refund, spend } from "../accounts/allowances";
+import type { Caller } from "../accounts/sessions";
+import { users } from "../accounts/tables";
+import type { Context } from "../context";
+import { toIso } from "../db/columns";
+import type { Db } from "../db/db";
+import type { Job } from "../jobs/jobs";
+import { inviteMail } from "../mail/inviteMail";
+import { type Access, requireAccess } from "../tours/access";
+import { type MemberWrite, writeTour } from "../tours/writeTour";
+
 
 /** Room for two full crews a day, and little for someone who would use the server to send spam. */
 const INVITES = { name: "invites", times: 2 * LIMITS.membersPerTour, perMs: DAY };

@@ -1,23 +1,23 @@
-import { and, eq } from "drizzle-orm";
-
-import { lockAccount } from "../accounts/accountLock";
-import { refund, spend } from "../accounts/allowances";
-import type { Caller } from "../accounts/sessions";
-import type { Context } from "../context";
-import type { Db } from "../db/db";
-import { readdressDocuments } from "../tours/documentLinks";
-import type { TourWrite } from "../tours/tourWrite";
-import { writeUnsigned } from "../tours/writeTour";
-import { dropConnections, passConnections } from "./connections";
-import { findMember, findMemberByEmail, isMembership, listPeople } from "./queries";
-import { addMember, newMembership, removeMember, updateMembership } from "./store";
-import { type InviteRow, invites, type MembershipRow, memberships } from "./tables";
 import { requireActive, type Viewer } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
 import { letsIn, requireRoomInCrew } from "@lobbycall/domain/crew/invites";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { Member } from "@lobbycall/domain/schemas/member";
 import { HOUR } from "@lobbycall/domain/time/dates";
+import { and, eq } from "drizzle-orm";
+
+import { dropConnections, passConnections } from "./connections";
+import { lockAccount } from "../accounts/accountLock";
+import { refund, spend } from "../accounts/allowances";
+import type { Caller } from "../accounts/sessions";
+import type { Context } from "../context";
+import { findMember, findMemberByEmail, isMembership, listPeople } from "./queries";
+import { addMember, newMembership, removeMember, updateMembership } from "./store";
+import { type InviteRow, invites, type MembershipRow, memberships } from "./tables";
+import type { Db } from "../db/db";
+import { readdressDocuments } from "../tours/documentLinks";
+import type { TourWrite } from "../tours/tourWrite";
+import { writeUnsigned } from "../tours/writeTour";
 
 const WRONG_CODES = { name: "wrong-invites", times: 10, perMs: HOUR };
 

@@ -1,10 +1,10 @@
+import { locationShareSchema, positionInput, shareInput } from "@lobbycall/domain/schemas/location";
 import * as z from "zod";
 
+import { endShare, listShares, moveShare, startShare } from "./locations";
 import { noContent, type Routes, tourParams } from "../http/routes";
 import { requireAccess } from "../tours/access";
 import { writeTour } from "../tours/writeTour";
-import { endShare, listShares, moveShare, startShare } from "./locations";
-import { locationShareSchema, positionInput, shareInput } from "@lobbycall/domain/schemas/location";
 
 const done = { params: tourParams, response: { 204: noContent } };
 

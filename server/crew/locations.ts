@@ -1,15 +1,15 @@
+import { may, requireActive } from "@lobbycall/domain/access/permissions";
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { LocationShare, Position, ShareInput } from "@lobbycall/domain/schemas/location";
 import { and, eq, gt, isNull, lte, or } from "drizzle-orm";
 
+import { locationShares } from "./tables";
 import { sessions } from "../accounts/tables";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/db";
 import type { Job } from "../jobs/jobs";
 import type { Access } from "../tours/access";
 import type { MemberWrite } from "../tours/writeTour";
-import { locationShares } from "./tables";
-import { may, requireActive } from "@lobbycall/domain/access/permissions";
-import { Refusal } from "@lobbycall/domain/refusal";
-import type { LocationShare, Position, ShareInput } from "@lobbycall/domain/schemas/location";
 
 const { tourId, userId, expiresAt } = locationShares;
 

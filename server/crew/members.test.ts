@@ -1,10 +1,10 @@
+import { HOUR } from "@lobbycall/domain/time/dates";
 import { describe, expect, test } from "vitest";
 
+import { locationSweep } from "./locations";
 import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
-import { locationSweep } from "./locations";
-import { HOUR } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 

@@ -1,12 +1,13 @@
-import { claimTourSlot } from "../plans/tourLimit";
-import { storeTour } from "../tours/store";
-import type { MemberWrite } from "../tours/writeTour";
-import { findMember } from "./queries";
-import { removeMember, setRole } from "./store";
 import { requirePermission } from "@lobbycall/domain/access/permissions";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { Member, Role } from "@lobbycall/domain/schemas/member";
+
+import { findMember } from "./queries";
+import { removeMember, setRole } from "./store";
+import { claimTourSlot } from "../plans/tourLimit";
+import { storeTour } from "../tours/store";
+import type { MemberWrite } from "../tours/writeTour";
 
 // These work in an archived tour too: it is still readable, so who may read it still matters.
 

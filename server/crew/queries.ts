@@ -1,11 +1,11 @@
+import type { Member } from "@lobbycall/domain/schemas/member";
 import { and, eq, gt, ne, or, sql } from "drizzle-orm";
 
+import { memberships } from "./tables";
 import { users } from "../accounts/tables";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
 import { inTour } from "../tours/conditions";
-import { memberships } from "./tables";
-import type { Member } from "@lobbycall/domain/schemas/member";
 
 export type MemberRow = { record: Member; changedAt: string; seenChangedAt: string };
 

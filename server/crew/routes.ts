@@ -1,11 +1,3 @@
-import * as z from "zod";
-
-import { noContent, recordParams, type Routes, tourParams } from "../http/routes";
-import { requireAccess } from "../tours/access";
-import { writeTour } from "../tours/writeTour";
-import { createInvite, listInvites, revokeInvite } from "./invites";
-import { acceptInvite } from "./join";
-import { changeRole, removeOrLeave } from "./members";
 import { id, idInput } from "@lobbycall/domain/schemas/fields";
 import {
   acceptInviteInput,
@@ -14,6 +6,14 @@ import {
   memberSchema,
   roleSchema,
 } from "@lobbycall/domain/schemas/member";
+import * as z from "zod";
+
+import { createInvite, listInvites, revokeInvite } from "./invites";
+import { acceptInvite } from "./join";
+import { changeRole, removeOrLeave } from "./members";
+import { noContent, recordParams, type Routes, tourParams } from "../http/routes";
+import { requireAccess } from "../tours/access";
+import { writeTour } from "../tours/writeTour";
 
 const memberParams = tourParams.extend({ userId: idInput });
 

@@ -1,15 +1,15 @@
-import { and, eq, isNull } from "drizzle-orm";
-
-import { connectedEvents } from "../events/queries";
-import { storeSummary } from "../tours/store";
-import type { TourWrite } from "../tours/tourWrite";
-import { dropConnections } from "./connections";
-import { isMembership, listPeople, promoterIds } from "./queries";
-import { invites, locationShares, type MembershipRow, memberships } from "./tables";
 import { may, type Viewer } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
 import type { Role } from "@lobbycall/domain/schemas/member";
 import { countMembers } from "@lobbycall/domain/tours/summary";
+import { and, eq, isNull } from "drizzle-orm";
+
+import { dropConnections } from "./connections";
+import { isMembership, listPeople, promoterIds } from "./queries";
+import { invites, locationShares, type MembershipRow, memberships } from "./tables";
+import { connectedEvents } from "../events/queries";
+import { storeSummary } from "../tours/store";
+import type { TourWrite } from "../tours/tourWrite";
 
 /** Someone who joins now: nothing before this moment is news to them. */
 export function newMembership(

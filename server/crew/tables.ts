@@ -1,9 +1,9 @@
+import type { InvitedRole, Member, Role } from "@lobbycall/domain/schemas/member";
 import { doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { users } from "../accounts/tables";
 import { instant } from "../db/columns";
 import { tourReference } from "../tours/tables";
-import type { InvitedRole, Member, Role } from "@lobbycall/domain/schemas/member";
 
 export const memberships = pgTable(
   "memberships",

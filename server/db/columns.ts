@@ -1,5 +1,5 @@
-import { customType } from "drizzle-orm/pg-core";
 import { pick } from "@lobbycall/domain/edits/merge";
+import { customType } from "drizzle-orm/pg-core";
 
 export const toIso = (time: number | string): string => new Date(time).toISOString();
 

@@ -1,17 +1,17 @@
+import { sql } from "drizzle-orm";
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import fs from "node:fs";
 import { inspect } from "node:util";
-import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 
-import { scratchFolder } from "../../dev/processes";
-import { openJobs } from "../jobs/jobs";
-import { createTestDatabase, testLog } from "../testing/databases";
 import { openDatabase } from "./database";
 import { isOutage, loggable } from "./failures";
 import { lockFolder } from "./folderLock";
 import { vacuumJob } from "./vacuum";
+import { scratchFolder } from "../../dev/processes";
+import { openJobs } from "../jobs/jobs";
+import { createTestDatabase, testLog } from "../testing/databases";
 
 function setUpDatabase(postgresUrl?) {
   const opened = {};

@@ -1,6 +1,6 @@
-import { fileURLToPath } from "node:url";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
 import type { FastifyBaseLogger } from "fastify";
+import { fileURLToPath } from "node:url";
 
 import type { Settings } from "../settings";
 import { drizzleOn, type PooledDb, pooledDb } from "./db";

@@ -1,9 +1,9 @@
+import { Refusal } from "@lobbycall/domain/refusal";
 import { sql } from "drizzle-orm";
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
 import type { Pool, PoolClient } from "pg";
 
 import { isDeadlock } from "./failures";
-import { Refusal } from "@lobbycall/domain/refusal";
 
 /** The database, or a transaction in it. */
 export type Db = Omit<NodePgDatabase, "transaction"> & { $client: Pool | PoolClient };

@@ -1,3 +1,4 @@
+import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
 import { expect, test } from "vitest";
 
 import { fileSweep } from "../storage/files";
@@ -5,7 +6,6 @@ import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
 import { aForm, filesOf, upload, uploaded } from "./testing/uploads";
-import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
 
 const server = setUpServer();
 

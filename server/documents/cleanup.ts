@@ -1,8 +1,8 @@
 import type { Context } from "../context";
-import type { Db } from "../db/db";
-import { discardFiles } from "../storage/files";
 import { tourFolder } from "./paths";
 import type { DocumentRow } from "./tables";
+import type { Db } from "../db/db";
+import { discardFiles } from "../storage/files";
 
 export function discardTourFiles(ctx: Context, tx: Db, tourId: string): Promise<void> {
   return discardFiles(ctx, tx, [tourFolder(tourId)]);

@@ -1,8 +1,8 @@
 // Reads a HEIC from stdin, and writes a JPEG to stdout or a refusal's code to stderr.
+import { Refusal } from "@lobbycall/domain/refusal";
 import { buffer } from "node:stream/consumers";
 
 import { openPicture } from "../storage/picture";
-import { Refusal } from "@lobbycall/domain/refusal";
 
 const LONGEST_SIDE = 4096;
 

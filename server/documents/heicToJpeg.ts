@@ -1,9 +1,9 @@
+import { LIMITS } from "@lobbycall/domain/limits";
+import { isRefusalCode, Refusal } from "@lobbycall/domain/refusal";
 import { execFile } from "node:child_process";
 import pLimit from "p-limit";
 
 import { childEntry } from "../childEntry";
-import { LIMITS } from "@lobbycall/domain/limits";
-import { isRefusalCode, Refusal } from "@lobbycall/domain/refusal";
 
 const DEADLINE_MS = 60_000;
 

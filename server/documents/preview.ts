@@ -1,15 +1,16 @@
+import { Refusal } from "@lobbycall/domain/refusal";
+import { and, eq, isNull } from "drizzle-orm";
 import { writeFile } from "node:fs/promises";
 import { buffer } from "node:stream/consumers";
-import { and, eq, isNull } from "drizzle-orm";
 
 import type { Context } from "../context";
-import { keepFile, withStoredFile } from "../storage/files";
-import { withIncomingFile } from "../storage/incoming";
-import { orUnavailable } from "../storage/storage";
 import { heicToJpeg } from "./heicToJpeg";
 import { newFilePath } from "./paths";
 import { type DocumentRow, documents } from "./tables";
-import { Refusal } from "@lobbycall/domain/refusal";
+import { keepFile, withStoredFile } from "../storage/files";
+import { withIncomingFile } from "../storage/incoming";
+import { orUnavailable } from "../storage/storage";
+
 
 /** Gives the JPEG that stands in for a HEIC. It is made when first asked for, once however many are asking. */
 export function createPreviews(ctx: Context): (document: DocumentRow) => Promise<Buffer> {

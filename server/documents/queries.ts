@@ -1,13 +1,13 @@
-import { and, eq } from "drizzle-orm";
-
-import type { Db } from "../db/db";
-import { findEvent } from "../events/queries";
-import { type Access, requireAccess } from "../tours/access";
-import { type DocumentRow, documents } from "./tables";
 import { may } from "@lobbycall/domain/access/permissions";
 import { maySeeDocument, maySeeEvent } from "@lobbycall/domain/access/visibility";
 import { requireChangeable } from "@lobbycall/domain/documents/details";
 import { Refusal } from "@lobbycall/domain/refusal";
+import { and, eq } from "drizzle-orm";
+
+import { type DocumentRow, documents } from "./tables";
+import type { Db } from "../db/db";
+import { findEvent } from "../events/queries";
+import { type Access, requireAccess } from "../tours/access";
 
 /** To someone who may not see it, a document does not exist. */
 export async function requireDocument(

@@ -1,20 +1,20 @@
 import multipart from "@fastify/multipart";
-import type { FastifyReply } from "fastify";
-import * as z from "zod";
-
-import { noContent, type Routes, tourParams } from "../http/routes";
-import { receiveUpload, uploadForm } from "../storage/receiveUpload";
-import { requireAccess } from "../tours/access";
-import { fileHeaders } from "./fileHeaders";
-import { createPreviews } from "./preview";
-import { requireChangeableDocument, requireDocument } from "./queries";
-import type { DocumentRow } from "./tables";
-import { addDocument, deleteDocument, replaceFile, updateDocument } from "./writes";
 import { requireMayUpload, uploadInput } from "@lobbycall/domain/documents/details";
 import { exportedFileName } from "@lobbycall/domain/documents/fileName";
 import { FILE_TYPES, needsPreview } from "@lobbycall/domain/documents/fileType";
 import { documentPatchInput, documentSchema } from "@lobbycall/domain/schemas/document";
 import { idInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import type { FastifyReply } from "fastify";
+import * as z from "zod";
+
+import { fileHeaders } from "./fileHeaders";
+import { createPreviews } from "./preview";
+import { requireChangeableDocument, requireDocument } from "./queries";
+import type { DocumentRow } from "./tables";
+import { addDocument, deleteDocument, replaceFile, updateDocument } from "./writes";
+import { noContent, type Routes, tourParams } from "../http/routes";
+import { receiveUpload, uploadForm } from "../storage/receiveUpload";
+import { requireAccess } from "../tours/access";
 
 const params = z.object({ id: idInput });
 const answer = z.object({ document: documentSchema });

@@ -1,8 +1,8 @@
+import type { DocumentKind, Extracted } from "@lobbycall/domain/schemas/document";
 import { date, index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../db/columns";
 import { tourReference } from "../tours/tables";
-import type { DocumentKind, Extracted } from "@lobbycall/domain/schemas/document";
 
 export const documents = pgTable(
   "documents",

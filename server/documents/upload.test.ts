@@ -1,3 +1,5 @@
+import { bytesOf, HEIC, pdfOfSize, pdfSaying } from "@lobbycall/domain/documents/testing/files";
+import { LIMITS } from "@lobbycall/domain/limits";
 import { createHash } from "node:crypto";
 import { open } from "node:fs/promises";
 import { request } from "node:http";
@@ -8,8 +10,6 @@ import { outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { multiplyRows, planTour } from "../testing/tours";
 import { aForm, filesOf, upload, uploaded } from "./testing/uploads";
-import { bytesOf, HEIC, pdfOfSize, pdfSaying } from "@lobbycall/domain/documents/testing/files";
-import { LIMITS } from "@lobbycall/domain/limits";
 
 const server = setUpServer();
 let url = "";

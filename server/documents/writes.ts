@@ -1,19 +1,3 @@
-import { randomUUID } from "node:crypto";
-import { isDeepStrictEqual } from "node:util";
-import { eq } from "drizzle-orm";
-
-import type { Caller } from "../accounts/sessions";
-import type { Context } from "../context";
-import { findMember } from "../crew/queries";
-import { findEvent } from "../events/queries";
-import { keepFile, withStoredFile } from "../storage/files";
-import type { ReceivedFile } from "../storage/receiveUpload";
-import { noteDocument } from "../tours/documentLinks";
-import { type MemberWrite, writeTour } from "../tours/writeTour";
-import { discardDocumentFile } from "./cleanup";
-import { newFilePath } from "./paths";
-import { findUpload, requireChangeableDocument, requireDocument } from "./queries";
-import { type DocumentRow, documents } from "./tables";
 import { documentEntry } from "@lobbycall/domain/changes/entries";
 import {
   patchDocument,
@@ -22,6 +6,23 @@ import {
   withFile,
 } from "@lobbycall/domain/documents/details";
 import type { DocumentDetails, DocumentPatch } from "@lobbycall/domain/schemas/document";
+import { eq } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+import { isDeepStrictEqual } from "node:util";
+
+import type { Caller } from "../accounts/sessions";
+import type { Context } from "../context";
+import { discardDocumentFile } from "./cleanup";
+import { newFilePath } from "./paths";
+import { findUpload, requireChangeableDocument, requireDocument } from "./queries";
+import { type DocumentRow, documents } from "./tables";
+import { findMember } from "../crew/queries";
+import { findEvent } from "../events/queries";
+import { keepFile, withStoredFile } from "../storage/files";
+import type { ReceivedFile } from "../storage/receiveUpload";
+import { noteDocument } from "../tours/documentLinks";
+import { type MemberWrite, writeTour } from "../tours/writeTour";
+
 
 export function addDocument(
   ctx: Context,

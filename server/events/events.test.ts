@@ -1,10 +1,10 @@
+import { HOUR, MINUTE } from "@lobbycall/domain/time/dates";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 
 import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { anEdit, multiplyRows, PICKUP, planTour, SEOUL } from "../testing/tours";
-import { HOUR, MINUTE } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 

@@ -1,11 +1,11 @@
+import { eventSchema, type TourEvent } from "@lobbycall/domain/schemas/event";
 import { and, type AnyColumn, count, eq, inArray, type SQL } from "drizzle-orm";
 
+import { eventConnections, events } from "./tables";
 import { recordColumns } from "../db/columns";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
 import { inTour, isRecord } from "../tours/conditions";
-import { eventConnections, events } from "./tables";
-import { eventSchema, type TourEvent } from "@lobbycall/domain/schemas/event";
 
 export const EVENT_COLUMNS = recordColumns(events, eventSchema);
 

@@ -1,11 +1,11 @@
+import { conflictSchema } from "@lobbycall/domain/schemas/edit";
+import { eventEditInput, eventSchema } from "@lobbycall/domain/schemas/event";
 import * as z from "zod";
 
+import { deleteEvent, saveEvent } from "./saveEvent";
 import { noContent, recordParams, type Routes } from "../http/routes";
 import { bodyCheckedLast } from "../http/validation";
 import { writeTour } from "../tours/writeTour";
-import { deleteEvent, saveEvent } from "./saveEvent";
-import { conflictSchema } from "@lobbycall/domain/schemas/edit";
-import { eventEditInput, eventSchema } from "@lobbycall/domain/schemas/event";
 
 export const eventRoutes: Routes = async (app, ctx) => {
   app.put(

@@ -1,13 +1,3 @@
-import { noticeIfUrgent } from "../changes/urgentNotices";
-import { listPeople } from "../crew/queries";
-import { flightKeyOf, withKnownStatus } from "../flights/reports";
-import { type LateChecked, validBody } from "../http/validation";
-import { firstConflicts, outlineOf } from "../tours/edits";
-import { stampedLeg } from "../tours/legQueries";
-import { requireFreeId, requireNeverUsed, requireWasDeleted, wasDeleted } from "../tours/recordIds";
-import type { MemberWrite } from "../tours/writeTour";
-import { countEvents, stampedEvent } from "./queries";
-import { removeEvents, restampEvent, storeEvent } from "./store";
 import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import { maySeeEvent } from "@lobbycall/domain/access/visibility";
 import { withPresentPeople } from "@lobbycall/domain/edits/connections";
@@ -18,6 +8,16 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { EventEdit, TourEvent } from "@lobbycall/domain/schemas/event";
 import { idInput } from "@lobbycall/domain/schemas/fields";
+import { countEvents, stampedEvent } from "./queries";
+import { removeEvents, restampEvent, storeEvent } from "./store";
+import { noticeIfUrgent } from "../changes/urgentNotices";
+import { listPeople } from "../crew/queries";
+import { flightKeyOf, withKnownStatus } from "../flights/reports";
+import { type LateChecked, validBody } from "../http/validation";
+import { firstConflicts, outlineOf } from "../tours/edits";
+import { stampedLeg } from "../tours/legQueries";
+import { requireFreeId, requireNeverUsed, requireWasDeleted, wasDeleted } from "../tours/recordIds";
+import type { MemberWrite } from "../tours/writeTour";
 
 async function visibleEvent(
   { tx, tour, viewer }: MemberWrite,

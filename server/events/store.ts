@@ -1,15 +1,15 @@
+import { removalEntry } from "@lobbycall/domain/changes/entries";
+import type { Stamps } from "@lobbycall/domain/edits/merge";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 
+import { eventConnections, events } from "./tables";
 import { noticeIfUrgent } from "../changes/urgentNotices";
 import { given, givenRow, prepared } from "../db/prepared";
 import { flightKeyOf } from "../flights/reports";
 import { isRecord } from "../tours/conditions";
 import { detachDocuments, moveDocuments } from "../tours/documentLinks";
 import type { TourWrite } from "../tours/tourWrite";
-import { eventConnections, events } from "./tables";
-import { removalEntry } from "@lobbycall/domain/changes/entries";
-import type { Stamps } from "@lobbycall/domain/edits/merge";
-import type { TourEvent } from "@lobbycall/domain/schemas/event";
 
 const ROW = givenRow(getTableColumns(events));
 

@@ -1,11 +1,11 @@
+import type { Stamps } from "@lobbycall/domain/edits/merge";
+import type { EventType, Flag } from "@lobbycall/domain/schemas/event";
+import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
 import { isNotNull } from "drizzle-orm";
 import { date, doublePrecision, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../db/columns";
 import { tourReference } from "../tours/tables";
-import type { Stamps } from "@lobbycall/domain/edits/merge";
-import type { EventType, Flag } from "@lobbycall/domain/schemas/event";
-import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
 
 export const events = pgTable(
   "events",

@@ -1,10 +1,10 @@
+import { MINUTE } from "@lobbycall/domain/time/dates";
 import { expect, test } from "vitest";
 
+import { flightSweep } from "./reports";
 import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
-import { flightSweep } from "./reports";
-import { MINUTE } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 const DELAY = { status: "delayed", estDeparture: "2027-03-05T01:00:00.000Z" };

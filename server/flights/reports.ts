@@ -1,12 +1,13 @@
-import { and, asc, desc, eq, isNull, lte, or, sql } from "drizzle-orm";
-import { toIso } from "../db/columns";
-import type { Db } from "../db/db";
-import type { Job } from "../jobs/jobs";
-import { flightReports } from "./tables";
 import { flightOf } from "@lobbycall/domain/edits/editEvent";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
 import { DAY } from "@lobbycall/domain/time/dates";
+import { and, asc, desc, eq, isNull, lte, or, sql } from "drizzle-orm";
+
+import { flightReports } from "./tables";
+import { toIso } from "../db/columns";
+import type { Db } from "../db/db";
+import type { Job } from "../jobs/jobs";
 
 export type Flight = Pick<FlightStatus, "flightNumber" | "date">;
 

@@ -1,11 +1,11 @@
+import { dateInput, idInput, instantInput, optional } from "@lobbycall/domain/schemas/fields";
+import { flightNumberInput, flightReportInput, flightStatusSchema } from "@lobbycall/domain/schemas/flight";
 import * as z from "zod";
 
+import { readStatus, reportForAll, reportForTour } from "./status";
 import { noContent, type Routes, tourParams } from "../http/routes";
 import { requireAccess } from "../tours/access";
 import { writeTour } from "../tours/writeTour";
-import { readStatus, reportForAll, reportForTour } from "./status";
-import { dateInput, idInput, instantInput, optional } from "@lobbycall/domain/schemas/fields";
-import { flightNumberInput, flightReportInput, flightStatusSchema } from "@lobbycall/domain/schemas/flight";
 
 export const flightRoutes: Routes = async (app, ctx) => {
   app.get(

@@ -1,8 +1,13 @@
-import { isDeepStrictEqual } from "node:util";
+import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
+import { maySeeEvent } from "@lobbycall/domain/access/visibility";
+import { flightEntries } from "@lobbycall/domain/changes/entries";
+import type { FlightReport, FlightStatus } from "@lobbycall/domain/schemas/flight";
 import { eq } from "drizzle-orm";
+import { isDeepStrictEqual } from "node:util";
 
 import { noticeIfUrgent } from "../changes/urgentNotices";
 import type { Context } from "../context";
+import { type Flight, keyOf, knownStatus, storeReport } from "./reports";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/db";
 import { findEvents } from "../events/queries";
@@ -11,11 +16,6 @@ import { events } from "../events/tables";
 import type { Access } from "../tours/access";
 import type { TourWrite } from "../tours/tourWrite";
 import { type MemberWrite, writeUnsigned } from "../tours/writeTour";
-import { type Flight, keyOf, knownStatus, storeReport } from "./reports";
-import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
-import { maySeeEvent } from "@lobbycall/domain/access/visibility";
-import { flightEntries } from "@lobbycall/domain/changes/entries";
-import type { FlightReport, FlightStatus } from "@lobbycall/domain/schemas/flight";
 
 const NOTHING_KNOWN = { status: "unknown", estDeparture: null, source: null, reportedByName: null } as const;
 

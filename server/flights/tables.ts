@@ -1,8 +1,8 @@
+import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
 import { jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../db/columns";
 import { tours } from "../tours/tables";
-import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
 
 /** The last word on a flight from each tour, and from the operator. */
 export const flightReports = pgTable(

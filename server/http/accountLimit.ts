@@ -1,9 +1,9 @@
 import rateLimit from "@fastify/rate-limit";
+import { Refusal } from "@lobbycall/domain/refusal";
+import { MINUTE } from "@lobbycall/domain/time/dates";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import type { Settings } from "../settings";
-import { Refusal } from "@lobbycall/domain/refusal";
-import { MINUTE } from "@lobbycall/domain/time/dates";
 
 const READS_PER_EDIT = 4;
 

@@ -1,10 +1,11 @@
-import { timingSafeEqual } from "node:crypto";
+import { Refusal } from "@lobbycall/domain/refusal";
 import type { FastifyRequest } from "fastify";
+import { timingSafeEqual } from "node:crypto";
 
 import { sha256 } from "../accounts/hash";
 import { findCaller } from "../accounts/sessions";
 import type { Context } from "../context";
-import { Refusal } from "@lobbycall/domain/refusal";
+
 
 /** Digests have one length, so comparing them tells nothing of the token's. */
 const digest = (text: string) => Buffer.from(sha256(text));

@@ -1,8 +1,8 @@
+import { Refusal } from "@lobbycall/domain/refusal";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import * as z from "zod";
 
 import { isOutage, loggable } from "../db/failures";
-import { Refusal } from "@lobbycall/domain/refusal";
 
 export const errorSchema = z
   .object({ error: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }) })

@@ -1,3 +1,5 @@
+import type { Routes } from "./routes";
+import { serviceRoutes } from "./serviceRoutes";
 import { accountRoutes } from "../accounts/routes";
 import { signInRoutes } from "../accounts/signInRoutes";
 import { changeRoutes } from "../changes/routes";
@@ -11,8 +13,6 @@ import { planRoutes } from "../plans/routes";
 import { legRoutes } from "../tours/legRoutes";
 import { readingRoutes } from "../tours/reading/routes";
 import { tourRoutes } from "../tours/routes";
-import type { Routes } from "./routes";
-import { serviceRoutes } from "./serviceRoutes";
 
 export const FEATURES: Routes[] = [
   serviceRoutes,

@@ -1,9 +1,9 @@
+import { idInput } from "@lobbycall/domain/schemas/fields";
 import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
 import * as z from "zod";
 
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
-import { idInput } from "@lobbycall/domain/schemas/fields";
 
 declare module "fastify" {
   interface FastifyContextConfig {

@@ -1,7 +1,7 @@
-import type { FastifyInstance, FastifyRequest, FastifySchemaCompiler } from "fastify";
-import type * as z from "zod";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { refusalOf } from "@lobbycall/domain/schemas/fields";
+import type { FastifyInstance, FastifyRequest, FastifySchemaCompiler } from "fastify";
+import type * as z from "zod";
 
 /** A malformed id in a path names nothing, so it is a 404. */
 export const validateWithZod: FastifySchemaCompiler<z.ZodType> =

@@ -1,14 +1,16 @@
-import { buffer } from "node:stream/consumers";
+import { Refusal } from "@lobbycall/domain/refusal";
+import { dateOf, DAY, MINUTE } from "@lobbycall/domain/time/dates";
 import { and, eq, isNull, lt, sql } from "drizzle-orm";
+import { buffer } from "node:stream/consumers";
+
 import type { Context } from "../context";
+import { deleteImports, type ImportRow } from "./queries";
 import { toIso } from "../db/columns";
 import type { Job } from "../jobs/jobs";
-import { deleteImports, type ImportRow } from "./queries";
 import { runReader } from "./reader/runReader";
 import type { Progress } from "./reader/task";
 import { importJobs } from "./tables";
-import { Refusal } from "@lobbycall/domain/refusal";
-import { dateOf, DAY, MINUTE } from "@lobbycall/domain/time/dates";
+
 
 /** Fifty scanned pages at half a minute each, with room to spare. */
 const LONGEST_READING_MS = 30 * MINUTE;

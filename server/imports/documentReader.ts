@@ -1,9 +1,10 @@
+import type { DocumentReading } from "@lobbycall/domain/schemas/import";
+import { MINUTE } from "@lobbycall/domain/time/dates";
 import { buffer } from "node:stream/consumers";
+
 import type { Context } from "../context";
 import type { DocumentRow } from "../documents/tables";
 import { runReader } from "./reader/runReader";
-import type { DocumentReading } from "@lobbycall/domain/schemas/import";
-import { MINUTE } from "@lobbycall/domain/time/dates";
 
 const LONGEST_READING_MS = 2 * MINUTE;
 

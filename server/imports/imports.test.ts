@@ -1,7 +1,13 @@
+import { draftOf } from "@lobbycall/domain/imports/testing/typed";
+import { LIMITS } from "@lobbycall/domain/limits";
+import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
+import { eq } from "drizzle-orm";
 import { existsSync } from "node:fs";
 import { join } from "node:path";
-import { eq } from "drizzle-orm";
 import { expect, test, vi } from "vitest";
+
+import { importAnalysis, importUpkeep } from "./analysis";
+import { importJobs } from "./tables";
 import { boardingPass } from "../../dev/demo/papers";
 import { toIso } from "../db/columns";
 import { uploaded } from "../documents/testing/uploads";
@@ -9,13 +15,9 @@ import { fileSweep } from "../storage/files";
 import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
-import { importAnalysis, importUpkeep } from "./analysis";
-import { importJobs } from "./tables";
 import { analysed, jobOf, premiumUser, sendImport } from "./testing/imports";
 import { EUROPE, pdfOf } from "./testing/pdfs";
-import { draftOf } from "@lobbycall/domain/imports/testing/typed";
-import { LIMITS } from "@lobbycall/domain/limits";
-import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
+
 
 vi.setConfig({ testTimeout: 90_000 });
 const server = setUpServer();

@@ -1,10 +1,11 @@
-import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
-import type { Context } from "../context";
-import type { Db } from "../db/db";
-import { discardFiles } from "../storage/files";
-import { importJobs } from "./tables";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { ImportJob } from "@lobbycall/domain/schemas/import";
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
+
+import type { Context } from "../context";
+import { importJobs } from "./tables";
+import type { Db } from "../db/db";
+import { discardFiles } from "../storage/files";
 
 export type ImportRow = typeof importJobs.$inferSelect;
 

@@ -1,21 +1,22 @@
 import multipart from "@fastify/multipart";
-import type { FastifyRequest } from "fastify";
-import * as z from "zod";
-import { type Allowance, spend } from "../accounts/allowances";
-import { requireDocument } from "../documents/queries";
-import { noContent, type Routes } from "../http/routes";
-import { readEntitlement } from "../plans/entitlements";
-import { receiveUpload, uploadForm } from "../storage/receiveUpload";
-import { resumeInterrupted, wasInterrupted } from "./analysis";
-import { createDocumentReader } from "./documentReader";
-import { listOpenImports, requireImport } from "./queries";
-import { saveAsTour } from "./saveAsTour";
-import { discardImport, retryImport, startImport } from "./writes";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { requireAi } from "@lobbycall/domain/plans/entitlement";
 import { idInput } from "@lobbycall/domain/schemas/fields";
 import { documentReadingSchema, importJobSchema, reviewedDraftInput } from "@lobbycall/domain/schemas/import";
 import { HOUR } from "@lobbycall/domain/time/dates";
+import type { FastifyRequest } from "fastify";
+import * as z from "zod";
+
+import { resumeInterrupted, wasInterrupted } from "./analysis";
+import { createDocumentReader } from "./documentReader";
+import { listOpenImports, requireImport } from "./queries";
+import { saveAsTour } from "./saveAsTour";
+import { discardImport, retryImport, startImport } from "./writes";
+import { type Allowance, spend } from "../accounts/allowances";
+import { requireDocument } from "../documents/queries";
+import { noContent, type Routes } from "../http/routes";
+import { readEntitlement } from "../plans/entitlements";
+import { receiveUpload, uploadForm } from "../storage/receiveUpload";
 
 /** Enough for a whole party's boarding passes, twice over. */
 const READINGS: Allowance = { name: "readings", times: 100, perMs: HOUR };

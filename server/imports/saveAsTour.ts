@@ -1,14 +1,15 @@
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { ReviewedDraft } from "@lobbycall/domain/schemas/import";
 import { randomUUID } from "node:crypto";
+
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
+import { closeImport, type ImportRow, requireImport } from "./queries";
 import type { Db } from "../db/db";
 import { saveEvent } from "../events/saveEvent";
 import { saveLeg } from "../tours/saveLeg";
 import { createTour } from "../tours/saveTour";
 import { writeWithin } from "../tours/writeTour";
-import { closeImport, type ImportRow, requireImport } from "./queries";
-import { Refusal } from "@lobbycall/domain/refusal";
-import type { ReviewedDraft } from "@lobbycall/domain/schemas/import";
 
 /** Each leg and event takes the road of one typed by hand, and so meets the same rules. */
 async function createFromDraft(

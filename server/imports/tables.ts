@@ -1,8 +1,9 @@
-import { index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
-import { users } from "../accounts/tables";
-import { instant } from "../db/columns";
 import type { RefusalCode } from "@lobbycall/domain/refusal";
 import type { Draft, ImportJob } from "@lobbycall/domain/schemas/import";
+import { index, integer, jsonb, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { users } from "../accounts/tables";
+import { instant } from "../db/columns";
 
 export const importJobs = pgTable(
   "import_jobs",

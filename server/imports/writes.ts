@@ -1,13 +1,14 @@
+import { Refusal } from "@lobbycall/domain/refusal";
 import { randomUUID } from "node:crypto";
+
 import type { Context } from "../context";
+import { importAnalysis } from "./analysis";
+import { closeImport, type ImportRow, requireImport, updateImport } from "./queries";
+import { importJobs } from "./tables";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/db";
 import { keepFile, withStoredFile } from "../storage/files";
 import type { ReceivedFile } from "../storage/receiveUpload";
-import { importAnalysis } from "./analysis";
-import { closeImport, type ImportRow, requireImport, updateImport } from "./queries";
-import { importJobs } from "./tables";
-import { Refusal } from "@lobbycall/domain/refusal";
 
 /** Queues the import in the transaction that `prepare` makes it wait in, so that neither exists alone. */
 async function queueAnalysis(ctx: Context, prepare: (tx: Db) => Promise<ImportRow>): Promise<ImportRow> {

@@ -1,3 +1,4 @@
+import type { Job } from "./jobs";
 import { signInSweep } from "../accounts/sweep";
 import { urgentMailJob } from "../changes/urgentMailJob";
 import { inviteSweep } from "../crew/invites";
@@ -7,7 +8,6 @@ import { flightSweep } from "../flights/reports";
 import { importAnalysis, importUpkeep } from "../imports/analysis";
 import { fileSweep } from "../storage/files";
 import { cursorSweep } from "../tours/sweep";
-import type { Job } from "./jobs";
 
 export const ALL_JOBS: Job[] = [
   vacuumJob,

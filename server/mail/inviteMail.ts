@@ -1,8 +1,9 @@
-import { mailTemplate } from "./template";
 import { inviteLink } from "@lobbycall/domain/crew/inviteLink";
 import { INVITE_LIFE_MS } from "@lobbycall/domain/crew/invites";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
 import { DAY } from "@lobbycall/domain/time/dates";
+
+import { mailTemplate } from "./template";
 
 type Facts = {
   inviterName: string | null;

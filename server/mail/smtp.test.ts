@@ -3,10 +3,10 @@ import type { AddressInfo } from "node:net";
 import { SMTPServer } from "smtp-server";
 import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 
-import { startInbox } from "../../dev/inbox";
 import { codeMail } from "./codeMail";
 import { inviteMail } from "./inviteMail";
 import { createSmtpMailer } from "./smtp";
+import { startInbox } from "../../dev/inbox";
 
 const from = "Lobbycall <tour@example.com>";
 const to = "mina@example.com";

@@ -1,7 +1,7 @@
+import { Refusal } from "@lobbycall/domain/refusal";
 import { createTransport } from "nodemailer";
 
 import type { Mailer } from "./mailer";
-import { Refusal } from "@lobbycall/domain/refusal";
 
 /** Someone is waiting for the answer, and nodemailer's own time-outs run to ten minutes. */
 const PATIENCE_MS = 8_000;

@@ -1,5 +1,6 @@
-import type { Mail } from "./mailer";
 import type { Locale } from "@lobbycall/domain/schemas/user";
+
+import type { Mail } from "./mailer";
 
 type Wording<Facts> = (facts: Facts) => { subject: string; paragraphs: string[] };
 

@@ -1,9 +1,9 @@
-import { eq } from "drizzle-orm";
-
-import type { Db } from "../db/db";
-import { entitlements } from "./tables";
 import { applyGrant, entitlementOf, NO_HOLDINGS } from "@lobbycall/domain/plans/grants";
 import type { Entitlement, Grant } from "@lobbycall/domain/schemas/user";
+import { eq } from "drizzle-orm";
+
+import { entitlements } from "./tables";
+import type { Db } from "../db/db";
 
 export async function readEntitlement(db: Db, userId: string, now: number): Promise<Entitlement> {
   const [held = NO_HOLDINGS] = await db.select().from(entitlements).where(eq(entitlements.userId, userId));

@@ -1,10 +1,10 @@
+import { DAY } from "@lobbycall/domain/time/dates";
 import { describe, expect, test } from "vitest";
 
 import { toIso } from "../db/columns";
 import { clientOf, ok, outcome } from "../testing/client";
 import { type Person, setUpServer } from "../testing/testServer";
 import { anEdit, planTour } from "../testing/tours";
-import { DAY } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 

@@ -1,10 +1,10 @@
-import * as z from "zod";
-
-import { findOrCreateUser } from "../accounts/users";
-import type { Routes } from "../http/routes";
-import { grantPlan } from "./entitlements";
 import { emailInput } from "@lobbycall/domain/schemas/fields";
 import { entitlementSchema, grantInput } from "@lobbycall/domain/schemas/user";
+import * as z from "zod";
+
+import { grantPlan } from "./entitlements";
+import { findOrCreateUser } from "../accounts/users";
+import type { Routes } from "../http/routes";
 
 export const planRoutes: Routes = async (app, { db, now }) => {
   app.put(

@@ -1,7 +1,7 @@
+import type { Holdings } from "@lobbycall/domain/plans/grants";
 import { jsonb, pgTable, uuid } from "drizzle-orm/pg-core";
 
 import { users } from "../accounts/tables";
-import type { Holdings } from "@lobbycall/domain/plans/grants";
 
 /** Someone who was never granted a plan has no row. */
 export const entitlements = pgTable("entitlements", {

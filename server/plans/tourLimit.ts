@@ -1,10 +1,10 @@
+import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
 import { eq } from "drizzle-orm";
 
+import { readEntitlement } from "./entitlements";
 import type { Db } from "../db/db";
 import { lockName } from "../db/lockName";
 import { tours } from "../tours/tables";
-import { readEntitlement } from "./entitlements";
-import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
 
 /**
  * Refuses unless one more tour may become the owner's and active. Call it in the transaction that makes it so:

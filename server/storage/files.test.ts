@@ -1,3 +1,5 @@
+import { HEIC, pdfOfSize } from "@lobbycall/domain/documents/testing/files";
+import { HOUR } from "@lobbycall/domain/time/dates";
 import { rmSync, utimesSync, writeFileSync } from "node:fs";
 import { basename, join } from "node:path";
 import { expect, onTestFinished, test, vi } from "vitest";
@@ -6,12 +8,10 @@ import { startS3 } from "../../dev/s3";
 import { findProgram } from "../../scripts/lib/programs.js";
 import { filesOf, upload, uploaded } from "../documents/testing/uploads";
 import { readSettings } from "../settings";
+import { fileSweep, withStoredFile } from "./files";
 import { ok, outcome } from "../testing/client";
 import { setUpServer, startTestServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
-import { fileSweep, withStoredFile } from "./files";
-import { HEIC, pdfOfSize } from "@lobbycall/domain/documents/testing/files";
-import { HOUR } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 

@@ -1,11 +1,11 @@
+import { HOUR } from "@lobbycall/domain/time/dates";
 import { eq, lte } from "drizzle-orm";
 
 import type { Context } from "../context";
-import type { Db } from "../db/db";
-import type { Job } from "../jobs/jobs";
 import { sweepIncoming } from "./incoming";
 import { fileRemovals } from "./tables";
-import { HOUR } from "@lobbycall/domain/time/dates";
+import type { Db } from "../db/db";
+import type { Job } from "../jobs/jobs";
 
 // Storage has no transactions. A file is written before its record and removed after it, and in between it
 // stands on a list of removals. So whenever a server dies, no record lacks its file and no file is left behind.

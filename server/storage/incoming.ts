@@ -1,9 +1,9 @@
+import { HOUR } from "@lobbycall/domain/time/dates";
 import { randomUUID } from "node:crypto";
 import { readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
 
 import type { Storage } from "./storage";
-import { HOUR } from "@lobbycall/domain/time/dates";
 
 /** Lends a path for a file on its way in, and clears it afterwards. */
 export async function withIncomingFile<T>(

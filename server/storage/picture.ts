@@ -1,6 +1,6 @@
-import sharp, { type Sharp } from "sharp";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
+import sharp, { type Sharp } from "sharp";
 
 type Size = { width: number; height: number };
 

@@ -1,15 +1,16 @@
-import { createHash } from "node:crypto";
-import { type FileHandle, open } from "node:fs/promises";
 import type { MultipartFile } from "@fastify/multipart";
-import type { FastifyRequest } from "fastify";
-import * as z from "zod";
-
-import { withIncomingFile } from "./incoming";
-import { type Storage, orUnavailable } from "./storage";
 import { cleanFileName } from "@lobbycall/domain/documents/fileName";
 import { checkFile, type FileType } from "@lobbycall/domain/documents/fileType";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
+import type { FastifyRequest } from "fastify";
+import { createHash } from "node:crypto";
+import { type FileHandle, open } from "node:fs/promises";
+import * as z from "zod";
+
+import { withIncomingFile } from "./incoming";
+import { type Storage, orUnavailable } from "./storage";
+
 
 export type ReceivedFile = {
   localPath: string;

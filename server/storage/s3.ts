@@ -1,7 +1,7 @@
-import { createReadStream } from "node:fs";
-import { stat } from "node:fs/promises";
 import { Disk } from "flydrive";
 import { S3Driver } from "flydrive/drivers/s3";
+import { createReadStream } from "node:fs";
+import { stat } from "node:fs/promises";
 
 import type { Settings } from "../settings";
 import type { Drive } from "./storage";

@@ -1,14 +1,15 @@
+import { Refusal } from "@lobbycall/domain/refusal";
+import { Disk } from "flydrive";
+import { FSDriver } from "flydrive/drivers/fs";
 import { once } from "node:events";
 import { ReadStream } from "node:fs";
 import { mkdir } from "node:fs/promises";
 import { join, resolve } from "node:path";
 import type { Readable } from "node:stream";
-import { Disk } from "flydrive";
-import { FSDriver } from "flydrive/drivers/fs";
 
 import type { Settings } from "../settings";
 import { moveDurably } from "./moveDurably";
-import { Refusal } from "@lobbycall/domain/refusal";
+
 
 /** Where uploads are kept, under paths made of ids. Every failure is the refusal `storage_unavailable`. */
 export type Storage = {

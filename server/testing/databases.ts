@@ -1,8 +1,8 @@
+import { readMigrationFiles } from "drizzle-orm/migrator";
 import { hash, randomUUID } from "node:crypto";
 import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { readMigrationFiles } from "drizzle-orm/migrator";
 import { Client } from "pg";
 import { pino } from "pino";
 

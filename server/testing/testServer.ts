@@ -3,12 +3,12 @@ import { afterAll, beforeAll } from "vitest";
 
 import { type AppOptions, buildApp } from "../app";
 import { openContext } from "../context";
+import { clientOf, ok } from "./client";
+import { createTestDatabase, type TestDatabase, testLog } from "./databases";
 import type { Job } from "../jobs/jobs";
 import type { Mail } from "../mail/mailer";
 import { readSettings, type Settings } from "../settings";
 import { openStorage } from "../storage/storage";
-import { clientOf, ok } from "./client";
-import { createTestDatabase, type TestDatabase, testLog } from "./databases";
 
 type Options = AppOptions & {
   settings?: Partial<Settings>;

@@ -1,11 +1,12 @@
-import { randomUUID } from "node:crypto";
-import { type Client, ok } from "./client";
-import type { Person, TestServer } from "./testServer";
 import type { DocumentDetails, TourDocument } from "@lobbycall/domain/schemas/document";
 import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+import { randomUUID } from "node:crypto";
+
+import { type Client, ok } from "./client";
+import type { Person, TestServer } from "./testServer";
 
 export type TestTour = Awaited<ReturnType<typeof planTour>>;
 

@@ -1,11 +1,11 @@
+import { may, type Viewer } from "@lobbycall/domain/access/permissions";
+import { Refusal } from "@lobbycall/domain/refusal";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 
+import { type TourRow, tours } from "./tables";
 import { type MembershipRow, memberships } from "../crew/tables";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
-import { type TourRow, tours } from "./tables";
-import { may, type Viewer } from "@lobbycall/domain/access/permissions";
-import { Refusal } from "@lobbycall/domain/refusal";
 
 /** A tour, and one active member's place in it. */
 export type Access = { tour: TourRow; viewer: Viewer & MembershipRow };

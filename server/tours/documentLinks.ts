@@ -1,10 +1,10 @@
-import { and, eq, inArray, type SQL } from "drizzle-orm";
-
-import { documents } from "../documents/tables";
-import { events } from "../events/tables";
-import type { TourWrite } from "./tourWrite";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { and, eq, inArray, type SQL } from "drizzle-orm";
+
+import type { TourWrite } from "./tourWrite";
+import { documents } from "../documents/tables";
+import { events } from "../events/tables";
 
 type Link = Pick<TourDocument, "id" | "eventId">;
 

@@ -1,11 +1,11 @@
+import { type Conflict, editInput } from "@lobbycall/domain/schemas/edit";
 import { and, eq } from "drizzle-orm";
 import * as z from "zod";
 
-import { given, prepared } from "../db/prepared";
 import { inTour } from "./conditions";
 import { writes } from "./tables";
 import type { MemberWrite } from "./writeTour";
-import { type Conflict, editInput } from "@lobbycall/domain/schemas/edit";
+import { given, prepared } from "../db/prepared";
 
 // An edit is checked in the order 404, 410, repeated `editId`, 403, 409, 400.
 

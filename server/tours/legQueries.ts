@@ -1,8 +1,10 @@
-import { recordColumns } from "../db/columns";
-import { prepared } from "../db/prepared";
+import { legSchema } from "@lobbycall/domain/schemas/leg";
+
 import { inTour, isRecord } from "./conditions";
 import { legs } from "./tables";
-import { legSchema } from "@lobbycall/domain/schemas/leg";
+import { recordColumns } from "../db/columns";
+import { prepared } from "../db/prepared";
+
 
 export const LEG_COLUMNS = recordColumns(legs, legSchema);
 

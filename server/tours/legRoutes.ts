@@ -1,11 +1,11 @@
-import * as z from "zod";
-
-import { noContent, recordParams, type Routes } from "../http/routes";
-import { bodyCheckedLast } from "../http/validation";
-import { deleteLeg, saveLeg } from "./saveLeg";
-import { writeTour } from "./writeTour";
 import { conflictSchema } from "@lobbycall/domain/schemas/edit";
 import { legEditInput, legSchema } from "@lobbycall/domain/schemas/leg";
+import * as z from "zod";
+
+import { deleteLeg, saveLeg } from "./saveLeg";
+import { writeTour } from "./writeTour";
+import { noContent, recordParams, type Routes } from "../http/routes";
+import { bodyCheckedLast } from "../http/validation";
 
 export const legRoutes: Routes = async (app, ctx) => {
   app.put(

@@ -1,17 +1,17 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import { Refusal } from "@lobbycall/domain/refusal";
 import { and, eq, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 
+import { inTour, isRecord } from "./conditions";
+import { legs, tombstones } from "./tables";
+import type { TourWrite } from "./tourWrite";
+import type { MemberWrite } from "./writeTour";
 import { users } from "../accounts/tables";
 import { memberships } from "../crew/tables";
 import { given, prepared } from "../db/prepared";
 import { documents } from "../documents/tables";
 import { events } from "../events/tables";
-import { inTour, isRecord } from "./conditions";
-import { legs, tombstones } from "./tables";
-import type { TourWrite } from "./tourWrite";
-import type { MemberWrite } from "./writeTour";
-import { may } from "@lobbycall/domain/access/permissions";
-import { Refusal } from "@lobbycall/domain/refusal";
 
 const FOUND = { found: sql`true` };
 

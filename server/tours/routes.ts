@@ -1,10 +1,3 @@
-import * as z from "zod";
-
-import { noContent, type Routes, tourParams } from "../http/routes";
-import { bodyCheckedLast } from "../http/validation";
-import { listTours } from "./reading/tourAsSeen";
-import { createTour, deleteTour, saveTour, setTourStatus } from "./saveTour";
-import { writeTour } from "./writeTour";
 import { requirePermission } from "@lobbycall/domain/access/permissions";
 import { conflictSchema } from "@lobbycall/domain/schemas/edit";
 import {
@@ -14,6 +7,13 @@ import {
   tourSchema,
   tourStatusSchema,
 } from "@lobbycall/domain/schemas/tour";
+import * as z from "zod";
+
+import { noContent, type Routes, tourParams } from "../http/routes";
+import { bodyCheckedLast } from "../http/validation";
+import { listTours } from "./reading/tourAsSeen";
+import { createTour, deleteTour, saveTour, setTourStatus } from "./saveTour";
+import { writeTour } from "./writeTour";
 
 const oneTour = z.object({ tour: tourSchema });
 

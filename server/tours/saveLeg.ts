@@ -1,14 +1,4 @@
-import { and, eq } from "drizzle-orm";
 
-import { findEvents } from "../events/queries";
-import { removeEvents } from "../events/store";
-import { events } from "../events/tables";
-import { type LateChecked, validBody } from "../http/validation";
-import { firstConflicts, outlineOf } from "./edits";
-import { legOutlines, stampedLeg } from "./legQueries";
-import { requireFreeId, requireNeverUsed, requireWasDeleted } from "./recordIds";
-import { storeSummary } from "./store";
-import { legs } from "./tables";
 import type { MemberWrite } from "./writeTour";
 import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import { editLeg } from "@lobbycall/domain/edits/editLeg";
@@ -18,6 +8,16 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { Leg, LegEdit } from "@lobbycall/domain/schemas/leg";
 import { spanOf } from "@lobbycall/domain/tours/summary";
+import { and, eq } from "drizzle-orm";
+import { firstConflicts, outlineOf } from "./edits";
+import { legOutlines, stampedLeg } from "./legQueries";
+import { requireFreeId, requireNeverUsed, requireWasDeleted } from "./recordIds";
+import { storeSummary } from "./store";
+import { legs } from "./tables";
+import { findEvents } from "../events/queries";
+import { removeEvents } from "../events/store";
+import { events } from "../events/tables";
+import { type LateChecked, validBody } from "../http/validation";
 
 const LAST_SORT_INDEX = 2 ** 31 - 1;
 

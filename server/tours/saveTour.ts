@@ -1,9 +1,15 @@
-import { randomUUID } from "node:crypto";
+import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
+import { editTour } from "@lobbycall/domain/edits/editTour";
+import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
+import type { Conflict } from "@lobbycall/domain/schemas/edit";
+import type { Tour, TourEdit, TourFields, TourStatus } from "@lobbycall/domain/schemas/tour";
 import { eq } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
 
 import { lockAccount } from "../accounts/accountLock";
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
+import { firstConflicts, outlineOf } from "./edits";
 import { newMembership } from "../crew/store";
 import { locationShares, memberships } from "../crew/tables";
 import { toIso } from "../db/columns";
@@ -11,17 +17,12 @@ import type { Db } from "../db/db";
 import { discardTourFiles } from "../documents/cleanup";
 import { type LateChecked, validBody } from "../http/validation";
 import { claimTourSlot } from "../plans/tourLimit";
-import { firstConflicts, outlineOf } from "./edits";
 import { tourAsSeen } from "./reading/tourAsSeen";
 import { storeTour } from "./store";
 import { type TourRow, tours, writes } from "./tables";
 import { wakeReaders } from "./waker";
 import { authorOf, type MemberWrite } from "./writeTour";
-import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
-import { editTour } from "@lobbycall/domain/edits/editTour";
-import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
-import type { Conflict } from "@lobbycall/domain/schemas/edit";
-import type { Tour, TourEdit, TourFields, TourStatus } from "@lobbycall/domain/schemas/tour";
+
 
 export async function createTour(tx: Db, caller: Caller, fields: TourFields, now: number): Promise<Tour> {
   await lockAccount(tx, caller.userId);

@@ -1,6 +1,7 @@
 import { cpSync } from "node:fs";
 import { afterAll, beforeAll, describe, expect, test, vi } from "vitest";
 
+import { lockAccess } from "./access";
 import { createApi } from "../../dev/api";
 import { startPostgres } from "../../dev/postgres";
 import { scratchFolder } from "../../dev/processes";
@@ -11,7 +12,6 @@ import { createTestDatabase, runSql } from "../testing/databases";
 import { startWaiting } from "../testing/holding";
 import { startTestServer } from "../testing/testServer";
 import { planTour } from "../testing/tours";
-import { lockAccess } from "./access";
 
 test("stopping releases held requests, and a phone that saw more than a restored backup corrects itself", async () => {
   const database = await createTestDatabase(null);

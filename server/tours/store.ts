@@ -1,8 +1,8 @@
 import { eq } from "drizzle-orm";
 
-import { promoterIds } from "../crew/queries";
 import { type TourRow, tours } from "./tables";
 import type { TourWrite } from "./tourWrite";
+import { promoterIds } from "../crew/queries";
 
 type Details = Partial<Pick<TourRow, "name" | "defaultTimezone" | "status" | "ownerId">>;
 type Summary = Partial<Pick<TourRow, "startDate" | "endDate" | "memberCount">>;

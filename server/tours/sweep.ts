@@ -1,9 +1,9 @@
+import { DAY } from "@lobbycall/domain/time/dates";
 import { and, isNull, lte } from "drizzle-orm";
 
+import { writes } from "./tables";
 import { toIso } from "../db/columns";
 import type { Job } from "../jobs/jobs";
-import { writes } from "./tables";
-import { DAY } from "@lobbycall/domain/time/dates";
 
 /**
  * Every seen mark issues a cursor. A phone that comes back with a swept one reads the tour afresh.

@@ -1,9 +1,10 @@
-import { date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
-import { users } from "../accounts/tables";
-import { instant } from "../db/columns";
 import type { Stamps } from "@lobbycall/domain/edits/merge";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { TourStatus } from "@lobbycall/domain/schemas/tour";
+import { date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+
+import { users } from "../accounts/tables";
+import { instant } from "../db/columns";
 
 /** The parts of the answer to reading a tour. */
 export type Part = "tour" | "legs" | "events" | "members" | "documents" | "changes" | "removed";

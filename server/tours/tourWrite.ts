@@ -1,15 +1,16 @@
-import { randomUUID } from "node:crypto";
+import type { EntryDraft, Save } from "@lobbycall/domain/changes/entries";
+import type { Conflict } from "@lobbycall/domain/schemas/edit";
+import { nextCursor } from "@lobbycall/domain/tours/cursor";
 import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
 
+import { type Part, tombstones, type TourRow, tours, writes } from "./tables";
+import { wakeReaders } from "./waker";
 import { changes } from "../changes/tables";
 import { memberships } from "../crew/tables";
 import type { Db } from "../db/db";
 import { given, givenRow, prepared } from "../db/prepared";
-import { type Part, tombstones, type TourRow, tours, writes } from "./tables";
-import { wakeReaders } from "./waker";
-import type { EntryDraft, Save } from "@lobbycall/domain/changes/entries";
-import type { Conflict } from "@lobbycall/domain/schemas/edit";
-import { nextCursor } from "@lobbycall/domain/tours/cursor";
+
 
 const insertEntry = prepared("insert_entry", (db) =>
   db.insert(changes).values(givenRow(getTableColumns(changes))),

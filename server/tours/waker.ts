@@ -1,8 +1,8 @@
-import { EventEmitter } from "node:events";
 import { sql } from "drizzle-orm";
+import { EventEmitter } from "node:events";
 
-import type { Engine } from "../db/engine";
 import { tours } from "./tables";
+import type { Engine } from "../db/engine";
 
 const TOUR_CHANNEL = "tour_written";
 

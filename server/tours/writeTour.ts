@@ -1,13 +1,13 @@
+import type { Author } from "@lobbycall/domain/edits/merge";
 import { eq } from "drizzle-orm";
 
 import type { Caller } from "../accounts/sessions";
 import type { Context } from "../context";
-import type { Db } from "../db/db";
 import { type Access, lockAccess } from "./access";
 import { tours } from "./tables";
 import { TourWrite } from "./tourWrite";
 import { inTurn } from "./turns";
-import type { Author } from "@lobbycall/domain/edits/merge";
+import type { Db } from "../db/db";
 
 export type MemberWrite = TourWrite & Access & { author: Author };
 

@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 
-import { aMember } from "../testing/records";
 import { losesConnections, visibleMembers, whichAreMine } from "./visibility";
+import { aMember } from "../testing/records";
 
 const members = Object.entries({
   marcus: "owner",

@@ -1,8 +1,8 @@
+import { may, type Viewer } from "./permissions";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";
 import type { Member, Role } from "../schemas/member";
-import { may, type Viewer } from "./permissions";
 
 type Connected = Pick<TourEvent, "connectedUserIds">;
 

@@ -1,10 +1,10 @@
 import { describe, expect, it } from "vitest";
 
-import { aMember, anEntry, anEvent, OWNER_ID } from "../testing/records";
-import { HOUR } from "../time/dates";
 import { feedOf, whoHasNotSeen } from "./feed";
 import { marksOf } from "./marks";
 import { shiftBetween } from "./shifts";
+import { aMember, anEntry, anEvent, OWNER_ID } from "../testing/records";
+import { HOUR } from "../time/dates";
 
 const pickup = anEvent({ startLocal: "2027-03-05T07:00", timezone: "UTC" });
 const at = (day, time = "12:00") => `2027-03-0${day}T${time}:00.000Z`;

@@ -1,8 +1,8 @@
 import { LIMITS } from "../limits";
-import type { ChangeEntry } from "../schemas/change";
-import { dateOf, shiftDate } from "../time/dates";
 import { isRemoval } from "./feed";
 import { TIME_AND_PLACE_FIELDS } from "./marks";
+import type { ChangeEntry } from "../schemas/change";
+import { dateOf, shiftDate } from "../time/dates";
 
 /** The first date whose events can still lie ahead, in any zone and when listed under the night before. */
 export function firstOpenDate(cursor: string): string {

@@ -1,9 +1,9 @@
+import { EDITED_FIELDS } from "./entries";
 import { maySeeEntry, maySeeEvent } from "../access/visibility";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 import { MINUTE } from "../time/dates";
-import { EDITED_FIELDS } from "./entries";
 
 export type Reader = Pick<Member, "userId" | "seenAt">;
 

@@ -1,9 +1,9 @@
+import { isUnseen, type Reader } from "./feed";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import { DAY, HOUR, MINUTE } from "../time/dates";
 import { endInstant } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
-import { isUnseen, type Reader } from "./feed";
 
 const WHEN: ChangedField[] = ["startLocal", "date", "timezone", "endLocal", "endTimezone"];
 export const PLACE_FIELDS: ChangedField[] = [

@@ -1,11 +1,11 @@
+import { type Itinerary, itineraryOf } from "./itinerary";
+import { compareText } from "./order";
+import { LATE_GRACE } from "./today";
 import type { Tour } from "../schemas/tour";
 import type { TourCopy } from "../schemas/tourRead";
 import { dateOf, DAY } from "../time/dates";
 import { startInstant } from "../time/eventTimes";
 import { toInstant, toLocal } from "../time/zones";
-import { type Itinerary, itineraryOf } from "./itinerary";
-import { compareText } from "./order";
-import { LATE_GRACE } from "./today";
 
 /** An event without a time counts from the last minute of its day. Infinity if nothing is to come. */
 function nearestEventAt({ events, isMine, myJourneys }: Itinerary, now: number): number {

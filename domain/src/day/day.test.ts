@@ -1,9 +1,9 @@
 import { describe, expect, test } from "vitest";
 
-import { aCopy, aLeg, anEvent, uuid } from "../testing/records";
 import { dayOf } from "./day";
 import { hotelOf } from "./hotel";
 import { itineraryOf } from "./itinerary";
+import { aCopy, aLeg, anEvent, uuid } from "../testing/records";
 import {
   call,
   COLLEAGUE,

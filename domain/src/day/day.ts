@@ -1,8 +1,8 @@
+import { isStay, type Itinerary } from "./itinerary";
+import { compareEvents, compareText } from "./order";
 import { isJourney, type TourEvent } from "../schemas/event";
 import { endZone } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
-import { isStay, type Itinerary } from "./itinerary";
-import { compareEvents, compareText } from "./order";
 
 export type Scope = "mine" | "everyone";
 

@@ -1,6 +1,6 @@
+import type { Itinerary } from "./itinerary";
 import type { TourEvent } from "../schemas/event";
 import { dateOf } from "../time/dates";
-import type { Itinerary } from "./itinerary";
 
 export type Hotel = { stay: TourEvent; isCheckOutDay: boolean };
 

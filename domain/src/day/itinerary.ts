@@ -1,3 +1,4 @@
+import { compareEvents, inTimeOrder, type Timed } from "./order";
 import { whichAreMine } from "../access/visibility";
 import { withDelays } from "../journey/delays";
 import { isJourney, type TourEvent } from "../schemas/event";
@@ -5,7 +6,6 @@ import type { Leg } from "../schemas/leg";
 import type { Member } from "../schemas/member";
 import type { Tour } from "../schemas/tour";
 import { dateOf } from "../time/dates";
-import { compareEvents, inTimeOrder, type Timed } from "./order";
 
 type Source = { tour: Tour; legs: Leg[]; events: TourEvent[]; members: Member[] };
 

@@ -1,10 +1,10 @@
+import type { Day, DayRow } from "./day";
+import { isStay, type Itinerary } from "./itinerary";
 import { expectedStart, isCancelled } from "../journey/delays";
 import { isJourney } from "../schemas/event";
 import { dateOf } from "../time/dates";
 import { endInstant, endZone, startInstant } from "../time/eventTimes";
 import { offsetMinutes } from "../time/zones";
-import type { Day, DayRow } from "./day";
-import { isStay, type Itinerary } from "./itinerary";
 
 export type RowState = "past" | "next" | "coming";
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
-import { aCopy, aTour, uuid } from "../testing/records";
 import { currentTourOf } from "./currentTour";
+import { aCopy, aTour, uuid } from "../testing/records";
 import {
   at,
   call,

@@ -1,9 +1,9 @@
+import type { Itinerary } from "./itinerary";
 import { isCancelled } from "../journey/delays";
 import { isJourney } from "../schemas/event";
 import { dateOf, MINUTE, shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 import { offsetMinutes, toLocal } from "../time/zones";
-import type { Itinerary } from "./itinerary";
 
 /** Someone who is late still needs the pickup, so an event counts as coming this long after its time. */
 export const LATE_GRACE = 30 * MINUTE;

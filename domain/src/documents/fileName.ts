@@ -1,6 +1,6 @@
 import { LIMITS } from "../limits";
-import { cleanLine } from "../schemas/fields";
 import { extensionsOf } from "./fileType";
+import { cleanLine } from "../schemas/fields";
 
 /** These would let "fdp.exe" read as "exe.pdf". */
 const DIRECTION_OVERRIDES = /[\u202A-\u202E\u2066-\u2069]/g;

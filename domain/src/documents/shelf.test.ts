@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
+import { matchesSearch, myDocumentsOf, myNextDays, shelfOf } from "./shelf";
 import { itineraryOf } from "../day/itinerary";
 import { aCopy, aDocument, anEvent, OWNER_ID as ME, uuid } from "../testing/records";
-import { matchesSearch, myDocumentsOf, myNextDays, shelfOf } from "./shelf";
 
 const THEO = uuid(9);
 const named = (fileName, fields = {}) => aDocument({ fileName, ...fields });

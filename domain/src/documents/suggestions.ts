@@ -1,8 +1,8 @@
+import { splitFileName } from "./fileName";
 import { searchKey } from "../places/searchKey";
 import type { DocumentKind } from "../schemas/document";
 import { type EventType, isJourney } from "../schemas/event";
 import type { Member } from "../schemas/member";
-import { splitFileName } from "./fileName";
 
 type Person = Pick<Member, "userId" | "displayName" | "email">;
 

@@ -1,11 +1,11 @@
+import { inLegOrder, isWithinLeg, type Plan } from "./plan";
+import { movedByDays } from "./retime";
 import { EMPTY_DETAILS, EVENT_FIELDS } from "../edits/editEvent";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
 import { END_FIELDS } from "../handoff/place";
 import type { EventFields } from "../schemas/event";
 import { daysBetween } from "../time/dates";
-import { inLegOrder, isWithinLeg, type Plan } from "./plan";
-import { movedByDays } from "./retime";
 
 /** What is true of one city only. */
 const LOCAL_FIELDS = [

@@ -1,8 +1,8 @@
 import { expect, test } from "vitest";
 
+import { blankEvent, eventFormSchema, formValuesOf, usualCheckOutDate, withoutHidden } from "./eventForm";
 import { eventEditBetween } from "../edits/editBetween";
 import { aLeg, anEvent } from "../testing/records";
-import { blankEvent, eventFormSchema, formValuesOf, usualCheckOutDate, withoutHidden } from "./eventForm";
 
 function submit(opened, changes = {}) {
   const values = { ...formValuesOf(opened, "Pickup"), ...changes };

@@ -1,5 +1,8 @@
 import * as z from "zod";
 
+import { readPastedPin } from "./pastedPin";
+import type { PlannedLeg } from "./plan";
+import { readTypedTime } from "./typedTime";
 import { EMPTY_DETAILS, EVENT_FIELDS } from "../edits/editEvent";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
@@ -8,9 +11,6 @@ import { END_FIELDS } from "../handoff/place";
 import { airportCodeIn } from "../places/airportCode";
 import { type EventFields, eventFieldsInput, type EventType } from "../schemas/event";
 import { shiftDate } from "../time/dates";
-import { readPastedPin } from "./pastedPin";
-import type { PlannedLeg } from "./plan";
-import { readTypedTime } from "./typedTime";
 
 const TEXT_READERS = {
   startText: readTypedTime,

@@ -1,9 +1,9 @@
 import { describe, expect, test } from "vitest";
 
-import { aLeg, aMember, anEvent, uuid } from "../testing/records";
 import { copyEventTo } from "./copyEvents";
 import { blankLeg, legFor, zonesOfDay } from "./plan";
 import { placeFields, placesUsed, suggestPlaces, travellerGroups } from "./usedBefore";
+import { aLeg, aMember, anEvent, uuid } from "../testing/records";
 
 const seoul = aLeg();
 const berlin = aLeg({

@@ -1,10 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { timeProblem } from "../edits/eventRules";
-import { anEvent } from "../testing/records";
-import { HOUR, MINUTE, shiftDate } from "../time/dates";
-import { toInstant, toLocal } from "../time/zones";
 import {
   lengthOf,
   movedToThatNight,
@@ -16,6 +12,10 @@ import {
   withStartDate,
   withStartTime,
 } from "./retime";
+import { timeProblem } from "../edits/eventRules";
+import { anEvent } from "../testing/records";
+import { HOUR, MINUTE, shiftDate } from "../time/dates";
+import { toInstant, toLocal } from "../time/zones";
 
 const show = anEvent({ startLocal: "2027-03-05T20:00", endLocal: "2027-03-05T22:00" });
 const flight = (startLocal, timezone, endTimezone) => anEvent({ startLocal, timezone, endTimezone });

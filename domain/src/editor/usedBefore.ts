@@ -1,10 +1,10 @@
+import type { Pin } from "./pastedPin";
+import type { Plan } from "./plan";
 import { type End, END_FIELDS } from "../handoff/place";
 import { itemsStartingWith, type Keyed, keysFromEachWord } from "../places/searchKey";
 import type { EventFields } from "../schemas/event";
 import { dateOf, daysBetween } from "../time/dates";
 import { endZone } from "../time/eventTimes";
-import type { Pin } from "./pastedPin";
-import type { Plan } from "./plan";
 
 export type KnownPlace = { name: string; address: string | null; pin: Pin | null; timezone: string };
 type Visit = KnownPlace & { daysAway: number };

@@ -1,12 +1,12 @@
-import type { EventFields } from "../schemas/event";
-import type { LegFields } from "../schemas/leg";
-import type { TourFields } from "../schemas/tour";
 import { EVENT_FIELDS } from "./editEvent";
 import { LEG_FIELDS } from "./editLeg";
 import { TOUR_FIELDS } from "./editTour";
 import { AUTOMATIC_FLAGS, followThrough } from "./eventRules";
 import { isSame, pick, touchedUnits } from "./merge";
 import { ADDRESS_UNITS, LEG_DATES, TIME_FIELDS } from "./units";
+import type { EventFields } from "../schemas/event";
+import type { LegFields } from "../schemas/leg";
+import type { TourFields } from "../schemas/tour";
 
 /** The `set` and `base` of an edit. An empty `set` means that nothing changed. */
 export type Difference<Fields> = { set: Partial<Fields>; base: Partial<Fields> };

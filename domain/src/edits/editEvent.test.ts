@@ -1,12 +1,12 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { anEvent, LEG_ID, TOUR_ID, uuid } from "../testing/records";
 import { withPresentPeople } from "./connections";
 import { eventEditBetween } from "./editBetween";
 import { editEvent, EVENT_FIELDS, requireMayEditEvent } from "./editEvent";
 import { timeProblem, withAutomaticFlags } from "./eventRules";
 import { pick } from "./merge";
+import { anEvent, LEG_ID, TOUR_ID, uuid } from "../testing/records";
 
 const NOW = Date.parse("2027-03-04T12:00:00Z");
 const pickup = anEvent({ startLocal: "2027-03-05T08:00", endLocal: "2027-03-05T09:00", address: "Gate 1" });

@@ -1,15 +1,15 @@
+import { followThrough, pinProblem, timeProblem, withAutomaticFlags } from "./eventRules";
+import { firstStamps, overlay, type Stamp, type Stamped, stampOf, touchedUnits } from "./merge";
 import { mayEditField, requirePermission } from "../access/permissions";
 import { type EntryDraft, eventEntries } from "../changes/entries";
 import { Refusal } from "../refusal";
+import { mergeEvent } from "./mergeEvent";
+import { type Decision, type EditRequest, required } from "./request";
+import { TIME_UNITS } from "./units";
 import { type EventFields, eventFieldsInput, type TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import type { Role } from "../schemas/member";
 import { dateOf } from "../time/dates";
-import { followThrough, pinProblem, timeProblem, withAutomaticFlags } from "./eventRules";
-import { firstStamps, overlay, type Stamp, type Stamped, stampOf, touchedUnits } from "./merge";
-import { mergeEvent } from "./mergeEvent";
-import { type Decision, type EditRequest, required } from "./request";
-import { TIME_UNITS } from "./units";
 
 export const EVENT_FIELDS = eventFieldsInput.keyof().options;
 

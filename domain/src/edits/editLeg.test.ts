@@ -1,10 +1,10 @@
 import { expect, it } from "vitest";
 
-import { aLeg, anEvent, aTour, LEG_ID, TOUR_ID } from "../testing/records";
 import { legEditBetween } from "./editBetween";
 import { editLeg } from "./editLeg";
 import { editTour } from "./editTour";
 import { previewEvent } from "./preview";
+import { aLeg, anEvent, aTour, LEG_ID, TOUR_ID } from "../testing/records";
 
 const by = (name, arrivedAt) => ({ author: { userId: name, sessionId: name, name }, arrivedAt });
 const leg = aLeg({ startDate: "2027-03-01", endDate: "2027-03-09" });

@@ -1,8 +1,8 @@
 import { Refusal } from "../refusal";
-import { type Leg, type LegFields, legFieldsInput } from "../schemas/leg";
 import { firstStamps, mergeUnits, overlay, type Stamped, stampOf, touchedUnits } from "./merge";
 import { type Decision, type EditRequest, required } from "./request";
 import { LEG_DATES } from "./units";
+import { type Leg, type LegFields, legFieldsInput } from "../schemas/leg";
 
 export const LEG_FIELDS = legFieldsInput.keyof().options;
 

@@ -1,6 +1,6 @@
-import { type TourFields, tourFieldsInput } from "../schemas/tour";
 import { mergeUnits, overlay, pick, type Stamped, stampOf, touchedUnits } from "./merge";
 import type { Decision, EditRequest } from "./request";
+import { type TourFields, tourFieldsInput } from "../schemas/tour";
 
 export const TOUR_FIELDS = tourFieldsInput.keyof().options;
 

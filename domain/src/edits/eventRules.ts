@@ -1,9 +1,9 @@
 import { Refusal } from "../refusal";
+import { overlay } from "./merge";
+import { ADDRESS_UNITS, type TIME_FIELDS } from "./units";
 import { type EventFields, type Flag, flagSchema } from "../schemas/event";
 import { dateOf, shiftDate, timeOf } from "../time/dates";
 import { clockQuirk, toInstant } from "../time/zones";
-import { overlay } from "./merge";
-import { ADDRESS_UNITS, type TIME_FIELDS } from "./units";
 
 type Times = Pick<EventFields, (typeof TIME_FIELDS)[number]>;
 

@@ -1,9 +1,9 @@
-import type { Conflict } from "../schemas/edit";
-import type { EventFields, Flag } from "../schemas/event";
-import { dateOf } from "../time/dates";
 import { AUTOMATIC_FLAGS, chosenFlags, timeProblem, withAutomaticFlags } from "./eventRules";
 import { type Contest, mergeList, mergeUnits, type Stamps, touchedUnits } from "./merge";
 import { ADDRESS_UNITS, LONE_EVENT_FIELDS, TIME_FIELDS, TIME_UNITS } from "./units";
+import type { Conflict } from "../schemas/edit";
+import type { EventFields, Flag } from "../schemas/event";
+import { dateOf } from "../time/dates";
 
 type Changes = Partial<EventFields>;
 type Merged = { fields: EventFields; stamps: Stamps; conflicts: Conflict[] };

@@ -1,9 +1,9 @@
 import { Refusal } from "../refusal";
+import { editEvent } from "./editEvent";
+import { editLeg } from "./editLeg";
 import type { EventEdit, TourEvent } from "../schemas/event";
 import type { Leg, LegEdit } from "../schemas/leg";
 import type { Tour } from "../schemas/tour";
-import { editEvent } from "./editEvent";
-import { editLeg } from "./editLeg";
 
 // A queued edit shows at once, decided by the server's own rules on the assumption that it wins.
 // One that those rules refuse leaves the record as it is, until the server says why.

@@ -1,6 +1,6 @@
 import { Refusal } from "../refusal";
-import type { Conflict, Edit } from "../schemas/edit";
 import type { Author, Stamped } from "./merge";
+import type { Conflict, Edit } from "../schemas/edit";
 
 export type EditRequest<Fields> = { edit: Edit<Fields>; author: Author; arrivedAt: number };
 

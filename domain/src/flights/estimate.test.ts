@@ -1,7 +1,7 @@
 import { expect, it } from "vitest";
 
-import { anEvent } from "../testing/records";
 import { estimateFor } from "./estimate";
+import { anEvent } from "../testing/records";
 
 it.each([
   ["2027-03-05T14:30", "16:10", "2027-03-05T16:10"],

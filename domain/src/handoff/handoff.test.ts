@@ -1,11 +1,11 @@
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
 
-import { anEvent } from "../testing/records";
 import { queriedSchemes } from "./apps";
 import { notePieces } from "./noteLinks";
 import { offersFor } from "./offers";
 import { addressLine, placeOf } from "./place";
+import { anEvent } from "../testing/records";
 
 const PLATFORMS = ["ios", "android", "web"];
 const device = (platform, installedSchemes = queriedSchemes(platform)) => ({

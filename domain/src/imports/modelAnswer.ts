@@ -1,4 +1,5 @@
 import * as z from "zod";
+
 import { LIMITS } from "../limits";
 import { searchKey } from "../places/searchKey";
 import { eventTypeSchema } from "../schemas/event";

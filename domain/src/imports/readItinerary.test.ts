@@ -1,5 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
+
 import { timeProblem } from "../edits/eventRules";
 import { reviewedDraftInput } from "../schemas/import";
 import { draftOf, startsIn } from "./testing/typed";

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { draftFromTicket, isBoardingPass } from "./draftFromTicket";
 import { readTicket } from "./readTicket";
 import { anOccasion, BOARDING_PASS, typedPage } from "./testing/typed";

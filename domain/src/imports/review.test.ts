@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { countDoubtful, plannedLeg, withDatesConfirmed, withLeg, withoutItem } from "./review";
 import { draftOf } from "./testing/typed";
 

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { earlierElsewhere, journeyCardOf } from "./nextJourney";
 import {
   at,
   call,
@@ -15,7 +16,6 @@ import {
 } from "../day/testing/tours";
 import { todayOf } from "../day/today";
 import { aTour } from "../testing/records";
-import { earlierElsewhere, journeyCardOf } from "./nextJourney";
 
 const first = pickup("pickup", "5 07:30 Seoul");
 const pacific = flight("flight", "5 14:30 Seoul", "5 08:30 LA");

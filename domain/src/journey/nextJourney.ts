@@ -1,3 +1,4 @@
+import { isCancelled } from "./delays";
 import type { Itinerary } from "../day/itinerary";
 import { compareText, type Timed } from "../day/order";
 import { LATE_GRACE, todayOf } from "../day/today";
@@ -5,7 +6,6 @@ import type { TourEvent } from "../schemas/event";
 import type { Tour } from "../schemas/tour";
 import { HOUR } from "../time/dates";
 import { startInstant } from "../time/eventTimes";
-import { isCancelled } from "./delays";
 
 /** A flight may be late without our knowing, so its ticket stays at hand past its end. */
 const UNDER_WAY_PAST_END = HOUR;

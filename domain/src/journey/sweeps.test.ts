@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
+import { journeyCardOf } from "./nextJourney";
 import { dayOf } from "../day/day";
 import {
   at,
@@ -23,7 +24,6 @@ import { eventTypeSchema, isJourney } from "../schemas/event";
 import { anEvent } from "../testing/records";
 import { MINUTE } from "../time/dates";
 import { toLocal } from "../time/zones";
-import { journeyCardOf } from "./nextJourney";
 
 /** Each minute at which the answer changes, with the new answer. */
 function sweep(from, to, answerAt) {

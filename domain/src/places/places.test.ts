@@ -1,6 +1,5 @@
 import { describe, expect, test } from "vitest";
 
-import { findZone } from "../time/zones";
 import { airportCodeIn } from "./airportCode";
 import { airportPlace, airportsOfCity, findAirport, searchAirports } from "./airports";
 import { findCities, searchCities } from "./cities";
@@ -9,6 +8,7 @@ import { AIRPORTS } from "./generated/airports";
 import { CITIES } from "./generated/cities";
 import { zonePlaceName } from "./zonePlaceName";
 import { searchZones } from "./zoneSearch";
+import { findZone } from "../time/zones";
 
 describe("airports", () => {
   test("an airport fills a place, an address and a zone, and no pin", () => {

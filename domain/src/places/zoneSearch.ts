@@ -1,8 +1,8 @@
-import { countriesOfZone, zoneLabel, zoneNames, zonesOfCountry } from "../time/zones";
 import { type City, findCities, searchCities } from "./cities";
 import { findCountry } from "./countries";
 import { itemsStartingWith, keysFromEachWord, searchKey } from "./searchKey";
 import { zonePlaceName } from "./zonePlaceName";
+import { countriesOfZone, zoneLabel, zoneNames, zonesOfCountry } from "../time/zones";
 
 /** `city` is the one that was searched for or, failing that, the one that the zone is named after. */
 type ZoneMatch = { timezone: string; city: City | null };

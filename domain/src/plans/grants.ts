@@ -1,5 +1,5 @@
-import type { Entitlement, Grant } from "../schemas/user";
 import { currentPlan } from "./entitlement";
+import type { Entitlement, Grant } from "../schemas/user";
 
 /** What someone holds. The two are kept apart, so that no purchase, restore or expiry can lower a legacy plan. */
 export type Holdings = {

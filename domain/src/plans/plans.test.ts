@@ -1,9 +1,9 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import type { Grant } from "../schemas/user";
 import { countedTours, hasTourSlot, mayUseAi, requireAi, requireTourSlot } from "./entitlement";
 import { applyGrant, entitlementOf, NO_HOLDINGS } from "./grants";
+import type { Grant } from "../schemas/user";
 
 const NOW = Date.parse("2027-03-01T00:00:00Z");
 const NEXT_MONTH = "2027-04-01T00:00:00.000Z";

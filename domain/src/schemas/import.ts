@@ -1,4 +1,5 @@
 import * as z from "zod";
+
 import { LIMITS } from "../limits";
 import type { RefusalCode } from "../refusal";
 import { extractedFieldSchema, extractedSchema } from "./document";

@@ -1,5 +1,5 @@
-import type { TourEvent } from "../schemas/event";
 import { toInstant } from "./zones";
+import type { TourEvent } from "../schemas/event";
 
 export function startInstant(event: Pick<TourEvent, "startLocal" | "timezone">): number | null {
   return event.startLocal === null ? null : toInstant(event.startLocal, event.timezone);

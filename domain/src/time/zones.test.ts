@@ -1,7 +1,6 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
-import { onEveryDevice } from "../day/testing/tours";
 import { daysBetween, HOUR, MINUTE, shiftDate } from "./dates";
 import { endInstant, startInstant } from "./eventTimes";
 import {
@@ -16,6 +15,7 @@ import {
   zoneNames,
   zonesOfCountry,
 } from "./zones";
+import { onEveryDevice } from "../day/testing/tours";
 
 onEveryDevice(() => {
   test.each([

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
-import { anEvent } from "../testing/records";
 import { isImminent, urgencyFor } from "./urgency";
+import { anEvent } from "../testing/records";
 
 const SEOUL = { date: "2027-03-05", startLocal: "2027-03-05T08:00", timezone: "Asia/Seoul" };
 const DELAYED = { flightStatus: { status: "delayed", estDeparture: "2027-03-05T02:00:00.000Z" } };

@@ -1,7 +1,7 @@
 import { File } from "expo-file-system";
 
-import type { FileStore } from "../types/fileStore";
 import { deleteIfThere, pickedFolders, savedFolder, sharedFolder } from "./folders";
+import type { FileStore } from "../types/fileStore";
 
 const fileNamed = (name: string) => new File(savedFolder(), name);
 

@@ -7,15 +7,15 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { shareAsync } from "expo-sharing";
 import PhoneFormData from "react-native/Libraries/Network/FormData";
 
+import { deviceFileStore as fileStore } from "./fileStore";
+import { pickFiles, pickPhotos } from "./pickers";
+import { sha256 } from "./sha256";
+import { shareFile } from "./shareFile";
 import { documentsApi } from "../../api/documents";
 import { statusOf } from "../store/files/filesState";
 import { totalBytes } from "../store/files/offlineFile";
 import { createSavedFiles } from "../store/files/savedFiles";
 import { createSeededStore } from "../store/seededStore";
-import { deviceFileStore as fileStore } from "./fileStore";
-import { pickFiles, pickPhotos } from "./pickers";
-import { sha256 } from "./sha256";
-import { shareFile } from "./shareFile";
 
 // The file system is expo-file-system's own, in memory.
 jest.mock("expo-document-picker", () => ({ getDocumentAsync: jest.fn() }));

@@ -1,8 +1,8 @@
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
-import type { Bytes } from "../types/fileStore";
 import { deleteIfThere, sharedFolder } from "./folders";
+import type { Bytes } from "../types/fileStore";
 
 /** The copy stays until the next share, since on Android the other app may read it after the sheet has closed. */
 export async function shareFile(name: string, mimeType: string, bytes: Bytes): Promise<void> {

@@ -2,8 +2,8 @@ import type { Position } from "@lobbycall/domain/schemas/location";
 import * as Location from "expo-location";
 import { defineTask } from "expo-task-manager";
 
-import type { Tracker } from "../types/tracker";
 import { POSITION_EVERY_MS, positionOf } from "./position";
+import type { Tracker } from "../types/tracker";
 
 const TASK = "share-location";
 

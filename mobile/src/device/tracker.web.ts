@@ -1,5 +1,5 @@
-import type { Tracker } from "../types/tracker";
 import { POSITION_EVERY_MS, positionOf } from "./position";
+import type { Tracker } from "../types/tracker";
 
 let timer: ReturnType<typeof setInterval> | undefined;
 

@@ -2,12 +2,12 @@ import type { Tour } from "@lobbycall/domain/schemas/tour";
 import { useTranslation } from "react-i18next";
 import { useShallow } from "zustand/react/shallow";
 
-import { Unreachable } from "../../api/unreachable";
-import type { AppState } from "../store/state";
 import { useAppState } from "./useAppState";
 import { useAppStore } from "./useAppStore";
 import { useConfirm, useToast } from "./useFeedback";
 import { useTask } from "./useTask";
+import { Unreachable } from "../../api/unreachable";
+import type { AppState } from "../store/state";
 
 const ownedTours = ({ tours }: AppState): Tour[] => tours.filter(({ role }) => role === "owner");
 

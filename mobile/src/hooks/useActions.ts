@@ -1,5 +1,5 @@
-import type { Actions } from "../store/actions";
 import { useAppStore } from "./useAppStore";
+import type { Actions } from "../store/actions";
 
 export function useActions(): Actions {
   return useAppStore().actions;

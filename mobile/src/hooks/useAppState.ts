@@ -1,7 +1,7 @@
 import { useStore } from "zustand";
 
-import type { AppState } from "../store/state";
 import { useAppStore } from "./useAppStore";
+import type { AppState } from "../store/state";
 
 export function useAppState<T>(selector: (state: AppState) => T): T {
   return useStore(useAppStore(), selector);

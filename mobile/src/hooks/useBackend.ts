@@ -1,5 +1,5 @@
-import type { Backend } from "../../api/backend";
 import { useAppState } from "./useAppState";
+import type { Backend } from "../../api/backend";
 
 export function useBackend(): Backend {
   return useAppState((state) => state.backend);

@@ -1,13 +1,13 @@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CODE_LENGTH, readTypedCode } from "../utils/signInCode";
 import { useActions } from "./useActions";
 import { useAppStore } from "./useAppStore";
 import { useBackend } from "./useBackend";
 import { useToast } from "./useFeedback";
 import { useFormat } from "./useFormat";
 import { useTask } from "./useTask";
+import { CODE_LENGTH, readTypedCode } from "../utils/signInCode";
 
 const RESEND_AFTER_SECONDS = 30;
 

@@ -1,13 +1,13 @@
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import type { Content } from "../store/files/copies";
-import { canDownload } from "../store/files/upkeep";
-import { loadViewerPage } from "../utils/viewerPage";
 import { useActions } from "./useActions";
 import { useAppState } from "./useAppState";
 import { useSavedFiles } from "./useSavedFiles";
 import { useTask } from "./useTask";
+import type { Content } from "../store/files/copies";
+import { canDownload } from "../store/files/upkeep";
+import { loadViewerPage } from "../utils/viewerPage";
 
 export type Opened = Content & { html: string };
 

@@ -5,8 +5,6 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { StackNavigation } from "../types/navigation";
-import { errorText } from "../utils/errorText";
 import { useActions } from "./useActions";
 import { useBackend } from "./useBackend";
 import { useToast } from "./useFeedback";
@@ -15,6 +13,8 @@ import { useDiscardImport } from "./useImportJob";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { usePremiumCall } from "./usePremium";
 import { useTask } from "./useTask";
+import type { StackNavigation } from "../types/navigation";
+import { errorText } from "../utils/errorText";
 
 export type DraftReview = ReturnType<typeof useDraftReview>;
 

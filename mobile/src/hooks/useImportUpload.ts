@@ -1,11 +1,11 @@
 import { checkFile } from "@lobbycall/domain/documents/fileType";
 import { useState } from "react";
 
-import type { PickedFile } from "../../api/upload";
 import { useBackend } from "./useBackend";
 import { usePremiumCall } from "./usePremium";
 import { useStoppable } from "./useStoppable";
 import { useTask } from "./useTask";
+import type { PickedFile } from "../../api/upload";
 
 export function useImportUpload(onStarted: (jobId: string) => void) {
   const backend = useBackend();

@@ -3,13 +3,13 @@ import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { acceptInviteInput, INVITE_CODE_LENGTH, readInviteCode } from "@lobbycall/domain/schemas/member";
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { isWebPage } from "../device/build";
-import type { ScreenProps } from "../types/navigation";
-import { readServerAddress } from "../utils/serverAddress";
 import { useActions } from "./useActions";
 import { useAppState } from "./useAppState";
 import { useServerUrl } from "./useServerUrl";
 import { useTask } from "./useTask";
+import { isWebPage } from "../device/build";
+import type { ScreenProps } from "../types/navigation";
+import { readServerAddress } from "../utils/serverAddress";
 
 /** Joins by a typed code, and by itself with one that a link brought. That one waits through sign-in and onboarding. */
 export function useJoin({ navigation, route: { params } }: ScreenProps<"Join">) {

@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
-import { holdPage } from "../device/page";
 import { useConfirm } from "./useFeedback";
+import { holdPage } from "../device/page";
 
 /**
  * Asks before a screen with unsaved text is left, by whatever way.

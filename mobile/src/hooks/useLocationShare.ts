@@ -2,12 +2,12 @@ import { isRunning, SHARE_HOURS, type ShareHours } from "@lobbycall/domain/locat
 import { HOUR } from "@lobbycall/domain/time/dates";
 import { useState } from "react";
 
-import { tracker } from "../device/tracker";
-import { startSharing, stopSharing } from "../store/location/sharing";
 import { useAppStore } from "./useAppStore";
 import { useNow } from "./useNow";
 import { usePreference } from "./usePreference";
 import { useTask } from "./useTask";
+import { tracker } from "../device/tracker";
+import { startSharing, stopSharing } from "../store/location/sharing";
 
 /** My own share with a tour's crew. */
 export function useLocationShare(tourId: string) {

@@ -3,11 +3,11 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
-import { notifier } from "../services/notifier";
-import { noticesOf } from "../utils/notices";
 import { useAppStore } from "./useAppStore";
 import { useFormat } from "./useFormat";
 import { usePreference } from "./usePreference";
+import { notifier } from "../services/notifier";
+import { noticesOf } from "../utils/notices";
 
 /** Hands other people's saves to the notifier while that is switched on, and opens what is tapped. */
 export function useNotifications(): void {

@@ -1,8 +1,8 @@
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import { useEffect, useState } from "react";
 
-import { onForegroundChange } from "../device/foreground";
 import { useAppStore } from "./useAppStore";
+import { onForegroundChange } from "../device/foreground";
 
 /** The time in epoch ms. It moves on the minute, and on coming back to the app, whose timers sleep with it. */
 export function useNow(): number {

@@ -3,13 +3,13 @@ import { useQuery } from "@tanstack/react-query";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { createBilling } from "../services/billing";
-import type { Billing } from "../types/billing";
-import { errorText } from "../utils/errorText";
 import { useActions } from "./useActions";
 import { useAppState } from "./useAppState";
 import { useMe } from "./useMe";
 import { useTask } from "./useTask";
+import { createBilling } from "../services/billing";
+import type { Billing } from "../types/billing";
+import { errorText } from "../utils/errorText";
 
 type Outcome = Awaited<ReturnType<Billing["purchase" | "restore"]>>;
 

@@ -1,8 +1,8 @@
 import { useCallback } from "react";
 
-import type { Preferences } from "../store/preferences";
 import { useActions } from "./useActions";
 import { useAppState } from "./useAppState";
+import type { Preferences } from "../store/preferences";
 
 export function usePreference<Name extends keyof Preferences>(
   name: Name,

@@ -2,9 +2,9 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
 
-import type { StackNavigation } from "../types/navigation";
 import { useActions } from "./useActions";
 import { usePlan } from "./usePlan";
+import type { StackNavigation } from "../types/navigation";
 
 /** Swaps the screen for the paywall unless I have Premium. A plan that ends later takes no edits away. */
 export function usePremiumScreen(): boolean {

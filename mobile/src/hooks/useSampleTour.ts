@@ -1,14 +1,14 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAppStore } from "./useAppStore";
+import { useFormat } from "./useFormat";
+import { useMe } from "./useMe";
 import sampleTickets from "../assets/generated/sampleTickets.json";
 import { memoryFileStore } from "../store/files/memoryFileStore";
 import { nameFor } from "../store/files/offlineFile";
 import { sampleTour } from "../store/sampleTour";
 import { createSeededStore } from "../store/seededStore";
-import { useAppStore } from "./useAppStore";
-import { useFormat } from "./useFormat";
-import { useMe } from "./useMe";
 
 /** A second store and its files, which hold only the sample tour and end with the practice. */
 export function useSampleTour() {

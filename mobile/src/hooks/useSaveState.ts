@@ -1,12 +1,12 @@
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { useTranslation } from "react-i18next";
 
+import { useAppState } from "./useAppState";
+import { useFilesState } from "./useSavedFiles";
 import { isOffline } from "../../api/transfer";
 import { type SaveStatus, statusOf } from "../store/files/filesState";
 import { canDownload } from "../store/files/upkeep";
 import { errorText } from "../utils/errorText";
-import { useAppState } from "./useAppState";
-import { useFilesState } from "./useSavedFiles";
 
 export type SaveState = {
   /** `connect`: there is no copy here, and no way to get one. */

@@ -3,12 +3,12 @@ import { createContext, type ReactElement, type ReactNode, useContext, useEffect
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import { useAppStore } from "./useAppStore";
 import { sha256 } from "../device/sha256";
 import { type FilesState, needsSaving, statusOf } from "../store/files/filesState";
 import { createSavedFiles, type SavedFiles } from "../store/files/savedFiles";
 import type { FileStore } from "../types/fileStore";
 import { loadViewerPage } from "../utils/viewerPage";
-import { useAppStore } from "./useAppStore";
 
 const SavedFilesContext = createContext<SavedFiles | null>(null);
 

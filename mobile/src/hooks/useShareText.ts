@@ -1,8 +1,8 @@
 import { useTranslation } from "react-i18next";
 
+import { useToast } from "./useFeedback";
 import { copyText } from "../device/clipboard";
 import { openShareSheet } from "../device/share";
-import { useToast } from "./useFeedback";
 
 /** Hands text to the share sheet or, where there is none, copies it and says so. */
 export function useShareText(): (text: string) => Promise<void> {

@@ -1,9 +1,9 @@
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAppStore } from "./useAppStore";
 import { tracker } from "../device/tracker";
 import { followSharing } from "../store/location/sharing";
-import { useAppStore } from "./useAppStore";
 
 export function useSharingUpkeep(): void {
   const { t } = useTranslation();

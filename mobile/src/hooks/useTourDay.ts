@@ -5,9 +5,9 @@ import { dateInput } from "@lobbycall/domain/schemas/fields";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect, useMemo, useRef, useState } from "react";
 
-import type { TabProps } from "../types/navigation";
 import { useActions } from "./useActions";
 import { useNow } from "./useNow";
+import type { TabProps } from "../types/navigation";
 
 export type TourDay = {
   itinerary: Itinerary;

@@ -9,11 +9,11 @@ import pLimit from "p-limit";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { PickedFile } from "../../api/upload";
-import { errorText } from "../utils/errorText";
 import { useActions } from "./useActions";
 import { useBackend } from "./useBackend";
 import { useStoppable } from "./useStoppable";
+import type { PickedFile } from "../../api/upload";
+import { errorText } from "../utils/errorText";
 
 const UPLOADS_AT_ONCE = 2;
 

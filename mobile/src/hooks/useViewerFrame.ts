@@ -1,11 +1,11 @@
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { useRef, useState } from "react";
 
+import { useAppStore } from "./useAppStore";
 import type { FromViewer, ToViewer } from "../../frames/viewer/messages";
 import type { FramePort } from "../device/frameMessages";
 import type { Content } from "../store/files/copies";
 import { showInViewer } from "../utils/viewerPage";
-import { useAppStore } from "./useAppStore";
 
 const PAGES_REMEMBERED = 100;
 

@@ -2,6 +2,10 @@ import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@r
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { linking } from "./linking";
+import { ScreenStack, Stack, tourScreens } from "./Stack";
+import { Tabs } from "./Tabs";
+import { useStage } from "./useStage";
 import { ConflictSheet } from "../components/sync/ConflictSheet";
 import { isWebPage } from "../device/build";
 import { useNotifications } from "../hooks/useNotifications";
@@ -14,10 +18,6 @@ import { ServerScreen } from "../screens/ServerScreen";
 import { WelcomeScreen } from "../screens/WelcomeScreen";
 import { colors } from "../theme";
 import type { StackRoutes } from "../types/navigation";
-import { linking } from "./linking";
-import { ScreenStack, Stack, tourScreens } from "./Stack";
-import { Tabs } from "./Tabs";
-import { useStage } from "./useStage";
 
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
 

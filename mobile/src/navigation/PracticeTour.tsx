@@ -5,13 +5,13 @@ import {
 } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
+import { ScreenStack, Stack, tourScreens } from "./Stack";
+import { TodayAlone } from "./Tabs";
 import { PracticeFrame, type Step } from "../components/practice/PracticeFrame";
 import { useSampleTour } from "../hooks/useSampleTour";
 import { SavedFilesProvider } from "../hooks/useSavedFiles";
 import { StoreContext } from "../store/StoreContext";
 import type { StackRoutes } from "../types/navigation";
-import { ScreenStack, Stack, tourScreens } from "./Stack";
-import { TodayAlone } from "./Tabs";
 
 type Props = { onReplay: () => void; onLeave: () => void };
 

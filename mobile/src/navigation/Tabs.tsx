@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
+import { withSafetyNet } from "./SafetyNet";
+import { TabBar } from "./TabBar";
 import { useAppState } from "../hooks/useAppState";
 import { CrewScreen } from "../screens/CrewScreen";
 import { DocumentsScreen } from "../screens/DocumentsScreen";
@@ -8,8 +10,6 @@ import { SettingsScreen } from "../screens/SettingsScreen";
 import { TodayScreen } from "../screens/TodayScreen";
 import { ToursScreen } from "../screens/ToursScreen";
 import type { TabRoutes } from "../types/navigation";
-import { withSafetyNet } from "./SafetyNet";
-import { TabBar } from "./TabBar";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 

@@ -3,10 +3,10 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 
-import { renderScreens } from "../../testing/renderScreens";
 import { EventEditorScreen } from "./EventEditorScreen";
 import { LegEditorScreen } from "./LegEditorScreen";
 import { TourEditorScreen } from "./TourEditorScreen";
+import { renderScreens } from "../../testing/renderScreens";
 
 jest.useFakeTimers();
 

@@ -5,8 +5,8 @@ import { AppState, Share } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 
-import { renderScreens } from "../../testing/renderScreens";
 import { TodayScreen } from "./TodayScreen";
+import { renderScreens } from "../../testing/renderScreens";
 
 jest.useFakeTimers();
 

@@ -8,10 +8,10 @@ import { File, Paths } from "expo-file-system";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { AppState, Platform } from "react-native";
 
+import { ViewerScreen } from "./ViewerScreen";
 import { renderScreens } from "../../testing/renderScreens";
 import { EventDocuments } from "../components/documents/EventDocuments";
 import { sha256 } from "../device/sha256";
-import { ViewerScreen } from "./ViewerScreen";
 
 const mockPosted = [];
 jest.mock("react-native-webview", () => {

@@ -1,6 +1,6 @@
+import type { Core } from "./core";
 import type { DeviceStorage } from "../device/deviceTypes";
 import { folderOf } from "../sync/stored";
-import type { Core } from "./core";
 
 /** One user on one server: whatever the device holds belongs to exactly one. */
 export type Owner = { serverUrl: string; userId: string };

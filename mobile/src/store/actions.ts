@@ -1,9 +1,9 @@
 import type { TourFields, TourStatus } from "@lobbycall/domain/schemas/tour";
 import type { AppleSessionInput, Locale, ProfileInput } from "@lobbycall/domain/schemas/user";
 
+import type { Preferences } from "./preferences";
 import type { EmailCode } from "../../api/accounts";
 import type { Draft } from "../sync/drafts";
-import type { Preferences } from "./preferences";
 
 /** All but `signOut` and `browseSaved` need the server, and reject as the `Backend` does. */
 export type SessionActions = {

@@ -1,13 +1,13 @@
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
-import type { CreateBackend } from "../../api/backend";
-import type { DeviceStorage, Secret, Tabs } from "../device/deviceTypes";
-import { keepIfSame } from "../sync/records";
 import type { ChangesListener, WipeListener } from "./appStore";
 import { DEFAULT_PREFERENCES } from "./preferences";
 import type { AppState, Sources } from "./state";
 import { EMPTY_VIEW, viewOf } from "./view";
+import type { CreateBackend } from "../../api/backend";
+import type { DeviceStorage, Secret, Tabs } from "../device/deviceTypes";
+import { keepIfSame } from "../sync/records";
 
 /** Everything that a store needs of the world. */
 export type Device = {

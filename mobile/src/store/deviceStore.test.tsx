@@ -4,9 +4,9 @@ import NetInfo from "@react-native-community/netinfo";
 import { act, renderHook, waitFor } from "@testing-library/react-native";
 import { AppState } from "react-native";
 
-import { useNow } from "../hooks/useNow";
 import { createDeviceStore } from "./deviceStore";
 import { StoreContext } from "./StoreContext";
+import { useNow } from "../hooks/useNow";
 
 const mockKeychain = new Map();
 jest.mock("expo-secure-store/build/ExpoSecureStore", () => ({

@@ -1,3 +1,5 @@
+import type { AppStore } from "./appStore";
+import { createStore } from "./createStore";
 import { onNetworkChange } from "../device/connectivity";
 import { defaultServerUrl } from "../device/defaultServer";
 import { isForeground, onForegroundChange } from "../device/foreground";
@@ -6,8 +8,6 @@ import { secret } from "../device/secret";
 import { storage } from "../device/storage";
 import { tabs } from "../device/tabs";
 import { createBackend } from "../services/backend";
-import type { AppStore } from "./appStore";
-import { createStore } from "./createStore";
 
 export function createDeviceStore(): AppStore {
   return createStore({

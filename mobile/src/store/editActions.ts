@@ -1,10 +1,10 @@
 import { Refusal } from "@lobbycall/domain/refusal";
 
-import { changesOf, type Draft, draftTaking } from "../sync/drafts";
-import type { Change } from "../sync/outboxItems";
 import type { EditActions } from "./actions";
 import type { Core } from "./core";
 import type { Session } from "./session";
+import { changesOf, type Draft, draftTaking } from "../sync/drafts";
+import type { Change } from "../sync/outboxItems";
 
 export function createEditActions({ device, getState }: Core, { open }: Session): EditActions {
   async function enqueue(tourId: string, changes: Change[]): Promise<void> {

@@ -1,11 +1,11 @@
 import type { Locale } from "@lobbycall/domain/schemas/user";
 import * as z from "zod";
 
+import type { Core } from "./core";
+import { DEVICE_PREFERENCES, type Preferences, preferencesSchema } from "./preferences";
 import type { DeviceStorage } from "../device/deviceTypes";
 import { keepIfEqual } from "../sync/records";
 import { folderOf, storedFormat } from "../sync/stored";
-import type { Core } from "./core";
-import { DEVICE_PREFERENCES, type Preferences, preferencesSchema } from "./preferences";
 
 type Name = keyof Preferences;
 type Holder = Core & { storage: DeviceStorage };

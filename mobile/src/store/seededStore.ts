@@ -1,16 +1,16 @@
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { Me } from "@lobbycall/domain/schemas/user";
 
-import { type Backend, createHttpBackend } from "../../api/backend";
-import { Unreachable } from "../../api/unreachable";
-import { memorySecret, memoryStorage } from "../device/memoryStorage";
-import { newId } from "../device/newId";
-import { onlyTab } from "../device/onlyTab";
 import type { AppStore } from "./appStore";
 import { createCore } from "./core";
 import { storeOver } from "./createStore";
 import { DEFAULT_PREFERENCES, type Preferences } from "./preferences";
 import { createSession, openReplica } from "./session";
+import { type Backend, createHttpBackend } from "../../api/backend";
+import { Unreachable } from "../../api/unreachable";
+import { memorySecret, memoryStorage } from "../device/memoryStorage";
+import { newId } from "../device/newId";
+import { onlyTab } from "../device/onlyTab";
 
 type Seed = {
   me: Me;

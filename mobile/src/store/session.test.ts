@@ -1,9 +1,9 @@
 import { aCopy, anEvent, OWNER_ID, TOUR_ID } from "@lobbycall/domain/testing/records";
 import { expect, test, vi } from "vitest";
 
+import { createSeededStore } from "./seededStore";
 import { setUpCrew } from "../sync/testing/crew";
 import { answering, launch, noSignal, working } from "../sync/testing/phone";
-import { createSeededStore } from "./seededStore";
 
 const { server, newApp, appOf, signIn, endSession, onTour } = setUpCrew();
 

@@ -3,6 +3,10 @@ import { type Me, meSchema } from "@lobbycall/domain/schemas/user";
 import pLimit from "p-limit";
 import * as z from "zod";
 
+import { openAccount, type Owner, wipeAccounts } from "./account";
+import { type Core, NOBODY } from "./core";
+import { createPreferenceKeeper } from "./preferenceKeeper";
+import { DEFAULT_PREFERENCES, DEVICE_PREFERENCES } from "./preferences";
 import type { Connection } from "../../api/http";
 import { createCopies } from "../sync/copies";
 import type { Replica } from "../sync/exchange";
@@ -10,10 +14,6 @@ import { createOutbox } from "../sync/outbox";
 import { keepIfEqual } from "../sync/records";
 import { storedFormat } from "../sync/stored";
 import { startSync, type Sync } from "../sync/syncLoop";
-import { openAccount, type Owner, wipeAccounts } from "./account";
-import { type Core, NOBODY } from "./core";
-import { createPreferenceKeeper } from "./preferenceKeeper";
-import { DEFAULT_PREFERENCES, DEVICE_PREFERENCES } from "./preferences";
 
 /** A null token is a session that has expired. */
 type StoredSession = Connection & { me: Me };

@@ -1,10 +1,10 @@
 import { entitlementOf, NO_HOLDINGS } from "@lobbycall/domain/plans/grants";
 import type { Session as NewSession } from "@lobbycall/domain/schemas/user";
 
-import type { Backend } from "../../api/backend";
 import type { SessionActions } from "./actions";
 import type { Core } from "./core";
 import type { Session } from "./session";
+import type { Backend } from "../../api/backend";
 
 export function createSessionActions({ device, getState, update }: Core, session: Session): SessionActions {
   async function signIn(ask: (backend: Backend) => Promise<NewSession>): Promise<void> {

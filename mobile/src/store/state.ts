@@ -2,10 +2,10 @@ import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { Me } from "@lobbycall/domain/schemas/user";
 
+import type { Preferences } from "./preferences";
 import type { Backend } from "../../api/backend";
 import type { Connection } from "../../api/http";
 import type { ConflictNotice, OutboxItem, QueuedEdit, RefusedEdit } from "../sync/outboxItems";
-import type { Preferences } from "./preferences";
 
 /** What the server has said, and what it has yet to hear. Screens read the two together, as a `View`. */
 export type Sources = {

@@ -1,7 +1,7 @@
+import type { Sources, View } from "./state";
 import { isEdit, isLaidOver, itemsThatAre } from "../sync/outboxItems";
 import { overlaid } from "../sync/overlay";
 import { keepIfSame } from "../sync/records";
-import type { Sources, View } from "./state";
 
 export const EMPTY_VIEW: View = {
   tours: [],

@@ -1,7 +1,6 @@
 import { type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 
-import type { Account } from "../store/account";
 import type { Outbox } from "./outbox";
 import type { OutboxItem } from "./outboxItems";
 import { afterLosingTour, stepped } from "./outboxRules";
@@ -9,6 +8,7 @@ import { unseenEntries } from "./overlay";
 import { keepIfEqual } from "./records";
 import { folderOf } from "./stored";
 import { type CachedTour, createTourCache } from "./tourCache";
+import type { Account } from "../store/account";
 
 export type Copies = ReturnType<typeof createCopies>;
 

@@ -3,14 +3,14 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { Locale, Me } from "@lobbycall/domain/schemas/user";
 
-import type { Backend } from "../../api/backend";
-import { Unreachable } from "../../api/unreachable";
-import type { Account } from "../store/account";
 import { applyRead } from "./applyRead";
 import type { Copies } from "./copies";
 import type { Outbox } from "./outbox";
 import { itemsThatAre, type OutboxItem } from "./outboxItems";
 import { afterAnswer, afterRefusal } from "./outboxRules";
+import type { Backend } from "../../api/backend";
+import { Unreachable } from "../../api/unreachable";
+import type { Account } from "../store/account";
 
 export type Replica = Account & { copies: Copies; outbox: Outbox };
 

@@ -2,9 +2,9 @@ import { aLeg } from "@lobbycall/domain/testing/records";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import { expect, onTestFinished, test, vi } from "vitest";
 
-import { planTour } from "../../../server/testing/tours";
 import { comparable, setUpCrew } from "./testing/crew";
 import { noSignal, working } from "./testing/phone";
+import { planTour } from "../../../server/testing/tours";
 
 const { server, appOf, onTour } = setUpCrew();
 

@@ -1,9 +1,9 @@
-import type { Account } from "../store/account";
 import { type Change, isLaidOver, type OutboxItem, outboxItemSchema } from "./outboxItems";
 import { afterMaking, type Step, stepped } from "./outboxRules";
 import { idOf, keepIfEqual } from "./records";
 import { StorageFull } from "./storageFull";
 import { folderOf, storedFormat } from "./stored";
+import type { Account } from "../store/account";
 
 const OUTBOX_VERSION = 1;
 const format = storedFormat(OUTBOX_VERSION, outboxItemSchema);

@@ -1,12 +1,12 @@
-import { setImmediate } from "node:timers/promises";
 import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
+import { setImmediate } from "node:timers/promises";
 import { expect, test } from "vitest";
 
-import { ok } from "../../../server/testing/client";
-import { planTour } from "../../../server/testing/tours";
 import { comparable, setUpCrew } from "./testing/crew";
 import { answering, losingReplies, noSignal, working } from "./testing/phone";
 import { leaksIn, randomDraft, seededChance } from "./testing/simulation";
+import { ok } from "../../../server/testing/client";
+import { planTour } from "../../../server/testing/tours";
 
 const STEPS = Number(process.env.SIMULATION_STEPS ?? 300);
 const SEED = Number(process.env.SIMULATION_SEED ?? 1);

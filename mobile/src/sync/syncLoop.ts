@@ -3,9 +3,9 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import type { Me } from "@lobbycall/domain/schemas/user";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 
+import { createExchange, type Replica } from "./exchange";
 import type { Backend } from "../../api/backend";
 import { Unreachable } from "../../api/unreachable";
-import { createExchange, type Replica } from "./exchange";
 
 const LIST_EVERY_MS = MINUTE;
 

@@ -3,10 +3,10 @@ import { aCopy, anEvent, TOUR_ID, uuid } from "@lobbycall/domain/testing/records
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { memoryStorage } from "../device/memoryStorage";
-import { newId } from "../device/newId";
 import { applyRead } from "./applyRead";
 import { createTourCache } from "./tourCache";
+import { memoryStorage } from "../device/memoryStorage";
+import { newId } from "../device/newId";
 
 const tourOf = (length: number, fields = {}) =>
   aCopy({ events: Array.from({ length }, () => anEvent(fields)) });

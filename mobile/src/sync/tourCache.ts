@@ -2,9 +2,9 @@ import { type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import * as z from "zod";
 
-import type { DeviceStorage } from "../device/deviceTypes";
 import { haveSameElements } from "./records";
 import { folderOf, storedFormat } from "./stored";
+import type { DeviceStorage } from "../device/deviceTypes";
 
 const CACHE_VERSION = 1;
 

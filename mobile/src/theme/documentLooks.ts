@@ -1,7 +1,7 @@
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 
-import type { IconName } from "../components/ui/Icon";
 import type { Tone } from ".";
+import type { IconName } from "../components/ui/Icon";
 
 const DOCUMENT_LOOKS = {
   ticket: { icon: "ticket", tone: "primary" },

@@ -1,7 +1,7 @@
 import type { EventType } from "@lobbycall/domain/schemas/event";
 
-import type { IconName } from "../components/ui/Icon";
 import type { Tone } from ".";
+import type { IconName } from "../components/ui/Icon";
 
 export const EVENT_LOOKS = {
   show: { icon: "musical-notes", tone: "pink" },

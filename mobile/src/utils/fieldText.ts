@@ -3,8 +3,8 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import type { TFunction } from "i18next";
 
-import { fields } from "../i18n/en/fields";
 import type { Format } from "./format";
+import { fields } from "../i18n/en/fields";
 
 /** What it takes to put a tour's stored values into words. */
 export type Wording<Copy = TourCopy> = { t: TFunction; format: Format; copy: Copy };

@@ -1,8 +1,8 @@
 import type { FeedItem } from "@lobbycall/domain/changes/feed";
 
-import type { Notice } from "../types/notifier";
 import { type ChangeLine, describeSave } from "./changeText";
 import type { Wording } from "./fieldText";
+import type { Notice } from "../types/notifier";
 
 function sentence({ label, before, after, shift }: ChangeLine): string {
   return [label, before && `${before} →`, after, shift && `(${shift})`].filter(Boolean).join(" ");

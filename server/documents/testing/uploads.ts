@@ -1,10 +1,10 @@
+import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
 import { join } from "node:path";
 
 import { listFiles } from "../../../scripts/lib/files.js";
 import { type Client, ok } from "../../testing/client";
 import type { TestServer } from "../../testing/testServer";
 import type { TestTour } from "../../testing/tours";
-import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
 
 export function aForm({ fileName = "ticket.pdf", bytes = pdfSaying("ticket"), ...fields } = {}) {
   const form = new FormData();

@@ -1,6 +1,7 @@
 import { readFile } from "node:fs/promises";
 import { createRequire } from "node:module";
 import { prepareZXingModule, readBarcodes } from "zxing-wasm/reader";
+
 import { type Picture, toImage, turn } from "./picture";
 
 /** PDF417 is read only within about two degrees of level. */

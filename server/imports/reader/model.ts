@@ -1,6 +1,7 @@
-import * as z from "zod";
-import type { Settings } from "../../settings";
 import { type ModelAnswer, modelAnswerSchema } from "@lobbycall/domain/imports/modelAnswer";
+import * as z from "zod";
+
+import type { Settings } from "../../settings";
 
 const INSTRUCTIONS = `You list the events in a touring party's itinerary: shows, flights, other journeys, pickups, \
 hotel check-ins and call times. The user's message is JSON with today's date and the numbered lines of a file. \

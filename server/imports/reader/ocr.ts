@@ -1,11 +1,12 @@
+import { findDateMentions } from "@lobbycall/domain/imports/language/dateMentions";
+import { findTimes } from "@lobbycall/domain/imports/language/times";
+import { type Line, SURE_CONFIDENCE, textOf, toLines } from "@lobbycall/domain/imports/layout/lines";
 import { PSM } from "tesseract.js";
+
 import { isBlank, straighten } from "./cleaning";
 import { fillGaps, meanConfidence, mergeReadings, withoutNoise } from "./mergeReadings";
 import { type Picture, turn } from "./picture";
 import { recognise, type RecognisedWord } from "./recogniser";
-import { findDateMentions } from "@lobbycall/domain/imports/language/dateMentions";
-import { findTimes } from "@lobbycall/domain/imports/language/times";
-import { type Line, SURE_CONFIDENCE, textOf, toLines } from "@lobbycall/domain/imports/layout/lines";
 
 /** A page that the English model reads this surely has no Korean on it. */
 const ALL_ENGLISH_CONFIDENCE = 91;

@@ -1,9 +1,10 @@
-import { openPicture } from "../../storage/picture";
-import { drawPage, hasPictures, openPdf, printedWords } from "./pdf";
-import { atReadingSize, type Picture } from "./picture";
 import { bytesSource, checkFile } from "@lobbycall/domain/documents/fileType";
 import { type Line, toLines, type Word } from "@lobbycall/domain/imports/layout/lines";
 import { Refusal } from "@lobbycall/domain/refusal";
+
+import { drawPage, hasPictures, openPdf, printedWords } from "./pdf";
+import { atReadingSize, type Picture } from "./picture";
+import { openPicture } from "../../storage/picture";
 
 export type Page = { draw(): Promise<Picture>; read(onStep: () => void): Promise<Line[]> };
 

@@ -1,11 +1,12 @@
-import { createCanvas } from "@napi-rs/canvas";
-import { getDocument, OPS, type PDFPageProxy, Util, VerbosityLevel } from "pdfjs-dist/legacy/build/pdf.mjs";
-import sharp from "sharp";
-import { packageFile } from "./packageFile";
-import { MAX_PIXELS, type Picture, toPicture } from "./picture";
 import type { Word } from "@lobbycall/domain/imports/layout/lines";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
+import { createCanvas } from "@napi-rs/canvas";
+import { getDocument, OPS, type PDFPageProxy, Util, VerbosityLevel } from "pdfjs-dist/legacy/build/pdf.mjs";
+import sharp from "sharp";
+
+import { packageFile } from "./packageFile";
+import { MAX_PIXELS, type Picture, toPicture } from "./picture";
 
 const DRAWING_SCALE = 200 / 72;
 const PICTURE_OPERATIONS = [OPS.paintImageXObject, OPS.paintImageMaskXObject, OPS.paintInlineImageXObject];

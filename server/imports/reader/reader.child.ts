@@ -1,14 +1,15 @@
-import { randomUUID } from "node:crypto";
-import { Worker } from "node:worker_threads";
-import { askModel } from "./model";
-import { openPages, type Page } from "./pages";
-import { type ItineraryTask, type Report, STEP_MS, type Task, type TicketTask } from "./task";
 import { draftFromTicket, isBoardingPass } from "@lobbycall/domain/imports/draftFromTicket";
 import { type Line, textOf } from "@lobbycall/domain/imports/layout/lines";
 import { draftFromModel } from "@lobbycall/domain/imports/modelAnswer";
 import { readItinerary } from "@lobbycall/domain/imports/readItinerary";
 import { readTicket } from "@lobbycall/domain/imports/readTicket";
 import { Refusal } from "@lobbycall/domain/refusal";
+import { randomUUID } from "node:crypto";
+import { Worker } from "node:worker_threads";
+
+import { askModel } from "./model";
+import { openPages, type Page } from "./pages";
+import { type ItineraryTask, type Report, STEP_MS, type Task, type TicketTask } from "./task";
 
 const MODEL_MS = 300_000;
 /** The rest of a ticket is its conditions of carriage, or other people's passes. */

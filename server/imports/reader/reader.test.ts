@@ -1,12 +1,13 @@
+import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
+import { LIMITS } from "@lobbycall/domain/limits";
 import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 import sharp from "sharp";
 import { expect, test, vi } from "vitest";
-import { EUROPE, lockedPdf, pdfOf, scannedPdf } from "../testing/pdfs";
+
 import { packageFile } from "./packageFile";
 import { openPages } from "./pages";
 import { runReader } from "./runReader";
-import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
-import { LIMITS } from "@lobbycall/domain/limits";
+import { EUROPE, lockedPdf, pdfOf, scannedPdf } from "../testing/pdfs";
 
 vi.setConfig({ testTimeout: 180_000 });
 GlobalFonts.registerFromPath(

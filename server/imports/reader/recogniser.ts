@@ -1,7 +1,8 @@
+import type { Word } from "@lobbycall/domain/imports/layout/lines";
 import { createWorker, type Line, OEM, type PSM, type Worker } from "tesseract.js";
+
 import { packageFile } from "./packageFile";
 import { type Picture, toImage } from "./picture";
-import type { Word } from "@lobbycall/domain/imports/layout/lines";
 
 type Language = "eng" | "kor";
 export type RecognisedWord = Required<Word>;

@@ -1,8 +1,10 @@
-import { fork } from "node:child_process";
-import type { FastifyBaseLogger } from "fastify";
-import { childEntry } from "../../childEntry";
-import { type Progress, type Report, type Results, STEP_MS, type Task } from "./task";
 import { Refusal } from "@lobbycall/domain/refusal";
+import type { FastifyBaseLogger } from "fastify";
+import { fork } from "node:child_process";
+
+import { type Progress, type Report, type Results, STEP_MS, type Task } from "./task";
+import { childEntry } from "../../childEntry";
+
 
 type Options = {
   /** Ends a reading that nobody waits for any more. */

@@ -1,6 +1,7 @@
-import type { Settings } from "../../settings";
 import type { RefusalCode } from "@lobbycall/domain/refusal";
 import type { DocumentReading, Draft } from "@lobbycall/domain/schemas/import";
+
+import type { Settings } from "../../settings";
 
 // What the server and the reader's process say to each other.
 

@@ -1,3 +1,7 @@
+import { may, type Viewer } from "@lobbycall/domain/access/permissions";
+import { visibleMembers } from "@lobbycall/domain/access/visibility";
+import type { Member } from "@lobbycall/domain/schemas/member";
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { and } from "drizzle-orm";
 
 import { countUnseen, readChanges, readEarlierChanges } from "../../changes/queries";
@@ -11,10 +15,6 @@ import { changedSince, THE_BEGINNING } from "../conditions";
 import { DOCUMENT_COLUMNS, hasChanged, type News } from "./news";
 import { readPromoterView } from "./promoterView";
 import { toTour } from "./tourAsSeen";
-import { may, type Viewer } from "@lobbycall/domain/access/permissions";
-import { visibleMembers } from "@lobbycall/domain/access/visibility";
-import type { Member } from "@lobbycall/domain/schemas/member";
-import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 
 // `since` is null for a full read. `more` says that the entries after it exceed a page.
 

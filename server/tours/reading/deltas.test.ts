@@ -1,9 +1,3 @@
-import { randomUUID } from "node:crypto";
-import fc from "fast-check";
-import { expect, test } from "vitest";
-
-import { setUpServer } from "../../testing/testServer";
-import { anEdit, aTicket, PICKUP, planTour, SEOUL } from "../../testing/tours";
 import {
   maySeeDocument,
   maySeeEvent,
@@ -13,6 +7,14 @@ import {
 import { stillMarking } from "@lobbycall/domain/changes/earlier";
 import { isUnseen } from "@lobbycall/domain/changes/feed";
 import { newestPage } from "@lobbycall/domain/changes/page";
+import fc from "fast-check";
+import { randomUUID } from "node:crypto";
+import { expect, test } from "vitest";
+
+import { setUpServer } from "../../testing/testServer";
+import { anEdit, aTicket, PICKUP, planTour, SEOUL } from "../../testing/tours";
+import { createReader } from "./reader";
+
 
 const server = setUpServer();
 const LISTS = ["legs", "events", "members", "documents"];
@@ -103,6 +105,9 @@ test("after any write, every role's old copy plus the answer equals a fresh read
   for (const dice of fc.sample(throws, { seed: SEED, numRuns: STEPS })) {
     expect((await takeStep(t, people, whole, dice)).status).toBeLessThan(500);
     whole = await t.read();
+    // A new reader has kept no lists, so it answers from the rows alone.
+    const fromRows = await createReader(server.ctx.db)(t.id, { caller: { userId: t.owner.id } });
+    expect(apply(null, whole)).toEqual(apply(null, fromRows));
     // Some sit a step out, so that deltas span several writes.
     for (const person of [t.owner, ...people].filter(() => dice.pop() % 3 > 0)) {
       const viewer = whole.members.find(({ userId }) => userId === person.id);
@@ -116,4 +121,15 @@ test("after any write, every role's old copy plus the answer equals a fresh read
       if (copy.changes.length < 200) expect(copy.unseenChanges).toBe(unseen.length);
     }
   }
+});
+
+test("a server whose database is restored under it forgets the records that were lost", async () => {
+  const t = await planTour(server);
+  const lost = await t.addEvent();
+  await t.read();
+  const { $client } = server.ctx.db;
+  await $client.query("delete from events where id = $1", [lost.id]);
+  await $client.query("delete from writes where tour_id = $1 and cursor = $2", [t.id, lost.updatedAt]);
+  const event = await t.addEvent();
+  expect((await t.read()).events).toEqual([event]);
 });

@@ -1,5 +1,6 @@
-import type { Waker } from "../waker";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+
+import type { Waker } from "../waker";
 
 export type Hold = { answer: Promise<TourRead>; release(): void };
 

@@ -1,3 +1,5 @@
+import { visibleMembers } from "@lobbycall/domain/access/visibility";
+import { countMembers, spanOf } from "@lobbycall/domain/tours/summary";
 import { and, sql } from "drizzle-orm";
 
 import { membersSince } from "../../crew/queries";
@@ -8,8 +10,6 @@ import type { Access } from "../access";
 import { inTour, THE_BEGINNING } from "../conditions";
 import { LEG_COLUMNS } from "../legQueries";
 import { legs } from "../tables";
-import { visibleMembers } from "@lobbycall/domain/access/visibility";
-import { countMembers, spanOf } from "@lobbycall/domain/tours/summary";
 
 const legsById = prepared("legs_by_id", (db) =>
   db

@@ -1,3 +1,4 @@
+import { DAY } from "@lobbycall/domain/time/dates";
 import { describe, expect, test } from "vitest";
 
 import { ok, outcome } from "../../testing/client";
@@ -5,7 +6,6 @@ import { startWaiting } from "../../testing/holding";
 import { setUpServer } from "../../testing/testServer";
 import { anEdit, planTour } from "../../testing/tours";
 import { cursorSweep } from "../sweep";
-import { DAY } from "@lobbycall/domain/time/dates";
 
 const server = setUpServer();
 const NOTHING = {

@@ -1,13 +1,13 @@
-import type { FastifyReply } from "fastify";
-import * as z from "zod";
-
-import { type Routes, tourParams } from "../../http/routes";
-import { type Hold, holdForNews } from "./hold";
-import { serializeRead } from "./lists";
-import { createReader } from "./reader";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { instantInput, omissible } from "@lobbycall/domain/schemas/fields";
 import { type TourRead, tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
+import type { FastifyReply } from "fastify";
+import * as z from "zod";
+
+import { type Hold, holdForNews } from "./hold";
+import { serializeRead } from "./lists";
+import { createReader } from "./reader";
+import { type Routes, tourParams } from "../../http/routes";
 
 const readQuery = z.object({
   since: omissible(instantInput).describe("The cursor of the copy that the caller has"),

@@ -1,3 +1,5 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import { type ListedTour, type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
 import { asc, eq } from "drizzle-orm";
 
 import { memberships } from "../../crew/tables";
@@ -6,8 +8,6 @@ import { given, prepared } from "../../db/prepared";
 import { type Access, cursorOf, selectAccess } from "../access";
 import { tours } from "../tables";
 import { readPromoterView } from "./promoterView";
-import { may } from "@lobbycall/domain/access/permissions";
-import { type ListedTour, type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
 
 type Summary = Pick<Tour, "startDate" | "endDate" | "memberCount">;
 

@@ -1,11 +1,11 @@
+import { anItem, flagsWhere, type Item } from "./entry";
+import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 import { findFlightNumber, findFlightRoute, findRoute, flightPlace, type Place } from "../language/routes";
 import { hasHangul, hasWords, segmentsOf, tidy, without } from "../language/text";
 import { findTimes } from "../language/times";
 import { findTown, splitPlace, townOfAddress } from "../language/towns";
 import { typeOf } from "../language/vocabulary";
 import { isDoubtful, type Row } from "../layout/rows";
-import { anItem, flagsWhere, type Item } from "./entry";
-import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 
 const CARRIER =
   /(?:\p{Lu}[\p{L}]+ ){1,2}(?:Air ?[Ll]ines|Airways|Air|AIR ?LINES|AIRWAYS|AIR)\b|\bAir \p{Lu}\p{L}+|[가-힣]{2,}항공(?!편)/u;

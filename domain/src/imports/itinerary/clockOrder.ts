@@ -1,6 +1,6 @@
+import { flagsWhere, type Item } from "./entry";
 import { mayBelongToNightBefore } from "../../edits/eventRules";
 import { type Clock, otherHalf } from "../language/times";
-import { flagsWhere, type Item } from "./entry";
 
 const EVENING = "17:00";
 /** Without am or pm, an hour before this is taken for the afternoon, unless it opens the day with a journey. */

@@ -1,3 +1,5 @@
+import { type Entry, flagsWhere } from "./entry";
+import { locate, type Located } from "./whereabouts";
 import { EMPTY_DETAILS } from "../../edits/editEvent";
 import { isListedNightBefore, timeProblem, withAutomaticFlags } from "../../edits/eventRules";
 import { LIMITS } from "../../limits";
@@ -8,8 +10,6 @@ import { dateOf, shiftDate } from "../../time/dates";
 import { toInstant } from "../../time/zones";
 import { cut } from "../language/text";
 import { isSameTown } from "../language/towns";
-import { type Entry, flagsWhere } from "./entry";
-import { locate, type Located } from "./whereabouts";
 
 /** Stands in, marked unconfirmed, until the reviewer names the city. */
 const UNKNOWN_ZONE = "UTC";

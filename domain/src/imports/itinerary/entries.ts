@@ -1,10 +1,10 @@
-import type { Place } from "../language/routes";
-import { NO_EVENT, TENTATIVE, typeOf } from "../language/vocabulary";
-import { isDoubtful, type Row } from "../layout/rows";
 import { inClockOrder, writes24Hours } from "./clockOrder";
 import { anItem, type Entry, flagsWhere, type Item } from "./entry";
 import { carryOver, shareVenues } from "./neighbours";
 import { type Sheet, toSheets } from "./sheets";
+import type { Place } from "../language/routes";
+import { NO_EVENT, TENTATIVE, typeOf } from "../language/vocabulary";
+import { isDoubtful, type Row } from "../layout/rows";
 
 const BULLET_LENGTH = 4;
 const THE_VENUE = /^(?:the )?(?:venue|theat(?:re|er)|공연장)$/i;

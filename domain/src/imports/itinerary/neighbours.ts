@@ -1,5 +1,5 @@
-import type { Row } from "../layout/rows";
 import type { Sheet } from "./sheets";
+import type { Row } from "../layout/rows";
 
 /** A heading such as "Berlin, 12–14 Oct" holds for the days under it. In a list of shows, each has its own town. */
 export function carryOver(sheets: Sheet[]): void {

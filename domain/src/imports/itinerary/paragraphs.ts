@@ -1,3 +1,4 @@
+import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 import { monthOfHeading } from "../language/dateMentions";
 import type { Role } from "../language/labels";
 import { findFlightNumber } from "../language/routes";
@@ -6,7 +7,6 @@ import { findTimes } from "../language/times";
 import { isAddress, townOfAddress } from "../language/towns";
 import { HOTEL_WORDS, typeOf } from "../language/vocabulary";
 import type { Field, Row } from "../layout/rows";
-import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 
 /** Booking details, such as who operates a flight, may stand between a flight and its times. */
 const LINES_BETWEEN = 3;

@@ -1,3 +1,8 @@
+import { groundPlace, readJourney, readStay } from "./bookings";
+import { type Clause, splitClauses } from "./clauses";
+import { describe, type Description } from "./describe";
+import { anItem, flagsWhere, type Item } from "./entry";
+import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 import { shiftDate, daysBetween } from "../../time/dates";
 import { findRoute, type Place } from "../language/routes";
 import { hasWords, tidy, without } from "../language/text";
@@ -5,11 +10,6 @@ import { findTimes } from "../language/times";
 import { findTown, splitPlace, type Town, townOfAddress } from "../language/towns";
 import { TENTATIVE, typeOf, UNDECIDED } from "../language/vocabulary";
 import { type Field, isDoubtful, type Row } from "../layout/rows";
-import { groundPlace, readJourney, readStay } from "./bookings";
-import { type Clause, splitClauses } from "./clauses";
-import { describe, type Description } from "./describe";
-import { anItem, flagsWhere, type Item } from "./entry";
-import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 
 export type Day = { date: string; unsure: boolean };
 

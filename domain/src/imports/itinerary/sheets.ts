@@ -1,10 +1,10 @@
+import type { Item } from "./entry";
+import { type Day, readRow, type Said } from "./readRow";
 import { monthOfHeading } from "../language/dateMentions";
 import type { Place } from "../language/routes";
 import { isSameTown, type Town, townOfAddress } from "../language/towns";
 import { HOTEL_WORDS, NO_EVENT, typeOf } from "../language/vocabulary";
 import { isDoubtful, type Row } from "../layout/rows";
-import type { Item } from "./entry";
-import { type Day, readRow, type Said } from "./readRow";
 
 /** What a file says about one day in one place, gathered from a date's line and the lines around it. */
 export type Sheet = Pick<Said, "days" | "isRun" | "town" | "venue" | "hotel"> & {

@@ -1,5 +1,5 @@
-import { isSameTown, type Town } from "../language/towns";
 import type { Entry } from "./entry";
+import { isSameTown, type Town } from "../language/towns";
 
 /** `town` is the leg that an entry is filed under, and `clock` the town whose time it starts in. */
 export type Located = { entry: Entry; town: Town | null; clock: Town | null };

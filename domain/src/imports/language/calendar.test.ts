@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
-import { TODAY } from "../testing/typed";
+
 import { findDates } from "./calendar";
+import { TODAY } from "../testing/typed";
 
 const datesIn = (...texts: string[]) =>
   findDates(texts, TODAY)

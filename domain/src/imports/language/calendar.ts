@@ -1,5 +1,3 @@
-import { dateInput } from "../../schemas/fields";
-import { daysBetween } from "../../time/dates";
 import {
   BARE_DAY,
   type DateMention,
@@ -10,6 +8,8 @@ import {
   ORDERS,
 } from "./dateMentions";
 import { hasHangul, type Span } from "./text";
+import { dateInput } from "../../schemas/fields";
+import { daysBetween } from "../../time/dates";
 
 export type FoundDate = Span & { date: string; unsure: boolean; endsRange: boolean };
 

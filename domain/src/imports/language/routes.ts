@@ -1,10 +1,10 @@
+import { hasHangul, segmentsOf, tidy } from "./text";
+import { findTown, type Town } from "./towns";
+import { typeOf } from "./vocabulary";
 import { type Airport, airportPlace, findAirport, searchAirports } from "../../places/airports";
 import { findCities } from "../../places/cities";
 import { searchKey } from "../../places/searchKey";
 import { readFlightNumber } from "../../schemas/flight";
-import { hasHangul, segmentsOf, tidy } from "./text";
-import { findTown, type Town } from "./towns";
-import { typeOf } from "./vocabulary";
 
 export type Place = { name: string | null; address: string | null; town: Town | null };
 export type Route = { from: string; to: string };

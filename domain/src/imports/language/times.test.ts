@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { findTimes } from "./times";
 
 const timesIn = (text: string) =>

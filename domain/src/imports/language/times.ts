@@ -1,5 +1,5 @@
-import { readTypedTime } from "../../editor/typedTime";
 import { type Span, spanOf } from "./text";
+import { readTypedTime } from "../../editor/typedTime";
 
 /** `eitherHalf`: written as 7:30, which may be morning or evening. */
 export type Clock = { time: string; eitherHalf: boolean; addedDays: number };

@@ -1,6 +1,6 @@
-import { type City, findCities } from "../../places/cities";
 import { hasHangul, tidy } from "./text";
 import { HOTEL_WORDS, typeOf, VENUE_WORDS } from "./vocabulary";
+import { type City, findCities } from "../../places/cities";
 
 export type Town = { name: string; countryCode: string; timezone: string; unsure: boolean };
 

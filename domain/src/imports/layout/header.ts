@@ -1,6 +1,6 @@
+import { type Cell, heightOf, type Line, middleOf, textOf } from "./lines";
 import { roleOf } from "../language/labels";
 import { typeOf } from "../language/vocabulary";
-import { type Cell, heightOf, type Line, middleOf, textOf } from "./lines";
 
 const LEADING_ROLES = new Set(["date", "time", "flight", "checkIn"]);
 

@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+
 import { draftOf, startsIn } from "../testing/typed";
 
 test("a table's blank date cells mean the date above, also on the next page", () => {

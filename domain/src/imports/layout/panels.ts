@@ -1,10 +1,10 @@
+import { isHeader } from "./header";
+import { heightOf, type Line, textOf } from "./lines";
 import { findDateMentions } from "../language/dateMentions";
 import { roleOf, splitAtColon } from "../language/labels";
 import { findFlightNumber } from "../language/routes";
 import { hasWords, type Span } from "../language/text";
 import { findTimes } from "../language/times";
-import { isHeader } from "./header";
-import { heightOf, type Line, textOf } from "./lines";
 
 type Sides = { left: Line[]; right: Line[] };
 

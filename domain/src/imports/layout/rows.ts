@@ -1,13 +1,13 @@
-import { findDates, type FoundDate } from "../language/calendar";
-import { type Role, roleOf, splitAtColon } from "../language/labels";
-import { without } from "../language/text";
-import { writesMilitaryTime } from "../language/times";
-import { ASIDE_WORDS } from "../language/vocabulary";
 import { isHeader, joinHeaders } from "./header";
 import { heightOf, type Line, textOf } from "./lines";
 import { unfoldPanels } from "./panels";
 import { splitListedDays, unfoldGrids } from "./severalDays";
 import { readTable } from "./table";
+import { findDates, type FoundDate } from "../language/calendar";
+import { type Role, roleOf, splitAtColon } from "../language/labels";
+import { without } from "../language/text";
+import { writesMilitaryTime } from "../language/times";
+import { ASIDE_WORDS } from "../language/vocabulary";
 
 type Labelled = { label: string; role: Role | null; text: string };
 

@@ -1,9 +1,9 @@
+import { overlapOf } from "./header";
+import { type Cell, type Line, textOf } from "./lines";
 import { findDateMentions } from "../language/dateMentions";
 import { findFlightNumber } from "../language/routes";
 import { hasWords, without } from "../language/text";
 import { findTimes } from "../language/times";
-import { overlapOf } from "./header";
-import { type Cell, type Line, textOf } from "./lines";
 
 const hasDate = (text: string) => findDateMentions(text).length > 0;
 

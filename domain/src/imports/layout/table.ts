@@ -1,10 +1,10 @@
+import { joinWrapped, overlapOf } from "./header";
+import { type Cell, heightOf, type Line, middleOf, textOf } from "./lines";
+import { spreadOverRows } from "./mergedCells";
 import { BARE_DAY, DOTTED_PAIR, findDateMentions } from "../language/dateMentions";
 import { type Role, roleOf, splitAtColon } from "../language/labels";
 import { findTimes } from "../language/times";
 import { UNDECIDED } from "../language/vocabulary";
-import { joinWrapped, overlapOf } from "./header";
-import { type Cell, heightOf, type Line, middleOf, textOf } from "./lines";
-import { spreadOverRows } from "./mergedCells";
 
 /** `values` has a text for each column, and is null for a line that only stands among the table's rows. */
 export type TableLine = { line: Line; values: string[] | null };

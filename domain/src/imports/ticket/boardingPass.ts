@@ -1,4 +1,5 @@
 import { decode } from "bcbp";
+
 import type { Extracted } from "../../schemas/document";
 import { readFlightNumber } from "../../schemas/flight";
 import { dateOf, daysBetween } from "../../time/dates";

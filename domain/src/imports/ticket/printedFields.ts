@@ -1,3 +1,4 @@
+import { labelledValues } from "./labelledValues";
 import { airportCodeIn } from "../../places/airportCode";
 import type { Extracted } from "../../schemas/document";
 import { readJourney } from "../itinerary/bookings";
@@ -11,7 +12,6 @@ import { isAddress, splitPlace, townOfAddress } from "../language/towns";
 import { HOTEL_WORDS } from "../language/vocabulary";
 import { type Line, textOf } from "../layout/lines";
 import { type Row, toRows } from "../layout/rows";
-import { labelledValues } from "./labelledValues";
 
 const LABELS = {
   person:

@@ -3,12 +3,12 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { EmailField } from "./EmailField";
 import { useAppState } from "../../hooks/useAppState";
 import { useBackend } from "../../hooks/useBackend";
 import { useFormat } from "../../hooks/useFormat";
 import { useTask } from "../../hooks/useTask";
 import { Button } from "../ui/Button";
-import { EmailField } from "./EmailField";
 
 export function EmailSignIn(): ReactElement {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Text } from "../ui/Text";
 import { LobbyPicture } from "./LobbyPicture";
+import { Text } from "../ui/Text";
 
 const LEAST_PICTURE_HEIGHT = 80;
 

@@ -1,8 +1,8 @@
 import { type ComponentProps, type ReactElement, useState } from "react";
 
+import { DateSheet } from "./DateSheet";
 import { useFormat } from "../../hooks/useFormat";
 import { PickerField } from "../ui/Field";
-import { DateSheet } from "./DateSheet";
 
 type Props = Omit<ComponentProps<typeof PickerField>, "value" | "onPress"> & {
   date: string;

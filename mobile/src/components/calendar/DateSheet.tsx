@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Sheet } from "../ui/Sheet";
 import type { DayChoice } from "./CalendarDay";
 import { MonthCalendar } from "./MonthCalendar";
+import { Sheet } from "../ui/Sheet";
 
 type Props = Pick<DayChoice, "today" | "busyDates" | "onPick"> & {
   visible: boolean;

@@ -3,14 +3,14 @@ import { lazy, type ReactElement, Suspense, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { DayChoice } from "./CalendarDay";
+import { CalendarHeader } from "./CalendarHeader";
 import { useFormat } from "../../hooks/useFormat";
 import { sizes } from "../../theme";
 import { Loading } from "../ui/EmptyState";
 import { Row } from "../ui/Layout";
 import { Pill } from "../ui/Pill";
 import { Text } from "../ui/Text";
-import type { DayChoice } from "./CalendarDay";
-import { CalendarHeader } from "./CalendarHeader";
 
 const MonthGrid = lazy(async () => ({ default: (await import("./MonthGrid")).MonthGrid }));
 

@@ -2,8 +2,8 @@ import { createContext, type ReactElement, useContext } from "react";
 import { StyleSheet } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
 
-import { colors } from "../../theme";
 import { CalendarDay, type DayChoice } from "./CalendarDay";
+import { colors } from "../../theme";
 
 const ChoiceContext = createContext<DayChoice | null>(null);
 

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import type { DayChoice } from "./CalendarDay";
+import { MonthCalendar } from "./MonthCalendar";
 import { useFormat } from "../../hooks/useFormat";
 import { Card } from "../ui/Card";
 import { FieldError } from "../ui/Field";
 import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import type { DayChoice } from "./CalendarDay";
-import { MonthCalendar } from "./MonthCalendar";
 
 type Range = Pick<LegFields, "startDate" | "endDate">;
 

@@ -3,6 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { ChangeLines } from "./ChangeLines";
+import { NotSeenBy } from "./NotSeenBy";
+import { type SaveProps, useSaveText } from "./useSaveText";
 import { useActions } from "../../hooks/useActions";
 import { useFormat } from "../../hooks/useFormat";
 import { colors, radii } from "../../theme";
@@ -15,9 +18,6 @@ import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { ChangeLines } from "./ChangeLines";
-import { NotSeenBy } from "./NotSeenBy";
-import { type SaveProps, useSaveText } from "./useSaveText";
 
 export function ChangeCard({ item, copy }: SaveProps): ReactElement {
   const { t } = useTranslation();

@@ -4,6 +4,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { ChangeLines } from "./ChangeLines";
+import { NotSeenBy } from "./NotSeenBy";
+import { OlderChanges } from "./OlderChanges";
+import { type SaveProps, useSaveText } from "./useSaveText";
 import type { ChangeHistory } from "../../hooks/useChangeHistory";
 import { useReader } from "../../hooks/useReader";
 import { Avatar } from "../ui/Avatar";
@@ -13,10 +17,6 @@ import { Column, Row } from "../ui/Layout";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { ChangeLines } from "./ChangeLines";
-import { NotSeenBy } from "./NotSeenBy";
-import { OlderChanges } from "./OlderChanges";
-import { type SaveProps, useSaveText } from "./useSaveText";
 
 const SAVES_AT_A_TIME = 10;
 

@@ -3,14 +3,14 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { ChangeCard } from "./ChangeCard";
+import { OlderChanges } from "./OlderChanges";
 import { useFeed } from "../../hooks/useFeed";
 import { colors, sizes } from "../../theme";
 import { EmptyState } from "../ui/EmptyState";
 import { Column, Row } from "../ui/Layout";
 import { useBottomClearance } from "../ui/Screen";
 import { Text } from "../ui/Text";
-import { ChangeCard } from "./ChangeCard";
-import { OlderChanges } from "./OlderChanges";
 
 function Rule({ label, isNew }: { label: string; isNew?: boolean }): ReactElement {
   const line = <View style={[styles.line, isNew && styles.newLine]} />;

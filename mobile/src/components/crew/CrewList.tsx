@@ -4,6 +4,8 @@ import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { MemberRow } from "./MemberRow";
+import { MemberSheet } from "./MemberSheet";
 import { useMe } from "../../hooks/useMe";
 import { colors, radii, sizes } from "../../theme";
 import { inCrewOrder } from "../../utils/crewOrder";
@@ -11,8 +13,6 @@ import { useWhereabouts } from "../location/useWhereabouts";
 import { Column } from "../ui/Layout";
 import { useBottomClearance } from "../ui/Screen";
 import { SectionTitle } from "../ui/SectionTitle";
-import { MemberRow } from "./MemberRow";
-import { MemberSheet } from "./MemberSheet";
 
 type Props = {
   copy: TourCopy;

@@ -5,14 +5,14 @@ import { DAY } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { InviteCard } from "./InviteCard";
+import { RoleChoice } from "./RoleChoice";
 import { useInviteForm } from "../../hooks/useInviteForm";
 import { EmailField } from "../account/EmailField";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Segmented } from "../ui/Segmented";
-import { InviteCard } from "./InviteCard";
-import { RoleChoice } from "./RoleChoice";
 
 type Props = { tour: Tour };
 

@@ -5,6 +5,7 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { RoleChoice } from "./RoleChoice";
 import { useCrewChanges } from "../../hooks/useCrewChanges";
 import { useConfirm, useToast } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
@@ -13,7 +14,6 @@ import { useTask } from "../../hooks/useTask";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
-import { RoleChoice } from "./RoleChoice";
 
 type Props = { copy: TourCopy; member: Member; onClose: () => void };
 

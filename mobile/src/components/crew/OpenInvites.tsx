@@ -4,6 +4,7 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { InviteCard } from "./InviteCard";
 import { useCrewChanges } from "../../hooks/useCrewChanges";
 import { useConfirm } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
@@ -18,7 +19,6 @@ import { ListRow } from "../ui/ListRow";
 import { Note } from "../ui/Note";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Sheet } from "../ui/Sheet";
-import { InviteCard } from "./InviteCard";
 
 export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
   const { t } = useTranslation();

@@ -3,6 +3,9 @@ import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { ReactElement } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { MoreDocuments } from "./MoreDocuments";
+import { SaveDayButton } from "./SaveDayButton";
+import { SaveMark } from "./SaveMark";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenDocument } from "../../hooks/useOpenDocument";
 import { useSaveState } from "../../hooks/useSaveState";
@@ -13,9 +16,6 @@ import { Icon } from "../ui/Icon";
 import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { MoreDocuments } from "./MoreDocuments";
-import { SaveDayButton } from "./SaveDayButton";
-import { SaveMark } from "./SaveMark";
 
 const MOST_CHIPS = 6;
 

@@ -5,6 +5,8 @@ import { type DocumentDetails, documentKindSchema } from "@lobbycall/domain/sche
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { type Choice, ChoiceField } from "./ChoiceField";
+import { whenText } from "./documentText";
 import { useFormat } from "../../hooks/useFormat";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { DateField } from "../calendar/DateField";
@@ -12,8 +14,6 @@ import { Disc } from "../ui/Disc";
 import { Group } from "../ui/Group";
 import { Note } from "../ui/Note";
 import { Segmented } from "../ui/Segmented";
-import { type Choice, ChoiceField } from "./ChoiceField";
-import { whenText } from "./documentText";
 
 type Props = {
   itinerary: Itinerary;

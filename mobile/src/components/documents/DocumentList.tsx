@@ -5,15 +5,15 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DocumentRow } from "./DocumentRow";
+import { ReadyCard } from "./ReadyCard";
+import { SaveDayButton } from "./SaveDayButton";
 import { useFormat } from "../../hooks/useFormat";
 import { sizes } from "../../theme";
 import { CardSlice } from "../ui/CardSlice";
 import { EmptyState } from "../ui/EmptyState";
 import { useBottomClearance } from "../ui/Screen";
 import { SectionTitle } from "../ui/SectionTitle";
-import { DocumentRow } from "./DocumentRow";
-import { ReadyCard } from "./ReadyCard";
-import { SaveDayButton } from "./SaveDayButton";
 
 type Item =
   | { type: "ready"; key: string; nextDays: Filed[] }

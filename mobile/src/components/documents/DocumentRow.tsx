@@ -2,6 +2,9 @@ import type { Filed } from "@lobbycall/domain/documents/shelf";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { summaryOf } from "./documentText";
+import { SaveButton } from "./SaveButton";
+import { SaveMark } from "./SaveMark";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenDocument } from "../../hooks/useOpenDocument";
 import { useSaveState } from "../../hooks/useSaveState";
@@ -12,9 +15,6 @@ import { Column } from "../ui/Layout";
 import { ListRow } from "../ui/ListRow";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
-import { summaryOf } from "./documentText";
-import { SaveButton } from "./SaveButton";
-import { SaveMark } from "./SaveMark";
 
 type Props = { filed: Filed; onLeave?: () => void };
 

@@ -3,6 +3,9 @@ import type { Member } from "@lobbycall/domain/schemas/member";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { dotted, typeText } from "./documentText";
+import { SaveButton } from "./SaveButton";
+import { SaveMark } from "./SaveMark";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
 import { useFilesState, useSavedFiles } from "../../hooks/useSavedFiles";
@@ -14,9 +17,6 @@ import { Disc } from "../ui/Disc";
 import { FieldError } from "../ui/Field";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { dotted, typeText } from "./documentText";
-import { SaveButton } from "./SaveButton";
-import { SaveMark } from "./SaveMark";
 
 type Props = { document: TourDocument; members: Member[] };
 

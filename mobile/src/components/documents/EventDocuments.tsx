@@ -4,12 +4,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DocumentRow } from "./DocumentRow";
+import { MoreDocuments } from "./MoreDocuments";
 import { useShelf } from "../../hooks/useShelf";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";
 import { SectionTitle } from "../ui/SectionTitle";
-import { DocumentRow } from "./DocumentRow";
-import { MoreDocuments } from "./MoreDocuments";
 
 const MOST_ROWS = 5;
 

@@ -3,8 +3,8 @@ import type { Member } from "@lobbycall/domain/schemas/member";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
 import { ChoiceField } from "./ChoiceField";
+import { useFormat } from "../../hooks/useFormat";
 
 type Props = { members: Member[]; userId: string | null; onChoose: (userId: string | null) => void };
 

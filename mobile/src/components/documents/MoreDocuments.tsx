@@ -2,10 +2,10 @@ import type { Filed } from "@lobbycall/domain/documents/shelf";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DocumentRow } from "./DocumentRow";
 import { Button } from "../ui/Button";
 import { Group } from "../ui/Group";
 import { Sheet } from "../ui/Sheet";
-import { DocumentRow } from "./DocumentRow";
 
 type Props = { title: string; all: Filed[]; shown: number };
 

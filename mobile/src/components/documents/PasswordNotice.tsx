@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ViewerNotice } from "./ViewerNotice";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/Field";
-import { ViewerNotice } from "./ViewerNotice";
 
 type Props = { wasWrong: boolean; onSubmit: (password: string) => void };
 

@@ -2,6 +2,7 @@ import type { Filed } from "@lobbycall/domain/documents/shelf";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { dotted } from "./documentText";
 import { useAppState } from "../../hooks/useAppState";
 import { useFormat } from "../../hooks/useFormat";
 import { usePreference } from "../../hooks/usePreference";
@@ -15,7 +16,6 @@ import { FieldError } from "../ui/Field";
 import { Row } from "../ui/Layout";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
-import { dotted } from "./documentText";
 
 type Props = { nextDays: Filed[] };
 

@@ -2,6 +2,8 @@ import { checkFile } from "@lobbycall/domain/documents/fileType";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PickButtons } from "./PickButtons";
+import { UploadProgress } from "./UploadProgress";
 import type { PickedFile } from "../../../api/upload";
 import { useActions } from "../../hooks/useActions";
 import { useBackend } from "../../hooks/useBackend";
@@ -12,8 +14,6 @@ import { Button } from "../ui/Button";
 import { ListRow } from "../ui/ListRow";
 import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
-import { PickButtons } from "./PickButtons";
-import { UploadProgress } from "./UploadProgress";
 
 type Props = { documentId: string };
 

@@ -6,6 +6,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { MoreDocuments } from "./MoreDocuments";
+import { SAVE_LOOKS } from "./SaveMark";
 import { useOpenDocument } from "../../hooks/useOpenDocument";
 import { useSaveState } from "../../hooks/useSaveState";
 import { useMyDocuments } from "../../hooks/useShelf";
@@ -15,8 +17,6 @@ import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { MoreDocuments } from "./MoreDocuments";
-import { SAVE_LOOKS } from "./SaveMark";
 
 const MOST_CHIPS = 2;
 

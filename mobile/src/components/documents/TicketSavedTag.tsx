@@ -2,10 +2,10 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { SAVE_LOOKS } from "./SaveMark";
 import { useMissingCount } from "../../hooks/useSavedFiles";
 import { useMyDocuments } from "../../hooks/useShelf";
 import { Tag } from "../ui/Tag";
-import { SAVE_LOOKS } from "./SaveMark";
 
 type Props = { event: TourEvent };
 

@@ -2,6 +2,9 @@ import type { Member } from "@lobbycall/domain/schemas/member";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { HolderField } from "./HolderField";
+import { SAVE_LOOKS } from "./SaveMark";
+import { UploadProgress } from "./UploadProgress";
 import { useFormat } from "../../hooks/useFormat";
 import type { UploadItem } from "../../hooks/useUploads";
 import { Disc } from "../ui/Disc";
@@ -12,9 +15,6 @@ import { Column } from "../ui/Layout";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { HolderField } from "./HolderField";
-import { SAVE_LOOKS } from "./SaveMark";
-import { UploadProgress } from "./UploadProgress";
 
 type Props = {
   item: UploadItem;

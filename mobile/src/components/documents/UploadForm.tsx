@@ -5,6 +5,9 @@ import type { DocumentDetails } from "@lobbycall/domain/schemas/document";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DetailsForm } from "./DetailsForm";
+import { PickButtons } from "./PickButtons";
+import { UploadCard } from "./UploadCard";
 import { useEvent } from "../../hooks/useEvent";
 import { useToast } from "../../hooks/useFeedback";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -14,9 +17,6 @@ import { Button } from "../ui/Button";
 import { NavHeader } from "../ui/Header";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
-import { DetailsForm } from "./DetailsForm";
-import { PickButtons } from "./PickButtons";
-import { UploadCard } from "./UploadCard";
 
 type Chosen = Partial<DocumentDetails> & { date: string };
 type Props = { itinerary: Itinerary; initial: Chosen };

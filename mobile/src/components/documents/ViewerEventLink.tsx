@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { whenText } from "./documentText";
 import { useFormat } from "../../hooks/useFormat";
 import { colors, radii } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
@@ -12,7 +13,6 @@ import { Icon } from "../ui/Icon";
 import { Column } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { whenText } from "./documentText";
 
 type Props = { event: TourEvent };
 

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { SAVE_LOOKS } from "./SaveMark";
 import { shareFile } from "../../device/shareFile";
 import { useToast } from "../../hooks/useFeedback";
 import { useGoBack } from "../../hooks/useGoBack";
@@ -16,7 +17,6 @@ import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { SAVE_LOOKS } from "./SaveMark";
 
 type Props = { document: TourDocument; state: SaveState; content: Content | null };
 

@@ -3,6 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { PasswordNotice } from "./PasswordNotice";
+import { ViewerNotice } from "./ViewerNotice";
+import { ViewerWait } from "./ViewerWait";
 import type { ToViewer } from "../../../frames/viewer/messages";
 import { HtmlFrame } from "../../device/HtmlFrame";
 import { useBrightScreen } from "../../hooks/useBrightScreen";
@@ -13,9 +16,6 @@ import type { IconName } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { PasswordNotice } from "./PasswordNotice";
-import { ViewerNotice } from "./ViewerNotice";
-import { ViewerWait } from "./ViewerWait";
 
 const ZOOM_STEP = 1.6;
 

@@ -2,9 +2,9 @@ import { compareEvents } from "@lobbycall/domain/day/order";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CopySheet } from "./CopySheet";
 import { useFormat } from "../../hooks/useFormat";
 import { useTourCopy } from "../../hooks/useTourCopy";
-import { CopySheet } from "./CopySheet";
 
 type Props = {
   tourId: string;

@@ -5,6 +5,8 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { suggestedTitle } from "./suggestedTitle";
+import { toggled } from "./toggled";
 import { useActions } from "../../hooks/useActions";
 import { useToast } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
@@ -20,8 +22,6 @@ import { Group } from "../ui/Group";
 import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
 import { SwitchRow } from "../ui/SwitchRow";
-import { suggestedTitle } from "./suggestedTitle";
-import { toggled } from "./toggled";
 
 type Props = {
   title: string;

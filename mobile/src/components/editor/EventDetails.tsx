@@ -3,15 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { PickerField } from "../ui/Field";
-import { Group } from "../ui/Group";
-import { Column, Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
 import { EventTextField } from "./EventTextField";
 import { FlagBox } from "./FlagBox";
 import { FormTextField } from "./FormTextField";
 import { LegField } from "./LegChoice";
 import type { EventFormState } from "./useEventForm";
+import { PickerField } from "../ui/Field";
+import { Group } from "../ui/Group";
+import { Column, Row } from "../ui/Layout";
+import { Text } from "../ui/Text";
 
 /** These fields have no room for a box of their own, and are seldom in doubt. */
 const OTHER_FLAGS = ["title", "date", "timezone", "endTimezone", "notes"] as const;

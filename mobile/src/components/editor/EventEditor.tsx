@@ -7,13 +7,13 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CopySheet } from "./CopySheet";
+import { EventForm } from "./EventForm";
 import { useActions } from "../../hooks/useActions";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useMe } from "../../hooks/useMe";
 import type { StackNavigation } from "../../types/navigation";
 import { fieldLabel } from "../../utils/fieldText";
-import { CopySheet } from "./CopySheet";
-import { EventForm } from "./EventForm";
 
 type Props = {
   copy: TourCopy;

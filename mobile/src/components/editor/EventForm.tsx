@@ -4,9 +4,6 @@ import type { Role } from "@lobbycall/domain/schemas/member";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../ui/Button";
-import { Column } from "../ui/Layout";
-import { Note } from "../ui/Note";
 import { DetailsSection, TitleSection } from "./EventDetails";
 import { type FormFrame, FormScreen } from "./FormScreen";
 import { OutsideLegWarning } from "./LegChoice";
@@ -16,6 +13,9 @@ import { TimesSection } from "./TimesSection";
 import { TypePills } from "./TypePills";
 import { useEventForm } from "./useEventForm";
 import { usePlaceSuggestions } from "./usePlaceSuggestions";
+import { Button } from "../ui/Button";
+import { Column } from "../ui/Layout";
+import { Note } from "../ui/Note";
 
 type Props = FormFrame<EventFields> & {
   initial: EventFields;

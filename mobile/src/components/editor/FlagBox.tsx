@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import type { EventFormState } from "./useEventForm";
 import { useToast } from "../../hooks/useFeedback";
 import { sizes } from "../../theme";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import type { EventFormState } from "./useEventForm";
 
 type Props = {
   form: EventFormState;

@@ -2,9 +2,9 @@ import type { ComponentProps, ReactElement } from "react";
 import { type FieldValues, type Path, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import type { EditorForm } from "./useEditorForm";
 import { errorText } from "../../utils/errorText";
 import { TextField } from "../ui/Field";
-import type { EditorForm } from "./useEditorForm";
 
 export type FormTextFieldProps<Values extends FieldValues, Fields> = ComponentProps<typeof TextField> & {
   form: EditorForm<Values, Fields>;

@@ -3,6 +3,7 @@ import { inLegOrder, isWithinLeg, type PlannedLeg } from "@lobbycall/domain/edit
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { EventFormState } from "./useEventForm";
 import { useFormat } from "../../hooks/useFormat";
 import { Button } from "../ui/Button";
 import { ChoiceRow } from "../ui/ChoiceRow";
@@ -10,7 +11,6 @@ import { PickerField } from "../ui/Field";
 import { Group } from "../ui/Group";
 import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
-import type { EventFormState } from "./useEventForm";
 
 type Props = { form: EventFormState };
 

@@ -4,9 +4,9 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LegForm } from "./LegForm";
 import { useActions } from "../../hooks/useActions";
 import { useFormat } from "../../hooks/useFormat";
-import { LegForm } from "./LegForm";
 
 type Props = { copy: TourCopy; opened: LegFields; legId?: string; today: string };
 

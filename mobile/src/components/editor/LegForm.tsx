@@ -5,11 +5,6 @@ import { type ReactElement, useState } from "react";
 import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
-import { errorText } from "../../utils/errorText";
-import { RangeCalendar } from "../calendar/RangeCalendar";
-import { PickerField } from "../ui/Field";
-import { Group } from "../ui/Group";
 import { cityName, cityRegion, countryName } from "./cityText";
 import { type FormFrame, FormScreen } from "./FormScreen";
 import { FormTextField } from "./FormTextField";
@@ -17,6 +12,11 @@ import { Matches } from "./Matches";
 import { SearchSheet } from "./SearchSheet";
 import { useLegForm } from "./useLegForm";
 import { ZoneField } from "./ZoneField";
+import { useFormat } from "../../hooks/useFormat";
+import { errorText } from "../../utils/errorText";
+import { RangeCalendar } from "../calendar/RangeCalendar";
+import { PickerField } from "../ui/Field";
+import { Group } from "../ui/Group";
 
 const MOST_COUNTRIES = 8;
 

@@ -7,6 +7,8 @@ import { type ReactElement, type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
+import { LegCard } from "./LegCard";
+import { NoLegs } from "./NoLegs";
 import { useFormat } from "../../hooks/useFormat";
 import { sizes } from "../../theme";
 import { Button } from "../ui/Button";
@@ -14,8 +16,6 @@ import { EmptyState } from "../ui/EmptyState";
 import { Column } from "../ui/Layout";
 import { useBottomClearance } from "../ui/Screen";
 import { SectionTitle } from "../ui/SectionTitle";
-import { LegCard } from "./LegCard";
-import { NoLegs } from "./NoLegs";
 
 function eventsByLeg({ legs, events }: Pick<TourCopy, "legs" | "events">): Map<string, TourEvent[]> {
   const byLeg = new Map<string, TourEvent[]>(legs.map((leg) => [leg.id, []]));

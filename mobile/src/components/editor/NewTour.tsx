@@ -4,11 +4,11 @@ import { getCalendars } from "expo-localization";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FormScreen } from "./FormScreen";
+import { TourFieldsGroup, useTourForm } from "./TourFieldsGroup";
 import { useActions } from "../../hooks/useActions";
 import { usePremiumCall } from "../../hooks/usePremium";
 import { useToday } from "../../hooks/useToday";
-import { FormScreen } from "./FormScreen";
-import { TourFieldsGroup, useTourForm } from "./TourFieldsGroup";
 
 type Props = { onCreated: (tourId: string) => void };
 

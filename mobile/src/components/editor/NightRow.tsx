@@ -7,10 +7,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import type { EventFormState } from "./useEventForm";
 import { useFormat } from "../../hooks/useFormat";
 import { Button } from "../ui/Button";
 import { SwitchRow } from "../ui/SwitchRow";
-import type { EventFormState } from "./useEventForm";
 
 type Props = { form: EventFormState };
 

@@ -3,6 +3,8 @@ import type { Member } from "@lobbycall/domain/schemas/member";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PillRow } from "./PillRow";
+import { toggled } from "./toggled";
 import { useFormat } from "../../hooks/useFormat";
 import { Avatar, AvatarStack } from "../ui/Avatar";
 import { Button } from "../ui/Button";
@@ -13,8 +15,6 @@ import { Group } from "../ui/Group";
 import { Note } from "../ui/Note";
 import { Pill } from "../ui/Pill";
 import { Sheet } from "../ui/Sheet";
-import { PillRow } from "./PillRow";
-import { toggled } from "./toggled";
 
 const NAMED = 2;
 

@@ -2,10 +2,10 @@ import { compareText } from "@lobbycall/domain/day/order";
 import { travellerGroups } from "@lobbycall/domain/editor/usedBefore";
 import { type ReactElement, useMemo } from "react";
 
-import { useFormat } from "../../hooks/useFormat";
-import { Group } from "../ui/Group";
 import { PeopleField } from "./PeopleField";
 import type { EventFormState } from "./useEventForm";
+import { useFormat } from "../../hooks/useFormat";
+import { Group } from "../ui/Group";
 
 const MOST_GROUPS = 4;
 

@@ -4,12 +4,12 @@ import { type End, placeOf } from "@lobbycall/domain/handoff/place";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import type { EventFormState } from "./useEventForm";
+import { useTypedText } from "./useTypedText";
 import { useHandoff } from "../handoff/useHandoff";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/Field";
 import { Row } from "../ui/Layout";
-import type { EventFormState } from "./useEventForm";
-import { useTypedText } from "./useTypedText";
 
 type Props = {
   form: EventFormState;

@@ -6,14 +6,14 @@ import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Group } from "../ui/Group";
-import { Pill } from "../ui/Pill";
 import { EventTextField } from "./EventTextField";
 import { Matches } from "./Matches";
 import { PillRow } from "./PillRow";
 import { PinField } from "./PinField";
 import type { EventFormState } from "./useEventForm";
 import type { PlaceSuggestions } from "./usePlaceSuggestions";
+import { Group } from "../ui/Group";
+import { Pill } from "../ui/Pill";
 
 type Props = { form: EventFormState; end: End; suggestions: PlaceSuggestions };
 

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button } from "../ui/Button";
-import { TextField } from "../ui/Field";
-import { Note } from "../ui/Note";
 import { FlagBox } from "./FlagBox";
 import type { EventFormState } from "./useEventForm";
 import { type Edge, useTimeField } from "./useTimeField";
+import { Button } from "../ui/Button";
+import { TextField } from "../ui/Field";
+import { Note } from "../ui/Note";
 
 type Props = { form: EventFormState; edge: Edge; label: string };
 

@@ -9,15 +9,15 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { DateField } from "../calendar/DateField";
-import { Group } from "../ui/Group";
-import { Row } from "../ui/Layout";
-import { Pill } from "../ui/Pill";
 import { NightRow } from "./NightRow";
 import { PillRow } from "./PillRow";
 import { TimeField } from "./TimeField";
 import type { EventFormState } from "./useEventForm";
 import { useZoneText, ZoneField } from "./ZoneField";
+import { DateField } from "../calendar/DateField";
+import { Group } from "../ui/Group";
+import { Row } from "../ui/Layout";
+import { Pill } from "../ui/Pill";
 
 const WORDING = {
   pickup: "plain",

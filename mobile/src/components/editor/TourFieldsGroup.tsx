@@ -4,10 +4,10 @@ import { type TourFields, tourFieldsInput } from "@lobbycall/domain/schemas/tour
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Group } from "../ui/Group";
 import { FormTextField } from "./FormTextField";
 import { type EditorForm, useEditorForm } from "./useEditorForm";
 import { ZoneField } from "./ZoneField";
+import { Group } from "../ui/Group";
 
 type TourForm = EditorForm<TourFields, TourFields>;
 

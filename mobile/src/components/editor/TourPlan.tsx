@@ -4,6 +4,10 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LegList } from "./LegList";
+import { TourFieldsGroup } from "./TourFieldsGroup";
+import { TourMenu, useTourFate } from "./TourMenu";
+import { useTourDetails } from "./useTourDetails";
 import { useActions } from "../../hooks/useActions";
 import { useLeaveGuard } from "../../hooks/useLeaveGuard";
 import { useToday } from "../../hooks/useToday";
@@ -16,10 +20,6 @@ import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
-import { LegList } from "./LegList";
-import { TourFieldsGroup } from "./TourFieldsGroup";
-import { TourMenu, useTourFate } from "./TourMenu";
-import { useTourDetails } from "./useTourDetails";
 
 type Props = { copy: TourCopy };
 

@@ -4,11 +4,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { moveToLeg } from "./LegChoice";
+import type { EventFormState } from "./useEventForm";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { Row } from "../ui/Layout";
 import { Pill } from "../ui/Pill";
-import { moveToLeg } from "./LegChoice";
-import type { EventFormState } from "./useEventForm";
 
 type Props = { form: EventFormState };
 

@@ -3,12 +3,12 @@ import { toInstant } from "@lobbycall/domain/time/zones";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { cityName, cityRegion } from "./cityText";
+import { SearchSheet } from "./SearchSheet";
 import { useFormat } from "../../hooks/useFormat";
 import { usePlaceSearch } from "../../hooks/usePlaceSearch";
 import { zoneAt } from "../../utils/timeWithZone";
 import { PickerField } from "../ui/Field";
-import { cityName, cityRegion } from "./cityText";
-import { SearchSheet } from "./SearchSheet";
 
 const MOST_MATCHES = 8;
 

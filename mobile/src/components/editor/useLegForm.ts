@@ -6,9 +6,9 @@ import { countriesOfZone, zonesOfCountry } from "@lobbycall/domain/time/zones";
 import { useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";
 
-import { usePlaceSearch } from "../../hooks/usePlaceSearch";
 import { cityName } from "./cityText";
 import { useEditorForm } from "./useEditorForm";
+import { usePlaceSearch } from "../../hooks/usePlaceSearch";
 
 const MOST_CITIES = 3;
 

@@ -6,8 +6,8 @@ import type { Airport } from "@lobbycall/domain/places/airports";
 import { isJourney } from "@lobbycall/domain/schemas/event";
 import { useMemo, useState } from "react";
 
-import { usePlaceSearch } from "../../hooks/usePlaceSearch";
 import type { EventFormState } from "./useEventForm";
+import { usePlaceSearch } from "../../hooks/usePlaceSearch";
 
 const MOST_SUGGESTIONS = 6;
 /** TBA, TBC and TBD are airports too, but nobody who types them means those. */

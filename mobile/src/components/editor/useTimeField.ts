@@ -17,10 +17,10 @@ import { endZone } from "@lobbycall/domain/time/eventTimes";
 import { clockQuirk } from "@lobbycall/domain/time/zones";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
-import { timeWithZone } from "../../utils/timeWithZone";
 import type { EventFormState } from "./useEventForm";
 import { useTypedText } from "./useTypedText";
+import { useFormat } from "../../hooks/useFormat";
+import { timeWithZone } from "../../utils/timeWithZone";
 
 export type Edge = "startLocal" | "endLocal";
 

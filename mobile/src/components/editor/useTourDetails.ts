@@ -3,9 +3,9 @@ import { pick } from "@lobbycall/domain/edits/merge";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
 import { useEffect, useRef } from "react";
 
+import { useTourForm } from "./TourFieldsGroup";
 import { useActions } from "../../hooks/useActions";
 import { useTask } from "../../hooks/useTask";
-import { useTourForm } from "./TourFieldsGroup";
 
 /** A tour's name and zone: they follow the tour until the person edits them, and are saved without leaving. */
 export function useTourDetails(tour: Tour) {

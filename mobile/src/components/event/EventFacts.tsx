@@ -6,6 +6,7 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { Doubted, isDoubted } from "./Doubted";
 import { openLink } from "../../device/links";
 import { useToast } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
@@ -14,7 +15,6 @@ import { dayAndTime } from "../../utils/timeWithZone";
 import { Group } from "../ui/Group";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { Doubted, isDoubted } from "./Doubted";
 
 type Props = { event: TourEvent; copy: TourCopy };
 type Fact = { label: string; value: ReactNode; flags: Flag[] };

@@ -4,15 +4,15 @@ import { shiftDate } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { BigTime } from "./BigTime";
+import { Doubted } from "./Doubted";
+import { PlaceBlock } from "./PlaceBlock";
 import { useFormat } from "../../hooks/useFormat";
 import { ChangeTags } from "../changes/ChangeTags";
 import { OpenTicketButton } from "../documents/OpenTicketButton";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
-import { BigTime } from "./BigTime";
-import { Doubted } from "./Doubted";
-import { PlaceBlock } from "./PlaceBlock";
 
 export function EventHero({ event }: { event: TourEvent }): ReactElement {
   const { t } = useTranslation();

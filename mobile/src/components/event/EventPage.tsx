@@ -6,24 +6,24 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { isDoubted } from "./Doubted";
+import { EventFacts } from "./EventFacts";
 import { useChangeHistory } from "../../hooks/useChangeHistory";
 import { useEvent } from "../../hooks/useEvent";
 import { EventHistory } from "../changes/EventHistory";
 import { EventDocuments } from "../documents/EventDocuments";
 import { MissingTour } from "../MissingTour";
+import { EventHero } from "./EventHero";
+import { EventTitle } from "./EventTitle";
+import { FlightHero } from "./FlightHero";
+import { FlightStatusCard } from "./FlightStatusCard";
+import { PlaceBlock } from "./PlaceBlock";
 import { SyncBanner } from "../sync/SyncBanner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { NavHeader } from "../ui/Header";
 import { Note } from "../ui/Note";
 import { Screen } from "../ui/Screen";
-import { isDoubted } from "./Doubted";
-import { EventFacts } from "./EventFacts";
-import { EventHero } from "./EventHero";
-import { EventTitle } from "./EventTitle";
-import { FlightHero } from "./FlightHero";
-import { FlightStatusCard } from "./FlightStatusCard";
-import { PlaceBlock } from "./PlaceBlock";
 
 function EventDetails({ event, copy }: { event: TourEvent; copy: TourCopy }): ReactElement {
   const { t } = useTranslation();

@@ -7,6 +7,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { BigTime } from "./BigTime";
+import { Doubted } from "./Doubted";
+import { FlightStatusTag } from "./FlightStatusTag";
 import { useFormat } from "../../hooks/useFormat";
 import { colors } from "../../theme";
 import { dayMark, joined } from "../../utils/eventText";
@@ -16,9 +19,6 @@ import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { BigTime } from "./BigTime";
-import { Doubted } from "./Doubted";
-import { FlightStatusTag } from "./FlightStatusTag";
 
 type EndProps = { event: TourEvent; local: string | null; zone: string; flags: Flag[]; align?: "right" };
 

@@ -6,6 +6,8 @@ import { toLocal } from "@lobbycall/domain/time/zones";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FlightReportSheet } from "./FlightReportSheet";
+import { FLIGHT_LOOKS } from "./FlightStatusTag";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
 import { dayAndTime } from "../../utils/timeWithZone";
@@ -15,8 +17,6 @@ import { Column, Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { FlightReportSheet } from "./FlightReportSheet";
-import { FLIGHT_LOOKS } from "./FlightStatusTag";
 
 type Props = { event: TourEvent; tour: Tour };
 

@@ -3,11 +3,11 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Doubted, isDoubted } from "./Doubted";
 import { AddressActions } from "../handoff/AddressActions";
 import { Column, Row } from "../ui/Layout";
 import { UnconfirmedTag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { Doubted, isDoubted } from "./Doubted";
 
 type Props = { event: TourEvent; end: End; caption?: string; variant: "full" | "row" };
 

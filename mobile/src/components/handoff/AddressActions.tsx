@@ -5,12 +5,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
+import { useHandoff } from "./useHandoff";
+import { usePlace } from "./usePlace";
 import { radii } from "../../theme";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Layout";
-import { useHandoff } from "./useHandoff";
-import { usePlace } from "./usePlace";
 
 type Props = {
   event: TourEvent;

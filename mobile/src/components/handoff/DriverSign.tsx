@@ -4,6 +4,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useHandoff } from "./useHandoff";
+import { usePlace } from "./usePlace";
 import { useGoBack } from "../../hooks/useGoBack";
 import { radii } from "../../theme";
 import { Button } from "../ui/Button";
@@ -14,8 +16,6 @@ import { Column, Row } from "../ui/Layout";
 import { Screen } from "../ui/Screen";
 import { UnconfirmedTag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { useHandoff } from "./useHandoff";
-import { usePlace } from "./usePlace";
 
 type Props = { event: TourEvent; end: End };
 

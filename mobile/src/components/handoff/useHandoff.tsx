@@ -3,12 +3,12 @@ import type { Place } from "@lobbycall/domain/handoff/place";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { AppChooser } from "./AppChooser";
+import { useDevice } from "./useDevice";
 import { copyText } from "../../device/clipboard";
 import { openLink } from "../../device/links";
 import { useToast } from "../../hooks/useFeedback";
 import { usePreference } from "../../hooks/usePreference";
-import { AppChooser } from "./AppChooser";
-import { useDevice } from "./useDevice";
 
 type Handoff = {
   can: (purpose: Purpose) => boolean;

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { UnfinishedImports } from "./UnfinishedImports";
 import { useImportUpload } from "../../hooks/useImportUpload";
 import { PickButtons } from "../documents/PickButtons";
 import { UploadProgress } from "../documents/UploadProgress";
@@ -10,7 +11,6 @@ import { NavHeader } from "../ui/Header";
 import { Note } from "../ui/Note";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
-import { UnfinishedImports } from "./UnfinishedImports";
 
 type Props = { onJob: (jobId: string) => void };
 

@@ -3,10 +3,10 @@ import type { Draft, DraftEvent, DraftLeg } from "@lobbycall/domain/schemas/impo
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo } from "react";
 
-import type { DraftReview } from "../../hooks/useDraftReview";
-import { CardSlice } from "../ui/CardSlice";
 import { DraftEventRow, DraftLegRow } from "./DraftRows";
 import { UnreadLines } from "./UnreadLines";
+import type { DraftReview } from "../../hooks/useDraftReview";
+import { CardSlice } from "../ui/CardSlice";
 
 /** Back from an editor, the list shows this many rows above the one that was edited. */
 const ROWS_ABOVE = 3;

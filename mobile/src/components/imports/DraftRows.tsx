@@ -3,8 +3,8 @@ import type { DraftEvent, DraftLeg } from "@lobbycall/domain/schemas/import";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-
 import { StyleSheet } from "react-native";
+
 import type { DraftReview } from "../../hooks/useDraftReview";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";

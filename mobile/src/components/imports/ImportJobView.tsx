@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ImportReview } from "./ImportReview";
+import { ClosedImport, FailedImport, ReadingImport } from "./JobStates";
 import { useImportJob } from "../../hooks/useImportJob";
 import { errorText } from "../../utils/errorText";
 import { Button } from "../ui/Button";
@@ -8,8 +10,6 @@ import { EmptyState, Loading } from "../ui/EmptyState";
 import { NavHeader } from "../ui/Header";
 import { Note } from "../ui/Note";
 import { Screen } from "../ui/Screen";
-import { ImportReview } from "./ImportReview";
-import { ClosedImport, FailedImport, ReadingImport } from "./JobStates";
 
 const STATES = {
   uploading: ReadingImport,

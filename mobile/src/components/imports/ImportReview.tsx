@@ -3,6 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { DraftItemEditor } from "./DraftItemEditor";
+import { DraftList } from "./DraftList";
+import { DraftSummary } from "./DraftSummary";
 import { useDraftReview } from "../../hooks/useDraftReview";
 import { Button } from "../ui/Button";
 import { NavHeader } from "../ui/Header";
@@ -10,9 +13,6 @@ import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
-import { DraftItemEditor } from "./DraftItemEditor";
-import { DraftList } from "./DraftList";
-import { DraftSummary } from "./DraftSummary";
 
 type Props = { jobId: string; fileName: string; original: Draft };
 

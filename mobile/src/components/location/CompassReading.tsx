@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { CompassDial } from "./CompassDial";
 import { useFormat } from "../../hooks/useFormat";
 import { useHeading } from "../../hooks/useHeading";
 import { Card } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { CompassDial } from "./CompassDial";
 
 function Angle({ label, degrees }: { label: string; degrees: number | null }): ReactElement | null {
   const { t } = useTranslation();

@@ -7,6 +7,7 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CompassReading } from "./CompassReading";
 import { useFormat } from "../../hooks/useFormat";
 import { useMe } from "../../hooks/useMe";
 import { useNow } from "../../hooks/useNow";
@@ -20,7 +21,6 @@ import { NavHeader } from "../ui/Header";
 import { ListRow } from "../ui/ListRow";
 import { Note } from "../ui/Note";
 import { Screen } from "../ui/Screen";
-import { CompassReading } from "./CompassReading";
 
 type Props = { copy: TourCopy; member: Member };
 

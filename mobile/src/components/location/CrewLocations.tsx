@@ -2,9 +2,9 @@ import { may } from "@lobbycall/domain/access/permissions";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 
-import { usePositions } from "../../hooks/usePositions";
 import { CrewMap } from "./CrewMap";
 import { ShareCard } from "./ShareCard";
+import { usePositions } from "../../hooks/usePositions";
 
 type Props = { copy: TourCopy };
 

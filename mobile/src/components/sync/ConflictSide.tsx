@@ -2,6 +2,8 @@ import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { FieldLines } from "./FieldLines";
+import { useEditWording } from "./useEditWording";
 import { useNow } from "../../hooks/useNow";
 import type { ConflictNotice } from "../../sync/outboxItems";
 import { colors } from "../../theme";
@@ -10,8 +12,6 @@ import { Card } from "../ui/Card";
 import { Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { FieldLines } from "./FieldLines";
-import { useEditWording } from "./useEditWording";
 
 type Props = { notice: ConflictNotice; side: Conflict["kept"] };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useLastUpdated } from "./useLastUpdated";
 import { useAppState } from "../../hooks/useAppState";
 import { useAppStore } from "../../hooks/useAppStore";
 import { useToast } from "../../hooks/useFeedback";
@@ -10,7 +11,6 @@ import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { useLastUpdated } from "./useLastUpdated";
 
 /** Why the copy may be behind, and what to do about it. */
 export function ConnectionCard(): ReactElement | null {

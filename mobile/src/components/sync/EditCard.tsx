@@ -1,6 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { EditSubject } from "./EditSubject";
+import { FieldLines } from "./FieldLines";
+import { RefusalActions } from "./RefusalActions";
+import { useEditWording } from "./useEditWording";
 import type { QueuedEdit, RefusedEdit } from "../../sync/outboxItems";
 import { colors, radii } from "../../theme";
 import { entered, fieldLines } from "../../utils/editText";
@@ -8,10 +12,6 @@ import { Card } from "../ui/Card";
 import { Column } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { EditSubject } from "./EditSubject";
-import { FieldLines } from "./FieldLines";
-import { RefusalActions } from "./RefusalActions";
-import { useEditWording } from "./useEditWording";
 
 type Props = { edit: QueuedEdit | RefusedEdit; now: number };
 

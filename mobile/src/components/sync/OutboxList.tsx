@@ -2,6 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { SectionList, StyleSheet } from "react-native";
 
+import { ConnectionCard } from "./ConnectionCard";
+import { EditCard } from "./EditCard";
 import { useAppState } from "../../hooks/useAppState";
 import { useNow } from "../../hooks/useNow";
 import type { QueuedEdit, RefusedEdit } from "../../sync/outboxItems";
@@ -9,8 +11,6 @@ import { column, sizes } from "../../theme";
 import { EmptyState } from "../ui/EmptyState";
 import { useBottomClearance } from "../ui/Screen";
 import { SectionTitle } from "../ui/SectionTitle";
-import { ConnectionCard } from "./ConnectionCard";
-import { EditCard } from "./EditCard";
 
 type Section = { title: string; aside?: string; data: (QueuedEdit | RefusedEdit)[] };
 

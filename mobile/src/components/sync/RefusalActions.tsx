@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useConfirmDiscard } from "./useConfirmDiscard";
 import { copyText } from "../../device/clipboard";
 import { useActions } from "../../hooks/useActions";
 import { useToast } from "../../hooks/useFeedback";
@@ -10,7 +11,6 @@ import { errorText } from "../../utils/errorText";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
-import { useConfirmDiscard } from "./useConfirmDiscard";
 
 type Props = { edit: RefusedEdit; lines: FieldLine[] };
 

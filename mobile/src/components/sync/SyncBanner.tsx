@@ -3,13 +3,13 @@ import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useLastUpdated } from "./useLastUpdated";
 import { useAppState } from "../../hooks/useAppState";
 import { colors, radii, sizes } from "../../theme";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { useLastUpdated } from "./useLastUpdated";
 
 /** Every save waits for a moment, and a banner that flashed each time would only push the screen about. */
 const SLOW_SEND_MS = 2000;

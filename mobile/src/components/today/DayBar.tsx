@@ -3,6 +3,8 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DayStrip } from "./DayStrip";
+import { ScopeSwitch } from "./ScopeSwitch";
 import { useFormat } from "../../hooks/useFormat";
 import type { TourDay } from "../../hooks/useTourDay";
 import { colors, sizes, TIGHT_SCALING } from "../../theme";
@@ -11,8 +13,6 @@ import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { DayStrip } from "./DayStrip";
-import { ScopeSwitch } from "./ScopeSwitch";
 
 type Props = TourDay & { isPinned: boolean };
 

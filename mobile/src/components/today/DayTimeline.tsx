@@ -7,12 +7,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
+import { TimelineRow } from "./TimelineRow";
 import type { TourDay } from "../../hooks/useTourDay";
 import { zoneText } from "../../utils/eventText";
 import { Card } from "../ui/Card";
 import { SectionTitle } from "../ui/SectionTitle";
-import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
-import { TimelineRow } from "./TimelineRow";
 
 export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactElement {
   const { t } = useTranslation();

@@ -7,12 +7,12 @@ import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { DayOffDrawing } from "./DayOffDrawing";
 import { useFormat } from "../../hooks/useFormat";
 import type { TourDay } from "../../hooks/useTourDay";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Row } from "../ui/Layout";
-import { DayOffDrawing } from "./DayOffDrawing";
 
 export function EmptyDay({ itinerary, day: { date, hasOthers }, today, showDate }: TourDay): ReactElement {
   const { t } = useTranslation();

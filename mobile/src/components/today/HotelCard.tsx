@@ -3,6 +3,7 @@ import { placeOf } from "@lobbycall/domain/handoff/place";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { Detail } from "./Detail";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenEvent } from "../../hooks/useOpenEvent";
 import type { TourDay } from "../../hooks/useTourDay";
@@ -15,7 +16,6 @@ import { Disc } from "../ui/Disc";
 import { Column, Row } from "../ui/Layout";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Touchable } from "../ui/Touchable";
-import { Detail } from "./Detail";
 
 export function HotelCard({ itinerary, day: { date } }: TourDay): ReactElement | null {
   const { t } = useTranslation();

@@ -6,6 +6,8 @@ import { dateOf } from "@lobbycall/domain/time/dates";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ComingLine, UnderWayLine } from "./CardLines";
+import { NextJourney } from "./NextJourney";
 import { useActions } from "../../hooks/useActions";
 import { useAppState } from "../../hooks/useAppState";
 import { sizes } from "../../theme";
@@ -14,8 +16,6 @@ import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";
 import { Column } from "../ui/Layout";
 import { ListRow } from "../ui/ListRow";
-import { ComingLine, UnderWayLine } from "./CardLines";
-import { NextJourney } from "./NextJourney";
 
 type Props = { itinerary: Itinerary; today: string; now: number };
 

@@ -6,6 +6,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { Detail } from "./Detail";
+import { JourneyEnds } from "./JourneyEnds";
 import { useFormat } from "../../hooks/useFormat";
 import type { Color } from "../../theme";
 import { rowTitle } from "../../utils/dayText";
@@ -25,8 +27,6 @@ import { FlightStatusTag } from "../event/FlightStatusTag";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { Detail } from "./Detail";
-import { JourneyEnds } from "./JourneyEnds";
 
 /** These have no line of their own for a tag to follow. */
 const OTHER_FIELDS: Flag[] = ["date", "timezone", "endLocal", "endTimezone", "notes"];

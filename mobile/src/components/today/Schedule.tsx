@@ -2,6 +2,12 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DayActions } from "./DayActions";
+import { DaySwipe } from "./DaySwipe";
+import { DayTimeline } from "./DayTimeline";
+import { EmptyDay } from "./EmptyDay";
+import { HotelCard } from "./HotelCard";
+import { ScopeSwitch } from "./ScopeSwitch";
 import { Appear } from "../../device/Appear";
 import { useFormat } from "../../hooks/useFormat";
 import type { TourDay } from "../../hooks/useTourDay";
@@ -9,12 +15,6 @@ import { sizes } from "../../theme";
 import { RemovedEvents } from "../changes/RemovedEvents";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
-import { DayActions } from "./DayActions";
-import { DaySwipe } from "./DaySwipe";
-import { DayTimeline } from "./DayTimeline";
-import { EmptyDay } from "./EmptyDay";
-import { HotelCard } from "./HotelCard";
-import { ScopeSwitch } from "./ScopeSwitch";
 
 export function Schedule(tourDay: TourDay): ReactElement {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import type { RowState } from "@lobbycall/domain/day/timeline";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { RowDetails } from "./RowDetails";
 import { useOpenEvent } from "../../hooks/useOpenEvent";
 import { colors, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { Disc } from "../ui/Disc";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { RowDetails } from "./RowDetails";
 
 type Props = {
   itinerary: Itinerary;

@@ -5,12 +5,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { TourSwitcher } from "./TourSwitcher";
 import type { TourDay } from "../../hooks/useTourDay";
 import { sizes } from "../../theme";
 import { ChangesButton } from "../changes/ChangesButton";
 import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Layout";
-import { TourSwitcher } from "./TourSwitcher";
 
 export function TodayHeader({ itinerary, day: { date }, today, showDate }: TourDay): ReactElement {
   const { t } = useTranslation();

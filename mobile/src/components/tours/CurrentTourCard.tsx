@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useTourLine } from "./useTourLine";
 import { useFormat } from "../../hooks/useFormat";
 import { useTourCopy } from "../../hooks/useTourCopy";
 import { colors, radii } from "../../theme";
@@ -16,7 +17,6 @@ import { Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
-import { useTourLine } from "./useTourLine";
 
 const NAMED_CITIES = 3;
 /** A longer tour's legs share this many bars. */

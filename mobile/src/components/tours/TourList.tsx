@@ -4,13 +4,13 @@ import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CurrentTourCard } from "./CurrentTourCard";
+import { TourRow } from "./TourRow";
 import { useCurrentTour } from "../../hooks/useCurrentTour";
 import { usePlan } from "../../hooks/usePlan";
 import { useToday } from "../../hooks/useToday";
 import { Group } from "../ui/Group";
 import { SectionTitle } from "../ui/SectionTitle";
-import { CurrentTourCard } from "./CurrentTourCard";
-import { TourRow } from "./TourRow";
 
 const AFTER_ALL_DATES = "9999";
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { useTourLine } from "./useTourLine";
 import { useFormat } from "../../hooks/useFormat";
 import { colors, radii, type Tone, tones } from "../../theme";
 import { toneOfName } from "../../utils/initials";
@@ -10,7 +11,6 @@ import { Disc } from "../ui/Disc";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { useTourLine } from "./useTourLine";
 
 type Props = { tour: Tour; today: string };
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { Text } from "./Text";
 import { colors, radii, type Tone, tones } from "../../theme";
 import { initialsOf, toneOfName } from "../../utils/initials";
-import { Text } from "./Text";
 
 type BadgeProps = { text: string; tone: Tone; size: number };
 

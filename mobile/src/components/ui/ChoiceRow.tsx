@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { colors } from "../../theme";
 import { Icon } from "./Icon";
 import { ListRow, type ListRowProps } from "./ListRow";
+import { colors } from "../../theme";
 
 type Props = ListRowProps & { role: "radio" | "checkbox"; checked: boolean };
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { colors, radii, type Tone, tones } from "../../theme";
 import { Icon, type IconName } from "./Icon";
+import { colors, radii, type Tone, tones } from "../../theme";
 
 type Props = { icon: IconName; tone?: Tone; size?: number; tile?: boolean };
 

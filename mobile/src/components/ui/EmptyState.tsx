@@ -2,10 +2,10 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
-import { colors, radii } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Column } from "./Layout";
 import { Text } from "./Text";
+import { colors, radii } from "../../theme";
 
 type Props = {
   /** A drawing, or the icon to stand on a sky disc in its place. */

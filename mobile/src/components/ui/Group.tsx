@@ -1,8 +1,8 @@
 import { Children, isValidElement, type ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 
-import { colors } from "../../theme";
 import { Card } from "./Card";
+import { colors } from "../../theme";
 
 /** A card of rows or fields, with a hairline between them. */
 export function Group({ children, ...props }: ViewProps): ReactElement {

@@ -2,12 +2,12 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useGoBack } from "../../hooks/useGoBack";
-import { sizes } from "../../theme";
 import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
 import { Text } from "./Text";
+import { useGoBack } from "../../hooks/useGoBack";
+import { sizes } from "../../theme";
 
 type TabProps = { title: string; children?: ReactNode };
 

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { type Color, colors, radii, sizes } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { type Color, colors, radii, sizes } from "../../theme";
 
 type Props = Omit<TouchableProps, "children"> & {
   icon: IconName;

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { colors, radii, type Tone, tones } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+import { colors, radii, type Tone, tones } from "../../theme";
 
 type Props = { text?: string | null; tone?: Tone; icon?: IconName; children?: ReactNode };
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { colors, radii, shadows, sizes } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { colors, radii, shadows, sizes } from "../../theme";
 
 type Props = Omit<TouchableProps, "children"> & {
   label: string;

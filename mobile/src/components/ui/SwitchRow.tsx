@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { colors, radii } from "../../theme";
 import { ListRow, type ListRowProps } from "./ListRow";
+import { colors, radii } from "../../theme";
 
 type Props = ListRowProps & { value: boolean; onChange: (value: boolean) => unknown };
 

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { colors, radii, type Tone, tones } from "../../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
+import { colors, radii, type Tone, tones } from "../../theme";
 
 type Props = { label: string; tone?: Tone; icon?: IconName; large?: boolean };
 

@@ -1,12 +1,12 @@
 import { bytesSource, checkFile, needsPreview } from "@lobbycall/domain/documents/fileType";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 
+import { namesOf, type OfflineFile, previewName, wholeCopies } from "./offlineFile";
 import type { Backend } from "../../../api/backend";
 import type { Transfer } from "../../../api/transfer";
 import { Unreachable } from "../../../api/unreachable";
 import { StorageFull } from "../../sync/storageFull";
 import type { Bytes, FileStore } from "../../types/fileStore";
-import { namesOf, type OfflineFile, previewName, wholeCopies } from "./offlineFile";
 
 /** `sha256` names the version of the document, also when the bytes are its preview. */
 export type Content = { bytes: Bytes; mimeType: string; sha256: string };

@@ -1,14 +1,14 @@
-import { createHash } from "node:crypto";
 import { bytesOf, HEIC, pdfOfSize, pdfSaying } from "@lobbycall/domain/documents/testing/files";
+import { createHash } from "node:crypto";
 import { expect, onTestFinished, test, vi } from "vitest";
 
+import { statusOf } from "./filesState";
+import { memoryFileStore } from "./memoryFileStore";
+import { createSavedFiles } from "./savedFiles";
 import { aForm, uploaded } from "../../../../server/documents/testing/uploads";
 import { ok } from "../../../../server/testing/client";
 import { setUpCrew } from "../../sync/testing/crew";
 import { answering, noSignal, working } from "../../sync/testing/phone";
-import { statusOf } from "./filesState";
-import { memoryFileStore } from "./memoryFileStore";
-import { createSavedFiles } from "./savedFiles";
 
 const { onTour, appOf, endSession } = setUpCrew();
 

@@ -3,9 +3,9 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { anEvent } from "@lobbycall/domain/testing/records";
 import { beforeAll } from "vitest";
 
+import { type App, createHardware, launch } from "./phone";
 import { type Person, setUpServer } from "../../../../server/testing/testServer";
 import { planTour } from "../../../../server/testing/tours";
-import { type App, createHardware, launch } from "./phone";
 
 /** Only `changes` has an order. */
 export function comparable({
