@@ -14,3 +14,7 @@ jest.mock(
 );
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
+
+// These ship none, and fail as they load.
+jest.mock("expo-sensors", () => ({ Magnetometer: { isAvailableAsync: async () => false } }));
+jest.mock("react-native-webview", () => ({ WebView: "WebView" }));

@@ -3,9 +3,9 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { isAvailableAsync, signInAsync } from "expo-apple-authentication";
 import { Platform } from "react-native";
 
+import { aPhone, OURS, press, THEIRS } from "./testing/phone";
 import { SIGN_IN_CODE } from "../../../dev/memoryBackend/accounts";
 import { Unreachable } from "../../api/unreachable";
-import { aPhone, OURS, press, THEIRS } from "./testing/phone";
 
 let mockBilling = null;
 
@@ -25,8 +25,6 @@ jest.mock("expo-crypto", () => ({
   randomUUID: () => "a random nonce",
   digestStringAsync: async (algorithm, text) => `${algorithm} of ${text}`,
 }));
-jest.mock("react-native-webview", () => ({ WebView: "WebView" }));
-jest.mock("expo-sensors", () => ({}));
 jest.useFakeTimers();
 
 const isIos = Platform.OS === "ios";
