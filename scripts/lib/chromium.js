@@ -4,6 +4,17 @@ import { existsSync } from "node:fs";
 import { findProgram } from "./programs.js";
 import { run, runNode, withProgress } from "./run.js";
 
+/** Chromium heeds only the last such list, so this one repeats those of Playwright's that matter here. */
+const DISABLED_FEATURES = [
+  // The address bar's own pages cost each new window a second of processor time.
+  "InitialWebUI,PreloadTopChromeWebUI,WebUIOmniboxAimPopup,WebUIOmniboxPopup",
+  // These would use the network.
+  "AimEnabled,LensOverlay,MediaRouter,NetworkTimeServiceQuerying,OptimizationHints,PreconnectToSearch",
+  // Playwright relies on these being off.
+  "AvoidCorsURLLoaderRestartOnRedirect,AvoidUnnecessaryBeforeUnloadCheckSync,DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable,HttpsUpgrades,PaintHolding,ThirdPartyStoragePartitioning",
+];
+
 function findChromium() {
   const candidates = [
     ...["chromium", "chromium-browser", "google-chrome"].map((name) => findProgram(name)),
@@ -22,6 +33,7 @@ export function chromiumOptions() {
       "--disable-sync",
       "--disable-quic",
       "--disable-gpu",
+      `--disable-features=${DISABLED_FEATURES.join()}`,
       "--no-proxy-server",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost",
     ],
