@@ -23,14 +23,19 @@ function formOf({ fileName, bytes, ...fields }: Pick<Upload, "fileName" | "bytes
   return form;
 }
 
-/** Creates a tour through the API, and answers with the calls that fill it. Each is the owner's unless `by` says otherwise. */
+/** Creates a tour through the API, and answers with the calls that fill it. */
 export async function enterTour(owner: Account, fields: Partial<TourFields> = {}) {
   const { tour } = await owner.api.post<{ tour: Tour }>("/tours", {
     name: "Spring Tour",
     defaultTimezone: "Asia/Seoul",
     ...fields,
   });
-  const path = `/tours/${tour.id}`;
+  return callsOnTour(owner, tour.id);
+}
+
+/** Each is the owner's unless `by` says otherwise. */
+export function callsOnTour(owner: Account, tourId: string) {
+  const path = `/tours/${tourId}`;
 
   const editEvent = async (id: string, set: Partial<EventFields>, by = owner) =>
     (await by.api.put<{ event: TourEvent }>(`${path}/events/${id}`, edit(set))).event;
@@ -38,7 +43,7 @@ export async function enterTour(owner: Account, fields: Partial<TourFields> = {}
     (await owner.api.post<{ inviteCode: string }>(`${path}/invites`, { role, email })).inviteCode;
 
   return {
-    id: tour.id,
+    id: tourId,
     path,
     invite,
     editEvent,
