@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import {
+  afternoonEnd,
   lengthOf,
   movedToThatNight,
   nextPossibleEndDate,
@@ -75,6 +76,16 @@ describe("a new end time", () => {
     const typed = withEndTime({ ...show, endLocal: null }, "01:00");
     expect(timeProblem(typed).code).toBe("end_before_start");
     expect(nextPossibleEndDate(typed)).toBe("2027-03-06");
+  });
+
+  test.each([
+    ["10:30", "22:30"],
+    ["08:00", null],
+    ["01:00", null],
+    ["00:30", null],
+    ["15:00", null],
+  ])("of %s after a start at 20:00 may be meant as %s", (typed, meant) => {
+    expect(afternoonEnd(withEndTime({ ...show, endLocal: null }, typed))).toBe(meant);
   });
 
   test("retyped across midnight takes the nearest date", () => {

@@ -81,6 +81,13 @@ export function nextPossibleEndDate(times: Times): string | null {
   return shiftDate(dateOf(startThere), timeOf(times.endLocal) < timeOf(startThere) ? 1 : 0);
 }
 
+/** For an end typed earlier than the start without its "pm": 22:30 for a show from 21:00 to `10:30`. */
+export function afternoonEnd(times: Times): string | null {
+  if (!times.endLocal || timeOf(times.endLocal) < "01:00" || timeOf(times.endLocal) >= "12:00") return null;
+  const endLocal = toLocal(toInstant(times.endLocal, "UTC") + 12 * HOUR, "UTC");
+  return lengthOf({ ...times, endLocal }) ? timeOf(endLocal) : null;
+}
+
 /** Changes the day that the event is listed under, and never when it happens. */
 export function withNightBefore(times: Times, isNightBefore: boolean): Times {
   return { ...times, date: shiftDate(startDateOf(times), isNightBefore ? -1 : 0) };

@@ -6,6 +6,7 @@ import { eventEditBetween } from "./editBetween";
 import { editEvent, EVENT_FIELDS, requireMayEditEvent } from "./editEvent";
 import { timeProblem, withAutomaticFlags } from "./eventRules";
 import { pick } from "./merge";
+import { eventFieldsInput } from "../schemas/event";
 import { anEvent, LEG_ID, TOUR_ID, uuid } from "../testing/records";
 
 const NOW = Date.parse("2027-03-04T12:00:00Z");
@@ -98,6 +99,10 @@ describe("a save", () => {
     expect(doubted.record.unconfirmedFields).toEqual(["address"]);
     const confirmed = save(doubted, "Mina", { unconfirmedFields: [] });
     expect(entriesOf(confirmed)).toEqual([["unconfirmedFields", '["address"]', "[]"]]);
+  });
+
+  it("keeps a flight number in capitals, however it was typed", () => {
+    expect(eventFieldsInput.shape.flightNumber.parse(" ke 017")).toBe("KE 017");
   });
 
   it("drops a flight's status when the flight becomes another", () => {

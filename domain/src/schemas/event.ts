@@ -106,7 +106,7 @@ export const eventFieldsInput = z.object({
   destinationLat: blankAs(null, latitudeInput.nullable()),
   destinationLng: blankAs(null, longitudeInput.nullable()),
   carrier: optionalLine(LIMITS.place),
-  flightNumber: optionalLine(LIMITS.name),
+  flightNumber: optional(requiredLine(LIMITS.name).toUpperCase()),
   notes: optionalText(LIMITS.notes),
   unconfirmedFields: blankAs([], z.array(flagSchema).max(100)),
   connectedUserIds: blankAs([], z.array(idInput).max(2 * LIMITS.membersPerTour)),

@@ -1,5 +1,5 @@
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
-import { addressLine } from "@lobbycall/domain/handoff/place";
+import { addressLine, type Place } from "@lobbycall/domain/handoff/place";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
 import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
 import { dateOf, DAY, daysBetween, MINUTE, timeOf } from "@lobbycall/domain/time/dates";
@@ -45,6 +45,13 @@ export function destinationText({ type, destinationName, destinationAddress }: T
   return isJourney(type)
     ? (destinationName ?? (destinationAddress && addressLine(destinationAddress)))
     : null;
+}
+
+/** The address without the place's name, with which an airport's or a pasted one begins. */
+export function addressUnderName({ name, address }: Pick<Place, "name" | "address">): string | null {
+  const [first, ...rest] = address?.split(", ") ?? [];
+  const repeatsName = rest.length > 0 && (name === first || name?.startsWith(`${first} (`));
+  return repeatsName ? rest.join(", ") : address;
 }
 
 /** "ICN → LAX", if both ends are airports. */

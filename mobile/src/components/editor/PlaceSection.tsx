@@ -12,6 +12,7 @@ import { PillRow } from "./PillRow";
 import { PinField } from "./PinField";
 import type { EventFormState } from "./useEventForm";
 import type { PlaceSuggestions } from "./usePlaceSuggestions";
+import { addressUnderName } from "../../utils/eventText";
 import { Group } from "../ui/Group";
 import { Pill } from "../ui/Pill";
 
@@ -31,7 +32,7 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
   const code = suggestions.unknownCodeAt(end);
   const matches = (isOffering ? suggestions.at(end) : []).map((place) => ({
     title: place.name,
-    sub: place.address,
+    sub: addressUnderName(place),
     icon: airportCodeIn(place.name) ? ("airplane-outline" as const) : ("time-outline" as const),
     onPress: () => fill(place),
   }));
@@ -86,8 +87,7 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
         autoCapitalize="words"
         onChangeText={typeName}
         onSubmitEditing={() => suggestions.fillTypedCode(end)}
-        // In small letters, "los" is on its way to a tap on Los Angeles, not the code of Lagos.
-        onBlur={() => name === name?.toUpperCase() && suggestions.fillTypedCode(end)}
+        onBlur={() => suggestions.isSurelyCode(end) && suggestions.fillTypedCode(end)}
       >
         {matches.length > 0 && (isEmpty ? pills : <Matches matches={matches} />)}
       </EventTextField>

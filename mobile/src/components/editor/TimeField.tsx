@@ -6,13 +6,14 @@ import type { EventFormState } from "./useEventForm";
 import { type Edge, useTimeField } from "./useTimeField";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/Field";
+import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 
 type Props = { form: EventFormState; edge: Edge; label: string };
 
 export function TimeField({ form, edge, label }: Props): ReactElement {
   const { t } = useTranslation();
-  const { input, error, hint, caution, offer } = useTimeField(form, edge);
+  const { input, error, hint, caution, offers = [] } = useTimeField(form, edge);
   return (
     <TextField
       {...input}
@@ -24,8 +25,12 @@ export function TimeField({ form, edge, label }: Props): ReactElement {
       unconfirmed={form.isFlagged(edge)}
       accessory={<FlagBox form={form} flag={edge} field={label} />}
     >
-      {offer ? (
-        <Button kind="outline" color="primary" size="small" {...offer} />
+      {offers.length > 0 ? (
+        <Row wrap>
+          {offers.map((offer) => (
+            <Button key={offer.label} grow kind="outline" color="primary" size="small" {...offer} />
+          ))}
+        </Row>
       ) : (
         caution && <Note tone="changed" text={caution} />
       )}

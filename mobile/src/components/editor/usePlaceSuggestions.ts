@@ -22,6 +22,8 @@ export type PlaceSuggestions = {
   fill: (end: End, place: KnownPlace) => void;
   /** Takes a flight's bare `ICN` as that airport, for someone who types on without choosing it. */
   fillTypedCode: (end: End) => void;
+  /** In small letters, "los" may be on its way to a tap on Los Angeles, and not the code of Lagos. */
+  isSurelyCode: (end: End) => boolean;
   unknownCodeAt: (end: End) => string | null;
 };
 
@@ -96,6 +98,11 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
       const code = typedCode(end);
       const place = code && at(end).find(({ name }) => airportCodeIn(name) === code);
       if (place) fill(end, place);
+    },
+    isSurelyCode(end) {
+      const code = typedCode(end);
+      const isOnRoute = legAirports.flat().some((airport) => airport.code === code);
+      return nameAt(end).trim() === code || isOnRoute || at(end).length === 1;
     },
     unknownCodeAt(end) {
       const code = typedCode(end);

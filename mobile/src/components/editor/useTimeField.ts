@@ -1,5 +1,6 @@
 import { usualCheckOutDate } from "@lobbycall/domain/editor/eventForm";
 import {
+  afternoonEnd,
   lengthOf,
   nextPossibleEndDate,
   shiftsBetween,
@@ -28,7 +29,7 @@ type Remark = {
   error?: string;
   hint?: string;
   caution?: string;
-  offer?: { label: string; onPress: () => void };
+  offers?: { label: string; onPress: () => void }[];
 };
 
 /** The length of 1930. Anything shorter may still be on its way to a time that makes sense. */
@@ -65,6 +66,7 @@ export function useTimeField(form: EventFormState, edge: Edge) {
     label: t("editor.time.use", { what: label }),
     onPress: () => form.change({ ...pick(times, TIME_FIELDS), [name]: null }),
   });
+  const offerOfTime = (time: string | null) => (time ? [offer(time, withTime(values, time))] : []);
 
   function wrong(): Remark {
     const reading = readTypedTime(input.value);
@@ -76,12 +78,15 @@ export function useTimeField(form: EventFormState, edge: Edge) {
     const quirk = local && clockQuirk(local, zone);
     if (quirk && quirk.kind === "skipped") {
       const error = t("editor.time.skipped", { time: timeOf(local), day: format.day(dateOf(local)) });
-      return { error, offer: offer(clock(quirk.suggestion), withTime(values, timeOf(quirk.suggestion))) };
+      return { error, offers: [offer(clock(quirk.suggestion), withTime(values, timeOf(quirk.suggestion)))] };
     }
     const date = nextPossibleEndDate(values);
     if (!date) return {};
     const error = t(isJourney(values.type) ? "editor.time.arrivesFirst" : "errors.end_before_start");
-    return { error, offer: offer(format.day(date), withEndDate(values, date)) };
+    return {
+      error,
+      offers: [...offerOfTime(afternoonEnd(values)), offer(format.day(date), withEndDate(values, date))],
+    };
   }
 
   function meaning(time: string): Remark {
@@ -97,9 +102,8 @@ export function useTimeField(form: EventFormState, edge: Edge) {
     ];
     const isRepeated = clockQuirk(time, zone)?.kind === "repeated";
     const isNewShowTime = values.type === "show" && edge === "startLocal" && time !== opened.startLocal;
-    const evening = isNewShowTime ? eveningOf(timeOf(time)) : null;
     return {
-      offer: evening ? offer(evening, withTime(values, evening)) : undefined,
+      offers: offerOfTime(isNewShowTime ? eveningOf(timeOf(time)) : null),
       hint: parts.filter(Boolean).join(" · "),
       caution: isRepeated ? t("editor.time.repeated", { time: clock(time) }) : undefined,
     };
