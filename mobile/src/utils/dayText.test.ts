@@ -16,7 +16,7 @@ import { expect, test } from "vitest";
 
 import { createTranslator } from "../i18n";
 import { dayText } from "./dayText";
-import { countdownText, timeText, travellersText } from "./eventText";
+import { addressUnderName, countdownText, timeText, travellersText } from "./eventText";
 import { createFormat } from "./format";
 
 const [english, korean] = (["en", "ko"] as const).map((locale) => {
@@ -64,6 +64,20 @@ Unconfirmed: Start, Address
 
 Tonight’s hotel
 The Larkin, 939 Figueroa St, Los Angeles`);
+});
+
+test("leaving a hotel is not called a check-in", () => {
+  const tour = tourOf([stay("Hotel check-in", "4 15:00 LA", "5 11:00 LA", { locationName: "The Larkin" })]);
+  expect(dayText(english, tour, dayOf(tour, march(5)))).toContain("11:00 PST · Check-out\nThe Larkin");
+});
+
+test.each([
+  ["Haneda Airport (HND) Terminal 3", "Haneda Airport, Japan", "Japan"],
+  ["The Larkin", "The Larkin, 939 Figueroa St, Los Angeles", "939 Figueroa St, Los Angeles"],
+  ["100 Club", "100, Oxford St, London", "100, Oxford St, London"],
+  ["Hyde Park", "Hyde Park", "Hyde Park"],
+])("under the name %s, the address %s reads %s", (name, address, shown) => {
+  expect(addressUnderName({ name, address })).toBe(shown);
 });
 
 test("an end on an earlier date shows −1", () => {

@@ -9,15 +9,25 @@ import { endZone, startInstant } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
 import type { TFunction } from "i18next";
 
-import { carrierText, joined, timeText, travellersText, type Wording } from "./eventText";
+import {
+  addressUnderName,
+  carrierText,
+  joined,
+  originText,
+  timeText,
+  travellersText,
+  type Wording,
+} from "./eventText";
 
-export function rowTitle(t: TFunction, { kind, event: { title } }: Pick<DayRow, "kind" | "event">): string {
-  return kind === "start" ? title : t(`today.row.${kind}`, { title });
+export function rowTitle(t: TFunction, { kind, event }: Pick<DayRow, "kind" | "event">): string {
+  // A stay's title is usually "Hotel check-in", so its place says better which one is being left.
+  if (kind === "checkOut" && originText(event)) return t("event.ends.hotel_checkin");
+  return kind === "start" ? event.title : t(`today.row.${kind}`, { title: event.title });
 }
 
 function fullPlace(event: TourEvent, end: End): string {
-  const { name, address } = placeOf(event, end);
-  return joined([name, address], ", ");
+  const place = placeOf(event, end);
+  return joined([place.name, addressUnderName(place)], ", ");
 }
 
 function rowTimes({ kind, event, local, zone }: DayRow, date: string): string {

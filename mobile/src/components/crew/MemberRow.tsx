@@ -1,7 +1,7 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import type { Member } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/useFormat";
@@ -9,6 +9,7 @@ import { useMe } from "../../hooks/useMe";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";
+import { Text } from "../ui/Text";
 
 type Props = {
   copy: TourCopy;
@@ -23,16 +24,21 @@ export function MemberRow({ copy: { tour, events }, member, where, onManage }: P
   const name = useFormat().person(member);
   const isMe = useMe().user.id === member.userId;
 
-  function describe(): string {
+  function describe(): ReactNode {
     if (member.status === "invited") return t("crew.invited");
     if (where) return where.text;
     const showsCount = member.role === "promoter" && (isMe || may(tour.role, "seeEverything"));
     const connected = showsCount && events.filter((event) => event.connectedUserIds.includes(member.userId));
-    const lines = [
-      member.displayName && member.email,
-      connected && t("crew.connectedEvents", { count: connected.length }),
-    ];
-    return lines.filter(Boolean).join("\n");
+    return (
+      <>
+        {!!member.displayName && !!member.email && (
+          <Text font="sub" numberOfLines={1}>
+            {member.email}
+          </Text>
+        )}
+        {connected && <Text font="sub">{t("crew.connectedEvents", { count: connected.length })}</Text>}
+      </>
+    );
   }
 
   return (

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Doubted, isDoubted } from "./Doubted";
+import { addressUnderName } from "../../utils/eventText";
 import { AddressActions } from "../handoff/AddressActions";
 import { Column, Row } from "../ui/Layout";
 import { UnconfirmedTag } from "../ui/Tag";
@@ -24,7 +25,9 @@ export function PlaceBlock({ event, end, caption, variant }: Props): ReactElemen
           </Doubted>
         )}
         <Row wrap gap={6}>
-          <Text selectable>{event[address] ?? t("event.noAddress")}</Text>
+          <Text selectable>
+            {addressUnderName({ name: event[name], address: event[address] }) ?? t("event.noAddress")}
+          </Text>
           {(event[address] === null || isDoubted(event, [address])) && <UnconfirmedTag />}
         </Row>
       </Column>

@@ -9,6 +9,7 @@ import { usePlan } from "../../hooks/usePlan";
 import { Avatar } from "../ui/Avatar";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";
+import { Text } from "../ui/Text";
 
 export function ProfileCard(): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +23,11 @@ export function ProfileCard(): ReactElement {
       <ListRow
         leading={<Avatar name={name} size={56} />}
         title={name}
-        sub={user.email}
+        sub={
+          <Text font="sub" numberOfLines={1}>
+            {user.email}
+          </Text>
+        }
         onPress={() => navigation.navigate("Profile")}
       />
       <ListRow

@@ -87,9 +87,12 @@ function Line({ label, event, where, when, onPress, children }: Props): ReactEle
       <Touchable onPress={onPress ?? (() => openEvent(event))} style={styles.target}>
         <Icon name={EVENT_LOOKS[event.type].icon} size={16} color="primary" />
         <Column grow>
-          <Text font="sub" color="body">
-            {label} <Text font="label">{name}</Text> {where ?? (when && "·")} <Text font="label">{when}</Text>
-          </Text>
+          <Row wrap gap={0} style={styles.words}>
+            <Text font="sub" color="body">
+              {label} <Text font="label">{name}</Text> {where ?? (when && "·")}
+            </Text>
+            {when !== "" && <Text font="label">{when}</Text>}
+          </Row>
           {children}
         </Column>
       </Touchable>
@@ -111,6 +114,7 @@ const styles = StyleSheet.create({
     borderColor: colors.sky,
     backgroundColor: colors.wash,
   },
+  words: { columnGap: 4 },
   target: {
     flexDirection: "row",
     alignItems: "center",

@@ -8,7 +8,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useOpenEvent } from "../../hooks/useOpenEvent";
 import type { TourDay } from "../../hooks/useTourDay";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { momentText } from "../../utils/eventText";
+import { addressUnderName, momentText } from "../../utils/eventText";
 import { TicketChips } from "../documents/TicketChips";
 import { AddressActions } from "../handoff/AddressActions";
 import { Card } from "../ui/Card";
@@ -35,7 +35,12 @@ export function HotelCard({ itinerary, day: { date } }: TourDay): ReactElement |
             <Disc {...EVENT_LOOKS.hotel_checkin} tile size={44} />
             <Column grow>
               <Detail event={stay} fields={["locationName"]} text={name ?? stay.title} font="h4" />
-              <Detail event={stay} fields={["address"]} text={address} font="body" />
+              <Detail
+                event={stay}
+                fields={["address"]}
+                text={addressUnderName({ name, address })}
+                font="body"
+              />
             </Column>
           </Row>
         </Touchable>

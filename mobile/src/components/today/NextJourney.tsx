@@ -12,7 +12,14 @@ import { useFormat } from "../../hooks/useFormat";
 import { useOpenEvent } from "../../hooks/useOpenEvent";
 import { colors, radii, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { carrierText, countdownText, joined, momentText, zoneText } from "../../utils/eventText";
+import {
+  addressUnderName,
+  carrierText,
+  countdownText,
+  joined,
+  momentText,
+  zoneText,
+} from "../../utils/eventText";
 import { ChangeTags } from "../changes/ChangeTags";
 import { TicketChips } from "../documents/TicketChips";
 import { FlightStatusTag } from "../event/FlightStatusTag";
@@ -61,7 +68,7 @@ export function NextJourney({ journey, today, now }: Props): ReactElement {
         )}
         <Departure {...journey} />
         <Detail event={event} fields={["locationName"]} text={name ?? title} font="h3" />
-        <Detail event={event} fields={["address"]} text={address} font="body" />
+        <Detail event={event} fields={["address"]} text={addressUnderName({ name, address })} font="body" />
         <Detail event={event} fields={["date", "timezone", "destinationName", "destinationAddress"]} />
       </Touchable>
       <Row wrap gap={4} style={styles.title}>
