@@ -1,4 +1,11 @@
-import { may, mayChangeDocument, requireActive, requirePermission, type Viewer } from "../access/permissions";
+import {
+  may,
+  mayChangeDocument,
+  mayNow,
+  requireActive,
+  requirePermission,
+  type Viewer,
+} from "../access/permissions";
 import { maySeeEvent } from "../access/visibility";
 import type { Itinerary } from "../day/itinerary";
 import { compareEvents } from "../day/order";
@@ -67,6 +74,11 @@ export function attachableEvents(
   return events
     .filter((event) => offersAll || event.date === date || event.id === eventId)
     .sort(compareEvents);
+}
+
+/** A promoter uploads only to their events, so not before they have one. */
+export function mayUploadTo({ tour, events }: Itinerary): boolean {
+  return mayNow(tour, "upload") && (may(tour.role, "plan") || events.length > 0);
 }
 
 type FileFacts = Pick<TourDocument, "fileName" | "mimeType" | "sizeBytes" | "sha256">;

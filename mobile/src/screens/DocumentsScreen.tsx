@@ -1,4 +1,4 @@
-import { mayNow } from "@lobbycall/domain/access/permissions";
+import { mayUploadTo } from "@lobbycall/domain/documents/details";
 import { type ReactElement, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -34,7 +34,9 @@ export function DocumentsScreen({ navigation }: TabProps<"Documents">): ReactEle
   const search = useDeferredValue(typed?.trim() ?? "");
   const count = shelf?.byId.size ?? 0;
   const upload =
-    tour && mayNow(tour, "upload") ? () => navigation.navigate("Upload", { tourId: tour.id }) : null;
+    tour && shelf && mayUploadTo(shelf.itinerary)
+      ? () => navigation.navigate("Upload", { tourId: tour.id })
+      : null;
 
   const header = (
     <>

@@ -1,4 +1,4 @@
-import { mayNow } from "@lobbycall/domain/access/permissions";
+import { mayUploadTo } from "@lobbycall/domain/documents/details";
 import { dateInput } from "@lobbycall/domain/schemas/fields";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,8 +18,11 @@ export function UploadScreen({ route: { params } }: ScreenProps<"Upload">): Reac
   const event = useEvent(params.tourId, params.eventId);
   const today = useToday(params.tourId);
 
-  if (itinerary && mayNow(itinerary.tour, "upload")) {
-    const date = dateInput.safeParse(params.date).data ?? event?.date ?? today;
+  if (itinerary && mayUploadTo(itinerary)) {
+    // Most tickets arrive weeks before the tour, when today has no event to attach them to.
+    const { startDate } = itinerary.tour;
+    const usualDate = startDate && startDate > today ? startDate : today;
+    const date = dateInput.safeParse(params.date).data ?? event?.date ?? usualDate;
     return <UploadForm itinerary={itinerary} initial={{ date, eventId: event?.id }} />;
   }
   const reason = !itinerary
