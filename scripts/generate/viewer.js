@@ -5,6 +5,7 @@ import { fileURLToPath } from "node:url";
 
 import { listFiles } from "../lib/files.js";
 import { bundleScript, writeFramePage } from "../lib/framePage.js";
+import { inRoot } from "../lib/paths.js";
 
 const pdfjs = path.dirname(fileURLToPath(import.meta.resolve("pdfjs-dist/package.json")));
 
@@ -19,12 +20,12 @@ const EMBEDDED = [
 
 await writeFramePage("viewer", {
   blocks: {
-    "pdf.worker.js": await bundleScript(path.join(pdfjs, "legacy/build/pdf.worker.mjs")),
-    ...Object.fromEntries(
-      EMBEDDED.flatMap((entry) => listFiles(path.join(pdfjs, entry))).map((file) => [
-        path.basename(file),
-        readFileSync(file, "base64"),
-      ]),
-    ),
+    "pdf.worker.js": await bundleScript(inRoot("mobile/frames/viewer/worker.ts")),
   },
+  lateBlocks: Object.fromEntries(
+    EMBEDDED.flatMap((entry) => listFiles(path.join(pdfjs, entry))).map((file) => [
+      path.basename(file),
+      readFileSync(file, "base64"),
+    ]),
+  ),
 });

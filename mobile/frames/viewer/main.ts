@@ -1,9 +1,8 @@
 import { listenToApp, sendToApp } from "../bridge";
-import { fromBase64 } from "./embedded";
+import { embedded, fromBase64 } from "./embedded";
 import type { FromViewer, OpenMessage, ToViewer } from "./messages";
-import { openPdf } from "./pdf";
 import { openPicture } from "./picture";
-import { type Sheets, showSheets } from "./sheets";
+import { type Sheets, type SheetSource, showSheets } from "./sheets";
 import { enableZoom } from "./zoom";
 
 const send: (message: FromViewer) => void = sendToApp;
@@ -19,15 +18,24 @@ let sheets: Sheets | undefined;
 let tryPassword: ((password: string) => void) | undefined;
 const zoomBy = enableZoom(scroller, column, () => sheets?.sharpen());
 
+// Loading pdf.js is most of the wait. Its worker starts first, so that the two halves load side by side.
+const worker = new Worker(
+  URL.createObjectURL(new Blob([embedded("pdf.worker.js")], { type: "text/javascript" })),
+);
+const allBlocksRead = new Promise((resolve) => document.addEventListener("DOMContentLoaded", resolve));
+
+async function readPdf(file: Blob): Promise<SheetSource> {
+  await allBlocksRead;
+  const { openPdf } = await import("./pdf");
+  return openPdf(file, worker, (answer, wasWrong) => {
+    tryPassword = answer;
+    send({ type: "locked", wasWrong });
+  });
+}
+
 async function open({ mimeType, name, page }: OpenMessage): Promise<void> {
   const file = new Blob(chunks.splice(0), { type: mimeType });
-  const source =
-    mimeType === "application/pdf"
-      ? await openPdf(file, (answer, wasWrong) => {
-          tryPassword = answer;
-          send({ type: "locked", wasWrong });
-        })
-      : await openPicture(file, name);
+  const source = mimeType === "application/pdf" ? await readPdf(file) : await openPicture(file, name);
   sheets = showSheets({ scroller, column, source, send });
   sheets.goTo(page);
 }

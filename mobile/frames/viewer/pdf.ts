@@ -13,11 +13,6 @@ import type { SheetSource } from "./sheets";
 const MAX_CANVAS_PIXELS = 16_000_000;
 const MAX_CANVAS_SIDE = 16_000;
 
-// Started at once, so that it gets ready while the file is still on its way.
-GlobalWorkerOptions.workerPort = new Worker(
-  URL.createObjectURL(new Blob([embedded("pdf.worker.js")], { type: "text/javascript" })),
-);
-
 class EmbeddedCMaps {
   async fetch({ name }: { name: string }) {
     return { cMapData: fromBase64(embedded(`${name}.bcmap`)), isCompressed: true };
@@ -32,7 +27,8 @@ class EmbeddedFiles {
 
 type AskPassword = (answer: (password: string) => void, wasWrong: boolean) => void;
 
-export async function openPdf(file: Blob, askPassword: AskPassword): Promise<SheetSource> {
+export async function openPdf(file: Blob, worker: Worker, askPassword: AskPassword): Promise<SheetSource> {
+  GlobalWorkerOptions.workerPort = worker;
   const loading = getDocument({
     data: await file.arrayBuffer(),
     CMapReaderFactory: EmbeddedCMaps,
