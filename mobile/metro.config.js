@@ -9,6 +9,12 @@ config.watchFolders.push(path.resolve(__dirname, "../dev"));
 config.resolver.assetExts.push("html");
 config.resolver.resolveRequest = resolveWithStandIns(process.env);
 
+// A module is evaluated when first used, so the launch pays for no other screen.
+// One that is needed for its side effect has to be imported bare, as in src/device/startUp.ts.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // Metro writes these settings into the code that it caches, and would not notice a change.
 config.cacheVersion = JSON.stringify(
   Object.entries(process.env)

@@ -1,4 +1,4 @@
-// The guided practice's boarding pass, drawn once in each language.
+// The guided practice's boarding pass, drawn once in each language. It loads with the app, and one ink keeps it small.
 import { createCanvas, GlobalFonts } from "@napi-rs/canvas";
 import { createHash } from "node:crypto";
 import { mkdirSync, writeFileSync } from "node:fs";
@@ -22,7 +22,7 @@ const WORDS = {
   },
 };
 const [WIDTH, HEIGHT, MARGIN, SCALE] = [360, 400, 22, 3];
-const [INK, MUTED, SKY, PRIMARY] = ["#1C2534", "#5B6B82", "#D7E9FF", "#2158E8"];
+const [INK, PAPER] = ["black", "white"];
 
 GlobalFonts.registerFromPath(
   fileURLToPath(import.meta.resolve("pretendard/dist/public/static/Pretendard-ExtraBold.otf")),
@@ -40,23 +40,23 @@ function draw({ title, cities, facts, foot }) {
   const write = (text, size, fillStyle, x, y, textAlign = "left") =>
     Object.assign(pen, { font: `${size}px Ticket`, fillStyle, textAlign }).fillText(text, x, y);
 
-  box("white", 0, 0, WIDTH, HEIGHT);
-  box(SKY, 0, 0, WIDTH, 52);
-  write(title, 18, INK, MARGIN, 33);
-  write("→", 28, PRIMARY, WIDTH / 2, 120, "center");
+  box(PAPER, 0, 0, WIDTH, HEIGHT);
+  box(INK, 0, 0, WIDTH, 52);
+  write(title, 18, PAPER, MARGIN, 33);
+  write("→", 28, INK, WIDTH / 2, 120, "center");
   cities.forEach((city, index) => {
     const [x, align] = index === 0 ? [MARGIN, "left"] : [WIDTH - MARGIN, "right"];
-    write(city, 13, MUTED, x, 86, align);
+    write(city, 13, INK, x, 86, align);
     write(index === 0 ? "ICN" : "LAX", 38, INK, x, 124, align);
   });
   Object.entries(facts).forEach(([label, value], index) => {
-    write(label, 13, MUTED, MARGIN + index * 92, 170);
+    write(label, 13, INK, MARGIN + index * 92, 170);
     write(value, 20, INK, MARGIN + index * 92, 195);
   });
   const bars = createHash("sha512").update(title).digest().subarray(0, 52);
   bars.forEach((byte, index) => box(INK, MARGIN + 2 + index * 6, 240, 1 + (byte % 4), 96));
-  write(foot, 13, MUTED, WIDTH / 2, 372, "center");
-  return sharp(canvas.toBuffer("image/png")).png({ palette: true, colours: 16 }).toBuffer();
+  write(foot, 13, INK, WIDTH / 2, 372, "center");
+  return sharp(canvas.toBuffer("image/png")).threshold().png({ colours: 2, compressionLevel: 9 }).toBuffer();
 }
 
 const tickets = await Promise.all(

@@ -44,9 +44,9 @@ async function writeServiceWorker(folder) {
  */
 async function compress(file, smallest) {
   const bytes = await readFile(file);
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: smallest ? 11 : 4 };
+  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: smallest ? 11 : 5 };
   await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
-  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: smallest ? 9 : 1 }));
+  await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 }
 
 /**

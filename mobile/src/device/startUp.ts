@@ -1,5 +1,7 @@
 // Hermes has neither `Intl.PluralRules`, which i18next needs, nor `crypto`, which nanoid needs.
 import "intl-pluralrules";
+// Defines the location task, which the system can call before any screen exists.
+import "./tracker";
 
 import { focusManager } from "@tanstack/react-query";
 import { getRandomValues } from "expo-crypto";
