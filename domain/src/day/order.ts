@@ -33,7 +33,13 @@ export function inTimeOrder(events: TourEvent[]): Timed[] {
 
 type Listed = Pick<TourEvent, "id" | "date" | "startLocal" | "timezone">;
 
-const placeInDay = (event: Listed) => startInstant(event) ?? Number.MAX_SAFE_INTEGER;
+const knownPlaces = new WeakMap<Listed, number>();
+
+function placeInDay(event: Listed): number {
+  const place = knownPlaces.get(event) ?? startInstant(event) ?? Number.MAX_SAFE_INTEGER;
+  knownPlaces.set(event, place);
+  return place;
+}
 
 /** The order of any list of events: by day, then by instant with the untimed last, then by id. */
 export function compareEvents(a: Listed, b: Listed): number {

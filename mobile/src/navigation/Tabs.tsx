@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
+import { RestingTab } from "./RestingTab";
 import { withSafetyNet } from "./SafetyNet";
 import { TabBar } from "./TabBar";
 import { useAppState } from "../hooks/useAppState";
@@ -20,7 +21,7 @@ export function Tabs(): ReactElement {
       initialRouteName={hasNoTour ? "Tours" : "Today"}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={withSafetyNet}
+      screenLayout={(screen) => <RestingTab>{withSafetyNet(screen)}</RestingTab>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -96,12 +96,11 @@ function describeDocuments({ head, entries }: FeedItem, { t }: Wording): SaveTex
 }
 
 /** A save in plain words. */
-export function describeSave(item: FeedItem, wording: Wording): SaveText {
-  const { t, copy } = wording;
-  const { field, eventId, eventTitle, newValue } = item.head;
+export function describeSave(item: FeedItem, event: TourEvent | undefined, wording: Wording): SaveText {
+  const { t } = wording;
+  const { field, eventTitle, newValue } = item.head;
   if (field === "document") return describeDocuments(item, wording);
   const title = eventTitle ?? "";
-  const event = copy.events.find(({ id }) => id === eventId);
   if (field !== "event")
     return { title, lines: item.entries.flatMap((entry) => linesOf(entry, item, event, wording)) };
   if (newValue === null) return { title, tag: { label: t("changes.removed"), tone: "danger" }, lines: [] };

@@ -16,7 +16,8 @@ export function noticesOf(items: FeedItem[], wording: Wording): Notice[] {
     const { tourId, eventId, eventDate, changedAt, changedByName } = item.head;
     const id = `${tourId}/${changedAt}`;
     const count = items.filter(({ head }) => head.changedAt === changedAt).length;
-    const { title, tag, lines } = describeSave(item, wording);
+    const event = copy.events.find((one) => one.id === eventId);
+    const { title, tag, lines } = describeSave(item, event, wording);
     const parts =
       count > 1
         ? [t("changes.eventsChanged", { count })]

@@ -1,6 +1,6 @@
 import { feedOf } from "@lobbycall/domain/changes/feed";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -20,7 +20,7 @@ import { Text } from "../ui/Text";
 
 const SAVES_AT_A_TIME = 10;
 
-function HistoryRow({ item, copy }: SaveProps): ReactElement {
+const HistoryRow = memo(function HistoryRow({ item, copy }: SaveProps): ReactElement {
   const { t } = useTranslation();
   const { title, tag, lines, author, byline, notSeenBy } = useSaveText({ item, copy });
   return (
@@ -42,14 +42,18 @@ function HistoryRow({ item, copy }: SaveProps): ReactElement {
       </Column>
     </Row>
   );
-}
+});
 
 type Props = { copy: TourCopy; history: ChangeHistory };
 
-export function EventHistory({ copy, history }: Props): ReactElement | null {
+export function EventHistory({ copy: latestCopy, history }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [shown, setShown] = useState(SAVES_AT_A_TIME);
-  const items = feedOf(history.entries, useReader(copy.tour.id));
+  // After a change the event itself is drawn first, and its history follows.
+  const copy = useDeferredValue(latestCopy);
+  const entries = useDeferredValue(history.entries);
+  const reader = useReader(copy.tour.id);
+  const items = useMemo(() => feedOf(entries, reader), [entries, reader]);
   if (items.length === 0 && history.older === "none") return null;
   return (
     <>

@@ -1,4 +1,5 @@
 import { type FeedItem, whoHasNotSeen } from "@lobbycall/domain/changes/feed";
+import { itineraryOf } from "@lobbycall/domain/day/itinerary";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useTranslation } from "react-i18next";
 
@@ -19,13 +20,13 @@ export function useSaveText({ item, copy }: SaveProps) {
 
   const author =
     head.changedByName ?? t(head.field === "flightStatus" ? "changes.flightData" : "common.someone");
-  const event = copy.events.find(({ id }) => id === head.eventId);
+  const event = itineraryOf(copy, myId).byId.get(head.eventId ?? "");
   const history = copy.changes.filter(({ eventId }) => eventId === head.eventId);
   // Only owners and editors are sent other people's seen marks, so for the rest this is nobody.
   const behind = whoHasNotSeen(head, copy.members, event, history).filter(({ userId }) => userId !== myId);
 
   return {
-    ...describeSave(item, { t, format, copy }),
+    ...describeSave(item, event, { t, format, copy }),
     author,
     byline: `${head.changedBy === myId ? t("common.you") : author} · ${format.moment(head.changedAt, now)}`,
     notSeenBy: behind.map(format.person).sort(),

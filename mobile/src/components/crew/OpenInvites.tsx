@@ -20,11 +20,14 @@ import { Note } from "../ui/Note";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Sheet } from "../ui/Sheet";
 
+const INVITES_AT_A_TIME = 10;
+
 export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
   const { open, error, retry } = useOpenInvites(copy);
+  const [shown, setShown] = useState(INVITES_AT_A_TIME);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const chosen = open.find(({ id }) => id === chosenId);
   const wordsOf = ({ email, role, expiresAt }: Invite) => ({
@@ -44,7 +47,7 @@ export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
         </Note>
       ) : (
         <Group>
-          {open.map((invite) => (
+          {open.slice(0, shown).map((invite) => (
             <ListRow
               key={invite.id}
               testID="open-invite"
@@ -54,6 +57,13 @@ export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
             />
           ))}
         </Group>
+      )}
+      {open.length > shown && (
+        <Button
+          kind="outline"
+          label={t("crew.invite.more")}
+          onPress={() => setShown(shown + INVITES_AT_A_TIME)}
+        />
       )}
       {chosen && (
         <InviteSheet

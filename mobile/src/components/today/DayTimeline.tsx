@@ -16,6 +16,7 @@ import { SectionTitle } from "../ui/SectionTitle";
 
 export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactElement {
   const { t } = useTranslation();
+  const crew = { members: itinerary.members, userId: itinerary.userId };
 
   const withoutTimes = (events: TourEvent[], title: string, caption: string) =>
     events.length > 0 && (
@@ -23,13 +24,7 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
         <SectionTitle title={title} />
         <Card flush>
           {events.map((event) => (
-            <TimelineRow
-              key={event.id}
-              itinerary={itinerary}
-              row={{ kind: "start", event }}
-              time="– : –"
-              caption={caption}
-            />
+            <TimelineRow key={event.id} {...crew} kind="start" event={event} time="– : –" caption={caption} />
           ))}
         </Card>
       </>
@@ -57,8 +52,9 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
     return (
       <TimelineRow
         key={row.event.id}
-        itinerary={itinerary}
-        row={row}
+        {...crew}
+        kind={row.kind}
+        event={row.event}
         state={item.state}
         time={timeOf(row.local)}
         caption={zoneText(row.local, row.zone, day.date)}

@@ -31,9 +31,11 @@ import { Text } from "../ui/Text";
 /** These have no line of their own for a tag to follow. */
 const OTHER_FIELDS: Flag[] = ["date", "timezone", "endLocal", "endTimezone", "notes"];
 
-type Props = { itinerary: Itinerary; row: Pick<DayRow, "kind" | "event">; color: Color };
+export type RowSubject = Pick<DayRow, "kind" | "event"> & Pick<Itinerary, "members" | "userId">;
 
-export function RowDetails({ itinerary, row, color }: Props): ReactElement {
+type Props = RowSubject & { color: Color };
+
+export function RowDetails({ color, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { event } = row;
@@ -48,7 +50,7 @@ export function RowDetails({ itinerary, row, color }: Props): ReactElement {
   const isPlaceDoubted = isDoubted(event, ["locationName", "address"]);
   const place = joined([origin, !isPlaceDoubted && until]);
   const carrier = carrierText(event);
-  const travellers = travellersText({ t, format }, itinerary, event);
+  const travellers = travellersText({ t, format }, row, event);
   return (
     <Column gap={2}>
       <Detail event={event} fields={["title"]} text={rowTitle(t, row)} font="h4" color={color} />

@@ -1,10 +1,8 @@
-import type { DayRow } from "@lobbycall/domain/day/day";
-import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import type { RowState } from "@lobbycall/domain/day/timeline";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { RowDetails } from "./RowDetails";
+import { RowDetails, type RowSubject } from "./RowDetails";
 import { useOpenEvent } from "../../hooks/useOpenEvent";
 import { colors, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
@@ -12,9 +10,7 @@ import { Disc } from "../ui/Disc";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
-type Props = {
-  itinerary: Itinerary;
-  row: Pick<DayRow, "kind" | "event">;
+type Props = RowSubject & {
   time: string;
   caption: string;
   state?: RowState;
@@ -22,14 +18,14 @@ type Props = {
   railBelow?: boolean;
 };
 
-export function TimelineRow({
-  itinerary,
-  row,
+/** Its props stay the same through a change to any other event, so a save renders one row. */
+export const TimelineRow = memo(function TimelineRow({
   time,
   caption,
   state,
   railAbove,
   railBelow,
+  ...row
 }: Props): ReactElement {
   const openEvent = useOpenEvent();
   const { icon, tone } = EVENT_LOOKS[row.event.type];
@@ -54,11 +50,11 @@ export function TimelineRow({
         <View style={[styles.below, railBelow && styles.rail]} />
       </View>
       <View style={styles.details}>
-        <RowDetails itinerary={itinerary} row={row} color={color} />
+        <RowDetails {...row} color={color} />
       </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 10, minHeight: 60, paddingLeft: 14, paddingRight: 12 },

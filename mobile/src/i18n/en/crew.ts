@@ -31,6 +31,7 @@ export const crew = {
     share: "Share",
     message: "Join {{tour}} on Lobbycall: {{link}}\nInvite code: {{code}}",
     open: "Open invites",
+    more: "Show more invites",
     until: "{{role}} · until {{date}}",
     revoke: "Revoke invite",
     revokeQuestion: "Revoke this invite?",

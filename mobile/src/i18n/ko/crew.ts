@@ -32,6 +32,7 @@ export const crew: Korean<typeof english> = {
     share: "공유",
     message: "로비콜에서 ‘{{tour}}’에 참여해 주세요: {{link}}\n초대 코드: {{code}}",
     open: "보낸 초대",
+    more: "초대 더 보기",
     until: "{{role}} · {{date}}까지",
     revoke: "초대 철회",
     revokeQuestion: "이 초대를 철회할까요?",
