@@ -1,10 +1,14 @@
 export type NotePiece = { text: string; link?: string };
 
 const WEB_LINK = /https:\/\/[^\s<>"]*[^\s<>".,;:!?)\]'’”]/;
-/** International, national with a leading zero, or North American: never a date, a time or a bare booking number. */
-const PHONE_NUMBER =
-  /\+\d(?:[ .()-]{0,2}\d){6,14}|\(?\b0\d{1,4}\)?[ -]\d{3,4}[ -]?\d{3,4}|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}/;
-const LINK = new RegExp(`(${WEB_LINK.source}|(?:${PHONE_NUMBER.source})(?![\\d]|:\\d))`);
+/** Past its tenth digit it goes on only as numbers are grouped, so that "4 rooms" or "(24 h)" is not dialled with it. */
+const INTERNATIONAL_NUMBER =
+  /\+\d(?:(?:[ .-]| ?\(|\)[ -]?)?\d){6,9}(?:(?:[.-]|(?<!\d{4}) (?=\d\d)| (?=\d{4}))?\d){0,5}/;
+/** With a leading zero, or North American: never a date, a time or a bare booking number. */
+const NATIONAL_NUMBER = /\(?\b0\d{1,4}\)?[ -]\d{3,4}[ -]?\d{3,4}|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}/;
+const LINK = new RegExp(
+  `(${WEB_LINK.source}|(?:${INTERNATIONAL_NUMBER.source}|${NATIONAL_NUMBER.source})(?![\\d]|:\\d))`,
+);
 
 function linkOf(text: string): string {
   // In +44 (0)20…, the zero is dialled only from within the country.
