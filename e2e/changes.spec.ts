@@ -26,7 +26,7 @@ test("acceptance 5: a changed show time is a badge of 1, and the feed shows old 
   await member.getByTestId("changes-badge").click();
   await expect(member.getByText("1 new since you last looked")).toBeVisible();
   const entry = member.getByTestId("change-card").first();
-  await expect(entry).toHaveText(/Night Ferry live.*Mina Park.*Fri 5 Mar.*21:00 → 20:30.*30 min earlier/);
+  await expect(entry).toHaveText(/Night Ferry live.*Fri 5 Mar.*Mina Park.*21:00 → 20:30.*30 min earlier/);
   await expect(manager.getByText("Not seen by")).toBeHidden();
 
   await entry.click();

@@ -2,7 +2,6 @@ import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { dotted } from "../components/documents/documentText";
 import { Button } from "../components/ui/Button";
 import { Card } from "../components/ui/Card";
 import { Group } from "../components/ui/Group";
@@ -20,6 +19,7 @@ import { usePreference } from "../hooks/usePreference";
 import { useFilesState, useSavedFiles } from "../hooks/useSavedFiles";
 import { useTask } from "../hooks/useTask";
 import { totalBytes } from "../store/files/offlineFile";
+import { joined } from "../utils/eventText";
 
 export function StorageScreen(): ReactElement {
   const { t } = useTranslation();
@@ -82,7 +82,7 @@ export function StorageScreen(): ReactElement {
                 <IconButton
                   icon="trash-outline"
                   color="danger"
-                  label={dotted(t("documents.storage.clear"), tour.name)}
+                  label={joined([t("documents.storage.clear"), tour.name])}
                   onPress={() => clear.run(tour)}
                 />
               }

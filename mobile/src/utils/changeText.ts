@@ -7,8 +7,8 @@ import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import { toLocal } from "@lobbycall/domain/time/zones";
 
 import type { Tone } from "../theme";
+import { dayMark, joined, timeText } from "./eventText";
 import { fieldLabel, fieldValue, namesOf, type Wording } from "./fieldText";
-import { timeWithZone } from "./timeWithZone";
 
 export type ChangeLine = { label: string; before?: string; after: string; shift?: string; isTime?: boolean };
 type SaveText = { title: string; tag?: { label: string; tone: Tone }; lines: ChangeLine[] };
@@ -21,7 +21,8 @@ function timeLine(entry: ChangeEntry, item: FeedItem, event: TourEvent | undefin
   if (from === null || to === null) return {};
   const zones = zonesAround(entry, item.entries, event);
   const shift = shiftBetween({ local: from, zone: zones.before }, { local: to, zone: zones.after });
-  const times = dateOf(from) === dateOf(to) && { before: timeOf(from), after: timeOf(to), isTime: true };
+  const after = joined([timeOf(to), dayMark(to, entry.eventDate)], " ");
+  const times = dateOf(from) === dateOf(to) && { before: timeOf(from), after, isTime: true };
   return { ...times, shift: shift === 0 ? undefined : wording.format.shift(shift) };
 }
 
@@ -108,9 +109,7 @@ export function describeSave(item: FeedItem, event: TourEvent | undefined, wordi
   const start =
     event?.updatedAt === item.head.changedAt &&
     event.startLocal &&
-    timeWithZone(event.startLocal, event.timezone);
-  const lines = start
-    ? [{ label: t("fields.startLocal"), after: [start, event.locationName].filter(Boolean).join(" · ") }]
-    : [];
+    timeText(event.startLocal, event.timezone, event.date);
+  const lines = start ? [{ label: t("fields.startLocal"), after: joined([start, event.locationName]) }] : [];
   return { title, tag: { label: t("changes.added"), tone: "saved" }, lines };
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { ChangeLines } from "./ChangeLines";
@@ -20,12 +19,14 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 export function ChangeCard({ item, copy }: SaveProps): ReactElement {
-  const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation<StackNavigation>();
   const { chooseTour } = useActions();
   const { title, tag, lines, byline, notSeenBy } = useSaveText({ item, copy });
   const { tourId, eventId, documentId, eventType, eventDate, field } = item.head;
+  const [first = eventDate, ...later] = [...new Set(item.entries.map((entry) => entry.eventDate))].sort();
+  const last = later.at(-1);
+  const days = last ? format.range(first, last) : format.day(first);
 
   function open() {
     const isOneThing = field !== "document" || item.entries.length === 1;
@@ -50,7 +51,10 @@ export function ChangeCard({ item, copy }: SaveProps): ReactElement {
               </Text>
               {tag && <Tag {...tag} />}
             </Row>
-            <Text font="caption">{t("changes.byline", { byline, day: format.day(eventDate) })}</Text>
+            <Text font="sub" color="body">
+              {days}
+            </Text>
+            <Text font="caption">{byline}</Text>
           </Column>
           {!tag && <Icon name="chevron-forward" size={18} color="muted" />}
         </Row>

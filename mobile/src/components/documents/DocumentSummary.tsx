@@ -3,7 +3,7 @@ import type { Member } from "@lobbycall/domain/schemas/member";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { dotted, typeText } from "./documentText";
+import { typeText } from "./documentText";
 import { SaveButton } from "./SaveButton";
 import { SaveMark } from "./SaveMark";
 import { useFormat } from "../../hooks/useFormat";
@@ -11,6 +11,7 @@ import { useNow } from "../../hooks/useNow";
 import { useFilesState, useSavedFiles } from "../../hooks/useSavedFiles";
 import { useSaveState } from "../../hooks/useSaveState";
 import { lookOf } from "../../theme/documentLooks";
+import { joined } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";
@@ -38,7 +39,7 @@ export function DocumentSummary({ document, members }: Props): ReactElement {
           <Text font="h3" heading={2} selectable>
             {document.fileName}
           </Text>
-          <Text font="sub">{dotted(typeText(t, document.mimeType), format.bytes(document.sizeBytes))}</Text>
+          <Text font="sub">{joined([typeText(t, document.mimeType), format.bytes(document.sizeBytes)])}</Text>
           <Text font="sub">
             {t("documents.details.addedBy", { name, when: format.moment(document.createdAt, now) })}
           </Text>

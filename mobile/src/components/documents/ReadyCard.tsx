@@ -2,7 +2,6 @@ import type { Filed } from "@lobbycall/domain/documents/shelf";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { dotted } from "./documentText";
 import { useAppState } from "../../hooks/useAppState";
 import { useFormat } from "../../hooks/useFormat";
 import { usePreference } from "../../hooks/usePreference";
@@ -10,6 +9,7 @@ import { useMissingCount, useSavedFiles, useUnsaved } from "../../hooks/useSaved
 import { useSaveFailure } from "../../hooks/useSaveState";
 import { totalBytes } from "../../store/files/offlineFile";
 import { canDownload } from "../../store/files/upkeep";
+import { joined } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { FieldError } from "../ui/Field";
@@ -46,7 +46,7 @@ export function ReadyCard({ nextDays }: Props): ReactElement {
           kind="primary"
           icon="arrow-down-circle"
           busy={unsaved.length === 0}
-          label={dotted(t("documents.ready.save"), unsaved.length > 0 && format.bytes(totalBytes(unsaved)))}
+          label={joined([t("documents.ready.save"), unsaved.length > 0 && format.bytes(totalBytes(unsaved))])}
           onPress={() => savedFiles.save(unsaved)}
         />
       )}

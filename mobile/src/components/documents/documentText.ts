@@ -1,18 +1,17 @@
 import type { Filed } from "@lobbycall/domain/documents/shelf";
+import { startDateOf } from "@lobbycall/domain/editor/retime";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TFunction } from "i18next";
 
+import { joined, timeText } from "../../utils/eventText";
 import type { Format } from "../../utils/format";
-import { timeWithZone } from "../../utils/timeWithZone";
 
-export const dotted = (...parts: (string | null | false | undefined)[]) => parts.filter(Boolean).join(" · ");
-
-function startText({ startLocal, timezone }: TourEvent): string | null {
-  return startLocal && timeWithZone(startLocal, timezone);
+function startText({ startLocal, timezone }: TourEvent, shownUnder?: string): string | null {
+  return startLocal && timeText(startLocal, timezone, shownUnder);
 }
 
 export const whenText = (format: Format, event: TourEvent) =>
-  dotted(format.day(event.date), startText(event));
+  joined([format.day(startDateOf(event)), startText(event)]);
 
 export function typeText(t: TFunction, mimeType: string): string {
   return mimeType.startsWith("image/") ? t("documents.image") : "PDF";
@@ -23,8 +22,8 @@ export function summaryOf(t: TFunction, format: Format, { document, event, holde
   const whose = isForMe ? t("documents.yours") : format.person(holder);
   const what =
     document.kind === "other" ? typeText(t, document.mimeType) : t(`documents.kinds.${document.kind}`);
-  return dotted(
+  return joined([
     document.forUserId ? whose : what,
-    (event && startText(event)) ?? format.bytes(document.sizeBytes),
-  );
+    (event && startText(event, document.date)) ?? format.bytes(document.sizeBytes),
+  ]);
 }

@@ -12,7 +12,7 @@ import { useToast } from "../../hooks/useFeedback";
 import { useFormat } from "../../hooks/useFormat";
 import { useTask } from "../../hooks/useTask";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { timeWithZone } from "../../utils/timeWithZone";
+import { joined, timeText } from "../../utils/eventText";
 import { MonthCalendar } from "../calendar/MonthCalendar";
 import { Button } from "../ui/Button";
 import { ChoiceRow } from "../ui/ChoiceRow";
@@ -109,15 +109,16 @@ export function CopySheet({ title, tour, date, onCopied, onClose, ...props }: Pr
       )}
       {wanted.some(({ lostTime }) => lostTime) && <Note tone="changed" text={t("editor.copy.lostTime")} />}
       <Group>
-        {copies.map(({ fields: { type, title: name, startLocal, timezone, locationName } }, index) => (
+        {copies.map(({ fields: { type, title: name, date, startLocal, timezone, locationName } }, index) => (
           <ChoiceRow
             key={index}
             role="checkbox"
             leading={<Disc {...EVENT_LOOKS[type]} />}
             title={name}
-            sub={[startLocal ? timeWithZone(startLocal, timezone) : t("editor.untimed"), locationName]
-              .filter(Boolean)
-              .join(" · ")}
+            sub={joined([
+              startLocal ? timeText(startLocal, timezone, date) : t("editor.untimed"),
+              locationName,
+            ])}
             checked={!leftOut.includes(index)}
             onPress={() => setLeftOut(toggled(leftOut, index))}
           />

@@ -4,7 +4,6 @@ export const changes = {
   new: "{{count}} new since you last looked",
   seen: "Seen",
   empty: { title: "No changes yet", text: "When someone moves a time or a place, you will read it here." },
-  byline: "{{byline}} · for {{day}}",
   newByline: "New · {{byline}}",
   flightData: "Flight data",
   added: "Added",

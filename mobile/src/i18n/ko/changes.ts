@@ -7,7 +7,6 @@ export const changes: Korean<typeof english> = {
   new: "새 변경 사항 {{count}}건",
   seen: "확인한 변경 사항",
   empty: { title: "아직 바뀐 내용이 없어요", text: "누군가 시간이나 장소를 바꾸면 여기에서 알려 드려요." },
-  byline: "{{byline}} · {{day}} 일정",
   newByline: "새 변경 · {{byline}}",
   flightData: "운항 정보",
   added: "추가됨",
