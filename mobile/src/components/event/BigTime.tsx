@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { zoneAt } from "../../utils/timeWithZone";
 import { Text } from "../ui/Text";
 
-type Props = { local: string | null; zone: string; align?: "right" };
+type Props = { local: string | null; zone: string; font?: "big" | "h1"; align?: "right" };
 
-export function BigTime({ local, zone, align }: Props): ReactElement {
+export function BigTime({ local, zone, font = "big", align }: Props): ReactElement {
   const { t } = useTranslation();
   if (!local) {
     return (
@@ -17,7 +17,7 @@ export function BigTime({ local, zone, align }: Props): ReactElement {
     );
   }
   return (
-    <Text font="big" align={align}>
+    <Text font={font} align={align}>
       {timeOf(local)}
       <Text font="strong" color="muted">{` ${zoneAt(local, zone)}`}</Text>
     </Text>

@@ -5,7 +5,7 @@ import { dateOf } from "@lobbycall/domain/time/dates";
 import { endZone } from "@lobbycall/domain/time/eventTimes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { BigTime } from "./BigTime";
 import { Doubted } from "./Doubted";
@@ -20,14 +20,18 @@ import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
+/** On a narrower phone, two big times and their zones do not fit side by side. */
+const ROOM_FOR_BIG = 375;
+
 type EndProps = { event: TourEvent; local: string | null; zone: string; flags: Flag[]; align?: "right" };
 
 function FlightEnd({ event, local, zone, flags, align }: EndProps): ReactElement {
   const format = useFormat();
+  const font = useWindowDimensions().width >= ROOM_FOR_BIG ? "big" : "h1";
   return (
     <Column grow style={align && styles.right}>
       <Doubted event={event} flags={flags} style={align && styles.end}>
-        <BigTime local={local} zone={zone} align={align} />
+        <BigTime local={local} zone={zone} font={font} align={align} />
       </Doubted>
       {local !== null && (
         <Text font="sub" align={align}>

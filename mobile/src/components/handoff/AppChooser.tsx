@@ -5,6 +5,7 @@ import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/useFormat";
+import { addressUnderName } from "../../utils/eventText";
 import { toneOfName } from "../../utils/initials";
 import { Button } from "../ui/Button";
 import { Disc } from "../ui/Disc";
@@ -45,7 +46,7 @@ export function AppChooser({
   return (
     <Sheet
       title={place.name ?? place.address ?? t("handoff.maps.long")}
-      sub={place.name && place.address}
+      sub={place.name && addressUnderName(place)}
       onClose={onClose}
       footer={
         onShowDriver && (

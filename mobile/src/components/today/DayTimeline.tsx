@@ -5,7 +5,6 @@ import { timeOf } from "@lobbycall/domain/time/dates";
 import { toLocal } from "@lobbycall/domain/time/zones";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
 import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
 import { TimelineRow } from "./TimelineRow";
@@ -31,12 +30,17 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
     );
 
   const items = timelineOf(itinerary, day, today, now);
-  const roomForNow = [
-    items[0]?.kind === "now" && styles.nowFirst,
-    items.at(-1)?.kind === "now" && styles.nowLast,
-  ];
-  const timeline = items.map((item) => {
-    if (item.kind === "now") return <NowLine key="now" time={timeOf(toLocal(now, myZone(itinerary, now)))} />;
+  const timeline = items.map((item, index) => {
+    if (item.kind === "now") {
+      return (
+        <NowLine
+          key="now"
+          time={timeOf(toLocal(now, myZone(itinerary, now)))}
+          roomAbove={items[index - 1]?.kind !== "row"}
+          roomBelow={items[index + 1]?.kind !== "row"}
+        />
+      );
+    }
     if (item.kind === "afterMidnight") return <MidnightBand key="midnight" date={item.date} />;
     const { row } = item;
     if (item.kind === "clockChange") {
@@ -67,14 +71,8 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
   return (
     <>
       {withoutTimes(day.underWay, t("today.row.underWay"), t("today.row.allDay"))}
-      {timeline.length > 0 && (
-        <Card flush style={roomForNow}>
-          {timeline}
-        </Card>
-      )}
+      {timeline.length > 0 && <Card flush>{timeline}</Card>}
       {withoutTimes(day.untimed, t("today.row.untimed"), t("today.row.noTime"))}
     </>
   );
 }
-
-const styles = StyleSheet.create({ nowFirst: { paddingTop: 18 }, nowLast: { paddingBottom: 18 } });

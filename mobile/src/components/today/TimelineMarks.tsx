@@ -10,10 +10,13 @@ import { Icon, type IconName } from "../ui/Icon";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
-export function NowLine({ time }: { time: string }): ReactElement {
+/** The line takes no room between two rows, whose padding it lies on. Beside anything else it needs its own. */
+type NowProps = { time: string; roomAbove: boolean; roomBelow: boolean };
+
+export function NowLine({ time, roomAbove, roomBelow }: NowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row gap={0} style={styles.now}>
+    <Row gap={0} style={[styles.now, roomAbove && styles.roomAbove, roomBelow && styles.roomBelow]}>
       <View style={styles.nowPill}>
         <Text font="tag" color="white">
           {t("today.row.now", { time })}
@@ -59,6 +62,8 @@ function Band({ icon, tone, text }: { icon: IconName; tone: Tone; text: string }
 
 const styles = StyleSheet.create({
   now: { zIndex: 1, marginVertical: -9, paddingLeft: 8, pointerEvents: "none" },
+  roomAbove: { marginTop: 6 },
+  roomBelow: { marginBottom: 6 },
   nowPill: {
     paddingVertical: 1,
     paddingHorizontal: 8,
