@@ -33,9 +33,15 @@ test("a link takes a newcomer through sign-in and onboarding to Today, until it 
   await expect(dana.getByRole("textbox", { name: "Your name" })).toBeVisible();
   await dana.reload();
   await giveName(dana, "Dana");
+  await dana.getByTestId("practice-skip").click();
   await expectToday(dana, "Spring Tour");
   await expect(page.getByTestId("member-row").filter({ hasText: "Dana" })).toContainText("Promoter");
 
+  await page.getByTestId("open-invite").click();
+  await tap(page, "Revoke invite");
+  await page.goBack();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await page.getByTestId("tab-crew").click();
   await page.getByTestId("open-invite").click();
   await tap(page, "Revoke invite");
   await answer(page, "Revoke this invite?", "Revoke invite");

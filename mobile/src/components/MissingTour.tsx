@@ -1,8 +1,10 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useAppState } from "../hooks/useAppState";
 import { useGoBack } from "../hooks/useGoBack";
+import type { StackNavigation } from "../types/navigation";
 import { Button } from "./ui/Button";
 import { EmptyState, Loading } from "./ui/EmptyState";
 import { NavHeader } from "./ui/Header";
@@ -14,6 +16,10 @@ type Props = { tourId: string };
 export function MissingTour({ tourId }: Props): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
+  const navigation = useNavigation<StackNavigation>();
+  const hasTour = useAppState(({ copies }) => tourId in copies);
+  // Without the tour, the screens beneath this one would only say the same again.
+  const leave = hasTour ? goBack : () => navigation.popTo("Tabs");
   const state = useAppState(({ toursKnown, tours, copies, online }) => {
     const isAwaited = !copies[tourId] && (!toursKnown || tours.some(({ id }) => id === tourId));
     if (!isAwaited) return "gone";
@@ -29,7 +35,7 @@ export function MissingTour({ tourId }: Props): ReactElement {
           title={t(`common.missing.${state}`)}
           text={t(state === "gone" ? "errors.not_found" : "errors.offline")}
         >
-          <Button size="large" kind="primary" label={t("common.missing.leave")} onPress={goBack} />
+          <Button size="large" kind="primary" label={t("common.missing.leave")} onPress={leave} />
         </EmptyState>
       )}
     </Screen>

@@ -37,7 +37,8 @@ export function useJoin({ navigation, route: { params } }: ScreenProps<"Join">) 
     if (inviteCode.length !== INVITE_CODE_LENGTH) throw new Refusal("invalid_invite");
     if (leadsElsewhere(/https?:\/\/\S+(?=\/join\/)/.exec(typed)?.[0], inviteCode)) return;
     await joinTour(inviteCode);
-    navigation.reset({ routes: [{ name: "Tabs", params: { screen: "Today" } }] });
+    const practice = params?.from ? [{ name: "Practice" as const, params: { from: params.from } }] : [];
+    navigation.reset({ routes: [{ name: "Tabs", params: { screen: "Today" } }, ...practice] });
   });
 
   const arrive = useEffectEvent(() => {

@@ -8,6 +8,7 @@ import { Tabs } from "./Tabs";
 import { useStage } from "./useStage";
 import { ConflictSheet } from "../components/sync/ConflictSheet";
 import { isWebPage } from "../device/build";
+import { useFeedback } from "../hooks/useFeedback";
 import { useNotifications } from "../hooks/useNotifications";
 import { useSharingUpkeep } from "../hooks/useSharingUpkeep";
 import { CodeScreen } from "../screens/CodeScreen";
@@ -32,6 +33,7 @@ export function AppNavigation(): ReactElement {
   const navigation = useNavigationContainerRef<StackRoutes>();
   const stage = useStage(navigation);
   const [isReady, setReady] = useState(false);
+  const feedback = useFeedback();
   useSharingUpkeep();
   return (
     <NavigationContainer
@@ -40,6 +42,8 @@ export function AppNavigation(): ReactElement {
       linking={linking}
       documentTitle={{ formatter: () => t("common.appName") }}
       onReady={() => setReady(true)}
+      // A question belongs to the screen that asked it, which the browser's Back can leave.
+      onStateChange={() => feedback.getState().question?.answer(false)}
     >
       <ScreenStack>
         {stage === "tours" && <Stack.Screen name="Tabs" component={Tabs} />}

@@ -13,7 +13,7 @@ function stageOf({ session, browsingSaved, me }: AppState): Stage {
   return session === "expired" && browsingSaved ? "tours" : "signIn";
 }
 
-/** Which set of screens applies. On reaching the tours, it takes up a waiting invite or offers the practice. */
+/** Which set of screens applies. On reaching the tours, it takes up a waiting invite and offers the practice. */
 export function useStage(navigation: NavigationContainerRefWithCurrent<StackRoutes>): Stage {
   const store = useAppStore();
   const stage = useAppState(stageOf);
@@ -24,9 +24,10 @@ export function useStage(navigation: NavigationContainerRefWithCurrent<StackRout
     previous.current = stage;
     if (stage !== "tours" || from === "tours") return;
     const code = store.getState().preferences.pendingInviteCode;
+    const newcomer = from === "onboarding" && { from };
     const next = code
-      ? { name: "Join", params: { code } }
-      : from === "onboarding" && { name: "Practice", params: { from } };
+      ? { name: "Join", params: { code, ...newcomer } }
+      : newcomer && { name: "Practice", params: newcomer };
     if (next) navigation.resetRoot({ routes: [{ name: "Tabs", params: { screen: "Tours" } }, next] });
   }, [stage, store, navigation]);
 

@@ -23,7 +23,7 @@ export type StackRoutes = {
   Profile: undefined;
   Practice: { from?: "onboarding" } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Join: { code?: string; server?: string } | undefined;
+  Join: { code?: string; server?: string; from?: "onboarding" } | undefined;
   TourEditor: { tourId?: string } | undefined;
   LegEditor: InTour<{ legId?: string; date?: string }>;
   EventEditor: InTour<{ eventId?: string; legId?: string; type?: EventType; date?: string }>;

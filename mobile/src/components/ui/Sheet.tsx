@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import { type ReactElement, use, useEffect } from "react";
 
 import { FeedbackOutlet } from "./FeedbackOutlet";
 import { SheetPanel, SheetWindow, type SheetWindowProps } from "./SheetPanel";
@@ -6,9 +7,16 @@ import { SheetPanel, SheetWindow, type SheetWindowProps } from "./SheetPanel";
 type Props = SheetWindowProps & { visible?: boolean };
 
 export function Sheet({ visible = true, interrupts, ...panel }: Props): ReactElement | null {
+  const { onClose } = panel;
+  const screen = use(NavigationContext);
+  // The browser's Back or a link can leave the screen, which stays mounted, with its sheet over the next one.
+  useEffect(
+    () => (visible ? screen?.addListener("blur", () => onClose()) : undefined),
+    [visible, screen, onClose],
+  );
   if (!visible) return null;
   return (
-    <SheetWindow title={panel.title} onClose={panel.onClose} interrupts={interrupts}>
+    <SheetWindow title={panel.title} onClose={onClose} interrupts={interrupts}>
       <SheetPanel {...panel} />
       <FeedbackOutlet />
     </SheetWindow>
