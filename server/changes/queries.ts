@@ -30,17 +30,14 @@ import { recordColumns } from "../db/columns";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
 import { eventConnections } from "../events/tables";
-import { inTour, THE_BEGINNING } from "../tours/conditions";
+import { alsoInTour, inTour, THE_BEGINNING } from "../tours/conditions";
 
 const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
 
 /** With `promoterId`, only the entries that this promoter may see. */
 type Scope = { tourId: string; promoterId?: string };
 
-/** Compared as text so that the planner goes by the events' index, and not through all of the tour's entries. */
-const alsoInTour = sql`${changes.tourId}::text = ${given("tourId")}`;
-
-const isOfEvent = and(eq(changes.eventId, given("eventId")), alsoInTour);
+const isOfEvent = and(eq(changes.eventId, given("eventId")), alsoInTour(changes));
 
 /** `maySeeEntry` as a condition, since a page has to be full after it and not before. */
 function isSeenByPromoter(db: Db): SQL | undefined {
@@ -53,7 +50,7 @@ function isSeenByPromoter(db: Db): SQL | undefined {
     .where(and(isTheirs, eq(eventId, changes.eventId)));
   return and(
     sql`${changes.eventId} = any(array${theirEvents})`,
-    alsoInTour,
+    alsoInTour(changes),
     or(
       gt(changes.changedAt, connectedSince),
       and(isNull(changes.oldValue), eq(changes.changedAt, connectedSince)),

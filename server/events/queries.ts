@@ -1,11 +1,11 @@
 import { eventSchema, type TourEvent } from "@lobbycall/domain/schemas/event";
-import { and, type AnyColumn, count, eq, inArray, type SQL } from "drizzle-orm";
+import { and, type AnyColumn, count, eq, type SQL, sql } from "drizzle-orm";
 
 import { eventConnections, events } from "./tables";
 import { recordColumns } from "../db/columns";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
-import { inTour, isRecord } from "../tours/conditions";
+import { alsoInTour, inTour, isRecord } from "../tours/conditions";
 
 export const EVENT_COLUMNS = recordColumns(events, eventSchema);
 
@@ -31,14 +31,14 @@ export function isConnected(db: Db, eventId: AnyColumn): SQL {
     .select({ id: eventConnections.eventId })
     .from(eventConnections)
     .where(and(inTour(eventConnections), eq(eventConnections.userId, given("userId"))));
-  return inArray(eventId, connected);
+  return sql`${eventId} = any(array${connected})`;
 }
 
 export const connectedEvents = prepared("connected_events", (db) =>
   db
     .select({ record: EVENT_COLUMNS, changedAt: events.changedAt })
     .from(events)
-    .where(and(inTour(events), isConnected(db, events.id))),
+    .where(and(isConnected(db, events.id), alsoInTour(events))),
 );
 
 export const countEvents = prepared("count_events", (db) =>

@@ -1,4 +1,4 @@
-import { type AnyColumn, and, eq, gt, type SQL } from "drizzle-orm";
+import { type AnyColumn, and, eq, gt, type SQL, sql } from "drizzle-orm";
 
 import { given } from "../db/prepared";
 
@@ -9,8 +9,15 @@ export const THE_BEGINNING = "-infinity";
 
 export const inTour = (table: { tourId: AnyColumn }): SQL => eq(table.tourId, given("tourId"));
 
+/**
+ * Beside a condition that has a better index. Comparing as text rules out the tour's, which a plan made while
+ * the table was small would go on using, to search all of the tour's rows for one.
+ */
+export const alsoInTour = (table: { tourId: AnyColumn }): SQL =>
+  sql`${table.tourId}::text = ${given("tourId")}`;
+
 export const isRecord = (table: { tourId: AnyColumn; id: AnyColumn }) =>
-  and(inTour(table), eq(table.id, given("id")));
+  and(eq(table.id, given("id")), alsoInTour(table));
 
 export const changedSince = (table: { tourId: AnyColumn; changedAt: AnyColumn }) =>
   and(inTour(table), gt(table.changedAt, given("since")));

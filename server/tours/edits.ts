@@ -2,7 +2,7 @@ import { type Conflict, editInput } from "@lobbycall/domain/schemas/edit";
 import { and, eq } from "drizzle-orm";
 import * as z from "zod";
 
-import { inTour } from "./conditions";
+import { alsoInTour } from "./conditions";
 import { writes } from "./tables";
 import type { MemberWrite } from "./writeTour";
 import { given, prepared } from "../db/prepared";
@@ -23,7 +23,7 @@ const receipt = prepared("edit_receipt", (db) =>
   db
     .select({ conflicts: writes.conflicts })
     .from(writes)
-    .where(and(eq(writes.editId, given("editId")), eq(writes.userId, given("userId")), inTour(writes))),
+    .where(and(eq(writes.editId, given("editId")), eq(writes.userId, given("userId")), alsoInTour(writes))),
 );
 
 /** If this user has sent this edit before, the conflicts of its first answer. */

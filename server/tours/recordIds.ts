@@ -3,7 +3,7 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import { and, eq, sql } from "drizzle-orm";
 import { unionAll } from "drizzle-orm/pg-core";
 
-import { inTour, isRecord } from "./conditions";
+import { alsoInTour, isRecord } from "./conditions";
 import { legs, tombstones } from "./tables";
 import type { TourWrite } from "./tourWrite";
 import type { MemberWrite } from "./writeTour";
@@ -27,7 +27,7 @@ const holdersOfId = prepared("holders_of_id", (db) =>
     db
       .select(FOUND)
       .from(memberships)
-      .where(and(inTour(memberships), eq(memberships.userId, given("id")))),
+      .where(and(alsoInTour(memberships), eq(memberships.userId, given("id")))),
     db
       .select(FOUND)
       .from(users)
