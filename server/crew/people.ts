@@ -2,15 +2,15 @@ import { and, asc, eq } from "drizzle-orm";
 
 import { changes } from "../changes/tables";
 import type { Context } from "../context";
+import { findMember } from "./queries";
+import { removeMember, updateMembership, whoKnows } from "./store";
+import { memberships } from "./tables";
 import type { Db } from "../db/db";
 import { documents } from "../documents/tables";
 import { events } from "../events/tables";
 import { deleteTour } from "../tours/saveTour";
 import type { TourWrite } from "../tours/tourWrite";
 import { writeUnsigned } from "../tours/writeTour";
-import { findMember } from "./queries";
-import { removeMember, updateMembership, whoKnows } from "./store";
-import { memberships } from "./tables";
 
 /** Tours are locked in the order of their ids, so that two people who do this at once cannot deadlock. */
 async function writeEachTour(
@@ -56,11 +56,11 @@ async function unsignWork(write: TourWrite, userId: string): Promise<void> {
   if (rowCount === 0) return;
   await tx
     .update(events)
-    .set({ updatedBy: null })
+    .set({ updatedBy: null, changedAt: cursor })
     .where(and(eq(events.tourId, tour.id), eq(events.updatedBy, userId)));
   await tx
     .update(documents)
-    .set({ uploadedBy: null })
+    .set({ uploadedBy: null, changedAt: cursor })
     .where(and(eq(documents.tourId, tour.id), eq(documents.uploadedBy, userId)));
   await tx
     .update(memberships)

@@ -1,5 +1,5 @@
-import { LRUCache } from "lru-cache";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+import { LRUCache } from "lru-cache";
 
 /** Room for a few dozen tours of the usual size. */
 const KEPT_JSON_BYTES = 24 * 2 ** 20;
@@ -13,20 +13,23 @@ function toJson(value: unknown): Buffer {
   return json;
 }
 
+type Kept<T> = { version: string; list: T[] };
+type ReadList<T> = (outdated?: Kept<T>) => Promise<T[]>;
+
 /** `version` comes from the tour's row, so a list that another server has changed is never taken for current. */
-export type ListCache = <T>(name: string, version: string, read: () => Promise<T[]>) => Promise<T[]>;
+export type ListCache = <T>(name: string, version: string, read: ReadList<T>) => Promise<T[]>;
 
 /** Keeps the long lists of recent full reads, which are the same for a whole crew. */
 export function createListCache(): ListCache {
-  const kept = new LRUCache<string, { version: string; list: unknown[] }>({
+  const kept = new LRUCache<string, Kept<unknown>>({
     max: 1000,
     maxSize: KEPT_JSON_BYTES,
     sizeCalculation: ({ list }) => toJson(list).length,
   });
-  return async <T>(name: string, version: string, read: () => Promise<T[]>) => {
-    const found = kept.get(name);
-    if (found?.version === version) return found.list as T[];
-    const list = await read();
+  return async <T>(name: string, version: string, read: ReadList<T>) => {
+    const found = kept.get(name) as Kept<T> | undefined;
+    if (found?.version === version) return found.list;
+    const list = await read(found);
     kept.set(name, { version, list });
     return list;
   };

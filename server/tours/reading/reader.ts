@@ -1,30 +1,21 @@
-import { and, eq, sql } from "drizzle-orm";
+import { may } from "@lobbycall/domain/access/permissions";
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+import { sql } from "drizzle-orm";
 
 import type { Caller } from "../../accounts/sessions";
 import { sessions } from "../../accounts/tables";
 import type { Db, PooledDb } from "../../db/db";
 import { given, prepared } from "../../db/prepared";
 import { type Access, accessOfMany, cursorOf } from "../access";
-import { inTour } from "../conditions";
-import { writes } from "../tables";
 import { crewAnswer, promoterAnswer } from "./answers";
 import { inBatches } from "./batches";
 import { createListCache, type ListCache } from "./lists";
-import { type News, readEverything, readNews } from "./news";
-import { may } from "@lobbycall/domain/access/permissions";
-import { Refusal } from "@lobbycall/domain/refusal";
-import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+import { type News, readEverything, readNews, wasIssued } from "./news";
 
 /** `hasWaited`: the caller's session may have ended since it was checked. */
 export type Question = { caller: Caller; since?: string; hasWaited: boolean };
 export type Reader = (tourId: string, question: Question) => Promise<TourRead>;
-
-const issuedCursor = prepared("issued_cursor", (db) =>
-  db
-    .select({ tourId: writes.tourId })
-    .from(writes)
-    .where(and(inTour(writes), eq(writes.cursor, given("since")))),
-);
 
 const liveSessions = prepared("live_sessions", (db) =>
   db
@@ -42,13 +33,12 @@ function cached<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value)
 /** Reads one moment of one tour for any number of members. Those at the same cursor share their look-ups. */
 function readerOfSnapshot(db: Db, lists: ListCache): (access: Access, since?: string) => Promise<TourRead> {
   const news = new Map<string | null, Promise<News>>();
-  const issued = new Map<string, Promise<unknown[]>>();
+  const issued = new Map<string, Promise<boolean>>();
 
   async function canCatchUp(access: Access, since: string): Promise<boolean> {
     if (since < access.viewer.resetAt) return false;
     if (since === cursorOf(access)) return true;
-    const found = await cached(issued, since, () => issuedCursor(db, { tourId: access.tour.id, since }));
-    return found.length > 0;
+    return cached(issued, since, () => wasIssued(db, access.tour, since));
   }
 
   async function read(access: Access, since: string | null): Promise<TourRead> {
