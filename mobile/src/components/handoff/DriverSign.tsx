@@ -8,7 +8,6 @@ import { useHandoff } from "./useHandoff";
 import { usePlace } from "./usePlace";
 import { useGoBack } from "../../hooks/useGoBack";
 import { radii } from "../../theme";
-import { addressUnderName } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -32,8 +31,7 @@ export function DriverSign({ event, end }: Props): ReactElement {
   const goBack = useGoBack();
   const place = usePlace(event, end);
   const { copy } = useHandoff(place);
-  const { name, country } = place;
-  const address = addressUnderName(place);
+  const { name, address, country } = place;
 
   const header = (
     <Row style={styles.header}>
