@@ -69,6 +69,7 @@ describe("naming a server", () => {
     await fill("6-digit code", SIGN_IN_CODE);
     await fill("Your name", "Mina");
     await press("Continue");
+    await press("Skip");
     expect(await screen.findByRole("tab", { name: "Today", selected: true })).toBeOnTheScreen();
     expect(store.getState().tours).toMatchObject([{ id: tour.id }]);
   });
