@@ -27,7 +27,9 @@ export function fieldLines(wording: ValueWording, values: Values): FieldLine[] {
 export function entered(values: Values): Values {
   const isEntered = ([field, value]: [string, Values[string]]) =>
     field !== "sortIndex" && String(value ?? "") !== "";
-  return Object.fromEntries(Object.entries(values).filter(isEntered));
+  const flags = values.unconfirmedFields;
+  const unconfirmedFields = Array.isArray(flags) ? flags.filter((flag) => values[flag] !== null) : null;
+  return Object.fromEntries(Object.entries({ ...values, unconfirmedFields }).filter(isEntered));
 }
 
 /** The fields in which one side of a conflict differs from the other. */
