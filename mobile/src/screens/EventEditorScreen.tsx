@@ -4,7 +4,7 @@ import { legFor } from "@lobbycall/domain/editor/plan";
 import { type EventFields, eventTypeSchema } from "@lobbycall/domain/schemas/event";
 import { dateInput } from "@lobbycall/domain/schemas/fields";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 
 import { EventEditor } from "../components/editor/EventEditor";
 import { NoLegs } from "../components/editor/NoLegs";
@@ -31,13 +31,11 @@ function eventToEdit(
 export function EventEditorScreen({ route: { params } }: ScreenProps<"EventEditor">): ReactElement {
   const { tourId, eventId, date } = params;
   const copy = useTourCopy(tourId);
-  // Neither typing nor a save, which closes the form, should wait for it to take in a change to the tour.
-  const deferredCopy = useDeferredValue(copy);
   const today = useToday(tourId);
   const isAllowed = copy && mayNow(copy.tour, eventId ? "editEvent" : "plan");
   const opened = useOpened(isAllowed ? eventToEdit(copy, params, today) : undefined);
 
-  if (copy && opened) return <EventEditor copy={deferredCopy ?? copy} opened={opened} eventId={eventId} />;
+  if (copy && opened) return <EventEditor copy={copy} opened={opened} eventId={eventId} />;
   if (copy && !isAllowed) return <NotEditable tour={copy.tour} />;
   if (!copy || eventId) return <MissingTour tourId={tourId} />;
   return (

@@ -4,7 +4,7 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useNavigation } from "@react-navigation/native";
-import { memo, type ReactElement, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CopySheet } from "./CopySheet";
@@ -22,7 +22,7 @@ type Props = {
   eventId?: string;
 };
 
-export const EventEditor = memo(function EventEditor({ copy, opened, eventId }: Props): ReactElement {
+export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const actions = useActions();
@@ -90,4 +90,4 @@ export const EventEditor = memo(function EventEditor({ copy, opened, eventId }: 
       )}
     </>
   );
-});
+}
