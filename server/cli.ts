@@ -11,7 +11,6 @@ import { OperatorError } from "./operatorError";
 import { readDataSettings, readSettings } from "./settings";
 import { startServer, stopOnSignal } from "./start";
 
-
 const WEB_FOLDER = fileURLToPath(new URL("../web", import.meta.url));
 
 const SETTINGS_HELP = `

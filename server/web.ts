@@ -8,7 +8,6 @@ import path from "node:path";
 import { sendError } from "./http/errors";
 import type { Settings } from "./settings";
 
-
 /** The build names such a file by its content, so it never changes. */
 const HASHED_NAME = /[0-9a-f]{32}/;
 

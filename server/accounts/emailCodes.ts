@@ -12,7 +12,6 @@ import { findOrCreateUser, type UserRow } from "./users";
 import { toIso } from "../db/columns";
 import { codeMail } from "../mail/codeMail";
 
-
 const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 

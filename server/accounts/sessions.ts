@@ -10,7 +10,6 @@ import { toIso } from "../db/columns";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
 
-
 /** A session's last use is written down this rarely, so that reading a tour costs no write. */
 const USE_NOTED_EVERY_MS = HOUR;
 /** Ninety days from the last use, which may be that much later than the one written down. */

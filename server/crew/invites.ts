@@ -33,7 +33,6 @@ import { inviteMail } from "../mail/inviteMail";
 import { type Access, requireAccess } from "../tours/access";
 import { type MemberWrite, writeTour } from "../tours/writeTour";
 
-
 /** Room for two full crews a day, and little for someone who would use the server to send spam. */
 const INVITES = { name: "invites", times: 2 * LIMITS.membersPerTour, perMs: DAY };
 const MAILS_TO_ONE_ADDRESS = { name: "invite-mails", times: 20, perMs: DAY };

@@ -11,7 +11,6 @@ import { keepFile, withStoredFile } from "../storage/files";
 import { withIncomingFile } from "../storage/incoming";
 import { orUnavailable } from "../storage/storage";
 
-
 /** Gives the JPEG that stands in for a HEIC. It is made when first asked for, once however many are asking. */
 export function createPreviews(ctx: Context): (document: DocumentRow) => Promise<Buffer> {
   const inTheMaking = new Map<string, Promise<Buffer>>();

@@ -23,7 +23,6 @@ import type { ReceivedFile } from "../storage/receiveUpload";
 import { noteDocument } from "../tours/documentLinks";
 import { type MemberWrite, writeTour } from "../tours/writeTour";
 
-
 export function addDocument(
   ctx: Context,
   caller: Caller,

@@ -6,7 +6,6 @@ import { sha256 } from "../accounts/hash";
 import { findCaller } from "../accounts/sessions";
 import type { Context } from "../context";
 
-
 /** Digests have one length, so comparing them tells nothing of the token's. */
 const digest = (text: string) => Buffer.from(sha256(text));
 

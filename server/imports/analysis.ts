@@ -11,7 +11,6 @@ import { runReader } from "./reader/runReader";
 import type { Progress } from "./reader/task";
 import { importJobs } from "./tables";
 
-
 /** Fifty scanned pages at half a minute each, with room to spare. */
 const LONGEST_READING_MS = 30 * MINUTE;
 const HEARTBEAT_MS = 2_000;

@@ -18,7 +18,6 @@ import { planTour } from "../testing/tours";
 import { analysed, jobOf, premiumUser, sendImport } from "./testing/imports";
 import { EUROPE, pdfOf } from "./testing/pdfs";
 
-
 vi.setConfig({ testTimeout: 90_000 });
 const server = setUpServer();
 const europe = await pdfOf(EUROPE);

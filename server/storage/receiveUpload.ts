@@ -11,7 +11,6 @@ import * as z from "zod";
 import { withIncomingFile } from "./incoming";
 import { type Storage, orUnavailable } from "./storage";
 
-
 export type ReceivedFile = {
   localPath: string;
   fileName: string;

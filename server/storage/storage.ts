@@ -10,7 +10,6 @@ import type { Readable } from "node:stream";
 import type { Settings } from "../settings";
 import { moveDurably } from "./moveDurably";
 
-
 /** Where uploads are kept, under paths made of ids. Every failure is the refusal `storage_unavailable`. */
 export type Storage = {
   /** The local folder for files on their way in. */

@@ -5,7 +5,6 @@ import { legs } from "./tables";
 import { recordColumns } from "../db/columns";
 import { prepared } from "../db/prepared";
 
-
 export const LEG_COLUMNS = recordColumns(legs, legSchema);
 
 export const stampedLeg = prepared("stamped_leg", (db) =>

@@ -1,4 +1,3 @@
-
 import type { MemberWrite } from "./writeTour";
 import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import { editLeg } from "@lobbycall/domain/edits/editLeg";

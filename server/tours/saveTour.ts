@@ -23,7 +23,6 @@ import { type TourRow, tours, writes } from "./tables";
 import { wakeReaders } from "./waker";
 import { authorOf, type MemberWrite } from "./writeTour";
 
-
 export async function createTour(tx: Db, caller: Caller, fields: TourFields, now: number): Promise<Tour> {
   await lockAccount(tx, caller.userId);
   await claimTourSlot(tx, caller.userId, now);

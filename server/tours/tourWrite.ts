@@ -11,7 +11,6 @@ import { memberships } from "../crew/tables";
 import type { Db } from "../db/db";
 import { given, givenRow, prepared } from "../db/prepared";
 
-
 const insertEntry = prepared("insert_entry", (db) =>
   db.insert(changes).values(givenRow(getTableColumns(changes))),
 );

@@ -5,7 +5,6 @@ import { fork } from "node:child_process";
 import { type Progress, type Report, type Results, STEP_MS, type Task } from "./task";
 import { childEntry } from "../../childEntry";
 
-
 type Options = {
   /** Ends a reading that nobody waits for any more. */
   signal?: AbortSignal;

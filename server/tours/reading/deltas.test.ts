@@ -15,7 +15,6 @@ import { setUpServer } from "../../testing/testServer";
 import { anEdit, aTicket, PICKUP, planTour, SEOUL } from "../../testing/tours";
 import { createReader } from "./reader";
 
-
 const server = setUpServer();
 const LISTS = ["legs", "events", "members", "documents"];
 const ROLES = ["editor", "member", "promoter", "promoter"];
