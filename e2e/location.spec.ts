@@ -72,9 +72,16 @@ test("the compass gives distance, bearing and directions, and says when there is
     .toEqual(["https://www.google.com/maps/dir/?api=1&destination=37.5573%2C126.9368"]);
 });
 
-test("a denied permission is explained, and sharing stays off", async ({ people }) => {
-  const { sora } = await crew(people);
+test("a share begun on another device can be turned off, and a denied permission is explained", async ({
+  people,
+}) => {
+  const { sora, tour, positions } = await crew(people);
+  await sora.api.put(`${tour.path}/location`, { lat: 37.5, lng: 127, accuracyM: 8, expiresAt: null });
   const page = await people.signIn(sora, { path: "/crew", permissions: [] });
+  await expect(toggle(page)).toBeChecked();
+  await toggle(page).click();
+  await expect.poll(positions).toEqual([]);
+
   await toggle(page).click();
   await expect(page.getByText("This page needs your location")).toBeVisible();
   await expect(toggle(page)).not.toBeChecked();

@@ -3,7 +3,9 @@ import { HOUR } from "@lobbycall/domain/time/dates";
 import { useState } from "react";
 
 import { useAppStore } from "./useAppStore";
+import { useMe } from "./useMe";
 import { useNow } from "./useNow";
+import { usePositions } from "./usePositions";
 import { usePreference } from "./usePreference";
 import { useTask } from "./useTask";
 import { tracker } from "../device/tracker";
@@ -14,7 +16,11 @@ export function useLocationShare(tourId: string) {
   const store = useAppStore();
   const now = useNow();
   const [stored] = usePreference("locationShare");
-  const share = stored?.tourId === tourId && isRunning(stored, now) ? stored : null;
+  const myId = useMe().user.id;
+  const { positions, isLoading } = usePositions(tourId);
+  // One begun on another device, or left by signing out offline, must show as on, so that it can be turned off.
+  const known = stored ?? (isLoading ? null : positions.find(({ userId }) => userId === myId));
+  const share = known?.tourId === tourId && isRunning(known, now) ? known : null;
   const [hours, setHours] = useState<ShareHours>(
     () => SHARE_HOURS.find((length) => length && !(share && isRunning(share, now + length * HOUR))) ?? null,
   );
@@ -33,7 +39,7 @@ export function useLocationShare(tourId: string) {
     problem,
     busy: start.busy,
     error: start.error,
-    setOn: (isOn: boolean) => (isOn ? start.run(hours) : stopSharing(store)),
+    setOn: (isOn: boolean) => (isOn ? start.run(hours) : stopSharing(store, tourId)),
     chooseHours(length: ShareHours) {
       setHours(length);
       if (share) void start.run(length);

@@ -17,7 +17,6 @@ export const preferencesSchema = z.object({
   notifyOnDevice: z.boolean().catch(false),
   /** Null: not offered yet. */
   keepNextDaysSaved: z.boolean().nullable().catch(null),
-  practiceOffered: z.boolean().catch(false),
   mapsApps: appByCountry,
   taxiApps: appByCountry,
   /** By document id. */

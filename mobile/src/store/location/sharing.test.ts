@@ -49,7 +49,7 @@ it("a share ends at its expiry even when the app's timers were asleep", async ()
 it("turned off without signal, it stops at once, and the server is told when it can be", async () => {
   const { app, locations, tracker } = await sharing(null);
   locations.stop.mockRejectedValueOnce(new Unreachable());
-  stopSharing(app);
+  stopSharing(app, TOUR_ID);
   await vi.advanceTimersByTimeAsync(0);
   expect(tracker.isOn).toBe(false);
   await vi.advanceTimersByTimeAsync(MINUTE);

@@ -31,16 +31,15 @@ export async function startSharing(
     await backend.locations.start(tourId, { ...position, expiresAt });
   } catch (error) {
     // Perhaps only the reply was lost, and the switch must not say off while the crew see a position.
-    app.actions.setPreference("locationShare", { tourId, expiresAt: LONG_AGO });
+    stopSharing(app, tourId);
     throw error;
   }
   app.actions.setPreference("locationShare", { tourId, expiresAt });
 }
 
 /** Stops at once, offline too. */
-export function stopSharing(app: AppStore): void {
-  const share = app.getState().preferences.locationShare;
-  if (share) app.actions.setPreference("locationShare", { ...share, expiresAt: LONG_AGO });
+export function stopSharing(app: AppStore, tourId: string): void {
+  app.actions.setPreference("locationShare", { tourId, expiresAt: LONG_AGO });
 }
 
 /** Runs the tracker exactly while a share does, until the result is called. */
