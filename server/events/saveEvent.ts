@@ -8,6 +8,7 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { EventEdit, TourEvent } from "@lobbycall/domain/schemas/event";
 import { idInput } from "@lobbycall/domain/schemas/fields";
+
 import { countEvents, stampedEvent } from "./queries";
 import { removeEvents, restampEvent, storeEvent } from "./store";
 import { noticeIfUrgent } from "../changes/urgentNotices";

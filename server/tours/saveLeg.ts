@@ -1,4 +1,3 @@
-import type { MemberWrite } from "./writeTour";
 import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import { editLeg } from "@lobbycall/domain/edits/editLeg";
 import type { Stamped } from "@lobbycall/domain/edits/merge";
@@ -8,11 +7,13 @@ import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { Leg, LegEdit } from "@lobbycall/domain/schemas/leg";
 import { spanOf } from "@lobbycall/domain/tours/summary";
 import { and, eq } from "drizzle-orm";
+
 import { firstConflicts, outlineOf } from "./edits";
 import { legOutlines, stampedLeg } from "./legQueries";
 import { requireFreeId, requireNeverUsed, requireWasDeleted } from "./recordIds";
 import { storeSummary } from "./store";
 import { legs } from "./tables";
+import type { MemberWrite } from "./writeTour";
 import { findEvents } from "../events/queries";
 import { removeEvents } from "../events/store";
 import { events } from "../events/tables";

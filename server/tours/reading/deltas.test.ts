@@ -11,9 +11,9 @@ import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
 
+import { createReader } from "./reader";
 import { setUpServer } from "../../testing/testServer";
 import { anEdit, aTicket, PICKUP, planTour, SEOUL } from "../../testing/tours";
-import { createReader } from "./reader";
 
 const server = setUpServer();
 const LISTS = ["legs", "events", "members", "documents"];
