@@ -7,7 +7,7 @@ import { serializerCompiler } from "fastify-type-provider-zod";
 
 import type { Context } from "./context";
 import { limitAccounts } from "./http/accountLimit";
-import { authenticate } from "./http/authentication";
+import { createAuthentication } from "./http/authentication";
 import { sendError } from "./http/errors";
 import { FEATURES } from "./http/features";
 import { openApiOptions } from "./http/openApi";
@@ -48,10 +48,11 @@ export async function buildApp(
       api.setSerializerCompiler(serializerCompiler);
       api.setNotFoundHandler((request, reply) => sendError(new Refusal("not_found"), request, reply));
       allowEmptyJson(api);
+      const authenticate = createAuthentication(ctx);
       api.decorateRequest("caller");
       api.addHook("onRequest", async (request, reply) => {
         reply.header("cache-control", "no-store");
-        if (!request.is404) await authenticate(ctx, request);
+        if (!request.is404) await authenticate(request);
       });
       await limitAccounts(api, ctx.settings);
       await api.register(compress, { threshold: COMPRESS_FROM_BYTES, globalDecompression: false });

@@ -1,6 +1,8 @@
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 
+import { createWire } from "../../bench/http/wire";
 import { median, percentile } from "../../bench/part";
 import { openSession } from "../../server/accounts/sessions";
 import { findOrCreateUser } from "../../server/accounts/users";
@@ -8,9 +10,10 @@ import { openDatabase } from "../../server/db/database";
 import { createLog } from "../../server/log";
 import { type Account, createApi } from "../api";
 import { startPostgres } from "../postgres";
-import { type ServerProcess, startServerProcess } from "../serverProcess";
+import { startReleasedServer } from "../releasedServer";
+import type { ServerProcess } from "../serverProcess";
 import { type Fault, smallTour } from "./fault";
-import { waitForNews } from "./follow";
+import { heldPath } from "./follow";
 
 const PHONES_A_TOUR = 10;
 const MOST_MB = 500;
@@ -49,17 +52,18 @@ export const load: Fault = {
   async run({ quick }) {
     const [phones, savesASecond, seconds] = quick ? [200, 20, 5] : [5_000, 100, 300];
     const postgres = await startPostgres();
-    const server = await startServerProcess({ settings: { DATABASE_URL: postgres.url } });
+    const server = await startReleasedServer({ DATABASE_URL: postgres.url });
     const crews = await enterCrews(server, postgres.url, phones / PHONES_A_TOUR);
 
+    const wire = createWire(server.url);
     const errors: unknown[] = [];
     const delays: number[] = [];
     let isRunning = true;
     const noteError = (error: unknown) => isRunning && errors.push(error);
 
-    async function listen({ api }: Account, tourPath: string, cursor: string): Promise<void> {
+    async function listen(member: Account, tourPath: string, cursor: string): Promise<void> {
       while (isRunning) {
-        const news = await waitForNews(api, tourPath, cursor);
+        const news: TourRead = JSON.parse(String(await wire.send(member, heldPath(tourPath, cursor))));
         cursor = news.cursor;
         delays.push(...news.changes.map(({ newValue }) => Date.now() - Number(newValue)));
       }
@@ -86,6 +90,7 @@ export const load: Fault = {
     while (delays.length < saves * PHONES_A_TOUR && Date.now() < deadline) await sleep(100);
     clearInterval(sampler);
     isRunning = false;
+    wire.close();
     await server.close().then(postgres.stop);
 
     const quarter = (index: number) =>

@@ -1,11 +1,12 @@
 import type { Locale } from "@lobbycall/domain/schemas/user";
 import { DAY, HOUR } from "@lobbycall/domain/time/dates";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
 
 import type { Context } from "../context";
 import { sha256 } from "./hash";
 import { sessions, users } from "./tables";
+import { inBatches } from "../db/batches";
 import { toIso } from "../db/columns";
 import type { Db } from "../db/db";
 import { given, prepared } from "../db/prepared";
@@ -30,9 +31,10 @@ export async function openSession(db: Db, userId: string, now: number): Promise<
   return token;
 }
 
-const sessionByToken = prepared("session_by_token", (db) =>
+const sessionsByToken = prepared("sessions_by_token", (db) =>
   db
     .select({
+      tokenHash: sessions.tokenHash,
       userId: sessions.userId,
       sessionId: sessions.id,
       lastUsedAt: sessions.lastUsedAt,
@@ -42,21 +44,31 @@ const sessionByToken = prepared("session_by_token", (db) =>
     })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, given("tokenHash"))),
+    .where(sql`${sessions.tokenHash} = any(${given("tokenHashes")})`),
 );
 
-/** One look-up by index. Nothing is cached, so signing out takes effect on every server at once. */
-export async function findCaller({ db, now }: Context, token: string): Promise<Caller | null> {
-  const [found] = await sessionByToken(db, { tokenHash: sha256(token) });
-  if (!found) return null;
-  const { lastUsedAt, ...caller } = found;
-  const idleMs = now() - Date.parse(lastUsedAt);
-  if (idleMs >= SESSION_IDLE_MS) return null;
-  if (idleMs >= USE_NOTED_EVERY_MS) {
-    await db
-      .update(sessions)
-      .set({ lastUsedAt: toIso(now()) })
-      .where(eq(sessions.id, caller.sessionId));
-  }
-  return caller;
+export type FindCaller = (token: string) => Promise<Caller | null>;
+
+/** Requests of the same moment share one look-up. Nothing is cached, so signing out takes effect on every server at once. */
+export function createCallerFinder({ db, now }: Context): FindCaller {
+  const lookUp = inBatches(async (_, tokenHashes: string[]) => {
+    const rows = await sessionsByToken(db, { tokenHashes });
+    const byHash = new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
+    return tokenHashes.map((hash) => byHash.get(hash));
+  });
+
+  return async (token) => {
+    const found = await lookUp("everyone", sha256(token));
+    if (!found) return null;
+    const { lastUsedAt, ...caller } = found;
+    const idleMs = now() - Date.parse(lastUsedAt);
+    if (idleMs >= SESSION_IDLE_MS) return null;
+    if (idleMs >= USE_NOTED_EVERY_MS) {
+      await db
+        .update(sessions)
+        .set({ lastUsedAt: toIso(now()) })
+        .where(eq(sessions.id, caller.sessionId));
+    }
+    return caller;
+  };
 }

@@ -3,7 +3,7 @@ import type { FastifyRequest } from "fastify";
 import { timingSafeEqual } from "node:crypto";
 
 import { sha256 } from "../accounts/hash";
-import { findCaller } from "../accounts/sessions";
+import { createCallerFinder } from "../accounts/sessions";
 import type { Context } from "../context";
 
 /** Digests have one length, so comparing them tells nothing of the token's. */
@@ -15,12 +15,15 @@ function requireOperator(adminToken: string | null, token: string): void {
 }
 
 /** Every route needs a session unless it says otherwise, so that none is left open by mistake. */
-export async function authenticate(ctx: Context, request: FastifyRequest): Promise<void> {
-  const { access } = request.routeOptions.config;
-  if (access === "public") return;
-  const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
-  if (access === "admin") return requireOperator(ctx.settings.adminToken, token);
-  const caller = token && (await findCaller(ctx, token));
-  if (!caller) throw new Refusal("unauthorized");
-  request.caller = caller;
+export function createAuthentication(ctx: Context): (request: FastifyRequest) => Promise<void> {
+  const findCaller = createCallerFinder(ctx);
+  return async (request) => {
+    const { access } = request.routeOptions.config;
+    if (access === "public") return;
+    const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
+    if (access === "admin") return requireOperator(ctx.settings.adminToken, token);
+    const caller = token && (await findCaller(token));
+    if (!caller) throw new Refusal("unauthorized");
+    request.caller = caller;
+  };
 }

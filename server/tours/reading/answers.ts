@@ -25,6 +25,18 @@ const connectedDocumentsSince = prepared("connected_documents_since", (db) =>
     .where(and(changedSince(documents), isConnected(db, documents.eventId))),
 );
 
+export const NO_NEWS = {
+  full: false,
+  tour: null,
+  legs: [],
+  events: [],
+  members: [],
+  documents: [],
+  changes: [],
+  earlierChanges: [],
+  removed: [],
+} satisfies Partial<TourRead>;
+
 function newRecords<T>(rows: { record: T; changedAt: string }[], since: string | null): T[] {
   return rows.filter(({ changedAt }) => since === null || changedAt > since).map(({ record }) => record);
 }
@@ -72,18 +84,7 @@ export async function promoterAnswer(
     earlierChanges: [],
     removed: [],
   };
-  if (since !== null && since >= head.cursor) {
-    return {
-      ...head,
-      tour: null,
-      legs: [],
-      events: [],
-      members: [],
-      documents: [],
-      changes: [],
-      more: false,
-    };
-  }
+  if (since !== null && since >= head.cursor) return { ...NO_NEWS, ...head, more: false };
 
   const values = { ...scope, since: since ?? THE_BEGINNING };
   const view = await readPromoterView(db, access);

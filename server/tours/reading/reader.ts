@@ -3,15 +3,15 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { sql } from "drizzle-orm";
 
+import { createListCache, type ListCache } from "./lists";
+import { type News, readEverything, readNews, wasIssued } from "./news";
 import type { Caller } from "../../accounts/sessions";
 import { sessions } from "../../accounts/tables";
 import type { Db, PooledDb } from "../../db/db";
 import { given, prepared } from "../../db/prepared";
 import { type Access, accessOfMany, cursorOf } from "../access";
 import { crewAnswer, promoterAnswer } from "./answers";
-import { inBatches } from "./batches";
-import { createListCache, type ListCache } from "./lists";
-import { type News, readEverything, readNews, wasIssued } from "./news";
+import { inBatches } from "../../db/batches";
 
 /** `hasWaited`: the caller's session may have ended since it was checked. */
 export type Question = { caller: Caller; since?: string; hasWaited: boolean };

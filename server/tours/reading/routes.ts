@@ -7,6 +7,7 @@ import * as z from "zod";
 import { type Hold, holdForNews } from "./hold";
 import { serializeRead } from "./lists";
 import { createReader } from "./reader";
+import { createUpToDateCheck } from "./upToDate";
 import { type Routes, tourParams } from "../../http/routes";
 
 const readQuery = z.object({
@@ -25,6 +26,7 @@ function sendRead(reply: FastifyReply, answer: TourRead): FastifyReply {
 
 export const readingRoutes: Routes = async (app, { db, waker }) => {
   const readTour = createReader(db);
+  const ifUpToDate = createUpToDateCheck(db);
   const holds = new Set<Hold>();
   let isStopping = false;
 
@@ -58,7 +60,11 @@ export const readingRoutes: Routes = async (app, { db, waker }) => {
       },
     },
     async ({ caller, params: { tourId }, query: { since, wait } }, reply) => {
-      const read = (hasWaited: boolean) => readTour(tourId, { caller, since, hasWaited });
+      async function read(hasWaited: boolean): Promise<TourRead> {
+        const known =
+          wait > 0 && !hasWaited && since && (await ifUpToDate({ tourId, userId: caller.userId, since }));
+        return known || readTour(tourId, { caller, since, hasWaited });
+      }
       const answer =
         wait > 0 && !isStopping ? held(reply, holdForNews(waker, tourId, read), wait) : read(false);
       return sendRead(reply, await answer);
