@@ -12,6 +12,7 @@ import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { isWebPage } from "../../device/build";
 import { colors, fonts, radii } from "../../theme";
 
 type FrameProps = {
@@ -93,7 +94,10 @@ export function TextField(props: TextFieldProps): ReactElement {
         // It grows with its text. iOS brings its caret above the keyboard only if it cannot scroll by itself.
         scrollEnabled={false}
         {...input}
+        selectTextOnFocus={input.selectTextOnFocus && !isWebPage}
         onFocus={(event) => {
+          // On the web the library selects a moment late, when it can take the first digit of a time with it.
+          if (input.selectTextOnFocus && isWebPage) (event.target as unknown as HTMLInputElement).select();
           setFocused(true);
           input.onFocus?.(event);
         }}
