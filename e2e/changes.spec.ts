@@ -17,7 +17,8 @@ test("acceptance 5: a changed show time is a badge of 1, and the feed shows old 
   const { mina, joon, tour, show } = await tourWithCrew(people);
   const manager = await people.signIn(mina, { now, path: `/tour/${tour.id}/event/${show.id}` });
   await manager.getByRole("button", { name: "Edit", exact: true }).click();
-  await manager.getByRole("textbox", { name: "Start time" }).pressSequentially("2030");
+  await manager.getByRole("textbox", { name: "Start time" }).click();
+  await manager.keyboard.type("2030");
   await manager.getByRole("button", { name: "Save changes" }).click();
   await expect(manager.getByText("Not seen by Joon Lee")).toBeVisible();
 
