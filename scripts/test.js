@@ -54,8 +54,8 @@ const PARTS = {
   "git-install": () => vitest(["--project=git-install"]),
 };
 
-/** These take as long as all the rest together, so they run in CI, and elsewhere when named. */
-const SLOW = ["screens", "faults", "release"];
+/** These would take the run past a quarter of an hour on two cores, so they run in CI, and elsewhere when named. */
+const SLOW = ["zones", "screens", "faults", "release"];
 
 const isSkipAllowed = !process.env.TEST_NO_SKIPS;
 const asked = process.argv.slice(2);
