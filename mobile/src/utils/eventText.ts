@@ -3,11 +3,10 @@ import { addressLine, type Place } from "@lobbycall/domain/handoff/place";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
 import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
 import { dateOf, DAY, daysBetween, MINUTE, timeOf } from "@lobbycall/domain/time/dates";
-import { toLocal } from "@lobbycall/domain/time/zones";
+import { toInstant, toLocal, zoneLabel } from "@lobbycall/domain/time/zones";
 import type { TFunction } from "i18next";
 
 import type { Format } from "./format";
-import { zoneAt } from "./timeWithZone";
 
 export type Wording = { t: TFunction; format: Format };
 
@@ -22,6 +21,8 @@ export function dayMark(local: string, shownUnder: string): string {
   return days === 0 ? "" : `${days > 0 ? "+" : "−"}${Math.abs(days)}`;
 }
 
+export const zoneAt = (local: string, zone: string): string => zoneLabel(toInstant(local, zone), zone);
+
 /** "PST +1" */
 export function zoneText(local: string, zone: string, shownUnder = dateOf(local)): string {
   return joined([zoneAt(local, zone), dayMark(local, shownUnder)], " ");
@@ -30,6 +31,11 @@ export function zoneText(local: string, zone: string, shownUnder = dateOf(local)
 /** "01:30 PST +1" */
 export function timeText(local: string, zone: string, shownUnder?: string): string {
   return `${timeOf(local)} ${zoneText(local, zone, shownUnder)}`;
+}
+
+/** "Fri 5 Mar 07:30 KST" */
+export function dayAndTime(format: Format, local: string, zone: string): string {
+  return `${format.day(dateOf(local))} ${timeText(local, zone)}`;
 }
 
 /** "14:30", with its day when that is not the date in view. */

@@ -10,8 +10,8 @@ import { useFormat } from "../../hooks/useFormat";
 import { useHeldChanges } from "../../hooks/useHeldChanges";
 import { useNow } from "../../hooks/useNow";
 import { useReader } from "../../hooks/useReader";
+import { timeText } from "../../utils/eventText";
 import type { Format } from "../../utils/format";
-import { timeWithZone } from "../../utils/timeWithZone";
 import { Tag } from "../ui/Tag";
 
 /** A card says what the time was ("was 08:00"), and a row how far it moved ("30 min earlier"). */
@@ -26,7 +26,7 @@ function startLabel({ event, variant }: Props, marks: Marks, t: TFunction, forma
   const zone = marks.timezone ?? timezone;
   const shift = startLocal && shiftBetween({ local, zone }, { local: startLocal, zone: timezone });
   if (variant === "row" && shift) return format.shift(shift);
-  const time = marks.timezone ? timeWithZone(local, zone) : timeOf(local);
+  const time = marks.timezone ? timeText(local, zone) : timeOf(local);
   const isSameDay = dateOf(local) === dateOf(startLocal ?? event.date);
   return t("changes.marks.was", { value: isSameDay ? time : `${format.monthDay(dateOf(local))} ${time}` });
 }

@@ -11,7 +11,7 @@ import { StyleSheet, View } from "react-native";
 import { useFormat } from "../../hooks/useFormat";
 import { colors, radii } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { timeWithZone } from "../../utils/timeWithZone";
+import { timeText } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { Disc } from "../ui/Disc";
 import { Group } from "../ui/Group";
@@ -67,7 +67,7 @@ export function LegCard({ leg, number, events, isOpen, mayPlan, onToggle }: Prop
               title={event.title}
               sub={[
                 format.day(startDateOf(event)),
-                event.startLocal ? timeWithZone(event.startLocal, event.timezone) : t("editor.untimed"),
+                event.startLocal ? timeText(event.startLocal, event.timezone) : t("editor.untimed"),
                 event.locationName,
               ]
                 .filter(Boolean)

@@ -7,7 +7,7 @@ import { cityName, cityRegion } from "./cityText";
 import { SearchSheet } from "./SearchSheet";
 import { useFormat } from "../../hooks/useFormat";
 import { usePlaceSearch } from "../../hooks/usePlaceSearch";
-import { zoneAt } from "../../utils/timeWithZone";
+import { zoneAt } from "../../utils/eventText";
 import { PickerField } from "../ui/Field";
 
 const MOST_MATCHES = 8;

@@ -21,7 +21,7 @@ import { useTranslation } from "react-i18next";
 import type { EventFormState } from "./useEventForm";
 import { useTypedText } from "./useTypedText";
 import { useFormat } from "../../hooks/useFormat";
-import { timeWithZone } from "../../utils/timeWithZone";
+import { timeText } from "../../utils/eventText";
 
 export type Edge = "startLocal" | "endLocal";
 
@@ -61,7 +61,7 @@ export function useTimeField(form: EventFormState, edge: Edge) {
     },
   );
 
-  const clock = (time: string) => timeWithZone(time, zone);
+  const clock = (time: string) => timeText(time, zone);
   const offer = (label: string, times: Times) => ({
     label: t("editor.time.use", { what: label }),
     onPress: () => form.change({ ...pick(times, TIME_FIELDS), [name]: null }),

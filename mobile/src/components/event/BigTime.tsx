@@ -2,7 +2,7 @@ import { timeOf } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { zoneAt } from "../../utils/timeWithZone";
+import { zoneAt } from "../../utils/eventText";
 import { Text } from "../ui/Text";
 
 type Props = { local: string | null; zone: string; font?: "big" | "h1"; align?: "right" };

@@ -11,7 +11,7 @@ import { useActions } from "../../hooks/useActions";
 import { useBackend } from "../../hooks/useBackend";
 import { useFormat } from "../../hooks/useFormat";
 import { useTask } from "../../hooks/useTask";
-import { dayAndTime } from "../../utils/timeWithZone";
+import { dayAndTime } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/Field";
 import { Row } from "../ui/Layout";

@@ -10,7 +10,7 @@ import { FlightReportSheet } from "./FlightReportSheet";
 import { FLIGHT_LOOKS } from "./FlightStatusTag";
 import { useFormat } from "../../hooks/useFormat";
 import { useNow } from "../../hooks/useNow";
-import { dayAndTime } from "../../utils/timeWithZone";
+import { dayAndTime } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Column, Row } from "../ui/Layout";

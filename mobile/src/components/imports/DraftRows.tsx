@@ -9,8 +9,8 @@ import type { DraftReview } from "../../hooks/useDraftReview";
 import { useFormat } from "../../hooks/useFormat";
 import { useToday } from "../../hooks/useToday";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
+import { timeText } from "../../utils/eventText";
 import { fieldLabel } from "../../utils/fieldText";
-import { timeWithZone } from "../../utils/timeWithZone";
 import { Disc } from "../ui/Disc";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
@@ -66,7 +66,7 @@ export function DraftEventRow({ review, event }: Props & { event: DraftEvent }):
     <Column gap={2}>
       <Text font="sub" color="body">
         {startLocal
-          ? `${format.day(dateOf(startLocal))} · ${timeWithZone(startLocal, timezone)}`
+          ? `${format.day(dateOf(startLocal))} · ${timeText(startLocal, timezone)}`
           : `${format.day(date)} · ${t("imports.review.noTime")}`}
       </Text>
       {doubts.length > 0 && (
