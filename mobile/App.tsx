@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 
 import { AppProviders } from "./src/components/AppProviders";
 import { deviceFileStore } from "./src/device/fileStore";
-import { SavedFilesProvider } from "./src/hooks/useSavedFiles";
+import { SavedFilesProvider } from "./src/hooks/documents/useSavedFiles";
 import { AppNavigation } from "./src/navigation/AppNavigation";
 import { createDeviceStore } from "./src/store/deviceStore";
 

@@ -3,7 +3,7 @@ import { NavigationContainer } from "@react-navigation/native";
 import { render } from "@testing-library/react-native";
 
 import { AppProviders } from "../src/components/AppProviders";
-import { SavedFilesProvider } from "../src/hooks/useSavedFiles";
+import { SavedFilesProvider } from "../src/hooks/documents/useSavedFiles";
 import { memoryFileStore } from "../src/store/files/memoryFileStore";
 import { createSeededStore } from "../src/store/seededStore";
 

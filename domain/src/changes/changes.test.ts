@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { feedOf, whoHasNotSeen } from "./feed";
+import { groupIntoFeed, whoHasNotSeen } from "./feed";
 import { marksOf } from "./marks";
 import { shiftBetween } from "./shifts";
 import { aMember, anEntry, anEvent, OWNER_ID } from "../testing/records";
@@ -20,7 +20,7 @@ const reader = (seenAt) => ({ userId: "me", seenAt });
 describe("the feed", () => {
   it("groups a save's entries, the time first", () => {
     const notes = anEntry(pickup, { field: "notes", changedAt: at(2) });
-    const feed = feedOf(
+    const feed = groupIntoFeed(
       [notes, moved("07:30", "07:00", at(2)), moved("08:00", "07:30", at(1))],
       reader(at(1)),
     );
@@ -34,13 +34,13 @@ describe("the feed", () => {
     const uploads = ["12:40", "12:08", "12:00"].map((time) =>
       anEntry(pickup, { field: "document", changedAt: at(2, time) }),
     );
-    expect(feedOf(uploads, reader(at(1))).map(({ entries }) => entries.length)).toEqual([1, 2]);
+    expect(groupIntoFeed(uploads, reader(at(1))).map(({ entries }) => entries.length)).toEqual([1, 2]);
   });
 
   it("never calls my own save unseen", () => {
-    expect(feedOf([moved("08:00", "07:00", at(2))], { userId: OWNER_ID, seenAt: at(1) })[0].unseen).toBe(
-      false,
-    );
+    expect(
+      groupIntoFeed([moved("08:00", "07:00", at(2))], { userId: OWNER_ID, seenAt: at(1) })[0].unseen,
+    ).toBe(false);
   });
 
   it("names those who may see a change and have not", () => {

@@ -5,7 +5,7 @@ import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 import { MINUTE } from "../time/dates";
 
-export type Reader = Pick<Member, "userId" | "seenAt">;
+export type FeedReader = Pick<Member, "userId" | "seenAt">;
 
 /** One save of one event, or a run of uploads. `head` is its newest entry. */
 export type FeedItem = { head: ChangeEntry; entries: ChangeEntry[]; unseen: boolean };
@@ -13,7 +13,7 @@ export type FeedItem = { head: ChangeEntry; entries: ChangeEntry[]; unseen: bool
 /** Files that one person adds with no longer pause than this are one piece of news. */
 const UPLOAD_PAUSE = 10 * MINUTE;
 
-export function isUnseen(entry: ChangeEntry, { userId, seenAt }: Reader): boolean {
+export function isUnseen(entry: ChangeEntry, { userId, seenAt }: FeedReader): boolean {
   return entry.changedBy !== userId && seenAt !== null && entry.changedAt > seenAt;
 }
 
@@ -40,7 +40,7 @@ function belongTogether(newer: ChangeEntry, older: ChangeEntry): boolean {
 const place = (entry: ChangeEntry) => EDITED_FIELDS.findIndex((field) => field === entry.field);
 
 /** Groups entries, which come newest first. Without a reader, all are new. */
-export function feedOf(entries: ChangeEntry[], reader?: Reader): FeedItem[] {
+export function groupIntoFeed(entries: ChangeEntry[], reader?: FeedReader): FeedItem[] {
   const items: FeedItem[] = [];
   for (const entry of entries) {
     const unseen = !reader || isUnseen(entry, reader);

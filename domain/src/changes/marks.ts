@@ -1,4 +1,4 @@
-import { isUnseen, type Reader } from "./feed";
+import { isUnseen, type FeedReader } from "./feed";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import { DAY, HOUR, MINUTE } from "../time/dates";
@@ -32,7 +32,12 @@ function isShortNotice(entry: ChangeEntry, event: TourEvent, now: number): boole
 }
 
 /** What to mark on an event: all that I have not seen, and a time or place changed at short notice. */
-export function marksOf(event: TourEvent, newestFirst: ChangeEntry[], reader: Reader, now: number): Marks {
+export function marksOf(
+  event: TourEvent,
+  newestFirst: ChangeEntry[],
+  reader: FeedReader,
+  now: number,
+): Marks {
   const marks: Marks = {};
   const present: Marks = {};
   for (const entry of newestFirst) {

@@ -1,4 +1,4 @@
-import { inLegOrder, isWithinLeg, type Plan } from "./plan";
+import { inLegOrder, isWithinLeg, type PlannedTour } from "./plan";
 import { movedByDays } from "./retime";
 import { EMPTY_DETAILS, EVENT_FIELDS } from "../edits/editEvent";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
@@ -36,7 +36,7 @@ function withPossibleTimes(event: EventFields): EventFields {
 export function copyEventTo(
   date: string,
   event: EventFields,
-  { legs, members }: Pick<Plan, "legs" | "members">,
+  { legs, members }: Pick<PlannedTour, "legs" | "members">,
   { keepDetails = false } = {},
 ): EventCopy {
   const own = legs.find((leg) => leg.id === event.legId);

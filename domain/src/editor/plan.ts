@@ -8,7 +8,7 @@ import { endZone } from "../time/eventTimes";
 export type PlannedLeg = LegFields & { id: string };
 
 /** What an editor knows of the rest of the tour: a tour's copy, or an import's draft. */
-export type Plan = { legs: PlannedLeg[]; events: EventFields[]; members: Member[] };
+export type PlannedTour = { legs: PlannedLeg[]; events: EventFields[]; members: Member[] };
 
 export function isWithinLeg(date: string, leg: Pick<LegFields, "startDate" | "endDate">): boolean {
   return leg.startDate <= date && date <= leg.endDate;
@@ -46,7 +46,7 @@ export function blankLeg(
 }
 
 /** The zones of a day's events and legs, and of the leg that the party was in the day before. */
-export function zonesOfDay(date: string, { legs, events }: Pick<Plan, "legs" | "events">): string[] {
+export function zonesOfDay(date: string, { legs, events }: Pick<PlannedTour, "legs" | "events">): string[] {
   const cameFrom = inLegOrder(legs)
     .filter((leg) => leg.startDate < date)
     .slice(-1);

@@ -1,5 +1,5 @@
 import type { Pin } from "./pastedPin";
-import type { Plan } from "./plan";
+import type { PlannedTour } from "./plan";
 import { type End, END_FIELDS } from "../handoff/place";
 import { itemsStartingWith, type Keyed, keysFromEachWord } from "../places/searchKey";
 import type { EventFields } from "../schemas/event";
@@ -37,7 +37,10 @@ function withKeys(item: Visit): Keyed<Visit> {
 }
 
 /** Each of the tour's places once, nearest to `date` first. */
-export function placesUsed(date: string, { legs, events }: Pick<Plan, "legs" | "events">): Keyed<Visit>[] {
+export function placesUsed(
+  date: string,
+  { legs, events }: Pick<PlannedTour, "legs" | "events">,
+): Keyed<Visit>[] {
   const legEnds = new Map(legs.map((leg) => [leg.id, leg.endDate]));
   const distances = new Map<string, number>();
   function daysUntil(other: string): number {
@@ -75,7 +78,7 @@ export function suggestPlaces(places: Keyed<Visit>[], typed: string, limit: numb
 }
 
 /** The groups of crew that have travelled apart from the rest, the most used first. */
-export function travellerGroups({ events, members }: Pick<Plan, "events" | "members">): string[][] {
+export function travellerGroups({ events, members }: Pick<PlannedTour, "events" | "members">): string[][] {
   const crew = new Set(members.filter(({ role }) => role !== "promoter").map(({ userId }) => userId));
   const uses = new Map<string, number>();
   for (const { connectedUserIds } of events) {

@@ -8,10 +8,10 @@ import type { Tour } from "../schemas/tour";
 // A queued edit shows at once, decided by the server's own rules on the assumption that it wins.
 // One that those rules refuse leaves the record as it is, until the server says why.
 
-type Plan = { tour: Pick<Tour, "id" | "defaultTimezone">; legs: Leg[] };
+type TourWithLegs = { tour: Pick<Tour, "id" | "defaultTimezone">; legs: Leg[] };
 type Queued<E> = { id: string; edit: E; userId: string; madeAt: number };
 
-function unopposed<T, E>({ tour }: Plan, record: T | null, { id, edit, userId, madeAt }: Queued<E>) {
+function unopposed<T, E>({ tour }: TourWithLegs, record: T | null, { id, edit, userId, madeAt }: Queued<E>) {
   const author = { userId, sessionId: "", name: null };
   return { id, tourId: tour.id, current: record && { record, stamps: {} }, edit, author, arrivedAt: madeAt };
 }
@@ -26,19 +26,19 @@ function unlessRefused<T>(decide: () => { record: T }, current: T | null): T | n
 }
 
 export function previewEvent(
-  plan: Plan,
+  copy: TourWithLegs,
   current: TourEvent | null,
   queued: Queued<EventEdit>,
 ): TourEvent | null {
-  const legTimezone = plan.legs.find((leg) => leg.id === queued.edit.set.legId)?.timezone;
+  const legTimezone = copy.legs.find((leg) => leg.id === queued.edit.set.legId)?.timezone;
   const changedAt = new Date(queued.madeAt).toISOString();
   return unlessRefused(
-    () => editEvent({ ...unopposed(plan, current, queued), legTimezone, changedAt }),
+    () => editEvent({ ...unopposed(copy, current, queued), legTimezone, changedAt }),
     current,
   );
 }
 
-export function previewLeg(plan: Plan, current: Leg | null, queued: Queued<LegEdit>): Leg | null {
-  const defaults = { timezone: plan.tour.defaultTimezone, sortIndex: plan.legs.length };
-  return unlessRefused(() => editLeg({ ...unopposed(plan, current, queued), defaults }), current);
+export function previewLeg(copy: TourWithLegs, current: Leg | null, queued: Queued<LegEdit>): Leg | null {
+  const defaults = { timezone: copy.tour.defaultTimezone, sortIndex: copy.legs.length };
+  return unlessRefused(() => editLeg({ ...unopposed(copy, current, queued), defaults }), current);
 }

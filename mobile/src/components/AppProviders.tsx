@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 
 import { deviceLocale } from "../device/locale";
 import { setPageLanguage } from "../device/page";
-import { FeedbackProvider } from "../hooks/useFeedback";
+import { FeedbackProvider } from "../hooks/ui/useFeedback";
 import { createTranslator } from "../i18n";
 import type { AppStore } from "../store/appStore";
 import { StoreContext } from "../store/StoreContext";

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAppState } from "../hooks/useAppState";
-import { useGoBack } from "../hooks/useGoBack";
+import { useAppState } from "../hooks/app/useAppState";
+import { useGoBack } from "../hooks/ui/useGoBack";
 import type { StackNavigation } from "../types/navigation";
 import { Button } from "./ui/Button";
 import { EmptyState, Loading } from "./ui/EmptyState";

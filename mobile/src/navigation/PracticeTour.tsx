@@ -8,8 +8,8 @@ import { type ReactElement, useState } from "react";
 import { ScreenStack, Stack, tourScreens } from "./Stack";
 import { TodayAlone } from "./Tabs";
 import { PracticeFrame, type Step } from "../components/practice/PracticeFrame";
-import { useSampleTour } from "../hooks/useSampleTour";
-import { SavedFilesProvider } from "../hooks/useSavedFiles";
+import { SavedFilesProvider } from "../hooks/documents/useSavedFiles";
+import { useSampleTour } from "../hooks/practice/useSampleTour";
 import { StoreContext } from "../store/StoreContext";
 import type { StackRoutes } from "../types/navigation";
 

@@ -5,7 +5,7 @@ import { Text } from "react-native";
 
 import { RestingTab } from "./RestingTab";
 import { renderScreens } from "../../testing/renderScreens";
-import { useAppState } from "../hooks/useAppState";
+import { useAppState } from "../hooks/app/useAppState";
 
 jest.useFakeTimers();
 

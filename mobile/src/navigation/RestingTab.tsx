@@ -2,7 +2,7 @@ import { useNavigationState, useRoute } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useLayoutEffect, useMemo } from "react";
 import { createStore } from "zustand/vanilla";
 
-import { useAppStore } from "../hooks/useAppStore";
+import { useAppStore } from "../hooks/app/useAppStore";
 import { StoreContext } from "../store/StoreContext";
 
 type Props = { children: ReactNode };

@@ -2,7 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement, ReactNode } from "react";
 import { enableScreens } from "react-native-screens";
 
-import { withSafetyNet } from "./SafetyNet";
+import { withErrorBoundary } from "./ScreenErrorBoundary";
 import { isWebPage } from "../device/build";
 import { ChangesScreen } from "../screens/ChangesScreen";
 import { CompassScreen } from "../screens/CompassScreen";
@@ -34,7 +34,7 @@ const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.gr
 
 export function ScreenStack({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={OPTIONS} screenLayout={withSafetyNet}>
+    <Stack.Navigator screenOptions={OPTIONS} screenLayout={withErrorBoundary}>
       {children}
     </Stack.Navigator>
   );

@@ -2,9 +2,9 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
 import { RestingTab } from "./RestingTab";
-import { withSafetyNet } from "./SafetyNet";
+import { withErrorBoundary } from "./ScreenErrorBoundary";
 import { TabBar } from "./TabBar";
-import { useAppState } from "../hooks/useAppState";
+import { useAppState } from "../hooks/app/useAppState";
 import { CrewScreen } from "../screens/CrewScreen";
 import { DocumentsScreen } from "../screens/DocumentsScreen";
 import { SettingsScreen } from "../screens/SettingsScreen";
@@ -21,7 +21,7 @@ export function Tabs(): ReactElement {
       initialRouteName={hasNoTour ? "Tours" : "Today"}
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={(screen) => <RestingTab>{withSafetyNet(screen)}</RestingTab>}
+      screenLayout={(screen) => <RestingTab>{withErrorBoundary(screen)}</RestingTab>}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -1,8 +1,8 @@
 import type { NavigationContainerRefWithCurrent } from "@react-navigation/native";
 import { useEffect, useRef } from "react";
 
-import { useAppState } from "../hooks/useAppState";
-import { useAppStore } from "../hooks/useAppStore";
+import { useAppState } from "../hooks/app/useAppState";
+import { useAppStore } from "../hooks/app/useAppStore";
 import type { AppState } from "../store/state";
 import type { StackRoutes } from "../types/navigation";
 

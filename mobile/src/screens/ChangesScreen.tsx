@@ -6,7 +6,7 @@ import { MissingTour } from "../components/MissingTour";
 import { SyncBanner } from "../components/sync/SyncBanner";
 import { NavHeader } from "../components/ui/Header";
 import { Screen } from "../components/ui/Screen";
-import { useTourCopy } from "../hooks/useTourCopy";
+import { useTourCopy } from "../hooks/tours/useTourCopy";
 import type { ScreenProps } from "../types/navigation";
 
 export function ChangesScreen({ route }: ScreenProps<"Changes">): ReactElement {

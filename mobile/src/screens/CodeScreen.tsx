@@ -10,8 +10,8 @@ import { Row } from "../components/ui/Layout";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
 import { Text } from "../components/ui/Text";
-import { useCodeEntry } from "../hooks/useCodeEntry";
-import { useGoBack } from "../hooks/useGoBack";
+import { useCodeEntry } from "../hooks/account/useCodeEntry";
+import { useGoBack } from "../hooks/ui/useGoBack";
 import type { ScreenProps } from "../types/navigation";
 import { CODE_LENGTH } from "../utils/signInCode";
 

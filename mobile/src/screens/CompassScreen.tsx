@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { CrewFinder } from "../components/location/CrewFinder";
 import { MissingTour } from "../components/MissingTour";
-import { useTourCopy } from "../hooks/useTourCopy";
+import { useTourCopy } from "../hooks/tours/useTourCopy";
 import type { ScreenProps } from "../types/navigation";
 
 export function CompassScreen({ route }: ScreenProps<"Compass">): ReactElement {

@@ -14,8 +14,8 @@ import { Button } from "../components/ui/Button";
 import { TabHeader } from "../components/ui/Header";
 import { Row } from "../components/ui/Layout";
 import { Screen } from "../components/ui/Screen";
-import { useCurrentTour } from "../hooks/useCurrentTour";
-import { useTourCopy } from "../hooks/useTourCopy";
+import { useCurrentTour } from "../hooks/tours/useCurrentTour";
+import { useTourCopy } from "../hooks/tours/useTourCopy";
 import type { TabProps } from "../types/navigation";
 
 export function CrewScreen({ navigation }: TabProps<"Crew">): ReactElement {

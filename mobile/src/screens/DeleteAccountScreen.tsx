@@ -9,8 +9,8 @@ import { NavHeader } from "../components/ui/Header";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
 import { SectionTitle } from "../components/ui/SectionTitle";
-import { useAccountDeletion } from "../hooks/useAccountDeletion";
-import { useMe } from "../hooks/useMe";
+import { useAccountDeletion } from "../hooks/account/useAccountDeletion";
+import { useMe } from "../hooks/account/useMe";
 
 export function DeleteAccountScreen(): ReactElement {
   const { t } = useTranslation();

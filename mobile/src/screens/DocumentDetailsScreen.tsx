@@ -18,12 +18,12 @@ import { NavHeader } from "../components/ui/Header";
 import { ListRow } from "../components/ui/ListRow";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
-import { useActions } from "../hooks/useActions";
-import { useBackend } from "../hooks/useBackend";
-import { useToast } from "../hooks/useFeedback";
-import { useLeaveGuard } from "../hooks/useLeaveGuard";
-import { useShelf } from "../hooks/useShelf";
-import { useTask } from "../hooks/useTask";
+import { useActions } from "../hooks/app/useActions";
+import { useBackend } from "../hooks/app/useBackend";
+import { useShelf } from "../hooks/documents/useShelf";
+import { useLeaveGuard } from "../hooks/form/useLeaveGuard";
+import { useToast } from "../hooks/ui/useFeedback";
+import { useTask } from "../hooks/ui/useTask";
 import type { ScreenProps } from "../types/navigation";
 
 export function DocumentDetailsScreen({

@@ -11,9 +11,9 @@ import { EmptyState, Loading } from "../components/ui/EmptyState";
 import { NavHeader } from "../components/ui/Header";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
-import { useBackend } from "../hooks/useBackend";
-import { usePremiumCall, usePremiumScreen } from "../hooks/usePremium";
-import { useShelf } from "../hooks/useShelf";
+import { useBackend } from "../hooks/app/useBackend";
+import { useShelf } from "../hooks/documents/useShelf";
+import { usePremiumCall, usePremiumScreen } from "../hooks/plans/usePremium";
 import type { ScreenProps } from "../types/navigation";
 import { errorText } from "../utils/errorText";
 

@@ -14,10 +14,10 @@ import { TabHeader } from "../components/ui/Header";
 import { IconButton } from "../components/ui/IconButton";
 import { Row } from "../components/ui/Layout";
 import { Screen } from "../components/ui/Screen";
-import { useAppState } from "../hooks/useAppState";
-import { useCurrentTour } from "../hooks/useCurrentTour";
-import { useShelf } from "../hooks/useShelf";
-import { useToday } from "../hooks/useToday";
+import { useAppState } from "../hooks/app/useAppState";
+import { useShelf } from "../hooks/documents/useShelf";
+import { useToday } from "../hooks/today/useToday";
+import { useCurrentTour } from "../hooks/tours/useCurrentTour";
 import { sizes } from "../theme";
 import type { TabProps } from "../types/navigation";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { DriverSign } from "../components/handoff/DriverSign";
 import { MissingTour } from "../components/MissingTour";
-import { useEvent } from "../hooks/useEvent";
+import { useEvent } from "../hooks/event/useEvent";
 import type { ScreenProps } from "../types/navigation";
 
 export function DriverScreen({ route }: ScreenProps<"Driver">): ReactElement {

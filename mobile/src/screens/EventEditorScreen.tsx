@@ -6,15 +6,15 @@ import { dateInput } from "@lobbycall/domain/schemas/fields";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 
-import { EventEditor } from "../components/editor/EventEditor";
-import { NoLegs } from "../components/editor/NoLegs";
-import { NotEditable } from "../components/editor/NotEditable";
-import { useOpened } from "../components/editor/useOpened";
+import { EventEditor } from "../components/eventEditor/EventEditor";
+import { NotEditable } from "../components/form/NotEditable";
 import { MissingTour } from "../components/MissingTour";
+import { NoLegs } from "../components/tourEditor/NoLegs";
 import { NavHeader } from "../components/ui/Header";
 import { Screen } from "../components/ui/Screen";
-import { useToday } from "../hooks/useToday";
-import { useTourCopy } from "../hooks/useTourCopy";
+import { useOpened } from "../hooks/form/useOpened";
+import { useToday } from "../hooks/today/useToday";
+import { useTourCopy } from "../hooks/tours/useTourCopy";
 import type { ScreenProps, StackRoutes } from "../types/navigation";
 
 function eventToEdit(

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { EventPage } from "../components/event/EventPage";
 import { MissingTour } from "../components/MissingTour";
-import { useTourCopy } from "../hooks/useTourCopy";
+import { useTourCopy } from "../hooks/tours/useTourCopy";
 import type { ScreenProps } from "../types/navigation";
 
 export function EventScreen({ route }: ScreenProps<"Event">): ReactElement {

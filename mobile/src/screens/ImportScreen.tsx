@@ -6,7 +6,7 @@ import { ImportJobView } from "../components/imports/ImportJobView";
 import { Loading } from "../components/ui/EmptyState";
 import { NavHeader } from "../components/ui/Header";
 import { Screen } from "../components/ui/Screen";
-import { usePremiumScreen } from "../hooks/usePremium";
+import { usePremiumScreen } from "../hooks/plans/usePremium";
 import type { ScreenProps } from "../types/navigation";
 
 export function ImportScreen({ navigation, route }: ScreenProps<"Import">): ReactElement {

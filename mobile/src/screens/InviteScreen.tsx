@@ -7,7 +7,7 @@ import { MissingTour } from "../components/MissingTour";
 import { NavHeader } from "../components/ui/Header";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
-import { useTourCopy } from "../hooks/useTourCopy";
+import { useTourCopy } from "../hooks/tours/useTourCopy";
 import type { ScreenProps } from "../types/navigation";
 
 export function InviteScreen({ route }: ScreenProps<"Invite">): ReactElement {

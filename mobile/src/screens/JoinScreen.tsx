@@ -6,7 +6,7 @@ import { Button } from "../components/ui/Button";
 import { TextField } from "../components/ui/Field";
 import { NavHeader } from "../components/ui/Header";
 import { Screen } from "../components/ui/Screen";
-import { useJoin } from "../hooks/useJoin";
+import { useJoin } from "../hooks/crew/useJoin";
 import type { ScreenProps } from "../types/navigation";
 
 export function JoinScreen(props: ScreenProps<"Join">): ReactElement {

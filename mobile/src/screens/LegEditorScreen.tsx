@@ -5,12 +5,12 @@ import type { LegFields } from "@lobbycall/domain/schemas/leg";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 
-import { LegEditor } from "../components/editor/LegEditor";
-import { NotEditable } from "../components/editor/NotEditable";
-import { useOpened } from "../components/editor/useOpened";
+import { NotEditable } from "../components/form/NotEditable";
+import { LegEditor } from "../components/legEditor/LegEditor";
 import { MissingTour } from "../components/MissingTour";
-import { useToday } from "../hooks/useToday";
-import { useTourCopy } from "../hooks/useTourCopy";
+import { useOpened } from "../hooks/form/useOpened";
+import { useToday } from "../hooks/today/useToday";
+import { useTourCopy } from "../hooks/tours/useTourCopy";
 import type { ScreenProps, StackRoutes } from "../types/navigation";
 
 function legToEdit(

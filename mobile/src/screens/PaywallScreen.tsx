@@ -9,10 +9,10 @@ import { NavHeader } from "../components/ui/Header";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
 import { Text } from "../components/ui/Text";
-import { useFormat } from "../hooks/useFormat";
-import { useGoBack } from "../hooks/useGoBack";
-import { usePaywall } from "../hooks/usePaywall";
-import { usePlan } from "../hooks/usePlan";
+import { useFormat } from "../hooks/app/useFormat";
+import { usePaywall } from "../hooks/plans/usePaywall";
+import { usePlan } from "../hooks/plans/usePlan";
+import { useGoBack } from "../hooks/ui/useGoBack";
 import type { ScreenProps } from "../types/navigation";
 import { priceText } from "../utils/price";
 

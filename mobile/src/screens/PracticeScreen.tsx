@@ -5,7 +5,7 @@ import { Button } from "../components/ui/Button";
 import { EmptyState } from "../components/ui/EmptyState";
 import { TabHeader } from "../components/ui/Header";
 import { Screen } from "../components/ui/Screen";
-import { useGoBack } from "../hooks/useGoBack";
+import { useGoBack } from "../hooks/ui/useGoBack";
 import { PracticeTour } from "../navigation/PracticeTour";
 import type { ScreenProps } from "../types/navigation";
 

@@ -8,8 +8,8 @@ import { TextField } from "../components/ui/Field";
 import { Group } from "../components/ui/Group";
 import { NavHeader } from "../components/ui/Header";
 import { Screen } from "../components/ui/Screen";
-import { useActions } from "../hooks/useActions";
-import { useProfileForm } from "../hooks/useProfileForm";
+import { useProfileForm } from "../hooks/account/useProfileForm";
+import { useActions } from "../hooks/app/useActions";
 
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { PickerField, TextField } from "../components/ui/Field";
 import { NavHeader } from "../components/ui/Header";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
-import { useServerChoice } from "../hooks/useServerChoice";
+import { useServerChoice } from "../hooks/account/useServerChoice";
 import type { ScreenProps } from "../types/navigation";
 
 /** A phone names its team's server, or agrees to the one that an invite names. */

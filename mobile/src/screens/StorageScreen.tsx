@@ -12,12 +12,12 @@ import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
 import { SwitchRow } from "../components/ui/SwitchRow";
 import { Text } from "../components/ui/Text";
-import { useAppState } from "../hooks/useAppState";
-import { useConfirm } from "../hooks/useFeedback";
-import { useFormat } from "../hooks/useFormat";
-import { usePreference } from "../hooks/usePreference";
-import { useFilesState, useSavedFiles } from "../hooks/useSavedFiles";
-import { useTask } from "../hooks/useTask";
+import { useAppState } from "../hooks/app/useAppState";
+import { useFormat } from "../hooks/app/useFormat";
+import { usePreference } from "../hooks/app/usePreference";
+import { useFilesState, useSavedFiles } from "../hooks/documents/useSavedFiles";
+import { useConfirm } from "../hooks/ui/useFeedback";
+import { useTask } from "../hooks/ui/useTask";
 import { totalBytes } from "../store/files/offlineFile";
 import { joined } from "../utils/eventText";
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { NewTour } from "../components/editor/NewTour";
-import { TourPlan } from "../components/editor/TourPlan";
 import { MissingTour } from "../components/MissingTour";
-import { useTourCopy } from "../hooks/useTourCopy";
+import { NewTour } from "../components/tourEditor/NewTour";
+import { TourPlan } from "../components/tourEditor/TourPlan";
+import { useTourCopy } from "../hooks/tours/useTourCopy";
 import type { ScreenProps } from "../types/navigation";
 
 export function TourEditorScreen({ navigation, route }: ScreenProps<"TourEditor">): ReactElement {

@@ -10,8 +10,8 @@ import { Button } from "../components/ui/Button";
 import { EmptyState } from "../components/ui/EmptyState";
 import { TabHeader } from "../components/ui/Header";
 import { Screen } from "../components/ui/Screen";
-import { useAppState } from "../hooks/useAppState";
-import { usePlan } from "../hooks/usePlan";
+import { useAppState } from "../hooks/app/useAppState";
+import { usePlan } from "../hooks/plans/usePlan";
 import type { TabProps } from "../types/navigation";
 
 export function ToursScreen({ navigation }: TabProps<"Tours">): ReactElement {

@@ -7,9 +7,9 @@ import { UploadForm } from "../components/documents/UploadForm";
 import { NavHeader } from "../components/ui/Header";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
-import { useEvent } from "../hooks/useEvent";
-import { useItinerary } from "../hooks/useItinerary";
-import { useToday } from "../hooks/useToday";
+import { useEvent } from "../hooks/event/useEvent";
+import { useItinerary } from "../hooks/today/useItinerary";
+import { useToday } from "../hooks/today/useToday";
 import type { ScreenProps } from "../types/navigation";
 
 export function UploadScreen({ route: { params } }: ScreenProps<"Upload">): ReactElement {

@@ -13,9 +13,9 @@ import { ViewerWait } from "../components/documents/ViewerWait";
 import { Button } from "../components/ui/Button";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
-import { useDocumentContent } from "../hooks/useDocumentContent";
-import { useSaveState } from "../hooks/useSaveState";
-import { useShelf } from "../hooks/useShelf";
+import { useDocumentContent } from "../hooks/documents/useDocumentContent";
+import { useSaveState } from "../hooks/documents/useSaveState";
+import { useShelf } from "../hooks/documents/useShelf";
 import type { ScreenProps } from "../types/navigation";
 import { errorText } from "../utils/errorText";
 

@@ -10,7 +10,7 @@ import { Button } from "../components/ui/Button";
 import { Screen } from "../components/ui/Screen";
 import { apple } from "../device/apple";
 import { isWebPage } from "../device/build";
-import { useServerUrl } from "../hooks/useServerUrl";
+import { useServerUrl } from "../hooks/account/useServerUrl";
 import type { ScreenProps } from "../types/navigation";
 import { serverName } from "../utils/serverAddress";
 

@@ -6,7 +6,7 @@ import { AppState } from "react-native";
 
 import { createDeviceStore } from "./deviceStore";
 import { StoreContext } from "./StoreContext";
-import { useNow } from "../hooks/useNow";
+import { useNow } from "../hooks/app/useNow";
 
 const mockKeychain = new Map();
 jest.mock("expo-secure-store/build/ExpoSecureStore", () => ({

@@ -1,4 +1,4 @@
-import { feedOf } from "@lobbycall/domain/changes/feed";
+import { groupIntoFeed } from "@lobbycall/domain/changes/feed";
 import { aCopy, anEntry, anEvent } from "@lobbycall/domain/testing/records";
 import { expect, test } from "vitest";
 
@@ -10,7 +10,7 @@ test("the feed marks a night bus's time as after the day that it is listed under
   const { t } = createTranslator("en");
   const bus = anEvent({ date: "2027-03-05", startLocal: "2027-03-06T01:30", timezone: "Asia/Seoul" });
   const wording = { t, format: createFormat(t, "en"), copy: aCopy({ events: [bus] }) };
-  const lineOf = (entry) => describeSave(feedOf([anEntry(bus, entry)])[0], bus, wording).lines[0];
+  const lineOf = (entry) => describeSave(groupIntoFeed([anEntry(bus, entry)])[0], bus, wording).lines[0];
 
   expect(lineOf({ field: "event" }).after).toContain("01:30 KST +1");
   expect(

@@ -14,7 +14,7 @@ import { type Field, isDoubtful, type Row } from "../layout/rows";
 export type Day = { date: string; unsure: boolean };
 
 /** All that one row says, before the rows around it are considered. */
-export type Said = {
+export type RowFacts = {
   days: Day[];
   /** Whether the days were written as "12–14 Oct". */
   isRun: boolean;
@@ -99,7 +99,7 @@ function isRemark(row: Row): boolean {
   return Boolean(isInSentence) && !row.inTable && datesOf(row).length === 0 && !typeOf(row.source);
 }
 
-export function readRow(row: Row): Said {
+export function readRow(row: Row): RowFacts {
   const booking = readStay(row) ?? readJourney(row);
   const allDays = daysOf(row);
   const isRun = !booking && datesOf(row).some(({ endsRange }) => endsRange);

@@ -1,5 +1,5 @@
 import type { Item } from "./entry";
-import { type Day, readRow, type Said } from "./readRow";
+import { type Day, readRow, type RowFacts } from "./readRow";
 import { monthOfHeading } from "../language/dateMentions";
 import type { Place } from "../language/routes";
 import { isSameTown, type Town, townOfAddress } from "../language/towns";
@@ -7,7 +7,7 @@ import { HOTEL_WORDS, NO_EVENT, typeOf } from "../language/vocabulary";
 import { isDoubtful, type Row } from "../layout/rows";
 
 /** What a file says about one day in one place, gathered from a date's line and the lines around it. */
-export type Sheet = Pick<Said, "days" | "isRun" | "town" | "venue" | "hotel"> & {
+export type Sheet = Pick<RowFacts, "days" | "isRun" | "town" | "venue" | "hotel"> & {
   title: string;
   notes: string[];
   items: Item[];
@@ -41,8 +41,8 @@ function mergePlaces(first: Place | null, second: Place | null): Place | null {
 }
 
 /** A line with no date, time or label counts only where it plainly names the day's town, venue or address. */
-function readLooseLine(said: Said, row: Row, sheet: Sheet, followsSheet: boolean): Said | null {
-  const { title, place, address, town } = said.heading;
+function readLooseLine(facts: RowFacts, row: Row, sheet: Sheet, followsSheet: boolean): RowFacts | null {
+  const { title, place, address, town } = facts.heading;
   const name = place ?? title;
   if (
     monthOfHeading(row.source) ||
@@ -64,49 +64,49 @@ function readLooseLine(said: Said, row: Row, sheet: Sheet, followsSheet: boolean
     found || address ? { name: found, address, town: address ? townOfAddress(address) : null } : null;
   const isHotel = HOTEL_WORDS.test(name);
   return {
-    ...said,
+    ...facts,
     town: isTownHeading ? town : null,
     venue: isHotel ? null : where,
     hotel: isHotel ? where : null,
   };
 }
 
-function opensSheet(said: Said, row: Row, sheet: Sheet): boolean {
-  const isElsewhere = said.town && sheet.town && !isSameTown(known(said.town), known(sheet.town));
-  if (said.days.length > 0 && sheet.days.length > 0) {
+function opensSheet(facts: RowFacts, row: Row, sheet: Sheet): boolean {
+  const isElsewhere = facts.town && sheet.town && !isSameTown(known(facts.town), known(sheet.town));
+  if (facts.days.length > 0 && sheet.days.length > 0) {
     return (
-      datesIn(said.days) !== datesIn(sheet.days) ||
+      datesIn(facts.days) !== datesIn(sheet.days) ||
       Boolean(isElsewhere) ||
-      (said.items.length === 0 && (row.inTable || sheet.items.length === 0))
+      (facts.items.length === 0 && (row.inTable || sheet.items.length === 0))
     );
   }
   const isTownHeading =
-    said.heading.town !== null && said.items.length === 0 && sheet.items.length > 0 && !sheet.town;
+    facts.heading.town !== null && facts.items.length === 0 && sheet.items.length > 0 && !sheet.town;
   const isNextVenue =
-    said.items.length === 0 &&
+    facts.items.length === 0 &&
     sheet.items.length > 0 &&
     !sheet.town &&
-    said.venue?.name &&
+    facts.venue?.name &&
     sheet.venue?.name &&
-    said.venue.name !== sheet.venue.name;
+    facts.venue.name !== sheet.venue.name;
   return Boolean(isElsewhere || isTownHeading || isNextVenue);
 }
 
-function addTo(sheet: Sheet, said: Said, row: Row): void {
-  const { title, place, address, notes } = said.heading;
-  const isDated = said.days.length > 0;
+function addTo(sheet: Sheet, facts: RowFacts, row: Row): void {
+  const { title, place, address, notes } = facts.heading;
+  const isDated = facts.days.length > 0;
   const headingPlace = isDated && (place || address) ? { name: place, address, town: null } : null;
-  const venue = mergePlaces(said.venue, headingPlace);
+  const venue = mergePlaces(facts.venue, headingPlace);
   if (isDated && sheet.days.length === 0)
-    Object.assign(sheet, { days: said.days, isRun: said.isRun, title, notes });
-  sheet.town ??= said.town;
-  sheet.hotel = mergePlaces(sheet.hotel, said.hotel);
-  if (said.items.length === 0) sheet.venue = mergePlaces(sheet.venue, venue);
-  for (const item of said.items) {
+    Object.assign(sheet, { days: facts.days, isRun: facts.isRun, title, notes });
+  sheet.town ??= facts.town;
+  sheet.hotel = mergePlaces(sheet.hotel, facts.hotel);
+  if (facts.items.length === 0) sheet.venue = mergePlaces(sheet.venue, venue);
+  for (const item of facts.items) {
     const where = item.destination && item.place ? item.place : mergePlaces(venue, item.place);
-    const isListedShow = isDated && (said.town !== null || where !== null) && (!item.title || !row.inTable);
+    const isListedShow = isDated && (facts.town !== null || where !== null) && (!item.title || !row.inTable);
     const type = item.type ?? (item.title ? null : typeOf(title)) ?? (isListedShow ? "show" : null);
-    const isDateUnsure = isDated ? said.days.some(({ unsure }) => unsure) : sheet.days.length > 1;
+    const isDateUnsure = isDated ? facts.days.some(({ unsure }) => unsure) : sheet.days.length > 1;
     const doubts = isDateUnsure ? [...item.doubts, "date" as const] : item.doubts;
     sheet.items.push({ ...item, type, doubts, title: item.title || title, place: where });
   }
@@ -122,17 +122,22 @@ export function toSheets(rows: Row[]): Sheet[] {
     const read = readRow(row);
     const isLabelled = row.fields.some(({ role }) => role);
     const isLoose = read.days.length + read.items.length === 0 && !isLabelled;
-    const said = isLoose
+    const facts = isLoose
       ? readLooseLine(read, row, sheet, index > 0 && sheet.rows.at(-1) === rows[index - 1])
       : read;
-    if (!said || !(said.days.length + said.items.length > 0 || said.town || said.venue || said.hotel)) return;
-    if (opensSheet(said, row, sheet)) sheets.push((sheet = blankSheet()));
-    if (said.items.length > 0 && said.days.length + sheet.days.length === 0) {
+    if (!facts || !(facts.days.length + facts.items.length > 0 || facts.town || facts.venue || facts.hotel))
+      return;
+    if (opensSheet(facts, row, sheet)) sheets.push((sheet = blankSheet()));
+    if (facts.items.length > 0 && facts.days.length + sheet.days.length === 0) {
       sheet.days = sheets.findLast(({ days }) => days.length > 0)?.days ?? [];
     }
-    const isDayOff = said.items.length === 0 && NO_EVENT.test(row.source.replaceAll("  ", "\t"));
+    const isDayOff = facts.items.length === 0 && NO_EVENT.test(row.source.replaceAll("  ", "\t"));
     const nothing = { title: "", place: null, address: null, town: null, notes: [] };
-    addTo(sheet, isDayOff ? { ...said, town: known(said.town), venue: null, heading: nothing } : said, row);
+    addTo(
+      sheet,
+      isDayOff ? { ...facts, town: known(facts.town), venue: null, heading: nothing } : facts,
+      row,
+    );
   });
   return sheets;
 }

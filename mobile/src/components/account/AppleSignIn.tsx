@@ -3,10 +3,10 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { apple as appleOfDevice } from "../../device/apple";
-import { useActions } from "../../hooks/useActions";
-import { useFormat } from "../../hooks/useFormat";
-import { useServerInfo } from "../../hooks/useServerInfo";
-import { useTask } from "../../hooks/useTask";
+import { useServerInfo } from "../../hooks/account/useServerInfo";
+import { useActions } from "../../hooks/app/useActions";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useTask } from "../../hooks/ui/useTask";
 import { colors } from "../../theme";
 import { FieldError } from "../ui/Field";
 import { Row } from "../ui/Layout";

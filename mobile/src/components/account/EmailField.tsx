@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { useTask } from "../../hooks/useTask";
+import type { useTask } from "../../hooks/ui/useTask";
 import { TextField } from "../ui/Field";
 
 type Props = Omit<ComponentProps<typeof TextField>, "label"> & {

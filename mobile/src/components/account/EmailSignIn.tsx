@@ -4,10 +4,10 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EmailField } from "./EmailField";
-import { useAppState } from "../../hooks/useAppState";
-import { useBackend } from "../../hooks/useBackend";
-import { useFormat } from "../../hooks/useFormat";
-import { useTask } from "../../hooks/useTask";
+import { useAppState } from "../../hooks/app/useAppState";
+import { useBackend } from "../../hooks/app/useBackend";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
 
 export function EmailSignIn(): ReactElement {

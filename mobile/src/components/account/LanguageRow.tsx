@@ -2,8 +2,8 @@ import { localeSchema } from "@lobbycall/domain/schemas/user";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useActions } from "../../hooks/useActions";
-import { useFormat } from "../../hooks/useFormat";
+import { useActions } from "../../hooks/app/useActions";
+import { useFormat } from "../../hooks/app/useFormat";
 import { ListRow } from "../ui/ListRow";
 import { Segmented } from "../ui/Segmented";
 

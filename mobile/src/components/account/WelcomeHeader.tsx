@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useActions } from "../../hooks/useActions";
-import { useFormat } from "../../hooks/useFormat";
+import { useActions } from "../../hooks/app/useActions";
+import { useFormat } from "../../hooks/app/useFormat";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { Logo } from "../ui/Logo";

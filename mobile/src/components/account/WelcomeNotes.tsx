@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { openInApp } from "../../device/openInApp";
-import { useActions } from "../../hooks/useActions";
-import { useAppState } from "../../hooks/useAppState";
-import { usePreference } from "../../hooks/usePreference";
-import { useServerUrl } from "../../hooks/useServerUrl";
+import { useServerUrl } from "../../hooks/account/useServerUrl";
+import { useActions } from "../../hooks/app/useActions";
+import { useAppState } from "../../hooks/app/useAppState";
+import { usePreference } from "../../hooks/app/usePreference";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";

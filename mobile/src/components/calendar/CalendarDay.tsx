@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { colors, radii, sizes } from "../../theme";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";

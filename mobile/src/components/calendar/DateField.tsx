@@ -1,7 +1,7 @@
 import { type ComponentProps, type ReactElement, useState } from "react";
 
 import { DateSheet } from "./DateSheet";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { PickerField } from "../ui/Field";
 
 type Props = Omit<ComponentProps<typeof PickerField>, "value" | "onPress"> & {

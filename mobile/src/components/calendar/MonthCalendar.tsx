@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { DayChoice } from "./CalendarDay";
 import { CalendarHeader } from "./CalendarHeader";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { sizes } from "../../theme";
 import { Loading } from "../ui/EmptyState";
 import { Row } from "../ui/Layout";

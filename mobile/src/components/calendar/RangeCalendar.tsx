@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import type { DayChoice } from "./CalendarDay";
 import { MonthCalendar } from "./MonthCalendar";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { Card } from "../ui/Card";
 import { FieldError } from "../ui/Field";
 import { Column } from "../ui/Layout";

@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 
 import { ChangeLines } from "./ChangeLines";
 import { NotSeenBy } from "./NotSeenBy";
-import { type SaveProps, useSaveText } from "./useSaveText";
-import { useActions } from "../../hooks/useActions";
-import { useFormat } from "../../hooks/useFormat";
+import { useActions } from "../../hooks/app/useActions";
+import { useFormat } from "../../hooks/app/useFormat";
+import { type SaveProps, useSaveText } from "../../hooks/changes/useSaveText";
 import { colors, radii } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import type { StackNavigation } from "../../types/navigation";

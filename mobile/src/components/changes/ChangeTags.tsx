@@ -6,10 +6,10 @@ import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
-import { useHeldChanges } from "../../hooks/useHeldChanges";
-import { useNow } from "../../hooks/useNow";
-import { useReader } from "../../hooks/useReader";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useNow } from "../../hooks/app/useNow";
+import { useFeedReader } from "../../hooks/changes/useFeedReader";
+import { useHeldChanges } from "../../hooks/changes/useHeldChanges";
 import { timeText } from "../../utils/eventText";
 import type { Format } from "../../utils/format";
 import { Tag } from "../ui/Tag";
@@ -35,7 +35,7 @@ function startLabel({ event, variant }: Props, marks: Marks, t: TFunction, forma
 export function ChangeTags({ event, variant }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const marks = marksOf(event, useHeldChanges(event.tourId), useReader(event.tourId), useNow());
+  const marks = marksOf(event, useHeldChanges(event.tourId), useFeedReader(event.tourId), useNow());
 
   const labels = [
     startLabel({ event, variant }, marks, t, format),

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useAppState } from "../../hooks/useAppState";
+import { useAppState } from "../../hooks/app/useAppState";
 import { colors, radii } from "../../theme";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";

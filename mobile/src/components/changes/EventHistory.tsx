@@ -1,4 +1,4 @@
-import { feedOf } from "@lobbycall/domain/changes/feed";
+import { groupIntoFeed } from "@lobbycall/domain/changes/feed";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -7,9 +7,9 @@ import { StyleSheet } from "react-native";
 import { ChangeLines } from "./ChangeLines";
 import { NotSeenBy } from "./NotSeenBy";
 import { OlderChanges } from "./OlderChanges";
-import { type SaveProps, useSaveText } from "./useSaveText";
-import type { ChangeHistory } from "../../hooks/useChangeHistory";
-import { useReader } from "../../hooks/useReader";
+import type { ChangeHistory } from "../../hooks/changes/useChangeHistory";
+import { useFeedReader } from "../../hooks/changes/useFeedReader";
+import { type SaveProps, useSaveText } from "../../hooks/changes/useSaveText";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { Group } from "../ui/Group";
@@ -52,8 +52,8 @@ export function EventHistory({ copy: latestCopy, history }: Props): ReactElement
   // After a change the event itself is drawn first, and its history follows.
   const copy = useDeferredValue(latestCopy);
   const entries = useDeferredValue(history.entries);
-  const reader = useReader(copy.tour.id);
-  const items = useMemo(() => feedOf(entries, reader), [entries, reader]);
+  const reader = useFeedReader(copy.tour.id);
+  const items = useMemo(() => groupIntoFeed(entries, reader), [entries, reader]);
   if (items.length === 0 && history.older === "none") return null;
   return (
     <>

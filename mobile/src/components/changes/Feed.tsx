@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { ChangeCard } from "./ChangeCard";
 import { OlderChanges } from "./OlderChanges";
-import { useFeed } from "../../hooks/useFeed";
+import { useFeed } from "../../hooks/changes/useFeed";
 import { colors, sizes } from "../../theme";
 import { EmptyState } from "../ui/EmptyState";
 import { Column, Row } from "../ui/Layout";

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useActions } from "../../hooks/useActions";
-import { useMe } from "../../hooks/useMe";
-import { usePreference } from "../../hooks/usePreference";
-import { useTask } from "../../hooks/useTask";
+import { useMe } from "../../hooks/account/useMe";
+import { useActions } from "../../hooks/app/useActions";
+import { usePreference } from "../../hooks/app/usePreference";
+import { useTask } from "../../hooks/ui/useTask";
 import { notifier } from "../../services/notifier";
 import { FieldError } from "../ui/Field";
 import { Hairline } from "../ui/Group";

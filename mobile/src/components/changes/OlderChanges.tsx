@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { ChangeHistory } from "../../hooks/useChangeHistory";
+import type { ChangeHistory } from "../../hooks/changes/useChangeHistory";
 import { Button } from "../ui/Button";
 import { Column } from "../ui/Layout";
 import { Note } from "../ui/Note";

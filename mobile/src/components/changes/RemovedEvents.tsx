@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useHeldChanges } from "../../hooks/useHeldChanges";
+import { useHeldChanges } from "../../hooks/changes/useHeldChanges";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";

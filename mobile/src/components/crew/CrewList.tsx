@@ -6,10 +6,10 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { MemberRow } from "./MemberRow";
 import { MemberSheet } from "./MemberSheet";
-import { useMe } from "../../hooks/useMe";
+import { useMe } from "../../hooks/account/useMe";
+import { useWhereabouts } from "../../hooks/location/useWhereabouts";
 import { colors, radii, sizes } from "../../theme";
 import { inCrewOrder } from "../../utils/crewOrder";
-import { useWhereabouts } from "../location/useWhereabouts";
 import { Column } from "../ui/Layout";
 import { useBottomClearance } from "../ui/Screen";
 import { SectionTitle } from "../ui/SectionTitle";

@@ -4,9 +4,9 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { copyText } from "../../device/clipboard";
-import { useToast } from "../../hooks/useFeedback";
-import { useServerUrl } from "../../hooks/useServerUrl";
-import { useShareText } from "../../hooks/useShareText";
+import { useServerUrl } from "../../hooks/account/useServerUrl";
+import { useToast } from "../../hooks/ui/useFeedback";
+import { useShareText } from "../../hooks/ui/useShareText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Layout";

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { InviteCard } from "./InviteCard";
 import { RoleChoice } from "./RoleChoice";
-import { useInviteForm } from "../../hooks/useInviteForm";
+import { useInviteForm } from "../../hooks/crew/useInviteForm";
 import { EmailField } from "../account/EmailField";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";

@@ -2,9 +2,9 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useActions } from "../../hooks/useActions";
-import { useConfirm } from "../../hooks/useFeedback";
-import { useTask } from "../../hooks/useTask";
+import { useActions } from "../../hooks/app/useActions";
+import { useConfirm } from "../../hooks/ui/useFeedback";
+import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 

@@ -4,8 +4,8 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
-import { useMe } from "../../hooks/useMe";
+import { useMe } from "../../hooks/account/useMe";
+import { useFormat } from "../../hooks/app/useFormat";
 import { Avatar } from "../ui/Avatar";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";

@@ -6,11 +6,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { RoleChoice } from "./RoleChoice";
-import { useCrewChanges } from "../../hooks/useCrewChanges";
-import { useConfirm, useToast } from "../../hooks/useFeedback";
-import { useFormat } from "../../hooks/useFormat";
-import { useHandOver } from "../../hooks/useHandOver";
-import { useTask } from "../../hooks/useTask";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useCrewChanges } from "../../hooks/crew/useCrewChanges";
+import { useHandOver } from "../../hooks/crew/useHandOver";
+import { useConfirm, useToast } from "../../hooks/ui/useFeedback";
+import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";

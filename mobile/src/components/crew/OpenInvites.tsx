@@ -5,12 +5,12 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InviteCard } from "./InviteCard";
-import { useCrewChanges } from "../../hooks/useCrewChanges";
-import { useConfirm } from "../../hooks/useFeedback";
-import { useFormat } from "../../hooks/useFormat";
-import { useNow } from "../../hooks/useNow";
-import { useOpenInvites } from "../../hooks/useOpenInvites";
-import { useTask } from "../../hooks/useTask";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useNow } from "../../hooks/app/useNow";
+import { useCrewChanges } from "../../hooks/crew/useCrewChanges";
+import { useOpenInvites } from "../../hooks/crew/useOpenInvites";
+import { useConfirm } from "../../hooks/ui/useFeedback";
+import { useTask } from "../../hooks/ui/useTask";
 import { errorText } from "../../utils/errorText";
 import { Button } from "../ui/Button";
 import { Disc } from "../ui/Disc";

@@ -4,11 +4,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useActions } from "../../hooks/useActions";
-import { useBackend } from "../../hooks/useBackend";
-import { useConfirm, useToast } from "../../hooks/useFeedback";
-import { useGoBack } from "../../hooks/useGoBack";
-import { useTask } from "../../hooks/useTask";
+import { useActions } from "../../hooks/app/useActions";
+import { useBackend } from "../../hooks/app/useBackend";
+import { useConfirm, useToast } from "../../hooks/ui/useFeedback";
+import { useGoBack } from "../../hooks/ui/useGoBack";
+import { useTask } from "../../hooks/ui/useTask";
 import type { StackNavigation } from "../../types/navigation";
 import { FieldError } from "../ui/Field";
 import { ListRow } from "../ui/ListRow";

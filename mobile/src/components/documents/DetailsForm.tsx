@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { type Choice, ChoiceField } from "./ChoiceField";
 import { whenText } from "./documentText";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { DateField } from "../calendar/DateField";
 import { Disc } from "../ui/Disc";

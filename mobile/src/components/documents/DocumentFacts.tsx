@@ -2,7 +2,7 @@ import type { Filed } from "@lobbycall/domain/documents/shelf";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { PickerField } from "../ui/Field";
 import { Group } from "../ui/Group";
 

@@ -8,7 +8,7 @@ import { StyleSheet, View } from "react-native";
 import { DocumentRow } from "./DocumentRow";
 import { ReadyCard } from "./ReadyCard";
 import { SaveDayButton } from "./SaveDayButton";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { sizes } from "../../theme";
 import { CardSlice } from "../ui/CardSlice";
 import { EmptyState } from "../ui/EmptyState";

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { DocumentRow } from "./DocumentRow";
 import { MoreDocuments } from "./MoreDocuments";
-import { useShelf } from "../../hooks/useShelf";
+import { useShelf } from "../../hooks/documents/useShelf";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";
 import { SectionTitle } from "../ui/SectionTitle";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ChoiceField } from "./ChoiceField";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 
 type Props = { members: Member[]; userId: string | null; onChoose: (userId: string | null) => void };
 

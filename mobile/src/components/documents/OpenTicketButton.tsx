@@ -2,8 +2,8 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useOpenDocument } from "../../hooks/useOpenDocument";
-import { useMyDocuments } from "../../hooks/useShelf";
+import { useOpenDocument } from "../../hooks/documents/useOpenDocument";
+import { useMyDocuments } from "../../hooks/documents/useShelf";
 import { lookOf } from "../../theme/documentLooks";
 import { Button } from "../ui/Button";
 

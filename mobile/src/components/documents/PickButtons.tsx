@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import type { PickedFile } from "../../../api/upload";
 import { pickFiles, pickPhotos } from "../../device/pickers";
-import { useToast } from "../../hooks/useFeedback";
+import { useToast } from "../../hooks/ui/useFeedback";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 

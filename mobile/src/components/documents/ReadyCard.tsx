@@ -2,11 +2,11 @@ import type { Filed } from "@lobbycall/domain/documents/shelf";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAppState } from "../../hooks/useAppState";
-import { useFormat } from "../../hooks/useFormat";
-import { usePreference } from "../../hooks/usePreference";
-import { useMissingCount, useSavedFiles, useUnsaved } from "../../hooks/useSavedFiles";
-import { useSaveFailure } from "../../hooks/useSaveState";
+import { useAppState } from "../../hooks/app/useAppState";
+import { useFormat } from "../../hooks/app/useFormat";
+import { usePreference } from "../../hooks/app/usePreference";
+import { useMissingCount, useSavedFiles, useUnsaved } from "../../hooks/documents/useSavedFiles";
+import { useSaveFailure } from "../../hooks/documents/useSaveState";
 import { totalBytes } from "../../store/files/offlineFile";
 import { canDownload } from "../../store/files/upkeep";
 import { joined } from "../../utils/eventText";

@@ -2,8 +2,8 @@ import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSavedFiles } from "../../hooks/useSavedFiles";
-import type { SaveState } from "../../hooks/useSaveState";
+import { useSavedFiles } from "../../hooks/documents/useSavedFiles";
+import type { SaveState } from "../../hooks/documents/useSaveState";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 

@@ -2,9 +2,9 @@ import type { Filed } from "@lobbycall/domain/documents/shelf";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAppState } from "../../hooks/useAppState";
-import { useFormat } from "../../hooks/useFormat";
-import { useSavedFiles, useUnsaved } from "../../hooks/useSavedFiles";
+import { useAppState } from "../../hooks/app/useAppState";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useSavedFiles, useUnsaved } from "../../hooks/documents/useSavedFiles";
 import { totalBytes } from "../../store/files/offlineFile";
 import { canDownload } from "../../store/files/upkeep";
 import { Button } from "../ui/Button";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import type { SaveState } from "../../hooks/useSaveState";
+import type { SaveState } from "../../hooks/documents/useSaveState";
 import { type Tone, tones } from "../../theme";
 import { Icon, type IconName } from "../ui/Icon";
 import { Row } from "../ui/Layout";

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
-import { useFilesState } from "../../hooks/useSavedFiles";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useFilesState } from "../../hooks/documents/useSavedFiles";
 import { totalBytes } from "../../store/files/offlineFile";
 import { ListRow } from "../ui/ListRow";
 

@@ -8,9 +8,9 @@ import { StyleSheet } from "react-native";
 
 import { MoreDocuments } from "./MoreDocuments";
 import { SAVE_LOOKS } from "./SaveMark";
-import { useOpenDocument } from "../../hooks/useOpenDocument";
-import { useSaveState } from "../../hooks/useSaveState";
-import { useMyDocuments } from "../../hooks/useShelf";
+import { useOpenDocument } from "../../hooks/documents/useOpenDocument";
+import { useSaveState } from "../../hooks/documents/useSaveState";
+import { useMyDocuments } from "../../hooks/documents/useShelf";
 import { colors, radii, sizes, tones } from "../../theme";
 import { lookOf } from "../../theme/documentLooks";
 import { Icon } from "../ui/Icon";

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SAVE_LOOKS } from "./SaveMark";
-import { useMissingCount } from "../../hooks/useSavedFiles";
-import { useMyDocuments } from "../../hooks/useShelf";
+import { useMissingCount } from "../../hooks/documents/useSavedFiles";
+import { useMyDocuments } from "../../hooks/documents/useShelf";
 import { Tag } from "../ui/Tag";
 
 type Props = { event: TourEvent };

@@ -3,10 +3,15 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useAppState } from "../../hooks/useAppState";
-import { useFilesState, useMissingCount, useSavedFiles, useUnsaved } from "../../hooks/useSavedFiles";
-import { useSaveFailure } from "../../hooks/useSaveState";
-import { useMyDocuments } from "../../hooks/useShelf";
+import { useAppState } from "../../hooks/app/useAppState";
+import {
+  useFilesState,
+  useMissingCount,
+  useSavedFiles,
+  useUnsaved,
+} from "../../hooks/documents/useSavedFiles";
+import { useSaveFailure } from "../../hooks/documents/useSaveState";
+import { useMyDocuments } from "../../hooks/documents/useShelf";
 import { canDownload } from "../../store/files/upkeep";
 import { colors, radii } from "../../theme";
 import { Button } from "../ui/Button";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { whenText } from "./documentText";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { colors, radii } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import type { StackNavigation } from "../../types/navigation";

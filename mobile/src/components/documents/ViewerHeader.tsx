@@ -6,11 +6,11 @@ import { StyleSheet } from "react-native";
 
 import { SAVE_LOOKS } from "./SaveMark";
 import { shareFile } from "../../device/shareFile";
-import { useToast } from "../../hooks/useFeedback";
-import { useGoBack } from "../../hooks/useGoBack";
-import { useOpenDocument } from "../../hooks/useOpenDocument";
-import type { SaveState } from "../../hooks/useSaveState";
-import { useTask } from "../../hooks/useTask";
+import { useOpenDocument } from "../../hooks/documents/useOpenDocument";
+import type { SaveState } from "../../hooks/documents/useSaveState";
+import { useToast } from "../../hooks/ui/useFeedback";
+import { useGoBack } from "../../hooks/ui/useGoBack";
+import { useTask } from "../../hooks/ui/useTask";
 import type { Content } from "../../store/files/copies";
 import { sizes } from "../../theme";
 import { Icon } from "../ui/Icon";

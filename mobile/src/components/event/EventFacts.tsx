@@ -8,8 +8,8 @@ import { StyleSheet } from "react-native";
 
 import { Doubted, isDoubted } from "./Doubted";
 import { openLink } from "../../device/links";
-import { useToast } from "../../hooks/useFeedback";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useToast } from "../../hooks/ui/useFeedback";
 import { dayAndTime } from "../../utils/eventText";
 import { namesOf } from "../../utils/fieldText";
 import { Group } from "../ui/Group";

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { BigTime } from "./BigTime";
 import { Doubted } from "./Doubted";
 import { PlaceBlock } from "./PlaceBlock";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { ChangeTags } from "../changes/ChangeTags";
 import { OpenTicketButton } from "../documents/OpenTicketButton";
 import { Card } from "../ui/Card";

@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next";
 
 import { isDoubted } from "./Doubted";
 import { EventFacts } from "./EventFacts";
-import { useChangeHistory } from "../../hooks/useChangeHistory";
-import { useEvent } from "../../hooks/useEvent";
+import { useChangeHistory } from "../../hooks/changes/useChangeHistory";
+import { useEvent } from "../../hooks/event/useEvent";
 import { EventHistory } from "../changes/EventHistory";
 import { EventDocuments } from "../documents/EventDocuments";
 import { MissingTour } from "../MissingTour";

@@ -10,7 +10,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { BigTime } from "./BigTime";
 import { Doubted } from "./Doubted";
 import { FlightStatusTag } from "./FlightStatusTag";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { colors } from "../../theme";
 import { dayMark, joined } from "../../utils/eventText";
 import { ChangeTags } from "../changes/ChangeTags";

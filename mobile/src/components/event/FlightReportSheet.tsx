@@ -7,10 +7,10 @@ import { toInstant, toLocal } from "@lobbycall/domain/time/zones";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useActions } from "../../hooks/useActions";
-import { useBackend } from "../../hooks/useBackend";
-import { useFormat } from "../../hooks/useFormat";
-import { useTask } from "../../hooks/useTask";
+import { useActions } from "../../hooks/app/useActions";
+import { useBackend } from "../../hooks/app/useBackend";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useTask } from "../../hooks/ui/useTask";
 import { dayAndTime } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/Field";

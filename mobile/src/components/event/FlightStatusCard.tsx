@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next";
 
 import { FlightReportSheet } from "./FlightReportSheet";
 import { FLIGHT_LOOKS } from "./FlightStatusTag";
-import { useFormat } from "../../hooks/useFormat";
-import { useNow } from "../../hooks/useNow";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useNow } from "../../hooks/app/useNow";
 import { dayAndTime } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";

@@ -5,8 +5,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
-import { useHandoff } from "./useHandoff";
-import { usePlace } from "./usePlace";
+import { useHandoff } from "../../hooks/handoff/useHandoff";
+import { usePlace } from "../../hooks/handoff/usePlace";
 import { radii } from "../../theme";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";

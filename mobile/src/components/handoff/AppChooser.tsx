@@ -4,7 +4,7 @@ import type { Place } from "@lobbycall/domain/handoff/place";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { addressUnderName } from "../../utils/eventText";
 import { toneOfName } from "../../utils/initials";
 import { Button } from "../ui/Button";

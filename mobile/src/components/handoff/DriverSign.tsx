@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useHandoff } from "./useHandoff";
-import { usePlace } from "./usePlace";
-import { useGoBack } from "../../hooks/useGoBack";
+import { useHandoff } from "../../hooks/handoff/useHandoff";
+import { usePlace } from "../../hooks/handoff/usePlace";
+import { useGoBack } from "../../hooks/ui/useGoBack";
 import { radii } from "../../theme";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";

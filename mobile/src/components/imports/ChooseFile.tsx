@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { UnfinishedImports } from "./UnfinishedImports";
-import { useImportUpload } from "../../hooks/useImportUpload";
+import { useImportUpload } from "../../hooks/imports/useImportUpload";
 import { PickButtons } from "../documents/PickButtons";
 import { UploadProgress } from "../documents/UploadProgress";
 import { Button } from "../ui/Button";

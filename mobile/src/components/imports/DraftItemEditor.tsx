@@ -4,9 +4,9 @@ import { plannedLeg, withEvent, withLeg } from "@lobbycall/domain/imports/review
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { DraftReview } from "../../hooks/useDraftReview";
-import { EventForm } from "../editor/EventForm";
-import { LegForm } from "../editor/LegForm";
+import type { DraftReview } from "../../hooks/imports/useDraftReview";
+import { EventForm } from "../eventEditor/EventForm";
+import { LegForm } from "../legEditor/LegForm";
 import { Note } from "../ui/Note";
 import { Text } from "../ui/Text";
 
@@ -42,7 +42,7 @@ export function DraftItemEditor({ review: { draft, change, close }, id }: Props)
       {...frame}
       heading={t("editor.event.edit")}
       initial={pick(event, EVENT_FIELDS)}
-      plan={{ legs: draft.legs.map(plannedLeg), events: draft.events, members: [] }}
+      tour={{ legs: draft.legs.map(plannedLeg), events: draft.events, members: [] }}
       onSubmit={(fields) => change(withEvent(draft, id, fields))}
     />
   );

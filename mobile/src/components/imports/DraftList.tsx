@@ -5,7 +5,7 @@ import { type ReactElement, useMemo } from "react";
 
 import { DraftEventRow, DraftLegRow } from "./DraftRows";
 import { UnreadLines } from "./UnreadLines";
-import type { DraftReview } from "../../hooks/useDraftReview";
+import type { DraftReview } from "../../hooks/imports/useDraftReview";
 import { CardSlice } from "../ui/CardSlice";
 
 /** Back from an editor, the list shows this many rows above the one that was edited. */

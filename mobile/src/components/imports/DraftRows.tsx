@@ -5,9 +5,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { DraftReview } from "../../hooks/useDraftReview";
-import { useFormat } from "../../hooks/useFormat";
-import { useToday } from "../../hooks/useToday";
+import { useFormat } from "../../hooks/app/useFormat";
+import type { DraftReview } from "../../hooks/imports/useDraftReview";
+import { useToday } from "../../hooks/today/useToday";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { timeText } from "../../utils/eventText";
 import { fieldLabel } from "../../utils/fieldText";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { DraftReview } from "../../hooks/useDraftReview";
+import type { DraftReview } from "../../hooks/imports/useDraftReview";
 import { sizes } from "../../theme";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/Field";

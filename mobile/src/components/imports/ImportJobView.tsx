@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { ImportReview } from "./ImportReview";
 import { ClosedImport, FailedImport, ReadingImport } from "./JobStates";
-import { useImportJob } from "../../hooks/useImportJob";
+import { useImportJob } from "../../hooks/imports/useImportJob";
 import { errorText } from "../../utils/errorText";
 import { Button } from "../ui/Button";
 import { EmptyState, Loading } from "../ui/EmptyState";

@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 import { DraftItemEditor } from "./DraftItemEditor";
 import { DraftList } from "./DraftList";
 import { DraftSummary } from "./DraftSummary";
-import { useDraftReview } from "../../hooks/useDraftReview";
+import { useDraftReview } from "../../hooks/imports/useDraftReview";
 import { Button } from "../ui/Button";
 import { NavHeader } from "../ui/Header";
 import { Row } from "../ui/Layout";

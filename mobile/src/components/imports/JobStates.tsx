@@ -3,10 +3,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useBackend } from "../../hooks/useBackend";
-import { useDiscardImport, useShowJob } from "../../hooks/useImportJob";
-import { usePremiumCall } from "../../hooks/usePremium";
-import { useTask } from "../../hooks/useTask";
+import { useBackend } from "../../hooks/app/useBackend";
+import { useDiscardImport, useShowJob } from "../../hooks/imports/useImportJob";
+import { usePremiumCall } from "../../hooks/plans/usePremium";
+import { useTask } from "../../hooks/ui/useTask";
 import type { StackNavigation } from "../../types/navigation";
 import { errorText } from "../../utils/errorText";
 import { Button } from "../ui/Button";

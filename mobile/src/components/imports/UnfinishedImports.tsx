@@ -2,9 +2,9 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useBackend } from "../../hooks/useBackend";
-import { useFormat } from "../../hooks/useFormat";
-import { useNow } from "../../hooks/useNow";
+import { useBackend } from "../../hooks/app/useBackend";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useNow } from "../../hooks/app/useNow";
 import { Disc } from "../ui/Disc";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";

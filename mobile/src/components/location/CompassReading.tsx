@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { CompassDial } from "./CompassDial";
-import { useFormat } from "../../hooks/useFormat";
-import { useHeading } from "../../hooks/useHeading";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useHeading } from "../../hooks/location/useHeading";
 import { Card } from "../ui/Card";
 import { EmptyState } from "../ui/EmptyState";
 import { Column, Row } from "../ui/Layout";

@@ -8,11 +8,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CompassReading } from "./CompassReading";
-import { useFormat } from "../../hooks/useFormat";
-import { useMe } from "../../hooks/useMe";
-import { useNow } from "../../hooks/useNow";
-import { usePositions } from "../../hooks/usePositions";
-import { useHandoff } from "../handoff/useHandoff";
+import { useMe } from "../../hooks/account/useMe";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useNow } from "../../hooks/app/useNow";
+import { useHandoff } from "../../hooks/handoff/useHandoff";
+import { usePositions } from "../../hooks/location/usePositions";
 import { SyncBanner } from "../sync/SyncBanner";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 
 import { CrewMap } from "./CrewMap";
 import { ShareCard } from "./ShareCard";
-import { usePositions } from "../../hooks/usePositions";
+import { usePositions } from "../../hooks/location/usePositions";
 
 type Props = { copy: TourCopy };
 

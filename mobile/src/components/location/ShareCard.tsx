@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 
 import { openSystemSettings } from "../../device/links";
-import { useFormat } from "../../hooks/useFormat";
-import { useLocationShare } from "../../hooks/useLocationShare";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useLocationShare } from "../../hooks/location/useLocationShare";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Column } from "../ui/Layout";

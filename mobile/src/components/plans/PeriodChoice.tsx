@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { colors, sizes } from "../../theme";
 import type { PlanOffer } from "../../types/billing";
 import { priceText } from "../../utils/price";

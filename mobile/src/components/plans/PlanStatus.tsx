@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useFormat } from "../../hooks/useFormat";
-import { useMe } from "../../hooks/useMe";
-import { usePlan } from "../../hooks/usePlan";
+import { useMe } from "../../hooks/account/useMe";
+import { useFormat } from "../../hooks/app/useFormat";
+import { usePlan } from "../../hooks/plans/usePlan";
 import { Column } from "../ui/Layout";
 import { Logo } from "../ui/Logo";
 import { Text } from "../ui/Text";

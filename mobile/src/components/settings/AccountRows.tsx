@@ -3,10 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { isWebPage } from "../../device/build";
-import { useActions } from "../../hooks/useActions";
-import { useConfirmSignOut } from "../../hooks/useConfirmSignOut";
-import { useServerUrl } from "../../hooks/useServerUrl";
-import { useTask } from "../../hooks/useTask";
+import { useConfirmSignOut } from "../../hooks/account/useConfirmSignOut";
+import { useServerUrl } from "../../hooks/account/useServerUrl";
+import { useActions } from "../../hooks/app/useActions";
+import { useTask } from "../../hooks/ui/useTask";
 import { serverName } from "../../utils/serverAddress";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";

@@ -2,9 +2,9 @@ import type { Tour } from "@lobbycall/domain/schemas/tour";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
-import { useHandOver } from "../../hooks/useHandOver";
-import { useTourCopy } from "../../hooks/useTourCopy";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useHandOver } from "../../hooks/crew/useHandOver";
+import { useTourCopy } from "../../hooks/tours/useTourCopy";
 import { inCrewOrder } from "../../utils/crewOrder";
 import { NoTour } from "../today/NoTour";
 import { Avatar } from "../ui/Avatar";

@@ -3,9 +3,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
-import { useMe } from "../../hooks/useMe";
-import { usePlan } from "../../hooks/usePlan";
+import { useMe } from "../../hooks/account/useMe";
+import { useFormat } from "../../hooks/app/useFormat";
+import { usePlan } from "../../hooks/plans/usePlan";
 import { Avatar } from "../ui/Avatar";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";

@@ -5,12 +5,12 @@ import { useStore } from "zustand";
 
 import { ConflictSide } from "./ConflictSide";
 import { EditSubject } from "./EditSubject";
-import { useConfirmDiscard } from "./useConfirmDiscard";
-import { useActions } from "../../hooks/useActions";
-import { useAppState } from "../../hooks/useAppState";
-import { useFeedback } from "../../hooks/useFeedback";
-import { useTask } from "../../hooks/useTask";
-import { useTourCopy } from "../../hooks/useTourCopy";
+import { useActions } from "../../hooks/app/useActions";
+import { useAppState } from "../../hooks/app/useAppState";
+import { useConfirmDiscard } from "../../hooks/sync/useConfirmDiscard";
+import { useTourCopy } from "../../hooks/tours/useTourCopy";
+import { useFeedback } from "../../hooks/ui/useFeedback";
+import { useTask } from "../../hooks/ui/useTask";
 import { draftTaking } from "../../sync/drafts";
 import type { ConflictNotice } from "../../sync/outboxItems";
 import { disputedTime } from "../../utils/editText";

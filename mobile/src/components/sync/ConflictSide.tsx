@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { FieldLines } from "./FieldLines";
-import { useEditWording } from "./useEditWording";
-import { useNow } from "../../hooks/useNow";
+import { useNow } from "../../hooks/app/useNow";
+import { useEditWording } from "../../hooks/sync/useEditWording";
 import type { ConflictNotice } from "../../sync/outboxItems";
 import { colors } from "../../theme";
 import { disputedTime, disputedValues, fieldLines } from "../../utils/editText";

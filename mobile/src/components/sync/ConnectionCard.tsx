@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useLastUpdated } from "./useLastUpdated";
-import { useAppState } from "../../hooks/useAppState";
-import { useAppStore } from "../../hooks/useAppStore";
-import { useToast } from "../../hooks/useFeedback";
-import { useTask } from "../../hooks/useTask";
+import { useAppState } from "../../hooks/app/useAppState";
+import { useAppStore } from "../../hooks/app/useAppStore";
+import { useLastUpdated } from "../../hooks/sync/useLastUpdated";
+import { useToast } from "../../hooks/ui/useFeedback";
+import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";

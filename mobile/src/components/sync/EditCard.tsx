@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { EditSubject } from "./EditSubject";
 import { FieldLines } from "./FieldLines";
 import { RefusalActions } from "./RefusalActions";
-import { useEditWording } from "./useEditWording";
+import { useEditWording } from "../../hooks/sync/useEditWording";
 import type { QueuedEdit, RefusedEdit } from "../../sync/outboxItems";
 import { colors, radii } from "../../theme";
 import { entered, fieldLines } from "../../utils/editText";

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import type { Subject } from "../../sync/outboxItems";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { Disc } from "../ui/Disc";

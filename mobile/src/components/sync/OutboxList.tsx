@@ -4,8 +4,8 @@ import { SectionList, StyleSheet } from "react-native";
 
 import { ConnectionCard } from "./ConnectionCard";
 import { EditCard } from "./EditCard";
-import { useAppState } from "../../hooks/useAppState";
-import { useNow } from "../../hooks/useNow";
+import { useAppState } from "../../hooks/app/useAppState";
+import { useNow } from "../../hooks/app/useNow";
 import type { QueuedEdit, RefusedEdit } from "../../sync/outboxItems";
 import { column, sizes } from "../../theme";
 import { EmptyState } from "../ui/EmptyState";

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useConfirmDiscard } from "./useConfirmDiscard";
 import { copyText } from "../../device/clipboard";
-import { useActions } from "../../hooks/useActions";
-import { useToast } from "../../hooks/useFeedback";
+import { useActions } from "../../hooks/app/useActions";
+import { useConfirmDiscard } from "../../hooks/sync/useConfirmDiscard";
+import { useToast } from "../../hooks/ui/useFeedback";
 import type { RefusedEdit } from "../../sync/outboxItems";
 import type { FieldLine } from "../../utils/editText";
 import { errorText } from "../../utils/errorText";

@@ -3,8 +3,8 @@ import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useLastUpdated } from "./useLastUpdated";
-import { useAppState } from "../../hooks/useAppState";
+import { useAppState } from "../../hooks/app/useAppState";
+import { useLastUpdated } from "../../hooks/sync/useLastUpdated";
 import { colors, radii, sizes } from "../../theme";
 import { Icon } from "../ui/Icon";
 import { Row } from "../ui/Layout";

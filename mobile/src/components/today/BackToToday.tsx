@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import type { TourDay } from "../../hooks/useTourDay";
+import type { TourDay } from "../../hooks/today/useTourDay";
 import { colors, radii, shadows } from "../../theme";
 import { Button } from "../ui/Button";
 

@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Detail } from "./Detail";
-import { useFormat } from "../../hooks/useFormat";
-import { useOpenEvent } from "../../hooks/useOpenEvent";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useOpenEvent } from "../../hooks/event/useOpenEvent";
 import { colors, sizes } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { airportsText, destinationText, joined, momentText, timeText, zoneText } from "../../utils/eventText";

@@ -2,11 +2,11 @@ import { mayNow } from "@lobbycall/domain/access/permissions";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useFormat } from "../../hooks/useFormat";
-import { useShareText } from "../../hooks/useShareText";
-import type { TourDay } from "../../hooks/useTourDay";
+import { useFormat } from "../../hooks/app/useFormat";
+import type { TourDay } from "../../hooks/today/useTourDay";
+import { useShareText } from "../../hooks/ui/useShareText";
 import { dayText } from "../../utils/dayText";
-import { CopyDaySheet } from "../editor/CopyDaySheet";
+import { CopyDaySheet } from "../eventEditor/CopyDaySheet";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 

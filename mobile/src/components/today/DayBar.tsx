@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 
 import { DayStrip } from "./DayStrip";
 import { ScopeSwitch } from "./ScopeSwitch";
-import { useFormat } from "../../hooks/useFormat";
-import type { TourDay } from "../../hooks/useTourDay";
+import { useFormat } from "../../hooks/app/useFormat";
+import type { TourDay } from "../../hooks/today/useTourDay";
 import { colors, sizes, TIGHT_SCALING } from "../../theme";
 import { DateSheet } from "../calendar/DateSheet";
 import { Icon } from "../ui/Icon";

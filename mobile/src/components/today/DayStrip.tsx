@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
 import { Swipe } from "../../device/Swipe";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { sizes } from "../../theme";
 import { Row } from "../ui/Layout";
 import { Pill } from "../ui/Pill";

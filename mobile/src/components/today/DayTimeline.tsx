@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
 import { TimelineRow } from "./TimelineRow";
-import type { TourDay } from "../../hooks/useTourDay";
+import type { TourDay } from "../../hooks/today/useTourDay";
 import { zoneText } from "../../utils/eventText";
 import { Card } from "../ui/Card";
 import { SectionTitle } from "../ui/SectionTitle";

@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { DayOffDrawing } from "./DayOffDrawing";
-import { useFormat } from "../../hooks/useFormat";
-import type { TourDay } from "../../hooks/useTourDay";
+import { useFormat } from "../../hooks/app/useFormat";
+import type { TourDay } from "../../hooks/today/useTourDay";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Row } from "../ui/Layout";

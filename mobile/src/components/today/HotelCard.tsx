@@ -4,9 +4,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Detail } from "./Detail";
-import { useFormat } from "../../hooks/useFormat";
-import { useOpenEvent } from "../../hooks/useOpenEvent";
-import type { TourDay } from "../../hooks/useTourDay";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useOpenEvent } from "../../hooks/event/useOpenEvent";
+import type { TourDay } from "../../hooks/today/useTourDay";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { addressUnderName, momentText } from "../../utils/eventText";
 import { TicketChips } from "../documents/TicketChips";

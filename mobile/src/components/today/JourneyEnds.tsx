@@ -6,7 +6,7 @@ import { toInstant } from "@lobbycall/domain/time/zones";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { type Color, colors, radii, TIGHT_SCALING } from "../../theme";
 import { joined, zoneText } from "../../utils/eventText";
 import { Row } from "../ui/Layout";

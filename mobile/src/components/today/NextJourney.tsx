@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Detail } from "./Detail";
-import { useFormat } from "../../hooks/useFormat";
-import { useOpenEvent } from "../../hooks/useOpenEvent";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useOpenEvent } from "../../hooks/event/useOpenEvent";
 import { colors, radii, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import {

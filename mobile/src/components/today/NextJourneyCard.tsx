@@ -8,8 +8,8 @@ import { useTranslation } from "react-i18next";
 
 import { ComingLine, UnderWayLine } from "./CardLines";
 import { NextJourney } from "./NextJourney";
-import { useActions } from "../../hooks/useActions";
-import { useAppState } from "../../hooks/useAppState";
+import { useActions } from "../../hooks/app/useActions";
+import { useAppState } from "../../hooks/app/useAppState";
 import { sizes } from "../../theme";
 import { UnsavedTicketWarning } from "../documents/UnsavedTicketWarning";
 import { Card } from "../ui/Card";

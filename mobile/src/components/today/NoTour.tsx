@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useActions } from "../../hooks/useActions";
-import { useAppState } from "../../hooks/useAppState";
-import { useTask } from "../../hooks/useTask";
+import { useActions } from "../../hooks/app/useActions";
+import { useAppState } from "../../hooks/app/useAppState";
+import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
 import { EmptyState, Loading } from "../ui/EmptyState";
 

@@ -8,7 +8,7 @@ import { StyleSheet } from "react-native";
 
 import { Detail } from "./Detail";
 import { JourneyEnds } from "./JourneyEnds";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import type { Color } from "../../theme";
 import { rowTitle } from "../../utils/dayText";
 import {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { TourDay } from "../../hooks/useTourDay";
+import type { TourDay } from "../../hooks/today/useTourDay";
 import { Segmented } from "../ui/Segmented";
 
 export function ScopeSwitch({ day, scope, setScope }: TourDay): ReactElement | null {

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
 import { colors, radii, type Tone, tones } from "../../theme";
 import { joined } from "../../utils/eventText";
 import { Icon, type IconName } from "../ui/Icon";

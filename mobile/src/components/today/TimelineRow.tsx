@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { RowDetails, type RowSubject } from "./RowDetails";
-import { useOpenEvent } from "../../hooks/useOpenEvent";
+import { useOpenEvent } from "../../hooks/event/useOpenEvent";
 import { colors, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { Disc } from "../ui/Disc";

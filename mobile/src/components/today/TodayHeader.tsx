@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { TourSwitcher } from "./TourSwitcher";
-import type { TourDay } from "../../hooks/useTourDay";
+import type { TourDay } from "../../hooks/today/useTourDay";
 import { sizes } from "../../theme";
 import { ChangesButton } from "../changes/ChangesButton";
 import { IconButton } from "../ui/IconButton";

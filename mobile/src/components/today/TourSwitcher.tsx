@@ -4,11 +4,11 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { useActions } from "../../hooks/useActions";
-import { useAppState } from "../../hooks/useAppState";
-import { useCurrentTour } from "../../hooks/useCurrentTour";
-import { useFormat } from "../../hooks/useFormat";
-import { useToday } from "../../hooks/useToday";
+import { useActions } from "../../hooks/app/useActions";
+import { useAppState } from "../../hooks/app/useAppState";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useToday } from "../../hooks/today/useToday";
+import { useCurrentTour } from "../../hooks/tours/useCurrentTour";
 import { sizes, TIGHT_SCALING } from "../../theme";
 import { ChoiceRow } from "../ui/ChoiceRow";
 import { Group } from "../ui/Group";

@@ -5,9 +5,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useTourLine } from "./useTourLine";
-import { useFormat } from "../../hooks/useFormat";
-import { useTourCopy } from "../../hooks/useTourCopy";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useTourCopy } from "../../hooks/tours/useTourCopy";
+import { useTourLine } from "../../hooks/tours/useTourLine";
 import { colors, radii } from "../../theme";
 import { inCrewOrder } from "../../utils/crewOrder";
 import { AvatarStack } from "../ui/Avatar";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { usePlan } from "../../hooks/usePlan";
+import { usePlan } from "../../hooks/plans/usePlan";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 

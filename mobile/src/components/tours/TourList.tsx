@@ -6,9 +6,9 @@ import { useTranslation } from "react-i18next";
 
 import { CurrentTourCard } from "./CurrentTourCard";
 import { TourRow } from "./TourRow";
-import { useCurrentTour } from "../../hooks/useCurrentTour";
-import { usePlan } from "../../hooks/usePlan";
-import { useToday } from "../../hooks/useToday";
+import { usePlan } from "../../hooks/plans/usePlan";
+import { useToday } from "../../hooks/today/useToday";
+import { useCurrentTour } from "../../hooks/tours/useCurrentTour";
 import { Group } from "../ui/Group";
 import { SectionTitle } from "../ui/SectionTitle";
 

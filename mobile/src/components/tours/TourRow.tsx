@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useTourLine } from "./useTourLine";
-import { useFormat } from "../../hooks/useFormat";
+import { useFormat } from "../../hooks/app/useFormat";
+import { useTourLine } from "../../hooks/tours/useTourLine";
 import { colors, radii, type Tone, tones } from "../../theme";
 import { toneOfName } from "../../utils/initials";
 import { Disc } from "../ui/Disc";

@@ -8,7 +8,7 @@ import { Button } from "./Button";
 import { Note } from "./Note";
 import { SheetPanel, SheetWindow } from "./SheetPanel";
 import { Text } from "./Text";
-import { type Feedback, useFeedback } from "../../hooks/useFeedback";
+import { type Feedback, useFeedback } from "../../hooks/ui/useFeedback";
 import { column, radii, shadows, sizes } from "../../theme";
 
 const TOAST_MS = 4000;

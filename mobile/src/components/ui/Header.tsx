@@ -6,7 +6,7 @@ import { Button } from "./Button";
 import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
 import { Text } from "./Text";
-import { useGoBack } from "../../hooks/useGoBack";
+import { useGoBack } from "../../hooks/ui/useGoBack";
 import { sizes } from "../../theme";
 
 type TabProps = { title: string; children?: ReactNode };

@@ -8,7 +8,7 @@ import { AppProviders } from "../../components/AppProviders";
 import { memorySecret, memoryStorage } from "../../device/memoryStorage";
 import { newId } from "../../device/newId";
 import { onlyTab } from "../../device/onlyTab";
-import { SavedFilesProvider } from "../../hooks/useSavedFiles";
+import { SavedFilesProvider } from "../../hooks/documents/useSavedFiles";
 import { AppNavigation } from "../../navigation/AppNavigation";
 import { createStore } from "../../store/createStore";
 import { memoryFileStore } from "../../store/files/memoryFileStore";

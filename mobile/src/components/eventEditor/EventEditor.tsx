@@ -1,0 +1,93 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import { changedFields } from "@lobbycall/domain/changes/entries";
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { CopySheet } from "./CopySheet";
+import { EventForm } from "./EventForm";
+import { useMe } from "../../hooks/account/useMe";
+import { useActions } from "../../hooks/app/useActions";
+import { useGoBack } from "../../hooks/ui/useGoBack";
+import type { StackNavigation } from "../../types/navigation";
+import { fieldLabel } from "../../utils/fieldText";
+
+type Props = {
+  copy: TourCopy;
+  /** The event as it was on opening. Only what the person changes from this is sent. */
+  opened: EventFields;
+  eventId?: string;
+};
+
+export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation<StackNavigation>();
+  const actions = useActions();
+  const { user } = useMe();
+  const goBack = useGoBack();
+  const [copying, setCopying] = useState<EventFields | null>(null);
+  const { id: tourId, role } = copy.tour;
+  const isPlanner = may(role, "plan");
+
+  function save(after: EventFields) {
+    if (!copy.legs.some((leg) => leg.id === after.legId)) throw new Refusal("unknown_leg");
+    return actions.save(tourId, [
+      { kind: "event", id: eventId ?? actions.newId(), before: eventId ? opened : null, after },
+    ]);
+  }
+
+  function leaveDeleted() {
+    const { routes } = navigation.getState();
+    if (routes.length > 2 && routes.at(-2)?.name === "Event") navigation.pop(2);
+    else goBack();
+  }
+
+  function news(): string | null {
+    const live = copy.events.find((event) => event.id === eventId);
+    if (!live) return eventId ? t("errors.event_deleted") : null;
+    const fields = changedFields(opened, live).map((field) => fieldLabel(t, field));
+    return fields.length > 0 && live.updatedBy !== user.id
+      ? t("editor.event.changedMeanwhile", { fields: fields.join(", ") })
+      : null;
+  }
+
+  const removalOf = (id: string) => ({
+    label: t("editor.event.delete"),
+    question: {
+      title: t("editor.event.deleteTitle"),
+      text: t("editor.event.deleteText", { title: opened.title }),
+    },
+    run: () => actions.save(tourId, [{ kind: "deleteEvent", id }]),
+    onLeave: leaveDeleted,
+  });
+
+  return (
+    <>
+      <EventForm
+        heading={t(eventId ? "editor.event.edit" : "editor.event.new")}
+        submitLabel={t(eventId ? "editor.saveChanges" : "editor.event.add")}
+        initial={opened}
+        tour={copy}
+        role={role}
+        isNew={!eventId}
+        news={news()}
+        removal={eventId && isPlanner ? removalOf(eventId) : undefined}
+        onSubmit={save}
+        onCopy={eventId && isPlanner ? setCopying : undefined}
+        onAddLeg={(date) => navigation.navigate("LegEditor", { tourId, date })}
+      />
+      {copying && (
+        <CopySheet
+          title={t("editor.copy.event")}
+          tour={copy}
+          date={copying.date}
+          events={[copying]}
+          onClose={() => setCopying(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import type { PlannedTour } from "@lobbycall/domain/editor/plan";
+import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { Role } from "@lobbycall/domain/schemas/member";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { DetailsSection, TitleSection } from "./EventDetails";
+import { OutsideLegWarning } from "./LegChoice";
+import { PeopleSection } from "./PeopleSection";
+import { PlaceSection } from "./PlaceSection";
+import { TimesSection } from "./TimesSection";
+import { TypePills } from "./TypePills";
+import { useEventForm } from "../../hooks/eventEditor/useEventForm";
+import { usePlaceSuggestions } from "../../hooks/eventEditor/usePlaceSuggestions";
+import { type FormFrame, FormScreen } from "../form/FormScreen";
+import { Button } from "../ui/Button";
+import { Column } from "../ui/Layout";
+import { Note } from "../ui/Note";
+
+type Props = FormFrame<EventFields> & {
+  initial: EventFields;
+  tour: PlannedTour;
+  isNew?: boolean;
+  role?: Role;
+  /** What has happened to the event since the form was opened. */
+  news?: string | null;
+  onCopy?: (fields: EventFields) => void;
+  onAddLeg?: (date: string) => void;
+};
+
+export function EventForm(props: Props): ReactElement {
+  const { initial, tour, isNew = false, role = "owner", news, onCopy, onAddLeg, children, ...frame } = props;
+  const { t } = useTranslation();
+  const form = useEventForm(initial, tour, role, isNew);
+  const suggestions = usePlaceSuggestions(form);
+  const hasCrew = tour.members.length > 0;
+  const count = form.changeCount;
+
+  const handleSubmit = (onValid: (fields: EventFields) => unknown) => () => {
+    suggestions.fillTypedCode("start");
+    suggestions.fillTypedCode("destination");
+    return form.handleSubmit(onValid)();
+  };
+
+  const when = (
+    <Column key="when" gap={10}>
+      <TimesSection form={form} />
+      <OutsideLegWarning form={form} onAddLeg={onAddLeg} />
+    </Column>
+  );
+  const where = (
+    <Column key="where" gap={10}>
+      <PlaceSection form={form} end="start" suggestions={suggestions} />
+      {form.shows("destinationName") && (
+        <PlaceSection form={form} end="destination" suggestions={suggestions} />
+      )}
+    </Column>
+  );
+  return (
+    <FormScreen
+      {...frame}
+      form={{ isDirty: form.isDirty, handleSubmit }}
+      summary={hasCrew && !isNew && count ? t("editor.event.crewWillSee", { count }) : null}
+    >
+      <Note tone="changed" text={news} />
+      {form.mayEdit("type") && <TypePills form={form} />}
+      <TitleSection form={form} />
+      {/* A flight's airports come first, because they set the zones of its times. */}
+      {form.values.type === "journey_flight" ? [where, when] : [when, where]}
+      {hasCrew && form.mayEdit("connectedUserIds") && <PeopleSection form={form} />}
+      <DetailsSection form={form} />
+      {children}
+      {onCopy && (
+        <Button
+          kind="outline"
+          icon="copy-outline"
+          label={t("editor.copy.event")}
+          onPress={handleSubmit(onCopy)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import { compareText } from "@lobbycall/domain/day/order";
+import { travellerGroups } from "@lobbycall/domain/editor/usedBefore";
+import { type ReactElement, useMemo } from "react";
+
+import { PeopleField } from "./PeopleField";
+import { useFormat } from "../../hooks/app/useFormat";
+import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
+import { Group } from "../ui/Group";
+
+const MOST_GROUPS = 4;
+
+type Props = { form: EventFormState };
+
+/** Two rows over the one list of connected members: for crew it means "travels", for a promoter "may see". */
+export function PeopleSection({ form }: Props): ReactElement {
+  const format = useFormat();
+  const { tour, change } = form;
+  const groups = useMemo(() => travellerGroups(tour).slice(0, MOST_GROUPS), [tour]);
+  const members = [...tour.members].sort((a, b) => compareText(format.person(a), format.person(b)));
+  const promoters = members.filter(({ role }) => role === "promoter");
+  const isPromoter = (id: string) => promoters.some(({ userId }) => userId === id);
+  const connected = form.values.connectedUserIds.filter(isPromoter);
+  const travellers = form.values.connectedUserIds.filter((id) => !isPromoter(id));
+  return (
+    <Group>
+      <PeopleField
+        kind="travellers"
+        people={members.filter(({ role }) => role !== "promoter")}
+        chosen={travellers}
+        groups={groups}
+        onChange={(ids) => change({ connectedUserIds: [...ids, ...connected] })}
+      />
+      <PeopleField
+        kind="promoters"
+        people={promoters}
+        chosen={connected}
+        onChange={(ids) => change({ connectedUserIds: [...travellers, ...ids] })}
+      />
+    </Group>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useLeaveGuard } from "../../hooks/form/useLeaveGuard";
+import { useBackButton } from "../../hooks/ui/useBackButton";
+import { useConfirm } from "../../hooks/ui/useFeedback";
+import { useGoBack } from "../../hooks/ui/useGoBack";
+import { useTask } from "../../hooks/ui/useTask";
+import { Button } from "../ui/Button";
+import { NavHeader } from "../ui/Header";
+import { Row } from "../ui/Layout";
+import { Note } from "../ui/Note";
+import { Screen } from "../ui/Screen";
+import { Text } from "../ui/Text";
+
+type Removal = {
+  label: string;
+  question?: { title: string; text: string };
+  run: () => unknown;
+  onLeave?: () => void;
+};
+
+export type FormFrame<Fields> = {
+  heading: string;
+  submitLabel: string;
+  /** A line above the button. */
+  summary?: string | null;
+  /** If it rejects, the form stays and says why. */
+  onSubmit: (fields: Fields) => unknown;
+  /** Follows a save or a cancel, in place of going back. */
+  onLeave?: () => void;
+  removal?: Removal;
+  /** A second way to save, after which the form stays. */
+  another?: { label: string; onSubmit: (fields: Fields) => unknown };
+  /** Above the fields. */
+  lead?: ReactNode;
+  children?: ReactNode;
+};
+
+type Props<Fields> = FormFrame<Fields> & {
+  form: { isDirty: boolean; handleSubmit: (onValid: (fields: Fields) => unknown) => () => Promise<unknown> };
+  /** For a form whose screen goes on to show what was made. */
+  staysAfterSubmit?: boolean;
+};
+
+/** What every editor has around its fields: saving, removing, and a question before typed text is lost. */
+export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
+  const { heading, submitLabel, onSubmit, onLeave, removal, another, form, summary, lead, children } = props;
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const goBack = useGoBack();
+  const release = useLeaveGuard(form.isDirty);
+  useBackButton(onLeave && cancel);
+  const task = useTask((work: () => Promise<unknown>) => work());
+
+  function leave(way = onLeave ?? goBack) {
+    release();
+    way();
+  }
+  async function cancel() {
+    if (
+      !form.isDirty ||
+      (await confirm({ ...t("common.unsaved", { returnObjects: true }), destructive: true }))
+    )
+      leave();
+  }
+  async function save(fields: Fields) {
+    await onSubmit(fields);
+    if (!props.staysAfterSubmit) leave();
+  }
+  async function remove({ label, question, run, onLeave: way }: Removal) {
+    if (question && !(await confirm({ ...question, confirm: label, destructive: true }))) return;
+    await run();
+    leave(way);
+  }
+
+  const footer = (
+    <>
+      <Note tone="danger" text={task.error} />
+      {!!summary && (
+        <Text font="caption" align="center" aria-live="polite">
+          {summary}
+        </Text>
+      )}
+      <Row wrap>
+        {another && (
+          <Button
+            grow
+            size="large"
+            label={another.label}
+            onPress={() => task.run(form.handleSubmit(another.onSubmit))}
+          />
+        )}
+        <Button
+          grow
+          kind="primary"
+          size="large"
+          label={submitLabel}
+          onPress={() => task.run(form.handleSubmit(save))}
+        />
+      </Row>
+    </>
+  );
+  return (
+    <Screen header={<NavHeader title={heading} leave="cancel" onLeave={cancel} />} footer={footer}>
+      {lead}
+      {children}
+      {removal && (
+        <Button
+          kind="outline"
+          color="danger"
+          icon="trash-outline"
+          label={removal.label}
+          onPress={() => task.run(() => remove(removal))}
+        />
+      )}
+    </Screen>
+  );
+}

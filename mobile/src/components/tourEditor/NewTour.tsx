@@ -1,0 +1,36 @@
+import type { TourFields } from "@lobbycall/domain/schemas/tour";
+import { findZone } from "@lobbycall/domain/time/zones";
+import { getCalendars } from "expo-localization";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { TourFieldsGroup, useTourForm } from "./TourFieldsGroup";
+import { useActions } from "../../hooks/app/useActions";
+import { usePremiumCall } from "../../hooks/plans/usePremium";
+import { useToday } from "../../hooks/today/useToday";
+import { FormScreen } from "../form/FormScreen";
+
+type Props = { onCreated: (tourId: string) => void };
+
+export function NewTour({ onCreated }: Props): ReactElement {
+  const { t } = useTranslation();
+  const actions = useActions();
+  const withSlot = usePremiumCall();
+  const today = useToday();
+  const form = useTourForm({
+    name: "",
+    defaultTimezone: findZone(getCalendars()[0].timeZone ?? "") ?? "UTC",
+  });
+  const create = async (fields: TourFields) => onCreated(await withSlot(actions.createTour(fields)));
+  return (
+    <FormScreen
+      heading={t("editor.tour.new")}
+      submitLabel={t("editor.tour.create")}
+      form={form}
+      staysAfterSubmit
+      onSubmit={create}
+    >
+      <TourFieldsGroup isNew form={form} date={today} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,42 @@
+import { LIMITS } from "@lobbycall/domain/limits";
+import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { useInfiniteQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
+
+import { useBackend } from "../app/useBackend";
+
+export type ChangeHistory = {
+  /** Newest first. */
+  entries: ChangeEntry[];
+  older: "none" | "available" | "loading" | "failed";
+  loadOlder: () => void;
+};
+
+/** The entries on the device, followed by older pages from the server. One event's are fetched at once. */
+export function useChangeHistory({ tour, changes }: TourCopy, eventId?: string): ChangeHistory {
+  const backend = useBackend();
+  const oldestHeld = changes.length >= LIMITS.changesPerPage ? changes.at(-1)?.changedAt : undefined;
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = useInfiniteQuery({
+    queryKey: ["changes", tour.id, tour.role, eventId, oldestHeld],
+    queryFn: ({ pageParam }) => backend.changes.list(tour.id, { before: pageParam, eventId }),
+    initialPageParam: oldestHeld,
+    getNextPageParam: (page) => (page.more ? page.changes.at(-1)?.changedAt : undefined),
+    enabled: oldestHeld !== undefined && eventId !== undefined,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+
+  const entries = useMemo(() => {
+    const held = eventId ? changes.filter((entry) => entry.eventId === eventId) : changes;
+    return [...held, ...(data?.pages.flatMap((page) => page.changes) ?? [])];
+  }, [changes, eventId, data]);
+
+  const hasOlder = data ? hasNextPage : oldestHeld !== undefined;
+  const idle = isError ? "failed" : "available";
+  return {
+    entries,
+    older: !hasOlder ? "none" : isFetching ? "loading" : idle,
+    loadOlder: () => void fetchNextPage({ cancelRefetch: false }),
+  };
+}

@@ -1,0 +1,28 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { useIsFocused } from "@react-navigation/native";
+import { useQuery } from "@tanstack/react-query";
+
+import { useAppState } from "../app/useAppState";
+import { useBackend } from "../app/useBackend";
+
+/** Codes are not part of the device's copy, so they are fetched whenever they are looked at. */
+export function useOpenInvites({ tour, members }: TourCopy) {
+  const { invites } = useBackend();
+  const isOnline = useAppState((state) => state.online);
+  const mayInvite = may(tour.role, "invite");
+  const {
+    data = [],
+    error,
+    refetch,
+  } = useQuery({
+    queryKey: ["invites", tour.id, tour.role],
+    queryFn: () => invites.list(tour.id),
+    enabled: useIsFocused() && isOnline && mayInvite,
+    staleTime: 0,
+  });
+  // The copy hears at once that someone has joined or was removed, and their invite goes with that.
+  const waiting = new Set(members.filter(({ status }) => status === "invited").map(({ email }) => email));
+  const open = data.filter(({ email }) => email === null || waiting.has(email));
+  return { open, error: mayInvite && !isOnline ? "offline" : error, retry: () => refetch() };
+}

@@ -1,0 +1,112 @@
+import { legsAround } from "@lobbycall/domain/editor/plan";
+import { type KnownPlace, placeFields, placesUsed, suggestPlaces } from "@lobbycall/domain/editor/usedBefore";
+import { type End, END_FIELDS } from "@lobbycall/domain/handoff/place";
+import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
+import type { Airport } from "@lobbycall/domain/places/airports";
+import { isJourney } from "@lobbycall/domain/schemas/event";
+import { useMemo, useState } from "react";
+
+import type { EventFormState } from "./useEventForm";
+import { usePlaceSearch } from "../form/usePlaceSearch";
+
+const MOST_SUGGESTIONS = 6;
+/** TBA, TBC and TBD are airports too, but nobody who types them means those. */
+const BARE_CODE = /^(?!tb[acd])[a-z]{3}$/i;
+const OTHER_END = { start: "destination", destination: "start" } as const;
+
+export type PlaceSuggestions = {
+  /** The end whose name is being typed, and so has its matches listed. */
+  typingAt: End | null;
+  setTypingAt: (end: End | null) => void;
+  at: (end: End) => KnownPlace[];
+  fill: (end: End, place: KnownPlace) => void;
+  /** Takes a flight's bare `ICN` as that airport, for someone who types on without choosing it. */
+  fillTypedCode: (end: End) => void;
+  /** In small letters, "los" may be on its way to a tap on Los Angeles, and not the code of Lagos. */
+  isSurelyCode: (end: End) => boolean;
+  unknownCodeAt: (end: End) => string | null;
+};
+
+export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
+  const { tour, values, opened } = form;
+  const { type, date, legId } = values;
+  const isFlight = type === "journey_flight";
+  const [typingAt, setTypingAt] = useState<End | null>(null);
+  const { search } = usePlaceSearch(isFlight || (isJourney(type) && typingAt !== null));
+  const used = useMemo(() => placesUsed(date, tour), [date, tour]);
+  const legAirports = useMemo(() => {
+    const { previous, leg, next } = legsAround(legId, tour.legs);
+    return [previous, leg, next].map(
+      (one) => (one && isFlight && search?.airportsOfCity(one).slice(0, 1)) || [],
+    );
+  }, [isFlight, legId, tour.legs, search]);
+
+  const nameAt = (end: End) => values[END_FIELDS[end].name] ?? "";
+  const asPlaces = (airports: Airport[]) =>
+    search ? airports.map((airport) => ({ ...search.airportPlace(airport), pin: null })) : [];
+
+  function at(end: End): KnownPlace[] {
+    const typed = nameAt(end);
+    const known = suggestPlaces(
+      isFlight ? used.filter(({ item }) => typed || airportCodeIn(item.name)) : used,
+      typed,
+      MOST_SUGGESTIONS,
+    );
+    const nearby = (end === "start" ? legAirports.slice(0, 2) : legAirports.slice(1)).flat();
+    const airports = asPlaces(
+      typed && isJourney(type) ? (search?.searchAirports(typed, isFlight ? 4 : 2) ?? []) : nearby,
+    );
+    // An airport used before has the terminal's address and pin that someone gave it then.
+    const all = airports.map((airport) => known.find(({ name }) => name === airport.name) ?? airport);
+    const isHere = (place: KnownPlace) => place.timezone === values.timezone;
+    const others = known
+      .filter(
+        (place) =>
+          !all.some(({ name }) => name === place.name) && (typed || isJourney(type) || isHere(place)),
+      )
+      .sort((a, b) => Number(isHere(b)) - Number(isHere(a)));
+    return (isFlight ? [...all, ...others] : [...others, ...all])
+      .filter(({ name }) => name !== nameAt(OTHER_END[end]))
+      .slice(0, MOST_SUGGESTIONS);
+  }
+
+  function fill(end: End, place: KnownPlace) {
+    const { timezone } = (isFlight && search?.findAirport(airportCodeIn(place.name) ?? "")) || place;
+    // A new pickup at the hotel in Seoul is in Seoul's time, whichever leg it is filed under.
+    const zone = (isFlight || form.isNew) && (end === "start" ? { timezone } : { endTimezone: timezone });
+    form.change({
+      ...placeFields(end, place),
+      ...zone,
+      [end === "start" ? "pinText" : "destinationPinText"]: null,
+    });
+    setTypingAt(null);
+  }
+
+  function typedCode(end: End): string | null {
+    const name = nameAt(end);
+    return isFlight && name !== opened[END_FIELDS[end].name] && BARE_CODE.test(name.trim())
+      ? name.trim().toUpperCase()
+      : null;
+  }
+
+  return {
+    typingAt,
+    setTypingAt,
+    at,
+    fill,
+    fillTypedCode(end) {
+      const code = typedCode(end);
+      const place = code && at(end).find(({ name }) => airportCodeIn(name) === code);
+      if (place) fill(end, place);
+    },
+    isSurelyCode(end) {
+      const code = typedCode(end);
+      const isOnRoute = legAirports.flat().some((airport) => airport.code === code);
+      return nameAt(end).trim() === code || isOnRoute || at(end).length === 1;
+    },
+    unknownCodeAt(end) {
+      const code = typedCode(end);
+      return code && search && !search.findAirport(code) ? code : null;
+    },
+  };
+}

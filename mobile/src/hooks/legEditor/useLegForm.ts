@@ -1,0 +1,65 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { legProblem } from "@lobbycall/domain/edits/editLeg";
+import type { City } from "@lobbycall/domain/places/cities";
+import { type LegFields, legFieldsInput } from "@lobbycall/domain/schemas/leg";
+import { countriesOfZone, zonesOfCountry } from "@lobbycall/domain/time/zones";
+import { useEffect, useEffectEvent, useState } from "react";
+import { Keyboard } from "react-native";
+
+import { cityName } from "../../utils/cityText";
+import { useEditorForm } from "../form/useEditorForm";
+import { usePlaceSearch } from "../form/usePlaceSearch";
+
+const MOST_CITIES = 3;
+
+const resolver = zodResolver(
+  legFieldsInput.refine((leg) => !legProblem(leg), { path: ["endDate"], error: "end_before_start" }),
+);
+
+type Region = Pick<LegFields, "countryCode" | "timezone">;
+
+export function useLegForm(initial: LegFields) {
+  const form = useEditorForm<LegFields, LegFields>(initial, resolver);
+  const { search } = usePlaceSearch();
+  const [typed, setTyped] = useState<string | null>(null);
+  /** What the person last chose, which stands whenever the text names no city. */
+  const [chosen, setChosen] = useState<Region>(initial);
+
+  const suggest = useEffectEvent((cities: City[]) => {
+    const isChosen = (city: City) =>
+      city.countryCode === chosen.countryCode && city.timezone === chosen.timezone;
+    const { countryCode, timezone } = cities.find(isChosen) ?? cities[0] ?? chosen;
+    form.change({ countryCode, timezone });
+  });
+  // An effect, because the first city is often typed before the data has loaded.
+  useEffect(() => {
+    if (search && typed !== null) suggest(search.findCities(typed));
+  }, [search, typed]);
+
+  function choose({ countryCode, timezone }: Region) {
+    form.change({ countryCode, timezone });
+    setChosen({ countryCode, timezone });
+    setTyped(null);
+  }
+
+  const { countryCode, timezone } = form.values;
+  return {
+    form,
+    cities: search && typed ? search.searchCities(typed, MOST_CITIES) : [],
+    typeCity(city: string) {
+      form.change({ city });
+      setTyped(city);
+    },
+    pickCity(city: City) {
+      form.change({ city: cityName(city, form.values.city) });
+      choose(city);
+      Keyboard.dismiss();
+    },
+    pickCountry(code: string) {
+      const fits = countriesOfZone(timezone).includes(code);
+      choose({ countryCode: code, timezone: fits ? timezone : (zonesOfCountry(code)[0] ?? timezone) });
+    },
+    pickZone: (zone: string) =>
+      choose({ countryCode: countryCode || (countriesOfZone(zone)[0] ?? ""), timezone: zone }),
+  };
+}

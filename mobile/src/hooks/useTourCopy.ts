@@ -1,7 +1,0 @@
-import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-
-import { useAppState } from "./useAppState";
-
-export function useTourCopy(tourId: string | null | undefined): TourCopy | undefined {
-  return useAppState((state) => (tourId ? state.copies[tourId] : undefined));
-}
