@@ -1,7 +1,7 @@
 import { grantInput } from "@lobbycall/domain/schemas/user";
 
-import { noContent, type Routes } from "../server/http/routes";
-import { grantPlan } from "../server/plans/entitlements";
+import { grantPlan } from "../server/identity/entitlements";
+import { noContent, type Routes } from "../server/platform/http/routes";
 
 /** Takes the local billing's word for a purchase. A real billing system reports through the admin route. */
 export const billingRoutes: Routes = async (app, { db, now }) => {

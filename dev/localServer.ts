@@ -1,9 +1,9 @@
 import { billingRoutes } from "./billingRoutes";
 import type { Mail } from "./inbox";
 import { ensureWebBuild } from "../scripts/lib/webBuild.js";
-import { OperatorError } from "../server/operatorError";
-import { type Environment, readSettings } from "../server/settings";
-import { startServer, stopOnSignal } from "../server/start";
+import { startServer, stopOnSignal } from "../server/app/start";
+import { OperatorError } from "../server/platform/operatorError";
+import { type Environment, readSettings } from "../server/platform/settings";
 
 const LOOPBACK = ["127.0.0.1", "localhost", "::1", "[::1]"];
 

@@ -7,7 +7,7 @@ import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { findProgram } from "../scripts/lib/programs.js";
-import { OperatorError } from "../server/operatorError";
+import { OperatorError } from "../server/platform/operatorError";
 
 const READY_WITHIN_MS = 120_000;
 const KEPT_OUTPUT = 200_000;

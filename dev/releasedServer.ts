@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { type ServerProcess, startServerProcess } from "./serverProcess";
 import { inRoot } from "../scripts/lib/paths.js";
 import { buildServer } from "../scripts/lib/serverBuild.js";
-import type { Environment } from "../server/settings";
+import type { Environment } from "../server/platform/settings";
 
 /** The server as released, without the app: for measuring, since running from source costs time and memory. */
 export async function startReleasedServer(settings?: Environment): Promise<ServerProcess> {

@@ -7,7 +7,7 @@ import { createApi, type Person, signUp } from "./api";
 import { startInbox } from "./inbox";
 import { freePort, scratchFolder, startProgram } from "./processes";
 import { inRoot, ROOT } from "../scripts/lib/paths.js";
-import { type Environment, SETTING_NAMES } from "../server/settings";
+import { type Environment, SETTING_NAMES } from "../server/platform/settings";
 import { createTestDatabase } from "../server/testing/databases";
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -16,7 +16,7 @@ import {
 import { koreanPdf, lockedPdf } from "./support/oddPdfs";
 import { enterPacificTour } from "./support/pacificTour";
 import { expect, test } from "./support/test";
-import { findBarcodes } from "../server/imports/reader/barcodes";
+import { findBarcodes } from "../server/features/imports/reader/barcodes";
 
 const now = "2027-03-05T06:48+09:00";
 const TICKET = { date: "2027-03-05", kind: "ticket" } as const;

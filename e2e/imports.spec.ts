@@ -5,7 +5,7 @@ import type { Account } from "../dev/api";
 import { importFile } from "../dev/enterTour";
 import { enterTicket, pickFile } from "./support/imports";
 import { expect, test } from "./support/test";
-import { EUROPE, pdfOf } from "../server/imports/testing/pdfs";
+import { EUROPE, pdfOf } from "../server/features/imports/testing/pdfs";
 
 const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
 

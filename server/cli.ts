@@ -5,11 +5,11 @@ import path from "node:path";
 import { fileURLToPath } from "node:url";
 
 import { description, version } from "../package.json";
-import { backUp } from "./backup/backUp";
-import { restore } from "./backup/restore";
-import { OperatorError } from "./operatorError";
-import { readDataSettings, readSettings } from "./settings";
-import { startServer, stopOnSignal } from "./start";
+import { backUp } from "./app/backup/backUp";
+import { restore } from "./app/backup/restore";
+import { startServer, stopOnSignal } from "./app/start";
+import { OperatorError } from "./platform/operatorError";
+import { readDataSettings, readSettings } from "./platform/settings";
 
 const WEB_FOLDER = fileURLToPath(new URL("../web", import.meta.url));
 

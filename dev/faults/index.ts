@@ -1,7 +1,7 @@
 // `npm run faults [-- NAME… --quick]`
 import { parseArgs } from "node:util";
 
-import { OperatorError } from "../../server/operatorError";
+import { OperatorError } from "../../server/platform/operatorError";
 import { requireProgram } from "../processes";
 import { FAULTS } from "./allFaults";
 

@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import type { Environment } from "../../server/settings";
+import type { Environment } from "../../server/platform/settings";
 import { startPostgres } from "../postgres";
 import { startServerProcess } from "../serverProcess";
 import { assertNoneLost, checkFiles, type Fault, smallTour, unlessDown } from "./fault";

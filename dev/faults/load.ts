@@ -2,16 +2,16 @@ import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { createWire } from "../../bench/http/wire";
-import { median, percentile } from "../../bench/part";
-import { openSession } from "../../server/accounts/sessions";
-import { findOrCreateUser } from "../../server/accounts/users";
-import { openDatabase } from "../../server/db/database";
-import { createLog } from "../../server/log";
+import { openDatabase } from "../../server/app/database";
+import { openSession } from "../../server/identity/sessions";
+import { findOrCreateUser } from "../../server/identity/users";
+import { createLog } from "../../server/platform/log";
 import { type Account, createApi } from "../api";
 import { startPostgres } from "../postgres";
 import { startReleasedServer } from "../releasedServer";
 import type { ServerProcess } from "../serverProcess";
+import { median, percentile } from "../statistics";
+import { createWire } from "../wire";
 import { type Fault, smallTour } from "./fault";
 import { heldPath } from "./follow";
 

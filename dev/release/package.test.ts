@@ -5,7 +5,7 @@ import { beforeAll, expect, onTestFinished, test } from "vitest";
 import { version } from "../../package.json";
 import { listFiles } from "../../scripts/lib/files.js";
 import { run, runNpm } from "../../scripts/lib/run.js";
-import { SETTING_NAMES } from "../../server/settings";
+import { SETTING_NAMES } from "../../server/platform/settings";
 import { checkFiles } from "../faults/fault";
 import { waitForNews } from "../faults/follow";
 import { scratchFolder } from "../processes";

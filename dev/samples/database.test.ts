@@ -3,8 +3,8 @@ import path from "node:path";
 import { extract } from "tar";
 import { beforeAll, describe, expect, onTestFinished, test } from "vitest";
 
-import { restore } from "../../server/backup/restore";
-import { readDataSettings } from "../../server/settings";
+import { restore } from "../../server/app/backup/restore";
+import { readDataSettings } from "../../server/platform/settings";
 import { checkFiles } from "../faults/fault";
 import { scratchFolder } from "../processes";
 import { startServerProcess } from "../serverProcess";

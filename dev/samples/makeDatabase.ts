@@ -7,8 +7,8 @@ import { constants, createBrotliCompress } from "node:zlib";
 import { create } from "tar";
 
 import { version } from "../../package.json";
-import { backUp } from "../../server/backup/backUp";
-import { readDataSettings } from "../../server/settings";
+import { backUp } from "../../server/app/backup/backUp";
+import { readDataSettings } from "../../server/platform/settings";
 import { enterDemo } from "../demo/enterDemo";
 import { scratchFolder } from "../processes";
 import { startServerProcess } from "../serverProcess";

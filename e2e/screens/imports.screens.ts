@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { EUROPE, lockedPdf, pdfOf } from "../../server/imports/testing/pdfs";
+import { EUROPE, lockedPdf, pdfOf } from "../../server/features/imports/testing/pdfs";
 import { enterTicket, pickFile } from "../support/imports";
 import { expect, test } from "../support/screens";
 

@@ -1,6 +1,6 @@
 import type { FastifyInstance, InjectOptions } from "fastify";
 
-import { API_PREFIX } from "../app";
+import { API_PREFIX } from "../app/buildApp";
 
 export type Client = ReturnType<typeof clientOf>;
 

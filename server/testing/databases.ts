@@ -6,9 +6,9 @@ import path from "node:path";
 import { Client } from "pg";
 import { pino } from "pino";
 
-import { MIGRATIONS_FOLDER, openDatabase } from "../db/database";
-import { ALL_JOBS } from "../jobs/allJobs";
-import { openJobs } from "../jobs/jobs";
+import { ALL_JOBS } from "../app/allJobs";
+import { MIGRATIONS_FOLDER, openDatabase } from "../app/database";
+import { openJobs } from "../platform/jobs";
 
 /** When this is set, the server's tests run on that PostgreSQL and not on the embedded database. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL || null;

@@ -1,14 +1,14 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll } from "vitest";
 
-import { type AppOptions, buildApp } from "../app";
-import { openContext } from "../context";
 import { clientOf, ok } from "./client";
 import { createTestDatabase, type TestDatabase, testLog } from "./databases";
-import type { Job } from "../jobs/jobs";
-import type { Mail } from "../mail/mailer";
-import { readSettings, type Settings } from "../settings";
-import { openStorage } from "../storage/storage";
+import { type AppOptions, buildApp } from "../app/buildApp";
+import { openContext } from "../app/openContext";
+import type { Job } from "../platform/context";
+import type { Mail } from "../platform/mail/mailer";
+import { readSettings, type Settings } from "../platform/settings";
+import { openStorage } from "../platform/storage/storage";
 
 type Options = AppOptions & {
   settings?: Partial<Settings>;

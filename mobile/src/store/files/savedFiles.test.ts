@@ -5,7 +5,7 @@ import { expect, onTestFinished, test, vi } from "vitest";
 import { statusOf } from "./filesState";
 import { memoryFileStore } from "./memoryFileStore";
 import { createSavedFiles } from "./savedFiles";
-import { aForm, uploaded } from "../../../../server/documents/testing/uploads";
+import { aForm, uploaded } from "../../../../server/features/documents/testing/uploads";
 import { ok } from "../../../../server/testing/client";
 import { setUpCrew } from "../../sync/testing/crew";
 import { answering, noSignal, working } from "../../sync/testing/phone";

@@ -1,0 +1,23 @@
+import { signInSweep } from "../features/account/sweep";
+import { inviteSweep } from "../features/crew/invites";
+import { flightSweep } from "../features/flights/sweep";
+import { importAnalysis, importUpkeep } from "../features/imports/analysis";
+import { locationSweep } from "../features/locations/shares";
+import { cursorSweep } from "../features/reading/sweep";
+import { urgentMailJob } from "../features/urgentMail/urgentMailJob";
+import type { Job } from "../platform/context";
+import { vacuumJob } from "../platform/db/vacuum";
+import { fileSweep } from "../platform/storage/files";
+
+export const ALL_JOBS: Job[] = [
+  vacuumJob,
+  fileSweep,
+  inviteSweep,
+  locationSweep,
+  flightSweep,
+  cursorSweep,
+  urgentMailJob,
+  signInSweep,
+  importAnalysis,
+  importUpkeep,
+];

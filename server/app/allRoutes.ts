@@ -1,0 +1,33 @@
+import { accountRoutes } from "../features/account/routes";
+import { signInRoutes } from "../features/account/signInRoutes";
+import { changeRoutes } from "../features/changes/routes";
+import { crewRoutes } from "../features/crew/routes";
+import { documentRoutes } from "../features/documents/routes";
+import { flightRoutes } from "../features/flights/routes";
+import { importRoutes } from "../features/imports/routes";
+import { eventRoutes } from "../features/itinerary/eventRoutes";
+import { legRoutes } from "../features/itinerary/legRoutes";
+import { locationRoutes } from "../features/locations/routes";
+import { planRoutes } from "../features/plans/routes";
+import { readingRoutes } from "../features/reading/routes";
+import { tourRoutes } from "../features/tours/routes";
+import type { Routes } from "../platform/http/routes";
+import { serviceRoutes } from "../platform/http/serviceRoutes";
+import type { ContextWithWaker } from "../tour/waker";
+
+export const ALL_ROUTES: Routes<ContextWithWaker>[] = [
+  serviceRoutes,
+  tourRoutes,
+  readingRoutes,
+  legRoutes,
+  eventRoutes,
+  documentRoutes,
+  changeRoutes,
+  crewRoutes,
+  locationRoutes,
+  flightRoutes,
+  signInRoutes,
+  accountRoutes,
+  planRoutes,
+  importRoutes,
+];

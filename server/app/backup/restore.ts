@@ -1,0 +1,81 @@
+import { mkdir, mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import path from "node:path";
+import { extract } from "tar";
+
+import {
+  copyFirstMigrations,
+  countMigrations,
+  FILES,
+  MANIFEST,
+  type Manifest,
+  manifestSchema,
+  TABLES,
+} from "./format";
+import { loadRows } from "./rows";
+import { users } from "../../identity/tables";
+import type { Database } from "../../platform/db/engine";
+import { openJobs } from "../../platform/jobs";
+import { createLog } from "../../platform/log";
+import { OperatorError } from "../../platform/operatorError";
+import type { DataSettings } from "../../platform/settings";
+import { openStorage, type Storage } from "../../platform/storage/storage";
+import { ALL_JOBS } from "../allJobs";
+import { openDatabase } from "../database";
+
+/**
+ * Loads a backup into the unused database and the file store that the settings name, whichever kind they are.
+ * The tables get the shape that the backup knew, and the server brings them up to date when it starts.
+ */
+export async function restore(settings: DataSettings, file: string): Promise<void> {
+  const log = createLog(settings.logLevel);
+  const storage = await openStorage(settings);
+  const folder = await mkdtemp(path.join(settings.dataDir, "restore-"));
+  let database: Database | undefined;
+  try {
+    const manifest = await unpack(file, folder);
+    const migrations = path.join(folder, "migrations");
+    await copyFirstMigrations(manifest.migrations, migrations);
+    database = await openDatabase(settings, log, migrations);
+    await requireUnused(database, manifest);
+    await (await openJobs(database, ALL_JOBS, log)).stop();
+    // Files first, and all rows at once: a restore that breaks off can simply be run again.
+    await putFiles(path.join(folder, FILES), storage);
+    await database.db.transaction((tx) => loadRows(tx.$client, path.join(folder, TABLES)));
+  } finally {
+    await database?.close();
+    await rm(folder, { recursive: true, force: true });
+  }
+}
+
+async function unpack(file: string, folder: string): Promise<Manifest> {
+  let manifest: Manifest;
+  try {
+    extract({ file, cwd: folder, strict: true, sync: true }, [path.dirname(MANIFEST), FILES]);
+    manifest = manifestSchema.parse(JSON.parse(await readFile(path.join(folder, MANIFEST), "utf8")));
+  } catch (error) {
+    throw new OperatorError(`${file} cannot be read as a Lobbycall backup: ${(error as Error).message}`);
+  }
+  if (manifest.migrations > (await countMigrations())) {
+    throw new OperatorError(
+      `This backup is from Lobbycall ${manifest.version}. Restore it with that or a later one.`,
+    );
+  }
+  return manifest;
+}
+
+async function requireUnused({ db, pool }: Database, manifest: Manifest): Promise<void> {
+  const applied = await pool.query("select from drizzle.__drizzle_migrations");
+  if (applied.rowCount === manifest.migrations && (await db.$count(users)) === 0) return;
+  throw new OperatorError(
+    "This database is in use, and nothing was changed. Restore into a new DATA_DIR or an empty database.",
+  );
+}
+
+async function putFiles(folder: string, storage: Storage): Promise<void> {
+  await mkdir(folder, { recursive: true });
+  for (const entry of await readdir(folder, { recursive: true, withFileTypes: true })) {
+    const localPath = path.join(entry.parentPath, entry.name);
+    if (entry.isFile())
+      await storage.put(path.relative(folder, localPath).replaceAll(path.sep, "/"), localPath);
+  }
+}

@@ -1,0 +1,84 @@
+import { and, asc, eq } from "drizzle-orm";
+
+import type { Context } from "../../platform/context";
+import type { Db } from "../../platform/db/db";
+import { changes } from "../../tour/changes/tables";
+import { documents } from "../../tour/documents/tables";
+import { events } from "../../tour/events/tables";
+import { deleteTour } from "../../tour/lifecycle";
+import { findMember } from "../../tour/members/queries";
+import { removeMember, updateMembership, whoKnows } from "../../tour/members/store";
+import { locationShares, memberships } from "../../tour/members/tables";
+import type { TourWrite } from "../../tour/writing/tourWrite";
+import { writeUnsigned } from "../../tour/writing/writeTour";
+
+/** Tours are locked in the order of their ids, so that two people who do this at once cannot deadlock. */
+async function writeEachTour(
+  tx: Db,
+  userId: string,
+  now: number,
+  work: (write: TourWrite) => Promise<void>,
+): Promise<void> {
+  const own = await tx
+    .select({ tourId: memberships.tourId })
+    .from(memberships)
+    .where(eq(memberships.userId, userId))
+    .orderBy(asc(memberships.tourId));
+  for (const { tourId } of own) await writeUnsigned(tx, tourId, now, work);
+}
+
+/** A new name is a change to each of the person's tours. Call it in the transaction that stores the name. */
+export function announceName(tx: Db, userId: string, now: number): Promise<void> {
+  return writeEachTour(tx, userId, now, async (write) => {
+    const member = await findMember(tx, write.tour.id, userId);
+    if (!member) return;
+    await updateMembership(write, userId, {});
+    write.tellPromoters(await whoKnows(write, member));
+  });
+}
+
+export async function endShares(db: Db, userId: string): Promise<void> {
+  await db.delete(locationShares).where(eq(locationShares.userId, userId));
+}
+
+/** By the tour's id. */
+export async function seenMarksOf(db: Db, userId: string): Promise<Record<string, string>> {
+  const own = await db
+    .select({ tourId: memberships.tourId, seenAt: memberships.seenAt })
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), eq(memberships.status, "active")));
+  return Object.fromEntries(own.flatMap(({ tourId, seenAt }) => (seenAt ? [[tourId, seenAt]] : [])));
+}
+
+/** No delta can change an old entry, so if there is one of theirs, everyone reads the tour afresh. */
+async function unsignWork(write: TourWrite, userId: string): Promise<void> {
+  const { tx, tour, cursor } = write;
+  const { rowCount } = await tx
+    .update(changes)
+    .set({ changedBy: null })
+    .where(and(eq(changes.tourId, tour.id), eq(changes.changedBy, userId)));
+  if (rowCount === 0) return;
+  await tx
+    .update(events)
+    .set({ updatedBy: null, changedAt: cursor })
+    .where(and(eq(events.tourId, tour.id), eq(events.updatedBy, userId)));
+  await tx
+    .update(documents)
+    .set({ uploadedBy: null, changedAt: cursor })
+    .where(and(eq(documents.tourId, tour.id), eq(documents.uploadedBy, userId)));
+  await tx
+    .update(memberships)
+    .set({ concernedAt: cursor, resetAt: cursor })
+    .where(eq(memberships.tourId, tour.id));
+  for (const part of ["changes", "events", "documents"] as const) write.touch(part);
+}
+
+/** For an account that is being deleted: the tours that it owns go for everyone, and it leaves the others. */
+export function withdrawFromTours(ctx: Context, tx: Db, userId: string): Promise<void> {
+  return writeEachTour(tx, userId, ctx.now(), async (write) => {
+    if (write.tour.ownerId === userId) return deleteTour(ctx, tx, write.tour.id);
+    const member = await findMember(tx, write.tour.id, userId);
+    if (member) await removeMember(write, member);
+    await unsignWork(write, userId);
+  });
+}

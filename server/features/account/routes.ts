@@ -1,0 +1,28 @@
+import { meSchema, profileInput } from "@lobbycall/domain/schemas/user";
+
+import { deleteAccount, readMe, updateProfile } from "./account";
+import { noContent, type Routes } from "../../platform/http/routes";
+
+export const accountRoutes: Routes = async (app, ctx) => {
+  app.get("/me", { schema: { summary: "My profile and plan", response: { 200: meSchema } } }, ({ caller }) =>
+    readMe(ctx, caller.userId),
+  );
+
+  app.patch(
+    "/me",
+    { schema: { summary: "Change my profile", body: profileInput, response: { 200: meSchema } } },
+    async ({ caller, body }) => {
+      await updateProfile(ctx, caller, body);
+      return readMe(ctx, caller.userId);
+    },
+  );
+
+  app.delete(
+    "/me",
+    { schema: { summary: "Delete my account, with the tours that I own", response: { 204: noContent } } },
+    async ({ caller }, reply) => {
+      await deleteAccount(ctx, caller);
+      return reply.code(204).send();
+    },
+  );
+};

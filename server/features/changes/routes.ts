@@ -1,0 +1,46 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import { changesPageSchema, changesQueryInput } from "@lobbycall/domain/schemas/change";
+import { instantInput } from "@lobbycall/domain/schemas/fields";
+import * as z from "zod";
+
+import { markSeen } from "./seen";
+import { noContent, type Routes } from "../../platform/http/routes";
+import { requireAccess } from "../../tour/access";
+import { readChanges } from "../../tour/changes/queries";
+import { tourParams } from "../../tour/params";
+import { writeTour } from "../../tour/writing/writeTour";
+
+export const changeRoutes: Routes = async (app, ctx) => {
+  app.get(
+    "/tours/:tourId/changes",
+    {
+      schema: {
+        summary: "Read a page of the feed, newest first",
+        params: tourParams,
+        querystring: changesQueryInput,
+        response: { 200: changesPageSchema },
+      },
+    },
+    async ({ caller, params: { tourId }, query }) => {
+      const { viewer } = await requireAccess(ctx.db, caller.userId, tourId);
+      const promoterId = may(viewer.role, "seeEverything") ? undefined : viewer.userId;
+      return readChanges(ctx.db, { ...query, tourId, promoterId });
+    },
+  );
+
+  app.put(
+    "/tours/:tourId/changes/seen",
+    {
+      schema: {
+        summary: "Move my seen mark forward",
+        params: tourParams,
+        body: z.object({ changedAt: instantInput }),
+        response: { 204: noContent },
+      },
+    },
+    async ({ caller, params, body }, reply) => {
+      await writeTour(ctx, caller, params.tourId, (write) => markSeen(write, body.changedAt));
+      return reply.code(204).send();
+    },
+  );
+};

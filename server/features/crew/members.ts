@@ -1,0 +1,39 @@
+import { requirePermission } from "@lobbycall/domain/access/permissions";
+import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { Member, Role } from "@lobbycall/domain/schemas/member";
+
+import { findMember } from "../../tour/members/queries";
+import { removeMember, setRole } from "../../tour/members/store";
+import { storeTour } from "../../tour/store";
+import { claimTourSlot } from "../../tour/tourLimit";
+import type { MemberWrite } from "../../tour/writing/writeTour";
+
+// These work in an archived tour too: it is still readable, so who may read it still matters.
+
+async function requireMember({ tx, tour }: MemberWrite, userId: string): Promise<Member> {
+  const member = await findMember(tx, tour.id, userId);
+  if (!member) throw new Refusal("not_found");
+  return member;
+}
+
+async function handOver(write: MemberWrite, ownerId: string): Promise<void> {
+  if (write.tour.status === "active") await claimTourSlot(write.tx, ownerId, write.now);
+  await storeTour(write, { ownerId });
+  await setRole(write, write.viewer, ROLE_AFTER_HANDING_OVER);
+}
+
+export async function changeRole(write: MemberWrite, userId: string, role: Role): Promise<Member> {
+  requirePermission(write.viewer.role, "manageCrew");
+  const member = await requireMember(write, userId);
+  if (member.role === role) return member;
+  requireRoleFits(member, role);
+  if (role === "owner") await handOver(write, userId);
+  await setRole(write, member, role);
+  return { ...member, role };
+}
+
+export async function removeOrLeave(write: MemberWrite, userId: string): Promise<void> {
+  requireMayRemove(write.viewer, userId);
+  await removeMember(write, await requireMember(write, userId));
+}

@@ -1,0 +1,48 @@
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+
+import type { Waker } from "../../tour/waker";
+
+export type Hold = { answer: Promise<TourRead>; release(): void };
+
+function hasNews({ full, tour, legs, events, members, documents, changes, removed }: TourRead): boolean {
+  return (
+    full ||
+    tour !== null ||
+    [legs, events, members, documents, changes, removed].some((list) => list.length > 0)
+  );
+}
+
+/** Reads until there is something for this reader, or the hold is released. Waiting costs no query. */
+export function holdForNews(
+  waker: Waker,
+  tourId: string,
+  read: (hasWaited: boolean) => Promise<TourRead>,
+): Hold {
+  let isStale = false;
+  let isReleased = false;
+  let resume = () => {};
+  // Watching starts before the first read, so that no write can fall between the two.
+  const unwatch = waker.watch(tourId, () => {
+    isStale = true;
+    resume();
+  });
+
+  async function wait(): Promise<TourRead> {
+    let answer = await read(false);
+    while (!hasNews(answer) && !isReleased) {
+      if (!isStale) await new Promise<void>((resolve) => (resume = resolve));
+      if (!isStale) break;
+      isStale = false;
+      answer = await read(true);
+    }
+    return answer;
+  }
+
+  return {
+    answer: wait().finally(unwatch),
+    release() {
+      isReleased = true;
+      resume();
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { LIMITS } from "@lobbycall/domain/limits";
+import { instantInput, omissible } from "@lobbycall/domain/schemas/fields";
+import { type TourRead, tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
+import type { FastifyReply } from "fastify";
+import * as z from "zod";
+
+import { type Hold, holdForNews } from "./hold";
+import { createUpToDateCheck } from "./upToDate";
+import type { Routes } from "../../platform/http/routes";
+import { tourParams } from "../../tour/params";
+import { serializeRead } from "../../tour/reading/lists";
+import { createReader } from "../../tour/reading/reader";
+import type { ContextWithWaker } from "../../tour/waker";
+
+const readQuery = z.object({
+  since: omissible(instantInput).describe("The cursor of the copy that the caller has"),
+  wait: z.coerce
+    .number()
+    .min(0)
+    .default(0)
+    .describe(`Seconds to hold the answer until there is news, ${LIMITS.waitSeconds} at most`),
+});
+
+/** Past the response schema: the queries select by it, and checking each record would take as long as they do. */
+function sendRead(reply: FastifyReply, answer: TourRead): FastifyReply {
+  return reply.type("application/json; charset=utf-8").send(serializeRead(answer));
+}
+
+export const readingRoutes: Routes<ContextWithWaker> = async (app, { db, waker }) => {
+  const readTour = createReader(db);
+  const ifUpToDate = createUpToDateCheck(db);
+  const holds = new Set<Hold>();
+  let isStopping = false;
+
+  app.addHook("preClose", async () => {
+    isStopping = true;
+    for (const hold of holds) hold.release();
+  });
+
+  async function held(reply: FastifyReply, hold: Hold, seconds: number): Promise<TourRead> {
+    const timer = setTimeout(hold.release, Math.min(seconds, LIMITS.waitSeconds) * 1000);
+    reply.raw.once("close", hold.release);
+    holds.add(hold);
+    try {
+      return await hold.answer;
+    } finally {
+      holds.delete(hold);
+      clearTimeout(timer);
+      // A connection that was kept alive would keep the server from stopping.
+      if (isStopping) reply.header("connection", "close");
+    }
+  }
+
+  app.get(
+    "/tours/:tourId",
+    {
+      schema: {
+        summary: "Read a tour, or what changed in it",
+        params: tourParams,
+        querystring: readQuery,
+        response: { 200: tourReadSchema },
+      },
+    },
+    async ({ caller, params: { tourId }, query: { since, wait } }, reply) => {
+      async function read(hasWaited: boolean): Promise<TourRead> {
+        const known =
+          wait > 0 && !hasWaited && since && (await ifUpToDate({ tourId, userId: caller.userId, since }));
+        return known || readTour(tourId, { caller, since, hasWaited });
+      }
+      const answer =
+        wait > 0 && !isStopping ? held(reply, holdForNews(waker, tourId, read), wait) : read(false);
+      return sendRead(reply, await answer);
+    },
+  );
+};

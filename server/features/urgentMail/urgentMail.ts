@@ -1,0 +1,72 @@
+import type { FlightNews } from "@lobbycall/domain/changes/entries";
+import type { ChangedField } from "@lobbycall/domain/schemas/change";
+import type { Flag } from "@lobbycall/domain/schemas/event";
+import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+import { toInstant, toLocal, zoneLabel } from "@lobbycall/domain/time/zones";
+
+import { URGENT_WORDS, type Words } from "./urgentWords";
+import { mailTemplate } from "../../platform/mail/template";
+import type { UrgentNews } from "../../tour/changes/tables";
+
+export type UrgentChange = UrgentNews & { tourName: string };
+type Facts = { changes: UrgentChange[]; publicUrl: string };
+type Brief = UrgentNews["event"];
+
+const dayText = (words: Words, date: string) => words.day.format(new Date(date));
+
+/** Names the day only when it is not that of the event's start. */
+function timeText(words: Words, local: string, event: Brief): string {
+  const isSameDay = dateOf(local) === dateOf(event.startLocal ?? event.date);
+  return isSameDay ? timeOf(local) : `${dayText(words, dateOf(local))} ${timeOf(local)}`;
+}
+
+function valueText(words: Words, field: ChangedField, value: string | null, event: Brief): string {
+  if (value === null) return "–";
+  if (field === "date") return dayText(words, value);
+  if (field === "startLocal" || field === "endLocal") return timeText(words, value, event);
+  if (field !== "flightStatus") return value.replaceAll("\n", ", ");
+  const { status, estDeparture }: FlightNews = JSON.parse(value);
+  const departure = estDeparture && timeText(words, toLocal(Date.parse(estDeparture), event.timezone), event);
+  return words.flightStates[status] + (departure ? ` (${departure})` : "");
+}
+
+function whenAndWhere(words: Words, event: Brief): string {
+  const { startLocal, timezone, locationName, address } = event;
+  const flagged = (text: string, ...flags: Flag[]) =>
+    flags.some((flag) => event.unconfirmedFields.includes(flag)) ? `${text} (${words.unconfirmed})` : text;
+  const day = dayText(words, dateOf(startLocal ?? event.date));
+  const time = startLocal && `${timeOf(startLocal)} ${zoneLabel(toInstant(startLocal, timezone), timezone)}`;
+  return [
+    flagged(time ? `${day} ${time}` : day, "date", "startLocal", "timezone"),
+    locationName && flagged(locationName, "locationName"),
+    address && flagged(valueText(words, "address", address, event), "address"),
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}
+
+function paragraph(words: Words, { tourName, urgency, event, entries, changedByName }: UrgentChange): string {
+  const details = entries.map(({ field, oldValue, newValue }) => {
+    const values = [oldValue, newValue].map((value) => valueText(words, field, value, event));
+    return `${words.fields[field]}: ${values.join(" → ")}`;
+  });
+  return [
+    `${event.title} · ${tourName}`,
+    whenAndWhere(words, event),
+    ...(urgency === "changed" ? details : [words.urgencies[urgency]]),
+    ...(changedByName ? [words.by(changedByName)] : []),
+  ].join("\n");
+}
+
+const worded =
+  (words: Words) =>
+  ({ changes, publicUrl }: Facts) => ({
+    subject: words.subject(changes[0]?.event.title ?? "", changes.length - 1),
+    paragraphs: [
+      words.opening,
+      ...changes.map((change) => paragraph(words, change)),
+      ...words.closing(publicUrl),
+    ],
+  });
+
+export const urgentMail = mailTemplate<Facts>({ en: worded(URGENT_WORDS.en), ko: worded(URGENT_WORDS.ko) });

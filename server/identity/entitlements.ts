@@ -1,0 +1,20 @@
+import { applyGrant, entitlementOf, NO_HOLDINGS } from "@lobbycall/domain/plans/grants";
+import type { Entitlement, Grant } from "@lobbycall/domain/schemas/user";
+import { eq } from "drizzle-orm";
+
+import { entitlements } from "./tables";
+import type { Db } from "../platform/db/db";
+
+export async function readEntitlement(db: Db, userId: string, now: number): Promise<Entitlement> {
+  const [held = NO_HOLDINGS] = await db.select().from(entitlements).where(eq(entitlements.userId, userId));
+  return entitlementOf(userId, held, now);
+}
+
+export async function grantPlan(tx: Db, userId: string, grant: Grant, now: number): Promise<Entitlement> {
+  const theirs = eq(entitlements.userId, userId);
+  await tx.insert(entitlements).values({ userId }).onConflictDoNothing();
+  const [before = NO_HOLDINGS] = await tx.select().from(entitlements).where(theirs).for("update");
+  const held = applyGrant(before, grant);
+  await tx.update(entitlements).set(held).where(theirs);
+  return entitlementOf(userId, held, now);
+}

@@ -1,0 +1,44 @@
+import { Disk } from "flydrive";
+import { S3Driver } from "flydrive/drivers/s3";
+import { createReadStream } from "node:fs";
+import { stat } from "node:fs/promises";
+
+import type { Settings } from "../settings";
+import type { Drive } from "./drive";
+
+type S3Settings = NonNullable<Settings["s3"]>;
+
+const CONNECT_MS = 5_000;
+const SILENCE_MS = 30_000;
+
+/** Without an endpoint and credentials the client would go looking for a cloud, so it always gets both. */
+export function s3Drive({ endpoint, region, bucket, accessKeyId, secretAccessKey }: S3Settings): Drive {
+  const disk = new Disk(
+    new S3Driver({
+      endpoint,
+      region,
+      bucket,
+      credentials: { accessKeyId, secretAccessKey },
+      defaultsMode: "standard",
+      forcePathStyle: true,
+      visibility: "private",
+      supportsACL: false,
+      // Many S3-compatible servers do not understand the trailing checksums that are sent by default.
+      requestChecksumCalculation: "WHEN_REQUIRED",
+      responseChecksumValidation: "WHEN_REQUIRED",
+      requestHandler: { connectionTimeout: CONNECT_MS, socketTimeout: SILENCE_MS },
+    }),
+  );
+
+  async function put(path: string, localPath: string): Promise<void> {
+    const { size } = await stat(localPath);
+    const stream = createReadStream(localPath);
+    try {
+      await disk.putStream(path, stream, { contentLength: size });
+    } finally {
+      stream.destroy();
+    }
+  }
+
+  return { disk, put };
+}

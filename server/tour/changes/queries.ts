@@ -1,0 +1,145 @@
+import { FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
+import { firstOpenDate } from "@lobbycall/domain/changes/earlier";
+import { TIME_AND_PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
+import { LIMITS } from "@lobbycall/domain/limits";
+import {
+  type ChangeEntry,
+  changeEntrySchema,
+  type ChangesPage,
+  type ChangesQuery,
+} from "@lobbycall/domain/schemas/change";
+import {
+  and,
+  asc,
+  count,
+  desc,
+  eq,
+  gt,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  notInArray,
+  or,
+  type SQL,
+  sql,
+} from "drizzle-orm";
+
+import { changes } from "./tables";
+import { recordColumns } from "../../platform/db/columns";
+import type { Db } from "../../platform/db/db";
+import { given, prepared } from "../../platform/db/prepared";
+import { alsoInTour, inTour, THE_BEGINNING } from "../conditions";
+import { eventConnections } from "../events/tables";
+
+const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
+
+/** With `promoterId`, only the entries that this promoter may see. */
+type Scope = { tourId: string; promoterId?: string };
+
+const isOfEvent = and(eq(changes.eventId, given("eventId")), alsoInTour(changes));
+
+/** `maySeeEntry` as a condition, since a page has to be full after it and not before. */
+function isSeenByPromoter(db: Db): SQL | undefined {
+  const { userId, eventId, connectedAt } = eventConnections;
+  const isTheirs = and(inTour(eventConnections), eq(userId, given("promoterId")));
+  const theirEvents = db.select({ eventId }).from(eventConnections).where(isTheirs);
+  const connectedSince = db
+    .select({ connectedAt })
+    .from(eventConnections)
+    .where(and(isTheirs, eq(eventId, changes.eventId)));
+  return and(
+    sql`${changes.eventId} = any(array${theirEvents})`,
+    alsoInTour(changes),
+    or(
+      gt(changes.changedAt, connectedSince),
+      and(isNull(changes.oldValue), eq(changes.changedAt, connectedSince)),
+    ),
+    notInArray(changes.field, FIELDS_HIDDEN_FROM_PROMOTERS),
+  );
+}
+
+/** `stillMarking` as a condition, so that the whole feed need not be read for it. */
+const isStillMarking = and(
+  gte(changes.eventDate, given("openFrom")),
+  or(
+    inArray(changes.field, TIME_AND_PLACE_FIELDS),
+    and(eq(changes.field, "event"), isNull(changes.newValue)),
+  ),
+);
+
+function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined) {
+  const isNew = (db: Db) => and(isInFeed(db), gt(changes.changedAt, given("since")));
+  const isAsked = (db: Db) => and(isNew(db), lt(changes.changedAt, given("before")));
+  const times = (db: Db) =>
+    db
+      .select({ changedAt: changes.changedAt })
+      .from(changes)
+      .where(isAsked(db))
+      .orderBy(desc(changes.changedAt));
+  const entries = (db: Db, condition?: SQL) =>
+    db
+      .select(ENTRY_COLUMNS)
+      .from(changes)
+      .where(and(isAsked(db), condition))
+      .orderBy(desc(changes.changedAt), asc(changes.position));
+
+  return {
+    newest: prepared(`${name}_newest`, (db) => times(db).limit(1)),
+    page: prepared(`${name}_page`, (db) => {
+      // The page runs on to the end of the save that fills it.
+      const lastSave = times(db)
+        .limit(1)
+        .offset(LIMITS.changesPerPage - 1);
+      return entries(db, gte(changes.changedAt, sql`coalesce(${lastSave}, ${THE_BEGINNING})`));
+    }),
+    marking: prepared(`${name}_marking`, (db) => entries(db, isStillMarking).limit(LIMITS.changesPerPage)),
+    byOthers: prepared(`${name}_by_others`, (db) =>
+      db
+        .select({ count: count() })
+        .from(changes)
+        .where(and(isNew(db), sql`${changes.changedBy} is distinct from ${given("userId")}`)),
+    ),
+  };
+}
+
+const CREW = {
+  tour: prepareFeedQueries("tour_feed", () => inTour(changes)),
+  event: prepareFeedQueries("event_feed", () => isOfEvent),
+};
+const PROMOTER = {
+  tour: prepareFeedQueries("promoter_tour_feed", isSeenByPromoter),
+  event: prepareFeedQueries("promoter_event_feed", (db) => and(isOfEvent, isSeenByPromoter(db))),
+};
+
+function queriesFor({ promoterId, eventId }: Scope & ChangesQuery) {
+  return (promoterId ? PROMOTER : CREW)[eventId ? "event" : "tour"];
+}
+
+/** The newest page of the entries made after `since` and before `before`. */
+export async function readChanges(db: Db, asked: Scope & ChangesQuery): Promise<ChangesPage> {
+  const values = { ...asked, since: asked.since ?? THE_BEGINNING, before: asked.before ?? "infinity" };
+  const { page, newest } = queriesFor(asked);
+  const entries = await page(db, values);
+  if (entries.length < LIMITS.changesPerPage) return { changes: entries, more: false };
+  const older = await newest(db, { ...values, before: entries.at(-1)?.changedAt });
+  return { changes: entries, more: older.length > 0 };
+}
+
+/** The entries behind a page that a device still needs for its marks. */
+export async function readEarlierChanges(
+  db: Db,
+  scope: Scope,
+  page: ChangeEntry[],
+  cursor: string,
+): Promise<ChangeEntry[]> {
+  if (page.length < LIMITS.changesPerPage) return [];
+  const range = { since: THE_BEGINNING, before: page.at(-1)?.changedAt, openFrom: firstOpenDate(cursor) };
+  return queriesFor(scope).marking(db, { ...scope, ...range });
+}
+
+/** The entries after `since` that someone other than `userId` made. */
+export async function countUnseen(db: Db, asked: Scope & { userId: string; since: string }): Promise<number> {
+  const [unseen] = await queriesFor(asked).byOthers(db, asked);
+  return unseen?.count ?? 0;
+}

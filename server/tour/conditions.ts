@@ -1,0 +1,23 @@
+import { type AnyColumn, and, eq, gt, type SQL, sql } from "drizzle-orm";
+
+import { given } from "../platform/db/prepared";
+
+/** As `since`, it selects everything. */
+export const THE_BEGINNING = "-infinity";
+
+// Conditions for prepared queries, which are given `tourId` and `id` or `since`.
+
+export const inTour = (table: { tourId: AnyColumn }): SQL => eq(table.tourId, given("tourId"));
+
+/**
+ * Beside a condition that has a better index. Comparing as text rules out the tour's, which a plan made while
+ * the table was small would go on using, to search all of the tour's rows for one.
+ */
+export const alsoInTour = (table: { tourId: AnyColumn }): SQL =>
+  sql`${table.tourId}::text = ${given("tourId")}`;
+
+export const isRecord = (table: { tourId: AnyColumn; id: AnyColumn }) =>
+  and(eq(table.id, given("id")), alsoInTour(table));
+
+export const changedSince = (table: { tourId: AnyColumn; changedAt: AnyColumn }) =>
+  and(inTour(table), gt(table.changedAt, given("since")));

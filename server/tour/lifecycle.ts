@@ -1,0 +1,50 @@
+import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
+import type { Tour, TourFields } from "@lobbycall/domain/schemas/tour";
+import { eq } from "drizzle-orm";
+import { randomUUID } from "node:crypto";
+
+import { lockAccount } from "../identity/accountLock";
+import type { Caller } from "../identity/sessions";
+import type { Context } from "../platform/context";
+import { discardTourFiles } from "./documents/cleanup";
+import { newMembership } from "./members/store";
+import { memberships } from "./members/tables";
+import { tourAsSeen } from "./reading/tourAsSeen";
+import { type TourRow, tours, writes } from "./tables";
+import { claimTourSlot } from "./tourLimit";
+import { wakeReaders } from "./waker";
+import { authorOf } from "./writing/writeTour";
+import { toIso } from "../platform/db/columns";
+import type { Db } from "../platform/db/db";
+
+export async function createTour(tx: Db, caller: Caller, fields: TourFields, now: number): Promise<Tour> {
+  await lockAccount(tx, caller.userId);
+  await claimTourSlot(tx, caller.userId, now);
+  const cursor = toIso(now);
+  const tour: TourRow = {
+    ...fields,
+    id: randomUUID(),
+    ownerId: caller.userId,
+    status: "active",
+    createdAt: cursor,
+    updatedAt: cursor,
+    startDate: null,
+    endDate: null,
+    memberCount: 1,
+    entryCount: 0,
+    stamps: firstStamps(stampOf(authorOf(caller), now)),
+    cursor,
+    partsChangedAt: {},
+  };
+  const viewer = newMembership({ tour, cursor }, { userId: caller.userId, role: "owner" });
+  await tx.insert(tours).values(tour);
+  await tx.insert(memberships).values(viewer);
+  await tx.insert(writes).values({ tourId: tour.id, cursor, conflicts: [] });
+  return tourAsSeen(tx, { tour, viewer });
+}
+
+/** For a tour that `tx` has locked. Its waiting readers are woken, to find it gone. */
+export async function deleteTour(ctx: Context, tx: Db, tourId: string): Promise<void> {
+  await discardTourFiles(ctx, tx, tourId);
+  await tx.delete(tours).where(eq(tours.id, tourId)).returning({ woken: wakeReaders });
+}

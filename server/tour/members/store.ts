@@ -1,0 +1,93 @@
+import { may, type Viewer } from "@lobbycall/domain/access/permissions";
+import { losesConnections } from "@lobbycall/domain/access/visibility";
+import type { Role } from "@lobbycall/domain/schemas/member";
+import { countMembers } from "@lobbycall/domain/tours/summary";
+import { and, eq, isNull } from "drizzle-orm";
+
+import { dropConnections } from "./connections";
+import { isMembership, listPeople, promoterIds } from "./queries";
+import { invites, locationShares, type MembershipRow, memberships } from "./tables";
+import { connectedEvents } from "../events/queries";
+import { storeSummary } from "../store";
+import type { TourWrite } from "../writing/tourWrite";
+
+/** Someone who joins now: nothing before this moment is news to them. */
+export function newMembership(
+  { tour, cursor }: Pick<TourWrite, "tour" | "cursor">,
+  person: Viewer,
+): MembershipRow {
+  return {
+    tourId: tour.id,
+    userId: person.userId,
+    role: person.role,
+    status: "active",
+    invitedEmail: null,
+    invitedAt: cursor,
+    formerIds: [],
+    changedAt: cursor,
+    seenAt: cursor,
+    seenChangedAt: cursor,
+    knownEntries: tour.entryCount,
+    concernedAt: cursor,
+    resetAt: cursor,
+  };
+}
+
+/** The people whose list of the crew has this person in it, should they be promoters. */
+export async function whoKnows({ tx, tour }: TourWrite, { userId, role }: Viewer): Promise<string[]> {
+  if (may(role, "plan")) return promoterIds(tx, tour.id);
+  const shared = await connectedEvents(tx, { tourId: tour.id, userId });
+  return [userId, ...shared.flatMap(({ record }) => record.connectedUserIds)];
+}
+
+export async function updateMembership(
+  write: TourWrite,
+  userId: string,
+  set: Partial<MembershipRow>,
+): Promise<void> {
+  await write.tx
+    .update(memberships)
+    .set({ ...set, changedAt: write.cursor })
+    .where(isMembership(write.tour.id, userId));
+  write.touch("members");
+}
+
+async function recount(write: TourWrite): Promise<void> {
+  await storeSummary(write, {
+    memberCount: countMembers(await listPeople(write.tx, { tourId: write.tour.id })),
+  });
+}
+
+/** Someone who comes back starts afresh in their old row. */
+export async function addMember(write: TourWrite, row: MembershipRow): Promise<void> {
+  const target = [memberships.userId, memberships.tourId];
+  await write.tx.insert(memberships).values(row).onConflictDoUpdate({ target, set: row });
+  write.touch("members");
+  write.tellPromoters(await whoKnows(write, row));
+  await recount(write);
+}
+
+const isOpenInviteOf = ({ tour }: TourWrite, userId: string) =>
+  and(eq(invites.tourId, tour.id), eq(invites.inviteeId, userId), isNull(invites.takenBy));
+
+export async function setRole(write: TourWrite, member: Viewer, role: Role): Promise<void> {
+  if (member.role === role) return;
+  const { userId } = member;
+  write.resetPromoters([...(await whoKnows(write, member)), ...(await whoKnows(write, { userId, role }))]);
+  if (losesConnections(member.role, role)) await dropConnections(write, userId);
+  await updateMembership(write, userId, { role, concernedAt: write.cursor, resetAt: write.cursor });
+  if (role !== "owner") await write.tx.update(invites).set({ role }).where(isOpenInviteOf(write, userId));
+}
+
+export async function removeMember(write: TourWrite, member: Viewer): Promise<void> {
+  const { tx, tour } = write;
+  const { userId } = member;
+  write.resetPromoters(await whoKnows(write, member));
+  if (losesConnections(member.role, null)) await dropConnections(write, userId);
+  await updateMembership(write, userId, { status: "removed", invitedEmail: null });
+  await tx.delete(invites).where(isOpenInviteOf(write, userId));
+  await tx
+    .delete(locationShares)
+    .where(and(eq(locationShares.tourId, tour.id), eq(locationShares.userId, userId)));
+  await recount(write);
+}

@@ -1,0 +1,5 @@
+import { idInput } from "@lobbycall/domain/schemas/fields";
+import * as z from "zod";
+
+export const tourParams = z.object({ tourId: idInput });
+export const recordParams = tourParams.extend({ id: idInput });

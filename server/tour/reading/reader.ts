@@ -1,0 +1,82 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
+import { sql } from "drizzle-orm";
+
+import { createListCache, type ListCache } from "./lists";
+import { type News, readEverything, readNews, wasIssued } from "./news";
+import type { Caller } from "../../identity/sessions";
+import { sessions } from "../../identity/tables";
+import type { Db, PooledDb } from "../../platform/db/db";
+import { given, prepared } from "../../platform/db/prepared";
+import { type Access, accessOfMany, cursorOf } from "../access";
+import { crewAnswer, promoterAnswer } from "./answers";
+import { inBatches } from "../../platform/db/batches";
+
+/** `hasWaited`: the caller's session may have ended since it was checked. */
+export type Question = { caller: Caller; since?: string; hasWaited: boolean };
+export type Reader = (tourId: string, question: Question) => Promise<TourRead>;
+
+const liveSessions = prepared("live_sessions", (db) =>
+  db
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(sql`${sessions.id} = any(${given("ids")})`),
+);
+
+function cached<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value): Value {
+  const value = cache.get(key) ?? make();
+  cache.set(key, value);
+  return value;
+}
+
+/** Reads one moment of one tour for any number of members. Those at the same cursor share their look-ups. */
+function readerOfSnapshot(db: Db, lists: ListCache): (access: Access, since?: string) => Promise<TourRead> {
+  const news = new Map<string | null, Promise<News>>();
+  const issued = new Map<string, Promise<boolean>>();
+
+  async function canCatchUp(access: Access, since: string): Promise<boolean> {
+    if (since < access.viewer.resetAt) return false;
+    if (since === cursorOf(access)) return true;
+    return cached(issued, since, () => wasIssued(db, access.tour, since));
+  }
+
+  async function read(access: Access, since: string | null): Promise<TourRead> {
+    const lookUp = () => (since ? readNews(db, access.tour, since) : readEverything(db, access.tour, lists));
+    const { more, ...answer } = may(access.viewer.role, "seeEverything")
+      ? crewAnswer(access, since, await cached(news, since, lookUp))
+      : await promoterAnswer(db, access, since);
+    return more && since !== null ? read(access, null) : answer;
+  }
+
+  return async (access, since) => read(access, since && (await canCatchUp(access, since)) ? since : null);
+}
+
+async function answerAll(
+  db: Db,
+  lists: ListCache,
+  tourId: string,
+  questions: Question[],
+): Promise<(TourRead | Refusal)[]> {
+  const granted = await accessOfMany(db, { tourId, userIds: questions.map(({ caller }) => caller.userId) });
+  const accessByUser = new Map(granted.map((access) => [access.viewer.userId, access]));
+  const ids = questions.filter(({ hasWaited }) => hasWaited).map(({ caller }) => caller.sessionId);
+  const live = new Set(ids.length > 0 ? (await liveSessions(db, { ids })).map(({ id }) => id) : []);
+
+  const read = readerOfSnapshot(db, lists);
+  const answers: (TourRead | Refusal)[] = [];
+  for (const { caller, since, hasWaited } of questions) {
+    const access = accessByUser.get(caller.userId);
+    if (hasWaited && !live.has(caller.sessionId)) answers.push(new Refusal("unauthorized"));
+    else answers.push(access ? await read(access, since) : new Refusal("not_found"));
+  }
+  return answers;
+}
+
+/** A save wakes a whole crew at once, so the reads of a tour are answered together, at the cost of one. */
+export function createReader(db: PooledDb): Reader {
+  const lists = createListCache();
+  return inBatches<Question, TourRead>((tourId, questions) =>
+    db.snapshot((snapshot) => answerAll(snapshot, lists, tourId, questions)),
+  );
+}
