@@ -1,6 +1,6 @@
+import { EVENT_FIELDS, type EventField } from "../events/fields";
 import { Refusal } from "../refusal";
 import type { TourDocument } from "../schemas/document";
-import type { EventFields } from "../schemas/event";
 import type { InvitedRole, Role } from "../schemas/member";
 import type { TourStatus } from "../schemas/tour";
 
@@ -44,10 +44,8 @@ export function mayNow(tour: { role: Role; status: TourStatus }, action: Action)
   return tour.status === "active" && may(tour.role, action);
 }
 
-const PLANNERS_FIELDS: (keyof EventFields)[] = ["legId", "type", "title", "connectedUserIds"];
-
-export function mayEditField(role: Role, field: keyof EventFields): boolean {
-  return may(role, PLANNERS_FIELDS.includes(field) ? "plan" : "editEvent");
+export function mayEditField(role: Role, field: EventField): boolean {
+  return may(role, EVENT_FIELDS[field].editedBy === "planners" ? "plan" : "editEvent");
 }
 
 export function invitableRoles(role: Role): InvitedRole[] {

@@ -1,4 +1,5 @@
 import { may, type Viewer } from "./permissions";
+import { entryNamesOf, fieldsWhere } from "../events/fields";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";
@@ -28,7 +29,9 @@ export function maySeeDocument(
   return may(viewer.role, "seeEverything") || (eventId !== null && connectedEventIds.has(eventId));
 }
 
-export const FIELDS_HIDDEN_FROM_PROMOTERS: ChangedField[] = ["legId", "connectedUserIds"];
+export const FIELDS_HIDDEN_FROM_PROMOTERS: ChangedField[] = entryNamesOf(
+  fieldsWhere("entryIsInternal", true),
+);
 
 /**
  * `connectedAt` maps each of the viewer's events to the tour's cursor when they were connected to it.

@@ -1,8 +1,15 @@
 import { chosenFlags } from "../edits/eventRules";
 import { isSame } from "../edits/merge";
-import type { ChangedField, ChangeEntry } from "../schemas/change";
+import {
+  EDITED_FIELDS,
+  type EditedField,
+  EVENT_FIELDS,
+  type EventField,
+  fieldsWhere,
+} from "../events/fields";
+import type { ChangeEntry } from "../schemas/change";
 import type { TourDocument } from "../schemas/document";
-import type { TourEvent } from "../schemas/event";
+import type { EventFields, TourEvent } from "../schemas/event";
 import type { FlightStatus } from "../schemas/flight";
 
 /** An entry before it is stored, which gives it its id. */
@@ -18,61 +25,28 @@ export type Save = {
 type About = Pick<TourEvent, "id" | "tourId" | "title" | "date" | "type">;
 type Values = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
 
-/** What an edit of an event can change, in the order in which people want to read it. */
-export const EDITED_FIELDS = [
-  "startLocal",
-  "date",
-  "timezone",
-  "endLocal",
-  "endTimezone",
-  "locationName",
-  "address",
-  "pin",
-  "destinationName",
-  "destinationAddress",
-  "destinationPin",
-  "flightNumber",
-  "carrier",
-  "connectedUserIds",
-  "unconfirmedFields",
-  "title",
-  "type",
-  "legId",
-  "notes",
-] as const satisfies ChangedField[];
-
-type EditedField = (typeof EDITED_FIELDS)[number];
-type Compared = Omit<TourEvent, "id" | "tourId" | "flightStatus" | "updatedBy" | "updatedAt">;
-
-function textOf(event: Compared, field: EditedField): string | null {
-  if (field === "pin") return event.lat === null ? null : `${event.lat},${event.lng}`;
-  if (field === "destinationPin") {
-    return event.destinationLat === null ? null : `${event.destinationLat},${event.destinationLng}`;
-  }
-  const value = event[field];
-  return Array.isArray(value) ? JSON.stringify(value) : value;
+/** A pin's entry is about two fields. */
+function fieldsBehind(entry: EditedField): EventField[] {
+  return entry === "pin" || entry === "destinationPin" ? fieldsWhere("entry", entry) : [entry];
 }
 
-/** A field that merely follows another writes no entry when that one does. */
-const FOLLOWS: Partial<Record<EditedField, EditedField>> = {
-  date: "startLocal",
-  pin: "address",
-  destinationPin: "destinationAddress",
-};
+function textOf(event: EventFields, entry: EditedField): string | null {
+  const values = fieldsBehind(entry).map((field) => event[field]);
+  if (values.includes(null)) return null;
+  return values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value)).join();
+}
 
 /** The fields that a person changed between two versions of an event: one entry each. */
-export function changedFields(before: Compared, after: Compared): EditedField[] {
-  const chosen = (event: Compared) => chosenFlags(event.unconfirmedFields, [before, after]);
-  const differs = (field: EditedField): boolean => {
-    if (field === "unconfirmedFields") return !isSame(chosen(before), chosen(after));
-    if (field === "connectedUserIds") return !isSame(before[field], after[field]);
-    return textOf(before, field) !== textOf(after, field);
-  };
-  return EDITED_FIELDS.filter((field) => {
+export function changedFields(before: EventFields, after: EventFields): EditedField[] {
+  const valueIn = (event: EventFields, field: EventField) =>
+    field === "unconfirmedFields" ? chosenFlags(event[field], [before, after]) : event[field];
+  const differs = (field: EventField) => !isSame(valueIn(before, field), valueIn(after, field));
+  const writesEntry = (field: EventField) => {
     // Without a start to tell of the new day, the date has to.
-    const leader = field === "date" && after.startLocal === null ? undefined : FOLLOWS[field];
-    return differs(field) && !(leader && differs(leader));
-  });
+    const toldBy = field === "date" && after.startLocal === null ? null : EVENT_FIELDS[field].toldBy;
+    return differs(field) && !(toldBy && differs(toldBy));
+  };
+  return EDITED_FIELDS.filter((entry) => fieldsBehind(entry).some(writesEntry));
 }
 
 function signed({ editId, changedAt, author }: Save) {

@@ -1,5 +1,5 @@
-import { EDITED_FIELDS } from "./entries";
 import { maySeeEntry, maySeeEvent } from "../access/visibility";
+import { EDITED_FIELDS } from "../events/fields";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";

@@ -1,20 +1,13 @@
 import { isUnseen, type FeedReader } from "./feed";
+import { entryNamesOf, fieldsWhere } from "../events/fields";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import { DAY, HOUR, MINUTE } from "../time/dates";
 import { endInstant } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
 
-const WHEN: ChangedField[] = ["startLocal", "date", "timezone", "endLocal", "endTimezone"];
-export const PLACE_FIELDS: ChangedField[] = [
-  "locationName",
-  "address",
-  "pin",
-  "destinationName",
-  "destinationAddress",
-  "destinationPin",
-];
-export const TIME_AND_PLACE_FIELDS = [...WHEN, ...PLACE_FIELDS];
+export const PLACE_FIELDS: ChangedField[] = entryNamesOf(fieldsWhere("urgent", "place"));
+export const TIME_AND_PLACE_FIELDS: ChangedField[] = entryNamesOf(fieldsWhere("urgent", "time", "place"));
 
 /** Someone who glanced at the feed at midnight still has the old time in their head at dawn. */
 const SHORT_NOTICE = 48 * HOUR;

@@ -1,20 +1,13 @@
 import { inLegOrder, isWithinLeg, type PlannedTour } from "./plan";
 import { movedByDays } from "./retime";
-import { EMPTY_DETAILS, EVENT_FIELDS } from "../edits/editEvent";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
-import { END_FIELDS } from "../handoff/place";
+import { EMPTY_DETAILS, EVENT_FIELD_NAMES, fieldsWhere } from "../events/fields";
 import type { EventFields } from "../schemas/event";
 import { daysBetween } from "../time/dates";
 
-/** What is true of one city only. */
-const LOCAL_FIELDS = [
-  ...Object.values(END_FIELDS.start),
-  ...Object.values(END_FIELDS.destination),
-  "carrier",
-  "flightNumber",
-  "notes",
-] as const;
+const NEVER_COPIED = pick(EMPTY_DETAILS, fieldsWhere("copied", "never"));
+const LEFT_IN_LAST_CITY = pick(EMPTY_DETAILS, fieldsWhere("copied", "inSameCity"));
 
 export type EventCopy = {
   fields: EventFields;
@@ -42,12 +35,13 @@ export function copyEventTo(
   const own = legs.find((leg) => leg.id === event.legId);
   const covering = inLegOrder(legs).filter((leg) => isWithinLeg(date, leg));
   const other = own && covering.includes(own) ? undefined : covering.at(-1);
-  const copy = movedByDays(pick(event, EVENT_FIELDS), daysBetween(event.date, date));
+  const copy = movedByDays(pick(event, EVENT_FIELD_NAMES), daysBetween(event.date, date));
+  Object.assign(copy, NEVER_COPIED);
   if (other) {
     const promoters = members.filter(({ role }) => role === "promoter").map(({ userId }) => userId);
     copy.legId = other.id;
     copy.connectedUserIds = copy.connectedUserIds.filter((id) => !promoters.includes(id));
-    if (!keepDetails) Object.assign(copy, pick(EMPTY_DETAILS, LOCAL_FIELDS));
+    if (!keepDetails) Object.assign(copy, LEFT_IN_LAST_CITY);
     // A flight that keeps its airports keeps their zones.
     if (!keepDetails || copy.type !== "journey_flight")
       Object.assign(copy, { timezone: other.timezone, endTimezone: null });

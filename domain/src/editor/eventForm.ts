@@ -3,11 +3,10 @@ import * as z from "zod";
 import { readPastedPin } from "./pastedPin";
 import type { PlannedLeg } from "./plan";
 import { readTypedTime } from "./typedTime";
-import { EMPTY_DETAILS, EVENT_FIELDS } from "../edits/editEvent";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
-import { pick } from "../edits/merge";
-import { TIME_FIELDS } from "../edits/units";
-import { END_FIELDS } from "../handoff/place";
+import { isSame, pick } from "../edits/merge";
+import { TIME_FIELDS, unitOf } from "../edits/units";
+import { EMPTY_DETAILS, EVENT_FIELD_NAMES, EVENT_FIELDS, type OptionalField } from "../events/fields";
 import { airportCodeIn } from "../places/airportCode";
 import { type EventFields, eventFieldsInput, type EventType } from "../schemas/event";
 import { shiftDate } from "../time/dates";
@@ -25,24 +24,17 @@ export type TypedField = keyof typeof TEXT_READERS;
 /** A null title follows the suggestion. The flags are only those chosen, without the automatic ones. */
 export type EventFormValues = Omit<EventFields, "title"> & Record<"title" | TypedField, string | null>;
 
-const DESTINATION = Object.values(END_FIELDS.destination);
-const TRAVEL_FIELDS = [...DESTINATION, "endTimezone", "carrier", "flightNumber"] as const;
-type TravelField = (typeof TRAVEL_FIELDS)[number];
-
-const TRAVEL_FIELDS_BY_TYPE: Record<EventType, readonly TravelField[]> = {
-  journey_flight: TRAVEL_FIELDS,
-  journey_ground: [...DESTINATION, "endTimezone", "carrier"],
-  pickup: [...DESTINATION, "endTimezone", "carrier"],
-  hotel_checkin: [],
-  show: [],
-  call_time: [],
-};
+const OPTIONAL_FIELDS = Object.keys(EMPTY_DETAILS) as OptionalField[];
+const DESTINATION: OptionalField[] = ["destinationName", ...unitOf("destinationAddress")];
 
 /** The fields of other types. Those that a saved event already uses stay, until its type is changed. */
-export function hiddenFields(type: EventType, opened: EventFields): TravelField[] {
-  const isUsed = (field: TravelField) => type === opened.type && opened[field] !== null;
-  const shown = [...TRAVEL_FIELDS_BY_TYPE[type], ...(DESTINATION.some(isUsed) ? DESTINATION : [])];
-  return TRAVEL_FIELDS.filter((field) => !shown.includes(field) && !isUsed(field));
+export function hiddenFields(type: EventType, opened: EventFields): OptionalField[] {
+  const isUsed = (field: OptionalField) =>
+    type === opened.type && !isSame(opened[field], EMPTY_DETAILS[field]);
+  const stays = (field: OptionalField) => (DESTINATION.includes(field) ? DESTINATION : [field]).some(isUsed);
+  return OPTIONAL_FIELDS.filter(
+    (field) => EVENT_FIELDS[field].onlyFor?.every((other) => other !== type) && !stays(field),
+  );
 }
 
 export function blankEvent(type: EventType, leg: PlannedLeg, date = leg.startDate): EventFields {
@@ -61,7 +53,7 @@ export function usualCheckOutDate(checkInDate: string, leg?: PlannedLeg): string
 
 export function formValuesOf(event: EventFields, suggestedTitle: string): EventFormValues {
   return {
-    ...pick(event, EVENT_FIELDS),
+    ...pick(event, EVENT_FIELD_NAMES),
     title: event.title === "" || event.title === suggestedTitle ? null : event.title,
     unconfirmedFields: chosenFlags(event.unconfirmedFields, [event]),
     startText: null,
@@ -97,7 +89,7 @@ export function eventFormSchema(opened: EventFields) {
       if (code) context.addIssue({ code: "custom", message: code, path: [INPUT_OF[field] ?? field] });
     })
     .transform((values): EventFields => {
-      const fields = pick(values, EVENT_FIELDS);
+      const fields = pick(values, EVENT_FIELD_NAMES);
       const repeatsZone = fields.endTimezone === fields.timezone && fields.endTimezone !== opened.endTimezone;
       return {
         ...fields,

@@ -1,9 +1,9 @@
-import { EVENT_FIELDS } from "./editEvent";
 import { LEG_FIELDS } from "./editLeg";
 import { TOUR_FIELDS } from "./editTour";
 import { AUTOMATIC_FLAGS, followThrough } from "./eventRules";
 import { isSame, pick, touchedUnits } from "./merge";
-import { ADDRESS_UNITS, LEG_DATES, TIME_FIELDS } from "./units";
+import { LEG_DATES, TIME_FIELDS, UNITS_BESIDE_TIMES } from "./units";
+import { EVENT_FIELD_NAMES } from "../events/fields";
 import type { EventFields } from "../schemas/event";
 import type { LegFields } from "../schemas/leg";
 import type { TourFields } from "../schemas/tour";
@@ -29,16 +29,16 @@ function withBase<F>(
 
 /** The edit that turns what its author saw (null for a new event) into exactly `after`. */
 export function eventEditBetween(before: EventFields | null, after: EventFields): Difference<EventFields> {
-  const set = changedBetween(before, after, EVENT_FIELDS);
+  const set = changedBetween(before, after, EVENT_FIELD_NAMES);
   if (before) {
     // A date, pin or flag that the author kept has to be sent, or it would follow the field that they changed.
-    Object.assign(set, changedBetween(followThrough(before, set), after, EVENT_FIELDS));
+    Object.assign(set, changedBetween(followThrough(before, set), after, EVENT_FIELD_NAMES));
     const keepsFlag = AUTOMATIC_FLAGS.some(
       (flag) => set[flag] && !before[flag] && after.unconfirmedFields.includes(flag),
     );
     if (keepsFlag) set.unconfirmedFields = after.unconfirmedFields;
   }
-  return withBase(before, set, [TIME_FIELDS, ...ADDRESS_UNITS]);
+  return withBase(before, set, [TIME_FIELDS, ...UNITS_BESIDE_TIMES]);
 }
 
 export function legEditBetween(before: LegFields | null, after: LegFields): Difference<LegFields> {

@@ -3,9 +3,10 @@ import { describe, expect, it } from "vitest";
 
 import { withPresentPeople } from "./connections";
 import { eventEditBetween } from "./editBetween";
-import { editEvent, EVENT_FIELDS, requireMayEditEvent } from "./editEvent";
+import { editEvent, requireMayEditEvent } from "./editEvent";
 import { timeProblem, withAutomaticFlags } from "./eventRules";
 import { pick } from "./merge";
+import { EVENT_FIELD_NAMES } from "../events/fields";
 import { eventFieldsInput } from "../schemas/event";
 import { anEvent, LEG_ID, TOUR_ID, uuid } from "../testing/records";
 
@@ -253,13 +254,13 @@ describe("for any versions of an event", () => {
   it("the edit between two turns the first into exactly the second", () => {
     const property = fc.property(version, version, (before, after) => {
       const { record } = apply(stored(before), "Mina", before, after, 0);
-      expect(pick(record, EVENT_FIELDS)).toEqual(pick(after, EVENT_FIELDS));
+      expect(pick(record, EVENT_FIELD_NAMES)).toEqual(pick(after, EVENT_FIELD_NAMES));
     });
     fc.assert(property, { seed: 1, numRuns: 500 });
   });
 
   it("two edits give the same valid values in whichever order they arrive", () => {
-    const values = EVENT_FIELDS.filter((field) => field !== "unconfirmedFields");
+    const values = EVENT_FIELD_NAMES.filter((field) => field !== "unconfirmedFields");
     const property = fc.property(version, version, (theirs, mine) => {
       const theo = (current) => apply(current, "Theo", pickup, theirs, 30);
       const mina = (current) => apply(current, "Mina", pickup, mine, 5);

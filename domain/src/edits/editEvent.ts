@@ -5,33 +5,12 @@ import { type EntryDraft, eventEntries } from "../changes/entries";
 import { Refusal } from "../refusal";
 import { mergeEvent } from "./mergeEvent";
 import { type Decision, type EditRequest, required } from "./request";
-import { TIME_UNITS } from "./units";
-import { type EventFields, eventFieldsInput, type TourEvent } from "../schemas/event";
+import { ID_LISTS, TIME_UNITS } from "./units";
+import { EMPTY_DETAILS, EVENT_FIELD_NAMES } from "../events/fields";
+import type { EventFields, TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import type { Role } from "../schemas/member";
 import { dateOf } from "../time/dates";
-
-export const EVENT_FIELDS = eventFieldsInput.keyof().options;
-
-/** An event's optional fields, before anything is known of them. */
-export const EMPTY_DETAILS = {
-  startLocal: null,
-  endLocal: null,
-  endTimezone: null,
-  locationName: null,
-  address: null,
-  lat: null,
-  lng: null,
-  destinationName: null,
-  destinationAddress: null,
-  destinationLat: null,
-  destinationLng: null,
-  carrier: null,
-  flightNumber: null,
-  notes: null,
-  unconfirmedFields: [],
-  connectedUserIds: [],
-} satisfies Partial<EventFields>;
 
 export type EventRequest = EditRequest<EventFields> & {
   id: string;
@@ -46,7 +25,7 @@ export type EventRequest = EditRequest<EventFields> & {
 /** Takes the keys of `set` as they were sent, since a forbidden edit is refused before a malformed one. */
 export function requireMayEditEvent(role: Role, isNew: boolean, keys: string[]): void {
   requirePermission(role, isNew ? "plan" : "editEvent");
-  const field = EVENT_FIELDS.find((name) => keys.includes(name) && !mayEditField(role, name));
+  const field = EVENT_FIELD_NAMES.find((name) => keys.includes(name) && !mayEditField(role, name));
   if (field) throw new Refusal("forbidden", { field });
 }
 
@@ -80,7 +59,7 @@ function create({ edit: { set }, legTimezone }: EventRequest, stamp: Stamp) {
   };
   const fields = propose(blank, set);
   fields.unconfirmedFields = withAutomaticFlags(fields.unconfirmedFields, fields);
-  fields.connectedUserIds = [...new Set(fields.connectedUserIds)];
+  for (const field of ID_LISTS) fields[field] = [...new Set(fields[field])];
   return { fields, stamps: firstStamps(stamp), conflicts: [] };
 }
 

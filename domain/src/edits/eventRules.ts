@@ -1,6 +1,8 @@
 import { Refusal } from "../refusal";
-import { overlay } from "./merge";
+import { overlay, pick } from "./merge";
 import { ADDRESS_UNITS, type TIME_FIELDS } from "./units";
+import { EMPTY_DETAILS } from "../events/fields";
+import { END_FIELDS } from "../handoff/place";
 import { type EventFields, type Flag, flagSchema } from "../schemas/event";
 import { dateOf, shiftDate, timeOf } from "../time/dates";
 import { clockQuirk, toInstant } from "../time/zones";
@@ -46,10 +48,10 @@ export function followThrough(before: EventFields, set: Partial<EventFields>): E
     const staysOnNightBefore = isListedNightBefore(before) && mayBelongToNightBefore(set.startLocal);
     after.date = shiftDate(dateOf(set.startLocal), staysOnNightBefore ? -1 : 0);
   }
-  for (const [address, lat, lng] of ADDRESS_UNITS) {
+  for (const [address, ...followers] of ADDRESS_UNITS) {
     if (after[address] === before[address]) continue;
-    after[lat] = set[lat] ?? null;
-    after[lng] = set[lng] ?? null;
+    const stale = followers.filter((field) => set[field] === undefined);
+    Object.assign(after, pick(EMPTY_DETAILS, stale));
   }
   return after;
 }
@@ -73,7 +75,7 @@ export function timeProblem(times: Times): Refusal | null {
 }
 
 export function pinProblem(fields: EventFields): Refusal | null {
-  for (const [, lat, lng] of ADDRESS_UNITS) {
+  for (const { lat, lng } of Object.values(END_FIELDS)) {
     const isHalf = (fields[lat] === null) !== (fields[lng] === null);
     if (isHalf || (fields[lat] === 0 && fields[lng] === 0))
       return new Refusal("invalid_position", { field: lat });

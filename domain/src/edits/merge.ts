@@ -1,4 +1,4 @@
-import type { Conflict } from "../schemas/edit";
+import type { Conflict, FieldValue } from "../schemas/edit";
 
 /** When a field's last edit was made, and by whom. */
 export type Stamp = { madeAt: number; sessionId: string; name: string | null };
@@ -8,8 +8,7 @@ export type Stamped<T> = { record: T; stamps: Stamps };
 
 export type Author = { userId: string; sessionId: string; name: string | null };
 
-type Value = string | number | null;
-type Fields<Key extends string> = Record<Key, Value>;
+type Fields<Key extends string> = Record<Key, FieldValue>;
 
 /** One edit against the present record. `seen` is what its author saw, and `proposed` what they made of it. */
 export type Contest<F> = { current: F; seen: F; proposed: F; stamps: Stamps; stamp: Stamp };

@@ -1,14 +1,12 @@
 import { AUTOMATIC_FLAGS, chosenFlags, timeProblem, withAutomaticFlags } from "./eventRules";
 import { type Contest, mergeList, mergeUnits, type Stamps, touchedUnits } from "./merge";
-import { ADDRESS_UNITS, LONE_EVENT_FIELDS, TIME_FIELDS, TIME_UNITS } from "./units";
+import { ID_LISTS, TIME_FIELDS, TIME_UNITS, UNITS_BESIDE_TIMES } from "./units";
 import type { Conflict } from "../schemas/edit";
 import type { EventFields, Flag } from "../schemas/event";
 import { dateOf } from "../time/dates";
 
 type Changes = Partial<EventFields>;
 type Merged = { fields: EventFields; stamps: Stamps; conflicts: Conflict[] };
-
-const OTHER_UNITS = [...ADDRESS_UNITS, ...LONE_EVENT_FIELDS.map((field) => [field])];
 
 function isOnAnotherDay(a: EventFields, b: EventFields): boolean {
   const startsOnSameDate = a.startLocal && b.startLocal && dateOf(a.startLocal) === dateOf(b.startLocal);
@@ -49,22 +47,24 @@ function mergeFlags(
 
 export function mergeEvent(set: Changes, contest: Contest<EventFields>): Merged {
   const times = mergeTimes(set, contest);
-  const rest = mergeUnits(touchedUnits(OTHER_UNITS, set), {
+  const rest = mergeUnits(touchedUnits(UNITS_BESIDE_TIMES, set), {
     ...contest,
     current: times.fields,
     stamps: times.stamps,
   });
   const flags = mergeFlags(set, contest, rest);
-  const people = mergeList("connectedUserIds", {
-    current: contest.current.connectedUserIds,
-    seen: contest.seen.connectedUserIds,
-    proposed: contest.proposed.connectedUserIds,
-    stamps: flags.stamps,
-    stamp: contest.stamp,
-  });
-  return {
-    fields: { ...rest.fields, unconfirmedFields: flags.list, connectedUserIds: people.list },
-    stamps: people.stamps,
-    conflicts: [...times.conflicts, ...rest.conflicts],
-  };
+  const fields = { ...rest.fields, unconfirmedFields: flags.list };
+  let { stamps } = flags;
+  for (const field of ID_LISTS) {
+    const merged = mergeList(field, {
+      current: contest.current[field],
+      seen: contest.seen[field],
+      proposed: contest.proposed[field],
+      stamps,
+      stamp: contest.stamp,
+    });
+    fields[field] = merged.list;
+    stamps = merged.stamps;
+  }
+  return { fields, stamps, conflicts: [...times.conflicts, ...rest.conflicts] };
 }

@@ -1,24 +1,28 @@
-const START = ["startLocal", "date", "timezone"] as const;
-const END = ["endLocal", "endTimezone"] as const;
+import { EVENT_FIELDS, type EventField, fieldsWhere } from "../events/fields";
+import type { EventFields } from "../schemas/event";
 
-export const TIME_FIELDS = [...START, ...END] as const;
-export const TIME_UNITS = [START, END] as const;
+type ListField = { [Field in EventField]: EventFields[Field] extends unknown[] ? Field : never }[EventField];
 
-/** Each address with its pin. */
-export const ADDRESS_UNITS = [
-  ["address", "lat", "lng"],
-  ["destinationAddress", "destinationLat", "destinationLng"],
-] as const;
+const isList = (field: EventField): field is ListField => Array.isArray(EVENT_FIELDS[field].empty);
 
-export const LONE_EVENT_FIELDS = [
-  "title",
-  "type",
-  "legId",
-  "locationName",
-  "destinationName",
-  "carrier",
-  "flightNumber",
-  "notes",
-] as const;
+/** A field, and then those that stand or fall with it when two edits meet. */
+export function unitOf<First extends EventField>(first: First) {
+  return [first, ...fieldsWhere("mergesWith", first)] as const;
+}
+
+export const TIME_UNITS = [unitOf("startLocal"), unitOf("endLocal")];
+export const TIME_FIELDS = TIME_UNITS.flat();
+
+/** Each address with what is true of that address only, such as its pin. */
+export const ADDRESS_UNITS = [unitOf("address"), unitOf("destinationAddress")];
+
+export const UNITS_BESIDE_TIMES = fieldsWhere("mergesWith", null)
+  .filter((field) => !isList(field) && field !== "startLocal" && field !== "endLocal")
+  .map(unitOf);
+
+/** The flags are a list too, but have rules of their own. */
+export const ID_LISTS = fieldsWhere("mergesWith", null)
+  .filter(isList)
+  .filter((field) => field !== "unconfirmedFields");
 
 export const LEG_DATES = ["startDate", "endDate"] as const;

@@ -1,15 +1,10 @@
 import * as z from "zod";
 
-import { type EventFields, eventTypeSchema } from "./event";
+import { eventTypeSchema } from "./event";
 import { date, id, idInput, instant, instantInput, omissible } from "./fields";
+import type { EditedField } from "../events/fields";
 
-export type ChangedField =
-  | Exclude<keyof EventFields, "lat" | "lng" | "destinationLat" | "destinationLng">
-  | "pin"
-  | "destinationPin"
-  | "event"
-  | "document"
-  | "flightStatus";
+export type ChangedField = EditedField | "event" | "document" | "flightStatus";
 
 export const changeEntrySchema = z.object({
   id,

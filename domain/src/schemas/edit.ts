@@ -45,7 +45,9 @@ export function editInput<Shape extends z.ZodRawShape>(
   });
 }
 
-const value = z.union([z.string(), z.number(), z.null()]);
+const value = z.union([z.string(), z.number(), z.boolean(), z.null()]);
+/** What a field holds, unless it is a list. */
+export type FieldValue = z.infer<typeof value>;
 
 export const conflictSchema = z.object({
   field: z.string(),

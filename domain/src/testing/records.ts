@@ -1,5 +1,5 @@
-import { EMPTY_DETAILS } from "../edits/editEvent";
 import { withAutomaticFlags } from "../edits/eventRules";
+import { EMPTY_DETAILS } from "../events/fields";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";

@@ -1,6 +1,6 @@
 import { may, type Viewer } from "../access/permissions";
 import { maySeeEvent, whichAreMine } from "../access/visibility";
-import { TIME_AND_PLACE_FIELDS } from "../changes/marks";
+import { entryNamesOf, fieldsWhere } from "../events/fields";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import { DAY } from "../time/dates";
@@ -12,7 +12,10 @@ export type FieldChange = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
 /** One save of one event. `before` is null for a new event, `after` for a deleted one. */
 export type EventChange = { before: TourEvent | null; after: TourEvent | null; entries: FieldChange[] };
 
-export const URGENT_FIELDS: ChangedField[] = [...TIME_AND_PLACE_FIELDS, "flightStatus"];
+export const URGENT_FIELDS: ChangedField[] = [
+  ...entryNamesOf(fieldsWhere("urgent", "time", "place", true)),
+  "flightStatus",
+];
 
 /** What a change means for one person. `gained`: they were put on the event; `lost`: taken off it. */
 export type Urgency = "added" | "removed" | "gained" | "lost" | "changed";

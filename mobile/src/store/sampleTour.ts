@@ -1,5 +1,5 @@
 import { eventEntries } from "@lobbycall/domain/changes/entries";
-import { EMPTY_DETAILS } from "@lobbycall/domain/edits/editEvent";
+import { EMPTY_DETAILS } from "@lobbycall/domain/events/fields";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";

@@ -1,10 +1,10 @@
-import { ADDRESS_UNITS } from "@lobbycall/domain/edits/units";
-import type { Conflict } from "@lobbycall/domain/schemas/edit";
+import { END_FIELDS } from "@lobbycall/domain/handoff/place";
+import type { Conflict, FieldValue } from "@lobbycall/domain/schemas/edit";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 
 import { fieldLabel, fieldValue, type ValueWording } from "./fieldText";
 
-type Values = Partial<Record<string, string | number | string[] | null>>;
+type Values = Partial<Record<string, FieldValue | string[]>>;
 
 export type FieldLine = { label: string; text: string };
 
@@ -12,7 +12,7 @@ export type FieldLine = { label: string; text: string };
 export function fieldLines(wording: ValueWording, values: Values): FieldLine[] {
   const told = { ...values };
   if (told.startLocal) delete told.date;
-  for (const [, lat, lng] of ADDRESS_UNITS) {
+  for (const { lat, lng } of Object.values(END_FIELDS)) {
     if (lat in told || lng in told)
       told[lat] = [told[lat], told[lng]].filter((part) => part != null).join(", ") || null;
     delete told[lng];

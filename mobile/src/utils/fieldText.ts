@@ -1,3 +1,5 @@
+import { entryNameOf, EVENT_FIELDS, type EventField } from "@lobbycall/domain/events/fields";
+import type { FieldValue } from "@lobbycall/domain/schemas/edit";
 import type { EventType } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
@@ -12,26 +14,16 @@ export type ValueWording = Wording<Pick<TourCopy, "legs" | "members">>;
 
 type FieldName = keyof typeof fields;
 
-const PIN_PARTS: Record<string, FieldName> = {
-  lat: "pin",
-  lng: "pin",
-  destinationLat: "destinationPin",
-  destinationLng: "destinationPin",
-};
-
 export function fieldLabel(t: TFunction, field: string): string {
-  return t(`fields.${PIN_PARTS[field] ?? (field in fields ? (field as FieldName) : "event")}`);
+  const name = field in EVENT_FIELDS ? entryNameOf(field as EventField) : field;
+  return t(`fields.${name in fields ? (name as FieldName) : "event"}`);
 }
 
 export function namesOf({ format, copy }: ValueWording, userIds: string[]): string {
   return userIds.map((id) => format.person(copy.members.find(({ userId }) => userId === id))).join(", ");
 }
 
-export function fieldValue(
-  wording: ValueWording,
-  field: string,
-  value: string | number | string[] | null,
-): string {
+export function fieldValue(wording: ValueWording, field: string, value: FieldValue | string[]): string {
   const { t, format, copy } = wording;
   if (Array.isArray(value)) {
     if (field === "connectedUserIds") return namesOf(wording, value) || t("common.everyone");

@@ -1,7 +1,7 @@
 import { type Entry, flagsWhere } from "./entry";
 import { locate, type Located } from "./whereabouts";
-import { EMPTY_DETAILS } from "../../edits/editEvent";
 import { isListedNightBefore, timeProblem, withAutomaticFlags } from "../../edits/eventRules";
+import { EMPTY_DETAILS } from "../../events/fields";
 import { LIMITS } from "../../limits";
 import { Refusal } from "../../refusal";
 import { cleanText } from "../../schemas/fields";

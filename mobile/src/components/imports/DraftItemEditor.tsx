@@ -1,5 +1,5 @@
-import { EVENT_FIELDS } from "@lobbycall/domain/edits/editEvent";
 import { pick } from "@lobbycall/domain/edits/merge";
+import { EVENT_FIELD_NAMES } from "@lobbycall/domain/events/fields";
 import { plannedLeg, withEvent, withLeg } from "@lobbycall/domain/imports/review";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -41,7 +41,7 @@ export function DraftItemEditor({ review: { draft, change, close }, id }: Props)
     <EventForm
       {...frame}
       heading={t("editor.event.edit")}
-      initial={pick(event, EVENT_FIELDS)}
+      initial={pick(event, EVENT_FIELD_NAMES)}
       tour={{ legs: draft.legs.map(plannedLeg), events: draft.events, members: [] }}
       onSubmit={(fields) => change(withEvent(draft, id, fields))}
     />

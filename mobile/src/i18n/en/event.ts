@@ -1,3 +1,5 @@
+import { FLIGHT_STATE_LABELS } from "@lobbycall/domain/events/labels";
+
 export const event = {
   from: "From",
   to: "To",
@@ -21,14 +23,7 @@ export const event = {
   flight: {
     title: "Flight status",
     disclaimer: "Flight data can be late or missing. Check with the airline or airport.",
-    states: {
-      scheduled: "On schedule",
-      delayed: "Delayed",
-      departed: "Departed",
-      landed: "Landed",
-      cancelled: "Cancelled",
-      unknown: "Unknown",
-    },
+    states: FLIGHT_STATE_LABELS.en,
     delayedTo: "Delayed to {{time}}",
     estimate: "Estimated departure",
     byPerson: "Reported by {{name}} · {{age}}",

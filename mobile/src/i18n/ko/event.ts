@@ -1,3 +1,5 @@
+import { FLIGHT_STATE_LABELS } from "@lobbycall/domain/events/labels";
+
 import type { event as english } from "../en/event";
 import type { Korean } from "../korean";
 
@@ -24,14 +26,7 @@ export const event: Korean<typeof english> = {
   flight: {
     title: "운항 정보",
     disclaimer: "운항 정보는 늦거나 빠질 수 있어요. 항공사나 공항에 꼭 확인해 주세요.",
-    states: {
-      scheduled: "정상 운항",
-      delayed: "지연",
-      departed: "출발함",
-      landed: "도착함",
-      cancelled: "결항",
-      unknown: "정보 없음",
-    },
+    states: FLIGHT_STATE_LABELS.ko,
     delayedTo: "지연 · {{time}} 출발",
     estimate: "예상 출발 시간",
     byPerson: "{{name}} 님이 알림 · {{age}}",

@@ -1,29 +1,10 @@
+import { entryLabels } from "@lobbycall/domain/events/labels";
+
 import type { fields as english } from "../en/fields";
 import type { Korean } from "../korean";
 
 export const fields: Korean<typeof english> = {
-  startLocal: "시작",
-  date: "날짜",
-  timezone: "시간대",
-  endLocal: "종료",
-  endTimezone: "도착 시간대",
-  locationName: "장소",
-  address: "주소",
-  pin: "지도 핀",
-  destinationName: "도착지",
-  destinationAddress: "도착지 주소",
-  destinationPin: "도착지 핀",
-  flightNumber: "편명",
-  flightStatus: "운항 정보",
-  carrier: "운송사",
-  connectedUserIds: "인원",
-  unconfirmedFields: "미확정",
-  title: "제목",
-  type: "종류",
-  legId: "도시",
-  notes: "메모",
-  event: "일정",
-  document: "문서",
+  ...entryLabels("ko"),
   city: "도시",
   countryCode: "국가",
   startDate: "첫날",
