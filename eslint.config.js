@@ -24,6 +24,26 @@ const DIRECTIONS = [
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**"];
 
+/** What passes every test in Node and Chromium, but fails on Hermes, the phones' engine. */
+const NOT_ON_HERMES = [
+  {
+    selector: "MemberExpression[property.name='toSorted']",
+    message: "Hermes has no toSorted: write [...list].sort().",
+  },
+  {
+    selector: "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+    message: "Hermes has no groupBy: fill a Map in a loop.",
+  },
+  {
+    selector: String.raw`Literal[regex.pattern=/^(\\.|[^\\])*\[(\\.|[^\]\\])*\\P\{/]`,
+    message: String.raw`Hermes misreads \P{…} in a character class: for [^\P{L}x], write (?!x)\p{L}.`,
+  },
+  {
+    selector: String.raw`Literal[raw=/^["'].*\\P\{/], TemplateElement[value.raw=/\\P\{/]`,
+    message: String.raw`This text may end up in a character class, where Hermes misreads \P{…}: write [^\p{…}].`,
+  },
+];
+
 export default defineConfig(
   globalIgnores(["dist", ".build", "data", "screens", "**/generated", "mobile/{ios,android,.expo}"]),
   expo,
@@ -72,12 +92,18 @@ export default defineConfig(
     },
   },
   {
+    files: ["{mobile,dev/app,dev/memoryBackend}/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: { "no-restricted-syntax": ["error", ...NOT_ON_HERMES] },
+  },
+  {
     files: ["domain/**/*.ts"],
     ignores: TESTS,
     rules: {
       "no-restricted-imports": ["error", { patterns: ["node:*", "react", "react-*", "expo", "expo-*"] }],
       "no-restricted-syntax": [
         "error",
+        ...NOT_ON_HERMES,
         {
           selector:
             "MemberExpression[object.name='Date'][property.name='now'], NewExpression[callee.name='Date'][arguments.length=0]",

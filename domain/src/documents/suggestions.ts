@@ -13,7 +13,7 @@ const GIVEN_NAME = 1;
 /** "JiwooHan_KE017" has the words Jiwoo, Han and KE. */
 function wordsOf(text: string): string[] {
   const spaced = text.normalize("NFC").replace(/(\p{Ll})(\p{Lu})/gu, "$1 $2");
-  return spaced.match(/[가-힣]+|[^\P{L}가-힣]+/gu) ?? [];
+  return spaced.match(/[가-힣]+|(?:(?![가-힣])\p{L})+/gu) ?? [];
 }
 
 function strengthOfMatch(fileWords: string[], { displayName, email }: Person): number {
