@@ -44,12 +44,17 @@ export function createApi(serverUrl: string, token?: string) {
 
 export type Person = { email: string; name: string; locale?: Locale };
 
-/** Signs in with a mailed code, and gives the name that onboarding asks for. */
-export async function signUp(serverUrl: string, inbox: Inbox, { email, name, locale = "en" }: Person) {
+/** Opens a session with a mailed code. */
+export async function signIn(serverUrl: string, inbox: Inbox, { email, locale }: Omit<Person, "name">) {
   const visitor = createApi(serverUrl);
   await visitor.post("/auth/email/code", { email, locale });
   const code = await inbox.takeCode(email);
-  const { token, user } = await visitor.post<Session>("/auth/email/session", { email, code });
+  return visitor.post<Session>("/auth/email/session", { email, code });
+}
+
+/** Signs in, and gives the name that onboarding asks for. */
+export async function signUp(serverUrl: string, inbox: Inbox, { email, name, locale = "en" }: Person) {
+  const { token, user } = await signIn(serverUrl, inbox, { email, locale });
   const api = createApi(serverUrl, token);
   await api.patch("/me", { displayName: name, locale });
   return { id: user.id, email, name, locale, token, api };

@@ -6,7 +6,6 @@ import { scratchFolder } from "../dev/processes";
 import { startServerProcess } from "../dev/serverProcess";
 import { waitUntilInstalled } from "./support/app";
 import { expect, test } from "./support/test";
-import { listFiles } from "../scripts/lib/files.js";
 
 test("the app draws Korean in Pretendard, and wraps it between words", async ({ people }) => {
   const page = await people.visit({ language: "ko" });
@@ -22,11 +21,11 @@ test("the app draws Korean in Pretendard, and wraps it between words", async ({ 
 
 /** Stands for a later release: the same build, with a mark on its page. */
 async function publishNextRelease(folder: string) {
-  for (const file of listFiles(folder)) if (/\.(br|gz)$|script-hashes/.test(file)) await rm(file);
+  for (const name of ["sw.js", "script-hashes.json"]) await rm(path.join(folder, name));
   const index = path.join(folder, "index.html");
   await writeFile(index, (await readFile(index, "utf8")).replace("<body>", '<body class="next">'));
   const { finishWebBuild } = await import("../scripts/lib/webFinish.js");
-  await finishWebBuild(folder, { smallest: false });
+  await finishWebBuild(folder, { compressed: false });
 }
 
 const isReleaseWaiting = (page: Page) =>

@@ -1,6 +1,18 @@
 import { expect, type Page } from "@playwright/test";
 
+import { type Account, createApi, signIn } from "../../dev/api";
 import type { Inbox } from "../../dev/inbox";
+
+/** What a browser holds once this person has signed in, made through the API. Each call is a session of its own. */
+export async function signedInStorage(serverUrl: string, inbox: Inbox, account: Account) {
+  const { token } = await signIn(serverUrl, inbox, account);
+  const me = await createApi(serverUrl, token).get("/me");
+  const value = JSON.stringify({ version: 1, value: { serverUrl, token, me } });
+  return {
+    cookies: [],
+    origins: [{ origin: serverUrl, localStorage: [{ name: "lobbycall.session", value }] }],
+  };
+}
 
 /** From the welcome screen: asks for a code, reads it from the mail and types it. */
 export async function enterMailedCode(page: Page, inbox: Inbox, email: string): Promise<void> {

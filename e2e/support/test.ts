@@ -7,7 +7,7 @@ import {
   type Page,
 } from "@playwright/test";
 
-import { enterMailedCode } from "./app";
+import { signedInStorage } from "./app";
 import { watchForProblems } from "./guards";
 import { collectUsersWords, type Translate, translator } from "./language";
 import type { Account } from "../../dev/api";
@@ -25,7 +25,7 @@ export type People = {
   create: ServerProcess["signUp"];
   /** A new browser with nobody signed in. */
   visit(options?: PhoneOptions): Promise<Page>;
-  /** A new browser in which this person has signed in with a mailed code. */
+  /** A new browser in which this person is signed in, and which has yet to read their tours. */
   signIn(account: Account, options?: PhoneOptions): Promise<Page>;
 };
 
@@ -90,11 +90,10 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     await provide({
       visit,
       create: (name, person) => server.signUp(name, { locale: usualLanguage, ...person }),
-      async signIn(account, { path, ...options } = {}) {
-        const page = await visit({ language: account.locale, ...options });
-        await enterMailedCode(page, server.inbox, account.email);
-        await expect(page.getByTestId("tab-today")).toBeVisible();
-        if (path) await page.goto(path);
+      async signIn(account, options = {}) {
+        const storageState = await signedInStorage(server.url, server.inbox, account);
+        const page = await visit({ language: account.locale, storageState, ...options });
+        if (!options.path) await expect(page.getByTestId("tab-today")).toBeVisible();
         return page;
       },
     });

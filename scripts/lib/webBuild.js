@@ -40,7 +40,7 @@ export async function ensureWebBuild(kind) {
         import("./webFinish.js"),
         runExpo(["export", "--platform", "web", "--output-dir", draft], { env, quiet: true }),
       ]);
-      await finishWebBuild(draft, { smallest: kind === "release" });
+      await finishWebBuild(draft, { compressed: kind === "release" });
     });
     if (!existsSync(folder)) await rename(draft, folder);
   } finally {

@@ -1,51 +1,45 @@
-import { createHash } from "node:crypto";
+import { hash } from "node:crypto";
 import { readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { promisify } from "node:util";
 import zlib from "node:zlib";
-import { generateSW } from "workbox-build";
 
 import { listFiles } from "./files.js";
+import { bundleScript } from "./framePage.js";
+import { inRoot } from "./paths.js";
+
+/** Expo names such a file by its content, so the name alone tells whether it has changed. */
+const HASHED_NAME = /[0-9a-f]{32}/;
 
 /**
- * Turns Expo's export into what server/web.ts serves.
+ * Turns Expo's export into what the server serves.
  * @param {string} folder
- * @param {{ smallest: boolean }} options whether to spend seconds on the last few percent of size
+ * @param {{ compressed: boolean }} options compressing takes seconds, and gains nothing on loopback
  */
-export async function finishWebBuild(folder, { smallest }) {
+export async function finishWebBuild(folder, { compressed }) {
   await rm(path.join(folder, "metadata.json"), { force: true });
   await writeServiceWorker(folder);
   const texts = listFiles(folder).filter((file) => /\.(js|css|html|svg|ttf|json|wasm)$/.test(file));
-  await Promise.all(texts.map((file) => compress(file, smallest)));
+  if (compressed) await Promise.all(texts.map(compress));
   await writeScriptHashes(folder);
 }
 
 /** @param {string} folder */
 async function writeServiceWorker(folder) {
-  const { warnings } = await generateSW({
-    globDirectory: folder,
-    globPatterns: ["**/*"],
-    swDest: path.join(folder, "sw.js"),
-    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
-    maximumFileSizeToCacheInBytes: 20 * 2 ** 20,
-    navigateFallback: "/index.html",
-    navigateFallbackDenylist: [/^\/api\//],
-    clientsClaim: true,
-    inlineWorkboxRuntime: true,
-    sourcemap: false,
-    mode: "production",
-  });
-  if (warnings.length > 0) throw new Error(`The app would not work offline:\n${warnings.join("\n")}`);
+  const files = await Promise.all(
+    listFiles(folder).map(async (file) => {
+      const url = path.relative(folder, file).replaceAll(path.sep, "/");
+      return { url, revision: HASHED_NAME.test(url) ? null : hash("md5", await readFile(file)) };
+    }),
+  );
+  const script = await bundleScript(inRoot("mobile/serviceWorker.ts"));
+  await writeFile(path.join(folder, "sw.js"), `const APP_FILES = ${JSON.stringify(files)};\n${script}`);
 }
 
-/**
- * @param {string} file
- * @param {boolean} smallest
- */
-async function compress(file, smallest) {
+/** @param {string} file */
+async function compress(file) {
   const bytes = await readFile(file);
-  const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: smallest ? 11 : 5 };
-  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes));
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes, { level: 9 }));
 }
 
@@ -57,6 +51,6 @@ async function writeScriptHashes(folder) {
   const pages = listFiles(folder).filter((file) => file.endsWith(".html"));
   const hashes = (await Promise.all(pages.map((page) => readFile(page, "utf8"))))
     .flatMap((html) => [...html.matchAll(/<script(?: type="module")?>(.*?)<\/script>/gs)])
-    .map(([, script = ""]) => `'sha256-${createHash("sha256").update(script).digest("base64")}'`);
+    .map(([, script = ""]) => `'sha256-${hash("sha256", script, "base64")}'`);
   await writeFile(path.join(folder, "script-hashes.json"), JSON.stringify(hashes));
 }
