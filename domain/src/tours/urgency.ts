@@ -12,7 +12,7 @@ export type FieldChange = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
 /** One save of one event. `before` is null for a new event, `after` for a deleted one. */
 export type EventChange = { before: TourEvent | null; after: TourEvent | null; entries: FieldChange[] };
 
-export const URGENT_FIELDS: ChangedField[] = [
+const URGENT_FIELDS: ChangedField[] = [
   ...entryNamesOf(fieldsWhere("urgent", "time", "place", true)),
   "flightStatus",
 ];

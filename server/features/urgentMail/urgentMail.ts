@@ -48,7 +48,8 @@ function whenAndWhere(words: Words, event: Brief): string {
 function paragraph(words: Words, { tourName, urgency, event, entries, changedByName }: UrgentChange): string {
   const details = entries.map(({ field, oldValue, newValue }) => {
     const values = [oldValue, newValue].map((value) => valueText(words, field, value, event));
-    return `${words.fields[field]}: ${values.join(" → ")}`;
+    const caution = field === "flightStatus" ? words.checkWithAirline : "";
+    return `${words.fields[field]}${caution}: ${values.join(" → ")}`;
   });
   return [
     `${event.title} · ${tourName}`,

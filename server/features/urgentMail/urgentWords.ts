@@ -1,3 +1,4 @@
+import { entryLabels, FLIGHT_STATE_LABELS } from "@lobbycall/domain/events/labels";
 import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { FlightState } from "@lobbycall/domain/schemas/flight";
 import type { Locale } from "@lobbycall/domain/schemas/user";
@@ -8,8 +9,9 @@ export type Words = {
   subject(title: string, others: number): string;
   opening: string;
   urgencies: Record<Exclude<Urgency, "changed">, string>;
-  fields: Partial<Record<ChangedField, string>>;
+  fields: Record<ChangedField, string>;
   flightStates: Record<FlightState, string>;
+  checkWithAirline: string;
   unconfirmed: string;
   by(name: string): string;
   closing(publicUrl: string): string[];
@@ -31,28 +33,9 @@ export const URGENT_WORDS: Record<Locale, Words> = {
       gained: "You are now on this.",
       lost: "You are no longer on this.",
     },
-    fields: {
-      date: "Date",
-      startLocal: "Start",
-      timezone: "Time zone",
-      endLocal: "End",
-      endTimezone: "Arrival time zone",
-      locationName: "Place",
-      address: "Address",
-      pin: "Map pin",
-      destinationName: "Destination",
-      destinationAddress: "Destination address",
-      destinationPin: "Destination pin",
-      flightStatus: "Flight status (check with the airline)",
-    },
-    flightStates: {
-      scheduled: "scheduled",
-      delayed: "delayed",
-      departed: "departed",
-      landed: "landed",
-      cancelled: "cancelled",
-      unknown: "unknown",
-    },
+    fields: entryLabels("en"),
+    flightStates: FLIGHT_STATE_LABELS.en,
+    checkWithAirline: " (check with the airline)",
     unconfirmed: "unconfirmed",
     by: (name) => `Changed by ${name}`,
     closing: (publicUrl) => [
@@ -75,28 +58,9 @@ export const URGENT_WORDS: Record<Locale, Words> = {
       gained: "이 일정에 배정됐어요.",
       lost: "이 일정에서 빠졌어요.",
     },
-    fields: {
-      date: "날짜",
-      startLocal: "시작",
-      timezone: "시간대",
-      endLocal: "종료",
-      endTimezone: "도착 시간대",
-      locationName: "장소",
-      address: "주소",
-      pin: "지도 핀",
-      destinationName: "도착지",
-      destinationAddress: "도착지 주소",
-      destinationPin: "도착지 핀",
-      flightStatus: "운항 정보(항공사에 확인해 주세요)",
-    },
-    flightStates: {
-      scheduled: "정상 운항",
-      delayed: "지연",
-      departed: "출발함",
-      landed: "도착함",
-      cancelled: "결항",
-      unknown: "정보 없음",
-    },
+    fields: entryLabels("ko"),
+    flightStates: FLIGHT_STATE_LABELS.ko,
+    checkWithAirline: "(항공사에 확인해 주세요)",
     unconfirmed: "미확정",
     by: (name) => `${name} 님이 변경`,
     closing: (publicUrl) => [
