@@ -1,12 +1,14 @@
 import { defineConfig } from "@playwright/test";
 
 import { chromiumOptions } from "./scripts/lib/chromium.js";
+import { WORKERS } from "./scripts/lib/cores.js";
 
 export default defineConfig<{ language: string }>({
   testDir: "e2e",
   globalSetup: "./e2e/support/globalSetup.ts",
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  fullyParallel: true,
+  workers: WORKERS,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",

@@ -1,14 +1,28 @@
 import { defaultExclude, defineConfig } from "vitest/config";
 
-const SERVER = "server/**/*.test.ts";
+/** Tests that start other programs: the server's command, the reader of files, PostgreSQL or S3. */
+const PROGRAMS = [
+  "dev/{demo,samples}/*.test.ts",
+  "server/**/{backup,reader}/*.test.ts",
+  "server/**/{database,files,imports,servers}.test.ts",
+];
 const FAULTS = "dev/faults/*.test.ts";
 const RELEASE = "dev/release/*.test.ts";
 const GIT_INSTALL = "dev/release/gitInstall.test.ts";
 
-const project = (name: string, include: string, exclude: string[], testTimeout: number, more = {}) => ({
+/** Loading the rules and the server takes longer than most files' tests, so a worker keeps them for its next file. */
+const SHARED_WORKERS = {
+  isolate: false,
+  restoreMocks: true,
+  setupFiles: ["server/testing/withoutFlushing.ts"],
+  // Optimising the embedded database's WebAssembly takes longer than a file's queries could win back.
+  execArgv: ["--liftoff-only"],
+};
+
+const project = (name: string, include: string[], exclude: string[], testTimeout: number, more = {}) => ({
   test: {
     name,
-    include: [include],
+    include,
     exclude: [...defaultExclude, ...exclude],
     ...more,
     testTimeout,
@@ -20,17 +34,18 @@ const project = (name: string, include: string, exclude: string[], testTimeout: 
 export default defineConfig({
   test: {
     projects: [
-      // A new embedded database takes seconds to make on a busy machine.
-      project("unit", "{domain,dev,mobile,bench,scripts}/**/*.test.ts", [FAULTS, RELEASE], 90_000),
-      // Loading the server and compiling its database take longer than most files' tests, so they share a process.
-      project("server", SERVER, [], 90_000, {
-        isolate: false,
-        restoreMocks: true,
-        setupFiles: ["server/testing/withoutFlushing.ts"],
-      }),
-      project("faults", FAULTS, [], 240_000),
-      project("release", RELEASE, [GIT_INSTALL], 900_000),
-      project("git-install", GIT_INSTALL, [], 1_800_000),
+      project(
+        "unit",
+        ["{domain,server,dev,mobile,bench,scripts}/**/*.test.ts"],
+        [...PROGRAMS, FAULTS, RELEASE],
+        // A new embedded database takes seconds to make on a busy machine.
+        90_000,
+        SHARED_WORKERS,
+      ),
+      project("programs", PROGRAMS, [], 90_000, SHARED_WORKERS),
+      project("faults", [FAULTS], [], 240_000),
+      project("release", [RELEASE], [GIT_INSTALL], 900_000),
+      project("git-install", [GIT_INSTALL], [], 1_800_000),
     ],
   },
 });

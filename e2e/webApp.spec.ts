@@ -3,8 +3,8 @@ import { cp, readFile, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
 import { scratchFolder } from "../dev/processes";
-import { startServerProcess } from "../dev/serverProcess";
 import { waitUntilInstalled } from "./support/app";
+import { serve } from "./support/server";
 import { expect, test } from "./support/test";
 
 test("the app draws Korean in Pretendard, and wraps it between words", async ({ people }) => {
@@ -36,7 +36,7 @@ test("the app starts with no network, and a new release waits until nothing type
 }) => {
   const webFolder = scratchFolder();
   await cp(process.env.E2E_WEB_FOLDER!, webFolder, { recursive: true });
-  const server = await startServerProcess({ webFolder });
+  const server = await serve(webFolder);
   const page = await people.visit({ baseURL: server.url, serviceWorkers: "allow" });
   await waitUntilInstalled(page);
 

@@ -1,19 +1,32 @@
 // `npm test [-- PART…]`
+import pLimit from "p-limit";
+
 import { startPostgres } from "../dev/postgres";
 import { ensureChromium } from "./lib/chromium.js";
+import { PARTS_AT_ONCE, WORKERS } from "./lib/cores.js";
 import { listFiles } from "./lib/files.js";
 import { inRoot } from "./lib/paths.js";
 import { findProgram } from "./lib/programs.js";
 import { CommandError } from "./lib/run.js";
 import { check, jest, playwright, sum, vitest } from "./lib/testRunners.js";
+import { ensureWebBuild } from "./lib/webBuild.js";
 
+const CACHED = ["--cache", "--cache-strategy=content"];
+
+/** The slowest first. `tsc` keeps a cache by itself. */
 const CHECKS = [
-  ["eslint/bin/eslint.js", ".", "--max-warnings=0"],
-  ["prettier/bin/prettier.cjs", "--check", "."],
+  [
+    "eslint/bin/eslint.js",
+    ".",
+    "--max-warnings=0",
+    ...CACHED,
+    "--cache-location=node_modules/.cache/eslint/",
+  ],
   ["typescript/bin/tsc", "-p", "."],
   ["typescript/bin/tsc", "-p", "mobile"],
+  ["knip/bin/knip.js", "--cache"],
+  ["prettier/bin/prettier.cjs", "--check", ".", ...CACHED],
   ["secretlint/bin/secretlint.js", "--secretlintignore=.gitignore", "**/*"],
-  ["knip/bin/knip.js"],
 ];
 
 /** Besides UTC: both sides of the Pacific, the furthest ahead, one that skips midnight, one that moves by half an hour. */
@@ -25,52 +38,82 @@ const DEVICE_ZONES = [
   "Australia/Lord_Howe",
 ];
 
+const ACCEPTANCE = "acceptance [0-9]+:";
+const ON_EMBEDDED_DATABASE = { TZ: "UTC", TEST_DATABASE_URL: "" };
 const SAME_ON_BOTH_DATABASES = /^(backup|mail|reader)$|^(settings|web)\./;
 
-/** @type {Record<string, () => Promise<Partial<import("./lib/testRunners.js").Count>>>} */
+/** @type {Promise<unknown> | undefined} */
+let browserReady;
+
+/**
+ * @param {string} part Playwright empties its folder of results as it starts, so each part has its own
+ * @param {string[]} args
+ */
+async function testInBrowser(part, args) {
+  await (browserReady ??= ensureChromium().then(() => ensureWebBuild("local")));
+  return playwright([...args, `--output=test-results/${part}`]);
+}
+
+/**
+ * After the linters, the longest go first, so that no core waits long at the end.
+ * @type {Record<string, () => Promise<Partial<import("./lib/testRunners.js").Count>>>}
+ */
 const PARTS = {
-  lint: async () => sum(await Promise.all(CHECKS.map(check))),
-  unit: () => vitest(["--project=unit", "--project=server"], { TZ: "UTC", TEST_DATABASE_URL: "" }),
-  async zones() {
-    const counts = [];
-    // The rules keep no state, so their test files can share a process.
-    for (const TZ of DEVICE_ZONES)
-      counts.push(await vitest(["domain/src/", "--project=unit", "--no-isolate"], { TZ }));
-    return sum(counts);
+  async lint() {
+    const onFreeCore = pLimit(WORKERS);
+    return sum(await Promise.all(CHECKS.map((command) => onFreeCore(check, command))));
   },
+  release: () => vitest(["--project=release"]),
+  screens: () => testInBrowser("screens", ["--project=screens-*"]),
+  browser: () => testInBrowser("browser", ["--project=app", `--grep-invert=${ACCEPTANCE}`]),
+  unit: () => vitest(["--project=unit"], ON_EMBEDDED_DATABASE),
+  faults: () => vitest(["--project=faults"]),
+  programs: () => vitest(["--project=programs"], ON_EMBEDDED_DATABASE),
+  ios: () => jest("ios"),
+  android: () => jest("android"),
   async postgres() {
     if (!findProgram("postgres")) return { skipped: 1 };
     const postgres = await startPostgres();
     const files = listFiles(inRoot("server"), SAME_ON_BOTH_DATABASES).filter((file) =>
       file.endsWith(".test.ts"),
     );
-    return vitest([...files, "--project=server"], { TEST_DATABASE_URL: postgres.url }).finally(postgres.stop);
+    return vitest(files, { TEST_DATABASE_URL: postgres.url }).finally(postgres.stop);
   },
-  native: jest,
-  browser: () => ensureChromium().then(() => playwright(["--project=app"])),
-  screens: () => ensureChromium().then(() => playwright(["--project=screens-*"])),
-  faults: () => vitest(["--project=faults"]),
-  release: () => vitest(["--project=release"]),
+  async zones() {
+    const counts = [];
+    for (const TZ of DEVICE_ZONES) counts.push(await vitest(["domain/src/", "--project=unit"], { TZ }));
+    return sum(counts);
+  },
+  acceptance: () => testInBrowser("acceptance", ["--project=app", `--grep=${ACCEPTANCE}`]),
   "git-install": () => vitest(["--project=git-install"]),
 };
 
-/** These would take the run past a quarter of an hour on two cores, so they run in CI, and elsewhere when named. */
-const SLOW = ["zones", "screens", "faults", "release"];
+/** What fits into five minutes on two cores. The other parts run in CI, and elsewhere when named. */
+const QUICK = ["lint", "unit", "ios", "acceptance"];
 
+const ALL = Object.keys(PARTS);
 const isSkipAllowed = !process.env.TEST_NO_SKIPS;
 const asked = process.argv.slice(2);
 // An install from git repeats the whole install and build, so it runs only when named.
-const leftOut = [...(isSkipAllowed ? SLOW : []), "git-install"];
-const names = asked.length > 0 ? asked : Object.keys(PARTS).filter((name) => !leftOut.includes(name));
-if (!names.every((name) => Object.hasOwn(PARTS, name)))
-  throw new CommandError(`The parts are: ${Object.keys(PARTS).join(", ")}.`);
+const usual = isSkipAllowed ? QUICK : ALL.filter((name) => name !== "git-install");
+const names = asked.length > 0 ? asked : usual;
+const leftOut = ALL.filter((name) => !names.includes(name));
+if (!names.every((name) => ALL.includes(name))) throw new CommandError(`The parts are: ${ALL.join(", ")}.`);
 
-const results = [];
-for (const [name, runPart] of Object.entries(PARTS).filter(([part]) => names.includes(part))) {
-  console.log(`\n── ${name}`);
-  const started = Date.now();
-  results.push({ name, ...sum([await runPart()]), seconds: Math.round((Date.now() - started) / 1000) });
-}
+const parts = Object.entries(PARTS).filter(([name]) => names.includes(name));
+const inTurn = pLimit(PARTS_AT_ONCE);
+const results = await Promise.all(
+  parts.map(([name, runPart]) =>
+    inTurn(async () => {
+      console.log(`── ${name} …`);
+      const started = Date.now();
+      const count = sum([await runPart()]);
+      const seconds = Math.round((Date.now() - started) / 1000);
+      console.log(`── ${name}: ${count.failed > 0 ? "FAILED" : "ok"} after ${seconds} s`);
+      return { name, ...count, seconds };
+    }),
+  ),
+);
 
 console.table(Object.fromEntries(results.map(({ name, ...row }) => [name, row])));
 const { passed, failed, skipped } = sum(results);

@@ -10,8 +10,9 @@ import {
 import { signedInStorage } from "./app";
 import { watchForProblems } from "./guards";
 import { collectUsersWords, type Translate, translator } from "./language";
+import { serve } from "./server";
 import type { Account } from "../../dev/api";
-import { type ServerProcess, startServerProcess } from "../../dev/serverProcess";
+import type { ServerProcess } from "../../dev/serverProcess";
 
 type PhoneOptions = BrowserContextOptions & {
   /** What the phone's clock says at first. It runs on from there. */
@@ -44,7 +45,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
     // Playwright reads a fixture's needs from this pattern, and this one has none.
     // eslint-disable-next-line no-empty-pattern
     async ({}, provide) => {
-      const server = await startServerProcess({ webFolder: process.env.E2E_WEB_FOLDER });
+      const server = await serve();
       await provide(server);
       await server.close();
     },

@@ -1,6 +1,7 @@
 import { build } from "esbuild";
 import { cp, readFile } from "node:fs/promises";
 import path from "node:path";
+import { pathToFileURL } from "node:url";
 
 import { listFiles } from "./files.js";
 import { inRoot, ROOT } from "./paths.js";
@@ -25,23 +26,49 @@ export async function buildServer(folder) {
 }
 
 /**
- * @param {string} entry
- * @param {string} outfile
+ * Bundles dev/serve.ts, which then starts seconds sooner than through tsx. Answers with the script to run.
+ * @param {string} folder inside the project, where its packages can be found
  */
-async function bundle(entry, outfile) {
+export async function buildLocalServer(folder) {
+  await build({
+    ...(await optionsForNode()),
+    entryPoints: [inRoot("dev/serve.ts")],
+    outdir: folder,
+    splitting: true,
+    plugins: [keepModuleUrls((file) => JSON.stringify(pathToFileURL(file)))],
+  });
+  return path.join(folder, "serve.js");
+}
+
+async function optionsForNode() {
   const { dependencies } = JSON.parse(await readFile(inRoot("package.json"), "utf8"));
-  const { metafile } = await build({
+  return /** @satisfies {import("esbuild").BuildOptions} */ ({
     absWorkingDir: ROOT,
-    entryPoints: [entry],
-    outfile,
     bundle: true,
     platform: "node",
     format: "esm",
     target: "node20",
     charset: "utf8",
     external: Object.keys(dependencies),
+  });
+}
+
+/**
+ * @param {string} entry
+ * @param {string} outfile
+ */
+async function bundle(entry, outfile) {
+  const { metafile } = await build({
+    ...(await optionsForNode()),
+    entryPoints: [entry],
+    outfile,
     metafile: true,
-    plugins: [keepModuleUrls(entry)],
+    plugins: [
+      keepModuleUrls((file) => {
+        const place = path.relative(path.dirname(entry), file).replace(/ts$/, "js");
+        return `new URL(${JSON.stringify(place)}, import.meta.url).href`;
+      }),
+    ],
   });
   const strangers = Object.keys(metafile.inputs).filter(
     (input) => !BUNDLED.test(input) || input.includes("/testing/"),
@@ -51,18 +78,16 @@ async function bundle(entry, outfile) {
 
 /**
  * Gives each bundled module the `import.meta.url` of its own place, so that it finds the files beside it.
- * @param {string} entry
+ * @param {(file: string) => string} codeOfUrl
  * @returns {import("esbuild").Plugin}
  */
-function keepModuleUrls(entry) {
+function keepModuleUrls(codeOfUrl) {
   return {
     name: "keep-module-urls",
     setup(bundler) {
       bundler.onLoad({ filter: /\.ts$/ }, async (module) => {
-        const place = path.relative(path.dirname(entry), module.path).replace(/ts$/, "js");
         const source = await readFile(module.path, "utf8");
-        const url = `new URL(${JSON.stringify(place)}, import.meta.url).href`;
-        return { loader: "ts", contents: source.replaceAll("import.meta.url", url) };
+        return { loader: "ts", contents: source.replaceAll("import.meta.url", codeOfUrl(module.path)) };
       });
     },
   };

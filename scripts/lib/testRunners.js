@@ -1,12 +1,12 @@
+import { randomUUID } from "node:crypto";
 import { existsSync, readFileSync, rmSync } from "node:fs";
 
+import { WORKERS } from "./cores.js";
 import { inRoot } from "./paths.js";
 import { CommandError, runNode } from "./run.js";
 
 /** @typedef {{ passed: number, failed: number, skipped: number }} Count */
 /** @typedef {import("./run.js").RunOptions} RunOptions */
-
-const REPORT = inRoot(`.build/test-report-${process.pid}.json`);
 
 /** @param {Partial<Count>[]} counts */
 export function sum(counts) {
@@ -15,13 +15,14 @@ export function sum(counts) {
 }
 
 /**
+ * Several tools run at once, so each shows its output only if it fails, and then in one piece.
  * @param {string} tool its script's path in node_modules
  * @param {string[]} args
- * @param {RunOptions} options
+ * @param {RunOptions} [options]
  */
 async function succeeds(tool, args, options) {
   try {
-    await runNode(`node_modules/${tool}`, args, options);
+    await runNode(`node_modules/${tool}`, args, { ...options, quiet: true });
     return true;
   } catch (error) {
     if (!(error instanceof CommandError)) throw error;
@@ -35,18 +36,19 @@ async function succeeds(tool, args, options) {
  * @param {string[]} command
  */
 export async function check([tool = "", ...args]) {
-  return (await succeeds(tool, args, { quiet: true })) ? { passed: 1 } : { failed: 1 };
+  return (await succeeds(tool, args)) ? { passed: 1 } : { failed: 1 };
 }
 
 /**
  * A runner that fails outside any test, as on a file that does not load, counts as one failure.
- * @param {Promise<boolean>} running
+ * @param {(reportFile: string) => Promise<boolean>} runTests
  * @param {(report: { numPassedTests: number, numFailedTests: number, numPendingTests: number, stats: Record<string, number> }) => Partial<Count>} count
  */
-async function counted(running, count) {
-  const succeeded = await running;
-  const found = existsSync(REPORT) ? count(JSON.parse(readFileSync(REPORT, "utf8"))) : { failed: 1 };
-  rmSync(REPORT, { force: true });
+async function counted(runTests, count) {
+  const report = inRoot(`.build/test-report-${randomUUID()}.json`);
+  const succeeded = await runTests(report);
+  const found = existsSync(report) ? count(JSON.parse(readFileSync(report, "utf8"))) : { failed: 1 };
+  rmSync(report, { force: true });
   return { ...found, failed: found.failed || (succeeded ? 0 : 1) };
 }
 
@@ -62,24 +64,29 @@ const jestCount = (report) => ({
  * @param {NodeJS.ProcessEnv} [env]
  */
 export function vitest(args, env) {
-  const options = ["--maxWorkers=100%", "--reporter=dot", "--reporter=json", `--outputFile=${REPORT}`];
-  return counted(succeeds("vitest/vitest.mjs", ["run", ...args, ...options], { env }), jestCount);
+  const all = ["run", ...args, `--maxWorkers=${WORKERS}`, "--reporter=dot", "--reporter=json"];
+  return counted(
+    (report) => succeeds("vitest/vitest.mjs", [...all, `--outputFile=${report}`], { env }),
+    jestCount,
+  );
 }
 
-export function jest() {
-  const args = ["--maxWorkers=2", "--json", `--outputFile=${REPORT}`];
-  return counted(succeeds("jest/bin/jest.js", args, { cwd: inRoot("mobile") }), jestCount);
+/** @param {"ios" | "android"} preset */
+export function jest(preset) {
+  const args = [`--selectProjects=${preset}`, `--maxWorkers=${WORKERS}`, "--json"];
+  return counted(
+    (report) => succeeds("jest/bin/jest.js", [...args, `--outputFile=${report}`], { cwd: inRoot("mobile") }),
+    jestCount,
+  );
 }
 
 /** @param {string[]} args */
 export function playwright(args) {
-  const env = { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT };
   return counted(
-    succeeds("@playwright/test/cli.js", ["test", ...args, "--reporter=list,json"], { env }),
-    ({ stats }) => ({
-      passed: stats.expected,
-      failed: stats.unexpected,
-      skipped: stats.skipped,
-    }),
+    (report) =>
+      succeeds("@playwright/test/cli.js", ["test", ...args, "--reporter=dot,json"], {
+        env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
+      }),
+    ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected, skipped: stats.skipped }),
   );
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
-import { existsSync } from "node:fs";
-import { mkdir, readdir, rename, rm, stat } from "node:fs/promises";
+import { existsSync, statSync } from "node:fs";
+import { mkdir, readdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
 
 import { runExpo, STAND_INS } from "./expo.js";
@@ -52,6 +52,8 @@ export async function ensureWebBuild(kind) {
 async function removeOldBuilds() {
   for (const name of await readdir(BUILDS)) {
     const folder = path.join(BUILDS, name);
-    if ((await stat(folder)).mtimeMs < Date.now() - KEEP_MS) await rm(folder, { recursive: true });
+    // Another build's draft may have gone since it was listed.
+    const stats = statSync(folder, { throwIfNoEntry: false });
+    if (stats && stats.mtimeMs < Date.now() - KEEP_MS) await rm(folder, { recursive: true, force: true });
   }
 }

@@ -6,10 +6,6 @@ import path from "node:path";
 import { Client } from "pg";
 import { pino } from "pino";
 
-import { ALL_JOBS } from "../app/allJobs";
-import { MIGRATIONS_FOLDER, openDatabase } from "../app/database";
-import { openJobs } from "../platform/jobs";
-
 /** When this is set, the server's tests run on that PostgreSQL and not on the embedded database. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL || null;
 
@@ -17,6 +13,7 @@ export const testLog = pino({ level: process.env.TEST_LOG_LEVEL ?? "silent" });
 
 export type TestDatabase = { dataDir: string; databaseUrl: string | null; remove(): Promise<void> };
 
+const MIGRATIONS_FOLDER = path.join(import.meta.dirname, "../app/migrations");
 const CACHE = path.join(import.meta.dirname, "../../node_modules/.cache/lobbycall");
 
 /** A new embedded database takes seconds to make, and a copy of one does not. */
@@ -27,9 +24,9 @@ async function preparedFolder(): Promise<string> {
 
   mkdirSync(CACHE, { recursive: true });
   const draft = mkdtempSync(`${folder}-`);
-  const database = await openDatabase({ dataDir: draft, databaseUrl: null }, testLog);
-  await (await openJobs(database, ALL_JOBS, testLog)).stop();
-  await database.close();
+  // This loads most of the server, which a test that runs it in another process has no other use for.
+  const { writeEmptyDatabase } = await import("./emptyDatabase");
+  await writeEmptyDatabase(draft, testLog);
   // Another test file may have been quicker.
   if (existsSync(folder)) rmSync(draft, { recursive: true });
   else renameSync(draft, folder);

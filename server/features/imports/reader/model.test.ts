@@ -95,13 +95,15 @@ test("what a model makes up is dropped or marked unconfirmed", () => {
   });
 });
 
+const UNFIT = { message: "The model server's answer does not fit the schema." };
+
 test.each([
-  ["prose", "Sure! Here is the tour.", 200],
-  ["an answer outside the schema", { name: null, events: [{ ...SHOW, date: "2027-02-30" }] }, 200],
-  ["an error", { name: null, events: [SHOW] }, 500],
-  ["a redirect", { name: null, events: [SHOW] }, 307],
-])("%s from the model server fails the reading", async (_, content, status) => {
+  ["prose", "Sure! Here is the tour.", 200, UNFIT],
+  ["an answer outside the schema", { name: null, events: [{ ...SHOW, date: "2027-02-30" }] }, 200, UNFIT],
+  ["an error", { name: null, events: [SHOW] }, 500, { message: "The model server answered 500." }],
+  ["a redirect", { name: null, events: [SHOW] }, 307, { cause: { message: "unexpected redirect" } }],
+])("%s from the model server fails the reading, with its own reason", async (_, content, status, error) => {
   const { model, requests } = await mockModel(content, status);
-  await expect(askModel(model, [LETTER], TODAY)).rejects.toThrow();
+  await expect(askModel(model, [LETTER], TODAY)).rejects.toMatchObject(error);
   expect(requests).toHaveLength(1);
 });
