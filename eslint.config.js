@@ -1,6 +1,8 @@
 import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
 
+import { noSwallowedError } from "./scripts/lib/noSwallowedError.js";
+
 const APP = "mobile/src";
 
 /** Each folder, and the folders that it may not import from. */
@@ -94,7 +96,8 @@ export default defineConfig(
   {
     files: ["{mobile,dev/app,dev/memoryBackend}/**/*.{ts,tsx}"],
     ignores: TESTS,
-    rules: { "no-restricted-syntax": ["error", ...NOT_ON_HERMES] },
+    plugins: { lobbycall: { rules: { "no-swallowed-error": noSwallowedError } } },
+    rules: { "no-restricted-syntax": ["error", ...NOT_ON_HERMES], "lobbycall/no-swallowed-error": "error" },
   },
   {
     files: ["domain/**/*.ts"],

@@ -25,7 +25,10 @@ export function createHttpBackend(options: HttpOptions) {
   };
 }
 
-/** Every call rejects with a `Refusal` when our server says no, and with `Unreachable` when it says nothing. */
+/**
+ * Every call rejects with a `Refusal` when our server says no, with `Unreachable` when it says nothing,
+ * and with `Unreadable` when it says something that this version cannot read.
+ */
 export type Backend = ReturnType<typeof createHttpBackend>;
 
 export type CreateBackend = (options: HttpOptions) => Backend;

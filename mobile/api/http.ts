@@ -1,8 +1,12 @@
 import { isRefusalCode, Refusal } from "@lobbycall/domain/refusal";
-import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse } from "axios";
+import { parseAnyVersion } from "@lobbycall/domain/schemas/otherVersions";
+import { serverInfoSchema } from "@lobbycall/domain/schemas/user";
+import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from "axios";
 import * as z from "zod";
 
 import { Unreachable } from "./unreachable";
+import { Unreadable } from "./unreadable";
+import { logError } from "../src/device/errorLog";
 
 export const ANSWER_TIMEOUT_MS = 10_000;
 
@@ -26,27 +30,16 @@ const errorBody = z.object({
   error: z.object({ code: z.string(), message: z.string(), field: z.string().nullish() }),
 });
 
+const ourGreeting = serverInfoSchema.pick({ product: true });
+
 function bodyOf({ config, data }: AxiosResponse): unknown {
   if (config.responseType !== "arraybuffer") return data;
   try {
     return JSON.parse(new TextDecoder().decode(data));
-  } catch {
-    return null;
+  } catch (error) {
+    if (error instanceof SyntaxError) return null;
+    throw error;
   }
-}
-
-/** A hotel's login page can answer with any status, so only our own error body counts as a refusal. */
-function failureOf(response: AxiosResponse): Refusal | Unreachable {
-  const error = errorBody.safeParse(bodyOf(response)).data?.error;
-  if (!error) return new Unreachable();
-  // A newer server may refuse input for a reason that this app has no words for.
-  const refusal = new Refusal(isRefusalCode(error.code) ? error.code : "invalid", {
-    message: error.message,
-    field: error.field ?? undefined,
-    retryAfterSeconds: Number(response.headers["retry-after"]) || undefined,
-  });
-  if (refusal.status !== response.status) return new Unreachable();
-  return refusal.status >= 500 ? new Unreachable(refusal.code) : refusal;
 }
 
 export function createHttp({ serverUrl, token, onUnauthorized, signal, adapter }: HttpOptions): Http {
@@ -60,22 +53,55 @@ export function createHttp({ serverUrl, token, onUnauthorized, signal, adapter }
     adapter,
   });
 
+  const ask = (request: AxiosRequestConfig) =>
+    instance.request(request).catch((error: unknown) => {
+      if (!isAxiosError(error)) logError("making a request", error);
+      throw new Unreachable();
+    });
+
+  /** Tells a server of another version from a hotel's login page, when an answer could be either's. */
+  const isOurServer = async () => ourGreeting.safeParse((await ask({ url: "/server" })).data).success;
+
+  /** A login page can answer with any status, so only our own error body counts as a refusal. */
+  async function failureOf(response: AxiosResponse): Promise<Refusal | Unreachable> {
+    const { status, headers } = response;
+    const error = errorBody.safeParse(bodyOf(response)).data?.error;
+    if (!error) return new Unreachable("offline", status);
+    const details = {
+      message: error.message,
+      field: error.field ?? undefined,
+      retryAfterSeconds: Number(headers["retry-after"]) || undefined,
+    };
+    const refusal = isRefusalCode(error.code) ? new Refusal(error.code, details) : undefined;
+    if (refusal?.status === status) return status >= 500 ? new Unreachable(refusal.code, status) : refusal;
+    // A newer server may refuse for a reason that this app has no words for.
+    const isRefusal = status === 400 || (status > 401 && status < 500 && (await isOurServer()));
+    if (!isRefusal) return new Unreachable("offline", status);
+    return new Refusal(status === 429 ? "too_often" : "invalid", details);
+  }
+
   async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
-    const response = await instance.request(request).catch(() => Promise.reject(new Unreachable()));
+    const response = await ask(request);
     if (response.status < 300) return response;
-    const failure = failureOf(response);
+    const failure = await failureOf(response);
     if (token && failure.code === "unauthorized") onUnauthorized?.();
     throw failure;
   }
 
+  async function rejectAnswer(answer: unknown, cause?: z.ZodError): Promise<never> {
+    const isOurs = typeof answer === "object" && (await isOurServer());
+    throw isOurs ? new Unreadable(answer, cause) : new Unreachable();
+  }
+
   return {
     async json(schema, request) {
-      const answer = schema.safeParse((await send(request)).data);
-      if (!answer.success) throw new Unreachable();
-      return answer.data;
+      const { data } = await send(request);
+      const answer = parseAnyVersion(schema, data);
+      return answer.success ? answer.data : rejectAnswer(data, answer.error);
     },
     async empty(request) {
-      if ((await send(request)).status !== 204) throw new Unreachable();
+      const { status, data } = await send(request);
+      if (status !== 204) await rejectAnswer(data);
     },
     async bytes(request) {
       return new Uint8Array((await send({ ...request, responseType: "arraybuffer" })).data as ArrayBuffer);

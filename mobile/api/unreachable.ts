@@ -4,10 +4,13 @@ import type { RefusalCode } from "@lobbycall/domain/refusal";
 export class Unreachable extends Error {
   /** The code of our own 5xx, which says what is down. */
   readonly code: RefusalCode | "offline";
+  /** The HTTP status of whatever did answer. */
+  readonly status?: number;
 
-  constructor(code: RefusalCode | "offline" = "offline") {
+  constructor(code: RefusalCode | "offline" = "offline", status?: number) {
     super("The server did not answer.");
     this.name = "Unreachable";
     this.code = code;
+    this.status = status;
   }
 }

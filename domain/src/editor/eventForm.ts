@@ -8,7 +8,7 @@ import { isSame, pick } from "../edits/merge";
 import { TIME_FIELDS, unitOf } from "../edits/units";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, EVENT_FIELDS, type OptionalField } from "../events/fields";
 import { airportCodeIn } from "../places/airportCode";
-import { type EventFields, eventFieldsInput, type EventType } from "../schemas/event";
+import { type EventFields, eventFieldsInput, eventSchema, type EventType } from "../schemas/event";
 import { shiftDate } from "../time/dates";
 
 const TEXT_READERS = {
@@ -78,6 +78,8 @@ const INPUT_OF: Record<string, TypedField> = { startLocal: "startText", endLocal
 export function eventFormSchema(opened: EventFields) {
   return eventFieldsInput
     .extend({
+      // An event of a type that this version does not know can still be edited, and keeps its type.
+      type: eventSchema.shape.type,
       startText: typedText("startText"),
       endText: typedText("endText"),
       pinText: typedText("pinText"),

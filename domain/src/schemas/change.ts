@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { eventTypeSchema } from "./event";
+import { eventSchema } from "./event";
 import { date, id, idInput, instant, instantInput, omissible } from "./fields";
 import type { EditedField } from "../events/fields";
 
@@ -25,7 +25,7 @@ export const changeEntrySchema = z.object({
   eventTitle: z.string().nullable(),
   /** The event's date, or the document's. */
   eventDate: date,
-  eventType: eventTypeSchema.nullable(),
+  eventType: eventSchema.shape.type.nullable(),
 });
 export type ChangeEntry = z.infer<typeof changeEntrySchema>;
 

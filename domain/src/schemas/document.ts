@@ -2,8 +2,9 @@ import * as z from "zod";
 
 import { LIMITS } from "../limits";
 import { date, dateInput, id, idInput, instant, optional, optionalLine } from "./fields";
+import { unknownAs } from "./otherVersions";
 
-export const documentKindSchema = z.enum(["ticket", "voucher", "other"]);
+export const documentKindSchema = unknownAs("other", z.enum(["ticket", "voucher", "other"]));
 export type DocumentKind = z.infer<typeof documentKindSchema>;
 
 /** What can be read from a ticket or voucher, in the order in which it is shown. */

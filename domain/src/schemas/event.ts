@@ -20,6 +20,7 @@ import {
   zoneInput,
 } from "./fields";
 import { flightStatusSchema } from "./flight";
+import { unknownAs } from "./otherVersions";
 
 export const eventTypeSchema = z.enum([
   "pickup",
@@ -29,7 +30,10 @@ export const eventTypeSchema = z.enum([
   "show",
   "call_time",
 ]);
-export type EventType = z.infer<typeof eventTypeSchema>;
+
+/** No event is saved as "other". It is how the app shows a type that a later version adds. */
+const shownTypeSchema = unknownAs("other", z.enum([...eventTypeSchema.options, "other"]));
+export type EventType = z.infer<typeof shownTypeSchema>;
 
 export function isJourney(type: EventType): boolean {
   return type === "pickup" || type === "journey_flight" || type === "journey_ground";
@@ -60,7 +64,7 @@ export const eventSchema = z.object({
   id,
   tourId: id,
   legId: id,
-  type: eventTypeSchema,
+  type: shownTypeSchema,
   title: z.string(),
   /** The day that it is listed under: that of its start, or the night before. */
   date,
@@ -90,7 +94,7 @@ export type TourEvent = z.infer<typeof eventSchema>;
 
 export const eventFieldsInput = z.object({
   legId: idInput,
-  type: eventTypeSchema,
+  type: eventTypeSchema as z.ZodType<EventType, EventType>,
   title: requiredLine(LIMITS.title),
   date: dateInput,
   startLocal: optional(localTimeInput),

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { date, dateInput, instant, instantInput, optional } from "./fields";
+import { unknownAs } from "./otherVersions";
 
 /** `ke 017` and `KE-17` are both KE17. Null if the text is no flight number. */
 export function readFlightNumber(text: string): string | null {
@@ -14,14 +15,10 @@ export const flightNumberInput = z
   .overwrite((text) => readFlightNumber(text) ?? "")
   .min(1);
 
-export const flightStateSchema = z.enum([
-  "scheduled",
-  "delayed",
-  "departed",
-  "landed",
-  "cancelled",
+export const flightStateSchema = unknownAs(
   "unknown",
-]);
+  z.enum(["scheduled", "delayed", "departed", "landed", "cancelled", "unknown"]),
+);
 export type FlightState = z.infer<typeof flightStateSchema>;
 
 export const flightStatusSchema = z.object({

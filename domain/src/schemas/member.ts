@@ -1,8 +1,9 @@
 import * as z from "zod";
 
 import { emailInput, id, instant, optional } from "./fields";
+import { unknownAs } from "./otherVersions";
 
-export const roleSchema = z.enum(["owner", "editor", "member", "promoter"]);
+export const roleSchema = unknownAs("member", z.enum(["owner", "editor", "member", "promoter"]));
 export type Role = z.infer<typeof roleSchema>;
 
 export const memberSchema = z.object({
@@ -10,7 +11,7 @@ export const memberSchema = z.object({
   /** For someone invited by e-mail, an id that stands for them until an account takes the code. */
   userId: id,
   role: roleSchema,
-  status: z.enum(["invited", "active", "removed"]),
+  status: unknownAs("active", z.enum(["invited", "active", "removed"])),
   displayName: z.string().nullable(),
   email: z.string().nullable(),
   invitedAt: instant,
@@ -19,7 +20,7 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-const invitedRoleSchema = roleSchema.exclude(["owner"]);
+const invitedRoleSchema = unknownAs("member", roleSchema.exclude(["owner"]));
 export type InvitedRole = z.infer<typeof invitedRoleSchema>;
 
 export const inviteSchema = z.object({

@@ -4,8 +4,9 @@ import { LIMITS } from "../limits";
 import { type Edit, editInput } from "./edit";
 import { date, id, instant, requiredLine, zoneInput } from "./fields";
 import { roleSchema } from "./member";
+import { unknownAs } from "./otherVersions";
 
-export const tourStatusSchema = z.enum(["active", "archived"]);
+export const tourStatusSchema = unknownAs("active", z.enum(["active", "archived"]));
 export type TourStatus = z.infer<typeof tourStatusSchema>;
 
 export const tourSchema = z.object({

@@ -6,24 +6,25 @@ import { eventSchema } from "./event";
 import { id, instant } from "./fields";
 import { legSchema } from "./leg";
 import { memberSchema } from "./member";
+import { alwaysSent } from "./otherVersions";
 import { type Tour, tourSchema } from "./tour";
 
 /** The answer to reading a tour: all of it (`full`), or what changed after a cursor. */
 export const tourReadSchema = z.object({
   cursor: instant,
-  full: z.boolean(),
+  full: alwaysSent(z.boolean()),
   tour: tourSchema.nullable(),
-  legs: z.array(legSchema),
-  events: z.array(eventSchema),
+  legs: alwaysSent(z.array(legSchema)),
+  events: alwaysSent(z.array(eventSchema)),
   /** Invited and active members. One who was removed is in `removed`. */
-  members: z.array(memberSchema),
-  documents: z.array(documentSchema),
+  members: alwaysSent(z.array(memberSchema)),
+  documents: alwaysSent(z.array(documentSchema)),
   /** Newest first. */
-  changes: z.array(changeEntrySchema),
+  changes: alwaysSent(z.array(changeEntrySchema)),
   /** Entries behind that page which still mark an event to come, newest first. Only a full read has any. */
   earlierChanges: z.array(changeEntrySchema),
   unseenChanges: z.number(),
-  removed: z.array(id),
+  removed: alwaysSent(z.array(id)),
 });
 export type TourRead = z.infer<typeof tourReadSchema>;
 

@@ -11,8 +11,9 @@ import {
   optionalLine,
   requiredLine,
 } from "./fields";
+import { unknownAs } from "./otherVersions";
 
-export const localeSchema = z.enum(["en", "ko"]);
+export const localeSchema = unknownAs("en", z.enum(["en", "ko"]));
 export type Locale = z.infer<typeof localeSchema>;
 
 export const userSchema = z.object({
@@ -27,7 +28,8 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-const planSchema = z.enum(["free", "premium", "legacy_paid"]);
+/** The app offers a later plan everything, and the server refuses what it lacks. */
+const planSchema = unknownAs("premium", z.enum(["free", "premium", "legacy_paid"]));
 const periodSchema = z.enum(["monthly", "yearly"]);
 export type Period = z.infer<typeof periodSchema>;
 

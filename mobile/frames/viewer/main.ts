@@ -1,5 +1,6 @@
 import { listenToApp, sendToApp } from "../bridge";
 import { embedded, fromBase64 } from "./embedded";
+import { logError } from "./logError";
 import type { FromViewer, OpenMessage, ToViewer } from "./messages";
 import { openPicture } from "./picture";
 import { type Sheets, type SheetSource, showSheets } from "./sheets";
@@ -45,7 +46,10 @@ listenToApp<ToViewer>((message) => {
     case "chunk":
       return chunks.push(fromBase64(message.base64));
     case "open":
-      return open(message).catch(() => send({ type: "damaged" }));
+      return open(message).catch((error: unknown) => {
+        logError(error);
+        send({ type: "damaged" });
+      });
     case "password":
       return tryPassword?.(message.password);
     case "goTo":

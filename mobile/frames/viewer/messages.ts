@@ -18,4 +18,5 @@ export type FromViewer =
   | { type: "locked"; wasWrong: boolean }
   | { type: "drawn" }
   | { type: "page"; page: number; pageCount: number }
-  | { type: "damaged" };
+  | { type: "damaged" }
+  | { type: "error"; name: string };

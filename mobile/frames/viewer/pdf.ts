@@ -7,6 +7,7 @@ import {
 } from "pdfjs-dist/legacy/build/pdf.mjs";
 
 import { embedded, fromBase64 } from "./embedded";
+import { logError } from "./logError";
 import type { SheetSource } from "./sheets";
 
 /** iOS draws nothing on a canvas of over 16.7 million pixels. An A4 page still gets 400 dots an inch. */
@@ -64,7 +65,7 @@ async function drawPage(page: PDFPageProxy, pixelWidth: number) {
   // What stands inside a canvas is what a screen reader reads. The picture does not wait for it, or fail with it.
   textOf(page)
     .then((text) => canvas.append(text))
-    .catch(() => undefined)
+    .catch(logError)
     .finally(() => page.cleanup());
   return { element: canvas, ratio: width / height };
 }

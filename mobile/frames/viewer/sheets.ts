@@ -1,3 +1,4 @@
+import { logError } from "./logError";
 import type { FromViewer } from "./messages";
 
 /** A PDF or a picture. Ratios are width over height, and pages count from 1. */
@@ -53,7 +54,8 @@ export function showSheets({ scroller, column, source, send }: Options): Sheets 
       place(sheet, await source.draw(sheet.page, sheet.drawnWidth));
       if (!hasDrawn) send({ type: "drawn" });
       hasDrawn = true;
-    } catch {
+    } catch (error) {
+      logError(error);
       // One broken page must not take away a ticket that is already showing.
       if (!hasDrawn) send({ type: "damaged" });
     }

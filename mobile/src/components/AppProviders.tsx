@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
+import { QueryCache, QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { I18nextProvider } from "react-i18next";
 import { useStore } from "zustand";
@@ -10,12 +10,16 @@ import { createTranslator } from "../i18n";
 import type { AppStore } from "../store/appStore";
 import { StoreContext } from "../store/StoreContext";
 import { FeedbackOutlet } from "./ui/FeedbackOutlet";
+import { logged } from "../device/errorLog";
 
 type Props = { store: AppStore; children: ReactNode };
 
 /** Only our server's answer tells whether we are online, so a query is always tried, once. */
 const createQueries = () =>
-  new QueryClient({ defaultOptions: { queries: { networkMode: "always", retry: false } } });
+  new QueryClient({
+    queryCache: new QueryCache({ onError: logged("fetching") }),
+    defaultOptions: { queries: { networkMode: "always", retry: false } },
+  });
 
 /** All that a screen expects around it, over one store. */
 export function AppProviders({ store, children }: Props): ReactElement {

@@ -20,11 +20,12 @@ export function MissingTour({ tourId }: Props): ReactElement {
   const hasTour = useAppState(({ copies }) => tourId in copies);
   // Without the tour, the screens beneath this one would only say the same again.
   const leave = hasTour ? goBack : () => navigation.popTo("Tabs");
-  const state = useAppState(({ toursKnown, tours, copies, online }) => {
+  const state = useAppState(({ toursKnown, tours, copies, online, needsUpdate }) => {
     const isAwaited = !copies[tourId] && (!toursKnown || tours.some(({ id }) => id === tourId));
     if (!isAwaited) return "gone";
-    return online ? "loading" : "offline";
+    return online && !needsUpdate ? "loading" : "offline";
   });
+  const cause = useAppState(({ online }) => (online ? "needs_update" : "offline"));
   return (
     <Screen header={<NavHeader title={t("common.appName")} />}>
       {state === "loading" ? (
@@ -33,7 +34,7 @@ export function MissingTour({ tourId }: Props): ReactElement {
         <EmptyState
           picture={state === "gone" ? "eye-off" : "cloud-offline"}
           title={t(`common.missing.${state}`)}
-          text={t(state === "gone" ? "errors.not_found" : "errors.offline")}
+          text={t(state === "gone" ? "errors.not_found" : `errors.${cause}`)}
         >
           <Button size="large" kind="primary" label={t("common.missing.leave")} onPress={leave} />
         </EmptyState>

@@ -1,6 +1,8 @@
 import { setStringAsync } from "expo-clipboard";
 
+import { logged } from "./errorLog";
+
 /** False when the system refused. */
 export function copyText(text: string): Promise<boolean> {
-  return setStringAsync(text).catch(() => false);
+  return setStringAsync(text).catch(logged("copying", false));
 }

@@ -1,13 +1,18 @@
 import { Workbox } from "workbox-window";
 import * as z from "zod";
 
+import { logError, logged } from "./errorLog";
+
 const OPEN_TAB_LOCK = "lobbycall-open-tab";
 
 // Otherwise zod tries `new Function`, which the content security policy reports.
 z.config({ jitless: true });
 
+addEventListener("error", ({ error }) => logError("uncaught", error));
+addEventListener("unhandledrejection", ({ reason }) => logError("uncaught", reason));
+
 // Browsers offer a service worker only on https and localhost, and may refuse one; the app then needs the network to start.
-if (!__DEV__ && "serviceWorker" in navigator) keepAppOffline().catch(console.warn);
+if (!__DEV__ && "serviceWorker" in navigator) keepAppOffline().catch(logged("keeping the app offline"));
 
 /**
  * A new release takes over only while there is nothing to lose: before the first touch, and with no other tab

@@ -1,3 +1,4 @@
+import { logged } from "./errorLog";
 import { POSITION_EVERY_MS, positionOf } from "./position";
 import type { Tracker } from "../types/tracker";
 
@@ -16,10 +17,7 @@ export const tracker: Tracker = {
   async start(onPosition) {
     // A position that could not be had is simply missed: the crew see the last one age.
     const report = () =>
-      tracker.locate().then(
-        (position) => position && onPosition(position),
-        () => {},
-      );
+      tracker.locate().then((position) => position && onPosition(position), logged("finding the position"));
     clearInterval(timer);
     timer = setInterval(report, POSITION_EVERY_MS);
   },

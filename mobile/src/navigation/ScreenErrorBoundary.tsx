@@ -5,6 +5,7 @@ import { Button } from "../components/ui/Button";
 import { EmptyState } from "../components/ui/EmptyState";
 import { NavHeader } from "../components/ui/Header";
 import { Screen } from "../components/ui/Screen";
+import { logError } from "../device/errorLog";
 
 type Props = { children: ReactNode };
 
@@ -24,6 +25,10 @@ class ScreenErrorBoundary extends Component<Props, { failed: boolean }> {
   override state = { failed: false };
 
   static getDerivedStateFromError = () => ({ failed: true });
+
+  override componentDidCatch(error: Error): void {
+    logError("drawing a screen", error);
+  }
 
   override render(): ReactNode {
     return this.state.failed ? (

@@ -3,7 +3,7 @@ import type { AppleSessionInput, Locale, ProfileInput } from "@lobbycall/domain/
 
 import type { Preferences } from "./preferences";
 import type { EmailCode } from "../../api/accounts";
-import type { Draft } from "../sync/drafts";
+import type { Revision } from "../sync/revisions";
 
 /** All but `signOut` and `browseSaved` need the server, and reject as the `Backend` does. */
 export type SessionActions = {
@@ -36,11 +36,15 @@ export type TourActions = {
 export type EditActions = {
   newId(): string;
   /** Resolves once the edits are stored on the device, all or none. Rejects with `StorageFull`. */
-  save(tourId: string, drafts: Draft[]): Promise<void>;
+  save(tourId: string, revisions: Revision[]): Promise<void>;
   markSeen(tourId: string, changedAt: string): Promise<void>;
   /** Choosing the side that was not kept saves it as a new edit. */
   resolveConflict(noticeId: string, side: "yours" | "theirs"): Promise<void>;
-  dismissRefused(editId: string): Promise<void>;
+  /** Queues again an edit that the server failed on, with those that were set aside with it. */
+  retryEdit(editId: string): Promise<void>;
+  /** Takes back an edit that is waiting or was set aside, and those that are lost without it. */
+  discardEdit(editId: string): Promise<void>;
+  discardUnreadableEdits(): Promise<void>;
 };
 
 export type PreferenceActions = {

@@ -7,6 +7,7 @@ import type { AppState, Sources } from "./state";
 import { EMPTY_VIEW, viewOf } from "./view";
 import type { CreateBackend } from "../../api/backend";
 import type { DeviceStorage, Secret, Tabs } from "../device/deviceTypes";
+import { logged } from "../device/errorLog";
 import { keepIfSame } from "../sync/records";
 
 /** Everything that a store needs of the world. */
@@ -37,7 +38,10 @@ export const NOBODY = {
   chosenTourId: null,
   listed: null,
   confirmed: {},
+  needFullRead: [],
+  unreadableAnswers: [],
   outbox: [],
+  unreadableEdits: [],
 } satisfies Patch;
 
 function createListeners<Args extends unknown[]>() {
@@ -48,7 +52,10 @@ function createListeners<Args extends unknown[]>() {
       return () => void all.delete(listener);
     },
     /** One listener's failure keeps neither the others nor the teller from going on. */
-    tell: (...args: Args) => Promise.allSettled([...all].map(async (listener) => listener(...args))),
+    tell(...args: Args) {
+      const told = [...all].map(async (listener) => listener(...args));
+      return Promise.all(told.map((telling) => telling.catch(logged("telling a listener"))));
+    },
   };
 }
 

@@ -1,11 +1,11 @@
 import type { AppStore } from "./appStore";
 import { type Core, createCore, type Device } from "./core";
 import { createEditActions } from "./editActions";
-import { createSession, type Session } from "./session";
+import { createSessionKeeper, type SessionKeeper } from "./session";
 import { createSessionActions } from "./sessionActions";
 import { createTourActions } from "./tourActions";
 
-export function storeOver(core: Core, session: Session): Omit<AppStore, "start"> {
+export function storeOver(core: Core, session: SessionKeeper): Omit<AppStore, "start"> {
   const { getState, getInitialState, subscribe, device, listeners } = core;
   return {
     getState,
@@ -29,7 +29,7 @@ export function storeOver(core: Core, session: Session): Omit<AppStore, "start">
 
 export function createStore(device: Device): AppStore {
   const core = createCore(device);
-  const session = createSession(core);
+  const session = createSessionKeeper(core);
   const { open } = session;
   return {
     ...storeOver(core, session),

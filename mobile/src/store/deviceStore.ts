@@ -2,6 +2,7 @@ import type { AppStore } from "./appStore";
 import { createStore } from "./createStore";
 import { onNetworkChange } from "../device/connectivity";
 import { defaultServerUrl } from "../device/defaultServer";
+import { keepErrorsIn } from "../device/errorLog";
 import { isForeground, onForegroundChange } from "../device/foreground";
 import { newId } from "../device/newId";
 import { secret } from "../device/secret";
@@ -10,6 +11,7 @@ import { tabs } from "../device/tabs";
 import { createBackend } from "../services/backend";
 
 export function createDeviceStore(): AppStore {
+  void keepErrorsIn(storage);
   return createStore({
     createBackend,
     defaultServerUrl,

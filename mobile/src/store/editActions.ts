@@ -2,11 +2,13 @@ import { Refusal } from "@lobbycall/domain/refusal";
 
 import type { EditActions } from "./actions";
 import type { Core } from "./core";
-import type { Session } from "./session";
-import { changesOf, type Draft, draftTaking } from "../sync/drafts";
+import type { SessionKeeper } from "./session";
+import { logged } from "../device/errorLog";
 import type { Change } from "../sync/outboxItems";
+import { afterRetrying } from "../sync/outboxRules";
+import { changesOf, type Revision, revisionTaking } from "../sync/revisions";
 
-export function createEditActions({ device, getState }: Core, { open }: Session): EditActions {
+export function createEditActions({ device, getState }: Core, { open }: SessionKeeper): EditActions {
   async function enqueue(tourId: string, changes: Change[]): Promise<void> {
     if (!open.replica) throw new Refusal("unauthorized");
     if (changes.length === 0) return;
@@ -14,11 +16,8 @@ export function createEditActions({ device, getState }: Core, { open }: Session)
     open.sync?.wake();
   }
 
-  const save = async (tourId: string, drafts: Draft[]) =>
-    enqueue(tourId, changesOf(drafts, tourId, getState().copies[tourId]));
-
-  const dismiss = async (itemId: string) =>
-    open.replica?.outbox.change((items) => ({ drop: items.filter(({ id }) => id === itemId) }));
+  const save = async (tourId: string, revisions: Revision[]) =>
+    enqueue(tourId, changesOf(revisions, tourId, getState().copies[tourId]));
 
   return {
     newId: device.newId,
@@ -27,15 +26,23 @@ export function createEditActions({ device, getState }: Core, { open }: Session)
       const me = getState().copies[tourId]?.members.find(({ userId }) => userId === open.replica?.userId);
       if (!me || changedAt <= (me.seenAt ?? "")) return;
       // With a full storage the badge stays, which is the safe way to be wrong.
-      await enqueue(tourId, [{ kind: "seen", changedAt }]).catch(() => {});
+      await enqueue(tourId, [{ kind: "seen", changedAt }]).catch(logged("storing a seen mark"));
     },
     async resolveConflict(noticeId, side) {
       const notice = getState().conflicts.find(({ id }) => id === noticeId);
       const copy = notice && getState().copies[notice.tourId];
-      const draft = copy && side !== notice.conflict.kept && draftTaking(side, notice, copy);
-      if (draft) await save(notice.tourId, [draft]);
-      await dismiss(noticeId);
+      const revision = copy && side !== notice.conflict.kept && revisionTaking(side, notice, copy);
+      if (revision) await save(notice.tourId, [revision]);
+      await open.replica?.outbox.change((items) => ({ drop: items.filter(({ id }) => id === noticeId) }));
     },
-    dismissRefused: dismiss,
+    async retryEdit(editId) {
+      await open.replica?.outbox.change((items) => afterRetrying(items, editId));
+      open.sync?.wake();
+    },
+    async discardEdit(editId) {
+      await open.replica?.outbox.discard(editId);
+      open.sync?.wake();
+    },
+    discardUnreadableEdits: async () => open.replica?.outbox.discardUnreadable(),
   };
 }

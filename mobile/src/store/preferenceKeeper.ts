@@ -4,13 +4,14 @@ import * as z from "zod";
 import type { Core } from "./core";
 import { DEVICE_PREFERENCES, type Preferences, preferencesSchema } from "./preferences";
 import type { DeviceStorage } from "../device/deviceTypes";
+import { logged } from "../device/errorLog";
 import { keepIfEqual } from "../sync/records";
 import { folderOf, storedFormat } from "../sync/stored";
 
 type Name = keyof Preferences;
 type Holder = Core & { storage: DeviceStorage };
 
-const format = storedFormat(1, z.unknown());
+const format = storedFormat("preference", z.unknown());
 const folderIn = ({ storage }: Holder) => folderOf(storage, "preferences");
 const isOfDevice = (name: Name) => (DEVICE_PREFERENCES as readonly Name[]).includes(name);
 const USER_PREFERENCES = preferencesSchema.keyof().options.filter((name) => !isOfDevice(name));
@@ -49,7 +50,7 @@ export function createPreferenceKeeper(core: Core, getAccount: () => Holder | nu
     if (entries.length === 0) return;
     unstored.add(choice);
     const stored = holder.inTurn(() => folderIn(holder).write(entries)).then(core.device.tabs.announce);
-    void Promise.allSettled([stored]).then(() => unstored.delete(choice));
+    void stored.catch(logged("storing a preference")).then(() => unstored.delete(choice));
   }
 
   return {

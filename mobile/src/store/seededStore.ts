@@ -5,7 +5,7 @@ import type { AppStore } from "./appStore";
 import { createCore } from "./core";
 import { storeOver } from "./createStore";
 import { DEFAULT_PREFERENCES, type Preferences } from "./preferences";
-import { createSession, openReplica } from "./session";
+import { createSessionKeeper, openReplica } from "./session";
 import { type Backend, createHttpBackend } from "../../api/backend";
 import { Unreachable } from "../../api/unreachable";
 import { memorySecret, memoryStorage } from "../device/memoryStorage";
@@ -48,7 +48,7 @@ export function createSeededStore({ me, copies, now, preferences, backend }: See
     preferences: { ...DEFAULT_PREFERENCES, ...preferences },
   });
 
-  const session = createSession(core);
+  const session = createSessionKeeper(core);
   const takeAllAsSent = () =>
     core.update({ outbox: core.getState().outbox.map((item) => ({ ...item, status: "sent" })) });
   session.open.replica = openReplica(core, { serverUrl: "", userId: me.user.id });

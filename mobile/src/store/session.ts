@@ -8,6 +8,7 @@ import { type Core, NOBODY } from "./core";
 import { createPreferenceKeeper } from "./preferenceKeeper";
 import { DEFAULT_PREFERENCES, DEVICE_PREFERENCES } from "./preferences";
 import type { Connection } from "../../api/http";
+import { logged } from "../device/errorLog";
 import { createCopies } from "../sync/copies";
 import type { Replica } from "../sync/exchange";
 import { createOutbox } from "../sync/outbox";
@@ -19,7 +20,7 @@ import { startSync, type Sync } from "../sync/syncLoop";
 type StoredSession = Connection & { me: Me };
 
 const format = storedFormat(
-  1,
+  "session",
   z.object({ serverUrl: z.string(), token: z.string().nullable(), me: meSchema }),
 );
 
@@ -33,17 +34,18 @@ export function openReplica(core: Core, owner: Owner): Replica {
   return { ...account, outbox, copies: createCopies(account, outbox) };
 }
 
-export type Session = ReturnType<typeof createSession>;
+export type SessionKeeper = ReturnType<typeof createSessionKeeper>;
 
 /** Decides whose data the device holds, and runs the sync while their token lasts. */
-export function createSession(core: Core) {
+export function createSessionKeeper(core: Core) {
   const { device, getState, update, inTurn } = core;
   const open: { replica: Replica | null; sync: Sync | null } = { replica: null, sync: null };
   const preferences = createPreferenceKeeper(core, () => open.replica);
   const oneAtATime = pLimit(1);
   let isRunning = false;
 
-  const readStored = async () => format.decode(await device.secret.read().catch(() => null));
+  const readStored = async () =>
+    format.decode(await device.secret.read().catch(logged("reading the session", null)));
 
   /** Amends the stored session, unless another tab has ended or replaced it. */
   function amendStored(token: string | null, changes: Partial<StoredSession>): void {
@@ -54,7 +56,7 @@ export function createSession(core: Core) {
       device.tabs.announce();
     });
     // If that fails, the server says the same again after the next launch.
-    amended.catch(() => {});
+    amended.catch(logged("storing the session"));
   }
 
   function stopSync(): void {
@@ -102,11 +104,12 @@ export function createSession(core: Core) {
     if (!isOpen) showSignedOut();
     const replica = (open.replica ??= openReplica(core, owner));
 
+    const loadTours = () => replica.copies.loadList().then(() => replica.copies.load(toursThatAre("active")));
     // Whatever part cannot be read, the others still open.
-    await Promise.allSettled([
-      preferences.loadUsers(replica),
-      replica.outbox.load(),
-      isOpen || replica.copies.loadList().then(() => replica.copies.load(toursThatAre("active"))),
+    await Promise.all([
+      preferences.loadUsers(replica).catch(logged("reading the preferences")),
+      replica.outbox.load().catch(logged("reading the outbox")),
+      isOpen || loadTours().catch(logged("reading the stored tours")),
     ]);
     if (!isOpen || token !== getState().connection.token) {
       stopSync();
@@ -130,7 +133,7 @@ export function createSession(core: Core) {
   /** Takes up what is stored: on launch, and after another tab has written. */
   const load = () =>
     oneAtATime(async () => {
-      await Promise.allSettled([preferences.loadDevices()]);
+      await preferences.loadDevices().catch(logged("reading the preferences"));
       const stored = await readStored();
       if (open.replica && open.replica.userId !== stored?.me.user.id) await core.listeners.wipe.tell(null);
       if (stored) return enter(stored);

@@ -1,13 +1,17 @@
 import { entitlementOf, NO_HOLDINGS } from "@lobbycall/domain/plans/grants";
-import type { Session as NewSession } from "@lobbycall/domain/schemas/user";
+import type { Session } from "@lobbycall/domain/schemas/user";
 
 import type { SessionActions } from "./actions";
 import type { Core } from "./core";
-import type { Session } from "./session";
+import type { SessionKeeper } from "./session";
 import type { Backend } from "../../api/backend";
+import { logged } from "../device/errorLog";
 
-export function createSessionActions({ device, getState, update }: Core, session: Session): SessionActions {
-  async function signIn(ask: (backend: Backend) => Promise<NewSession>): Promise<void> {
+export function createSessionActions(
+  { device, getState, update }: Core,
+  session: SessionKeeper,
+): SessionActions {
+  async function signIn(ask: (backend: Backend) => Promise<Session>): Promise<void> {
     const { backend, connection } = getState();
     const { token, user } = await ask(backend);
     // The code is used up, so nothing more may fail now. The real plan comes with the list of tours.
@@ -18,7 +22,10 @@ export function createSessionActions({ device, getState, update }: Core, session
   async function signOut(): Promise<void> {
     const { backend, connection } = getState();
     // Signing out works offline too. The token is then forgotten here, and lapses on the server.
-    await Promise.all([session.end(), connection.token && backend.auth.signOut().catch(() => {})]);
+    await Promise.all([
+      session.end(),
+      connection.token && backend.auth.signOut().catch(logged("signing out")),
+    ]);
   }
 
   return {

@@ -7,10 +7,17 @@ import type { Backend } from "../../api/backend";
 import type { Connection } from "../../api/http";
 import type { ConflictNotice, OutboxItem, QueuedEdit, RefusedEdit } from "../sync/outboxItems";
 
+/** In `unreadableAnswers`, the list of tours and the profile. */
+export const ACCOUNT = "account";
+
 /** What the server has said, and what it has yet to hear. Screens read the two together, as a `View`. */
 export type Sources = {
   listed: Tour[] | null;
   confirmed: Record<string, TourCopy>;
+  /** The tours whose copies another version of the app stored. */
+  needFullRead: string[];
+  /** The tours, or the `ACCOUNT`, of which the server's last answer could not be read. */
+  unreadableAnswers: string[];
   outbox: OutboxItem[];
 };
 
@@ -24,6 +31,8 @@ export type View = {
   /** The edits that were set aside. */
   refused: RefusedEdit[];
   conflicts: ConflictNotice[];
+  /** The app and the server are too far apart for one to read the other, so the copies may be old. */
+  needsUpdate: boolean;
 };
 
 export type AppState = View & {
@@ -39,6 +48,8 @@ export type AppState = View & {
   online: boolean;
   /** When each tour's copy was last known to be current, by the device's clock. */
   updatedAt: Record<string, number>;
+  /** The ids of stored edits that are damaged, or that only a later version of the app can read and send. */
+  unreadableEdits: string[];
   /** Chosen by hand, created or joined since the app started. */
   chosenTourId: string | null;
   preferences: Preferences;

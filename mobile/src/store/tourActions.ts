@@ -2,9 +2,12 @@ import type { Tour } from "@lobbycall/domain/schemas/tour";
 
 import type { TourActions } from "./actions";
 import type { Core } from "./core";
-import type { Session } from "./session";
+import type { SessionKeeper } from "./session";
 
-export function createTourActions({ getState, update }: Core, { open, preferences }: Session): TourActions {
+export function createTourActions(
+  { getState, update }: Core,
+  { open, preferences }: SessionKeeper,
+): TourActions {
   const refresh = async () => open.sync?.refresh();
 
   function chooseTour(tourId: string): void {

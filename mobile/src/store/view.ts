@@ -1,4 +1,4 @@
-import type { Sources, View } from "./state";
+import { ACCOUNT, type Sources, type View } from "./state";
 import { isEdit, isLaidOver, itemsThatAre } from "../sync/outboxItems";
 import { overlaid } from "../sync/overlay";
 import { keepIfSame } from "../sync/records";
@@ -10,10 +10,12 @@ export const EMPTY_VIEW: View = {
   queue: [],
   refused: [],
   conflicts: [],
+  needsUpdate: false,
 };
 
 /** What screens show of these sources, sharing all that it can with what they show now. */
-export function viewOf({ listed, confirmed, outbox }: Sources, userId: string, shown: View): View {
+export function viewOf(sources: Sources, userId: string, shown: View): View {
+  const { listed, confirmed, outbox, unreadableAnswers } = sources;
   const pending = outbox.filter(isLaidOver);
   const copies = Object.fromEntries(
     Object.entries(confirmed).map(([id, copy]) => {
@@ -31,5 +33,8 @@ export function viewOf({ listed, confirmed, outbox }: Sources, userId: string, s
     queue: keepIfSame(shown.queue, itemsThatAre("waiting", outbox).filter(isEdit)),
     refused: keepIfSame(shown.refused, itemsThatAre("refused", outbox).filter(isEdit)),
     conflicts: keepIfSame(shown.conflicts, itemsThatAre("conflict", outbox)),
+    needsUpdate: unreadableAnswers.some(
+      (about) => about === ACCOUNT || listed?.some(({ id }) => id === about),
+    ),
   };
 }

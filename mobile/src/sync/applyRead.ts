@@ -1,8 +1,9 @@
 import { stillMarking } from "@lobbycall/domain/changes/earlier";
 import { newestPage } from "@lobbycall/domain/changes/page";
 import type { TourCopy, TourRead } from "@lobbycall/domain/schemas/tourRead";
+import { keyOf, type Kind, listsOf, type RecordOf } from "@lobbycall/domain/tours/kinds";
 
-import { idOf, keepIfEqual, keepIfSame, withRecords } from "./records";
+import { keepIfEqual, keepIfSame, withRecords } from "./records";
 
 type Entries = Pick<TourCopy, "changes" | "earlierChanges">;
 
@@ -27,21 +28,20 @@ export function applyRead(copy: TourCopy | undefined, read: TourRead): TourCopy 
   const tour = read.tour ?? copy?.tour;
   if (!tour) throw new Error("The first read of a tour did not hold the tour.");
 
-  function merged<T>(known: T[] = [], arrived: T[], keyOf: (record: T) => string): T[] {
-    const changes = new Map<string, T | null>();
-    for (const id of read.full ? known.map(keyOf) : read.removed) changes.set(id, null);
-    for (const record of arrived) changes.set(keyOf(record), record);
-    return withRecords(known, changes, keyOf);
+  function merged<K extends Kind>(kind: K): RecordOf<K>[] {
+    const known: RecordOf<K>[] = copy?.[kind] ?? [];
+    const key = (record: RecordOf<K>) => keyOf(kind, record);
+    const changes = new Map<string, RecordOf<K> | null>();
+    for (const id of read.full ? known.map(key) : read.removed) changes.set(id, null);
+    for (const record of read[kind]) changes.set(key(record), record);
+    return withRecords(known, changes, key);
   }
 
   return keepIfSame(copy, {
     cursor: read.cursor,
     tour: keepIfEqual(copy?.tour, tour),
     unseenChanges: read.unseenChanges,
-    legs: merged(copy?.legs, read.legs, idOf),
-    events: merged(copy?.events, read.events, idOf),
-    members: merged(copy?.members, read.members, (member) => member.userId),
-    documents: merged(copy?.documents, read.documents, idOf),
+    ...listsOf(merged),
     ...entriesAfter(copy, read),
   });
 }

@@ -129,7 +129,7 @@ test("a refused edit is set aside with its text and the reason, and the queue go
   expect(again.requests.filter(isEdit)).toEqual([]);
   const change = { set: { notes: "Bring passports" }, subject: { title: pickup.title } };
   expect(again.state()).toMatchObject({ queue: [], refused: [{ reason: "event_deleted", change }] });
-  await again.dismissRefused(again.state().refused[0].id);
+  await again.discardEdit(again.state().refused[0].id);
   expect((await again.relaunch()).state().refused).toEqual([]);
 });
 

@@ -5,9 +5,10 @@ import type { Outbox } from "./outbox";
 import type { OutboxItem } from "./outboxItems";
 import { afterLosingTour, stepped } from "./outboxRules";
 import { unseenEntries } from "./overlay";
-import { keepIfEqual } from "./records";
+import { keepIfEqual, withOrWithout } from "./records";
 import { folderOf } from "./stored";
 import { type CachedTour, createTourCache } from "./tourCache";
+import { logged } from "../device/errorLog";
 import type { Account } from "../store/account";
 
 export type Copies = ReturnType<typeof createCopies>;
@@ -18,14 +19,15 @@ export function createCopies(account: Account, outbox: Outbox) {
   const cache = createTourCache(folderOf(account.storage, "cache"), device.newId);
 
   /** A full storage keeps its older copy, with that copy's time, while the screen shows the newer one. */
-  const storeIfPossible = (write: () => Promise<void>) => inTurn(write).catch(() => {});
+  const storeIfPossible = (write: () => Promise<void>) => inTurn(write).catch(logged("storing a tour"));
 
-  function holding({ copy, updatedAt }: CachedTour) {
+  function holding({ copy, updatedAt, needsFullRead }: CachedTour) {
     const state = getState();
     const { id } = copy.tour;
     return {
       confirmed: { ...state.confirmed, [id]: copy },
       updatedAt: { ...state.updatedAt, [id]: updatedAt },
+      needFullRead: withOrWithout(state.needFullRead, id, needsFullRead ?? false),
     };
   }
 
@@ -33,7 +35,7 @@ export function createCopies(account: Account, outbox: Outbox) {
 
   /**
    * Stores a copy and then shows it, so that what someone has seen is still there if the app is closed that instant.
-   * `included` are the sent items that it already holds.
+   * `included` are the items that were only waiting for this read.
    */
   async function keep(copy: TourCopy, included: OutboxItem[] = []): Promise<void> {
     const { id } = copy.tour;

@@ -1,49 +1,29 @@
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { Locale, Me } from "@lobbycall/domain/schemas/user";
 
 import { applyRead } from "./applyRead";
 import type { Copies } from "./copies";
+import { deliver } from "./deliver";
 import type { Outbox } from "./outbox";
-import { itemsThatAre, type OutboxItem } from "./outboxItems";
-import { afterAnswer, afterRefusal } from "./outboxRules";
+import { awaitsRead, type OutboxItem } from "./outboxItems";
+import { afterAnswer, afterFailing, afterRefusal } from "./outboxRules";
+import { idOf, withOrWithout } from "./records";
 import type { Backend } from "../../api/backend";
 import { Unreachable } from "../../api/unreachable";
+import { Unreadable } from "../../api/unreadable";
+import { logError } from "../device/errorLog";
 import type { Account } from "../store/account";
+import { ACCOUNT } from "../store/state";
 
 export type Replica = Account & { copies: Copies; outbox: Outbox };
 
-async function deliver(
-  backend: Backend,
-  { id, tourId, madeAt, change }: OutboxItem,
-  now: number,
-): Promise<Conflict[]> {
-  const edit = <Fields>({ set, base }: { set: Fields; base: Fields }) => ({
-    editId: id,
-    ageMs: Math.max(0, now - madeAt),
-    set,
-    base,
-  });
-  switch (change.kind) {
-    case "event":
-      return (await backend.events.edit(tourId, change.id, edit(change))).conflicts;
-    case "leg":
-      return (await backend.legs.edit(tourId, change.id, edit(change))).conflicts;
-    case "tour":
-      return (await backend.tours.edit(tourId, edit(change))).conflicts;
-    case "deleteEvent":
-      return backend.events.delete(tourId, change.id).then(() => []);
-    case "deleteLeg":
-      return backend.legs.delete(tourId, change.id).then(() => []);
-    case "seen":
-      return backend.changes.markSeen(tourId, change.changedAt).then(() => []);
-  }
-}
+/** Signed out, too slow, too often, or a gateway with no server behind it: none says anything of the edit. */
+const isOutageStatus = (status: number) => status < 400 || status > 500 || [401, 408, 429].includes(status);
 
-/** A 401 or a 429 says nothing of the request itself, which is worth making again. */
-function isFinal(error: unknown): error is Refusal {
-  return error instanceof Refusal && error.status !== 401 && error.status !== 429;
+/** A 500 may be this edit's own fault. So may a proxy's 403 or 413, and an error in the app itself. */
+function isOutage(error: unknown): boolean {
+  return (error instanceof Refusal || error instanceof Unreachable) && isOutageStatus(error.status ?? 0);
 }
 
 /** The single requests that keep a device in step. Once `signal` aborts, no answer to any of them is used. */
@@ -55,20 +35,32 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
       if (signal.aborted) throw new Unreachable();
     });
 
+  /** Notes whether the answer about a tour or the account could be read, and resolves to it if so. */
+  async function ifReadable<T>(about: string, request: Promise<T>): Promise<T | undefined> {
+    const answer = await unlessAbandoned(request).catch((error: unknown) => {
+      if (!(error instanceof Unreadable)) throw error;
+      logError("reading an answer", error);
+      return undefined;
+    });
+    update({ unreadableAnswers: withOrWithout(getState().unreadableAnswers, about, !answer) });
+    return answer;
+  }
+
   /** With `until`, the server holds the request until there is news or that signal aborts. Resolves to whether there was. */
   async function read(tourId: string, until?: AbortSignal): Promise<boolean> {
     const copy = getState().confirmed[tourId];
-    const since = copy?.cursor;
-    const sent = itemsThatAre("sent", getState().outbox).filter((item) => item.tourId === tourId);
+    const since = getState().needFullRead.includes(tourId) ? undefined : copy?.cursor;
+    const finished = getState().outbox.filter((item) => awaitsRead(item) && item.tourId === tourId);
     const options = until ? { since, wait: LIMITS.waitSeconds, signal: until } : { since };
     try {
-      const answer = await unlessAbandoned(backend.tours.read(tourId, options));
-      await copies.keep(applyRead(copy, answer), sent);
+      const answer = await ifReadable(tourId, backend.tours.read(tourId, options));
+      if (!answer) return false;
+      await copies.keep(applyRead(copy, answer), finished);
       return answer.cursor !== since;
     } catch (error) {
-      if (!isFinal(error) || error.code !== "not_found") throw error;
+      if (!(error instanceof Refusal) || error.code !== "not_found") throw error;
       await copies.drop(tourId);
-      await outbox.change(() => ({ drop: sent }));
+      await outbox.change(() => ({ drop: finished }));
       return true;
     }
   }
@@ -77,28 +69,40 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
     read,
 
     /** Resolves to the user, and to the tours whose copies are behind, the active ones first. */
-    async list(): Promise<{ me: Me; behind: string[] }> {
-      const [tours, me] = await unlessAbandoned(Promise.all([backend.tours.list(), backend.me.read()]));
-      const { confirmed } = getState();
-      const behind = tours.filter(({ id, cursor }) => confirmed[id]?.cursor !== cursor);
+    async list(): Promise<{ me?: Me; behind: string[] }> {
+      const answers = await ifReadable(ACCOUNT, Promise.all([backend.tours.list(), backend.me.read()]));
+      const { listed, confirmed, needFullRead, unreadableAnswers } = getState();
+      if (!answers) return { behind: (listed ?? []).filter(({ status }) => status === "active").map(idOf) };
+
+      const [tours, me] = answers;
+      const inDoubt = [...needFullRead, ...unreadableAnswers];
+      const behind = tours.filter(
+        ({ id, cursor }) => confirmed[id]?.cursor !== cursor || inDoubt.includes(id),
+      );
       const current = tours.flatMap((tour) => (behind.includes(tour) ? [] : (confirmed[tour.id] ?? [])));
       await unlessAbandoned(
         Promise.all([copies.setList(tours), ...current.map((copy) => copies.keep(copy))]),
       );
       behind.sort((a, b) => Number(a.status === "archived") - Number(b.status === "archived"));
-      return { me, behind: behind.map(({ id }) => id) };
+      return { me, behind: behind.map(idOf) };
     },
 
-    async send(item: OutboxItem): Promise<void> {
+    /** Resolves to false if the item failed in a way that may be its own fault. An outage rejects. */
+    async send(item: OutboxItem): Promise<boolean> {
       try {
-        const conflicts = await unlessAbandoned(deliver(backend, item, device.now()));
+        const conflicts = await unlessAbandoned(deliver(backend, item, device.now));
         await outbox.settle(item, (items) => afterAnswer(items, item, conflicts));
       } catch (error) {
-        if (!isFinal(error)) throw error;
+        if (isOutage(error)) throw error;
+        logError("sending an edit", error);
+        if (!(error instanceof Refusal) || error.code === "internal") return false;
         await outbox.settle(item, (items) => afterRefusal(items, item, error.code));
       }
       update({ online: true });
+      return true;
     },
+
+    giveUp: (item: OutboxItem) => outbox.settle(item, (items) => afterFailing(items, item)),
 
     sendLocale: (locale: Locale) => unlessAbandoned(backend.me.update({ locale })),
   };

@@ -80,7 +80,7 @@ test.each([200, 302, 401, 403, 404, 511])(
   async (status) => {
     const { app, tour, pickup, copyOn, addOn, feed } = await onTour();
     app.phone.network = answering(status, "<html>Welcome to Hotel Maru</html>");
-    await app.save(tour.id, [{ kind: "deleteEvent", id: pickup.id }]);
+    await app.save(tour.id, [{ kind: "event", id: pickup.id, delete: true }]);
     await app.until(offline);
     await addOn(app, { title: "Van" });
     await app.refresh();
@@ -157,7 +157,7 @@ test.each([
   ["the list", /cache\/list$/, "{"],
   ["a head", /cache\/.*\/head$/, '{"version":1,"value":{}}'],
   ["the pieces", /cache\/.*\/[\w-]{36}$/, "[{}]"],
-  ["a later format", /cache\//, '{"version":2,"value":[]}'],
+  ["a later format", /cache\//, '{"version":99,"value":[]}'],
 ])("a cache that is damaged in %s is fetched again, and costs no edit", async (_, keys, damage) => {
   const { app, tour, mina, copyOn, editOn, feed } = await onTour();
   app.moveTo(noSignal);

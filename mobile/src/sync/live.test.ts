@@ -85,7 +85,7 @@ test("edits of legs and of the tour show at once, as the server will decide them
       before: null,
       after: aLeg({ startDate: "2027-04-01", endDate: "2027-04-02" }),
     },
-    { kind: "deleteLeg", id: tour.legId },
+    { kind: "leg", id: tour.legId, delete: true },
   ]);
   const expected = {
     tour: { name: "봄 투어", startDate: "2027-04-01" },

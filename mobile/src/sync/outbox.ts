@@ -1,12 +1,11 @@
-import { type Change, isLaidOver, type OutboxItem, outboxItemSchema } from "./outboxItems";
-import { afterMaking, type Step, stepped } from "./outboxRules";
+import { outboxFormat } from "./outboxFormat";
+import { type Change, isLaidOver, type OutboxItem } from "./outboxItems";
+import { afterDiscarding, afterMaking, type Step, stepped } from "./outboxRules";
 import { idOf, keepIfEqual } from "./records";
 import { StorageFull } from "./storageFull";
-import { folderOf, storedFormat } from "./stored";
+import { folderOf } from "./stored";
+import { logged } from "../device/errorLog";
 import type { Account } from "../store/account";
-
-const OUTBOX_VERSION = 1;
-const format = storedFormat(OUTBOX_VERSION, outboxItemSchema);
 
 export type Outbox = ReturnType<typeof createOutbox>;
 
@@ -14,7 +13,7 @@ export type Outbox = ReturnType<typeof createOutbox>;
 export function createOutbox({ storage, device, getState, update, inTurn }: Account) {
   const folder = folderOf(storage, "outbox");
   const store = (items: OutboxItem[] = []) =>
-    folder.write(items.map((item) => [item.id, format.encode(item)]));
+    folder.write(items.map((item) => [item.id, outboxFormat.encode(item)]));
   const forget = (items: OutboxItem[] = []) => folder.remove(items.map(idOf));
 
   function show(step: Step): void {
@@ -25,7 +24,8 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
   /** Goes on when the storage is full: the stored item is still "waiting", and sending it again does no harm. */
   async function take(step: Step): Promise<void> {
     if (!step.put?.length && !step.drop?.length) return;
-    await Promise.allSettled([store(step.put), forget(step.drop)]);
+    await store(step.put).catch(logged("storing an edit"));
+    await forget(step.drop).catch(logged("forgetting an edit"));
     show(step);
   }
 
@@ -33,15 +33,18 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
     /** Takes up what is stored: on launch, and after another tab has written. */
     load: () =>
       inTurn(async () => {
-        const texts = await folder.read([...(await folder.keys())]);
+        const keys = [...(await folder.keys())];
+        const decoded = (await folder.read(keys)).map(outboxFormat.decode);
+        const unreadable = keys.filter((_, index) => !decoded[index]);
         const known = new Map(getState().outbox.map((item) => [item.id, item]));
-        const stored = texts.flatMap((text) => format.decode(text) ?? []);
+        const stored = decoded.flatMap((item) => item ?? []);
         // What another tab has finished with is not in this tab's copy until it has read the tour too.
         const finished = [...known.values()]
           .filter(isLaidOver)
           .map((item): OutboxItem => ({ ...item, status: "sent" }));
         update({
           outbox: stepped(finished, { put: stored.map((item) => keepIfEqual(known.get(item.id), item)) }),
+          unreadableEdits: keepIfEqual(getState().unreadableEdits, unreadable),
         });
       }),
 
@@ -53,7 +56,7 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
           await store(step.put);
           await forget(step.drop);
         } catch (cause) {
-          await Promise.allSettled([forget(step.put)]);
+          await forget(step.put).catch(logged("forgetting an edit"));
           throw new StorageFull(cause);
         }
         show(step);
@@ -62,15 +65,31 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
 
     change: (decide: (items: OutboxItem[]) => Step) => inTurn(() => take(decide(getState().outbox))),
 
-    /** Records the server's answer to an item, unless another tab has sent it too and was quicker. */
+    /** Unlike other steps it fails on a full storage, or the edit would be sent after the next launch. */
+    discard: (itemId: string) =>
+      inTurn(async () => {
+        const step = afterDiscarding(getState().outbox, itemId);
+        await store(step.put).catch((cause) => Promise.reject(new StorageFull(cause)));
+        await forget(step.drop);
+        show(step);
+      }),
+
+    discardUnreadable: () =>
+      inTurn(async () => {
+        await folder.remove(getState().unreadableEdits);
+        update({ unreadableEdits: [] });
+        device.tabs.announce();
+      }),
+
+    /** Records the server's answer to an item, unless it was discarded, or another tab sent it too and was quicker. */
     settle: (item: OutboxItem, decide: (items: OutboxItem[]) => Step) =>
       inTurn(async () => {
-        const stored = format.decode((await folder.read([item.id]))[0]);
+        const stored = outboxFormat.decode((await folder.read([item.id]))[0]);
         if (stored?.status === "waiting") return take(decide(getState().outbox));
         update({ outbox: stepped(getState().outbox, { put: [stored ?? { ...item, status: "sent" }] }) });
       }),
 
-    /** For sent items that a stored copy now includes. */
+    /** For items whose read has been stored. */
     forget,
   };
 }

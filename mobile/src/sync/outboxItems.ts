@@ -1,42 +1,37 @@
-import type { Difference } from "@lobbycall/domain/edits/editBetween";
 import { isRefusalCode, type RefusalCode } from "@lobbycall/domain/refusal";
 import { conflictSchema } from "@lobbycall/domain/schemas/edit";
-import { type EventFields, eventTypeSchema } from "@lobbycall/domain/schemas/event";
-import { date, id, instant } from "@lobbycall/domain/schemas/fields";
-import type { LegFields } from "@lobbycall/domain/schemas/leg";
-import type { TourFields } from "@lobbycall/domain/schemas/tour";
+import { id, instant } from "@lobbycall/domain/schemas/fields";
+import type { EditedKind } from "@lobbycall/domain/tours/kinds";
 import * as z from "zod";
 
-/** The values are the server's to judge: one that it refuses is set aside, where its author can still read it. */
-function difference<Fields>() {
-  const fields = z.record(z.string(), z.unknown()) as z.ZodType<Difference<Fields>["set"]>;
-  return { set: fields, base: fields };
-}
+import { type FieldsOf, KIND_NAMES, subjectSchema } from "./editedKinds";
 
-/** What an edit is about, kept with it so that it stays readable after its record has gone. */
-const subjectSchema = z.object({
-  title: z.string(),
-  date: date.nullable(),
-  type: eventTypeSchema.nullable(),
-});
-export type Subject = z.infer<typeof subjectSchema>;
+type EditedValue = { [K in EditedKind]: FieldsOf<K>[keyof FieldsOf<K>] }[EditedKind];
+
+/** The values are the server's to judge: one that it refuses is set aside, where its author can still read it. */
+const values = z.record(z.string(), z.unknown()) as z.ZodType<Partial<Record<string, EditedValue>>>;
+const difference = { set: values, base: values };
 
 const about = { id, subject: subjectSchema };
+const aboutRecord = { kind: z.enum(KIND_NAMES), ...about };
 
-const fieldChangeSchema = z.discriminatedUnion("kind", [
-  z.object({ kind: z.literal("event"), ...about, isNew: z.boolean(), ...difference<EventFields>() }),
-  z.object({ kind: z.literal("leg"), ...about, isNew: z.boolean(), ...difference<LegFields>() }),
-  z.object({ kind: z.literal("tour"), ...about, ...difference<TourFields>() }),
+const fieldEditSchema = z.union([
+  z.object({ ...aboutRecord, isNew: z.boolean(), ...difference }),
+  z.object({ kind: z.literal("tour"), ...about, ...difference }),
 ]);
-export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
-const changeSchema = z.discriminatedUnion("kind", [
-  fieldChangeSchema,
-  z.object({ kind: z.literal("deleteEvent"), ...about }),
-  z.object({ kind: z.literal("deleteLeg"), ...about }),
-  z.object({ kind: z.literal("seen"), changedAt: instant }),
-]);
+const singleEditSchema = z.union([z.object({ ...aboutRecord, delete: z.literal(true) }), fieldEditSchema]);
+/** An edit or a deletion of one thing. */
+export type SingleEdit = z.infer<typeof singleEditSchema>;
+
+const changeSchema = z.union([singleEditSchema, z.object({ kind: z.literal("seen"), changedAt: instant })]);
+/** What one item asks of the server, in one request. */
 export type Change = z.infer<typeof changeSchema>;
+
+/** The overlay and the rules of the queue know a change only by the edits that it holds. */
+export function editsIn(change: Change): SingleEdit[] {
+  return change.kind === "seen" ? [] : [change];
+}
 
 const made = {
   /** An edit's `editId`. */
@@ -52,16 +47,20 @@ export const outboxItemSchema = z.discriminatedUnion("status", [
   z.object({ status: z.literal("waiting"), ...made, change: changeSchema }),
   // The server has it. It stays laid over the copy until a read that includes it has been stored.
   z.object({ status: z.literal("sent"), ...made, change: changeSchema }),
+  // Taken back by its author. It stays until the next read, or another tab would take it for sent.
+  z.object({ status: z.literal("discarded"), ...made, change: changeSchema }),
   z.object({
     status: z.literal("refused"),
     ...made,
     change: changeSchema,
     reason: z.custom<RefusalCode>(isRefusalCode),
+    /** The id of the item that it depends on, and was set aside with. */
+    setAsideWith: z.string().nullable(),
   }),
   z.object({
     status: z.literal("conflict"),
     ...made,
-    change: fieldChangeSchema,
+    change: fieldEditSchema,
     conflict: conflictSchema,
     /** Whether the edit also changed fields that nobody disputed. */
     isRestSaved: z.boolean(),
@@ -84,6 +83,14 @@ export function itemsThatAre<Status extends OutboxItem["status"]>(status: Status
 export function isEdit<Item extends OutboxItem>(item: Item): item is Item & OfAnEdit {
   return item.change.kind !== "seen";
 }
+
+/** Nothing is left to do for such an item but to read its tour. */
+export function awaitsRead({ status }: OutboxItem): boolean {
+  return status === "sent" || status === "discarded";
+}
+
+/** The server did not refuse it but failed on it, so another try may work. */
+export const mayRetry = ({ reason }: ItemThatIs<"refused">) => reason === "internal";
 
 export function isLaidOver({ status }: OutboxItem): boolean {
   return status === "waiting" || status === "sent";

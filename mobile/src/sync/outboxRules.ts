@@ -1,18 +1,35 @@
 import type { RefusalCode } from "@lobbycall/domain/refusal";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 
-import { type Change, type ConflictNotice, itemsThatAre, type OutboxItem } from "./outboxItems";
+import { dependantsOf, lostWithout, rebasedWithout } from "./dependants";
+import {
+  awaitsRead,
+  type Change,
+  type ConflictNotice,
+  editsIn,
+  isEdit,
+  itemsThatAre,
+  mayRetry,
+  type OutboxItem,
+} from "./outboxItems";
+import { idOf } from "./records";
 
 /** One step of the outbox: the items to store, in place of any with their ids, and the items to forget. */
 export type Step = { put?: OutboxItem[]; drop?: OutboxItem[] };
 
 function withdraws(change: Change, { change: disputed, conflict }: ConflictNotice): boolean {
-  if (change.kind === "seen" || change.id !== disputed.id) return false;
-  return !("set" in change) || Object.keys(change.set).some((field) => field in conflict.yourFields);
+  const isDisputed = (field: string) => field in conflict.yourFields;
+  return editsIn(change).some(
+    (edit) => edit.id === disputed.id && ("delete" in edit || Object.keys(edit.set).some(isDisputed)),
+  );
 }
 
-const waitingAfter = (items: OutboxItem[], { id }: OutboxItem) =>
-  itemsThatAre("waiting", items.slice(items.findIndex((item) => item.id === id) + 1));
+const itemsAfter = (items: OutboxItem[], { id }: OutboxItem) =>
+  items.slice(items.findIndex((item) => item.id === id) + 1);
+const waitingAfter = (items: OutboxItem[], item: OutboxItem) =>
+  itemsThatAre("waiting", itemsAfter(items, item));
+const alikeAfter = (items: OutboxItem[], item: OutboxItem) =>
+  itemsAfter(items, item).filter(({ status }) => status === item.status);
 
 type Made = Pick<OutboxItem, "id" | "tourId" | "madeAt"> & { change: Change };
 
@@ -47,44 +64,78 @@ export function afterAnswer(items: OutboxItem[], item: OutboxItem, conflicts: Co
   return { put: [...notices, { ...item, status: "sent", change: decided }] };
 }
 
-function needs(change: Change, recordIds: Set<string>): boolean {
-  if (change.kind === "seen") return false;
-  return recordIds.has(change.id) || (change.kind === "event" && recordIds.has(change.set.legId ?? ""));
-}
+const holdsText = ({ change }: OutboxItem) => editsIn(change).some((edit) => "set" in edit);
 
+/** Moves the items that are worth telling of to Not saved, and forgets the rest. */
 function settingAside(
   items: OutboxItem[],
   reason: RefusalCode,
-  isWorthTelling: (change: Change) => boolean,
+  isWorthTelling: (item: OutboxItem) => boolean,
+  cause?: OutboxItem,
 ): Required<Step> {
   return {
-    put: items
-      .filter(({ change }) => isWorthTelling(change))
-      .map((item) => ({ ...item, status: "refused", reason })),
-    drop: items.filter(({ change }) => !isWorthTelling(change)),
+    put: items.filter(isWorthTelling).map((item) => ({
+      ...item,
+      status: "refused",
+      reason,
+      setAsideWith: cause && cause !== item ? cause.id : null,
+    })),
+    drop: items.filter((item) => !isWorthTelling(item)),
   };
 }
 
-const holdsText = (change: Change) => "set" in change;
-
-/** Sets an item aside, and with it the edits of whatever it would have created. */
+/** Sets an item aside, and with it those that are lost without it. Nobody need hear of deleting what is not there. */
 export function afterRefusal(items: OutboxItem[], item: OutboxItem, reason: RefusalCode): Step {
-  const neverCreated = new Set<string>();
-  const refused = [item, ...waitingAfter(items, item)].filter(({ id, change }) => {
-    if (id !== item.id && !needs(change, neverCreated)) return false;
-    if ("isNew" in change && change.isNew) neverCreated.add(change.id);
-    return true;
-  });
-  const isFailedDeletion = (change: Change) =>
-    change === item.change && change.kind !== "seen" && reason !== "not_found";
-  return settingAside(refused, reason, (change) => holdsText(change) || isFailedDeletion(change));
+  const refused = [item, ...lostWithout(item, waitingAfter(items, item))];
+  const edits = refused.flatMap(({ change }) => editsIn(change));
+  const neverAdded = new Set(edits.filter((edit) => "isNew" in edit && edit.isNew).map(idOf));
+  const isWorthTelling = (one: OutboxItem) =>
+    holdsText(one) || (reason !== "not_found" && editsIn(one.change).some(({ id }) => !neverAdded.has(id)));
+  return settingAside(refused, reason, isWorthTelling, item);
+}
+
+/** Sets aside an item that the server keeps failing on, with all that builds on it, so that the rest can leave. */
+export function afterFailing(items: OutboxItem[], item: OutboxItem): Step {
+  return settingAside([item, ...dependantsOf(item, waitingAfter(items, item))], "internal", isEdit, item);
+}
+
+/** Those that were set aside together wait again, with their ids and places, so each still takes effect once. */
+export function afterRetrying(items: OutboxItem[], itemId: string): Step {
+  const failed = itemsThatAre("refused", items).filter(mayRetry);
+  const causeId = failed.find(({ id }) => id === itemId)?.setAsideWith ?? itemId;
+  const together = failed.filter(({ id, setAsideWith }) => (setAsideWith ?? id) === causeId);
+  return { put: together.map(({ reason, setAsideWith, ...item }) => ({ ...item, status: "waiting" })) };
+}
+
+/** An unsaved item and those that go if it is discarded. Empty if it has been sent meanwhile. */
+export function discardedWith(items: OutboxItem[], itemId: string): OutboxItem[] {
+  const item = items.find(({ id }) => id === itemId);
+  // What the server refused is never sent again, and each such item may hold the only copy of a text.
+  if (item?.status === "refused" && !mayRetry(item)) return [item];
+  if (item?.status !== "waiting" && item?.status !== "refused") return [];
+  return [item, ...lostWithout(item, alikeAfter(items, item))];
+}
+
+export function afterDiscarding(items: OutboxItem[], itemId: string): Step {
+  const going = discardedWith(items, itemId);
+  const [first] = going;
+  if (!first) return {};
+  const staying = alikeAfter(items, first).filter((item) => !going.includes(item));
+  const takenBack = itemsThatAre("waiting", going).map((item): OutboxItem => ({
+    ...item,
+    status: "discarded",
+  }));
+  return {
+    put: [...takenBack, ...rebasedWithout(first, staying)],
+    drop: itemsThatAre("refused", going),
+  };
 }
 
 /** All of a lost tour goes, except what the person typed and the server never took. */
 export function afterLosingTour(items: OutboxItem[], tourId: string): Step {
   const ofTour = items.filter((item) => item.tourId === tourId);
   const { put, drop } = settingAside(itemsThatAre("waiting", ofTour), "not_found", holdsText);
-  return { put, drop: [...drop, ...itemsThatAre("sent", ofTour), ...itemsThatAre("conflict", ofTour)] };
+  return { put, drop: [...drop, ...ofTour.filter(awaitsRead), ...itemsThatAre("conflict", ofTour)] };
 }
 
 export function stepped(items: OutboxItem[], { put = [], drop = [] }: Step): OutboxItem[] {

@@ -1,28 +1,60 @@
 import { isUnseen } from "@lobbycall/domain/changes/feed";
-import { previewEvent, previewLeg } from "@lobbycall/domain/edits/preview";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
-import type { TourEvent } from "@lobbycall/domain/schemas/event";
-import type { Leg } from "@lobbycall/domain/schemas/leg";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { spanOf } from "@lobbycall/domain/tours/summary";
+import type { EditedKind, RecordOf } from "@lobbycall/domain/tours/kinds";
 
-import type { FieldChange, OutboxItem } from "./outboxItems";
+import { type KindName, rulesOf } from "./editedKinds";
+import { editsIn, type OutboxItem, type SingleEdit } from "./outboxItems";
 import { idOf, keepIfEqual, keepIfSame, withRecords } from "./records";
 
-const previews = new WeakMap<FieldChange, { before: unknown; after: unknown }>();
+type Shown = RecordOf<EditedKind> | null;
+type Pending = { edit: SingleEdit; item: OutboxItem };
 
-/** Decides a change once for each version of its record, so a long queue stays cheap and its records keep their identity. */
-function previewed<T>(change: FieldChange, before: T | null, decide: () => T | null): T | null {
-  const known = previews.get(change);
-  if (known?.before === before) return known.after as T | null;
-  const after = decide();
-  previews.set(change, { before, after });
-  return after;
+/** An edit is decided once for each version of its record, so a long queue stays cheap and its records keep their identity. */
+const previews = new WeakMap<SingleEdit, { before: Shown; after: Shown }>();
+
+/** Edits of one kind in a row, which are laid over their list in one pass. */
+function runsOf(items: OutboxItem[]) {
+  const runs: { kind: SingleEdit["kind"]; run: Pending[] }[] = [];
+  for (const item of items) {
+    for (const edit of editsIn(item.change)) {
+      const last = runs.at(-1);
+      if (last?.kind === edit.kind) last.run.push({ edit, item });
+      else runs.push({ kind: edit.kind, run: [{ edit, item }] });
+    }
+  }
+  return runs;
 }
 
-function withLeg(copy: TourCopy, id: string, leg: Leg | null): TourCopy {
-  const legs = withRecords(copy.legs, new Map([[id, leg]]), idOf);
-  return { ...copy, legs, tour: { ...copy.tour, ...spanOf(legs) } };
+function withRecordEdits(copy: TourCopy, kind: KindName, run: Pending[], userId: string): TourCopy {
+  const { list, preview, followUp } = rulesOf(kind);
+
+  function previewed({ edit, item }: Pending, before: Shown): Shown {
+    if (!("isNew" in edit) || !(before || edit.isNew)) return null;
+    const known = previews.get(edit);
+    if (known?.before === before) return known.after;
+    const queued = { id: edit.id, edit: { ...edit, editId: item.id }, userId, madeAt: item.madeAt };
+    const after = preview(copy, before, queued);
+    previews.set(edit, { before, after });
+    return after;
+  }
+
+  const records: RecordOf<EditedKind>[] = copy[list];
+  const editedIds = new Set(run.map(({ edit }) => edit.id));
+  const edited = new Map<string, Shown>(
+    records.filter(({ id }) => editedIds.has(id)).map((record) => [record.id, record]),
+  );
+  for (const pending of run) {
+    const { id } = pending.edit;
+    edited.set(id, previewed(pending, edited.get(id) ?? null));
+  }
+  const next = { ...copy, [list]: withRecords(records, edited, idOf) };
+  const deletedIds = run.flatMap(({ edit }) => ("delete" in edit ? edit.id : []));
+  return { ...next, ...followUp(next, deletedIds) };
+}
+
+function withTourEdits(copy: TourCopy, run: Pending[]): TourCopy {
+  return { ...copy, tour: Object.assign({}, copy.tour, ...run.map(({ edit }) => "set" in edit && edit.set)) };
 }
 
 export function unseenEntries({ changes, members }: TourCopy, userId: string): ChangeEntry[] {
@@ -42,55 +74,11 @@ function withSeenMark(copy: TourCopy, userId: string, seenAt: string): TourCopy 
 
 function withItems(confirmed: TourCopy, items: OutboxItem[], userId: string): TourCopy {
   let copy = confirmed;
-  const editedIds = new Set(items.flatMap(({ change }) => (change.kind === "event" ? change.id : [])));
-  const edited = new Map<string, TourEvent | null>(
-    confirmed.events.filter(({ id }) => editedIds.has(id)).map((event) => [event.id, event]),
-  );
-
-  for (const { id: editId, madeAt, change } of items) {
-    const queued = <Edit extends FieldChange>(edit: Edit) => ({
-      id: edit.id,
-      edit: { ...edit, editId },
-      userId,
-      madeAt,
-    });
-    switch (change.kind) {
-      case "event": {
-        const event = edited.get(change.id) ?? null;
-        if (!event && !change.isNew) break;
-        edited.set(
-          change.id,
-          previewed(change, event, () => previewEvent(copy, event, queued(change))),
-        );
-        break;
-      }
-      case "leg": {
-        const leg = copy.legs.find(({ id }) => id === change.id) ?? null;
-        if (!leg && !change.isNew) break;
-        copy = withLeg(
-          copy,
-          change.id,
-          previewed(change, leg, () => previewLeg(copy, leg, queued(change))),
-        );
-        break;
-      }
-      case "tour":
-        copy = { ...copy, tour: { ...copy.tour, ...change.set } };
-        break;
-      case "deleteEvent":
-        edited.set(change.id, null);
-        break;
-      case "deleteLeg":
-        copy = withLeg(copy, change.id, null);
-        for (const { id, legId } of withRecords(copy.events, edited, idOf)) {
-          if (legId === change.id) edited.set(id, null);
-        }
-        break;
-      case "seen":
-        copy = withSeenMark(copy, userId, change.changedAt);
-    }
-  }
-  return { ...copy, events: withRecords(copy.events, edited, idOf) };
+  for (const { kind, run } of runsOf(items))
+    copy = kind === "tour" ? withTourEdits(copy, run) : withRecordEdits(copy, kind, run, userId);
+  for (const { change } of items)
+    if (change.kind === "seen") copy = withSeenMark(copy, userId, change.changedAt);
+  return copy;
 }
 
 /** The tour as it will be once the server has these items, sharing all that it can with the copy `shown` until now. */

@@ -34,4 +34,9 @@ export function withRecords<T>(list: T[], changes: Map<string, T | null>, idOf: 
   return keepIfSame(list, next);
 }
 
+export function withOrWithout(list: string[], element: string, isIn: boolean): string[] {
+  if (list.includes(element) === isIn) return list;
+  return isIn ? [...list, element] : list.filter((other) => other !== element);
+}
+
 export const idOf = ({ id }: { id: string }) => id;

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 
 import { comparable, setUpCrew } from "./testing/crew";
 import { answering, losingReplies, noSignal, working } from "./testing/phone";
-import { leaksIn, randomDraft, seededChance } from "./testing/simulation";
+import { changeDocuments, floodFeed, leaksIn, randomRevision, seededChance } from "./testing/simulation";
 import { ok } from "../../../server/testing/client";
 import { planTour } from "../../../server/testing/tours";
 
@@ -42,6 +42,7 @@ test(
     const reported = { refused: new Set(), conflicts: new Set() };
     const leaks = [];
     let promoterReads = 0;
+    let promoterDocuments = 0;
 
     function watch(user, app) {
       user.app = app;
@@ -63,6 +64,7 @@ test(
           JSON.parse(response.data);
         if (read && (read.tour ?? known.tour).role === "promoter") {
           promoterReads++;
+          promoterDocuments += read.documents.length;
           leaks.push(...leaksIn(read, user.person.id, known));
         }
         return response;
@@ -90,14 +92,16 @@ test(
     }
 
     function edit({ app }, copy, step) {
-      const draft = copy && randomDraft(chance, copy, app.newId(), `text ${step}`);
-      return draft && app.save(tour.id, [draft]);
+      const revision = copy && randomRevision(chance, copy, app.newId(), `text ${step}`);
+      return revision && app.save(tour.id, [revision]);
     }
 
     const moves = [
       [58, edit],
       [20, recover],
       [8, (user) => connect(user, oneOf(OUTAGES))],
+      [6, () => changeDocuments(chance, tour)],
+      [2, (_user, _copy, step) => floodFeed(tour, step)],
       [4, restart],
       [4, ({ app }, copy) => copy?.changes[0] && app.markSeen(tour.id, copy.changes[0].changedAt)],
       [2, ({ app }) => app.setVisible(below(3) > 0)],
@@ -124,7 +128,7 @@ test(
     }
 
     const feed = await wholeFeed(tour);
-    const { events, legs } = await tour.read();
+    const { events, legs, earlierChanges } = await tour.read();
     const applied = new Set(feed.map(({ editId, newValue }) => `${editId} ${newValue}`));
     const edits = [...made.values()];
     const lost = edits.filter(({ user, id, change }, index) => {
@@ -150,6 +154,8 @@ test(
       refused: reported.refused.size,
       conflicts: reported.conflicts.size,
       promoterReads,
+      promoterDocuments,
+      earlierChanges: earlierChanges.length,
     };
     expect(Object.values(counts)).not.toContain(0);
     await annotate(JSON.stringify(counts));

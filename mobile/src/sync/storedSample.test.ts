@@ -1,3 +1,4 @@
+import { tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
 import { expect, test } from "vitest";
 
 import sample from "./testing/device-v1.json";
@@ -22,13 +23,17 @@ test("the cache, queue, preferences and session of version 1 still open", async 
     refused: [{ reason: "event_deleted", change: { set: { notes: "Bring passports" } } }],
     conflicts: [{ conflict: { yours: "2027-03-05T07:30", theirs: "2027-03-05T08:15" } }],
   });
-  expect(state.queue.map(({ change }) => change.kind)).toEqual([
-    "tour",
-    "leg",
-    "event",
-    "deleteEvent",
-    "deleteLeg",
+  expect(state.queue.map(({ change }) => [change.kind, "delete" in change])).toEqual([
+    ["tour", false],
+    ["leg", false],
+    ["event", false],
+    ["event", true],
+    ["leg", true],
   ]);
+  expect(state.unreadableEdits).toEqual([]);
+  // This fails for a later field that has no empty value: give it a default.
+  const whole = { ...Object.values(state.confirmed)[0], full: true, removed: [] };
+  expect(tourReadSchema.parse(whole)).toEqual(whole);
   expect(Object.values(state.copies)).toMatchObject([
     {
       legs: [{ city: "Seoul" }, { city: "부산" }],

@@ -4,35 +4,20 @@ import type { Me } from "@lobbycall/domain/schemas/user";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 
 import { createExchange, type Replica } from "./exchange";
+import { awaitsRead, type OutboxItem } from "./outboxItems";
+import { LONGEST_PAUSE_MS, pause, pauseAfter, SHORTEST_PAUSE_MS } from "./pauses";
 import type { Backend } from "../../api/backend";
-import { Unreachable } from "../../api/unreachable";
+import { isOffline } from "../../api/transfer";
+import { logError } from "../device/errorLog";
+import { ACCOUNT } from "../store/state";
 
 const LIST_EVERY_MS = MINUTE;
 
 /** On a signal that carries nothing, the copy's age is shown after this long, while the request goes on. */
 const PATIENCE_MS = 4000;
 
-const SHORTEST_PAUSE_MS = 1000;
-const LONGEST_PAUSE_MS = 15_000;
-
-/** Grows slowly, since most outages are a lift or a tunnel. The chance keeps a whole crew from returning at once. */
-function pauseAfter(failures: number): number {
-  return Math.min(SHORTEST_PAUSE_MS * 1.1 ** failures, LONGEST_PAUSE_MS) * (0.6 + 0.4 * Math.random());
-}
-
-/** Ends early when the signal aborts. */
-function pause(ms: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(end, ms);
-    function end() {
-      clearTimeout(timer);
-      signal.removeEventListener("abort", end);
-      resolve();
-    }
-    signal.addEventListener("abort", end);
-    if (signal.aborted) end();
-  });
-}
+/** How often an edit may fail, with the server answering otherwise in between, before it is set aside. */
+const TRIES_PER_EDIT = 5;
 
 export type Sync = {
   /** Looks again for something to do. */
@@ -42,18 +27,19 @@ export type Sync = {
   stop(): void;
 };
 
-type Session = { connect(signal: AbortSignal): Backend; acceptMe(me: Me): void };
+type SyncHost = { connect(signal: AbortSignal): Backend; acceptMe(me: Me): void };
 
 /** Makes one request after another, so that no answer can overtake an older one. */
-export function startSync(replica: Replica, { connect, acceptMe }: Session): Sync {
+export function startSync(replica: Replica, { connect, acceptMe }: SyncHost): Sync {
   const { userId, device, getState, update } = replica;
   let running = new AbortController();
   let resting = new AbortController();
+  let failing: { itemId: string; tries: number } | undefined;
   const awaitingCatchUp: (() => void)[] = [];
 
   const wake = () => resting.abort();
   const release = () => awaitingCatchUp.splice(0).forEach((resolve) => resolve());
-  const firstItem = (status: "waiting" | "sent") => getState().outbox.find((item) => item.status === status);
+  const isUnreadable = (about: string) => getState().unreadableAnswers.includes(about);
 
   function currentTourId(): string | undefined {
     const { tours, copies, chosenTourId, preferences } = getState();
@@ -66,6 +52,7 @@ export function startSync(replica: Replica, { connect, acceptMe }: Session): Syn
     let behind = new Set<string>();
     let isListDue = true;
     let failures = 0;
+    let isReadFailing = false;
     const listTimer = setInterval(() => {
       isListDue = true;
       wake();
@@ -75,22 +62,42 @@ export function startSync(replica: Replica, { connect, acceptMe }: Session): Syn
     async function list(): Promise<void> {
       const patience = setTimeout(() => signal.aborted || update({ online: false }), PATIENCE_MS);
       const listed = await exchange.list().finally(() => clearTimeout(patience));
-      acceptMe(listed.me);
+      if (listed.me) acceptMe(listed.me);
       behind = new Set(listed.behind);
       isListDue = false;
     }
 
-    /** The current tour is read before a long queue is sent: a missed change matters more. */
-    function nextRequest(): Promise<unknown> | undefined {
+    async function read(tourId: string): Promise<void> {
+      await exchange.read(tourId).catch((error: unknown) => {
+        isReadFailing = !isOffline(error);
+        throw error;
+      });
+      isReadFailing = false;
+      behind.delete(tourId);
+    }
+
+    async function send(item: OutboxItem, until: AbortSignal): Promise<void> {
+      if (await exchange.send(item)) return;
+      const tries = failing?.itemId === item.id ? failing.tries + 1 : 1;
+      failing = tries < TRIES_PER_EDIT ? { itemId: item.id, tries } : undefined;
+      if (!failing) return exchange.giveUp(item);
+      // If the list fails too, this is an outage, and the count starts again.
+      isListDue = true;
+      await pause(pauseAfter(tries), until);
+    }
+
+    /** The current tour is read before a long queue is sent, if it can be: a missed change matters more. */
+    function nextRequest(until: AbortSignal): Promise<unknown> | undefined {
       if (isListDue) return list();
-      const read = (tourId: string) => exchange.read(tourId).then(() => behind.delete(tourId));
-      const currentId = behind.size > 0 && currentTourId();
+      const currentId = behind.size > 0 && !isReadFailing && currentTourId();
       if (currentId && behind.has(currentId)) return read(currentId);
-      const waiting = firstItem("waiting");
-      if (waiting) return exchange.send(waiting);
-      const { unsentLocale } = getState().preferences;
-      if (unsentLocale) return exchange.sendLocale(unsentLocale).then(acceptMe);
-      const tourId = firstItem("sent")?.tourId ?? [...behind][0];
+      const { outbox, preferences } = getState();
+      const waiting = outbox.find(({ status }) => status === "waiting");
+      if (waiting) return send(waiting, until);
+      const { unsentLocale } = preferences;
+      if (unsentLocale && !isUnreadable(ACCOUNT)) return exchange.sendLocale(unsentLocale).then(acceptMe);
+      const finished = outbox.find((item) => awaitsRead(item) && !isUnreadable(item.tourId));
+      const tourId = finished?.tourId ?? [...behind][0];
       return tourId ? read(tourId) : undefined;
     }
 
@@ -101,14 +108,14 @@ export function startSync(replica: Replica, { connect, acceptMe }: Session): Syn
       const soonestRepeat = pause(SHORTEST_PAUSE_MS, until);
       const hadNews = await exchange
         .read(tourId, until)
-        .catch((error) => until.aborted || Promise.reject(error));
-      if (!hadNews) await soonestRepeat;
+        .catch((error) => (until.aborted && isOffline(error)) || Promise.reject(error));
+      if (!hadNews) await (isUnreadable(tourId) ? pause(LONGEST_PAUSE_MS, until) : soonestRepeat);
     }
 
     function recover(error: unknown, until: AbortSignal): Promise<void> {
       isListDue = true;
+      failing = undefined;
       const mustWait = error instanceof Refusal && error.retryAfterSeconds;
-      if (!(error instanceof Unreachable || error instanceof Refusal)) console.error(error);
       update({ online: Boolean(mustWait) });
       release();
       return mustWait ? pause(mustWait * 1000, signal) : pause(pauseAfter(failures++), until);
@@ -118,7 +125,7 @@ export function startSync(replica: Replica, { connect, acceptMe }: Session): Syn
       resting = new AbortController();
       const until = resting.signal;
       try {
-        const request = nextRequest();
+        const request = nextRequest(until);
         if (!request) {
           failures = 0;
           update({ online: true });
@@ -126,6 +133,7 @@ export function startSync(replica: Replica, { connect, acceptMe }: Session): Syn
         }
         await (request ?? listen(until));
       } catch (error) {
+        logError("keeping in step", error);
         if (!signal.aborted) await recover(error, until);
       }
     }

@@ -1,35 +1,53 @@
+import { fitted, vocabularyOf } from "@lobbycall/domain/schemas/otherVersions";
 import { type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
-import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { type TourCopy, tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
+import { ALL_KINDS } from "@lobbycall/domain/tours/kinds";
 import * as z from "zod";
 
 import { haveSameElements } from "./records";
 import { folderOf, storedFormat } from "./stored";
 import type { DeviceStorage } from "../device/deviceTypes";
-
-const CACHE_VERSION = 1;
+import { logged } from "../device/errorLog";
 
 /** Few enough that a piece of the longest possible events stays under Android's 2 MB a row. */
 const RECORDS_PER_PIECE = 32;
 
-const LISTS = ["legs", "events", "members", "documents", "changes", "earlierChanges"] as const;
+const LISTS = [...ALL_KINDS, "changes", "earlierChanges"] as const;
 type List = (typeof LISTS)[number];
 
-const pieceSchema = z.object({ list: z.enum(LISTS), key: z.string(), length: z.number() });
+const pieceSchema = z.object({ list: z.string(), key: z.string(), length: z.number() });
 type Piece = z.infer<typeof pieceSchema> & { records: unknown[] };
 
-const listFormat = storedFormat(CACHE_VERSION, z.array(tourSchema));
+const VOCABULARY = vocabularyOf(tourReadSchema);
+
+const headToVersion2 = (head: unknown) => Object.assign({ vocabulary: "" }, head);
+
+const listFormat = storedFormat("list of tours", z.array(tourSchema));
 const headFormat = storedFormat(
-  CACHE_VERSION,
+  "tour",
   z.object({
     cursor: z.string(),
     tour: tourSchema,
     unseenChanges: z.number(),
     updatedAt: z.number(),
+    /** The fields and choices known to the app that wrote the pieces. */
+    vocabulary: z.string(),
     pieces: z.array(pieceSchema),
   }),
+  [headToVersion2],
 );
 
-export type CachedTour = { copy: TourCopy; updatedAt: number };
+export type CachedTour = {
+  copy: TourCopy;
+  updatedAt: number;
+  /** Another version of the app stored it, and left out whatever it did not know. No delta would bring that back. */
+  needsFullRead?: true;
+};
+
+function inThisVersion(copy: TourCopy): TourCopy {
+  const lists = LISTS.map((list) => [list, fitted(tourReadSchema.shape[list], copy[list])]);
+  return { ...copy, ...Object.fromEntries(lists) };
+}
 
 function sliced(copy: TourCopy): { list: List; records: unknown[] }[] {
   return LISTS.flatMap((list) =>
@@ -53,9 +71,10 @@ export function createTourCache(storage: DeviceStorage, newKey: () => string) {
     const folder = folderOf(storage, tourId);
     const head = await readHead(folder);
     if (!head) return null;
-    const { pieces: named, updatedAt, ...fields } = head;
+    const { pieces: named, updatedAt, vocabulary, ...fields } = head;
     const texts = await folder.read(named.map(({ key }) => key));
-    if (named.some(({ length }, index) => texts[index]?.length !== length)) return null;
+    if (named.some(({ length }, index) => texts[index]?.length !== length))
+      throw new Error("A piece is missing or cut short.");
 
     const pieces: Piece[] = named.map((piece, index) => ({
       ...piece,
@@ -66,6 +85,7 @@ export function createTourCache(storage: DeviceStorage, newKey: () => string) {
       pieces.flatMap((piece) => (piece.list === list ? piece.records : [])),
     ]);
     const copy: TourCopy = { ...fields, ...Object.fromEntries(lists) };
+    if (vocabulary !== VOCABULARY) return { copy: inThisVersion(copy), updatedAt, needsFullRead: true };
     written.set(tourId, { copy, pieces });
     return { copy, updatedAt };
   }
@@ -96,7 +116,17 @@ export function createTourCache(storage: DeviceStorage, newKey: () => string) {
     try {
       await folder.write([...texts]);
       await folder.write([
-        ["head", headFormat.encode({ cursor, tour, unseenChanges, updatedAt, pieces: named })],
+        [
+          "head",
+          headFormat.encode({
+            cursor,
+            tour,
+            unseenChanges,
+            updatedAt,
+            vocabulary: VOCABULARY,
+            pieces: named,
+          }),
+        ],
       ]);
     } catch (error) {
       await folder.remove([...texts.keys()]);
@@ -121,7 +151,7 @@ export function createTourCache(storage: DeviceStorage, newKey: () => string) {
     },
 
     /** Null for a tour that is missing or damaged, which is then fetched again. */
-    load: (tourId: string) => load(tourId).catch(() => null),
+    load: (tourId: string) => load(tourId).catch(logged("reading a stored tour", null)),
     save,
   };
 }

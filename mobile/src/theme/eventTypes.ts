@@ -10,4 +10,5 @@ export const EVENT_LOOKS = {
   pickup: { icon: "car", tone: "saved" },
   hotel_checkin: { icon: "bed", tone: "violet" },
   call_time: { icon: "alarm", tone: "neutral" },
+  other: { icon: "calendar", tone: "neutral" },
 } as const satisfies Record<EventType, { icon: IconName; tone: Tone }>;

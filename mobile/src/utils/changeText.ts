@@ -3,6 +3,7 @@ import { type FeedItem, isUpload } from "@lobbycall/domain/changes/feed";
 import { shiftBetween, zonesAround } from "@lobbycall/domain/changes/shifts";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { flightStateSchema } from "@lobbycall/domain/schemas/flight";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import { toLocal } from "@lobbycall/domain/time/zones";
 
@@ -56,7 +57,9 @@ function flagLines({ oldValue, newValue }: ChangeEntry, { t }: Wording): ChangeL
 function flightText(json: string, event: TourEvent | undefined, { t }: Wording): string {
   const { status, estDeparture } = JSON.parse(json) as FlightNews;
   const estimate = estDeparture && event && timeOf(toLocal(Date.parse(estDeparture), event.timezone));
-  return [t(`event.flight.states.${status}`), estimate].filter(Boolean).join(" ");
+  return [t(`event.flight.states.${flightStateSchema.safeParse(status).data ?? "unknown"}`), estimate]
+    .filter(Boolean)
+    .join(" ");
 }
 
 function linesOf(
@@ -101,7 +104,7 @@ export function describeSave(item: FeedItem, event: TourEvent | undefined, wordi
   const { t } = wording;
   const { field, eventTitle, newValue } = item.head;
   if (field === "document") return describeDocuments(item, wording);
-  const title = eventTitle ?? "";
+  const title = eventTitle ?? wording.copy.tour.name;
   if (field !== "event")
     return { title, lines: item.entries.flatMap((entry) => linesOf(entry, item, event, wording)) };
   if (newValue === null) return { title, tag: { label: t("changes.removed"), tone: "danger" }, lines: [] };

@@ -1,6 +1,6 @@
 import { entryNameOf, EVENT_FIELDS, type EventField } from "@lobbycall/domain/events/fields";
 import type { FieldValue } from "@lobbycall/domain/schemas/edit";
-import type { EventType } from "@lobbycall/domain/schemas/event";
+import { eventTypeSchema } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import type { TFunction } from "i18next";
@@ -16,7 +16,7 @@ type FieldName = keyof typeof fields;
 
 export function fieldLabel(t: TFunction, field: string): string {
   const name = field in EVENT_FIELDS ? entryNameOf(field as EventField) : field;
-  return t(`fields.${name in fields ? (name as FieldName) : "event"}`);
+  return t(`fields.${name in fields ? (name as FieldName) : "other"}`);
 }
 
 export function namesOf({ format, copy }: ValueWording, userIds: string[]): string {
@@ -44,7 +44,7 @@ export function fieldValue(wording: ValueWording, field: string, value: FieldVal
     case "defaultTimezone":
       return text.replaceAll("_", " ");
     case "type":
-      return t(`common.types.${text as EventType}`);
+      return t(`common.types.${eventTypeSchema.safeParse(text).data ?? "other"}`);
     case "legId":
       return copy.legs.find(({ id }) => id === text)?.city ?? t("changes.removed");
     default:

@@ -5,8 +5,9 @@ export function readServerAddress(text: string): string | null {
     const { origin, username } = new URL(typed.includes("://") ? typed : `https://${typed}`);
     // A part before "@" is an e-mail address typed by mistake, or a link that poses as another server's.
     return !username && /^https?:\/\/[\w.:[\]-]+$/.test(origin) ? origin.toLowerCase() : null;
-  } catch {
-    return null;
+  } catch (error) {
+    if (error instanceof TypeError) return null;
+    throw error;
   }
 }
 

@@ -1,5 +1,6 @@
 import type { OpenMessage, ToViewer } from "../../frames/viewer/messages";
 import viewerHtml from "../assets/generated/viewer.html";
+import { logError } from "../device/errorLog";
 import type { FramePort } from "../device/frameMessages";
 import { readPage } from "../device/readPage";
 
@@ -11,7 +12,10 @@ let page: Promise<string> | undefined;
 
 export function loadViewerPage(): Promise<string> {
   page ??= readPage(viewerHtml);
-  page.catch(() => (page = undefined));
+  page.catch((error: unknown) => {
+    logError("loading the viewer", error);
+    page = undefined;
+  });
   return page;
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PickedFile } from "../../../api/upload";
+import { logError } from "../../device/errorLog";
 import { pickFiles, pickPhotos } from "../../device/pickers";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { Button } from "../ui/Button";
@@ -21,7 +22,8 @@ export function PickButtons({ multiple = false, disabled, onPicked }: Props): Re
     try {
       const [first, ...others] = await picker({ multiple });
       if (first) onPicked([first, ...others]);
-    } catch {
+    } catch (error) {
+      logError("picking a file", error);
       toast(t("documents.upload.unreadable"), { failed: true });
     }
   }

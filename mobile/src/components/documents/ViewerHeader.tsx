@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { SAVE_LOOKS } from "./SaveMark";
+import { logError } from "../../device/errorLog";
 import { shareFile } from "../../device/shareFile";
 import { useOpenDocument } from "../../hooks/documents/useOpenDocument";
 import type { SaveState } from "../../hooks/documents/useSaveState";
@@ -34,9 +35,10 @@ export function ViewerHeader({ document, state, content }: Props): ReactElement 
 
   // What is shown is what is shared, so a HEIC goes as the JPEG that any phone can open.
   const share = useTask(({ bytes, mimeType }: Content) =>
-    shareFile(exportedFileName(document.fileName, mimeType), mimeType, bytes).catch(() =>
-      toast(t("documents.viewer.shareFailed"), { failed: true }),
-    ),
+    shareFile(exportedFileName(document.fileName, mimeType), mimeType, bytes).catch((error: unknown) => {
+      logError("sharing a file", error);
+      toast(t("documents.viewer.shareFailed"), { failed: true });
+    }),
   );
 
   return (

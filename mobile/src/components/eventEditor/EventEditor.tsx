@@ -60,7 +60,7 @@ export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
       title: t("editor.event.deleteTitle"),
       text: t("editor.event.deleteText", { title: opened.title }),
     },
-    run: () => actions.save(tourId, [{ kind: "deleteEvent", id }]),
+    run: () => actions.save(tourId, [{ kind: "event", id, delete: true }]),
     onLeave: leaveDeleted,
   });
 

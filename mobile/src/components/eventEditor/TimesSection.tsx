@@ -23,6 +23,7 @@ const WORDING = {
   pickup: "plain",
   show: "plain",
   call_time: "plain",
+  other: "plain",
   journey_flight: "journey",
   journey_ground: "journey",
   hotel_checkin: "stay",

@@ -56,7 +56,7 @@ export function LegEditor(props: Props): ReactElement {
       removal={{
         label: t("editor.leg.delete"),
         question: count > 0 ? question : undefined,
-        run: () => actions.save(copy.tour.id, [{ kind: "deleteLeg", id }]),
+        run: () => actions.save(copy.tour.id, [{ kind: "leg", id, delete: true }]),
       }}
     />
   );

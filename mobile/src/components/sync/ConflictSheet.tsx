@@ -11,8 +11,8 @@ import { useConfirmDiscard } from "../../hooks/sync/useConfirmDiscard";
 import { useTourCopy } from "../../hooks/tours/useTourCopy";
 import { useFeedback } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
-import { draftTaking } from "../../sync/drafts";
 import type { ConflictNotice } from "../../sync/outboxItems";
+import { revisionTaking } from "../../sync/revisions";
 import { disputedTime } from "../../utils/editText";
 import { fieldLabel } from "../../utils/fieldText";
 import { Button } from "../ui/Button";
@@ -64,7 +64,7 @@ function NoticeSheet({ notice, more }: Props): ReactElement {
         <>
           <Note tone="danger" text={error} />
           <Button kind="primary" size="large" label={label("keep", kept)} onPress={() => choose(kept)} />
-          {copy && draftTaking(replaced, notice, copy) && (
+          {copy && revisionTaking(replaced, notice, copy) && (
             <Button
               kind="outline"
               size="large"

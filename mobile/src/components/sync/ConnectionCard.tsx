@@ -18,21 +18,24 @@ export function ConnectionCard(): ReactElement | null {
   const store = useAppStore();
   const toast = useToast();
   const online = useAppState((state) => state.online);
+  const needsUpdate = useAppState((state) => state.needsUpdate);
   const isExpired = useAppState((state) => state.session === "expired");
   const lastUpdated = useLastUpdated();
   const retry = useTask(async () => {
     await store.actions.refresh();
     if (!store.getState().online) toast(t("sync.outbox.stillOffline"), { failed: true });
+    else if (store.getState().needsUpdate) toast(t("sync.outbox.stillUnreadable"), { failed: true });
   });
-  if (online) return null;
+  if (online && !needsUpdate) return null;
 
-  const cause = lastUpdated ? "offline" : "neverFetched";
+  const outage = lastUpdated ? "offline" : "neverFetched";
+  const cause = online ? "needsUpdate" : outage;
   return (
     <Card gap={10}>
       <Row gap={10}>
-        <Disc icon="cloud-offline" tone="ink" />
+        <Disc icon={online ? "alert-circle" : "cloud-offline"} tone="ink" />
         <Text font="h4" heading={2}>
-          {lastUpdated ?? t("sync.noConnection")}
+          {lastUpdated ?? t(online ? "common.missing.offline" : "sync.noConnection")}
         </Text>
       </Row>
       <Text>{t(`sync.outbox.${isExpired ? "expired" : cause}`)}</Text>

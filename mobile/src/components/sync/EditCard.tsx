@@ -3,7 +3,7 @@ import { StyleSheet } from "react-native";
 
 import { EditSubject } from "./EditSubject";
 import { FieldLines } from "./FieldLines";
-import { RefusalActions } from "./RefusalActions";
+import { UnsavedEditActions } from "./UnsavedEditActions";
 import { useEditWording } from "../../hooks/sync/useEditWording";
 import type { QueuedEdit, RefusedEdit } from "../../sync/outboxItems";
 import { colors, radii } from "../../theme";
@@ -21,10 +21,10 @@ export function EditCard({ edit, now }: Props): ReactElement {
   const { change } = edit;
   const isNew = "isNew" in change && change.isNew;
   const lines = "set" in change ? fieldLines(wording, isNew ? entered(change.set) : change.set) : [];
-  const { type } = change.subject;
-  const what = type
-    ? t(`common.types.${type}`)
-    : t(change.kind === "tour" ? "sync.outbox.tour" : "sync.outbox.leg");
+  const what =
+    change.kind === "event"
+      ? t(`common.types.${change.subject.type ?? "other"}`)
+      : t(`sync.outbox.${change.kind}`);
   return (
     <Card testID={`${edit.status}-edit`} gap={10}>
       <EditSubject subject={change.subject} what={what}>
@@ -37,7 +37,7 @@ export function EditCard({ edit, now }: Props): ReactElement {
         </Column>
       )}
       <Text font="caption">{t("sync.outbox.made", { time: format.moment(edit.madeAt, now) })}</Text>
-      {edit.status === "refused" && <RefusalActions edit={edit} lines={lines} />}
+      <UnsavedEditActions edit={edit} lines={lines} />
     </Card>
   );
 }

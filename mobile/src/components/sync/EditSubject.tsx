@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { useFormat } from "../../hooks/app/useFormat";
-import type { Subject } from "../../sync/outboxItems";
+import type { Subject } from "../../sync/editedKinds";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { Disc } from "../ui/Disc";
 import { Column, Row } from "../ui/Layout";

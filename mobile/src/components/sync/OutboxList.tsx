@@ -4,6 +4,7 @@ import { SectionList, StyleSheet } from "react-native";
 
 import { ConnectionCard } from "./ConnectionCard";
 import { EditCard } from "./EditCard";
+import { UnreadableEdits } from "./UnreadableEdits";
 import { useAppState } from "../../hooks/app/useAppState";
 import { useNow } from "../../hooks/app/useNow";
 import type { QueuedEdit, RefusedEdit } from "../../sync/outboxItems";
@@ -18,6 +19,7 @@ export function OutboxList(): ReactElement {
   const { t } = useTranslation();
   const now = useNow();
   const paddingBottom = useBottomClearance();
+  const hasUnreadable = useAppState((state) => state.unreadableEdits.length > 0);
   const sections: Section[] = [
     { title: t("sync.outbox.refusedTitle"), data: useAppState((state) => state.refused) },
     {
@@ -32,12 +34,15 @@ export function OutboxList(): ReactElement {
       stickySectionHeadersEnabled={false}
       contentContainerStyle={[styles.list, { paddingBottom }]}
       ListHeaderComponent={ConnectionCard}
+      ListFooterComponent={UnreadableEdits}
       ListEmptyComponent={
-        <EmptyState
-          picture="checkmark-done"
-          title={t("sync.outbox.emptyTitle")}
-          text={t("sync.outbox.emptyText")}
-        />
+        hasUnreadable ? null : (
+          <EmptyState
+            picture="checkmark-done"
+            title={t("sync.outbox.emptyTitle")}
+            text={t("sync.outbox.emptyText")}
+          />
+        )
       }
       renderSectionHeader={({ section }) => <SectionTitle title={section.title} aside={section.aside} />}
       renderItem={({ item }) => <EditCard edit={item} now={now} />}

@@ -32,14 +32,17 @@ export function SyncBanner({ tourId }: Props): ReactElement | null {
   const online = useAppState((state) => state.online);
   const isExpired = useAppState((state) => state.session === "expired");
   const waiting = useAppState((state) => state.queue.length);
-  const refused = useAppState((state) => state.refused.length);
+  const refused = useAppState((state) => state.refused.length + state.unreadableEdits.length);
+  const needsUpdate = useAppState((state) => state.needsUpdate);
   const isSlow = useHasLasted(waiting > 0, SLOW_SEND_MS);
   const lastUpdated = useLastUpdated(tourId) ?? t("sync.noConnection");
-  if (online && !isSlow && refused === 0) return null;
+  if (online && !isSlow && refused === 0 && !needsUpdate) return null;
 
-  const state = online ? isSlow && t("sync.sending") : lastUpdated;
-  const onlineIcon = isSlow ? "cloud-upload" : "alert-circle";
+  const onlineState = needsUpdate ? t("sync.needsUpdate") : isSlow && t("sync.sending");
+  const state = online ? onlineState : lastUpdated;
+  const onlineIcon = isSlow && !needsUpdate ? "cloud-upload" : "alert-circle";
   const concerns = [
+    online && needsUpdate && t("sync.mayBeOld"),
     refused > 0 && t("sync.refused", { count: refused }),
     waiting > 0 && state && t("sync.waiting", { count: waiting }),
     isExpired && t("sync.signInAgain"),

@@ -14,6 +14,7 @@ export function NoTour(): ReactElement {
   const navigation = useNavigation();
   const retry = useTask(useActions().refresh);
   const isOnline = useAppState((state) => state.online);
+  const needsUpdate = useAppState((state) => state.needsUpdate);
   const hasNone = useAppState((state) => state.toursKnown && state.tours.length === 0);
 
   if (hasNone) {
@@ -34,9 +35,13 @@ export function NoTour(): ReactElement {
       </EmptyState>
     );
   }
-  if (isOnline) return <Loading />;
+  if (isOnline && !needsUpdate) return <Loading />;
   return (
-    <EmptyState picture="cloud-offline" title={t("today.notLoaded.title")} text={t("today.notLoaded.text")}>
+    <EmptyState
+      picture="cloud-offline"
+      title={t("today.notLoaded.title")}
+      text={t(isOnline ? "errors.needs_update" : "today.notLoaded.text")}
+    >
       <Button label={t("common.retry")} busy={retry.busy} onPress={retry.run} />
     </EmptyState>
   );

@@ -9,8 +9,8 @@ export function useConfirmSignOut(): () => Promise<boolean> {
   const store = useAppStore();
   const confirm = useConfirm();
   return () => {
-    const { queue, refused } = store.getState();
-    const count = queue.length + refused.length;
+    const { queue, refused, unreadableEdits } = store.getState();
+    const count = queue.length + refused.length + unreadableEdits.length;
     return confirm({
       title: t("settings.signOutQuestion"),
       text: count > 0 ? t("settings.unsentWarning", { count }) : t("settings.signOutText"),

@@ -24,7 +24,7 @@ export function useFeed(copy: TourCopy): Feed {
   const newest = copy.changes[0]?.changedAt;
   useEffect(() => {
     // If the mark cannot be stored, the badge stays, which is the safe side.
-    if (isWatched && newest && newest > (reader.seenAt ?? "")) markSeen(tourId, newest).catch(() => {});
+    if (isWatched && newest && newest > (reader.seenAt ?? "")) void markSeen(tourId, newest);
   }, [isWatched, newest, reader.seenAt, markSeen, tourId]);
 
   const newOnPages = history.entries.filter((entry) => isUnseen(entry, onOpening.reader)).length;

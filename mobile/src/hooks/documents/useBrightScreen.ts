@@ -3,6 +3,7 @@ import { useEffect, useRef, useSyncExternalStore } from "react";
 import { AppState } from "react-native";
 
 import { brightenScreen } from "../../device/brightScreen";
+import { logged } from "../../device/errorLog";
 
 function onActiveChange(listener: () => void): () => void {
   const subscription = AppState.addEventListener("change", listener);
@@ -21,9 +22,9 @@ export function useBrightScreen(): void {
   useEffect(() => {
     if (!isInFront) return;
     // After the last undoing, or full brightness would be remembered as the user's own.
-    const brightening = lastUndo.current.then(brightenScreen).catch(() => undefined);
+    const brightening = lastUndo.current.then(brightenScreen).catch(logged("brightening the screen"));
     return () => {
-      lastUndo.current = brightening.then((undo) => undo?.()).catch(() => undefined);
+      lastUndo.current = brightening.then((undo) => undo?.()).catch(logged("dimming the screen"));
     };
   }, [isInFront]);
 }

@@ -2,6 +2,7 @@ import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useSavedFiles } from "./useSavedFiles";
+import { logError } from "../../device/errorLog";
 import type { Content } from "../../store/files/copies";
 import { canDownload } from "../../store/files/upkeep";
 import { loadViewerPage } from "../../utils/viewerPage";
@@ -32,7 +33,10 @@ export function useDocumentContent(document: TourDocument) {
         if (saved && (isCurrent || !opened)) show(saved);
         if (!isCurrent) show(await savedFiles.fetch(document, { signal, onProgress: setFraction }));
       })
-      .catch((cause: unknown) => signal.aborted || setFailed({ round, cause }));
+      .catch((cause: unknown) => {
+        logError("opening a document", cause);
+        if (!signal.aborted) setFailed({ round, cause });
+      });
   });
 
   useEffect(() => {

@@ -10,6 +10,7 @@ import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { PickedFile } from "../../../api/upload";
+import { logError } from "../../device/errorLog";
 import { errorText } from "../../utils/errorText";
 import { useActions } from "../app/useActions";
 import { useBackend } from "../app/useBackend";
@@ -45,7 +46,10 @@ export function useUploads(tourId: string, members: Member[]) {
     const name = cleanFileName(file.name);
     const error = await checkFile(file).then(
       () => null,
-      (cause: unknown) => (cause instanceof Refusal ? errorText(t, cause) : t("documents.upload.unreadable")),
+      (cause: unknown) => {
+        logError("checking a file", cause);
+        return cause instanceof Refusal ? errorText(t, cause) : t("documents.upload.unreadable");
+      },
     );
     const state = error ? "unfit" : "waiting";
     return {
@@ -73,6 +77,7 @@ export function useUploads(tourId: string, members: Member[]) {
       change(item, { state: "sent" });
       return true;
     } catch (cause) {
+      logError("uploading", cause);
       change(item, { state: "waiting", error: signal.aborted ? null : errorText(t, cause) });
       return false;
     }

@@ -2,6 +2,7 @@ import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { useRef, useState } from "react";
 
 import type { FromViewer, ToViewer } from "../../../frames/viewer/messages";
+import { logError } from "../../device/errorLog";
 import type { FramePort } from "../../device/frameMessages";
 import type { Content } from "../../store/files/copies";
 import { showInViewer } from "../../utils/viewerPage";
@@ -34,6 +35,7 @@ export function useViewerFrame({ id, fileName }: TourDocument, { bytes, mimeType
   }
 
   function onMessage(message: FromViewer): void {
+    if (message.type === "error") return logError("showing a file", message);
     if (message.type === "locked") return setStage(message.wasWrong ? "wrongPassword" : "locked");
     if (message.type !== "page") return setStage(message.type);
     setPosition(message);

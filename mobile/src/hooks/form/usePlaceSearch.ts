@@ -1,6 +1,8 @@
 import type * as PlaceSearch from "@lobbycall/domain/places/search";
 import { useEffect, useState } from "react";
 
+import { logError } from "../../device/errorLog";
+
 type Loaded = { search: typeof PlaceSearch | null; failed: boolean };
 
 /** Airports, cities and zones, loaded on demand. Until they are there, a form takes places as plain text. */
@@ -10,7 +12,10 @@ export function usePlaceSearch(isNeeded = true): Loaded {
     if (!isNeeded) return;
     import("@lobbycall/domain/places/search").then(
       (search) => setLoaded({ search, failed: false }),
-      () => setLoaded({ search: null, failed: true }),
+      (error: unknown) => {
+        logError("loading the places", error);
+        setLoaded({ search: null, failed: true });
+      },
     );
   }, [isNeeded]);
   return loaded;

@@ -3,6 +3,7 @@ import { HOUR } from "@lobbycall/domain/time/dates";
 import { useState } from "react";
 
 import { usePositions } from "./usePositions";
+import { logged } from "../../device/errorLog";
 import { tracker } from "../../device/tracker";
 import { startSharing, stopSharing } from "../../store/location/sharing";
 import { useMe } from "../account/useMe";
@@ -28,7 +29,7 @@ export function useLocationShare(tourId: string) {
 
   const start = useTask(async (length: ShareHours) => {
     setProblem(null);
-    const position = await tracker.locate().catch(() => undefined);
+    const position = await tracker.locate().catch(logged("finding the position"));
     if (position) await startSharing(store, tourId, length, position);
     else setProblem(position === null ? "denied" : "noPosition");
   });

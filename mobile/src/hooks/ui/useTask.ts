@@ -1,6 +1,7 @@
 import { useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { logError } from "../../device/errorLog";
 import { errorText } from "../../utils/errorText";
 
 type Task<Args extends unknown[]> = {
@@ -28,6 +29,7 @@ export function useTask<Args extends unknown[]>(work: (...args: Args) => Promise
       await work(...args);
       return true;
     } catch (cause) {
+      logError("acting on a tap", cause);
       setFailure({ cause });
       return false;
     } finally {

@@ -45,5 +45,6 @@ export const common = {
     pickup: "Pickup",
     hotel_checkin: "Hotel",
     call_time: "Call time",
+    other: "Event",
   },
 };

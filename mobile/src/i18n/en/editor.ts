@@ -92,6 +92,7 @@ export const editor = {
     pickup: "Pickup",
     hotel_checkin: "Hotel check-in",
     call_time: "Call time",
+    other: "Event",
     to: "{{what}} to {{place}}",
   },
   when: {

@@ -10,6 +10,7 @@ export const event = {
     hotel_checkin: "Check-out",
     show: "Ends",
     call_time: "Ends",
+    other: "Ends",
     pickup: "Arrives",
     journey_ground: "Arrives",
     journey_flight: "Arrives",

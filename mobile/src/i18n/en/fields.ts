@@ -10,4 +10,5 @@ export const fields = {
   sortIndex: "Order",
   name: "Tour name",
   defaultTimezone: "Time zone",
+  other: "Another detail",
 };

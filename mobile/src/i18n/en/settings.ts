@@ -15,6 +15,13 @@ export const settings = {
   unsentWarning_other:
     "{{count}} edits have not been sent. Signing out deletes them, and the crew will never see them.",
   signOutAnyway: "Sign out anyway",
+  about: "About",
+  errors: {
+    copy: "Copy recent errors",
+    hint: "For a bug report. They hold no names, places or notes.",
+    none: "No recent errors",
+    copied: "Errors copied",
+  },
   version: "Lobbycall {{version}}",
   deletion: {
     action: "Delete account",

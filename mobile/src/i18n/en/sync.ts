@@ -1,6 +1,8 @@
 export const sync = {
   lastUpdated: "Last updated {{time}}",
   noConnection: "No connection",
+  needsUpdate: "The app or the server needs updating",
+  mayBeOld: "The itinerary may be old",
   sending: "Sending",
   waiting_one: "{{count}} edit waiting",
   waiting_other: "{{count}} edits waiting",
@@ -13,6 +15,9 @@ export const sync = {
       "The server isn’t answering, so this is the itinerary as it was then. It updates by itself when you have signal.",
     neverFetched: "The server isn’t answering. Your tours load by themselves when you have signal.",
     expired: "You have been signed out. Sign in again to get the latest changes and send your edits.",
+    needsUpdate:
+      "This version of the app can’t read the server’s answers, so the itinerary may be old. Update the app, or ask whoever runs the server to update it. Your edits are still sent.",
+    stillUnreadable: "The server’s answer still can’t be read",
     stillOffline: "Still no connection",
     refusedTitle: "Not saved",
     waitingTitle: "Waiting to be sent",
@@ -25,8 +30,18 @@ export const sync = {
     tour: "Tour",
     copy: "Copy text",
     copied: "Text copied",
+    failed: "The server couldn’t save this, after several tries.",
+    dependent: "This builds on an earlier edit that wasn’t saved.",
+    unreadable_one:
+      "{{count}} unsent edit can’t be read. If a newer version of the app made it, update the app to send it.",
+    unreadable_other:
+      "{{count}} unsent edits can’t be read. If a newer version of the app made them, update the app to send them.",
+    retry: "Retry",
     discard: "Discard",
     discardTitle: "Discard this edit?",
+    discardWaiting: "The crew won’t get this edit, unless it has already reached the server.",
+    discardOthers_one: "{{count}} later edit depends on it, and goes too.",
+    discardOthers_other: "{{count}} later edits depend on it, and go too.",
     discardText: "Its text is kept nowhere else.",
   },
   conflict: {

@@ -44,5 +44,6 @@ export const common: Korean<typeof english> = {
     pickup: "픽업",
     hotel_checkin: "숙소",
     call_time: "콜타임",
+    other: "일정",
   },
 };

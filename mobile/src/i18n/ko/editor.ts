@@ -90,6 +90,7 @@ export const editor: Korean<typeof english> = {
     pickup: "픽업",
     hotel_checkin: "숙소 체크인",
     call_time: "콜타임",
+    other: "일정",
     to: "{{place}}행 {{what}}",
   },
   when: {

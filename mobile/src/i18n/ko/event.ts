@@ -13,6 +13,7 @@ export const event: Korean<typeof english> = {
     hotel_checkin: "체크아웃",
     show: "종료",
     call_time: "종료",
+    other: "종료",
     pickup: "도착",
     journey_ground: "도착",
     journey_flight: "도착",

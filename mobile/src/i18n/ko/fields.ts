@@ -12,4 +12,5 @@ export const fields: Korean<typeof english> = {
   sortIndex: "순서",
   name: "투어 이름",
   defaultTimezone: "시간대",
+  other: "기타 항목",
 };

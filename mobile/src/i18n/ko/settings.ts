@@ -16,6 +16,13 @@ export const settings: Korean<typeof english> = {
   unsentWarning_other:
     "아직 보내지 못한 수정이 {{count}}건 있어요. 로그아웃하면 지워져서 크루에게 전달되지 않아요.",
   signOutAnyway: "그래도 로그아웃",
+  about: "앱 정보",
+  errors: {
+    copy: "최근 오류 복사",
+    hint: "문제를 알릴 때 보내 주세요. 이름, 장소, 메모는 담기지 않아요.",
+    none: "최근 오류가 없어요",
+    copied: "오류 기록을 복사했어요",
+  },
   version: "로비콜 {{version}}",
   deletion: {
     action: "계정 삭제",

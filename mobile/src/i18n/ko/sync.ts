@@ -4,6 +4,8 @@ import type { Korean } from "../korean";
 export const sync: Korean<typeof english> = {
   lastUpdated: "마지막 업데이트 {{time}}",
   noConnection: "연결 안 됨",
+  needsUpdate: "앱이나 서버를 업데이트해야 해요",
+  mayBeOld: "일정이 최신이 아닐 수 있어요",
   sending: "전송 중",
   waiting_other: "수정 {{count}}건 대기 중",
   refused_other: "수정 {{count}}건 저장 실패",
@@ -13,6 +15,9 @@ export const sync: Korean<typeof english> = {
     offline: "서버에 연결할 수 없어 그때 받은 일정을 보여 드려요. 연결되면 자동으로 업데이트돼요.",
     neverFetched: "서버에 연결할 수 없어요. 연결되면 투어를 자동으로 불러와요.",
     expired: "로그인이 만료됐어요. 다시 로그인하면 최신 변경 사항을 받고, 수정한 내용도 전송돼요.",
+    needsUpdate:
+      "이 버전의 앱이 서버의 응답을 읽지 못해 일정이 최신이 아닐 수 있어요. 앱을 업데이트하거나 서버 관리자에게 업데이트를 요청해 주세요. 수정한 내용은 계속 전송돼요.",
+    stillUnreadable: "아직 서버의 응답을 읽을 수 없어요",
     stillOffline: "아직 연결되지 않았어요",
     refusedTitle: "저장 실패",
     waitingTitle: "전송 대기 중",
@@ -25,8 +30,15 @@ export const sync: Korean<typeof english> = {
     tour: "투어",
     copy: "내용 복사",
     copied: "내용을 복사했어요",
+    failed: "여러 번 시도했지만 서버가 저장하지 못했어요.",
+    dependent: "앞선 수정이 저장되지 않아 함께 보류됐어요.",
+    unreadable_other:
+      "보내지 못한 수정 {{count}}건을 읽을 수 없어요. 더 새로운 버전에서 수정했다면 앱을 업데이트한 뒤에 전송돼요.",
+    retry: "다시 보내기",
     discard: "지우기",
     discardTitle: "이 수정 사항을 지울까요?",
+    discardWaiting: "이미 서버에 도착한 경우가 아니면 크루에게 전달되지 않아요.",
+    discardOthers_other: "여기에 이어서 한 수정 {{count}}건도 함께 지워져요.",
     discardText: "입력한 내용은 여기에만 남아 있어요.",
   },
   conflict: {

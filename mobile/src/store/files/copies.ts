@@ -5,6 +5,7 @@ import { namesOf, type OfflineFile, previewName, wholeCopies } from "./offlineFi
 import type { Backend } from "../../../api/backend";
 import type { Transfer } from "../../../api/transfer";
 import { Unreachable } from "../../../api/unreachable";
+import { logged } from "../../device/errorLog";
 import { StorageFull } from "../../sync/storageFull";
 import type { Bytes, FileStore } from "../../types/fileStore";
 
@@ -19,10 +20,10 @@ type Part = "file" | "preview";
 const shownPart = ({ mimeType }: Version): Part => (needsPreview(mimeType) ? "preview" : "file");
 
 /** Moves documents between the server, the file store and the screen, and lets only whole ones through. */
-export function createCopies(fileStore: FileStore, sha256: Digest, backend: () => Backend) {
+export function createFileCopies(fileStore: FileStore, sha256: Digest, backend: () => Backend) {
   async function verified(bytes: Bytes, version: Version, part: Part): Promise<Content | null> {
     if (part === "preview") {
-      const mimeType = await checkFile(bytesSource(bytes)).catch(() => null);
+      const mimeType = await checkFile(bytesSource(bytes)).catch(logged("checking a preview"));
       return mimeType === "image/jpeg" ? { bytes, mimeType, sha256: version.sha256 } : null;
     }
     const hash = await sha256(bytes);
@@ -46,7 +47,7 @@ export function createCopies(fileStore: FileStore, sha256: Digest, backend: () =
 
   /** A file that will not go now goes with the leftovers of a later launch. */
   async function remove(names: string[]): Promise<void> {
-    await Promise.allSettled(names.map((name) => fileStore.remove(name)));
+    await Promise.all(names.map((name) => fileStore.remove(name).catch(logged("removing a saved file"))));
   }
 
   return {

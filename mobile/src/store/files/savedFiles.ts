@@ -6,10 +6,11 @@ import type { Transfer } from "../../../api/transfer";
 import { Unreachable } from "../../../api/unreachable";
 import type { FileStore } from "../../types/fileStore";
 import type { AppStore } from "../appStore";
-import { type Content, createCopies, type Digest } from "./copies";
+import { type Content, createFileCopies, type Digest } from "./copies";
 import { type Attempt, type FilesState, needsSaving, without } from "./filesState";
 import { nameFor } from "./offlineFile";
 import { canDownload, dueDocuments, strayCopies } from "./upkeep";
+import { logError, logged } from "../../device/errorLog";
 
 const DOWNLOADS_AT_ONCE = 2;
 /** Upkeep waits this long after a change, so that it never holds up the screen that shows it. */
@@ -26,7 +27,7 @@ export type SavedFiles = ReturnType<typeof createSavedFiles>;
 /** The documents that are saved on this device, for the user whose itinerary `app` holds. */
 export function createSavedFiles({ app, fileStore, sha256 }: Options) {
   const { setState, ...store } = createStore<FilesState>(() => ({ loaded: false, files: {}, attempts: {} }));
-  const copies = createCopies(fileStore, sha256, () => app.getState().backend);
+  const copies = createFileCopies(fileStore, sha256, () => app.getState().backend);
   const inTurn = pLimit(DOWNLOADS_AT_ONCE);
   const running = new Map<string, AbortController>();
   let loading: Promise<void> | undefined;
@@ -34,10 +35,10 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
 
   /** A store that cannot be listed holds nothing that could be opened, and saving to it will say so. */
   const load = () =>
-    (loading ??= copies.load().then(
-      (files) => setState({ files, loaded: true }),
-      () => setState({ loaded: true }),
-    ));
+    (loading ??= copies
+      .load()
+      .catch(logged("listing the saved files", {}))
+      .then((files) => setState({ files, loaded: true })));
 
   function note(id: string, attempt: Attempt): void {
     setState(({ attempts }) => ({ attempts: { ...attempts, [id]: attempt } }));
@@ -67,6 +68,7 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
       if (replaced && replaced.localUri !== store.getState().files[id]?.localUri)
         await copies.remove([replaced]);
     } catch (failure) {
+      logError("saving a file", failure);
       if (!signal.aborted) note(id, { tourId, sha256, state: "failed", failure, tries });
     } finally {
       if (running.get(id) === controller) running.delete(id);

@@ -3,6 +3,7 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import type { Position } from "@lobbycall/domain/schemas/location";
 import { HOUR } from "@lobbycall/domain/time/dates";
 
+import { logError } from "../../device/errorLog";
 import type { Tracker, TrackingNotice } from "../../types/tracker";
 import type { AppStore } from "../appStore";
 
@@ -52,6 +53,8 @@ export function followSharing(app: AppStore, tracker: Tracker, notice: () => Tra
     session === "signedIn" ? preferences.locationShare : null;
   const forget = (share: unknown) =>
     share === currentShare() && app.actions.setPreference("locationShare", null);
+  const forgetIfGone = (share: unknown) => (error: unknown) =>
+    isGone(error) ? forget(share) : logError("sharing a position", error);
 
   async function send(position: Position): Promise<void> {
     const share = currentShare();
@@ -59,10 +62,7 @@ export function followSharing(app: AppStore, tracker: Tracker, notice: () => Tra
     if (!share || !isRunning(share, app.now())) return check();
     if (Math.abs(app.now() - sentAt) < SEND_AT_MOST_EVERY_MS) return;
     sentAt = app.now();
-    await app
-      .getState()
-      .backend.locations.move(share.tourId, position)
-      .catch((error) => isGone(error) && forget(share));
+    await app.getState().backend.locations.move(share.tourId, position).catch(forgetIfGone(share));
   }
 
   function check(): void {
@@ -73,16 +73,16 @@ export function followSharing(app: AppStore, tracker: Tracker, notice: () => Tra
       // What the system refuses now, as it does a start in the background, is tried again at the next check.
       turn = turn
         .then(() => (isWanted ? tracker.start(send, notice()) : tracker.stop()))
-        .catch(() => (isTracking = undefined));
+        .catch((error: unknown) => {
+          logError("switching the tracker", error);
+          isTracking = undefined;
+        });
     }
     if (!share || isWanted) return;
     app
       .getState()
       .backend.locations.stop(share.tourId)
-      .then(
-        () => forget(share),
-        (error) => isGone(error) && forget(share),
-      );
+      .then(() => forget(share), forgetIfGone(share));
   }
 
   const timer = setInterval(check, CHECK_EVERY_MS);

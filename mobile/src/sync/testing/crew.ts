@@ -1,26 +1,17 @@
 import type { EventFields } from "@lobbycall/domain/schemas/event";
-import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import type { TourCopy, TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { anEvent } from "@lobbycall/domain/testing/records";
+import { keyOf, listsOf } from "@lobbycall/domain/tours/kinds";
 import { beforeAll } from "vitest";
 
 import { type App, createHardware, launch } from "./phone";
 import { type Person, setUpServer } from "../../../../server/testing/testServer";
 import { planTour } from "../../../../server/testing/tours";
 
-/** Only `changes` has an order. */
-export function comparable({
-  cursor,
-  tour,
-  unseenChanges,
-  changes,
-  legs,
-  events,
-  members,
-  documents,
-}: TourCopy) {
-  const byId = (records) => Object.fromEntries(records.map((record) => [record.id ?? record.userId, record]));
-  const lists = [legs, events, members, documents].map((records) => [records.length, byId(records)]);
-  return { cursor, tour, unseenChanges, changes, lists };
+/** The whole copy, with each kind of record in one order. */
+export function comparable({ full, removed, ...copy }: TourCopy & Partial<TourRead>) {
+  const sorted = (kind) => [...copy[kind]].sort((a, b) => keyOf(kind, a).localeCompare(keyOf(kind, b)));
+  return { ...copy, ...listsOf(sorted) };
 }
 
 /** The real server on loopback, for all the tests of a file, and phones that are signed in to it. */

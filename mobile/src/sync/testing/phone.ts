@@ -1,4 +1,4 @@
-import axios, { type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
+import axios, { AxiosError, type AxiosResponse, type InternalAxiosRequestConfig } from "axios";
 import pLimit from "p-limit";
 import { onTestFinished } from "vitest";
 
@@ -14,7 +14,7 @@ type Request = InternalAxiosRequestConfig;
 export type Network = (request: Request, send: () => Promise<AxiosResponse>) => Promise<AxiosResponse>;
 
 export const working: Network = (_, send) => send();
-export const noSignal: Network = () => Promise.reject(new Error("No signal"));
+export const noSignal: Network = () => Promise.reject(new AxiosError("No signal"));
 export const isEdit = ({ method }: Request) => method === "put" || method === "delete";
 
 export const losingReplies: Network = (request, send) =>

@@ -2,8 +2,10 @@ import { may } from "@lobbycall/domain/access/permissions";
 import { aLeg, anEvent } from "@lobbycall/domain/testing/records";
 import { shiftDate } from "@lobbycall/domain/time/dates";
 import fc from "fast-check";
+import { randomUUID } from "node:crypto";
 
-import type { Draft } from "../drafts";
+import { aTicket, PICKUP } from "../../../../server/testing/tours";
+import type { Revision } from "../revisions";
 
 export function seededChance(seed: number) {
   let batch: number[] = [];
@@ -19,7 +21,12 @@ export function seededChance(seed: number) {
 export type Chance = ReturnType<typeof seededChance>;
 
 /** Something that a person might do to the copy that they see. `text` occurs in no other edit. */
-export function randomDraft({ below, oneOf }: Chance, copy, id: string, text: string): Draft | undefined {
+export function randomRevision(
+  { below, oneOf }: Chance,
+  copy,
+  id: string,
+  text: string,
+): Revision | undefined {
   // Few events get most of the edits, so that edits meet.
   const event = oneOf(
     [...copy.events].sort((a, b) => (a.title < b.title ? -1 : 1)).slice(0, below(3) ? 3 : undefined),
@@ -51,7 +58,7 @@ export function randomDraft({ below, oneOf }: Chance, copy, id: string, text: st
     };
   const planners = [
     add,
-    () => (copy.events.length > 8 ? { kind: "deleteEvent", id: event.id } : add()),
+    () => (copy.events.length > 8 ? { kind: "event", id: event.id, delete: true } : add()),
     () =>
       edit(({ connectedUserIds }) => ({
         connectedUserIds: toggled(connectedUserIds, oneOf(copy.members).userId),
@@ -59,7 +66,7 @@ export function randomDraft({ below, oneOf }: Chance, copy, id: string, text: st
     () => leg && edit(() => ({ legId: leg.id })),
     () =>
       copy.legs.length > 4
-        ? { kind: "deleteLeg", id: leg.id }
+        ? { kind: "leg", id: leg.id, delete: true }
         : { kind: "leg", id, before: null, after: aLeg({ city: text }) },
     () =>
       leg && {
@@ -73,6 +80,38 @@ export function randomDraft({ below, oneOf }: Chance, copy, id: string, text: st
   return oneOf(may(copy.tour.role, "plan") ? [...anyone, ...anyone, add, ...planners] : anyone)();
 }
 
+/** The owner uploads a ticket, moves one to another event or to none, or deletes one. */
+export async function changeDocuments({ below, oneOf }: Chance, tour): Promise<void> {
+  const { events, documents } = await tour.read();
+  const eventId = below(4) ? oneOf(events)?.id : undefined;
+  const path = documents.length > 2 && below(2) && `/documents/${oneOf(documents).id}`;
+  if (!path) await tour.owner.post(`${tour.path}/documents`, aTicket(eventId && { eventId }));
+  else await (below(3) ? tour.owner.patch(path, { eventId: eventId ?? null }) : tour.owner.delete(path));
+}
+
+/** Writes some 40 entries, so that the feed outgrows its page and earlier changes have to be kept apart. */
+export async function floodFeed(tour, step: number): Promise<void> {
+  const { id } = await tour.addLeg();
+  const eventId = randomUUID();
+  const fields = [
+    "title",
+    "locationName",
+    "address",
+    "destinationName",
+    "destinationAddress",
+    "carrier",
+    "notes",
+  ];
+  await tour.edit(tour.owner, eventId, { ...PICKUP, legId: id });
+  for (let round = 0; round < 5; round++)
+    await tour.edit(
+      tour.owner,
+      eventId,
+      Object.fromEntries(fields.map((field) => [field, `z ${step} ${round}`])),
+    );
+  await tour.owner.delete(`${tour.path}/legs/${id}`);
+}
+
 /** What an answer to a promoter holds that is not theirs. `known` is the copy that they had. */
 export function leaksIn(read, userId: string, known): unknown[] {
   const events = [...read.events, ...(read.full ? [] : known.events)];
@@ -80,7 +119,8 @@ export function leaksIn(read, userId: string, known): unknown[] {
   return [
     ...read.events.filter(({ connectedUserIds }) => !connectedUserIds.includes(userId)),
     ...read.legs.filter(({ id }) => !events.some(({ legId }) => legId === id)),
-    ...read.changes.filter(
+    ...read.documents.filter(({ eventId }) => !eventIds.includes(eventId)),
+    ...[...read.changes, ...read.earlierChanges].filter(
       ({ eventId, field }) => !eventIds.includes(eventId) || /^(legId|connected)/.test(field),
     ),
     ...read.members.filter((member) => member.email || (member.seenAt && member.userId !== userId)),
