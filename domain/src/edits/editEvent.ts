@@ -1,5 +1,5 @@
 import { followThrough, pinProblem, timeProblem, withAutomaticFlags } from "./eventRules";
-import { firstStamps, overlay, type Stamp, type Stamped, stampOf, touchedUnits } from "./merge";
+import { firstStamps, withChanges, type Stamp, type Stamped, stampOf, touchedUnits } from "./merge";
 import { mayEditField, requirePermission } from "../access/permissions";
 import { type EntryDraft, eventEntries } from "../changes/entries";
 import { Refusal } from "../refusal";
@@ -64,7 +64,7 @@ function create({ edit: { set }, legTimezone }: EventRequest, stamp: Stamp) {
 }
 
 function update({ edit: { set, base } }: EventRequest, { record, stamps }: Stamped<TourEvent>, stamp: Stamp) {
-  const seen = overlay<EventFields>(record, base);
+  const seen = withChanges<EventFields>(record, base);
   return mergeEvent(set, { current: record, seen, proposed: propose(seen, set), stamps, stamp });
 }
 

@@ -1,5 +1,5 @@
 import { Refusal } from "../refusal";
-import { firstStamps, mergeUnits, overlay, type Stamped, stampOf, touchedUnits } from "./merge";
+import { firstStamps, mergeUnits, withChanges, type Stamped, stampOf, touchedUnits } from "./merge";
 import { type Decision, type EditRequest, required } from "./request";
 import { LEG_DATES } from "./units";
 import { type Leg, type LegFields, legFieldsInput } from "../schemas/leg";
@@ -22,7 +22,7 @@ export function legProblem({ startDate, endDate }: Pick<LegFields, "startDate" |
 }
 
 function propose(seen: Leg, set: Partial<LegFields>): Leg {
-  const proposed = overlay<Leg>(seen, set);
+  const proposed = withChanges<Leg>(seen, set);
   const problem = legProblem(proposed);
   if (problem) throw problem;
   return proposed;
@@ -52,7 +52,7 @@ export function editLeg({
     return { record: propose(blank, set), stamps: firstStamps(stamp), changed: true, conflicts: [] };
   }
 
-  const seen = overlay<Leg>(current.record, base);
+  const seen = withChanges<Leg>(current.record, base);
   const contest = {
     current: current.record,
     seen,

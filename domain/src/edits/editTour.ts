@@ -1,4 +1,4 @@
-import { mergeUnits, overlay, pick, type Stamped, stampOf, touchedUnits } from "./merge";
+import { mergeUnits, withChanges, pick, type Stamped, stampOf, touchedUnits } from "./merge";
 import type { Decision, EditRequest } from "./request";
 import { type TourFields, tourFieldsInput } from "../schemas/tour";
 
@@ -15,9 +15,9 @@ export function editTour({
   arrivedAt,
 }: TourRequest): Decision<TourFields> {
   const current = pick(record, TOUR_FIELDS);
-  const seen = overlay(current, edit.base);
+  const seen = withChanges(current, edit.base);
   const stamp = stampOf(author, arrivedAt, edit.ageMs);
-  const contest = { current, seen, proposed: overlay(seen, edit.set), stamps, stamp };
+  const contest = { current, seen, proposed: withChanges(seen, edit.set), stamps, stamp };
   const { fields, ...merged } = mergeUnits(touchedUnits(UNITS, edit.set), contest);
   return { ...merged, record: fields, changed: TOUR_FIELDS.some((key) => fields[key] !== current[key]) };
 }

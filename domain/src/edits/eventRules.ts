@@ -1,5 +1,5 @@
 import { Refusal } from "../refusal";
-import { overlay, pick } from "./merge";
+import { withChanges, pick } from "./merge";
 import { ADDRESS_UNITS, type TIME_FIELDS } from "./units";
 import { EMPTY_DETAILS } from "../events/fields";
 import { END_FIELDS } from "../handoff/place";
@@ -43,7 +43,7 @@ export function chosenFlags(flags: Flag[], versions: Pick<EventFields, "startLoc
 
 /** What `set` makes of an event, with what merely follows: the date with the start, and no stale pin. */
 export function followThrough(before: EventFields, set: Partial<EventFields>): EventFields {
-  const after = overlay(before, set);
+  const after = withChanges(before, set);
   if (set.startLocal && set.date === undefined) {
     const staysOnNightBefore = isListedNightBefore(before) && mayBelongToNightBefore(set.startLocal);
     after.date = shiftDate(dateOf(set.startLocal), staysOnNightBefore ? -1 : 0);

@@ -96,7 +96,7 @@ export function touchedUnits<Key extends string>(
 }
 
 /** Like a spread, but a key that holds undefined changes nothing. */
-export function overlay<F extends object>(fields: F, changes?: Partial<F> | null): F {
+export function withChanges<F extends object>(fields: F, changes?: Partial<F> | null): F {
   const given = Object.entries(changes ?? {}).filter(([, value]) => value !== undefined);
   return { ...fields, ...Object.fromEntries(given) };
 }
