@@ -5,8 +5,7 @@ import { crewRoutes } from "../features/crew/routes";
 import { documentRoutes } from "../features/documents/routes";
 import { flightRoutes } from "../features/flights/routes";
 import { importRoutes } from "../features/imports/routes";
-import { eventRoutes } from "../features/itinerary/eventRoutes";
-import { legRoutes } from "../features/itinerary/legRoutes";
+import { itineraryRoutes } from "../features/itinerary/routes";
 import { locationRoutes } from "../features/locations/routes";
 import { planRoutes } from "../features/plans/routes";
 import { readingRoutes } from "../features/reading/routes";
@@ -19,8 +18,7 @@ export const ALL_ROUTES: Routes<ContextWithWaker>[] = [
   serviceRoutes,
   tourRoutes,
   readingRoutes,
-  legRoutes,
-  eventRoutes,
+  itineraryRoutes,
   documentRoutes,
   changeRoutes,
   crewRoutes,

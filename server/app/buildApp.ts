@@ -12,13 +12,11 @@ import type { Context } from "../platform/context";
 import { sendError } from "../platform/http/errors";
 import { openApiOptions } from "../platform/http/openApi";
 import type { Routes } from "../platform/http/routes";
+import { COMPRESS_FROM_BYTES } from "../platform/http/sharedJson";
 import { allowEmptyJson, validateWithZod } from "../platform/http/validation";
 import type { ContextWithWaker } from "../tour/waker";
 
 export const API_PREFIX = "/api/v1";
-
-/** A save and its delta are smaller than this, and would take longer to compress than to send. */
-const COMPRESS_FROM_BYTES = 2000;
 
 /** Time for the largest file to arrive over a poor connection. Without a limit, a stalled sender stays for ever. */
 const RECEIVE_WITHIN_MS = 15 * MINUTE;

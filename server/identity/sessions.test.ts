@@ -1,6 +1,6 @@
 import { DAY, HOUR, MINUTE } from "@lobbycall/domain/time/dates";
 import { eq } from "drizzle-orm";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import { allowances, sessions, signInCodes } from "./tables";
 import { signInSweep } from "../features/account/sweep";
@@ -34,6 +34,24 @@ test("using a session again within the hour writes nothing", async () => {
   server.clock.advance(59 * MINUTE);
   await ok(mina.get("/me"));
   expect(await sessionsOf(mina)).toEqual(before);
+});
+
+test("a session look-up that is stuck holds up nobody else's request", async () => {
+  const [mina, joon] = [await server.signIn("Mina"), await server.signIn("Joon")];
+  const pool = server.ctx.db.$client;
+  const query = pool.query.bind(pool);
+  let unstick;
+  vi.spyOn(pool, "query").mockImplementation(async (statement, ...rest) => {
+    if (statement.name === "sessions_by_token" && !unstick)
+      await new Promise((resolve) => (unstick = resolve));
+    return query(statement, ...rest);
+  });
+
+  const minas = outcome(mina.get("/me"));
+  await vi.waitUntil(() => unstick, { timeout: 20_000 });
+  expect(await outcome(joon.get("/me"))).toBe("200");
+  unstick();
+  expect(await minas).toBe("200");
 });
 
 test("signing out ends that token and the user's location shares, and no other device's session", async () => {

@@ -6,7 +6,7 @@ import { randomBytes } from "node:crypto";
 import { sha256 } from "./hash";
 import { sessions, users } from "./tables";
 import type { Context } from "../platform/context";
-import { inBatches } from "../platform/db/batches";
+import { inOverlappingBatches } from "../platform/db/batches";
 import { toIso } from "../platform/db/columns";
 import type { Db } from "../platform/db/db";
 import { given, prepared } from "../platform/db/prepared";
@@ -51,14 +51,14 @@ export type FindCaller = (token: string) => Promise<Caller | null>;
 
 /** Requests of the same moment share one look-up. Nothing is cached, so signing out takes effect on every server at once. */
 export function createCallerFinder({ db, now }: Context): FindCaller {
-  const lookUp = inBatches(async (_, tokenHashes: string[]) => {
+  const lookUp = inOverlappingBatches(async (tokenHashes: string[]) => {
     const rows = await sessionsByToken(db, { tokenHashes });
     const byHash = new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
     return tokenHashes.map((hash) => byHash.get(hash));
   });
 
   return async (token) => {
-    const found = await lookUp("everyone", sha256(token));
+    const found = await lookUp(sha256(token));
     if (!found) return null;
     const { lastUsedAt, ...caller } = found;
     const idleMs = now() - Date.parse(lastUsedAt);

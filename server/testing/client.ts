@@ -16,7 +16,7 @@ export function clientOf(app: FastifyInstance, token?: string) {
     const isJson = String(answer.headers["content-type"]).startsWith("application/json");
     return {
       status: answer.statusCode,
-      body: isJson && answer.body ? answer.json() : undefined,
+      body: isJson && answer.body && !answer.headers["content-encoding"] ? answer.json() : undefined,
       headers: answer.headers,
       bytes: answer.rawPayload,
     };

@@ -1,13 +1,14 @@
 import type { Stamps } from "@lobbycall/domain/edits/merge";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { TourStatus } from "@lobbycall/domain/schemas/tour";
+import type { Kind } from "@lobbycall/domain/tours/kinds";
 import { date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { users } from "../identity/tables";
 import { instant } from "../platform/db/columns";
 
 /** The parts of the answer to reading a tour. */
-export type Part = "tour" | "legs" | "events" | "members" | "documents" | "changes" | "removed";
+export type Part = Kind | "tour" | "changes" | "removed";
 
 export const tours = pgTable(
   "tours",

@@ -52,25 +52,15 @@ export async function seenMarksOf(db: Db, userId: string): Promise<Record<string
 
 /** No delta can change an old entry, so if there is one of theirs, everyone reads the tour afresh. */
 async function unsignWork(write: TourWrite, userId: string): Promise<void> {
-  const { tx, tour, cursor } = write;
+  const { tx, tour } = write;
   const { rowCount } = await tx
     .update(changes)
     .set({ changedBy: null })
     .where(and(eq(changes.tourId, tour.id), eq(changes.changedBy, userId)));
   if (rowCount === 0) return;
-  await tx
-    .update(events)
-    .set({ updatedBy: null, changedAt: cursor })
-    .where(and(eq(events.tourId, tour.id), eq(events.updatedBy, userId)));
-  await tx
-    .update(documents)
-    .set({ uploadedBy: null, changedAt: cursor })
-    .where(and(eq(documents.tourId, tour.id), eq(documents.uploadedBy, userId)));
-  await tx
-    .update(memberships)
-    .set({ concernedAt: cursor, resetAt: cursor })
-    .where(eq(memberships.tourId, tour.id));
-  for (const part of ["changes", "events", "documents"] as const) write.touch(part);
+  await write.update("events", { updatedBy: null }, eq(events.updatedBy, userId));
+  await write.update("documents", { uploadedBy: null }, eq(documents.uploadedBy, userId));
+  await write.resetEveryone();
 }
 
 /** For an account that is being deleted: the tours that it owns go for everyone, and it leaves the others. */

@@ -17,7 +17,7 @@ import type { ReceivedFile } from "../../platform/storage/receiveUpload";
 import { discardDocumentFile } from "../../tour/documents/cleanup";
 import { newFilePath } from "../../tour/documents/paths";
 import { findUpload, requireChangeableDocument, requireDocument } from "../../tour/documents/queries";
-import { noteDocument } from "../../tour/documents/store";
+import { removeDocument, storeDocument } from "../../tour/documents/store";
 import { type DocumentRow, documents } from "../../tour/documents/tables";
 import { findEvent } from "../../tour/events/queries";
 import { findMember } from "../../tour/members/queries";
@@ -57,7 +57,7 @@ export function addDocument(
         changedAt: write.cursor,
       };
       await checkLinks(write, null, document);
-      await write.tx.insert(documents).values(document);
+      await storeDocument(write, null, document);
       await keepFile(write.tx, storagePath);
       await announce(write, null, document);
       return document;
@@ -75,8 +75,7 @@ export function updateDocument(
     const after = patchDocument(before, patch);
     if (isDeepStrictEqual(before, after)) return before;
     await checkLinks(write, before, after);
-    await overwrite(write, after);
-    await noteDocument(write, before, after);
+    await storeDocument(write, before, after);
     return after;
   });
 }
@@ -92,7 +91,7 @@ export function replaceFile(
     changeDocument(ctx, caller, target, async (write, before) => {
       const after = withFile({ ...before, storagePath, previewPath: null }, file);
       if (!after) return before;
-      await overwrite(write, after);
+      await storeDocument(write, before, after);
       await keepFile(write.tx, storagePath);
       await discardDocumentFile(ctx, write.tx, before);
       await announce(write, before, after);
@@ -103,7 +102,7 @@ export function replaceFile(
 
 export function deleteDocument(ctx: Context, caller: Caller, target: DocumentRow): Promise<void> {
   return changeDocument(ctx, caller, target, async (write, document) => {
-    await write.tx.delete(documents).where(eq(documents.id, document.id));
+    await removeDocument(write, document.id);
     await discardDocumentFile(ctx, write.tx, document);
     await announce(write, document, null);
   });
@@ -123,13 +122,6 @@ function changeDocument<T>(
   });
 }
 
-async function overwrite({ tx, cursor }: MemberWrite, document: DocumentRow): Promise<void> {
-  await tx
-    .update(documents)
-    .set({ ...document, changedAt: cursor })
-    .where(eq(documents.id, document.id));
-}
-
 const eventOf = async ({ tx }: MemberWrite, { tourId, eventId }: DocumentRow) =>
   eventId === null ? undefined : findEvent(tx, tourId, eventId);
 
@@ -141,9 +133,8 @@ async function checkLinks(write: MemberWrite, before: DocumentRow | null, after:
   });
 }
 
-/** Tells the tour's readers and its feed of a file that was added, replaced or deleted. */
+/** Tells the tour's feed of a file that was added, replaced or deleted. */
 async function announce(write: MemberWrite, before: DocumentRow | null, after: DocumentRow | null) {
-  await noteDocument(write, before, after);
   const document = after ?? before;
   if (!document) return;
   const names = { oldName: before?.fileName ?? null, newName: after?.fileName ?? null };

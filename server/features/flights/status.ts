@@ -10,25 +10,29 @@ import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import type { Access } from "../../tour/access";
 import { noticeIfUrgent } from "../../tour/changes/urgentNotices";
-import { findEvents } from "../../tour/events/queries";
-import { storeEvent } from "../../tour/events/store";
+import { findEvents, findStampedEvents } from "../../tour/events/queries";
+import { storeEvents } from "../../tour/events/store";
 import { events } from "../../tour/events/tables";
-import { type Flight, keyOf, knownStatus, storeReport } from "../../tour/flights/reports";
+import { type Flight, keyOfFlight, knownStatus, storeReport } from "../../tour/flights/reports";
 import type { TourWrite } from "../../tour/writing/tourWrite";
 import { type MemberWrite, writeUnsigned } from "../../tour/writing/writeTour";
 
 const NOTHING_KNOWN = { status: "unknown", estDeparture: null, source: null, reportedByName: null } as const;
 
-const isOnFlight = (flight: Flight) => eq(events.flightKey, keyOf(flight));
+const isOnFlight = (flight: Flight) => eq(events.flightKey, keyOfFlight(flight));
 
 /** Puts the latest news on each of the tour's events that is this flight. */
 async function spreadStatus(write: TourWrite, flight: Flight): Promise<void> {
   const flightStatus = await knownStatus(write.tx, write.tour.id, flight);
-  for (const before of await findEvents(write.tx, write.tour.id, isOnFlight(flight))) {
+  for (const { record: before, stamps } of await findStampedEvents(
+    write.tx,
+    write.tour.id,
+    isOnFlight(flight),
+  )) {
     if (isDeepStrictEqual(before.flightStatus, flightStatus)) continue;
     const after = { ...before, flightStatus };
     const entries = flightEntries(after, before.flightStatus, flightStatus ?? NOTHING_KNOWN, write.save);
-    await storeEvent(write, before, after);
+    await storeEvents(write, [{ before, after, stamps }]);
     write.log(entries);
     await noticeIfUrgent(write, { before, after, entries });
   }

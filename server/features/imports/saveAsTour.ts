@@ -6,9 +6,8 @@ import { closeImport, type ImportRow, requireImport } from "./queries";
 import type { Caller } from "../../identity/sessions";
 import type { Context } from "../../platform/context";
 import type { Db } from "../../platform/db/db";
-import { saveEvent } from "../../tour/events/saveEvent";
-import { saveLeg } from "../../tour/legs/saveLeg";
 import { createTour } from "../../tour/lifecycle";
+import { saveRecord } from "../../tour/saveRecord";
 import { writeWithin } from "../../tour/writing/writeTour";
 
 /** Each leg and event takes the road of one typed by hand, and so meets the same rules. */
@@ -21,8 +20,8 @@ async function createFromDraft(
   const tour = await createTour(tx, caller, { name, defaultTimezone: legs[0]?.timezone ?? "UTC" }, now);
   const editId = randomUUID();
   await writeWithin(tx, caller, tour.id, now, async (write) => {
-    for (const { id, ...set } of legs) await saveLeg(write, id, { body: { editId, set } });
-    for (const set of events) await saveEvent(write, randomUUID(), { body: { editId, set } });
+    for (const { id, ...set } of legs) await saveRecord(write, "legs", id, { body: { editId, set } });
+    for (const set of events) await saveRecord(write, "events", randomUUID(), { body: { editId, set } });
   });
   return tour.id;
 }

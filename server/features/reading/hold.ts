@@ -1,22 +1,13 @@
-import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
-
+import { type Answer, hasNews } from "../../tour/reading/answers";
 import type { Waker } from "../../tour/waker";
 
-export type Hold = { answer: Promise<TourRead>; release(): void };
-
-function hasNews({ full, tour, legs, events, members, documents, changes, removed }: TourRead): boolean {
-  return (
-    full ||
-    tour !== null ||
-    [legs, events, members, documents, changes, removed].some((list) => list.length > 0)
-  );
-}
+export type Hold = { answer: Promise<Answer>; release(): void };
 
 /** Reads until there is something for this reader, or the hold is released. Waiting costs no query. */
 export function holdForNews(
   waker: Waker,
   tourId: string,
-  read: (hasWaited: boolean) => Promise<TourRead>,
+  read: (hasWaited: boolean) => Promise<Answer>,
 ): Hold {
   let isStale = false;
   let isReleased = false;
@@ -27,7 +18,7 @@ export function holdForNews(
     resume();
   });
 
-  async function wait(): Promise<TourRead> {
+  async function wait(): Promise<Answer> {
     let answer = await read(false);
     while (!hasNews(answer) && !isReleased) {
       if (!isStale) await new Promise<void>((resolve) => (resume = resolve));

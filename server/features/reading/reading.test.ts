@@ -1,5 +1,6 @@
 import { DAY } from "@lobbycall/domain/time/dates";
-import { describe, expect, test } from "vitest";
+import { gunzipSync } from "node:zlib";
+import { describe, expect, test, vi } from "vitest";
 
 import { cursorSweep } from "./sweep";
 import { ok, outcome } from "../../testing/client";
@@ -92,6 +93,27 @@ describe("catching up", () => {
       expect(await outcome(t.owner.get(`${t.path}?${query}`))).toBe("400 invalid");
     },
   );
+});
+
+test("a crew that reads the tour at one moment shares one text of it, and each gets their own role and badge", async () => {
+  const t = await planTour(server);
+  const crew = [t.owner, await t.join("editor"), await t.join("member")];
+  await t.addEvent({ notes: "로비 집합 🚌 ".repeat(200) });
+  const stringify = vi.spyOn(JSON, "stringify");
+  const answers = await Promise.all(
+    crew.map((person) => person.send("GET", t.path, undefined, { "accept-encoding": "br, gzip" })),
+  );
+  const texts = stringify.mock.calls.filter(([value]) => value?.events).length;
+  stringify.mockRestore();
+
+  expect(texts).toBe(1);
+  const reads = answers.map(({ bytes }) => JSON.parse(String(gunzipSync(bytes))));
+  expect(reads).toEqual(await Promise.all(crew.map((person) => t.read(person))));
+  expect(reads.map(({ tour, unseenChanges }) => `${tour.role} ${unseenChanges}`)).toEqual([
+    "owner 0",
+    "editor 1",
+    "member 1",
+  ]);
 });
 
 describe("a held request", () => {

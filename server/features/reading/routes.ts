@@ -1,15 +1,16 @@
 import { LIMITS } from "@lobbycall/domain/limits";
 import { instantInput, omissible } from "@lobbycall/domain/schemas/fields";
-import { type TourRead, tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
+import { tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
 
 import { type Hold, holdForNews } from "./hold";
 import { createUpToDateCheck } from "./upToDate";
 import type { Routes } from "../../platform/http/routes";
+import { sendSharedJson } from "../../platform/http/sharedJson";
 import { tourParams } from "../../tour/params";
-import { serializeRead } from "../../tour/reading/lists";
-import { createReader } from "../../tour/reading/reader";
+import type { Answer } from "../../tour/reading/answers";
+import { createTourReader } from "../../tour/reading/reader";
 import type { ContextWithWaker } from "../../tour/waker";
 
 const readQuery = z.object({
@@ -21,13 +22,8 @@ const readQuery = z.object({
     .describe(`Seconds to hold the answer until there is news, ${LIMITS.waitSeconds} at most`),
 });
 
-/** Past the response schema: the queries select by it, and checking each record would take as long as they do. */
-function sendRead(reply: FastifyReply, answer: TourRead): FastifyReply {
-  return reply.type("application/json; charset=utf-8").send(serializeRead(answer));
-}
-
 export const readingRoutes: Routes<ContextWithWaker> = async (app, { db, waker }) => {
-  const readTour = createReader(db);
+  const readTour = createTourReader(db);
   const ifUpToDate = createUpToDateCheck(db);
   const holds = new Set<Hold>();
   let isStopping = false;
@@ -37,7 +33,7 @@ export const readingRoutes: Routes<ContextWithWaker> = async (app, { db, waker }
     for (const hold of holds) hold.release();
   });
 
-  async function held(reply: FastifyReply, hold: Hold, seconds: number): Promise<TourRead> {
+  async function held(reply: FastifyReply, hold: Hold, seconds: number): Promise<Answer> {
     const timer = setTimeout(hold.release, Math.min(seconds, LIMITS.waitSeconds) * 1000);
     reply.raw.once("close", hold.release);
     holds.add(hold);
@@ -54,6 +50,7 @@ export const readingRoutes: Routes<ContextWithWaker> = async (app, { db, waker }
   app.get(
     "/tours/:tourId",
     {
+      compress: false,
       schema: {
         summary: "Read a tour, or what changed in it",
         params: tourParams,
@@ -62,14 +59,16 @@ export const readingRoutes: Routes<ContextWithWaker> = async (app, { db, waker }
       },
     },
     async ({ caller, params: { tourId }, query: { since, wait } }, reply) => {
-      async function read(hasWaited: boolean): Promise<TourRead> {
+      async function read(hasWaited: boolean): Promise<Answer> {
         const known =
           wait > 0 && !hasWaited && since && (await ifUpToDate({ tourId, userId: caller.userId, since }));
         return known || readTour(tourId, { caller, since, hasWaited });
       }
       const answer =
         wait > 0 && !isStopping ? held(reply, holdForNews(waker, tourId, read), wait) : read(false);
-      return sendRead(reply, await answer);
+      const { shared, own } = await answer;
+      // Past the response schema: the queries select by it, and checking each record would take as long as they do.
+      return sendSharedJson(reply, shared, own);
     },
   );
 };

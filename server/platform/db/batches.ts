@@ -36,3 +36,15 @@ export function inBatches<Item, Result>(
     return result;
   };
 }
+
+/** Gathers the items of one moment into a batch that waits for no earlier one, so a stuck batch holds up no other. */
+export function inOverlappingBatches<Item, Result>(
+  run: (items: Item[]) => Promise<Result[]>,
+): (item: Item) => Promise<Result> {
+  let started = 0;
+  const gather = inBatches<Item, Result>((_, items) => {
+    started++;
+    return run(items);
+  });
+  return (item) => gather(`batch ${started}`, item);
+}

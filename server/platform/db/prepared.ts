@@ -1,4 +1,5 @@
-import { type Column, type SQL, sql } from "drizzle-orm";
+import { type Column, getTableColumns, type SQL, sql } from "drizzle-orm";
+import { alias, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 
 import type { Db } from "./db";
 
@@ -27,4 +28,31 @@ export function givenRow<Key extends string>(columns: Record<Key, Column>): Reco
   return Object.fromEntries(
     entries.map(([key, column]) => [key, sql`${sql.param(sql.placeholder(key), column)}`]),
   ) as Record<Key, SQL>;
+}
+
+/**
+ * Inserts any number of rows in one prepared statement, which is given a list of values for each column.
+ * With `primaryKey`, a row replaces the one that has its key.
+ */
+export function preparedInsert<Table extends PgTable>(
+  name: string,
+  table: Table,
+  primaryKey?: PgColumn[],
+): (db: Db, rows: Table["$inferSelect"][]) => Promise<void> {
+  const columns = Object.entries<Column>(getTableColumns(table));
+  const lists = columns.map(([key, column]) => sql`${given(key)}::${sql.raw(column.getSQLType())}[]`);
+  const statement = prepared<unknown>(name, (db) => {
+    const insert = db.insert<PgTable>(table).select(sql`select * from unnest(${sql.join(lists, sql`, `)})`);
+    const set = getTableColumns(alias<PgTable, string>(table, "excluded"));
+    return primaryKey ? insert.onConflictDoUpdate({ target: primaryKey, set }) : insert;
+  });
+
+  return async (db, rows: Values[]) => {
+    if (rows.length === 0) return;
+    const values = columns.map(([key, column]) => [
+      key,
+      rows.map((row) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
+    ]);
+    await statement(db, Object.fromEntries(values));
+  };
 }

@@ -139,7 +139,10 @@ export async function readEarlierChanges(
 }
 
 /** The entries after `since` that someone other than `userId` made. */
-export async function countUnseen(db: Db, asked: Scope & { userId: string; since: string }): Promise<number> {
-  const [unseen] = await queriesFor(asked).byOthers(db, asked);
-  return unseen?.count ?? 0;
+export async function countByOthers(
+  db: Db,
+  asked: Scope & { userId: string; since: string },
+): Promise<number> {
+  const [entries] = await queriesFor(asked).byOthers(db, asked);
+  return entries?.count ?? 0;
 }

@@ -1,43 +1,40 @@
-import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { and, eq, inArray, type SQL } from "drizzle-orm";
 
-import { documents } from "./tables";
+import { type DocumentRow, documents } from "./tables";
 import { events } from "../events/tables";
 import type { TourWrite } from "../writing/tourWrite";
 
-type Link = Pick<TourDocument, "id" | "eventId">;
-
-async function peopleOnEvents({ tx, tour }: TourWrite, links: Link[]): Promise<string[]> {
-  const eventIds = links.flatMap(({ eventId }) => eventId ?? []);
-  if (eventIds.length === 0) return [];
+/** The people on the events that these documents are attached to at this point of the write. */
+async function peopleOnTheirEvents({ tx }: TourWrite, documentIds: string[]): Promise<string[]> {
+  if (documentIds.length === 0) return [];
   const found = await tx
     .select({ people: events.connectedUserIds })
-    .from(events)
-    .where(and(eq(events.tourId, tour.id), inArray(events.id, eventIds)));
+    .from(documents)
+    .innerJoin(events, and(eq(events.id, documents.eventId), eq(events.tourId, documents.tourId)))
+    .where(inArray(documents.id, documentIds));
   return found.flatMap(({ people }) => people);
 }
 
-/** Tells the readers of a document whose row was just added (`before` null), changed, or deleted (`after` null). */
-export async function noteDocument(write: TourWrite, before: Link | null, after: Link | null): Promise<void> {
-  if (after) {
-    write.touch("documents");
-    write.tellPromoters(await peopleOnEvents(write, [after]));
-  }
-  if (before && before.eventId !== after?.eventId)
-    write.resetPromoters(await peopleOnEvents(write, [before]));
-  if (before && !after) await write.markDeleted([before.id]);
+export async function storeDocument(
+  write: TourWrite,
+  before: DocumentRow | null,
+  after: DocumentRow,
+): Promise<void> {
+  if (before && before.eventId !== after.eventId)
+    write.resetPromoters(await peopleOnTheirEvents(write, [before.id]));
+  await write.put("documents", [after]);
+  write.tellPromoters(await peopleOnTheirEvents(write, [after.id]));
 }
 
-async function changeDocuments(write: TourWrite, set: Partial<TourDocument>, ...which: SQL[]): Promise<void> {
-  const changed = await write.tx
-    .update(documents)
-    .set({ ...set, changedAt: write.cursor })
-    .where(and(eq(documents.tourId, write.tour.id), ...which))
-    .returning({ id: documents.id, eventId: documents.eventId });
-  if (changed.length === 0) return;
-  write.touch("documents");
-  write.tellPromoters(await peopleOnEvents(write, changed));
+export async function removeDocument(write: TourWrite, id: string): Promise<void> {
+  write.resetPromoters(await peopleOnTheirEvents(write, [id]));
+  await write.delete("documents", [id]);
+}
+
+async function changeDocuments(write: TourWrite, set: Partial<DocumentRow>, ...which: SQL[]): Promise<void> {
+  const ids = await write.update("documents", set, and(...which));
+  write.tellPromoters(await peopleOnTheirEvents(write, ids));
 }
 
 /** Those dated on the event's day move with it. One that was given another date on purpose stays. */

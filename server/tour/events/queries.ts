@@ -1,3 +1,4 @@
+import type { Stamped } from "@lobbycall/domain/edits/merge";
 import { eventSchema, type TourEvent } from "@lobbycall/domain/schemas/event";
 import { and, type AnyColumn, count, eq, type SQL, sql } from "drizzle-orm";
 
@@ -5,13 +6,21 @@ import { eventConnections, events } from "./tables";
 import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { given, prepared } from "../../platform/db/prepared";
-import { alsoInTour, inTour, isRecord } from "../conditions";
+import { alsoInTour, changedSince, inTour, isRecord } from "../conditions";
 
-export const EVENT_COLUMNS = recordColumns(events, eventSchema);
+const EVENT_COLUMNS = recordColumns(events, eventSchema);
 
-export const stampedEvent = prepared("stamped_event", (db) =>
-  db.select({ record: EVENT_COLUMNS, stamps: events.stamps }).from(events).where(isRecord(events)),
+const selectStamped = (db: Db) => db.select({ record: EVENT_COLUMNS, stamps: events.stamps }).from(events);
+
+export const eventsSince = prepared("events_since", (db) =>
+  db.select(EVENT_COLUMNS).from(events).where(changedSince(events)),
 );
+
+export const stampedEvent = prepared("stamped_event", (db) => selectStamped(db).where(isRecord(events)));
+
+export function findStampedEvents(db: Db, tourId: string, condition: SQL): Promise<Stamped<TourEvent>[]> {
+  return selectStamped(db).where(and(eq(events.tourId, tourId), condition));
+}
 
 export async function findEvent(db: Db, tourId: string, id: string): Promise<TourEvent | undefined> {
   const [found] = await stampedEvent(db, { tourId, id });

@@ -8,11 +8,11 @@ import type { Db } from "../../platform/db/db";
 
 export type Flight = Pick<FlightStatus, "flightNumber" | "date">;
 
-export const keyOf = ({ flightNumber, date }: Flight) => `${flightNumber}/${date}`;
+export const keyOfFlight = ({ flightNumber, date }: Flight) => `${flightNumber}/${date}`;
 
 export function flightKeyOf(event: TourEvent): string | null {
   const flight = flightOf(event);
-  return flight && keyOf(flight);
+  return flight && keyOfFlight(flight);
 }
 
 /**
@@ -24,7 +24,7 @@ export async function storeReport(db: Db, tourId: string | null, flight: FlightS
   const isRepeat = sql`${flightReports.flight} @> ${{ status, estDeparture, source: "operator" }}`;
   await db
     .insert(flightReports)
-    .values({ flightKey: keyOf(flight), tourId, flight, newsAt: fetchedAt })
+    .values({ flightKey: keyOfFlight(flight), tourId, flight, newsAt: fetchedAt })
     .onConflictDoUpdate({
       target: [flightReports.flightKey, flightReports.tourId],
       set: {
@@ -45,7 +45,7 @@ export async function knownStatus(
   const reports = await db
     .select({ flight: flightReports.flight })
     .from(flightReports)
-    .where(and(eq(flightReports.flightKey, keyOf(flight)), isHeard))
+    .where(and(eq(flightReports.flightKey, keyOfFlight(flight)), isHeard))
     .orderBy(desc(flightReports.newsAt), asc(flightReports.tourId));
   return reports.find((report) => report.flight.status !== "unknown")?.flight ?? null;
 }

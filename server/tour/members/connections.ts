@@ -1,17 +1,27 @@
-import { and, eq } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 
-import { connectedEvents } from "../events/queries";
-import { storeEvent } from "../events/store";
-import { eventConnections } from "../events/tables";
+import { findStampedEvents } from "../events/queries";
+import { storeEvents } from "../events/store";
+import { eventConnections, events } from "../events/tables";
 import type { TourWrite } from "../writing/tourWrite";
 
 // These follow from a change in the crew. Nobody edited the events, so the feed gets no entries.
 
+const isConnectionOf = ({ tour }: TourWrite, userId: string) =>
+  and(eq(eventConnections.tourId, tour.id), eq(eventConnections.userId, userId));
+
 async function replaceOnEvents(write: TourWrite, userId: string, replacements: string[]): Promise<void> {
-  for (const { record } of await connectedEvents(write.tx, { tourId: write.tour.id, userId })) {
+  const { tx, tour } = write;
+  const theirs = tx
+    .select({ id: eventConnections.eventId })
+    .from(eventConnections)
+    .where(isConnectionOf(write, userId));
+  const connected = await findStampedEvents(tx, tour.id, inArray(events.id, theirs));
+  const versions = connected.map(({ record, stamps }) => {
     const ids = record.connectedUserIds.flatMap((id) => (id === userId ? replacements : id));
-    await storeEvent(write, record, { ...record, connectedUserIds: [...new Set(ids)] });
-  }
+    return { before: record, after: { ...record, connectedUserIds: [...new Set(ids)] }, stamps };
+  });
+  await storeEvents(write, versions);
 }
 
 export function dropConnections(write: TourWrite, userId: string): Promise<void> {
@@ -20,11 +30,8 @@ export function dropConnections(write: TourWrite, userId: string): Promise<void>
 
 /** Each connection keeps its time, so a promoter sees what changed while they were only invited. */
 export async function passConnections(write: TourWrite, from: string, to: string): Promise<void> {
-  const { tx, tour } = write;
-  const held = await tx
-    .select()
-    .from(eventConnections)
-    .where(and(eq(eventConnections.tourId, tour.id), eq(eventConnections.userId, from)));
+  const { tx } = write;
+  const held = await tx.select().from(eventConnections).where(isConnectionOf(write, from));
   for (const connection of held) {
     await tx
       .insert(eventConnections)

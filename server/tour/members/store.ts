@@ -5,8 +5,9 @@ import { countMembers } from "@lobbycall/domain/tours/summary";
 import { and, eq, isNull } from "drizzle-orm";
 
 import { dropConnections } from "./connections";
-import { isMembership, listPeople, promoterIds } from "./queries";
+import { listPeople, promoterIds } from "./queries";
 import { invites, locationShares, type MembershipRow, memberships } from "./tables";
+import { countKnown } from "../changes/unseen";
 import { connectedEvents } from "../events/queries";
 import { storeSummary } from "../store";
 import type { TourWrite } from "../writing/tourWrite";
@@ -45,11 +46,13 @@ export async function updateMembership(
   userId: string,
   set: Partial<MembershipRow>,
 ): Promise<void> {
-  await write.tx
-    .update(memberships)
-    .set({ ...set, changedAt: write.cursor })
-    .where(isMembership(write.tour.id, userId));
-  write.touch("members");
+  await write.update("members", set, eq(memberships.userId, userId));
+}
+
+export async function storeSeenMark(write: TourWrite, userId: string, seenAt: string): Promise<void> {
+  const knownEntries = await countKnown(write.tx, write.tour, userId, seenAt);
+  await write.update("members", { seenAt, knownEntries }, eq(memberships.userId, userId), "seenChangedAt");
+  write.tellPromoters([userId]);
 }
 
 async function recount(write: TourWrite): Promise<void> {
@@ -60,9 +63,7 @@ async function recount(write: TourWrite): Promise<void> {
 
 /** Someone who comes back starts afresh in their old row. */
 export async function addMember(write: TourWrite, row: MembershipRow): Promise<void> {
-  const target = [memberships.userId, memberships.tourId];
-  await write.tx.insert(memberships).values(row).onConflictDoUpdate({ target, set: row });
-  write.touch("members");
+  await write.put("members", [row]);
   write.tellPromoters(await whoKnows(write, row));
   await recount(write);
 }

@@ -1,21 +1,18 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { sql } from "drizzle-orm";
 
-import { createListCache, type ListCache } from "./lists";
-import { type News, readEverything, readNews, wasIssued } from "./news";
+import { type News, readNews, wasIssued } from "./news";
 import type { Caller } from "../../identity/sessions";
 import { sessions } from "../../identity/tables";
 import type { Db, PooledDb } from "../../platform/db/db";
 import { given, prepared } from "../../platform/db/prepared";
 import { type Access, accessOfMany, cursorOf } from "../access";
-import { crewAnswer, promoterAnswer } from "./answers";
+import { type Answer, crewAnswer, promoterAnswer } from "./answers";
 import { inBatches } from "../../platform/db/batches";
 
 /** `hasWaited`: the caller's session may have ended since it was checked. */
 export type Question = { caller: Caller; since?: string; hasWaited: boolean };
-export type Reader = (tourId: string, question: Question) => Promise<TourRead>;
 
 const liveSessions = prepared("live_sessions", (db) =>
   db
@@ -31,8 +28,9 @@ function cached<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value)
 }
 
 /** Reads one moment of one tour for any number of members. Those at the same cursor share their look-ups. */
-function readerOfSnapshot(db: Db, lists: ListCache): (access: Access, since?: string) => Promise<TourRead> {
+function readerOfSnapshot(db: Db): (access: Access, since?: string) => Promise<Answer> {
   const news = new Map<string | null, Promise<News>>();
+  const promoterAnswers = new Map<string, Promise<Answer>>();
   const issued = new Map<string, Promise<boolean>>();
 
   async function canCatchUp(access: Access, since: string): Promise<boolean> {
@@ -41,30 +39,27 @@ function readerOfSnapshot(db: Db, lists: ListCache): (access: Access, since?: st
     return cached(issued, since, () => wasIssued(db, access.tour, since));
   }
 
-  async function read(access: Access, since: string | null): Promise<TourRead> {
-    const lookUp = () => (since ? readNews(db, access.tour, since) : readEverything(db, access.tour, lists));
-    const { more, ...answer } = may(access.viewer.role, "seeEverything")
-      ? crewAnswer(access, since, await cached(news, since, lookUp))
-      : await promoterAnswer(db, access, since);
-    return more && since !== null ? read(access, null) : answer;
+  async function read(access: Access, since: string | null): Promise<Answer> {
+    const lookUp = () => readNews(db, access.tour, since);
+    const answer = may(access.viewer.role, "seeEverything")
+      ? await crewAnswer(db, access, since, await cached(news, since, lookUp))
+      : await cached(promoterAnswers, `${access.viewer.userId} ${since}`, () =>
+          promoterAnswer(db, access, since),
+        );
+    return answer.more && since !== null ? read(access, null) : answer;
   }
 
   return async (access, since) => read(access, since && (await canCatchUp(access, since)) ? since : null);
 }
 
-async function answerAll(
-  db: Db,
-  lists: ListCache,
-  tourId: string,
-  questions: Question[],
-): Promise<(TourRead | Refusal)[]> {
+async function answerAll(db: Db, tourId: string, questions: Question[]): Promise<(Answer | Refusal)[]> {
   const granted = await accessOfMany(db, { tourId, userIds: questions.map(({ caller }) => caller.userId) });
   const accessByUser = new Map(granted.map((access) => [access.viewer.userId, access]));
   const ids = questions.filter(({ hasWaited }) => hasWaited).map(({ caller }) => caller.sessionId);
   const live = new Set(ids.length > 0 ? (await liveSessions(db, { ids })).map(({ id }) => id) : []);
 
-  const read = readerOfSnapshot(db, lists);
-  const answers: (TourRead | Refusal)[] = [];
+  const read = readerOfSnapshot(db);
+  const answers: (Answer | Refusal)[] = [];
   for (const { caller, since, hasWaited } of questions) {
     const access = accessByUser.get(caller.userId);
     if (hasWaited && !live.has(caller.sessionId)) answers.push(new Refusal("unauthorized"));
@@ -74,9 +69,8 @@ async function answerAll(
 }
 
 /** A save wakes a whole crew at once, so the reads of a tour are answered together, at the cost of one. */
-export function createReader(db: PooledDb): Reader {
-  const lists = createListCache();
-  return inBatches<Question, TourRead>((tourId, questions) =>
-    db.snapshot((snapshot) => answerAll(snapshot, lists, tourId, questions)),
+export function createTourReader(db: PooledDb): (tourId: string, question: Question) => Promise<Answer> {
+  return inBatches<Question, Answer>((tourId, questions) =>
+    db.snapshot((snapshot) => answerAll(snapshot, tourId, questions)),
   );
 }

@@ -1,45 +1,35 @@
 import type { EntryDraft, Save } from "@lobbycall/domain/changes/entries";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
-import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
+import { ALL_KINDS, type Kind } from "@lobbycall/domain/tours/kinds";
+import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 
+import { publish } from "./publish";
 import type { Db } from "../../platform/db/db";
-import { given, givenRow, prepared } from "../../platform/db/prepared";
+import { preparedInsert } from "../../platform/db/prepared";
 import { changes } from "../changes/tables";
+import { type RowOf, STORED_KINDS, type StoredKind } from "../kinds";
 import { memberships } from "../members/tables";
-import { type Part, tombstones, type TourRow, tours, writes } from "../tables";
-import { wakeReaders } from "../waker";
+import { type Part, tombstones, type TourRow, tours } from "../tables";
 
-const insertEntry = prepared("insert_entry", (db) =>
-  db.insert(changes).values(givenRow(getTableColumns(changes))),
-);
+const insertEntries = preparedInsert("insert_entries", changes);
+const insertTombstones = preparedInsert("insert_tombstones", tombstones);
 
-/** Four things in one statement, since every save waits for them. */
-const publish = prepared("publish_write", (db) => {
-  const cursor = given("cursor");
-  const { userId, role, knownEntries, concernedAt, resetAt } = memberships;
-  const isAuthor = eq(userId, given("userId"));
-  const isPromoterIn = (ids: string) => sql`(${role} = 'promoter' and ${userId} = any(${given(ids)}))`;
+function preparePut(kind: Kind) {
+  const { table, primaryKey }: StoredKind = STORED_KINDS[kind];
+  return preparedInsert(`put_${kind}`, table, primaryKey);
+}
 
-  const issued = db.insert(writes).values(givenRow(getTableColumns(writes)));
-  const told = db
-    .update(memberships)
-    .set({
-      knownEntries: sql`${knownEntries} + case when ${isAuthor} then ${given("newEntries")} else 0 end`,
-      concernedAt: sql`case when ${isPromoterIn("concerned")} then ${cursor} else ${concernedAt} end`,
-      resetAt: sql`case when ${isPromoterIn("reset")} then ${cursor} else ${resetAt} end`,
-    })
-    .where(and(eq(memberships.tourId, given("tourId")), or(isAuthor, isPromoterIn("concerned"))));
-  return db
-    .with(db.$with("issued").as(issued), db.$with("told").as(told))
-    .update(tours)
-    .set({ cursor, entryCount: given("entryCount"), partsChangedAt: given("partsChangedAt") })
-    .where(eq(tours.id, given("tourId")))
-    .returning({ woken: wakeReaders });
-});
+const PUT = Object.fromEntries(ALL_KINDS.map((kind) => [kind, preparePut(kind)])) as Record<
+  Kind,
+  ReturnType<typeof preparePut>
+>;
 
-/** One write to a tour whose row is locked. It gathers what happened, and `finish` tells the readers. */
+/**
+ * One write to a tour whose row is locked. Each method that changes what a reader is shown also marks the tour
+ * as changed, so no row is committed that a delta misses. `finish` then tells the readers.
+ */
 export class TourWrite {
   /** The tour's cursor after this write. Changed rows take it as their `changedAt`. */
   readonly cursor: string;
@@ -60,13 +50,55 @@ export class TourWrite {
     this.save = { editId: randomUUID(), changedAt: this.cursor, author };
   }
 
-  touch(part: Part): void {
-    this.#parts.add(part);
+  /** The tour's entries, with those of this write. */
+  get entryCount(): number {
+    return this.tour.entryCount + this.#entries.length;
+  }
+
+  /** Adds or replaces whole rows, in one statement. */
+  async put<K extends Kind>(kind: K, rows: Omit<RowOf<K>, "changedAt">[]): Promise<void> {
+    if (rows.length === 0) return;
+    const dated = rows.map((row) => ({ ...row, changedAt: this.cursor }));
+    await PUT[kind](this.tx, dated);
+    this.#parts.add(kind);
+  }
+
+  /** Sets the same values on those of the tour's rows that meet a condition, and returns their ids. */
+  async update<K extends Kind>(
+    kind: K,
+    set: Partial<RowOf<K>>,
+    which: SQL | undefined,
+    datedBy: keyof RowOf<K> = "changedAt",
+  ): Promise<string[]> {
+    const { table, primaryKey }: StoredKind = STORED_KINDS[kind];
+    const changed = await this.tx
+      .update(table)
+      .set({ ...set, [datedBy]: this.cursor })
+      .where(and(eq(table.tourId, this.tour.id), which))
+      .returning({ id: sql<string>`${primaryKey[0]}` });
+    if (changed.length > 0) this.#parts.add(kind);
+    return changed.map(({ id }) => id);
+  }
+
+  /** Leaves a tombstone for each. A member's row stays instead, with the status `removed`. */
+  async delete(kind: Exclude<Kind, "members">, ids: string[]): Promise<void> {
+    if (ids.length === 0) return;
+    const { table, primaryKey }: StoredKind = STORED_KINDS[kind];
+    await this.tx.delete(table).where(and(eq(table.tourId, this.tour.id), inArray(primaryKey[0], ids)));
+    const rows = ids.map((id) => ({ id, tourId: this.tour.id, changedAt: this.cursor }));
+    await insertTombstones(this.tx, rows);
+    this.#parts.add("removed");
+  }
+
+  async updateTour(set: Partial<TourRow>): Promise<void> {
+    await this.tx.update(tours).set(set).where(eq(tours.id, this.tour.id));
+    Object.assign(this.tour, set);
+    this.#parts.add("tour");
   }
 
   log(entries: EntryDraft[]): void {
     this.#entries.push(...entries);
-    if (entries.length > 0) this.touch("changes");
+    if (entries.length > 0) this.#parts.add("changes");
   }
 
   /** Promoters hear only of the writes that name them here. Everyone else hears of all. */
@@ -80,23 +112,26 @@ export class TourWrite {
     for (const id of userIds) this.#reset.add(id);
   }
 
+  /** For a change to old entries, which no delta can bring: everyone reads the tour afresh. */
+  async resetEveryone(): Promise<void> {
+    const { tx, tour, cursor } = this;
+    await tx
+      .update(memberships)
+      .set({ concernedAt: cursor, resetAt: cursor })
+      .where(eq(memberships.tourId, tour.id));
+    this.#parts.add("changes");
+  }
+
   /** Keeps an edit's outcome, to answer a repeat of it with. */
   remember(editId: string, conflicts: Conflict[]): void {
     this.#receipt = { editId, conflicts };
   }
 
-  async markDeleted(ids: string[]): Promise<void> {
-    const rows = ids.map((id) => ({ id, tourId: this.tour.id, changedAt: this.cursor }));
-    await this.tx.insert(tombstones).values(rows).onConflictDoNothing();
-    this.touch("removed");
-  }
-
   async finish(): Promise<void> {
     if (this.#parts.size === 0 && !this.#receipt) return;
     const { tx, tour, cursor } = this;
-    for (const [position, entry] of this.#entries.entries()) {
-      await insertEntry(tx, { ...entry, id: randomUUID(), position });
-    }
+    const entries = this.#entries.map((entry, position) => ({ ...entry, id: randomUUID(), position }));
+    await insertEntries(tx, entries);
     const changedParts = Object.fromEntries([...this.#parts].map((part) => [part, cursor]));
     await publish(tx, {
       ...(this.#receipt ?? { editId: null, conflicts: [] }),
@@ -104,8 +139,8 @@ export class TourWrite {
       userId: this.save.author?.userId ?? null,
       cursor,
       partsChangedAt: { ...tour.partsChangedAt, ...changedParts },
-      newEntries: this.#entries.length,
-      entryCount: tour.entryCount + this.#entries.length,
+      newEntries: entries.length,
+      entryCount: this.entryCount,
       concerned: [...this.#concerned],
       reset: [...this.#reset],
     });
