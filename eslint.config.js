@@ -1,12 +1,28 @@
 import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
+import { readdirSync } from "node:fs";
 
 import { noSwallowedError } from "./scripts/lib/noSwallowedError.js";
 
 const APP = "mobile/src";
 
+/** From the top down. */
+const SERVER_LAYERS = ["cli.ts", "app", "features", "tour", "identity", "platform"].map(
+  (name) => `server/${name}`,
+);
+const TOOL_LAYERS = ["bench", "e2e", "dev"];
+
+const FEATURES = readdirSync(new URL("server/features", import.meta.url)).map(
+  (name) => `server/features/${name}`,
+);
+
+const onlyDownwards = (layers) => layers.slice(1).map((layer, index) => [layer, layers.slice(0, index + 1)]);
+
 /** Each folder, and the folders that it may not import from. */
 const DIRECTIONS = [
+  ...onlyDownwards(TOOL_LAYERS),
+  ...onlyDownwards(SERVER_LAYERS),
+  ...FEATURES.map((feature) => [feature, FEATURES.filter((other) => other !== feature)]),
   [["domain"], ["server", "mobile", "dev", "e2e", "bench"]],
   [["server"], ["mobile", "dev", "e2e", "bench"]],
   [["mobile"], ["server", "dev", "e2e", "bench"]],
@@ -22,6 +38,11 @@ const DIRECTIONS = [
     ["mobile/api", `${APP}/device`],
     ["screens", "navigation", "components", "hooks", "store", "sync"].map((folder) => `${APP}/${folder}`),
   ],
+];
+
+const restrictPaths = (directions) => [
+  "error",
+  { basePath: import.meta.dirname, zones: directions.map(([target, from]) => ({ target, from })) },
 ];
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**"];
@@ -65,6 +86,8 @@ export default defineConfig(
           alphabetize: { order: "asc", caseInsensitive: true },
         },
       ],
+      // These directions hold for tests too.
+      "import/no-restricted-paths": restrictPaths(onlyDownwards(TOOL_LAYERS)),
       // The type checker covers these, and they are the slowest rules by far.
       "import/namespace": "off",
       "import/default": "off",
@@ -87,10 +110,7 @@ export default defineConfig(
     ignores: [...TESTS, "e2e/**"],
     rules: {
       "@typescript-eslint/no-non-null-assertion": "error",
-      "import/no-restricted-paths": [
-        "error",
-        { basePath: import.meta.dirname, zones: DIRECTIONS.map(([target, from]) => ({ target, from })) },
-      ],
+      "import/no-restricted-paths": restrictPaths(DIRECTIONS),
     },
   },
   {

@@ -1,24 +1,48 @@
-import { may, requireActive, requirePermission, type Viewer } from "@lobbycall/domain/access/permissions";
+import { may } from "@lobbycall/domain/access/permissions";
 import { removalEntry, type Save } from "@lobbycall/domain/changes/entries";
+import { checkDeletion, checkEdit, type EditAttempt, type Presence } from "@lobbycall/domain/edits/checks";
 import { withPresentPeople } from "@lobbycall/domain/edits/connections";
-import { editEvent, requireMayEditEvent } from "@lobbycall/domain/edits/editEvent";
+import { editEvent } from "@lobbycall/domain/edits/editEvent";
 import { editLeg } from "@lobbycall/domain/edits/editLeg";
 import { editTour } from "@lobbycall/domain/edits/editTour";
-import { Refusal } from "@lobbycall/domain/refusal";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import { type EventEdit, eventEditInput, type TourEvent } from "@lobbycall/domain/schemas/event";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { type LegEdit, legEditInput } from "@lobbycall/domain/schemas/leg";
 import { type TourEdit, tourEditInput } from "@lobbycall/domain/schemas/tour";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
+import type { EditedKind } from "@lobbycall/domain/tours/kinds";
 
 import { copyFor } from "./reading";
 import { accessTo, beginWrite, type Caller, found, type HeldTour, log, recordsOf } from "./world";
 import type { Backend } from "../../mobile/api/backend";
 
-/** Decides an edit the first time that it arrives, and only repeats its conflicts after that. */
-function once(tour: HeldTour, { userId }: Viewer, editId: string, decide: () => Conflict[]): Conflict[] {
-  const key = `${userId} ${editId}`;
+type Access = ReturnType<typeof accessTo>;
+
+function presenceOf({ tour, viewer }: Access, kind: EditedKind, id: string): Presence {
+  if (!tour[kind].has(id)) return tour.deletedIds.has(id) ? "deleted" : "unused";
+  const isSeen =
+    may(viewer.role, "seeEverything") || copyFor({ tour, viewer })[kind].some((record) => record.id === id);
+  return isSeen ? "present" : "hidden";
+}
+
+/** Checks an edit, decides it the first time that it arrives, and only repeats its conflicts after that. */
+function decideOnce(
+  { tour, viewer }: Access,
+  { kind, id }: { kind: EditAttempt["kind"]; id: string },
+  { editId, set }: { editId: string; set: Record<string, unknown> },
+  decide: () => Conflict[],
+): Conflict[] {
+  const key = `${viewer.userId} ${editId}`;
+  checkEdit({
+    kind,
+    role: viewer.role,
+    tourStatus: tour.record.status,
+    presence: kind === "tour" ? "present" : presenceOf({ tour, viewer }, kind, id),
+    fields: Object.keys(set),
+    isLegDeleted: tour.deletedIds.has(String(set.legId)),
+    isRepeat: tour.receipts.has(key),
+  });
   const conflicts = tour.receipts.get(key) ?? decide();
   tour.receipts.set(key, conflicts);
   return conflicts;
@@ -26,25 +50,9 @@ function once(tour: HeldTour, { userId }: Viewer, editId: string, decide: () => 
 
 const arrivalFrom = ({ world, author }: Caller) => ({ author: author(), arrivedAt: world.now() });
 
-/** To a promoter, whatever is not theirs is not there. */
-function accessToRecord(
-  caller: Caller,
-  tourId: string,
-  list: "legs" | "events",
-  id: string,
-  isAdding = false,
-) {
-  const access = accessTo(caller, tourId);
-  if (isAdding && !access.tour[list].has(id) && !access.tour.deletedIds.has(id)) return access;
-  found(may(access.viewer.role, "seeEverything") || copyFor(access)[list].some((record) => record.id === id));
-  return access;
-}
-
 export function saveTour(caller: Caller, tourId: string, sent: TourEdit) {
   const { tour, viewer } = accessTo(caller, tourId);
-  const conflicts = once(tour, viewer, sent.editId, () => {
-    requirePermission(viewer.role, "editTour");
-    requireActive(tour.record.status);
+  const conflicts = decideOnce({ tour, viewer }, { kind: "tour", id: tourId }, sent, () => {
     const decision = editTour({
       current: tour,
       edit: parseOrRefuse(tourEditInput, sent),
@@ -59,11 +67,8 @@ export function saveTour(caller: Caller, tourId: string, sent: TourEdit) {
 }
 
 function saveLeg(caller: Caller, tourId: string, id: string, sent: LegEdit) {
-  const { tour, viewer } = accessToRecord(caller, tourId, "legs", id, "city" in sent.set);
-  if (tour.deletedIds.has(id)) throw new Refusal("leg_deleted");
-  const conflicts = once(tour, viewer, sent.editId, () => {
-    requirePermission(viewer.role, "plan");
-    requireActive(tour.record.status);
+  const { tour, viewer } = accessTo(caller, tourId);
+  const conflicts = decideOnce({ tour, viewer }, { kind: "legs", id }, sent, () => {
     const edit = parseOrRefuse(legEditInput, sent);
     const defaults = { timezone: tour.record.defaultTimezone, sortIndex: tour.legs.size };
     const decision = editLeg({
@@ -82,14 +87,10 @@ function saveLeg(caller: Caller, tourId: string, id: string, sent: LegEdit) {
 }
 
 function saveEvent(caller: Caller, tourId: string, id: string, sent: EventEdit) {
-  const { tour, viewer } = accessToRecord(caller, tourId, "events", id, "legId" in sent.set);
+  const { tour, viewer } = accessTo(caller, tourId);
   const { legId = "" } = sent.set;
-  if (tour.deletedIds.has(id)) throw new Refusal("event_deleted");
-  if (tour.deletedIds.has(legId)) throw new Refusal("leg_deleted", { field: "legId" });
-  const conflicts = once(tour, viewer, sent.editId, () => {
+  const conflicts = decideOnce({ tour, viewer }, { kind: "events", id }, sent, () => {
     const current = tour.events.get(id) ?? null;
-    requireMayEditEvent(viewer.role, !current, Object.keys(sent.set));
-    requireActive(tour.record.status);
     const people = [...tour.members.values()];
     const edit = withPresentPeople(
       parseOrRefuse(eventEditInput, sent),
@@ -128,12 +129,11 @@ function removeEvent(tour: HeldTour, event: TourEvent, save: Save): void {
 }
 
 /** A leg takes its events along. */
-function remove(caller: Caller, tourId: string, list: "legs" | "events", id: string): void {
-  const { tour, viewer } = accessToRecord(caller, tourId, list, id);
-  found(tour[list].has(id) || tour.deletedIds.has(id));
-  requirePermission(viewer.role, "plan");
-  if (tour.deletedIds.has(id)) return;
-  requireActive(tour.record.status);
+function remove(caller: Caller, tourId: string, kind: EditedKind, id: string): void {
+  const { tour, viewer } = accessTo(caller, tourId);
+  const presence = presenceOf({ tour, viewer }, kind, id);
+  checkDeletion({ role: viewer.role, tourStatus: tour.record.status, presence });
+  if (presence === "deleted") return;
   const save = beginWrite(caller, tour);
   for (const event of recordsOf(tour.events))
     if (event.id === id || event.legId === id) removeEvent(tour, event, save);
