@@ -13,17 +13,25 @@ import type { Invite, Member } from "@lobbycall/domain/schemas/member";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { User } from "@lobbycall/domain/schemas/user";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
+import { ALL_KINDS, type Kind } from "@lobbycall/domain/tours/kinds";
 
 import { newId } from "../../mobile/src/device/newId";
 
-export type HeldTour = {
+/** What is held of one record of each kind. */
+type Held = {
+  legs: Stamped<Leg>;
+  events: Stamped<TourEvent> & { connectedAt: Record<string, string> };
+  members: Member & { formerIds: string[]; removedAt: string | null };
+  documents: { record: TourDocument; bytes: Uint8Array<ArrayBuffer> };
+};
+type HeldRecords = { [K in Kind]: Map<string, Held[K]> };
+
+export const noRecords = () => Object.fromEntries(ALL_KINDS.map((kind) => [kind, new Map()])) as HeldRecords;
+
+export type HeldTour = HeldRecords & {
   record: Omit<Tour, "startDate" | "endDate" | "memberCount" | "role">;
   stamps: Stamps;
   cursor: string;
-  legs: Map<string, Stamped<Leg>>;
-  events: Map<string, Stamped<TourEvent> & { connectedAt: Record<string, string> }>;
-  members: Map<string, Member & { formerIds: string[]; removedAt: string | null }>;
-  documents: Map<string, { record: TourDocument; bytes: Uint8Array<ArrayBuffer> }>;
   /** By code. */
   invites: Map<string, Invite & { madeAt: string; inviteeId: string | null }>;
   shares: Map<string, LocationShare>;

@@ -21,3 +21,23 @@ test("the feed marks a night bus's time as after the day that it is listed under
     shift: "30 min earlier",
   });
 });
+
+test.each([
+  [
+    { field: "gate", oldValue: "12", newValue: "14" },
+    { label: "Another detail", before: "12", after: "14" },
+  ],
+  [
+    { field: "type", oldValue: "pickup", newValue: "ferry" },
+    { before: "Pickup", after: "Event" },
+  ],
+  [
+    { field: "flightStatus", newValue: '{"status":"diverted"}' },
+    { after: createTranslator("en").t("event.flight.states.unknown") },
+  ],
+])("a later version's entry %j is told plainly", (entry, line) => {
+  const { t } = createTranslator("en");
+  const van = anEvent();
+  const wording = { t, format: createFormat(t, "en"), copy: aCopy({ events: [van] }) };
+  expect(describeSave(groupIntoFeed([anEntry(van, entry)])[0], van, wording).lines).toMatchObject([line]);
+});
