@@ -1,10 +1,13 @@
 import { readMigrationFiles } from "drizzle-orm/migrator";
+import { execFileSync } from "node:child_process";
 import { hash, randomUUID } from "node:crypto";
 import { cpSync, existsSync, mkdirSync, mkdtempSync, renameSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 import { Client } from "pg";
 import { pino } from "pino";
+
+import { childEntry } from "../platform/childEntry";
 
 /** When this is set, the server's tests run on that PostgreSQL and not on the embedded database. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL || null;
@@ -24,9 +27,9 @@ async function preparedFolder(): Promise<string> {
 
   mkdirSync(CACHE, { recursive: true });
   const draft = mkdtempSync(`${folder}-`);
-  // This loads most of the server, which a test that runs it in another process has no other use for.
-  const { writeEmptyDatabase } = await import("./emptyDatabase");
-  await writeEmptyDatabase(draft, testLog);
+  // In a process of its own, so that a browser test need not load the server.
+  const child = childEntry("./emptyDatabase.child", import.meta.url);
+  execFileSync(process.execPath, ["--liftoff-only", ...child.execArgv, child.path, draft]);
   // Another test file may have been quicker.
   if (existsSync(folder)) rmSync(draft, { recursive: true });
   else renameSync(draft, folder);

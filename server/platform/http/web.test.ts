@@ -19,7 +19,7 @@ beforeAll(async () => {
     [BUNDLE]: "start()",
   };
   for (const [name, text] of Object.entries(files)) writeFileSync(path.join(folder, name), text);
-  await finishWebBuild(folder, { smallest: false });
+  await finishWebBuild(folder, { compressed: true });
 });
 
 async function get(url, { headers, ...settings } = {}) {
