@@ -8,7 +8,7 @@ test("other versions and bad edits", async ({ people, shot, t }) => {
   let replaced: Record<string, unknown> = { type: "ferry", field: "pier" };
   await page.route("**/api/v1/tours/**", async (route) => {
     const request = route.request();
-    if (request.postData()?.includes("Gate 3")) return route.fulfill({ status: 403, body: "Blocked" });
+    if (request.postData()?.includes("#4711")) return route.fulfill({ status: 403, body: "Blocked" });
     if (request.method() !== "GET") return route.continue();
     const response = await route.fetch({ url: request.url().replace(/wait=\d+/, "") });
     const body = JSON.stringify(await response.json(), (field, value) => replaced[field] ?? value);
@@ -19,7 +19,7 @@ test("other versions and bad edits", async ({ people, shot, t }) => {
   await expect(dayRow(page, pickup.title)).toContainText("07:30");
 
   replaced = { timezone: 9 };
-  await editFromToday(page, t, show.title, { [notes]: "Gate 3" });
+  await editFromToday(page, t, show.title, { [notes]: "#4711" });
   await editFromToday(page, t, pickup.title, { [notes]: "Side door" });
   await expect(syncBanner(page)).toContainText(t("sync.needsUpdate"), { timeout: 20_000 });
   await shot(page, "needs-update-today");
@@ -33,7 +33,7 @@ test("other versions and bad edits", async ({ people, shot, t }) => {
   await expect(page.getByText(t("settings.errors.copied"))).toBeVisible();
   const copied = await page.evaluate(() => navigator.clipboard.readText());
   expect(copied).toContain("invalid_type in events.0.timezone");
-  expect(copied).not.toMatch(/Mina|Namsan|Side door|Gate 3/);
+  expect(copied).not.toMatch(/Mina|Namsan|Side door|#4711/);
   await shot(page, "settings-errors");
   await page.unrouteAll({ behavior: "ignoreErrors" });
 });
