@@ -106,11 +106,12 @@ describe("a save", () => {
     expect(eventFieldsInput.shape.flightNumber.parse(" ke 017")).toBe("KE 017");
   });
 
-  it("drops a flight's status when the flight becomes another", () => {
+  it("drops a flight's status when it gets another number or start", () => {
     const flightStatus = { flightNumber: "KE17", date: "2027-03-05", status: "cancelled" };
     const flight = stored({ ...pickup, type: "journey_flight", flightNumber: "KE17", flightStatus });
     expect(save(flight, "Mina", { flightNumber: "ke 017" }).record.flightStatus).toBe(flightStatus);
     expect(save(flight, "Mina", { flightNumber: "KE11" }).record.flightStatus).toBeNull();
+    expect(save(flight, "Mina", { startLocal: "2027-03-05T07:10" }).record.flightStatus).toBeNull();
   });
 
   it("by a promoter may change times and places, but no title or people, and adds no event", () => {

@@ -7,8 +7,8 @@ import { mergeEvent } from "./mergeEvent";
 import { type Decision, type EditRequest, required } from "./request";
 import { ID_LISTS, TIME_UNITS } from "./units";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES } from "../events/fields";
+import { hopKeyOf } from "../flights/hop";
 import type { EventFields, TourEvent } from "../schemas/event";
-import { readFlightNumber } from "../schemas/flight";
 import type { Role } from "../schemas/member";
 import { dateOf } from "../time/dates";
 
@@ -27,17 +27,6 @@ export function requireMayEditEvent(role: Role, isNew: boolean, keys: string[]):
   requirePermission(role, isNew ? "plan" : "editEvent");
   const field = EVENT_FIELD_NAMES.find((name) => keys.includes(name) && !mayEditField(role, name));
   if (field) throw new Refusal("forbidden", { field });
-}
-
-/** The flight whose status an event shows, if it is one. */
-export function flightOf(
-  event: Pick<EventFields, "type" | "flightNumber" | "startLocal" | "date">,
-): { flightNumber: string; date: string } | null {
-  const flightNumber =
-    event.type === "journey_flight" && event.flightNumber && readFlightNumber(event.flightNumber);
-  return flightNumber
-    ? { flightNumber, date: event.startLocal ? dateOf(event.startLocal) : event.date }
-    : null;
 }
 
 function propose(seen: EventFields, set: Partial<EventFields>): EventFields {
@@ -75,10 +64,9 @@ export function editEvent(request: EventRequest): Decision<TourEvent> & { entrie
   const stamp = stampOf(author, request.arrivedAt, edit.ageMs);
   const { fields, stamps, conflicts } = current ? update(request, current, stamp) : create(request, stamp);
 
+  // A new number or start is a rebooking, so what was reported of the old one does not hold.
   const status = current?.record.flightStatus;
-  const flight = flightOf(fields);
-  const flightStatus =
-    status && status.flightNumber === flight?.flightNumber && status.date === flight.date ? status : null;
+  const flightStatus = status && hopKeyOf(current.record) === hopKeyOf({ ...fields, id }) ? status : null;
   const record = { ...fields, id, tourId, flightStatus, updatedBy: author.userId, updatedAt: changedAt };
   const entries = eventEntries(current?.record ?? null, record, { editId: edit.editId, author, changedAt });
   const changed = entries.length > 0;

@@ -1,4 +1,4 @@
-import { flightOf } from "@lobbycall/domain/edits/editEvent";
+import { type Flight, flightOf, keyOfFlight } from "@lobbycall/domain/flights/hop";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
 import { and, asc, desc, eq, isNull, lte, or, sql } from "drizzle-orm";
@@ -6,14 +6,7 @@ import { and, asc, desc, eq, isNull, lte, or, sql } from "drizzle-orm";
 import { flightReports } from "./tables";
 import type { Db } from "../../platform/db/db";
 
-export type Flight = Pick<FlightStatus, "flightNumber" | "date">;
-
-export const keyOfFlight = ({ flightNumber, date }: Flight) => `${flightNumber}/${date}`;
-
-export function flightKeyOf(event: TourEvent): string | null {
-  const flight = flightOf(event);
-  return flight && keyOfFlight(flight);
-}
+export { type Flight, flightKeyOf, keyOfFlight } from "@lobbycall/domain/flights/hop";
 
 /**
  * `tourId` is null for the operator's data. That may arrive out of order, and its repeats must not outdate

@@ -1,5 +1,5 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
-import { flightOf } from "@lobbycall/domain/edits/editEvent";
+import { flightOf } from "@lobbycall/domain/flights/hop";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
 import { toLocal } from "@lobbycall/domain/time/zones";
