@@ -11,6 +11,8 @@ export const users = pgTable("users", {
   locale: text().$type<Locale>().notNull(),
   urgentMailOn: boolean().notNull().default(true),
   appleSubject: text().unique("users_apple_subject"),
+  /** Kept only to revoke it when the account is deleted. It is useless without the operator's key. */
+  appleRefreshToken: text(),
   createdAt: instant().notNull(),
 });
 
@@ -25,6 +27,17 @@ export const sessions = pgTable(
     lastUsedAt: instant().notNull(),
   },
   (table) => [index("sessions_user").on(table.userId)],
+);
+
+/** Kept for good, so that a device learns of its account's deletion however long it lay in a drawer. */
+export const endedSessions = pgTable(
+  "ended_sessions",
+  {
+    tokenHash: text().primaryKey(),
+    /** Null once the account is deleted. */
+    userId: uuid().references(() => users.id, { onDelete: "set null" }),
+  },
+  (table) => [index("ended_sessions_user").on(table.userId)],
 );
 
 /** An address has one code at a time: a new one replaces it. */

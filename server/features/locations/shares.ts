@@ -30,10 +30,7 @@ export async function startShare(write: MemberWrite, share: ShareInput): Promise
   if (!session) throw new Refusal("unauthorized");
 
   const row = { ...share, tourId: tour.id, userId: author.userId, updatedAt: toIso(now) };
-  await tx
-    .insert(locationShares)
-    .values(row)
-    .onConflictDoUpdate({ target: [tourId, userId], set: row });
+  await tx.insert(locationShares).values(row).onConflictDoUpdate({ target: userId, set: row });
 }
 
 /** Only ever updates, so a position that was still on its way cannot start a share again. */

@@ -1,7 +1,7 @@
 import type { InvitedRole, Member, Role } from "@lobbycall/domain/schemas/member";
 import { doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
-import { users } from "../../identity/tables";
+import { sessions, users } from "../../identity/tables";
 import { instant } from "../../platform/db/columns";
 import { tourReference } from "../tables";
 
@@ -56,13 +56,16 @@ export const invites = pgTable(
 );
 export type InviteRow = typeof invites.$inferSelect;
 
-/** One row a person and tour: no earlier position is kept. */
+/** One row a person: no earlier position is kept. */
 export const locationShares = pgTable(
   "location_shares",
   {
     userId: uuid()
       .notNull()
+      .unique("location_shares_user")
       .references(() => users.id, { onDelete: "cascade" }),
+    /** The device that is sharing. Null for a share that release 1.0 stored, until it moves. */
+    sessionId: uuid().references(() => sessions.id, { onDelete: "cascade" }),
     tourId: tourReference(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
