@@ -138,7 +138,7 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
     const invited = (await mina.tours.read(id)).members.find(({ status }) => status === "invited");
     await edit(mina, { connectedUserIds: [invited.userId] });
     const joon = await signIn("Joon");
-    expect(await joon.invites.accept(code.toLowerCase())).toBe(id);
+    expect(await joon.invites.accept(code.toLowerCase())).toEqual({ tourId: id, wasMember: false });
     expect((await joon.tours.read(id)).events).toMatchObject([{ connectedUserIds: [joon.id] }]);
     expect(await outcome((await signIn("Late")).invites.accept(code))).toBe("invalid_invite");
     expect(await outcome(mina.invites.create(id, { role: "member", email: joon.email }))).toBe(

@@ -1,6 +1,7 @@
 import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
+import { promoterIdsOf, withoutPerson } from "@lobbycall/domain/crew/nobody";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { positionInput, type ShareInput, shareInput } from "@lobbycall/domain/schemas/location";
@@ -10,13 +11,21 @@ import { claimTourSlot } from "./tours";
 import { accessTo, beginWrite, type Caller, found, type HeldTour, nowIn } from "./world";
 import type { Backend } from "../../mobile/api/backend";
 
+/** The memberships that ended by their member's own choice. */
+const leavers = new WeakSet<Member>();
+
 /** Gives a person's places on events to someone else, or to nobody. */
 export function passConnections(tour: HeldTour, from: string, to?: string): void {
+  const promoterIds = promoterIdsOf([...tour.members.values()]);
   for (const event of tour.events.values()) {
     const { [from]: since, ...others } = event.connectedAt;
     if (!since) continue;
     event.connectedAt = to ? { [to]: since, ...others } : others;
-    event.record = { ...event.record, connectedUserIds: Object.keys(event.connectedAt) };
+    const people = event.record.connectedUserIds;
+    const passed = to
+      ? people.map((id) => (id === from ? to : id))
+      : withoutPerson(people, from, promoterIds);
+    event.record = { ...event.record, connectedUserIds: [...new Set(passed)] };
   }
 }
 
@@ -25,8 +34,11 @@ function memberOf(tour: HeldTour, userId: string) {
   return found(member?.status !== "removed" && member);
 }
 
-export function setRole(tour: HeldTour, member: Member, role: Role): void {
-  if (losesConnections(member.role, role)) passConnections(tour, member.userId);
+export function setRole({ world }: Caller, tour: HeldTour, member: Member, role: Role): void {
+  if (losesConnections(member.role, role)) {
+    passConnections(tour, member.userId);
+    Object.assign(member, { switchedAt: nowIn(world) });
+  }
   member.role = role;
 }
 
@@ -57,16 +69,27 @@ export function crewResources(caller: Caller): Pick<Backend, "members" | "locati
         if (role === "owner") {
           if (tour.record.status === "active") claimTourSlot(world, userId);
           tour.record = { ...tour.record, ownerId: userId };
-          setRole(tour, viewer, ROLE_AFTER_HANDING_OVER);
+          setRole(caller, tour, viewer, ROLE_AFTER_HANDING_OVER);
         }
-        setRole(tour, member, role);
+        setRole(caller, tour, member, role);
         beginWrite(caller, tour);
         return memberSchema.parse(member);
       },
-      async remove(tourId, userId) {
+      async remove(tourId, userId, { revokeLinks } = {}) {
         const { tour, viewer } = accessTo(caller, tourId);
         requireMayRemove(viewer, userId);
+        if (userId === viewer.userId) leavers.add(viewer);
         removeMember(caller, tour, userId);
+        for (const [code, { madeBy, inviteeId }] of tour.invites)
+          if (revokeLinks && madeBy === userId && !inviteeId) tour.invites.delete(code);
+      },
+      async listDepartures() {
+        const mine = [...world.tours.values()].flatMap(
+          ({ members }) => members.get(caller.author().userId) ?? [],
+        );
+        return mine
+          .filter(({ status }) => status === "removed")
+          .map((member) => ({ tourId: member.tourId, hasLeft: leavers.has(member) }));
       },
     },
     locations: {

@@ -60,7 +60,7 @@ export function inviteResource(caller: Caller): Backend["invites"] {
       if (email) {
         beginWrite(caller, tour);
         invitee ??= addMember(tour, { userId: newId(), role, status: "invited", displayName: null, email });
-        setRole(tour, invitee, role);
+        setRole(caller, tour, invitee, role);
         dropInvitesOf(tour, invitee.userId);
       }
       const inviteCode = newCode();
@@ -70,6 +70,7 @@ export function inviteResource(caller: Caller): Backend["invites"] {
         inviteCode,
         role,
         email,
+        madeBy: viewer.userId,
         inviteeId: invitee?.userId ?? null,
         ...life,
       });
@@ -93,6 +94,8 @@ export function inviteResource(caller: Caller): Backend["invites"] {
       if (!tour || !invite || !letsIn(invite, tour.members.get(userId)?.removedAt ?? null, world.now())) {
         throw new Refusal("invalid_invite", { field: "inviteCode" });
       }
+      const joined = { tourId: tour.record.id, wasMember: activeMember(tour, userId) !== undefined };
+      if (joined.wasMember && invite.inviteeId && invite.email !== email) return joined;
       const named = memberWith(tour, invite.email ?? email);
       const invitee = named?.status === "invited" ? named : undefined;
       const member = activeMember(tour, userId) ?? admit(tour, invitee?.role ?? invite.role);
@@ -105,7 +108,7 @@ export function inviteResource(caller: Caller): Backend["invites"] {
           document.record = { ...document.record, forUserId: userId };
       }
       if (invitee) removeMember(caller, tour, invitee.userId);
-      return tour.record.id;
+      return joined;
     },
   };
 }

@@ -1,5 +1,12 @@
 import { locationShareSchema, type Position, type ShareInput } from "@lobbycall/domain/schemas/location";
-import { type InviteInput, inviteSchema, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
+import {
+  departuresSchema,
+  type InviteInput,
+  inviteSchema,
+  joinedSchema,
+  memberSchema,
+  type Role,
+} from "@lobbycall/domain/schemas/member";
 import * as z from "zod";
 
 import { MAIL_TIMEOUT_MS } from "./accounts";
@@ -8,7 +15,7 @@ import { path } from "./path";
 
 const inviteList = z.object({ invites: z.array(inviteSchema) }).transform(({ invites }) => invites);
 const newCode = z.object({ inviteCode: z.string() }).transform(({ inviteCode }) => inviteCode);
-const joinedTour = z.object({ tourId: z.string() }).transform(({ tourId }) => tourId);
+const departureList = departuresSchema.transform(({ departures }) => departures);
 const oneMember = z.object({ member: memberSchema }).transform(({ member }) => member);
 const shareList = z
   .object({ locations: z.array(locationShareSchema) })
@@ -26,14 +33,15 @@ export const invitesApi = (http: Http) => ({
   revoke: (tourId: string, id: string) =>
     http.empty({ method: "DELETE", url: path`/tours/${tourId}/invites/${id}` }),
   accept: (inviteCode: string) =>
-    http.json(joinedTour, { method: "POST", url: "/invites/accept", data: { inviteCode } }),
+    http.json(joinedSchema, { method: "POST", url: "/invites/accept", data: { inviteCode } }),
 });
 
 export const membersApi = (http: Http) => ({
   setRole: (tourId: string, userId: string, role: Role) =>
     http.json(oneMember, { method: "PATCH", url: path`/tours/${tourId}/members/${userId}`, data: { role } }),
-  remove: (tourId: string, userId: string) =>
-    http.empty({ method: "DELETE", url: path`/tours/${tourId}/members/${userId}` }),
+  remove: (tourId: string, userId: string, params: { revokeLinks?: boolean } = {}) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/members/${userId}`, params }),
+  listDepartures: () => http.json(departureList, { url: "/me/departures" }),
 });
 
 export const locationsApi = (http: Http) => ({

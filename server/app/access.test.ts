@@ -69,6 +69,7 @@ const OF_MY_ACCOUNT = [
   "PATCH /me",
   "DELETE /me",
   "DELETE /auth/session",
+  "GET /me/departures",
   "GET /tours",
   "POST /tours",
   "POST /invites/accept",

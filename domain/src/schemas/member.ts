@@ -29,8 +29,18 @@ export const inviteSchema = z.object({
   role: invitedRoleSchema,
   email: z.string().nullable(),
   expiresAt: instant,
+  madeBy: id.nullable(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
+
+/** `wasMember`: the caller was on the tour already, and the invite is as it was. */
+export const joinedSchema = z.object({ tourId: id, wasMember: z.boolean() });
+export type Joined = z.infer<typeof joinedSchema>;
+
+/** The tours that go on without me, and whether I left them or was removed. */
+export const departuresSchema = z.object({
+  departures: z.array(z.object({ tourId: id, hasLeft: z.boolean() })),
+});
 
 export const inviteInput = z.object({ role: invitedRoleSchema, email: optional(emailInput).optional() });
 export type InviteInput = z.infer<typeof inviteInput>;

@@ -1,3 +1,4 @@
+import type { Joined } from "@lobbycall/domain/schemas/member";
 import type { TourFields, TourStatus } from "@lobbycall/domain/schemas/tour";
 import type { AppleSessionInput, Locale, ProfileInput } from "@lobbycall/domain/schemas/user";
 
@@ -23,7 +24,7 @@ export type TourActions = {
   /** Resolves to the id of the tour, which becomes the current one. */
   createTour(fields: TourFields): Promise<string>;
   /** Resolves to the id of the tour, which becomes the current one. */
-  joinTour(inviteCode: string): Promise<string>;
+  joinTour(inviteCode: string): Promise<Joined>;
   setTourStatus(tourId: string, status: TourStatus): Promise<void>;
   deleteTour(tourId: string): Promise<void>;
   leaveTour(tourId: string): Promise<void>;

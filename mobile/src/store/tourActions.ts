@@ -31,10 +31,10 @@ export function createTourActions(
       return tour.id;
     },
     async joinTour(inviteCode) {
-      const tourId = await getState().backend.invites.accept(inviteCode);
-      chooseTour(tourId);
+      const joined = await getState().backend.invites.accept(inviteCode);
+      chooseTour(joined.tourId);
       await refresh();
-      return tourId;
+      return joined;
     },
     async setTourStatus(tourId, status) {
       // An archived tour would refuse the edits that are still on their way.

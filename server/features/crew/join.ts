@@ -2,7 +2,7 @@ import { requireActive, type Viewer } from "@lobbycall/domain/access/permissions
 import { losesConnections } from "@lobbycall/domain/access/visibility";
 import { letsIn, requireRoomInCrew } from "@lobbycall/domain/crew/invites";
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { Member } from "@lobbycall/domain/schemas/member";
+import type { Joined, Member } from "@lobbycall/domain/schemas/member";
 import { HOUR } from "@lobbycall/domain/time/dates";
 import { and, eq } from "drizzle-orm";
 
@@ -10,6 +10,7 @@ import { lockAccount } from "../../identity/accountLock";
 import { refund, spend } from "../../identity/allowances";
 import type { Caller } from "../../identity/sessions";
 import type { Context } from "../../platform/context";
+import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { readdressDocuments } from "../../tour/documents/store";
 import { dropConnections, passConnections } from "../../tour/members/connections";
@@ -45,11 +46,13 @@ async function admit(
 ): Promise<MembershipRow> {
   requireActive(write.tour.status);
   if (!invitee) requireRoomInCrew(await listPeople(write.tx, { tourId: write.tour.id }));
-  if (earlier && losesConnections(earlier.role, person.role)) await dropConnections(write, person.userId);
+  const hasSwitched = earlier && losesConnections(earlier.role, person.role);
+  if (hasSwitched) await dropConnections(write, person.userId);
   const membership = {
     ...newMembership(write, person),
     invitedAt: invitee?.invitedAt ?? write.cursor,
     formerIds: earlier?.formerIds ?? [],
+    switchedAt: hasSwitched ? toIso(write.now) : (earlier?.switchedAt ?? null),
   };
   await addMember(write, membership);
   return membership;
@@ -69,8 +72,8 @@ async function takePlace(write: TourWrite, member: MembershipRow, invitee: Membe
   await removeMember(write, invitee);
 }
 
-/** Returns whether the code is good for this caller. */
-async function join(write: TourWrite, caller: Caller, inviteCode: string): Promise<boolean> {
+/** Null if the code is no good for this caller. */
+async function join(write: TourWrite, caller: Caller, inviteCode: string): Promise<Joined | null> {
   const { tx, tour, now } = write;
   const { userId } = caller;
   // Read again under the tour's lock, since two people may race for one code.
@@ -78,34 +81,34 @@ async function join(write: TourWrite, caller: Caller, inviteCode: string): Promi
   const [earlier] = await tx.select().from(memberships).where(isMembership(tour.id, userId));
   const present = earlier?.status === "active" ? earlier : undefined;
   const removedAt = earlier?.status === "removed" ? earlier.changedAt : null;
-  if (!invite || !letsIn(invite, removedAt, now)) return false;
-  if (invite.takenBy) return invite.takenBy === userId;
-  // A manager who tries the link that they have just made must not use it up.
-  if (present && invite.madeBy === userId) return true;
+  if (!invite || !letsIn(invite, removedAt, now)) return null;
+  const joined = { tourId: tour.id, wasMember: present !== undefined };
+  if (invite.takenBy) return present ? joined : null;
+  // A mailed invite carries someone's events and tickets, and a member has a place of their own.
+  if (present && invite.inviteeId && invite.email !== caller.email) return joined;
 
   const invitee = await findInvitee(write, caller, invite);
   const member =
     present ?? (await admit(write, { userId, role: invitee?.role ?? invite.role }, { earlier, invitee }));
   if (invitee) await takePlace(write, member, invitee);
-  return true;
+  return joined;
 }
 
-/** Returns the tour's id. */
 export async function acceptInvite(
   { db, now }: Context,
   caller: Caller,
   inviteCode: string,
-): Promise<string> {
+): Promise<Joined> {
   // Counted first and given back if right, so that simultaneous guesses cannot pass the limit.
   await spend(db, WRONG_CODES, caller.userId, now());
   const invite = await findInvite(db, inviteCode);
   if (!invite) throw new Refusal("invalid_invite", { field: "inviteCode" });
   await refund(db, WRONG_CODES, caller.userId);
 
-  const isIn = await db.transaction(async (tx) => {
+  const joined = await db.transaction(async (tx) => {
     await lockAccount(tx, caller.userId);
     return writeUnsigned(tx, invite.tourId, now(), (write) => join(write, caller, inviteCode));
   });
-  if (!isIn) throw new Refusal("invalid_invite", { field: "inviteCode" });
-  return invite.tourId;
+  if (!joined) throw new Refusal("invalid_invite", { field: "inviteCode" });
+  return joined;
 }

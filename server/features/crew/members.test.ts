@@ -1,3 +1,4 @@
+import { NOBODY_ID } from "@lobbycall/domain/crew/nobody";
 import { HOUR } from "@lobbycall/domain/time/dates";
 import { describe, expect, test } from "vitest";
 
@@ -68,7 +69,8 @@ describe("connections", () => {
     const person = await t.join(role);
     await t.addEvent({ connectedUserIds: [person.id] });
     await act(t, person);
-    expect((await t.read()).events[0].connectedUserIds).toEqual(result === "keeps" ? [person.id] : []);
+    const left = role === "promoter" ? [] : [NOBODY_ID];
+    expect((await t.read()).events[0].connectedUserIds).toEqual(result === "keeps" ? [person.id] : left);
   });
 });
 

@@ -2,9 +2,13 @@ import { requirePermission } from "@lobbycall/domain/access/permissions";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { Member, Role } from "@lobbycall/domain/schemas/member";
+import { and, eq } from "drizzle-orm";
 
+import { revokeLinksOf } from "./invites";
+import type { Db } from "../../platform/db/db";
 import { findMember } from "../../tour/members/queries";
-import { removeMember, setRole } from "../../tour/members/store";
+import { removeMember, setRole, updateMembership } from "../../tour/members/store";
+import { memberships } from "../../tour/members/tables";
 import { storeTour } from "../../tour/store";
 import { claimTourSlot } from "../../tour/tourLimit";
 import type { MemberWrite } from "../../tour/writing/writeTour";
@@ -33,7 +37,20 @@ export async function changeRole(write: MemberWrite, userId: string, role: Role)
   return { ...member, role };
 }
 
-export async function removeOrLeave(write: MemberWrite, userId: string): Promise<void> {
+export async function removeOrLeave(
+  write: MemberWrite,
+  userId: string,
+  { revokeLinks }: { revokeLinks?: boolean },
+): Promise<void> {
   requireMayRemove(write.viewer, userId);
   await removeMember(write, await requireMember(write, userId));
+  if (userId === write.viewer.userId) await updateMembership(write, userId, { hasLeft: true });
+  if (revokeLinks) await revokeLinksOf(write, userId);
+}
+
+export function listDepartures(db: Db, userId: string) {
+  return db
+    .select({ tourId: memberships.tourId, hasLeft: memberships.hasLeft })
+    .from(memberships)
+    .where(and(eq(memberships.userId, userId), eq(memberships.status, "removed")));
 }

@@ -1,8 +1,10 @@
-import { id, idInput } from "@lobbycall/domain/schemas/fields";
+import { idInput } from "@lobbycall/domain/schemas/fields";
 import {
   acceptInviteInput,
+  departuresSchema,
   inviteInput,
   inviteSchema,
+  joinedSchema,
   memberSchema,
   roleSchema,
 } from "@lobbycall/domain/schemas/member";
@@ -10,7 +12,7 @@ import * as z from "zod";
 
 import { createInvite, listInvites, revokeInvite } from "./invites";
 import { acceptInvite } from "./join";
-import { changeRole, removeOrLeave } from "./members";
+import { changeRole, listDepartures, removeOrLeave } from "./members";
 import { noContent, type Routes } from "../../platform/http/routes";
 import { requireAccess } from "../../tour/access";
 import { recordParams, tourParams } from "../../tour/params";
@@ -63,10 +65,21 @@ export const crewRoutes: Routes = async (app, ctx) => {
       schema: {
         summary: "Join a tour",
         body: acceptInviteInput,
-        response: { 200: z.object({ tourId: id }) },
+        response: { 200: joinedSchema },
       },
     },
-    async ({ caller, body }) => ({ tourId: await acceptInvite(ctx, caller, body.inviteCode) }),
+    ({ caller, body }) => acceptInvite(ctx, caller, body.inviteCode),
+  );
+
+  app.get(
+    "/me/departures",
+    {
+      schema: {
+        summary: "List the tours that I left or was removed from",
+        response: { 200: departuresSchema },
+      },
+    },
+    async ({ caller }) => ({ departures: await listDepartures(ctx.db, caller.userId) }),
   );
 
   app.patch(
@@ -86,9 +99,16 @@ export const crewRoutes: Routes = async (app, ctx) => {
 
   app.delete(
     "/tours/:tourId/members/:userId",
-    { schema: { summary: "Remove a member, or leave", params: memberParams, response: { 204: noContent } } },
-    async ({ caller, params }, reply) => {
-      await writeTour(ctx, caller, params.tourId, (write) => removeOrLeave(write, params.userId));
+    {
+      schema: {
+        summary: "Remove a member, or leave",
+        params: memberParams,
+        querystring: z.object({ revokeLinks: z.stringbool().optional() }),
+        response: { 204: noContent },
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      await writeTour(ctx, caller, params.tourId, (write) => removeOrLeave(write, params.userId, query));
       return reply.code(204).send();
     },
   );

@@ -1,5 +1,7 @@
+import { withoutPerson } from "@lobbycall/domain/crew/nobody";
 import { and, eq, inArray } from "drizzle-orm";
 
+import { promoterIds } from "./queries";
 import { findStampedEvents } from "../events/queries";
 import { storeEvents } from "../events/store";
 import { eventConnections, events } from "../events/tables";
@@ -10,7 +12,11 @@ import type { TourWrite } from "../writing/tourWrite";
 const isConnectionOf = ({ tour }: TourWrite, userId: string) =>
   and(eq(eventConnections.tourId, tour.id), eq(eventConnections.userId, userId));
 
-async function replaceOnEvents(write: TourWrite, userId: string, replacements: string[]): Promise<void> {
+async function changeTheirEvents(
+  write: TourWrite,
+  userId: string,
+  change: (people: string[]) => string[],
+): Promise<void> {
   const { tx, tour } = write;
   const theirs = tx
     .select({ id: eventConnections.eventId })
@@ -18,14 +24,18 @@ async function replaceOnEvents(write: TourWrite, userId: string, replacements: s
     .where(isConnectionOf(write, userId));
   const connected = await findStampedEvents(tx, tour.id, inArray(events.id, theirs));
   const versions = connected.map(({ record, stamps }) => {
-    const ids = record.connectedUserIds.flatMap((id) => (id === userId ? replacements : id));
+    const ids = change(record.connectedUserIds);
     return { before: record, after: { ...record, connectedUserIds: [...new Set(ids)] }, stamps };
   });
   await storeEvents(write, versions);
 }
 
-export function dropConnections(write: TourWrite, userId: string): Promise<void> {
-  return replaceOnEvents(write, userId, []);
+/** Call it before their new role is stored, since the old one says whether an event loses a traveller. */
+export async function dropConnections(write: TourWrite, userId: string): Promise<void> {
+  const promoters = await promoterIds(write.tx, write.tour.id);
+  await changeTheirEvents(write, userId, (people) => withoutPerson(people, userId, promoters));
+  // What is left are their connections to deleted events.
+  await write.tx.delete(eventConnections).where(isConnectionOf(write, userId));
 }
 
 /** Each connection keeps its time, so a promoter sees what changed while they were only invited. */
@@ -38,5 +48,5 @@ export async function passConnections(write: TourWrite, from: string, to: string
       .values({ ...connection, userId: to })
       .onConflictDoNothing();
   }
-  await replaceOnEvents(write, from, [to]);
+  await changeTheirEvents(write, from, (people) => people.map((id) => (id === from ? to : id)));
 }

@@ -35,7 +35,10 @@ export const membersSince = prepared("members_since", (db) =>
 
 /** Everyone who is or was in the tour, in brief. */
 export const listPeople = prepared("list_people", (db) =>
-  db.select({ userId, role, status, formerIds }).from(memberships).where(inTour(memberships)),
+  db
+    .select({ userId, role, status, formerIds, switchedAt: memberships.switchedAt })
+    .from(memberships)
+    .where(inTour(memberships)),
 );
 
 /** Someone invited or active. */

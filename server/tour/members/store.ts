@@ -7,6 +7,7 @@ import { and, eq, isNull } from "drizzle-orm";
 import { dropConnections } from "./connections";
 import { listPeople, promoterIds } from "./queries";
 import { invites, locationShares, type MembershipRow, memberships } from "./tables";
+import { toIso } from "../../platform/db/columns";
 import { countKnown } from "../changes/unseen";
 import { connectedEvents } from "../events/queries";
 import { storeSummary } from "../store";
@@ -31,6 +32,8 @@ export function newMembership(
     knownEntries: tour.entryCount,
     concernedAt: cursor,
     resetAt: cursor,
+    switchedAt: null,
+    hasLeft: false,
   };
 }
 
@@ -75,7 +78,10 @@ export async function setRole(write: TourWrite, member: Viewer, role: Role): Pro
   if (member.role === role) return;
   const { userId } = member;
   write.resetPromoters([...(await whoKnows(write, member)), ...(await whoKnows(write, { userId, role }))]);
-  if (losesConnections(member.role, role)) await dropConnections(write, userId);
+  if (losesConnections(member.role, role)) {
+    await dropConnections(write, userId);
+    await updateMembership(write, userId, { switchedAt: toIso(write.now) });
+  }
   await updateMembership(write, userId, { role, concernedAt: write.cursor, resetAt: write.cursor });
   if (role !== "owner") await write.tx.update(invites).set({ role }).where(isOpenInviteOf(write, userId));
 }

@@ -1,5 +1,15 @@
 import type { InvitedRole, Member, Role } from "@lobbycall/domain/schemas/member";
-import { doublePrecision, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { sessions, users } from "../../identity/tables";
 import { instant } from "../../platform/db/columns";
@@ -27,6 +37,10 @@ export const memberships = pgTable(
     concernedAt: instant().notNull(),
     /** A copy older than this cannot be mended by a delta. */
     resetAt: instant().notNull(),
+    /** When they last moved between crew and promoter. An edit made before that meant them as the other. */
+    switchedAt: instant(),
+    /** For the status `removed`: it was their own choice. */
+    hasLeft: boolean().notNull().default(false),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.tourId] }),
