@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { CrewList } from "../components/crew/CrewList";
 import { LeaveTour } from "../components/crew/LeaveTour";
+import { NobodysEvents } from "../components/crew/NobodysEvents";
 import { OpenInvites } from "../components/crew/OpenInvites";
 import { CrewLocations } from "../components/location/CrewLocations";
 import { SyncBanner } from "../components/sync/SyncBanner";
@@ -51,6 +52,12 @@ export function CrewScreen({ navigation }: TabProps<"Crew">): ReactElement {
       </Screen>
     );
   }
+  const above = (
+    <>
+      <NobodysEvents tourId={copy.tour.id} />
+      <CrewLocations copy={copy} />
+    </>
+  );
   const below = (
     <>
       <OpenInvites copy={copy} />
@@ -59,7 +66,7 @@ export function CrewScreen({ navigation }: TabProps<"Crew">): ReactElement {
   );
   return (
     <Screen fixed header={header}>
-      <CrewList key={copy.tour.id} copy={copy} above={<CrewLocations copy={copy} />} below={below} />
+      <CrewList key={copy.tour.id} copy={copy} above={above} below={below} />
     </Screen>
   );
 }

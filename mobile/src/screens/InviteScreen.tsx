@@ -13,12 +13,13 @@ import type { ScreenProps } from "../types/navigation";
 export function InviteScreen({ route }: ScreenProps<"Invite">): ReactElement {
   const { t } = useTranslation();
   const { tourId } = route.params;
-  const tour = useTourCopy(tourId)?.tour;
-  if (!tour) return <MissingTour tourId={tourId} />;
+  const copy = useTourCopy(tourId);
+  if (!copy) return <MissingTour tourId={tourId} />;
+  const { tour } = copy;
   const whyNot = may(tour.role, "invite") ? "errors.tour_archived" : "errors.forbidden";
   return (
     <Screen header={<NavHeader title={t("crew.invite.title")} />}>
-      {mayNow(tour, "invite") ? <InviteForm tour={tour} /> : <Note text={t(whyNot)} />}
+      {mayNow(tour, "invite") ? <InviteForm copy={copy} /> : <Note text={t(whyNot)} />}
     </Screen>
   );
 }

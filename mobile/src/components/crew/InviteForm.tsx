@@ -1,6 +1,6 @@
 import { invitableRoles } from "@lobbycall/domain/access/permissions";
 import { INVITE_LIFE_MS } from "@lobbycall/domain/crew/invites";
-import type { Tour } from "@lobbycall/domain/schemas/tour";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { DAY } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,11 +14,12 @@ import { Note } from "../ui/Note";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Segmented } from "../ui/Segmented";
 
-type Props = { tour: Tour };
+type Props = { copy: TourCopy };
 
-export function InviteForm({ tour }: Props): ReactElement {
+export function InviteForm({ copy }: Props): ReactElement {
+  const { tour } = copy;
   const { t } = useTranslation();
-  const { makeLink, send, ...form } = useInviteForm(tour.id);
+  const { makeLink, send, invited, ...form } = useInviteForm(copy);
   const ways = [
     { value: "link", label: t("crew.invite.byLink") },
     { value: "email", label: t("crew.invite.byEmail") },
@@ -48,7 +49,13 @@ export function InviteForm({ tour }: Props): ReactElement {
         </>
       ) : (
         <>
-          <Note text={t("crew.invite.emailHint")} />
+          <Note
+            text={
+              invited
+                ? t("crew.invite.alreadyInvited", { role: t(`common.roles.${invited.role}`) })
+                : t("crew.invite.emailHint")
+            }
+          />
           <EmailField
             autoFocus
             autoComplete="off"

@@ -1,5 +1,4 @@
 import { invitableRoles, mayNow } from "@lobbycall/domain/access/permissions";
-import { losesConnections } from "@lobbycall/domain/access/visibility";
 import type { InvitedRole, Member } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
@@ -7,9 +6,11 @@ import { useTranslation } from "react-i18next";
 
 import { RoleChoice } from "./RoleChoice";
 import { useFormat } from "../../hooks/app/useFormat";
+import { useConfirmRole } from "../../hooks/crew/useConfirmRole";
 import { useCrewChanges } from "../../hooks/crew/useCrewChanges";
 import { useHandOver } from "../../hooks/crew/useHandOver";
-import { useConfirm, useToast } from "../../hooks/ui/useFeedback";
+import { useRemoveMember } from "../../hooks/crew/useRemoveMember";
+import { useToast } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
@@ -18,9 +19,10 @@ import { Sheet } from "../ui/Sheet";
 type Props = { copy: TourCopy; member: Member; onClose: () => void };
 
 /** What the owner can do about someone else. */
-export function MemberSheet({ copy: { tour, events }, member, onClose }: Props): ReactElement {
+export function MemberSheet({ copy, member, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const { tour } = copy;
+  const confirmRole = useConfirmRole(copy);
   const toast = useToast();
   const changes = useCrewChanges(tour.id);
   const name = useFormat().person(member);
@@ -29,25 +31,14 @@ export function MemberSheet({ copy: { tour, events }, member, onClose }: Props):
 
   const handOver = useHandOver(tour.id, onClose);
   const setRole = useTask(async (role: InvitedRole) => {
-    const count = events.filter((event) => event.connectedUserIds.includes(member.userId)).length;
-    const question = {
-      title: t("crew.changeRole.question", { name }),
-      text: t("crew.changeRole.text", { count }),
-      confirm: t("crew.changeRole.action"),
-    };
-    const isHarmless = count === 0 || !losesConnections(member.role, role);
-    if (isHarmless || (await confirm(question))) await changes.setRole(member, role);
+    if (await confirmRole(member, role)) await changes.setRole(member, role);
   });
   const inviteAgain = useTask(async () => {
     const { role, email } = member;
     if (role !== "owner") await changes.invite({ role, email });
     toast(t("crew.invite.sent", { email }));
   });
-  const remove = useTask(async () => {
-    const words = { title: t("crew.remove.question", { name }), text: t("crew.remove.text") };
-    if (await confirm({ ...words, confirm: t("crew.remove.action"), destructive: true }))
-      await changes.remove(member).then(onClose);
-  });
+  const remove = useRemoveMember(member, onClose);
 
   return (
     <Sheet title={name} sub={isInvited ? t("crew.invited") : member.email} onClose={onClose}>

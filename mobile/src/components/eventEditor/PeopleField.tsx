@@ -1,3 +1,4 @@
+import { NOBODY_ID } from "@lobbycall/domain/crew/nobody";
 import { isSame } from "@lobbycall/domain/edits/merge";
 import type { Member } from "@lobbycall/domain/schemas/member";
 import { type ReactElement, useState } from "react";
@@ -18,6 +19,8 @@ import { Sheet } from "../ui/Sheet";
 
 const NAMED = 2;
 
+const withoutNobody = (ids: string[]) => ids.filter((id) => id !== NOBODY_ID);
+
 type Props = {
   kind: "travellers" | "promoters";
   people: Member[];
@@ -35,9 +38,9 @@ export function PeopleField({ kind, people, chosen, groups = [], onChange }: Pro
   const [chosenAtFirst] = useState(chosen);
   const words = t(`editor.people.${kind}`, { returnObjects: true });
   const personOf = (id: string) => people.find(({ userId }) => userId === id);
-  const nameOf = (id: string) => format.person(personOf(id));
+  const nameOf = (id: string) => (id === NOBODY_ID ? t("crew.nobody.name") : format.person(personOf(id)));
   const offered = groups.filter((group) => !isSame(group, chosen));
-  const listed = [...new Set([...people.map(({ userId }) => userId), ...chosenAtFirst])];
+  const listed = [...new Set([...people.map(({ userId }) => userId), ...withoutNobody(chosenAtFirst)])];
 
   function summary(ids: string[]): string {
     const names = ids.map(nameOf).sort().slice(0, NAMED).join(", ");
@@ -51,7 +54,7 @@ export function PeopleField({ kind, people, chosen, groups = [], onChange }: Pro
         label={words.label}
         value={summary(chosen) || words.none}
         icon="chevron-forward"
-        trailing={<AvatarStack names={chosen.map(nameOf).sort()} />}
+        trailing={<AvatarStack names={withoutNobody(chosen).map(nameOf).sort()} />}
         onPress={() => setIsOpen(true)}
       >
         {offered.length > 0 && (
@@ -93,7 +96,7 @@ export function PeopleField({ kind, people, chosen, groups = [], onChange }: Pro
                   sub={personOf(id)?.status === "invited" ? t("editor.people.invited") : undefined}
                   leading={<Avatar name={nameOf(id)} />}
                   checked={chosen.includes(id)}
-                  onPress={() => onChange(toggled(chosen, id))}
+                  onPress={() => onChange(toggled(withoutNobody(chosen), id))}
                 />
               ))}
             </Group>

@@ -13,6 +13,7 @@ import { useFormat } from "../../hooks/app/useFormat";
 import type { TourDay } from "../../hooks/today/useTourDay";
 import { sizes } from "../../theme";
 import { RemovedEvents } from "../changes/RemovedEvents";
+import { NobodysEvents } from "../crew/NobodysEvents";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
@@ -23,6 +24,7 @@ export function Schedule(tourDay: TourDay): ReactElement {
 
   return (
     <DaySwipe date={day.date} onTurn={showDate} style={styles.page}>
+      <NobodysEvents tourId={itinerary.tour.id} />
       <DayPage date={day.date}>
         {(!day.isEmpty || day.hasOthers) && (
           <Row spread wrap style={styles.heading}>

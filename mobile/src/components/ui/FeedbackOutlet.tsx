@@ -1,10 +1,12 @@
-import { type ReactElement, useEffect, useId } from "react";
+import { type ReactElement, useEffect, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { Button } from "./Button";
+import { ChoiceRow } from "./ChoiceRow";
+import { Group } from "./Group";
 import { Note } from "./Note";
 import { SheetPanel, SheetWindow } from "./SheetPanel";
 import { Text } from "./Text";
@@ -15,7 +17,12 @@ const TOAST_MS = 4000;
 
 function QuestionSheet({ question }: { question: NonNullable<Feedback["question"]> }): ReactElement {
   const { t } = useTranslation();
-  const { title, text, confirm, cancel = t("common.cancel"), destructive, answer } = question;
+  const { title, text, confirm, cancel = t("common.cancel"), destructive, option, answer } = question;
+  const [isTicked, setIsTicked] = useState(true);
+  function toggle(): void {
+    setIsTicked(!isTicked);
+    option?.onChange(!isTicked);
+  }
   const frame = { title, onClose: () => answer(false) };
   const footer = (
     <>
@@ -32,6 +39,11 @@ function QuestionSheet({ question }: { question: NonNullable<Feedback["question"
     <SheetWindow interrupts {...frame}>
       <SheetPanel {...frame} footer={footer}>
         {!!text && <Text>{text}</Text>}
+        {option && (
+          <Group>
+            <ChoiceRow role="checkbox" title={option.label} checked={isTicked} onPress={toggle} />
+          </Group>
+        )}
       </SheetPanel>
     </SheetWindow>
   );
@@ -70,7 +82,7 @@ export function FeedbackOutlet(): ReactElement | null {
   if (outlets.at(-1) !== id) return null;
   return (
     <>
-      {question && <QuestionSheet question={question} />}
+      {question && <QuestionSheet key={question.title} question={question} />}
       {toast && <ToastNote toast={toast} />}
     </>
   );

@@ -21,6 +21,7 @@ export function useCrewChanges(tourId: string) {
     invite: (input: InviteInput) => shown(invites.create(tourId, input)),
     revoke: ({ id }: Invite) => shown(invites.revoke(tourId, id)),
     setRole: ({ userId }: Member, role: Role) => shown(members.setRole(tourId, userId, role)),
-    remove: ({ userId }: Member) => shown(members.remove(tourId, userId)),
+    remove: ({ userId }: Member, options: { revokeLinks: boolean }) =>
+      shown(members.remove(tourId, userId, options)),
   };
 }

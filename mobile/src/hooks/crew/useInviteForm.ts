@@ -1,19 +1,29 @@
 import { emailInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useState } from "react";
+import { useTranslation } from "react-i18next";
 
+import { useConfirmRole } from "./useConfirmRole";
 import { useCrewChanges } from "./useCrewChanges";
 import { useLeaveGuard } from "../form/useLeaveGuard";
 import { useTask } from "../ui/useTask";
 
-export function useInviteForm(tourId: string) {
-  const { invite } = useCrewChanges(tourId);
-  const [role, setRole] = useState<InvitedRole>("member");
+export function useInviteForm(copy: TourCopy) {
+  const { t } = useTranslation();
+  const { invite } = useCrewChanges(copy.tour.id);
+  const confirmRole = useConfirmRole(copy);
+  const [lastRole, setLastRole] = useState<InvitedRole>("member");
+  const [pickedRole, setRole] = useState<InvitedRole | null>(null);
   const [way, setWay] = useState<"link" | "email">("link");
   const [address, setAddress] = useState("");
   const [sentTo, setSentTo] = useState<string[]>([]);
   const [linkCodes, setLinkCodes] = useState<Partial<Record<InvitedRole, string>>>({});
   useLeaveGuard(address.trim() !== "");
+
+  const typedEmail = way === "email" && emailInput.safeParse(address).data;
+  const invited = copy.members.find(({ status, email }) => status === "invited" && email === typedEmail);
+  const role = pickedRole ?? (invited && invited.role !== "owner" ? invited.role : lastRole);
 
   const makeLink = useTask(async () => {
     const code = await invite({ role });
@@ -22,7 +32,13 @@ export function useInviteForm(tourId: string) {
 
   const send = useTask(async () => {
     const email = parseOrRefuse(emailInput, address);
+    if (invited && invited.role !== role) {
+      const roles = { from: t(`common.roles.${invited.role}`), to: t(`common.roles.${role}`) };
+      if (!(await confirmRole(invited, role, t("crew.invite.otherRole", roles)))) return;
+    }
     await invite({ role, email });
+    setLastRole(pickedRole ?? lastRole);
+    setRole((picked) => (picked === pickedRole ? null : picked));
     setSentTo((earlier) => [...new Set([email, ...earlier])]);
     // The next address may have been begun meanwhile.
     setAddress((typed) => (typed === address ? "" : typed));
@@ -31,6 +47,7 @@ export function useInviteForm(tourId: string) {
   return {
     role,
     setRole,
+    invited,
     way,
     setWay,
     address,

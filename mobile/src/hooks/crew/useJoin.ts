@@ -2,6 +2,7 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { acceptInviteInput, INVITE_CODE_LENGTH, readInviteCode } from "@lobbycall/domain/schemas/member";
 import { useEffect, useEffectEvent, useState } from "react";
+import { useTranslation } from "react-i18next";
 
 import { isWebPage } from "../../device/build";
 import type { ScreenProps } from "../../types/navigation";
@@ -9,10 +10,13 @@ import { readServerAddress } from "../../utils/serverAddress";
 import { useServerUrl } from "../account/useServerUrl";
 import { useActions } from "../app/useActions";
 import { useAppState } from "../app/useAppState";
+import { useToast } from "../ui/useFeedback";
 import { useTask } from "../ui/useTask";
 
 /** Joins by a typed code, and by itself with one that a link brought. That one waits through sign-in and onboarding. */
 export function useJoin({ navigation, route: { params } }: ScreenProps<"Join">) {
+  const { t } = useTranslation();
+  const toast = useToast();
   const { joinTour, setPreference, browseSaved } = useActions();
   const serverUrl = useServerUrl();
   const isBrowsingSaved = useAppState((state) => state.browsingSaved);
@@ -36,7 +40,8 @@ export function useJoin({ navigation, route: { params } }: ScreenProps<"Join">) 
     // A slip of the thumb should not use up one of the hour's ten tries.
     if (inviteCode.length !== INVITE_CODE_LENGTH) throw new Refusal("invalid_invite");
     if (leadsElsewhere(/https?:\/\/\S+(?=\/join\/)/.exec(typed)?.[0], inviteCode)) return;
-    await joinTour(inviteCode);
+    const { wasMember } = await joinTour(inviteCode);
+    if (wasMember) toast(t("crew.invite.alreadyOnTour"));
     const practice = params?.from ? [{ name: "Practice" as const, params: { from: params.from } }] : [];
     navigation.reset({ routes: [{ name: "Tabs", params: { screen: "Today" } }, ...practice] });
   });

@@ -1,7 +1,15 @@
 import { createContext, type ReactElement, type ReactNode, useContext, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
 
-type Question = { title: string; text?: string; confirm: string; cancel?: string; destructive?: boolean };
+type Question = {
+  title: string;
+  text?: string;
+  confirm: string;
+  cancel?: string;
+  destructive?: boolean;
+  /** Something more that a yes does. It starts ticked. */
+  option?: { label: string; onChange: (isTicked: boolean) => void };
+};
 type Toast = { text: string; failed: boolean };
 
 export type Feedback = {

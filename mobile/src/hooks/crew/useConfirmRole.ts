@@ -1,0 +1,38 @@
+import { losesConnections } from "@lobbycall/domain/access/visibility";
+import { NOBODY_ID, promoterIdsOf, withoutPerson } from "@lobbycall/domain/crew/nobody";
+import type { Member, Role } from "@lobbycall/domain/schemas/member";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { useTranslation } from "react-i18next";
+
+import { joined } from "../../utils/eventText";
+import { useFormat } from "../app/useFormat";
+import { useConfirm } from "../ui/useFeedback";
+
+/** Asks before a change of role that takes someone off events. With a `warning`, it asks before any. */
+export function useConfirmRole({ events, members }: TourCopy) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+
+  return async (member: Member, role: Role, warning?: string): Promise<boolean> => {
+    const { userId } = member;
+    const promoterIds = promoterIdsOf(members);
+    const lost = losesConnections(member.role, role)
+      ? events.map((event) => event.connectedUserIds).filter((people) => people.includes(userId))
+      : [];
+    const orphans = lost.filter(
+      (people) =>
+        !people.includes(NOBODY_ID) && withoutPerson(people, userId, promoterIds).includes(NOBODY_ID),
+    );
+    const text = joined(
+      [
+        warning,
+        lost.length > 0 && t("crew.changeRole.text", { count: lost.length }),
+        orphans.length > 0 && t("crew.changeRole.orphans", { count: orphans.length }),
+      ],
+      " ",
+    );
+    const title = t("crew.changeRole.question", { name: format.person(member) });
+    return text === "" || confirm({ title, text, confirm: t("crew.changeRole.action") });
+  };
+}
