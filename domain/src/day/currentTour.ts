@@ -1,18 +1,18 @@
 import { type Itinerary, itineraryOf } from "./itinerary";
 import { compareText } from "./order";
 import { LATE_GRACE } from "./today";
+import { lastKnownStart, unsettledUntil } from "../flights/status";
 import type { Tour } from "../schemas/tour";
 import type { TourCopy } from "../schemas/tourRead";
 import { dateOf, DAY } from "../time/dates";
-import { startInstant } from "../time/eventTimes";
-import { toInstant, toLocal } from "../time/zones";
+import { toLocal } from "../time/zones";
 
-/** An event without a time counts from the last minute of its day. Infinity if nothing is to come. */
+/** A flight that has left me stranded counts as happening now. Infinity if nothing is to come. */
 function nearestEventAt({ events, isMine, myJourneys }: Itinerary, now: number): number {
   const earliestDate = dateOf(toLocal(now - 2 * DAY, "UTC"));
   const planned = events
-    .filter((event) => event.date >= earliestDate && isMine(event))
-    .map((event) => startInstant(event) ?? toInstant(`${event.date}T23:59`, event.timezone));
+    .filter((event) => (event.date >= earliestDate || event.flightStatus) && isMine(event))
+    .map((event) => Math.max(lastKnownStart(event), Math.min(now, unsettledUntil(event))));
   return [...planned, ...myJourneys.map((journey) => journey.start)]
     .filter((at) => now < at + LATE_GRACE)
     .reduce((nearest, at) => Math.min(nearest, at), Infinity);

@@ -1,17 +1,123 @@
 import type { Itinerary } from "./itinerary";
-import type { TourEvent } from "../schemas/event";
-import { dateOf } from "../time/dates";
+import type { Timed } from "./order";
+import { hasLeft, isCancelled, lastKnownStart } from "../flights/status";
+import { expectedDay, isFlight } from "../journey/delays";
+import { isJourney, type TourEvent } from "../schemas/event";
+import { dateOf, HOUR, shiftDate } from "../time/dates";
+import { endInstant, endZone, startInstant } from "../time/eventTimes";
+import { toInstant } from "../time/zones";
+
+/** A ride that comes right before a flight, and at most this long before it, goes to the airport. */
+const RIDE_TO_AIRPORT = 8 * HOUR;
 
 export type Hotel = { stay: TourEvent; isCheckOutDay: boolean };
 
-/** Where I sleep on a date or, on a check-out day with no other bed, the hotel that I am leaving. */
-export function hotelOf({ myStays, legs }: Itinerary, date: string): Hotel | null {
-  const latestFirst = myStays.filter((stay) => stay.date <= date).reverse();
-  const tonight = latestFirst.find((stay, laterCheckIns) => {
+const legOf = ({ legs }: Itinerary, stay: TourEvent) => legs.find(({ id }) => id === stay.legId);
+
+/** In order, and without the cancelled ones. */
+function myFlights({ myJourneys, myUntimedJourneys }: Itinerary): Timed[] {
+  return [
+    ...myJourneys,
+    ...myUntimedJourneys.map((event) => ({ event, start: lastKnownStart(event), end: null })),
+  ]
+    .filter(({ event }) => isFlight(event) && !isCancelled(event))
+    .sort((a, b) => a.start - b.start);
+}
+
+/** Not every flight after a check-in leads away: the room is often mine from 15:00, though I fly in that evening. */
+function leadsAway(itinerary: Itinerary, stay: TourEvent, { event, start }: Timed): boolean {
+  const checkIn = toInstant(stay.startLocal ?? `${stay.date}T00:00`, stay.timezone);
+  if (start <= checkIn) return false;
+  const leavesItsZone = event.timezone === stay.timezone;
+  if (leavesItsZone !== (endZone(event) === stay.timezone)) return leavesItsZone;
+  if (event.date > stay.date) return true;
+  const leg = legOf(itinerary, stay);
+  const isLastDayInTown = leg !== undefined && leg.startDate < stay.date && leg.endDate <= stay.date;
+  return leavesItsZone && isLastDayInTown && (startInstant(event) ?? start) > checkIn;
+}
+
+/** Whether these flights leave me elsewhere. Only a room with a later check-out is kept for my return. */
+function isFlownFrom(itinerary: Itinerary, stay: TourEvent, flown: Timed[]): boolean {
+  const last = flown.at(-1);
+  const away = flown.find((flight) => leadsAway(itinerary, stay, flight));
+  if (!last || !away) return false;
+  const isKept = stay.endLocal !== null && last.event.date < dateOf(stay.endLocal);
+  return !(isKept && last !== away && endZone(last.event) === stay.timezone);
+}
+
+/** A stay that names me is an exception to the one that everyone has in that town. */
+function overrides({ userId }: Itinerary, stay: TourEvent, other: TourEvent): boolean {
+  const isAlongside = stay.date === other.date || (stay.legId === other.legId && stay.endLocal !== null);
+  return isAlongside && stay.connectedUserIds.includes(userId) && !other.connectedUserIds.includes(userId);
+}
+
+function bedOf(itinerary: Itinerary, date: string, flown: Timed[]): TourEvent | undefined {
+  const latestFirst = itinerary.myStays.filter((stay) => stay.date <= date).reverse();
+  const booked = latestFirst.filter((stay, index) => {
     if (stay.endLocal !== null) return date < dateOf(stay.endLocal);
-    if (laterCheckIns > 0) return false;
-    return date === stay.date || legs.some((leg) => leg.id === stay.legId && date <= leg.endDate);
+    if (date > stay.date && date > (legOf(itinerary, stay)?.endDate ?? "")) return false;
+    return latestFirst.slice(0, index).every((later) => overrides(itinerary, stay, later));
   });
-  const stay = tonight ?? latestFirst.find(({ endLocal }) => endLocal?.startsWith(date));
-  return stay ? { stay, isCheckOutDay: !tonight } : null;
+  const inReach = booked.filter((stay) => !isFlownFrom(itinerary, stay, flown));
+  return inReach.find((stay) => !inReach.some((other) => overrides(itinerary, other, stay)));
+}
+
+function setsOffByAir({ myTimed }: Itinerary, flight: Timed, date: string): number {
+  const ride = myTimed[myTimed.indexOf(flight) - 1];
+  if (!ride || expectedDay(flight) > date || !isJourney(ride.event.type) || isFlight(ride.event))
+    return flight.start;
+  return ride.start >= (startInstant(flight.event) ?? flight.start) - RIDE_TO_AIRPORT
+    ? ride.start
+    : flight.start;
+}
+
+/** With my first drive or my first event in another town, and by the next check-in at the latest. */
+function setsOffByLand({ myTimed }: Itinerary, stay: TourEvent, date: string, next?: TourEvent): number {
+  const first = myTimed.find(({ event }) => {
+    // Where there is a check-out to come, last night's late bus went to the hotel.
+    const day =
+      stay.endLocal === null ? dateOf(event.endLocal ?? event.startLocal ?? event.date) : event.date;
+    return day >= date && (event.type === "journey_ground" || event.legId !== stay.legId);
+  });
+  const latest =
+    (next && startInstant(next)) ?? endInstant(stay) ?? toInstant(`${date}T12:00`, stay.timezone);
+  return Math.min(first?.start ?? Infinity, latest);
+}
+
+/** When I leave a hotel in which I do not spend the night of this date. */
+function setsOffAt(itinerary: Itinerary, stay: TourEvent, date: string, next?: TourEvent): number {
+  const flights = itinerary.myJourneys.filter(
+    (journey) => isFlight(journey.event) && journey.event.date <= date && leadsAway(itinerary, stay, journey),
+  );
+  const coming = flights.filter((flight) => expectedDay(flight) >= date);
+  const flight = coming.find(({ event }) => !isCancelled(event));
+  if (flight) return setsOffByAir(itinerary, flight, date);
+  return coming.length > 0 ? Infinity : setsOffByLand(itinerary, stay, date, next);
+}
+
+/**
+ * Where I sleep on a date or, on a check-out day with no other bed, the hotel that I am leaving.
+ * Given `now`, the date is today, and the hotel that I am still in comes first.
+ */
+export function hotelOf(itinerary: Itinerary, date: string, now?: number): Hotel | null {
+  const flights = myFlights(itinerary);
+  const isGone = ({ event, start }: Timed) => now !== undefined && (start <= now || hasLeft(event));
+  const flownBy = (night: string) =>
+    flights.filter((flight) => isGone(flight) || expectedDay(flight) <= night);
+  const yesterday = shiftDate(date, -1);
+  const flownSoFar = flownBy(yesterday);
+
+  const tonight = bedOf(itinerary, date, flownBy(date));
+  const dayRooms = itinerary.myStays.filter((stay) => stay.date === date && stay.endLocal?.startsWith(date));
+  const others = [
+    bedOf(itinerary, yesterday, flownSoFar),
+    ...dayRooms.filter((stay) => !isFlownFrom(itinerary, stay, flownSoFar)),
+    bedOf(itinerary, date, flownSoFar),
+  ].flatMap((stay) => (stay && stay !== tonight ? [stay] : []));
+  const isStillIn = (stay: TourEvent) =>
+    now !== undefined &&
+    now < Math.min(endInstant(stay) ?? Infinity, setsOffAt(itinerary, stay, date, tonight));
+
+  const stay = others.find(isStillIn) ?? tonight ?? others.find(({ endLocal }) => endLocal?.startsWith(date));
+  return stay ? { stay, isCheckOutDay: stay !== tonight } : null;
 }

@@ -1,6 +1,6 @@
 import { compareEvents, inTimeOrder, type Timed } from "./order";
 import { whichAreMine } from "../access/visibility";
-import { withDelays } from "../journey/delays";
+import { type Expected, mayBeJourney, notRebooked, withDelays } from "../journey/delays";
 import { isJourney, type TourEvent } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
 import type { Member } from "../schemas/member";
@@ -18,9 +18,13 @@ export type Itinerary = Source & {
   listed: Map<string, TourEvent[]>;
   /** Everyone's journeys and stays that end on another date, by that date. */
   ending: Map<string, TourEvent[]>;
-  /** My events that have a time, hotel stays aside, in planned order and with delays applied. */
-  myTimed: Timed[];
-  myJourneys: Timed[];
+  /** My events that have a time, hotel stays aside, in order and with delays applied. */
+  myTimed: Expected[];
+  myJourneys: Expected[];
+  /** Those that nobody has rebooked. */
+  myCancelledFlights: TourEvent[];
+  /** By event id, the late or cancelled flight that keeps me from it. */
+  behind: Map<string, Timed>;
   myUntimedJourneys: TourEvent[];
   myStays: TourEvent[];
 };
@@ -47,7 +51,8 @@ function byDate(events: TourEvent[], dateFor: (event: TourEvent) => string | nul
 function index({ tour, legs, events, members }: Source, userId: string): Itinerary {
   const isMine = whichAreMine(userId, members);
   const mine = events.filter(isMine);
-  const myTimed = withDelays(inTimeOrder(mine.filter((event) => !isStay(event))));
+  const myCancelledFlights = notRebooked(mine).sort(compareEvents);
+  const myTimed = withDelays(inTimeOrder(mine.filter((event) => !isStay(event))), myCancelledFlights);
   return {
     tour,
     legs,
@@ -59,8 +64,10 @@ function index({ tour, legs, events, members }: Source, userId: string): Itinera
     listed: byDate(events, (event) => event.date),
     ending: byDate(events, otherEndDate),
     myTimed,
-    myJourneys: myTimed.filter(({ event }) => isJourney(event.type)),
-    myUntimedJourneys: mine.filter((event) => isJourney(event.type) && !event.startLocal).sort(compareEvents),
+    myJourneys: myTimed.filter(({ event }) => mayBeJourney(event)),
+    myCancelledFlights,
+    behind: new Map(myTimed.flatMap(({ event, behind }) => (behind ? [[event.id, behind]] : []))),
+    myUntimedJourneys: mine.filter((event) => mayBeJourney(event) && !event.startLocal).sort(compareEvents),
     myStays: mine.filter(isStay).sort(compareEvents),
   };
 }

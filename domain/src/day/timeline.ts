@@ -1,6 +1,6 @@
 import type { Day, DayRow } from "./day";
 import { isStay, type Itinerary } from "./itinerary";
-import { expectedStart, isCancelled } from "../journey/delays";
+import { expectedTimes, hasLanded, hasLeft, isCancelled } from "../flights/status";
 import { isJourney } from "../schemas/event";
 import { dateOf } from "../time/dates";
 import { endInstant, endZone, startInstant } from "../time/eventTimes";
@@ -16,12 +16,14 @@ export type TimelineItem =
   | { kind: "clockChange"; minutes: number; row: DayRow };
 
 /** A show or a journey is not over before its end, and a delayed one is over that much later. */
-function overAt({ myJourneys }: Itinerary, { kind, event, at }: DayRow): number {
+function overAt({ myJourneys }: Itinerary, { event, at }: DayRow): number {
   const start = startInstant(event);
   if (isStay(event) || start === null) return at;
-  const end = kind === "start" ? endInstant(event) : at;
-  const mine = myJourneys.find((journey) => journey.event === event);
-  return (end ?? start) + (mine?.start ?? expectedStart({ event, start })) - start;
+  if (hasLanded(event)) return -Infinity;
+  const expected =
+    myJourneys.find((journey) => journey.event === event) ??
+    expectedTimes({ event, start, end: endInstant(event) });
+  return expected.end ?? expected.start;
 }
 
 /** By how much I set my watch on arriving, if this row is where the day shows that arrival. */
@@ -37,7 +39,7 @@ function clockChangeAfter({ isMine }: Itinerary, date: string, { event }: DayRow
 export function timelineOf(itinerary: Itinerary, day: Day, today: string, now: number): TimelineItem[] {
   const isToday = day.date === today;
   const coming = isToday ? day.rows.filter((row) => row.at > now) : [];
-  const next = coming.find((row) => itinerary.isMine(row.event));
+  const next = coming.find(({ event }) => itinerary.isMine(event) && !isCancelled(event) && !hasLeft(event));
   const firstAfterMidnight = day.rows.find((row) => dateOf(row.local) > day.date);
 
   const items: TimelineItem[] = [];

@@ -1,6 +1,7 @@
 import type { Itinerary } from "./itinerary";
-import { isCancelled } from "../journey/delays";
-import { isJourney } from "../schemas/event";
+import type { Timed } from "./order";
+import { isCancelled, isWaiting } from "../flights/status";
+import { expectedDay, mayBeJourney } from "../journey/delays";
 import { dateOf, MINUTE, shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 import { offsetMinutes, toLocal } from "../time/zones";
@@ -16,35 +17,48 @@ export function myZone({ myTimed, tour }: Itinerary, now: number): string {
   const reach = (at: number, zone: string) => {
     if (at <= now && at >= latest.at) latest = { at, zone };
   };
-  for (const { event, start, end } of myTimed) {
+  for (const { event, start, end, behind } of myTimed) {
+    if (behind && (isCancelled(behind.event) || !mayBeJourney(event))) continue;
     reach(start, event.timezone);
-    if (end !== null && isJourney(event.type) && !isCancelled(event)) reach(end, endZone(event));
+    if (end !== null && mayBeJourney(event) && !isCancelled(event)) reach(end, endZone(event));
   }
   return latest.zone;
 }
 
-/** The last date of the journey that I am on, if it has an end. */
-function lastDateOfTravel({ myJourneys }: Itinerary, now: number): string | null {
-  let last: string | null = null;
-  for (const { event, start, end } of myJourneys) {
-    if (end === null || now < start || now >= end || isCancelled(event)) continue;
-    const arrival = dateIn(end, endZone(event));
-    last = arrival > event.date ? arrival : event.date;
-  }
-  return last;
+/** The journey that I am on, if it has an end. */
+function travelAt({ myJourneys }: Itinerary, now: number): Timed | undefined {
+  return myJourneys
+    .filter(({ event, start, end }) => start <= now && now < (end ?? start) && !isCancelled(event))
+    .at(-1);
+}
+
+/** Where I am and, on a journey to where the clocks differ, where I arrive. */
+export function myClockZones(itinerary: Itinerary, now: number): string[] {
+  const zone = myZone(itinerary, now);
+  const journey = travelAt(itinerary, now)?.event;
+  const ahead = journey && !isWaiting(journey) ? endZone(journey) : zone;
+  return offsetMinutes(now, ahead) === offsetMinutes(now, zone) ? [zone] : [zone, ahead];
+}
+
+function lastDateOfTravel(itinerary: Itinerary, now: number): string | null {
+  const journey = travelAt(itinerary, now);
+  if (!journey?.end) return null;
+  const [departure, arrival] = [expectedDay(journey), dateIn(journey.end, endZone(journey.event))];
+  return arrival > departure ? arrival : departure;
 }
 
 function begunDateOfNextEvent({ myTimed }: Itinerary, now: number): string | null {
-  const next = myTimed.find(({ start }) => start > now)?.event;
-  return next && dateIn(now, next.timezone) >= next.date ? next.date : null;
+  const next = myTimed.find(({ start }) => start > now);
+  return next && dateIn(now, next.event.timezone) >= expectedDay(next) ? expectedDay(next) : null;
 }
 
 function isStillGoing({ myTimed }: Itinerary, date: string, zone: string, now: number): boolean {
   return myTimed.some(
-    ({ event, start }) =>
-      event.date === date &&
-      now < start + LATE_GRACE &&
-      offsetMinutes(now, event.timezone) === offsetMinutes(now, zone),
+    (timed) =>
+      timed.event.date <= date &&
+      now < timed.start + LATE_GRACE &&
+      expectedDay(timed) === date &&
+      offsetMinutes(now, timed.event.timezone) === offsetMinutes(now, zone),
   );
 }
 

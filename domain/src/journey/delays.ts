@@ -1,32 +1,81 @@
 import type { Timed } from "../day/order";
+import { expectedTimes, hasLeft, isCancelled, lastKnownStart } from "../flights/status";
+import { airportCodeIn } from "../places/airportCode";
 import { isJourney, type TourEvent } from "../schemas/event";
-import { startInstant } from "../time/eventTimes";
+import { dateOf, DAY, HOUR } from "../time/dates";
+import { endZone } from "../time/eventTimes";
+import { toLocal } from "../time/zones";
 
-export const isCancelled = (event: TourEvent) => event.flightStatus?.status === "cancelled";
+/** What starts this soon after a flight was to land is taken to depend on it. */
+const MEETS_FLIGHT_WITHIN = 6 * HOUR;
+const REBOOKED_WITHIN = 2 * DAY;
+const SMALL_HOURS = 6 * HOUR;
 
-/** A flight's estimate still holds once it has left. One before the planned time is not relied on. */
-export function expectedStart({ event, start }: Pick<Timed, "event" | "start">): number {
-  const estimate = event.flightStatus?.estDeparture;
-  return estimate && !isCancelled(event) ? Math.max(start, Date.parse(estimate)) : start;
+/** `behind` is the late or cancelled flight that keeps me from being there at the planned time. */
+export type Expected = Timed & { behind?: Timed };
+
+export const isFlight = (event: TourEvent) => event.type === "journey_flight";
+
+/** A type that only a later version knows could be a ferry, so the card does not pass it over. */
+export const mayBeJourney = ({ type }: TourEvent) => isJourney(type) || type === "other";
+
+/** The day that an event is listed under, unless a delay has moved it past that day's night. */
+export function expectedDay({ event, start }: Timed): string {
+  const day = dateOf(toLocal(start - SMALL_HOURS, event.timezone));
+  return day > event.date ? day : event.date;
 }
+
+export function isSamePlace(a: string | null, b: string | null): boolean {
+  return a !== null && (airportCodeIn(a) ?? a) === (airportCodeIn(b) ?? b);
+}
+
+/** Whether an event lies where a flight leaves from, as the ride back to the hotel and the new one to the airport do. */
+function isOnThisSide(event: TourEvent, flight: TourEvent): boolean {
+  if (endZone(flight) !== flight.timezone) return event.timezone === flight.timezone;
+  const places = isFlight(event) ? [event.locationName] : [event.locationName, event.destinationName];
+  return places.some((place) => isSamePlace(place, flight.locationName));
+}
+
+/** One person's cancelled flights, but for those whose route a planner has since booked again. */
+export function notRebooked(mine: TourEvent[]): TourEvent[] {
+  const replaces = (other: TourEvent, cancelled: TourEvent) =>
+    isFlight(other) &&
+    !isCancelled(other) &&
+    other.updatedAt > (cancelled.flightStatus?.fetchedAt ?? "") &&
+    isSamePlace(other.locationName, cancelled.locationName) &&
+    isSamePlace(other.destinationName, cancelled.destinationName) &&
+    Math.abs(lastKnownStart(other) - lastKnownStart(cancelled)) <= REBOOKED_WITHIN;
+  return mine.filter((event) => isCancelled(event) && !mine.some((other) => replaces(other, event)));
+}
+
+const landingOf = ({ start, end }: Timed) => end ?? start;
 
 /**
- * One person's events in their planned order, with each journey at the time it now counts from:
- * a delayed flight from its estimate, and a later journey from no sooner than that flight's end.
+ * One person's events, given in their planned order, at the times that they count from: a delayed flight
+ * from its estimate, and a journey at its far end from no sooner than its landing.
  */
-export function withDelays(planned: Timed[]): Timed[] {
-  let heldUntil = -Infinity;
-  return planned.map((timed) => {
-    if (!isJourney(timed.event.type)) return timed;
-    const expected = expectedStart(timed);
-    const start = Math.max(expected, heldUntil);
-    const end = timed.end === null ? null : timed.end + start - timed.start;
-    if (expected > timed.start) heldUntil = end ?? start;
-    return { event: timed.event, start, end };
-  });
-}
+export function withDelays(planned: Timed[], cancelledFlights: TourEvent[]): Expected[] {
+  let late: Timed | undefined;
+  let cancelled: Timed | undefined;
 
-/** Whether a journey from `withDelays` is waiting for an earlier flight. */
-export function isHeldBack({ event, start }: Pick<Timed, "event" | "start">): boolean {
-  return start > expectedStart({ event, start: startInstant(event) ?? start });
+  function expectOf(timed: Timed): Expected {
+    const { event, start, end } = timed;
+    if (isCancelled(event) || hasLeft(event)) return timed;
+    if (late && start < landingOf(late) && !isOnThisSide(event, late.event)) {
+      const wait = mayBeJourney(event) ? landingOf(late) - start : 0;
+      return { event, start: start + wait, end: end === null ? null : end + wait, behind: late };
+    }
+    if (!cancelled || isFlight(event) || isOnThisSide(event, cancelled.event)) return timed;
+    return start <= landingOf(cancelled) + MEETS_FLIGHT_WITHIN ? { ...timed, behind: cancelled } : timed;
+  }
+
+  return planned
+    .map((timed) => {
+      const own = expectedTimes(timed);
+      const expected = expectOf(own);
+      if (own.start > timed.start) late = expected;
+      if (isFlight(timed.event)) cancelled = cancelledFlights.includes(timed.event) ? timed : undefined;
+      return expected;
+    })
+    .sort((a, b) => a.start - b.start);
 }

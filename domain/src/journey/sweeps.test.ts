@@ -69,7 +69,7 @@ const TRIPS = [
       call("load-in", "6 15:00 London"),
     ],
     until: "7 03:00 London",
-    card: { "5 12:00 Berlin": "bus", "6 02:00 Berlin": null },
+    card: { "5 12:00 Berlin": "bus", "6 02:00 Berlin": "load-in", "6 15:30 London": null },
     today: { "5 12:00 Berlin": 5, "6 02:00 Berlin": 6, "7 00:00 London": 7 },
   },
   {
@@ -126,8 +126,8 @@ describe("in any tour", () => {
       }),
     );
   const holds = (check) => fc.assert(fc.property(tours, check), { seed: 305, numRuns: 300 });
-  const isMyJourney = ({ type, connectedUserIds: ids }) =>
-    isJourney(type) && (ids.includes(ME) || !ids.includes(COLLEAGUE));
+  const isMine = ({ connectedUserIds: ids }) => ids.includes(ME) || !ids.includes(COLLEAGUE);
+  const isMyJourney = (event) => isJourney(event.type) && isMine(event);
 
   test("each day lists its own events in the order of their instants", () => {
     holds((events) => {
@@ -149,12 +149,14 @@ describe("in any tour", () => {
     });
   });
 
-  test("no line of the card is someone else's journey", () => {
+  test("no line of the card is someone else's", () => {
     holds((events) => {
       const tour = tourOf(events);
       for (const { start } of events) {
-        const { next, after, underWay } = journeyCardOf(tour, start);
-        expect([next, after, ...underWay].filter((line) => line && !isMyJourney(line.event))).toEqual([]);
+        const { before, next, after, underWay } = journeyCardOf(tour, start);
+        expect(
+          [...before, next, ...after, ...underWay].filter((line) => line && !isMine(line.event)),
+        ).toEqual([]);
       }
     });
   });

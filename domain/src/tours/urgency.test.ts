@@ -10,6 +10,13 @@ test.each([
   ["at 08:00", "2027-03-04T08:00", "2027-03-05T08:00", {}],
   ["without a time", "2027-03-04T00:00", "2027-03-06T00:00", { startLocal: null }],
   ["delayed to 11:00", "2027-03-04T08:00", "2027-03-05T11:00", DELAYED],
+  [
+    "delayed with no estimate",
+    "2027-03-04T08:00",
+    "2027-03-05T20:00",
+    { flightStatus: { status: "delayed" } },
+  ],
+  ["that is cancelled", "2027-03-04T08:00", "2027-03-05T20:00", { flightStatus: { status: "cancelled" } }],
 ])("an event on 5 March %s is in the next 24 hours from %s to %s", (_, from, to, fields) => {
   const change = { before: null, after: anEvent({ ...SEOUL, ...fields }), entries: [] };
   const [first, last] = [from, to].map((local) => Date.parse(`${local}+09:00`));

@@ -1,6 +1,7 @@
 import { may, type Viewer } from "../access/permissions";
 import { maySeeEvent, whichAreMine } from "../access/visibility";
 import { entryNamesOf, fieldsWhere } from "../events/fields";
+import { unsettledUntil } from "../flights/status";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import { DAY } from "../time/dates";
@@ -29,12 +30,16 @@ export function urgentEntries(entries: FieldChange[]): FieldChange[] {
     .map(({ field, oldValue, newValue }) => ({ field, oldValue, newValue }));
 }
 
-/** An event without a time may be at any hour of its day, and a delayed flight is still to come. */
+/** An event without a time may be at any hour of its day, and a delayed or cancelled flight is still to come. */
 function isWithinADay(event: TourEvent, now: number): boolean {
   const start = startInstant(event);
   const earliest = start ?? toInstant(`${event.date}T00:00`, event.timezone);
   const estimate = event.flightStatus?.status === "delayed" ? event.flightStatus.estDeparture : null;
-  const latest = Math.max(start ?? earliest + DAY, estimate ? Date.parse(estimate) : 0);
+  const latest = Math.max(
+    start ?? earliest + DAY,
+    estimate ? Date.parse(estimate) : 0,
+    unsettledUntil(event),
+  );
   return earliest <= now + DAY && now <= latest;
 }
 

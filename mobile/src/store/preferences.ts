@@ -14,6 +14,8 @@ export const preferencesSchema = z.object({
   /** From a link that was opened while signed out. */
   pendingInviteCode: z.string().nullable().catch(null),
   lastOpenedTourId: z.string().nullable().catch(null),
+  /** Whose events the day lists. */
+  scope: z.enum(["mine", "everyone"]).catch("everyone"),
   notifyOnDevice: z.boolean().catch(false),
   /** Null: not offered yet. */
   keepNextDaysSaved: z.boolean().nullable().catch(null),

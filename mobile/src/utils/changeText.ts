@@ -5,10 +5,9 @@ import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { flightStateSchema } from "@lobbycall/domain/schemas/flight";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
-import { toLocal } from "@lobbycall/domain/time/zones";
 
 import type { Tone } from "../theme";
-import { dayMark, joined, timeText } from "./eventText";
+import { dayMark, estimateText, joined, timeText } from "./eventText";
 import { fieldLabel, fieldValue, namesOf, type Wording } from "./fieldText";
 
 export type ChangeLine = { label: string; before?: string; after: string; shift?: string; isTime?: boolean };
@@ -54,9 +53,9 @@ function flagLines({ oldValue, newValue }: ChangeEntry, { t }: Wording): ChangeL
   }));
 }
 
-function flightText(json: string, event: TourEvent | undefined, { t }: Wording): string {
+function flightText(json: string, event: TourEvent | undefined, { t, format }: Wording): string {
   const { status, estDeparture } = JSON.parse(json) as FlightNews;
-  const estimate = estDeparture && event && timeOf(toLocal(Date.parse(estDeparture), event.timezone));
+  const estimate = estDeparture && event && estimateText(format, estDeparture, event);
   return [t(`event.flight.states.${flightStateSchema.safeParse(status).data ?? "unknown"}`), estimate]
     .filter(Boolean)
     .join(" ");

@@ -2,10 +2,10 @@ import type { Day, DayRow } from "@lobbycall/domain/day/day";
 import { hotelOf } from "@lobbycall/domain/day/hotel";
 import { isStay, type Itinerary } from "@lobbycall/domain/day/itinerary";
 import { citiesOf } from "@lobbycall/domain/day/tourDates";
+import { isCancelled, isWaiting, lateTimes } from "@lobbycall/domain/flights/status";
 import { type End, placeOf } from "@lobbycall/domain/handoff/place";
-import { expectedStart, isCancelled } from "@lobbycall/domain/journey/delays";
 import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
-import { endZone, startInstant } from "@lobbycall/domain/time/eventTimes";
+import { endZone } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
 import type { TFunction } from "i18next";
 
@@ -37,11 +37,11 @@ function rowTimes({ kind, event, local, zone }: DayRow, date: string): string {
 
 function flightNews(t: TFunction, event: TourEvent): string {
   if (isCancelled(event)) return t("event.flight.states.cancelled");
-  const start = startInstant(event);
-  const expected = start && expectedStart({ event, start });
-  if (!expected || expected === start) return "";
+  if (isWaiting(event)) return t("event.flight.states.delayed");
+  const late = lateTimes(event);
+  if (!late) return "";
   return t("event.flight.delayedTo", {
-    time: timeText(toLocal(expected, event.timezone), event.timezone, event.date),
+    time: timeText(toLocal(late.start, event.timezone), event.timezone, event.date),
   });
 }
 

@@ -43,6 +43,15 @@ export function momentText(format: Format, local: string, dateInView: string): s
   return joined([dateOf(local) !== dateInView && format.day(dateOf(local)), timeOf(local)], " ");
 }
 
+/** "19:00", with its day when a flight is not expected on the day that was planned. */
+export function estimateText(
+  format: Format,
+  estimate: string,
+  { startLocal, date, timezone }: TourEvent,
+): string {
+  return momentText(format, toLocal(Date.parse(estimate), timezone), dateOf(startLocal ?? date));
+}
+
 export function originText({ locationName, address }: TourEvent): string | null {
   return locationName ?? (address && addressLine(address));
 }

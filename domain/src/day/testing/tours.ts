@@ -13,6 +13,8 @@ export const PROMOTER = uuid(12);
 
 export const ZONES = {
   Seoul: "Asia/Seoul",
+  Osaka: "Asia/Tokyo",
+  Taipei: "Asia/Taipei",
   LA: "America/Los_Angeles",
   Auckland: "Pacific/Auckland",
   Honolulu: "Pacific/Honolulu",
@@ -46,9 +48,15 @@ export const stay = ofType("hotel_checkin");
 export const show = ofType("show");
 export const call = ofType("call_time");
 
-export function reported(event: TourEvent, status: FlightState, estimate?: string): TourEvent {
+export function reported(
+  event: TourEvent,
+  status: FlightState,
+  estimate?: string | null,
+  when?: string,
+): TourEvent {
   const estDeparture = estimate ? new Date(at(estimate)).toISOString() : null;
-  const report = { flightNumber: "KE17", date: event.date, fetchedAt: event.updatedAt, reportedByName: null };
+  const fetchedAt = when ? new Date(at(when)).toISOString() : event.updatedAt;
+  const report = { flightNumber: "KE17", date: event.date, fetchedAt, reportedByName: null };
   return { ...event, flightStatus: { ...report, source: "tour", status, estDeparture } };
 }
 

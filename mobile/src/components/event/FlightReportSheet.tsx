@@ -35,7 +35,7 @@ export function FlightReportSheet({ event, flight, onClose }: Props): ReactEleme
 
   const takesTime = status === "delayed" || status === "departed" || status === "landed";
   const reading = takesTime && typed.trim() ? readTypedTime(typed) : null;
-  const estimate = reading && "time" in reading ? estimateFor(event, reading.time) : null;
+  const estimate = reading && "time" in reading ? estimateFor(event, reading.time, status) : null;
   const isUnreadable = reading !== null && estimate === null;
 
   const send = useTask(async () => {

@@ -1,4 +1,5 @@
 import type { Timed } from "@lobbycall/domain/day/order";
+import { countdownOf, type Step } from "@lobbycall/domain/journey/steps";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { endZone } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
@@ -6,15 +7,26 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { BehindFlightTag } from "./BehindFlightTag";
 import { Detail } from "./Detail";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useOpenEvent } from "../../hooks/event/useOpenEvent";
 import { colors, sizes } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { airportsText, destinationText, joined, momentText, timeText, zoneText } from "../../utils/eventText";
+import {
+  airportsText,
+  countdownText,
+  destinationText,
+  joined,
+  momentText,
+  originText,
+  timeText,
+  zoneText,
+} from "../../utils/eventText";
 import { ChangeTags } from "../changes/ChangeTags";
 import { TicketChips } from "../documents/TicketChips";
 import { FlightStatusTag } from "../event/FlightStatusTag";
+import { AddressActions } from "../handoff/AddressActions";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
@@ -27,9 +39,10 @@ type ComingProps = {
   dateInView: string;
   zoneInView?: string;
   onPress?: () => void;
+  children?: ReactNode;
 };
 
-export function ComingLine({ dateInView, zoneInView, ...line }: ComingProps): ReactElement {
+export function ComingLine({ dateInView, zoneInView, children, ...line }: ComingProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { event } = line;
@@ -45,21 +58,48 @@ export function ComingLine({ dateInView, zoneInView, ...line }: ComingProps): Re
     : joined([date !== dateInView && format.day(date), t("today.card.noTime")], ", ");
   return (
     <Line {...line} where={airportsText(event)} when={when}>
+      {children}
       <Detail event={event} fields={startLocal ? ["date", "startLocal"] : ["date"]}>
         <FlightStatusTag event={event} />
+        <BehindFlightTag event={event} />
         <ChangeTags event={event} variant="row" />
       </Detail>
     </Line>
   );
 }
 
-export function UnderWayLine({
-  journey: { event, end },
-  today,
-}: {
+/** How long until a call time, and where it is. */
+export function CallFacts({ call, now }: { call: Step; now: number }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { event } = call;
+  const countdown = countdownOf(call, now);
+  const place = originText(event);
+  return (
+    <Row wrap gap={0} style={styles.facts}>
+      {countdown !== null && (
+        <Text font="strong" color="primary">
+          {countdownText({ t, format }, countdown, event.timezone, now)}
+        </Text>
+      )}
+      <Detail
+        event={event}
+        fields={event.address ? ["locationName", "address"] : ["locationName"]}
+        text={place}
+        color="body"
+      />
+    </Row>
+  );
+}
+
+type UnderWayProps = {
   journey: Timed;
   today: string;
-}): ReactElement {
+  /** Adds the address actions of where it goes. */
+  canFollow: boolean;
+};
+
+export function UnderWayLine({ journey: { event, end }, today, canFollow }: UnderWayProps): ReactElement {
   const { t } = useTranslation();
   const zone = endZone(event);
   const destination = destinationText(event);
@@ -69,17 +109,18 @@ export function UnderWayLine({
       event={event}
       where={airportsText(event) ?? (destination && `→ ${destination}`)}
       when={end === null ? "" : t("today.card.arrives", { time: timeText(toLocal(end, zone), zone, today) })}
+      foot={canFollow && <AddressActions event={event} end="destination" variant="row" />}
     />
   );
 }
 
-type Props = Pick<ComingProps, "label" | "event" | "onPress"> & {
+type Props = Pick<ComingProps, "label" | "event" | "onPress" | "children"> & {
   where: string | null;
   when: string;
-  children?: ReactNode;
+  foot?: ReactNode;
 };
 
-function Line({ label, event, where, when, onPress, children }: Props): ReactElement {
+function Line({ label, event, where, when, onPress, foot, children }: Props): ReactElement {
   const openEvent = useOpenEvent();
   const name = (where && event.flightNumber) || event.title;
   return (
@@ -97,6 +138,7 @@ function Line({ label, event, where, when, onPress, children }: Props): ReactEle
         </Column>
       </Touchable>
       <TicketChips event={event} />
+      {!!foot && <Column style={styles.foot}>{foot}</Column>}
     </Row>
   );
 }
@@ -114,6 +156,8 @@ const styles = StyleSheet.create({
     borderColor: colors.sky,
     backgroundColor: colors.wash,
   },
+  foot: { width: "100%", paddingRight: 4, paddingBottom: 10 },
+  facts: { columnGap: 8 },
   words: { columnGap: 4 },
   target: {
     flexDirection: "row",

@@ -1,5 +1,5 @@
 import { timelineOf } from "@lobbycall/domain/day/timeline";
-import { myZone } from "@lobbycall/domain/day/today";
+import { myClockZones } from "@lobbycall/domain/day/today";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { timeOf } from "@lobbycall/domain/time/dates";
 import { toLocal } from "@lobbycall/domain/time/zones";
@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
 import { TimelineRow } from "./TimelineRow";
 import type { TourDay } from "../../hooks/today/useTourDay";
-import { zoneText } from "../../utils/eventText";
+import { joined, timeText, zoneText } from "../../utils/eventText";
 import { Card } from "../ui/Card";
 import { SectionTitle } from "../ui/SectionTitle";
 
@@ -35,7 +35,9 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
       return (
         <NowLine
           key="now"
-          time={timeOf(toLocal(now, myZone(itinerary, now)))}
+          time={joined(
+            myClockZones(itinerary, now).map((zone) => timeText(toLocal(now, zone), zone, day.date)),
+          )}
           roomAbove={items[index - 1]?.kind !== "row"}
           roomBelow={items[index + 1]?.kind !== "row"}
         />

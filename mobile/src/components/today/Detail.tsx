@@ -1,9 +1,11 @@
+import { type End, END_FIELDS, placeOf } from "@lobbycall/domain/handoff/place";
 import type { Flag, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { Color, Font } from "../../theme";
+import { addressUnderName } from "../../utils/eventText";
 import { Doubted } from "../event/Doubted";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
@@ -37,6 +39,12 @@ export function Detail({ event, fields, text, font = "sub", color, children }: P
       {children}
     </Row>
   );
+}
+
+/** The address that stands under a place's name. */
+export function EndAddress({ event, end }: { event: TourEvent; end: End }): ReactElement {
+  const text = addressUnderName(placeOf(event, end));
+  return <Detail event={event} fields={[END_FIELDS[end].address]} text={text} font="body" />;
 }
 
 const styles = StyleSheet.create({ detail: { columnGap: 6 } });

@@ -1,14 +1,13 @@
 import { hotelOf } from "@lobbycall/domain/day/hotel";
-import { placeOf } from "@lobbycall/domain/handoff/place";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Detail } from "./Detail";
+import { Detail, EndAddress } from "./Detail";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useOpenEvent } from "../../hooks/event/useOpenEvent";
 import type { TourDay } from "../../hooks/today/useTourDay";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { addressUnderName, momentText } from "../../utils/eventText";
+import { momentText } from "../../utils/eventText";
 import { TicketChips } from "../documents/TicketChips";
 import { AddressActions } from "../handoff/AddressActions";
 import { Card } from "../ui/Card";
@@ -17,30 +16,30 @@ import { Column, Row } from "../ui/Layout";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Touchable } from "../ui/Touchable";
 
-export function HotelCard({ itinerary, day: { date } }: TourDay): ReactElement | null {
+export function HotelCard({ itinerary, day: { date }, today, now }: TourDay): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const openEvent = useOpenEvent();
-  const hotel = hotelOf(itinerary, date);
+  const hotel = hotelOf(itinerary, date, date === today ? now : undefined);
   if (!hotel) return null;
 
   const { stay, isCheckOutDay } = hotel;
-  const { name, address } = placeOf(stay, "start");
+  const leaving = stay.endLocal?.startsWith(date) ? "today.hotel.leaving" : "today.hotel.untilLeaving";
   return (
     <>
-      <SectionTitle title={t(isCheckOutDay ? "today.hotel.leaving" : "today.hotel.tonight")} />
+      <SectionTitle title={t(isCheckOutDay ? leaving : "today.hotel.tonight")} />
       <Card testID="day-hotel" gap={6}>
         <Touchable onPress={() => openEvent(stay)}>
           <Row gap={12}>
             <Disc {...EVENT_LOOKS.hotel_checkin} tile size={44} />
             <Column grow>
-              <Detail event={stay} fields={["locationName"]} text={name ?? stay.title} font="h4" />
               <Detail
                 event={stay}
-                fields={["address"]}
-                text={addressUnderName({ name, address })}
-                font="body"
+                fields={["locationName"]}
+                text={stay.locationName ?? stay.title}
+                font="h4"
               />
+              <EndAddress event={stay} end="start" />
             </Column>
           </Row>
         </Touchable>

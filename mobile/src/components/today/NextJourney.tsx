@@ -1,43 +1,40 @@
-import { placeOf } from "@lobbycall/domain/handoff/place";
-import { isHeldBack } from "@lobbycall/domain/journey/delays";
-import type { Journey } from "@lobbycall/domain/journey/nextJourney";
+import { END_FIELDS, placeOf } from "@lobbycall/domain/handoff/place";
+import { countdownOf, endInFront, isCall, type Step } from "@lobbycall/domain/journey/steps";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
-import { toLocal } from "@lobbycall/domain/time/zones";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { Detail } from "./Detail";
+import { BehindFlightTag } from "./BehindFlightTag";
+import { Detail, EndAddress } from "./Detail";
+import { OtherEnd } from "./OtherEnd";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useOpenEvent } from "../../hooks/event/useOpenEvent";
 import { colors, radii, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import {
-  addressUnderName,
-  carrierText,
-  countdownText,
-  joined,
-  momentText,
-  zoneText,
-} from "../../utils/eventText";
+import { carrierText, countdownText, joined, zoneText } from "../../utils/eventText";
 import { ChangeTags } from "../changes/ChangeTags";
 import { TicketChips } from "../documents/TicketChips";
 import { FlightStatusTag } from "../event/FlightStatusTag";
 import { AddressActions } from "../handoff/AddressActions";
 import { Disc } from "../ui/Disc";
 import { Column, Row } from "../ui/Layout";
-import { Tag, UnconfirmedTag } from "../ui/Tag";
+import { UnconfirmedTag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
-type Props = { journey: Journey; today: string; now: number };
+type Props = { step: Step; today: string; now: number };
 
-export function NextJourney({ journey, today, now }: Props): ReactElement {
+/** What leads the card: a journey, or a call time with no journey close behind it. */
+export function NextJourney({ step, today, now }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const openEvent = useOpenEvent();
-  const { event, start } = journey;
-  const { name, address } = placeOf(event, "start");
+  const { event, start } = step;
+  const countdown = countdownOf(step, now);
+  const end = endInFront(step, now);
+  const { name: place } = placeOf(event, end);
+  const name = end === "start" ? place : `→ ${place ?? t("event.destination")}`;
   const date = dateOf(event.startLocal ?? event.date);
   const title = joined([event.title, carrierText(event)]);
   return (
@@ -48,15 +45,15 @@ export function NextJourney({ journey, today, now }: Props): ReactElement {
             <Disc {...EVENT_LOOKS[event.type]} size={28} />
             <Text font="sub" maxFontSizeMultiplier={TIGHT_SCALING}>
               <Text font="strong" color="primary" maxFontSizeMultiplier={TIGHT_SCALING}>
-                {t("today.card.title")}
+                {t(isCall(step) ? "today.card.callTitle" : "today.card.title")}
               </Text>
               {` · ${t(`common.types.${event.type}`)}`}
             </Text>
           </Row>
-          {start !== null && (
+          {countdown !== null && (
             <View style={styles.countdown}>
               <Text font="h4" color="white">
-                {countdownText({ t, format }, start, event.timezone, now)}
+                {countdownText({ t, format }, countdown, event.timezone, now)}
               </Text>
             </View>
           )}
@@ -66,10 +63,10 @@ export function NextJourney({ journey, today, now }: Props): ReactElement {
             {format.longDay(date)}
           </Text>
         )}
-        <Departure {...journey} />
-        <Detail event={event} fields={["locationName"]} text={name ?? title} font="h3" />
-        <Detail event={event} fields={["address"]} text={addressUnderName({ name, address })} font="body" />
-        <Detail event={event} fields={["date", "timezone", "destinationName", "destinationAddress"]} />
+        <Departure {...step} />
+        <Detail event={event} fields={[END_FIELDS[end].name]} text={name ?? title} font="h3" />
+        <EndAddress event={event} end={end} />
+        <Detail event={event} fields={["date", "timezone"]} />
       </Touchable>
       <Row wrap gap={4} style={styles.title}>
         <View style={styles.label}>
@@ -77,16 +74,17 @@ export function NextJourney({ journey, today, now }: Props): ReactElement {
         </View>
         <TicketChips event={event} />
       </Row>
-      <AddressActions event={event} end="start" variant="card" />
+      <AddressActions event={event} end={end} variant="card" />
+      {!isCall(step) && (
+        <OtherEnd key={event.id + end} event={event} end={end === "start" ? "destination" : "start"} />
+      )}
     </Column>
   );
 }
 
-function Departure({ event, start }: Journey): ReactElement {
+function Departure({ event }: Step): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { startLocal, timezone } = event;
-  const heldUntil = start !== null && isHeldBack({ event, start }) && toLocal(start, timezone);
   return (
     <Row wrap spread gap={0} style={styles.departure}>
       {startLocal ? (
@@ -102,13 +100,7 @@ function Departure({ event, start }: Journey): ReactElement {
       <Row wrap gap={4} style={styles.tags}>
         {event.unconfirmedFields.includes("startLocal") && <UnconfirmedTag large />}
         <FlightStatusTag event={event} large />
-        {heldUntil && (
-          <Tag
-            large
-            tone="changed"
-            label={t("today.card.held", { time: momentText(format, heldUntil, event.date) })}
-          />
-        )}
+        <BehindFlightTag event={event} large />
         <ChangeTags event={event} variant="card" />
       </Row>
     </Row>

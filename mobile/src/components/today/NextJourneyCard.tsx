@@ -2,11 +2,13 @@ import { activeItineraries } from "@lobbycall/domain/day/currentTour";
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { isTourOver } from "@lobbycall/domain/day/tourDates";
 import { earlierElsewhere, journeyCardOf } from "@lobbycall/domain/journey/nextJourney";
+import { isCall, isCutOff, type Step } from "@lobbycall/domain/journey/steps";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ComingLine, UnderWayLine } from "./CardLines";
+import { CardBanner } from "./CardBanner";
+import { CallFacts, ComingLine, UnderWayLine } from "./CardLines";
 import { NextJourney } from "./NextJourney";
 import { useActions } from "../../hooks/app/useActions";
 import { useAppState } from "../../hooks/app/useAppState";
@@ -28,7 +30,10 @@ export const NextJourneyCard = memo(function NextJourneyCard({
   const { t } = useTranslation();
   const { chooseTour } = useActions();
   const copies = useAppState((state) => state.copies);
-  const { next, callTime, untimed, after, underWay } = journeyCardOf(itinerary, now);
+  const { cancelled, underWay, toFollow, waiting, before, next, untimed, after } = journeyCardOf(
+    itinerary,
+    now,
+  );
   const others = activeItineraries(copies, itinerary.userId).filter(
     ({ tour }) => tour.id !== itinerary.tour.id,
   );
@@ -36,12 +41,33 @@ export const NextJourneyCard = memo(function NextJourneyCard({
   if (itinerary.events.length === 0 && !elsewhere) return null;
 
   const cardDate = next ? dateOf(next.event.startLocal ?? next.event.date) : today;
+  const needTickets = [...waiting, ...(next ? [next] : []), ...after].filter((step) => !isCutOff(step));
+  const lineOf = (label: string, dateInView: string, step: Step) => (
+    <ComingLine
+      key={step.event.id}
+      label={label}
+      event={step.event}
+      dateInView={dateInView}
+      zoneInView={next?.event.timezone}
+    >
+      {isCall(step) && <CallFacts call={step} now={now} />}
+    </ComingLine>
+  );
   return (
     <Column gap={sizes.cardGap}>
       <Card testID="next-journey" flush hero={next !== null || underWay.length > 0}>
-        {underWay.map((journey) => (
-          <UnderWayLine key={journey.event.id} journey={journey} today={today} />
+        {cancelled.map((event) => (
+          <CardBanner key={event.id} event={event} />
         ))}
+        {underWay.map((journey) => (
+          <UnderWayLine
+            key={journey.event.id}
+            journey={journey}
+            today={today}
+            canFollow={journey.event === toFollow}
+          />
+        ))}
+        {waiting.map((step) => lineOf(t("today.card.waiting"), today, step))}
         {elsewhere && (
           <ComingLine
             label={t("today.card.elsewhere", { tour: elsewhere.tour.name })}
@@ -50,32 +76,20 @@ export const NextJourneyCard = memo(function NextJourneyCard({
             onPress={() => chooseTour(elsewhere.tour.id)}
           />
         )}
-        {callTime && (
-          <ComingLine
-            label={t("today.card.first")}
-            event={callTime.event}
-            dateInView={today}
-            zoneInView={next?.event.timezone}
-          />
+        {before.map((step) =>
+          lineOf(t(step.behind ? "today.card.meanwhile" : "today.card.first"), today, step),
         )}
         {next ? (
-          <NextJourney journey={next} today={today} now={now} />
+          <NextJourney step={next} today={today} now={now} />
         ) : (
-          <NoJourney isOver={isTourOver(itinerary, today)} />
+          cancelled.length + waiting.length === 0 && <NoJourney isOver={isTourOver(itinerary, today)} />
         )}
         {untimed.map((event) => (
           <ComingLine key={event.id} label={t("today.card.also")} event={event} dateInView={cardDate} />
         ))}
-        {after && (
-          <ComingLine
-            label={t("today.card.then")}
-            event={after.event}
-            dateInView={cardDate}
-            zoneInView={next?.event.timezone}
-          />
-        )}
+        {after.map((step) => lineOf(t("today.card.then"), cardDate, step))}
       </Card>
-      {next && <UnsavedTicketWarning events={after ? [next.event, after.event] : [next.event]} />}
+      <UnsavedTicketWarning events={needTickets.map(({ event }) => event)} />
     </Column>
   );
 });

@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { BehindFlightTag } from "./BehindFlightTag";
 import { Detail } from "./Detail";
 import { JourneyEnds } from "./JourneyEnds";
 import { useFormat } from "../../hooks/app/useFormat";
@@ -69,6 +70,7 @@ export function RowDetails({ color, ...row }: Props): ReactElement {
         />
         {!!until && isPlaceDoubted && <Text font="sub">{until}</Text>}
         <FlightStatusTag event={event} />
+        <BehindFlightTag event={event} />
         <ChangeTags event={event} variant="row" />
         <TicketSavedTag event={event} />
       </Row>

@@ -3,11 +3,12 @@ import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { todayOf } from "@lobbycall/domain/day/today";
 import { dateInput } from "@lobbycall/domain/schemas/fields";
 import { useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useMemo, useRef } from "react";
 
 import type { TabProps } from "../../types/navigation";
 import { useActions } from "../app/useActions";
 import { useNow } from "../app/useNow";
+import { usePreference } from "../app/usePreference";
 
 export type TourDay = {
   itinerary: Itinerary;
@@ -23,7 +24,7 @@ export type TourDay = {
 export function useTourDay(itinerary: Itinerary): TourDay {
   const navigation = useNavigation<TabProps<"Today">["navigation"]>();
   const chosen = dateInput.safeParse(useRoute<TabProps<"Today">["route"]>().params?.date).data;
-  const [scope, setScope] = useState<Scope>("everyone");
+  const [scope, setScope] = usePreference("scope");
   const now = useNow();
   const today = useMemo(() => todayOf(itinerary, now), [itinerary, now]);
   const date = chosen ?? today;

@@ -26,6 +26,8 @@ export const event = {
     disclaimer: "Flight data can be late or missing. Check with the airline or airport.",
     states: FLIGHT_STATE_LABELS.en,
     delayedTo: "Delayed to {{time}}",
+    lands: "Expected to land {{time}}",
+    estimateDay: "Day of departure",
     estimate: "Estimated departure",
     byPerson: "Reported by {{name}} · {{age}}",
     byOperator: "From the server’s flight data · {{age}}",

@@ -29,6 +29,8 @@ export const event: Korean<typeof english> = {
     disclaimer: "운항 정보는 늦거나 빠질 수 있어요. 항공사나 공항에 꼭 확인해 주세요.",
     states: FLIGHT_STATE_LABELS.ko,
     delayedTo: "지연 · {{time}} 출발",
+    lands: "{{time}} 도착 예상",
+    estimateDay: "출발 날짜",
     estimate: "예상 출발 시간",
     byPerson: "{{name}} 님이 알림 · {{age}}",
     byOperator: "서버의 운항 정보 · {{age}}",
