@@ -1,3 +1,4 @@
+import { may } from "@lobbycall/domain/access/permissions";
 import {
   maySeeDocument,
   maySeeEntry,
@@ -28,7 +29,12 @@ function connectionsOf({ tour, viewer }: Access): Map<string, string> {
 
 export function entriesFor(access: Access): ChangeEntry[] {
   const connections = connectionsOf(access);
-  return access.tour.changes.filter((entry) => maySeeEntry(access.viewer, entry, connections));
+  const { tour, viewer } = access;
+  const mayReadReason = ({ changedAt, changedBy }: ChangeEntry) =>
+    may(viewer.role, "seeEverything") || tour.toldToPromoters.has(changedAt) || changedBy === viewer.userId;
+  return tour.changes
+    .filter((entry) => maySeeEntry(viewer, entry, connections))
+    .map((entry) => (mayReadReason(entry) ? entry : { ...entry, reason: null }));
 }
 
 export function copyFor(access: Access): TourCopy {

@@ -3,9 +3,10 @@ import { newestPage } from "@lobbycall/domain/changes/page";
 import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
 import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
 import { entitlementOf } from "@lobbycall/domain/plans/grants";
+import { Refusal } from "@lobbycall/domain/refusal";
 import { changesQueryInput } from "@lobbycall/domain/schemas/change";
 import { instantInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { tourFieldsInput } from "@lobbycall/domain/schemas/tour";
+import { newTourInput } from "@lobbycall/domain/schemas/tour";
 import { movedSeenMark } from "@lobbycall/domain/tours/cursor";
 
 import { saveTour } from "./edits";
@@ -44,25 +45,30 @@ export function tourResources(caller: Caller): Pick<Backend, "tours" | "changes"
       },
       async create(input) {
         const { id: userId, displayName, email } = found(world.accounts.get(author().userId)).user;
-        const fields = parseOrRefuse(tourFieldsInput, input);
+        const { id = newId(), ...fields } = parseOrRefuse(newTourInput, input);
+        const first = world.tours.get(id);
+        if (first?.record.ownerId === userId) return copyFor(accessTo(caller, id)).tour;
+        if (first) throw new Refusal("invalid", { field: "id" });
         claimTourSlot(world, userId);
         const cursor = nowIn(world);
         const tour: HeldTour = {
           record: {
             ...fields,
-            id: newId(),
+            id,
             ownerId: userId,
             status: "active",
             createdAt: cursor,
             updatedAt: cursor,
           },
-          stamps: firstStamps(stampOf(author(), world.now())),
+          stamps: firstStamps(stampOf({ author: author(), arrivedAt: world.now(), changedAt: cursor })),
           cursor,
           ...noRecords(),
           invites: new Map(),
           shares: new Map(),
           changes: [],
           deletedIds: new Set(),
+          restorables: new Map(),
+          toldToPromoters: new Set(),
           receipts: new Map(),
         };
         world.tours.set(tour.record.id, tour);

@@ -1,8 +1,10 @@
 import type { Viewer } from "@lobbycall/domain/access/permissions";
+import type { Restorable } from "@lobbycall/domain/batch/workspace";
 import type { EntryDraft, Save } from "@lobbycall/domain/changes/entries";
 import type { Author, Stamped, Stamps } from "@lobbycall/domain/edits/merge";
 import type { Holdings } from "@lobbycall/domain/plans/grants";
 import { Refusal } from "@lobbycall/domain/refusal";
+import type { EditResult } from "@lobbycall/domain/schemas/batch";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
@@ -28,6 +30,8 @@ type HeldRecords = { [K in Kind]: Map<string, Held[K]> };
 
 export const noRecords = () => Object.fromEntries(ALL_KINDS.map((kind) => [kind, new Map()])) as HeldRecords;
 
+export type Receipt = { conflicts: Conflict[]; results: EditResult[] };
+
 export type HeldTour = HeldRecords & {
   record: Omit<Tour, "startDate" | "endDate" | "memberCount" | "role">;
   stamps: Stamps;
@@ -38,8 +42,11 @@ export type HeldTour = HeldRecords & {
   /** Newest first. */
   changes: ChangeEntry[];
   deletedIds: Set<string>;
-  /** The conflicts of each edit's first answer, by user and `editId`. */
-  receipts: Map<string, Conflict[]>;
+  restorables: Map<string, Restorable>;
+  /** The cursors of the saves whose reasons promoters get. */
+  toldToPromoters: Set<string>;
+  /** The first answer to each edit or batch, by user and `editId`. */
+  receipts: Map<string, Receipt>;
 };
 
 export type World = {

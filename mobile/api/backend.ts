@@ -4,7 +4,7 @@ import { documentsApi } from "./documents";
 import { flightsApi } from "./flights";
 import { createHttp, type HttpOptions } from "./http";
 import { importsApi } from "./imports";
-import { changesApi, eventsApi, legsApi, toursApi } from "./tours";
+import { batchesApi, changesApi, eventsApi, legsApi, toursApi } from "./tours";
 
 export function createHttpBackend(options: HttpOptions) {
   const http = createHttp(options);
@@ -15,6 +15,7 @@ export function createHttpBackend(options: HttpOptions) {
     tours: toursApi(http),
     legs: legsApi(http),
     events: eventsApi(http),
+    batches: batchesApi(http),
     changes: changesApi(http),
     invites: invitesApi(http),
     members: membersApi(http),

@@ -1,11 +1,12 @@
+import { type Batch, batchAnswerSchema } from "@lobbycall/domain/schemas/batch";
 import { changesPageSchema, type ChangesQuery } from "@lobbycall/domain/schemas/change";
-import { conflictSchema } from "@lobbycall/domain/schemas/edit";
+import { conflictSchema, type DeletionTerms } from "@lobbycall/domain/schemas/edit";
 import { type EventEdit, eventSchema } from "@lobbycall/domain/schemas/event";
 import { type LegEdit, legSchema } from "@lobbycall/domain/schemas/leg";
 import {
   listedTourSchema,
+  type NewTourFields,
   type TourEdit,
-  type TourFields,
   tourSchema,
   type TourStatus,
 } from "@lobbycall/domain/schemas/tour";
@@ -18,6 +19,9 @@ import { path } from "./path";
 /** A whole tour can be megabytes, on a slow connection. */
 const READ_TIMEOUT_MS = 60_000;
 
+/** A poor mobile connection, on which a large batch must still get through. */
+const SLOWEST_CHARACTERS_PER_MS = 5;
+
 const conflicts = z.array(conflictSchema);
 const oneTour = z.object({ tour: tourSchema }).transform(({ tour }) => tour);
 const tourList = z.object({ tours: z.array(listedTourSchema) }).transform(({ tours }) => tours);
@@ -29,7 +33,7 @@ type ReadOptions = { since?: string; wait?: number; signal?: AbortSignal };
 
 export const toursApi = (http: Http) => ({
   list: () => http.json(tourList, { url: "/tours" }),
-  create: (data: TourFields) => http.json(oneTour, { method: "POST", url: "/tours", data }),
+  create: (data: NewTourFields) => http.json(oneTour, { method: "POST", url: "/tours", data }),
   read: (tourId: string, { since, wait, signal }: ReadOptions = {}) =>
     http.json(tourReadSchema, {
       url: path`/tours/${tourId}`,
@@ -47,15 +51,25 @@ export const toursApi = (http: Http) => ({
 export const legsApi = (http: Http) => ({
   edit: (tourId: string, id: string, data: LegEdit) =>
     http.json(editedLeg, { method: "PUT", url: path`/tours/${tourId}/legs/${id}`, data }),
-  delete: (tourId: string, id: string) =>
-    http.empty({ method: "DELETE", url: path`/tours/${tourId}/legs/${id}` }),
+  delete: (tourId: string, id: string, params: DeletionTerms = {}) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/legs/${id}`, params }),
 });
 
 export const eventsApi = (http: Http) => ({
   edit: (tourId: string, id: string, data: EventEdit) =>
     http.json(editedEvent, { method: "PUT", url: path`/tours/${tourId}/events/${id}`, data }),
-  delete: (tourId: string, id: string) =>
-    http.empty({ method: "DELETE", url: path`/tours/${tourId}/events/${id}` }),
+  delete: (tourId: string, id: string, params: DeletionTerms = {}) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/events/${id}`, params }),
+});
+
+export const batchesApi = (http: Http) => ({
+  save: (tourId: string, data: Batch) =>
+    http.json(batchAnswerSchema, {
+      method: "POST",
+      url: path`/tours/${tourId}/edits`,
+      data,
+      timeout: ANSWER_TIMEOUT_MS + Math.ceil(JSON.stringify(data).length / SLOWEST_CHARACTERS_PER_MS),
+    }),
 });
 
 export const changesApi = (http: Http) => ({

@@ -2,6 +2,7 @@ import { signInSweep } from "../features/account/sweep";
 import { inviteSweep } from "../features/crew/invites";
 import { flightSweep } from "../features/flights/sweep";
 import { importAnalysis, importUpkeep } from "../features/imports/analysis";
+import { restorableSweep } from "../features/itinerary/sweep";
 import { locationSweep } from "../features/locations/shares";
 import { cursorSweep } from "../features/reading/sweep";
 import { urgentMailJob } from "../features/urgentMail/urgentMailJob";
@@ -16,6 +17,7 @@ export const ALL_JOBS: Job[] = [
   locationSweep,
   flightSweep,
   cursorSweep,
+  restorableSweep,
   urgentMailJob,
   signInSweep,
   importAnalysis,

@@ -5,7 +5,7 @@ import { given } from "../platform/db/prepared";
 /** As `since`, it selects everything. */
 export const THE_BEGINNING = "-infinity";
 
-// Conditions for prepared queries, which are given `tourId` and `id` or `since`.
+// Conditions for prepared queries, which are given `tourId` and `ids` or `since`.
 
 export const inTour = (table: { tourId: AnyColumn }): SQL => eq(table.tourId, given("tourId"));
 
@@ -16,8 +16,12 @@ export const inTour = (table: { tourId: AnyColumn }): SQL => eq(table.tourId, gi
 export const alsoInTour = (table: { tourId: AnyColumn }): SQL =>
   sql`${table.tourId}::text = ${given("tourId")}`;
 
-export const isRecord = (table: { tourId: AnyColumn; id: AnyColumn }) =>
-  and(eq(table.id, given("id")), alsoInTour(table));
-
 export const changedSince = (table: { tourId: AnyColumn; changedAt: AnyColumn }) =>
   and(inTour(table), gt(table.changedAt, given("since")));
+
+/** The ids travel as one value, where `inArray` would send a parameter for each of thousands. */
+export const isAnyOf = (column: AnyColumn, ids: string[] | SQL): SQL =>
+  sql`${column} = any(${Array.isArray(ids) ? sql.param(ids) : ids}::uuid[])`;
+
+export const areRecords = (table: { tourId: AnyColumn; id: AnyColumn }) =>
+  and(isAnyOf(table.id, given("ids")), alsoInTour(table));

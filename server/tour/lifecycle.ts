@@ -1,8 +1,10 @@
 import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
-import type { Tour, TourFields } from "@lobbycall/domain/schemas/tour";
+import { Refusal } from "@lobbycall/domain/refusal";
+import type { NewTourFields, Tour } from "@lobbycall/domain/schemas/tour";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 
+import { selectAccess } from "./access";
 import { lockAccount } from "../identity/accountLock";
 import type { Caller } from "../identity/sessions";
 import type { Context } from "../platform/context";
@@ -17,13 +19,21 @@ import { authorOf } from "./writing/writeTour";
 import { toIso } from "../platform/db/columns";
 import type { Db } from "../platform/db/db";
 
-export async function createTour(tx: Db, caller: Caller, fields: TourFields, now: number): Promise<Tour> {
+/** A repeated `id` answers with the first tour. */
+export async function createTour(
+  tx: Db,
+  caller: Caller,
+  { id = randomUUID(), ...fields }: NewTourFields,
+  now: number,
+): Promise<Tour> {
   await lockAccount(tx, caller.userId);
+  const [first] = await selectAccess(tx, eq(tours.id, id), eq(memberships.userId, caller.userId));
+  if (first?.viewer.role === "owner") return tourAsSeen(tx, first);
   await claimTourSlot(tx, caller.userId, now);
   const cursor = toIso(now);
   const tour: TourRow = {
     ...fields,
-    id: randomUUID(),
+    id,
     ownerId: caller.userId,
     status: "active",
     createdAt: cursor,
@@ -32,12 +42,13 @@ export async function createTour(tx: Db, caller: Caller, fields: TourFields, now
     endDate: null,
     memberCount: 1,
     entryCount: 0,
-    stamps: firstStamps(stampOf(authorOf(caller), now)),
+    stamps: firstStamps(stampOf({ author: authorOf(caller), arrivedAt: now, changedAt: cursor })),
     cursor,
     partsChangedAt: {},
   };
   const viewer = newMembership({ tour, cursor }, { userId: caller.userId, role: "owner" });
-  await tx.insert(tours).values(tour);
+  const { rowCount } = await tx.insert(tours).values(tour).onConflictDoNothing();
+  if (rowCount === 0) throw new Refusal("invalid", { field: "id", message: "Something else has this id." });
   await tx.insert(memberships).values(viewer);
   await tx.insert(writes).values({ tourId: tour.id, cursor, conflicts: [] });
   return tourAsSeen(tx, { tour, viewer });

@@ -1,4 +1,6 @@
+import type { Restorable } from "@lobbycall/domain/batch/workspace";
 import type { Stamps } from "@lobbycall/domain/edits/merge";
+import type { EditResult } from "@lobbycall/domain/schemas/batch";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { TourStatus } from "@lobbycall/domain/schemas/tour";
 import type { Kind } from "@lobbycall/domain/tours/kinds";
@@ -56,9 +58,25 @@ export const tombstones = pgTable(
   ],
 );
 
+/** Deleted records, for as long as they can be restored. */
+export const restorables = pgTable(
+  "restorables",
+  {
+    id: uuid().notNull(),
+    tourId: tourReference(),
+    kind: text().$type<Restorable["kind"]>().notNull(),
+    record: jsonb().$type<Restorable["record"]>(),
+    restoredAs: uuid(),
+    deletedAt: instant().notNull(),
+    promoterIds: jsonb().$type<string[]>().notNull(),
+    documentIds: jsonb().$type<string[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tourId, table.id] })],
+);
+
 /**
  * Every cursor that this database has issued: any other is from before a restored backup.
- * An edit's row also keeps what a repeat of it is answered with.
+ * A row also keeps what a repeat is answered with: a single edit's `conflicts`, or a batch's `results`.
  */
 export const writes = pgTable(
   "writes",
@@ -68,6 +86,7 @@ export const writes = pgTable(
     userId: uuid(),
     editId: text(),
     conflicts: jsonb().$type<Conflict[]>().notNull(),
+    results: jsonb().$type<EditResult[]>().notNull().default([]),
   },
   (table) => [
     primaryKey({ columns: [table.tourId, table.cursor] }),

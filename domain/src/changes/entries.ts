@@ -19,6 +19,8 @@ export type EntryDraft = Omit<ChangeEntry, "id">;
 export type Save = {
   editId: string;
   changedAt: string;
+  reason?: string | null;
+  tellPromoters?: boolean | null;
   author: { userId: string; name: string | null } | null;
 };
 
@@ -49,8 +51,9 @@ export function changedFields(before: EventFields, after: EventFields): EditedFi
   return EDITED_FIELDS.filter((entry) => fieldsBehind(entry).some(writesEntry));
 }
 
-function signed({ editId, changedAt, author }: Save) {
-  return { editId, changedAt, changedBy: author?.userId ?? null, changedByName: author?.name ?? null };
+function signed({ editId, changedAt, author, reason = null }: Save) {
+  const by = { changedBy: author?.userId ?? null, changedByName: author?.name ?? null };
+  return { editId, changedAt, reason, restoredFrom: null, ...by };
 }
 
 function entryAbout(event: About, values: Values, save: Save): EntryDraft {

@@ -59,3 +59,15 @@ export function checkDeletion({ role, tourStatus, presence }: Attempt): void {
   requirePermission(role, "plan");
   if (!isRepeat) requireActive(tourStatus);
 }
+
+export function checkRestoring(attempt: Attempt): void {
+  checkDeletion(attempt);
+  requireActive(attempt.tourStatus);
+  if (attempt.presence === "present") throw new Refusal("not_deleted");
+}
+
+/** The only reasons to refuse a whole batch, beside a tour that is not there. */
+export function checkBatch(role: Role, tourStatus: TourStatus): void {
+  requirePermission(role, "editEvent");
+  requireActive(tourStatus);
+}

@@ -7,7 +7,7 @@ import type { Member } from "../schemas/member";
 export type KnownPerson = Pick<Member, "userId" | "role" | "status"> & { formerIds?: string[] };
 
 /** A former id is also that of a removed member, the invitee. It means whoever took their place. */
-function peopleById(people: KnownPerson[]): Map<string, KnownPerson> {
+export function peopleById(people: KnownPerson[]): Map<string, KnownPerson> {
   const byId = new Map(people.map((person) => [person.userId, person]));
   for (const person of people) for (const id of person.formerIds ?? []) byId.set(id, person);
   return byId;

@@ -1,5 +1,5 @@
 import { followThrough, pinProblem, timeProblem, withAutomaticFlags } from "./eventRules";
-import { firstStamps, withChanges, type Stamp, type Stamped, stampOf, touchedUnits } from "./merge";
+import { firstStamps, withChanges, type NewStamp, type Stamped, stampOf, touchedUnits } from "./merge";
 import { mayEditField, requirePermission } from "../access/permissions";
 import { type EntryDraft, eventEntries } from "../changes/entries";
 import { Refusal } from "../refusal";
@@ -37,7 +37,7 @@ function propose(seen: EventFields, set: Partial<EventFields>): EventFields {
   return proposed;
 }
 
-function create({ edit: { set }, legTimezone }: EventRequest, stamp: Stamp) {
+function create({ edit: { set }, legTimezone }: EventRequest, stamp: NewStamp) {
   const blank: EventFields = {
     ...EMPTY_DETAILS,
     legId: required(set, "legId"),
@@ -52,7 +52,11 @@ function create({ edit: { set }, legTimezone }: EventRequest, stamp: Stamp) {
   return { fields, stamps: firstStamps(stamp), conflicts: [] };
 }
 
-function update({ edit: { set, base } }: EventRequest, { record, stamps }: Stamped<TourEvent>, stamp: Stamp) {
+function update(
+  { edit: { set, base } }: EventRequest,
+  { record, stamps }: Stamped<TourEvent>,
+  stamp: NewStamp,
+) {
   const seen = withChanges<EventFields>(record, base);
   return mergeEvent(set, { current: record, seen, proposed: propose(seen, set), stamps, stamp });
 }
@@ -61,7 +65,7 @@ function update({ edit: { set, base } }: EventRequest, { record, stamps }: Stamp
 export function editEvent(request: EventRequest): Decision<TourEvent> & { entries: EntryDraft[] } {
   const { id, tourId, current, edit, author, changedAt } = request;
   if (edit.set.legId && !request.legTimezone) throw new Refusal("unknown_leg", { field: "legId" });
-  const stamp = stampOf(author, request.arrivedAt, edit.ageMs);
+  const stamp = stampOf(request, edit);
   const { fields, stamps, conflicts } = current ? update(request, current, stamp) : create(request, stamp);
 
   // A new number or start is a rebooking, so what was reported of the old one does not hold.

@@ -6,7 +6,11 @@ import { editTour } from "./editTour";
 import { previewEvent } from "./preview";
 import { aLeg, anEvent, aTour, LEG_ID, TOUR_ID } from "../testing/records";
 
-const by = (name, arrivedAt) => ({ author: { userId: name, sessionId: name, name }, arrivedAt });
+const by = (name, arrivedAt) => ({
+  author: { userId: name, sessionId: name, name },
+  arrivedAt,
+  changedAt: new Date(arrivedAt).toISOString(),
+});
 const leg = aLeg({ startDate: "2027-03-01", endDate: "2027-03-09" });
 const defaults = { timezone: "Europe/Berlin", sortIndex: 4 };
 

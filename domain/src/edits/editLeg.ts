@@ -28,17 +28,10 @@ function propose(seen: Leg, set: Partial<LegFields>): Leg {
   return proposed;
 }
 
-export function editLeg({
-  id,
-  tourId,
-  current,
-  defaults,
-  edit,
-  author,
-  arrivedAt,
-}: LegRequest): Decision<Leg> {
+export function editLeg(request: LegRequest): Decision<Leg> {
+  const { id, tourId, current, defaults, edit } = request;
   const { set, base } = edit;
-  const stamp = stampOf(author, arrivedAt, edit.ageMs);
+  const stamp = stampOf(request, edit);
   if (!current) {
     const blank = {
       id,

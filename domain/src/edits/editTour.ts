@@ -11,12 +11,11 @@ type TourRequest = EditRequest<TourFields> & { current: Stamped<TourFields> };
 export function editTour({
   current: { record, stamps },
   edit,
-  author,
-  arrivedAt,
+  ...arrival
 }: TourRequest): Decision<TourFields> {
   const current = pick(record, TOUR_FIELDS);
   const seen = withChanges(current, edit.base);
-  const stamp = stampOf(author, arrivedAt, edit.ageMs);
+  const stamp = stampOf(arrival, edit);
   const contest = { current, seen, proposed: withChanges(seen, edit.set), stamps, stamp };
   const { fields, ...merged } = mergeUnits(touchedUnits(UNITS, edit.set), contest);
   return { ...merged, record: fields, changed: TOUR_FIELDS.some((key) => fields[key] !== current[key]) };

@@ -1,8 +1,19 @@
-import type { Conflict, FieldValue } from "../schemas/edit";
+import type { Conflict, Edit, FieldValue } from "../schemas/edit";
 
 /** When a field's last edit was made, and by whom. */
-export type Stamp = { madeAt: number; sessionId: string; name: string | null };
-/** By field name, or `field:element` for a list. `created` stands in for fields that nobody has edited since. */
+type Stamp = {
+  madeAt: number;
+  /** The cursor of its write, as a number. Release 1.0 stored none. */
+  writtenAt?: number;
+  sessionId: string;
+  name: string | null;
+};
+/** The stamp of an edit that is being decided. `readUpTo` is the cursor that its author had read. */
+export type NewStamp = Stamp & { readUpTo: number };
+/**
+ * By field name, or `field:element` for a list. `created` stands in for fields that nobody has edited since.
+ * `added` and `overruled` decide no field: they only witness that someone worked on the record.
+ */
 export type Stamps = Record<string, Stamp>;
 export type Stamped<T> = { record: T; stamps: Stamps };
 
@@ -11,16 +22,37 @@ export type Author = { userId: string; sessionId: string; name: string | null };
 type Fields<Key extends string> = Record<Key, FieldValue>;
 
 /** One edit against the present record. `seen` is what its author saw, and `proposed` what they made of it. */
-export type Contest<F> = { current: F; seen: F; proposed: F; stamps: Stamps; stamp: Stamp };
+export type Contest<F> = { current: F; seen: F; proposed: F; stamps: Stamps; stamp: NewStamp };
 
-export function stampOf(author: Author, arrivedAt: number, ageMs?: number | null): Stamp {
-  const madeAt = Math.max(0, arrivedAt - Math.max(0, ageMs ?? 0));
-  return { madeAt, sessionId: author.sessionId, name: author.name };
+/** `changedAt` is the tour's cursor after this write. */
+export type Arrival = { author: Author; arrivedAt: number; changedAt: string };
+
+export function stampOf(
+  { author, arrivedAt, changedAt }: Arrival,
+  { ageMs, cursor }: Pick<Edit<unknown>, "ageMs" | "cursor"> = {},
+): NewStamp {
+  return {
+    madeAt: Math.max(0, arrivedAt - Math.max(0, ageMs ?? 0)),
+    writtenAt: Date.parse(changedAt),
+    readUpTo: cursor ? Date.parse(cursor) : -Infinity,
+    sessionId: author.sessionId,
+    name: author.name,
+  };
 }
 
 /** No edit can precede the record, so none loses to its creation. */
-export function firstStamps(stamp: Stamp): Stamps {
-  return { created: { ...stamp, madeAt: 0 } };
+export function firstStamps({ readUpTo, ...stamp }: NewStamp): Stamps {
+  return { created: { ...stamp, madeAt: 0 }, added: stamp };
+}
+
+/** Whether an earlier edit is someone else's, and had not reached the author of the new one. */
+export function isUnread(earlier: Stamp, { sessionId, readUpTo }: NewStamp): boolean {
+  return earlier.sessionId !== sessionId && (earlier.writtenAt ?? earlier.madeAt) > readUpTo;
+}
+
+/** An edit that its author had read came before theirs, whatever the clocks say. */
+export function isMadeAfter(earlier: Stamp, stamp: NewStamp): boolean {
+  return isUnread(earlier, stamp) && earlier.madeAt > stamp.madeAt;
 }
 
 export function pick<T, Key extends keyof T>(record: T, keys: readonly Key[]): Pick<T, Key> {
@@ -28,18 +60,18 @@ export function pick<T, Key extends keyof T>(record: T, keys: readonly Key[]): P
 }
 
 /** Whether the edit wins these keys, the stamps that follow, and the other person whose edit it met. */
-function contend(keys: readonly string[], stamps: Stamps, stamp: Stamp) {
+function contend(keys: readonly string[], stamps: Stamps, stamp: NewStamp) {
   const earlier = keys
     .flatMap((key) => stamps[key] ?? stamps.created ?? [])
     .sort((a, b) => b.madeAt - a.madeAt);
+  const winner = earlier.find((other) => isMadeAfter(other, stamp));
+  if (winner) return { wins: false, rival: winner, stamps };
+
   const rival = earlier.find(({ sessionId }) => sessionId !== stamp.sessionId);
-  if (rival && rival.madeAt > stamp.madeAt) return { wins: false, rival, stamps };
-  const latest = { ...stamp, madeAt: Math.max(stamp.madeAt, earlier[0]?.madeAt ?? 0) };
-  return {
-    wins: true,
-    rival,
-    stamps: { ...stamps, ...Object.fromEntries(keys.map((key) => [key, latest])) },
-  };
+  const { readUpTo, ...latest } = { ...stamp, madeAt: Math.max(stamp.madeAt, earlier[0]?.madeAt ?? 0) };
+  const next: Stamps = { ...stamps, ...Object.fromEntries(keys.map((key) => [key, latest])) };
+  if (rival && isUnread(rival, stamp)) next.overruled = rival;
+  return { wins: true, rival, stamps: next };
 }
 
 /** Merges each unit, a list of fields that stand or fall together, in favour of the edit made last. */

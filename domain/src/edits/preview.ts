@@ -13,7 +13,8 @@ type Queued<E> = { id: string; edit: E; userId: string; madeAt: number };
 
 function unopposed<T, E>({ tour }: TourWithLegs, record: T | null, { id, edit, userId, madeAt }: Queued<E>) {
   const author = { userId, sessionId: "", name: null };
-  return { id, tourId: tour.id, current: record && { record, stamps: {} }, edit, author, arrivedAt: madeAt };
+  const arrival = { author, arrivedAt: madeAt, changedAt: new Date(madeAt).toISOString() };
+  return { id, tourId: tour.id, current: record && { record, stamps: {} }, edit, ...arrival };
 }
 
 function unlessRefused<T>(decide: () => { record: T }, current: T | null): T | null {
@@ -31,11 +32,7 @@ export function previewEvent(
   queued: Queued<EventEdit>,
 ): TourEvent | null {
   const legTimezone = copy.legs.find((leg) => leg.id === queued.edit.set.legId)?.timezone;
-  const changedAt = new Date(queued.madeAt).toISOString();
-  return unlessRefused(
-    () => editEvent({ ...unopposed(copy, current, queued), legTimezone, changedAt }),
-    current,
-  );
+  return unlessRefused(() => editEvent({ ...unopposed(copy, current, queued), legTimezone }), current);
 }
 
 export function previewLeg(copy: TourWithLegs, current: Leg | null, queued: Queued<LegEdit>): Leg | null {

@@ -1,8 +1,8 @@
 import { Refusal } from "../refusal";
-import type { Author, Stamped } from "./merge";
+import type { Arrival, Stamped } from "./merge";
 import type { Conflict, Edit } from "../schemas/edit";
 
-export type EditRequest<Fields> = { edit: Edit<Fields>; author: Author; arrivedAt: number };
+export type EditRequest<Fields> = Arrival & { edit: Edit<Fields> };
 
 /** The stamps are to be stored even when `changed` is false: an edit that changed nothing was still made. */
 export type Decision<T> = Stamped<T> & { changed: boolean; conflicts: Conflict[] };

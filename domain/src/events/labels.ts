@@ -31,3 +31,8 @@ export const FLIGHT_STATE_LABELS: Record<Locale, Record<FlightState, string>> = 
     unknown: "정보 없음",
   },
 };
+
+export const CANCELLED_LABELS: Record<Locale, Record<"cancelled" | "goingAhead", string>> = {
+  en: { cancelled: "Cancelled", goingAhead: "Going ahead" },
+  ko: { cancelled: "취소됨", goingAhead: "예정대로 진행" },
+};

@@ -22,6 +22,10 @@ export const changeEntrySchema = z.object({
   /** The tour's cursor at the save, which all entries of one save share. */
   changedAt: instant,
   editId: z.string(),
+  /** Why, in the author's words. A promoter gets it only if the author chose to tell them. */
+  reason: z.string().nullable(),
+  /** On the entry that adds a restored event: the id under which it was deleted. */
+  restoredFrom: id.nullable(),
   eventTitle: z.string().nullable(),
   /** The event's date, or the document's. */
   eventDate: date,

@@ -1,11 +1,26 @@
 import * as z from "zod";
 
-import { isBlank } from "./fields";
+import { instantInput, isBlank, omissible, optionalLine } from "./fields";
+import { LIMITS } from "../limits";
+
+/** What an edit says beside its values. The edits of a batch share it. */
+export const termsInput = z.object({
+  editId: z.string().regex(/^[!-~]{1,100}$/),
+  ageMs: z.number().nullish(),
+  /** How far its author had read the tour. */
+  cursor: omissible(instantInput),
+  reason: optionalLine(LIMITS.reason).optional(),
+  tellPromoters: z.boolean().nullish(),
+});
+
+/** The query of a deletion. Without `ageMs`, it was made now. */
+export const deletionInput = termsInput
+  .pick({ cursor: true })
+  .extend({ ageMs: omissible(z.coerce.number()) });
+export type DeletionTerms = z.infer<typeof deletionInput>;
 
 /** What someone changed (`set`), and what they saw in those fields when they did (`base`). */
-export type Edit<Fields> = {
-  editId: string;
-  ageMs?: number | null;
+export type Edit<Fields> = z.infer<typeof termsInput> & {
   set: Partial<Fields>;
   base?: Partial<Fields> | null;
 };
@@ -32,9 +47,7 @@ export function editInput<Shape extends z.ZodRawShape>(
   );
   const takesDefault = (key: string, sent: object) =>
     Object.entries(defaultsBeside).some(([field, beside]) => field === key && beside in sent);
-  return z.object({
-    editId: z.string().regex(/^[!-~]{1,100}$/),
-    ageMs: z.number().nullish(),
+  return termsInput.extend({
     set: z.preprocess(dropBlanks(takesDefault), fields.partial()),
     base: z
       .preprocess(

@@ -86,6 +86,8 @@ export const eventSchema = z.object({
   notes: text,
   unconfirmedFields: z.array(flagSchema),
   connectedUserIds: z.array(id),
+  /** It stays on the itinerary, but will not take place. `cancellationOf` finds the reason. */
+  cancelled: z.boolean(),
   flightStatus: flightStatusSchema.nullable(),
   updatedBy: id.nullable(),
   updatedAt: instant,
@@ -114,6 +116,7 @@ export const eventFieldsInput = z.object({
   notes: optionalText(LIMITS.notes),
   unconfirmedFields: blankAs([], z.array(flagSchema).max(100)),
   connectedUserIds: blankAs([], z.array(idInput).max(2 * LIMITS.membersPerTour)),
+  cancelled: blankAs(false, z.boolean()),
 });
 /** The part of an event that people edit. */
 export type EventFields = z.infer<typeof eventFieldsInput>;

@@ -95,6 +95,8 @@ export function anEntry(event: TourEvent, fields: Partial<ChangeEntry> = {}): Ch
     changedByName: "Marcus",
     changedAt: CREATED,
     editId: id,
+    reason: null,
+    restoredFrom: null,
     eventTitle: event.title,
     eventDate: event.date,
     eventType: event.type,

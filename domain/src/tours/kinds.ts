@@ -55,6 +55,8 @@ export const ALL_KINDS = Object.keys(KINDS) as Kind[];
 /** The kinds that are changed by edits. */
 export type EditedKind = { [K in Kind]: (typeof KINDS)[K]["edits"] extends null ? never : K }[Kind];
 
+export const EDITED_KINDS = ALL_KINDS.filter((kind): kind is EditedKind => KINDS[kind].edits !== null);
+
 export function keyOf<K extends Kind>(kind: K, record: RecordOf<K>): string {
   return (record as Record<string, unknown>)[KINDS[kind].key] as string;
 }

@@ -26,7 +26,7 @@ export function fieldLines(wording: ValueWording, values: Values): FieldLine[] {
 /** What someone entered for a new record, without its blanks and what the app filled in. */
 export function entered(values: Values): Values {
   const isEntered = ([field, value]: [string, Values[string]]) =>
-    field !== "sortIndex" && String(value ?? "") !== "";
+    field !== "sortIndex" && value !== false && String(value ?? "") !== "";
   const flags = values.unconfirmedFields;
   const unconfirmedFields = Array.isArray(flags) ? flags.filter((flag) => values[flag] !== null) : null;
   return Object.fromEntries(Object.entries({ ...values, unconfirmedFields }).filter(isEntered));

@@ -45,6 +45,8 @@ export function fieldValue(wording: ValueWording, field: string, value: FieldVal
       return text.replaceAll("_", " ");
     case "type":
       return t(`common.types.${eventTypeSchema.safeParse(text).data ?? "other"}`);
+    case "cancelled":
+      return t(text === "true" ? "changes.cancelled" : "changes.goingAhead");
     case "legId":
       return copy.legs.find(({ id }) => id === text)?.city ?? t("changes.removed");
     default:

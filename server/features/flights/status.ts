@@ -34,7 +34,7 @@ async function spreadStatus(write: TourWrite, flight: Flight): Promise<void> {
     const entries = flightEntries(after, before.flightStatus, flightStatus ?? NOTHING_KNOWN, write.save);
     await storeEvents(write, [{ before, after, stamps }]);
     write.log(entries);
-    await noticeIfUrgent(write, { before, after, entries });
+    await noticeIfUrgent(write, [{ before, after, entries }]);
   }
 }
 

@@ -1,5 +1,6 @@
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { ImportJob } from "@lobbycall/domain/schemas/import";
+import { type ImportJob, importJobSchema } from "@lobbycall/domain/schemas/import";
+import { fitted } from "@lobbycall/domain/schemas/otherVersions";
 import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
 
 import { importJobs } from "./tables";
@@ -19,7 +20,8 @@ export async function requireImport(db: Db, userId: string, id: string): Promise
     .where(and(eq(importJobs.id, id), eq(importJobs.userId, userId)))
     .for("update");
   if (!job) throw new Refusal("not_found");
-  return job;
+  // A release whose events had fewer fields may have made the draft.
+  return { ...job, draft: fitted(importJobSchema.shape.draft, job.draft) as ImportRow["draft"] };
 }
 
 export function listOpenImports(db: Db, userId: string): Promise<ImportJob[]> {

@@ -1,3 +1,4 @@
+import { savingStep } from "@lobbycall/domain/batch/steps";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { ReviewedDraft } from "@lobbycall/domain/schemas/import";
 import { randomUUID } from "node:crypto";
@@ -6,8 +7,8 @@ import { closeImport, type ImportRow, requireImport } from "./queries";
 import type { Caller } from "../../identity/sessions";
 import type { Context } from "../../platform/context";
 import type { Db } from "../../platform/db/db";
+import { saveAllOrNone } from "../../tour/batch/saveAllOrNone";
 import { createTour } from "../../tour/lifecycle";
-import { saveRecord } from "../../tour/saveRecord";
 import { writeWithin } from "../../tour/writing/writeTour";
 
 /** Each leg and event takes the road of one typed by hand, and so meets the same rules. */
@@ -19,10 +20,11 @@ async function createFromDraft(
 ): Promise<string> {
   const tour = await createTour(tx, caller, { name, defaultTimezone: legs[0]?.timezone ?? "UTC" }, now);
   const editId = randomUUID();
-  await writeWithin(tx, caller, tour.id, now, async (write) => {
-    for (const { id, ...set } of legs) await saveRecord(write, "legs", id, { body: { editId, set } });
-    for (const set of events) await saveRecord(write, "events", randomUUID(), { body: { editId, set } });
-  });
+  const steps = [
+    ...legs.map(({ id, ...set }) => savingStep("legs", id, { editId, set })),
+    ...events.map((set) => savingStep("events", randomUUID(), { editId, set })),
+  ];
+  await writeWithin(tx, caller, tour.id, now, (write) => saveAllOrNone(write, steps, { editId }));
   return tour.id;
 }
 

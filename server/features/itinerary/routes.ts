@@ -1,13 +1,16 @@
-import { conflictSchema } from "@lobbycall/domain/schemas/edit";
+import { LIMITS } from "@lobbycall/domain/limits";
+import { batchAnswerSchema, batchInput } from "@lobbycall/domain/schemas/batch";
+import { conflictSchema, deletionInput } from "@lobbycall/domain/schemas/edit";
 import { eventSchema } from "@lobbycall/domain/schemas/event";
 import { legSchema } from "@lobbycall/domain/schemas/leg";
 import { type EditedKind, KINDS } from "@lobbycall/domain/tours/kinds";
 import * as z from "zod";
 
+import { restoreEvent, saveBatch, saveRecord } from "./edits";
 import { noContent, type Routes } from "../../platform/http/routes";
 import { bodyCheckedLast } from "../../platform/http/validation";
-import { recordParams } from "../../tour/params";
-import { deleteRecord, saveRecord } from "../../tour/saveRecord";
+import { saveAllOrNone } from "../../tour/batch/saveAllOrNone";
+import { recordParams, tourParams } from "../../tour/params";
 import { writeTour } from "../../tour/writing/writeTour";
 
 const RECORD_ROUTES: Record<EditedKind, { schema: z.ZodType; saving: string; deleting: string }> = {
@@ -16,6 +19,39 @@ const RECORD_ROUTES: Record<EditedKind, { schema: z.ZodType; saving: string; del
 };
 
 export const itineraryRoutes: Routes = async (app, ctx) => {
+  app.post(
+    "/tours/:tourId/edits",
+    {
+      ...bodyCheckedLast,
+      bodyLimit: LIMITS.batchBytes,
+      schema: {
+        summary: "Save a batch of edits, as one write",
+        params: tourParams,
+        body: batchInput,
+        response: { 200: batchAnswerSchema },
+      },
+    },
+    async (request) => ({
+      results: await writeTour(ctx, request.caller, request.params.tourId, (write) =>
+        saveBatch(write, request),
+      ),
+    }),
+  );
+
+  app.post(
+    "/tours/:tourId/events/:id/restore",
+    {
+      schema: {
+        summary: "Restore a deleted event, under a new id",
+        params: recordParams,
+        response: { 200: z.object({ event: eventSchema }) },
+      },
+    },
+    async ({ caller, params }) => ({
+      event: await writeTour(ctx, caller, params.tourId, (write) => restoreEvent(write, params.id)),
+    }),
+  );
+
   for (const kind of Object.keys(RECORD_ROUTES) as EditedKind[]) {
     const { schema, saving, deleting } = RECORD_ROUTES[kind];
     const { name, input } = KINDS[kind].edits;
@@ -31,10 +67,9 @@ export const itineraryRoutes: Routes = async (app, ctx) => {
           response: { 200: z.object({ [name]: schema, conflicts: z.array(conflictSchema) }) },
         },
       },
-      async (request) => {
-        const { caller, params } = request;
+      async ({ caller, params, body }) => {
         const { record, conflicts } = await writeTour(ctx, caller, params.tourId, (write) =>
-          saveRecord(write, kind, params.id, request),
+          saveRecord(write, kind, params.id, body),
         );
         return { [name]: record, conflicts };
       },
@@ -42,9 +77,18 @@ export const itineraryRoutes: Routes = async (app, ctx) => {
 
     app.delete(
       `/tours/:tourId/${kind}/:id`,
-      { schema: { summary: deleting, params: recordParams, response: { 204: noContent } } },
-      async ({ caller, params }, reply) => {
-        await writeTour(ctx, caller, params.tourId, (write) => deleteRecord(write, kind, params.id));
+      {
+        schema: {
+          summary: deleting,
+          params: recordParams,
+          querystring: deletionInput,
+          response: { 204: noContent },
+        },
+      },
+      async ({ caller, params, query }, reply) => {
+        await writeTour(ctx, caller, params.tourId, (write) =>
+          saveAllOrNone(write, [{ action: "delete", kind, id: params.id }], query),
+        );
         return reply.code(204).send();
       },
     );

@@ -2,8 +2,8 @@ import { requirePermission } from "@lobbycall/domain/access/permissions";
 import { conflictSchema } from "@lobbycall/domain/schemas/edit";
 import {
   listedTourSchema,
+  newTourInput,
   tourEditInput,
-  tourFieldsInput,
   tourSchema,
   tourStatusSchema,
 } from "@lobbycall/domain/schemas/tour";
@@ -30,7 +30,7 @@ export const tourRoutes: Routes = async (app, ctx) => {
 
   app.post(
     "/tours",
-    { schema: { summary: "Create a tour", body: tourFieldsInput, response: { 201: oneTour } } },
+    { schema: { summary: "Create a tour", body: newTourInput, response: { 201: oneTour } } },
     async ({ caller, body }, reply) => {
       const tour = await ctx.db.transaction((tx) => createTour(tx, caller, body, ctx.now()));
       return reply.code(201).send({ tour });

@@ -1,4 +1,6 @@
 import { requirePermission } from "@lobbycall/domain/access/permissions";
+import { outlineOf } from "@lobbycall/domain/batch/steps";
+import { checkEdit } from "@lobbycall/domain/edits/checks";
 import { editTour } from "@lobbycall/domain/edits/editTour";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { Tour, TourEdit, TourStatus } from "@lobbycall/domain/schemas/tour";
@@ -10,22 +12,25 @@ import { tourAsSeen } from "../../tour/reading/tourAsSeen";
 import { storeTour } from "../../tour/store";
 import { tours } from "../../tour/tables";
 import { claimTourSlot } from "../../tour/tourLimit";
-import { admitEdit } from "../../tour/writing/edits";
-import type { MemberWrite } from "../../tour/writing/writeTour";
+import { findReceipt } from "../../tour/writing/receipts";
+import { arrivalOf, type MemberWrite } from "../../tour/writing/writeTour";
 
 export async function saveTour(
   write: MemberWrite,
   request: LateChecked<TourEdit>,
 ): Promise<{ tour: Tour; conflicts: Conflict[] }> {
-  const { tx, author } = write;
-  const { firstConflicts } = await admitEdit(write, { kind: "tour", presence: "present" }, request.body);
-  if (firstConflicts) return { tour: await tourAsSeen(tx, write), conflicts: firstConflicts };
+  const { tx, tour, viewer } = write;
+  const { editId, fields } = outlineOf(request.body);
+  const first = await findReceipt(write, editId);
+  const attempt = { role: viewer.role, tourStatus: tour.status, fields, isRepeat: first !== undefined };
+  checkEdit({ kind: "tour", presence: "present", ...attempt });
+  if (first) return { tour: await tourAsSeen(tx, write), conflicts: first.conflicts };
 
   const edit = validBody(request);
   const current = { record: write.tour, stamps: write.tour.stamps };
-  const { record, stamps, changed, conflicts } = editTour({ current, edit, author, arrivedAt: write.now });
+  const { record, stamps, changed, conflicts } = editTour({ current, edit, ...arrivalOf(write) });
   await tx.update(tours).set({ stamps }).where(eq(tours.id, write.tour.id));
-  write.remember(edit.editId, conflicts);
+  write.remember(edit.editId, { conflicts });
   if (changed) await storeTour(write, record);
   return { tour: await tourAsSeen(tx, write), conflicts };
 }

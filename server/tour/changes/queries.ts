@@ -1,5 +1,5 @@
 import { FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
-import { firstOpenDate } from "@lobbycall/domain/changes/earlier";
+import { firstOpenDate, stillMarking } from "@lobbycall/domain/changes/earlier";
 import { TIME_AND_PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
 import { LIMITS } from "@lobbycall/domain/limits";
 import {
@@ -17,6 +17,7 @@ import {
   gt,
   gte,
   inArray,
+  isNotNull,
   isNull,
   lt,
   notInArray,
@@ -65,10 +66,18 @@ const isStillMarking = and(
   or(
     inArray(changes.field, TIME_AND_PLACE_FIELDS),
     and(eq(changes.field, "event"), isNull(changes.newValue)),
+    isNotNull(changes.restoredFrom),
   ),
 );
 
-function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined) {
+/** Written out, since a partial index serves no condition that has a parameter. */
+const isAboutCancelling = sql`${changes.field} = 'cancelled'`;
+
+const ANY_REASON = sql<string | null>`${changes.reason}`;
+const REASON_FOR_PROMOTER = sql<string | null>`
+  case when ${changes.tellPromoters} or ${changes.changedBy} = ${given("promoterId")} then ${changes.reason} end`;
+
+function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined, reason = ANY_REASON) {
   const isNew = (db: Db) => and(isInFeed(db), gt(changes.changedAt, given("since")));
   const isAsked = (db: Db) => and(isNew(db), lt(changes.changedAt, given("before")));
   const times = (db: Db) =>
@@ -79,7 +88,7 @@ function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined)
       .orderBy(desc(changes.changedAt));
   const entries = (db: Db, condition?: SQL) =>
     db
-      .select(ENTRY_COLUMNS)
+      .select({ ...ENTRY_COLUMNS, reason })
       .from(changes)
       .where(and(isAsked(db), condition))
       .orderBy(desc(changes.changedAt), asc(changes.position));
@@ -94,6 +103,7 @@ function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined)
       return entries(db, gte(changes.changedAt, sql`coalesce(${lastSave}, ${THE_BEGINNING})`));
     }),
     marking: prepared(`${name}_marking`, (db) => entries(db, isStillMarking).limit(LIMITS.changesPerPage)),
+    cancelling: prepared(`${name}_cancelling`, (db) => entries(db, isAboutCancelling)),
     byOthers: prepared(`${name}_by_others`, (db) =>
       db
         .select({ count: count() })
@@ -108,8 +118,12 @@ const CREW = {
   event: prepareFeedQueries("event_feed", () => isOfEvent),
 };
 const PROMOTER = {
-  tour: prepareFeedQueries("promoter_tour_feed", isSeenByPromoter),
-  event: prepareFeedQueries("promoter_event_feed", (db) => and(isOfEvent, isSeenByPromoter(db))),
+  tour: prepareFeedQueries("promoter_tour_feed", isSeenByPromoter, REASON_FOR_PROMOTER),
+  event: prepareFeedQueries(
+    "promoter_event_feed",
+    (db) => and(isOfEvent, isSeenByPromoter(db)),
+    REASON_FOR_PROMOTER,
+  ),
 };
 
 function queriesFor({ promoterId, eventId }: Scope & ChangesQuery) {
@@ -126,7 +140,7 @@ export async function readChanges(db: Db, asked: Scope & ChangesQuery): Promise<
   return { changes: entries, more: older.length > 0 };
 }
 
-/** The entries behind a page that a device still needs for its marks. */
+/** The entries behind a page that a device still needs, for its marks and for the reasons of cancellations. */
 export async function readEarlierChanges(
   db: Db,
   scope: Scope,
@@ -135,7 +149,9 @@ export async function readEarlierChanges(
 ): Promise<ChangeEntry[]> {
   if (page.length < LIMITS.changesPerPage) return [];
   const range = { since: THE_BEGINNING, before: page.at(-1)?.changedAt, openFrom: firstOpenDate(cursor) };
-  return queriesFor(scope).marking(db, { ...scope, ...range });
+  const { marking, cancelling } = queriesFor(scope);
+  const values = { ...scope, ...range };
+  return stillMarking([...(await marking(db, values)), ...(await cancelling(db, values))], cursor);
 }
 
 /** The entries after `since` that someone other than `userId` made. */

@@ -2,7 +2,8 @@ import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { EventType, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
 import type { FieldChange, Urgency } from "@lobbycall/domain/tours/urgency";
-import { date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import { sql } from "drizzle-orm";
+import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
 import { users } from "../../identity/tables";
 import { instant } from "../../platform/db/columns";
@@ -22,6 +23,10 @@ export const changes = pgTable(
     changedByName: text(),
     changedAt: instant().notNull(),
     editId: text().notNull(),
+    reason: text(),
+    /** Whether promoters get the reason. */
+    tellPromoters: boolean().notNull().default(false),
+    restoredFrom: uuid(),
     eventTitle: text(),
     eventDate: date().notNull(),
     eventType: text().$type<EventType>(),
@@ -31,6 +36,9 @@ export const changes = pgTable(
   (table) => [
     primaryKey({ columns: [table.tourId, table.changedAt, table.position] }),
     index("changes_event").on(table.eventId, table.changedAt),
+    index("changes_cancelled")
+      .on(table.tourId, table.changedAt)
+      .where(sql`${table.field} = 'cancelled'`),
   ],
 );
 
@@ -44,6 +52,8 @@ export type UrgentNews = {
   >;
   entries: FieldChange[];
   changedByName: string | null;
+  /** Left out where there is none that they may read. */
+  reason?: string;
 };
 
 /** A change to an event that is to be mailed to someone, unless they see it first. */

@@ -1,5 +1,4 @@
-import type { TourEvent } from "@lobbycall/domain/schemas/event";
-import { and, eq, inArray, type SQL } from "drizzle-orm";
+import { and, eq, inArray } from "drizzle-orm";
 
 import { type DocumentRow, documents } from "./tables";
 import { events } from "../events/tables";
@@ -32,20 +31,7 @@ export async function removeDocument(write: TourWrite, id: string): Promise<void
   await write.delete("documents", [id]);
 }
 
-async function changeDocuments(write: TourWrite, set: Partial<DocumentRow>, ...which: SQL[]): Promise<void> {
-  const ids = await write.update("documents", set, and(...which));
+export async function readdressDocuments(write: TourWrite, from: string, to: string): Promise<void> {
+  const ids = await write.update("documents", { forUserId: to }, eq(documents.forUserId, from));
   write.tellPromoters(await peopleOnTheirEvents(write, ids));
-}
-
-/** Those dated on the event's day move with it. One that was given another date on purpose stays. */
-export function moveDocuments(write: TourWrite, event: TourEvent, date: string): Promise<void> {
-  return changeDocuments(write, { date }, eq(documents.eventId, event.id), eq(documents.date, event.date));
-}
-
-export function detachDocuments(write: TourWrite, eventIds: string[]): Promise<void> {
-  return changeDocuments(write, { eventId: null }, inArray(documents.eventId, eventIds));
-}
-
-export function readdressDocuments(write: TourWrite, from: string, to: string): Promise<void> {
-  return changeDocuments(write, { forUserId: to }, eq(documents.forUserId, from));
 }

@@ -6,7 +6,7 @@ import { eventConnections, events } from "./tables";
 import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { given, prepared } from "../../platform/db/prepared";
-import { alsoInTour, changedSince, inTour, isRecord } from "../conditions";
+import { alsoInTour, areRecords, changedSince, inTour, isAnyOf } from "../conditions";
 
 const EVENT_COLUMNS = recordColumns(events, eventSchema);
 
@@ -16,14 +16,18 @@ export const eventsSince = prepared("events_since", (db) =>
   db.select(EVENT_COLUMNS).from(events).where(changedSince(events)),
 );
 
-export const stampedEvent = prepared("stamped_event", (db) => selectStamped(db).where(isRecord(events)));
+export const stampedEvents = prepared("stamped_events", (db) => selectStamped(db).where(areRecords(events)));
+
+export const stampedEventsInLegs = prepared("stamped_events_in_legs", (db) =>
+  selectStamped(db).where(and(inTour(events), isAnyOf(events.legId, given("ids")))),
+);
 
 export function findStampedEvents(db: Db, tourId: string, condition: SQL): Promise<Stamped<TourEvent>[]> {
   return selectStamped(db).where(and(eq(events.tourId, tourId), condition));
 }
 
 export async function findEvent(db: Db, tourId: string, id: string): Promise<TourEvent | undefined> {
-  const [found] = await stampedEvent(db, { tourId, id });
+  const [found] = await stampedEvents(db, { tourId, ids: [id] });
   return found?.record;
 }
 

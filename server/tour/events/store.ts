@@ -1,51 +1,64 @@
-import { removalEntry } from "@lobbycall/domain/changes/entries";
 import type { Stamps } from "@lobbycall/domain/edits/merge";
+import { flightKeyOf } from "@lobbycall/domain/flights/hop";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, sql } from "drizzle-orm";
 
 import { eventConnections } from "./tables";
-import { noticeIfUrgent } from "../changes/urgentNotices";
-import { detachDocuments, moveDocuments } from "../documents/store";
-import { flightKeyOf } from "../flights/reports";
+import { isAnyOf } from "../conditions";
 import type { TourWrite } from "../writing/tourWrite";
 
 type EventVersion = { before: TourEvent | null; after: TourEvent; stamps: Stamps };
+type Connection = { userId: string; eventId: string };
 
-/** Stores a new version of each event, and brings along all that follows from it. */
+function connectionsOnlyIn(event: TourEvent | null, other: TourEvent | null): Connection[] {
+  if (!event) return [];
+  const shared = new Set(other?.connectedUserIds);
+  return event.connectedUserIds.flatMap((userId) =>
+    shared.has(userId) ? [] : { userId, eventId: event.id },
+  );
+}
+
+/** Stores a new version of each event, with its connections. */
 export async function storeEvents(write: TourWrite, versions: EventVersion[]): Promise<void> {
   const rows = versions.map(({ after, stamps }) => ({ ...after, stamps, flightKey: flightKeyOf(after) }));
   await write.put("events", rows);
 
+  const added = versions.flatMap(({ before, after }) => connectionsOnlyIn(after, before));
+  const dropped = versions.flatMap(({ before, after }) => connectionsOnlyIn(before, after));
+  await storeConnections(write, added, dropped);
+
+  const haveOtherPeople = new Set([...added, ...dropped].map(({ eventId }) => eventId));
   for (const { before, after } of versions) {
-    if (before && before.date !== after.date) await moveDocuments(write, before, after.date);
-    const connectedBefore = before?.connectedUserIds ?? [];
-    const hasOtherPeople = await storeConnections(write, after, connectedBefore);
     // Other people or another leg change which members and legs its promoters may see.
-    if (hasOtherPeople || before?.legId !== after.legId) {
-      write.resetPromoters([...connectedBefore, ...after.connectedUserIds]);
+    if (haveOtherPeople.has(after.id) || before?.legId !== after.legId) {
+      write.resetPromoters([...(before?.connectedUserIds ?? []), ...after.connectedUserIds]);
     } else {
       write.tellPromoters(after.connectedUserIds);
     }
   }
 }
 
-/** Returns whether any changed. */
+function asRows(connections: Connection[]) {
+  const column = (key: keyof Connection) => sql.param(connections.map((connection) => connection[key]));
+  return sql`unnest(${column("userId")}::uuid[], ${column("eventId")}::uuid[])`;
+}
+
 async function storeConnections(
-  { tx, cursor }: TourWrite,
-  { id: eventId, tourId, connectedUserIds }: TourEvent,
-  connectedBefore: string[],
-): Promise<boolean> {
-  const added = connectedUserIds.filter((id) => !connectedBefore.includes(id));
-  const dropped = connectedBefore.filter((id) => !connectedUserIds.includes(id));
+  { tx, tour, cursor }: TourWrite,
+  added: Connection[],
+  dropped: Connection[],
+): Promise<void> {
+  const { tourId, userId, eventId } = eventConnections;
   if (added.length > 0) {
-    const rows = added.map((userId) => ({ tourId, eventId, userId, connectedAt: cursor }));
-    await tx.insert(eventConnections).values(rows).onConflictDoNothing();
+    await tx
+      .insert(eventConnections)
+      .select(sql`select ${tour.id}::uuid, *, ${cursor}::timestamptz from ${asRows(added)}`)
+      .onConflictDoNothing();
   }
   if (dropped.length > 0) {
-    const isOfEvent = and(eq(eventConnections.tourId, tourId), eq(eventConnections.eventId, eventId));
-    await tx.delete(eventConnections).where(and(isOfEvent, inArray(eventConnections.userId, dropped)));
+    const isDropped = sql`(${userId}, ${eventId}) in (select * from ${asRows(dropped)})`;
+    await tx.delete(eventConnections).where(and(eq(tourId, tour.id), isDropped));
   }
-  return added.length + dropped.length > 0;
 }
 
 export async function removeEvents(write: TourWrite, removed: TourEvent[]): Promise<void> {
@@ -55,12 +68,6 @@ export async function removeEvents(write: TourWrite, removed: TourEvent[]): Prom
   await write.delete("events", ids);
   await tx
     .delete(eventConnections)
-    .where(and(eq(eventConnections.tourId, tour.id), inArray(eventConnections.eventId, ids)));
-  await detachDocuments(write, ids);
-  for (const event of removed) {
-    const entries = [removalEntry(event, write.save)];
-    write.log(entries);
-    write.resetPromoters(event.connectedUserIds);
-    await noticeIfUrgent(write, { before: event, after: null, entries });
-  }
+    .where(and(eq(eventConnections.tourId, tour.id), isAnyOf(eventConnections.eventId, ids)));
+  write.resetPromoters(removed.flatMap((event) => event.connectedUserIds));
 }

@@ -2,7 +2,17 @@ import type { Stamps } from "@lobbycall/domain/edits/merge";
 import type { EventType, Flag } from "@lobbycall/domain/schemas/event";
 import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
 import { isNotNull } from "drizzle-orm";
-import { date, doublePrecision, index, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
+import {
+  boolean,
+  date,
+  doublePrecision,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { instant } from "../../platform/db/columns";
 import { tourReference } from "../tables";
@@ -33,6 +43,7 @@ export const events = pgTable(
     notes: text(),
     unconfirmedFields: jsonb().$type<Flag[]>().notNull(),
     connectedUserIds: jsonb().$type<string[]>().notNull(),
+    cancelled: boolean().notNull().default(false),
     flightStatus: jsonb().$type<FlightStatus>(),
     updatedBy: uuid(),
     updatedAt: instant().notNull(),

@@ -1,12 +1,11 @@
-import { type Flight, flightOf, keyOfFlight } from "@lobbycall/domain/flights/hop";
-import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { type Flight, keyOfFlight } from "@lobbycall/domain/flights/hop";
 import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
 import { and, asc, desc, eq, isNull, lte, or, sql } from "drizzle-orm";
 
 import { flightReports } from "./tables";
 import type { Db } from "../../platform/db/db";
 
-export { type Flight, flightKeyOf, keyOfFlight } from "@lobbycall/domain/flights/hop";
+export { type Flight, keyOfFlight } from "@lobbycall/domain/flights/hop";
 
 /**
  * `tourId` is null for the operator's data. That may arrive out of order, and its repeats must not outdate
@@ -28,22 +27,29 @@ export async function storeReport(db: Db, tourId: string | null, flight: FlightS
     });
 }
 
-/** The latest news from the tour or the operator. A report of "unknown" withdraws its source's last one. */
+/** The latest news from the tour or the operator, by flight. A report of "unknown" withdraws its source's last one. */
+export async function knownStatuses(
+  db: Db,
+  tourId: string | null,
+  flightKeys: string[],
+): Promise<Map<string | null, FlightStatus>> {
+  if (flightKeys.length === 0) return new Map();
+  const isHeard = or(isNull(flightReports.tourId), tourId ? eq(flightReports.tourId, tourId) : undefined);
+  const latestLast = await db
+    .select({ key: flightReports.flightKey, flight: flightReports.flight })
+    .from(flightReports)
+    .where(and(sql`${flightReports.flightKey} = any(${sql.param(flightKeys)})`, isHeard))
+    .orderBy(asc(flightReports.newsAt), desc(flightReports.tourId));
+  return new Map(
+    latestLast.filter(({ flight }) => flight.status !== "unknown").map(({ key, flight }) => [key, flight]),
+  );
+}
+
 export async function knownStatus(
   db: Db,
   tourId: string | null,
   flight: Flight,
 ): Promise<FlightStatus | null> {
-  const isHeard = or(isNull(flightReports.tourId), tourId ? eq(flightReports.tourId, tourId) : undefined);
-  const reports = await db
-    .select({ flight: flightReports.flight })
-    .from(flightReports)
-    .where(and(eq(flightReports.flightKey, keyOfFlight(flight)), isHeard))
-    .orderBy(desc(flightReports.newsAt), asc(flightReports.tourId));
-  return reports.find((report) => report.flight.status !== "unknown")?.flight ?? null;
-}
-
-export async function withKnownStatus(db: Db, event: TourEvent): Promise<TourEvent> {
-  const flight = flightOf(event);
-  return { ...event, flightStatus: flight && (await knownStatus(db, event.tourId, flight)) };
+  const key = keyOfFlight(flight);
+  return (await knownStatuses(db, tourId, [key])).get(key) ?? null;
 }

@@ -1,17 +1,20 @@
 import type { EntryDraft, Save } from "@lobbycall/domain/changes/entries";
-import type { Conflict } from "@lobbycall/domain/schemas/edit";
+import type { Stamps } from "@lobbycall/domain/edits/merge";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
-import { ALL_KINDS, type Kind } from "@lobbycall/domain/tours/kinds";
-import { and, eq, inArray, type SQL, sql } from "drizzle-orm";
+import { ALL_KINDS, type EditedKind, type Kind } from "@lobbycall/domain/tours/kinds";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 
 import { publish } from "./publish";
 import type { Db } from "../../platform/db/db";
 import { preparedInsert } from "../../platform/db/prepared";
 import { changes } from "../changes/tables";
+import { isAnyOf } from "../conditions";
 import { type RowOf, STORED_KINDS, type StoredKind } from "../kinds";
 import { memberships } from "../members/tables";
-import { type Part, tombstones, type TourRow, tours } from "../tables";
+import { type Part, tombstones, type TourRow, tours, type writes } from "../tables";
+
+export type Receipt = Pick<typeof writes.$inferSelect, "conflicts" | "results">;
 
 const insertEntries = preparedInsert("insert_entries", changes);
 const insertTombstones = preparedInsert("insert_tombstones", tombstones);
@@ -38,7 +41,7 @@ export class TourWrite {
   readonly #entries: EntryDraft[] = [];
   readonly #concerned = new Set<string>();
   readonly #reset = new Set<string>();
-  #receipt: { editId: string; conflicts: Conflict[] } | null = null;
+  #receipt: ({ editId: string } & Partial<Receipt>) | null = null;
 
   constructor(
     readonly tx: Db,
@@ -80,11 +83,22 @@ export class TourWrite {
     return changed.map(({ id }) => id);
   }
 
+  /** An edit that changes no value still counts as the latest, which is no news to any reader. */
+  async restamp(kind: EditedKind, rows: { id: string; stamps: Stamps }[]): Promise<void> {
+    if (rows.length === 0) return;
+    const { table } = STORED_KINDS[kind];
+    const byId = Object.fromEntries(rows.map(({ id, stamps }) => [id, stamps]));
+    await this.tx
+      .update(table)
+      .set({ stamps: sql`${JSON.stringify(byId)}::jsonb -> ${table.id}::text` })
+      .where(and(eq(table.tourId, this.tour.id), isAnyOf(table.id, Object.keys(byId))));
+  }
+
   /** Leaves a tombstone for each. A member's row stays instead, with the status `removed`. */
   async delete(kind: Exclude<Kind, "members">, ids: string[]): Promise<void> {
     if (ids.length === 0) return;
     const { table, primaryKey }: StoredKind = STORED_KINDS[kind];
-    await this.tx.delete(table).where(and(eq(table.tourId, this.tour.id), inArray(primaryKey[0], ids)));
+    await this.tx.delete(table).where(and(eq(table.tourId, this.tour.id), isAnyOf(primaryKey[0], ids)));
     const rows = ids.map((id) => ({ id, tourId: this.tour.id, changedAt: this.cursor }));
     await insertTombstones(this.tx, rows);
     this.#parts.add("removed");
@@ -123,18 +137,27 @@ export class TourWrite {
   }
 
   /** Keeps an edit's outcome, to answer a repeat of it with. */
-  remember(editId: string, conflicts: Conflict[]): void {
-    this.#receipt = { editId, conflicts };
+  remember(editId: string, outcome: Partial<Receipt>): void {
+    this.#receipt = { editId, ...outcome };
   }
 
   async finish(): Promise<void> {
     if (this.#parts.size === 0 && !this.#receipt) return;
     const { tx, tour, cursor } = this;
-    const entries = this.#entries.map((entry, position) => ({ ...entry, id: randomUUID(), position }));
+    const tellPromoters = this.save.tellPromoters ?? false;
+    const entries = this.#entries.map((entry, position) => ({
+      ...entry,
+      id: randomUUID(),
+      position,
+      tellPromoters,
+    }));
     await insertEntries(tx, entries);
     const changedParts = Object.fromEntries([...this.#parts].map((part) => [part, cursor]));
     await publish(tx, {
-      ...(this.#receipt ?? { editId: null, conflicts: [] }),
+      editId: null,
+      conflicts: [],
+      results: [],
+      ...this.#receipt,
       tourId: tour.id,
       userId: this.save.author?.userId ?? null,
       cursor,

@@ -1,4 +1,4 @@
-import type { Author } from "@lobbycall/domain/edits/merge";
+import type { Arrival, Author } from "@lobbycall/domain/edits/merge";
 import { eq } from "drizzle-orm";
 
 import type { Caller } from "../../identity/sessions";
@@ -13,6 +13,10 @@ export type MemberWrite = TourWrite & Access & { author: Author };
 
 export function authorOf({ userId, sessionId, displayName }: Caller): Author {
   return { userId, sessionId, name: displayName };
+}
+
+export function arrivalOf({ author, now, cursor }: MemberWrite): Arrival {
+  return { author, arrivedAt: now, changedAt: cursor };
 }
 
 /** The one way for a member to change a tour: in one transaction, under the tour's row lock. */

@@ -1,3 +1,5 @@
+import { CANCELLED_LABELS } from "@lobbycall/domain/events/labels";
+
 export const changes = {
   title: "Changes",
   button: "Changes, {{count}} new",
@@ -8,6 +10,8 @@ export const changes = {
   flightData: "Flight data",
   added: "Added",
   removed: "Removed",
+  ...CANCELLED_LABELS.en,
+  restored: "Restored",
   replaced: "Replaced",
   confirmed: "Confirmed",
   none: "None",
@@ -17,6 +21,15 @@ export const changes = {
   newDocuments: "{{count}} new documents",
   files: "Files",
   eventsChanged: "{{count}} events changed",
+  moreEvents: "Show {{count}} more",
+  reason: "Reason: {{reason}}",
+  restore: {
+    button: "Restore",
+    hint: "It comes back with its details, its people and its documents, for up to {{days}} days after it was removed.",
+    waiting: "It will be back on the itinerary as soon as the server has your edit.",
+    done: "This event has been restored.",
+    open: "Open it",
+  },
   notSeenBy: "Not seen by {{names}}",
   notSeenByMany: "Not seen by {{names}} and {{count}} more",
   history: "Change history",

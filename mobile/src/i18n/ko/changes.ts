@@ -1,3 +1,5 @@
+import { CANCELLED_LABELS } from "@lobbycall/domain/events/labels";
+
 import type { changes as english } from "../en/changes";
 import type { Korean } from "../korean";
 
@@ -11,6 +13,8 @@ export const changes: Korean<typeof english> = {
   flightData: "운항 정보",
   added: "추가됨",
   removed: "삭제됨",
+  ...CANCELLED_LABELS.ko,
+  restored: "복원됨",
   replaced: "교체됨",
   confirmed: "확정",
   none: "없음",
@@ -20,6 +24,15 @@ export const changes: Korean<typeof english> = {
   newDocuments: "새 문서 {{count}}개",
   files: "파일",
   eventsChanged: "일정 {{count}}개 변경",
+  moreEvents: "{{count}}개 더 보기",
+  reason: "사유: {{reason}}",
+  restore: {
+    button: "복원하기",
+    hint: "삭제 후 {{days}}일 동안은 내용, 인원, 문서와 함께 복원할 수 있어요.",
+    waiting: "서버에 전송되는 대로 일정에 다시 나타나요.",
+    done: "복원된 일정이에요.",
+    open: "복원된 일정 보기",
+  },
   notSeenBy: "아직 안 본 사람: {{names}}",
   notSeenByMany: "아직 안 본 사람: {{names}} 외 {{count}}명",
   history: "변경 기록",

@@ -1,0 +1,131 @@
+import { eventEditing } from "./eventEditing";
+import { legEditing } from "./legEditing";
+import type { BatchStep } from "./steps";
+import { type Editing, type EditOf, restorableOf, stageRestored, type Workspace } from "./workspace";
+import { may } from "../access/permissions";
+import { checkDeletion, checkEdit, checkRestoring, type Presence } from "../edits/checks";
+import { isMadeAfter, isUnread, type Stamped, stampOf } from "../edits/merge";
+import { LIMITS } from "../limits";
+import { Refusal } from "../refusal";
+import type { EditResult } from "../schemas/batch";
+import type { Conflict } from "../schemas/edit";
+import { fitted } from "../schemas/otherVersions";
+import { tourReadSchema } from "../schemas/tourRead";
+import { DAY } from "../time/dates";
+import { EDITED_KINDS, type EditedKind, type RecordOf, requireRoom } from "../tours/kinds";
+
+const EDITING: { [K in EditedKind]: Editing<K> } = { legs: legEditing, events: eventEditing };
+
+type Target<K extends EditedKind = EditedKind> = { kind: K; id: string };
+type StepTo<Action extends BatchStep["action"], K extends EditedKind> = Target<K> &
+  Omit<Extract<BatchStep, { action: Action }>, "kind">;
+
+function find<K extends EditedKind>(space: Workspace, { kind, id }: Target<K>): Stamped<RecordOf<K>> | null {
+  return space.records[kind].get(id);
+}
+
+function presenceOf<K extends EditedKind>(space: Workspace, target: Target<K>): Presence {
+  const current = find(space, target);
+  if (!current) return space.deletedIds.has(target.id) ? "deleted" : "unused";
+  const isSeen =
+    may(space.viewer.role, "seeEverything") || EDITING[target.kind].isSeenByPromoter(space, current.record);
+  return isSeen ? "present" : "hidden";
+}
+
+function attemptOn(space: Workspace, target: Target) {
+  return { role: space.viewer.role, tourStatus: space.tour.status, presence: presenceOf(space, target) };
+}
+
+function requirePlaceFor(space: Workspace, { kind, id }: Target): void {
+  const isTaken =
+    space.takenIds.has(id) ||
+    space.deletedIds.has(id) ||
+    EDITED_KINDS.some((other) => space.records[other].get(id));
+  if (isTaken) throw new Refusal("invalid", { field: "id", message: "Something else has this id." });
+  requireRoom(kind, space.counts[kind]);
+}
+
+/** Refuses if someone else's edit of one of these records `counts` against the batch. */
+function requireUnchanged(space: Workspace, targets: Target[], counts: typeof isUnread): void {
+  const stamp = stampOf(space.arrival, space.terms);
+  const stamps = targets.flatMap((target) => Object.values(find(space, target)?.stamps ?? {}));
+  if (stamps.some((earlier) => counts(earlier, stamp))) throw new Refusal("changed_since");
+}
+
+/** The checks before an edit's values are read. A repeat that passes is answered as it was the first time. */
+export function checkSaving(
+  space: Workspace,
+  step: Target & { fields: string[]; legId?: string },
+  isRepeat: boolean,
+): void {
+  const isLegDeleted = step.legId !== undefined && space.deletedIds.has(step.legId);
+  checkEdit({ ...attemptOn(space, step), kind: step.kind, fields: step.fields, isLegDeleted, isRepeat });
+}
+
+function save<K extends EditedKind>(space: Workspace, step: StepTo<"save", K>): Conflict[] {
+  const { kind, id } = step;
+  checkSaving(space, step, false);
+  const edit = step.validated() as EditOf<K>;
+  const current = find(space, step);
+  if (!current) requirePlaceFor(space, step);
+  if (space.terms.ifUnchanged) requireUnchanged(space, [step], isUnread);
+
+  const { record, stamps, changed, conflicts } = EDITING[kind].decide(space, id, current, edit);
+  space.records[kind].set(id, { record: current && !changed ? current.record : record, stamps });
+  if (!current) space.counts[kind]++;
+  return conflicts;
+}
+
+function stageDeletion<K extends EditedKind>(space: Workspace, { kind, id }: Target<K>): void {
+  const record = find(space, { kind, id })?.record;
+  if (!record) return;
+  const ties = { promoterIds: [], documentIds: [], ...EDITING[kind].release(space, record) };
+  space.restorables.set(id, { ...ties, kind, record, restoredAs: null, deletedAt: space.arrival.changedAt });
+  space.records[kind].set(id, null);
+  space.deletedIds.add(id);
+  space.counts[kind]--;
+}
+
+function remove<K extends EditedKind>(space: Workspace, target: Target<K>): void {
+  checkDeletion(attemptOn(space, target));
+  const current = find(space, target);
+  if (!current) return;
+  const going = [...EDITING[target.kind].contentsOf(space, current.record), target];
+  if (space.terms.ifUnchanged) requireUnchanged(space, going, isUnread);
+  else if (space.terms.ageMs) requireUnchanged(space, going, isMadeAfter);
+  for (const one of going) stageDeletion(space, one);
+}
+
+function restore<K extends EditedKind>(space: Workspace, step: StepTo<"restore", K>): void {
+  const { kind, id, deletedId } = step;
+  checkRestoring(attemptOn(space, { kind, id: deletedId }));
+  const kept = restorableOf(space, kind, deletedId);
+  if (kept?.restoredAs) throw new Refusal("not_deleted");
+  if (!kept?.record || Date.parse(kept.deletedAt) < space.arrival.arrivedAt - LIMITS.restorableDays * DAY)
+    throw new Refusal("not_restorable");
+  requirePlaceFor(space, step);
+  // A release with fewer fields may have stored it.
+  const record = fitted(tourReadSchema.shape[kind].element, { ...kept.record, id }) as RecordOf<K>;
+  stageRestored(space, deletedId, kept, EDITING[kind].readmit(space, record, kept));
+}
+
+/** Stages one edit, and returns its conflicts. A refusal is thrown before anything of it is staged. */
+export function decideStep(space: Workspace, step: BatchStep): Conflict[] {
+  if (step.action === "refuse") throw step.refusal;
+  if (step.action === "save") return save(space, step);
+  if (step.action === "delete") remove(space, step);
+  else restore(space, step);
+  return [];
+}
+
+/** Stages the edits in order. One that is refused leaves no trace, and the others stand. */
+export function decideBatch(space: Workspace, steps: BatchStep[]): EditResult[] {
+  return steps.map((step) => {
+    try {
+      return { id: step.id, conflicts: decideStep(space, step) };
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return { id: step.id, error: { code: error.code, message: error.message, field: error.field } };
+    }
+  });
+}

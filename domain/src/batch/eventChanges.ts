@@ -1,0 +1,22 @@
+import type { Workspace } from "./workspace";
+import { type EntryDraft, eventEntries, removalEntry } from "../changes/entries";
+import type { TourEvent } from "../schemas/event";
+
+export type StagedEventChange = { before: TourEvent | null; after: TourEvent | null; entries: EntryDraft[] };
+
+/** What a batch does to each event in the end. A value that it sets and then replaces is in no entry. */
+export function eventChangesOf({ records, restorables, arrival, terms }: Workspace): StagedEventChange[] {
+  const save = { ...terms, ...arrival };
+  const deletedIds = new Map(restorables.changes().map(({ id, after }) => [after?.restoredAs, id]));
+
+  function entriesBetween(before: TourEvent | null, after: TourEvent | null): EntryDraft[] {
+    if (!after) return before ? [removalEntry(before, save)] : [];
+    const restoredFrom = deletedIds.get(after.id) ?? null;
+    return eventEntries(before, after, save).map((entry) => ({ ...entry, restoredFrom }));
+  }
+
+  return records.events.changes().flatMap((change) => {
+    const [before, after] = [change.before?.record ?? null, change.after?.record ?? null];
+    return before === after ? [] : { before, after, entries: entriesBetween(before, after) };
+  });
+}

@@ -1,0 +1,93 @@
+import { type Editing, restorableOf, stageRestored, type Workspace } from "./workspace";
+import { maySeeEvent } from "../access/visibility";
+import { NOBODY_ID, promoterIdsOf } from "../crew/nobody";
+import { peopleById, withPresentPeople } from "../edits/connections";
+import { editEvent } from "../edits/editEvent";
+import { Refusal } from "../refusal";
+import type { TourEvent } from "../schemas/event";
+import { requireRoom } from "../tours/kinds";
+
+function documentsAmong({ documents }: Workspace, ids: string[] = []) {
+  return ids.flatMap((id) => {
+    const document = documents.get(id);
+    return document ? { ...document, id } : [];
+  });
+}
+
+/** Its own leg, under whichever id that has today. A deleted one comes back, unless it was entered anew by hand. */
+function legForRestored(space: Workspace, { legId, date }: TourEvent): string {
+  let id = legId;
+  for (let next; (next = space.restorables.get(id)?.restoredAs);) id = next;
+  if (space.records.legs.get(id)) return id;
+
+  const kept = restorableOf(space, "legs", id);
+  if (!kept?.record) throw new Refusal("leg_deleted");
+  const leg = { ...kept.record, id: space.newId() };
+  const successor = space.records.legs
+    .values()
+    .find(({ record }) => record.city === leg.city && record.startDate <= date && date <= record.endDate);
+  if (successor) return successor.record.id;
+  requireRoom("legs", space.counts.legs);
+  stageRestored(space, id, kept, leg);
+  return leg.id;
+}
+
+/** A traveller who has become a promoter must not see it, nor a promoter who has joined the crew travel on it. */
+function peopleWhoStillFit({ people }: Workspace, ids: string[], promoterIds: string[]): string[] {
+  const byId = peopleById(people);
+  const fitting = ids.flatMap((id) => {
+    const person = byId.get(id);
+    const fits = person?.status !== "removed" && (person?.role === "promoter") === promoterIds.includes(id);
+    return person && fits ? person : [];
+  });
+  const hasLostAllTravellers =
+    ids.length > promoterIds.length && fitting.every(({ role }) => role === "promoter");
+  return [...new Set(fitting.map(({ userId }) => userId)), ...(hasLostAllTravellers ? [NOBODY_ID] : [])];
+}
+
+export const eventEditing: Editing<"events"> = {
+  isSeenByPromoter: ({ viewer }, event) => maySeeEvent(viewer, event),
+
+  decide(space, id, current, sent) {
+    const { tour, records, people, arrival } = space;
+    const edit = withPresentPeople(sent, people, current?.record.connectedUserIds ?? []);
+    const legTimezone = records.legs.get(edit.set.legId ?? "")?.record.timezone;
+    const decision = editEvent({ id, tourId: tour.id, current, edit, legTimezone, ...arrival });
+
+    // Documents that are dated on the event's day move with it. One that was given another date on purpose stays.
+    const { date } = decision.record;
+    for (const document of documentsAmong(space, space.attachments.get(id)))
+      if (document.date === current?.record.date && document.date !== date)
+        space.documents.set(document.id, { ...document, date });
+    return decision;
+  },
+
+  contentsOf: () => [],
+
+  release(space, { id, connectedUserIds }) {
+    const attached = documentsAmong(space, space.attachments.get(id));
+    for (const document of attached) space.documents.set(document.id, { ...document, eventId: null });
+    return {
+      documentIds: attached.map((document) => document.id),
+      promoterIds: promoterIdsOf(space.people).filter((userId) => connectedUserIds.includes(userId)),
+    };
+  },
+
+  readmit(space, event, { promoterIds, documentIds }) {
+    const legId = legForRestored(space, event);
+    const unattached = documentsAmong(space, documentIds).filter(({ eventId }) => eventId === null);
+    for (const document of unattached) space.documents.set(document.id, { ...document, eventId: event.id });
+    space.attachments.set(
+      event.id,
+      unattached.map(({ id }) => id),
+    );
+    return {
+      ...event,
+      legId,
+      connectedUserIds: peopleWhoStillFit(space, event.connectedUserIds, promoterIds),
+      flightStatus: null,
+      updatedBy: space.arrival.author.userId,
+      updatedAt: space.arrival.changedAt,
+    };
+  },
+};

@@ -1,0 +1,91 @@
+import { may } from "@lobbycall/domain/access/permissions";
+import { Staged } from "@lobbycall/domain/batch/staged";
+import type { BatchStep } from "@lobbycall/domain/batch/steps";
+import { attachmentsOf, type Restorable, type Workspace } from "@lobbycall/domain/batch/workspace";
+import type { Stamped } from "@lobbycall/domain/edits/merge";
+import { LIMITS } from "@lobbycall/domain/limits";
+import type { BatchTerms } from "@lobbycall/domain/schemas/batch";
+import { randomUUID } from "node:crypto";
+
+import { deletedAmong, documentsOfEvents, restorablesAmong, takenAmong, unattachedAmong } from "./queries";
+import type { Db } from "../../platform/db/db";
+import type { DocumentRow } from "../documents/tables";
+import { countEvents, stampedEvents, stampedEventsInLegs } from "../events/queries";
+import { allStampedLegs, stampedLegs } from "../legs/queries";
+import { listPeople } from "../members/queries";
+import { arrivalOf, type MemberWrite } from "../writing/writeTour";
+
+export type LoadedWorkspace = Workspace & { documentRows: DocumentRow[] };
+
+type QueryByIds<Row> = (db: Db, values: { tourId: string; ids: string[] }) => Promise<Row[]>;
+
+const idsOf = (things: { id: string }[]) => things.map(({ id }) => id);
+const stagedRows = <T>(rows: (T & { id: string })[]) =>
+  new Staged<T>(new Map(rows.map((row) => [row.id, row])));
+const stagedRecords = <T extends { id: string }>(rows: Stamped<T>[]) =>
+  new Staged(new Map(rows.map((row) => [row.record.id, row])));
+
+async function eventCountOf({ tx, tour, entryCount }: MemberWrite, added: number): Promise<number> {
+  // Adding an event writes an entry, so a tour with few entries needs no counting.
+  if (added === 0 || entryCount + added <= LIMITS.eventsPerTour) return 0;
+  const [events] = await countEvents(tx, { tourId: tour.id });
+  return events?.count ?? 0;
+}
+
+/** Looks up all that these edits concern. The number of queries does not grow with theirs. */
+export async function loadWorkspace(
+  write: MemberWrite,
+  terms: BatchTerms,
+  allSteps: BatchStep[],
+): Promise<LoadedWorkspace> {
+  const { tx, tour, viewer } = write;
+  const tourId = tour.id;
+  const find = async <Row>(query: QueryByIds<Row>, ids: string[]) =>
+    ids.length > 0 ? query(tx, { tourId, ids }) : [];
+
+  const steps = allSteps.filter((step) => step.action !== "refuse");
+  const ofLegs = steps.filter(({ kind }) => kind === "legs");
+  const ofEvents = steps.filter(({ kind }) => kind === "events");
+  const restoredIds = steps.flatMap((step) => (step.action === "restore" ? step.deletedId : []));
+  const legIds = steps.flatMap((step) => (step.action === "save" && step.legId) || []);
+  // A leg's events go with it, and decide whether a promoter may know of it.
+  const openedLegs = ofLegs.filter(({ action }) => action === "delete" || !may(viewer.role, "seeEverything"));
+
+  const needsAllLegs = ofLegs.length + restoredIds.length > 0;
+  const legs = await (needsAllLegs ? allStampedLegs(tx, { tourId }) : find(stampedLegs, legIds));
+  const events = [
+    ...(await find(stampedEvents, [...idsOf(ofEvents), ...restoredIds])),
+    ...(await find(stampedEventsInLegs, idsOf(openedLegs))),
+  ];
+  const records = { legs: stagedRecords(legs), events: stagedRecords(events) };
+  const unknownIds = idsOf(steps.filter(({ kind, id }) => !records[kind].get(id)));
+  const unknownLegIds = legIds.filter((id) => !records.legs.get(id));
+
+  const restorables = await find(restorablesAmong, restoredIds);
+  const eventIds = events.map(({ record }) => record.id);
+  const detachedIds = restorables.flatMap(({ documentIds }) => documentIds);
+  const documentRows = [
+    ...(await find(documentsOfEvents, eventIds)),
+    ...(await find(unattachedAmong, detachedIds)),
+  ];
+  const needsPeople = steps.some(
+    (step) => step.action !== "save" || step.fields.includes("connectedUserIds"),
+  );
+
+  return {
+    tour,
+    viewer,
+    terms,
+    arrival: arrivalOf(write),
+    records,
+    counts: { legs: legs.length, events: await eventCountOf(write, unknownIds.length) },
+    documentRows,
+    documents: stagedRows<Pick<DocumentRow, "eventId" | "date">>(documentRows),
+    attachments: attachmentsOf(documentRows),
+    restorables: stagedRows<Restorable>(restorables),
+    deletedIds: new Set(idsOf(await find(deletedAmong, [...unknownIds, ...unknownLegIds, ...restoredIds]))),
+    takenIds: new Set(idsOf(await find(takenAmong, unknownIds))),
+    people: needsPeople ? await listPeople(tx, { tourId }) : [],
+    newId: randomUUID,
+  };
+}

@@ -1,0 +1,52 @@
+import { and, eq, isNull, or, sql } from "drizzle-orm";
+
+import { users } from "../../identity/tables";
+import { given, prepared } from "../../platform/db/prepared";
+import { alsoInTour, areRecords, inTour, isAnyOf } from "../conditions";
+import { documents } from "../documents/tables";
+import { STORED_KINDS, type StoredKind } from "../kinds";
+import { restorables, tombstones } from "../tables";
+
+// Each is given `tourId` and `ids`.
+
+const IDS = given("ids");
+
+export const deletedAmong = prepared("deleted_among", (db) =>
+  db.select({ id: tombstones.id }).from(tombstones).where(areRecords(tombstones)),
+);
+
+/** Those that name a user, or any record of the tour. */
+export const takenAmong = prepared("taken_among", (db) => {
+  const holders = [
+    db.select({ id: users.id }).from(users).where(isAnyOf(users.id, IDS)),
+    ...Object.values<StoredKind>(STORED_KINDS).map(({ table, primaryKey: [id] }) =>
+      db
+        .select({ id })
+        .from(table)
+        .where(and(isAnyOf(id, IDS), alsoInTour(table))),
+    ),
+  ];
+  return db.select({ id: sql<string>`id` }).from(sql`(${sql.join(holders, sql` union all `)}) holders`);
+});
+
+/** With every deleted leg, since an event's own may have been restored and deleted again. */
+export const restorablesAmong = prepared("restorables_among", (db) =>
+  db
+    .select()
+    .from(restorables)
+    .where(and(inTour(restorables), or(isAnyOf(restorables.id, IDS), eq(restorables.kind, "legs")))),
+);
+
+export const documentsOfEvents = prepared("documents_of_events", (db) =>
+  db
+    .select()
+    .from(documents)
+    .where(and(inTour(documents), isAnyOf(documents.eventId, IDS))),
+);
+
+export const unattachedAmong = prepared("unattached_among", (db) =>
+  db
+    .select()
+    .from(documents)
+    .where(and(areRecords(documents), isNull(documents.eventId))),
+);
