@@ -12,9 +12,16 @@ test("offline", async ({ people, shot, t, language }) => {
   await page.route("**/api/**", (route) => route.abort("internetdisconnected"));
   await editFromToday(page, t, pickup.title, { [start]: "7:30", [notes]: text });
   await editFromToday(page, t, show.title, { [notes]: text });
-  await expect(syncBanner(page)).toContainText(t("sync.waiting", { count: 2 }));
+  await editFromToday(page, t, show.title, { [notes]: "#4711" });
+  await expect(syncBanner(page)).toContainText(t("sync.waiting", { count: 3 }));
   await shot(page, "offline-today");
   await syncBanner(page).click();
+  const mistake = page.getByTestId("waiting-edit").filter({ hasText: "#4711" });
+  await button(mistake, t("sync.outbox.discard")).click();
+  await expect(page.getByRole("dialog")).toContainText(t("sync.outbox.discardWaiting"));
+  await shot(page, "outbox-discard-waiting");
+  await button(page.getByRole("dialog"), t("sync.outbox.discard")).click();
+  await expect(mistake).toHaveCount(0);
   await expect(page.getByTestId("waiting-edit")).toHaveCount(2);
   await shot(page, "outbox-waiting");
   await button(page, t("common.back")).click();

@@ -8,6 +8,7 @@ import {
 } from "@playwright/test";
 
 import { signedInStorage } from "./app";
+import { noteAnswers, untilToursAreRead } from "./firstRead";
 import { watchForProblems } from "./guards";
 import { collectUsersWords, type Translate, translator } from "./language";
 import { serve } from "./server";
@@ -26,7 +27,7 @@ export type People = {
   create: ServerProcess["signUp"];
   /** A new browser with nobody signed in. */
   visit(options?: PhoneOptions): Promise<Page>;
-  /** A new browser in which this person is signed in, and which has yet to read their tours. */
+  /** A new browser in which this person is signed in, and which has read their tours. */
   signIn(account: Account, options?: PhoneOptions): Promise<Page>;
 };
 
@@ -80,6 +81,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
         ...options,
       });
       contexts.push(context);
+      noteAnswers(context);
       watchForProblems(context, options.baseURL ?? server.url, (problem) => problems.seen.push(problem));
       if (language === "ko") collectUsersWords(context);
       if (now !== undefined) await context.clock.install({ time: now });
@@ -94,6 +96,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
       async signIn(account, options = {}) {
         const storageState = await signedInStorage(server.url, server.inbox, account);
         const page = await visit({ language: account.locale, storageState, ...options });
+        await untilToursAreRead(page.context());
         if (!options.path) await expect(page.getByTestId("tab-today")).toBeVisible();
         return page;
       },
