@@ -33,6 +33,7 @@ const project = (name: string, include: string[], exclude: string[], testTimeout
 
 export default defineConfig({
   test: {
+    globalSetup: ["server/testing/runFolder.ts"],
     projects: [
       project(
         "unit",

@@ -4,8 +4,8 @@ import type { Services } from "../platform/context";
 import { openJobs } from "../platform/jobs";
 import { type ContextWithWaker, openWaker } from "../tour/waker";
 
-export async function openContext(services: Services): Promise<ContextWithWaker> {
-  const database = await openDatabase(services.settings, services.log);
+export async function openContext(services: Services, open = openDatabase): Promise<ContextWithWaker> {
+  const database = await open(services.settings, services.log);
   try {
     const waker = await openWaker(database);
     const jobs = await openJobs(database, ALL_JOBS, services.log);

@@ -8,19 +8,26 @@ import { Client } from "pg";
 import { pino } from "pino";
 
 import { childEntry } from "../platform/childEntry";
+import type { Database } from "../platform/db/engine";
 
 /** When this is set, the server's tests run on that PostgreSQL and not on the embedded database. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL || null;
 
 export const testLog = pino({ level: process.env.TEST_LOG_LEVEL ?? "silent" });
 
-export type TestDatabase = { dataDir: string; databaseUrl: string | null; remove(): Promise<void> };
+export type TestDatabase = {
+  dataDir: string;
+  databaseUrl: string | null;
+  /** Given for a database that is running already. */
+  open?(): Promise<Database>;
+  remove(): Promise<void>;
+};
 
 const MIGRATIONS_FOLDER = path.join(import.meta.dirname, "../app/migrations");
 const CACHE = path.join(import.meta.dirname, "../../node_modules/.cache/lobbycall");
 
 /** A new embedded database takes seconds to make, and a copy of one does not. */
-async function preparedFolder(): Promise<string> {
+export async function preparedFolder(): Promise<string> {
   const migrations = readMigrationFiles({ migrationsFolder: MIGRATIONS_FOLDER });
   const folder = path.join(CACHE, hash("sha256", JSON.stringify(migrations)).slice(0, 16));
   if (existsSync(folder)) return folder;

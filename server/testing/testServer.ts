@@ -2,7 +2,8 @@ import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll } from "vitest";
 
 import { clientOf, ok } from "./client";
-import { createTestDatabase, type TestDatabase, testLog } from "./databases";
+import { createTestDatabase, POSTGRES_URL, type TestDatabase, testLog } from "./databases";
+import { borrowDatabase } from "./workerDatabase";
 import { type AppOptions, buildApp } from "../app/buildApp";
 import { openContext } from "../app/openContext";
 import type { Job } from "../platform/context";
@@ -30,14 +31,14 @@ function createClock() {
 }
 
 export async function startTestServer({ settings: overrides, database: shared, ...options }: Options = {}) {
-  const { remove, ...database } = shared ?? (await createTestDatabase());
+  const { remove, open, ...database } = shared ?? (await createTestDatabase());
   const defaults = readSettings({ SMTP_URL: "smtp://127.0.0.1", ADMIN_TOKEN: randomUUID() });
   const settings = { ...defaults, ...database, ...overrides };
   const clock = createClock();
   const mails: Mail[] = [];
   const mailer = { send: async (mail: Mail) => void mails.push(mail) };
   const storage = await openStorage(settings);
-  const ctx = await openContext({ settings, mailer, storage, log: testLog, now: clock.now });
+  const ctx = await openContext({ settings, mailer, storage, log: testLog, now: clock.now }, open);
   const app = await buildApp(ctx, options);
   const anonymous = clientOf(app);
 
@@ -71,9 +72,16 @@ export async function startTestServer({ settings: overrides, database: shared, .
 }
 
 /** One server for all the tests of a file. */
-export function setUpServer(options?: Options): TestServer {
+export function setUpServer(options?: Omit<Options, "database">): TestServer {
   const server = {} as TestServer;
-  beforeAll(async () => void Object.assign(server, await startTestServer(options)));
-  afterAll(() => server.stop?.());
+  let database: TestDatabase;
+  beforeAll(async () => {
+    database = await (POSTGRES_URL ? createTestDatabase() : borrowDatabase());
+    Object.assign(server, await startTestServer({ ...options, database }));
+  });
+  afterAll(async () => {
+    await server.stop?.();
+    await database?.remove();
+  });
   return server;
 }
