@@ -28,6 +28,9 @@ test("acceptance 11: a skipped practice replays from Settings, and leaves no sam
 
   await button("Next: open your ticket").click();
   await expect(page.frameLocator("iframe").locator("img, canvas").first()).toBeVisible();
+  await button("Details").click();
+  await expect(page.getByRole("heading", { name: "Document details" })).toBeVisible();
+  await expect(button("Read with AI")).toHaveCount(0);
   await page.getByRole("button", { name: "Replay", exact: true }).click();
   await expect(page.getByTestId("changes-badge")).toHaveText("1");
 

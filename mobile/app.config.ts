@@ -100,6 +100,7 @@ const config: ExpoConfig = {
     ["expo-splash-screen", { image: icon("splash"), imageWidth: 96, backgroundColor: GROUND }],
     ["./plugins/withAndroidQueries", queriedSchemes("android")],
     ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
+    "./plugins/withoutIosBackup",
   ],
 };
 

@@ -28,6 +28,9 @@ Settings are environment variables:
   ADMIN_TOKEN      turns on the admin routes, for plans and flight data
   APPLE_CLIENT_ID, APPLE_KEYS_URL
                    turns on Sign in with Apple
+  APPLE_TEAM_ID, APPLE_KEY_ID, APPLE_PRIVATE_KEY
+                   the key that revokes a deleted account's Apple token
+  PRIVACY_URL      your privacy policy, which the app links to
   TILE_URL         a tile server for the crew map
   MODEL_URL, MODEL_NAME, MODEL_API_KEY
                    an OpenAI-compatible model server for imports

@@ -10,6 +10,7 @@ import {
 } from "@lobbycall/domain/schemas/user";
 
 import { removeMember } from "./crew";
+import { endShare } from "./locations";
 import { activeMember, beginWrite, type Caller, found, nowIn } from "./world";
 import type { Backend } from "../../mobile/api/backend";
 import { newId } from "../../mobile/src/device/newId";
@@ -46,7 +47,13 @@ export function accountResources(caller: Caller): Pick<Backend, "server" | "auth
 
   return {
     server: {
-      info: async () => ({ product: "lobbycall", version: "in-memory", appleSignIn: false, tileUrl: null }),
+      info: async () => ({
+        product: "lobbycall",
+        version: "in-memory",
+        appleSignIn: false,
+        tileUrl: null,
+        privacyUrl: null,
+      }),
     },
     auth: {
       requestCode: async (input) => void parseOrRefuse(codeRequestInput, input),
@@ -58,9 +65,14 @@ export function accountResources(caller: Caller): Pick<Backend, "server" | "auth
         return session;
       },
       signInWithApple: () => Promise.reject(new Refusal("not_found")),
-      async signOut() {
-        for (const { tour, member } of memberships()) tour.shares.delete(member.userId);
+      async signOut(scope) {
+        endShare(caller, scope);
         world.sessions.delete(token ?? "");
+      },
+      async signOutOthers() {
+        const { userId } = author();
+        for (const [other, owner] of world.sessions)
+          if (owner === userId && other !== token) world.sessions.delete(other);
       },
     },
     me: {

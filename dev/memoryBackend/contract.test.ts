@@ -31,7 +31,11 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
 
     const again = await signIn("Mina", mina.email);
     expect(again.id).toBe(mina.id);
+    const tablet = await signIn("Mina", mina.email);
+    await again.auth.signOutOthers();
+    expect(await outcome(tablet.me.read())).toBe("unauthorized");
     await again.me.delete();
+    expect(await outcome(again.me.read())).toBe("unauthorized");
     expect((await signIn("Mina", mina.email)).id).not.toBe(mina.id);
   });
 
@@ -177,7 +181,12 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
     await mina.locations.move(id, { ...POSITION, lat: 37.56 });
     expect(await (await join("member")).locations.list(id)).toMatchObject([{ userId: mina.id, lat: 37.56 }]);
     expect(await (await join("promoter")).locations.list(id)).toEqual([]);
+    const tablet = await signIn("Mina", mina.email);
+    expect(await outcome(tablet.locations.move(id, POSITION))).toBe("not_found");
+    await tablet.locations.stop(id, { onlyThisDevice: true });
+    expect(await tablet.locations.readMine()).toMatchObject({ tourId: id, lat: 37.56 });
     await mina.locations.stop(id);
+    expect(await tablet.locations.readMine()).toBeNull();
     expect(await outcome(mina.locations.move(id, POSITION))).toBe("not_found");
   });
 

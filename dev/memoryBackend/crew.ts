@@ -1,10 +1,7 @@
-import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
+import { requirePermission } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
 import { promoterIdsOf, withoutPerson } from "@lobbycall/domain/crew/nobody";
-import { Refusal } from "@lobbycall/domain/refusal";
-import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { positionInput, type ShareInput, shareInput } from "@lobbycall/domain/schemas/location";
 import { type Member, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
 
 import { claimTourSlot } from "./tours";
@@ -55,9 +52,8 @@ export function removeMember(caller: Caller, tour: HeldTour, userId: string): vo
   dropInvitesOf(tour, userId);
 }
 
-export function crewResources(caller: Caller): Pick<Backend, "members" | "locations"> {
+export function crewResources(caller: Caller): Pick<Backend, "members"> {
   const { world } = caller;
-  const isRunning = ({ expiresAt }: ShareInput) => expiresAt === null || expiresAt > nowIn(world);
   return {
     members: {
       async setRole(tourId, userId, role) {
@@ -90,30 +86,6 @@ export function crewResources(caller: Caller): Pick<Backend, "members" | "locati
         return mine
           .filter(({ status }) => status === "removed")
           .map((member) => ({ tourId: member.tourId, hasLeft: leavers.has(member) }));
-      },
-    },
-    locations: {
-      async list(tourId) {
-        const { tour, viewer } = accessTo(caller, tourId);
-        const running = [...tour.shares.values()].filter(isRunning);
-        return running.filter(({ userId }) => may(viewer.role, "seePositions") || userId === viewer.userId);
-      },
-      async start(tourId, input) {
-        const { tour, viewer } = accessTo(caller, tourId);
-        const share = parseOrRefuse(shareInput, input);
-        requireActive(tour.record.status);
-        if (!isRunning(share)) throw new Refusal("already_expired", { field: "expiresAt" });
-        tour.shares.set(viewer.userId, { ...share, tourId, userId: viewer.userId, updatedAt: nowIn(world) });
-      },
-      async move(tourId, input) {
-        const { tour, viewer } = accessTo(caller, tourId);
-        const share = tour.shares.get(viewer.userId);
-        const moved = { ...parseOrRefuse(positionInput, input), updatedAt: nowIn(world) };
-        tour.shares.set(viewer.userId, { ...found(share && isRunning(share) && share), ...moved });
-      },
-      async stop(tourId) {
-        const { tour, viewer } = accessTo(caller, tourId);
-        tour.shares.delete(viewer.userId);
       },
     },
   };

@@ -8,6 +8,7 @@ import { crewResources } from "./crew";
 import { documentResource } from "./documents";
 import { itineraryResources } from "./edits";
 import { inviteResource } from "./invites";
+import { locationResource } from "./locations";
 import { tourResources } from "./tours";
 import { accessTo, type Caller, nowIn, type World } from "./world";
 import type { Backend, CreateBackend } from "../../mobile/api/backend";
@@ -67,6 +68,7 @@ export function createMemoryServer(now: () => number): CreateBackend {
       ...itineraryResources(caller),
       ...crewResources(caller),
       invites: inviteResource(caller),
+      locations: locationResource(caller),
       documents: documentResource(caller),
       flights: flightResource(caller),
       imports: IMPORTS,

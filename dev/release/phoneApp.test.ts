@@ -62,6 +62,12 @@ describe("the native projects that expo prebuild writes", () => {
     expect(read("ios/Lobbycall/Lobbycall.entitlements")).toContain("com.apple.developer.applesignin");
   });
 
+  test("iOS keeps saved tickets out of backups", () => {
+    expect(read("ios/Lobbycall/AppDelegate.swift")).toMatch(
+      /didFinishLaunchingWithOptions.*\.documentDirectory.*isExcludedFromBackup = true.*didFinishLaunchingWithOptions/s,
+    );
+  });
+
   test("Android asks for no more than it needs, keeps tours out of backups, and has room for them", () => {
     const manifest = read("android/app/src/main/AndroidManifest.xml");
     expect(

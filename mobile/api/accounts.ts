@@ -1,3 +1,4 @@
+import type { ShareScope } from "@lobbycall/domain/schemas/location";
 import {
   type AppleSessionInput,
   type Locale,
@@ -25,7 +26,8 @@ export const authApi = (http: Http) => ({
     http.json(sessionSchema, { method: "POST", url: "/auth/email/session", data }),
   signInWithApple: (data: AppleSessionInput) =>
     http.json(sessionSchema, { method: "POST", url: "/auth/apple/session", data }),
-  signOut: () => http.empty({ method: "DELETE", url: "/auth/session" }),
+  signOut: (params?: ShareScope) => http.empty({ method: "DELETE", url: "/auth/session", params }),
+  signOutOthers: () => http.empty({ method: "DELETE", url: "/auth/sessions" }),
 });
 
 export const meApi = (http: Http) => ({

@@ -1,4 +1,10 @@
-import { locationShareSchema, type Position, type ShareInput } from "@lobbycall/domain/schemas/location";
+import {
+  locationShareSchema,
+  myShareSchema,
+  type Position,
+  type ShareInput,
+  type ShareScope,
+} from "@lobbycall/domain/schemas/location";
 import {
   departuresSchema,
   type InviteInput,
@@ -20,6 +26,7 @@ const oneMember = z.object({ member: memberSchema }).transform(({ member }) => m
 const shareList = z
   .object({ locations: z.array(locationShareSchema) })
   .transform(({ locations }) => locations);
+const myShare = myShareSchema.transform(({ location }) => location);
 
 export const invitesApi = (http: Http) => ({
   list: (tourId: string) => http.json(inviteList, { url: path`/tours/${tourId}/invites` }),
@@ -46,9 +53,11 @@ export const membersApi = (http: Http) => ({
 
 export const locationsApi = (http: Http) => ({
   list: (tourId: string) => http.json(shareList, { url: path`/tours/${tourId}/locations` }),
+  readMine: () => http.json(myShare, { url: "/me/location" }),
   start: (tourId: string, data: ShareInput) =>
     http.empty({ method: "PUT", url: path`/tours/${tourId}/location`, data }),
   move: (tourId: string, data: Position) =>
     http.empty({ method: "PATCH", url: path`/tours/${tourId}/location`, data }),
-  stop: (tourId: string) => http.empty({ method: "DELETE", url: path`/tours/${tourId}/location` }),
+  stop: (tourId: string, params?: ShareScope) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/location`, params }),
 });

@@ -1,10 +1,10 @@
 import type { Locale } from "@lobbycall/domain/schemas/user";
 import { DAY, HOUR } from "@lobbycall/domain/time/dates";
-import { eq, sql } from "drizzle-orm";
+import { eq, type SQL, sql } from "drizzle-orm";
 import { randomBytes } from "node:crypto";
 
 import { sha256 } from "./hash";
-import { sessions, users } from "./tables";
+import { endedSessions, sessions, users } from "./tables";
 import type { Context } from "../platform/context";
 import { inOverlappingBatches } from "../platform/db/batches";
 import { toIso } from "../platform/db/columns";
@@ -29,6 +29,16 @@ export async function openSession(db: Db, userId: string, now: number): Promise<
   const token = randomBytes(32).toString("base64url");
   await db.insert(sessions).values({ tokenHash: sha256(token), userId, lastUsedAt: toIso(now) });
   return token;
+}
+
+/** Call it in a transaction. A location share ends with the session that began it. */
+export async function endSessions(tx: Db, which: SQL | undefined): Promise<void> {
+  const { tokenHash, userId } = sessions;
+  await tx
+    .insert(endedSessions)
+    .select(tx.select({ tokenHash, userId }).from(sessions).where(which))
+    .onConflictDoNothing();
+  await tx.delete(sessions).where(which);
 }
 
 const sessionsByToken = prepared("sessions_by_token", (db) =>

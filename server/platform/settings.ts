@@ -1,3 +1,4 @@
+import { createPrivateKey } from "node:crypto";
 import { isIPv6 } from "node:net";
 import path from "node:path";
 import * as z from "zod";
@@ -11,6 +12,16 @@ const httpUrl = (example: string) => url(/^https?$/, example);
 const PORT_ERROR = "must be a whole number from 1 to 65535";
 const LOG_LEVELS = ["silent", "fatal", "error", "warn", "info", "debug", "trace"] as const;
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+function isAppleKey(pem: string): boolean {
+  try {
+    return (
+      /^-+BEGIN PRIVATE/.test(pem) && createPrivateKey(pem).asymmetricKeyDetails?.namedCurve === "prime256v1"
+    );
+  } catch {
+    return false;
+  }
+}
 
 const variables = z.object({
   PORT: z
@@ -66,6 +77,14 @@ const variables = z.object({
   APPLE_KEYS_URL: httpUrl("https://appleid.apple.com/auth/keys").default(
     "https://appleid.apple.com/auth/keys",
   ),
+  APPLE_TEAM_ID: z.string().optional(),
+  APPLE_KEY_ID: z.string().optional(),
+  APPLE_PRIVATE_KEY: z
+    .string()
+    .overwrite((text) => text.replaceAll("\\n", "\n"))
+    .refine(isAppleKey, "must be the text of the .p8 file from Apple")
+    .optional(),
+  PRIVACY_URL: httpUrl("https://example.com/privacy").optional(),
   TILE_URL: z
     .string()
     .refine(
@@ -83,6 +102,7 @@ type Variables = z.infer<typeof variables>;
 /** Settings that mean nothing without each other. */
 const GROUPS: (keyof Variables)[][] = [
   ["S3_ENDPOINT", "S3_BUCKET", "S3_ACCESS_KEY_ID", "S3_SECRET_ACCESS_KEY"],
+  ["APPLE_TEAM_ID", "APPLE_KEY_ID", "APPLE_PRIVATE_KEY"],
   ["MODEL_URL", "MODEL_NAME"],
 ];
 
@@ -121,6 +141,10 @@ function parse<Parsed>(schema: z.ZodType<Parsed>, env: Environment): Parsed {
 
 function toSettings(env: Omit<Variables, "SMTP_URL">) {
   const publicUrl = env.PUBLIC_URL ?? new URL(`http://${hostInUrl(env.HOST)}:${env.PORT}`);
+  const appleKey =
+    env.APPLE_TEAM_ID && env.APPLE_KEY_ID && env.APPLE_PRIVATE_KEY
+      ? { teamId: env.APPLE_TEAM_ID, id: env.APPLE_KEY_ID, pem: env.APPLE_PRIVATE_KEY }
+      : null;
   return {
     port: env.PORT,
     host: env.HOST,
@@ -143,7 +167,10 @@ function toSettings(env: Omit<Variables, "SMTP_URL">) {
             secretAccessKey: env.S3_SECRET_ACCESS_KEY,
           }
         : null,
-    apple: env.APPLE_CLIENT_ID ? { clientId: env.APPLE_CLIENT_ID, keysUrl: env.APPLE_KEYS_URL } : null,
+    apple: env.APPLE_CLIENT_ID
+      ? { clientId: env.APPLE_CLIENT_ID, keysUrl: env.APPLE_KEYS_URL, key: appleKey }
+      : null,
+    privacyUrl: env.PRIVACY_URL ?? null,
     tileUrl: env.TILE_URL ?? null,
     model:
       env.MODEL_URL && env.MODEL_NAME

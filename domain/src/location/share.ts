@@ -1,11 +1,13 @@
 import type { LocationShare } from "../schemas/location";
-import { MINUTE } from "../time/dates";
+import { HOUR, MINUTE } from "../time/dates";
 
 /** Null: until turned off. */
 export const SHARE_HOURS = [1, 8, null] as const;
 export type ShareHours = (typeof SHARE_HOURS)[number];
 
 const STALE_AFTER = 15 * MINUTE;
+/** A position that has not been refreshed for this long is deleted, which ends its share. */
+export const POSITION_KEPT_MS = 12 * HOUR;
 
 export function isRunning({ expiresAt }: Pick<LocationShare, "expiresAt">, now: number): boolean {
   return expiresAt === null || Date.parse(expiresAt) > now;

@@ -5,6 +5,7 @@ import { emailInput, parseOrRefuse } from "./fields";
 import { readFlightNumber } from "./flight";
 import { readInviteCode } from "./member";
 import { tourFieldsInput } from "./tour";
+import { profileInput } from "./user";
 
 const read = (set) => parseOrRefuse(eventEditInput, { editId: "e", set }).set;
 
@@ -70,3 +71,18 @@ it.each(["abcd 2345", " ABCD-2345\n", "Join us: https://tour.example/join/ABCD23
     expect(readInviteCode(typed)).toBe("ABCD2345");
   },
 );
+
+it("a text of characters that draw nothing is blank, and an emoji keeps those that join it", () => {
+  for (const text of [
+    "\u3164",
+    " \u3164\u00A0\uFFA0",
+    "\u115F\u1160",
+    "\u2800",
+    "\u200D\u2060\u202E\uFE0F",
+  ]) {
+    expect(() => parseOrRefuse(profileInput, { displayName: text })).toThrow("A value is required.");
+    expect(read({ notes: text })).toEqual({ notes: null });
+  }
+  const displayName = "\u{1F469}\u200D\u{1F3A4}";
+  expect(parseOrRefuse(profileInput, { displayName })).toEqual({ displayName });
+});

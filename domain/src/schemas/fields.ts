@@ -9,8 +9,12 @@ import { findZone } from "../time/zones";
 /** PostgreSQL cannot store NUL or half a surrogate pair, and no one means to type other control codes. */
 const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}\u200B\uFEFF]/gu;
 
+/** Such as the Hangul filler U+3164, which is how people type a name that looks empty. */
+const DRAWS_NOTHING = /^[\s\u2800\p{Default_Ignorable_Code_Point}]*$/u;
+
 export function cleanText(text: string): string {
-  return text.replace(/\r\n?/g, "\n").replace(UNSTORABLE, "").normalize("NFC").trim();
+  const clean = text.replace(/\r\n?/g, "\n").replace(UNSTORABLE, "").normalize("NFC").trim();
+  return DRAWS_NOTHING.test(clean) ? "" : clean;
 }
 
 export function cleanLine(text: string): string {

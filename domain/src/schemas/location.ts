@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { id, instant, instantInput, latitudeInput, longitudeInput, optional } from "./fields";
+import { id, instant, instantInput, latitudeInput, longitudeInput, omissible, optional } from "./fields";
 
 export const locationShareSchema = z.object({
   userId: id,
@@ -23,3 +23,9 @@ export type Position = z.infer<typeof positionInput>;
 
 export const shareInput = positionInput.extend({ expiresAt: optional(instantInput) });
 export type ShareInput = z.infer<typeof shareInput>;
+
+/** With `onlyThisDevice`, a request that ends a share spares one that another session began. */
+export const shareScopeInput = z.object({ onlyThisDevice: omissible(z.stringbool()) });
+export type ShareScope = z.infer<typeof shareScopeInput>;
+
+export const myShareSchema = z.object({ location: locationShareSchema.nullable() });

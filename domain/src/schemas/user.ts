@@ -54,10 +54,13 @@ export const serverInfoSchema = z.object({
   version: z.string(),
   appleSignIn: z.boolean(),
   tileUrl: z.string().nullable(),
+  privacyUrl: z.string().nullable(),
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 
 export const codeRequestInput = z.object({ email: emailInput, locale: omissible(localeSchema) });
+
+export const TRIES_PER_CODE = 5;
 
 export const emailSessionInput = z.object({
   email: emailInput,
@@ -70,6 +73,7 @@ export const emailSessionInput = z.object({
 export const appleSessionInput = z.object({
   identityToken: z.string().max(8000),
   nonce: z.string().min(16).max(200),
+  authorizationCode: omissible(z.string().max(1000)),
   displayName: optionalLine(LIMITS.name).optional(),
   locale: omissible(localeSchema),
 });

@@ -3,6 +3,9 @@ import * as L from "leaflet";
 import { listenToApp, sendToApp } from "../bridge";
 import type { FromMap, MapMarker, ToMap } from "./messages";
 import { countryPolygons } from "./outline";
+import { spreadApart } from "./spread";
+
+const PERSON_SIZE = 44;
 
 const leafletStyle = document.createElement("style");
 leafletStyle.textContent = document.getElementById("leaflet.css")?.textContent ?? "";
@@ -17,7 +20,7 @@ const map = L.map(document.body.appendChild(document.createElement("div")), {
 });
 const shown = L.layerGroup().addTo(map);
 let tiles: L.TileLayer | undefined;
-let framed: string | undefined;
+let markers: MapMarker[] | undefined;
 
 function drawGround({ land, words }: ToMap): void {
   document.documentElement.lang = words.language;
@@ -36,7 +39,10 @@ function drawGround({ land, words }: ToMap): void {
   for (const polygon of countryPolygons()) L.polygon(polygon, style).addTo(map);
 }
 
-function markerOf({ lat, lng, name, color, userId, initials }: MapMarker): L.Marker {
+function markerOf(
+  { lat, lng, name, color, userId, initials }: MapMarker,
+  shift?: { x: number; y: number },
+): L.Marker {
   // Leaflet reads a string as HTML, so a name goes in as an element's text.
   const html = document.createElement("span");
   html.textContent = initials ?? name;
@@ -44,7 +50,8 @@ function markerOf({ lat, lng, name, color, userId, initials }: MapMarker): L.Mar
   const icon = L.divIcon({
     html,
     className: userId ? "person" : "place",
-    iconSize: userId ? [44, 44] : [10, 16],
+    iconSize: userId ? [PERSON_SIZE, PERSON_SIZE] : [10, 16],
+    iconAnchor: shift && [PERSON_SIZE / 2 - shift.x, PERSON_SIZE / 2 - shift.y],
   });
   const marker = L.marker([lat, lng], {
     icon,
@@ -56,18 +63,39 @@ function markerOf({ lat, lng, name, color, userId, initials }: MapMarker): L.Mar
   return userId ? marker.on("click keypress", () => sendToApp({ userId } satisfies FromMap)) : marker;
 }
 
-listenToApp<ToMap>((message) => {
-  const people = message.markers.filter(({ userId }) => userId);
-  const party = people
-    .map(({ userId }) => userId)
-    .sort()
-    .join();
-  // The view moves only when someone comes or goes, so it does not undo the user's own zoom.
-  if (party !== framed)
-    map.fitBounds(L.latLngBounds(people), { padding: [56, 40], maxZoom: 16, animate: false });
-  if (framed === undefined) drawGround(message);
-  if (message.tileUrl) tiles ??= L.tileLayer(message.tileUrl).addTo(map);
-  framed = party;
+/** In a fixed order, so that people who stand together do not swap places at each update. */
+const peopleOf = (all: MapMarker[] = []) =>
+  all.filter(({ userId }) => userId).sort((a, b) => String(a.userId).localeCompare(String(b.userId)));
+
+function isInView(person: MapMarker): boolean {
+  const margin = L.point(PERSON_SIZE / 2, PERSON_SIZE / 2);
+  return L.bounds(margin, map.getSize().subtract(margin)).contains(map.latLngToContainerPoint(person));
+}
+
+function drawMarkers(): void {
+  const people = peopleOf(markers);
+  const shifts = spreadApart(
+    people.map((person) => map.latLngToLayerPoint(person)),
+    PERSON_SIZE,
+  );
   shown.clearLayers();
-  for (const marker of message.markers) markerOf(marker).addTo(shown);
+  for (const place of markers ?? []) if (!place.userId) markerOf(place).addTo(shown);
+  people.forEach((person, index) => markerOf(person, shifts[index]).addTo(shown));
+}
+
+map.on("zoomend", drawMarkers);
+
+listenToApp<ToMap>((message) => {
+  const [before, people] = [peopleOf(markers), peopleOf(message.markers)];
+  // The view moves only when someone comes, goes or walks out of it, so it does not undo the user's own zoom.
+  const isOutgrown = people.some((person, index) => {
+    const earlier = before[index];
+    return !earlier || earlier.userId !== person.userId || (isInView(earlier) && !isInView(person));
+  });
+  if (isOutgrown || people.length < before.length)
+    map.fitBounds(L.latLngBounds(people), { padding: [80, 40], maxZoom: 16, animate: false });
+  if (!markers) drawGround(message);
+  if (message.tileUrl) tiles ??= L.tileLayer(message.tileUrl).addTo(map);
+  markers = message.markers;
+  drawMarkers();
 });

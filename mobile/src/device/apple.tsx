@@ -26,8 +26,13 @@ async function askForIdentity(): Promise<AppleSessionInput | null> {
     error.code === "ERR_REQUEST_CANCELED" ? null : Promise.reject(error),
   );
   if (!credential?.identityToken) return null;
-  const { identityToken, fullName } = credential;
-  return { identityToken, nonce, displayName: fullName && formatFullName(fullName).slice(0, LIMITS.name) };
+  const { identityToken, authorizationCode, fullName } = credential;
+  return {
+    identityToken,
+    nonce,
+    authorizationCode: authorizationCode ?? undefined,
+    displayName: fullName && formatFullName(fullName).slice(0, LIMITS.name),
+  };
 }
 
 /** Apple requires its own button. */

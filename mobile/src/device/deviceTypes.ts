@@ -7,6 +7,8 @@ export type DeviceStorage = {
 
 /** Holds one short text, the session, where other apps and backups cannot read it. */
 export type Secret = {
+  /** Whether it may still be there after the app was deleted and installed again, as the iOS keychain is. */
+  outlivesApp?: boolean;
   read(): Promise<string | null>;
   write(value: string): Promise<void>;
   remove(): Promise<void>;

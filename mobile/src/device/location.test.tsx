@@ -1,7 +1,7 @@
 import * as Location from "expo-location";
 import { Accelerometer, Magnetometer } from "expo-sensors";
 import { defineTask } from "expo-task-manager";
-import { Platform } from "react-native";
+import { PermissionsAndroid, Platform } from "react-native";
 
 import { watchHeading } from "./heading";
 import { tracker } from "./tracker";
@@ -29,6 +29,8 @@ jest.mock("expo-sensors", () => {
   return { Accelerometer: sensor(), Magnetometer: sensor() };
 });
 
+const [task, run] = defineTask.mock.calls[0];
+
 it("gives a position only once permitted", async () => {
   Location.requestForegroundPermissionsAsync
     .mockResolvedValueOnce({ granted: false })
@@ -38,7 +40,6 @@ it("gives a position only once permitted", async () => {
 });
 
 it("goes on in the pocket under the system's own notice, and passes on nothing after it has stopped", async () => {
-  const [task, run] = defineTask.mock.calls[0];
   const positions = {
     data: { locations: [1, 2].map((latitude) => ({ coords: { latitude, longitude: 3, accuracy: 4 } })) },
   };
@@ -49,10 +50,36 @@ it("goes on in the pocket under the system's own notice, and passes on nothing a
   await run(positions);
 
   expect(Location.startLocationUpdatesAsync.mock.calls).toMatchObject([
-    [task, { showsBackgroundLocationIndicator: true, foregroundService: { notificationTitle: "Sharing" } }],
+    [
+      task,
+      {
+        distanceInterval: 0,
+        showsBackgroundLocationIndicator: true,
+        foregroundService: { notificationTitle: "Sharing" },
+      },
+    ],
   ]);
   expect(Location.stopLocationUpdatesAsync).toHaveBeenCalledWith(task);
   expect(onPosition.mock.calls).toEqual([[{ lat: 2, lng: 3, accuracyM: 4 }]]);
+});
+
+it.each([32, 33])(
+  "asks Android from version 13 to show that notice, and shares if refused (API %i)",
+  async (version) => {
+    const release = jest.spyOn(Platform, "Version", "get").mockReturnValue(version);
+    const request = jest.spyOn(PermissionsAndroid, "request").mockClear().mockResolvedValue("denied");
+    Location.requestForegroundPermissionsAsync.mockResolvedValueOnce({ granted: true });
+    expect(await tracker.locate()).toMatchObject({ lat: 51.5 });
+    const isAsked = Platform.OS === "android" && version === 33;
+    expect(request.mock.calls).toEqual(isAsked ? [["android.permission.POST_NOTIFICATIONS"]] : []);
+    release.mockRestore();
+  },
+);
+
+it("turns off updates that the system restored with no share running", async () => {
+  Location.stopLocationUpdatesAsync.mockClear();
+  await run({ data: { locations: [] } });
+  expect(Location.stopLocationUpdatesAsync.mock.calls).toEqual([[task]]);
 });
 
 it("reads the heading from the sensors without location permission, and true north with it", async () => {

@@ -8,6 +8,7 @@ const KEY = "session";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secret: Secret = {
+  outlivesApp: true,
   read: () => SecureStore.getItemAsync(KEY, OPTIONS),
   write: (value) => SecureStore.setItemAsync(KEY, value, OPTIONS),
   remove: () => SecureStore.deleteItemAsync(KEY, OPTIONS),

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { linking } from "./linking";
-import { ScreenStack, Stack, tourScreens } from "./Stack";
+import { accountScreens, ScreenStack, Stack, tourScreens } from "./Stack";
 import { Tabs } from "./Tabs";
 import { useStage } from "./useStage";
 import { ConflictSheet } from "../components/sync/ConflictSheet";
@@ -48,6 +48,7 @@ export function AppNavigation(): ReactElement {
       <ScreenStack>
         {stage === "tours" && <Stack.Screen name="Tabs" component={Tabs} />}
         {stage === "tours" && tourScreens}
+        {stage === "tours" && accountScreens}
         {stage === "tours" && <Stack.Screen name="Practice" component={PracticeScreen} />}
         <Stack.Group navigationKey={stage}>
           {stage === "signIn" && <Stack.Screen name="Welcome" component={WelcomeScreen} />}

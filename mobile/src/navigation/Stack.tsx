@@ -53,13 +53,19 @@ export const tourScreens = (
     <Stack.Screen name="Viewer" component={ViewerScreen} />
     <Stack.Screen name="Upload" component={UploadScreen} />
     <Stack.Screen name="DocumentDetails" component={DocumentDetailsScreen} />
-    <Stack.Screen name="DocumentReading" component={DocumentReadingScreen} />
-    <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="Invite" component={InviteScreen} />
     <Stack.Screen name="Compass" component={CompassScreen} />
-    <Stack.Screen name="Paywall" component={PaywallScreen} />
     <Stack.Screen name="Storage" component={StorageScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />
+  </>
+);
+
+/** Those that are about the real account or its plan, which the practice must never reach. */
+export const accountScreens = (
+  <>
+    <Stack.Screen name="DocumentReading" component={DocumentReadingScreen} />
+    <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="Paywall" component={PaywallScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );

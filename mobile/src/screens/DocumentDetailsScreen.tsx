@@ -51,6 +51,8 @@ export function DocumentDetailsScreen({
   const { document } = filed;
   const { tour, members, userId } = shelf.itinerary;
   const mayChange = mayNow(tour, "upload") && mayChangeDocument({ userId, role: tour.role }, document);
+  // The practice has no such screen.
+  const mayRead = navigation.getState().routeNames.includes("DocumentReading");
   const shown = patchDocument(document, changed);
   const change = (fields: Partial<DocumentDetails>) => setChanged({ ...changed, ...fields });
 
@@ -83,11 +85,13 @@ export function DocumentDetailsScreen({
       )}
       <ExtractedFields extracted={document.extracted} />
       <Group>
-        <ListRow
-          icon="sparkles-outline"
-          title={t("documents.details.read")}
-          onPress={() => navigation.navigate("DocumentReading", params)}
-        />
+        {mayRead && (
+          <ListRow
+            icon="sparkles-outline"
+            title={t("documents.details.read")}
+            onPress={() => navigation.navigate("DocumentReading", params)}
+          />
+        )}
         {mayChange && <ReplaceFileRow documentId={document.id} />}
         {mayChange && <DeleteDocumentRow document={document} onDeleted={release} />}
       </Group>

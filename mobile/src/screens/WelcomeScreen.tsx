@@ -10,6 +10,7 @@ import { Button } from "../components/ui/Button";
 import { Screen } from "../components/ui/Screen";
 import { apple } from "../device/apple";
 import { isWebPage } from "../device/build";
+import { usePrivacyPolicy } from "../hooks/account/usePrivacyPolicy";
 import { useServerUrl } from "../hooks/account/useServerUrl";
 import type { ScreenProps } from "../types/navigation";
 import { serverName } from "../utils/serverAddress";
@@ -17,6 +18,7 @@ import { serverName } from "../utils/serverAddress";
 export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElement {
   const { t } = useTranslation();
   const name = serverName(useServerUrl());
+  const openPolicy = usePrivacyPolicy();
   const chooseServer = () => navigation.navigate("Server");
   return (
     <Screen header={<WelcomeHeader />}>
@@ -45,6 +47,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
           onPress={chooseServer}
         />
       )}
+      {openPolicy && <Button kind="link" size="small" label={t("settings.privacy")} onPress={openPolicy} />}
     </Screen>
   );
 }

@@ -106,6 +106,7 @@ describe("Sign in with Apple", () => {
 
     signInAsync.mockResolvedValueOnce({
       identityToken: "jwt",
+      authorizationCode: "code",
       fullName: { givenName: "Jiwoo", familyName: "Han" },
     });
     await act(async () => fireEvent(button, "buttonPress"));
@@ -114,7 +115,15 @@ describe("Sign in with Apple", () => {
       nonce: "SHA-256 of a random nonce",
     });
     expect(signInWithApple.mock.calls).toEqual([
-      [{ identityToken: "jwt", nonce: "a random nonce", displayName: "Jiwoo Han", locale: "en" }],
+      [
+        {
+          identityToken: "jwt",
+          authorizationCode: "code",
+          nonce: "a random nonce",
+          displayName: "Jiwoo Han",
+          locale: "en",
+        },
+      ],
     ]);
   });
 });

@@ -25,6 +25,8 @@ export function openAccount(core: Core, owner: Owner): Account {
   };
 }
 
+export const holdsAccounts = async (core: Core) => (await accountsOf(core).keys()).length > 0;
+
 /** Removes what the device holds of everyone but `except`. */
 export async function wipeAccounts(core: Core, except?: Owner): Promise<void> {
   const accounts = accountsOf(core);

@@ -31,14 +31,18 @@ export function createStore(device: Device): AppStore {
   const core = createCore(device);
   const session = createSessionKeeper(core);
   const { open } = session;
+  function reconnect(): void {
+    void open.sync?.refresh();
+    session.followUpEndedSessions();
+  }
   return {
     ...storeOver(core, session),
     start() {
       const stops = [
         session.start(),
         device.tabs.onAnnouncement(() => void session.load()),
-        device.onNetworkChange(() => void open.sync?.refresh()),
-        device.onVisibilityChange((isVisible) => (isVisible ? void open.sync?.refresh() : open.sync?.wake())),
+        device.onNetworkChange(reconnect),
+        device.onVisibilityChange((isVisible) => (isVisible ? reconnect() : open.sync?.wake())),
       ];
       return () => stops.forEach((stop) => stop());
     },

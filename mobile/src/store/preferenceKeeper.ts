@@ -21,6 +21,8 @@ export function createPreferenceKeeper(core: Core, getAccount: () => Holder | nu
   const ofDevice = { ...core, storage: core.device.storage };
   /** Set here, and not yet stored. Loading what another tab wrote must not undo these. */
   const unstored = new Set<Partial<Preferences>>();
+  /** Whether the language was chosen on the welcome screen, by someone who has yet to sign in. */
+  let isVisitorsLocale = false;
 
   /** Returns the values that were new. */
   function show(values: Partial<Preferences>): [string, unknown][] {
@@ -62,10 +64,20 @@ export function createPreferenceKeeper(core: Core, getAccount: () => Holder | nu
       if (holder) store(holder, { [name]: value });
     },
 
-    chooseLocale: (locale: Locale) => store(ofDevice, { locale, unsentLocale: locale }),
+    chooseLocale(locale: Locale): void {
+      const { session, browsingSaved } = core.getState();
+      isVisitorsLocale = session !== "signedIn" && !browsingSaved;
+      store(ofDevice, { locale, unsentLocale: locale });
+    },
+
+    /** A user's choice stays on show when they leave, but must not be sent as that of the next. */
+    forgetUsersLocale(): void {
+      if (!isVisitorsLocale) store(ofDevice, { unsentLocale: null });
+    },
 
     /** The account's language applies, unless another was chosen here that the server has yet to hear of. */
     hearLocale(locale: Locale): void {
+      isVisitorsLocale = false;
       const wanted = core.getState().preferences.unsentLocale ?? locale;
       if (wanted === locale) store(ofDevice, { locale, unsentLocale: null });
     },

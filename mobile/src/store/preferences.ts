@@ -23,7 +23,11 @@ export const preferencesSchema = z.object({
   taxiApps: appByCountry,
   /** By document id. */
   viewerPages: z.record(z.string(), z.number()).catch({}),
-  locationShare: z.object({ tourId: z.string(), expiresAt: z.string().nullable() }).nullable().catch(null),
+  /** `isInDoubt`: a request to change it went unanswered, so the server may hold another. */
+  locationShare: z
+    .object({ tourId: z.string(), expiresAt: z.string().nullable(), isInDoubt: z.boolean().optional() })
+    .nullable()
+    .catch(null),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

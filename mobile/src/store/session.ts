@@ -1,32 +1,20 @@
 import { pick } from "@lobbycall/domain/edits/merge";
-import { type Me, meSchema } from "@lobbycall/domain/schemas/user";
+import type { Me } from "@lobbycall/domain/schemas/user";
 import pLimit from "p-limit";
-import * as z from "zod";
 
-import { openAccount, type Owner, wipeAccounts } from "./account";
+import { holdsAccounts, openAccount, type Owner, wipeAccounts } from "./account";
 import { type Core, NOBODY } from "./core";
 import { createPreferenceKeeper } from "./preferenceKeeper";
 import { DEFAULT_PREFERENCES, DEVICE_PREFERENCES } from "./preferences";
+import { createSignOutSender } from "./signOuts";
+import { changeSecrets, readSecrets, type StoredSession } from "./storedSession";
 import type { Connection } from "../../api/http";
 import { logged } from "../device/errorLog";
 import { createCopies } from "../sync/copies";
 import type { Replica } from "../sync/exchange";
 import { createOutbox } from "../sync/outbox";
 import { keepIfEqual } from "../sync/records";
-import { storedFormat } from "../sync/stored";
 import { startSync, type Sync } from "../sync/syncLoop";
-
-/** A null token is a session that has expired. */
-type StoredSession = Connection & { me: Me };
-
-const format = storedFormat(
-  "session",
-  z.object({ serverUrl: z.string(), token: z.string().nullable(), me: meSchema }),
-);
-
-/** The keychain is for short texts, so it goes without the seen marks, which each tour's copy holds too. */
-const encode = ({ serverUrl, token, me }: StoredSession) =>
-  format.encode({ serverUrl, token, me: { ...me, user: { ...me.user, lastChangesSeenAt: {} } } });
 
 export function openReplica(core: Core, owner: Owner): Replica {
   const account = openAccount(core, owner);
@@ -38,23 +26,20 @@ export type SessionKeeper = ReturnType<typeof createSessionKeeper>;
 
 /** Decides whose data the device holds, and runs the sync while their token lasts. */
 export function createSessionKeeper(core: Core) {
-  const { device, getState, update, inTurn } = core;
+  const { device, getState, update } = core;
   const open: { replica: Replica | null; sync: Sync | null } = { replica: null, sync: null };
   const preferences = createPreferenceKeeper(core, () => open.replica);
   const oneAtATime = pLimit(1);
   let isRunning = false;
-
-  const readStored = async () =>
-    format.decode(await device.secret.read().catch(logged("reading the session", null)));
+  /** The token of the session on show, also once that has ended. */
+  let latestToken: string | undefined;
+  const sendSignOuts = createSignOutSender(core, () => isRunning);
 
   /** Amends the stored session, unless another tab has ended or replaced it. */
   function amendStored(token: string | null, changes: Partial<StoredSession>): void {
-    const amended = inTurn(async () => {
-      const stored = await readStored();
-      if (stored?.token !== token || encode(stored) === encode({ ...stored, ...changes })) return;
-      await device.secret.write(encode({ ...stored, ...changes }));
-      device.tabs.announce();
-    });
+    const amended = changeSecrets(core, ({ session }) =>
+      session?.token === token ? { session: { ...session, ...changes } } : {},
+    );
     // If that fails, the server says the same again after the next launch.
     amended.catch(logged("storing the session"));
   }
@@ -69,7 +54,7 @@ export function createSessionKeeper(core: Core) {
       if (getState().connection.token !== connection.token) return;
       stopSync();
       update({ session: "expired", online: false, ...connectedTo({ ...connection, token: null }) });
-      amendStored(connection.token, { token: null });
+      amendStored(connection.token, { token: null, endedToken: latestToken });
     }
     return device.createBackend({ ...connection, signal, onUnauthorized });
   }
@@ -91,17 +76,19 @@ export function createSessionKeeper(core: Core) {
     stopSync();
     open.replica?.close();
     open.replica = null;
+    latestToken = undefined;
     const kept = pick(getState().preferences, DEVICE_PREFERENCES);
     const connection = { serverUrl: kept.serverUrl ?? device.defaultServerUrl, token: null };
     update({ ...NOBODY, ...connectedTo(connection), preferences: { ...DEFAULT_PREFERENCES, ...kept } });
   }
 
-  async function enter({ serverUrl, token, me }: StoredSession): Promise<void> {
+  async function enter({ serverUrl, token, me, endedToken }: StoredSession): Promise<void> {
     const owner = { serverUrl, userId: me.user.id };
     const toursThatAre = (status: string) =>
       getState().listed?.filter((tour) => tour.status === status) ?? [];
     const isOpen = open.replica?.userId === owner.userId && open.replica.serverUrl === serverUrl;
     if (!isOpen) showSignedOut();
+    latestToken = token ?? endedToken;
     const replica = (open.replica ??= openReplica(core, owner));
 
     const loadTours = () => replica.copies.loadList().then(() => replica.copies.load(toursThatAre("active")));
@@ -130,13 +117,49 @@ export function createSessionKeeper(core: Core) {
     if (!isOpen) await replica.copies.load(toursThatAre("archived"));
   }
 
+  /** What needs a server though no sync runs: the sign-outs, and whether an ended session's account is gone. */
+  function followUpEndedSessions(): void {
+    void sendSignOuts();
+    const { session, connection } = getState();
+    if (session !== "expired" || !latestToken) return;
+    backendFor({ ...connection, token: latestToken })
+      .me.read()
+      .catch(logged("asking after the account"));
+  }
+
+  const forgetStored = (signOut?: Connection) =>
+    changeSecrets(core, ({ signOuts }) => ({
+      session: null,
+      signOuts: signOut?.token ? [...signOuts, pick(signOut, ["serverUrl", "token"])] : signOuts,
+    }));
+
+  /**
+   * Wipes the device, and has the server end `signOut` as soon as it can be told. The token goes last: a wipe
+   * that is cut short leaves someone signed in, who will sign out again.
+   */
+  function end(signOut?: Connection): Promise<void> {
+    const wiped = oneAtATime(() => {
+      showSignedOut();
+      preferences.forgetUsersLocale();
+      return wipeAccounts(core).finally(() => forgetStored(signOut));
+    });
+    return wiped.finally(() => sendSignOuts(signOut));
+  }
+
+  /** Every sign-in stores a language, and deleting the app takes that along with the itinerary. */
+  async function isNewInstall(): Promise<boolean> {
+    if (!device.secret.outlivesApp || getState().preferences.locale) return false;
+    return !(await holdsAccounts(core).catch(logged("looking for accounts", true)));
+  }
+
   /** Takes up what is stored: on launch, and after another tab has written. */
   const load = () =>
     oneAtATime(async () => {
       await preferences.loadDevices().catch(logged("reading the preferences"));
-      const stored = await readStored();
+      const { session: stored } = await readSecrets(core);
       if (open.replica && open.replica.userId !== stored?.me.user.id) await core.listeners.wipe.tell(null);
-      if (stored) return enter(stored);
+      if (stored && !(await isNewInstall())) return enter(stored);
+      if (stored) await forgetStored(stored).catch(logged("forgetting the session"));
       showSignedOut();
       update({ hydrated: true });
     });
@@ -146,10 +169,12 @@ export function createSessionKeeper(core: Core) {
     preferences,
     acceptMe,
     load,
+    end,
+    followUpEndedSessions,
 
     start(): () => void {
       isRunning = true;
-      void load();
+      void load().then(followUpEndedSessions);
       return () => {
         isRunning = false;
         stopSync();
@@ -159,20 +184,14 @@ export function createSessionKeeper(core: Core) {
     begin: (session: StoredSession) =>
       oneAtATime(async () => {
         const owner = { serverUrl: session.serverUrl, userId: session.me.user.id };
-        if (open.replica?.userId !== owner.userId || open.replica.serverUrl !== owner.serverUrl)
+        if (open.replica?.userId !== owner.userId || open.replica.serverUrl !== owner.serverUrl) {
+          if (open.replica) preferences.forgetUsersLocale();
           showSignedOut();
+        }
         await wipeAccounts(core, owner);
-        await inTurn(() => device.secret.write(encode(session)));
+        await changeSecrets(core, () => ({ session }));
         preferences.hearLocale(session.me.user.locale);
         await enter(session);
-        device.tabs.announce();
-      }),
-
-    /** The token goes last: a wipe that is cut short leaves someone signed in, who will sign out again. */
-    end: () =>
-      oneAtATime(async () => {
-        showSignedOut();
-        await wipeAccounts(core).finally(() => inTurn(device.secret.remove));
         device.tabs.announce();
       }),
   };

@@ -5,7 +5,6 @@ import type { SessionActions } from "./actions";
 import type { Core } from "./core";
 import type { SessionKeeper } from "./session";
 import type { Backend } from "../../api/backend";
-import { logged } from "../device/errorLog";
 
 export function createSessionActions(
   { device, getState, update }: Core,
@@ -19,14 +18,7 @@ export function createSessionActions(
     await session.begin({ serverUrl: connection.serverUrl, token, me: { user, entitlement } });
   }
 
-  async function signOut(): Promise<void> {
-    const { backend, connection } = getState();
-    // Signing out works offline too. The token is then forgotten here, and lapses on the server.
-    await Promise.all([
-      session.end(),
-      connection.token && backend.auth.signOut().catch(logged("signing out")),
-    ]);
-  }
+  const signOut = () => session.end(getState().connection);
 
   return {
     async chooseServer(serverUrl) {

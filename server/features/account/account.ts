@@ -1,16 +1,20 @@
 import { Refusal } from "@lobbycall/domain/refusal";
+import type { ShareScope } from "@lobbycall/domain/schemas/location";
 import type { Me, ProfileInput, Session, User } from "@lobbycall/domain/schemas/user";
-import { eq } from "drizzle-orm";
+import { and, eq, ne } from "drizzle-orm";
 
-import { announceName, endShares, seenMarksOf, withdrawFromTours } from "./acrossTours";
+import { announceName, seenMarksOf, withdrawFromTours } from "./acrossTours";
+import { appleRevocation } from "./appleTokens";
 import { lockAccount } from "../../identity/accountLock";
 import { readEntitlement } from "../../identity/entitlements";
-import { type Caller, openSession } from "../../identity/sessions";
+import { type Caller, endSessions, openSession } from "../../identity/sessions";
 import { sessions, signInCodes, users } from "../../identity/tables";
 import type { UserRow } from "../../identity/users";
 import type { Context } from "../../platform/context";
 import type { Db } from "../../platform/db/db";
 import { discardFiles } from "../../platform/storage/files";
+import { isShareOf } from "../../tour/members/shares";
+import { locationShares } from "../../tour/members/tables";
 
 async function describeUser(db: Db, row: UserRow): Promise<User> {
   const { id, email, displayName, locale, urgentMailOn, createdAt } = row;
@@ -29,10 +33,18 @@ export async function signIn({ db, now }: Context, user: UserRow): Promise<Sessi
   return { token: await openSession(db, user.id, now()), user: await describeUser(db, user) };
 }
 
-export function signOut({ db }: Context, { sessionId, userId }: Caller): Promise<void> {
+export function signOut({ db }: Context, caller: Caller, scope: ShareScope): Promise<void> {
   return db.transaction(async (tx) => {
-    await tx.delete(sessions).where(eq(sessions.id, sessionId));
-    await endShares(tx, userId);
+    await lockAccount(tx, caller.userId);
+    await endSessions(tx, eq(sessions.id, caller.sessionId));
+    await tx.delete(locationShares).where(isShareOf(caller, scope));
+  });
+}
+
+export function signOutOthers({ db }: Context, { sessionId, userId }: Caller): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockAccount(tx, userId);
+    await endSessions(tx, and(eq(sessions.userId, userId), ne(sessions.id, sessionId)));
   });
 }
 
@@ -57,13 +69,15 @@ export async function updateProfile(
   });
 }
 
-/** Their own tours go for everyone. Sessions, plan, positions and imports go with their row. */
+/** Their own tours go for everyone. Plan, position and imports go with their row. */
 export function deleteAccount(ctx: Context, { userId, email }: Caller): Promise<void> {
   return ctx.db.transaction(async (tx) => {
-    await lockAccount(tx, userId);
+    const { appleRefreshToken } = await lockAccount(tx, userId);
+    if (appleRefreshToken) await ctx.jobs.send(appleRevocation, { token: appleRefreshToken }, { tx });
     await withdrawFromTours(ctx, tx, userId);
     await discardFiles(ctx, tx, [`imports/${userId}/`]);
     await tx.delete(signInCodes).where(eq(signInCodes.email, email));
+    await endSessions(tx, eq(sessions.userId, userId));
     await tx.delete(users).where(eq(users.id, userId));
   });
 }

@@ -8,7 +8,7 @@ import { events } from "../../tour/events/tables";
 import { deleteTour } from "../../tour/lifecycle";
 import { findMember } from "../../tour/members/queries";
 import { removeMember, updateMembership, whoKnows } from "../../tour/members/store";
-import { locationShares, memberships } from "../../tour/members/tables";
+import { memberships } from "../../tour/members/tables";
 import type { TourWrite } from "../../tour/writing/tourWrite";
 import { writeUnsigned } from "../../tour/writing/writeTour";
 
@@ -35,10 +35,6 @@ export function announceName(tx: Db, userId: string, now: number): Promise<void>
     await updateMembership(write, userId, {});
     write.tellPromoters(await whoKnows(write, member));
   });
-}
-
-export async function endShares(db: Db, userId: string): Promise<void> {
-  await db.delete(locationShares).where(eq(locationShares.userId, userId));
 }
 
 /** By the tour's id. */

@@ -5,14 +5,14 @@ import { eq } from "drizzle-orm";
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
 import * as z from "zod";
 
+import { APPLE_ISSUER, keepAppleToken } from "./appleTokens";
 import { spend } from "../../identity/allowances";
 import { sha256 } from "../../identity/hash";
 import { users } from "../../identity/tables";
 import { findOrCreateUser, type UserRow } from "../../identity/users";
 import type { Context } from "../../platform/context";
+import { loggable } from "../../platform/db/failures";
 import type { Settings } from "../../platform/settings";
-
-const ISSUER = "https://appleid.apple.com";
 
 const claimsSchema = z.object({
   sub: z.string().regex(/^[!-~]{1,255}$/),
@@ -42,14 +42,15 @@ function keysAt(url: string): JWTVerifyGetKey {
  * in which the hash can be read, signs nobody in.
  */
 export function appleSignIn(
-  { db, now }: Context,
-  { clientId, keysUrl }: NonNullable<Settings["apple"]>,
+  ctx: Context,
+  { clientId, keysUrl, key }: NonNullable<Settings["apple"]>,
 ): (input: AppleSessionInput) => Promise<UserRow> {
+  const { db, now, log } = ctx;
   const keys = keysAt(keysUrl);
 
   async function verify({ identityToken, nonce }: AppleSessionInput) {
     const expected = {
-      issuer: ISSUER,
+      issuer: APPLE_ISSUER,
       audience: clientId,
       algorithms: ["RS256"],
       currentDate: new Date(now()),
@@ -67,8 +68,10 @@ export function appleSignIn(
     return claims;
   }
 
-  return async (input) => {
-    const { sub, email, email_verified } = await verify(input);
+  async function findUser(
+    { sub, email, email_verified }: z.infer<typeof claimsSchema>,
+    input: AppleSessionInput,
+  ) {
     const [known] = await db.select().from(users).where(eq(users.appleSubject, sub));
     if (known) return known;
     // Nor may an unverified address make a new account: its real owner would later sign in to that.
@@ -81,5 +84,17 @@ export function appleSignIn(
       await tx.update(users).set({ appleSubject: sub }).where(eq(users.id, user.id));
       return user;
     });
+  }
+
+  return async (input) => {
+    const claims = await verify(input);
+    const user = await findUser(claims, input);
+    if (key && input.authorizationCode) {
+      // The identity token is used up, so the sign-in goes on. The next one brings another code.
+      await keepAppleToken(ctx, claims.sub, input.authorizationCode).catch((error: unknown) =>
+        log.warn({ err: loggable(error) }, "Apple gave no token to revoke later"),
+      );
+    }
+    return user;
   };
 }

@@ -80,6 +80,14 @@ describe("signing in by e-mail", () => {
     expect(await outcome(enter(await newCode()))).toBe("200");
   });
 
+  test("from the fifth wrong try on, the answer says that a new code is needed", async () => {
+    const code = await newCode();
+    const saysSo = [];
+    for (let tries = 0; tries < 6; tries++)
+      saysSo.push(/new one/.test((await enter(otherThan(code))).body.error.message));
+    expect(saysSo).toEqual([false, false, false, false, true, true]);
+  });
+
   test("a code signs in no other address", async () => {
     const code = await newCode();
     const answer = server.anonymous.post("/auth/email/session", { email: "theo@example.com", code });

@@ -1,7 +1,7 @@
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { Locale } from "@lobbycall/domain/schemas/user";
+import { type Locale, TRIES_PER_CODE } from "@lobbycall/domain/schemas/user";
 import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
-import { and, eq, gt, lt, sql } from "drizzle-orm";
+import { and, eq, gt, sql } from "drizzle-orm";
 import { randomInt } from "node:crypto";
 
 import { codeMail } from "./codeMail";
@@ -13,7 +13,6 @@ import type { Context } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
 
 const CODE_MINUTES = 10;
-const TRIES_PER_CODE = 5;
 
 /** The longer one first, so that someone who has used up both is told the longer wait. */
 const CODES_PER_ADDRESS: Allowance[] = [
@@ -42,19 +41,25 @@ export async function sendCode({ db, mailer, now }: Context, email: string, aske
   await db.insert(signInCodes).values(fresh).onConflictDoUpdate({ target: signInCodes.email, set: fresh });
 }
 
+function wrongCode(tries = 0): Refusal {
+  const message = tries >= TRIES_PER_CODE ? "The code has had all its tries. Ask for a new one." : undefined;
+  return new Refusal("wrong_code", { field: "code", message });
+}
+
 /** The try is counted before the code is compared, so simultaneous guesses get no more than five between them. */
 export async function redeemCode({ db, now }: Context, email: string, code: string): Promise<UserRow> {
-  const user = await db.transaction(async (tx) => {
+  const outcome = await db.transaction(async (tx) => {
     const theirs = eq(signInCodes.email, email);
     const [live] = await tx
       .update(signInCodes)
-      .set({ tries: sql`${signInCodes.tries} + 1` })
-      .where(and(theirs, lt(signInCodes.tries, TRIES_PER_CODE), gt(signInCodes.expiresAt, toIso(now()))))
+      .set({ tries: sql`least(${signInCodes.tries}, ${TRIES_PER_CODE}) + 1` })
+      .where(and(theirs, gt(signInCodes.expiresAt, toIso(now()))))
       .returning();
-    if (live?.codeHash !== hashOf(email, code)) return null;
+    // The refusal is returned, since throwing it would roll back the count.
+    if (live?.codeHash !== hashOf(email, code) || live.tries > TRIES_PER_CODE) return wrongCode(live?.tries);
     await tx.delete(signInCodes).where(theirs);
     return findOrCreateUser(tx, { email, locale: live.locale }, now());
   });
-  if (!user) throw new Refusal("wrong_code", { field: "code" });
-  return user;
+  if (outcome instanceof Refusal) throw outcome;
+  return outcome;
 }

@@ -1,5 +1,6 @@
 import { normalizeIP } from "@fastify/rate-limit";
 import { Refusal } from "@lobbycall/domain/refusal";
+import { shareScopeInput } from "@lobbycall/domain/schemas/location";
 import {
   appleSessionInput,
   codeRequestInput,
@@ -10,7 +11,7 @@ import {
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import type { FastifyRequest } from "fastify";
 
-import { signIn, signOut } from "./account";
+import { signIn, signOut, signOutOthers } from "./account";
 import { appleSignIn } from "./apple";
 import { redeemCode, sendCode } from "./emailCodes";
 import { version } from "../../../package.json";
@@ -22,7 +23,7 @@ const CODES_PER_NETWORK: Allowance = { name: "network-codes", times: 1_000, perM
 const TRIES_PER_NETWORK: Allowance = { name: "network-tries", times: 2_000, perMs: 10 * MINUTE };
 
 export const signInRoutes: Routes = async (app, ctx) => {
-  const { apple, tileUrl } = ctx.settings;
+  const { apple, tileUrl, privacyUrl } = ctx.settings;
   const findAppleUser = apple && appleSignIn(ctx, apple);
   const config = { access: "public" } as const;
   const limitByNetwork = (allowance: Allowance) => (request: FastifyRequest) =>
@@ -31,7 +32,13 @@ export const signInRoutes: Routes = async (app, ctx) => {
   app.get(
     "/server",
     { config, schema: { summary: "What this server is and offers", response: { 200: serverInfoSchema } } },
-    async () => ({ product: "lobbycall" as const, version, appleSignIn: apple !== null, tileUrl }),
+    async () => ({
+      product: "lobbycall" as const,
+      version,
+      appleSignIn: apple !== null,
+      tileUrl,
+      privacyUrl,
+    }),
   );
 
   app.post(
@@ -82,9 +89,24 @@ export const signInRoutes: Routes = async (app, ctx) => {
 
   app.delete(
     "/auth/session",
-    { schema: { summary: "Sign out, which also ends my location shares", response: { 204: noContent } } },
+    {
+      schema: {
+        summary: "Sign out, which also ends my location share",
+        querystring: shareScopeInput,
+        response: { 204: noContent },
+      },
+    },
+    async ({ caller, query }, reply) => {
+      await signOut(ctx, caller, query);
+      return reply.code(204).send();
+    },
+  );
+
+  app.delete(
+    "/auth/sessions",
+    { schema: { summary: "End my other sessions", response: { 204: noContent } } },
     async ({ caller }, reply) => {
-      await signOut(ctx, caller);
+      await signOutOthers(ctx, caller);
       return reply.code(204).send();
     },
   );

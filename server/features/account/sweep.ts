@@ -1,6 +1,6 @@
 import { lte } from "drizzle-orm";
 
-import { SESSION_IDLE_MS } from "../../identity/sessions";
+import { endSessions, SESSION_IDLE_MS } from "../../identity/sessions";
 import { allowances, sessions, signInCodes } from "../../identity/tables";
 import type { Job } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
@@ -11,6 +11,6 @@ export const signInSweep: Job = {
   async run({ db, now }) {
     await db.delete(signInCodes).where(lte(signInCodes.expiresAt, toIso(now())));
     await db.delete(allowances).where(lte(allowances.renewsAt, toIso(now())));
-    await db.delete(sessions).where(lte(sessions.lastUsedAt, toIso(now() - SESSION_IDLE_MS)));
+    await db.transaction((tx) => endSessions(tx, lte(sessions.lastUsedAt, toIso(now() - SESSION_IDLE_MS))));
   },
 };

@@ -1,20 +1,35 @@
-import { locationShareSchema, positionInput, shareInput } from "@lobbycall/domain/schemas/location";
+import {
+  locationShareSchema,
+  myShareSchema,
+  positionInput,
+  shareInput,
+  shareScopeInput,
+} from "@lobbycall/domain/schemas/location";
 import * as z from "zod";
 
-import { endShare, listShares, moveShare, startShare } from "./shares";
+import { endShare, findMyShare, listShares, moveShare, startShare } from "./shares";
 import { noContent, type Routes } from "../../platform/http/routes";
-import { requireAccess } from "../../tour/access";
 import { tourParams } from "../../tour/params";
 import { writeTour } from "../../tour/writing/writeTour";
 
 const done = { params: tourParams, response: { 204: noContent } };
 
 export const locationRoutes: Routes = async (app, ctx) => {
-  const { db } = ctx;
+  app.get(
+    "/me/location",
+    { schema: { summary: "My share, with whichever tour", response: { 200: myShareSchema } } },
+    async ({ caller }) => ({ location: await findMyShare(ctx, caller) }),
+  );
 
   app.put(
     "/tours/:tourId/location",
-    { schema: { summary: "Start sharing my position", body: shareInput, ...done } },
+    {
+      schema: {
+        summary: "Start sharing my position, in place of any other share of mine",
+        body: shareInput,
+        ...done,
+      },
+    },
     async ({ caller, params, body }, reply) => {
       await writeTour(ctx, caller, params.tourId, (write) => startShare(write, body));
       return reply.code(204).send();
@@ -23,18 +38,18 @@ export const locationRoutes: Routes = async (app, ctx) => {
 
   app.patch(
     "/tours/:tourId/location",
-    { schema: { summary: "Move my shared position", body: positionInput, ...done } },
+    { schema: { summary: "Move the position that this session shares", body: positionInput, ...done } },
     async ({ caller, params, body }, reply) => {
-      await moveShare(db, await requireAccess(db, caller.userId, params.tourId), body, ctx.now());
+      await moveShare(ctx, caller, params.tourId, body);
       return reply.code(204).send();
     },
   );
 
   app.delete(
     "/tours/:tourId/location",
-    { schema: { summary: "Stop sharing my position", ...done } },
-    async ({ caller, params }, reply) => {
-      await endShare(db, await requireAccess(db, caller.userId, params.tourId));
+    { schema: { summary: "Stop sharing my position", querystring: shareScopeInput, ...done } },
+    async ({ caller, params, query }, reply) => {
+      await endShare(ctx, caller, params.tourId, query);
       return reply.code(204).send();
     },
   );
@@ -49,7 +64,7 @@ export const locationRoutes: Routes = async (app, ctx) => {
       },
     },
     async ({ caller, params }) => ({
-      locations: await listShares(db, await requireAccess(db, caller.userId, params.tourId), ctx.now()),
+      locations: await listShares(ctx, caller, params.tourId),
     }),
   );
 };

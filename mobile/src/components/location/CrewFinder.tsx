@@ -29,7 +29,7 @@ export function CrewFinder({ copy, member }: Props): ReactElement {
   const format = useFormat();
   const now = useNow();
   const myId = useMe().user.id;
-  const { positions, isLoading } = usePositions(copy.tour.id);
+  const { positions, status, retry } = usePositions(copy.tour.id);
   const [mine, theirs] = [myId, member.userId].map((id) => positions.find(({ userId }) => userId === id));
   const name = format.person(member);
   const country = countryOf(myZone(itineraryOf(copy, myId), now));
@@ -66,7 +66,12 @@ export function CrewFinder({ copy, member }: Props): ReactElement {
         />
       </Group>
       {theirs && isStale(theirs, now) && <Note tone="changed" text={t("location.stale")} />}
-      {!theirs && !isLoading && <Note text={t("location.notSharing", { name })} />}
+      {!theirs && status === "answered" && <Note text={t("location.notSharing", { name })} />}
+      {status === "failed" && (
+        <Note tone="changed" icon="cloud-offline" text={t("location.notFetched", { name })}>
+          <Button size="small" kind="outline" label={t("common.retry")} onPress={retry} />
+        </Note>
+      )}
       {theirs && !mine && <Note text={t("location.noDistance")} />}
       <CompassReading from={mine} to={theirs === mine ? undefined : theirs} />
       {handoff.sheet}

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 
 import { openSystemSettings } from "../../device/links";
+import { useAppState } from "../../hooks/app/useAppState";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useLocationShare } from "../../hooks/location/useLocationShare";
 import { Button } from "../ui/Button";
@@ -19,11 +20,15 @@ type Props = { tourId: string };
 export function ShareCard({ tourId }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { share, hours, problem, busy, error, setOn, chooseHours } = useLocationShare(tourId);
+  const { share, isOn, isFromHere, certainty, hours, problem, busy, error, start, stop, chooseHours } =
+    useLocationShare(tourId);
+  const tour = useAppState(({ tours }) => tours.find(({ id }) => id === share?.tourId)?.name);
   const isWeb = Platform.OS === "web";
   const running = share?.expiresAt
     ? t("location.until", { time: format.clock(share.expiresAt) })
     : t("location.untilTurnedOff");
+  const elsewhere = t("location.sharingWith", { tour: tour ?? t("location.anotherTour") });
+  const sentence = share ? (isOn ? running : elsewhere) : t(`location.off.${certainty}`);
   const options = SHARE_HOURS.map((value) => ({
     value,
     label: value ? format.duration(value * HOUR) : t("location.untilOff"),
@@ -33,13 +38,19 @@ export function ShareCard({ tourId }: Props): ReactElement {
     <Card flush>
       <SwitchRow
         title={t("location.share")}
-        sub={busy ? t("location.finding") : share ? running : t("location.off")}
-        value={share !== null}
-        onChange={setOn}
+        sub={busy ? t("location.finding") : sentence}
+        value={isOn}
+        onChange={isOn ? stop : start}
       />
       <Column gap={8} style={styles.rest}>
+        {share && !isOn && (
+          <Note tone="primary" icon="navigate" text={t("location.oneTour")}>
+            <Button size="small" kind="outline" label={t("location.stop")} onPress={stop} />
+          </Note>
+        )}
         <Segmented label={t("location.howLong")} options={options} value={hours} onChange={chooseHours} />
-        {isWeb && share && <Note text={t("location.whilePageOpen")} />}
+        {isOn && !isFromHere && <Note text={t("location.fromOtherDevice")} />}
+        {isOn && isFromHere && isWeb && <Note text={t("location.whilePageOpen")} />}
         {problem === "denied" && (
           <Note tone="changed" text={t(isWeb ? "location.deniedInBrowser" : "location.denied")}>
             {openSystemSettings && (

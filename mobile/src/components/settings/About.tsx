@@ -7,6 +7,7 @@ import { useStore } from "zustand";
 import { appVersion } from "../../device/build";
 import { copyText } from "../../device/clipboard";
 import { errorLog, errorLogText } from "../../device/errorLog";
+import { usePrivacyPolicy } from "../../hooks/account/usePrivacyPolicy";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { Group } from "../ui/Group";
 import { Row } from "../ui/Layout";
@@ -19,6 +20,7 @@ export function About(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
+  const openPolicy = usePrivacyPolicy();
   const hasErrors = useStore(errorLog, (entries) => entries.length > 0);
 
   async function copyErrors(): Promise<void> {
@@ -30,6 +32,9 @@ export function About(): ReactElement {
     <>
       <SectionTitle title={t("settings.about")} />
       <Group>
+        {openPolicy && (
+          <ListRow icon="shield-checkmark-outline" title={t("settings.privacy")} onPress={openPolicy} />
+        )}
         <ListRow
           icon="information-circle-outline"
           title={t("settings.credits.title")}

@@ -1,3 +1,5 @@
+import { Refusal } from "@lobbycall/domain/refusal";
+import { TRIES_PER_CODE } from "@lobbycall/domain/schemas/user";
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -34,11 +36,18 @@ export function useCodeEntry(email: string) {
   const toast = useToast();
   const [digits, setDigits] = useState("");
   const [secondsToResend, restartCountdown] = useCountdown(RESEND_AFTER_SECONDS);
+  const [wrongTries, setWrongTries] = useState(0);
 
-  const signIn = useTask((code: string) => signInWithCode({ email, code }));
+  const signIn = useTask((code: string) =>
+    signInWithCode({ email, code }).catch((error: unknown) => {
+      if (error instanceof Refusal && error.code === "wrong_code") setWrongTries((tries) => tries + 1);
+      throw error;
+    }),
+  );
   const resend = useTask(async () => {
     await auth.requestCode({ email, locale });
     setDigits("");
+    setWrongTries(0);
     signIn.clearError();
     restartCountdown();
     toast(t("account.code.sentAgain"));
@@ -53,5 +62,6 @@ export function useCodeEntry(email: string) {
     if (typed.length === CODE_LENGTH) void signIn.run(typed);
   }
 
-  return { digits, type, signIn, resend, secondsToResend };
+  const error = wrongTries >= TRIES_PER_CODE ? t("account.code.usedUp") : signIn.error;
+  return { digits, type, signIn: { ...signIn, error }, resend, secondsToResend };
 }

@@ -9,11 +9,12 @@ export function useConfirmSignOut(): () => Promise<boolean> {
   const store = useAppStore();
   const confirm = useConfirm();
   return () => {
-    const { queue, refused, unreadableEdits } = store.getState();
+    const { queue, refused, unreadableEdits, online, session } = store.getState();
     const count = queue.length + refused.length + unreadableEdits.length;
+    const loss = count > 0 ? t("settings.unsentWarning", { count }) : t("settings.signOutText");
     return confirm({
       title: t("settings.signOutQuestion"),
-      text: count > 0 ? t("settings.unsentWarning", { count }) : t("settings.signOutText"),
+      text: session === "signedIn" && !online ? `${loss} ${t("settings.signOutOffline")}` : loss,
       confirm: t(count > 0 ? "settings.signOutAnyway" : "settings.signOut"),
       destructive: count > 0,
     });

@@ -1,49 +1,65 @@
 import { isRunning, SHARE_HOURS, type ShareHours } from "@lobbycall/domain/location/share";
 import { HOUR } from "@lobbycall/domain/time/dates";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
-import { usePositions } from "./usePositions";
+import { useLiveQuery } from "./useLiveQuery";
 import { logged } from "../../device/errorLog";
 import { tracker } from "../../device/tracker";
-import { startSharing, stopSharing } from "../../store/location/sharing";
-import { useMe } from "../account/useMe";
+import { isTurnedOff, readHeldShare, startSharing, stopSharing } from "../../store/location/sharing";
 import { useAppStore } from "../app/useAppStore";
 import { useNow } from "../app/useNow";
 import { usePreference } from "../app/usePreference";
 import { useTask } from "../ui/useTask";
 
-/** My own share with a tour's crew. */
+/** The account's one share, with whichever tour and from whichever device, and this tour's switch for it. */
 export function useLocationShare(tourId: string) {
   const store = useAppStore();
   const now = useNow();
   const [stored] = usePreference("locationShare");
-  const myId = useMe().user.id;
-  const { positions, isLoading } = usePositions(tourId);
-  // One begun on another device, or left by signing out offline, must show as on, so that it can be turned off.
-  const known = stored ?? (isLoading ? null : positions.find(({ userId }) => userId === myId));
-  const share = known?.tourId === tourId && isRunning(known, now) ? known : null;
-  const [hours, setHours] = useState<ShareHours>(
-    () => SHARE_HOURS.find((length) => length && !(share && isRunning(share, now + length * HOUR))) ?? null,
+  const held = useLiveQuery(["my share"], () => readHeldShare(store));
+  const known = stored ?? (held.status === "asking" ? null : held.latest);
+  const share = known && isRunning(known, now) ? known : null;
+  const isOn = share?.tourId === tourId;
+
+  const [chosenHours, setChosenHours] = useState<ShareHours>(1);
+  const runningHours = SHARE_HOURS.find(
+    (length) => length && share && !isRunning(share, store.now() + length * HOUR),
   );
   const [problem, setProblem] = useState<"denied" | "noPosition" | null>(null);
+  const isCalledOff = useRef(false);
+
+  function stop(): void {
+    isCalledOff.current = true;
+    stopSharing(store, share?.tourId ?? tourId);
+  }
 
   const start = useTask(async (length: ShareHours) => {
+    isCalledOff.current = false;
     setProblem(null);
     const position = await tracker.locate().catch(logged("finding the position"));
-    if (position) await startSharing(store, tourId, length, position);
-    else setProblem(position === null ? "denied" : "noPosition");
+    if (!position) return setProblem(position === null ? "denied" : "noPosition");
+    if (isCalledOff.current) return;
+    await startSharing(store, tourId, length, position).finally(() => isCalledOff.current && stop());
   });
 
   return {
     share,
-    hours,
+    isOn,
+    isFromHere: share !== null && share === stored,
+    /** With no share: how sure it is that the server has none either. */
+    certainty: isTurnedOff(stored) ? ("unsent" as const) : held.status,
+    hours: isOn && !start.busy ? (runningHours ?? null) : chosenHours,
     problem,
     busy: start.busy,
     error: start.error,
-    setOn: (isOn: boolean) => (isOn ? start.run(hours) : stopSharing(store, tourId)),
+    start: () => start.run(chosenHours),
+    stop() {
+      start.clearError();
+      stop();
+    },
     chooseHours(length: ShareHours) {
-      setHours(length);
-      if (share) void start.run(length);
+      setChosenHours(length);
+      if (isOn) void start.run(length);
     },
   };
 }

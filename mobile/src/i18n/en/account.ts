@@ -23,6 +23,7 @@ export const account = {
     wait: "Send again in 0:{{seconds}}",
     resend: "Send again",
     sentAgain: "A new code is on its way. It replaces the last one.",
+    usedUp: "Too many wrong tries. This code has stopped working, so ask for a new one.",
     changeEmail: "Change email",
     signIn: "Sign in",
   },

@@ -1,6 +1,16 @@
 export const location = {
   share: "Share my location",
-  off: "Off. Nobody can see where you are.",
+  off: {
+    answered: "Off. Nobody can see where you are.",
+    asking: "Off on this device.",
+    failed: "Off on this device. Your other devices can’t be checked right now.",
+    unsent: "Stopped here. The crew may still see your last position until you have signal.",
+  },
+  sharingWith: "Sharing with {{tour}}",
+  anotherTour: "another tour",
+  oneTour: "You share with one tour at a time. Turning this on moves it here.",
+  stop: "Stop",
+  fromOtherDevice: "Your position comes from another of your devices.",
   finding: "Finding where you are…",
   until: "The crew can see you until {{time}}",
   untilTurnedOff: "The crew can see you until you turn this off",
@@ -23,8 +33,9 @@ export const location = {
   updated: "Updated {{age}} · within {{accuracy}}",
   stale: "This position is over 15 minutes old. They may have moved on.",
   notSharing: "{{name}} isn’t sharing a location now.",
+  notFetched: "Couldn’t check where {{name}} is. Try again when you have signal.",
   noDistance:
-    "There is no distance, because your own location is off. Share it under Crew to see how far away they are.",
+    "There is no distance, because your own location is off for this tour. Share it under Crew to see how far away they are.",
   noHeading: "Heading unavailable",
   noHeadingHint: "This device has no compass to tell which way you are facing.",
   facing: "You are facing",

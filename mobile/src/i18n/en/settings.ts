@@ -15,6 +15,16 @@ export const settings = {
   unsentWarning_other:
     "{{count}} edits have not been sent. Signing out deletes them, and the crew will never see them.",
   signOutAnyway: "Sign out anyway",
+  signOutOffline:
+    "The server is told when this app next has signal. Until then, the crew may see a position that you shared.",
+  otherDevices: {
+    action: "Sign out my other devices",
+    question: "Sign out your other devices?",
+    text: "They stop getting updates, sending edits and sharing your location. What they have saved stays on them.",
+    confirm: "Sign them out",
+    done: "Your other devices are signed out.",
+  },
+  privacy: "Privacy policy",
   about: "About",
   errors: {
     copy: "Copy recent errors",

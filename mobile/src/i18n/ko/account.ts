@@ -26,6 +26,7 @@ export const account: Korean<typeof english> = {
     wait: "0:{{seconds}} 후 다시 받기",
     resend: "다시 받기",
     sentAgain: "새 코드를 보냈어요. 이전 코드는 쓸 수 없어요.",
+    usedUp: "여러 번 틀려서 이 코드는 더 이상 쓸 수 없어요. 새 코드를 받아 주세요.",
     changeEmail: "이메일 변경",
     signIn: "로그인",
   },

@@ -3,7 +3,17 @@ import type { Korean } from "../korean";
 
 export const location: Korean<typeof english> = {
   share: "내 위치 공유",
-  off: "꺼져 있어요. 아무도 내 위치를 볼 수 없어요.",
+  off: {
+    answered: "꺼져 있어요. 아무도 내 위치를 볼 수 없어요.",
+    asking: "이 기기에서는 꺼져 있어요.",
+    failed: "이 기기에서는 꺼져 있어요. 다른 기기는 지금 확인할 수 없어요.",
+    unsent: "이 기기에서는 껐어요. 인터넷이 연결될 때까지 크루에게 마지막 위치가 보일 수 있어요.",
+  },
+  sharingWith: "{{tour}} 크루와 공유 중",
+  anotherTour: "다른 투어",
+  oneTour: "위치는 한 번에 한 투어에만 공유돼요. 여기서 켜면 이 투어로 바뀌어요.",
+  stop: "공유 중지",
+  fromOtherDevice: "내 다른 기기의 위치를 공유하고 있어요.",
   finding: "위치를 확인하고 있어요…",
   until: "{{time}}까지 크루가 내 위치를 볼 수 있어요",
   untilTurnedOff: "끌 때까지 크루가 내 위치를 볼 수 있어요",
@@ -25,7 +35,9 @@ export const location: Korean<typeof english> = {
   updated: "{{age}} 업데이트 · 오차 {{accuracy}}",
   stale: "15분 넘게 지난 위치예요. 그사이 이동했을 수 있어요.",
   notSharing: "{{name}} 님은 지금 위치를 공유하고 있지 않아요.",
-  noDistance: "내 위치가 꺼져 있어 거리를 알 수 없어요. 크루 탭에서 위치를 공유하면 거리가 표시돼요.",
+  notFetched: "{{name}} 님의 위치를 확인하지 못했어요. 인터넷이 연결되면 다시 시도해 주세요.",
+  noDistance:
+    "이 투어에서는 내 위치가 꺼져 있어 거리를 알 수 없어요. 크루 탭에서 위치를 공유하면 거리가 표시돼요.",
   noHeading: "방향을 알 수 없어요",
   noHeadingHint: "이 기기에는 바라보는 방향을 알려 줄 나침반이 없어요.",
   facing: "내가 보는 방향",

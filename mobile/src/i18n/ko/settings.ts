@@ -16,6 +16,16 @@ export const settings: Korean<typeof english> = {
   unsentWarning_other:
     "아직 보내지 못한 수정이 {{count}}건 있어요. 로그아웃하면 지워져서 크루에게 전달되지 않아요.",
   signOutAnyway: "그래도 로그아웃",
+  signOutOffline:
+    "서버에는 이 앱이 인터넷에 다시 연결될 때 알려요. 그때까지는 공유한 위치가 크루에게 보일 수 있어요.",
+  otherDevices: {
+    action: "다른 기기에서 모두 로그아웃",
+    question: "다른 기기에서 모두 로그아웃할까요?",
+    text: "다른 기기에서는 업데이트 받기, 수정 보내기, 위치 공유가 멈춰요. 이미 저장된 내용은 그 기기에 남아요.",
+    confirm: "모두 로그아웃",
+    done: "다른 기기에서 모두 로그아웃했어요.",
+  },
+  privacy: "개인정보 처리방침",
   about: "앱 정보",
   errors: {
     copy: "최근 오류 복사",

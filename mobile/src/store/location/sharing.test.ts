@@ -1,3 +1,4 @@
+import { isRunning } from "@lobbycall/domain/location/share";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { aCopy, OWNER_ID, TOUR_ID } from "@lobbycall/domain/testing/records";
 import { HOUR, MINUTE } from "@lobbycall/domain/time/dates";
@@ -5,24 +6,38 @@ import { afterEach, beforeEach, expect, it, vi } from "vitest";
 
 import { Unreachable } from "../../../api/unreachable";
 import { createSeededStore } from "../seededStore";
-import { followSharing, startSharing, stopSharing } from "./sharing";
+import { followSharing, readHeldShare, startSharing, stopSharing } from "./sharing";
 
 const here = { lat: 37.5, lng: 127, accuracyM: 10 };
 
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-async function sharing(hours) {
+const OTHER_TOUR_ID = "another tour";
+
+/** A phone, and a server that holds one share behind a network that can fail in either direction. */
+function setUp() {
+  const server = { share: null, network: "working", refusal: null };
+  const served = (work) =>
+    vi.fn(async (...args) => {
+      if (server.network === "down") throw new Unreachable();
+      return work(...args);
+    });
   const locations = {
-    start: vi.fn(async () => {}),
-    move: vi.fn(async () => {}),
-    stop: vi.fn(async () => {}),
+    readMine: served(() => server.share),
+    start: served((tourId, { expiresAt }) => {
+      if (server.refusal) throw new Refusal(server.refusal);
+      if (server.network !== "losing starts") server.share = { tourId, expiresAt };
+      if (server.network !== "working") throw new Unreachable();
+    }),
+    move: served((tourId) => server.share?.tourId === tourId || Promise.reject(new Refusal("not_found"))),
+    stop: served((tourId) => server.share?.tourId === tourId && (server.share = null)),
   };
   const app = createSeededStore({
     me: { user: { id: OWNER_ID } },
     copies: [aCopy()],
     now: () => Date.now(),
-    backend: { locations },
+    backend: { locations, server: { info: served(() => ({})) } },
   });
   const tracker = {
     isOn: false,
@@ -30,10 +45,15 @@ async function sharing(hours) {
     stop: async () => void (tracker.isOn = false),
   };
   followSharing(app, tracker, () => ({}));
-  await startSharing(app, TOUR_ID, hours, here);
+  return { app, server, locations, tracker, stored: () => app.getState().preferences.locationShare };
+}
+
+async function sharing(hours) {
+  const phone = setUp();
+  await startSharing(phone.app, TOUR_ID, hours, here);
   await vi.advanceTimersByTimeAsync(0);
-  expect(tracker.isOn).toBe(true);
-  return { app, locations, tracker };
+  expect(phone.tracker.isOn).toBe(true);
+  return phone;
 }
 
 it("a share ends at its expiry even when the app's timers were asleep", async () => {
@@ -74,9 +94,66 @@ it("it stops on signing out", async () => {
   expect(tracker.isOn).toBe(false);
 });
 
-it("a start whose reply was lost is taken back", async () => {
-  const { app, locations } = await sharing(1);
-  locations.start.mockRejectedValue(new Unreachable());
+it("a first start whose reply was lost is taken back", async () => {
+  const { app, server, tracker, stored } = setUp();
+  server.network = "losing replies";
   await expect(startSharing(app, TOUR_ID, null, here)).rejects.toThrow(Unreachable);
-  expect(locations.stop).toHaveBeenCalledWith(TOUR_ID);
+  await vi.advanceTimersByTimeAsync(0);
+  expect([server.share, stored(), tracker.isOn]).toEqual([null, null, false]);
 });
+
+it.each([
+  ["8 h with no signal", TOUR_ID, { network: "down" }],
+  ["8 h, when the request is lost,", TOUR_ID, { network: "losing starts" }],
+  ["another tour's switch, when the reply is lost,", OTHER_TOUR_ID, { network: "losing replies" }],
+  ["an archived tour's switch", OTHER_TOUR_ID, { refusal: "tour_archived" }],
+])("tapping %s does not end the running share", async (_, tourId, trouble) => {
+  const { app, server, tracker, stored } = await sharing(1);
+  Object.assign(server, trouble);
+  await expect(startSharing(app, tourId, 8, here)).rejects.toThrow();
+  server.network = "working";
+  await vi.advanceTimersByTimeAsync(MINUTE);
+  expect([tracker.isOn, stored()]).toEqual([true, server.share]);
+});
+
+it("an answer that the server holds no share ends it, unless it was asked for before the share began", async () => {
+  const { app, server, locations, tracker } = await sharing(1);
+  let answer;
+  locations.readMine.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+  const early = readHeldShare(app);
+  await startSharing(app, TOUR_ID, 8, here);
+  answer(null);
+  await early;
+  await vi.advanceTimersByTimeAsync(0);
+  expect(tracker.isOn).toBe(true);
+
+  server.share = null;
+  await readHeldShare(app);
+  await vi.advanceTimersByTimeAsync(0);
+  expect(tracker.isOn).toBe(false);
+});
+
+it.each([1, 2, 3, 4, 5])(
+  "whatever is tapped and lost, the phone knows of any share that it left on the server (seed %i)",
+  async (seed) => {
+    const pick = (choices) => choices[(seed = (seed * 48_271) % 2_147_483_647) % choices.length];
+    const { app, server, tracker, stored } = setUp();
+    const steps = [
+      () => (server.network = pick(["working", "down", "losing starts", "losing replies"])),
+      () => (server.refusal = pick([null, null, "tour_archived"])),
+      () => startSharing(app, pick([TOUR_ID, OTHER_TOUR_ID]), pick([1, 8, null]), here).catch(String),
+      () => stored() && stopSharing(app, stored().tourId),
+      () => tracker.isOn && tracker.report(here),
+      () => vi.advanceTimersByTimeAsync(20 * MINUTE),
+    ];
+    for (let step = 0; step < 400; step++) {
+      await pick(steps)();
+      await vi.advanceTimersByTimeAsync(pick([0, 15_000]));
+      if (server.share) expect(stored()).not.toBeNull();
+      expect(tracker.isOn).toBe(stored() !== null && isRunning(stored(), Date.now()));
+    }
+    server.network = "working";
+    await vi.advanceTimersByTimeAsync(MINUTE);
+    expect(stored()).toEqual(server.share);
+  },
+);

@@ -1,11 +1,14 @@
 import { isRunning, type ShareHours } from "@lobbycall/domain/location/share";
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { Position } from "@lobbycall/domain/schemas/location";
+import type { LocationShare, Position } from "@lobbycall/domain/schemas/location";
 import { HOUR } from "@lobbycall/domain/time/dates";
 
-import { logError } from "../../device/errorLog";
+import { logError, logged } from "../../device/errorLog";
 import type { Tracker, TrackingNotice } from "../../types/tracker";
 import type { AppStore } from "../appStore";
+import type { Preferences } from "../preferences";
+
+type Share = NonNullable<Preferences["locationShare"]>;
 
 /** iOS reports every second. The crew need less, and so does the battery. */
 const SEND_AT_MOST_EVERY_MS = 10_000;
@@ -14,33 +17,76 @@ const CHECK_EVERY_MS = 15_000;
 const LONG_AGO = new Date(0).toISOString();
 
 const isGone = (error: unknown) => error instanceof Refusal && error.status === 404;
+const storedShare = (app: AppStore) => app.getState().preferences.locationShare;
+const storeShare = (app: AppStore, share: Share | null) => app.actions.setPreference("locationShare", share);
 
-/** Shares with one tour's crew, in place of any other's. */
+/** An answer is about the share of when it was asked for, and must not undo a later one. */
+function replaceShare(app: AppStore, asked: Share, next: Share | null): void {
+  if (storedShare(app) === asked) storeShare(app, next);
+}
+
+export const isTurnedOff = (share: Share | null) => share?.expiresAt === LONG_AGO;
+
+/** Shares with one tour's crew, in place of any other's. If that fails, a running share goes on. */
 export async function startSharing(
   app: AppStore,
   tourId: string,
   hours: ShareHours,
   position: Position,
 ): Promise<void> {
-  const { backend, preferences } = app.getState();
-  const otherTourId = preferences.locationShare?.tourId;
-  if (otherTourId && otherTourId !== tourId) {
-    await backend.locations.stop(otherTourId).catch((error) => isGone(error) || Promise.reject(error));
-  }
+  const { backend } = app.getState();
+  // With no signal it fails here, where it is certain that the server has no position.
+  await backend.server.info();
+  await settleShare(app);
+  const running = storedShare(app);
   const expiresAt = hours && new Date(app.now() + hours * HOUR).toISOString();
   try {
     await backend.locations.start(tourId, { ...position, expiresAt });
   } catch (error) {
     // Perhaps only the reply was lost, and the switch must not say off while the crew see a position.
-    stopSharing(app, tourId);
+    if (!(error instanceof Refusal))
+      storeShare(app, running ? { ...running, isInDoubt: true } : { tourId, expiresAt: LONG_AGO });
     throw error;
   }
-  app.actions.setPreference("locationShare", { tourId, expiresAt });
+  storeShare(app, { tourId, expiresAt });
 }
 
-/** Stops at once, offline too. */
+/** Stops this device's share at once, offline too. If it has none, another device's with that tour. */
 export function stopSharing(app: AppStore, tourId: string): void {
-  app.actions.setPreference("locationShare", { tourId, expiresAt: LONG_AGO });
+  storeShare(app, { tourId, ...storedShare(app), expiresAt: LONG_AGO });
+}
+
+/** The account's share, as the server holds it. If that is not this device's, this device's is over. */
+export async function readHeldShare(app: AppStore): Promise<LocationShare | null> {
+  const share = storedShare(app);
+  const held = await app.getState().backend.locations.readMine();
+  const isOver =
+    share && !share.isInDoubt && (held?.tourId !== share.tourId || held.expiresAt !== share.expiresAt);
+  if (isOver && !isTurnedOff(share)) replaceShare(app, share, null);
+  return held;
+}
+
+/** Asks the server about a share that is in doubt, and tells it of one that has ended. */
+async function settleShare(app: AppStore): Promise<void> {
+  const { locations } = app.getState().backend;
+  const share = storedShare(app);
+  if (!share || (!share.isInDoubt && isRunning(share, app.now()))) return;
+  if (share.isInDoubt) {
+    // A server that cannot say leaves it to the next position to find out.
+    const held = await locations.readMine().catch((error) => (isGone(error) ? share : Promise.reject(error)));
+    replaceShare(
+      app,
+      share,
+      held && { tourId: held.tourId, expiresAt: (isTurnedOff(share) ? share : held).expiresAt },
+    );
+  } else {
+    await locations
+      .stop(share.tourId, { onlyThisDevice: !isTurnedOff(share) })
+      .catch((error) => isGone(error) || Promise.reject(error));
+    replaceShare(app, share, null);
+  }
+  // Once signed out nothing is stored, and the same share would be settled for ever.
+  if (storedShare(app) !== share) await settleShare(app);
 }
 
 /** Runs the tracker exactly while a share does, until the result is called. */
@@ -51,10 +97,6 @@ export function followSharing(app: AppStore, tracker: Tracker, notice: () => Tra
 
   const currentShare = ({ session, preferences } = app.getState()) =>
     session === "signedIn" ? preferences.locationShare : null;
-  const forget = (share: unknown) =>
-    share === currentShare() && app.actions.setPreference("locationShare", null);
-  const forgetIfGone = (share: unknown) => (error: unknown) =>
-    isGone(error) ? forget(share) : logError("sharing a position", error);
 
   async function send(position: Position): Promise<void> {
     const share = currentShare();
@@ -62,7 +104,14 @@ export function followSharing(app: AppStore, tracker: Tracker, notice: () => Tra
     if (!share || !isRunning(share, app.now())) return check();
     if (Math.abs(app.now() - sentAt) < SEND_AT_MOST_EVERY_MS) return;
     sentAt = app.now();
-    await app.getState().backend.locations.move(share.tourId, position).catch(forgetIfGone(share));
+    await app
+      .getState()
+      .backend.locations.move(share.tourId, position)
+      .catch((error: unknown) => {
+        if (!isGone(error)) logError("sharing a position", error);
+        else if (share.isInDoubt) check();
+        else replaceShare(app, share, null);
+      });
   }
 
   function check(): void {
@@ -78,11 +127,9 @@ export function followSharing(app: AppStore, tracker: Tracker, notice: () => Tra
           isTracking = undefined;
         });
     }
-    if (!share || isWanted) return;
-    app
-      .getState()
-      .backend.locations.stop(share.tourId)
-      .then(() => forget(share), forgetIfGone(share));
+    if (share) settleShare(app).catch(logged("settling a share"));
+    // The server ends a share with its session.
+    else if (app.getState().session === "expired") storeShare(app, null);
   }
 
   const timer = setInterval(check, CHECK_EVERY_MS);
@@ -91,7 +138,7 @@ export function followSharing(app: AppStore, tracker: Tracker, notice: () => Tra
       (state, before) =>
         (currentShare(state) !== currentShare(before) || state.online !== before.online) && check(),
     ),
-    app.onWipe((tourId) => currentShare()?.tourId === tourId && forget(currentShare())),
+    app.onWipe((tourId) => currentShare()?.tourId === tourId && storeShare(app, null)),
     () => clearInterval(timer),
   ];
   check();
