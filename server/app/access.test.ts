@@ -152,11 +152,16 @@ test.each(OF_THE_OPERATOR)("%s takes neither no token nor a user's", async (rout
   expect([await statusOf(server.anonymous, route), await statusOf(people.owner, route)]).toEqual([401, 401]);
 });
 
+/** These remove something, archive the tour or change a role. Any other route leaves its scene to the next. */
+const USES_UP_SCENE = /^(DELETE|PATCH) (?!.*location$)/;
+let spareScene;
+
 test.each(Object.keys(OF_A_TOUR))(
   "%s lets each role do what it may, and a refusal changes nothing",
   async (route) => {
     const [owner, editor, member, promoter, makeBody] = OF_A_TOUR[route];
-    let scene = await setScene();
+    let scene = spareScene ?? (await setScene());
+    spareScene = undefined;
     for (const [name, status] of Object.entries({
       stranger: 404,
       removed: 404,
@@ -171,6 +176,7 @@ test.each(Object.keys(OF_A_TOUR))(
       if (status >= 400) expect((await scene.read(scene.owner, cursor)).cursor).toBe(cursor);
       else if (name === "editor" && route.startsWith("DELETE")) scene = await setScene();
     }
+    if (!USES_UP_SCENE.test(route)) spareScene = scene;
   },
 );
 

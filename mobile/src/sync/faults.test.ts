@@ -136,7 +136,7 @@ test("a full storage refuses all of a save, shows none of it, and still shows ne
   const storedAt = server.clock.now();
   app.phone.room = 600;
   await expect(app.save(tour.id, [edit("Fits"), edit("Does not")])).rejects.toMatchObject({
-    code: "storage_full",
+    code: "device_full",
   });
   expect([eventOn(app).notes, app.state().queue]).toEqual([null, []]);
 

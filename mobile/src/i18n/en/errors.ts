@@ -4,7 +4,7 @@ import type { RefusalCode } from "@lobbycall/domain/refusal";
 export const errors = {
   offline: "No connection to the server. Try again when you have signal.",
   needs_update: "The server’s answer can’t be read. The app or the server needs updating.",
-  storage_full: "This device’s storage is full, so nothing was saved. Free some space and try again.",
+  device_full: "This device’s storage is full, so nothing was saved. Free some space and try again.",
   atMost: "Use at most {{max}} characters.",
   waitMinutes: "Too many tries. Try again in {{minutes}} min.",
   waitHours: "Too many tries. Try again in {{hours}} h.",

@@ -6,7 +6,7 @@ import type { Korean } from "../korean";
 export const errors: Korean<typeof english> = {
   offline: "서버에 연결할 수 없어요. 인터넷이 연결되면 다시 시도해 주세요.",
   needs_update: "서버의 응답을 읽을 수 없어요. 앱이나 서버를 업데이트해야 해요.",
-  storage_full: "기기 저장 공간이 부족해 저장하지 못했어요. 공간을 비운 뒤 다시 시도해 주세요.",
+  device_full: "기기 저장 공간이 부족해 저장하지 못했어요. 공간을 비운 뒤 다시 시도해 주세요.",
   atMost: "{{max}}자까지 입력할 수 있어요.",
   waitMinutes: "시도가 너무 많았어요. {{minutes}}분 뒤에 다시 시도해 주세요.",
   waitHours: "시도가 너무 많았어요. {{hours}}시간 뒤에 다시 시도해 주세요.",

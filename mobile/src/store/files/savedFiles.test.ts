@@ -94,7 +94,7 @@ test("a full device says so, and shows no false Saved", async () => {
   const { ticket, files } = await withTicket();
   vi.spyOn(files.fileStore, "write").mockRejectedValue(new Error("No space left on device"));
   await files.save([ticket]);
-  expect(files.getState().attempts[ticket.id]).toMatchObject({ failure: { code: "storage_full" } });
+  expect(files.getState().attempts[ticket.id]).toMatchObject({ failure: { code: "device_full" } });
   expect(files.status(ticket)).toBe("failed");
 });
 
