@@ -1,15 +1,18 @@
 import { inLegOrder, isWithinLeg, type PlannedTour } from "./plan";
-import { movedByDays } from "./retime";
+import { endAfter, lengthOf, movedByDays } from "./retime";
+import { followingTitle } from "./suggestedTitle";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, fieldsWhere } from "../events/fields";
 import type { EventFields } from "../schemas/event";
+import type { Locale } from "../schemas/user";
 import { daysBetween } from "../time/dates";
+import { endZone } from "../time/eventTimes";
 
 const NEVER_COPIED = pick(EMPTY_DETAILS, fieldsWhere("copied", "never"));
 const LEFT_IN_LAST_CITY = pick(EMPTY_DETAILS, fieldsWhere("copied", "inSameCity"));
 
-export type EventCopy = {
+type EventCopy = {
   fields: EventFields;
   changesLeg: boolean;
   /** The clocks skip one of its times on the new day, so that time was left empty. */
@@ -22,6 +25,14 @@ function withPossibleTimes(event: EventFields): EventFields {
   return withPossibleTimes({ ...event, [field === "endLocal" ? field : "startLocal"]: null });
 }
 
+/** An arrival on another zone's clock means nothing in this one, so it is reckoned from the length, and doubted. */
+function inOneZone(copy: EventFields, timezone: string, length: number | null): EventFields {
+  const moved = { ...copy, timezone, endTimezone: null };
+  if (copy.endLocal === null || endZone(copy) === copy.timezone) return moved;
+  const endLocal = length === null ? null : endAfter(moved, length);
+  return { ...moved, endLocal, unconfirmedFields: [...copy.unconfirmedFields, "endLocal"] };
+}
+
 /**
  * The event at the same wall-clock times on another day. In another leg it takes that leg's zone and leaves
  * the last city's promoters behind, and its places too unless they are asked for.
@@ -30,7 +41,7 @@ export function copyEventTo(
   date: string,
   event: EventFields,
   { legs, members }: Pick<PlannedTour, "legs" | "members">,
-  { keepDetails = false } = {},
+  { keepDetails = false, locale = "en" }: { keepDetails?: boolean; locale?: Locale } = {},
 ): EventCopy {
   const own = legs.find((leg) => leg.id === event.legId);
   const covering = inLegOrder(legs).filter((leg) => isWithinLeg(date, leg));
@@ -42,12 +53,14 @@ export function copyEventTo(
     copy.legId = other.id;
     copy.connectedUserIds = copy.connectedUserIds.filter((id) => !promoters.includes(id));
     if (!keepDetails) Object.assign(copy, LEFT_IN_LAST_CITY);
-    // A flight that keeps its airports keeps their zones.
-    if (!keepDetails || copy.type !== "journey_flight")
-      Object.assign(copy, { timezone: other.timezone, endTimezone: null });
+    // A journey that keeps its airports, or its places in two zones, keeps their zones.
+    const hasOwnZones = copy.type === "journey_flight" || endZone(copy) !== copy.timezone;
+    if (!keepDetails || !hasOwnZones) Object.assign(copy, inOneZone(copy, other.timezone, lengthOf(event)));
   }
+  // "Pickup to The Echo" must not follow the tour to a city where there is no Echo.
+  copy.title = followingTitle(event, copy, locale) ?? event.title;
   const fields = withPossibleTimes(copy);
-  const flags = withAutomaticFlags(chosenFlags(event.unconfirmedFields, [event]), fields);
+  const flags = withAutomaticFlags(chosenFlags(copy.unconfirmedFields, [event]), fields);
   return {
     fields: { ...fields, unconfirmedFields: flags },
     changesLeg: other !== undefined,

@@ -1,14 +1,13 @@
 import { expect, test } from "vitest";
 
-import { blankEvent, eventFormSchema, formValuesOf, usualCheckOutDate, withoutHidden } from "./eventForm";
+import { blankEvent } from "./eventForm";
+import { aForm } from "./testing/aForm";
 import { eventEditBetween } from "../edits/editBetween";
 import { aLeg, anEvent } from "../testing/records";
 
 function submit(opened, changes = {}) {
-  const values = { ...formValuesOf(opened, "Pickup"), ...changes };
-  const { data, error } = eventFormSchema(opened).safeParse(withoutHidden(values, opened));
-  const problems = error?.issues.map(({ path, message }) => `${path}: ${message}`);
-  return problems ?? eventEditBetween(opened, data).set;
+  const { problems, saved } = aForm(opened).act(() => changes);
+  return saved ? eventEditBetween(opened, saved).set : problems;
 }
 
 test("a new event has its leg's zone and first day", () => {
@@ -49,9 +48,4 @@ test("every bad input is named at once, each at its own field", () => {
     "pinText: pin_out_of_range",
     "startText: skipped_time",
   ]);
-});
-
-test("a stay usually ends with its leg, and lasts at least a night", () => {
-  expect(usualCheckOutDate("2027-03-01", aLeg())).toBe("2027-03-05");
-  expect(usualCheckOutDate("2027-03-05", aLeg())).toBe("2027-03-06");
 });

@@ -1,37 +1,44 @@
 import * as z from "zod";
 
+import { endOf, hasOnlyCheckOutDate, USUAL_CHECK_OUT } from "./formEnd";
+import {
+  END_INPUTS,
+  type EventFormValues,
+  type FormAction,
+  type FormContext,
+  type TypedField,
+} from "./formValues";
 import { readPastedPin } from "./pastedPin";
+import { memoryOfPlace } from "./placeActions";
 import type { PlannedLeg } from "./plan";
+import { followingTitle } from "./suggestedTitle";
 import { readTypedTime } from "./typedTime";
+import { zonesInQuestion } from "./zoneActions";
+import { mayEditField } from "../access/permissions";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
 import { isSame, pick } from "../edits/merge";
 import { TIME_FIELDS, unitOf } from "../edits/units";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, EVENT_FIELDS, type OptionalField } from "../events/fields";
-import { airportCodeIn } from "../places/airportCode";
-import { type EventFields, eventFieldsInput, eventSchema, type EventType } from "../schemas/event";
-import { shiftDate } from "../time/dates";
+import { type EventFields, eventFieldsInput, eventSchema, type EventType, type Flag } from "../schemas/event";
+import { endZone } from "../time/eventTimes";
 
-const TEXT_READERS = {
-  startText: readTypedTime,
-  endText: readTypedTime,
-  pinText: readPastedPin,
-  destinationPinText: readPastedPin,
-};
-
-/** A field that is typed as text and read into others. It holds null while it just shows their value. */
-export type TypedField = keyof typeof TEXT_READERS;
-
-/** A null title follows the suggestion. The flags are only those chosen, without the automatic ones. */
-export type EventFormValues = Omit<EventFields, "title"> & Record<"title" | TypedField, string | null>;
+/** The form's values as they would be saved: with the suggested title, and without the fields of other types. */
+export type CompleteValues = EventFormValues & { title: string };
 
 const OPTIONAL_FIELDS = Object.keys(EMPTY_DETAILS) as OptionalField[];
 const DESTINATION: OptionalField[] = ["destinationName", ...unitOf("destinationAddress")];
 
 /** The fields of other types. Those that a saved event already uses stay, until its type is changed. */
-export function hiddenFields(type: EventType, opened: EventFields): OptionalField[] {
+export function hiddenFields(values: EventFormValues, opened: EventFields): OptionalField[] {
+  const { type } = values;
   const isUsed = (field: OptionalField) =>
     type === opened.type && !isSame(opened[field], EMPTY_DETAILS[field]);
-  const stays = (field: OptionalField) => (DESTINATION.includes(field) ? DESTINATION : [field]).some(isUsed);
+  // Without its zone, a saved end would be another moment.
+  const endNeedsZone =
+    opened.endLocal !== null && endZone(values) === endZone(opened) && endZone(values) !== values.timezone;
+  const stays = (field: OptionalField) =>
+    (field === "endTimezone" && endNeedsZone) ||
+    (DESTINATION.includes(field) ? DESTINATION : [field]).some(isUsed);
   return OPTIONAL_FIELDS.filter(
     (field) => EVENT_FIELDS[field].onlyFor?.every((other) => other !== type) && !stays(field),
   );
@@ -41,54 +48,97 @@ export function blankEvent(type: EventType, leg: PlannedLeg, date = leg.startDat
   return { ...EMPTY_DETAILS, legId: leg.id, type, title: "", date, timezone: leg.timezone };
 }
 
-/** Such a flight has its airport's zone, and needs no other suggested. */
-export function leavesFromAirport(event: Pick<EventFields, "type" | "locationName">): boolean {
-  return event.type === "journey_flight" && airportCodeIn(event.locationName) !== null;
-}
-
-/** A stay usually lasts to the end of its leg, and at least a night. */
-export function usualCheckOutDate(checkInDate: string, leg?: PlannedLeg): string {
-  return leg && leg.endDate > checkInDate ? leg.endDate : shiftDate(checkInDate, 1);
-}
-
-export function formValuesOf(event: EventFields, suggestedTitle: string): EventFormValues {
+export function openForm({ opened, role, locale }: FormContext): EventFormValues {
+  // A title that someone may not edit must not follow what they do edit.
+  const titleFollows = mayEditField(role, "title") && followingTitle(opened, opened, locale) !== null;
+  const flags = chosenFlags(opened.unconfirmedFields, [opened]);
+  const lacksCheckOutTime =
+    opened.type === "hotel_checkin" &&
+    flags.includes("endLocal") &&
+    opened.endLocal?.endsWith(USUAL_CHECK_OUT);
   return {
-    ...pick(event, EVENT_FIELD_NAMES),
-    title: event.title === "" || event.title === suggestedTitle ? null : event.title,
-    unconfirmedFields: chosenFlags(event.unconfirmedFields, [event]),
+    ...pick(opened, EVENT_FIELD_NAMES),
+    title: titleFollows ? null : opened.title,
+    unconfirmedFields: flags.filter((flag) => flag !== "endLocal" || !lacksCheckOutTime),
     startText: null,
     endText: null,
     pinText: null,
     destinationPinText: null,
+    anchor: pick(opened, ["startLocal", "endLocal"]),
+    typedEnd: lacksCheckOutTime ? { time: null } : null,
+    isEndDateChosen: false,
+    isZoneChosen: { start: false, destination: false },
+    places: { start: memoryOfPlace(opened.locationName), destination: memoryOfPlace(opened.destinationName) },
   };
 }
 
-const typedText = (field: TypedField) =>
+export function applyAction(
+  values: EventFormValues,
+  action: FormAction,
+  context: FormContext,
+): EventFormValues {
+  const changed = { ...values, ...action(values, context) };
+  return { ...changed, endLocal: endOf(changed, context) };
+}
+
+/** The form keeps what was typed for another type, in case the person changes back, but does not save it. */
+export function completeValues(values: EventFormValues, { opened, locale }: FormContext): CompleteValues {
+  const hidden = hiddenFields(values, opened);
+  return {
+    ...values,
+    ...pick(EMPTY_DETAILS, hidden),
+    title: values.title ?? followingTitle(opened, values, locale) ?? opened.title,
+    destinationPinText: hidden.includes("destinationLat") ? null : values.destinationPinText,
+    unconfirmedFields: values.unconfirmedFields.filter(
+      (flag) => values.type === opened.type || !hidden.some((field) => field === flag),
+    ),
+  };
+}
+
+/** The flags that stay until their field is filled in. */
+export function automaticFlags(values: EventFormValues): Flag[] {
+  return withAutomaticFlags(hasOnlyCheckOutDate(values) ? ["endLocal"] : [], values);
+}
+
+const typedText = (read: typeof readTypedTime | typeof readPastedPin) =>
   z
     .string()
     .nullable()
-    .superRefine((text, context) => {
-      const reading = text?.trim() ? TEXT_READERS[field](text) : null;
-      if (reading && "problem" in reading) context.addIssue({ code: "custom", message: reading.problem });
+    .superRefine((text, issues) => {
+      const reading = text?.trim() ? read(text) : null;
+      if (reading && "problem" in reading) issues.addIssue({ code: "custom", message: reading.problem });
     });
 
-const INPUT_OF: Record<string, TypedField> = { startLocal: "startText", endLocal: "endText" };
+const inputsSchema = eventFieldsInput.extend({
+  // An event of a type that this version does not know can still be edited, and keeps its type.
+  type: eventSchema.shape.type,
+  startText: typedText(readTypedTime),
+  endText: typedText(readTypedTime),
+  pinText: typedText(readPastedPin),
+  destinationPinText: typedText(readPastedPin),
+  anchor: z.custom<EventFormValues["anchor"]>(),
+  typedEnd: z.custom<EventFormValues["typedEnd"]>(),
+  isEndDateChosen: z.boolean(),
+  isZoneChosen: z.custom<EventFormValues["isZoneChosen"]>(),
+  places: z.custom<EventFormValues["places"]>(),
+});
 
-/** The server's own rules, with each failure named by a code and placed at the input that can mend it. */
-export function eventFormSchema(opened: EventFields) {
-  return eventFieldsInput
-    .extend({
-      // An event of a type that this version does not know can still be edited, and keeps its type.
-      type: eventSchema.shape.type,
-      startText: typedText("startText"),
-      endText: typedText("endText"),
-      pinText: typedText("pinText"),
-      destinationPinText: typedText("destinationPinText"),
-    })
-    .superRefine((values, context) => {
+/**
+ * The server's own rules and the form's open questions, with each failure named by a code and placed at the input that
+ * can mend it.
+ */
+export function eventFormSchema(context: FormContext) {
+  const { opened } = context;
+  return inputsSchema
+    .superRefine((values, issues) => {
+      const refuse = (input: TypedField, message: string) =>
+        issues.addIssue({ code: "custom", message, path: [input] });
+      for (const end of ["start", "destination"] as const) {
+        if (zonesInQuestion(end, values, context).length > 0) refuse(END_INPUTS[end].timeText, "zone_needed");
+      }
       const isRetimed = TIME_FIELDS.some((field) => values[field] !== opened[field]);
-      const { code, field = "date" } = (isRetimed && timeProblem(values)) || {};
-      if (code) context.addIssue({ code: "custom", message: code, path: [INPUT_OF[field] ?? field] });
+      const problem = isRetimed && timeProblem(values);
+      if (problem) refuse(problem.field === "endLocal" ? "endText" : "startText", problem.code);
     })
     .transform((values): EventFields => {
       const fields = pick(values, EVENT_FIELD_NAMES);
@@ -96,20 +146,10 @@ export function eventFormSchema(opened: EventFields) {
       return {
         ...fields,
         endTimezone: repeatsZone ? null : fields.endTimezone,
-        unconfirmedFields: withAutomaticFlags(fields.unconfirmedFields, fields),
+        unconfirmedFields: withAutomaticFlags(
+          [...fields.unconfirmedFields, ...automaticFlags(values)],
+          fields,
+        ),
       };
     });
-}
-
-/** The form keeps what was typed for another type, in case the person changes back, but does not save it. */
-export function withoutHidden(values: EventFormValues, opened: EventFields): EventFormValues {
-  const hidden = hiddenFields(values.type, opened);
-  return {
-    ...values,
-    ...pick(EMPTY_DETAILS, hidden),
-    destinationPinText: hidden.includes("destinationLat") ? null : values.destinationPinText,
-    unconfirmedFields: values.unconfirmedFields.filter(
-      (flag) => values.type === opened.type || !hidden.some((field) => field === flag),
-    ),
-  };
 }

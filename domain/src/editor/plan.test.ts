@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { copyEventTo } from "./copyEvents";
-import { blankLeg, legFor, zonesOfDay } from "./plan";
+import { blankLeg, legFor, zonesAt, zonesOfDay } from "./plan";
 import { placeFields, placesUsed, suggestPlaces, travellerGroups } from "./usedBefore";
 import { aLeg, aMember, anEvent, uuid } from "../testing/records";
 
@@ -41,6 +41,36 @@ describe("legs", () => {
   });
 });
 
+describe("the tour's zone at a time", () => {
+  const [SEOUL, TOKYO, PACIFIC] = ["Asia/Seoul", "Asia/Tokyo", "America/Los_Angeles"];
+  const on5th = (time) => time && `2027-03-05T${time}`;
+  const hop = (from, timezone, to, endTimezone) =>
+    anEvent({ type: "journey_flight", startLocal: on5th(from), timezone, endLocal: on5th(to), endTimezone });
+  const direct = [hop("14:30", SEOUL, "08:30", PACIFIC)];
+
+  test.each([
+    ["is its leg's on a day without a journey", [], "20:00", [SEOUL]],
+    ["is the old one before the flight", direct, "07:00", [SEOUL]],
+    ["is the new one after it", direct, "20:00", [PACIFIC]],
+    ["is either where the date line repeats the hour", direct, "10:00", [SEOUL, PACIFIC]],
+    ["is either for an event without a time", direct, null, [SEOUL, PACIFIC]],
+    [
+      "is either while a second party has yet to fly",
+      [...direct, hop("22:00", SEOUL, "16:00", PACIFIC)],
+      "20:00",
+      [SEOUL, PACIFIC],
+    ],
+    [
+      "is not that of a stopover that it has left",
+      [hop("09:00", SEOUL, "11:30", TOKYO), hop("17:00", TOKYO, "10:00", PACIFIC)],
+      "20:00",
+      [PACIFIC],
+    ],
+  ])("%s", (_, events, time, zones) => {
+    expect(zonesAt({ date: "2027-03-05", startLocal: on5th(time) }, { legs, events })).toEqual(zones);
+  });
+});
+
 describe("a copy", () => {
   const show = anEvent({
     type: "show",
@@ -73,6 +103,26 @@ describe("a copy", () => {
       connectedUserIds: [mina.userId],
     });
     expect(copyTo("2027-03-26", { keepDetails: true }).fields.locationName).toBe("별빛홀");
+  });
+
+  test("of a date-line flight in another leg keeps its length, with the arrival unconfirmed and no warning", () => {
+    const flight = anEvent({
+      type: "journey_flight",
+      title: "LAX행 KE17",
+      flightNumber: "KE17",
+      destinationName: "Los Angeles International Airport (LAX)",
+      startLocal: "2027-03-05T14:30",
+      endLocal: "2027-03-05T08:30",
+      endTimezone: "America/Los_Angeles",
+    });
+    expect(copyEventTo("2027-03-29", flight, { legs, members })).toMatchObject({
+      lostTime: false,
+      fields: { title: "항공편", endLocal: "2027-03-30T01:30", unconfirmedFields: ["endLocal", "address"] },
+    });
+    expect(copyEventTo("2027-03-29", flight, { legs, members }, { keepDetails: true })).toMatchObject({
+      lostTime: false,
+      fields: { timezone: "Asia/Seoul", endLocal: "2027-03-29T08:30", endTimezone: "America/Los_Angeles" },
+    });
   });
 
   test("leaves out a time that the clocks skip, and says so", () => {

@@ -1,9 +1,10 @@
 import { compareLegs } from "../day/order";
-import type { EventFields } from "../schemas/event";
+import { type EventFields, isJourney } from "../schemas/event";
 import type { LegFields } from "../schemas/leg";
 import type { Member } from "../schemas/member";
 import { dateOf, shiftDate } from "../time/dates";
-import { endZone } from "../time/eventTimes";
+import { endInstant, endZone, startInstant } from "../time/eventTimes";
+import { toInstant } from "../time/zones";
 
 export type PlannedLeg = LegFields & { id: string };
 
@@ -56,4 +57,43 @@ export function zonesOfDay(date: string, { legs, events }: Pick<PlannedTour, "le
     ...[...cameFrom, ...legs.filter((leg) => isWithinLeg(date, leg))].map((leg) => leg.timezone),
   ];
   return [...new Set(zones)];
+}
+
+/** The timed journeys of a date that lead into another zone, the earliest first. */
+function crossingsOn(date: string, events: EventFields[]) {
+  return events
+    .filter((event) => isJourney(event.type) && endZone(event) !== event.timezone)
+    .filter((event) => [event.date, event.startLocal, event.endLocal].some((day) => day?.startsWith(date)))
+    .flatMap((event) => {
+      const start = startInstant(event);
+      if (start === null) return [];
+      return { from: event.timezone, to: endZone(event), start, end: endInstant(event) ?? start };
+    })
+    .sort((a, b) => a.start - b.start);
+}
+
+/**
+ * The zones that the tour is in when their clocks show this start: by that day's journeys, or else by its legs. After
+ * a flight from Seoul at 14:30 that lands in Los Angeles at 08:30, 10:00 is in both and 20:00 only in Los Angeles.
+ */
+export function zonesAt(
+  { date, startLocal }: Pick<EventFields, "date" | "startLocal">,
+  { legs, events }: Pick<PlannedTour, "legs" | "events">,
+): string[] {
+  const crossings = crossingsOn(date, events);
+  if (crossings.length === 0) return legs.filter((leg) => isWithinLeg(date, leg)).map((leg) => leg.timezone);
+
+  function isThere(zone: string): boolean {
+    if (startLocal === null) return true;
+    const at = toInstant(startLocal, zone);
+    const next = crossings.find(({ start }) => at <= start);
+    const last = crossings.filter(({ end }) => end <= at).at(-1);
+    const hasLeft = crossings.some(
+      ({ from, start }) => from === zone && last && last.end <= start && start < at,
+    );
+    return next?.from === zone || (last?.to === zone && !hasLeft);
+  }
+  const zones = crossings.flatMap(({ from, to }) => [from, to]).filter(isThere);
+  // In the air on every clock, it is the arrival's that counts.
+  return [...new Set(zones.length > 0 ? zones : crossings.map(({ to }) => to))];
 }

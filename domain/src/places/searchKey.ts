@@ -7,7 +7,7 @@ const SHORT_WORDS = new Map([
 ]);
 
 /** Hangul comes apart into its letters, so that a half-typed syllable (서우) already finds 서울. */
-function wordsOf(text: string): string[] {
+export function wordsOf(text: string): string[] {
   return text
     .normalize("NFKD")
     .toLowerCase()

@@ -1,4 +1,4 @@
-import { copyEventTo, type EventCopy } from "@lobbycall/domain/editor/copyEvents";
+import { copyEventTo } from "@lobbycall/domain/editor/copyEvents";
 import { isWithinLeg } from "@lobbycall/domain/editor/plan";
 import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -11,7 +11,6 @@ import { useToast } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { joined, timeText } from "../../utils/eventText";
-import { suggestedTitle } from "../../utils/suggestedTitle";
 import { toggled } from "../../utils/toggled";
 import { MonthCalendar } from "../calendar/MonthCalendar";
 import { Button } from "../ui/Button";
@@ -43,14 +42,8 @@ export function CopySheet({ title, tour, date, onCopied, onClose, ...props }: Pr
   const [leftOut, setLeftOut] = useState<number[]>([]);
   const [keepDetails, setKeepDetails] = useState(false);
 
-  function copyOf(event: EventFields, to: string): EventCopy {
-    const copy = copyEventTo(to, event, tour, { keepDetails });
-    // "Pickup to The Echo" must not follow the tour to a city where there is no Echo.
-    const name = event.title === suggestedTitle(t, event) ? suggestedTitle(t, copy.fields) : event.title;
-    return { ...copy, fields: { ...copy.fields, title: name } };
-  }
-
-  const copies = target ? events.map((event) => copyOf(event, target)) : [];
+  const options = { keepDetails, locale: format.locale };
+  const copies = target ? events.map((event) => copyEventTo(target, event, tour, options)) : [];
   const wanted = copies.filter((_, index) => !leftOut.includes(index));
   const count = wanted.length;
   const task = useTask(async (to: string) => {

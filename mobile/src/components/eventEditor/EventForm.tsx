@@ -37,8 +37,8 @@ export function EventForm(props: Props): ReactElement {
   const count = form.changeCount;
 
   const handleSubmit = (onValid: (fields: EventFields) => unknown) => () => {
-    suggestions.fillTypedCode("start");
-    suggestions.fillTypedCode("destination");
+    suggestions.finish("start");
+    suggestions.finish("destination");
     return form.handleSubmit(onValid)();
   };
 

@@ -1,4 +1,4 @@
-import type { EventFormValues } from "@lobbycall/domain/editor/eventForm";
+import type { EventFormValues } from "@lobbycall/domain/editor/formValues";
 import type { EventFields, Flag } from "@lobbycall/domain/schemas/event";
 import type { ReactElement } from "react";
 

@@ -1,4 +1,4 @@
-import { AUTOMATIC_FLAGS } from "@lobbycall/domain/edits/eventRules";
+import { automaticFlags } from "@lobbycall/domain/editor/eventForm";
 import type { Flag } from "@lobbycall/domain/schemas/event";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,7 +24,7 @@ export function FlagBox({ form, flag, field, named }: Props): ReactElement {
   const { t } = useTranslation();
   const say = useToast();
   const checked = form.isFlagged(flag);
-  const isAutomatic = AUTOMATIC_FLAGS.some((other) => other === flag && form.values[flag] === null);
+  const isAutomatic = automaticFlags(form.values).includes(flag);
   return (
     <Touchable
       role="checkbox"

@@ -1,5 +1,5 @@
-import { leavesFromAirport } from "@lobbycall/domain/editor/eventForm";
 import { inLegOrder, isWithinLeg, type PlannedLeg } from "@lobbycall/domain/editor/plan";
+import { moveToLeg } from "@lobbycall/domain/editor/zoneActions";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -13,12 +13,6 @@ import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
 
 type Props = { form: EventFormState };
-
-/** A new event that still has its leg's zone takes the new leg's. A saved time is never moved by refiling. */
-export function moveToLeg({ values, leg, isNew, change }: EventFormState, to: PlannedLeg) {
-  const follows = isNew && values.timezone === leg?.timezone && !leavesFromAirport(values);
-  change({ legId: to.id, timezone: follows ? to.timezone : values.timezone });
-}
 
 export function LegField({ form }: Props): ReactElement {
   const { t } = useTranslation();
@@ -45,7 +39,7 @@ export function LegField({ form }: Props): ReactElement {
                 sub={datesOf(leg)}
                 checked={leg === form.leg}
                 onPress={() => {
-                  moveToLeg(form, leg);
+                  form.act(moveToLeg(leg));
                   setIsOpen(false);
                 }}
               />
@@ -69,7 +63,7 @@ export function OutsideLegWarning({
   if (!leg || isWithinLeg(date, leg)) return null;
   const fitting = inLegOrder(form.tour.legs).find((other) => isWithinLeg(date, other));
   const remedy = fitting
-    ? { label: t("editor.outside.move", { city: fitting.city }), onPress: () => moveToLeg(form, fitting) }
+    ? { label: t("editor.outside.move", { city: fitting.city }), onPress: () => form.act(moveToLeg(fitting)) }
     : onAddLeg && { label: t("editor.outside.add"), onPress: () => onAddLeg(date) };
   const dates = format.range(leg.startDate, leg.endDate, date);
   return (

@@ -1,7 +1,5 @@
-import { movedToThatNight, withNightBefore } from "@lobbycall/domain/editor/retime";
+import { listUnderNightBefore, moveToThatNight } from "@lobbycall/domain/editor/timeActions";
 import { isListedNightBefore, mayBelongToNightBefore } from "@lobbycall/domain/edits/eventRules";
-import { pick } from "@lobbycall/domain/edits/merge";
-import { TIME_FIELDS } from "@lobbycall/domain/edits/units";
 import { dateOf, shiftDate, timeOf } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,31 +16,34 @@ type Props = { form: EventFormState };
 export function NightRow({ form }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const times = pick(form.values, TIME_FIELDS);
-  const { startLocal } = times;
-  const isFirstDigit = form.values.startText?.length === 1;
+  const { values, opened } = form;
+  const { date, startLocal } = values;
+  const isFirstDigit = values.startText?.length === 1;
   if (!startLocal || !mayBelongToNightBefore(startLocal) || isFirstDigit) return null;
 
   const dayAfter = (days: number) => format.day(shiftDate(dateOf(startLocal), days));
-  const isNightBefore = isListedNightBefore(times);
+  const isNightBefore = isListedNightBefore(values);
+  // A saved 05:40 that becomes 05:30 is plainly the same morning.
+  const wasThatMorning =
+    opened.startLocal !== null && mayBelongToNightBefore(opened.startLocal) && !isListedNightBefore(opened);
   return (
     <View>
       <SwitchRow
         icon="moon-outline"
         title={t("editor.night.title")}
-        sub={t("editor.night.listed", { day: format.day(times.date) })}
+        sub={t("editor.night.listed", { day: format.day(date) })}
         value={isNightBefore}
-        onChange={(value) => form.change(withNightBefore(times, value))}
+        onChange={(value) => form.act(listUnderNightBefore(value))}
       />
-      {!isNightBefore && (form.opened.startLocal === null || isListedNightBefore(form.opened)) && (
+      {!isNightBefore && !wasThatMorning && (
         <Button
           size="small"
           label={t("editor.night.meant", {
-            weekday: format.weekday(times.date),
+            weekday: format.weekday(date),
             day: dayAfter(1),
             time: timeOf(startLocal),
           })}
-          onPress={() => form.change(movedToThatNight(times))}
+          onPress={() => form.act(moveToThatNight)}
           style={styles.offer}
         />
       )}

@@ -1,51 +1,35 @@
+import { END_INPUTS } from "@lobbycall/domain/editor/formValues";
 import { type Pin, pinText, readPastedPin } from "@lobbycall/domain/editor/pastedPin";
-import { pinAt, pinFields } from "@lobbycall/domain/editor/usedBefore";
+import { droppedByAddress, leavePin, setPin, typePin } from "@lobbycall/domain/editor/placeActions";
 import { type End, placeOf } from "@lobbycall/domain/handoff/place";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
-import { useTypedText } from "../../hooks/form/useTypedText";
+import { useTypedText } from "../../hooks/eventEditor/useTypedText";
 import { useHandoff } from "../../hooks/handoff/useHandoff";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/Field";
 import { Row } from "../ui/Layout";
 
-type Props = {
-  form: EventFormState;
-  end: End;
-  label: string;
-  /** The pin that went with the old address, which can be had back. */
-  droppedPin: Pin | null;
-  onOwnPin: () => void;
-};
+type Props = { form: EventFormState; end: End; label: string };
 
-export function PinField({ form, end, label, droppedPin, onOwnPin }: Props): ReactElement {
+export function PinField({ form, end, label }: Props): ReactElement {
   const { t } = useTranslation();
-  const name = end === "start" ? "pinText" : "destinationPinText";
+  const droppedPin = droppedByAddress(form.values, end);
   const place = placeOf(form.values, end, form.leg);
   const { pin } = place;
   const handoff = useHandoff(place);
 
-  const { input, isFocused } = useTypedText(form, name, pin ? pinText(pin) : "", (text, before) => {
-    const reading = text ? readPastedPin(text) : { pin: null };
-    const isReadable = "pin" in reading;
-    if (isReadable) onOwnPin();
-    const isPasted = text.length > (form.values[name]?.length ?? 0) + 1;
-    return {
-      isReadable,
-      isWhole: isPasted,
-      changes: pinFields(end, isReadable ? reading.pin : pinAt(end, before)),
-    };
+  const { input, isFocused } = useTypedText(form, END_INPUTS[end].pinText, pin ? pinText(pin) : "", {
+    type: (text) => typePin(end, text),
+    leave: leavePin(end),
   });
   const reading = input.value.trim() ? readPastedPin(input.value) : null;
   const failure = reading && "problem" in reading ? reading : null;
   const isUnfinished = isFocused && !form.isSubmitted && failure?.problem === "unreadable_pin";
 
-  function setPin(chosen: Pin | null) {
-    form.change({ ...pinFields(end, chosen), [name]: null });
-    onOwnPin();
-  }
+  const choose = (chosen: Pin | null) => form.act(setPin(end, chosen));
 
   function hint(): string | null {
     if (droppedPin) return t("editor.pin.dropped");
@@ -57,12 +41,12 @@ export function PinField({ form, end, label, droppedPin, onOwnPin }: Props): Rea
   const viewport = failure?.viewport;
   const keepable = droppedPin ?? (failure && pin);
   const actions = [
-    viewport && { label: t("editor.pin.useViewport"), onPress: () => setPin(viewport) },
-    keepable && { label: t("editor.pin.keep", { pin: pinText(keepable) }), onPress: () => setPin(keepable) },
+    viewport && { label: t("editor.pin.useViewport"), onPress: () => choose(viewport) },
+    keepable && { label: t("editor.pin.keep", { pin: pinText(keepable) }), onPress: () => choose(keepable) },
     pin && !failure && { label: t("editor.pin.check"), onPress: () => handoff.open("maps") },
     (pin ?? failure) && {
       label: t(pin ? "editor.pin.remove" : "editor.pin.clear"),
-      onPress: () => setPin(null),
+      onPress: () => choose(null),
     },
   ].filter((action) => !!action);
 

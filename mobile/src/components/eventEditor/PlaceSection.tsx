@@ -1,9 +1,8 @@
-import type { Pin } from "@lobbycall/domain/editor/pastedPin";
-import { type KnownPlace, pinAt, pinFields } from "@lobbycall/domain/editor/usedBefore";
+import { droppedByName, keepPlace, typeAddress, typeName } from "@lobbycall/domain/editor/placeActions";
 import { type End, END_FIELDS } from "@lobbycall/domain/handoff/place";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EventTextField } from "./EventTextField";
@@ -13,7 +12,9 @@ import type { PlaceSuggestions } from "../../hooks/eventEditor/usePlaceSuggestio
 import { addressUnderName } from "../../utils/eventText";
 import { Matches } from "../form/Matches";
 import { PillRow } from "../form/PillRow";
+import { Button } from "../ui/Button";
 import { Group } from "../ui/Group";
+import { Note } from "../ui/Note";
 import { Pill } from "../ui/Pill";
 
 type Props = { form: EventFormState; end: End; suggestions: PlaceSuggestions };
@@ -22,9 +23,6 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
   const { t } = useTranslation();
   const fields = END_FIELDS[end];
   const words = t(`editor.where.${form.shows("destinationName") ? end : "only"}`, { returnObjects: true });
-  // A pin beats the text beside it, so one that came with the old address must not outlive it.
-  const [isPinOwn, setIsPinOwn] = useState(false);
-  const [droppedPin, setDroppedPin] = useState<Pin | null>(null);
 
   const name = form.values[fields.name];
   const isEmpty = name === null;
@@ -34,25 +32,15 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
     title: place.name,
     sub: addressUnderName(place),
     icon: airportCodeIn(place.name) ? ("airplane-outline" as const) : ("time-outline" as const),
-    onPress: () => fill(place),
+    onPress: () => suggestions.fill(end, place),
   }));
 
-  function settlePin(isOwn: boolean) {
-    setIsPinOwn(isOwn);
-    setDroppedPin(null);
-  }
-  function fill(place: KnownPlace) {
-    suggestions.fill(end, place);
-    settlePin(false);
-  }
-  function typeName(text: string) {
-    form.change({ [fields.name]: text || null });
+  function changeName(text: string) {
+    form.act(typeName(end, text));
     suggestions.setTypingAt(end);
   }
-  function typeAddress(text: string) {
-    const stale = isPinOwn ? null : pinAt(end, form.values);
-    if (stale) setDroppedPin(stale);
-    form.change({ [fields.address]: text || null, ...(stale && pinFields(end, null)) });
+  function changeAddress(text: string) {
+    form.act(typeAddress(end, text));
     suggestions.setTypingAt(null);
   }
 
@@ -85,9 +73,9 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
         hint={code && t("editor.where.unknownAirport", { code })}
         autoCorrect={false}
         autoCapitalize="words"
-        onChangeText={typeName}
-        onSubmitEditing={() => suggestions.fillTypedCode(end)}
-        onBlur={() => suggestions.isSurelyCode(end) && suggestions.fillTypedCode(end)}
+        onChangeText={changeName}
+        onSubmitEditing={() => suggestions.finish(end)}
+        onBlur={() => suggestions.leave(end)}
       >
         {matches.length > 0 && (isEmpty ? pills : <Matches matches={matches} />)}
       </EventTextField>
@@ -99,15 +87,21 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
         label={words.address}
         placeholder={t(end === "start" ? "editor.where.addToConfirm" : "editor.optional")}
         autoCorrect={false}
-        onChangeText={typeAddress}
-      />
-      <PinField
-        form={form}
-        end={end}
-        label={words.pin}
-        droppedPin={droppedPin}
-        onOwnPin={() => settlePin(true)}
-      />
+        onChangeText={changeAddress}
+      >
+        {droppedByName(form.values, end) && (
+          <Note tone="changed" text={t("editor.where.dropped", { name: form.values.places[end].name })}>
+            <Button
+              kind="outline"
+              color="primary"
+              size="small"
+              label={t("editor.where.keep")}
+              onPress={() => form.act(keepPlace(end))}
+            />
+          </Note>
+        )}
+      </EventTextField>
+      <PinField form={form} end={end} label={words.pin} />
     </Group>
   );
 }

@@ -1,8 +1,8 @@
-import { leavesFromAirport } from "@lobbycall/domain/editor/eventForm";
+import { usualCheckOutDate } from "@lobbycall/domain/editor/formEnd";
 import { zonesOfDay } from "@lobbycall/domain/editor/plan";
-import { startDateOf, withEndDate, withStartDate } from "@lobbycall/domain/editor/retime";
-import { pick } from "@lobbycall/domain/edits/merge";
-import { TIME_FIELDS } from "@lobbycall/domain/edits/units";
+import { startDateOf } from "@lobbycall/domain/editor/retime";
+import { pickDate, pickEndDate } from "@lobbycall/domain/editor/timeActions";
+import { leavesFromAirport, pickZone, zonesInQuestion } from "@lobbycall/domain/editor/zoneActions";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import { endZone } from "@lobbycall/domain/time/eventTimes";
 import { type ReactElement, useMemo } from "react";
@@ -12,9 +12,10 @@ import { StyleSheet, View } from "react-native";
 import { NightRow } from "./NightRow";
 import { TimeField } from "./TimeField";
 import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
+import { useZoneText } from "../../hooks/form/useZoneText";
 import { DateField } from "../calendar/DateField";
 import { PillRow } from "../form/PillRow";
-import { useZoneText, ZoneField } from "../form/ZoneField";
+import { ZoneField } from "../form/ZoneField";
 import { Group } from "../ui/Group";
 import { Row } from "../ui/Layout";
 import { Pill } from "../ui/Pill";
@@ -34,14 +35,14 @@ type Props = { form: EventFormState };
 export function TimesSection({ form }: Props): ReactElement {
   const { t } = useTranslation();
   const zoneText = useZoneText();
-  const { tour, change } = form;
-  const times = pick(form.values, TIME_FIELDS);
-  const { date } = form.values;
-  const words = t(`editor.when.${WORDING[form.values.type]}`, { returnObjects: true });
-  const startDate = startDateOf(times);
-  const endDate = times.endLocal && dateOf(times.endLocal);
+  const { tour, values, act } = form;
+  const { date } = values;
+  const words = t(`editor.when.${WORDING[values.type]}`, { returnObjects: true });
+  const startDate = startDateOf(values);
+  const endDate = values.endLocal && dateOf(values.endLocal);
   const zones = useMemo(() => zonesOfDay(date, tour), [date, tour]);
-  const otherZones = leavesFromAirport(form.values) ? [] : zones.filter((zone) => zone !== times.timezone);
+  const offersZones = !leavesFromAirport(values) && zonesInQuestion("start", values, form).length === 0;
+  const otherZones = offersZones ? zones.filter((zone) => zone !== values.timezone) : [];
 
   return (
     <Group>
@@ -50,16 +51,16 @@ export function TimesSection({ form }: Props): ReactElement {
           label={t("fields.date")}
           date={startDate}
           unconfirmed={form.isFlagged("date")}
-          onPick={(picked) => change(withStartDate(times, picked))}
+          onPick={(picked) => act(pickDate(picked))}
           style={styles.date}
         />
         <ZoneField
           label={t("fields.timezone")}
-          zone={times.timezone}
-          local={times.startLocal ?? `${date}T12:00`}
+          zone={values.timezone}
+          local={values.startLocal ?? `${date}T12:00`}
           offered={zones}
           unconfirmed={form.isFlagged("timezone")}
-          onPick={(timezone) => change({ timezone })}
+          onPick={(timezone) => act(pickZone("start", timezone))}
           style={styles.zone}
         />
         {otherZones.length > 0 && (
@@ -70,33 +71,35 @@ export function TimesSection({ form }: Props): ReactElement {
                   key={timezone}
                   icon="globe-outline"
                   label={t("editor.time.use", { what: zoneText(timezone, `${startDate}T12:00`) })}
-                  onPress={() => change({ timezone })}
+                  onPress={() => act(pickZone("start", timezone))}
                 />
               ))}
             </PillRow>
           </View>
         )}
       </Row>
-      <TimeField form={form} edge="startLocal" label={words.start} />
+      <TimeField form={form} end="start" label={words.start} />
       <NightRow form={form} />
-      <TimeField form={form} edge="endLocal" label={words.end} />
+      <TimeField form={form} end="destination" label={words.end} />
       <Row wrap gap={0} align="stretch">
-        {endDate && (
+        {(endDate !== null || values.type === "hotel_checkin") && (
           <DateField
             label={words.endDate}
-            date={endDate}
-            onPick={(picked) => change(withEndDate(times, picked))}
+            date={endDate ?? usualCheckOutDate(values, form)}
+            isEmpty={endDate === null}
+            placeholder={t("editor.optional")}
+            onPick={(picked) => act(pickEndDate(picked))}
             style={styles.date}
           />
         )}
-        {form.shows("endTimezone") && (endDate !== null || endZone(times) !== times.timezone) && (
+        {form.shows("endTimezone") && (endDate !== null || endZone(values) !== values.timezone) && (
           <ZoneField
             label={t("fields.endTimezone")}
-            zone={endZone(times)}
-            local={times.endLocal ?? `${date}T12:00`}
+            zone={endZone(values)}
+            local={values.endLocal ?? `${date}T12:00`}
             offered={zones}
             unconfirmed={form.isFlagged("endTimezone")}
-            onPick={(endTimezone) => change({ endTimezone })}
+            onPick={(endTimezone) => act(pickZone("destination", endTimezone))}
             style={styles.zone}
           />
         )}

@@ -1,4 +1,3 @@
-import { zonePlaceName } from "@lobbycall/domain/places/zonePlaceName";
 import { toInstant } from "@lobbycall/domain/time/zones";
 import { type ComponentProps, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,17 +5,11 @@ import { useTranslation } from "react-i18next";
 import { SearchSheet } from "./SearchSheet";
 import { useFormat } from "../../hooks/app/useFormat";
 import { usePlaceSearch } from "../../hooks/form/usePlaceSearch";
+import { useZoneText } from "../../hooks/form/useZoneText";
 import { cityName, cityRegion } from "../../utils/cityText";
-import { zoneAt } from "../../utils/eventText";
 import { PickerField } from "../ui/Field";
 
 const MOST_MATCHES = 8;
-
-/** "Los Angeles, PST", as the zone is called at a local time. */
-export function useZoneText(): (zone: string, local: string) => string {
-  const { locale } = useFormat();
-  return (zone, local) => [...new Set([zonePlaceName(zone, locale), zoneAt(local, zone)])].join(", ");
-}
 
 type Props = Omit<ComponentProps<typeof PickerField>, "value" | "onPress"> & {
   zone: string;

@@ -2,39 +2,38 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { mayEditField } from "@lobbycall/domain/access/permissions";
 import { changedFields } from "@lobbycall/domain/changes/entries";
 import {
+  applyAction,
+  automaticFlags,
+  type CompleteValues,
+  completeValues,
   eventFormSchema,
-  type EventFormValues,
-  formValuesOf,
   hiddenFields,
-  withoutHidden,
+  openForm,
 } from "@lobbycall/domain/editor/eventForm";
+import type { EventFormValues, FormAction, FormContext } from "@lobbycall/domain/editor/formValues";
 import type { PlannedTour, PlannedLeg } from "@lobbycall/domain/editor/plan";
-import { withAutomaticFlags } from "@lobbycall/domain/edits/eventRules";
 import type { EventFields, Flag } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
 import { useMemo, useState } from "react";
 import type { Resolver } from "react-hook-form";
-import { useTranslation } from "react-i18next";
 
-import { suggestedTitle } from "../../utils/suggestedTitle";
 import { toggled } from "../../utils/toggled";
+import { useFormat } from "../app/useFormat";
 import { type EditorForm, useEditorForm } from "../form/useEditorForm";
 
-export type EventFormState = EditorForm<EventFormValues, EventFields> & {
-  /** As they would be saved: with the suggested title, and without the fields of other types. */
-  values: EventFields;
-  /** The event as the person saw it on opening. */
-  opened: EventFields;
-  isNew: boolean;
-  tour: PlannedTour;
-  leg: PlannedLeg | undefined;
-  /** Null while the form has something wrong in it. */
-  changeCount: number | null;
-  shows: (field: keyof EventFields) => boolean;
-  mayEdit: (field: keyof EventFields) => boolean;
-  isFlagged: (flag: Flag) => boolean;
-  toggleFlag: (flag: Flag) => void;
-};
+export type EventFormState = EditorForm<EventFormValues, EventFields> &
+  FormContext & {
+    values: CompleteValues;
+    leg: PlannedLeg | undefined;
+    /** Null while the form has something wrong in it. */
+    changeCount: number | null;
+    /** For a type, leg, date, time, zone or place. `change` is for the fields that no other depends on. */
+    act: (action: FormAction) => void;
+    shows: (field: keyof EventFields) => boolean;
+    mayEdit: (field: keyof EventFields) => boolean;
+    isFlagged: (flag: Flag) => boolean;
+    toggleFlag: (flag: Flag) => void;
+  };
 
 type EventResolver = Resolver<EventFormValues, unknown, EventFields>;
 
@@ -44,35 +43,31 @@ export function useEventForm(
   role: Role,
   isNew: boolean,
 ): EventFormState {
-  const { t } = useTranslation();
+  const { locale } = useFormat();
   const [opened] = useState(initial);
   // Suggestions come from the events as they were on opening, so that no save has to wait for them to be redone.
   const [events] = useState(liveTour.events);
   const { legs, members } = liveTour;
-  const tour = useMemo(() => ({ legs, members, events }), [legs, members, events]);
-  const [schema] = useState(() => eventFormSchema(opened));
-  const complete = (values: EventFormValues) => ({
-    ...withoutHidden(values, opened),
-    title: values.title ?? suggestedTitle(t, values),
-  });
+  const context = useMemo(
+    () => ({ opened, isNew, role, locale, tour: { legs, members, events } }),
+    [opened, isNew, role, locale, legs, members, events],
+  );
+  const schema = useMemo(() => eventFormSchema(context), [context]);
   const resolver: EventResolver = (values, ...rest) =>
-    (zodResolver(schema) as EventResolver)(complete(values), ...rest);
-  // A title that someone may not edit must not follow what they do edit.
-  const suggestion = mayEditField(role, "title") ? suggestedTitle(t, opened) : "";
-  const form = useEditorForm(formValuesOf(opened, suggestion), resolver, { checksWhileTyping: true });
+    (zodResolver(schema) as EventResolver)(completeValues(values, context), ...rest);
+  const form = useEditorForm(openForm(context), resolver, { checksWhileTyping: true });
 
-  const values = complete(form.values);
+  const values = completeValues(form.values, context);
   const { data: fields } = schema.safeParse(values);
-  const hidden: string[] = hiddenFields(values.type, opened);
-  const flags = withAutomaticFlags(values.unconfirmedFields, values);
+  const hidden: string[] = hiddenFields(values, opened);
+  const flags = [...values.unconfirmedFields, ...automaticFlags(values)];
   return {
     ...form,
+    ...context,
     values,
-    opened,
-    isNew,
-    tour,
-    leg: tour.legs.find((leg) => leg.id === values.legId),
+    leg: legs.find((leg) => leg.id === values.legId),
     changeCount: fields ? changedFields(opened, fields).length : null,
+    act: (action) => form.change(applyAction(form.getValues(), action, context)),
     shows: (field) => !hidden.includes(field),
     mayEdit: (field) => mayEditField(role, field),
     isFlagged: (flag) => flags.includes(flag),

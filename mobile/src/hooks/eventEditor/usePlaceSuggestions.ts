@@ -1,5 +1,6 @@
+import { leaveName, pickPlace } from "@lobbycall/domain/editor/placeActions";
 import { legsAround } from "@lobbycall/domain/editor/plan";
-import { type KnownPlace, placeFields, placesUsed, suggestPlaces } from "@lobbycall/domain/editor/usedBefore";
+import { type KnownPlace, placesUsed, suggestPlaces } from "@lobbycall/domain/editor/usedBefore";
 import { type End, END_FIELDS } from "@lobbycall/domain/handoff/place";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
 import type { Airport } from "@lobbycall/domain/places/airports";
@@ -20,10 +21,10 @@ export type PlaceSuggestions = {
   setTypingAt: (end: End | null) => void;
   at: (end: End) => KnownPlace[];
   fill: (end: End, place: KnownPlace) => void;
-  /** Takes a flight's bare `ICN` as that airport, for someone who types on without choosing it. */
-  fillTypedCode: (end: End) => void;
-  /** In small letters, "los" may be on its way to a tap on Los Angeles, and not the code of Lagos. */
-  isSurelyCode: (end: End) => boolean;
+  /** For someone who taps no match: a flight's bare `ICN` is taken as that airport, and a city gives its zone. */
+  finish: (end: End) => void;
+  /** The same when the focus leaves, but "los" may then be on its way to a tap on Los Angeles, and not the code of Lagos. */
+  leave: (end: End) => void;
   unknownCodeAt: (end: End) => string | null;
 };
 
@@ -72,13 +73,7 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
 
   function fill(end: End, place: KnownPlace) {
     const { timezone } = (isFlight && search?.findAirport(airportCodeIn(place.name) ?? "")) || place;
-    // A new pickup at the hotel in Seoul is in Seoul's time, whichever leg it is filed under.
-    const zone = (isFlight || form.isNew) && (end === "start" ? { timezone } : { endTimezone: timezone });
-    form.change({
-      ...placeFields(end, place),
-      ...zone,
-      [end === "start" ? "pinText" : "destinationPinText"]: null,
-    });
+    form.act(pickPlace(end, { ...place, timezone }));
     setTypingAt(null);
   }
 
@@ -89,20 +84,27 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
       : null;
   }
 
+  function finish(end: End, code = typedCode(end)) {
+    const place = code && at(end).find(({ name }) => airportCodeIn(name) === code);
+    if (place) fill(end, place);
+    else if (search && values.places[end].awaitsLookup) {
+      const zone = isJourney(type)
+        ? search.zoneOfPlace(nameAt(end), tour.legs, { onTourOnly: !isFlight })
+        : null;
+      form.act(leaveName(end, zone));
+    }
+  }
+
   return {
     typingAt,
     setTypingAt,
     at,
     fill,
-    fillTypedCode(end) {
-      const code = typedCode(end);
-      const place = code && at(end).find(({ name }) => airportCodeIn(name) === code);
-      if (place) fill(end, place);
-    },
-    isSurelyCode(end) {
+    finish,
+    leave(end) {
       const code = typedCode(end);
       const isOnRoute = legAirports.flat().some((airport) => airport.code === code);
-      return nameAt(end).trim() === code || isOnRoute || at(end).length === 1;
+      finish(end, nameAt(end).trim() === code || isOnRoute || at(end).length === 1 ? code : null);
     },
     unknownCodeAt(end) {
       const code = typedCode(end);

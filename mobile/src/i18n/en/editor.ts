@@ -19,6 +19,8 @@ export const editor = {
   zone: {
     search: "Search by city or country",
     noMatch: "No time zone matches that. Try the nearest large city.",
+    which: "The tour may be in another time zone by then. Which one is this in?",
+    whichArrival: "Which time zone is the arrival in? Choose one here, or another below.",
   },
   tour: {
     new: "New tour",
@@ -85,16 +87,6 @@ export const editor = {
     deleteTitle: "Delete this event?",
     deleteText: "The crew will see that “{{title}}” was removed.",
   },
-  titles: {
-    show: "Show",
-    journey_flight: "Flight",
-    journey_ground: "Travel",
-    pickup: "Pickup",
-    hotel_checkin: "Hotel check-in",
-    call_time: "Call time",
-    other: "Event",
-    to: "{{what}} to {{place}}",
-  },
   when: {
     plain: { start: "Start time", end: "End time", endDate: "End date" },
     journey: { start: "Departure time", end: "Arrival time", endDate: "Arrival date" },
@@ -113,6 +105,10 @@ export const editor = {
     lasts: "lasts {{length}}",
     nights_one: "{{count}} night",
     nights_other: "{{count}} nights",
+    whichDay: "That time no longer belongs to the night before. Which day is it on?",
+    pushed: "This moved too, since the start passed it. The length is the same.",
+    onlyDate: "Until you add a time, it shows as {{time}}, unconfirmed.",
+    removeCheckOut: "Remove check-out",
   },
   night: {
     title: "Belongs to the night before",
@@ -133,6 +129,8 @@ export const editor = {
     airportExample: "Airport or code",
     unknownAirport: "No airport has the code {{code}}. It will be kept as text, so check the time zone.",
     addToConfirm: "Add one to confirm",
+    dropped: "This looks like another place, so the address and pin of “{{name}}” were cleared.",
+    keep: "Same place: keep them",
   },
   pin: {
     example: "Paste a map link or coordinates",

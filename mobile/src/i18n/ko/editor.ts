@@ -22,6 +22,8 @@ export const editor: Korean<typeof english> = {
   zone: {
     search: "도시나 국가로 검색",
     noMatch: "맞는 시간대가 없어요. 가까운 대도시로 검색해 보세요.",
+    which: "그때는 투어가 다른 시간대에 있을 수 있어요. 어느 시간대 기준인가요?",
+    whichArrival: "도착은 어느 시간대 기준인가요? 여기에 없으면 아래에서 골라 주세요.",
   },
   tour: {
     new: "새 투어",
@@ -83,16 +85,6 @@ export const editor: Korean<typeof english> = {
     deleteTitle: "이 일정을 삭제할까요?",
     deleteText: "크루에게 ‘{{title}}’ 일정이 삭제됐다고 표시돼요.",
   },
-  titles: {
-    show: "공연",
-    journey_flight: "항공편",
-    journey_ground: "이동",
-    pickup: "픽업",
-    hotel_checkin: "숙소 체크인",
-    call_time: "콜타임",
-    other: "일정",
-    to: "{{place}}행 {{what}}",
-  },
   when: {
     plain: { start: "시작 시간", end: "종료 시간", endDate: "종료 날짜" },
     journey: { start: "출발 시간", end: "도착 시간", endDate: "도착 날짜" },
@@ -110,6 +102,10 @@ export const editor: Korean<typeof english> = {
     use: "{{what}} 적용",
     lasts: "총 {{length}}",
     nights_other: "{{count}}박",
+    whichDay: "전날 밤 일정으로 둘 수 없는 시간이에요. 어느 날인가요?",
+    pushed: "시작이 더 늦어져서 같은 간격으로 함께 옮겼어요.",
+    onlyDate: "시간을 입력하기 전까지는 {{time}}(미확정)으로 표시돼요.",
+    removeCheckOut: "체크아웃 삭제",
   },
   night: {
     title: "전날 밤 일정으로 표시",
@@ -130,6 +126,8 @@ export const editor: Korean<typeof english> = {
     airportExample: "공항 이름이나 코드",
     unknownAirport: "{{code}} 코드를 쓰는 공항이 없어요. 입력한 그대로 저장되니 시간대를 확인해 주세요.",
     addToConfirm: "입력하면 확정돼요",
+    dropped: "다른 장소인 것 같아서 ‘{{name}}’의 주소와 핀을 지웠어요.",
+    keep: "같은 장소예요: 그대로 두기",
   },
   pin: {
     example: "지도 링크나 좌표 붙여넣기",

@@ -1,0 +1,196 @@
+import { aCopy, aLeg, anEvent, TOUR_ID, uuid } from "@lobbycall/domain/testing/records";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { renderScreens } from "../../../testing/renderScreens";
+import { EventEditorScreen } from "../../screens/EventEditorScreen";
+
+jest.useFakeTimers();
+jest.mock("../../hooks/ui/useGoBack", () => ({ useGoBack: () => () => {} }));
+
+const PACIFIC = "America/Los_Angeles";
+const losAngeles = aLeg({
+  id: uuid(20),
+  city: "Los Angeles",
+  countryCode: "US",
+  timezone: PACIFIC,
+  startDate: "2027-03-06",
+  endDate: "2027-03-08",
+});
+const ke17 = {
+  type: "journey_flight",
+  title: "KE17 to LAX",
+  flightNumber: "KE17",
+  locationName: "Incheon International Airport (ICN)",
+  address: "Incheon International Airport, South Korea",
+  destinationName: "Los Angeles International Airport (LAX)",
+  startLocal: "2027-03-05T14:30",
+  endLocal: "2027-03-05T08:30",
+  endTimezone: PACIFIC,
+};
+const hall = { locationName: "Starlight Hall", address: "424 Olympic-ro", lat: 37.5209, lng: 127.1215 };
+
+const Stack = createNativeStackNavigator();
+
+function openEditor(params, { events = [], locale = "en" } = {}) {
+  const store = renderScreens(
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+    </Stack.Navigator>,
+    {
+      route: { name: "EventEditor", params: { tourId: TOUR_ID, ...params } },
+      copies: [aCopy({ legs: [aLeg(), losAngeles], events })],
+      preferences: { locale },
+      now: () => Date.parse("2027-03-01T00:00Z"),
+    },
+  );
+  return async (label = params.eventId ? "Save changes" : "Save event") => {
+    await press(label);
+    const saved = store.getState().copies[TOUR_ID].events;
+    const isAdded = (event) => !events.some(({ id }) => id === event.id);
+    return saved.find(isAdded) ?? saved.find(({ id }) => id === params.eventId);
+  };
+}
+
+function edit(fields, locale = "en") {
+  const event = anEvent(fields);
+  return openEditor({ eventId: event.id }, { events: [event], locale });
+}
+
+const press = (text) => act(async () => fireEvent.press(screen.getAllByText(text)[0]));
+
+async function type(label, text) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+  await act(async () => fireEvent(screen.getByLabelText(label), "blur"));
+}
+
+async function pickDate(field, day) {
+  await press(field);
+  const cell = await screen.findByLabelText(new RegExp(`^${day}`));
+  await act(async () => fireEvent.press(cell));
+}
+
+test("Saturday 05:40 retyped as 6 pm is still on Saturday", async () => {
+  const save = edit({ startLocal: "2027-03-06T05:40" });
+  await type("Start time", "6 pm");
+  expect(await save()).toMatchObject({ date: "2027-03-06", startLocal: "2027-03-06T18:00" });
+});
+
+test("a morning flight retyped as an evening one lands the same day", async () => {
+  const save = edit({ type: "journey_flight", startLocal: "2027-03-04T05:30", endLocal: "2027-03-04T09:00" });
+  await type("Departure time", "18:00");
+  await type("Arrival time", "21:30");
+  expect(await save()).toMatchObject({ startLocal: "2027-03-04T18:00", endLocal: "2027-03-04T21:30" });
+});
+
+test("a flight that leaves from another airport keeps its arrival's zone", async () => {
+  const save = edit({
+    type: "journey_flight",
+    locationName: "Logan International Airport (BOS)",
+    destinationName: "John F. Kennedy International Airport (JFK)",
+    timezone: "America/New_York",
+    startLocal: "2027-03-04T09:00",
+    endLocal: "2027-03-04T12:15",
+  });
+  await type("From", "ORD");
+  expect(await save()).toMatchObject({ timezone: "America/Chicago", endTimezone: "America/New_York" });
+});
+
+test("an earlier check-in leaves the check-out alone", async () => {
+  const save = edit({ type: "hotel_checkin", startLocal: "2027-03-05T15:00", endLocal: "2027-03-07T11:00" });
+  await pickDate("Date", "Thursday 4 March");
+  expect(await save()).toMatchObject({ startLocal: "2027-03-04T15:00", endLocal: "2027-03-07T11:00" });
+});
+
+test("another name clears the address and the pin with an offer to keep them, and a spelling does not", async () => {
+  const save = edit({ ...hall, locationName: "Starlihgt Hall" });
+  await type("From", "Starlight Hall");
+  expect(screen.getByLabelText("From address")).toHaveDisplayValue(hall.address);
+  await type("From", "Olympic Hall");
+  expect(screen.getByLabelText("From address")).toHaveDisplayValue("");
+  expect(screen.getByLabelText("From pin")).toHaveDisplayValue("");
+  await press("Same place: keep them");
+  expect(await save()).toMatchObject({ ...hall, locationName: "Olympic Hall" });
+});
+
+test("a flight that becomes a train from a station does not lead to the airport", async () => {
+  const save = edit(ke17);
+  await press("Ground");
+  await type("From", "Seoul Station");
+  expect(await save()).toMatchObject({ locationName: "Seoul Station", address: null });
+});
+
+test("a title that was suggested in English follows an edit made in Korean", async () => {
+  const save = edit(ke17, "ko");
+  await type("편명", "KE23");
+  await type("도착지", "SFO");
+  expect(await save("변경 사항 저장")).toMatchObject({ title: "KE23 to SFO" });
+});
+
+describe("a flight typed without tapping a match", () => {
+  async function typeFlight(to) {
+    const save = openEditor({ type: "journey_flight", date: "2027-03-05" });
+    await type("From", "Seoul");
+    await type("To", to);
+    await type("Departure time", "1430");
+    await type("Arrival time", "0830");
+    return save;
+  }
+  const landing = { timezone: "Asia/Seoul", endLocal: "2027-03-05T08:30", endTimezone: PACIFIC };
+
+  test("has the zones of its cities", async () => {
+    const save = await typeFlight("Los Angeles");
+    expect(await save()).toMatchObject(landing);
+  });
+
+  test("to an unknown place is not saved until its arrival's zone is chosen", async () => {
+    const save = await typeFlight("The desert airstrip");
+    expect(await save()).toBeUndefined();
+    await press("08:30 Los Angeles, PST");
+    expect(await save()).toMatchObject(landing);
+  });
+});
+
+test("a show moved to another city asks for its zone", async () => {
+  const save = edit({ type: "show", startLocal: "2027-03-04T20:00" });
+  await pickDate("Date", "Sunday 7 March");
+  await press("Move it to Los Angeles");
+  expect(await save()).toMatchObject({ startLocal: "2027-03-04T20:00" });
+  await press("20:00 Los Angeles, PST");
+  expect(await save()).toMatchObject({
+    legId: losAngeles.id,
+    startLocal: "2027-03-07T20:00",
+    timezone: PACIFIC,
+  });
+});
+
+test("a show on the evening after the flight out asks for its zone", async () => {
+  const save = openEditor({ type: "show", date: "2027-03-05" }, { events: [anEvent(ke17)] });
+  await type("Start time", "20:00");
+  expect(await save()).toBeUndefined();
+  await press("20:00 Los Angeles, PST");
+  expect(await save()).toMatchObject({ startLocal: "2027-03-05T20:00", timezone: PACIFIC });
+});
+
+test("a check-out date is kept without a time, which is then unconfirmed", async () => {
+  const save = edit({ type: "hotel_checkin", startLocal: "2027-03-02T15:00", ...hall });
+  await pickDate("Check-out date", "Thursday 4 March");
+  expect(await save()).toMatchObject({ endLocal: "2027-03-04T11:00", unconfirmedFields: ["endLocal"] });
+});
+
+test("a check-in after midnight on a leg's last day checks out that morning", async () => {
+  const save = openEditor({ type: "hotel_checkin", date: "2027-03-05" });
+  await type("Check-in time", "00:30");
+  await type("Check-out time", "11:00");
+  expect(await save()).toMatchObject({ startLocal: "2027-03-05T00:30", endLocal: "2027-03-05T11:00" });
+});
+
+test("a flight across the date line is copied to another leg without a warning about the clocks", async () => {
+  const save = edit(ke17);
+  await pickDate("Copy to another day", "Sunday 7 March");
+  expect(screen.queryByText(/the clocks go forward/)).toBeNull();
+  expect(await save("Copy 1 event")).toMatchObject({
+    startLocal: "2027-03-07T14:30",
+    endLocal: "2027-03-08T01:30",
+  });
+});
