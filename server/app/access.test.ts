@@ -25,6 +25,8 @@ const OF_A_TOUR = {
   "DELETE /tours/{tourId}/legs/{id}": [204, 204, 403, 403],
   "PUT /tours/{tourId}/events/{id}": [200, 200, 403, 200, editOf({ notes: "Late" })],
   "DELETE /tours/{tourId}/events/{id}": [204, 204, 403, 403],
+  "POST /tours/{tourId}/events/{id}/restore": [409, 409, 403, 403],
+  "POST /tours/{tourId}/edits": [200, 200, 403, 200, () => ({ editId: randomUUID(), edits: [] })],
   "GET /tours/{tourId}/changes": [200, 200, 200, 200],
   "PUT /tours/{tourId}/changes/seen": [204, 204, 204, 204, () => ({ changedAt: "2027-03-02T00:00:00Z" })],
   "POST /tours/{tourId}/invites": [201, 201, 403, 403, () => ({ role: "member" })],

@@ -7,7 +7,7 @@ import { MINUTE } from "../time/dates";
 
 export type FeedReader = Pick<Member, "userId" | "seenAt">;
 
-/** One save of one event, or a run of uploads. `head` is its newest entry. */
+/** One save, of one event or of many, or a run of uploads. `head` is its newest entry. */
 export type FeedItem = { head: ChangeEntry; entries: ChangeEntry[]; unseen: boolean };
 
 /** Files that one person adds with no longer pause than this are one piece of news. */
@@ -30,11 +30,7 @@ function belongTogether(newer: ChangeEntry, older: ChangeEntry): boolean {
   if (isUpload(newer) && isUpload(older)) {
     return Date.parse(newer.changedAt) - Date.parse(older.changedAt) <= UPLOAD_PAUSE;
   }
-  return (
-    newer.changedAt === older.changedAt &&
-    newer.eventId === older.eventId &&
-    newer.documentId === older.documentId
-  );
+  return newer.changedAt === older.changedAt && newer.documentId === older.documentId;
 }
 
 const place = (entry: ChangeEntry) => EDITED_FIELDS.findIndex((field) => field === entry.field);
@@ -51,6 +47,19 @@ export function groupIntoFeed(entries: ChangeEntry[], reader?: FeedReader): Feed
   }
   for (const item of items) item.entries.sort((a, b) => place(a) - place(b));
   return items;
+}
+
+/** A save as one item for each event that it changed. */
+export function byEvent({ entries, unseen }: FeedItem): FeedItem[] {
+  const items = new Map<string | null, FeedItem>();
+  for (const entry of entries) {
+    // A run of uploads is one piece of news, whichever events they are for.
+    const key = entry.field === "document" ? null : entry.eventId;
+    const item = items.get(key) ?? { head: entry, entries: [], unseen };
+    item.entries.push(entry);
+    items.set(key, item);
+  }
+  return [...items.values()];
 }
 
 /** Those on the tour who may see an entry and have not. `history` is its event's entries, newest first. */

@@ -1,10 +1,11 @@
 import type { Joined } from "@lobbycall/domain/schemas/member";
-import type { TourFields, TourStatus } from "@lobbycall/domain/schemas/tour";
+import type { NewTourFields, TourStatus } from "@lobbycall/domain/schemas/tour";
 import type { AppleSessionInput, Locale, ProfileInput } from "@lobbycall/domain/schemas/user";
 
 import type { Preferences } from "./preferences";
 import type { EmailCode } from "../../api/accounts";
-import type { Revision } from "../sync/revisions";
+import type { Revision, SaveTerms } from "../sync/revisions";
+import type { Undo } from "../sync/undo";
 
 /** All but `signOut` and `browseSaved` need the server, and reject as the `Backend` does. */
 export type SessionActions = {
@@ -21,8 +22,8 @@ export type SessionActions = {
 
 /** All but `chooseTour` and `refresh` need the server, and reject as the `Backend` does. */
 export type TourActions = {
-  /** Resolves to the id of the tour, which becomes the current one. */
-  createTour(fields: TourFields): Promise<string>;
+  /** Resolves to the id of the tour, which becomes the current one. A repeat with its `id` makes no second. */
+  createTour(fields: NewTourFields): Promise<string>;
   /** Resolves to the id of the tour, which becomes the current one. */
   joinTour(inviteCode: string): Promise<Joined>;
   setTourStatus(tourId: string, status: TourStatus): Promise<void>;
@@ -36,11 +37,17 @@ export type TourActions = {
 /** These work offline. */
 export type EditActions = {
   newId(): string;
-  /** Resolves once the edits are stored on the device, all or none. Rejects with `StorageFull`. */
-  save(tourId: string, revisions: Revision[]): Promise<void>;
+  /**
+   * Resolves once the edits are stored on the device, as one batch, to what takes them back: null if they changed
+   * nothing, or too much for a batch. Rejects with `StorageFull`, or with a `Refusal` past a batch's limits.
+   */
+  save(tourId: string, revisions: Revision[], terms?: Omit<SaveTerms, "ifUnchanged">): Promise<Undo | null>;
+  undo(undo: Undo): Promise<void>;
   markSeen(tourId: string, changedAt: string): Promise<void>;
   /** Choosing the side that was not kept saves it as a new edit. */
   resolveConflict(noticeId: string, side: "yours" | "theirs"): Promise<void>;
+  /** For notices and refusals that a sheet has shown together. Everything stays as the server decided. */
+  acknowledge(itemIds: string[]): Promise<void>;
   /** Queues again an edit that the server failed on, with those that were set aside with it. */
   retryEdit(editId: string): Promise<void>;
   /** Takes back an edit that is waiting or was set aside, and those that are lost without it. */

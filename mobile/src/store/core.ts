@@ -19,6 +19,8 @@ export type Device = {
   secret: Secret;
   tabs: Tabs;
   now(): number;
+  /** Milliseconds since some moment, by a clock that nobody can set. */
+  elapsed(): number;
   /** A UUID. */
   newId(): string;
   isVisible(): boolean;

@@ -42,7 +42,10 @@ export function createStore(device: Device): AppStore {
         session.start(),
         device.tabs.onAnnouncement(() => void session.load()),
         device.onNetworkChange(reconnect),
-        device.onVisibilityChange((isVisible) => (isVisible ? reconnect() : open.sync?.wake())),
+        device.onVisibilityChange((isVisible) => {
+          void open.replica?.outbox.followClock();
+          return isVisible ? reconnect() : open.sync?.wake();
+        }),
       ];
       return () => stops.forEach((stop) => stop());
     },

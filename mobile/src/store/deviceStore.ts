@@ -19,6 +19,7 @@ export function createDeviceStore(): AppStore {
     secret,
     tabs,
     now: () => Date.now(),
+    elapsed: () => performance.now(),
     newId,
     isVisible: isForeground,
     onVisibilityChange: onForegroundChange,

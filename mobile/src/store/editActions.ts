@@ -1,27 +1,56 @@
+import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
 
 import type { EditActions } from "./actions";
 import type { Core } from "./core";
 import type { SessionKeeper } from "./session";
 import { logged } from "../device/errorLog";
-import type { Change } from "../sync/outboxItems";
-import { afterRetrying } from "../sync/outboxRules";
-import { changesOf, type Revision, revisionTaking } from "../sync/revisions";
+import type { Change, OutboxItem } from "../sync/outboxItems";
+import { afterRetrying, afterTelling } from "../sync/outboxRules";
+import { overlaid } from "../sync/overlay";
+import { changesOf, revisionTaking } from "../sync/revisions";
+import { revisionsBack, type Undo } from "../sync/undo";
 
 export function createEditActions({ device, getState }: Core, { open }: SessionKeeper): EditActions {
-  async function enqueue(tourId: string, changes: Change[]): Promise<void> {
+  async function enqueue(
+    tourId: string,
+    changes: Change[],
+    cursor = getState().copies[tourId]?.cursor,
+  ): Promise<void> {
     if (!open.replica) throw new Refusal("unauthorized");
     if (changes.length === 0) return;
-    await open.replica.outbox.add(tourId, changes);
+    await open.replica.outbox.add(tourId, changes, cursor ?? null);
     open.sync?.wake();
   }
 
-  const save = async (tourId: string, revisions: Revision[]) =>
-    enqueue(tourId, changesOf(revisions, tourId, getState().copies[tourId]));
+  function undoOf(tourId: string, changes: Change[]): Undo | null {
+    const before = getState().copies[tourId];
+    if (!before || !open.replica) return null;
+    const made = { id: "", tourId, order: 0, madeAt: device.now(), cursor: before.cursor };
+    const items = changes.map((change): OutboxItem => ({ status: "waiting", ...made, change }));
+    const revisions = revisionsBack(overlaid(before, items, open.replica.userId), before, device.newId);
+    const fits = revisions.length > 0 && revisions.length <= LIMITS.editsPerBatch;
+    return fits ? { tourId, cursor: before.cursor, revisions } : null;
+  }
+
+  const save: EditActions["save"] = async (tourId, revisions, terms = {}) => {
+    const changes = changesOf(revisions, terms, tourId, getState().copies[tourId]);
+    const undo = undoOf(tourId, changes);
+    await enqueue(tourId, changes);
+    return undo;
+  };
+
+  const acknowledge = async (itemIds: string[]) =>
+    open.replica?.outbox.change((items) => afterTelling(items, itemIds));
 
   return {
     newId: device.newId,
     save,
+    acknowledge,
+    async undo({ tourId, cursor, revisions }) {
+      const changes = changesOf(revisions, { ifUnchanged: true }, tourId, getState().copies[tourId]);
+      await enqueue(tourId, changes, cursor);
+    },
     async markSeen(tourId, changedAt) {
       const me = getState().copies[tourId]?.members.find(({ userId }) => userId === open.replica?.userId);
       if (!me || changedAt <= (me.seenAt ?? "")) return;
@@ -33,7 +62,7 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
       const copy = notice && getState().copies[notice.tourId];
       const revision = copy && side !== notice.conflict.kept && revisionTaking(side, notice, copy);
       if (revision) await save(notice.tourId, [revision]);
-      await open.replica?.outbox.change((items) => ({ drop: items.filter(({ id }) => id === noticeId) }));
+      await acknowledge([noticeId]);
     },
     async retryEdit(editId) {
       await open.replica?.outbox.change((items) => afterRetrying(items, editId));

@@ -34,6 +34,7 @@ export function createSeededStore({ me, copies, now, preferences, backend }: See
     secret: memorySecret(),
     tabs: onlyTab,
     now,
+    elapsed: now,
     newId,
     isVisible: () => true,
     onVisibilityChange: never,

@@ -1,11 +1,13 @@
-import type { Tour } from "@lobbycall/domain/schemas/tour";
+import { tourEditBetween } from "@lobbycall/domain/edits/editBetween";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { type Tour, tourFieldsInput } from "@lobbycall/domain/schemas/tour";
 
 import type { TourActions } from "./actions";
 import type { Core } from "./core";
 import type { SessionKeeper } from "./session";
 
 export function createTourActions(
-  { getState, update }: Core,
+  { device, getState, update }: Core,
   { open, preferences }: SessionKeeper,
 ): TourActions {
   const refresh = async () => open.sync?.refresh();
@@ -25,7 +27,15 @@ export function createTourActions(
 
   return {
     async createTour(fields) {
-      const tour = await getState().backend.tours.create(fields);
+      const { backend } = getState();
+      const created = await backend.tours.create(fields);
+      // A repeat answers with the first try's tour, and the name may have been corrected since.
+      const edit = {
+        editId: device.newId(),
+        ...tourEditBetween(created, parseOrRefuse(tourFieldsInput, fields)),
+      };
+      const tour =
+        Object.keys(edit.set).length > 0 ? (await backend.tours.edit(created.id, edit)).tour : created;
       chooseTour(tour.id);
       await relist((tours) => [...tours.filter(({ id }) => id !== tour.id), tour]);
       return tour.id;

@@ -1,7 +1,8 @@
 import { ACCOUNT, type Sources, type View } from "./state";
+import { asItStands, shownNotices } from "../sync/conflictNotices";
 import { isEdit, isLaidOver, itemsThatAre } from "../sync/outboxItems";
 import { overlaid } from "../sync/overlay";
-import { keepIfSame } from "../sync/records";
+import { keepIfEqual, keepIfSame } from "../sync/records";
 
 export const EMPTY_VIEW: View = {
   tours: [],
@@ -23,6 +24,9 @@ export function viewOf(sources: Sources, userId: string, shown: View): View {
       return [id, overlaid(copy, items, userId, shown.copies[id])];
     }),
   );
+  const notices = shownNotices(outbox).map((notice, index) =>
+    keepIfEqual(shown.conflicts[index], asItStands(notice, copies[notice.tourId])),
+  );
   return {
     tours: keepIfSame(
       shown.tours,
@@ -32,7 +36,7 @@ export function viewOf(sources: Sources, userId: string, shown: View): View {
     copies: keepIfSame(shown.copies, copies),
     queue: keepIfSame(shown.queue, itemsThatAre("waiting", outbox).filter(isEdit)),
     refused: keepIfSame(shown.refused, itemsThatAre("refused", outbox).filter(isEdit)),
-    conflicts: keepIfSame(shown.conflicts, itemsThatAre("conflict", outbox)),
+    conflicts: keepIfSame(shown.conflicts, notices),
     needsUpdate: unreadableAnswers.some(
       (about) => about === ACCOUNT || listed?.some(({ id }) => id === about),
     ),

@@ -1,5 +1,5 @@
 import { aLeg } from "@lobbycall/domain/testing/records";
-import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
+import { DAY, HOUR, MINUTE } from "@lobbycall/domain/time/dates";
 import { expect, test } from "vitest";
 
 import { setUpCrew } from "./testing/crew";
@@ -106,6 +106,86 @@ test("two offline edits of one field give one notice, about the last", async () 
   await editOn(app, { startLocal: "2027-03-05T07:45" });
   await reconnect(app);
   expect(app.state().conflicts).toMatchObject([{ conflict: { kept: "yours", yours: "2027-03-05T07:45" } }]);
+});
+
+test("two offline edits over a value that their author never saw give the notice, with that value and the last", async () => {
+  const { app, tour, pickup, editOn } = await onTour();
+  app.moveTo(noSignal);
+  await tour.edit(tour.owner, pickup.id, { startLocal: "2027-03-05T08:15" });
+  server.clock.advance(MINUTE);
+  for (const startLocal of ["2027-03-05T07:30", "2027-03-05T07:45"]) await editOn(app, { startLocal });
+  const shown = new Set();
+  app.store.subscribe(({ conflicts }) => conflicts.forEach(({ conflict }) => shown.add(conflict.yours)));
+  await reconnect(app);
+  expect([...shown]).toEqual(["2027-03-05T07:45"]);
+  expect(app.state().conflicts).toMatchObject([{ conflict: { kept: "yours", theirs: "2027-03-05T08:15" } }]);
+});
+
+test("if the detail changes again while a notice is open, it shows the present value, and either choice holds", async () => {
+  const { app, tour, pickup, editOn } = await overtaken();
+  await editOn(app, { startLocal: "2027-03-05T07:45" });
+  await reconnect(app);
+  await tour.edit(await tour.join("editor", "Theo"), pickup.id, { startLocal: "2027-03-05T07:00" });
+  await app.refresh();
+  const [{ id, conflict }] = app.state().conflicts;
+  expect(conflict).toMatchObject({ kept: "theirs", theirs: "2027-03-05T07:00", changedByName: "Theo" });
+  await app.resolveConflict(id, "yours");
+  await app.refresh();
+  expect((await tour.read()).events).toMatchObject([{ startLocal: "2027-03-05T07:45" }]);
+});
+
+test.each([
+  ["is set back", (app) => (app.phone.clockErrorMs -= HOUR)],
+  ["is set forward", (app) => (app.phone.clockErrorMs += HOUR)],
+  ["is set back behind the app", (app) => (app.setVisible(false), (app.phone.clockErrorMs -= HOUR))],
+  [
+    "runs on in its sleep",
+    (app) => (app.setVisible(false), server.clock.advance(HOUR), (app.phone.sleptMs = HOUR)),
+  ],
+])("a waiting edit keeps its age when the phone's clock %s", async (_, happen) => {
+  const { app, tour, pickup, editOn } = await onTour();
+  app.moveTo(noSignal);
+  await tour.edit(tour.owner, pickup.id, { notes: "Before hers" });
+  server.clock.advance(5 * MINUTE);
+  await editOn(app, { notes: "Hers", carrier: "Hers" });
+  server.clock.advance(5 * MINUTE);
+  await tour.edit(tour.owner, pickup.id, { carrier: "After hers" });
+  happen(app);
+  await app.refresh();
+  await reconnect(app);
+  expect((await tour.read()).events).toMatchObject([{ notes: "Hers", carrier: "After hers" }]);
+});
+
+test("after the server's clock is set back, an edit still replaces the value that its author saw", async () => {
+  const { app, tour, pickup, eventOn, editOn } = await onTour();
+  await tour.edit(tour.owner, pickup.id, { notes: "Seen" });
+  await app.refresh();
+  server.clock.advance(-HOUR);
+  await editOn(app, { notes: "Mine" });
+  await app.refresh();
+  expect([eventOn(app).notes, app.state().conflicts]).toEqual(["Mine", []]);
+});
+
+test("an offline delete gives way to a later edit or to a leg's new event, and can be made again", async () => {
+  const { app, tour, pickup, copyOn } = await onTour();
+  const busan = await tour.addLeg({ city: "Busan" });
+  await app.refresh();
+  app.moveTo(noSignal);
+  const deletions = [
+    { kind: "event", id: pickup.id, delete: true },
+    { kind: "leg", id: busan.id, delete: true },
+  ];
+  for (const deletion of deletions) await app.save(tour.id, [deletion]);
+  server.clock.advance(MINUTE);
+  await tour.edit(tour.owner, pickup.id, { notes: "Gate 3" });
+  await tour.addEvent({ legId: busan.id });
+  await reconnect(app);
+  expect(copyOn(app).events).toHaveLength(2);
+  expect(app.state().refused).toMatchObject(Array(2).fill({ reason: "changed_since", isUntold: true }));
+
+  await app.save(tour.id, deletions);
+  await app.refresh();
+  expect((await tour.read()).events).toEqual([]);
 });
 
 test("a refused edit is set aside with its text and the reason, and the queue goes on", async () => {

@@ -1,7 +1,8 @@
 import { pick } from "@lobbycall/domain/edits/merge";
 
 import { rulesOf } from "./editedKinds";
-import { editsIn, type OutboxItem, type SingleEdit } from "./outboxItems";
+import { editsIn, type OutboxItem, restoredBy, type SingleEdit, withEdits } from "./outboxItems";
+import { haveSameElements } from "./records";
 
 const pointsTo = (edit: SingleEdit, side: "set" | "base") =>
   "set" in edit && edit.kind !== "tour" ? rulesOf(edit.kind).pointsTo(edit[side]) : [];
@@ -12,7 +13,7 @@ type Link = { gives(edit: SingleEdit): string[]; takes(edit: SingleEdit): string
 /** An edit cannot be saved without the one that adds its record, or a record that it names. */
 const BY_RECORD: Link = {
   gives: (edit) => ("isNew" in edit && edit.isNew ? [edit.id] : []),
-  takes: (edit) => [edit.id, ...pointsTo(edit, "set")],
+  takes: (edit) => [restoredBy(edit) ?? edit.id, ...pointsTo(edit, "set")],
 };
 
 /** An edit must not overtake the one whose value its author saw. */
@@ -27,24 +28,45 @@ const BY_MOVE: Link = {
   takes: (edit) => ("delete" in edit ? [`out of ${edit.id}`] : []),
 };
 
-function followingFrom(first: OutboxItem, later: OutboxItem[], links: Link[]): OutboxItem[] {
-  const namesOf = ({ change }: OutboxItem, side: keyof Link) =>
-    editsIn(change).flatMap((edit) => links.flatMap((link) => link[side](edit)));
-  const given = new Set(namesOf(first, "gives"));
-  return later.filter((item) => {
-    if (!namesOf(item, "takes").some((name) => given.has(name))) return false;
-    for (const name of namesOf(item, "gives")) given.add(name);
+/** Says of later edits, asked in their order, whether they follow from the first, directly or through each other. */
+function followingFrom(first: OutboxItem, links: Link[]): (edits: SingleEdit[]) => boolean {
+  const namesOf = (edits: SingleEdit[], side: keyof Link) =>
+    edits.flatMap((edit) => links.flatMap((link) => link[side](edit)));
+  const given = new Set(namesOf(editsIn(first.change), "gives"));
+  return (edits) => {
+    if (!namesOf(edits, "takes").some((name) => given.has(name))) return false;
+    for (const name of namesOf(edits, "gives")) given.add(name);
     return true;
-  });
+  };
 }
 
-/** The later items that build on this one, directly or through each other. */
-export const dependantsOf = (item: OutboxItem, later: OutboxItem[]) =>
-  followingFrom(item, later, [BY_RECORD, BY_VALUE, BY_MOVE]);
+/** The later items that build on this one. A batch waits whole, so that it still takes effect as one. */
+export function dependantsOf(item: OutboxItem, later: OutboxItem[]): OutboxItem[] {
+  const follows = followingFrom(item, [BY_RECORD, BY_VALUE, BY_MOVE]);
+  return later.filter(({ change }) => follows(editsIn(change)));
+}
 
-/** Those of its dependants that would fail, or do harm, if this item were never saved. */
-export const lostWithout = (item: OutboxItem, later: OutboxItem[]) =>
-  followingFrom(item, later, [BY_RECORD, BY_MOVE]);
+/**
+ * What would fail, or do harm, if this item were never saved.
+ * A batch loses only the edits concerned, as an item of their own, and is `left` with the others.
+ */
+export function lostWithout(
+  item: OutboxItem,
+  later: OutboxItem[],
+): { lost: OutboxItem[]; left: OutboxItem[] } {
+  const follows = followingFrom(item, [BY_RECORD, BY_MOVE]);
+  const lost: OutboxItem[] = [];
+  const left: OutboxItem[] = [];
+  for (const next of later) {
+    const going: SingleEdit[] = [];
+    const staying: SingleEdit[] = [];
+    for (const edit of editsIn(next.change)) (follows([edit]) ? going : staying).push(edit);
+    if (going.length === 0) continue;
+    if (staying.length > 0) left.push(withEdits(next, staying));
+    lost.push(staying.length > 0 ? { ...withEdits(next, going), id: `${next.id}.${item.id}` } : next);
+  }
+  return { lost, left };
+}
 
 /**
  * The later edits whose authors saw a value of a discarded one, based instead on the value before it.
@@ -57,14 +79,17 @@ export function rebasedWithout(discarded: OutboxItem, later: OutboxItem[]): Outb
       "set" in edit ? pick(edit.base, Object.keys(edit.set)) : {},
     ]),
   );
-  return later.flatMap((item) => {
-    const { change } = item;
-    const before = "set" in change && valuesBefore.get(change.id);
-    if (!before) return [];
-    const seen = Object.keys(change.base).filter((field) => field in before && !Array.isArray(before[field]));
-    const base = { ...change.base, ...pick(before, seen) };
+  function rebased(edit: SingleEdit): SingleEdit {
+    const before = "set" in edit && valuesBefore.get(edit.id);
+    if (!before) return edit;
+    const seen = Object.keys(edit.base).filter((field) => field in before && !Array.isArray(before[field]));
+    const base = { ...edit.base, ...pick(before, seen) };
     // Whoever comes after this edit saw its value.
-    for (const field of Object.keys(change.set)) delete before[field];
-    return seen.length > 0 ? [{ ...item, change: { ...change, base } }] : [];
+    for (const field of Object.keys(edit.set)) delete before[field];
+    return seen.length > 0 ? { ...edit, base } : edit;
+  }
+  return later.flatMap((item) => {
+    const edits = editsIn(item.change).map(rebased);
+    return haveSameElements(edits, editsIn(item.change)) ? [] : withEdits(item, edits);
   });
 }

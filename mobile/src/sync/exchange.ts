@@ -2,12 +2,13 @@ import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { Locale, Me } from "@lobbycall/domain/schemas/user";
 
+import { afterAnswer } from "./afterAnswer";
 import { applyRead } from "./applyRead";
 import type { Copies } from "./copies";
 import { deliver } from "./deliver";
 import type { Outbox } from "./outbox";
 import { awaitsRead, type OutboxItem } from "./outboxItems";
-import { afterAnswer, afterFailing, afterRefusal } from "./outboxRules";
+import { afterFailing, afterRefusal } from "./outboxRules";
 import { idOf, withOrWithout } from "./records";
 import type { Backend } from "../../api/backend";
 import { Unreachable } from "../../api/unreachable";
@@ -70,6 +71,8 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
 
     /** Resolves to the user, and to the tours whose copies are behind, the active ones first. */
     async list(): Promise<{ me?: Me; behind: string[] }> {
+      // Without signal this is tried every few seconds, so a clock step is stored before the app is closed.
+      void outbox.followClock();
       const answers = await ifReadable(ACCOUNT, Promise.all([backend.tours.list(), backend.me.read()]));
       const { listed, confirmed, needFullRead, unreadableAnswers } = getState();
       if (!answers) return { behind: (listed ?? []).filter(({ status }) => status === "active").map(idOf) };
@@ -88,10 +91,12 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
     },
 
     /** Resolves to false if the item failed in a way that may be its own fault. An outage rejects. */
-    async send(item: OutboxItem): Promise<boolean> {
+    async send(queued: OutboxItem): Promise<boolean> {
+      await outbox.followClock();
+      const item = getState().outbox.find(({ id }) => id === queued.id) ?? queued;
       try {
-        const conflicts = await unlessAbandoned(deliver(backend, item, device.now));
-        await outbox.settle(item, (items) => afterAnswer(items, item, conflicts));
+        const results = await unlessAbandoned(deliver(backend, item, device.now));
+        await outbox.settle(item, (items) => afterAnswer(items, item, results));
       } catch (error) {
         if (isOutage(error)) throw error;
         logError("sending an edit", error);

@@ -1,5 +1,7 @@
+import { watchClock } from "./clockSteps";
+import { inPieces } from "./inPieces";
 import { outboxFormat } from "./outboxFormat";
-import { type Change, isLaidOver, type OutboxItem } from "./outboxItems";
+import { type Change, isLaidOver, itemsThatAre, type OutboxItem } from "./outboxItems";
 import { afterDiscarding, afterMaking, type Step, stepped } from "./outboxRules";
 import { idOf, keepIfEqual } from "./records";
 import { StorageFull } from "./storageFull";
@@ -11,7 +13,8 @@ export type Outbox = ReturnType<typeof createOutbox>;
 
 /** Each item has a key of its own, apart from the cache, so neither another tab nor a damaged neighbour can cost one. */
 export function createOutbox({ storage, device, getState, update, inTurn }: Account) {
-  const folder = folderOf(storage, "outbox");
+  const folder = inPieces(folderOf(storage, "outbox"), folderOf(storage, "outboxPieces"), device.newId);
+  const lookAtClock = watchClock(device);
   const store = (items: OutboxItem[] = []) =>
     folder.write(items.map((item) => [item.id, outboxFormat.encode(item)]));
   const forget = (items: OutboxItem[] = []) => folder.remove(items.map(idOf));
@@ -29,7 +32,24 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
     show(step);
   }
 
+  const change = (decide: (items: OutboxItem[]) => Step) => inTurn(() => take(decide(getState().outbox)));
+
+  /** Keeps the age of the waiting items, if the clock was set. */
+  async function followClock(): Promise<void> {
+    const moved = lookAtClock(getState().outbox);
+    if (moved.size === 0) return;
+    await change((items) => ({
+      put: itemsThatAre("waiting", items).map((item) => ({
+        ...item,
+        madeAt: moved.get(item.id) ?? item.madeAt,
+      })),
+    }));
+  }
+
   return {
+    change,
+    followClock,
+
     /** Takes up what is stored: on launch, and after another tab has written. */
     load: () =>
       inTurn(async () => {
@@ -46,24 +66,30 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
           outbox: stepped(finished, { put: stored.map((item) => keepIfEqual(known.get(item.id), item)) }),
           unreadableEdits: keepIfEqual(getState().unreadableEdits, unreadable),
         });
-      }),
+        await folder.sweep();
+      }).then(followClock),
 
-    add(tourId: string, changes: Change[]): Promise<void> {
-      const made = changes.map((change) => ({ id: device.newId(), tourId, madeAt: device.now(), change }));
-      return inTurn(async () => {
+    async add(tourId: string, changes: Change[], cursor: string | null): Promise<void> {
+      const made = changes.map((change) => ({
+        id: device.newId(),
+        tourId,
+        madeAt: device.now(),
+        cursor,
+        change,
+      }));
+      await inTurn(async () => {
         const step = afterMaking(getState().outbox, made);
         try {
           await store(step.put);
           await forget(step.drop);
         } catch (cause) {
-          await forget(step.put).catch(logged("forgetting an edit"));
+          await forget(step.put).then(folder.sweep).catch(logged("forgetting an edit"));
           throw new StorageFull(cause);
         }
         show(step);
       });
+      await followClock();
     },
-
-    change: (decide: (items: OutboxItem[]) => Step) => inTurn(() => take(decide(getState().outbox))),
 
     /** Unlike other steps it fails on a full storage, or the edit would be sent after the next launch. */
     discard: (itemId: string) =>

@@ -15,23 +15,62 @@ const difference = { set: values, base: values };
 const about = { id, subject: subjectSchema };
 const aboutRecord = { kind: z.enum(KIND_NAMES), ...about };
 
+const deletionSchema = z.object({ ...aboutRecord, delete: z.literal(true) });
+const recordEditSchema = z.object({
+  ...aboutRecord,
+  isNew: z.boolean(),
+  ...difference,
+  /** The deleted record that this one brings back. The server has its values, so `set` only shows it meanwhile. */
+  restore: id.optional(),
+});
 const fieldEditSchema = z.union([
-  z.object({ ...aboutRecord, isNew: z.boolean(), ...difference }),
+  recordEditSchema,
   z.object({ kind: z.literal("tour"), ...about, ...difference }),
 ]);
 
-const singleEditSchema = z.union([z.object({ ...aboutRecord, delete: z.literal(true) }), fieldEditSchema]);
+const singleEditSchema = z.union([deletionSchema, fieldEditSchema]);
 /** An edit or a deletion of one thing. */
 export type SingleEdit = z.infer<typeof singleEditSchema>;
 
-const changeSchema = z.union([singleEditSchema, z.object({ kind: z.literal("seen"), changedAt: instant })]);
+const batchSchema = z.object({
+  kind: z.literal("batch"),
+  edits: z.array(singleEditSchema),
+  reason: z.string().nullable(),
+  tellPromoters: z.boolean(),
+  /** Set for an Undo, which leaves alone whatever others have changed since the item's `cursor`. */
+  ifUnchanged: z.boolean(),
+});
+
+const changeSchema = z.union([
+  singleEditSchema,
+  batchSchema,
+  z.object({ kind: z.literal("seen"), changedAt: instant }),
+]);
 /** What one item asks of the server, in one request. */
 export type Change = z.infer<typeof changeSchema>;
 
 /** The overlay and the rules of the queue know a change only by the edits that it holds. */
 export function editsIn(change: Change): SingleEdit[] {
+  if (change.kind === "batch") return change.edits;
   return change.kind === "seen" ? [] : [change];
 }
+
+/** The item with these edits in place of its own. */
+export function withEdits<Item extends OutboxItem>(item: Item, edits: SingleEdit[]): Item {
+  const change: Change = item.change;
+  return { ...item, change: change.kind === "batch" ? { ...change, edits } : (edits[0] ?? change) };
+}
+
+export const restoredBy = (edit: SingleEdit) => ("restore" in edit ? edit.restore : undefined);
+
+export const isUndo = (change: Change) => change.kind === "batch" && change.ifUnchanged;
+
+/** Whether it may be the only copy of something that its author typed. */
+export function holdsText({ change }: OutboxItem): boolean {
+  return !isUndo(change) && editsIn(change).some((edit) => "set" in edit && !restoredBy(edit));
+}
+
+const refusalCode = z.custom<RefusalCode>(isRefusalCode);
 
 const made = {
   /** An edit's `editId`. */
@@ -39,8 +78,10 @@ const made = {
   tourId: id,
   /** Its place in the queue. The device's clock cannot give that, since it may be set back. */
   order: z.number(),
-  /** By the device's clock. */
+  /** By the device's clock, and moved along when that is set. */
   madeAt: z.number(),
+  /** How far its author had read the tour. */
+  cursor: instant.nullable(),
 };
 
 export const outboxItemSchema = z.discriminatedUnion("status", [
@@ -53,7 +94,11 @@ export const outboxItemSchema = z.discriminatedUnion("status", [
     status: z.literal("refused"),
     ...made,
     change: changeSchema,
-    reason: z.custom<RefusalCode>(isRefusalCode),
+    reason: refusalCode,
+    /** For the refused part of a batch: each record's own reason, by its id. */
+    reasons: z.record(z.string(), refusalCode),
+    /** A sheet has yet to tell its author. */
+    isUntold: z.boolean(),
     /** The id of the item that it depends on, and was set aside with. */
     setAsideWith: z.string().nullable(),
   }),

@@ -1,12 +1,12 @@
 import type { RefusalCode } from "@lobbycall/domain/refusal";
-import type { Conflict } from "@lobbycall/domain/schemas/edit";
 
+import { shownNotices, supersedes } from "./conflictNotices";
 import { dependantsOf, lostWithout, rebasedWithout } from "./dependants";
 import {
   awaitsRead,
   type Change,
-  type ConflictNotice,
   editsIn,
+  holdsText,
   isEdit,
   itemsThatAre,
   mayRetry,
@@ -17,13 +17,6 @@ import { idOf } from "./records";
 /** One step of the outbox: the items to store, in place of any with their ids, and the items to forget. */
 export type Step = { put?: OutboxItem[]; drop?: OutboxItem[] };
 
-function withdraws(change: Change, { change: disputed, conflict }: ConflictNotice): boolean {
-  const isDisputed = (field: string) => field in conflict.yourFields;
-  return editsIn(change).some(
-    (edit) => edit.id === disputed.id && ("delete" in edit || Object.keys(edit.set).some(isDisputed)),
-  );
-}
-
 const itemsAfter = (items: OutboxItem[], { id }: OutboxItem) =>
   items.slice(items.findIndex((item) => item.id === id) + 1);
 const waitingAfter = (items: OutboxItem[], item: OutboxItem) =>
@@ -31,40 +24,17 @@ const waitingAfter = (items: OutboxItem[], item: OutboxItem) =>
 const alikeAfter = (items: OutboxItem[], item: OutboxItem) =>
   itemsAfter(items, item).filter(({ status }) => status === item.status);
 
-type Made = Pick<OutboxItem, "id" | "tourId" | "madeAt"> & { change: Change };
+type Made = Pick<OutboxItem, "id" | "tourId" | "madeAt" | "cursor"> & { change: Change };
 
 export function afterMaking(items: OutboxItem[], made: Made[]): Step {
   const first = (items.at(-1)?.order ?? 0) + 1;
   return {
     put: made.map((item, index) => ({ status: "waiting", ...item, order: first + index })),
-    drop: itemsThatAre("conflict", items).filter((notice) =>
-      made.some(({ change }) => withdraws(change, notice)),
+    drop: shownNotices(items).filter((notice) =>
+      made.some(({ change }) => editsIn(change).some((edit) => supersedes(edit, notice))),
     ),
   };
 }
-
-export function afterAnswer(items: OutboxItem[], item: OutboxItem, conflicts: Conflict[]): Step {
-  const { change } = item;
-  if (!("set" in change) || conflicts.length === 0) return { put: [{ ...item, status: "sent" }] };
-
-  const later = waitingAfter(items, item);
-  const isDisputed = (field: string) => conflicts.some(({ yourFields }) => field in yourFields);
-  const shared = {
-    ...item,
-    status: "conflict",
-    change,
-    isRestSaved: !Object.keys(change.set).every(isDisputed),
-  } as const;
-  const notices = conflicts
-    .map((conflict, index) => ({ ...shared, id: `${item.id}.${index}`, conflict }))
-    .filter((notice) => !later.some((edit) => withdraws(edit.change, notice)));
-  // The connection may drop before the next read, and a value that lost must not stay on show until then.
-  const lost = conflicts.filter(({ kept }) => kept === "theirs").map(({ theirFields }) => theirFields);
-  const decided = { ...change, set: Object.assign({}, change.set, ...lost) };
-  return { put: [...notices, { ...item, status: "sent", change: decided }] };
-}
-
-const holdsText = ({ change }: OutboxItem) => editsIn(change).some((edit) => "set" in edit);
 
 /** Moves the items that are worth telling of to Not saved, and forgets the rest. */
 function settingAside(
@@ -78,6 +48,8 @@ function settingAside(
       ...item,
       status: "refused",
       reason,
+      reasons: {},
+      isUntold: reason === "changed_since",
       setAsideWith: cause && cause !== item ? cause.id : null,
     })),
     drop: items.filter((item) => !isWorthTelling(item)),
@@ -85,13 +57,15 @@ function settingAside(
 }
 
 /** Sets an item aside, and with it those that are lost without it. Nobody need hear of deleting what is not there. */
-export function afterRefusal(items: OutboxItem[], item: OutboxItem, reason: RefusalCode): Step {
-  const refused = [item, ...lostWithout(item, waitingAfter(items, item))];
+export function afterRefusal(items: OutboxItem[], item: OutboxItem, reason: RefusalCode): Required<Step> {
+  const { lost, left } = lostWithout(item, waitingAfter(items, item));
+  const refused = [item, ...lost];
   const edits = refused.flatMap(({ change }) => editsIn(change));
   const neverAdded = new Set(edits.filter((edit) => "isNew" in edit && edit.isNew).map(idOf));
   const isWorthTelling = (one: OutboxItem) =>
     holdsText(one) || (reason !== "not_found" && editsIn(one.change).some(({ id }) => !neverAdded.has(id)));
-  return settingAside(refused, reason, isWorthTelling, item);
+  const { put, drop } = settingAside(refused, reason, isWorthTelling, item);
+  return { put: [...put, ...left], drop };
 }
 
 /** Sets aside an item that the server keeps failing on, with all that builds on it, so that the rest can leave. */
@@ -104,7 +78,22 @@ export function afterRetrying(items: OutboxItem[], itemId: string): Step {
   const failed = itemsThatAre("refused", items).filter(mayRetry);
   const causeId = failed.find(({ id }) => id === itemId)?.setAsideWith ?? itemId;
   const together = failed.filter(({ id, setAsideWith }) => (setAsideWith ?? id) === causeId);
-  return { put: together.map(({ reason, setAsideWith, ...item }) => ({ ...item, status: "waiting" })) };
+  return {
+    put: together.map(({ reason, reasons, isUntold, setAsideWith, ...item }) => ({
+      ...item,
+      status: "waiting",
+    })),
+  };
+}
+
+/** Their author has read of these. Only a refused text stays, under Not saved. */
+export function afterTelling(items: OutboxItem[], itemIds: string[]): Step {
+  const told = items.filter(({ id }) => itemIds.includes(id));
+  const kept = itemsThatAre("refused", told).filter(holdsText);
+  return {
+    put: kept.map((item) => ({ ...item, isUntold: false })),
+    drop: told.filter((item) => !kept.some(({ id }) => id === item.id)),
+  };
 }
 
 /** An unsaved item and those that go if it is discarded. Empty if it has been sent meanwhile. */
@@ -113,20 +102,22 @@ export function discardedWith(items: OutboxItem[], itemId: string): OutboxItem[]
   // What the server refused is never sent again, and each such item may hold the only copy of a text.
   if (item?.status === "refused" && !mayRetry(item)) return [item];
   if (item?.status !== "waiting" && item?.status !== "refused") return [];
-  return [item, ...lostWithout(item, alikeAfter(items, item))];
+  return [item, ...lostWithout(item, alikeAfter(items, item)).lost];
 }
 
 export function afterDiscarding(items: OutboxItem[], itemId: string): Step {
   const going = discardedWith(items, itemId);
   const [first] = going;
   if (!first) return {};
-  const staying = alikeAfter(items, first).filter((item) => !going.includes(item));
+  const later = alikeAfter(items, first);
+  const left = going.length > 1 ? lostWithout(first, later).left : [];
+  const staying = stepped(later, { put: left, drop: going });
   const takenBack = itemsThatAre("waiting", going).map((item): OutboxItem => ({
     ...item,
     status: "discarded",
   }));
   return {
-    put: [...takenBack, ...rebasedWithout(first, staying)],
+    put: [...takenBack, ...stepped(left, { put: rebasedWithout(first, staying) })],
     drop: itemsThatAre("refused", going),
   };
 }

@@ -5,6 +5,7 @@ import type { EditedKind, RecordOf } from "@lobbycall/domain/tours/kinds";
 
 import { type KindName, rulesOf } from "./editedKinds";
 import { editsIn, type OutboxItem, type SingleEdit } from "./outboxItems";
+import { pendingEntries } from "./pendingEntries";
 import { idOf, keepIfEqual, keepIfSame, withRecords } from "./records";
 
 type Shown = RecordOf<EditedKind> | null;
@@ -78,7 +79,9 @@ function withItems(confirmed: TourCopy, items: OutboxItem[], userId: string): To
     copy = kind === "tour" ? withTourEdits(copy, run) : withRecordEdits(copy, kind, run, userId);
   for (const { change } of items)
     if (change.kind === "seen") copy = withSeenMark(copy, userId, change.changedAt);
-  return copy;
+  // They join the entries behind the page, since the feed shows only what the crew can see too.
+  const entries = pendingEntries(copy, items, userId);
+  return entries.length > 0 ? { ...copy, earlierChanges: [...entries, ...copy.earlierChanges] } : copy;
 }
 
 /** The tour as it will be once the server has these items, sharing all that it can with the copy `shown` until now. */
@@ -94,6 +97,7 @@ export function overlaid(
     tour: keepIfEqual(shown?.tour, copy.tour),
     legs: keepIfSame(shown?.legs, copy.legs),
     events: keepIfSame(shown?.events, copy.events),
-    members: shown?.members === copy.members ? copy.members : keepIfEqual(shown?.members, copy.members),
+    members: keepIfEqual(shown?.members, copy.members),
+    earlierChanges: keepIfEqual(shown?.earlierChanges, copy.earlierChanges),
   });
 }

@@ -1,6 +1,7 @@
 // Screens memoise on records and lists, so whatever has not changed has to stay the same object.
 
 export function keepIfEqual<T>(known: T | undefined, next: T): T {
+  if (known === next) return next;
   return known !== undefined && JSON.stringify(known) === JSON.stringify(next) ? known : next;
 }
 

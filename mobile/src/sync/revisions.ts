@@ -1,22 +1,32 @@
 import { tourEditBetween } from "@lobbycall/domain/edits/editBetween";
+import { LIMITS } from "@lobbycall/domain/limits";
+import { Refusal } from "@lobbycall/domain/refusal";
+import { termsInput } from "@lobbycall/domain/schemas/edit";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import type { TourFields } from "@lobbycall/domain/schemas/tour";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { EditedKind } from "@lobbycall/domain/tours/kinds";
 
-import { type FieldsOf, findRecord, type KindName, rulesOf } from "./editedKinds";
-import type { Change, ConflictNotice } from "./outboxItems";
+import { type FieldsOf, findRecord, type KindName, rulesOf, type Subject } from "./editedKinds";
+import { type Change, type ConflictNotice, restoredBy, type SingleEdit } from "./outboxItems";
 
 type RecordRevisions = {
   [K in EditedKind]: { kind: KindName<K>; id: string; before: FieldsOf<K> | null; after: FieldsOf<K> };
 };
 
+/** Brings back the deleted record `restore` under the new `id`. With `fields`, it shows before the server has answered. */
+type Restoration = { kind: KindName; id: string; restore: string; subject: Subject; fields?: object };
+
 /** What an editor hands in. `before` is what its author saw when they began, or null for a new record. */
 export type Revision =
   | RecordRevisions[EditedKind]
   | { kind: KindName; id: string; delete: true }
+  | Restoration
   | { kind: "tour"; before: TourFields; after: TourFields };
 
-function changeOf(revision: Revision, tourId: string, copy?: TourCopy): Change | undefined {
+export type SaveTerms = { reason?: string | null; tellPromoters?: boolean; ifUnchanged?: boolean };
+
+function editOf(revision: Revision, tourId: string, copy?: TourCopy): SingleEdit | undefined {
   if (revision.kind === "tour") {
     const { kind, before, after } = revision;
     const subject = { title: after.name, date: null, type: null };
@@ -28,15 +38,44 @@ function changeOf(revision: Revision, tourId: string, copy?: TourCopy): Change |
     const record = copy && findRecord(copy, kind, id);
     return record && { kind, id, subject: subjectOf(record), delete: true };
   }
+  if ("restore" in revision) {
+    const { restore, subject, fields } = revision;
+    const set = fields ? editBetween(null, fields).set : {};
+    return { kind, id, subject, isNew: true, restore, set, base: {} };
+  }
   const { before, after } = revision;
   return { kind, id, subject: subjectOf(after), isNew: !before, ...editBetween(before, after) };
 }
 
-/** Leaves out the revisions that change nothing. */
-export function changesOf(revisions: Revision[], tourId: string, copy?: TourCopy): Change[] {
-  return revisions
-    .flatMap((revision) => changeOf(revision, tourId, copy) ?? [])
-    .filter((change) => !("set" in change) || Object.keys(change.set).length > 0);
+function batchOf(
+  edits: SingleEdit[],
+  { tellPromoters = false, ifUnchanged = false, ...terms }: SaveTerms,
+): Change {
+  const { reason = null } = parseOrRefuse(termsInput.pick({ reason: true }), terms);
+  const batch = { kind: "batch", edits, reason, tellPromoters, ifUnchanged } as const;
+  if (edits.length > LIMITS.editsPerBatch) throw new Refusal("too_many_edits");
+  if (new TextEncoder().encode(JSON.stringify(batch)).length > LIMITS.batchBytes)
+    throw new Refusal("too_large");
+  return batch;
+}
+
+/**
+ * Leaves out the revisions that change nothing, and makes one batch of the rest. The tour's own details are no
+ * part of a batch, and a lone edit with nothing more to say needs none.
+ */
+export function changesOf(
+  revisions: Revision[],
+  terms: SaveTerms,
+  tourId: string,
+  copy?: TourCopy,
+): Change[] {
+  const edits = revisions
+    .flatMap((revision) => editOf(revision, tourId, copy) ?? [])
+    .filter((edit) => !("set" in edit) || Object.keys(edit.set).length > 0 || restoredBy(edit));
+  const ofRecords = edits.filter(({ kind }) => kind !== "tour");
+  const hasMoreToSay = terms.reason || terms.ifUnchanged || ofRecords.some(restoredBy);
+  if (ofRecords.length <= (hasMoreToSay ? 0 : 1)) return edits;
+  return [...edits.filter(({ kind }) => kind === "tour"), batchOf(ofRecords, terms)];
 }
 
 /** The revision that gives a record one side of a conflict, unless the record has gone. */

@@ -13,6 +13,10 @@ import { fieldLabel, fieldValue, namesOf, type Wording } from "./fieldText";
 export type ChangeLine = { label: string; before?: string; after: string; shift?: string; isTime?: boolean };
 type SaveText = { title: string; tag?: { label: string; tone: Tone }; lines: ChangeLine[] };
 
+export function lineText({ label, before, after, shift }: ChangeLine): string {
+  return [label, before && `${before} →`, after, shift && `(${shift})`].filter(Boolean).join(" ");
+}
+
 const listOf = (json: string | null) => JSON.parse(json ?? "[]") as string[];
 const without = (list: string[], others: string[]) => list.filter((element) => !others.includes(element));
 
@@ -98,7 +102,14 @@ function describeDocuments({ head, entries }: FeedItem, { t }: Wording): SaveTex
   };
 }
 
-/** A save in plain words. */
+/** The day, or the span of days, of all that a save changed. */
+export function daysText({ head, entries }: FeedItem, format: Wording["format"]): string {
+  const [first = head.eventDate, ...later] = [...new Set(entries.map((entry) => entry.eventDate))].sort();
+  const last = later.at(-1);
+  return last ? format.range(first, last) : format.day(first);
+}
+
+/** A save of one event, or of documents, in plain words. */
 export function describeSave(item: FeedItem, event: TourEvent | undefined, wording: Wording): SaveText {
   const { t } = wording;
   const { field, eventTitle, newValue } = item.head;
@@ -113,5 +124,9 @@ export function describeSave(item: FeedItem, event: TourEvent | undefined, wordi
     event.startLocal &&
     timeText(event.startLocal, event.timezone, event.date);
   const lines = start ? [{ label: t("fields.startLocal"), after: joined([start, event.locationName]) }] : [];
-  return { title, tag: { label: t("changes.added"), tone: "saved" }, lines };
+  return {
+    title,
+    tag: { label: t(item.head.restoredFrom ? "changes.restored" : "changes.added"), tone: "saved" },
+    lines,
+  };
 }

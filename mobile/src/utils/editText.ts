@@ -1,8 +1,10 @@
 import { END_FIELDS } from "@lobbycall/domain/handoff/place";
 import type { Conflict, FieldValue } from "@lobbycall/domain/schemas/edit";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+import type { TFunction } from "i18next";
 
 import { fieldLabel, fieldValue, type ValueWording } from "./fieldText";
+import { restoredBy, type SingleEdit } from "../sync/outboxItems";
 
 type Values = Partial<Record<string, FieldValue | string[]>>;
 
@@ -32,6 +34,20 @@ export function entered(values: Values): Values {
   return Object.fromEntries(Object.entries({ ...values, unconfirmedFields }).filter(isEntered));
 }
 
+export function editLines(wording: ValueWording, edit: SingleEdit): FieldLine[] {
+  if (!("set" in edit) || restoredBy(edit)) return [];
+  return fieldLines(wording, "isNew" in edit && edit.isNew ? entered(edit.set) : edit.set);
+}
+
+/** All that was typed in some edits, for the clipboard. Several are told apart by their titles. */
+export function typedText(wording: ValueWording, edits: SingleEdit[]): string {
+  const paragraphs = edits.map((edit) => [
+    ...(edits.length > 1 ? [edit.subject.title] : []),
+    ...editLines(wording, edit).map(({ label, text }) => `${label}: ${text}`),
+  ]);
+  return paragraphs.map((lines) => lines.join("\n")).join("\n\n");
+}
+
 /** The fields in which one side of a conflict differs from the other. */
 export function disputedValues({ yourFields, theirFields }: Conflict, side: Conflict["kept"]): Values {
   const fields = Object.entries(side === "yours" ? yourFields : theirFields);
@@ -49,4 +65,18 @@ export function disputedTime(conflict: Conflict, side: Conflict["kept"]): string
     return null;
   const isAll = dateOf(yours) === dateOf(theirs) && Object.keys(disputedValues(conflict, side)).length === 1;
   return isAll ? timeOf({ yours, theirs }[side]) : null;
+}
+
+export const replacedSide = ({ kept }: Conflict) => (kept === "yours" ? "theirs" : "yours");
+
+/** "Keep 08:15" for the side that was kept, and "Change it to 07:30" for the other. */
+export function choiceLabel(t: TFunction, conflict: Conflict, side: Conflict["kept"]): string {
+  const verb = side === conflict.kept ? "keep" : "take";
+  const time = disputedTime(conflict, side);
+  return time ? t(`sync.conflict.${verb}Time`, { time }) : t(`sync.conflict.${verb}.${side}`);
+}
+
+/** Whether its notice holds the only copy of more than a time of day. */
+export function wouldLoseText(conflict: Conflict): boolean {
+  return conflict.kept === "theirs" && disputedTime(conflict, "theirs") === null;
 }

@@ -1,15 +1,19 @@
+import { byEvent } from "@lobbycall/domain/changes/feed";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { BatchCard } from "./BatchCard";
 import { ChangeLines } from "./ChangeLines";
 import { NotSeenBy } from "./NotSeenBy";
+import { Reason } from "./Reason";
 import { useActions } from "../../hooks/app/useActions";
 import { useFormat } from "../../hooks/app/useFormat";
 import { type SaveProps, useSaveText } from "../../hooks/changes/useSaveText";
 import { colors, radii } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import type { StackNavigation } from "../../types/navigation";
+import { daysText } from "../../utils/changeText";
 import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";
 import { Icon } from "../ui/Icon";
@@ -18,15 +22,17 @@ import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
-export function ChangeCard({ item, copy }: SaveProps): ReactElement {
+export function ChangeCard(props: SaveProps): ReactElement {
+  const events = byEvent(props.item);
+  return events.length > 1 ? <BatchCard {...props} events={events} /> : <SingleCard {...props} />;
+}
+
+function SingleCard({ item, copy }: SaveProps): ReactElement {
   const format = useFormat();
   const navigation = useNavigation<StackNavigation>();
   const { chooseTour } = useActions();
   const { title, tag, lines, byline, notSeenBy } = useSaveText({ item, copy });
-  const { tourId, eventId, documentId, eventType, eventDate, field } = item.head;
-  const [first = eventDate, ...later] = [...new Set(item.entries.map((entry) => entry.eventDate))].sort();
-  const last = later.at(-1);
-  const days = last ? format.range(first, last) : format.day(first);
+  const { tourId, eventId, documentId, eventType, field } = item.head;
 
   function open() {
     const isOneThing = field !== "document" || item.entries.length === 1;
@@ -52,12 +58,13 @@ export function ChangeCard({ item, copy }: SaveProps): ReactElement {
               {tag && <Tag {...tag} />}
             </Row>
             <Text font="sub" color="body">
-              {days}
+              {daysText(item, format)}
             </Text>
             <Text font="caption">{byline}</Text>
           </Column>
           {!tag && <Icon name="chevron-forward" size={18} color="muted" />}
         </Row>
+        <Reason reason={item.head.reason} />
         {lines.length > 0 && (
           <View style={styles.inset}>
             <ChangeLines lines={lines} />

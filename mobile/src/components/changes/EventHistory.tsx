@@ -7,6 +7,7 @@ import { StyleSheet } from "react-native";
 import { ChangeLines } from "./ChangeLines";
 import { NotSeenBy } from "./NotSeenBy";
 import { OlderChanges } from "./OlderChanges";
+import { Reason } from "./Reason";
 import type { ChangeHistory } from "../../hooks/changes/useChangeHistory";
 import { useFeedReader } from "../../hooks/changes/useFeedReader";
 import { type SaveProps, useSaveText } from "../../hooks/changes/useSaveText";
@@ -35,6 +36,7 @@ const HistoryRow = memo(function HistoryRow({ item, copy }: SaveProps): ReactEle
         ) : (
           <ChangeLines lines={lines} />
         )}
+        <Reason reason={item.head.reason} />
         <Text font="caption" color={item.unseen ? "changed" : "muted"}>
           {item.unseen ? t("changes.newByline", { byline }) : byline}
         </Text>

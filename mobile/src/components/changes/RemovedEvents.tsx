@@ -14,7 +14,10 @@ type Props = { tourId: string; date: string };
 export function RemovedEvents({ tourId, date }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const removals = useHeldChanges(tourId).filter((entry) => isRemoval(entry) && entry.eventDate === date);
+  const entries = useHeldChanges(tourId);
+  const removals = entries
+    .filter((entry) => isRemoval(entry) && entry.eventDate === date)
+    .filter(({ eventId }) => !entries.some(({ restoredFrom }) => restoredFrom === eventId));
   if (removals.length === 0) return null;
   return (
     <Group>

@@ -18,11 +18,11 @@ import { EventTitle } from "./EventTitle";
 import { FlightHero } from "./FlightHero";
 import { FlightStatusCard } from "./FlightStatusCard";
 import { PlaceBlock } from "./PlaceBlock";
+import { RestoreEvent } from "./RestoreEvent";
 import { SyncBanner } from "../sync/SyncBanner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { NavHeader } from "../ui/Header";
-import { Note } from "../ui/Note";
 import { Screen } from "../ui/Screen";
 
 function EventDetails({ event, copy }: { event: TourEvent; copy: TourCopy }): ReactElement {
@@ -89,7 +89,7 @@ export function EventPage({ copy, eventId }: Props): ReactElement {
       {removal?.eventType && (
         <EventTitle type={removal.eventType} title={removal.eventTitle ?? ""} date={removal.eventDate} />
       )}
-      <Note tone="danger" icon="close-circle" text={removal && t("event.wasRemoved")} />
+      {removal && <RestoreEvent copy={copy} eventId={eventId} removal={removal} />}
       <EventHistory copy={copy} history={history} />
     </Screen>
   );

@@ -1,48 +1,41 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { DeleteAnywayButton } from "./DeleteAnywayButton";
 import { copyText } from "../../device/clipboard";
 import { useAppStore } from "../../hooks/app/useAppStore";
 import { useConfirmDiscard } from "../../hooks/sync/useConfirmDiscard";
+import { useEditWording } from "../../hooks/sync/useEditWording";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
-import { mayRetry, type QueuedEdit, type RefusedEdit } from "../../sync/outboxItems";
+import { editsIn, holdsText, mayRetry, type QueuedEdit, type RefusedEdit } from "../../sync/outboxItems";
 import { discardedWith } from "../../sync/outboxRules";
-import type { FieldLine } from "../../utils/editText";
-import { errorText } from "../../utils/errorText";
+import { typedText } from "../../utils/editText";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 
-type Props = { edit: QueuedEdit | RefusedEdit; lines: FieldLine[] };
-
-function WhyNotSaved({ edit }: { edit: RefusedEdit }): ReactElement {
-  const { t } = useTranslation();
-  const dependency = edit.setAsideWith && t("sync.outbox.dependent");
-  const sentences = mayRetry(edit)
-    ? [dependency ?? t("sync.outbox.failed")]
-    : [dependency, errorText(t, edit.reason)];
-  return <Note tone="changed" text={sentences.filter(Boolean).join(" ")} />;
-}
+type Props = { edit: QueuedEdit | RefusedEdit };
 
 /** The ways to send an edit again, rescue its text, or let it go. */
-export function UnsavedEditActions({ edit, lines }: Props): ReactElement {
+export function UnsavedEditActions({ edit }: Props): ReactElement {
   const { t } = useTranslation();
   const { actions, getState } = useAppStore();
   const confirmDiscard = useConfirmDiscard();
   const toast = useToast();
-  const typed = lines.map(({ label, text }) => `${label}: ${text}`).join("\n");
+  const wording = useEditWording(edit.tourId);
+  const hasText = holdsText(edit);
   const isSetAside = edit.status === "refused";
 
   async function copy(): Promise<void> {
-    const isCopied = await copyText(typed);
+    const isCopied = await copyText(typedText(wording, editsIn(edit.change)));
     toast(t(isCopied ? "sync.outbox.copied" : "common.copyFailed"), { failed: !isCopied });
   }
 
   const discard = useTask(async () => {
     const count = discardedWith(getState()[isSetAside ? "refused" : "queue"], edit.id).length - 1;
     const warnings = [
-      typed && t("sync.outbox.discardText"),
+      hasText && t("sync.outbox.discardText"),
       !isSetAside && t("sync.outbox.discardWaiting"),
       count > 0 && t("sync.outbox.discardOthers", { count }),
     ].filter(Boolean);
@@ -52,7 +45,7 @@ export function UnsavedEditActions({ edit, lines }: Props): ReactElement {
 
   return (
     <>
-      {isSetAside && <WhyNotSaved edit={edit} />}
+      {isSetAside && <DeleteAnywayButton edit={edit} size="small" />}
       <Note tone="danger" text={discard.error} />
       <Row wrap>
         {isSetAside && mayRetry(edit) && (
@@ -64,7 +57,7 @@ export function UnsavedEditActions({ edit, lines }: Props): ReactElement {
             onPress={() => actions.retryEdit(edit.id)}
           />
         )}
-        {isSetAside && !!typed && (
+        {isSetAside && hasText && (
           <Button grow size="small" icon="copy-outline" label={t("sync.outbox.copy")} onPress={copy} />
         )}
         <Button

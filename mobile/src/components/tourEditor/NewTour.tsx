@@ -1,7 +1,7 @@
 import type { TourFields } from "@lobbycall/domain/schemas/tour";
 import { findZone } from "@lobbycall/domain/time/zones";
 import { getCalendars } from "expo-localization";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TourFieldsGroup, useTourForm } from "./TourFieldsGroup";
@@ -21,7 +21,10 @@ export function NewTour({ onCreated }: Props): ReactElement {
     name: "",
     defaultTimezone: findZone(getCalendars()[0].timeZone ?? "") ?? "UTC",
   });
-  const create = async (fields: TourFields) => onCreated(await withSlot(actions.createTour(fields)));
+  // Every try has the same id, so one whose answer was lost makes no second tour.
+  const [id] = useState(actions.newId);
+  const create = async (fields: TourFields) =>
+    onCreated(await withSlot(actions.createTour({ ...fields, id })));
   return (
     <FormScreen
       heading={t("editor.tour.new")}

@@ -33,6 +33,7 @@ export async function aPhone({ defaultServerUrl = OURS, amend = (_backend) => ({
     createBackend,
     defaultServerUrl,
     now: Date.now,
+    elapsed: () => Date.now(),
     newId,
     storage: memoryStorage(),
     secret: memorySecret(),

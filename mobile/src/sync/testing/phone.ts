@@ -15,7 +15,8 @@ export type Network = (request: Request, send: () => Promise<AxiosResponse>) => 
 
 export const working: Network = (_, send) => send();
 export const noSignal: Network = () => Promise.reject(new AxiosError("No signal"));
-export const isEdit = ({ method }: Request) => method === "put" || method === "delete";
+export const isEdit = ({ method, url }: Request) =>
+  method === "put" || method === "delete" || url.endsWith("/edits");
 
 export const losingReplies: Network = (request, send) =>
   isEdit(request) ? send().then(() => noSignal(request, send)) : send();
@@ -36,6 +37,8 @@ export function createHardware(serverUrl: string, now: () => number) {
     secret: memorySecret(),
     network: working,
     clockErrorMs: 0,
+    /** The part of the passing time that its steady clock did not count. */
+    sleptMs: 0,
     /** How many more characters the storage takes. */
     room: Number.MAX_SAFE_INTEGER,
     lock: pLimit(1),
@@ -86,6 +89,7 @@ export async function launch(phone: Hardware) {
       onAnnouncement: listenFor("announcement"),
     },
     now: () => phone.now() + phone.clockErrorMs,
+    elapsed: () => phone.now() - phone.sleptMs,
     newId,
     isVisible: () => isVisible,
     onVisibilityChange: listenFor("visibility"),

@@ -1,13 +1,16 @@
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { EditSubject } from "./EditSubject";
 import { FieldLines } from "./FieldLines";
 import { useNow } from "../../hooks/app/useNow";
 import { useEditWording } from "../../hooks/sync/useEditWording";
 import type { ConflictNotice } from "../../sync/outboxItems";
 import { colors } from "../../theme";
-import { disputedTime, disputedValues, fieldLines } from "../../utils/editText";
+import { disputedTime, disputedValues, fieldLines, replacedSide } from "../../utils/editText";
+import { fieldLabel } from "../../utils/fieldText";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
@@ -15,7 +18,7 @@ import { Text } from "../ui/Text";
 
 type Props = { notice: ConflictNotice; side: Conflict["kept"] };
 
-export function ConflictSide({ notice: { tourId, madeAt, conflict }, side }: Props): ReactElement {
+function ConflictSide({ notice: { tourId, madeAt, conflict }, side }: Props): ReactElement {
   const wording = useEditWording(tourId);
   const { t, format } = wording;
   const now = useNow();
@@ -48,6 +51,21 @@ export function ConflictSide({ notice: { tourId, madeAt, conflict }, side }: Pro
       )}
       <Text font="caption">{authors[side]}</Text>
     </Card>
+  );
+}
+
+/** What a notice is about, the value that was replaced, and the one that was kept. */
+export function ConflictSides({ notice }: Pick<Props, "notice">): ReactElement {
+  const { t } = useTranslation();
+  const { kept, field } = notice.conflict;
+  return (
+    <>
+      <EditSubject subject={notice.change.subject} what={fieldLabel(t, field)} />
+      <Row wrap align="stretch">
+        <ConflictSide notice={notice} side={replacedSide(notice.conflict)} />
+        <ConflictSide notice={notice} side={kept} />
+      </Row>
+    </>
   );
 }
 

@@ -1,0 +1,144 @@
+import { cancellationOf } from "@lobbycall/domain/changes/earlier";
+import { anEvent } from "@lobbycall/domain/testing/records";
+import { MINUTE } from "@lobbycall/domain/time/dates";
+import { expect, test } from "vitest";
+
+import { comparable, setUpCrew } from "./testing/crew";
+import { isEdit, losingReplies, noSignal, working } from "./testing/phone";
+
+const { server, appOf, onTour } = setUpCrew();
+
+async function reconnect(app) {
+  app.moveTo(working);
+  await app.refresh();
+  return app;
+}
+
+/** Three events, on Mina's phone, which has lost its signal. */
+async function offlineDay() {
+  const scene = await onTour({ title: "Van" });
+  const { app, tour, pickup } = scene;
+  const day = [pickup, await tour.addEvent({ title: "Doors" }), await tour.addEvent({ title: "Show" })];
+  await app.refresh();
+  app.moveTo(noSignal);
+  const revise = (events, fields) =>
+    events.map((before) => ({ kind: "event", id: before.id, before, after: { ...before, ...fields } }));
+  const inOrder = ({ events }, field) =>
+    day.map(({ title }) => events.find((one) => one.title === title)?.[field]);
+  return { ...scene, day, revise, inOrder };
+}
+
+test("a cancelled day is one item that shows at once with its reason, outlasts a restart, and reaches a second phone whole", async () => {
+  const { app, tour, mina, day, revise, copyOn } = await offlineDay();
+  const joon = await appOf(await tour.join("member"));
+  const countsSeen = new Set();
+  joon.store.subscribe(() => countsSeen.add(copyOn(joon).events.filter(({ cancelled }) => cancelled).length));
+  await app.save(tour.id, revise(day, { cancelled: true }), { reason: " Typhoon " });
+
+  const again = await app.relaunch();
+  expect(again.state().queue).toHaveLength(1);
+  expect(day.map(({ id }) => cancellationOf(copyOn(again), id).reason)).toEqual(Array(3).fill("Typhoon"));
+  again.moveTo(losingReplies);
+  await again.refresh();
+  await reconnect(again);
+  await joon.refresh();
+
+  expect(again.requests.filter(isEdit).length).toBeGreaterThan(1);
+  expect([...countsSeen].filter((count) => count !== 0)).toEqual([3]);
+  expect([copyOn(joon).unseenChanges, cancellationOf(copyOn(joon), day[2].id).reason]).toEqual([
+    3,
+    "Typhoon",
+  ]);
+  expect(comparable(copyOn(again))).toEqual(comparable(await tour.read(mina)));
+});
+
+test("of a batch, the refused edits are set aside together, each conflict has its notice, and the rest stand", async () => {
+  const { app, tour, day, revise, inOrder, copyOn } = await offlineDay();
+  await app.save(tour.id, revise(day, { notes: "Mine" }));
+  server.clock.advance(MINUTE);
+  await tour.edit(tour.owner, day[0].id, { notes: "Theirs" });
+  await tour.owner.delete(`${tour.path}/events/${day[1].id}`);
+  const again = await (await reconnect(app)).relaunch();
+
+  expect(inOrder(copyOn(again), "notes")).toEqual(["Theirs", undefined, "Mine"]);
+  const { order } = again.state().conflicts[0];
+  expect(again.state()).toMatchObject({
+    queue: [],
+    conflicts: [{ change: { id: day[0].id }, conflict: { yours: "Mine", kept: "theirs" } }],
+    refused: [
+      {
+        order,
+        isUntold: true,
+        reasons: { [day[1].id]: "event_deleted" },
+        change: { edits: [{ set: { notes: "Mine" } }] },
+      },
+    ],
+  });
+});
+
+test("an undo that waited offline skips what someone has changed meanwhile, and says so", async () => {
+  const { app, tour, day, revise, inOrder } = await offlineDay();
+  const [early, late] = ["2027-03-05T08:00", "2027-03-05T08:45"];
+  const undo = await app.save(tour.id, revise(day, { startLocal: late }));
+  (await reconnect(app)).moveTo(noSignal);
+  await tour.edit(tour.owner, day[2].id, { endLocal: "2027-03-05T10:45" });
+  server.clock.advance(MINUTE);
+  await app.undo(undo);
+  await reconnect(app);
+
+  expect(inOrder(await tour.read(), "startLocal")).toEqual([early, early, late]);
+  expect(app.state().refused).toMatchObject([{ isUntold: true, reasons: { [day[2].id]: "changed_since" } }]);
+  await app.acknowledge([app.state().refused[0].id]);
+  expect(app.state().outbox).toEqual([]);
+});
+
+test("undoing the deletion of a leg offline shows it at once, and restores its events with their tickets", async () => {
+  const { app, tour, day, inOrder, copyOn } = await offlineDay();
+  await tour.upload({ eventId: day[0].id });
+  await app.undo(await app.save(tour.id, [{ kind: "leg", id: tour.legId, delete: true }]));
+  const again = await app.relaunch();
+  const shown = copyOn(again);
+  await reconnect(again);
+
+  const read = await tour.read();
+  expect([shown.events.length, read.legs, inOrder(read, "id")]).toEqual([
+    3,
+    shown.legs,
+    inOrder(shown, "id"),
+  ]);
+  expect(inOrder(read, "legId")).toEqual(inOrder(shown, "legId"));
+  expect([read.documents[0].eventId, again.state().outbox]).toEqual([inOrder(read, "id")[0], []]);
+});
+
+test("discarding a new event takes only its own edit out of a later batch", async () => {
+  const { app, tour, revise, addOn, copyOn } = await offlineDay();
+  await addOn(app, { title: "Party" });
+  await app.save(tour.id, revise(copyOn(app).events, { notes: "Late" }));
+  await app.discardEdit(app.state().queue[0].id);
+  await reconnect(app);
+  expect((await tour.read()).events).toMatchObject(Array(3).fill({ notes: "Late" }));
+  expect(app.state().outbox).toEqual([]);
+});
+
+test("a large batch is stored in pieces that fit a phone's rows, and one past the limit is refused at once", async () => {
+  const { app, tour } = await offlineDay();
+  const adding = (length, notes) =>
+    Array.from({ length }, () => ({
+      kind: "event",
+      id: app.newId(),
+      before: null,
+      after: anEvent({ legId: tour.legId, notes }),
+    }));
+  await expect(app.save(tour.id, adding(2001, null))).rejects.toMatchObject({ code: "too_many_edits" });
+  const notes = "가🎸".repeat(3000);
+  await app.save(tour.id, adding(110, notes));
+  const { stored } = app.phone;
+  for (const [key, text] of stored) {
+    expect(Buffer.byteLength(text)).toBeLessThan(1.5e6);
+    stored.set(key, Buffer.from(text).toString());
+  }
+
+  await reconnect(await app.relaunch());
+  expect((await tour.read()).events.filter((event) => event.notes === notes)).toHaveLength(110);
+  expect([...stored.keys()].filter((key) => key.includes("outbox"))).toEqual([]);
+});

@@ -1,0 +1,48 @@
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { EDITED_KINDS, type EditedKind, KINDS, type RecordOf } from "@lobbycall/domain/tours/kinds";
+
+import { rulesOf } from "./editedKinds";
+import type { Revision } from "./revisions";
+
+/** The opposite of a save. Whatever others have changed after `cursor` is left alone. */
+export type Undo = { tourId: string; cursor: string; revisions: Revision[] };
+
+const byId = (records: RecordOf<EditedKind>[]) => new Map(records.map((record) => [record.id, record]));
+
+/** The revisions that lead from a copy back to how it was. What was deleted is restored, under a new id. */
+export function revisionsBack(now: TourCopy, before: TourCopy, newId: () => string): Revision[] {
+  const restoredAs = new Map<unknown, string>();
+  const renamed = (value: unknown): unknown =>
+    Array.isArray(value) ? value.map(renamed) : (restoredAs.get(value) ?? value);
+  const withNewIds = (record: object): object =>
+    Object.fromEntries(Object.entries(record).map(([field, value]) => [field, renamed(value)]));
+
+  const revisions: Revision[] = [];
+  // They come last, and a leg after its events, so that none takes along what is being moved out of it.
+  const deletions: Revision[] = [];
+  for (const list of EDITED_KINDS) {
+    const kind = KINDS[list].edits.name;
+    const added = byId(now[list]);
+    for (const record of before[list]) {
+      const { id } = record;
+      const present = added.get(id);
+      added.delete(id);
+      if (present === record) continue;
+      const fields = withNewIds(record);
+      if (present) revisions.push({ kind, id, before: present, after: fields } as Revision);
+      else {
+        const restoration = {
+          kind,
+          id: newId(),
+          restore: id,
+          subject: rulesOf(kind).subjectOf(record),
+          fields,
+        };
+        restoredAs.set(id, restoration.id);
+        revisions.push(restoration);
+      }
+    }
+    for (const id of added.keys()) deletions.push({ kind, id, delete: true });
+  }
+  return [...revisions, ...deletions.reverse()];
+}
