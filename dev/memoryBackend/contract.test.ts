@@ -1,3 +1,4 @@
+import { NOBODY_ID } from "@lobbycall/domain/crew/nobody";
 import { pdfSaying } from "@lobbycall/domain/documents/testing/files";
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
@@ -126,7 +127,7 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
     expect(await outcome(edit(promoter, { title: "Mine" }))).toBe("forbidden");
     expect(await promoter.tours.read(id)).toMatchObject({
       events: [{ id: pickup.id }],
-      changes: [{ field: "notes" }],
+      changes: [{ field: "notes" }, { field: "event" }],
       members: [{ email: null }, { email: null }],
     });
     await mina.members.setRole(id, promoter.id, "member");
@@ -197,6 +198,24 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
     const report = { ...flight, status: "cancelled" as const };
     expect(await outcome((await join("member")).flights.report(id, report))).toBe("forbidden");
     expect(await outcome(mina.flights.report(id, report))).toBe("done");
+  });
+
+  test("an event is left to nobody, added and removed for a promoter, and erased", async () => {
+    const { mina, id, pickup, join, edit } = await plan();
+    const dana = await join("member");
+    const feedOf = async (person) => (await person.tours.read(id)).changes;
+    await edit(mina, { connectedUserIds: [dana.id], notes: "M1234" });
+    await mina.members.setRole(id, dana.id, "promoter");
+    const { event } = await edit(mina, { connectedUserIds: [NOBODY_ID, dana.id], notes: null });
+    expect(event.connectedUserIds).toEqual([dana.id, NOBODY_ID]);
+    expect(await feedOf(dana)).toMatchObject([{ field: "event", newValue: pickup.title }]);
+
+    await mina.changes.erase(id, pickup.id, { field: "notes" });
+    expect(JSON.stringify(await feedOf(mina))).not.toContain("M1234");
+    await mina.events.delete(id, pickup.id);
+    expect(await feedOf(dana)).toMatchObject([{ field: "event", newValue: null }]);
+    await mina.members.remove(id, dana.id);
+    expect(await dana.members.listDepartures()).toEqual([{ tourId: id, hasLeft: false }]);
   });
 
   test("a free account imports nothing", async () => {

@@ -8,12 +8,10 @@ import { claimTourSlot } from "./tours";
 import { accessTo, beginWrite, type Caller, found, type HeldTour, nowIn } from "./world";
 import type { Backend } from "../../mobile/api/backend";
 
-/** The memberships that ended by their member's own choice. */
-const leavers = new WeakSet<Member>();
-
 /** Gives a person's places on events to someone else, or to nobody. */
 export function passConnections(tour: HeldTour, from: string, to?: string): void {
   const promoterIds = promoterIdsOf([...tour.members.values()]);
+  tour.members.get(from)?.deletedEvents.clear();
   for (const event of tour.events.values()) {
     const { [from]: since, ...others } = event.connectedAt;
     if (!since) continue;
@@ -34,7 +32,7 @@ function memberOf(tour: HeldTour, userId: string) {
 export function setRole({ world }: Caller, tour: HeldTour, member: Member, role: Role): void {
   if (losesConnections(member.role, role)) {
     passConnections(tour, member.userId);
-    Object.assign(member, { switchedAt: nowIn(world) });
+    memberOf(tour, member.userId).switchedAt = nowIn(world);
   }
   member.role = role;
 }
@@ -74,7 +72,7 @@ export function crewResources(caller: Caller): Pick<Backend, "members"> {
       async remove(tourId, userId, { revokeLinks } = {}) {
         const { tour, viewer } = accessTo(caller, tourId);
         requireMayRemove(viewer, userId);
-        if (userId === viewer.userId) leavers.add(viewer);
+        memberOf(tour, userId).hasLeft = userId === viewer.userId;
         removeMember(caller, tour, userId);
         for (const [code, { madeBy, inviteeId }] of tour.invites)
           if (revokeLinks && madeBy === userId && !inviteeId) tour.invites.delete(code);
@@ -85,7 +83,7 @@ export function crewResources(caller: Caller): Pick<Backend, "members"> {
         );
         return mine
           .filter(({ status }) => status === "removed")
-          .map((member) => ({ tourId: member.tourId, hasLeft: leavers.has(member) }));
+          .map(({ tourId, hasLeft = false }) => ({ tourId, hasLeft }));
       },
     },
   };

@@ -1,5 +1,7 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import {
+  asToldToPromoter,
+  isOfPresentDocument,
   maySeeDocument,
   maySeeEntry,
   maySeeEvent,
@@ -28,13 +30,18 @@ function connectionsOf({ tour, viewer }: Access): Map<string, string> {
 }
 
 export function entriesFor(access: Access): ChangeEntry[] {
-  const connections = connectionsOf(access);
   const { tour, viewer } = access;
+  if (may(viewer.role, "seeEverything")) return [...tour.changes];
+  const since = new Map([
+    ...connectionsOf(access),
+    ...(tour.members.get(viewer.userId)?.deletedEvents ?? []),
+  ]);
+  const documents = recordsOf(tour.documents);
   const mayReadReason = ({ changedAt, changedBy }: ChangeEntry) =>
-    may(viewer.role, "seeEverything") || tour.toldToPromoters.has(changedAt) || changedBy === viewer.userId;
+    tour.toldToPromoters.has(changedAt) || changedBy === viewer.userId;
   return tour.changes
-    .filter((entry) => maySeeEntry(viewer, entry, connections))
-    .map((entry) => (mayReadReason(entry) ? entry : { ...entry, reason: null }));
+    .filter((entry) => maySeeEntry(viewer, entry, since) && isOfPresentDocument(entry, documents))
+    .map((entry) => asToldToPromoter(mayReadReason(entry) ? entry : { ...entry, reason: null }));
 }
 
 export function copyFor(access: Access): TourCopy {

@@ -10,6 +10,7 @@ import { newTourInput } from "@lobbycall/domain/schemas/tour";
 import { movedSeenMark } from "@lobbycall/domain/tours/cursor";
 
 import { saveTour } from "./edits";
+import { eraseHistory } from "./erase";
 import { copyFor, entriesFor } from "./reading";
 import {
   accessTo,
@@ -101,6 +102,7 @@ export function tourResources(caller: Caller): Pick<Backend, "tours" | "changes"
         const changes = newestPage(asked);
         return { changes, more: changes.length < asked.length };
       },
+      erase: async (tourId, eventId, input) => eraseHistory(caller, tourId, eventId, input),
       async markSeen(tourId, changedAt) {
         const { tour, viewer } = accessTo(caller, tourId);
         const seenAt = movedSeenMark(viewer.seenAt, parseOrRefuse(instantInput, changedAt), tour.cursor);

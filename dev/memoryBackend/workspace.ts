@@ -49,6 +49,8 @@ export function storeWorkspace(tour: HeldTour, space: Workspace): void {
   for (const { id, after } of records.legs.changes()) keep(tour.legs, id, after);
   for (const { id, after } of records.events.changes()) {
     const since = tour.events.get(id)?.connectedAt ?? {};
+    if (!after)
+      for (const userId of Object.keys(since)) tour.members.get(userId)?.deletedEvents.set(id, tour.cursor);
     const connections = after?.record.connectedUserIds.map((userId) => [
       userId,
       since[userId] ?? tour.cursor,

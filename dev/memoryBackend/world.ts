@@ -23,7 +23,14 @@ import { newId } from "../../mobile/src/device/newId";
 type Held = {
   legs: Stamped<Leg>;
   events: Stamped<TourEvent> & { connectedAt: Record<string, string> };
-  members: Member & { formerIds: string[]; removedAt: string | null };
+  members: Member & {
+    formerIds: string[];
+    removedAt: string | null;
+    hasLeft?: boolean;
+    switchedAt?: string;
+    /** The cursor at which each of their events was deleted. */
+    deletedEvents: Map<string, string>;
+  };
   documents: { record: TourDocument; bytes: Uint8Array<ArrayBuffer> };
 };
 type HeldRecords = { [K in Kind]: Map<string, Held[K]> };
@@ -94,6 +101,14 @@ export function log(tour: HeldTour, entries: EntryDraft[]): void {
 export function addMember(tour: HeldTour, person: Viewer & Pick<Member, "status" | "displayName" | "email">) {
   const { record, cursor } = tour;
   const seenAt = person.status === "active" ? cursor : null;
-  const member = { ...person, tourId: record.id, invitedAt: cursor, seenAt, formerIds: [], removedAt: null };
+  const member = {
+    ...person,
+    tourId: record.id,
+    invitedAt: cursor,
+    seenAt,
+    formerIds: [],
+    removedAt: null,
+    deletedEvents: new Map(),
+  };
   return found(tour.members.set(person.userId, member).get(person.userId));
 }

@@ -1,3 +1,4 @@
+import type { ErasureInput } from "@lobbycall/domain/changes/erasing";
 import { type Batch, batchAnswerSchema } from "@lobbycall/domain/schemas/batch";
 import { changesPageSchema, type ChangesQuery } from "@lobbycall/domain/schemas/change";
 import { conflictSchema, type DeletionTerms } from "@lobbycall/domain/schemas/edit";
@@ -75,6 +76,8 @@ export const batchesApi = (http: Http) => ({
 export const changesApi = (http: Http) => ({
   list: (tourId: string, params: ChangesQuery = {}) =>
     http.json(changesPageSchema, { url: path`/tours/${tourId}/changes`, params }),
+  erase: (tourId: string, eventId: string, params: ErasureInput) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/events/${eventId}/history`, params }),
   markSeen: (tourId: string, changedAt: string) =>
     http.empty({ method: "PUT", url: path`/tours/${tourId}/changes/seen`, data: { changedAt } }),
 });

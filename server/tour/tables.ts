@@ -76,7 +76,7 @@ export const restorables = pgTable(
 
 /**
  * Every cursor that this database has issued: any other is from before a restored backup.
- * A row also keeps what a repeat is answered with: a single edit's `conflicts`, or a batch's `results`.
+ * A row also keeps what a repeat is answered with: `results` by record, or the `conflicts` of an edit of the tour.
  */
 export const writes = pgTable(
   "writes",

@@ -1,4 +1,5 @@
 import { may, type Viewer } from "./permissions";
+import { promoterIdsOf } from "../crew/nobody";
 import { entryNamesOf, fieldsWhere } from "../events/fields";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourDocument } from "../schemas/document";
@@ -34,18 +35,36 @@ export const FIELDS_HIDDEN_FROM_PROMOTERS: ChangedField[] = entryNamesOf(
 );
 
 /**
- * `connectedAt` maps each of the viewer's events to the tour's cursor when they were connected to it.
- * The save that connects a promoter may also take out what they must not read, so its old values stay hidden.
+ * `connectedAt` maps each of the viewer's events to the tour's cursor when they were connected to it or, for a
+ * deleted one, when it was deleted. Of that save a promoter gets one line, since the rest may hold what was taken
+ * out for their sake. A file's entries are theirs only while it is attached: see `isOfPresentDocument`.
  */
 export function maySeeEntry(
   viewer: Viewer,
-  entry: Pick<ChangeEntry, "eventId" | "field" | "changedAt" | "oldValue">,
+  entry: Pick<ChangeEntry, "eventId" | "field" | "changedAt" | "oldValue" | "newValue">,
   connectedAt: ReadonlyMap<string, string>,
 ): boolean {
   if (may(viewer.role, "seeEverything")) return true;
-  const since = entry.eventId === null ? undefined : connectedAt.get(entry.eventId);
-  if (since === undefined || FIELDS_HIDDEN_FROM_PROMOTERS.includes(entry.field)) return false;
-  return entry.oldValue === null ? entry.changedAt >= since : entry.changedAt > since;
+  const { eventId, field, changedAt, oldValue, newValue } = entry;
+  const since = eventId === null ? undefined : connectedAt.get(eventId);
+  if (since === undefined || changedAt < since) return false;
+  if (changedAt > since) return !FIELDS_HIDDEN_FROM_PROMOTERS.includes(field);
+  const names = (people: string | null) => people?.includes(viewer.userId) ?? false;
+  return field === "event" || (field === "connectedUserIds" && names(newValue) && !names(oldValue));
+}
+
+/** False for the entry of a file that has since been deleted, or moved off the entry's event. */
+export function isOfPresentDocument(
+  { documentId, eventId }: Pick<ChangeEntry, "documentId" | "eventId">,
+  documents: Pick<TourDocument, "id" | "eventId">[],
+): boolean {
+  return !documentId || documents.some((file) => file.id === documentId && file.eventId === eventId);
+}
+
+/** To a promoter, being connected to an event is its being added. */
+export function asToldToPromoter(entry: ChangeEntry): ChangeEntry {
+  if (entry.field !== "connectedUserIds") return entry;
+  return { ...entry, field: "event", oldValue: null, newValue: entry.eventTitle };
 }
 
 /** The members that the viewer may see, each without what the viewer may not know of them. */
@@ -78,7 +97,7 @@ export function whichAreMine(
   userId: string,
   members: Pick<Member, "userId" | "role">[],
 ): (event: Connected) => boolean {
-  const promoters = new Set(members.filter(({ role }) => role === "promoter").map((member) => member.userId));
+  const promoters = new Set(promoterIdsOf(members));
   return ({ connectedUserIds }) =>
     connectedUserIds.includes(userId) || connectedUserIds.every((id) => promoters.has(id));
 }

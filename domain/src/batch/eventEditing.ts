@@ -50,7 +50,7 @@ export const eventEditing: Editing<"events"> = {
 
   decide(space, id, current, sent) {
     const { tour, records, people, arrival } = space;
-    const edit = withPresentPeople(sent, people, current?.record.connectedUserIds ?? []);
+    const edit = withPresentPeople(sent, people, current?.record.connectedUserIds ?? [], arrival.arrivedAt);
     const legTimezone = records.legs.get(edit.set.legId ?? "")?.record.timezone;
     const decision = editEvent({ id, tourId: tour.id, current, edit, legTimezone, ...arrival });
 

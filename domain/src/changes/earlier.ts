@@ -31,7 +31,8 @@ const isMarking = (entry: ChangeEntry) =>
 export function stillMarking(behindThePage: ChangeEntry[], cursor: string): ChangeEntry[] {
   const from = firstOpenDate(cursor);
   const marking = behindThePage
-    .filter((entry) => entry.eventDate >= from && isMarking(entry))
+    // From an erasure, a device that was away learns what to clear from its outbox.
+    .filter((entry) => (entry.eventDate >= from && isMarking(entry)) || entry.field === "erased")
     .slice(0, LIMITS.changesPerPage);
   return [...marking, ...standingCancellations(behindThePage)].sort(byNewest);
 }

@@ -32,7 +32,7 @@ function fieldsBehind(entry: EditedField): EventField[] {
   return entry === "pin" || entry === "destinationPin" ? fieldsWhere("entry", entry) : [entry];
 }
 
-function textOf(event: EventFields, entry: EditedField): string | null {
+export function textOf(event: EventFields, entry: EditedField): string | null {
   const values = fieldsBehind(entry).map((field) => event[field]);
   if (values.includes(null)) return null;
   return values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value)).join();

@@ -34,7 +34,7 @@ export function marksOf(
   const marks: Marks = {};
   const present: Marks = {};
   for (const entry of newestFirst) {
-    if (entry.eventId !== event.id) continue;
+    if (entry.eventId !== event.id || entry.field === "erased") continue;
     const { field, oldValue, newValue } = entry;
     const isLatest = !(field in present);
     if (isLatest) present[field] = newValue;

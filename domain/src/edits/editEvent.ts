@@ -1,7 +1,9 @@
+import type { PeopledEdit } from "./connections";
 import { followThrough, pinProblem, timeProblem, withAutomaticFlags } from "./eventRules";
 import { firstStamps, withChanges, type NewStamp, type Stamped, stampOf, touchedUnits } from "./merge";
 import { mayEditField, requirePermission } from "../access/permissions";
 import { type EntryDraft, eventEntries } from "../changes/entries";
+import { settlePeople } from "../crew/nobody";
 import { Refusal } from "../refusal";
 import { mergeEvent } from "./mergeEvent";
 import { type Decision, type EditRequest, required } from "./request";
@@ -15,6 +17,7 @@ import { dateOf } from "../time/dates";
 export type EventRequest = EditRequest<EventFields> & {
   id: string;
   tourId: string;
+  edit: PeopledEdit;
   current: Stamped<TourEvent> | null;
   /** The zone of the leg that `set.legId` names. Left out, that leg does not exist. */
   legTimezone?: string;
@@ -67,6 +70,11 @@ export function editEvent(request: EventRequest): Decision<TourEvent> & { entrie
   if (edit.set.legId && !request.legTimezone) throw new Refusal("unknown_leg", { field: "legId" });
   const stamp = stampOf(request, edit);
   const { fields, stamps, conflicts } = current ? update(request, current, stamp) : create(request, stamp);
+  const meant = edit.set.connectedUserIds;
+  if (meant) {
+    const people = { before: current?.record.connectedUserIds ?? [], after: fields.connectedUserIds, meant };
+    fields.connectedUserIds = settlePeople(people, edit.promoterIds ?? []);
+  }
 
   // A new number or start is a rebooking, so what was reported of the old one does not hold.
   const status = current?.record.flightStatus;

@@ -1,8 +1,10 @@
+import { promoterIdsOf } from "../crew/nobody";
 import { Refusal } from "../refusal";
 import { editEvent } from "./editEvent";
 import { editLeg } from "./editLeg";
 import type { EventEdit, TourEvent } from "../schemas/event";
 import type { Leg, LegEdit } from "../schemas/leg";
+import type { Member } from "../schemas/member";
 import type { Tour } from "../schemas/tour";
 
 // A queued edit shows at once, decided by the server's own rules on the assumption that it wins.
@@ -27,12 +29,13 @@ function unlessRefused<T>(decide: () => { record: T }, current: T | null): T | n
 }
 
 export function previewEvent(
-  copy: TourWithLegs,
+  copy: TourWithLegs & { members?: Member[] },
   current: TourEvent | null,
   queued: Queued<EventEdit>,
 ): TourEvent | null {
   const legTimezone = copy.legs.find((leg) => leg.id === queued.edit.set.legId)?.timezone;
-  return unlessRefused(() => editEvent({ ...unopposed(copy, current, queued), legTimezone }), current);
+  const edit = { ...queued.edit, promoterIds: promoterIdsOf(copy.members ?? []) };
+  return unlessRefused(() => editEvent({ ...unopposed(copy, current, queued), edit, legTimezone }), current);
 }
 
 export function previewLeg(copy: TourWithLegs, current: Leg | null, queued: Queued<LegEdit>): Leg | null {

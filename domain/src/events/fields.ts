@@ -24,6 +24,8 @@ type FieldRules<Value> = {
   urgent: "time" | "place" | boolean;
   /** Whether a copy of the event keeps it. In another leg, a copy also takes that leg and its zone. */
   copied: "always" | "inSameCity" | "never";
+  /** Whether it is free text, of which a planner can erase the earlier values. */
+  erasable: boolean;
   /** The types of event whose form has it, or null for all. */
   onlyFor: EventType[] | null;
   /** Its short name, in the app and in mail. */
@@ -42,17 +44,25 @@ const DETAIL = {
   editedBy: "promotersToo",
   urgent: false,
   copied: "inSameCity",
+  erasable: true,
   onlyFor: null,
 } as const;
-const TIME = { ...DETAIL, urgent: "time", copied: "always" } as const;
+const TIME = { ...DETAIL, urgent: "time", copied: "always", erasable: false } as const;
 const PLACE = { ...DETAIL, urgent: "place" } as const;
 const DESTINATION = { ...PLACE, onlyFor: JOURNEYS } as const;
-const PLANNED = { ...DETAIL, editedBy: "planners", copied: "always" } as const;
+const PLANNED = { ...DETAIL, editedBy: "planners", copied: "always", erasable: false } as const;
 
-const PIN = { ...PLACE, entry: "pin", toldBy: "address", label: { en: "Pin", ko: "지도 핀" } } as const;
+const PIN = {
+  ...PLACE,
+  entry: "pin",
+  erasable: false,
+  toldBy: "address",
+  label: { en: "Pin", ko: "지도 핀" },
+} as const;
 const DESTINATION_PIN = {
   ...DESTINATION,
   entry: "destinationPin",
+  erasable: false,
   toldBy: "destinationAddress",
   label: { en: "To pin", ko: "도착지 핀" },
 } as const;
@@ -123,9 +133,16 @@ export const EVENT_FIELDS = {
     empty: [],
     mergesWith: null,
     copied: "always",
+    erasable: false,
     label: { en: "Unconfirmed", ko: "미확정" },
   },
-  title: { ...PLANNED, empty: REQUIRED, mergesWith: null, label: { en: "Title", ko: "제목" } },
+  title: {
+    ...PLANNED,
+    empty: REQUIRED,
+    mergesWith: null,
+    erasable: true,
+    label: { en: "Title", ko: "제목" },
+  },
   type: { ...PLANNED, empty: REQUIRED, mergesWith: null, label: { en: "Type", ko: "종류" } },
   legId: {
     ...PLANNED,

@@ -3,8 +3,8 @@ import type { FlightState } from "../schemas/flight";
 import type { Locale } from "../schemas/user";
 
 const OTHER_ENTRIES = {
-  en: { flightStatus: "Status", event: "Event", document: "Document" },
-  ko: { flightStatus: "운항 정보", event: "일정", document: "문서" },
+  en: { flightStatus: "Status", event: "Event", document: "Document", erased: "Erased" },
+  ko: { flightStatus: "운항 정보", event: "일정", document: "문서", erased: "기록 지움" },
 };
 
 /** The short name of everything that a change entry can be about, for the app and for mail. */

@@ -4,7 +4,7 @@ import { eventSchema } from "./event";
 import { date, id, idInput, instant, instantInput, omissible } from "./fields";
 import type { EditedField } from "../events/fields";
 
-export type ChangedField = EditedField | "event" | "document" | "flightStatus";
+export type ChangedField = EditedField | "event" | "document" | "flightStatus" | "erased";
 
 export const changeEntrySchema = z.object({
   id,

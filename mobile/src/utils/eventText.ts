@@ -1,3 +1,4 @@
+import { NOBODY_ID } from "@lobbycall/domain/crew/nobody";
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { addressLine, type Place } from "@lobbycall/domain/handoff/place";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
@@ -89,6 +90,7 @@ export function travellersText(
   { members, userId }: Pick<Itinerary, "members"> & { userId: string | null },
   event: TourEvent,
 ): string {
+  if (event.connectedUserIds.includes(NOBODY_ID)) return t("crew.nobody.name");
   const names = [...event.connectedUserIds]
     .sort((a, b) => Number(b === userId) - Number(a === userId))
     .map((id) => members.find((member) => member.userId === id))

@@ -1,3 +1,4 @@
+import { NOBODY_ID } from "@lobbycall/domain/crew/nobody";
 import { entryNameOf, EVENT_FIELDS, type EventField } from "@lobbycall/domain/events/fields";
 import type { FieldValue } from "@lobbycall/domain/schemas/edit";
 import { eventTypeSchema } from "@lobbycall/domain/schemas/event";
@@ -19,8 +20,9 @@ export function fieldLabel(t: TFunction, field: string): string {
   return t(`fields.${name in fields ? (name as FieldName) : "other"}`);
 }
 
-export function namesOf({ format, copy }: ValueWording, userIds: string[]): string {
-  return userIds.map((id) => format.person(copy.members.find(({ userId }) => userId === id))).join(", ");
+export function namesOf({ t, format, copy }: ValueWording, userIds: string[]): string {
+  const nameOf = (id: string) => format.person(copy.members.find(({ userId }) => userId === id));
+  return userIds.map((id) => (id === NOBODY_ID ? t("crew.nobody.name") : nameOf(id))).join(", ");
 }
 
 export function fieldValue(wording: ValueWording, field: string, value: FieldValue | string[]): string {

@@ -1,13 +1,15 @@
 import { may } from "@lobbycall/domain/access/permissions";
+import { erasureInput } from "@lobbycall/domain/changes/erasing";
 import { changesPageSchema, changesQueryInput } from "@lobbycall/domain/schemas/change";
 import { instantInput } from "@lobbycall/domain/schemas/fields";
 import * as z from "zod";
 
+import { eraseHistory } from "./erase";
 import { markSeen } from "./seen";
 import { noContent, type Routes } from "../../platform/http/routes";
 import { requireAccess } from "../../tour/access";
 import { readChanges } from "../../tour/changes/queries";
-import { tourParams } from "../../tour/params";
+import { recordParams, tourParams } from "../../tour/params";
 import { writeTour } from "../../tour/writing/writeTour";
 
 export const changeRoutes: Routes = async (app, ctx) => {
@@ -25,6 +27,22 @@ export const changeRoutes: Routes = async (app, ctx) => {
       const { viewer } = await requireAccess(ctx.db, caller.userId, tourId);
       const promoterId = may(viewer.role, "seeEverything") ? undefined : viewer.userId;
       return readChanges(ctx.db, { ...query, tourId, promoterId });
+    },
+  );
+
+  app.delete(
+    "/tours/:tourId/events/:id/history",
+    {
+      schema: {
+        summary: "Erase a field's earlier values or, without `field`, all that is left of a deleted event",
+        params: recordParams,
+        querystring: erasureInput,
+        response: { 204: noContent },
+      },
+    },
+    async ({ caller, params, query }, reply) => {
+      await writeTour(ctx, caller, params.tourId, (write) => eraseHistory(write, params.id, query));
+      return reply.code(204).send();
     },
   );
 

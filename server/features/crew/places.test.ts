@@ -1,10 +1,12 @@
-import { expect, test } from "vitest";
+import { MINUTE } from "@lobbycall/domain/time/dates";
+import { describe, expect, test } from "vitest";
 
 import { ok, outcome } from "../../testing/client";
 import { setUpServer } from "../../testing/testServer";
 import { planTour } from "../../testing/tours";
 
 const server = setUpServer();
+const NOBODY = "00000000-0000-0000-0000-000000000000";
 
 test.each(["member", "promoter"])(
   "a %s who opens someone else's mailed invite takes nothing, and leaves it usable",
@@ -54,4 +56,43 @@ test("someone who is off a tour can ask whether they left or were removed", asyn
     [{ tourId: t.id, hasLeft: true }],
     [],
   ]);
+});
+
+describe("an event whose last traveller becomes a promoter", () => {
+  async function afterPromotion(travellersOf = ({ joon }) => [joon]) {
+    const t = await planTour(server);
+    const ids = { joon: (await t.join("member")).id, pia: (await t.join("promoter")).id, mina: t.owner.id };
+    const { id } = await t.addEvent({ connectedUserIds: travellersOf(ids) });
+    server.clock.advance(2 * MINUTE);
+    await ok(t.owner.patch(`${t.path}/members/${ids.joon}`, { role: "promoter" }));
+    const people = async () => (await t.read()).events[0].connectedUserIds;
+    async function choose(connectedUserIds, seenEarlier?) {
+      const queued = seenEarlier && { base: { connectedUserIds: seenEarlier }, ageMs: MINUTE };
+      await ok(t.edit(t.owner, id, { connectedUserIds }, queued));
+      return people();
+    }
+    return { ...ids, people, choose };
+  }
+
+  test("is nobody's whichever promoters are connected, until a planner picks people", async () => {
+    const { pia, mina, people, choose } = await afterPromotion(({ joon, pia }) => [joon, pia]);
+    expect(await people()).toEqual([pia, NOBODY]);
+    expect(await choose([NOBODY])).toEqual([NOBODY]);
+    expect(await choose([NOBODY, mina])).toEqual([mina]);
+  });
+
+  test("is everyone's once a planner picks Everyone, even in an edit that was waiting", async () => {
+    const { joon, people, choose } = await afterPromotion();
+    expect([await people(), await choose([], [joon])]).toEqual([[NOBODY], []]);
+  });
+
+  test("is nobody's too if a waiting edit takes the other traveller off", async () => {
+    const { joon, mina, choose } = await afterPromotion(({ joon, mina }) => [joon, mina]);
+    expect(await choose([joon], [joon, mina])).toEqual([NOBODY]);
+  });
+
+  test("is not shown to them by a waiting edit that meant them to travel", async () => {
+    const { joon, mina, choose } = await afterPromotion(({ mina }) => [mina]);
+    expect(await choose([joon], [mina])).toEqual([NOBODY]);
+  });
 });

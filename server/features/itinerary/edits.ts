@@ -14,13 +14,30 @@ import { loadWorkspace } from "../../tour/batch/loadWorkspace";
 import { restorablesAmong } from "../../tour/batch/queries";
 import { saveAllOrNone } from "../../tour/batch/saveAllOrNone";
 import { storeWorkspace } from "../../tour/batch/storeWorkspace";
-import { findEvent } from "../../tour/events/queries";
+import { connectedEvents, findEvent } from "../../tour/events/queries";
 import { findReceipt } from "../../tour/writing/receipts";
+import type { Receipt } from "../../tour/writing/tourWrite";
 import type { MemberWrite } from "../../tour/writing/writeTour";
+
+/** A conflict holds an event's values, which a promoter may have lost the right to since the first answer. */
+async function stillTheirs({ tx, tour, viewer }: MemberWrite, results: EditResult[]): Promise<EditResult[]> {
+  if (may(viewer.role, "seeEverything")) return results;
+  const theirs = await connectedEvents(tx, { tourId: tour.id, userId: viewer.userId });
+  const ids = new Set(theirs.map(({ record }) => record.id));
+  return results.map((result) =>
+    "conflicts" in result && !ids.has(result.id) ? { ...result, conflicts: [] } : result,
+  );
+}
+
+/** Release 1.0 kept an edit's conflicts apart from its record's id. */
+const conflictsIn = ({ conflicts, results }: Receipt) => [
+  ...conflicts,
+  ...results.flatMap((result) => ("conflicts" in result ? result.conflicts : [])),
+];
 
 export async function saveBatch(write: MemberWrite, request: LateChecked<Batch>): Promise<EditResult[]> {
   const first = await findReceipt(write, outlineOf(request.body).editId);
-  if (first) return first.results;
+  if (first) return stillTheirs(write, first.results);
   checkBatch(write.viewer.role, write.tour.status);
 
   const batch = validBody(request);
@@ -40,9 +57,9 @@ export async function saveRecord(write: MemberWrite, kind: EditedKind, id: strin
   const space = await loadWorkspace(write, terms, [step]);
   const first = await findReceipt(write, step.editId);
   if (first) checkSaving(space, step, true);
-  const conflicts = first?.conflicts ?? decideStep(space, step);
+  const conflicts = first ? conflictsIn(first) : decideStep(space, step);
   await storeWorkspace(write, space);
-  if (!first) write.remember(terms.editId, { conflicts });
+  if (!first) write.remember(terms.editId, { results: [{ id, conflicts }] });
   return { record: space.records[kind].get(id)?.record, conflicts };
 }
 

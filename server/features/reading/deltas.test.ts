@@ -64,8 +64,12 @@ function possibleWrites({ owner, path, invite }, people, whole, dice) {
     const set = { ...PICKUP, legId: idIn("legs"), connectedUserIds: [userId(), userId()] };
     return owner.put(`${path}/events/${randomUUID()}`, anEdit(set));
   };
-  const accept = async (email?) =>
-    pick(people).post("/invites/accept", { inviteCode: await invite(pick(ROLES), email) });
+  // A code does nothing for someone who is on the tour.
+  async function accept(email?) {
+    const person = pick(people);
+    await owner.delete(`${path}/members/${person.id}`);
+    return person.post("/invites/accept", { inviteCode: await invite(pick(ROLES), email) });
+  }
   return {
     "add an event": addEvent,
     "add a leg": () => owner.put(`${path}/legs/${randomUUID()}`, anEdit(SEOUL)),
@@ -74,6 +78,7 @@ function possibleWrites({ owner, path, invite }, people, whole, dice) {
     "change an event's people": () => editEvent(owner, { connectedUserIds: [userId(), userId()] }),
     "change an event's leg": () => editEvent(owner, { legId: idIn("legs") }),
     "delete an event": () => owner.delete(`${path}/events/${idIn("events")}`),
+    "erase earlier titles": () => owner.delete(`${path}/events/${idIn("events")}/history?field=title`),
     "edit a leg": () => owner.put(`${path}/legs/${idIn("legs")}`, anEdit({ ...SEOUL, endDate: date() })),
     "delete a leg": () => owner.delete(`${path}/legs/${idIn("legs")}`),
     "rename the tour": () => owner.put(path, anEdit({ name: date() })),

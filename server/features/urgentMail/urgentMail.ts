@@ -4,11 +4,12 @@ import type { Flag } from "@lobbycall/domain/schemas/event";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import { toInstant, toLocal, zoneLabel } from "@lobbycall/domain/time/zones";
 
+import type { Disclosure } from "./promoterNotices";
 import { URGENT_WORDS, type Words } from "./urgentWords";
 import { mailTemplate } from "../../platform/mail/template";
 import type { UrgentNews } from "../../tour/changes/tables";
 
-export type UrgentChange = UrgentNews & { tourName: string };
+export type UrgentChange = UrgentNews & { tourName: string; disclosure: Disclosure };
 type Facts = { changes: UrgentChange[]; publicUrl: string };
 type Brief = UrgentNews["event"];
 
@@ -45,15 +46,21 @@ function whenAndWhere(words: Words, event: Brief): string {
     .join(" · ");
 }
 
-function paragraph(words: Words, { tourName, urgency, event, entries, changedByName }: UrgentChange): string {
+function titleOf(words: Words, { event, disclosure }: UrgentChange): string {
+  return disclosure === "nothing" || event.title === "" ? words.unnamed : event.title;
+}
+
+function paragraph(words: Words, change: UrgentChange): string {
+  const { tourName, disclosure, urgency, event, entries, changedByName } = change;
+  const facts = { all: [whenAndWhere(words, event)], title: [dayText(words, event.date)], nothing: [] };
   const details = entries.map(({ field, oldValue, newValue }) => {
     const values = [oldValue, newValue].map((value) => valueText(words, field, value, event));
     const caution = field === "flightStatus" ? words.checkWithAirline : "";
     return `${words.fields[field]}${caution}: ${values.join(" → ")}`;
   });
   return [
-    `${event.title} · ${tourName}`,
-    whenAndWhere(words, event),
+    `${titleOf(words, change)} · ${tourName}`,
+    ...facts[disclosure],
     ...(urgency === "changed" ? details : [words.urgencies[urgency]]),
     ...(changedByName ? [words.by(changedByName)] : []),
   ].join("\n");
@@ -62,7 +69,7 @@ function paragraph(words: Words, { tourName, urgency, event, entries, changedByN
 const worded =
   (words: Words) =>
   ({ changes, publicUrl }: Facts) => ({
-    subject: words.subject(changes[0]?.event.title ?? "", changes.length - 1),
+    subject: words.subject(changes[0] ? titleOf(words, changes[0]) : "", changes.length - 1),
     paragraphs: [
       words.opening,
       ...changes.map((change) => paragraph(words, change)),

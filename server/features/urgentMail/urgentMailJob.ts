@@ -1,8 +1,8 @@
 import { may } from "@lobbycall/domain/access/permissions";
-import { maySeeEvent } from "@lobbycall/domain/access/visibility";
 import { DAY } from "@lobbycall/domain/time/dates";
 import { eq, inArray, lte } from "drizzle-orm";
 
+import { type Disclosure, disclosureToPromoter, type Notice } from "./promoterNotices";
 import { type UrgentChange, urgentMail } from "./urgentMail";
 import { users } from "../../identity/tables";
 import type { Context, Job } from "../../platform/context";
@@ -11,23 +11,26 @@ import type { Db } from "../../platform/db/db";
 import { loggable } from "../../platform/db/failures";
 import { type Access, selectAccess } from "../../tour/access";
 import { urgentNotices } from "../../tour/changes/tables";
-import { findEvent } from "../../tour/events/queries";
 import { memberships } from "../../tour/members/tables";
 
-type Notice = typeof urgentNotices.$inferSelect;
-type Unseen = Notice & { tourName: string };
+type Unseen = Notice & { tourName: string; disclosure: Disclosure };
 
 /** After this long without a mail server, the event has passed. */
 const GIVE_UP_AFTER_MS = DAY;
 
-async function isStillNews(db: Db, { tour, viewer }: Access, notice: Notice): Promise<boolean> {
-  if (tour.status === "archived" || (viewer.seenAt ?? "") >= notice.changedAt) return false;
-  if (may(viewer.role, "seeEverything")) return true;
-  // A promoter is mailed only what they may still see, or that an event is no longer theirs.
-  if (notice.news.role !== viewer.role) return false;
-  if (notice.news.urgency === "removed" || notice.news.urgency === "lost") return true;
-  const event = await findEvent(db, tour.id, notice.eventId);
-  return event !== undefined && maySeeEvent(viewer, event);
+/** Null for a notice that is no longer news. */
+async function disclosureOf(
+  db: Db,
+  access: Access,
+  notice: Notice,
+  all: Notice[],
+): Promise<Disclosure | null> {
+  const { tour, viewer } = access;
+  const isUnseen = ({ changedAt }: Notice) => changedAt > (viewer.seenAt ?? "");
+  if (tour.status === "archived" || !isUnseen(notice)) return null;
+  return may(viewer.role, "seeEverything")
+    ? "all"
+    : disclosureToPromoter(db, access, notice, all.filter(isUnseen));
 }
 
 async function forget(db: Db, notices: Notice[]): Promise<void> {
@@ -38,12 +41,13 @@ async function forget(db: Db, notices: Notice[]): Promise<void> {
 /** An event that changed twice is shown once, as it stands, so that no outdated time heads a paragraph. */
 function byEvent(oldestFirst: Unseen[]): UrgentChange[] {
   const changes = new Map<string, UrgentChange>();
-  for (const { eventId, tourName, news } of oldestFirst) {
+  for (const { eventId, tourName, disclosure, news } of oldestFirst) {
     const earlier = changes.get(eventId);
     const urgency = earlier && news.urgency === "changed" ? earlier.urgency : news.urgency;
     changes.set(eventId, {
       ...news,
       tourName,
+      disclosure,
       urgency,
       entries: [...(earlier?.entries ?? []), ...news.entries],
     });
@@ -67,8 +71,8 @@ async function mailPerson(
   const settled: Notice[] = [];
   for (const notice of notices) {
     const access = tours.find(({ tour }) => tour.id === notice.tourId);
-    const isWanted = access && user.urgentMailOn && (await isStillNews(db, access, notice));
-    if (isWanted) unseen.push({ ...notice, tourName: access.tour.name });
+    const disclosure = access && user.urgentMailOn && (await disclosureOf(db, access, notice, notices));
+    if (disclosure) unseen.push({ ...notice, tourName: access.tour.name, disclosure });
     else settled.push(notice);
   }
   await forget(db, settled);

@@ -8,6 +8,8 @@ export type Words = {
   day: Intl.DateTimeFormat;
   subject(title: string, others: number): string;
   opening: string;
+  /** In place of the title of an event that the reader may not see, or that was erased. */
+  unnamed: string;
   urgencies: Record<Exclude<Urgency, "changed">, string>;
   fields: Record<ChangedField, string>;
   flightStates: Record<FlightState, string>;
@@ -27,6 +29,7 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     }),
     subject: (title, others) => `Schedule change: ${title}${others > 0 ? ` and ${others} more` : ""}`,
     opening: "Your next 24 hours have changed.",
+    unnamed: "One of your events",
     urgencies: {
       added: "Added to your schedule.",
       removed: "Removed from the schedule.",
@@ -52,6 +55,7 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     }),
     subject: (title, others) => `일정 변경: ${title}${others > 0 ? ` 외 ${others}건` : ""}`,
     opening: "24시간 안에 있는 내 일정이 바뀌었어요.",
+    unnamed: "내 일정 하나",
     urgencies: {
       added: "일정이 추가됐어요.",
       removed: "일정이 삭제됐어요.",

@@ -1,4 +1,4 @@
-import { FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
+import { asToldToPromoter, FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
 import { firstOpenDate, stillMarking } from "@lobbycall/domain/changes/earlier";
 import { TIME_AND_PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
 import { LIMITS } from "@lobbycall/domain/limits";
@@ -10,15 +10,18 @@ import {
 } from "@lobbycall/domain/schemas/change";
 import {
   and,
+  type AnyColumn,
   asc,
   count,
   desc,
   eq,
+  exists,
   gt,
   gte,
   inArray,
   isNotNull,
   isNull,
+  not,
   lt,
   notInArray,
   or,
@@ -31,6 +34,7 @@ import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { given, prepared } from "../../platform/db/prepared";
 import { alsoInTour, inTour, THE_BEGINNING } from "../conditions";
+import { documents } from "../documents/tables";
 import { eventConnections } from "../events/tables";
 
 const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
@@ -40,7 +44,7 @@ type Scope = { tourId: string; promoterId?: string };
 
 const isOfEvent = and(eq(changes.eventId, given("eventId")), alsoInTour(changes));
 
-/** `maySeeEntry` as a condition, since a page has to be full after it and not before. */
+/** `maySeeEntry` and `isOfPresentDocument` as a condition, since a page has to be full after them and not before. */
 function isSeenByPromoter(db: Db): SQL | undefined {
   const { userId, eventId, connectedAt } = eventConnections;
   const isTheirs = and(inTour(eventConnections), eq(userId, given("promoterId")));
@@ -49,19 +53,28 @@ function isSeenByPromoter(db: Db): SQL | undefined {
     .select({ connectedAt })
     .from(eventConnections)
     .where(and(isTheirs, eq(eventId, changes.eventId)));
+  const names = (people: AnyColumn) => sql`(strpos(${people}, ${given("promoterId")}::text) > 0)`;
+  const connectsThem = and(
+    eq(changes.field, "connectedUserIds"),
+    names(changes.newValue),
+    not(names(changes.oldValue)),
+  );
+  const attachedDocument = db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(and(eq(documents.id, changes.documentId), eq(documents.eventId, changes.eventId)));
   return and(
     sql`${changes.eventId} = any(array${theirEvents})`,
     alsoInTour(changes),
     or(
-      gt(changes.changedAt, connectedSince),
-      and(isNull(changes.oldValue), eq(changes.changedAt, connectedSince)),
+      and(gt(changes.changedAt, connectedSince), notInArray(changes.field, FIELDS_HIDDEN_FROM_PROMOTERS)),
+      and(eq(changes.changedAt, connectedSince), or(eq(changes.field, "event"), connectsThem)),
     ),
-    notInArray(changes.field, FIELDS_HIDDEN_FROM_PROMOTERS),
+    or(isNull(changes.documentId), exists(attachedDocument)),
   );
 }
 
-/** `stillMarking` as a condition, so that the whole feed need not be read for it. */
-const isStillMarking = and(
+const marksOpenEvent = and(
   gte(changes.eventDate, given("openFrom")),
   or(
     inArray(changes.field, TIME_AND_PLACE_FIELDS),
@@ -69,6 +82,9 @@ const isStillMarking = and(
     isNotNull(changes.restoredFrom),
   ),
 );
+
+/** `stillMarking` as a condition, so that the whole feed need not be read for it. */
+const isStillMarking = or(marksOpenEvent, eq(changes.field, "erased"));
 
 /** Written out, since a partial index serves no condition that has a parameter. */
 const isAboutCancelling = sql`${changes.field} = 'cancelled'`;
@@ -134,7 +150,8 @@ function queriesFor({ promoterId, eventId }: Scope & ChangesQuery) {
 export async function readChanges(db: Db, asked: Scope & ChangesQuery): Promise<ChangesPage> {
   const values = { ...asked, since: asked.since ?? THE_BEGINNING, before: asked.before ?? "infinity" };
   const { page, newest } = queriesFor(asked);
-  const entries = await page(db, values);
+  const stored = await page(db, values);
+  const entries = asked.promoterId ? stored.map(asToldToPromoter) : stored;
   if (entries.length < LIMITS.changesPerPage) return { changes: entries, more: false };
   const older = await newest(db, { ...values, before: entries.at(-1)?.changedAt });
   return { changes: entries, more: older.length > 0 };

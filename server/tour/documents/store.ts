@@ -20,10 +20,13 @@ export async function storeDocument(
   before: DocumentRow | null,
   after: DocumentRow,
 ): Promise<void> {
-  if (before && before.eventId !== after.eventId)
-    write.resetPromoters(await peopleOnTheirEvents(write, [before.id]));
+  const isMoved = before !== null && before.eventId !== after.eventId;
+  if (isMoved) write.resetPromoters(await peopleOnTheirEvents(write, [after.id]));
   await write.put("documents", [after]);
-  write.tellPromoters(await peopleOnTheirEvents(write, [after.id]));
+  const people = await peopleOnTheirEvents(write, [after.id]);
+  // A file that comes back to an event brings its old entries along, which no delta holds.
+  if (isMoved) write.resetPromoters(people);
+  else write.tellPromoters(people);
 }
 
 export async function removeDocument(write: TourWrite, id: string): Promise<void> {

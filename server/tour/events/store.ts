@@ -67,7 +67,8 @@ export async function removeEvents(write: TourWrite, removed: TourEvent[]): Prom
   const ids = removed.map((event) => event.id);
   await write.delete("events", ids);
   await tx
-    .delete(eventConnections)
+    .update(eventConnections)
+    .set({ connectedAt: write.cursor })
     .where(and(eq(eventConnections.tourId, tour.id), isAnyOf(eventConnections.eventId, ids)));
   write.resetPromoters(removed.flatMap((event) => event.connectedUserIds));
 }

@@ -60,7 +60,10 @@ export const events = pgTable(
   ],
 );
 
-/** `connectedUserIds` by person, with the cursor at which each was connected. */
+/**
+ * `connectedUserIds` by person, with the cursor at which each was connected. The rows of a deleted event stay,
+ * with the cursor of its deletion, so that its promoters read that it was removed and nothing before that.
+ */
 export const eventConnections = pgTable(
   "event_connections",
   {

@@ -126,13 +126,13 @@ export class TourWrite {
     for (const id of userIds) this.#reset.add(id);
   }
 
-  /** For a change to old entries, which no delta can bring: everyone reads the tour afresh. */
-  async resetEveryone(): Promise<void> {
+  /** For a change to old entries, which no delta can bring: everyone who meets `which` reads the tour afresh. */
+  async resetEveryone(which?: SQL): Promise<void> {
     const { tx, tour, cursor } = this;
     await tx
       .update(memberships)
       .set({ concernedAt: cursor, resetAt: cursor })
-      .where(eq(memberships.tourId, tour.id));
+      .where(and(eq(memberships.tourId, tour.id), which));
     this.#parts.add("changes");
   }
 

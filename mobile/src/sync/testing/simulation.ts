@@ -1,4 +1,5 @@
 import { may } from "@lobbycall/domain/access/permissions";
+import { isRemoval } from "@lobbycall/domain/changes/feed";
 import { aLeg, anEvent } from "@lobbycall/domain/testing/records";
 import { shiftDate } from "@lobbycall/domain/time/dates";
 import fc from "fast-check";
@@ -115,13 +116,17 @@ export async function floodFeed(tour, step: number): Promise<void> {
 /** What an answer to a promoter holds that is not theirs. `known` is the copy that they had. */
 export function leaksIn(read, userId: string, known): unknown[] {
   const events = [...read.events, ...(read.full ? [] : known.events)];
+  const documents = [...read.documents, ...(read.full ? [] : known.documents)];
   const eventIds = events.map(({ id }) => id);
   return [
     ...read.events.filter(({ connectedUserIds }) => !connectedUserIds.includes(userId)),
     ...read.legs.filter(({ id }) => !events.some(({ legId }) => legId === id)),
     ...read.documents.filter(({ eventId }) => !eventIds.includes(eventId)),
     ...[...read.changes, ...read.earlierChanges].filter(
-      ({ eventId, field }) => !eventIds.includes(eventId) || /^(legId|connected)/.test(field),
+      (entry) =>
+        (!eventIds.includes(entry.eventId) && !isRemoval(entry)) ||
+        /^(legId|connected)/.test(entry.field) ||
+        (entry.documentId && !documents.some(({ id }) => id === entry.documentId)),
     ),
     ...read.members.filter((member) => member.email || (member.seenAt && member.userId !== userId)),
     ...read.removed,

@@ -1,0 +1,33 @@
+import {
+  decideErasure,
+  eraseFromEntry,
+  eraseFromReceipt,
+  type ErasureInput,
+  erasureInput,
+} from "@lobbycall/domain/changes/erasing";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+
+import { accessTo, beginWrite, type Caller, log } from "./world";
+
+export function eraseHistory(caller: Caller, tourId: string, eventId: string, input: ErasureInput): void {
+  const { tour, viewer } = accessTo(caller, tourId);
+  const attempt = {
+    ...parseOrRefuse(erasureInput, input),
+    role: viewer.role,
+    present: tour.events.get(eventId)?.record ?? null,
+    newestEntry: tour.changes.find((entry) => entry.eventId === eventId),
+  };
+  const { erasure, entry } = decideErasure(attempt, beginWrite(caller, tour));
+
+  const eventIds = [eventId];
+  tour.changes = tour.changes.map((old) => {
+    if (!eventIds.includes(old.eventId ?? "")) return old;
+    if (old.restoredFrom) eventIds.push(old.restoredFrom);
+    return eraseFromEntry(erasure, old);
+  });
+  for (const [key, receipt] of tour.receipts)
+    tour.receipts.set(key, eraseFromReceipt(erasure, eventIds, receipt));
+  const kept = tour.restorables.get(eventId);
+  if (kept) tour.restorables.set(eventId, { ...kept, record: null });
+  log(tour, [entry]);
+}
