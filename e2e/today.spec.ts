@@ -120,7 +120,9 @@ test("days turn by pill, swipe and calendar, and Back and reload keep the chosen
   await expect(chosenDay(page)).toContainText("Today, Fri 5 Mar");
 });
 
-test("Mine hides a colleague's journey, and the day is shared as it is shown", async ({ people }) => {
+test("Mine hides a colleague's journey, also from the shared day, and outlasts a restart", async ({
+  people,
+}) => {
   const [mina, joon] = [await people.create("Mina"), await people.create("Joon")];
   const tour = await enterPacificTour(mina);
   await tour.inSeoul("pickup", "Gear truck", "2027-03-05T07:00", { connectedUserIds: [mina.id] });
@@ -140,6 +142,9 @@ test("Mine hides a colleague's journey, and the day is shared as it is shown", a
   const text = await page.evaluate(() => navigator.clipboard.readText());
   expect(text).toContain("14:30 KST – 08:30 PST · KE017 to Los Angeles");
   expect(text).not.toContain("Gear truck");
+
+  await page.reload();
+  await expect(page.getByRole("radio", { name: "Mine" })).toBeChecked();
 });
 
 test("Today opens on the tour with my nearest event, and names it while another is shown", async ({

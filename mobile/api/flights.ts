@@ -1,4 +1,5 @@
-import { type FlightReport, flightStatusSchema } from "@lobbycall/domain/schemas/flight";
+import type { Flight } from "@lobbycall/domain/flights/hop";
+import { flightStatusSchema, type TourReport } from "@lobbycall/domain/schemas/flight";
 import * as z from "zod";
 
 import type { Http } from "./http";
@@ -7,8 +8,8 @@ import { path } from "./path";
 const oneFlight = z.object({ flight: flightStatusSchema }).transform(({ flight }) => flight);
 
 export const flightsApi = (http: Http) => ({
-  read: (tourId: string, { flightNumber, date }: Pick<FlightReport, "flightNumber" | "date">) =>
+  read: (tourId: string, { flightNumber, date }: Flight) =>
     http.json(oneFlight, { url: path`/flights/${flightNumber}/${date}`, params: { tourId } }),
-  report: (tourId: string, data: FlightReport) =>
+  report: (tourId: string, data: TourReport) =>
     http.empty({ method: "PUT", url: path`/tours/${tourId}/flights`, data }),
 });

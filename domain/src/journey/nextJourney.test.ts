@@ -127,7 +127,7 @@ test("the card names my own next call time, unless it comes after the journey", 
     call("lobby call", "5 05:40 Seoul"),
     call("customs", "5 10:00 Seoul"),
   ];
-  expect(cardAt(events, "4 12:00 Seoul")).toMatchObject({ next: "soundcheck", after: "pickup" });
+  expect(cardAt(events, "4 12:00 Seoul")).toMatchObject({ next: "soundcheck", after: "lobby call" });
   expect(cardAt(events, "4 17:00 Seoul")).toMatchObject({ call: "lobby call", next: "pickup" });
   expect(cardAt(events, "5 06:10 Seoul")).toMatchObject({ call: undefined, after: undefined });
 });

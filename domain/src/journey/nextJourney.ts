@@ -66,7 +66,7 @@ function comingJourneys(mine: Expected[], now: number): Expected[] {
   );
 }
 
-/** A call that I may be late for, and my next one. One that my flight keeps me from hides no other. */
+/** A call that I may be late for, my next one, and the one for my next journey. One that my flight keeps me from hides no other. */
 function comingCalls(mine: Expected[], journeys: Expected[], now: number): Expected[] {
   const steps = mine.filter((step) => isCall(step) || mayBeJourney(step.event));
   const until = journeys.find(({ start }) => start > now)?.start ?? Infinity;
@@ -74,8 +74,9 @@ function comingCalls(mine: Expected[], journeys: Expected[], now: number): Expec
     (step, index) => isCall(step) && step.start <= until && now < leavesCardAt(step, steps[index + 1]),
   );
   const ahead = calls.filter(({ start }) => start > now);
-  const inReach = ahead.find(({ behind }) => !behind);
-  return calls.filter((call) => call.start <= now || call === ahead[0] || call === inReach);
+  const inReach = ahead.filter(({ behind }) => !behind);
+  const named = [ahead[0], inReach[0], inReach.find(({ start }) => until - start <= CALL_TIME_WINDOW)];
+  return calls.filter((call) => call.start <= now || named.includes(call));
 }
 
 function timedLead(calls: Expected[], journey: Expected | undefined): Expected | undefined {

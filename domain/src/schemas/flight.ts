@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { date, dateInput, instant, instantInput, optional } from "./fields";
+import { date, dateInput, idInput, instant, instantInput, optional } from "./fields";
 import { unknownAs } from "./otherVersions";
 
 /** `ke 017` and `KE-17` are both KE17. Null if the text is no flight number. */
@@ -10,7 +10,7 @@ export function readFlightNumber(text: string): string | null {
   return parts && `${parts[1]}${parts[2]}`;
 }
 
-export const flightNumberInput = z
+const flightNumberInput = z
   .string("invalid_flight_number")
   .overwrite((text) => readFlightNumber(text) ?? "")
   .min(1);
@@ -34,10 +34,24 @@ export const flightStatusSchema = z.object({
 });
 export type FlightStatus = z.infer<typeof flightStatusSchema>;
 
-export const flightReportInput = z.object({
-  flightNumber: flightNumberInput,
-  date: dateInput,
-  status: flightStateSchema,
-  estDeparture: optional(instantInput).optional(),
+export const flightInput = z.object({ flightNumber: flightNumberInput, date: dateInput });
+
+const news = { status: flightStateSchema, estDeparture: optional(instantInput).optional() };
+
+export const tourReportInput = z.object({
+  /** The hop that is meant. Without it, the number and date must be those of `flightInput`. */
+  eventId: optional(idInput).optional(),
+  flightNumber: z.string("invalid_flight_number").nullish(),
+  date: dateInput.optional(),
+  ...news,
 });
-export type FlightReport = z.infer<typeof flightReportInput>;
+export type TourReport = z.infer<typeof tourReportInput>;
+
+export const operatorReportInput = flightInput.extend({
+  ...news,
+  /** The hop that is meant. */
+  plannedDeparture: optional(instantInput).optional(),
+  /** When the operator got the data, if that was before now. */
+  fetchedAt: optional(instantInput).optional(),
+});
+export type OperatorReport = z.infer<typeof operatorReportInput>;

@@ -16,7 +16,7 @@ const events = [
   anEvent({ type: "show", title: "Night Ferry live", startLocal: "2027-03-06T20:00" }),
 ];
 
-async function openToday(params?, locale = "en") {
+async function openToday(params?, locale = "en", tour = events) {
   jest.clearAllMocks();
   jest.setSystemTime(Date.parse("2027-03-05T06:48+09:00"));
   const navigator = (
@@ -24,7 +24,11 @@ async function openToday(params?, locale = "en") {
       <Screen name="Today" component={TodayScreen} initialParams={params} />
     </Navigator>
   );
-  renderScreens(navigator, { copies: [aCopy({ events })], now: () => Date.now(), preferences: { locale } });
+  renderScreens(navigator, {
+    copies: [aCopy({ events: tour })],
+    now: () => Date.now(),
+    preferences: { locale },
+  });
   return screen.findByTestId("next-journey");
 }
 
@@ -79,4 +83,20 @@ it("hands the day to the system's share sheet", async () => {
     message: expect.stringContaining("07:30 KST · Van to the airport\n112 Yanghwa-ro"),
   });
   expect(screen.queryByText(/Copied|Couldn’t/)).toBeNull();
+});
+
+it("names where a pickup goes, and puts that first once it has left", async () => {
+  const ends = { locationName: "Lobby", destinationName: "Taipei Arena", destinationAddress: "2 Nanjing Rd" };
+  const card = await openToday(undefined, "en", [{ ...events[0], ...ends, startLocal: "2027-03-05T06:49" }]);
+  expect(card).toHaveTextContent(/Lobby.*112 Yanghwa-ro.*Maps.*→ Taipei Arena/);
+  await userEvent.press(screen.getByTestId("other-end"));
+  expect(card).toHaveTextContent(/→ Taipei Arena.*2 Nanjing Rd.*Maps/);
+  await act(async () => jest.advanceTimersByTime(3 * 60_000));
+  expect(card).toHaveTextContent(/→ Taipei Arena.*2 Nanjing Rd.*Maps.*From Lobby/);
+});
+
+it("shows both clocks on the Now line of a flight to another zone", async () => {
+  const times = { startLocal: "2027-03-05T06:00", endLocal: "2027-03-05T07:40", endTimezone: "Asia/Taipei" };
+  await openToday(undefined, "en", [anEvent({ type: "journey_flight", ...times })]);
+  expect(screen.getByText("Now 06:48 KST · 05:48 CST")).toBeVisible();
 });

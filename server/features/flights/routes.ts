@@ -1,5 +1,10 @@
-import { dateInput, idInput, instantInput, optional } from "@lobbycall/domain/schemas/fields";
-import { flightNumberInput, flightReportInput, flightStatusSchema } from "@lobbycall/domain/schemas/flight";
+import { idInput, optional } from "@lobbycall/domain/schemas/fields";
+import {
+  flightInput,
+  flightStatusSchema,
+  operatorReportInput,
+  tourReportInput,
+} from "@lobbycall/domain/schemas/flight";
 import * as z from "zod";
 
 import { readStatus, reportForAll, reportForTour } from "./status";
@@ -14,7 +19,7 @@ export const flightRoutes: Routes = async (app, ctx) => {
     {
       schema: {
         summary: "Read a flight's status; with `tourId`, that tour's own reports count too",
-        params: z.object({ flightNumber: flightNumberInput, date: dateInput }),
+        params: flightInput,
         querystring: z.object({ tourId: optional(idInput).optional() }),
         response: { 200: z.object({ flight: flightStatusSchema }) },
       },
@@ -31,7 +36,7 @@ export const flightRoutes: Routes = async (app, ctx) => {
       schema: {
         summary: "Report a flight's status to this tour alone",
         params: tourParams,
-        body: flightReportInput,
+        body: tourReportInput,
         response: { 204: noContent },
       },
     },
@@ -47,7 +52,7 @@ export const flightRoutes: Routes = async (app, ctx) => {
       config: { access: "admin" },
       schema: {
         summary: "Supply a flight's status to every tour",
-        body: flightReportInput.extend({ fetchedAt: optional(instantInput).optional() }),
+        body: operatorReportInput,
         response: { 204: noContent },
       },
     },

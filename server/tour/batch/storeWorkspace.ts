@@ -1,7 +1,6 @@
 import { eventChangesOf } from "@lobbycall/domain/batch/eventChanges";
 import type { Workspace } from "@lobbycall/domain/batch/workspace";
 import { pick, type Stamped } from "@lobbycall/domain/edits/merge";
-import { flightKeyOf } from "@lobbycall/domain/flights/hop";
 import { EDITED_KINDS, type EditedKind, type RecordOf } from "@lobbycall/domain/tours/kinds";
 import { spanOf } from "@lobbycall/domain/tours/summary";
 
@@ -9,7 +8,7 @@ import type { LoadedWorkspace } from "./loadWorkspace";
 import { preparedInsert } from "../../platform/db/prepared";
 import { noticeIfUrgent } from "../changes/urgentNotices";
 import { removeEvents, storeEvents } from "../events/store";
-import { knownStatuses } from "../flights/reports";
+import { withKnownStatuses } from "../flights/reports";
 import { storeLegs } from "../legs/store";
 import { storeSummary } from "../store";
 import { restorables } from "../tables";
@@ -33,14 +32,8 @@ const STORING: { [K in EditedKind]: Storing<K> } = {
   },
 
   async events(write, { changed, removed }, { records }) {
-    const newFlightOf = ({ before, record }: (typeof changed)[number]) =>
-      before && flightKeyOf(before) === flightKeyOf(record) ? null : flightKeyOf(record);
-    const newFlights = changed.flatMap((change) => newFlightOf(change) ?? []);
-    const statuses = await knownStatuses(write.tx, write.tour.id, newFlights);
-    const versions = changed.map((change) => {
-      const flightStatus = statuses.get(newFlightOf(change)) ?? change.record.flightStatus;
-      return { ...change, after: { ...change.record, flightStatus } };
-    });
+    const decided = changed.map(({ before, record, stamps }) => ({ before, after: record, stamps }));
+    const versions = await withKnownStatuses(write.tx, write.tour.id, decided);
     for (const { after, stamps } of versions) records.events.set(after.id, { record: after, stamps });
     await storeEvents(write, versions);
     await removeEvents(write, removed);

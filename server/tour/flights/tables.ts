@@ -4,7 +4,7 @@ import { jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { instant } from "../../platform/db/columns";
 import { tours } from "../tables";
 
-/** The last word on a flight from each tour, and from the operator. */
+/** The last word on a flight, or on one hop of it, from each tour, and from the operator. */
 export const flightReports = pgTable(
   "flight_reports",
   {

@@ -1,5 +1,5 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
-import { flightOf } from "@lobbycall/domain/flights/hop";
+import { shownStatus } from "@lobbycall/domain/flights/status";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
 import { toLocal } from "@lobbycall/domain/time/zones";
@@ -25,8 +25,7 @@ export function FlightStatusCard({ event, tour }: Props): ReactElement {
   const format = useFormat();
   const now = useNow();
   const [isReporting, setReporting] = useState(false);
-  const flight = flightOf(event);
-  const known = event.flightStatus;
+  const known = shownStatus(event);
   const state = known?.status ?? "unknown";
 
   return (
@@ -39,7 +38,7 @@ export function FlightStatusCard({ event, tour }: Props): ReactElement {
       </Row>
       {known && (
         <Column gap={2}>
-          {known.estDeparture !== null && (
+          {known.estDeparture !== null && state !== "cancelled" && (
             <Text font="value">
               {`${t("event.flight.estimate")}: ${dayAndTime(format, toLocal(Date.parse(known.estDeparture), event.timezone), event.timezone)}`}
             </Text>
@@ -53,7 +52,7 @@ export function FlightStatusCard({ event, tour }: Props): ReactElement {
         </Column>
       )}
       <Note text={t("event.flight.disclaimer")} />
-      {flight && mayNow(tour, "plan") && (
+      {mayNow(tour, "plan") && (
         <Button
           size="small"
           kind="outline"
@@ -62,9 +61,7 @@ export function FlightStatusCard({ event, tour }: Props): ReactElement {
           onPress={() => setReporting(true)}
         />
       )}
-      {flight && isReporting && (
-        <FlightReportSheet event={event} flight={flight} onClose={() => setReporting(false)} />
-      )}
+      {isReporting && <FlightReportSheet event={event} onClose={() => setReporting(false)} />}
     </Card>
   );
 }

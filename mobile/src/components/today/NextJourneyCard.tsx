@@ -40,7 +40,10 @@ export const NextJourneyCard = memo(function NextJourneyCard({
   const elsewhere = earlierElsewhere(next, others, now);
   if (itinerary.events.length === 0 && !elsewhere) return null;
 
-  const cardDate = next ? dateOf(next.event.startLocal ?? next.event.date) : today;
+  // The van that was to meet a cancelled flight is only a line, so that the banner is what is read.
+  const lead = next && !isCutOff(next) ? next : null;
+  const following = next && !lead ? [next, ...after] : after;
+  const cardDate = lead ? dateOf(lead.event.startLocal ?? lead.event.date) : today;
   const needTickets = [...waiting, ...(next ? [next] : []), ...after].filter((step) => !isCutOff(step));
   const lineOf = (label: string, dateInView: string, step: Step) => (
     <ComingLine
@@ -48,7 +51,7 @@ export const NextJourneyCard = memo(function NextJourneyCard({
       label={label}
       event={step.event}
       dateInView={dateInView}
-      zoneInView={next?.event.timezone}
+      zoneInView={lead?.event.timezone}
     >
       {isCall(step) && <CallFacts call={step} now={now} />}
     </ComingLine>
@@ -79,15 +82,17 @@ export const NextJourneyCard = memo(function NextJourneyCard({
         {before.map((step) =>
           lineOf(t(step.behind ? "today.card.meanwhile" : "today.card.first"), today, step),
         )}
-        {next ? (
-          <NextJourney step={next} today={today} now={now} />
+        {lead ? (
+          <NextJourney step={lead} today={today} now={now} />
         ) : (
-          cancelled.length + waiting.length === 0 && <NoJourney isOver={isTourOver(itinerary, today)} />
+          cancelled.length + waiting.length + following.length === 0 && (
+            <NoJourney isOver={isTourOver(itinerary, today)} />
+          )
         )}
         {untimed.map((event) => (
           <ComingLine key={event.id} label={t("today.card.also")} event={event} dateInView={cardDate} />
         ))}
-        {after.map((step) => lineOf(t("today.card.then"), cardDate, step))}
+        {following.map((step) => lineOf(t("today.card.then"), cardDate, step))}
       </Card>
       <UnsavedTicketWarning events={needTickets.map(({ event }) => event)} />
     </Column>

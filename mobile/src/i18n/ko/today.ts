@@ -33,7 +33,7 @@ export const today: Korean<typeof english> = {
     arrives: "{{time}} 도착",
     noTime: "시간 미확정",
     noTimeYet: "시간 미정",
-    held: "착륙 전 일정 ({{time}} 도착)",
+    held: "착륙 전 일정 · {{time}} 도착",
     heldNoTime: "착륙 전 일정",
     cutOff: "결항편에 이어지는 일정",
     none: "예정된 이동이 없어요",
