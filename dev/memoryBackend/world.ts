@@ -11,7 +11,7 @@ import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Leg } from "@lobbycall/domain/schemas/leg";
 import type { LocationShare } from "@lobbycall/domain/schemas/location";
-import type { Invite, Member } from "@lobbycall/domain/schemas/member";
+import { type Invite, type Member, NO_MEMBER_DETAILS } from "@lobbycall/domain/schemas/member";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { User } from "@lobbycall/domain/schemas/user";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
@@ -102,6 +102,7 @@ export function addMember(tour: HeldTour, person: Viewer & Pick<Member, "status"
   const { record, cursor } = tour;
   const seenAt = person.status === "active" ? cursor : null;
   const member = {
+    ...NO_MEMBER_DETAILS,
     ...person,
     tourId: record.id,
     invitedAt: cursor,

@@ -4,6 +4,7 @@ export const LIMITS = {
   title: 200,
   place: 200,
   address: 500,
+  phone: 40,
   notes: 10_000,
   reason: 200,
   editsPerBatch: 2_000,

@@ -6,6 +6,8 @@ const REFUSALS = {
   required: [400, "A value is required."],
   too_long: [400, "The text is too long."],
   invalid_email: [400, "That is not an e-mail address."],
+  invalid_phone: [400, "That is not a phone number."],
+  phone_needs_country: [400, "A phone number needs its country code, as in +82 10-1234-5678."],
   invalid_date: [400, "A date must exist and be written as 2027-03-05."],
   invalid_time: [400, "A local time must exist and be written as 2027-03-05T07:30."],
   invalid_position: [400, "A position needs a latitude within ±90 and a longitude within ±180, not 0,0."],

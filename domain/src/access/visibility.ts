@@ -67,7 +67,19 @@ export function asToldToPromoter(entry: ChangeEntry): ChangeEntry {
   return { ...entry, field: "event", oldValue: null, newValue: entry.eventTitle };
 }
 
-/** The members that the viewer may see, each without what the viewer may not know of them. */
+/** A member without what the viewer may not know of them. */
+export function memberAsSeenBy(viewer: Viewer, member: Member): Member {
+  const seesAll = may(viewer.role, "seeEverything");
+  const isSelf = member.userId === viewer.userId;
+  return {
+    ...member,
+    email: seesAll ? member.email : null,
+    phone: seesAll || isSelf || may(member.role, "plan") ? member.phone : null,
+    ticketName: isSelf || may(viewer.role, "plan") ? member.ticketName : null,
+    seenAt: isSelf || may(viewer.role, "seeWhoHasSeen") ? member.seenAt : null,
+  };
+}
+
 export function visibleMembers(viewer: Viewer, members: Member[], visibleEvents: Connected[]): Member[] {
   const seesAll = may(viewer.role, "seeEverything");
   const colleagues = new Set(seesAll ? [] : visibleEvents.flatMap((event) => event.connectedUserIds));
@@ -77,11 +89,7 @@ export function visibleMembers(viewer: Viewer, members: Member[], visibleEvents:
     .filter(
       (member) => seesAll || isSelf(member) || may(member.role, "plan") || colleagues.has(member.userId),
     )
-    .map((member) => ({
-      ...member,
-      email: seesAll ? member.email : null,
-      seenAt: isSelf(member) || may(viewer.role, "seeWhoHasSeen") ? member.seenAt : null,
-    }));
+    .map((member) => memberAsSeenBy(viewer, member));
 }
 
 /**

@@ -191,7 +191,12 @@ describe("two people's edits", () => {
   it("never pair one's address with the other's pin", () => {
     const saved = mina(theo({ address: "Gate 3" }), { lat: 37.5, lng: 127 }, 5);
     expect(saved.record).toMatchObject({ address: "Gate 1", lat: 37.5 });
-    expect(saved.conflicts[0].theirFields).toEqual({ address: "Gate 3", lat: null, lng: null });
+    expect(saved.conflicts[0].theirFields).toEqual({
+      address: "Gate 3",
+      localAddress: null,
+      lat: null,
+      lng: null,
+    });
   });
 
   it("merge flags and people element by element, without a notice", () => {

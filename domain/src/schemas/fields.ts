@@ -1,5 +1,7 @@
 import * as z from "zod";
 
+import { LIMITS } from "../limits";
+import { cleanPhone, phoneProblem } from "../phones/phone";
 import { isRefusalCode, Refusal } from "../refusal";
 import { findZone } from "../time/zones";
 
@@ -80,6 +82,12 @@ export const emailInput = string()
   .min(1, "required")
   .max(254, "too_long")
   .check(z.email("invalid_email"));
+export const phoneInput = requiredLine(LIMITS.phone)
+  .overwrite(cleanPhone)
+  .superRefine((phone, issues) => {
+    const problem = phoneProblem(phone);
+    if (problem) issues.addIssue({ code: "custom", message: problem });
+  });
 export const latitudeInput = z.number("invalid_position").min(-90).max(90);
 export const longitudeInput = z.number("invalid_position").min(-180).max(180);
 

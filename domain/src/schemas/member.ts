@@ -14,11 +14,19 @@ export const memberSchema = z.object({
   status: unknownAs("active", z.enum(["invited", "active", "removed"])),
   displayName: z.string().nullable(),
   email: z.string().nullable(),
+  /** Such as "Bus driver". */
+  job: z.string().nullable(),
+  /** A promoter gets only their own and the planners'. */
+  phone: z.string().nullable(),
+  /** The name on their tickets, often an artist's legal one. Only they and the planners get it. */
+  ticketName: z.string().nullable(),
   invitedAt: instant,
   /** Their seen mark in the feed. Only they, the owner and editors get it. */
   seenAt: instant.nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
+
+export const NO_MEMBER_DETAILS = { job: null, phone: null, ticketName: null };
 
 const invitedRoleSchema = unknownAs("member", roleSchema.exclude(["owner"]));
 export type InvitedRole = z.infer<typeof invitedRoleSchema>;

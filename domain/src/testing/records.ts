@@ -4,7 +4,7 @@ import type { ChangeEntry } from "../schemas/change";
 import type { TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
-import type { Member } from "../schemas/member";
+import { type Member, NO_MEMBER_DETAILS } from "../schemas/member";
 import type { Tour } from "../schemas/tour";
 import type { TourCopy } from "../schemas/tourRead";
 
@@ -56,6 +56,7 @@ export function aMember(fields: Partial<Member> = {}): Member {
   return {
     tourId: TOUR_ID,
     ...person,
+    ...NO_MEMBER_DETAILS,
     role: "member",
     status: "active",
     invitedAt: CREATED,

@@ -2,6 +2,7 @@ import { eventEntries } from "@lobbycall/domain/changes/entries";
 import { EMPTY_DETAILS } from "@lobbycall/domain/events/fields";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { NO_MEMBER_DETAILS } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { User } from "@lobbycall/domain/schemas/user";
 import { dateOf } from "@lobbycall/domain/time/dates";
@@ -36,7 +37,13 @@ export function sampleTour(
     updatedBy: managerId,
     updatedAt: changedAt,
   };
-  const member = { tourId, status: "active", email: null, invitedAt: createdAt } as const;
+  const member = {
+    ...NO_MEMBER_DETAILS,
+    tourId,
+    status: "active",
+    email: null,
+    invitedAt: createdAt,
+  } as const;
 
   const pickup: TourEvent = {
     ...event,

@@ -10,12 +10,23 @@ import { inTour } from "../conditions";
 export type MemberRow = { record: Member; changedAt: string; seenChangedAt: string };
 
 const { tourId, userId, role, status, invitedAt, seenAt, formerIds, changedAt, seenChangedAt } = memberships;
+const details = { job: memberships.job, phone: memberships.phone, ticketName: memberships.ticketName };
 const email = sql<string | null>`coalesce(${users.email}, ${memberships.invitedEmail})`;
 
 const selectMembers = (db: Db) =>
   db
     .select({
-      record: { tourId, userId, role, status, displayName: users.displayName, email, invitedAt, seenAt },
+      record: {
+        tourId,
+        userId,
+        role,
+        status,
+        displayName: users.displayName,
+        email,
+        ...details,
+        invitedAt,
+        seenAt,
+      },
       changedAt,
       seenChangedAt,
     })

@@ -1,6 +1,6 @@
 import { may, type Viewer } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
-import type { Role } from "@lobbycall/domain/schemas/member";
+import { NO_MEMBER_DETAILS, type Role } from "@lobbycall/domain/schemas/member";
 import { countMembers } from "@lobbycall/domain/tours/summary";
 import { and, eq, isNull } from "drizzle-orm";
 
@@ -23,6 +23,7 @@ export function newMembership(
     userId: person.userId,
     role: person.role,
     status: "active",
+    ...NO_MEMBER_DETAILS,
     invitedEmail: null,
     invitedAt: cursor,
     formerIds: [],
@@ -91,7 +92,7 @@ export async function removeMember(write: TourWrite, member: Viewer): Promise<vo
   const { userId } = member;
   write.resetPromoters(await whoKnows(write, member));
   if (losesConnections(member.role, null)) await dropConnections(write, userId);
-  await updateMembership(write, userId, { status: "removed", invitedEmail: null });
+  await updateMembership(write, userId, { status: "removed", invitedEmail: null, ...NO_MEMBER_DETAILS });
   await tx.delete(invites).where(isOpenInviteOf(write, userId));
   await tx
     .delete(locationShares)

@@ -23,6 +23,9 @@ export const memberships = pgTable(
     tourId: tourReference(),
     role: text().$type<Role>().notNull(),
     status: text().$type<Member["status"]>().notNull(),
+    job: text(),
+    phone: text(),
+    ticketName: text(),
     invitedEmail: text(),
     invitedAt: instant().notNull(),
     /** The ids that stood for them, which an edit that waited in a queue may still use. */

@@ -12,6 +12,8 @@ export const errors = {
   required: "Fill this in.",
   too_long: "That is too long. Shorten it a little.",
   invalid_email: "Enter an email address, like name@example.com.",
+  invalid_phone: "Enter one phone number, like +44 20 7946 0018.",
+  phone_needs_country: "Add its country, so that it dials from abroad.",
   invalid_date: "That date doesn’t exist.",
   invalid_time: "Enter a time, like 7:30 or 19:30.",
   invalid_position: "That isn’t a place on the map. Latitude goes up to 90, and longitude up to 180.",

@@ -14,6 +14,8 @@ export const errors: Korean<typeof english> = {
   required: "꼭 입력해야 하는 항목이에요.",
   too_long: "너무 길어요. 조금 줄여 주세요.",
   invalid_email: "name@example.com 형식의 이메일 주소를 입력해 주세요.",
+  invalid_phone: "010-1234-5678처럼 전화번호 하나만 입력해 주세요.",
+  phone_needs_country: "해외에서도 걸 수 있게 국가를 골라 주세요.",
   invalid_date: "없는 날짜예요.",
   invalid_time: "7:30, 19:30처럼 시간을 입력해 주세요.",
   invalid_position: "지도에 없는 좌표예요. 위도는 90, 경도는 180까지예요.",
