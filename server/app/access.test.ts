@@ -27,6 +27,8 @@ const OF_A_TOUR = {
   "DELETE /tours/{tourId}/events/{id}": [204, 204, 403, 403],
   "POST /tours/{tourId}/events/{id}/restore": [409, 409, 403, 403],
   "POST /tours/{tourId}/edits": [200, 200, 403, 200, () => ({ editId: randomUUID(), edits: [] })],
+  // The event is not deleted, and no field is named.
+  "DELETE /tours/{tourId}/events/{id}/history": [400, 400, 403, 403],
   "GET /tours/{tourId}/changes": [200, 200, 200, 200],
   "PUT /tours/{tourId}/changes/seen": [204, 204, 204, 204, () => ({ changedAt: "2027-03-02T00:00:00Z" })],
   "POST /tours/{tourId}/invites": [201, 201, 403, 403, () => ({ role: "member" })],

@@ -7,6 +7,7 @@ import { accountScreens, ScreenStack, Stack, tourScreens } from "./Stack";
 import { Tabs } from "./Tabs";
 import { useStage } from "./useStage";
 import { ConflictSheet } from "../components/sync/ConflictSheet";
+import { LostTourNotice } from "../components/tours/LostTourNotice";
 import { isWebPage } from "../device/build";
 import { useNotifications } from "../hooks/changes/useNotifications";
 import { useSharingUpkeep } from "../hooks/location/useSharingUpkeep";
@@ -25,7 +26,12 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 /** What a user is told of whichever screen is open. */
 function Notices(): ReactElement {
   useNotifications();
-  return <ConflictSheet />;
+  return (
+    <>
+      <LostTourNotice />
+      <ConflictSheet />
+    </>
+  );
 }
 
 export function AppNavigation(): ReactElement {

@@ -1,3 +1,4 @@
+import type { Tour } from "@lobbycall/domain/schemas/tour";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
@@ -81,6 +82,8 @@ export function createCore(device: Device) {
     device,
     listeners: {
       wipe: createListeners<Parameters<WipeListener>>(),
+      /** After the list of tours has changed, with those that went from it. */
+      list: createListeners<[gone: Tour[]]>(),
       changes: createListeners<Parameters<ChangesListener>>(),
     },
     update(patch: Patch): void {

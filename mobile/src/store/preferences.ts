@@ -16,6 +16,8 @@ export const preferencesSchema = z.object({
   lastOpenedTourId: z.string().nullable().catch(null),
   /** Whose events the day lists. */
   scope: z.enum(["mine", "everyone"]).catch("everyone"),
+  /** The tours that were taken off this device, until the person has read why. */
+  lostTours: z.array(z.object({ id: z.string(), name: z.string() })).catch([]),
   notifyOnDevice: z.boolean().catch(false),
   /** Null: not offered yet. */
   keepNextDaysSaved: z.boolean().nullable().catch(null),

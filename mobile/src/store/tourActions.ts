@@ -7,7 +7,7 @@ import type { Core } from "./core";
 import type { SessionKeeper } from "./session";
 
 export function createTourActions(
-  { device, getState, update }: Core,
+  { device, getState, update, listeners }: Core,
   { open, preferences }: SessionKeeper,
 ): TourActions {
   const refresh = async () => open.sync?.refresh();
@@ -23,7 +23,28 @@ export function createTourActions(
     await Promise.all([open.replica?.copies.setList(change(getState().listed ?? [])), refresh()]);
   }
 
-  const unlist = (tourId: string) => relist((tours) => tours.filter(({ id }) => id !== tourId));
+  /** Whoever leaves or deletes a tour needs no notice of it, though the sync may hear of it before they do. */
+  const givingUp = new Set<string>();
+
+  async function giveUp(tourId: string, request: () => Promise<unknown>): Promise<void> {
+    givingUp.add(tourId);
+    try {
+      await request();
+      await relist((tours) => tours.filter(({ id }) => id !== tourId));
+    } finally {
+      givingUp.delete(tourId);
+    }
+  }
+
+  listeners.list.add((gone) => {
+    const {
+      tours,
+      preferences: { lostTours },
+    } = getState();
+    const stillLost = lostTours.filter((lost) => ![...tours, ...gone].some(({ id }) => id === lost.id));
+    const taken = gone.filter(({ id }) => !givingUp.has(id)).map(({ id, name }) => ({ id, name }));
+    preferences.set("lostTours", [...stillLost, ...taken]);
+  });
 
   return {
     async createTour(fields) {
@@ -53,14 +74,10 @@ export function createTourActions(
       if (status === "archived" && getState().chosenTourId === tourId) update({ chosenTourId: null });
       await refresh();
     },
-    async deleteTour(tourId) {
-      await getState().backend.tours.delete(tourId);
-      await unlist(tourId);
-    },
+    deleteTour: (tourId) => giveUp(tourId, () => getState().backend.tours.delete(tourId)),
     async leaveTour(tourId) {
       const { backend, me } = getState();
-      if (me) await backend.members.remove(tourId, me.user.id);
-      await unlist(tourId);
+      if (me) await giveUp(tourId, () => backend.members.remove(tourId, me.user.id));
     },
     chooseTour,
     refresh,

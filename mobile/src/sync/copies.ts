@@ -1,6 +1,7 @@
 import { type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 
+import { afterReading } from "./forgetting";
 import type { Outbox } from "./outbox";
 import type { OutboxItem } from "./outboxItems";
 import { afterLosingTour, stepped } from "./outboxRules";
@@ -51,6 +52,7 @@ export function createCopies(account: Account, outbox: Outbox) {
     const unseen = unseenEntries(getState().copies[id] ?? copy, userId);
     const news = before ? unseen.filter(({ changedAt }) => changedAt > before.cursor) : [];
     if (news.length > 0) void listeners.changes.tell(id, news);
+    if (getState().outbox.length > 0) await outbox.change((items) => afterReading(items, copy));
   }
 
   async function load({ id }: Tour): Promise<void> {
@@ -71,10 +73,12 @@ export function createCopies(account: Account, outbox: Outbox) {
       Object.fromEntries(Object.entries(byId).filter(([id]) => isListed(id)));
     update({ listed, confirmed: ofListed(before.confirmed), updatedAt: ofListed(before.updatedAt) });
 
-    for (const { id } of before.tours.filter((tour) => !isListed(tour.id))) {
+    const gone = before.tours.filter((tour) => !isListed(tour.id));
+    for (const { id } of gone) {
       await outbox.change((items) => afterLosingTour(items, id));
       await listeners.wipe.tell(id);
     }
+    await listeners.list.tell(gone);
     await storeIfPossible(() => cache.saveList(getState().listed ?? listed));
   }
 

@@ -2,6 +2,7 @@ import type { RefusalCode } from "@lobbycall/domain/refusal";
 
 import { shownNotices, supersedes } from "./conflictNotices";
 import { dependantsOf, lostWithout, rebasedWithout } from "./dependants";
+import { withOnlyTyped } from "./forgetting";
 import {
   awaitsRead,
   type Change,
@@ -125,8 +126,12 @@ export function afterDiscarding(items: OutboxItem[], itemId: string): Step {
 /** All of a lost tour goes, except what the person typed and the server never took. */
 export function afterLosingTour(items: OutboxItem[], tourId: string): Step {
   const ofTour = items.filter((item) => item.tourId === tourId);
-  const { put, drop } = settingAside(itemsThatAre("waiting", ofTour), "not_found", holdsText);
-  return { put, drop: [...drop, ...ofTour.filter(awaitsRead), ...itemsThatAre("conflict", ofTour)] };
+  const unsaved = ofTour.filter(({ status }) => status === "waiting" || status === "refused");
+  const { put, drop } = settingAside(unsaved, "not_found", holdsText);
+  return {
+    put: put.map(withOnlyTyped),
+    drop: [...drop, ...ofTour.filter(awaitsRead), ...itemsThatAre("conflict", ofTour)],
+  };
 }
 
 export function stepped(items: OutboxItem[], { put = [], drop = [] }: Step): OutboxItem[] {

@@ -1,4 +1,5 @@
 import type { FlightNews } from "@lobbycall/domain/changes/entries";
+import { isErased } from "@lobbycall/domain/changes/erasing";
 import { type FeedItem, isUpload } from "@lobbycall/domain/changes/feed";
 import { shiftBetween, zonesAround } from "@lobbycall/domain/changes/shifts";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
@@ -65,6 +66,11 @@ function flightText(json: string, event: TourEvent | undefined, { t, format }: W
     .join(" ");
 }
 
+function erasureLine({ newValue }: ChangeEntry, { t }: Wording): ChangeLine {
+  const after = t(newValue === "event" ? "changes.erase.allDone" : "changes.erase.done");
+  return { label: fieldLabel(t, newValue ?? ""), after };
+}
+
 function linesOf(
   entry: ChangeEntry,
   item: FeedItem,
@@ -72,6 +78,9 @@ function linesOf(
   wording: Wording,
 ): ChangeLine[] {
   const { field, oldValue, newValue } = entry;
+  if (field === "erased") return [erasureLine(entry, wording)];
+  if (isErased(entry))
+    return [{ label: fieldLabel(wording.t, field), after: wording.t("changes.erase.value") }];
   if (field === "connectedUserIds") return peopleLines(entry, wording);
   if (field === "unconfirmedFields") return flagLines(entry, wording);
   const text = (value: string | null) =>
@@ -114,7 +123,7 @@ export function describeSave(item: FeedItem, event: TourEvent | undefined, wordi
   const { t } = wording;
   const { field, eventTitle, newValue } = item.head;
   if (field === "document") return describeDocuments(item, wording);
-  const title = eventTitle ?? wording.copy.tour.name;
+  const title = eventTitle ?? (item.head.eventId ? t("changes.erase.event") : wording.copy.tour.name);
   if (field !== "event")
     return { title, lines: item.entries.flatMap((entry) => linesOf(entry, item, event, wording)) };
   if (newValue === null) return { title, tag: { label: t("changes.removed"), tone: "danger" }, lines: [] };

@@ -26,7 +26,7 @@ export function RemovedEvents({ tourId, date }: Props): ReactElement | null {
           key={id}
           icon="close-circle-outline"
           color="muted"
-          title={eventTitle ?? ""}
+          title={eventTitle ?? t("changes.erase.event")}
           trailing={<Tag label={t("changes.removed")} tone="danger" />}
           onPress={() => eventId && navigation.navigate("Event", { tourId, eventId })}
         />

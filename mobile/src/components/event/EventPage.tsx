@@ -1,4 +1,4 @@
-import { mayNow } from "@lobbycall/domain/access/permissions";
+import { may, mayNow } from "@lobbycall/domain/access/permissions";
 import { isRemoval } from "@lobbycall/domain/changes/feed";
 import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -10,6 +10,7 @@ import { isDoubted } from "./Doubted";
 import { EventFacts } from "./EventFacts";
 import { useChangeHistory } from "../../hooks/changes/useChangeHistory";
 import { useEvent } from "../../hooks/event/useEvent";
+import { EraseHistory } from "../changes/EraseHistory";
 import { EventHistory } from "../changes/EventHistory";
 import { EventDocuments } from "../documents/EventDocuments";
 import { MissingTour } from "../MissingTour";
@@ -87,10 +88,15 @@ export function EventPage({ copy, eventId }: Props): ReactElement {
     <Screen header={header}>
       {event && <EventDetails event={event} copy={copy} />}
       {removal?.eventType && (
-        <EventTitle type={removal.eventType} title={removal.eventTitle ?? ""} date={removal.eventDate} />
+        <EventTitle
+          type={removal.eventType}
+          title={removal.eventTitle ?? t("changes.erase.event")}
+          date={removal.eventDate}
+        />
       )}
       {removal && <RestoreEvent copy={copy} eventId={eventId} removal={removal} />}
       <EventHistory copy={copy} history={history} />
+      {may(copy.tour.role, "plan") && <EraseHistory tourId={tourId} eventId={eventId} history={history} />}
     </Screen>
   );
 }

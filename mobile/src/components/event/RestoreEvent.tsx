@@ -47,12 +47,13 @@ export function RestoreEvent({ copy, eventId, removal }: Props): ReactElement {
     );
   }
 
+  const isErased = eventTitle === null;
   // The tour's cursor is by the server's clock, as the removal is. The phone's may be wrong.
   const isRecent = Date.parse(copy.cursor) - Date.parse(changedAt) < LIMITS.restorableDays * DAY;
   return (
     <>
       <Note tone="danger" icon="close-circle" text={t("event.wasRemoved")} />
-      {isRecent && mayNow(copy.tour, "plan") && (
+      {isRecent && !isErased && mayNow(copy.tour, "plan") && (
         <>
           <Note tone="danger" text={restore.error} />
           <Button

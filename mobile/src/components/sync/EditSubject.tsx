@@ -16,7 +16,7 @@ export function EditSubject({ subject: { title, date, type }, what, children }: 
     <Row gap={10}>
       {type ? <Disc {...EVENT_LOOKS[type]} /> : <Disc icon="map" />}
       <Column grow>
-        <Text font="h4">{title}</Text>
+        {title !== "" && <Text font="h4">{title}</Text>}
         <Text font="sub">{date ? `${what} · ${format.day(date)}` : what}</Text>
       </Column>
       {children}

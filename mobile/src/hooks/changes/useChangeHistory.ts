@@ -17,8 +17,9 @@ export type ChangeHistory = {
 export function useChangeHistory({ tour, changes }: TourCopy, eventId?: string): ChangeHistory {
   const backend = useBackend();
   const oldestHeld = changes.length >= LIMITS.changesPerPage ? changes.at(-1)?.changedAt : undefined;
+  const lastErasure = changes.find(({ field }) => field === "erased");
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = useInfiniteQuery({
-    queryKey: ["changes", tour.id, tour.role, eventId, oldestHeld],
+    queryKey: ["changes", tour.id, tour.role, eventId, oldestHeld, lastErasure?.id],
     queryFn: ({ pageParam }) => backend.changes.list(tour.id, { before: pageParam, eventId }),
     initialPageParam: oldestHeld,
     getNextPageParam: (page) => (page.more ? page.changes.at(-1)?.changedAt : undefined),

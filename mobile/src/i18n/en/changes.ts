@@ -35,6 +35,21 @@ export const changes = {
   history: "Change history",
   older: "Show older changes",
   olderOffline: "Connect to see older changes.",
+  erase: {
+    action: "Erase earlier values",
+    choose: "Pick the detail whose earlier values nobody should read. Its present value stays.",
+    question: "Erase the earlier values of {{field}}?",
+    text: "They go from the history and from waiting mail, and from each device when it next connects. Mail that was sent can’t be taken back. This can’t be undone.",
+    done: "Earlier values erased",
+    allAction: "Erase this event for good",
+    allQuestion: "Erase this event for good?",
+    allText:
+      "Its title and details go from the history and from waiting mail, and from each device when it next connects. It can’t be restored afterwards. Its documents stay.",
+    allDone: "All details erased",
+    confirm: "Erase",
+    value: "(erased)",
+    event: "Erased event",
+  },
   marks: {
     was: "was {{value}}",
     time: "New time",

@@ -1,0 +1,19 @@
+import { urgentMailJob } from "../../../../server/features/urgentMail/urgentMailJob";
+import { ok } from "../../../../server/testing/client";
+
+const textsIn = (value: unknown): string[] => JSON.stringify(value).match(/text \d+/g) ?? [];
+
+/** Sends the mail that is due. For each that goes to a promoter, gives the texts in it that are of no event of theirs. */
+export async function mailPromoters(server, tour, people): Promise<string[][]> {
+  const first = server.mails.length;
+  await server.runJobs(urgentMailJob);
+  const leaks = [];
+  for (const mail of server.mails.slice(first)) {
+    const read = await tour.read(people.find(({ email }) => email === mail.to));
+    if (read.tour.role !== "promoter") continue;
+    const histories = read.events.map(({ id }) => ok(tour.owner.get(`${tour.path}/changes?eventId=${id}`)));
+    const theirs = textsIn([read, await Promise.all(histories)]);
+    leaks.push(textsIn(mail).filter((text) => !theirs.includes(text)));
+  }
+  return leaks;
+}
