@@ -1,18 +1,31 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import type { Environment } from "../../server/platform/settings";
 import { startPostgres } from "../postgres";
 import { startServerProcess } from "../serverProcess";
-import { assertNoneLost, checkFiles, type Fault, smallTour, unlessDown } from "./fault";
+import { assertNoneLost, checkFiles, type Fault, type SmallTour, smallTour, unlessDown } from "./fault";
 
 type Saved = { id: string };
+
+const BATCH_SIZE = 40;
+
+/** Adds events that all have the batch's id as their notes. */
+async function saveBatch({ owner, path, leg }: SmallTour): Promise<Saved> {
+  const id = randomUUID();
+  const set = { legId: leg.id, type: "call_time", title: "Call", date: leg.startDate, notes: id };
+  const edits = Array.from({ length: BATCH_SIZE }, () => ({ kind: "event", id: randomUUID(), set }));
+  await owner.api.post(`${path}/edits`, { editId: id, edits });
+  return { id };
+}
 
 async function killWhileWriting(quick: boolean, settings?: Environment): Promise<string> {
   const kills = quick ? 2 : 20;
   const server = await startServerProcess({ settings });
   const events: Saved[] = [];
   const documents: Saved[] = [];
+  const batches: Saved[] = [];
   const tour = await smallTour(await server.signUp("Mina"));
 
   for (let round = 0; round < kills; round++) {
@@ -25,7 +38,11 @@ async function killWhileWriting(quick: boolean, settings?: Environment): Promise
       }
     }
     await Promise.all(
-      [1, 2].flatMap(() => [writeUntilDown(tour.saveOne, events), writeUntilDown(tour.uploadOne, documents)]),
+      [1, 2].flatMap(() => [
+        writeUntilDown(tour.saveOne, events),
+        writeUntilDown(tour.uploadOne, documents),
+        writeUntilDown(() => saveBatch(tour), batches),
+      ]),
     );
     assert.ok(killed, "No upload succeeded.");
     await killed;
@@ -33,10 +50,17 @@ async function killWhileWriting(quick: boolean, settings?: Environment): Promise
   }
 
   const copy = await tour.read();
-  assertNoneLost([...events, ...documents], [...copy.events, ...copy.documents]);
+  const found = [...new Set(copy.events.flatMap(({ notes }) => notes ?? []))].map((id) => ({ id }));
+  assertNoneLost([...events, ...documents, ...batches], [...copy.events, ...copy.documents, ...found]);
+  for (const { id } of found)
+    assert.equal(
+      copy.events.filter(({ notes }) => notes === id).length,
+      BATCH_SIZE,
+      "Half a batch was stored.",
+    );
   await checkFiles(server, tour);
   await server.close();
-  return `${kills} kills: all ${events.length} acknowledged saves and ${documents.length} uploads are there, each with its file`;
+  return `${kills} kills: all ${events.length} acknowledged saves and ${documents.length} uploads are there, each with its file, and all ${found.length} stored batches are whole`;
 }
 
 export const killEmbedded: Fault = {

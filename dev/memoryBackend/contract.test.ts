@@ -103,6 +103,33 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
     expect(await mina.tours.read(id)).toMatchObject({ legs: [], events: [] });
   });
 
+  test("a batch is one save with a result for each edit, is not repeated, and can restore", async () => {
+    const { mina, id, pickup, add, join, edit } = await plan();
+    const promoter = await join("promoter");
+    const show = await add({ title: "Show", connectedUserIds: [promoter.id] });
+    const restoredId = crypto.randomUUID();
+    const edits = [
+      { kind: "event", id: show.id, set: { cancelled: true } },
+      { kind: "event", id: show.id, set: { title: "" } },
+      { kind: "event", id: pickup.id, delete: true },
+      { kind: "event", id: restoredId, restore: pickup.id },
+    ];
+    await edit(await join("editor"), { notes: "Gate 3" });
+    expect(await outcome(mina.events.delete(id, pickup.id, { ageMs: 60_000 }))).toBe("changed_since");
+    const save = () => mina.batches.save(id, { editId: "off", reason: "Unpaid fee", edits });
+    const { results } = await save();
+    expect(results.map(({ error }) => error?.code)).toEqual([undefined, "required", undefined, undefined]);
+    expect(await save()).toEqual({ results });
+
+    const { changes, events, cursor } = await mina.tours.read(id);
+    expect(changes.filter(({ reason }) => reason)).toMatchObject(
+      Array(3).fill({ editId: "off", changedAt: cursor }),
+    );
+    expect(events).toContainEqual(expect.objectContaining({ id: restoredId, notes: "Gate 3" }));
+    expect((await promoter.tours.read(id)).changes[0]).toMatchObject({ field: "cancelled", reason: null });
+    expect((await mina.tours.create({ ...SPRING, id })).id).toBe(id);
+  });
+
   test("the badge counts other people's changes until they are seen", async () => {
     const { mina, id, join, edit } = await plan();
     const joon = await join("member");

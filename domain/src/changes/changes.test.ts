@@ -1,6 +1,6 @@
 import { describe, expect, it } from "vitest";
 
-import { groupIntoFeed, whoHasNotSeen } from "./feed";
+import { byEvent, groupIntoFeed, whoHasNotSeen } from "./feed";
 import { marksOf } from "./marks";
 import { shiftBetween } from "./shifts";
 import { aMember, anEntry, anEvent, OWNER_ID } from "../testing/records";
@@ -28,6 +28,12 @@ describe("the feed", () => {
       [["startLocal", "notes"], true],
       [["startLocal"], false],
     ]);
+  });
+
+  it("makes one item of a save of several events, which can be read event by event", () => {
+    const others = [pickup, anEvent()].map((event) => anEntry(event, { field: "notes", changedAt: at(2) }));
+    const feed = groupIntoFeed([...others, moved("07:30", "07:00", at(2))]);
+    expect(feed.map((item) => byEvent(item).map(({ entries }) => entries.length))).toEqual([[2, 1]]);
   });
 
   it("groups a run of uploads, until a long pause", () => {

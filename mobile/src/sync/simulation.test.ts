@@ -1,8 +1,9 @@
-import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
+import { DAY, HOUR, MINUTE } from "@lobbycall/domain/time/dates";
 import { setImmediate } from "node:timers/promises";
 import { expect, test } from "vitest";
 
 import { comparable, setUpCrew } from "./testing/crew";
+import { keepLedger } from "./testing/ledger";
 import { answering, losingReplies, noSignal, working } from "./testing/phone";
 import { changeDocuments, floodFeed, leaksIn, randomRevision, seededChance } from "./testing/simulation";
 import { ok } from "../../../server/testing/client";
@@ -29,7 +30,7 @@ async function wholeFeed(tour, before?: string) {
 }
 
 test(
-  "through any edits and faults, every copy ends right and no edit is lost",
+  "through any edits and faults, every copy ends right, and what was typed is saved or told of",
   { timeout: STEPS * 400 },
   async ({ annotate }) => {
     const chance = seededChance(SEED);
@@ -38,19 +39,16 @@ test(
     const people = [tour.owner, tour.owner];
     for (const role of ROLES) people.push(await tour.join(role));
 
-    const made = new Map();
-    const reported = { refused: new Set(), conflicts: new Set() };
+    const ledger = keepLedger(tour.id);
     const leaks = [];
     let promoterReads = 0;
     let promoterDocuments = 0;
 
     function watch(user, app) {
       user.app = app;
-      app.store.subscribe(({ queue, refused, conflicts }) => {
-        for (const { id, change } of queue) made.set(id, { user, id, change });
-        for (const { id } of refused) reported.refused.add(id);
-        for (const { id } of conflicts) reported.conflicts.add(id.split(".")[0]);
-      });
+      const note = (state) => ledger.note(users.indexOf(user), state);
+      note(app.state());
+      app.store.subscribe(note);
     }
 
     const inspected = (user, network) => (request, send) => {
@@ -66,13 +64,18 @@ test(
           promoterReads++;
           promoterDocuments += read.documents.length;
           leaks.push(...leaksIn(read, user.person.id, known));
+          leaks.push(
+            ...[...read.changes, ...read.earlierChanges].filter(
+              ({ reason, changedBy }) => reason === "secret" && changedBy !== user.person.id,
+            ),
+          );
         }
         return response;
       });
     };
     const connect = (user, network) => user.app.moveTo(inspected(user, network));
 
-    const users = people.map((person) => ({ person, app: null }));
+    const users = people.map((person) => ({ person, app: null, undo: null }));
     for (const user of users) {
       watch(user, await appOf(user.person));
       user.app.phone.clockErrorMs = oneOf([0, 0, DAY, -DAY]);
@@ -91,13 +94,52 @@ test(
       if (user.app.state().session === "expired") await signIn(user.app, user.person);
     }
 
-    function edit({ app }, copy, step) {
-      const revision = copy && randomRevision(chance, copy, app.newId(), `text ${step}`);
-      return revision && app.save(tour.id, [revision]);
+    async function edit(user, copy, step) {
+      const revision = copy && randomRevision(chance, copy, user.app.newId(), `text ${step}`);
+      if (revision) user.undo = await user.app.save(tour.id, [revision]);
+    }
+
+    async function editSeveral(user, copy, step) {
+      const drawn = [1, 2, 3, 4].map(
+        () => copy && randomRevision(chance, copy, user.app.newId(), `text ${step}`),
+      );
+      const before = copy && oneOf(copy.events);
+      if (before)
+        drawn.push({
+          kind: "event",
+          id: before.id,
+          before,
+          after: { ...before, cancelled: !before.cancelled },
+        });
+      const oneAnEvent = new Map(drawn.filter((one) => one?.kind === "event").map((one) => [one.id, one]));
+      const terms = oneOf([{}, { reason: "secret" }, { reason: "open", tellPromoters: true }]);
+      user.undo = await user.app.save(tour.id, [...oneAnEvent.values()], terms);
+    }
+
+    async function editTwiceOverUnseen(user, copy, step) {
+      let before = copy && oneOf(copy.events);
+      if (!before) return;
+      connect(user, noSignal);
+      await tour.edit(tour.owner, before.id, { notes: `text 0${step}` });
+      for (const notes of [`text 00${step}`, `text ${step}`]) {
+        server.clock.advance(MINUTE);
+        await user.app.save(tour.id, [{ kind: "event", id: before.id, before, after: { ...before, notes } }]);
+        before = { ...before, notes };
+      }
+    }
+
+    async function undo(user) {
+      if (user.undo) await user.app.undo(user.undo);
+      user.undo = null;
     }
 
     const moves = [
-      [58, edit],
+      [42, edit],
+      [10, editSeveral],
+      [3, editTwiceOverUnseen],
+      [4, undo],
+      [2, ({ app }) => (app.phone.clockErrorMs += oneOf([HOUR, -HOUR]))],
+      [1, () => server.clock.advance(oneOf([HOUR, -HOUR]))],
       [20, recover],
       [8, (user) => connect(user, oneOf(OUTAGES))],
       [6, () => changeDocuments(chance, tour)],
@@ -129,30 +171,15 @@ test(
 
     const feed = await wholeFeed(tour);
     const { events, legs, earlierChanges } = await tour.read();
-    const applied = new Set(feed.map(({ editId, newValue }) => `${editId} ${newValue}`));
-    const edits = [...made.values()];
-    const lost = edits.filter(({ user, id, change }, index) => {
-      if (reported.refused.has(id) || reported.conflicts.has(id)) return false;
-      if (!change.set) return [...events, ...legs].some((record) => record.id === change.id);
-      const [field, text] = Object.entries(change.set).find(([, value]) => /^text \d+$/.test(value)) ?? [];
-      if (change.kind !== "event" || !text || applied.has(`${id} ${text}`)) return false;
-      const replaces = (later) =>
-        later.user === user &&
-        later.change.id === change.id &&
-        (!later.change.set || field in later.change.set);
-      return !edits.slice(index + 1).some(replaces);
-    });
-
-    expect(lost.map(({ change }) => change)).toEqual([]);
+    const verdict = ledger.judge(feed, [...events, ...legs]);
+    expect(verdict.faults).toEqual({ lost: [], overwrittenInSilence: [], heldInPart: [] });
     expect(new Set(feed.map(({ editId, eventId, field }) => `${editId} ${eventId} ${field}`)).size).toBe(
       feed.length,
     );
     expect(leaks).toEqual([]);
     const counts = {
-      edits: made.size,
+      ...verdict.counts,
       entries: feed.length,
-      refused: reported.refused.size,
-      conflicts: reported.conflicts.size,
       promoterReads,
       promoterDocuments,
       earlierChanges: earlierChanges.length,

@@ -123,3 +123,23 @@ test("a mail that the mail server did not take is tried again", async () => {
   outage.mockRestore();
   expect(await t.mailsAfter(1)).toHaveLength(1);
 });
+
+test.each([false, true])(
+  "a batch is one mail, whose reason a promoter gets only if told (%s)",
+  async (tellPromoters) => {
+    const t = await theNightBefore();
+    const pia = await t.join("promoter");
+    const show = await t.addEvent({ title: "Show", connectedUserIds: [pia.id] });
+    await t.mailsAfter(10);
+    const edits = [t.pickup, show].map(({ id }) => ({ kind: "event", id, set: { cancelled: true } }));
+    await ok(t.owner.post(`${t.path}/edits`, { editId: "off", reason: "Typhoon", tellPromoters, edits }));
+
+    const [, mail, ...others] = await t.mailsAfter(10);
+    expect([mail.text.match(/Status: Going ahead → Cancelled\nReason: Typhoon/g).length, others]).toEqual([
+      2,
+      [],
+    ]);
+    const { text } = (await t.mailsAfter(0, pia)).at(-1);
+    expect([text.includes("Cancelled"), text.includes("Typhoon")]).toEqual([true, tellPromoters]);
+  },
+);

@@ -23,6 +23,7 @@ function timeText(words: Words, local: string, event: Brief): string {
 
 function valueText(words: Words, field: ChangedField, value: string | null, event: Brief): string {
   if (value === null) return "–";
+  if (field === "cancelled") return value === "true" ? words.cancelled : words.goingAhead;
   if (field === "date") return dayText(words, value);
   if (field === "startLocal" || field === "endLocal") return timeText(words, value, event);
   if (field !== "flightStatus") return value.replaceAll("\n", ", ");
@@ -51,7 +52,7 @@ function titleOf(words: Words, { event, disclosure }: UrgentChange): string {
 }
 
 function paragraph(words: Words, change: UrgentChange): string {
-  const { tourName, disclosure, urgency, event, entries, changedByName } = change;
+  const { tourName, disclosure, urgency, event, entries, reason, changedByName } = change;
   const facts = { all: [whenAndWhere(words, event)], title: [dayText(words, event.date)], nothing: [] };
   const details = entries.map(({ field, oldValue, newValue }) => {
     const values = [oldValue, newValue].map((value) => valueText(words, field, value, event));
@@ -62,6 +63,7 @@ function paragraph(words: Words, change: UrgentChange): string {
     `${titleOf(words, change)} · ${tourName}`,
     ...facts[disclosure],
     ...(urgency === "changed" ? details : [words.urgencies[urgency]]),
+    ...(reason && disclosure !== "nothing" ? [words.because(reason)] : []),
     ...(changedByName ? [words.by(changedByName)] : []),
   ].join("\n");
 }

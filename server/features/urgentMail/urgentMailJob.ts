@@ -49,6 +49,7 @@ function byEvent(oldestFirst: Unseen[]): UrgentChange[] {
       tourName,
       disclosure,
       urgency,
+      reason: news.reason ?? earlier?.reason,
       entries: [...(earlier?.entries ?? []), ...news.entries],
     });
   }

@@ -1,4 +1,4 @@
-import { entryLabels, FLIGHT_STATE_LABELS } from "@lobbycall/domain/events/labels";
+import { CANCELLED_LABELS, entryLabels, FLIGHT_STATE_LABELS } from "@lobbycall/domain/events/labels";
 import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { FlightState } from "@lobbycall/domain/schemas/flight";
 import type { Locale } from "@lobbycall/domain/schemas/user";
@@ -13,8 +13,11 @@ export type Words = {
   urgencies: Record<Exclude<Urgency, "changed">, string>;
   fields: Record<ChangedField, string>;
   flightStates: Record<FlightState, string>;
+  cancelled: string;
+  goingAhead: string;
   checkWithAirline: string;
   unconfirmed: string;
+  because(reason: string): string;
   by(name: string): string;
   closing(publicUrl: string): string[];
 };
@@ -38,8 +41,10 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     },
     fields: entryLabels("en"),
     flightStates: FLIGHT_STATE_LABELS.en,
+    ...CANCELLED_LABELS.en,
     checkWithAirline: " (check with the airline)",
     unconfirmed: "unconfirmed",
+    because: (reason) => `Reason: ${reason}`,
     by: (name) => `Changed by ${name}`,
     closing: (publicUrl) => [
       `The itinerary as it stands now:\n${publicUrl}`,
@@ -64,8 +69,10 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     },
     fields: entryLabels("ko"),
     flightStates: FLIGHT_STATE_LABELS.ko,
+    ...CANCELLED_LABELS.ko,
     checkWithAirline: "(항공사에 확인해 주세요)",
     unconfirmed: "미확정",
+    because: (reason) => `사유: ${reason}`,
     by: (name) => `${name} 님이 변경`,
     closing: (publicUrl) => [
       `최신 일정은 여기에서 볼 수 있어요.\n${publicUrl}`,
