@@ -1,5 +1,7 @@
 import type { Workspace } from "./workspace";
 import { type EntryDraft, eventEntries, removalEntry } from "../changes/entries";
+import { pick } from "../edits/merge";
+import { LEG_DATES } from "../edits/units";
 import type { TourEvent } from "../schemas/event";
 
 export type StagedEventChange = { before: TourEvent | null; after: TourEvent | null; entries: EntryDraft[] };
@@ -8,11 +10,26 @@ export type StagedEventChange = { before: TourEvent | null; after: TourEvent | n
 export function eventChangesOf({ records, restorables, arrival, terms }: Workspace): StagedEventChange[] {
   const save = { ...terms, ...arrival };
   const deletedIds = new Map(restorables.changes().map(({ id, after }) => [after?.restoredAs, id]));
+  const legsMovedFrom = new Map(
+    records.legs
+      .changes()
+      .filter(({ before, after }) => before?.record.startDate !== after?.record.startDate)
+      .map(({ id, before }) => [id, before && pick(before.record, LEG_DATES)]),
+  );
 
   function entriesBetween(before: TourEvent | null, after: TourEvent | null): EntryDraft[] {
     if (!after) return before ? [removalEntry(before, save)] : [];
     const restoredFrom = deletedIds.get(after.id) ?? null;
-    return eventEntries(before, after, save).map((entry) => ({ ...entry, restoredFrom }));
+    // A leg writes no entry, so the events that moved with it keep its old dates.
+    const legDates = before?.legId === after.legId && legsMovedFrom.get(after.legId);
+    return eventEntries(before, after, save).map((entry) => ({
+      ...entry,
+      restoredFrom,
+      ...(legDates &&
+        (entry.field === "startLocal" || entry.field === "date") && {
+          alsoReplaced: { ...entry.alsoReplaced, ...legDates },
+        }),
+    }));
   }
 
   return records.events.changes().flatMap((change) => {

@@ -1,5 +1,5 @@
-import { chosenFlags } from "../edits/eventRules";
-import { isSame } from "../edits/merge";
+import { AUTOMATIC_FLAGS, chosenFlags } from "../edits/eventRules";
+import { isSame, pick } from "../edits/merge";
 import {
   EDITED_FIELDS,
   type EditedField,
@@ -38,6 +38,18 @@ export function textOf(event: EventFields, entry: EditedField): string | null {
   return values.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value)).join();
 }
 
+/** The opposite of `textOf`. */
+export function valuesOf(text: string | null, entry: EditedField): Partial<EventFields> {
+  const fields = fieldsBehind(entry);
+  const values = fields.map((field, index) => {
+    if (text === null) return [field, null];
+    if (fields.length > 1) return [field, Number(text.split(",")[index])];
+    const { empty } = EVENT_FIELDS[field];
+    return [field, Array.isArray(empty) || empty === false ? JSON.parse(text) : text];
+  });
+  return Object.fromEntries(values);
+}
+
 /** The fields that a person changed between two versions of an event: one entry each. */
 export function changedFields(before: EventFields, after: EventFields): EditedField[] {
   const valueIn = (event: EventFields, field: EventField) =>
@@ -51,9 +63,17 @@ export function changedFields(before: EventFields, after: EventFields): EditedFi
   return EDITED_FIELDS.filter((entry) => fieldsBehind(entry).some(writesEntry));
 }
 
+function alsoReplaced(before: EventFields, after: EventFields, entry: EditedField) {
+  const told: EventField[] =
+    entry === "pin" || entry === "destinationPin" ? [] : fieldsWhere("toldBy", entry);
+  // An emptied field is always flagged, which hides whether it was before.
+  if (AUTOMATIC_FLAGS.some((flag) => flag === entry && after[flag] === null)) told.push("unconfirmedFields");
+  return told.length > 0 ? pick(before, told) : null;
+}
+
 function signed({ editId, changedAt, author, reason = null }: Save) {
   const by = { changedBy: author?.userId ?? null, changedByName: author?.name ?? null };
-  return { editId, changedAt, reason, restoredFrom: null, ...by };
+  return { editId, changedAt, reason, restoredFrom: null, alsoReplaced: null, ...by };
 }
 
 function entryAbout(event: About, values: Values, save: Save): EntryDraft {
@@ -63,9 +83,10 @@ function entryAbout(event: About, values: Values, save: Save): EntryDraft {
 
 export function eventEntries(before: TourEvent | null, after: TourEvent, save: Save): EntryDraft[] {
   if (!before) return [entryAbout(after, { field: "event", oldValue: null, newValue: after.title }, save)];
-  return changedFields(before, after).map((field) =>
-    entryAbout(after, { field, oldValue: textOf(before, field), newValue: textOf(after, field) }, save),
-  );
+  return changedFields(before, after).map((field) => ({
+    ...entryAbout(after, { field, oldValue: textOf(before, field), newValue: textOf(after, field) }, save),
+    alsoReplaced: alsoReplaced(before, after, field),
+  }));
 }
 
 export function removalEntry(event: About, save: Save): EntryDraft {

@@ -74,7 +74,11 @@ export const isErased = ({ oldValue, newValue }: Values) => oldValue === null &&
 /** The entry stays, with who made it and when, so that no badge or seen mark shifts. */
 export function eraseFromEntry<Entry extends EntryDraft>(erasure: Erasure, entry: Entry): Entry {
   const { fields, present } = erasure;
-  const erased = { ...eraseValues(erasure, entry), reason: present ? entry.reason : null };
+  const erased = {
+    ...eraseValues(erasure, entry),
+    alsoReplaced: fields.some((field) => field === entry.field) ? null : entry.alsoReplaced,
+    reason: present ? entry.reason : null,
+  };
   if (!fields.includes("title")) return erased;
   const title = present?.title ?? ERASED_TEXT;
   const titles = { oldValue: entry.oldValue && title, newValue: entry.newValue && title };

@@ -1,10 +1,13 @@
 import * as z from "zod";
 
-import { eventSchema } from "./event";
+import { type EventFields, eventSchema } from "./event";
 import { date, id, idInput, instant, instantInput, omissible } from "./fields";
+import type { LegFields } from "./leg";
 import type { EditedField } from "../events/fields";
 
 export type ChangedField = EditedField | "event" | "document" | "flightStatus" | "erased";
+
+type OldValues = Partial<EventFields & Pick<LegFields, "startDate" | "endDate">>;
 
 export const changeEntrySchema = z.object({
   id,
@@ -16,6 +19,8 @@ export const changeEntrySchema = z.object({
   /** As text: lists and a flight's `{status, estDeparture}` as JSON, pins as `lat,lng`. */
   oldValue: z.string().nullable(),
   newValue: z.string().nullable(),
+  /** The old values of what follows this field without an entry, such as an address's pin. An undo needs them. */
+  alsoReplaced: (z.record(z.string(), z.unknown()) as z.ZodType<OldValues>).nullable(),
   /** Null when the operator's flight data made the change, or the author's account is gone. */
   changedBy: id.nullable(),
   changedByName: z.string().nullable(),

@@ -92,6 +92,7 @@ export function anEntry(event: TourEvent, fields: Partial<ChangeEntry> = {}): Ch
     field: "event",
     oldValue: null,
     newValue: event.title,
+    alsoReplaced: null,
     changedBy: OWNER_ID,
     changedByName: "Marcus",
     changedAt: CREATED,

@@ -32,6 +32,7 @@ export function pendingEntries(
         eventDate: date,
         eventType: type,
         ...values,
+        alsoReplaced: null,
         editId,
         changedBy: userId,
         changedByName,

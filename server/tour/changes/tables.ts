@@ -1,4 +1,4 @@
-import type { ChangedField } from "@lobbycall/domain/schemas/change";
+import type { ChangedField, ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { EventType, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
 import type { FieldChange, Urgency } from "@lobbycall/domain/tours/urgency";
@@ -19,6 +19,7 @@ export const changes = pgTable(
     field: text().$type<ChangedField>().notNull(),
     oldValue: text(),
     newValue: text(),
+    alsoReplaced: jsonb().$type<ChangeEntry["alsoReplaced"]>(),
     changedBy: uuid(),
     changedByName: text(),
     changedAt: instant().notNull(),
