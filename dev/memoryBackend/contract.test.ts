@@ -36,7 +36,7 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
     await again.auth.signOutOthers();
     expect(await outcome(tablet.me.read())).toBe("unauthorized");
     await again.me.delete();
-    expect(await outcome(again.me.read())).toBe("unauthorized");
+    expect(await outcome(again.me.read())).toBe("account_deleted");
     expect((await signIn("Mina", mina.email)).id).not.toBe(mina.id);
   });
 

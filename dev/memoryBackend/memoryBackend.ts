@@ -33,8 +33,9 @@ export function createMemoryServer(now: () => number): CreateBackend {
       const account = world.accounts.get(world.sessions.get(token ?? "") ?? "");
       if (token && account)
         return { userId: account.user.id, sessionId: token, name: account.user.displayName };
-      if (token) onUnauthorized?.();
-      throw new Refusal("unauthorized");
+      const reason = world.sessions.has(token ?? "") ? "account_deleted" : "unauthorized";
+      if (token) onUnauthorized?.(reason);
+      throw new Refusal(reason);
     }
     const caller = { world, token, author };
     return {

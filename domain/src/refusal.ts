@@ -38,6 +38,7 @@ const REFUSALS = {
   reading_failed: [400, "The file could not be read in time."],
   import_not_ready: [400, "The import is not in a state that allows this."],
   unauthorized: [401, "Sign in first."],
+  account_deleted: [401, "The account of this session was deleted."],
   wrong_code: [401, "The code is wrong or has expired."],
   invalid_token: [401, "The identity token was not accepted."],
   tour_limit: [402, `The free plan allows ${LIMITS.freeTours} active tours.`],

@@ -14,7 +14,7 @@ export const ANSWER_TIMEOUT_MS = 10_000;
 export type Connection = { serverUrl: string; token: string | null };
 
 export type HttpOptions = Connection & {
-  onUnauthorized?: () => void;
+  onUnauthorized?: (reason: "unauthorized" | "account_deleted") => void;
   /** Abandons every request that has no signal of its own. */
   signal?: AbortSignal;
   adapter?: AxiosAdapter;
@@ -84,7 +84,8 @@ export function createHttp({ serverUrl, token, onUnauthorized, signal, adapter }
     const response = await ask(request);
     if (response.status < 300) return response;
     const failure = await failureOf(response);
-    if (token && failure.code === "unauthorized") onUnauthorized?.();
+    const { code } = failure;
+    if (token && (code === "unauthorized" || code === "account_deleted")) onUnauthorized?.(code);
     throw failure;
   }
 

@@ -1,3 +1,4 @@
+import { appleRevocation } from "../features/account/appleTokens";
 import { signInSweep } from "../features/account/sweep";
 import { inviteSweep } from "../features/crew/invites";
 import { flightSweep } from "../features/flights/sweep";
@@ -20,6 +21,7 @@ export const ALL_JOBS: Job[] = [
   restorableSweep,
   urgentMailJob,
   signInSweep,
+  appleRevocation,
   importAnalysis,
   importUpkeep,
 ];

@@ -13,6 +13,6 @@ import { lockName } from "../platform/db/lockName";
 export async function lockAccount(tx: Db, userId: string): Promise<UserRow> {
   await lockName(tx, `account:${userId}`);
   const [user] = await tx.select().from(users).where(eq(users.id, userId));
-  if (!user) throw new Refusal("unauthorized");
+  if (!user) throw new Refusal("account_deleted");
   return user;
 }

@@ -3,7 +3,7 @@ import type { FastifyRequest } from "fastify";
 import { timingSafeEqual } from "node:crypto";
 
 import { sha256 } from "./hash";
-import { type Caller, createCallerFinder } from "./sessions";
+import { type Caller, createCallerFinder, refusalOfToken } from "./sessions";
 import type { Context } from "../platform/context";
 
 declare module "fastify" {
@@ -29,8 +29,9 @@ export function createAuthentication(ctx: Context): (request: FastifyRequest) =>
     if (access === "public") return;
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1] ?? "";
     if (access === "admin") return requireOperator(ctx.settings.adminToken, token);
-    const caller = token && (await findCaller(token));
-    if (!caller) throw new Refusal("unauthorized");
+    if (!token) throw new Refusal("unauthorized");
+    const caller = await findCaller(token);
+    if (!caller) throw await refusalOfToken(ctx.db, token);
     request.caller = caller;
   };
 }

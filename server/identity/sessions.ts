@@ -1,3 +1,4 @@
+import { Refusal } from "@lobbycall/domain/refusal";
 import type { Locale } from "@lobbycall/domain/schemas/user";
 import { DAY, HOUR } from "@lobbycall/domain/time/dates";
 import { eq, type SQL, sql } from "drizzle-orm";
@@ -39,6 +40,15 @@ export async function endSessions(tx: Db, which: SQL | undefined): Promise<void>
     .select(tx.select({ tokenHash, userId }).from(sessions).where(which))
     .onConflictDoNothing();
   await tx.delete(sessions).where(which);
+}
+
+/** A device wipes itself if its account is gone, and keeps its unsent edits if only its session is. */
+export async function refusalOfToken(db: Db, token: string): Promise<Refusal> {
+  const [ended] = await db
+    .select()
+    .from(endedSessions)
+    .where(eq(endedSessions.tokenHash, sha256(token)));
+  return new Refusal(ended?.userId === null ? "account_deleted" : "unauthorized");
 }
 
 const sessionsByToken = prepared("sessions_by_token", (db) =>

@@ -1,4 +1,5 @@
 import { pick } from "@lobbycall/domain/edits/merge";
+import type { RefusalCode } from "@lobbycall/domain/refusal";
 import type { Me } from "@lobbycall/domain/schemas/user";
 import pLimit from "p-limit";
 
@@ -50,7 +51,9 @@ export function createSessionKeeper(core: Core) {
   }
 
   function backendFor(connection: Connection, signal?: AbortSignal) {
-    function onUnauthorized(): void {
+    function onUnauthorized(reason: RefusalCode): void {
+      if (reason === "account_deleted" && connection.token === latestToken)
+        return void end().catch(logged("wiping a deleted account"));
       if (getState().connection.token !== connection.token) return;
       stopSync();
       update({ session: "expired", online: false, ...connectedTo({ ...connection, token: null }) });

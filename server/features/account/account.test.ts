@@ -7,7 +7,12 @@ import { ok, outcome } from "../../testing/client";
 import { setUpServer } from "../../testing/testServer";
 import { aTicket, planTour } from "../../testing/tours";
 
-const server = setUpServer();
+const privacyUrl = "https://tour.example.com/privacy";
+const server = setUpServer({ settings: { privacyUrl } });
+
+test("the server names its operator's privacy policy to anyone", async () => {
+  expect(await ok(server.anonymous.get("/server"))).toMatchObject({ privacyUrl });
+});
 
 test("Sign in with Apple is off until the operator names the app", async () => {
   expect(await ok(server.anonymous.get("/server"))).toMatchObject({
@@ -92,7 +97,7 @@ describe("deleting an account", () => {
     expect(await outcome(theo.delete("/me"))).toBe("204");
     await server.runJobs(fileSweep);
 
-    expect(await outcome(tablet.get("/me"))).toBe("401 unauthorized");
+    expect(await outcome(tablet.get("/me"))).toBe("401 account_deleted");
     expect(await outcome(joon.get(own.path))).toBe("404 not_found");
     expect(await tablesThatHold(theo.email)).toEqual([]);
     expect(storedFiles()).toHaveLength(1);
@@ -123,7 +128,7 @@ describe("deleting an account", () => {
         theo.delete("/me"),
       ]);
       expect(Math.max(...answers.map(({ status }) => status))).toBeLessThan(500);
-      expect(await outcome(theo.get("/me"))).toBe("401 unauthorized");
+      expect(await outcome(theo.get("/me"))).toBe("401 account_deleted");
     }
     expect((await tour.read()).members).toHaveLength(1);
   });

@@ -50,7 +50,7 @@ export function signOutOthers({ db }: Context, { sessionId, userId }: Caller): P
 
 export async function readMe({ db, now }: Context, userId: string): Promise<Me> {
   const [user] = await db.select().from(users).where(eq(users.id, userId));
-  if (!user) throw new Refusal("unauthorized");
+  if (!user) throw new Refusal("account_deleted");
   return { user: await describeUser(db, user), entitlement: await readEntitlement(db, userId, now()) };
 }
 

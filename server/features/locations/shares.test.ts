@@ -1,5 +1,6 @@
 import { HOUR } from "@lobbycall/domain/time/dates";
 import { eq } from "drizzle-orm";
+import { readFileSync } from "node:fs";
 import { expect, test } from "vitest";
 
 import { locationSweep } from "./shares";
@@ -69,4 +70,18 @@ test.each([
   const { phone, tablet, countsSeenOn } = await sharing();
   await ok(tablet.delete(`/auth/session${query}`));
   expect(await countsSeenOn(phone)).toEqual([left, 0]);
+});
+
+test("of two shares that release 1.0 stored, the upgrade keeps the later, which its device can go on moving", async () => {
+  const { phone, tablet, b, countsSeenOn } = await sharing();
+  const { db } = server.ctx;
+  await db.execute("alter table location_shares drop constraint location_shares_user");
+  const updatedAt = new Date(server.clock.now() + 1).toISOString();
+  await db.insert(locationShares).values({ ...HERE, userId: phone.id, tourId: b.id, updatedAt });
+  const migration = new URL("../../app/migrations/0001_ended_sessions_and_one_share.sql", import.meta.url);
+  for (const statement of readFileSync(migration, "utf8").split("--> statement-breakpoint").slice(-2))
+    await db.execute(statement);
+
+  expect(await countsSeenOn(phone)).toEqual([0, 1]);
+  expect(await outcome(tablet.patch(`${b.path}/location`, HERE))).toBe("204");
 });

@@ -44,6 +44,7 @@ export const errors = {
   reading_failed: "That file couldn’t be read. Try again.",
   import_not_ready: "This import has already been saved or discarded, or is still being read.",
   unauthorized: "Sign in again to continue.",
+  account_deleted: "This account has been deleted.",
   wrong_code: "That code is wrong or has expired. Check it, or ask for a new one.",
   invalid_token: "Apple’s sign-in wasn’t accepted. Try again, or use your email.",
   tour_limit: `The owner’s free plan allows ${LIMITS.freeTours} active tours. Archive one, or go Premium.`,

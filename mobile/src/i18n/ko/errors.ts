@@ -46,6 +46,7 @@ export const errors: Korean<typeof english> = {
   reading_failed: "파일을 읽지 못했어요. 다시 시도해 주세요.",
   import_not_ready: "이미 저장 또는 삭제했거나, 아직 읽고 있는 초안이에요.",
   unauthorized: "계속하려면 다시 로그인해 주세요.",
+  account_deleted: "삭제된 계정이에요.",
   wrong_code: "인증 코드가 틀렸거나 만료됐어요. 다시 확인하거나 새 코드를 받아 주세요.",
   invalid_token: "Apple 로그인을 확인하지 못했어요. 다시 시도하거나 이메일로 로그인해 주세요.",
   tour_limit: `소유자가 무료 플랜이면 투어를 ${LIMITS.freeTours}개까지 진행할 수 있어요. 하나를 보관하거나 프리미엄을 이용해 주세요.`,
