@@ -5,6 +5,7 @@ import { expect, test } from "vitest";
 import { comparable, setUpCrew } from "./testing/crew";
 import { keepLedger } from "./testing/ledger";
 import { answering, losingReplies, noSignal, working } from "./testing/phone";
+import { mailPromoters, toggleConnection } from "./testing/promoterMail";
 import { changeDocuments, floodFeed, leaksIn, randomRevision, seededChance } from "./testing/simulation";
 import { ok } from "../../../server/testing/client";
 import { planTour } from "../../../server/testing/tours";
@@ -35,6 +36,8 @@ test(
   async ({ annotate }) => {
     const chance = seededChance(SEED);
     const { below, oneOf } = chance;
+    // The events lie in the next hours, so that their changes are mailed.
+    server.clock.set("2027-03-04T09:00+09:00");
     const tour = await planTour(server);
     const people = [tour.owner, tour.owner];
     for (const role of ROLES) people.push(await tour.join(role));
@@ -43,6 +46,7 @@ test(
     const leaks = [];
     let promoterReads = 0;
     let promoterDocuments = 0;
+    const promoterMails = [];
 
     function watch(user, app) {
       user.app = app;
@@ -143,6 +147,8 @@ test(
       [20, recover],
       [8, (user) => connect(user, oneOf(OUTAGES))],
       [6, () => changeDocuments(chance, tour)],
+      [4, () => toggleConnection(chance, tour)],
+      [6, async () => promoterMails.push(...(await mailPromoters(server, tour, people)))],
       [2, (_user, _copy, step) => floodFeed(tour, step)],
       [4, restart],
       [4, ({ app }, copy) => copy?.changes[0] && app.markSeen(tour.id, copy.changes[0].changedAt)],
@@ -176,12 +182,13 @@ test(
     expect(new Set(feed.map(({ editId, eventId, field }) => `${editId} ${eventId} ${field}`)).size).toBe(
       feed.length,
     );
-    expect(leaks).toEqual([]);
+    expect([...leaks, ...promoterMails.flat()]).toEqual([]);
     const counts = {
       ...verdict.counts,
       entries: feed.length,
       promoterReads,
       promoterDocuments,
+      promoterMails: promoterMails.length,
       earlierChanges: earlierChanges.length,
     };
     expect(Object.values(counts)).not.toContain(0);

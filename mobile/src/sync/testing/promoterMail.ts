@@ -1,5 +1,6 @@
 import { urgentMailJob } from "../../../../server/features/urgentMail/urgentMailJob";
 import { ok } from "../../../../server/testing/client";
+import { toggled } from "../../utils/toggled";
 
 const textsIn = (value: unknown): string[] => JSON.stringify(value).match(/text \d+/g) ?? [];
 
@@ -16,4 +17,15 @@ export async function mailPromoters(server, tour, people): Promise<string[][]> {
     leaks.push(textsIn(mail).filter((text) => !theirs.includes(text)));
   }
   return leaks;
+}
+
+/** The owner connects a promoter to an event, or takes them off it. */
+export async function toggleConnection({ oneOf }, tour): Promise<void> {
+  const { events, members } = await tour.read();
+  const promoter = oneOf(members.filter(({ role }) => role === "promoter"));
+  const event = oneOf(events);
+  if (promoter && event)
+    await tour.edit(tour.owner, event.id, {
+      connectedUserIds: toggled(event.connectedUserIds, promoter.userId),
+    });
 }
