@@ -33,6 +33,15 @@ export async function enterDemo({ url, inbox, admin }: Server, now: number) {
     [promoter, "promoter"],
   ] as const;
   for (const [account, role] of joiners) await tour.addMember(account, role);
+  const details = [
+    [owner, "Vocals and guitar", "+82 10-0000-0001", "SEO MIN A"],
+    [editor, "Tour manager", "+44 7700 900102", "ADEYEMI THOMAS"],
+    [member, "Bass", "+44 7700 900103", null],
+    [drummer, "Drums", "+82 10-0000-0004", "BAE JI HO"],
+    [promoter, "Promoter, Los Angeles", "+1 213 555 0105", null],
+  ] as const;
+  for (const [{ id, api }, job, phone, ticketName] of details)
+    await api.patch(`${tour.path}/members/${id}`, { job, phone, ticketName });
 
   const party = [owner, editor, member, drummer];
   const parties = { band: [owner.id, member.id, drummer.id], crew: [editor.id] };
@@ -68,7 +77,7 @@ export async function enterDemo({ url, inbox, admin }: Server, now: number) {
     await api.put(`${tour.path}/changes/seen`, { changedAt: cursor });
   await tour.editEvent(show.id, { startLocal: `${show.date}T20:30` }, promoter);
   await tour.editEvent(find(LOS_ANGELES, "Load-in").id, {
-    notes: "Use the dock at the back. Stage manager: +1 213 555 0142",
+    notes: "Use the dock at the back.",
   });
   for (const { id, startLocal } of movedEarlier) await tour.editEvent(id, { startLocal }, editor);
 

@@ -63,12 +63,14 @@ export function eventsOf(
   { stop, arrival, showDate, departure, next }: Visit,
   { band, crew }: Parties,
 ): Partial<EventFields>[] {
-  const { hotel, venue, flight, leg } = stop;
+  const { hotel, venue, flight, leg, driver, stageManager } = stop;
   const local = (instant: number) => toLocal(instant, leg.timezone);
   const event = (type: EventType, title: string, startLocal: string, details: Partial<EventFields>) => ({
     type,
     title,
     startLocal,
+    ...((type === "pickup" || type === "journey_ground") && driver),
+    ...(details.locationName === venue.name && stageManager),
     ...details,
   });
   const checkIn = arrival + 150 * MINUTE;
@@ -115,6 +117,7 @@ export function eventsOf(
       ...at(hotel),
       ...to(airportOf(stop)),
       endLocal: local(pickup + HOUR),
+      notes: "Black van at the side entrance.\nInstruments go in the gear van.",
       connectedUserIds: band,
     }),
     event("pickup", "Gear van to the airport", local(pickup + QUARTER_HOUR), {

@@ -1,8 +1,10 @@
 import { requirePermission } from "@lobbycall/domain/access/permissions";
-import { losesConnections } from "@lobbycall/domain/access/visibility";
+import { losesConnections, memberAsSeenBy } from "@lobbycall/domain/access/visibility";
+import { requireMayEditDetails } from "@lobbycall/domain/crew/details";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
 import { promoterIdsOf, withoutPerson } from "@lobbycall/domain/crew/nobody";
-import { type Member, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { type Member, memberDetailsInput, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
 
 import { claimTourSlot } from "./tours";
 import { accessTo, beginWrite, type Caller, found, type HeldTour, nowIn } from "./world";
@@ -68,6 +70,14 @@ export function crewResources(caller: Caller): Pick<Backend, "members"> {
         setRole(caller, tour, member, role);
         beginWrite(caller, tour);
         return memberSchema.parse(member);
+      },
+      async setDetails(tourId, userId, input) {
+        const details = parseOrRefuse(memberDetailsInput.partial(), input);
+        const { tour, viewer } = accessTo(caller, tourId);
+        requireMayEditDetails(viewer, userId);
+        const member = Object.assign(memberOf(tour, userId), details);
+        beginWrite(caller, tour);
+        return memberAsSeenBy(viewer, memberSchema.parse(member));
       },
       async remove(tourId, userId, { revokeLinks } = {}) {
         const { tour, viewer } = accessTo(caller, tourId);

@@ -1,5 +1,6 @@
 import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
+import { detailsAfterJoining } from "@lobbycall/domain/crew/details";
 import {
   INVITE_LIFE_MS,
   letsIn,
@@ -107,7 +108,10 @@ export function inviteResource(caller: Caller): Backend["invites"] {
         if (document.record.forUserId === invitee?.userId)
           document.record = { ...document.record, forUserId: userId };
       }
-      if (invitee) removeMember(caller, tour, invitee.userId);
+      if (invitee) {
+        Object.assign(member, detailsAfterJoining(member, invitee));
+        removeMember(caller, tour, invitee.userId);
+      }
       return joined;
     },
   };

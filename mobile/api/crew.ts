@@ -10,6 +10,7 @@ import {
   type InviteInput,
   inviteSchema,
   joinedSchema,
+  type MemberDetails,
   memberSchema,
   type Role,
 } from "@lobbycall/domain/schemas/member";
@@ -46,6 +47,8 @@ export const invitesApi = (http: Http) => ({
 export const membersApi = (http: Http) => ({
   setRole: (tourId: string, userId: string, role: Role) =>
     http.json(oneMember, { method: "PATCH", url: path`/tours/${tourId}/members/${userId}`, data: { role } }),
+  setDetails: (tourId: string, userId: string, data: Partial<MemberDetails>) =>
+    http.json(oneMember, { method: "PATCH", url: path`/tours/${tourId}/members/${userId}`, data }),
   remove: (tourId: string, userId: string, params: { revokeLinks?: boolean } = {}) =>
     http.empty({ method: "DELETE", url: path`/tours/${tourId}/members/${userId}`, params }),
   listDepartures: () => http.json(departureList, { url: "/me/departures" }),

@@ -24,7 +24,7 @@ export function cleanPhone(text: string): string {
     .replace(/^\+ /, "+");
 }
 
-function readPhone(phone: string): { dialled: string; extension?: string } {
+export function readPhone(phone: string): { dialled: string; extension?: string } {
   const [, number = "", extension] = NUMBER.exec(phone) ?? [];
   return { dialled: number.replace(HOME_ZERO, "$1").replace(/[^+\d]/g, ""), extension };
 }

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
-import { emailInput, id, instant, optional } from "./fields";
+import { LIMITS } from "../limits";
+import { emailInput, id, instant, optional, optionalLine, phoneInput } from "./fields";
 import { unknownAs } from "./otherVersions";
 
 export const roleSchema = unknownAs("member", z.enum(["owner", "editor", "member", "promoter"]));
@@ -26,7 +27,21 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-export const NO_MEMBER_DETAILS = { job: null, phone: null, ticketName: null };
+/** What a member, or a planner, says of them on one tour. */
+export const memberDetailsInput = z.object({
+  job: optionalLine(LIMITS.name),
+  phone: optional(phoneInput),
+  ticketName: optionalLine(LIMITS.name),
+});
+export type MemberDetails = z.infer<typeof memberDetailsInput>;
+
+export const NO_MEMBER_DETAILS: MemberDetails = { job: null, phone: null, ticketName: null };
+
+export const memberChangeInput = memberDetailsInput
+  .extend({ role: roleSchema })
+  .partial()
+  .refine((change) => Object.keys(change).length > 0, { error: "required", path: ["role"] });
+export type MemberChange = z.infer<typeof memberChangeInput>;
 
 const invitedRoleSchema = unknownAs("member", roleSchema.exclude(["owner"]));
 export type InvitedRole = z.infer<typeof invitedRoleSchema>;

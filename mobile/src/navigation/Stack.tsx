@@ -16,6 +16,7 @@ import { EventScreen } from "../screens/EventScreen";
 import { ImportScreen } from "../screens/ImportScreen";
 import { InviteScreen } from "../screens/InviteScreen";
 import { LegEditorScreen } from "../screens/LegEditorScreen";
+import { MemberEditorScreen } from "../screens/MemberEditorScreen";
 import { OutboxScreen } from "../screens/OutboxScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
 import { StorageScreen } from "../screens/StorageScreen";
@@ -54,6 +55,7 @@ export const tourScreens = (
     <Stack.Screen name="Upload" component={UploadScreen} />
     <Stack.Screen name="DocumentDetails" component={DocumentDetailsScreen} />
     <Stack.Screen name="Invite" component={InviteScreen} />
+    <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
     <Stack.Screen name="Compass" component={CompassScreen} />
     <Stack.Screen name="Storage" component={StorageScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />

@@ -37,6 +37,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       DocumentReading: "tour/:tourId/document/:documentId/reading",
       Upload: "tour/:tourId/upload",
       Invite: "tour/:tourId/invite",
+      MemberEditor: "tour/:tourId/edit-member/:userId",
       Compass: "tour/:tourId/find/:userId",
       Outbox: "waiting",
       Import: "import/:jobId?",

@@ -18,6 +18,8 @@ const pickup = anEvent({
   startLocal: "2027-03-05T07:30",
   locationName: "Hotel Maru",
   address: "112 Yanghwa-ro\nSeoul",
+  contactName: "Mr Park",
+  contactPhone: "+82 010-2345-6789",
 });
 const moved = { field: "startLocal", oldValue: "2027-03-05T08:00", newValue: pickup.startLocal };
 const press = async (name) => userEvent.press(await screen.findByRole("button", { name }));
@@ -61,4 +63,13 @@ it("copies the address before a taxi app opens, and offers the others when it do
   expect(await screen.findByText(/Kakao T didn’t open/)).toBeVisible();
   await press(/Bolt/);
   expect(openURL).toHaveBeenLastCalledWith("bolt://");
+});
+
+it("rings and messages the contact, and gives the number on a device that cannot", async () => {
+  await openPickup([]);
+  await press("Message Mr Park");
+  openURL.mockRejectedValueOnce(new Error("No activity found"));
+  await press("Call Mr Park");
+  expect(openURL.mock.calls).toEqual([["sms:+821023456789"], ["tel:+821023456789"]]);
+  expect(await screen.findByText(/no app for that. The number is \+82 010-2345-6789/)).toBeVisible();
 });

@@ -37,6 +37,7 @@ export type StackRoutes = {
   DocumentReading: InTour<{ documentId: string }>;
   Import: { jobId?: string } | undefined;
   Invite: InTour;
+  MemberEditor: InTour<{ userId: string }>;
   Compass: InTour<{ userId: string }>;
   Paywall: { reason?: "tours" | "ai" } | undefined;
   Storage: undefined;

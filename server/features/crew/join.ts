@@ -1,5 +1,6 @@
 import { requireActive, type Viewer } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
+import { detailsAfterJoining } from "@lobbycall/domain/crew/details";
 import { letsIn, requireRoomInCrew } from "@lobbycall/domain/crew/invites";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { Joined, Member } from "@lobbycall/domain/schemas/member";
@@ -15,7 +16,13 @@ import type { Db } from "../../platform/db/db";
 import { readdressDocuments } from "../../tour/documents/store";
 import { dropConnections, passConnections } from "../../tour/members/connections";
 import { findMember, findMemberByEmail, isMembership, listPeople } from "../../tour/members/queries";
-import { addMember, newMembership, removeMember, updateMembership } from "../../tour/members/store";
+import {
+  addMember,
+  newMembership,
+  removeMember,
+  storeDetails,
+  updateMembership,
+} from "../../tour/members/store";
 import { type InviteRow, invites, type MembershipRow, memberships } from "../../tour/members/tables";
 import type { TourWrite } from "../../tour/writing/tourWrite";
 import { writeUnsigned } from "../../tour/writing/writeTour";
@@ -68,6 +75,7 @@ async function takePlace(write: TourWrite, member: MembershipRow, invitee: Membe
     await passConnections(write, invitee.userId, userId);
     await updateMembership(write, userId, { formerIds: [...formerIds, invitee.userId] });
   }
+  await storeDetails(write, member, detailsAfterJoining(member, invitee));
   await readdressDocuments(write, invitee.userId, userId);
   await removeMember(write, invitee);
 }

@@ -1,13 +1,15 @@
 import { requirePermission } from "@lobbycall/domain/access/permissions";
+import { memberAsSeenBy } from "@lobbycall/domain/access/visibility";
+import { requireMayEditDetails } from "@lobbycall/domain/crew/details";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { Member, Role } from "@lobbycall/domain/schemas/member";
+import type { Member, MemberChange, Role } from "@lobbycall/domain/schemas/member";
 import { and, eq } from "drizzle-orm";
 
 import { revokeLinksOf } from "./invites";
 import type { Db } from "../../platform/db/db";
 import { findMember } from "../../tour/members/queries";
-import { removeMember, setRole, updateMembership } from "../../tour/members/store";
+import { removeMember, setRole, storeDetails, updateMembership } from "../../tour/members/store";
 import { memberships } from "../../tour/members/tables";
 import { storeTour } from "../../tour/store";
 import { claimTourSlot } from "../../tour/tourLimit";
@@ -27,14 +29,26 @@ async function handOver(write: MemberWrite, ownerId: string): Promise<void> {
   await setRole(write, write.viewer, ROLE_AFTER_HANDING_OVER);
 }
 
-export async function changeRole(write: MemberWrite, userId: string, role: Role): Promise<Member> {
-  requirePermission(write.viewer.role, "manageCrew");
-  const member = await requireMember(write, userId);
+async function changeRole(write: MemberWrite, member: Member, role: Role): Promise<Member> {
   if (member.role === role) return member;
   requireRoleFits(member, role);
-  if (role === "owner") await handOver(write, userId);
+  if (role === "owner") await handOver(write, member.userId);
   await setRole(write, member, role);
   return { ...member, role };
+}
+
+export async function changeMember(
+  write: MemberWrite,
+  userId: string,
+  { role, ...set }: MemberChange,
+): Promise<Member> {
+  if (role) requirePermission(write.viewer.role, "manageCrew");
+  requireMayEditDetails(write.viewer, userId);
+  const found = await requireMember(write, userId);
+  const member = await changeRole(write, found, role ?? found.role);
+  const changed = { ...member, ...set };
+  await storeDetails(write, member, changed);
+  return memberAsSeenBy(write.viewer, changed);
 }
 
 export async function removeOrLeave(

@@ -5,14 +5,14 @@ import {
   inviteInput,
   inviteSchema,
   joinedSchema,
+  memberChangeInput,
   memberSchema,
-  roleSchema,
 } from "@lobbycall/domain/schemas/member";
 import * as z from "zod";
 
 import { createInvite, listInvites, revokeInvite } from "./invites";
 import { acceptInvite } from "./join";
-import { changeRole, listDepartures, removeOrLeave } from "./members";
+import { changeMember, listDepartures, removeOrLeave } from "./members";
 import { noContent, type Routes } from "../../platform/http/routes";
 import { requireAccess } from "../../tour/access";
 import { recordParams, tourParams } from "../../tour/params";
@@ -86,14 +86,14 @@ export const crewRoutes: Routes = async (app, ctx) => {
     "/tours/:tourId/members/:userId",
     {
       schema: {
-        summary: "Change a member's role; `owner` hands the tour over",
+        summary: "Change a member's role, job, phone or ticket name; the role `owner` hands the tour over",
         params: memberParams,
-        body: z.object({ role: roleSchema }),
+        body: memberChangeInput,
         response: { 200: z.object({ member: memberSchema }) },
       },
     },
     async ({ caller, params: { tourId, userId }, body }) => ({
-      member: await writeTour(ctx, caller, tourId, (write) => changeRole(write, userId, body.role)),
+      member: await writeTour(ctx, caller, tourId, (write) => changeMember(write, userId, body)),
     }),
   );
 

@@ -1,6 +1,7 @@
 import { may, type Viewer } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
-import { NO_MEMBER_DETAILS, type Role } from "@lobbycall/domain/schemas/member";
+import { changedDetails } from "@lobbycall/domain/crew/details";
+import { type MemberDetails, NO_MEMBER_DETAILS, type Role } from "@lobbycall/domain/schemas/member";
 import { countMembers } from "@lobbycall/domain/tours/summary";
 import { and, eq, isNull } from "drizzle-orm";
 
@@ -51,6 +52,19 @@ export async function updateMembership(
   set: Partial<MembershipRow>,
 ): Promise<void> {
   await write.update("members", set, eq(memberships.userId, userId));
+}
+
+/** No promoter is woken by a detail that is kept from them. */
+export async function storeDetails(
+  write: TourWrite,
+  member: Viewer & MemberDetails,
+  details: MemberDetails,
+): Promise<void> {
+  const changed = changedDetails(member, details);
+  if (!changed) return;
+  await updateMembership(write, member.userId, changed);
+  const showsToPromoters = "job" in changed || ("phone" in changed && may(member.role, "plan"));
+  write.tellPromoters(showsToPromoters ? await whoKnows(write, member) : [member.userId]);
 }
 
 export async function storeSeenMark(write: TourWrite, userId: string, seenAt: string): Promise<void> {

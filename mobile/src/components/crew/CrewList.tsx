@@ -27,8 +27,8 @@ export function CrewList({ copy, above, below }: Props): ReactElement {
   const whereabouts = useWhereabouts(copy.tour.id);
   const paddingBottom = useBottomClearance();
   const members = useMemo(() => inCrewOrder(copy.members, myId), [copy.members, myId]);
-  const [managedId, setManagedId] = useState<string | null>(null);
-  const managed = members.find(({ userId }) => userId === managedId);
+  const [openedId, setOpenedId] = useState<string | null>(null);
+  const opened = members.find(({ userId }) => userId === openedId);
   const count = countMembers(members);
   const invited = members.length - count;
   return (
@@ -53,12 +53,12 @@ export function CrewList({ copy, above, below }: Props): ReactElement {
           <View
             style={[styles.row, index === 0 && styles.first, index === members.length - 1 && styles.last]}
           >
-            <MemberRow copy={copy} member={item} where={whereabouts.of(item)} onManage={setManagedId} />
+            <MemberRow copy={copy} member={item} where={whereabouts.of(item)} onOpen={setOpenedId} />
           </View>
         )}
         ListFooterComponent={<Column gap={sizes.cardGap}>{below}</Column>}
       />
-      {managed && <MemberSheet copy={copy} member={managed} onClose={() => setManagedId(null)} />}
+      {opened && <MemberSheet copy={copy} member={opened} onClose={() => setOpenedId(null)} />}
     </>
   );
 }

@@ -1,12 +1,15 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import type { Member } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/account/useMe";
 import { useFormat } from "../../hooks/app/useFormat";
+import { PhoneButton } from "../contacts/PhoneButtons";
 import { Avatar } from "../ui/Avatar";
+import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
@@ -16,22 +19,27 @@ type Props = {
   member: Member;
   /** Null unless they share their location. */
   where: { text: string; findButton?: ReactElement } | null;
-  onManage: (userId: string) => void;
+  onOpen: (userId: string) => void;
 };
 
-export function MemberRow({ copy: { tour, events }, member, where, onManage }: Props): ReactElement {
+export function MemberRow({ copy: { tour, events }, member, where, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const name = useFormat().person(member);
-  const isMe = useMe().user.id === member.userId;
+  const { userId, job, phone } = member;
+  const isMe = useMe().user.id === userId;
+  const canCall = !isMe && phone !== null;
+  const open = () =>
+    isMe ? navigation.navigate("MemberEditor", { tourId: tour.id, userId }) : onOpen(userId);
 
   function describe(): ReactNode {
-    if (member.status === "invited") return t("crew.invited");
-    if (where) return where.text;
+    if (member.status === "invited") return <Text font="sub">{t("crew.invited")}</Text>;
+    if (where) return <Text font="sub">{where.text}</Text>;
     const showsCount = member.role === "promoter" && (isMe || may(tour.role, "seeEverything"));
-    const connected = showsCount && events.filter((event) => event.connectedUserIds.includes(member.userId));
+    const connected = showsCount && events.filter((event) => event.connectedUserIds.includes(userId));
     return (
       <>
-        {!!member.displayName && !!member.email && (
+        {!job && !!member.displayName && !!member.email && (
           <Text font="sub" numberOfLines={1}>
             {member.email}
           </Text>
@@ -46,16 +54,32 @@ export function MemberRow({ copy: { tour, events }, member, where, onManage }: P
       testID="member-row"
       leading={<Avatar name={name} />}
       title={isMe ? t("crew.you", { name }) : name}
-      sub={describe()}
+      sub={
+        <>
+          {!!job && (
+            <Text font="sub" color="body">
+              {job}
+            </Text>
+          )}
+          {describe()}
+        </>
+      }
       trailing={
         <Tag
           label={t(`common.roles.${member.role}`)}
           tone={member.role === "owner" ? "primary" : "neutral"}
         />
       }
-      mark={null}
-      actions={where?.findButton}
-      onPress={may(tour.role, "manageCrew") && !isMe ? () => onManage(member.userId) : undefined}
+      mark={isMe ? <Icon name="create-outline" size={22} color="primary" /> : null}
+      actions={
+        (where?.findButton ?? canCall) && (
+          <>
+            {where?.findButton}
+            {canCall && <PhoneButton action="call" variant="icon" name={name} phone={phone} />}
+          </>
+        )
+      }
+      onPress={isMe || canCall || may(tour.role, "plan") ? open : undefined}
     />
   );
 }

@@ -1,9 +1,10 @@
-import { invitableRoles, mayNow } from "@lobbycall/domain/access/permissions";
+import { invitableRoles, may, mayNow } from "@lobbycall/domain/access/permissions";
 import type { InvitedRole, Member } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MemberDetails } from "./MemberDetails";
 import { RoleChoice } from "./RoleChoice";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useConfirmRole } from "../../hooks/crew/useConfirmRole";
@@ -12,20 +13,33 @@ import { useHandOver } from "../../hooks/crew/useHandOver";
 import { useRemoveMember } from "../../hooks/crew/useRemoveMember";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
+import { joined } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
 
 type Props = { copy: TourCopy; member: Member; onClose: () => void };
 
-/** What the owner can do about someone else. */
-export function MemberSheet({ copy, member, onClose }: Props): ReactElement {
+/** Someone else on the tour. */
+export function MemberSheet(props: Props): ReactElement {
+  const { copy, member, onClose } = props;
+  const { t } = useTranslation();
+  const name = useFormat().person(member);
+  const sub = joined([member.job, member.status === "invited" ? t("crew.invited") : member.email]);
+  return (
+    <Sheet title={name} sub={sub} onClose={onClose}>
+      <MemberDetails tour={copy.tour} member={member} />
+      {may(copy.tour.role, "manageCrew") && <OwnersActions {...props} />}
+    </Sheet>
+  );
+}
+
+function OwnersActions({ copy, member, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { tour } = copy;
   const confirmRole = useConfirmRole(copy);
   const toast = useToast();
   const changes = useCrewChanges(tour.id);
-  const name = useFormat().person(member);
   const isInvited = member.status === "invited";
   const roles = invitableRoles(tour.role);
 
@@ -41,7 +55,7 @@ export function MemberSheet({ copy, member, onClose }: Props): ReactElement {
   const remove = useRemoveMember(member, onClose);
 
   return (
-    <Sheet title={name} sub={isInvited ? t("crew.invited") : member.email} onClose={onClose}>
+    <>
       <RoleChoice roles={roles} value={member.role} onChange={setRole.run} busy={setRole.busy} />
       <Note tone="danger" text={setRole.error ?? inviteAgain.error ?? remove.error ?? handOver.error} />
       {isInvited && mayNow(tour, "invite") && (
@@ -70,6 +84,6 @@ export function MemberSheet({ copy, member, onClose }: Props): ReactElement {
         busy={remove.busy}
         onPress={remove.run}
       />
-    </Sheet>
+    </>
   );
 }

@@ -6,6 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ContactCard } from "./ContactCard";
 import { isDoubted } from "./Doubted";
 import { EventFacts } from "./EventFacts";
 import { useChangeHistory } from "../../hooks/changes/useChangeHistory";
@@ -51,6 +52,7 @@ function EventDetails({ event, copy }: { event: TourEvent; copy: TourCopy }): Re
           <PlaceBlock event={event} end="destination" caption={t("event.destination")} variant="row" />
         </Card>
       )}
+      <ContactCard event={event} />
       <EventFacts event={event} copy={copy} />
       <EventDocuments event={event} />
     </>

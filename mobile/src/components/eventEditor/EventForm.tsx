@@ -4,6 +4,7 @@ import type { Role } from "@lobbycall/domain/schemas/member";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ContactSection } from "./ContactSection";
 import { DetailsSection, TitleSection } from "./EventDetails";
 import { OutsideLegWarning } from "./LegChoice";
 import { PeopleSection } from "./PeopleSection";
@@ -68,6 +69,7 @@ export function EventForm(props: Props): ReactElement {
       {/* A flight's airports come first, because they set the zones of its times. */}
       {form.values.type === "journey_flight" ? [where, when] : [when, where]}
       {hasCrew && form.mayEdit("connectedUserIds") && <PeopleSection form={form} />}
+      <ContactSection form={form} />
       <DetailsSection form={form} />
       {children}
       {onCopy && (

@@ -24,6 +24,7 @@ import {
   zoneText,
 } from "../../utils/eventText";
 import { ChangeTags } from "../changes/ChangeTags";
+import { PhoneButton } from "../contacts/PhoneButtons";
 import { TicketChips } from "../documents/TicketChips";
 import { FlightStatusTag } from "../event/FlightStatusTag";
 import { AddressActions } from "../handoff/AddressActions";
@@ -138,6 +139,7 @@ function Line({ label, event, where, when, onPress, foot, children }: Props): Re
         </Column>
       </Touchable>
       <TicketChips event={event} />
+      <PhoneButton action="call" variant="icon" name={event.contactName} phone={event.contactPhone} />
       {!!foot && <Column style={styles.foot}>{foot}</Column>}
     </Row>
   );

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { BehindFlightTag } from "./BehindFlightTag";
+import { ContactAndNote } from "./ContactAndNote";
 import { Detail, EndAddress } from "./Detail";
 import { OtherEnd } from "./OtherEnd";
 import { useFormat } from "../../hooks/app/useFormat";
@@ -78,6 +79,7 @@ export function NextJourney({ step, today, now }: Props): ReactElement {
       {!isCall(step) && (
         <OtherEnd key={event.id + end} event={event} end={end === "start" ? "destination" : "start"} />
       )}
+      <ContactAndNote event={event} />
     </Column>
   );
 }

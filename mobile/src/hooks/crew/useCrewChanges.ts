@@ -1,4 +1,4 @@
-import type { Invite, InviteInput, Member, Role } from "@lobbycall/domain/schemas/member";
+import type { Invite, InviteInput, Member, MemberDetails, Role } from "@lobbycall/domain/schemas/member";
 import { useQueryClient } from "@tanstack/react-query";
 
 import { useActions } from "../app/useActions";
@@ -21,6 +21,8 @@ export function useCrewChanges(tourId: string) {
     invite: (input: InviteInput) => shown(invites.create(tourId, input)),
     revoke: ({ id }: Invite) => shown(invites.revoke(tourId, id)),
     setRole: ({ userId }: Member, role: Role) => shown(members.setRole(tourId, userId, role)),
+    setDetails: ({ userId }: Member, details: Partial<MemberDetails>) =>
+      shown(members.setDetails(tourId, userId, details)),
     remove: ({ userId }: Member, options: { revokeLinks: boolean }) =>
       shown(members.remove(tourId, userId, options)),
   };

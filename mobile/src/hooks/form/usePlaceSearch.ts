@@ -1,22 +1,11 @@
 import type * as PlaceSearch from "@lobbycall/domain/places/search";
-import { useEffect, useState } from "react";
 
-import { logError } from "../../device/errorLog";
+import { useLoaded } from "./useLoaded";
 
-type Loaded = { search: typeof PlaceSearch | null; failed: boolean };
+const loadPlaces = () => import("@lobbycall/domain/places/search");
 
 /** Airports, cities and zones, loaded on demand. Until they are there, a form takes places as plain text. */
-export function usePlaceSearch(isNeeded = true): Loaded {
-  const [loaded, setLoaded] = useState<Loaded>({ search: null, failed: false });
-  useEffect(() => {
-    if (!isNeeded) return;
-    import("@lobbycall/domain/places/search").then(
-      (search) => setLoaded({ search, failed: false }),
-      (error: unknown) => {
-        logError("loading the places", error);
-        setLoaded({ search: null, failed: true });
-      },
-    );
-  }, [isNeeded]);
-  return loaded;
+export function usePlaceSearch(isNeeded = true): { search: typeof PlaceSearch | null; failed: boolean } {
+  const { loaded, failed } = useLoaded(loadPlaces, isNeeded);
+  return { search: loaded, failed };
 }

@@ -1,6 +1,7 @@
 import { account } from "./account";
 import { changes } from "./changes";
 import { common } from "./common";
+import { contacts } from "./contacts";
 import { crew } from "./crew";
 import { documents } from "./documents";
 import { editor } from "./editor";
@@ -21,6 +22,7 @@ export const en = {
   account,
   changes,
   common,
+  contacts,
   crew,
   documents,
   editor,
