@@ -43,7 +43,7 @@ const position = {
   updatedAt: copy.cursor,
   expiresAt: null,
 };
-const asRead = (record) => [{ ...record, source: "07:30 Van" }];
+const asRead = (record) => [{ ...record, source: "07:30 Van", doubts: [] }];
 const draft = { name: "Autumn", legs: asRead(copy.legs[0]), events: asRead(pickup), unreadLines: [] };
 
 /** A server that holds one travel day, and an import that waits for review. */

@@ -1,36 +1,32 @@
-import { Refusal } from "../refusal";
+import { doubtsWhere } from "./doubts";
 import type { DocumentReading, Draft } from "../schemas/import";
 import { journeyTitle } from "./itinerary/bookings";
 import { toLegsAndEvents } from "./itinerary/draft";
-import { anItem, clockAt, flagsWhere } from "./itinerary/entry";
-import { findFlightNumber, flightPlace } from "./language/routes";
+import { anItem, clockAt, type Entry } from "./itinerary/entry";
+import { findFlightNumber, flightPlace } from "./language/flights";
 import { hasHangul } from "./language/text";
 import { type Line, textOf } from "./layout/lines";
-import { type Occasion, tourName } from "./readItinerary";
+import { type Occasion, readItinerary, tourName } from "./readItinerary";
+import { readTicket } from "./readTicket";
+import { readBoardingPass } from "./ticket/boardingPass";
 
 const PASS_WORDS = [/^(?:boarding pass|탑승권)/i, /^(?:gate\b|탑승구)/i, /^(?:seat\b|좌석)/i];
+const MOST_FLIGHTS = 4;
 
-/** A boarding pass scatters its one flight over the page, and may have its date in the barcode alone. */
+const cellsOf = (pages: Line[][]) => pages.flat().flatMap(({ cells }) => cells.map(({ text }) => text));
+
+/** A boarding pass scatters its flight over the page, and may have its date in the barcode alone. */
 export function isBoardingPass(pages: Line[][]): boolean {
-  const texts = pages.flat().flatMap(({ cells }) => cells.map(({ text }) => text));
-  const flights = new Set(
-    texts.flatMap((text) => findFlightNumber(text.replace(/^gate.*/i, ""))?.flightNumber ?? []),
-  );
+  const texts = cellsOf(pages);
   return (
-    pages.length === 1 &&
-    flights.size < 2 &&
+    pages.length <= MOST_FLIGHTS &&
     PASS_WORDS.filter((word) => texts.some((text) => word.test(text))).length >= 2
   );
 }
 
-export function draftFromTicket(
-  { fields, unconfirmedFields }: DocumentReading,
-  lines: Line[],
-  occasion: Occasion,
-): Draft {
+function toFlight({ fields, unconfirmedFields }: DocumentReading, source: string): Entry[] {
   const { date, time, flightNumber = null } = fields;
-  if (!date || !flightNumber) throw new Refusal("nothing_found");
-  const source = lines.map(textOf).join("\n");
+  if (!date || !flightNumber) return [];
   const [place = null, destination = null] = [fields.from, fields.to].map((end) =>
     flightPlace(end ?? "", hasHangul(source)),
   );
@@ -40,15 +36,29 @@ export function draftFromTicket(
     place,
     destination,
     flightNumber,
-    doubts: flagsWhere({
-      date: unconfirmedFields.includes("date"),
-      startLocal: unconfirmedFields.includes("time"),
-      flightNumber: unconfirmedFields.includes("flightNumber"),
+    doubts: doubtsWhere({
+      date: unconfirmedFields.includes("date") && "no_year",
+      startLocal: unconfirmedFields.includes("time") && "hard_to_read",
+      flightNumber: unconfirmedFields.includes("flightNumber") && "hard_to_read",
     }),
   });
-  return {
-    name: tourName(null, occasion.fileName),
-    ...toLegsAndEvents([{ ...flight, type: "journey_flight", date, town: null }], occasion.newId),
-    unreadLines: [],
-  };
+  return [{ ...flight, type: "journey_flight", date }];
+}
+
+/** Each flight of the pass's barcodes. Several flights without a barcode are read as any confirmation is. */
+export function draftFromTicket(pages: Line[][], barcodes: string[], occasion: Occasion): Draft {
+  const { today, fileName, newId } = occasion;
+  const coded = new Set(
+    barcodes.flatMap((barcode) => readBoardingPass(barcode, today)).map(({ flightNumber }) => flightNumber),
+  );
+  const printed = new Set(
+    cellsOf(pages).flatMap((text) => findFlightNumber(text.replace(/^[A-Z]\d\d$/, ""))?.flightNumber ?? []),
+  );
+  const source = pages.flat().map(textOf).join("\n");
+  const flights = [...(coded.size > 0 ? coded : [null])].flatMap((number) =>
+    toFlight(readTicket(pages, barcodes, today, number), source),
+  );
+  if (flights.length === 0 || (coded.size === 0 && (printed.size > 1 || pages.length > 1)))
+    return readItinerary(pages, occasion);
+  return { name: tourName(null, fileName), ...toLegsAndEvents(flights, newId), unreadLines: [] };
 }

@@ -1,29 +1,36 @@
 import * as z from "zod";
 
 import { LIMITS } from "../limits";
+import { doubtsWhere } from "./doubts";
 import { searchKey } from "../places/searchKey";
 import { eventTypeSchema } from "../schemas/event";
 import { dateInput } from "../schemas/fields";
 import { readFlightNumber } from "../schemas/flight";
 import type { Draft } from "../schemas/import";
-import { groundPlace } from "./itinerary/bookings";
 import { toLegsAndEvents } from "./itinerary/draft";
-import { anItem, clockAt, type Entry, flagsWhere } from "./itinerary/entry";
+import { anItem, clockAt, type Entry } from "./itinerary/entry";
 import { findDates } from "./language/calendar";
-import { flightPlace } from "./language/routes";
+import { typeOf } from "./language/eventTypes";
+import { townNamed } from "./language/findTown";
+import { flightPlace } from "./language/flights";
+import { groundPlace } from "./language/routes";
 import { hasHangul } from "./language/text";
 import { findTimes } from "./language/times";
-import { findTown } from "./language/towns";
-import { type Line, textOf } from "./layout/lines";
-import { isDoubtful } from "./layout/rows";
+import { doubted } from "./language/towns";
+import { isDoubtful, type Line, textOf } from "./layout/lines";
 import { isWorthListing, type Occasion, tourName } from "./readItinerary";
 
 const text = z.string().nullable();
 const time = z
   .string()
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/)
+  .regex(/^([01][0-9]|2[0-3]):[0-5][0-9]$/)
   .nullable()
   .describe("Local time as HH:mm");
+
+const date = z
+  .string()
+  .regex(/^[0-9]{4}-[0-9]{2}-[0-9]{2}$/)
+  .refine((written) => dateInput.safeParse(written).success);
 
 /** What an operator's language model is asked for. Zones and legs are worked out by us, not by it. */
 export const modelAnswerSchema = z.object({
@@ -34,7 +41,7 @@ export const modelAnswerSchema = z.object({
         line: z.int().describe("The number of the line that names the event"),
         type: eventTypeSchema,
         title: z.string(),
-        date: dateInput,
+        date,
         start: time,
         end: time,
         city: text.describe("The city of that day, with its state or country if the file gives one"),
@@ -44,9 +51,23 @@ export const modelAnswerSchema = z.object({
         flightNumber: text,
       }),
     )
-    .max(LIMITS.eventsPerTour),
+    .refine((events) => events.length <= LIMITS.eventsPerTour),
 });
 export type ModelAnswer = z.infer<typeof modelAnswerSchema>;
+
+/**
+ * The schema in the keywords that llama.cpp's grammars and OpenAI's strict mode both take. Hence one pattern a text,
+ * [0-9] for a digit, and no bounds: what is left out here is checked when the answer is parsed.
+ */
+export function modelJsonSchema(): object {
+  const { $schema: _, ...schema } = z.toJSONSchema(modelAnswerSchema, {
+    override({ jsonSchema }) {
+      delete jsonSchema.minimum;
+      delete jsonSchema.maximum;
+    },
+  });
+  return schema;
+}
 
 /**
  * Makes a draft of a model's answer, trusting it no further than the file bears it out: words that the file
@@ -61,7 +82,7 @@ export function draftFromModel(
   const wholeFile = searchKey(texts.join(" "));
   const quoted = (words: string | null) => (words && wholeFile.includes(searchKey(words)) ? words : null);
   const sureDates = new Set(
-    findDates(texts, today).flatMap((found) => found.filter(({ unsure }) => !unsure).map(({ date }) => date)),
+    findDates(texts, today).flatMap((found) => found.filter(({ doubt }) => !doubt).map((sure) => sure.date)),
   );
 
   const entries = answer.events.flatMap((event): Entry[] => {
@@ -73,8 +94,15 @@ export function draftFromModel(
     const placeOf = (name: string | null) =>
       event.type === "journey_flight"
         ? flightPlace(quoted(name) ?? "", hasHangul(source))
-        : groundPlace(quoted(name) ?? "");
-    const [place, town] = [placeOf(event.place), findTown(event.city ?? "")?.town];
+        : quoted(name)
+          ? {
+              address: null,
+              town: null,
+              ...(event.type === "journey_ground" && groundPlace(name ?? "")),
+              name,
+            }
+          : null;
+    const [place, town] = [placeOf(event.place), event.city ? townNamed(event.city) : null];
     const item = anItem(source, {
       title: event.title,
       start: clockAt(event.start),
@@ -82,12 +110,13 @@ export function draftFromModel(
       place: { name: null, town: null, ...place, address: quoted(event.address) ?? place?.address ?? null },
       destination: placeOf(event.destination),
       flightNumber: readFlightNumber(quoted(event.flightNumber) ?? ""),
-      doubts: flagsWhere({
-        title: !quoted(event.title),
-        date: !sureDates.has(event.date),
-        startLocal: event.start && !sureTimes.includes(event.start),
-        endLocal: event.end && !sureTimes.includes(event.end),
-        flightNumber: event.flightNumber && line.scanned,
+      doubts: doubtsWhere({
+        title: !quoted(event.title) && "not_in_file",
+        type: (typeOf(source) ?? event.type) !== event.type && "not_in_file",
+        date: !sureDates.has(event.date) && "not_in_file",
+        startLocal: event.start && !sureTimes.includes(event.start) && "not_in_file",
+        endLocal: event.end && !sureTimes.includes(event.end) && "not_in_file",
+        flightNumber: event.flightNumber && line.scanned && "hard_to_read",
       }),
     });
     const isNamed = quoted(event.city?.split(",")[0] ?? null) !== null;
@@ -96,7 +125,7 @@ export function draftFromModel(
         ...item,
         type: event.type,
         date: event.date,
-        town: town ? { ...town, unsure: town.unsure || !isNamed } : null,
+        town: isNamed ? town : doubted(town, "not_in_file"),
       },
     ];
   });

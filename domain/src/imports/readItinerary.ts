@@ -1,11 +1,15 @@
 import { LIMITS } from "../limits";
 import type { Draft } from "../schemas/import";
+import { readConfirmation } from "./confirmation/readConfirmation";
+import { dateDayHeadings } from "./itinerary/dayHeadings";
 import { toLegsAndEvents } from "./itinerary/draft";
 import { findEntries } from "./itinerary/entries";
 import { joinParagraphs } from "./itinerary/paragraphs";
 import { cut, hasWords, tidy } from "./language/text";
-import type { Line } from "./layout/lines";
+import { withoutFurniture } from "./layout/furniture";
+import { type Line, textOf } from "./layout/lines";
 import { type Row, toRows } from "./layout/rows";
+import { type Statement, toStatements } from "./layout/statements";
 
 export type Occasion = {
   /** Decides the year of dates that have none. */
@@ -40,9 +44,9 @@ export function tourName(heading: string | null | undefined, fileName: string): 
 
 export const isWorthListing = (line: string): boolean => hasWords(line) || /\d\D?\d/.test(line);
 
-/** Turns a file's lines into a draft by our own rules. Refuses a file in which they find no event. */
-export function readItinerary(pages: Line[][], { today, fileName, newId }: Occasion): Draft {
-  const rows = joinParagraphs(toRows(pages, today));
+/** Turns statements into a draft, whether they were a page's lines or rows of cells. */
+function readStatements(statements: Statement[], { today, fileName, newId }: Occasion): Draft {
+  const rows = joinParagraphs(dateDayHeadings(toRows(statements, today)));
   const { entries, unread } = findEntries(rows);
   const heading = headingOf(rows, unread);
   return {
@@ -51,5 +55,19 @@ export function readItinerary(pages: Line[][], { today, fileName, newId }: Occas
     unreadLines: unread
       .flatMap((row) => (heading.includes(row) ? [] : row.source.split("\n")))
       .filter(isWorthListing),
+  };
+}
+
+/** Turns a file's lines into a draft by our own rules. Refuses a file in which they find no event. */
+export function readItinerary(printed: Line[][], occasion: Occasion): Draft {
+  const pages = withoutFurniture(printed);
+  const bookings = readConfirmation(pages.flat(), occasion.today);
+  if (bookings.length === 0) return readStatements(toStatements(pages), occasion);
+  const read = new Set(bookings.flatMap(({ source }) => source.split("\n")));
+  const lines = pages.flat().map((line) => textOf(line).replaceAll("\t", "  "));
+  return {
+    name: tourName(null, occasion.fileName),
+    ...toLegsAndEvents(bookings, occasion.newId),
+    unreadLines: lines.filter((line) => !read.has(line) && isWorthListing(line)),
   };
 }

@@ -1,10 +1,9 @@
-import { chosenFlags } from "../edits/eventRules";
-import type { EventFields, Flag } from "../schemas/event";
+import { withChecks } from "./checkDraft";
+import { doubtsOf, withDoubts } from "./doubts";
+import type { Doubt } from "../schemas/doubt";
+import type { EventFields } from "../schemas/event";
 import type { Draft, DraftEvent, DraftLeg } from "../schemas/import";
 import type { LegFields } from "../schemas/leg";
-
-/** What the reader doubted. An address or time that the file simply lacks gives nothing to check. */
-export const doubtsOf = (event: DraftEvent): Flag[] => chosenFlags(event.unconfirmedFields, [event]);
 
 export function countDoubtful({ legs, events }: Draft): number {
   return (
@@ -17,39 +16,43 @@ export function plannedLeg(leg: DraftLeg): LegFields & { id: string } {
   return { ...leg, city: leg.city ?? "", countryCode: leg.countryCode ?? "" };
 }
 
-const confirm = (event: DraftEvent, flag: Flag): DraftEvent => ({
-  ...event,
-  unconfirmedFields: event.unconfirmedFields.filter((other) => other !== flag),
-});
+function confirm(event: DraftEvent, ...fields: Doubt["field"][]): DraftEvent {
+  const others = doubtsOf(event).filter(({ field }) => !fields.includes(field));
+  return withDoubts(event, others);
+}
 
+/** The editor shows an event's type and leg, so only the doubts that still have their flag outlast it. */
 export function withEvent(draft: Draft, id: string, fields: EventFields): Draft {
-  return {
-    ...draft,
-    events: draft.events.map((event) => (event.id === id ? { ...event, ...fields } : event)),
-  };
+  const edited = (event: DraftEvent): DraftEvent => ({
+    ...event,
+    ...fields,
+    startCity: fields.legId === event.legId && fields.timezone === event.timezone ? event.startCity : null,
+    addressCity: fields.address === event.address ? event.addressCity : null,
+    doubts: event.doubts.filter(({ field }) => fields.unconfirmedFields.some((flag) => flag === field)),
+  });
+  const events = draft.events.map((event) => (event.id === id ? edited(event) : event));
+  return withChecks({ ...draft, events }, draft);
 }
 
 /** A draft's events took their zone from their leg's city, so they follow when that is corrected or confirmed. */
 export function withLeg(draft: Draft, before: DraftLeg, fields: LegFields): Draft {
   const follows = ({ legId, timezone }: DraftEvent) => legId === before.id && timezone === before.timezone;
   const inNewZone = (event: DraftEvent) => ({
-    ...(before.unconfirmed ? confirm(event, "timezone") : event),
+    ...confirm(event, "city", "timezone"),
     timezone: fields.timezone,
   });
-  return {
-    ...draft,
-    legs: draft.legs.map((leg) => (leg.id === before.id ? { ...leg, ...fields, unconfirmed: false } : leg)),
-    events: draft.events.map((event) => (follows(event) ? inNewZone(event) : event)),
-  };
+  const legs = draft.legs.map((leg) =>
+    leg.id === before.id ? { ...leg, ...fields, unconfirmed: false } : leg,
+  );
+  const events = draft.events.map((event) => (follows(event) ? inNewZone(event) : event));
+  return withChecks({ ...draft, legs, events }, draft);
 }
 
 /** A leg takes its events along. */
 export function withoutItem(draft: Draft, id: string): Draft {
-  return {
-    ...draft,
-    legs: draft.legs.filter((leg) => leg.id !== id),
-    events: draft.events.filter((event) => event.id !== id && event.legId !== id),
-  };
+  const legs = draft.legs.filter((leg) => leg.id !== id);
+  const events = draft.events.filter((event) => event.id !== id && event.legId !== id);
+  return withChecks({ ...draft, legs, events }, draft);
 }
 
 /** One guess, such as the year, marks every date of a file. */

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { LIMITS } from "../limits";
 import type { RefusalCode } from "../refusal";
 import { extractedFieldSchema, extractedSchema } from "./document";
+import { doubtSchema } from "./doubt";
 import { eventFieldsInput, eventSchema } from "./event";
 import { id, idInput, instant, requiredLine } from "./fields";
 import { legFieldsInput, legSchema } from "./leg";
@@ -22,7 +23,14 @@ export type DraftLeg = z.infer<typeof draftLegSchema>;
 
 const draftEventSchema = eventSchema
   .omit({ tourId: true, flightStatus: true, updatedBy: true, updatedAt: true })
-  .extend({ source });
+  .extend({
+    source,
+    /** Where it starts, if that is not its leg's city: a journey is filed under the city that it reaches. */
+    startCity: z.string().nullable(),
+    /** The city that its address names. */
+    addressCity: z.string().nullable(),
+    doubts: z.array(doubtSchema),
+  });
 export type DraftEvent = z.infer<typeof draftEventSchema>;
 
 const draftSchema = z.object({

@@ -1,22 +1,21 @@
-import { anItem, flagsWhere, type Item } from "./entry";
+import { anItem, type Item } from "./entry";
 import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
-import { findFlightNumber, findFlightRoute, findRoute, flightPlace, type Place } from "../language/routes";
+import { readListing } from "./listing";
+import { doubtsWhere } from "../doubts";
+import { findWhere } from "../language/addresses";
+import type { FoundDate } from "../language/calendar";
+import { typeOf } from "../language/eventTypes";
+import { CARRIER, findFlightNumber, findFlightRoute, flightPlace } from "../language/flights";
+import { findRoute, groundPlace, type Place } from "../language/routes";
 import { hasHangul, hasWords, segmentsOf, tidy, without } from "../language/text";
-import { findTimes } from "../language/times";
-import { findTown, splitPlace, townOfAddress } from "../language/towns";
-import { typeOf } from "../language/vocabulary";
-import { isDoubtful, type Row } from "../layout/rows";
+import { type Clock, findTimes } from "../language/times";
+import { ARRIVAL_WORDS } from "../language/vocabulary";
+import { isDoubtful } from "../layout/lines";
+import type { Row } from "../layout/rows";
 
-const CARRIER =
-  /(?:\p{Lu}[\p{L}]+ ){1,2}(?:Air ?[Ll]ines|Airways|Air|AIR ?LINES|AIRWAYS|AIR)\b|\bAir \p{Lu}\p{L}+|[가-힣]{2,}항공(?!편)/u;
 /** As reservation systems print a flight: ICNLAX HK1 1430 0830. */
 const RESERVATION_LINE = /\b([A-Z]{3})([A-Z]{3})\W+[A-Z]{2}\d+\s+(\d\d)(\d\d)\s+(\d\d)(\d\d)/;
 const NOT_TRAVEL_TIME = /(?:boarding|check[ -]?in|duration|gate closes?|탑승|수속|소요)[\s:]*$/i;
-
-export function groundPlace(text: string): Place | null {
-  const name = tidy(text);
-  return name ? { name, address: null, town: findTown(name.replace(/역$/, ""))?.town ?? null } : null;
-}
 
 export function journeyTitle(vehicle: string, ...ends: (Place | null)[]): string {
   return tidy(`${vehicle} ${ends.map((end) => end?.town?.name ?? end?.name ?? "").join(" → ")}`);
@@ -27,12 +26,12 @@ function takeTimes(row: Row, text: string) {
   const found = findTimes(text, row.military);
   const times = found.filter(({ start }) => !NOT_TRAVEL_TIME.test(text.slice(0, start)));
   const [start = null, end = null] = times.flatMap(({ from, until }) => (until ? [from, until] : [from]));
-  const unsure = times.some((time) => isDoubtful(row, text.slice(time.start, time.end)));
+  const doubt = times.some((time) => isDoubtful(row, text.slice(time.start, time.end))) && "hard_to_read";
   return {
     start,
     end,
     rest: without(text, found),
-    doubts: flagsWhere({ startLocal: unsure, endLocal: unsure && end }),
+    doubts: doubtsWhere({ startLocal: doubt, endLocal: end && doubt }),
   };
 }
 
@@ -46,7 +45,10 @@ export function readJourney(row: Row): Item | null {
   const [words = "", from = "", to = ""] = rest.split("\0").map((part) => part.trim());
   const number = findFlightNumber(words);
   const description = words.replace(number?.written ?? "", "\t").replace(CARRIER, "\t");
-  const type = number && textFor(row, "flight") ? "journey_flight" : typeOf(words);
+  const type =
+    number && textFor(row, "flight")
+      ? "journey_flight"
+      : typeOf(number ? words.replace(ARRIVAL_WORDS, "") : words);
   const labelled = hasWords(from) && hasWords(to) ? { from, to } : null;
   if (type && !type.startsWith("journey")) return null;
   if (!number && type !== "journey_flight" && !(ends.from && ends.to && times.start)) return null;
@@ -75,11 +77,35 @@ export function readJourney(row: Row): Item | null {
     flightNumber,
     carrier: textFor(row, "carrier") || (CARRIER.exec(words.replace(/\bflight\b/i, ""))?.[0] ?? null),
     notes: [textFor(row, "notes")],
-    doubts: [...times.doubts, ...flagsWhere({ flightNumber: flightNumber && row.scanned })],
+    doubts: [
+      ...times.doubts,
+      ...doubtsWhere({ flightNumber: flightNumber && row.scanned && "hard_to_read" }),
+    ],
   });
 }
 
-/** A hotel stay whose check-in has a date of its own. */
+type CheckOut = { label: string; day: Pick<FoundDate, "date" | "doubt"> | undefined; clock: Clock | null };
+
+/** A stay's end needs a time of day. None is made up, so without one the last day goes into the notes. */
+export function aStay(
+  source: string,
+  place: Place,
+  start: Clock | null,
+  { label, day, clock }: CheckOut,
+): Item {
+  return anItem(source, {
+    type: "hotel_checkin",
+    title: place.name ?? (hasHangul(source) ? "체크인" : "Check-in"),
+    start,
+    end: day ? clock : null,
+    endDate: day?.date ?? null,
+    place,
+    notes: day && !clock ? [`${label}: ${day.date}`] : [],
+    doubts: doubtsWhere({ endLocal: clock && day?.doubt }),
+  });
+}
+
+/** "Hotel: Amano   Check-in: 5 March   Check-out: 8 March" */
 export function readStay(row: Row): Item | null {
   const dateOf = (role: "checkIn" | "checkOut") => fieldsFor(row, role).flatMap(({ dates }) => dates)[0];
   if (!dateOf("checkIn")) return null;
@@ -87,25 +113,25 @@ export function readStay(row: Row): Item | null {
     takeTimes(row, textFor(row, "checkIn")),
     takeTimes(row, textFor(row, "checkOut")),
   ];
-  const hotel = splitPlace(textFor(row, "hotel") || textFor(row, null, "title", "place"));
-  const address = tidy(textFor(row, "address")) || hotel.address;
-  const [checkOut] = fieldsFor(row, "checkOut");
-  const lastDate = dateOf("checkOut");
-  return anItem(row.source, {
-    type: "hotel_checkin",
-    title: hotel.name ?? tidy(fieldsFor(row, "checkIn")[0]?.label ?? ""),
-    start: arrival.start,
-    end: departure.start,
-    endDate: lastDate?.date ?? null,
-    place: { name: hotel.name, address, town: address ? townOfAddress(address) : null },
-    // An end needs a time of day, and none is made up.
-    notes: [
-      lastDate && !departure.start ? `${checkOut?.label}: ${lastDate.date}` : "",
-      textFor(row, "notes"),
-    ],
-    doubts: [
-      ...arrival.doubts,
-      ...flagsWhere({ endLocal: departure.start && (lastDate?.unsure || departure.doubts.length) }),
-    ],
+  const { place, found } = readListing(textFor(row, "hotel") || textFor(row, null, "title", "place"), {
+    isPlace: true,
   });
+  const address = tidy(textFor(row, "address")) || (place?.address ?? null);
+  const hotel = {
+    name: place?.name ?? null,
+    address,
+    town: (findWhere(address ?? "").found ?? found)?.town ?? null,
+  };
+  const checkOut = {
+    label: fieldsFor(row, "checkOut")[0]?.label ?? "",
+    day: dateOf("checkOut"),
+    clock: departure.start,
+  };
+  const stay = aStay(row.source, hotel, arrival.start, checkOut);
+  const endDoubts = doubtsWhere({ endLocal: departure.doubts[0]?.reason });
+  return {
+    ...stay,
+    notes: [...stay.notes, textFor(row, "notes")],
+    doubts: [...stay.doubts, ...arrival.doubts, ...endDoubts],
+  };
 }

@@ -1,6 +1,8 @@
+import { typeOf } from "../language/eventTypes";
+import { opensWithTime } from "../language/sentences";
 import { hasWords, tidy } from "../language/text";
 import { type Clock, findTimes } from "../language/times";
-import { ARRIVAL_WORDS, typeOf, UNDECIDED } from "../language/vocabulary";
+import { ARRIVAL_WORDS, UNDECIDED } from "../language/vocabulary";
 
 /** A time with the words that go with it. `written` is the time as it stood in the text. */
 export type Clause = { words: string; written: string; start: Clock | null; end: Clock | null };
@@ -15,12 +17,24 @@ function splitLead(lead: string): { heading: string; label: string } {
   return typeOf(phrase) || /:\s*$/.test(phrase) ? { heading, label: phrase } : { heading: lead, label: "" };
 }
 
+/** Whether the time after these words only explains the first: "19:00 Doors (bar closes 23:00)", "… Be back by 1:15". */
+function isRemark(before: string): boolean {
+  const [, label = "", link] = /([^,;.(/|\t]*?)(\b(?:at|by|around|before|after|from) )?$/i.exec(before) ?? [];
+  if (ARRIVAL_WORDS.test(label)) return false;
+  return (
+    /\([^)]*$/.test(before) ||
+    (link !== undefined && !(/^at/i.test(link) && label.trim().split(" ").length < 3 && typeOf(label)))
+  );
+}
+
 /**
  * Cuts "Doors 19:00 / Show 20:00" or "14:00 rehearsal, 19:00 show" into a clause for each time.
  * `heading` is what the line says besides.
  */
 export function splitClauses(text: string, military: boolean): { heading: string; clauses: Clause[] } {
-  const times = findTimes(text, military);
+  const times = findTimes(text, military).filter(
+    ({ start }, index) => index === 0 || !opensWithTime(text) || !isRemark(text.slice(0, start)),
+  );
   const [, timed = "", untimed = ""] = UNTIMED_LAST.exec(text) ?? [];
   if (times.length > 0 && typeOf(untimed) && UNDECIDED.test(untimed)) {
     const { heading, clauses } = splitClauses(timed, military);
@@ -35,6 +49,14 @@ export function splitClauses(text: string, military: boolean): { heading: string
     start: from,
     end: until,
   }));
+  // "Drive through the Cotswolds, 17.30 evensong": the time belongs to the words that follow it closely.
+  if (
+    clauses.length === 1 &&
+    /(?:,| an?| the) $/.test(lead) &&
+    typeOf(lead) &&
+    typeOf(/^(?: \p{L}+){1,2}/u.exec(tail)?.[0] ?? "")
+  )
+    return { heading: lead, clauses: clauses.map((clause) => ({ ...clause, words: tail })) };
   if (clauses.length < 2) {
     return {
       heading: clauses.length > 0 ? "" : text,

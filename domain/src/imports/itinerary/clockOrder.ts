@@ -1,5 +1,6 @@
-import { flagsWhere, type Item } from "./entry";
+import type { Item } from "./entry";
 import { mayBelongToNightBefore } from "../../edits/eventRules";
+import { doubtsWhere } from "../doubts";
 import { type Clock, otherHalf } from "../language/times";
 
 const EVENING = "17:00";
@@ -22,7 +23,9 @@ export function writes24Hours(texts: string[]): boolean {
 
 function settleHalf(item: Item, start: Clock, previous: string | null): Item {
   const later = otherHalf(start.time);
-  const opensEarly = previous === null && item.type !== "call_time" && item.type !== null;
+  const opensEarly =
+    previous === null &&
+    ((item.type ?? "call_time") !== "call_time" || /breakfast|wake|lobby|기상|조식/i.test(item.title));
   const isAfterMidnight = previous !== null && previous > later && isSmallHours(start.time);
   const isLater =
     item.type === "show"
@@ -37,7 +40,7 @@ function settleHalf(item: Item, start: Clock, previous: string | null): Item {
     ...item,
     start: { ...start, time },
     end,
-    doubts: [...item.doubts, ...flagsWhere({ startLocal: true, endLocal: end })],
+    doubts: [...item.doubts, ...doubtsWhere({ startLocal: "am_or_pm", endLocal: end && "am_or_pm" })],
   };
 }
 
@@ -58,12 +61,22 @@ export function inClockOrder(items: Item[], is24Hours: boolean): Item[] {
     isPastMidnight = followsEvening || (isPastMidnight && time < "12:00");
     hasStartedOver ||=
       index > 1 && !isPastMidnight && parseInt(previous ?? time) - parseInt(time) > SETBACK_HOURS;
-    previous = time;
+    // Across the date line a flight lands before it left.
+    previous =
+      item.type === "journey_flight" && item.end && item.end.time < time && time < EVENING
+        ? item.end.time
+        : time;
     const isGuessedNight = isPastMidnight && item.start.addedDays === 0;
     return {
       ...item,
       start: isGuessedNight ? { ...item.start, addedDays: 1 } : item.start,
-      doubts: [...item.doubts, ...flagsWhere({ date: hasStartedOver, startLocal: isGuessedNight })],
+      doubts: [
+        ...item.doubts,
+        ...doubtsWhere({
+          date: hasStartedOver && "times_start_over",
+          startLocal: isGuessedNight && "after_midnight",
+        }),
+      ],
     };
   });
 }

@@ -1,116 +1,152 @@
 import { inClockOrder, writes24Hours } from "./clockOrder";
-import { anItem, type Entry, flagsWhere, type Item } from "./entry";
-import { carryOver, shareVenues } from "./neighbours";
-import { type Sheet, toSheets } from "./sheets";
-import type { Place } from "../language/routes";
-import { NO_EVENT, TENTATIVE, typeOf } from "../language/vocabulary";
-import { isDoubtful, type Row } from "../layout/rows";
+import { type DaySheet, readDays } from "./days";
+import { anItem, type Entry, type Item } from "./entry";
+import { withAnyTown } from "./lastResort";
+import { toSheets } from "./sheets";
+import { itemsOf } from "./shows";
+import { doubtsWhere } from "../doubts";
+import { typeOf } from "../language/eventTypes";
+import { doubted, isSameTown, type Town } from "../language/towns";
+import { FESTIVAL_WORDS, HOTEL_WORDS } from "../language/vocabulary";
+import { isDoubtful } from "../layout/lines";
+import type { Row } from "../layout/rows";
 
-const BULLET_LENGTH = 4;
-const THE_VENUE = /^(?:the )?(?:venue|theat(?:re|er)|공연장)$/i;
-const THE_HOTEL = /^(?:the )?(?:hotel|(?:hotel )?lobby|(?:숙소|호텔)(?: 로비| 앞)?|로비)$/i;
-const AT_HOTEL = /lobby|hotel|check[ -]?out|로비|숙소|호텔|체크 ?아웃/i;
-const AT_VENUE =
-  /load|get[ -]?(?:in|out)|(?:sound|line) ?check|rehears|doors|curfew|change ?over|venue|stage|반입|리허설|사운드|입장|철수|공연/i;
+const TOUR_WORDS = /\b(?:tour\w*|dates|venue)\b|투어/i;
 
-/** A day's venue and hotel are named once, and hold for the calls that by their nature take place there. */
-function withPlaces(item: Item, { venue, hotel }: Sheet): Item {
-  const named = (place: Place | null) =>
-    (THE_VENUE.test(place?.name ?? "") ? venue : THE_HOTEL.test(place?.name ?? "") ? hotel : null) ?? place;
-  const staysPut = !item.type?.startsWith("journey");
-  const isAtHotel = item.type === "hotel_checkin" || (staysPut && AT_HOTEL.test(item.title));
-  const isAtVenue = item.type === "show" || !item.title || (staysPut && AT_VENUE.test(item.title));
-  const usual = isAtHotel ? hotel : isAtVenue ? venue : null;
-  const place = item.place && item.place.name !== usual?.name ? named(item.place) : (usual ?? item.place);
-  return { ...item, place, destination: named(item.destination) };
+/** A line's own town counts for a show, and for whatever has no surer heading above it. */
+function townOf(item: Item, day: DaySheet): Town | null {
+  const own = item.town ?? (item.destination ? null : item.place?.town) ?? null;
+  if (!own || !day.town) return own ?? day.town;
+  const isSurer =
+    own.doubt !== "from_a_name" && own.doubt !== "small_town" && item.type === "show" && item.town;
+  return isSurer || day.town.doubt === "from_a_name" || day.town.doubt === "travel_day" || !day.town.name
+    ? own
+    : day.town;
 }
 
-/** A date with a place or a name and no times under it, as on a poster, is an event itself. */
-function headlineItems(sheet: Sheet, next: Sheet | undefined): Item[] {
-  const source = sheet.rows.map((row) => row.source).join("\n");
-  const headsItsDays = sheet.isRun && sheet.days.some(({ date }) => date === next?.days[0]?.date);
-  const opensWithDate = sheet.rows.some(
-    ({ inTable, fields }) => inTable || (fields[0]?.dates[0]?.start ?? Infinity) < BULLET_LENGTH,
-  );
-  const isNamed =
-    sheet.venue ?? sheet.town ?? (sheet.title && (opensWithDate || typeOf(sheet.title) === "show"));
-  if (headsItsDays || NO_EVENT.test(source.replaceAll("  ", "\t")) || !isNamed) return [];
-  const type = typeOf(sheet.title) ?? (sheet.venue || sheet.town ? "show" : null);
-  return [
-    anItem(source, {
-      type,
-      title: sheet.title,
-      notes: sheet.notes,
-      doubts: flagsWhere({ date: TENTATIVE.test(source) || !(opensWithDate || type === "show") }),
-    }),
-  ];
-}
-
-/** A sheet's head often repeats the show's time, which its schedule gives again in full. */
-function withoutRepeats(items: Item[]): Item[] {
-  const isRepeat = (item: Item, later: Item) =>
-    item.start?.time === later.start?.time &&
-    (item.title === later.title ||
-      (item.type === "show" && later.type === "show" && item.place?.name === later.place?.name));
-  return items.filter((item, index) => !items.slice(index + 1).some((later) => isRepeat(item, later)));
-}
-
-function entriesOf(sheet: Sheet, next: Sheet | undefined, is24Hours: boolean): Entry[] {
-  const written = sheet.items.length > 0 ? sheet.items : headlineItems(sheet, next);
-  const items = inClockOrder(withoutRepeats(written.map((item) => withPlaces(item, sheet))), is24Hours);
-  const isMisread = (text?: string | null) =>
-    text && sheet.rows.some((row) => row.source.includes(text) && isDoubtful(row, text));
-  return sheet.days.flatMap(({ date, unsure }) =>
+function entriesOf(day: DaySheet, items: Item[]): Entry[] {
+  const misread = (text?: string | null) =>
+    text && day.rows.some((row) => row.source.includes(text) && isDoubtful(row, text)) && "hard_to_read";
+  // An act plays on one day of a festival, and on each day of a run at a theatre.
+  const isFestival = day.runsUntil && FESTIVAL_WORDS.test(items[0]?.source ?? "") && items.length === 1;
+  return day.days.slice(0, isFestival ? 1 : undefined).flatMap(({ date, doubt }) =>
     items.map((item) => {
-      const town =
-        sheet.town ??
-        sheet.venue?.town ??
-        sheet.hotel?.town ??
-        (item.type === "hotel_checkin" ? item.place?.town : null) ??
-        null;
-      const title =
-        item.title || sheet.title || item.place?.name || (town !== "unknown" && town?.name) || item.source;
-      const doubts = flagsWhere({
-        date: unsure || title === item.source,
-        title: title === item.source || isMisread(title),
-        locationName: isMisread(item.place?.name),
-        address: isMisread(item.place?.address),
+      const town = townOf(item, day);
+      const title = item.title || (item.type && (item.place?.name ?? town?.name)) || item.source;
+      const doubts = doubtsWhere({
+        date: doubt ?? (day.runsUntil && "one_of_several_days"),
+        type: !item.type && "by_default",
+        title: title === item.source ? "by_default" : misread(title),
+        locationName: misread(item.place?.name),
+        address: misread(item.place?.address),
       });
-      const type = item.type ?? (!item.title && (item.place || town) ? "show" : "call_time");
-      return { ...item, type, title, date, town, doubts: [...item.doubts, ...doubts] };
+      const heading = { venue: day.venue, hotel: day.hotel };
+      return {
+        ...item,
+        type: item.type ?? "call_time",
+        title,
+        date,
+        town,
+        heading,
+        doubts: [...item.doubts, ...doubts],
+      };
     }),
   );
 }
 
-/** A hotel that a day names is a stay from that day on, unless the file has a check-in for it. */
-function staysIn(sheet: Sheet, entries: Entry[]): Entry[] {
-  const { hotel } = sheet;
-  const last = entries.at(-1);
-  const stay = entries.findLast(({ type }) => type === "hotel_checkin");
-  if (!hotel?.name || !last || stay?.place?.name === hotel.name || stay?.date === last.date) return [];
-  const source = sheet.rows.find((row) => row.source.includes(hotel.name ?? ""))?.source ?? hotel.name;
-  const item = anItem(source, {
+/** The first arrival at a hotel is its check-in. A hotel that a day only names is a stay from that day on. */
+function withStay(found: Entry[], day: DaySheet, lastStay: Entry | undefined): Entry[] {
+  const [{ hotel }, last] = [day, found.at(-1)];
+  if (!last || found.some(({ type }) => type === "hotel_checkin")) return found;
+  const guessed = doubtsWhere({ type: "by_default" });
+  const arrival = found.find(
+    ({ title, place }) => /^(?!.*\bback\b).*\barriv/i.test(title) && HOTEL_WORDS.test(place?.name ?? ""),
+  );
+  const name = hotel?.name ?? (/\p{Lu}.* /u.test(arrival?.place?.name ?? "") ? arrival?.place?.name : null);
+  // "Holiday Inn Express" is the "Holiday Inn Express & Suites Houston" of the page before.
+  const opening = (words?: string | null) =>
+    words
+      ?.split(" ")
+      .slice(0, isSameTown(lastStay?.place?.town ?? day.town, day.town) ? 3 : undefined)
+      .join();
+  if (
+    lastStay &&
+    (!name ||
+      [lastStay.heading?.hotel, lastStay.place].some((other) => opening(other?.name) === opening(name)))
+  )
+    return found;
+  if (arrival)
+    return found.map((entry) =>
+      entry === arrival ? { ...entry, type: "hotel_checkin", doubts: [...entry.doubts, ...guessed] } : entry,
+    );
+  const row = day.rows.findLast(({ source }) => hotel?.name && source.includes(hotel.name));
+  if (!hotel?.name || !row) return found;
+  const stay = anItem(row.source, {
     title: hotel.name,
     place: hotel,
-    doubts: flagsWhere({ date: sheet.days[0]?.unsure }),
+    town: day.town,
+    doubts: [...guessed, ...doubtsWhere({ date: day.days[0]?.doubt })],
   });
-  return [{ ...item, type: "hotel_checkin", date: sheet.days[0]?.date ?? last.date, town: last.town }];
+  return [...found, { ...stay, type: "hotel_checkin", date: day.days[0]?.date ?? last.date }];
+}
+
+/** A summary or a sheet's head often repeats what a later line gives in full: "5 March Berlin", "Show time: 21:30". */
+function withoutRepeats(entries: Entry[]): Entry[] {
+  const placeOf = (entry: Entry) => entry.place?.name ?? entry.heading?.venue?.name;
+  const isToldBy = (entry: Entry, other: Entry) =>
+    (entry.start?.time === other.start?.time ||
+      (!entry.start && entry.type === "show" && entry.heading?.venue !== other.heading?.venue)) &&
+    (!entry.place?.name || placeOf(entry) === placeOf(other)) &&
+    (entry.title === other.title || (entry.type === "show" && Boolean(placeOf(other))));
+  const alike = new Map<string, Entry[]>();
+  const repeats = new Set<Entry>();
+  for (const entry of entries) {
+    const earlier = alike.get(entry.date + entry.type) ?? [];
+    const told = earlier.filter((other) => isToldBy(other, entry));
+    for (const repeat of told.length === 0 && earlier.some((other) => isToldBy(entry, other))
+      ? [entry]
+      : told)
+      repeats.add(repeat);
+    alike.set(
+      entry.date + entry.type,
+      [...earlier, entry].filter((other) => !repeats.has(other)),
+    );
+  }
+  return entries.filter((entry) => !repeats.has(entry));
 }
 
 /** The events that our own rules find, and the rows that gave none. */
 export function findEntries(rows: Row[]): { entries: Entry[]; unread: Row[] } {
-  const sheets = toSheets(rows);
-  shareVenues(sheets);
-  carryOver(sheets);
+  const days = readDays(toSheets(rows));
   const is24Hours = writes24Hours(rows.map(({ fields }) => fields.map(({ text }) => text).join("\t")));
+  const kind = {
+    speaksOfShows: rows.some(({ source }) => TOUR_WORDS.test(source) || typeOf(source) === "show"),
+    hasSchedules:
+      days.filter((day) => day.items.length + day.told.length > 0).length >
+      days.filter((day) => day.days.length > 0).length / 3,
+  };
   const read = new Set<Row>();
   const entries: Entry[] = [];
-  sheets.forEach((sheet, index) => {
-    const found = entriesOf(sheet, sheets[index + 1], is24Hours);
-    if (found.length === 0) return;
-    entries.push(...found);
-    entries.push(...staysIn(sheet, entries));
-    for (const row of sheet.rows) read.add(row);
-  });
-  return { entries, unread: rows.filter((row) => !read.has(row)) };
+  /** The town of a day without events, such as "Day off in Lyon", where the next day then begins. */
+  let passed: Town | null = null;
+  for (const day of days) {
+    const own = entriesOf(day, inClockOrder(itemsOf(day, kind), is24Hours));
+    const [first, ...others] = withStay(
+      own,
+      day,
+      entries.findLast(({ type }) => type === "hotel_checkin"),
+    );
+    if (!first) {
+      if (!day.isCancelled && !day.isHeading && day.days.length > 0) passed = day.town ?? passed;
+      continue;
+    }
+    entries.push({ ...first, town: first.town ?? doubted(passed, "from_another_line") }, ...others);
+    passed = null;
+    for (const row of day.rows) read.add(row);
+  }
+  const told = new Set(entries.map(({ source }) => source));
+  return {
+    entries: withAnyTown(withoutRepeats(entries), rows),
+    unread: rows.filter((row) => !read.has(row) && !(row.isProse && told.has(row.source))),
+  };
 }

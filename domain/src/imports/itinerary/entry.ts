@@ -1,4 +1,5 @@
-import type { EventType, Flag } from "../../schemas/event";
+import type { Doubt } from "../../schemas/doubt";
+import type { EventType } from "../../schemas/event";
 import type { Place } from "../language/routes";
 import type { Clock } from "../language/times";
 import type { Town } from "../language/towns";
@@ -11,12 +12,14 @@ export type Item = {
   start: Clock | null;
   end: Clock | null;
   endDate: string | null;
+  /** Null: wherever the tour is at that point. */
+  town: Town | null;
   place: Place | null;
   destination: Place | null;
   flightNumber: string | null;
   carrier: string | null;
   notes: string[];
-  doubts: Flag[];
+  doubts: Doubt[];
   source: string;
 };
 
@@ -24,8 +27,8 @@ export type Item = {
 export type Entry = Item & {
   type: EventType;
   date: string;
-  /** Null: wherever the tour was before. `unknown`: somewhere else, which the reviewer must name. */
-  town: Town | "unknown" | null;
+  /** The places that its day's heading names. */
+  heading?: { venue: Place | null; hotel: Place | null };
 };
 
 export function anItem(source: string, known: Partial<Item>): Item {
@@ -35,6 +38,7 @@ export function anItem(source: string, known: Partial<Item>): Item {
     start: null,
     end: null,
     endDate: null,
+    town: null,
     place: null,
     destination: null,
     flightNumber: null,
@@ -46,9 +50,15 @@ export function anItem(source: string, known: Partial<Item>): Item {
   };
 }
 
-export function flagsWhere(conditions: Partial<Record<Flag, unknown>>): Flag[] {
-  return Object.entries(conditions).flatMap(([flag, holds]) => (holds ? [flag as Flag] : []));
-}
-
 export const clockAt = (time?: string | null): Clock | null =>
   time ? { time, eitherHalf: false, addedDays: 0 } : null;
+
+/** One place from two lines that each give a part of it. */
+export function mergePlaces(first: Place | null, second: Place | null): Place | null {
+  if (!first || !second) return first ?? second;
+  return {
+    ...(first.name ? first : second),
+    address: first.address ?? second.address,
+    town: first.town ?? second.town,
+  };
+}

@@ -1,11 +1,15 @@
 import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
+import { isAddress } from "../language/addresses";
 import { monthOfHeading } from "../language/dateMentions";
+import { typeOf } from "../language/eventTypes";
+import { findTown } from "../language/findTown";
+import { findFlightNumber } from "../language/flights";
 import type { Role } from "../language/labels";
-import { findFlightNumber } from "../language/routes";
+import { hasPlaceWord, isName } from "../language/names";
+import { opensWithDate } from "../language/sentences";
 import { hasWords, without } from "../language/text";
 import { findTimes } from "../language/times";
-import { isAddress, townOfAddress } from "../language/towns";
-import { HOTEL_WORDS, typeOf } from "../language/vocabulary";
+import { HOTEL_WORDS } from "../language/vocabulary";
 import type { Field, Row } from "../layout/rows";
 
 /** Booking details, such as who operates a flight, may stand between a flight and its times. */
@@ -40,17 +44,26 @@ function extend(first: Row, second: Row, separator: string): Row {
 /** The two rows as one, if the second only finishes the first. */
 function continued(first: Row, second: Row): Row | null {
   const last = first.fields.at(-1);
-  if (!last || !isPlain(second) || monthOfHeading(second.source)) return null;
+  if (!last || !isPlain(second) || second.isProse || monthOfHeading(second.source)) return null;
   const text = wholeText(second);
   if (has(first, "venue", "place", "hotel", "address", "city") && !last.text)
     return extend(first, second, "");
   if (isAddress(last.text) || last.role === "address") {
-    return /\d/.test(text) && townOfAddress(`, ${text}`) ? extend(first, second, ", ") : null;
+    return /[\d,]/.test(text) && findTown(text)?.stands === "apart" ? extend(first, second, ", ") : null;
   }
+  // "7:30 pm Concert", then "St Mary's Church", then "Bath, England".
+  const isWhere =
+    isName(text) &&
+    !typeOf(text) &&
+    (hasPlaceWord(text) || (text.includes(",") && findTown(text)?.stands === "apart"));
+  if (isWhere && !second.opensParagraph && timesOf(first).length === 1 && typeOf(last.text) && !last.role)
+    return extend(first, second, "\t");
   if (isAddress(text) && (has(first, "venue", "place", "hotel") || timesOf(first).length > 0))
     return extend(first, second, "\t");
   const isBareTime =
     timesOf(first).length > 0 && !hasWords(last.label + without(wholeText(first), timesOf(first)));
+  // "13.10 concert at the Abbey; 20.00"
+  if (/; [\d:.]+$/.test(last.text)) return extend(first, second, " ");
   return isBareTime && datesOf(first).length === 0 ? extend(first, second, "\t") : null;
 }
 
@@ -58,7 +71,7 @@ function continued(first: Row, second: Row): Row | null {
 function withTravelRole(row: Row): Row {
   const [field, ...others] = row.fields;
   const opening = field && !field.role ? OPENING_WORD.exec(field.text) : null;
-  if (!field || !opening) return row;
+  if (!field || !opening || opensWithDate(row.source)) return row;
   const role = opening.groups?.from ? "from" : "to";
   return {
     ...row,

@@ -1,28 +1,37 @@
-import { groundPlace, readJourney, readStay } from "./bookings";
+import { readActivity } from "./activity";
+import { readJourney, readStay } from "./bookings";
 import { type Clause, splitClauses } from "./clauses";
-import { describe, type Description } from "./describe";
-import { anItem, flagsWhere, type Item } from "./entry";
+import { anItem, type Item, mergePlaces } from "./entry";
 import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
-import { shiftDate, daysBetween } from "../../time/dates";
-import { findRoute, type Place } from "../language/routes";
+import { readListing } from "./listing";
+import type { Reason } from "../../schemas/doubt";
+import { daysBetween, shiftDate } from "../../time/dates";
+import { doubtsWhere } from "../doubts";
+import { findWhere } from "../language/addresses";
+import { typeOf } from "../language/eventTypes";
+import { townNamed } from "../language/findTown";
+import { findRoute, groundPlace, type Place } from "../language/routes";
+import { hasTime, sentencesOf } from "../language/sentences";
 import { hasWords, tidy, without } from "../language/text";
 import { findTimes } from "../language/times";
-import { findTown, splitPlace, type Town, townOfAddress } from "../language/towns";
-import { TENTATIVE, typeOf, UNDECIDED } from "../language/vocabulary";
-import { type Field, isDoubtful, type Row } from "../layout/rows";
+import type { Town } from "../language/towns";
+import { NO_SHOW, TENTATIVE, UNDECIDED } from "../language/vocabulary";
+import { isDoubtful } from "../layout/lines";
+import type { Field, Row } from "../layout/rows";
 
-export type Day = { date: string; unsure: boolean };
+export type Day = { date: string; doubt: Reason | null };
 
 /** All that one row says, before the rows around it are considered. */
 export type RowFacts = {
   days: Day[];
-  /** Whether the days were written as "12–14 Oct". */
-  isRun: boolean;
-  town: Town | "unknown" | null;
+  /** The last day of "12–14 Oct". */
+  runsUntil: string | null;
+  /** What stands under the labels City, Venue and Hotel. */
+  town: Town | null;
   venue: Place | null;
   hotel: Place | null;
   /** The words that belong to no time. */
-  heading: Description;
+  words: string;
   items: Item[];
 };
 
@@ -30,117 +39,137 @@ export type RowFacts = {
 const LONGEST_RUN_DAYS = 7;
 
 function daysOf(row: Row): Day[] {
-  return datesOf(row).flatMap(({ date, unsure, endsRange }, index, all) => {
+  return datesOf(row).flatMap(({ date, doubt, endsRange }, index, all) => {
     const length = endsRange ? daysBetween(all[index - 1]?.date ?? date, date) : 1;
-    return Array.from({ length: Math.min(length, LONGEST_RUN_DAYS) }, (_, day) => ({
+    return Array.from({ length: length < LONGEST_RUN_DAYS ? length : 0 }, (_, day) => ({
       date: shiftDate(date, day + 1 - length),
-      unsure,
+      doubt,
     }));
   });
 }
 
-function placeOf(text: string, ownAddress: string | null): Place | null {
-  const { name, address } = splitPlace(UNDECIDED.test(text) ? "" : text);
-  const street = ownAddress || address;
-  return name || street ? { name, address: street, town: street ? townOfAddress(street) : null } : null;
-}
+/** "Soundcheck TBC", "Evening: concert at St Mary's". */
+const isUntimedEvent = (text: string) =>
+  UNDECIDED.test(text)
+    ? typeOf(text) !== null
+    : /^(?:morning|afternoon|evening|[ap]m)(?::|\t| [-–])/i.test(text) && typeOf(text) === "show";
+
+const untimed = (words: string): Clause => ({ words, written: "", start: null, end: null });
 
 /** Columns such as Doors or Depart, whose heading names the event and whose cell gives its time. */
 function columnClauses({ label, text }: Field, row: Row): Clause[] {
   const times = findTimes(text, row.military);
-  if (times.length === 0 && UNDECIDED.test(text))
-    return [{ words: label, written: "", start: null, end: null }];
+  if (times.length === 0 && UNDECIDED.test(text) && typeOf(label)) return [untimed(label)];
   const words = `${label}\t${without(text, times)}`;
   return times.map(({ from, until }) => ({ words, written: text, start: from, end: until }));
 }
 
-function toItem(clause: Clause, row: Row, mayNameTown: boolean): Item & { town: Town | null } {
-  // Between a journey's two ends, a dash is an arrow.
-  const isDashedRoute =
-    typeOf(clause.words) === "journey_ground" &&
-    !/ to |→/i.test(clause.words) &&
-    findRoute(clause.words.trim())?.from;
-  const words = isDashedRoute ? clause.words.replace(/(?<=[\p{L})]) [-–—]+ (?=\p{L})/u, " → ") : clause.words;
-  const { title, place, address, town, notes } = describe(words, mayNameTown);
-  const type = typeOf(title);
-  const route =
-    type === "journey_ground"
-      ? (findRoute(title) ?? findRoute(tidy(clause.words)) ?? findRoute(textFor(row, "place")))
-      : null;
-  const namedAfter =
-    type === "hotel_checkin" || type === "pickup" ? /(?:[,:] |\bfrom |\()([^)]+)/.exec(title)?.[1] : null;
-  const remarks = `${clause.words} ${textFor(row, "notes")}`;
-  // What follows a lone ~ is an end, whose start we failed to read.
-  const isLoneEnd = !clause.end && row.source.replaceAll("~ ", "~").includes(`~${clause.written}`);
-  const isUnsure =
-    isLoneEnd || isDoubtful(row, clause.written) || UNDECIDED.test(remarks) || TENTATIVE.test(remarks);
-  const item = anItem(row.source, {
-    type,
-    title,
-    start: clause.start,
-    end: clause.end,
-    place: groundPlace(route?.from ?? "") ?? placeOf(place ?? namedAfter ?? "", address),
-    destination: groundPlace(route?.to ?? ""),
-    notes: [...notes, textFor(row, "notes")],
-    doubts: flagsWhere({
-      title: isDoubtful(row, title),
-      startLocal: isUnsure,
-      endLocal: clause.end && (isUnsure || (!row.inTable && /\w\t\d/.test(clause.written))),
-    }),
-  });
-  return { ...item, town: route ? null : town };
+/** "Sight-seeing in Bath; 17.30 concert at the Abbey" has one clause. Running text has only those with a touring word. */
+function clausesOf(row: Row, isDated: boolean): { words: string; clauses: Clause[] } {
+  const text = freeTextOf(row);
+  if (
+    !hasTime(text) &&
+    (UNDECIDED.test(textFor(row, "time")) || (!isDated && !row.isProse && isUntimedEvent(text)))
+  )
+    return { words: "", clauses: [untimed(text)] };
+  const parts = (isDated || row.isProse ? sentencesOf(text) : [text]).map((part) =>
+    splitClauses(part, row.military),
+  );
+  const [time] = findTimes(text);
+  const isRemark =
+    !row.inTable &&
+    !isDated &&
+    time &&
+    hasWords(text.slice(0, time.start)) &&
+    /^ ?\p{Ll}/u.test(text.slice(time.end));
+  return {
+    words: parts.map(({ heading }) => heading).join("\t"),
+    clauses: parts
+      .flatMap(({ clauses }) => clauses)
+      .filter(({ words }) => !(row.isProse || isRemark) || typeOf(words)),
+  };
 }
 
-/** A time in mid-sentence, with no date and no touring word, makes no event. */
-function isRemark(row: Row): boolean {
-  const [time] = findTimes(row.source);
-  const isInSentence =
-    time && hasWords(row.source.slice(0, time.start)) && /^ ?\p{L}/u.test(row.source.slice(time.end));
-  return Boolean(isInSentence) && !row.inTable && datesOf(row).length === 0 && !typeOf(row.source);
+function toItem(clause: Clause, row: Row, isDated: boolean): Item {
+  const activity = readActivity(clause.words, isDated);
+  const notes = textFor(row, "notes");
+  const remarks = `${clause.words} ${notes}`;
+  // What follows a lone ~ is a rough time, or an end whose start we failed to read.
+  const isRough = !clause.end && row.source.replaceAll("~ ", "~").includes(`~${clause.written}`);
+  const isTentative = isRough || UNDECIDED.test(remarks) || TENTATIVE.test(remarks);
+  const doubt = isDoubtful(row, clause.written) ? "hard_to_read" : isTentative && "tentative";
+  return anItem(row.source, {
+    ...activity,
+    start: clause.start,
+    end: clause.end,
+    notes: [...activity.notes, notes],
+    doubts: doubtsWhere({
+      startLocal: clause.start && doubt,
+      // "18:00   18:30" may be two events as well as one.
+      endLocal: clause.end && (doubt || (!row.inTable && /\w\t\d/.test(clause.written) && "unclear_layout")),
+    }),
+  });
+}
+
+/** "Lido, Cuvrystraße 7, Berlin" under a label, perhaps with its address under another. */
+function labelledPlace(text: string, address: string, isPlace: boolean): Place | null {
+  if (NO_SHOW.test(text) || !(text || address)) return null;
+  const { place, found } = readListing(text, { isPlace });
+  const town =
+    findWhere(address).found?.town ??
+    (found?.town.doubt === "small_town" && !place ? null : found?.town) ??
+    null;
+  const name = place?.name ?? (town || place || UNDECIDED.test(text) ? null : tidy(text) || null);
+  return { ...place, name, address: address || place?.address || null, town };
+}
+
+/** A row's own columns say where its events are: "Location: Seoul → Busan", or a note that is a hotel's name. */
+function withRowPlace(item: Item, row: Row, venue: Place | null): Item {
+  const route = item.type === "journey_ground" && !item.destination ? findRoute(textFor(row, "place")) : null;
+  if (route) return { ...item, place: groundPlace(route.from), destination: groundPlace(route.to) };
+  if (item.place && item.destination) return item;
+  const {
+    place: noted,
+    isPlainPlace,
+    names,
+  } = readListing(item.type?.startsWith("journey") ? "" : textFor(row, "notes"));
+  const name = noted?.name && !typeOf(noted.name) && isPlainPlace && names.length === 1 ? noted.name : null;
+  const isVague = !/\p{Lu}/u.test(item.place?.name ?? "");
+  const inNotes = noted && (name || noted.address) ? { ...noted, name, doubt: "from_a_name" as const } : null;
+  const own = isVague ? mergePlaces(inNotes, item.place) : mergePlaces(item.place, inNotes);
+  return { ...item, place: mergePlaces(venue?.name || venue?.address ? venue : null, own) };
 }
 
 export function readRow(row: Row): RowFacts {
-  const booking = readStay(row) ?? readJourney(row);
-  const allDays = daysOf(row);
-  const isRun = !booking && datesOf(row).some(({ endsRange }) => endsRange);
-  const days = booking ? allDays.slice(0, 1) : isRun && allDays.length > LONGEST_RUN_DAYS ? [] : allDays;
+  const booking = row.isProse ? null : (readStay(row) ?? readJourney(row));
+  const days = booking ? daysOf(row).slice(0, 1) : daysOf(row);
+  const cityText = tidy(textFor(row, "city").replace(UNDECIDED, ""));
+  const town = hasWords(cityText) && !NO_SHOW.test(cityText) ? townNamed(cityText) : null;
+  if (booking) return { days, runsUntil: null, town, venue: null, hotel: null, words: "", items: [booking] };
 
-  const cityText = tidy(textFor(row, "city"));
-  const text = booking || isRemark(row) ? "" : freeTextOf(row);
-  const { heading: headingText, clauses } = splitClauses(text, row.military);
-  const columns = booking
-    ? []
-    : fieldsFor(row, null, "from", "to", "checkIn", "checkOut").filter(({ label }) => label);
-  const isUntimedItem =
-    UNDECIDED.test(textFor(row, "time")) || (days.length === 0 && UNDECIDED.test(text) && typeOf(text));
-  if (clauses.length === 0 && isUntimedItem && !booking)
-    clauses.push({ words: text, written: "", start: null, end: null });
+  const [placeText, hotelText] = [
+    `${textFor(row, "venue")}\t${textFor(row, "place")}`.trim(),
+    textFor(row, "hotel"),
+  ];
+  const address = tidy(textFor(row, "address"));
+  const venue = labelledPlace(
+    placeText,
+    hotelText && !placeText ? "" : address,
+    Boolean(town ?? textFor(row, "venue")),
+  );
+  const { words, clauses } = clausesOf(row, days.length > 0);
+  const columns = fieldsFor(row, null, "from", "to", "checkIn", "checkOut").filter(({ label }) => label);
   const items = [
-    ...clauses.map((clause) => toItem(clause, row, days.length > 0 && !cityText && !textFor(row, "title"))),
+    ...clauses.map((clause) => toItem(clause, row, days.length > 0 && !cityText)),
     ...columns.flatMap((field) => columnClauses(field, row)).map((clause) => toItem(clause, row, false)),
   ];
-
-  const heading = describe(headingText, !cityText);
-  const placeText = textFor(row, "venue", "place");
-  const placeTown = cityText ? null : findTown(placeText);
-  const isTownOfPlace =
-    placeTown !== null && placeTown.isEvident && !placeTown.town.unsure && !findRoute(placeText);
-  const address = tidy(textFor(row, "address"));
-  const hotelText = booking ? "" : textFor(row, "hotel");
-  const namedTown = hasWords(cityText) ? (findTown(cityText)?.town ?? "unknown") : null;
   return {
     days,
-    isRun,
-    town:
-      namedTown ??
-      heading.town ??
-      items.find(({ town }) => town)?.town ??
-      (isTownOfPlace ? placeTown.town : null),
-    venue: booking
-      ? null
-      : placeOf(isTownOfPlace && !placeTown.rest ? "" : placeText, hotelText && !placeText ? null : address),
-    hotel: hotelText ? placeOf(hotelText, placeText ? null : address) : null,
-    heading,
-    items: booking ? [booking] : items,
+    runsUntil: datesOf(row).find(({ endsRange }) => endsRange)?.date ?? null,
+    town,
+    venue,
+    hotel: labelledPlace(hotelText, placeText || !hotelText ? "" : address, true),
+    words,
+    items: items.map((item) => withRowPlace(item, row, venue)),
   };
 }

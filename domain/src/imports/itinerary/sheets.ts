@@ -1,143 +1,181 @@
-import type { Item } from "./entry";
-import { type Day, readRow, type RowFacts } from "./readRow";
+import { type Item, mergePlaces } from "./entry";
+import { freeTextOf, textFor } from "./fields";
+import { readListing } from "./listing";
+import { readRow, type RowFacts } from "./readRow";
+import { isAddress } from "../language/addresses";
 import { monthOfHeading } from "../language/dateMentions";
-import type { Place } from "../language/routes";
-import { isSameTown, type Town, townOfAddress } from "../language/towns";
-import { HOTEL_WORDS, NO_EVENT, typeOf } from "../language/vocabulary";
-import { isDoubtful, type Row } from "../layout/rows";
+import { isActivity } from "../language/eventTypes";
+import { hasWords, without } from "../language/text";
+import { findTimes } from "../language/times";
+import { isSameTown } from "../language/towns";
+import { CANCELLED, HEADING_WORDS, NO_SHOW } from "../language/vocabulary";
+import type { Row } from "../layout/rows";
 
-/** What a file says about one day in one place, gathered from a date's line and the lines around it. */
-export type Sheet = Pick<RowFacts, "days" | "isRun" | "town" | "venue" | "hotel"> & {
-  title: string;
-  notes: string[];
-  items: Item[];
+/** What a file says about one day in one place, gathered from a date's line and the lines under it. */
+export type Sheet = Omit<RowFacts, "words"> & {
+  /** The words of the date's line and of the lines between it and the schedule: "Lido", "Berlin, Germany". */
+  head: string[];
+  /** Times that stand in the head with no word for what happens, as in "5 March, 8pm, Lido". */
+  bareTimes: Item[];
+  /** What running text says. It counts only on a day without a schedule, which it would repeat. */
+  told: Item[];
+  isCancelled: boolean;
   /** The rows that gave anything, which count as read if the sheet gives an event. */
   rows: Row[];
 };
 
-const LONGEST_HEADING = 60;
+const LONGEST_HEAD = 7;
+const MOST_SKIPPED = 2;
 
 const blankSheet = (): Sheet => ({
   days: [],
-  isRun: false,
+  runsUntil: null,
   town: null,
   venue: null,
   hotel: null,
-  title: "",
-  notes: [],
+  head: [],
   items: [],
+  bareTimes: [],
+  told: [],
+  isCancelled: false,
   rows: [],
 });
-const datesIn = (days: Day[]) => days.map(({ date }) => date).join();
-const known = (town: Sheet["town"]): Town | null => (town === "unknown" ? null : town);
 
-function mergePlaces(first: Place | null, second: Place | null): Place | null {
-  if (!first || !second) return first ?? second;
-  return {
-    name: first.name ?? second.name,
-    address: first.address ?? second.address,
-    town: first.town ?? second.town,
-  };
+const datesIn = ({ days }: Pick<Sheet, "days">) => days.map(({ date }) => date).join();
+const headOf = (sheet: Sheet) => readListing(sheet.head.join("\n"));
+const hasTown = (sheet: Sheet) =>
+  Boolean(sheet.town ?? sheet.venue?.town ?? headOf(sheet).found?.stands === "apart");
+const isLoose = (row: Row, facts: RowFacts) =>
+  facts.days.length + facts.items.length === 0 && row.fields.every(({ role }) => !role);
+
+/** "BERLIN" or "[대구 공연]" on a line of its own. */
+function isTownHeading(words: string): boolean {
+  const { found, place, hasOtherWords } = readListing(words);
+  return (
+    found !== null &&
+    found.town.doubt !== "small_town" &&
+    !place &&
+    !hasOtherWords &&
+    found.stands !== "inSentence"
+  );
 }
 
-/** A line with no date, time or label counts only where it plainly names the day's town, venue or address. */
-function readLooseLine(facts: RowFacts, row: Row, sheet: Sheet, followsSheet: boolean): RowFacts | null {
-  const { title, place, address, town } = facts.heading;
-  const name = place ?? title;
-  if (
-    monthOfHeading(row.source) ||
-    (!address && (row.source.length > LONGEST_HEADING || /[.!?:]$|: |^\P{L}*\p{Ll}/u.test(row.source)))
-  )
-    return null;
-  const isUnderDate = followsSheet && sheet.days.length > 0 && sheet.items.length === 0 && !sheet.venue?.name;
-  const isTownHeading =
-    town !== null &&
-    !isDoubtful(row, row.source) &&
-    (!name || isUnderDate || (!town.unsure && (place !== null || typeOf(title) === "show")));
-  const isPlace =
-    address !== null ||
-    (isUnderDate && !sheet.title) ||
-    (sheet.items.length === 0 && !sheet.venue && place !== null && followsSheet);
-  if (!isTownHeading && !isPlace) return null;
-  const found = (place ?? (typeOf(title) ? null : title)) || null;
-  const where =
-    found || address ? { name: found, address, town: address ? townOfAddress(address) : null } : null;
-  const isHotel = HOTEL_WORDS.test(name);
-  return {
-    ...facts,
-    town: isTownHeading ? town : null,
-    venue: isHotel ? null : where,
-    hotel: isHotel ? where : null,
-  };
+/** Whether a line with no date, time or label says more about the date above it. */
+function extendsHead(sheet: Sheet, row: Row, isOneLineList: boolean): boolean {
+  const { source } = row;
+  if (row.isProse || sheet.items.length > 0 || monthOfHeading(source) || sheet.head.length >= LONGEST_HEAD)
+    return false;
+  if (row.doubtfulWords.join("").length > source.length / 2) return false;
+  const [own, head] = [readListing(source), headOf(sheet)];
+  if (sheet.days.length === 0)
+    return own.found?.stands === "apart" || own.isPlainPlace || isTownHeading(source);
+  if (isAddress(source) || NO_SHOW.test(source) || source.replace(CANCELLED, "").length < source.length / 2)
+    return !row.opensParagraph;
+  const isWhole = hasTown(sheet) && Boolean(head.place ?? sheet.venue);
+  if (HEADING_WORDS.test(source) && !own.found) return false;
+  if (isOneLineList && hasTown(sheet)) return false;
+  if (head.isPlainPlace && !hasTown(sheet))
+    return own.found?.stands === "apart" || (!row.opensParagraph && own.isPlainPlace);
+  if (isWhole) return !row.opensParagraph && !own.found && !head.isPlainPlace && own.isPlainPlace;
+  return (
+    Boolean(own.found ?? own.place ?? isActivity(source)) &&
+    !(row.opensParagraph && hasTown(sheet) && !own.isPlainPlace)
+  );
 }
 
-function opensSheet(facts: RowFacts, row: Row, sheet: Sheet): boolean {
-  const isElsewhere = facts.town && sheet.town && !isSameTown(known(facts.town), known(sheet.town));
-  if (facts.days.length > 0 && sheet.days.length > 0) {
+/** `above` is what stood above one of the last few dates. */
+function opensSheet(
+  facts: RowFacts,
+  row: Row,
+  sheet: Sheet,
+  above: Sheet | undefined,
+  isDateNext: boolean,
+): boolean {
+  const isElsewhere = facts.town && sheet.town && !isSameTown(facts.town, sheet.town);
+  if (facts.days.length > 0) {
+    const isListed = facts.items.every(({ type }) => !type) && !textFor(row, "title");
     return (
-      datesIn(facts.days) !== datesIn(sheet.days) ||
+      datesIn(facts) !== datesIn(sheet) ||
       Boolean(isElsewhere) ||
-      (facts.items.length === 0 && (row.inTable || sheet.items.length === 0))
+      sheet.items.length === 0 ||
+      (isListed && row.inTable)
     );
   }
-  const isTownHeading =
-    facts.heading.town !== null && facts.items.length === 0 && sheet.items.length > 0 && !sheet.town;
-  const isNextVenue =
-    facts.items.length === 0 &&
-    sheet.items.length > 0 &&
-    !sheet.town &&
-    facts.venue?.name &&
-    sheet.venue?.name &&
-    facts.venue.name !== sheet.venue.name;
-  return Boolean(isElsewhere || isTownHeading || isNextVenue);
+  // A page or block that names its town or venue above its date.
+  const isUsed =
+    sheet.days.length > 0 &&
+    (sheet.items.length > 0 ||
+      hasTown(sheet) ||
+      (above && isDateNext && isTownHeading(above.head.at(-1) ?? "")));
+  const venue = sheet.venue?.name ?? (sheet.days.length > 0 && above?.venue?.name);
+  const isNextVenue = facts.venue?.name && venue && facts.venue.name !== venue && isDateNext;
+  const isNextTown = isUsed && isLoose(row, facts) && isTownHeading(facts.words) && !sheet.venue?.address;
+  return Boolean(isElsewhere || isNextTown || (facts.items.length === 0 && isNextVenue));
 }
 
-function addTo(sheet: Sheet, facts: RowFacts, row: Row): void {
-  const { title, place, address, notes } = facts.heading;
-  const isDated = facts.days.length > 0;
-  const headingPlace = isDated && (place || address) ? { name: place, address, town: null } : null;
-  const venue = mergePlaces(facts.venue, headingPlace);
-  if (isDated && sheet.days.length === 0)
-    Object.assign(sheet, { days: facts.days, isRun: facts.isRun, title, notes });
+function addTo(sheet: Sheet, facts: RowFacts, row: Row, isScheduleNext: boolean): void {
+  if (sheet.days.length === 0) Object.assign(sheet, { days: facts.days, runsUntil: facts.runsUntil });
+  if (row.isProse) return void sheet.told.push(...facts.items);
+  const isBare =
+    sheet.items.length === 0 &&
+    !isScheduleNext &&
+    !(textFor(row, "title") && !facts.town && !facts.venue?.town) &&
+    facts.items.every(({ type, town }) => !type && !(town && sheet.bareTimes.length > 0));
+  if (CANCELLED.test(row.source)) {
+    sheet.isCancelled ||=
+      isBare || (facts.days.length > 0 && !isScheduleNext) || facts.items.length + sheet.items.length === 0;
+    return;
+  }
   sheet.town ??= facts.town;
   sheet.hotel = mergePlaces(sheet.hotel, facts.hotel);
-  if (facts.items.length === 0) sheet.venue = mergePlaces(sheet.venue, venue);
-  for (const item of facts.items) {
-    const where = item.destination && item.place ? item.place : mergePlaces(venue, item.place);
-    const isListedShow = isDated && (facts.town !== null || where !== null) && (!item.title || !row.inTable);
-    const type = item.type ?? (item.title ? null : typeOf(title)) ?? (isListedShow ? "show" : null);
-    const isDateUnsure = isDated ? facts.days.some(({ unsure }) => unsure) : sheet.days.length > 1;
-    const doubts = isDateUnsure ? [...item.doubts, "date" as const] : item.doubts;
-    sheet.items.push({ ...item, type, doubts, title: item.title || title, place: where });
-  }
+  if (isBare || facts.items.length === 0 || (facts.days.length > 0 && textFor(row, "venue")))
+    sheet.venue = mergePlaces(sheet.venue, facts.venue);
+  const text = freeTextOf(row);
+  const words = isBare ? without(text, findTimes(text, row.military)) : facts.words;
+  if (hasWords(words) && (sheet.items.length === 0 || facts.days.length > 0)) sheet.head.push(words);
+  (isBare ? sheet.bareTimes : sheet.items).push(...facts.items);
   sheet.rows.push(row);
 }
 
-/** Groups rows by day. A date governs the rows under it, and a new town starts a new sheet. */
-export function toSheets(rows: Row[]): Sheet[] {
+/** Groups rows by day: a date governs the rows under it. What stands above a date makes a sheet without days. */
+export function toSheets(all: Row[]): Sheet[] {
+  const rows = all.filter(({ isAside }) => !isAside).map((row) => ({ row, facts: readRow(row) }));
+  const marks = rows.filter(({ row, facts }) => !row.isProse && facts.days.length + facts.items.length > 0);
   let sheet = blankSheet();
   const sheets = [sheet];
-  rows.forEach((row, index) => {
-    if (row.isAside) return;
-    const read = readRow(row);
-    const isLabelled = row.fields.some(({ role }) => role);
-    const isLoose = read.days.length + read.items.length === 0 && !isLabelled;
-    const facts = isLoose
-      ? readLooseLine(read, row, sheet, index > 0 && sheet.rows.at(-1) === rows[index - 1])
-      : read;
-    if (!facts || !(facts.days.length + facts.items.length > 0 || facts.town || facts.venue || facts.hotel))
-      return;
-    if (opensSheet(facts, row, sheet)) sheets.push((sheet = blankSheet()));
-    if (facts.items.length > 0 && facts.days.length + sheet.days.length === 0) {
-      sheet.days = sheets.findLast(({ days }) => days.length > 0)?.days ?? [];
+  let passed = 0;
+  /** The lines since the last one of the sheet's head that said nothing. After a few, the head is over. */
+  let skipped = 0;
+  for (const [index, { row, facts }] of rows.entries()) {
+    if (marks[passed]?.row === row) passed++;
+    const next = marks[passed]?.facts;
+    const isDateNext = (next?.days.length ?? 0) > 0;
+    if (
+      opensSheet(
+        facts,
+        row,
+        sheet,
+        sheets.slice(-4, -1).findLast(({ days }) => days.length === 0),
+        isDateNext,
+      )
+    ) {
+      // A second town on the same day keeps the date.
+      const days =
+        facts.days.length === 0 && (facts.items.length > 0 || (next && !isDateNext)) ? sheet.days : [];
+      sheets.push((sheet = { ...blankSheet(), days }));
+      skipped = 0;
     }
-    const isDayOff = facts.items.length === 0 && NO_EVENT.test(row.source.replaceAll("  ", "\t"));
-    const nothing = { title: "", place: null, address: null, town: null, notes: [] };
-    addTo(
-      sheet,
-      isDayOff ? { ...facts, town: known(facts.town), venue: null, heading: nothing } : facts,
-      row,
-    );
-  });
+    const isOneLineList = [1, 2].every((back) => rows[index - back]?.facts.days.length);
+    const isNear = sheet.days.length === 0 || skipped <= MOST_SKIPPED;
+    const saysAnything =
+      facts.days.length + facts.items.length > 0 || facts.town || facts.venue || facts.hotel;
+    if (isLoose(row, facts) ? !isNear || !extendsHead(sheet, row, isOneLineList) : !saysAnything) {
+      skipped += (row.opensParagraph || isOneLineList) && hasTown(sheet) ? Infinity : 1;
+      continue;
+    }
+    const isScheduleNext =
+      next !== undefined && !isDateNext && next.items.some(({ type, town }) => type ?? !town);
+    addTo(sheet, facts, row, (isScheduleNext || !isNear) && facts.items.length > 0);
+  }
   return sheets;
 }

@@ -1,42 +1,121 @@
 import type { Entry } from "./entry";
-import { isSameTown, type Town } from "../language/towns";
+import { DEPARTURE_WORDS } from "../language/eventTypes";
+import { regionsNamed } from "../language/regions";
+import { doubted, isSameTown, type Town, UNKNOWN_TOWN } from "../language/towns";
+import { HOTEL_WORDS } from "../language/vocabulary";
 
-/** `town` is the leg that an entry is filed under, and `clock` the town whose time it starts in. */
-export type Located = { entry: Entry; town: Town | null; clock: Town | null };
+/** `start` is the town where an entry begins, and `leg` the one that it is filed under: where a journey ends. */
+export type Located = { entry: Entry; start: Town; leg: Town };
 
-const isTrip = ({ type, destination }: Entry) => type === "journey_flight" || Boolean(destination?.town);
+const isTrip = ({ type, town, place, destination }: Entry) =>
+  type === "journey_flight" ||
+  Boolean(destination && (destination.town ?? (town && place?.town && !isSameTown(town, place.town))));
 
 /** The town as the file names it elsewhere: an airport's "Incheon" gives way to the day's "Seoul". */
-function arrivalTown({ place, destination }: Entry, stated: Town | null): Town | null {
+function arrivalOf({ type, town: stated, place, destination }: Entry): Town | null {
   const arrival = destination?.town ?? null;
-  const isStatedArrival =
-    stated && stated.timezone === arrival?.timezone && !isSameTown(stated, place?.town ?? null);
-  return isStatedArrival ? stated : (arrival ?? stated);
+  const isStated =
+    stated &&
+    type === "journey_flight" &&
+    stated.timezone === arrival?.timezone &&
+    !isSameTown(stated, place?.town);
+  return isStated && !isSameTown(stated, arrival) ? stated : arrival;
+}
+
+/** Where the party is before a trip, whichever town heads the day. `here` is where it last was. */
+function beforeTrip(stated: Town | null, trip: Entry, here: Town | null): Town | null {
+  const origin = trip.place?.town ?? null;
+  const isHeadedByGoal =
+    isSameTown(stated, arrivalOf(trip)) || (origin && origin.timezone !== stated?.timezone);
+  if (stated && !isHeadedByGoal && (origin || arrivalOf(trip) || !here || isSameTown(here, stated)))
+    return stated;
+  return doubted(origin && origin.timezone !== here?.timezone ? origin : here, "travel_day");
+}
+
+/** "Depart for Lincoln High School" as the tour's first ride: what comes before it is at home, which has no name. */
+function leavingHome(entries: Entry[]): { count: number; isForHeading: boolean } {
+  const count =
+    entries.findIndex(
+      ({ type, title }) => type === "show" || type.startsWith("journey") || HOTEL_WORDS.test(title),
+    ) + 1;
+  const ride = entries[count - 1];
+  if (
+    ride?.type !== "journey_ground" ||
+    isTrip(ride) ||
+    !DEPARTURE_WORDS.test(ride.title) ||
+    HOTEL_WORDS.test(ride.title)
+  )
+    return { count: 0, isForHeading: false };
+  const goal = ride.destination?.name ?? "";
+  const isVenue = goal !== "" && ride.heading?.venue?.name?.includes(goal.split(" ")[0] ?? goal);
+  return { count, isForHeading: Boolean(isVenue) || regionsNamed(goal).length > 0 };
+}
+
+/** How many of a day's entries lead up to a ride that names no town, such as "11:00 Van leaves", if that opens the day. */
+function countToFirstRide(entries: Entry[]): number {
+  const count =
+    entries.findIndex(
+      ({ type, title }) => type !== "call_time" || /load[ -]?in|get[ -]?in|sound|rehears|리허설/i.test(title),
+    ) + 1;
+  const ride = entries[count - 1];
+  return ride?.type === "journey_ground" && !/venue|공연장/i.test(ride.title) && !entries.some(isTrip)
+    ? count
+    : 0;
 }
 
 function locateDay(entries: Entry[], wokeIn: Town | null): Located[] {
-  const statedFor = ({ town }: Entry) => (town === "unknown" ? null : town);
+  const home = wokeIn ? null : leavingHome(entries);
+  const setsOff =
+    wokeIn?.name &&
+    entries[0]?.town &&
+    !isSameTown(wokeIn, entries[0].town) &&
+    entries[0].town.doubt !== "from_another_line"
+      ? countToFirstRide(entries)
+      : 0;
   let here = wokeIn;
   let lastTrip: Entry | undefined;
   return entries.map((entry, index) => {
-    const stated = statedFor(entry);
     const nextTrip = entries.slice(index).find(isTrip);
-    const hasLeftStated = lastTrip?.destination?.town && isSameTown(stated, statedFor(lastTrip));
-    const town =
-      entry.town === "unknown"
-        ? null
-        : hasLeftStated
-          ? here
-          : (stated ?? here ?? nextTrip?.place?.town ?? null);
-
-    // Before a journey the clocks are those of where it starts, whichever town heads the day.
-    const origin = nextTrip?.place?.town;
-    const mayBeElsewhere = nextTrip && !origin && here && town && here.timezone !== town.timezone;
-    const clock = origin ?? (mayBeElsewhere && here ? { ...here, unsure: true } : town);
-    here = entry === nextTrip ? (arrivalTown(entry, stated) ?? town) : town;
+    // The heading of a day that has left its town, as "Berlin" has after the night bus to Prague.
+    const isOutdated = lastTrip && isSameTown(entry.town, lastTrip.town) && !isSameTown(entry.town, here);
+    const hasArrived = lastTrip && entry.town?.doubt === "travel_day" && isSameTown(entry.town, here);
+    const stated = isOutdated ? null : hasArrived ? here : entry.town;
+    const own = entry === nextTrip ? entry.place?.town : null;
+    const usual = nextTrip
+      ? beforeTrip(stated, nextTrip, here)
+      : (stated ?? doubted(here, "from_another_line"));
+    const atHome =
+      home && index < home.count && (home.isForHeading ? UNKNOWN_TOWN : doubted(usual, "travel_day"));
+    const start = own ?? (index < setsOff ? doubted(wokeIn, "travel_day") : atHome || usual) ?? UNKNOWN_TOWN;
+    here = entry === nextTrip ? (arrivalOf(entry) ?? doubted(entry.town, "travel_day") ?? start) : start;
     if (entry === nextTrip) lastTrip = entry;
-    return { entry, town: here, clock };
+    return { entry, start, leg: start.name || entry.type === "journey_flight" ? here : start };
   });
+}
+
+/** A trip that began with "Depart" and ends with "Depart" and "Arrive at school" ends where it began. */
+function returnHome(located: Located[]): void {
+  const [home, lastRide] = [
+    located[0]?.start,
+    located.findLastIndex(({ entry }) => entry.type.startsWith("journey")),
+  ];
+  const [ride, ...after] = located.slice(lastRide);
+  const leavings = located.filter(({ entry }) => DEPARTURE_WORDS.test(entry.title));
+  if (
+    !home ||
+    !ride ||
+    isTrip(ride.entry) ||
+    leavings.length < 2 ||
+    !/arriv/i.test(after[0]?.entry.title ?? "")
+  )
+    return;
+  if (
+    after.some(
+      ({ entry }) => entry.type !== "call_time" || HOTEL_WORDS.test(entry.title) || entry.place?.town,
+    )
+  )
+    return;
+  for (const own of after) own.start = own.leg = doubted(home, "travel_day") ?? home;
 }
 
 /** Follows the tour from town to town. The entries must be in the order of their dates. */
@@ -44,12 +123,20 @@ export function locate(entries: Entry[]): Located[] {
   const days = new Map<string, Entry[]>();
   for (const entry of entries) days.set(entry.date, [...(days.get(entry.date) ?? []), entry]);
   const located: Located[] = [];
-  for (const day of days.values()) located.push(...locateDay(day, located.at(-1)?.town ?? null));
+  for (const day of days.values()) {
+    const last = located.at(-1);
+    located.push(...locateDay(day, last ? (arrivalOf(last.entry) ?? last.leg) : null));
+  }
 
-  // What comes before the first town that is named is most likely there too.
-  const first = located.findIndex(({ town, entry }) => town ?? entry.town);
-  const town = located[first]?.town;
-  return located.map((own, index) =>
-    town && index < first ? { ...own, town, clock: { ...town, unsure: true } } : own,
-  );
+  returnHome(located);
+
+  // Until the reviewer says otherwise, an unknown town keeps the country and clocks of the nearest known one.
+  let near = located.flatMap(({ start, leg }) => [start, leg]).find(({ timezone }) => timezone);
+  const complete = (town: Town): Town => {
+    if (town.timezone) return (near = town);
+    return near
+      ? { ...town, timezone: near.timezone, countryCode: town.name && near.countryCode }
+      : UNKNOWN_TOWN;
+  };
+  return located.map(({ entry, start, leg }) => ({ entry, start: complete(start), leg: complete(leg) }));
 }

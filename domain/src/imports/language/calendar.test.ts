@@ -6,7 +6,7 @@ import { TODAY } from "../testing/typed";
 const datesIn = (...texts: string[]) =>
   findDates(texts, TODAY)
     .flat()
-    .map(({ date, unsure }) => (unsure ? `${date}?` : date))
+    .map(({ date, doubt }) => (doubt ? `${date}?` : date))
     .join(" ");
 
 test.each([

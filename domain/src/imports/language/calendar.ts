@@ -8,10 +8,11 @@ import {
   ORDERS,
 } from "./dateMentions";
 import { hasHangul, type Span } from "./text";
+import type { Reason } from "../../schemas/doubt";
 import { dateInput } from "../../schemas/fields";
 import { daysBetween } from "../../time/dates";
 
-export type FoundDate = Span & { date: string; unsure: boolean; endsRange: boolean };
+export type FoundDate = Span & { date: string; doubt: Reason | null; endsRange: boolean };
 
 type Mention = DateMention & { headingMonth?: number };
 type Dated = { date: string | null; agrees: boolean | null };
@@ -22,7 +23,7 @@ const LONGEST_SEASON_DAYS = 330;
 const RANGE_LINK = /^\s*(?:[-–—~]|to|until|through|부터)\s*$/i;
 /** A year on its own, unlike a flight's, a house's or a room's number. */
 const STATED_YEAR =
-  /(?<![\w.:/#$€£]|\b(?:[A-Z\d]{2}|[Rr]oom|[Cc]ap\w*[.:]?) (?<!(?:EU|UK|US) ))20[1-4]\d(?![\w:]|\.\d|호|석|명)/g;
+  /(?<![\w.:/#$€£©]|© |\b(?:[A-Z\d]{2}|[Rr]oom|[Cc]ap\w*[.:]?) (?<!(?:EU|UK|US) ))20(?:0[1-9]|[1-4]\d)(?![\w:]|\.\d|호|석|명)/g;
 
 function dateFrom(year: number, month: number, day: number): string | null {
   const date = [year, month, day].map((part) => String(part).padStart(2, "0")).join("-");
@@ -105,7 +106,7 @@ function mentionsIn(texts: string[]) {
 }
 
 /**
- * The dates in each of a file's texts, with one day and month order for all. A date is unsure if its year is
+ * The dates in each of a file's texts, with one day and month order for all. A date is doubted if its year is
  * nowhere in the file, if the other order fits as well, or if its weekday contradicts it.
  */
 export function findDates(texts: string[], today: string): FoundDate[][] {
@@ -122,7 +123,7 @@ export function findDates(texts: string[], today: string): FoundDate[][] {
   const [firstDate = today] = datesIn(best?.dated ?? []);
   let count = 0;
   return mentionsByText.map((mentions) =>
-    mentions.flatMap(({ start, end, link, read }, place) => {
+    mentions.flatMap(({ start, end, link, read }, place): FoundDate[] => {
       const index = count++;
       const { date, agrees } = best?.dated[index] ?? {};
       if (!date) return [];
@@ -130,8 +131,15 @@ export function findDates(texts: string[], today: string): FoundDate[][] {
       // A list that seems to run for a year has more likely gone back to its start.
       const hasLapped =
         best && !read(best.order).year && !agrees && daysBetween(firstDate, date) > LONGEST_SEASON_DAYS;
-      const unsure = isAmbiguous || agrees === false || hasLapped || !best?.isStated(date);
-      return [{ start, end, date, unsure, endsRange: place > 0 && RANGE_LINK.test(link) }];
+      const lacksYear = hasLapped || !best?.isStated(date);
+      const doubt = isAmbiguous
+        ? "day_or_month"
+        : agrees === false
+          ? "wrong_weekday"
+          : lacksYear
+            ? "no_year"
+            : null;
+      return [{ start, end, date, doubt, endsRange: place > 0 && RANGE_LINK.test(link) }];
     }),
   );
 }

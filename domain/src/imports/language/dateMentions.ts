@@ -12,17 +12,23 @@ const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
 const KOREAN_WEEKDAYS = "일월화수목금토";
 
 const raw = String.raw;
-const MONTH = raw`(?<![a-z])(?<name>jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\.?`;
+const MONTH = raw`(?<![a-z])(?<name>jan(?:uary?)?|feb(?:ruary?)?|mar(?:ch)?|apr(?:il)?|may|jun[ei]?|jul[yi]?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\.?`;
 const WEEKDAY = raw`(?<![a-z])(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)(?![a-z])\.?`;
 const YEAR = raw`(?<year>(?:19|20)\d\d)(?!\d)`;
 const FREE = raw`(?<![\d$€£#+]|\d[:./-]|\b(?:day|page|week|gate|terminal) )`;
 const NO_TIME = raw`(?!\d|[:.h]\d| ?[ap]\.?m\b| ?[시분명층인])`;
 const DAY = raw`(?<day>\d\d?)(?:st|nd|rd|th)?`;
-const LAST_DAY = raw`(?:(?<link> ?[-–~&/] ?| and )(?<lastDay>\d\d?)(?:st|nd|rd|th)?${NO_TIME})?`;
+/** Not the start of a name, as in "May 5 – 7th St Entry" or "May 5 – 40 Watt Club". */
+const LAST_DAY = raw`(?:(?! [-–] \d+(?:st|nd|rd|th) (?:st|ave|&|and))(?<link> ?[-–~&/+] ?| and )(?<lastDay>[0-2]?\d|3[01])(?:st|nd|rd|th)?${NO_TIME})?`;
+/** A block in a Japanese address: ", 1-1-10 Aomi," or "1-19-1 Kabukicho, Shinjuku-ku". */
+const NO_BLOCK = raw`(?!(?<=[a-z]{4}(?<!day), )\d-\d\d?-\d\d? [a-z]+,|[\d-]+ [a-z]+, [a-z]+-(?:ku|shi)\b)`;
 const BRACKETED_WEEKDAY = raw` ?\( ?(?:${WEEKDAY}|[${KOREAN_WEEKDAYS}](?:요일)?) ?\)`;
 
+/** The 27th of "March 27th-April 2nd" is March's. */
+const NO_MONTH_BEFORE = raw`(?<!(?<!(?:\d|st|nd|rd|th|of)\.? ?)${MONTH.replace("?<name>", "?:")} )`;
+
 const dayFirst = (gap: string) =>
-  raw`${FREE}${DAY}${LAST_DAY}(?:\.? of |\.?${gap})${MONTH}(?:,?[ /-]?${YEAR}|(?:[-/]| ?['’]|(?<=\d[a-z]{3})| (?=[23]\d(?:\t|$)))(?<year2>\d\d)${NO_TIME})?`;
+  raw`${FREE}${NO_MONTH_BEFORE}${DAY}${LAST_DAY}(?:\.? of |\.?${gap})${MONTH}(?:,?[ /-]?${YEAR}|(?:[-/]| ?['’]|(?<=\d[a-z]{3})| (?=[123]\d(?:\t|$|,? \d\d?:)))(?<year2>\d\d)${NO_TIME})?`;
 
 /** Where two overlap, the earlier wins. */
 const PATTERNS = [
@@ -32,7 +38,7 @@ const PATTERNS = [
   dayFirst("[ /-]?"),
   raw`${MONTH}[\s-]?${DAY}(?![a-z])${NO_TIME}${LAST_DAY}(?:,? ?${YEAR})?`,
   dayFirst(raw`\t`),
-  raw`${FREE}(?<a>\d\d?)(?<mark>[-./])(?<b>\d\d?)\k<mark>(?:${YEAR}|(?<c>\d\d)(?![\d:]|[-./]\d))`,
+  raw`${FREE}${NO_BLOCK}(?<a>\d\d?)(?<mark>[-./]|\. (?=\d\d?\. \d{4}))(?<b>\d\d?)\k<mark>(?:${YEAR}|(?<c>\d\d)(?![\d:]|[-./]\d))`,
   raw`${FREE}(?<![a-z])(?!24/7)(?<a>\d\d?)/(?<b>\d\d?)(?![\d/:]| ?(?:hours?|hr|pages?)\b)`,
   raw`${FREE}(?<a>\d\d?)\. ?(?<b>\d\d?)(?:\.(?=\s|$)|\.?(?=${BRACKETED_WEEKDAY}| ?${WEEKDAY}))`,
   raw`${FREE}(?<day>\d\d?)(?: ?일?(?=${BRACKETED_WEEKDAY})|(?<=[일)] ?[-–~,] ?\d\d?)일)`,
@@ -41,8 +47,11 @@ const PATTERNS = [
 
 /** 10.12 may as well be a time, so it counts only where the whole file says so. */
 export const DOTTED_PAIR = new RegExp(raw`${FREE}(?<a>\d\d?)\.(?<b>\d\d?)(?![\d.%]| ?[ap]\.?m\b)`, "gi");
-/** The day that starts a line under a month's heading. */
-export const BARE_DAY = new RegExp(raw`^${DAY}일?(?=\t|$|(?<=[a-z일]) | ${WEEKDAY})`, "gi");
+/** The day that starts a line under a month's heading: "16 - Sofia", "26 Foundry, Torquay", but not "12 Hill Road". */
+export const BARE_DAY = new RegExp(
+  raw`^${DAY}일?(?=\t|$|(?<=[a-z일]) | ${WEEKDAY}| ?[-–—:.|] | (?![ap]\.?m\b|[^,]* (?:st|street|road|rd|ave|avenue|lane)\b)[a-z].*[,–-])`,
+  "gi",
+);
 
 const WEEKDAY_BEFORE = new RegExp(raw`(${WEEKDAY})[\s,|·–-]*(?:the )?$`, "i");
 const WEEKDAY_AFTER = new RegExp(
@@ -66,7 +75,7 @@ function partsOf(groups: Groups, order: Order): DateParts {
   return order === "dmy" ? { year, month: b, day: a } : { year, month: a, day: b };
 }
 
-function weekdayOf(word = "?"): number | null {
+export function weekdayOf(word = "?"): number | null {
   const index = Math.max(
     WEEKDAYS.indexOf(word.slice(0, 3).toLowerCase()),
     KOREAN_WEEKDAYS.indexOf(word.charAt(0)),
@@ -83,6 +92,7 @@ export function findDateMentions(
   text: string,
   extraPatterns: RegExp[] = [],
 ): (DateMention & { link: string })[] {
+  if (!/\d/.test(text)) return [];
   const matches: (Span & { groups: Groups })[] = [];
   for (const match of [...PATTERNS, ...extraPatterns].flatMap((pattern) => [...text.matchAll(pattern)])) {
     const span = spanOf(match);

@@ -3,7 +3,7 @@ const LABELS = {
   date: "(event|show|tour|travel|flight|departure)?dates?|day|daydate|datetime|when|날짜|일자|요일|(공연|행사)?(일시|일자?|기간)|(출발|탑승)일자?",
   time: "(local|start)?times?|starts?|begins?|시간|시각|시작(시간)?",
   end: "ends?|endtime|finish|until|종료(시간)?",
-  city: "(event)?city|city(state|country)|town|market|(공연)?(도시|지역)",
+  city: "(event)?city|city(state|st|country)|town|market|(공연)?(도시|지역)",
   region: "(event)?country|state|st|국가",
   venue: "(event)?venue(name|info|details)?|theat(re|er)|(공연|행사)장(소|명|정보)?",
   place: "place|location|where|장소|위치",
@@ -15,13 +15,13 @@ const LABELS = {
   notes: "notes?|remarks?|comments?|status|비고|메모|참고|상태",
   flight: "(flight|flt)(no|number)?|편명|항공편(명|번호)?",
   carrier: "airline|carrier|항공사",
-  from: "from|origin|dep|etd|depart(s|ing|ure)?(time)?|출발(지|시간|시각|공항)?",
+  from: "from|origin|dep|etd|leaves|depart(s|ing|ure)?(time)?|출발(지|시간|시각|공항)?",
   to: "to|destination|arr|eta|arriv(es?|ing|al)(time)?|도착(지|시간|시각|공항)?",
-  route: "route|routing|sector|구간|노선|여정",
+  route: "route|routing|sector|구간|교통편|노선|여정",
   checkIn: "checkin(date)?|arrivaldate|(체크인|입실)(일|날짜)?",
   checkOut: "checkout(date)?|(체크아웃|퇴실)(일|날짜)?",
   other:
-    "no|cap|capacity|tel|phone|email|contacts?|promoter|fee|price|duration|distance|boarding(time)?|wifi|번호|연락처|담당자?|문의|주최|주관|인원|소요시간|탑승(시간|시각)",
+    "no|cap|capacity|tel|phone|email|contacts?|promoter|tickets?|admission|fee|price|duration|distance|boarding(time)?|wifi|weather|번호|연락처|담당자?|문의|주최|주관|인원|소요시간|탑승(시간|시각)",
 };
 
 export type Role = keyof typeof LABELS;
@@ -44,3 +44,6 @@ export function splitAtColon(text: string): { label: string; value: string } | n
   const [, label, value = ""] = /^([^:]{1,40}?)\s*:(?!(?<=\d:)\d\d)\s*(.*)$/.exec(text) ?? [];
   return label ? { label, value } : null;
 }
+
+/** Whether a text begins with a label that we know, and its colon. */
+export const opensWithLabel = (text: string): boolean => roleOf(splitAtColon(text)?.label ?? "") !== null;

@@ -15,6 +15,14 @@ export function without(text: string, spans: Span[]): string {
   return [...spans, null].map((span, index) => text.slice(spans[index - 1]?.end, span?.start)).join("\t");
 }
 
+/** The text with these spans overwritten by cell breaks, so that all else keeps its position. */
+export function blankedOut(text: string, spans: Span[]): string {
+  return spans.reduce(
+    (rest, { start, end }) => rest.slice(0, start) + "\t".repeat(end - start) + rest.slice(end),
+    text,
+  );
+}
+
 const EMPTY_BRACKETS = /\([^\p{L}\p{N}()]*\)|\[[^\p{L}\p{N}[\]]*\]/gu;
 const LEADING_MARKS = /^[^\p{L}\p{N}(["“‘'<]+/u;
 const TRAILING_MARKS = /(?:[^\p{L}\p{N})\]"”’'!?>]|(?:^|\s)(?:at|from|on|is|by|and))+$/u;
@@ -30,13 +38,14 @@ export function tidy(text: string): string {
     .replace(/ {2,}/g, " ");
 }
 
-/** Cells, and the parts that people separate within a cell: "Berlin – Lido", "Seoul / Olympic Hall". */
-export function segmentsOf(text: string): string[] {
-  return text
-    .split(/[\t|·•ᆞ—]| [-–] | \/+ |(?<=^\s*\[[^\]]+\])/)
-    .map((segment) => segment.replace(/^\s*@/, "at ").trim())
+/** Between cells, and the parts that people separate within a cell: "Berlin – Lido", "Seoul / Olympic Hall". */
+export const SEPARATOR = /[\t\n|·•ᆞ—–;~]|(?:^| )-+|-+(?: |$)|--+| \/+ |\/\/|\.{3,}|::|(?<=^\s*\[[^\]]+\])/;
+
+export const segmentsOf = (text: string): string[] =>
+  text
+    .split(SEPARATOR)
+    .map((segment) => segment.trim())
     .filter(hasWords);
-}
 
 /** One line that fits its field, or null. */
 export const cut = (text: string | null | undefined, max: number): string | null =>

@@ -1,6 +1,6 @@
 import { type Cell, heightOf, type Line, middleOf, textOf } from "./lines";
+import { typeOf } from "../language/eventTypes";
 import { roleOf } from "../language/labels";
-import { typeOf } from "../language/vocabulary";
 
 const LEADING_ROLES = new Set(["date", "time", "flight", "checkIn"]);
 

@@ -139,8 +139,8 @@ test("pages that name their venue above their date keep both together", () => {
     page("Vega, Copenhagen", "16 March 2027"),
   );
   expect(events.map(({ date, locationName, timezone }) => `${date} ${locationName} ${timezone}`)).toEqual([
-    ...Array(2).fill("2027-03-15 Lido, Berlin Europe/Berlin"),
-    ...Array(2).fill("2027-03-16 Vega, Copenhagen Europe/Copenhagen"),
+    ...Array(2).fill("2027-03-15 Lido Europe/Berlin"),
+    ...Array(2).fill("2027-03-16 Vega Europe/Copenhagen"),
   ]);
 });
 

@@ -1,20 +1,17 @@
 import { isHeader } from "./header";
 import { heightOf, type Line, textOf } from "./lines";
 import { findDateMentions } from "../language/dateMentions";
+import { findFlightNumber } from "../language/flights";
 import { roleOf, splitAtColon } from "../language/labels";
-import { findFlightNumber } from "../language/routes";
-import { hasWords, type Span } from "../language/text";
+import { opensWithDate, opensWithTime } from "../language/sentences";
+import { hasWords } from "../language/text";
 import { findTimes } from "../language/times";
 
 type Sides = { left: Line[]; right: Line[] };
 
-const opensWith = (text: string, [first]: Span[]) =>
-  first !== undefined && !hasWords(text.slice(0, first.start));
-const opensWithDate = (text: string) => opensWith(text, findDateMentions(text));
-
 function isScheduleItem(text: string): boolean {
   const times = findTimes(text);
-  return opensWith(text, times) && hasWords(text.slice(times[0]?.end, times[1]?.start));
+  return opensWithTime(text) && hasWords(text.slice(times[0]?.end, times[1]?.start));
 }
 
 function opensWithPlaceLabel(text: string): boolean {

@@ -1,138 +1,120 @@
-import { isHeader, joinHeaders } from "./header";
-import { heightOf, type Line, textOf } from "./lines";
-import { unfoldPanels } from "./panels";
-import { splitListedDays, unfoldGrids } from "./severalDays";
-import { readTable } from "./table";
+import { isDoubtful } from "./lines";
+import type { Labelled, Statement } from "./statements";
 import { findDates, type FoundDate } from "../language/calendar";
-import { type Role, roleOf, splitAtColon } from "../language/labels";
-import { without } from "../language/text";
-import { writesMilitaryTime } from "../language/times";
-import { ASIDE_WORDS } from "../language/vocabulary";
+import { findDateMentions } from "../language/dateMentions";
+import { typeOf } from "../language/eventTypes";
+import type { Role } from "../language/labels";
+import { hasDate, isProse, opensWithDate, opensWithTime } from "../language/sentences";
+import { blankedOut, hasWords, without } from "../language/text";
+import { findTimes, writesMilitaryTime } from "../language/times";
+import { ASIDE_WORDS, SALES_TALK } from "../language/vocabulary";
 
-type Labelled = { label: string; role: Role | null; text: string };
-
-/** A value with its column's heading or its "Label:", if it has one. Its dates are taken out of `text`. */
+/** Its dates are taken out of `text`. */
 export type Field = Labelled & { dates: FoundDate[] };
 
-/** One statement of the file: a line, or a table's row. */
-export type Row = Pick<Line, "scanned" | "doubtfulWords"> & {
+/** A statement, with its dates read. */
+export type Row = Omit<Statement, "fields"> & {
   fields: Field[];
-  source: string;
-  height: number;
-  inTable: boolean;
   /** Whether it is about the paper or the audience ("Issued on…"), so that its dates are no events. */
   isAside: boolean;
+  /** Whether it is running text that opens with no date or time. */
+  isProse: boolean;
   /** Whether four digits may be a time here. */
   military: boolean;
 };
 
-type Statement = { line: Line; fields: Labelled[]; inTable: boolean };
-
 /** Nobody plans to the second. */
 const TIMESTAMP = /\d:\d\d:(?!00)\d\d/;
-const PAGE_NUMBER = /(?:^|\t)\d\d? ?\/ ?\d\d?$/;
 const MAIL_HEAD = /^(?:from|to|date|sent|(?:보낸 ?)?날짜) ?:/i;
 const MAIL_SUBJECT = /^(?:subject|제목) ?:/i;
 const MAIL_HEAD_LINES = 5;
-const NEXT_LABEL = /(?: [|/·•] |[,;] )(?=[\p{L} -]{2,15}:\s)/u;
-
-export function isDoubtful({ doubtfulWords }: Pick<Row, "doubtfulWords">, text: string): boolean {
-  const words = text.split(/\s+/).filter((word) => /[\p{L}\p{N}]/u.test(word));
-  return words.some((word) => doubtfulWords.some((doubtful) => doubtful.includes(word)));
-}
-
-/** A label holds for the cells after it. Without a colon it counts only at the start of a line. */
-function labelCells(line: Line): Labelled[] {
-  const fields: Labelled[] = [];
-  for (const text of line.cells.flatMap((cell) => cell.text.split(NEXT_LABEL))) {
-    const last = fields.at(-1);
-    const { label, value } = splitAtColon(text) ?? { label: last ? "" : text, value: "" };
-    const role = roleOf(label);
-    if (role) fields.push({ label, role, text: value });
-    else if (last) last.text = `${last.text}\t${text}`.trim();
-    else fields.push({ label: "", role: null, text });
-  }
-  return fields;
-}
-
-function statementsOf(pages: Line[][]): Statement[] {
-  const sections: { header?: Line; body: Line[] }[] = [];
-  for (const page of pages) {
-    const printed = page.filter((line) => line !== page.at(-1) || !PAGE_NUMBER.test(textOf(line)));
-    const lines = unfoldPanels(unfoldGrids(joinHeaders(printed))).flatMap(splitListedDays);
-    const header = sections.at(-1)?.header;
-    const runsOn =
-      header && lines.slice(0, 3).some(({ cells }) => cells.length >= Math.max(3, header.cells.length - 2));
-    sections.push({ header: runsOn ? header : undefined, body: [] });
-    for (const line of lines) {
-      if (isHeader(line)) sections.push({ header: line, body: [] });
-      else sections.at(-1)?.body.push(line);
-    }
-  }
-  const plain = (line: Line) => ({ line, fields: labelCells(line), inTable: false });
-  return sections.flatMap(({ header, body }) => {
-    if (!header) return body.map(plain);
-    return readTable(header, body).map(({ line, values }) => {
-      if (!values) return plain(line);
-      const fields = header.cells.map(({ text: label }, index) => ({
-        label,
-        role: roleOf(label),
-        text: values[index] ?? "",
-      }));
-      return { line, fields: fields.filter(({ text }) => text), inTable: true };
-    });
-  });
-}
+const DATELESS_ROLES: (Role | null)[] = ["notes", "address", "venue", "hotel", "other"];
+const BEFORE_ANOTHER_DATE =
+  /\b(?:by|was|since|originally|(?:rescheduled|moved|postponed) from|instead of|replaces|sale)\W*$/i;
 
 /** A weekday and its date, or a city and its state, may have a column each. */
 function joinColumns(fields: Labelled[]): Labelled[] {
   const joined: Labelled[] = [];
   for (const field of fields) {
-    const last = joined.at(-1);
+    const [last, city] = [joined.at(-1), joined.find(({ role }) => role === "city")];
     if (last?.role === "date" && field.role === "date") last.text += `\t${field.text}`;
-    else if (last?.role === "city" && field.role === "region") last.text += `, ${field.text}`;
+    else if (city && field.role === "region") city.text += `, ${field.text}`;
+    else if (last?.role === "region" && field.role === "city")
+      Object.assign(last, field, { text: `${field.text}, ${last.text}` });
     else joined.push({ ...field });
   }
   return joined;
 }
 
-function isAside({ line, inTable }: Statement, index: number, all: Statement[]): boolean {
-  const text = textOf(line);
-  const neighbours = all.slice(Math.max(0, index - MAIL_HEAD_LINES), index + MAIL_HEAD_LINES);
-  if (MAIL_HEAD.test(text) && neighbours.some((other) => MAIL_SUBJECT.test(textOf(other.line)))) return true;
-  const isItem =
-    /^[^\p{L}]*(?:\p{L}{3,9}\W+){0,2}\d/u.test(text.slice(0, text.search(ASIDE_WORDS))) &&
-    line.cells.length > 1;
-  return !inTable && ((ASIDE_WORDS.test(text) && !isItem) || TIMESTAMP.test(text));
+/** The head of a printed mail, and lines such as "Issued 2 January", but not "5 March Lido, Berlin (on sale soon)". */
+export function isAside(text: string, index: number, texts: string[]): boolean {
+  const neighbours = texts.slice(Math.max(0, index - MAIL_HEAD_LINES), index + MAIL_HEAD_LINES);
+  if (MAIL_HEAD.test(text) && neighbours.some((other) => MAIL_SUBJECT.test(other))) return true;
+  if (!ASIDE_WORDS.test(text)) return TIMESTAMP.test(text);
+  const lead = text.slice(0, text.search(ASIDE_WORDS)).replace(SALES_TALK, "");
+  const undated = without(lead, findDateMentions(lead));
+  return !((opensWithDate(lead) || opensWithTime(lead)) && hasWords(without(undated, findTimes(undated))));
 }
 
-export function toRows(pages: Line[][], today: string): Row[] {
-  const statements = statementsOf(pages).map((statement, index, all) => ({
-    ...statement,
-    fields: joinColumns(statement.fields),
-    aside: isAside(statement, index, all),
-  }));
-  const mayHoldDates = ({ role }: Labelled) => role !== "notes" && role !== "address" && role !== "other";
-  const texts = statements.flatMap(({ fields, aside }) =>
-    fields.map((field) => (!aside && mayHoldDates(field) ? field.text : "")),
-  );
-  const datesByField = findDates(texts, today).values();
-  const military = writesMilitaryTime(texts);
+/** Hides dates that are not the row's own: "20:00 Show (rescheduled from 12 November)", "Reply by 9/10". */
+function withOwnDates(text: string, rowText: string): string {
+  const mentioned = findDateMentions(text).filter(({ start }) => {
+    const before = rowText.slice(0, rowText.indexOf(text) + start);
+    const type = opensWithTime(before) && !opensWithDate(rowText) ? typeOf(before) : null;
+    return (
+      BEFORE_ANOTHER_DATE.test(before) || (type && type !== "journey_flight" && /\(|\bfor /.test(before))
+    );
+  });
+  return blankedOut(text, mentioned);
+}
 
-  return statements.map(({ line, fields, inTable, aside }) => ({
-    fields: fields.map((field) => {
-      const dates = (datesByField.next().value ?? []).map((found) => ({
-        ...found,
-        unsure: found.unsure || isDoubtful(line, field.text.slice(found.start, found.end)),
-      }));
+/** Reads the dates of all statements together, since one may settle the year or the order of day and month for all. */
+export function toRows(statements: Statement[], today: string): Row[] {
+  const sources = statements.map(({ source }) => source.replaceAll("  ", "\t"));
+  const firstTimed = sources.findIndex(opensWithTime);
+  const lacksHeading = !sources
+    .slice(0, firstTimed + 1)
+    .some((text) => hasDate(text) && !isProse(text) && !ASIDE_WORDS.test(text));
+  const rows = statements.map((statement, index) => {
+    const [text = "", next = ""] = sources.slice(index, index + 2);
+    const isLoose =
+      !statement.inTable && !statement.fields[0]?.role && !opensWithDate(text) && !opensWithTime(text);
+    const row = {
+      ...statement,
+      fields: joinColumns(statement.fields),
+      isAside: !statement.inTable && isAside(text, index, sources),
+      isProse: isLoose && isProse(text) && !text.split("\t").some(opensWithTime),
+    };
+    // "Here is the plan for Saturday, 6 March:" heads the times under it.
+    const isDated =
+      !row.isAside &&
+      (!row.isProse ||
+        ((opensWithTime(next) || (lacksHeading && index < firstTimed)) &&
+          findDateMentions(text).length === 1));
+    const texts = row.fields.map((field) =>
+      isDated && !DATELESS_ROLES.includes(field.role) ? withOwnDates(field.text, text) : "",
+    );
+    return { row, texts };
+  });
+  const texts = rows.flatMap((row) => row.texts);
+  const [datesByField, military] = [findDates(texts, today).values(), writesMilitaryTime(texts)];
+
+  return rows.map(({ row }) => ({
+    ...row,
+    military,
+    fields: row.fields.map((field) => {
+      const dates = (datesByField.next().value ?? []).map((found): FoundDate => {
+        const isMisread = isDoubtful(row, field.text.slice(found.start, found.end));
+        return {
+          ...found,
+          doubt: row.isUnclear
+            ? "unclear_layout"
+            : isMisread
+              ? "hard_to_read"
+              : (found.doubt ?? (row.isProse ? "from_another_line" : null)),
+        };
+      });
       return { ...field, dates, text: without(field.text, dates) };
     }),
-    source: textOf(inTable ? { cells: fields } : line).replaceAll("\t", "  "),
-    height: heightOf(line),
-    scanned: line.scanned,
-    doubtfulWords: line.doubtfulWords,
-    isAside: aside,
-    inTable,
-    military,
   }));
 }

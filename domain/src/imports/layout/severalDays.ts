@@ -1,11 +1,9 @@
 import { overlapOf } from "./header";
 import { type Cell, type Line, textOf } from "./lines";
 import { findDateMentions } from "../language/dateMentions";
-import { findFlightNumber } from "../language/routes";
+import { findFlightNumber } from "../language/flights";
+import { hasDate, hasTime } from "../language/sentences";
 import { hasWords, without } from "../language/text";
-import { findTimes } from "../language/times";
-
-const hasDate = (text: string) => findDateMentions(text).length > 0;
 
 function isDate({ text }: Cell): boolean {
   const dates = findDateMentions(text);
@@ -48,10 +46,8 @@ export function splitListedDays(line: Line): Line[] {
   for (const cell of line.cells) {
     const dates = findDateMentions(cell.text);
     const parts = dates.map(({ start }, index) => cell.text.slice(start, dates[index + 1]?.start));
-    const isListed = (part: string) => findTimes(without(part, findDateMentions(part))).length > 0;
     const isSeparated = dates.slice(1).every(({ link }) => /(?:[/,;&|]|and)\s*$/.test(link));
-    if (parts.length < 2 || !parts.every(isListed) || !isSeparated || findFlightNumber(textOf(line)))
-      continue;
+    if (parts.length < 2 || !parts.every(hasTime) || !isSeparated || findFlightNumber(textOf(line))) continue;
     const lead = cell.text.slice(0, dates[0]?.start);
     return parts.map((part) => ({
       ...line,

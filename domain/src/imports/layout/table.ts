@@ -1,17 +1,15 @@
 import { joinWrapped, overlapOf } from "./header";
 import { type Cell, heightOf, type Line, middleOf, textOf } from "./lines";
 import { spreadOverRows } from "./mergedCells";
+import { joinWrappedCells, type Placed, WRAP_PITCH } from "./wrappedCells";
 import { BARE_DAY, DOTTED_PAIR, findDateMentions } from "../language/dateMentions";
-import { type Role, roleOf, splitAtColon } from "../language/labels";
+import { opensWithLabel, type Role, roleOf } from "../language/labels";
 import { findTimes } from "../language/times";
 import { UNDECIDED } from "../language/vocabulary";
 
 /** `values` has a text for each column, and is null for a line that only stands among the table's rows. */
 export type TableLine = { line: Line; values: string[] | null };
-type Placed = { line: Line; values: string[] };
 
-/** Lines of one wrapped cell lie at most this many text heights apart. */
-const WRAP_PITCH = 2.2;
 const MERGED_ROLES: (Role | null)[] = ["date", "city", "region", "venue", "place", "hotel"];
 
 const hasDate = (text: string) => findDateMentions(text, [DOTTED_PAIR, BARE_DAY]).length > 0;
@@ -32,17 +30,19 @@ function placeInColumns(header: Line, lines: Line[]): Placed[] {
   });
   return lines.map((line) => {
     const values = columns.map(() => "");
+    const levels = columns.map(() => middleOf(line));
     for (const cell of line.cells) {
       const overlaps = columns.map((column) => overlapOf(cell, column));
       const index = overlaps.indexOf(Math.max(...overlaps));
       values[index] = `${values[index]}\t${cell.text}`.trim();
+      levels[index] = cell.middle ?? middleOf(line);
     }
-    return { line: { ...line }, values };
+    return { line: { ...line }, values, levels };
   });
 }
 
 function isRow({ line, values }: Placed, roles: (Role | null)[]): boolean {
-  if (line.cells.length < 2 || roleOf(splitAtColon(textOf(line))?.label ?? "")) return false;
+  if (line.cells.length < 2 || opensWithLabel(textOf(line))) return false;
   return values.some((value, index) => {
     const role = roles[index];
     if (role === "date" || role === "checkIn") {
@@ -80,7 +80,8 @@ function fillMerged(lines: Placed[], rows: Placed[], column: number, isDate: boo
   rows.forEach((row, index) => {
     const cell = cellOfRow[index] ?? -1;
     const text = (row.values[column] = texts[cell] ?? "");
-    const doubtful = isExact ? (doubts[cell] ?? []).filter((word) => text.includes(word)) : [text];
+    const doubtful = (doubts[cell] ?? []).filter((word) => text.includes(word));
+    row.line.isUnclear ||= !isExact;
     row.line.doubtfulWords = [...row.line.doubtfulWords, ...doubtful];
   });
 }
@@ -100,7 +101,11 @@ function rowOfWrap(lines: Placed[], rows: Placed[], index: number, height: numbe
 /** The lines under a header as whole rows: wrapped cells joined, and merged cells repeated. */
 export function readTable(header: Line, body: Line[]): TableLine[] {
   const roles = header.cells.map(({ text }) => roleOf(text));
-  const placed = placeInColumns(header, body);
+  const isInTable = ({ line }: Placed) =>
+    !opensWithLabel(textOf(line)) &&
+    (line.cells.length > 1 ||
+      line.cells.every((cell) => header.cells.filter((heading) => overlapOf(cell, heading) > 0).length < 2));
+  const placed = joinWrappedCells(placeInColumns(header, body), isInTable);
   const rows = placed.filter((line) => isRow(line, roles));
   const height = rows.map(({ line }) => heightOf(line)).sort((a, b) => a - b)[rows.length >> 1] ?? 1;
   roles.forEach((role, column) => {
@@ -111,7 +116,7 @@ export function readTable(header: Line, body: Line[]): TableLine[] {
   const owners = lines.map((line, index) => {
     if (rows.includes(line)) return line;
     const text = textOf(line.line);
-    const standsAlone = findDateMentions(text).length > 0 || roleOf(splitAtColon(text)?.label ?? "");
+    const standsAlone = findDateMentions(text).length > 0 || opensWithLabel(text);
     return standsAlone && line.values[0] ? undefined : rowOfWrap(lines, rows, index, height);
   });
   return lines.flatMap((own, index): TableLine[] => {

@@ -37,3 +37,15 @@ export function startsIn(...pages: string[]) {
 
 /** Mina Park, KE17 from Incheon to Los Angeles on the year's 64th day, in seat 32A. */
 export const BOARDING_PASS = "M1PARK/MINA           EX7K9QP ICNLAXKE 0017 064Y032A0041 100";
+
+/** Each event as "start type city / place", and then what is doubted and why. A zone's doubt is its city's. */
+export function eventsIn(...pages: string[]) {
+  const { legs, events } = draftOf(...pages);
+  return events.map(({ startLocal, date, type, startCity, legId, locationName, doubts }) => {
+    const city = startCity ?? legs.find(({ id }) => id === legId)?.city;
+    const doubted = doubts
+      .filter(({ field }) => field !== "timezone")
+      .map(({ field, reason }) => ` ${field}:${reason}`);
+    return `${(startLocal ?? date).slice(5)} ${type} ${city ?? "?"} / ${locationName ?? "-"}${doubted.join("")}`;
+  });
+}

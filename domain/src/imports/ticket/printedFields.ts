@@ -1,17 +1,19 @@
 import { labelledValues } from "./labelledValues";
 import { airportCodeIn } from "../../places/airportCode";
 import type { Extracted } from "../../schemas/document";
-import { readJourney } from "../itinerary/bookings";
+import { findHotel } from "../confirmation/hotel";
+import { findJourneys } from "../confirmation/journeys";
+import { toPieces } from "../confirmation/pieces";
+import { findStays } from "../confirmation/stays";
+import type { Entry } from "../itinerary/entry";
 import { datesOf } from "../itinerary/fields";
-import { joinParagraphs } from "../itinerary/paragraphs";
-import { findDates } from "../language/calendar";
-import { findFlightNumber, findFlightRoute, type Place } from "../language/routes";
-import { hasWords, tidy } from "../language/text";
+import { findFlightNumber, findFlightRoute } from "../language/flights";
+import type { Place } from "../language/routes";
+import { hasWords } from "../language/text";
 import { findTimes } from "../language/times";
-import { isAddress, splitPlace, townOfAddress } from "../language/towns";
-import { HOTEL_WORDS } from "../language/vocabulary";
 import { type Line, textOf } from "../layout/lines";
-import { type Row, toRows } from "../layout/rows";
+import { toRows } from "../layout/rows";
+import { toStatements } from "../layout/statements";
 
 const LABELS = {
   person:
@@ -25,15 +27,12 @@ const LABELS = {
   from: "from|origin|출발지?",
   to: "to|destination|도착지?",
   departure: "dep(?:arts?|arture)?(?: time)?|출발(?: ?시[간각])?",
-  hotel: "(?:hotel|property|accommodation)(?: name)?|(?:호텔|숙소) ?명?",
-  address: "(?:hotel|property) address|address|주소",
-  checkIn: "check[ -]?in(?: date)?|arrival(?: date)?|체크인|입실",
-  checkOut: "check[ -]?out(?: date)?|departure(?: date)?|체크아웃|퇴실",
 };
 const STAY_WORDS = /check[ -]?out|\bnights?\b|체크아웃|\d박/i;
 
 type Printed = { fields: Extracted; hasUnsureDates: boolean };
 
+const hasUnsureDate = ({ doubts }: Entry) => doubts.some(({ field }) => field === "date");
 const firstMatch = (values: string[], pattern: RegExp) =>
   values.map((value) => pattern.exec(value)?.[0]).find(Boolean);
 const isName = (text: string) =>
@@ -46,14 +45,15 @@ function personOf(lines: Line[]): string | undefined {
   return first && last ? `${first} ${last}` : whole;
 }
 
-function journeyFields(lines: Line[], rows: Row[]): Printed {
+function journeyFields(pages: Line[][], around: string, wanted?: string | null): Printed {
+  const [lines, rows] = [pages.flat(), toRows(toStatements(pages), around)];
   const values = (labels: string) => labelledValues(lines, labels);
-  const row = rows.find((other) => readJourney(other)?.destination);
-  const journey = row && readJourney(row);
+  const journeys = findJourneys(toPieces(lines, around));
+  const journey = journeys.find(({ flightNumber }) => flightNumber === wanted) ?? journeys[0];
   const sources = rows.filter(({ isAside }) => !isAside).map(({ source }) => source.replaceAll("  ", "\t"));
   const route = sources.map(findFlightRoute).find(Boolean);
   const nameOf = (place?: Place | null) => airportCodeIn(place?.name ?? null) ?? place?.name;
-  const [date] = [...(row ? datesOf(row) : []), ...rows.flatMap(datesOf)];
+  const [date] = rows.flatMap(datesOf);
   const timeTexts = [
     ...values(LABELS.departure),
     ...(/boarding (?!pass)|탑승 ?시/i.test(sources.join(" ")) ? [] : sources),
@@ -63,53 +63,26 @@ function journeyFields(lines: Line[], rows: Row[]): Printed {
       journey?.flightNumber ?? values(LABELS.flight).map(findFlightNumber).find(Boolean)?.flightNumber,
     from: nameOf(journey?.place) ?? route?.from ?? values(LABELS.from).find(isName),
     to: nameOf(journey?.destination) ?? route?.to ?? values(LABELS.to).find(isName),
-    date: date?.date,
+    date: journey?.date ?? date?.date,
     time: journey?.start?.time ?? timeTexts.flatMap((text) => findTimes(text))[0]?.from.time,
     seat: firstMatch(values(LABELS.seat), /^\d{1,3} ?[A-L]?\b/),
   };
-  return { fields, hasUnsureDates: date?.unsure ?? false };
-}
-
-/** A voucher may give the guest's address too, so the hotel's is the one printed under its name. */
-function hotelOf(lines: Line[]): Extracted {
-  const cells = lines.flatMap((line) => line.cells.map(({ text }) => text));
-  const labelled = labelledValues(lines, `(?:${LABELS.hotel})(?=\\s*(?::|$))`).find(hasWords);
-  const isHotelName = (text: string) =>
-    HOTEL_WORDS.test(text) && !/voucher|confirm|booking|reserv|[:@_]|\.$|바우처|예약/i.test(text);
-  const street = cells.findIndex((text) => isAddress(text) && !/address|주소/i.test(text));
-  const [above = "", below = ""] = street < 0 ? [] : [cells[street - 1], cells[street + 1]];
-  const printed =
-    cells[street] && [cells[street], ...(townOfAddress(`, ${below}`) ? [below] : [])].join(", ");
-  const { name, address } = splitPlace(printed ?? "");
-  return {
-    hotel:
-      labelled ??
-      name ??
-      (isName(above) && !/address|주소/i.test(above) ? tidy(above) : cells.find(isHotelName)),
-    address: address ?? labelledValues(lines, LABELS.address)[0],
-  };
+  return { fields, hasUnsureDates: journey ? hasUnsureDate(journey) : Boolean(date?.doubt) };
 }
 
 function stayFields(lines: Line[], around: string): Printed {
-  const [arrivals, departures] = [
-    labelledValues(lines, LABELS.checkIn),
-    labelledValues(lines, LABELS.checkOut),
-  ];
-  const dates = findDates([...arrivals, ...departures], around);
-  const [[checkIn], [checkOut]] = [
-    dates.slice(0, arrivals.length).flat(),
-    dates.slice(arrivals.length).flat(),
-  ];
+  const [stay] = findStays(lines, around, false);
+  const { name, address } = stay?.place ?? findHotel(lines);
   return {
-    fields: { ...hotelOf(lines), checkIn: checkIn?.date, checkOut: checkOut?.date },
-    hasUnsureDates: Boolean(checkIn?.unsure || checkOut?.unsure),
+    fields: { hotel: name, address, checkIn: stay?.date, checkOut: stay?.endDate },
+    hasUnsureDates: stay !== undefined && hasUnsureDate(stay),
   };
 }
 
-/** What the print of a ticket or voucher says. Of several flights, the first is taken. */
-export function printedFields(pages: Line[][], around: string): Printed {
+/** What the print of a ticket or voucher says. Of several flights, the `wanted` one is taken, or else the first. */
+export function printedFields(pages: Line[][], around: string, wanted?: string | null): Printed {
   const lines = pages.flat();
-  const journey = journeyFields(lines, joinParagraphs(toRows(pages, around)));
+  const journey = journeyFields(pages, around, wanted);
   const isStay = !journey.fields.flightNumber && lines.some((line) => STAY_WORDS.test(textOf(line)));
   const { fields, hasUnsureDates } = isStay ? stayFields(lines, around) : journey;
   const bookingReference = firstMatch(

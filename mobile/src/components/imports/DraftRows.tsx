@@ -1,4 +1,5 @@
-import { doubtsOf, withoutItem } from "@lobbycall/domain/imports/review";
+import { doubtsOf } from "@lobbycall/domain/imports/doubts";
+import { withoutItem } from "@lobbycall/domain/imports/review";
 import type { DraftEvent, DraftLeg } from "@lobbycall/domain/schemas/import";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
@@ -61,7 +62,7 @@ export function DraftEventRow({ review, event }: Props & { event: DraftEvent }):
   const { t } = useTranslation();
   const format = useFormat();
   const { id, type, title, date, startLocal, timezone, source } = event;
-  const doubts = doubtsOf(event);
+  const doubts = [...new Set(doubtsOf(event).map(({ field }) => field))];
   const sub = (
     <Column gap={2}>
       <Text font="sub" color="body">

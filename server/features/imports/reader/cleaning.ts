@@ -5,6 +5,10 @@ const INK = 140;
 const FAINT_INK = 215;
 /** Differences from the paper up to this share are grain. */
 const GRAIN = 0.1;
+/** Print with this much contrast, out of 255, is made as black as any other. */
+const PALEST_PRINT = 90;
+/** In pixels: about half a letter. */
+const TILE = 10;
 const MAX_TILT_DEGREES = 12;
 
 /** The shade of the paper under each pixel: a median wide enough to see past the letters. */
@@ -17,14 +21,36 @@ async function paperOf(picture: Picture): Promise<Uint8Array> {
   return (await toPicture(toImage(smooth).resize(width, height, { fit: "fill" }))).data;
 }
 
-/** Black on white, whether the print lay in shadow, on a coloured band or on a dark page. */
+/** The strongest contrast in each pixel's own tile, and in the four around it. */
+async function strongestNear(contrast: Picture): Promise<Uint8Array> {
+  const [width, height] = [Math.ceil(contrast.width / TILE), Math.ceil(contrast.height / TILE)];
+  const tiles = new Uint8Array(width * height);
+  contrast.data.forEach((value, index) => {
+    const tile =
+      Math.floor(index / contrast.width / TILE) * width + Math.floor((index % contrast.width) / TILE);
+    if (value > (tiles[tile] ?? 0)) tiles[tile] = value;
+  });
+  const data = tiles.map((_, tile) =>
+    Math.max(...[0, -1, 1, -width, width].map((step) => tiles[tile + step] ?? 0)),
+  );
+  return (
+    await toPicture(toImage({ data, width, height }).resize(contrast.width, contrast.height, { fit: "fill" }))
+  ).data;
+}
+
+/** Black on white, whether the print lay in shadow, on a dark page, or was red on yellow beside black. */
 async function liftInk(picture: Picture): Promise<Picture> {
   const paper = await paperOf(picture);
-  const data = picture.data.map((shade, index) => {
+  const contrast = picture.data.map((shade, index) => {
     const ground = paper[index] ?? 255;
-    const contrast = Math.abs(shade - ground) / Math.max(shade, ground, 96);
-    return 255 * (1 - Math.min(1, Math.max(0, contrast - GRAIN) * 1.5));
+    return (
+      255 * Math.min(1, Math.max(0, Math.abs(shade - ground) / Math.max(shade, ground, 96) - GRAIN) * 1.5)
+    );
   });
+  const strongest = await strongestNear({ ...picture, data: contrast });
+  const data = contrast.map(
+    (value, index) => 255 * (1 - Math.min(1, value / Math.max(strongest[index] ?? 0, PALEST_PRINT))),
+  );
   return { ...picture, data };
 }
 

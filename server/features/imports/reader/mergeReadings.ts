@@ -34,6 +34,18 @@ export function fillGaps(words: RecognisedWord[], others: RecognisedWord[]): Rec
   return [...words, ...others.filter((other) => !words.some((word) => overlap(word, other)))];
 }
 
+/** Of two readings of the same print, word by word the surer. */
+export function takeSurer(first: RecognisedWord[], second: RecognisedWord[]): RecognisedWord[] {
+  const winners = second.flatMap((word) => {
+    const rivals = first.filter((rival) => overlap(word, rival));
+    const { top, bottom } = rivals[0] ?? word;
+    return word.confidence > Math.max(meanConfidence(rivals), SCRAP_CONFIDENCE)
+      ? { ...word, top, bottom }
+      : [];
+  });
+  return fillGaps(winners, first);
+}
+
 /**
  * The Korean model knows no Latin letters, and reads KE1811 as 61811; the English one makes nonsense of Hangul.
  * So an English word replaces what the Korean model saw in its place where it is the likelier reading.

@@ -95,6 +95,32 @@ test("what a model makes up is dropped or marked unconfirmed", () => {
   });
 });
 
+/** What OpenAI's guide to structured outputs and llama.cpp's json-schema-to-grammar.cpp both take. */
+const SHARED_KEYWORDS = "type description enum pattern anyOf items properties required additionalProperties";
+/** Anchored, and made of literals, classes, plain groups and counts: no \\d, and no look-around. */
+const PLAIN_PATTERN = /^\^[\w:[\]{}()|-]+\$$/;
+
+test("the request has only what both llama.cpp and OpenAI's strict mode take", async () => {
+  const { model, requests } = await mockModel({ name: null, events: [SHOW] });
+  await askModel(model, [LETTER], TODAY);
+  const [{ body }] = requests;
+  expect(Object.keys(body)).toEqual(["model", "messages", "response_format"]);
+
+  const { schema } = body.response_format.json_schema;
+  const within = (node) => [
+    node,
+    ...[...Object.values(node.properties ?? {}), node.items ?? [], node.anyOf ?? []].flat().flatMap(within),
+  ];
+  const nodes = within(schema);
+  expect(SHARED_KEYWORDS.split(" ")).toEqual(expect.arrayContaining(nodes.flatMap(Object.keys)));
+  for (const { properties, ...rules } of nodes.filter(({ type }) => type === "object"))
+    expect(rules).toEqual({ type: "object", required: Object.keys(properties), additionalProperties: false });
+  expect(nodes.flatMap(({ pattern }) => pattern ?? [])).toEqual(
+    Array(3).fill(expect.stringMatching(PLAIN_PATTERN)),
+  );
+  expect(body.messages[0].content).toContain(JSON.stringify(schema));
+});
+
 const UNFIT = { message: "The model server's answer does not fit the schema." };
 
 test.each([

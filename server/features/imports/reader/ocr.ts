@@ -1,10 +1,9 @@
-import { findDateMentions } from "@lobbycall/domain/imports/language/dateMentions";
-import { findTimes } from "@lobbycall/domain/imports/language/times";
+import { hasDate, hasTime } from "@lobbycall/domain/imports/language/sentences";
 import { type Line, SURE_CONFIDENCE, textOf, toLines } from "@lobbycall/domain/imports/layout/lines";
 import { PSM } from "tesseract.js";
 
 import { isBlank, straighten } from "./cleaning";
-import { fillGaps, meanConfidence, mergeReadings, withoutNoise } from "./mergeReadings";
+import { fillGaps, meanConfidence, mergeReadings, takeSurer, withoutNoise } from "./mergeReadings";
 import { type Picture, turn } from "./picture";
 import { recognise, type RecognisedWord } from "./recogniser";
 
@@ -13,10 +12,11 @@ const ALL_ENGLISH_CONFIDENCE = 91;
 /** More words than this are prose, which the reading by columns gets whole. */
 const SPARSE_WORDS = 300;
 const LEGIBLE_WORDS = 8;
+const SHORTEST_LIST = 4;
 
-const LOOK_ALIKES: Record<string, string> = { O: "0", o: "0", I: "1", l: "1", S: "5", "§": "5" };
+const LOOK_ALIKES: Record<string, string> = { O: "0", o: "0", I: "1", l: "1", S: "5", "§": "5", $: "5" };
 
-const NUMBER = /^(?=.*\d|OI )[\dOoIlS§]{1,4}(?:[:./-][\dOoIlS§]{2,4})* $/;
+const NUMBER = /^(?=.*\d|OI )(?:[\dOoIlS§]{1,4}|\$(?=\/))(?:[:./-][\dOoIlS§]{2,4})* $/;
 const SLASH_BEFORE_WEEKDAY = /(?<=^(?:0?\d|1[0-2]))[17](?=[0-3]\d\(.\))/;
 
 /** O1, 2§ and l9:3O are numbers, and 6112(토) is 6/12. Mended, they still count as doubtful. */
@@ -24,7 +24,7 @@ function mendDigits(word: RecognisedWord): RecognisedWord {
   const text = NUMBER.test(word.text)
     ? word.text
         .replace(/^(?:O0|0O)(?=\d )/, "O")
-        .replace(/[OoIlS§]/g, (letter) => LOOK_ALIKES[letter] ?? letter)
+        .replace(/[OoIlS§$]/g, (letter) => LOOK_ALIKES[letter] ?? letter)
     : word.text.replace(SLASH_BEFORE_WEEKDAY, "/");
   return text === word.text
     ? word
@@ -34,17 +34,40 @@ function mendDigits(word: RecognisedWord): RecognisedWord {
 const sure = (words: RecognisedWord[], pattern: RegExp) =>
   words.filter(({ text, confidence }) => confidence >= SURE_CONFIDENCE && pattern.test(text));
 
+/** On a poster the artwork breaks up the lines, so the part with the dates is read again by itself, as one block. */
+async function withListReread(picture: Picture, words: RecognisedWord[]): Promise<RecognisedWord[]> {
+  const listed = toLines(withoutNoise(words)).filter(
+    (line) => hasDate(textOf(line)) && /\p{L}{4}/u.test(textOf(line)),
+  );
+  const [first, last] = [listed[0], listed.at(-1)];
+  if (!first || !last || listed.length < SHORTEST_LIST) return words;
+  const cells = listed.flatMap((line) => line.cells).filter(({ text }) => text.length > 3);
+  const pitch = (last.bottom - first.top) / listed.length;
+  const [left, top] = [Math.min(...cells.map((cell) => cell.left)) - pitch, first.top - 2 * pitch].map(
+    (edge) => Math.max(0, Math.round(edge)),
+  ) as [number, number];
+  const right = Math.min(picture.width, Math.round(Math.max(...cells.map((cell) => cell.right)) + pitch));
+  const bottom = Math.min(picture.height, Math.round(last.bottom + 2 * pitch));
+  const again = await recognise(picture, "eng", PSM.SINGLE_BLOCK, {
+    left,
+    top,
+    width: right - left,
+    height: bottom - top,
+  });
+  return takeSurer(words, again);
+}
+
 async function wordsOn(picture: Picture): Promise<RecognisedWord[]> {
   const english = await recognise(picture, "eng", PSM.SPARSE_TEXT);
   if (meanConfidence(english.filter(({ text }) => /\w/.test(text))) > ALL_ENGLISH_CONFIDENCE) return english;
   // Looking for sparse text tears Korean syllables in two, but finds the lone cells that columns miss.
   const inColumns = await recognise(picture, "kor", PSM.SINGLE_COLUMN);
-  if (sure(inColumns, /[가-힣]{2}/).length < 2) return english;
+  if (sure(inColumns, /[가-힣]{2}/).length < 2) return withListReread(picture, english);
   const scattered = inColumns.length < SPARSE_WORDS ? await recognise(picture, "kor", PSM.SPARSE_TEXT) : [];
   return mergeReadings(english, fillGaps(withoutNoise(inColumns), scattered));
 }
 
-const isDated = (line: Line) => findDateMentions(textOf(line)).length + findTimes(textOf(line)).length > 0;
+const isDated = (line: Line) => hasDate(textOf(line)) || hasTime(textOf(line));
 
 /** Reads a picture, cleaned. Only if that gives next to nothing is it tried as it is, and on its other sides. */
 export async function readPicture(picture: Picture, onStep: () => void): Promise<Line[]> {

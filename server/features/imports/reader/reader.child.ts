@@ -44,8 +44,7 @@ async function itinerary({ bytes, fileName, today, model }: ItineraryTask) {
   const opened = await openPages(bytes);
   const pages = await readPages(opened);
   const [lines, occasion] = [pages.flat(), { fileName, today, newId: randomUUID }];
-  if (isBoardingPass(pages))
-    return draftFromTicket(readTicket(pages, await barcodesOn(opened), today), lines, occasion);
+  if (isBoardingPass(pages)) return draftFromTicket(pages, await barcodesOn(opened), occasion);
   if (!model || lines.length === 0) return readItinerary(pages, occasion);
   report({ progress: { pagesRead: pages.length, pageCount: pages.length }, allowMs: MODEL_MS });
   return draftFromModel(await askModel(model, lines.map(textOf), today), lines, occasion);

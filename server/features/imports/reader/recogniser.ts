@@ -1,5 +1,5 @@
 import type { Word } from "@lobbycall/domain/imports/layout/lines";
-import { createWorker, type Line, OEM, type PSM, type Worker } from "tesseract.js";
+import { createWorker, type Line, OEM, type PSM, type Rectangle, type Worker } from "tesseract.js";
 
 import { packageFile } from "./packageFile";
 import { type Picture, toImage } from "./picture";
@@ -44,13 +44,14 @@ export async function recognise(
   picture: Picture,
   language: Language,
   layout: PSM,
+  rectangle?: Rectangle,
 ): Promise<RecognisedWord[]> {
   const [worker, png] = await Promise.all([
     (workers[language] ??= startWorker(language)),
     toImage(picture).toColourspace("b-w").png({ compressionLevel: 1 }).toBuffer(),
   ]);
   await worker.setParameters({ tessedit_pageseg_mode: layout });
-  const { data } = await worker.recognize(png, {}, { text: false, blocks: true });
+  const { data } = await worker.recognize(png, rectangle && { rectangle }, { text: false, blocks: true });
   return (data.blocks ?? []).flatMap((block) =>
     block.paragraphs.flatMap(({ lines }) => lines.flatMap(wordsOf)),
   );

@@ -1,0 +1,98 @@
+import type { Item } from "./entry";
+import { readListing } from "./listing";
+import { findWhere } from "../language/addresses";
+import { isActivity, typeOf } from "../language/eventTypes";
+import { hasPlaceWord, isName, openingPlace } from "../language/names";
+import { findRoute, groundPlace, type Place } from "../language/routes";
+import { blankedOut, segmentsOf, tidy } from "../language/text";
+import { AIRPORT_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
+
+export type Activity = Pick<Item, "type" | "title" | "town" | "place" | "destination" | "notes">;
+
+const BEFORE_PLACE =
+  /@|\b(?:at|from|into|(?:report|go|move|transit) to|arriv(?:es?|al)(?: back)?(?! at| in| from)|(?<inside>in|on))\b/gi;
+const KOREAN_PLACE = /(\S+?)에서|^(\S+(?: \S*터미널| 앞| 로비)?) (?:도착|집합|집결)/;
+
+/** "Dinner at Mia's Table", "Meet in the band room", "Soundcheck – Thalia Hall", "Hotel check-in, The Ramble". */
+function placeIn(text: string, type: Item["type"]): string | null {
+  for (const { 0: word, index, groups } of text.matchAll(BEFORE_PLACE)) {
+    const name = openingPlace(text.slice(index + word.length));
+    const isOrigin = /from/i.test(word) && type !== "pickup";
+    if (name && !isOrigin && (!groups?.inside || hasPlaceWord(name))) return name;
+  }
+  const [first = "", ...others] = segmentsOf(text.replace(/[,(]|: /g, "\t")).map(tidy);
+  const isExpected = type === "hotel_checkin" || type === "pickup";
+  const named = others.find(
+    (part) =>
+      isName(part) && !isActivity(part) && part === openingPlace(part) && (isExpected || hasPlaceWord(part)),
+  );
+  return named ?? KOREAN_PLACE.exec(first)?.slice(1).find(Boolean) ?? null;
+}
+
+/** Of "Crew – Load-in – side door", the part with a touring word is the title, and the others are notes. */
+function titleOf(text: string): { title: string; notes: string[] } {
+  const segments = segmentsOf(text.replace(SALES_TALK, (words) => (/\d|ages|free/i.test(words) ? "" : words)))
+    .map((segment) => tidy(segment.replace(UNDECIDED, "")))
+    .filter(Boolean);
+  const title = segments.find(typeOf) ?? segments[0] ?? "";
+  return { title, notes: segments.filter((segment) => segment !== title) };
+}
+
+/** "Depart Lido for Heathrow". An address on the line is that of where the ride goes. */
+function readRide(text: string, where: Place | null): Pick<Activity, "place" | "destination"> {
+  const [route] = segmentsOf(text)
+    .filter(typeOf)
+    .flatMap((segment) => findRoute(segment) ?? []);
+  const ends = (route?.to ? route : null) ?? findRoute(text.trim()) ?? route;
+  const [place, goal] = [groundPlace(ends?.from ?? ""), groundPlace(ends?.to ?? "")];
+  if (!where?.address) return { place, destination: goal };
+  if (!goal && place) return { place: { ...where, name: place.name }, destination: null };
+  return { place, destination: { ...where, name: goal?.name ?? null } };
+}
+
+/**
+ * Sorts the words that go with a time into what happens and where. In a schedule "Dinner with Austin" is no change
+ * of city, so a town counts only if it is set apart, or if the line has a date of its own.
+ */
+export function readActivity(words: string, isDated: boolean): Activity {
+  const { address, found } = findWhere(words);
+  const text = address ? blankedOut(words, [address]) : words;
+  // "Live Music Hall" and "Coach House" say nothing of what happens there.
+  const isVenue = (part: string) =>
+    isName(part) &&
+    hasPlaceWord(part.split(" ").at(-1) ?? "") &&
+    !/ (?:at|to|for|in|from) |@|^(?:arriv|depart|leav)|s hotel$/i.test(part);
+  const type = typeOf(
+    text
+      .split(/(?=[\t,])/)
+      .filter((part) => !isVenue(tidy(part)) || !(found || isDated))
+      .join(""),
+  );
+  const { title, notes } = titleOf(text);
+  const isAddressTown = address && found && found.start >= address.start;
+  const where = address && { name: null, address: address.text, town: isAddressTown ? found.town : null };
+  if (type === "journey_ground" || (type === "pickup" && / to |→/.test(title) && /\bfrom\b|→/.test(title)))
+    return { type, title, notes, town: null, ...readRide(text, where) };
+
+  const isPlainTown =
+    found && (found.stands === "apart" || found.stands === "inSentence") && found.town.doubt !== "small_town";
+  const isStay = !type && /^\s*(?:hotel|호텔|숙소)\t+\S/i.test(text);
+  const isListed = !isStay && (type ?? "show") === "show" && (isDated || found?.stands === "apart");
+  const listed = isListed ? readListing(words) : null;
+  const name =
+    listed && (listed.isPlainPlace || isPlainTown) ? (listed.place?.name ?? null) : placeIn(text, type);
+  return {
+    type: isStay ? "hotel_checkin" : type,
+    title: (type && listed?.activity) || title,
+    town:
+      found &&
+      (isPlainTown || (isDated && !found.isFaint)) &&
+      !AIRPORT_WORDS.test(name ?? "") &&
+      !/\bto $/i.test(words.slice(0, found.start))
+        ? found.town
+        : null,
+    place: name || where ? { address: null, town: null, ...where, name, doubt: listed?.place?.doubt } : null,
+    destination: null,
+    notes: notes.filter((note) => !name || !note.startsWith(name)),
+  };
+}

@@ -1,0 +1,63 @@
+import type { Entry } from "./entry";
+import type { Located } from "./whereabouts";
+import type { Reason } from "../../schemas/doubt";
+import type { Place } from "../language/routes";
+import { isSameTown, type Town } from "../language/towns";
+
+const THE_VENUE = /^(?:the )?(?:venue|theat(?:re|er)|공연장)$/i;
+const THE_HOTEL = /^(?:the )?(?:hotel|(?:hotel )?lobby|(?:숙소|호텔)(?: 로비| 앞)?|로비)$/i;
+const AT_HOTEL = /lobby|hotel|check[ -]?out|로비|숙소|호텔|체크 ?아웃/i;
+const AT_VENUE =
+  /(?:load|get)[ -]?(?:in|out)\b|(?:sound|line) ?check|rehears|doors|curfew(?!.*room)|change ?over|venue|stage|반입|리허설|사운드|입장|철수|공연/i;
+
+type Usual = NonNullable<Entry["heading"]>;
+
+const inferred = (place: Place | null | undefined, doubt: Reason) => (place ? { ...place, doubt } : null);
+
+/** "Soundcheck" is at the venue, "Lobby call" at the hotel, and "Van from hotel to venue" goes between them. */
+function withPlaces(entry: Entry, { venue, hotel }: Usual): Entry {
+  const named = (place: Place | null) => {
+    const usual = THE_VENUE.test(place?.name ?? "")
+      ? venue
+      : THE_HOTEL.test(place?.name ?? "")
+        ? hotel
+        : null;
+    return usual ?? [venue, hotel].find((other) => other?.address && other.name === place?.name) ?? place;
+  };
+  const staysPut = !entry.type.startsWith("journey");
+  const isAtHotel = entry.type === "hotel_checkin" || (staysPut && AT_HOTEL.test(entry.title));
+  const isAtVenue = entry.type === "show" || (staysPut && AT_VENUE.test(entry.title));
+  const usual = isAtHotel && entry.type !== "show" ? hotel : isAtVenue ? venue : null;
+  return { ...entry, place: named(entry.place) ?? usual, destination: named(entry.destination) };
+}
+
+/** A day's venue and hotel are named once. They hold only from the moment that the party has reached their town. */
+export function withUsualPlaces(located: Located[]): Located[] {
+  const checkIns = new Map(
+    located.flatMap(({ entry }, index) =>
+      entry.type === "hotel_checkin" && entry.start ? [[entry.date, index]] : [],
+    ),
+  );
+  let slept: { hotel: Place | null; town: Town } | undefined;
+  return located.map((own, index) => {
+    const {
+      start,
+      entry: { heading, town, date, type },
+    } = own;
+    const isHere = (place: Place | null | undefined) =>
+      place && (!town || [town, place.town].some((other) => other && isSameTown(other, start)))
+        ? place
+        : null;
+    const isBeforeCheckIn = index < (checkIns.get(date) ?? 0);
+    const lastNight = isSameTown(slept?.town, start)
+      ? inferred(slept?.hotel, start.doubt === "travel_day" ? "travel_day" : "from_another_line")
+      : null;
+    const tonight = isBeforeCheckIn ? inferred(isHere(heading?.hotel), "travel_day") : isHere(heading?.hotel);
+    const entry = withPlaces(own.entry, {
+      venue: isHere(heading?.venue),
+      hotel: tonight ?? (type === "hotel_checkin" ? null : lastNight),
+    });
+    if (type === "hotel_checkin") slept = { hotel: entry.place, town: start };
+    return { ...own, entry };
+  });
+}

@@ -1,0 +1,100 @@
+import { hasHangul } from "./text";
+import { anyOf, HOTEL_WORDS, VENUE_WORDS } from "./vocabulary";
+import type { EventType } from "../../schemas/event";
+
+const VEHICLES =
+  "train, bus(s?es)?, van, (motor )?coach(es)?, taxi, cab, shuttle, transfert?, drive, eurostar, shinkansen, ktx, srt, tgv";
+const ON_THE_WAY = `${VEHICLES}, car, ferry, runner, walk, return, back, head, travel, transport, ride`;
+const KOREAN_VEHICLES = "버스, 기차, 열차, 택시, 차량, 신칸센, 복귀";
+
+export const RIDE_WORDS = anyOf(ON_THE_WAY, KOREAN_VEHICLES);
+export const DEPARTURE_WORDS = anyOf(
+  "depart(ure|ing)?, leav(e|ing), wheels (up|roll), (go|head) home",
+  "출 발",
+);
+const BOARDING_WORDS = anyOf("(re)?load(ing)?, board(ing)?, check out", "탑승, 체크 아웃");
+
+/** Within a phrase the first that matches wins: a bus call is a call, and a van to the show is a journey. */
+const TYPES: [EventType, RegExp][] = [
+  [
+    "pickup",
+    anyOf(
+      "pick up(?!\\s(your\\s)?(uniform|instrument|ticket|lunch|badge|pass|key)), collection",
+      "픽 업, 배차",
+    ),
+  ],
+  [
+    "call_time",
+    anyOf(
+      "call, (airport|flight|airline|student|artist|team) check in, check in (opens|closes|begins)",
+      "집 합, 집결, 콜 타임, 로비 콜, 수속, 공항 체크 인",
+    ),
+  ],
+  [
+    "journey_ground",
+    anyOf(`(?<!(arrive|report|be)\\s)(${ON_THE_WAY})s? (to|from|home)`, "(?<!비행기 |항공 )이 동"),
+  ],
+  [
+    "journey_flight",
+    anyOf("flight(?!\\s(arrives|lands)), fly, take off(?!\\s[a-z])", "항공, 비행, 출국, 귀국"),
+  ],
+  ["journey_ground", DEPARTURE_WORDS],
+  [
+    "call_time",
+    anyOf(
+      `load (in|out), get (in|out), (sound|line|bed|room) check, rehears(e|al), doors, house opens, curfew, check out,
+       change over, set up, fit up, strike, focus, warm up, run through, m&g, meet(ing)?, greet, breakfast, brunch,
+       lunch, dinner, supper, meal, eat, banquet, catering, interview, press, promo, photo( shoot)?, picture, make up,
+       report, practice, clinic, workshop, master class, briefing, (un|re)?load(ing)?, board(ing)?, pack, wake up,
+       lights out, line up, assemble, gather, change, dress, award, watch, listen, visit, sight seeing, free time,
+       (guided|walking|city|campus) tour, registration, inspection, dismiss(al|ed)?, after (show|party), ends`,
+      `리 허 설, 사운드 체크, 음향 체크, 입 장, 반 입, 반출, 철 수, 셋 업, 세팅, 설치, 체크 아웃, 퇴실, 하우스 오픈, 객석 오픈,
+       식사, 조식, 중식, 석식, 점심, 회식, 메이크업, 분장, 인터뷰, 기자, 촬영, 연습, 스탠바이, 대기, 종료, 회의, 점검, 관광, 기상`,
+    ),
+  ],
+  ["hotel_checkin", anyOf("check in(to)?", "체크 인, 입실, 투숙")],
+  ["call_time", anyOf("arriv(e|al|ing), lands, eta", "도 착")],
+  [
+    "show",
+    anyOf(
+      `show( time|case)?, concert, gig, perform(ance|ing)?, on stage, (?<=^\\s*)stage(?=\\s*$), stage time, set( time)?, festival, recital,
+       matin[eé]e, curtain, headlin(e|er), support, opener, live, evensong, vespers, eucharist, worship, sing, we play,
+       parade, contest, compet(e|ition), half time, step off`,
+      "공 연(?! 장), 콘서트, 페스티벌, 팬 미팅, 사인회, 쇼케이스, 연주회, 음악회, 축제, 본 무대, 라이브, 회차, 생방송",
+    ),
+  ],
+  ["journey_ground", anyOf(`${VEHICLES}, ferry, travel`, KOREAN_VEHICLES)],
+];
+
+const NEXT_PHRASE = /[\t\n,;:(@–—]|\. | - | (?:and|&|at|with|for|after|before|then|following) /i;
+const ANY_TYPE_WORD = new RegExp(TYPES.map(([, words]) => words.source).join("|"), "gi");
+const FILLERS =
+  /\b(?:day|night|morning|afternoon|evening|time|hotel|lobby|band|crew|choir|group|full|final|first|second|early|late|home|joint|public|private|free|solo|acoustic|release|record|album|radio|tv|tour|pre|production|tech(?:nical)?|dj|[ap]m)\b/gi;
+
+/** The first phrase with a touring word decides: "Load bus – concert wear" is no show. */
+export function typeOf(text: string): EventType | null {
+  for (const phrase of text.split(NEXT_PHRASE)) {
+    const type = TYPES.find(([, words]) => words.test(phrase))?.[0];
+    if (!type) continue;
+    const [sentence = ""] = text.split(/\. |\(|\b(?:for|before|prior)\b/i);
+    // "Board coaches and depart"
+    if (BOARDING_WORDS.test(phrase) && DEPARTURE_WORDS.test(sentence)) return "journey_ground";
+    // "Arrive at the Hilton and check in"
+    if (/\barriv/i.test(phrase) && HOTEL_WORDS.test(text) && /check[ -]?in/i.test(text))
+      return "hotel_checkin";
+    // "Check in at the airport", "Check in with your chaperone"
+    const isOtherDesk = /airport|flight|in with/i.test(text) && !HOTEL_WORDS.test(text);
+    return type === "hotel_checkin" && isOtherDesk ? "call_time" : type;
+  }
+  return null;
+}
+
+/** "Evening concert" and "Drive to Leeds" say what happens. "Live Music Hall" and "Roskilde Festival" are names. */
+export function isActivity(text: string): boolean {
+  if (!typeOf(text)) return false;
+  if (hasHangul(text)) return !VENUE_WORDS.test(text);
+  const ownWords = text.replace(ANY_TYPE_WORD, "").replace(FILLERS, "");
+  return (
+    !/\p{Lu}/u.test(ownWords) || / (?:to|for|from|with) /i.test(text) || /^\S+(?: \p{Ll}\S*)+$/u.test(text)
+  );
+}
