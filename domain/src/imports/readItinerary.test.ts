@@ -3,7 +3,9 @@ import { expect, test } from "vitest";
 
 import { timeProblem } from "../edits/eventRules";
 import { reviewedDraftInput } from "../schemas/import";
-import { draftOf, startsIn } from "./testing/typed";
+import { roleOf } from "./language/labels";
+import { readStatements } from "./readItinerary";
+import { anOccasion, draftOf, startsIn } from "./testing/typed";
 
 test.each([
   ["Lobby call", "call_time"],
@@ -198,4 +200,21 @@ test("a show that a sheet's head and its schedule both give is one event", () =>
   const sheet =
     "Date: 5 March 2027\nShow time: 21:30\nVenue: Cigale\nCity: Paris\nVenue name: La Cigale\n19:00 Doors\n21:30 Show";
   expect(startsIn(sheet)).toEqual(["2027-03-05 19:00 Doors", "2027-03-05 21:30 Show"]);
+});
+
+test("rows of cells are read without a page", () => {
+  const cells = {
+    Date: "2027-03-05",
+    City: "Frisco",
+    State: "CO",
+    Venue: "Blue Door",
+    Doors: "7pm",
+    Show: "8pm",
+  };
+  const fields = Object.entries(cells).map(([label, text]) => ({ label, role: roleOf(label), text }));
+  const row = { fields, source: Object.values(cells).join("  "), inTable: true, doubtfulWords: [] };
+  expect(readStatements([row], anOccasion()).events).toMatchObject([
+    { type: "call_time", startLocal: "2027-03-05T19:00" },
+    { type: "show", timezone: "America/Denver", locationName: "Blue Door" },
+  ]);
 });

@@ -45,7 +45,7 @@ export function tourName(heading: string | null | undefined, fileName: string): 
 export const isWorthListing = (line: string): boolean => hasWords(line) || /\d\D?\d/.test(line);
 
 /** Turns statements into a draft, whether they were a page's lines or rows of cells. */
-function readStatements(statements: Statement[], { today, fileName, newId }: Occasion): Draft {
+export function readStatements(statements: Statement[], { today, fileName, newId }: Occasion): Draft {
   const rows = joinParagraphs(dateDayHeadings(toRows(statements, today)));
   const { entries, unread } = findEntries(rows);
   const heading = headingOf(rows, unread);

@@ -88,7 +88,7 @@ export function findJourneys(rows: Piece[][]): Entry[] {
         date: date.doubt ?? (isNextDay ? "times_start_over" : isFar(dates[index])),
         startLocal: doubtOf(leaves, isOn24HourClock) || (!arrives && !leaves.kind && "unclear_layout"),
         endLocal: doubtOf(arrives, isOn24HourClock),
-        locationName: isFar(ends[index]),
+        locationName: place ? isFar(ends[index]) : "unclear_layout",
         destinationName: isFar(ends[index]),
         flightNumber: flightNumber && (leaves.piece.line.scanned ? "hard_to_read" : isFar(flights[index])),
       }),

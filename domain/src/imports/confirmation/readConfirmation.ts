@@ -10,7 +10,7 @@ import { isHeader } from "../layout/header";
 import { type Line, textOf } from "../layout/lines";
 
 const BOOKING_WORDS = anyOf(
-  "booking, reservation, confirmation, voucher, receipt, pnr, record locator, passenger, (e|electronic|your) ticket, ticket (no|number), boarding pass, operated by, guest name",
+  "booking, reservation, confirmation, voucher, receipt, pnr, record locator, passenger, (e|electronic|your) ticket, ticket (no|number), boarding pass, operated by, non stop, economy, guest name",
   "예약 (번호|확인|확정), 항공권, 탑승권, 승차권, 바우처, 투숙객",
 );
 const CALLS = anyOf(

@@ -88,7 +88,7 @@ export function findStays(lines: Line[], today: string, hasJourneys: boolean): E
       text && lines.slice(start, end).some((line) => isDoubtful(line, text)) && "hard_to_read";
     const doubts = doubtsWhere({
       date: day.doubt ?? misread(value),
-      locationName: misread(hotel.name),
+      locationName: hotel.name ? misread(hotel.name) : "unclear_layout",
       address: misread(hotel.address),
     });
     return [

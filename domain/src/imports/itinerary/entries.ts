@@ -36,7 +36,7 @@ function entriesOf(day: DaySheet, items: Item[]): Entry[] {
       const doubts = doubtsWhere({
         date: doubt ?? (day.runsUntil && "one_of_several_days"),
         type: !item.type && "by_default",
-        title: title === item.source ? "by_default" : misread(title),
+        title: !item.title && title === item.source ? "by_default" : misread(title),
         locationName: misread(item.place?.name),
         address: misread(item.place?.address),
       });

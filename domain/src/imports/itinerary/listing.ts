@@ -1,10 +1,10 @@
 import { findWhere, isBareStreet } from "../language/addresses";
 import { isActivity } from "../language/eventTypes";
-import type { TownFind } from "../language/findTown";
 import { hasPlaceWord, isName, openingPlace } from "../language/names";
 import { type Region, regionsNamed } from "../language/regions";
 import type { Place } from "../language/routes";
 import { blankedOut, hasHangul, hasWords, SEPARATOR, spanOf, tidy } from "../language/text";
+import type { TownFind } from "../language/towns";
 import { FESTIVAL_WORDS, HEADING_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
 
 /** What the words beside a date say: "Lido, Berlin", "Austin, TX @ Mohawk w/ Trees", "Concert at St Mary's". */
@@ -33,7 +33,7 @@ const GUESTS =
   /(?:\bw\/|\b(?:with|feat|featuring|supporting|opening for|special guests?|presented by)\b|(?<=^|\s)\+ (?=\p{L})).*?(?=[,\t\n@|(]| at | in | [-–—] |$)/giu;
 const DAY_COUNT = /\b(?:day|show) #?\d+(?: of \d+)?\b:?|제? ?\d+ ?일차/gi;
 const NO_VENUE =
-  /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|mo|di|mi|do|fr|sa|so|on|venue)$|\bday$|^the$/i;
+  /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|mo|di|mi|do|fr|sa|so|on|venue)$|^\w+ day$|^the$/i;
 /** Two names whose merits differ by less are as likely as each other. */
 const CLEAR_LEAD = 1.5;
 
@@ -85,7 +85,7 @@ function partsOf(text: string, line: number): Part[] {
 /** "Manchester Arena" and "at Ely Cathedral" keep their town. "Glasgow O2 Academy" does not. */
 function isPartOfName({ stands, isFaint, start, end }: TownFind, text: string): boolean {
   if (isFaint) return true;
-  if (hasHangul(text) || stands === "apart") return false;
+  if ((hasHangul(text) && !/^[가-힣]/.test(text.slice(end))) || stands === "apart") return false;
   if (stands === "inSentence") return /to $/i.test(text.slice(0, start));
   const [rest = ""] = text
     .slice(end)

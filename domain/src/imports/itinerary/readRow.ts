@@ -54,6 +54,9 @@ const isUntimedEvent = (text: string) =>
     ? typeOf(text) !== null
     : /^(?:morning|afternoon|evening|[ap]m)(?::|\t| [-–])/i.test(text) && typeOf(text) === "show";
 
+/** "… followed by an evening concert in San Michele Church." */
+const TOLD_SHOW = /\b(?:[Cc]oncert|[Pp]erform(?:ance)?|[Ss]ing)(?: \p{L}+){0,2} (?:at|in) (?:the )?\p{Lu}.*/u;
+
 const untimed = (words: string): Clause => ({ words, written: "", start: null, end: null });
 
 /** Columns such as Doors or Depart, whose heading names the event and whose cell gives its time. */
@@ -85,7 +88,11 @@ function clausesOf(row: Row, isDated: boolean): { words: string; clauses: Clause
   return {
     words: parts.map(({ heading }) => heading).join("\t"),
     clauses: parts
-      .flatMap(({ clauses }) => clauses)
+      .flatMap(({ heading, clauses }) =>
+        row.isProse && clauses.length === 0
+          ? (TOLD_SHOW.exec(heading)?.slice(0, 1).map(untimed) ?? [])
+          : clauses,
+      )
       .filter(({ words }) => !(row.isProse || isRemark) || typeOf(words)),
   };
 }

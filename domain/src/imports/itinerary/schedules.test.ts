@@ -95,3 +95,14 @@ March 7 – morning free; 17.00 evensong at St. Paul’s Cathedral`),
     "03-07T17:00 show London / St. Paul’s Cathedral city:from_another_line",
   ]);
 });
+
+test("a day of a programme is no show by itself, and takes its date from the trip's", () => {
+  expect(
+    eventsIn(`
+    June 1-5, 2027
+    Day 2 – Rome
+    After breakfast at the hotel we have a guided walk and the evening is free.
+    Friday – Lucca
+    There is free time in the old town, followed by a concert in San Michele Church.`),
+  ).toEqual(["06-04 show Lucca / San Michele Church"]);
+});

@@ -19,6 +19,8 @@ export type Sheet = Omit<RowFacts, "words"> & {
   bareTimes: Item[];
   /** What running text says. It counts only on a day without a schedule, which it would repeat. */
   told: Item[];
+  /** Whether it is a day of a programme ("Day 3", "After breakfast we…"), which need not have a show. */
+  isProgramme: boolean;
   isCancelled: boolean;
   /** The rows that gave anything, which count as read if the sheet gives an event. */
   rows: Row[];
@@ -26,6 +28,7 @@ export type Sheet = Omit<RowFacts, "words"> & {
 
 const LONGEST_HEAD = 7;
 const MOST_SKIPPED = 2;
+const PROGRAMME_WORDS = /\b(?:hotel|breakfast|overnight|guided|transfer|free time)\b/i;
 
 const blankSheet = (): Sheet => ({
   days: [],
@@ -37,6 +40,7 @@ const blankSheet = (): Sheet => ({
   items: [],
   bareTimes: [],
   told: [],
+  isProgramme: false,
   isCancelled: false,
   rows: [],
 });
@@ -165,6 +169,7 @@ export function toSheets(all: Row[]): Sheet[] {
       sheets.push((sheet = { ...blankSheet(), days }));
       skipped = 0;
     }
+    sheet.isProgramme ||= row.isProse ? PROGRAMME_WORDS.test(row.source) : /^day \d/i.test(row.source);
     const isOneLineList = [1, 2].every((back) => rows[index - back]?.facts.days.length);
     const isNear = sheet.days.length === 0 || skipped <= MOST_SKIPPED;
     const saysAnything =

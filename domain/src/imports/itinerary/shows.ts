@@ -2,6 +2,8 @@ import type { DaySheet } from "./days";
 import { anItem, type Item } from "./entry";
 import { doubtsWhere } from "../doubts";
 import { typeOf } from "../language/eventTypes";
+import { flightPlace } from "../language/flights";
+import { hasHangul } from "../language/text";
 import { HOTEL_WORDS, NO_SHOW, TENTATIVE, UNDECIDED } from "../language/vocabulary";
 
 /** What the file is as a whole: whether it speaks of shows, and whether most of its days have a schedule. */
@@ -25,6 +27,7 @@ function headline(day: DaySheet, { speaksOfShows, hasSchedules }: FileKind): Ite
     town?.doubt === "travel_day"
   )
     return null;
+  if (day.isProgramme && !told && !listing.isPlainPlace) return null;
   const isLabelled = day.rows.some(({ fields }) =>
     fields.some(({ role }) => role === "venue" || role === "place"),
   );
@@ -69,6 +72,15 @@ const asListed = (item: Item): Item =>
     ? { ...item, type: "show", title: item.place.name }
     : item;
 
+/** "Flight AA 2345 departs ORD" goes to where the next line says: "Arrive DFW". */
+function withLanding(item: Item, index: number, items: Item[]): Item {
+  const next = items[index + 1];
+  if (item.type !== "journey_flight" || item.destination || !next || !/arriv|\bland|도착/i.test(next.title))
+    return item;
+  const destination = flightPlace(next.title, hasHangul(next.title));
+  return destination?.town ? { ...item, destination } : item;
+}
+
 /** A day's events: its schedule, or what its running text tells, or else the show that its head announces. */
 export function itemsOf(day: DaySheet, kind: FileKind): Item[] {
   if (day.isCancelled || (day.isHeading && day.items.length === 0)) return [];
@@ -76,8 +88,13 @@ export function itemsOf(day: DaySheet, kind: FileKind): Item[] {
   const timed = day.bareTimes.map((item) =>
     show ? { ...show, start: item.start, end: item.end, doubts: [...show.doubts, ...item.doubts] } : item,
   );
-  const items = [...timed, ...day.items.map(asListed)];
-  if (items.length === 0 && day.told.length > 0 && !(show?.place && day.isListed)) return day.told;
+  const items = [...timed, ...day.items.map(asListed).map(withLanding)];
+  if (items.length === 0 && day.told.length > 0 && !(show?.place && day.isListed))
+    return day.told.filter(({ start }) => start ?? day.isProgramme);
+  // "5 March  Lido, Berlin  Doors 7pm"
+  const [only, another] = items;
+  if (!show && only?.town && only.place && !another && DOORS.test(only.title))
+    return [only, anItem(only.source, { type: "show", town: only.town, place: only.place })];
   return show && items.every(({ title }) => DOORS.test(title)) && (show.place || items.length === 0)
     ? [...items, show]
     : items;

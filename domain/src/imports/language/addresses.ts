@@ -1,6 +1,6 @@
-import { findTown, type TownFind } from "./findTown";
+import { findTown } from "./findTown";
 import { blankedOut, hasHangul, type Span, spanOf, tidy } from "./text";
-import { toTown } from "./towns";
+import { toTown, type TownFind } from "./towns";
 
 const raw = String.raw;
 const STREET_WORD =

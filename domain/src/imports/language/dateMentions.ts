@@ -7,12 +7,25 @@ export type DateParts = { year?: number; month?: number; day: number };
 /** A date as it is written. What 03/04 means is settled for the whole file, so it has a reading per order. */
 export type DateMention = Span & { read: (order: Order) => DateParts; weekday: number | null };
 
-const MONTHS = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"];
+const MONTHS = [
+  "jan",
+  "feb",
+  "mar mär",
+  "apr",
+  "may mai",
+  "jun",
+  "jul",
+  "aug",
+  "sep",
+  "oct okt",
+  "nov",
+  "dec dez",
+];
 const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"];
 const KOREAN_WEEKDAYS = "일월화수목금토";
 
 const raw = String.raw;
-const MONTH = raw`(?<![a-z])(?<name>jan(?:uary?)?|feb(?:ruary?)?|mar(?:ch)?|apr(?:il)?|may|jun[ei]?|jul[yi]?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)(?![a-z])\.?`;
+const MONTH = raw`(?<![a-z])(?<name>jan(?:uary?)?|feb(?:ruary?)?|mar(?:ch)?|märz|apr(?:il)?|ma[yi]|jun[ei]?|jul[yi]?|aug(?:ust)?|sep(?:t|tember)?|o[ck]t(?:ober)?|nov(?:ember)?|de[cz](?:ember)?)(?![a-z])\.?`;
 const WEEKDAY = raw`(?<![a-z])(?:(?:mon|tues|wednes|thurs|fri|satur|sun)day|mon|tues?|weds?|thu(?:rs?)?|fri|sat|sun)(?![a-z])\.?`;
 const YEAR = raw`(?<year>(?:19|20)\d\d)(?!\d)`;
 const FREE = raw`(?<![\d$€£#+]|\d[:./-]|\b(?:day|page|week|gate|terminal) )`;
@@ -64,7 +77,7 @@ type Groups = Partial<Record<string, string>>;
 
 const numberIn = (text?: string) => (text ? Number(text) : undefined);
 const monthIn = ({ name, month }: Groups) =>
-  name ? MONTHS.indexOf(name.slice(0, 3).toLowerCase()) + 1 : numberIn(month);
+  name ? MONTHS.findIndex((month) => month.includes(name.slice(0, 3).toLowerCase())) + 1 : numberIn(month);
 
 function partsOf(groups: Groups, order: Order): DateParts {
   const shortYear = groups.year2 ?? groups.c;

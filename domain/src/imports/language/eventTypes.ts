@@ -46,7 +46,7 @@ const TYPES: [EventType, RegExp][] = [
        change over, set up, fit up, strike, focus, warm up, run through, m&g, meet(ing)?, greet, breakfast, brunch,
        lunch, dinner, supper, meal, eat, banquet, catering, interview, press, promo, photo( shoot)?, picture, make up,
        report, practice, clinic, workshop, master class, briefing, (un|re)?load(ing)?, board(ing)?, pack, wake up,
-       lights out, line up, assemble, gather, change, dress, award, watch, listen, visit, sight seeing, free time,
+       lights out, line up, assemble, gather, change, dress, award, attend, watch, listen, visit, sight seeing, free time,
        (guided|walking|city|campus) tour, registration, inspection, dismiss(al|ed)?, after (show|party), ends`,
       `리 허 설, 사운드 체크, 음향 체크, 입 장, 반 입, 반출, 철 수, 셋 업, 세팅, 설치, 체크 아웃, 퇴실, 하우스 오픈, 객석 오픈,
        식사, 조식, 중식, 석식, 점심, 회식, 메이크업, 분장, 인터뷰, 기자, 촬영, 연습, 스탠바이, 대기, 종료, 회의, 점검, 관광, 기상`,
@@ -58,7 +58,7 @@ const TYPES: [EventType, RegExp][] = [
     "show",
     anyOf(
       `show( time|case)?, concert, gig, perform(ance|ing)?, on stage, (?<=^\\s*)stage(?=\\s*$), stage time, set( time)?, festival, recital,
-       matin[eé]e, curtain, headlin(e|er), support, opener, live, evensong, vespers, eucharist, worship, sing, we play,
+       matin[eé]e, curtain, headlin(e|er), support, opener, live, evensong, vespers, eucharist, mass(?=\\s(at|in|participation)\\b), worship, sing, we play,
        parade, contest, compet(e|ition), half time, step off`,
       "공 연(?! 장), 콘서트, 페스티벌, 팬 미팅, 사인회, 쇼케이스, 연주회, 음악회, 축제, 본 무대, 라이브, 회차, 생방송",
     ),

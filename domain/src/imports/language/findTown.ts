@@ -1,73 +1,25 @@
-import { typeOf } from "./eventTypes";
-import { roleOf } from "./labels";
-import { closesPart, opensPart, type Phrase, phrasesOf } from "./phrases";
-import { liesIn, type Region, regionsNamed } from "./regions";
-import { blankedOut, hasHangul, type Span } from "./text";
-import { isSameTown, toTown, type Town, unlistedTown, WELL_KNOWN } from "./towns";
-import { FESTIVAL_WORDS, HEADING_WORDS, HOTEL_WORDS, UNDECIDED, VENUE_WORDS } from "./vocabulary";
-import { type City, findCities } from "../../places/cities";
-import { searchKey } from "../../places/searchKey";
+import { closesPart, opensPart, phrasesOf } from "./phrases";
+import {
+  AFTER_AT,
+  citiesNamed,
+  isPlainRegion,
+  lookUp,
+  type Named,
+  regionBefore,
+  regionsAfter,
+} from "./placeNames";
+import { liesIn } from "./regions";
+import { blankedOut, hasHangul } from "./text";
+import { isSameTown, toTown, type Town, type TownFind, WELL_KNOWN } from "./towns";
+import { prefixedFind, unlistedFind } from "./unlistedTowns";
+import { VENUE_WORDS } from "./vocabulary";
 
-/** The span takes in the state or country beside the town. */
-export type TownFind = Span & {
-  town: Town;
-  /** "Lido, Berlin"; "lunch in Berlin"; "Berlin Lido"; "Zenith Paris" or "a tour of Paris by night". */
-  stands: "apart" | "inSentence" | "beforeName" | "inName";
-  /** A small town's name within another name, as Holiday is in "Holiday Inn". Only a list's habit makes it a town. */
-  isFaint: boolean;
-  weight: number;
-};
-
-type Named = Phrase & { cities: City[]; regions: Region[] };
-
-const BESIDE = /^\.?(?: ?[,(/[]? ?|,? ?\t| [-–] )$/;
 /** South Orange is not Orange, and Pinarella di Cervia is not Cervia. */
 const LONGER_NAME =
   /\b(?:north|south|east|west|new|port|lake|fort|mount|st\.?|saint|san|upper|little|the|di|de) $/i;
 /** What is named after the town that it stands in. */
 const OF_A_TOWN =
   /^ (?:cathedral|abbey|minster|(?:town|city|civic) hall|civic cent|high school|hs\b|parish|airport|station)/i;
-/** Spellings of towns that in an itinerary mean something else. */
-const NO_TOWN = /^(?:tour|march|spring|central|union)$| st$/i;
-const AFTER_AT = /(?:@|\bat) *$/i;
-/** Between a known town with its state beside it, and a large one that merely stands apart. */
-const UNLISTED_WEIGHT = 8.9;
-
-const knownNames = new Map<string, Pick<Named, "cities" | "regions">>();
-
-function citiesNamed(text: string): City[] {
-  if (NO_TOWN.test(text)) return [];
-  const cities = [text, text.replace(/(?:에서|으로|로|행|(?<=^qu[eé]bec) city)$/i, "")]
-    .map((name) => findCities(searchKey(name)))
-    .find(({ length }) => length);
-  const isCommonWord = () =>
-    !/[ -]/.test(text) && (typeOf(text) ?? roleOf(text) ?? VENUE_WORDS.exec(text) ?? HOTEL_WORDS.exec(text));
-  return cities && (/^halle$/i.test(text) || !isCommonWord()) ? cities : [];
-}
-
-function lookUp(phrase: Phrase): Named {
-  const known = knownNames.get(phrase.text) ?? {
-    cities: citiesNamed(phrase.text),
-    regions: regionsNamed(phrase.text),
-  };
-  knownNames.set(phrase.text, known);
-  return { ...phrase, ...known };
-}
-
-/** The state and the country that follow a name, the longest reading of each: ", New York, USA". */
-function regionsAfter(name: Span, regions: Named[], text: string): Named[] {
-  const next = regions.findLast(({ start }) => start > name.end && BESIDE.test(text.slice(name.end, start)));
-  return next ? [next, ...regionsAfter(next, regions, text)] : [];
-}
-
-/** Whether the words after a name can only be its region: the LA of "Houma, LA", but not of "Paris LA CIGALE". */
-const isPlainRegion = (after: Named[]) =>
-  (after.some(closesPart) ||
-    after.some(
-      ({ text, before, regions }) => /^[A-Z]{2}$/.test(text) && before.endsWith(", ") && regions[0]?.state,
-    )) &&
-  !/^[\t ]*[\t–-]/.test(after[0]?.before.slice(-2) ?? "");
-
 function listedFind(name: Named, regions: Named[], text: string): TownFind | null {
   const after = regionsAfter(name, regions, text);
   const within = (some: Named[]) =>
@@ -75,7 +27,8 @@ function listedFind(name: Named, regions: Named[], text: string): TownFind | nul
   const elsewhere = regions.filter(
     (other) => other.start !== name.start && opensPart(other) && closesPart(other),
   );
-  const [beside, agreeing] = [within(after.slice(0, 1)), within(elsewhere)];
+  const prefix = [regionBefore(name, regions) ?? []].flat().find((region) => within([region]).length > 0);
+  const [beside, agreeing] = [within(prefix ? [prefix] : after.slice(0, 1)), within(elsewhere)];
   const cities = [beside, agreeing].find(({ length }) => length) ?? name.cities;
   const [city] = cities;
   if (!city || name.text.length < 2) return null;
@@ -93,7 +46,7 @@ function listedFind(name: Named, regions: Named[], text: string): TownFind | nul
     return null;
 
   const followsWord = /\b(?:in|to|arrives?) $/i.test(name.before);
-  const opens = opensPart(name) || followsWord || AFTER_AT.test(name.before);
+  const opens = opensPart(name) || prefix !== undefined || followsWord || AFTER_AT.test(name.before);
   const closes =
     closesPart(name) || beside.length > 0 || isContradicted || (followsWord && /^ \p{Ll}/u.test(name.after));
   const hasRegion = beside.length + agreeing.length > 0;
@@ -109,7 +62,7 @@ function listedFind(name: Named, regions: Named[], text: string): TownFind | nul
   const evidence =
     5 * Math.sign(beside.length) || 4 * Math.sign(agreeing.length) || 2 * Number(isContradicted);
   return {
-    start: name.start,
+    start: (prefix ?? name).start,
     end: own.at(-1)?.end ?? name.end,
     town: toTown(cities, name.text, doubt),
     stands: isWhole ? (followsWord ? "inSentence" : "apart") : opens ? "beforeName" : "inName",
@@ -127,42 +80,17 @@ function listedFind(name: Named, regions: Named[], text: string): TownFind | nul
   };
 }
 
-/** A name that our table lacks is a town if a state or country follows it: "Belchertown MA", "Gosau, Austria". */
-function unlistedFind(name: Named, regions: Named[], text: string): TownFind | null {
-  const after = regionsAfter(name, regions, text);
-  const [region] = after;
-  if (!region || !isPlainRegion(after) || !(opensPart(name) || /\bin $/.test(name.before))) return null;
-  const link = text.slice(name.end, region.start);
-  const isState = region.regions.some(({ state }) => state);
-  // Without a comma or bracket only a state's letters count, since "Plan B" and "Radio France" are no towns.
-  const isLinked =
-    region.text.length < 2
-      ? /\(/.test(link)
-      : /[,(]/.test(link) || (isState && /^[A-Z]{2}$/.test(region.text));
-  const isWord = !/[,(]/.test(link) && /^(?:IN|ON|OR|OK|ME|HI|ID|PA|MS|MD)$/.test(region.text);
-  // "Asbury Park, NJ" is a town, and "Wacken Open Air, Germany" is none.
-  const ownWords = isState
-    ? name.text.replace(/\b(?:park|center|station|college|garden)s?\b/gi, "")
-    : name.text;
-  const isOtherName = [VENUE_WORDS, HOTEL_WORDS, FESTIVAL_WORDS, HEADING_WORDS, UNDECIDED].some((words) =>
-    words.test(ownWords),
-  );
-  // In "Pianos, New York" the region is itself the city.
-  const isCity = region.cities.some(
-    (city) => region.text.length > 3 && (city.population > 5 * WELL_KNOWN || liesIn(city, region.regions)),
-  );
-  if (!isLinked || isWord || isOtherName || isCity || name.regions.length > 0 || AFTER_AT.test(name.before))
-    return null;
+/** Korean writes a venue's town into its name: 대전예술의전당. */
+function koreanVenueFind({ text, start }: Named): TownFind | null {
+  const cities = /^[가-힣]{4,}$/.test(text) && VENUE_WORDS.test(text) ? citiesNamed(text.slice(0, 2)) : [];
+  if (cities[0]?.countryCode !== "KR") return null;
   return {
-    start: name.start,
-    end: after.at(-1)?.end ?? name.end,
-    town: unlistedTown(name.text, region.regions),
-    stands: "apart",
+    start,
+    end: start + 2,
+    town: toTown(cities, text, "from_a_name"),
+    stands: "inName",
     isFaint: false,
-    // "Boston Heights, OH" is one name, where "Paris Trabendo, France" is a town and its venue.
-    weight:
-      UNLISTED_WEIGHT +
-      (isState && /\b(?:beach|bay|heights|springs|falls|park|hills?)$/i.test(name.text) ? 3 : 0),
+    weight: 1,
   };
 }
 
@@ -176,7 +104,8 @@ export function findTown(written: string): TownFind | null {
   return names
     .flatMap((name) => [
       name.cities.length > 0 ? listedFind(name, regions, text) : null,
-      regions.length > 0 ? unlistedFind(name, regions, text) : null,
+      regions.length > 0 ? (unlistedFind(name, regions, text) ?? prefixedFind(name, regions)) : null,
+      koreanVenueFind(name),
     ])
     .reduce((best, find) => (find && find.weight >= (best?.weight ?? 0) ? find : best), null);
 }

@@ -1,4 +1,5 @@
 import type { Region } from "./regions";
+import type { Span } from "./text";
 import type { City } from "../../places/cities";
 import type { Reason } from "../../schemas/doubt";
 
@@ -10,6 +11,16 @@ export type Town = {
   doubt: Reason | null;
   /** Every city that the words may mean, the chosen one first. */
   namesakes: City[];
+};
+
+/** The span takes in the state or country beside the town. */
+export type TownFind = Span & {
+  town: Town;
+  /** "Lido, Berlin"; "lunch in Berlin"; "Berlin Lido"; "Zenith Paris" or "a tour of Paris by night". */
+  stands: "apart" | "inSentence" | "beforeName" | "inName";
+  /** A small town's name within another name, as Holiday is in "Holiday Inn". Only a list's habit makes it a town. */
+  isFaint: boolean;
+  weight: number;
 };
 
 export const UNKNOWN_TOWN: Town = {

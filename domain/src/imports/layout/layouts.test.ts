@@ -1,5 +1,6 @@
 import { expect, test } from "vitest";
 
+import { textOf, toLines } from "./lines";
 import { draftOf, startsIn } from "../testing/typed";
 
 test("a table's blank date cells mean the date above, also on the next page", () => {
@@ -163,4 +164,10 @@ test("a day's number over its date is one merged cell", () => {
     2027-07-09   19:00   Show
                  21:30   Dinner`).map((start) => start.slice(8, 16)),
   ).toEqual(["09 11:00", "09 14:00", "09 19:00", "09 21:30"]);
+});
+
+test("a line of a photo stays whole though its far end has drifted upwards", () => {
+  const word = (text, left, top) => ({ text, left, right: left + 80, top, bottom: top + 22, confidence: 95 });
+  const words = [word("21:00", 0, 0), word("Show", 700, 0), word("22:45", 0, 60), word("Van", 700, 48)];
+  expect(toLines(words).map(textOf)).toEqual(["21:00\tShow", "22:45\tVan"]);
 });

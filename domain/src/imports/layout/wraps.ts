@@ -24,7 +24,11 @@ function carriesOn(whole: Line, upper: Line, lower: Line, margin: number): boole
     Math.abs(heightOf(lower) - height) < height / 5;
   if (!isNextLine || !hadNoRoom(end, start, margin)) return false;
   if (UNFINISHED.test(end.text) || /^\p{Ll}/u.test(start.text)) return true;
+  // A heading after a paragraph whose last line happens to be full.
+  const followsFullStop =
+    /\p{Ll}{3}[.!?]$/u.test(end.text) && !isProse(start.text) && !/[.!?]$/.test(start.text);
   const opensAnew =
+    followsFullStop ||
     opensWithDate(start.text) ||
     opensWithTime(start.text) ||
     /^(?:[•*※■○]|- )/.test(start.text) ||
