@@ -29,7 +29,10 @@ test("a batch in the feed, a delete that came too late, and restoring", async ({
   const findSignal = () => page.context().setOffline(false);
 
   await loseSignal();
-  await editFromToday(page, t, pickup.title, { [t("fields.notes")]: mine, [t("fields.title")]: mine });
+  await editFromToday(page, t, pickup.title, {
+    [t("fields.notes")]: mine,
+    [t("fields.title")]: `${pickup.title}: ${mine}`,
+  });
   await dayRow(page, show.title).click();
   await button(page, t("common.edit")).click();
   await button(page, t("editor.event.delete")).click();
@@ -66,6 +69,7 @@ test("a batch in the feed, a delete that came too late, and restoring", async ({
 
   await page.goto(`/tour/${tour.id}/changes`);
   await expect(page.getByTestId("change-card").filter({ hasText: reason })).toHaveCount(1);
+  await expect(page.getByTestId("change-card").first()).toContainText(t("changes.removed"));
   await shot(page, "feed-batch");
   await page.getByTestId("change-card").first().getByRole("button").first().click();
   await expect(button(page, t("changes.restore.button"))).toBeVisible();
