@@ -11,7 +11,9 @@ import { toLocal } from "../time/zones";
 function nearestEventAt({ events, isMine, myJourneys }: Itinerary, now: number): number {
   const earliestDate = dateOf(toLocal(now - 2 * DAY, "UTC"));
   const planned = events
-    .filter((event) => (event.date >= earliestDate || event.flightStatus) && isMine(event))
+    .filter(
+      (event) => (event.date >= earliestDate || event.flightStatus) && !event.cancelled && isMine(event),
+    )
     .map((event) => Math.max(lastKnownStart(event), Math.min(now, unsettledUntil(event))));
   return [...planned, ...myJourneys.map((journey) => journey.start)]
     .filter((at) => now < at + LATE_GRACE)

@@ -35,7 +35,7 @@ function rowOf(kind: DayRow["kind"], event: TourEvent): DayRow[] {
 function journeysSpanning({ ending }: Itinerary, date: string): TourEvent[] {
   return [...ending]
     .flatMap(([endDate, events]) => (endDate > date ? events : []))
-    .filter((event) => event.date < date && isJourney(event.type));
+    .filter((event) => event.date < date && isJourney(event.type) && !event.cancelled);
 }
 
 export function dayOf(itinerary: Itinerary, date: string, scope: Scope = "everyone"): Day {

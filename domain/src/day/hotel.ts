@@ -8,7 +8,7 @@ import { endInstant, endZone, startInstant } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
 
 /** A ride that comes right before a flight, and at most this long before it, goes to the airport. */
-const RIDE_TO_AIRPORT = 8 * HOUR;
+export const RIDE_TO_AIRPORT = 8 * HOUR;
 
 export type Hotel = { stay: TourEvent; isCheckOutDay: boolean };
 

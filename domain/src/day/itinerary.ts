@@ -1,27 +1,30 @@
 import { compareEvents, inTimeOrder, type Timed } from "./order";
 import { whichAreMine } from "../access/visibility";
-import { type Expected, mayBeJourney, notRebooked, withDelays } from "../journey/delays";
+import { type Expected, isFlight, mayBeJourney, notRebooked, withDelays } from "../journey/delays";
 import { isJourney, type TourEvent } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
 import type { Member } from "../schemas/member";
 import type { Tour } from "../schemas/tour";
 import { dateOf } from "../time/dates";
+import { endZone } from "../time/eventTimes";
 
 type Source = { tour: Tour; legs: Leg[]; events: TourEvent[]; members: Member[] };
 
 /** A tour as one person follows it, sorted once so that asking about a day or a moment is cheap. */
 export type Itinerary = Source & {
   userId: string;
-  isMine: (event: TourEvent) => boolean;
+  isMine: ReturnType<typeof whichAreMine>;
   byId: Map<string, TourEvent>;
   /** Everyone's events, by the date that they are listed under. */
   listed: Map<string, TourEvent[]>;
   /** Everyone's journeys and stays that end on another date, by that date. */
   ending: Map<string, TourEvent[]>;
+  /** Those that a planner has cancelled, in order. They are in none of my lists below. */
+  myCancelledEvents: TourEvent[];
   /** My events that have a time, hotel stays aside, in order and with delays applied. */
   myTimed: Expected[];
   myJourneys: Expected[];
-  /** Those that nobody has rebooked. */
+  /** Those that are reported as cancelled, and that nobody has rebooked. */
   myCancelledFlights: TourEvent[];
   /** By event id, the late or cancelled flight that keeps me from it. */
   behind: Map<string, Timed>;
@@ -48,11 +51,16 @@ function byDate(events: TourEvent[], dateFor: (event: TourEvent) => string | nul
   return groups;
 }
 
+/** A planner who cancels it may not have got to the van that was to meet it, which nobody can reach. */
+const cutsOff = (event: TourEvent) => isFlight(event) && endZone(event) !== event.timezone;
+
 function index({ tour, legs, events, members }: Source, userId: string): Itinerary {
   const isMine = whichAreMine(userId, members);
-  const mine = events.filter(isMine);
-  const myCancelledFlights = notRebooked(mine).sort(compareEvents);
-  const myTimed = withDelays(inTimeOrder(mine.filter((event) => !isStay(event))), myCancelledFlights);
+  const planned = events.filter(isMine);
+  const mine = planned.filter(({ cancelled }) => !cancelled);
+  const route = planned.filter((event) => !isStay(event) && (!event.cancelled || cutsOff(event)));
+  const grounded = notRebooked(route).sort(compareEvents);
+  const myTimed = withDelays(inTimeOrder(route), grounded).filter(({ event }) => !event.cancelled);
   return {
     tour,
     legs,
@@ -63,9 +71,10 @@ function index({ tour, legs, events, members }: Source, userId: string): Itinera
     byId: new Map(events.map((event) => [event.id, event])),
     listed: byDate(events, (event) => event.date),
     ending: byDate(events, otherEndDate),
+    myCancelledEvents: planned.filter(({ cancelled }) => cancelled).sort(compareEvents),
     myTimed,
     myJourneys: myTimed.filter(({ event }) => mayBeJourney(event)),
-    myCancelledFlights,
+    myCancelledFlights: grounded.filter(({ cancelled }) => !cancelled),
     behind: new Map(myTimed.flatMap(({ event, behind }) => (behind ? [[event.id, behind]] : []))),
     myUntimedJourneys: mine.filter((event) => mayBeJourney(event) && !event.startLocal).sort(compareEvents),
     myStays: mine.filter(isStay).sort(compareEvents),

@@ -62,7 +62,7 @@ export function zonesOfDay(date: string, { legs, events }: Pick<PlannedTour, "le
 /** The timed journeys of a date that lead into another zone, the earliest first. */
 function crossingsOn(date: string, events: EventFields[]) {
   return events
-    .filter((event) => isJourney(event.type) && endZone(event) !== event.timezone)
+    .filter((event) => isJourney(event.type) && !event.cancelled && endZone(event) !== event.timezone)
     .filter((event) => [event.date, event.startLocal, event.endLocal].some((day) => day?.startsWith(date)))
     .flatMap((event) => {
       const start = startInstant(event);

@@ -11,7 +11,9 @@ const UNSETTLED_FOR = 12 * HOUR;
 
 export const meansLeft = (state?: FlightState) => state === "departed" || state === "landed";
 
-export const isCancelled = (event: TourEvent) => event.flightStatus?.status === "cancelled";
+/** By a planner or, if it is a flight, by its airline. */
+export const isCancelled = (event: TourEvent) =>
+  event.cancelled || event.flightStatus?.status === "cancelled";
 export const hasLanded = (event: TourEvent) => event.flightStatus?.status === "landed";
 export const hasLeft = (event: TourEvent) => meansLeft(event.flightStatus?.status);
 

@@ -6,8 +6,8 @@ import { dateOf, DAY, HOUR } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 import { toLocal } from "../time/zones";
 
-/** What starts this soon after a flight was to land is taken to depend on it. */
-const MEETS_FLIGHT_WITHIN = 6 * HOUR;
+/** What starts this soon after a journey was to arrive is taken to depend on it. */
+export const MEETS_WITHIN = 6 * HOUR;
 const REBOOKED_WITHIN = 2 * DAY;
 const SMALL_HOURS = 6 * HOUR;
 
@@ -48,7 +48,12 @@ export function notRebooked(mine: TourEvent[]): TourEvent[] {
   return mine.filter((event) => isCancelled(event) && !mine.some((other) => replaces(other, event)));
 }
 
-const landingOf = ({ start, end }: Timed) => end ?? start;
+export const arrivalOf = ({ start, end }: Timed) => end ?? start;
+
+/** A train can take the place of a cancelled flight. */
+function reachesFarEnd(event: TourEvent, flight: TourEvent): boolean {
+  return isJourney(event.type) && endZone(event) !== event.timezone && endZone(event) === endZone(flight);
+}
 
 /**
  * One person's events, given in their planned order, at the times that they count from: a delayed flight
@@ -61,12 +66,12 @@ export function withDelays(planned: Timed[], cancelledFlights: TourEvent[]): Exp
   function expectOf(timed: Timed): Expected {
     const { event, start, end } = timed;
     if (isCancelled(event) || hasLeft(event)) return timed;
-    if (late && start < landingOf(late) && !isOnThisSide(event, late.event)) {
-      const wait = mayBeJourney(event) ? landingOf(late) - start : 0;
+    if (late && start < arrivalOf(late) && !isOnThisSide(event, late.event)) {
+      const wait = mayBeJourney(event) ? arrivalOf(late) - start : 0;
       return { event, start: start + wait, end: end === null ? null : end + wait, behind: late };
     }
     if (!cancelled || isFlight(event) || isOnThisSide(event, cancelled.event)) return timed;
-    return start <= landingOf(cancelled) + MEETS_FLIGHT_WITHIN ? { ...timed, behind: cancelled } : timed;
+    return start <= arrivalOf(cancelled) + MEETS_WITHIN ? { ...timed, behind: cancelled } : timed;
   }
 
   return planned
@@ -75,6 +80,7 @@ export function withDelays(planned: Timed[], cancelledFlights: TourEvent[]): Exp
       const expected = expectOf(own);
       if (own.start > timed.start) late = expected;
       if (isFlight(timed.event)) cancelled = cancelledFlights.includes(timed.event) ? timed : undefined;
+      else if (cancelled && reachesFarEnd(timed.event, cancelled.event)) cancelled = undefined;
       return expected;
     })
     .sort((a, b) => a.start - b.start);

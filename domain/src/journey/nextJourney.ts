@@ -1,3 +1,4 @@
+import { cancelledWithinADay } from "./cancellations";
 import { type Expected, isSamePlace, mayBeJourney } from "./delays";
 import { canBeFollowed, isCall, isCutOff, type Step } from "./steps";
 import type { Itinerary } from "../day/itinerary";
@@ -21,8 +22,10 @@ const GIVES_WAY = 30 * MINUTE;
 
 /** The card's parts, from top to bottom. */
 export type JourneyCard = {
-  /** Each is a banner. */
+  /** Flights that are reported as cancelled. Each is a banner. */
   cancelled: TourEvent[];
+  /** What a planner has cancelled. They share one banner, which names the first. */
+  cancelledEvents: TourEvent[];
   /** The latest first. */
   underWay: Expected[];
   /** The ride under way whose destination I may still have to get to by myself. */
@@ -121,6 +124,7 @@ export function journeyCardOf(itinerary: Itinerary, now: number): JourneyCard {
   );
   return {
     cancelled: itinerary.myCancelledFlights.filter((event) => now < unsettledUntil(event)),
+    cancelledEvents: cancelledWithinADay(itinerary, now),
     underWay,
     toFollow: rideToFollow(underWay, next, now),
     waiting: gone.filter(({ event }) => now < unsettledUntil(event)),

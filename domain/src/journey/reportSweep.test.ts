@@ -31,6 +31,8 @@ const town = fc.record({
 });
 
 function plan(towns) {
+  /** Each event has a twin ten minutes before it that a planner has cancelled, which must get in the way of nothing. */
+  const cancelled = [];
   const [events, legs, reports, starts, flightFrom] = [[], [], [], new Map(), new Map()];
   let arrival = at("1 12:00 Seoul");
   for (const [index, { zone, ...visit }] of towns.entries()) {
@@ -38,6 +40,12 @@ function plan(towns) {
     const add = (type, start, fields = {}) => {
       events.push(anEvent({ type, legId, timezone: zone, startLocal: toLocal(start, zone), ...fields }));
       starts.set(events.at(-1).id, start);
+      cancelled.push({
+        ...events.at(-1),
+        id: uuid(9000 + events.length),
+        startLocal: toLocal(start - 10 * MINUTE, zone),
+        cancelled: true,
+      });
       return events.at(-1).id;
     };
     // The leg outlasts the visit, so that only the flight can end a stay without a check-out.
@@ -58,7 +66,7 @@ function plan(towns) {
       reports.push({ id, at: departure + after, flightStatus: { status, estDeparture, fetchedAt } });
     }
   }
-  return { events, legs, reports, starts, flightFrom, end: arrival + 13 * HOUR };
+  return { events: [...events, ...cancelled], legs, reports, starts, flightFrom, end: arrival + 13 * HOUR };
 }
 
 /** What is wrong at one minute, judged from the plan and the reports alone. */
@@ -73,7 +81,7 @@ function faultAt(tour, { starts, flightFrom }, now) {
   const card = journeyCardOf(tour, now);
   const steps = [...card.before, card.next, ...card.after].filter(Boolean);
   const toCome = tour.events
-    .filter((event) => event.type !== "hotel_checkin" && stateOf(event) !== "cancelled")
+    .filter((event) => event.type !== "hotel_checkin" && stateOf(event) !== "cancelled" && !event.cancelled)
     .filter((event) => !isReportedGone(event) && dueAt(event) > now);
   // The events are in the order of travel. Only a van that waits for a late flight is to come though its time has passed.
   const isNext = ({ event, start, behind }) =>
@@ -85,6 +93,7 @@ function faultAt(tour, { starts, flightFrom }, now) {
   if (unsettled.some((event) => now < dueAt(event) + 12 * HOUR && !shown.includes(event)))
     return "dropped off";
   const hotel = hotelOf(tour, todayOf(tour, now), now);
+  if (hotel?.stay.cancelled || steps.some(({ event }) => event.cancelled)) return "it is cancelled";
   return hotel && hasFlown(tour.byId.get(flightFrom.get(hotel.stay.id)))
     ? "a hotel that I have flown from"
     : null;

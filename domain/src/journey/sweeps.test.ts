@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 
 import { journeyCardOf } from "./nextJourney";
 import { dayOf } from "../day/day";
+import { hotelOf } from "../day/hotel";
 import {
   at,
   call,
@@ -18,11 +19,12 @@ import {
   tourOf,
   ZONES,
 } from "../day/testing/tours";
+import { timelineOf } from "../day/timeline";
 import { todayOf } from "../day/today";
 import { busyDates } from "../day/tourDates";
 import { eventTypeSchema, isJourney } from "../schemas/event";
 import { anEvent } from "../testing/records";
-import { MINUTE } from "../time/dates";
+import { DAY, MINUTE } from "../time/dates";
 import { toLocal } from "../time/zones";
 
 /** Each minute at which the answer changes, with the new answer. */
@@ -146,6 +148,31 @@ describe("in any tour", () => {
       for (const event of events.filter(isMyJourney)) {
         expect(journeyCardOf(tour, event.start - 1).next.event).toBe(event);
       }
+    });
+  });
+
+  test("a cancelled event keeps its row and is a banner for a day, but is never the next journey, call or hotel", () => {
+    holds((planned) => {
+      const events = planned.map((event) => ({ ...event, cancelled: (event.start / MINUTE) % 3 === 0 }));
+      const tour = tourOf(events);
+      for (const event of events.filter(({ cancelled }) => cancelled)) {
+        const day = dayOf(tour, event.date);
+        expect(day.rows.some((row) => row.event === event)).toBe(true);
+        for (const ahead of [DAY + MINUTE, DAY, MINUTE, -MINUTE]) {
+          const now = event.start - ahead;
+          const { before, next, after, underWay, cancelledEvents } = journeyCardOf(tour, now);
+          const rows = timelineOf(tour, day, event.date, now).flatMap((item) =>
+            item.kind === "row" && item.state === "next" ? item.row : [],
+          );
+          const shown = [...before, next, ...after, ...underWay, ...rows].map((step) => step?.event);
+          expect([...shown, hotelOf(tour, event.date, now)?.stay].filter((one) => one?.cancelled)).toEqual(
+            [],
+          );
+          expect(cancelledEvents.includes(event)).toBe(isMine(event) && ahead <= DAY);
+        }
+      }
+      for (const event of events.filter((one) => isMyJourney(one) && !one.cancelled))
+        expect(journeyCardOf(tour, event.start - 1).next.event).toBe(event);
     });
   });
 

@@ -1,15 +1,18 @@
 import { byEvent, type FeedItem } from "@lobbycall/domain/changes/feed";
+import { gistOf } from "@lobbycall/domain/changes/gist";
 
-import { describeSave, lineText } from "./changeText";
+import { daysText, describeSave, lineText } from "./changeText";
 import type { Wording } from "./fieldText";
+import { gistText } from "./gistText";
 import type { Notice } from "../types/notifier";
 
 function summaryOf(item: FeedItem, wording: Wording) {
-  const { t, format, copy } = wording;
+  const { format, copy } = wording;
   const { eventId, eventDate } = item.head;
-  const count = byEvent(item).length;
-  if (count > 1)
-    return { title: copy.tour.name, parts: [t("changes.eventsChanged", { count })], eventId: null };
+  if (byEvent(item).length > 1) {
+    const gist = gistOf(item, new Map(copy.events.map((event) => [event.id, event])));
+    return { title: copy.tour.name, parts: [gistText(wording, gist), daysText(item, format)], eventId: null };
+  }
   const event = copy.events.find(({ id }) => id === eventId);
   const { title, tag, lines } = describeSave(item, event, wording);
   return { title, parts: [format.day(eventDate), tag?.label, ...lines.map(lineText)], eventId };

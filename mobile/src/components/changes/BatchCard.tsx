@@ -1,65 +1,63 @@
 import type { FeedItem } from "@lobbycall/domain/changes/feed";
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type GistKind, gistOf, mineFirst } from "@lobbycall/domain/changes/gist";
+import { itineraryOf } from "@lobbycall/domain/day/itinerary";
+import { Fragment, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { ChangeLines } from "./ChangeLines";
-import { NotSeenBy } from "./NotSeenBy";
+import { BatchEvent } from "./BatchEvent";
+import { CardFoot, type CardProps } from "./CardFoot";
 import { Reason } from "./Reason";
+import { useMe } from "../../hooks/account/useMe";
 import { useFormat } from "../../hooks/app/useFormat";
-import { type SaveProps, useSaveText } from "../../hooks/changes/useSaveText";
+import { useSaveText } from "../../hooks/changes/useSaveText";
 import { useFirstFew } from "../../hooks/ui/useFirstFew";
-import { colors, radii, sizes } from "../../theme";
+import type { Tone } from "../../theme";
 import { daysText } from "../../utils/changeText";
+import { gistText } from "../../utils/gistText";
 import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";
-import { Icon } from "../ui/Icon";
+import type { IconName } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
-import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
 
-const EVENTS_AT_FIRST = 3;
+const MOST_OF_MINE = 8;
+/** Shown when none is mine, to say what the save was about. */
+const EXAMPLES = 2;
 
-function EventChange({ item, copy }: SaveProps): ReactElement {
-  const navigation = useNavigation();
-  const { title, tag, lines } = useSaveText({ item, copy });
-  const { tourId, eventId } = item.head;
-  return (
-    <Touchable
-      onPress={() => eventId && navigation.navigate("Event", { tourId, eventId })}
-      style={styles.event}
-    >
-      <Row gap={6}>
-        <Column grow>
-          <Text font="strong" numberOfLines={2}>
-            {title}
-          </Text>
-        </Column>
-        {tag ? <Tag {...tag} /> : <Icon name="chevron-forward" size={16} color="muted" />}
-      </Row>
-      {lines.length > 0 && <ChangeLines lines={lines} />}
-    </Touchable>
-  );
-}
+const LOOKS: Record<GistKind, { icon: IconName; tone: Tone }> = {
+  moved: { icon: "time", tone: "changed" },
+  cancelled: { icon: "close-circle", tone: "danger" },
+  reinstated: { icon: "checkmark-circle", tone: "saved" },
+  added: { icon: "add", tone: "saved" },
+  restored: { icon: "arrow-undo", tone: "saved" },
+  removed: { icon: "trash", tone: "danger" },
+  people: { icon: "people", tone: "primary" },
+  confirmed: { icon: "checkmark-done", tone: "saved" },
+  changed: { icon: "calendar", tone: "primary" },
+};
 
 /** `events` is the item, event by event. */
-type Props = SaveProps & { events: FeedItem[] };
+type Props = CardProps & { events: FeedItem[] };
 
-/** One save that changed several events. */
-export function BatchCard({ item, events, copy }: Props): ReactElement {
+/** One save that changed several events: mine first, and the rest folded. */
+export function BatchCard({ events, ...card }: Props): ReactElement {
+  const { item, copy } = card;
   const { t } = useTranslation();
   const format = useFormat();
+  const itinerary = itineraryOf(copy, useMe().user.id);
   const { byline, notSeenBy } = useSaveText({ item: events[0] ?? item, copy });
-  const [shown, more] = useFirstFew(events, EVENTS_AT_FIRST);
+  const gist = useMemo(() => gistOf(item, itinerary.byId), [item, itinerary]);
+  const { mine, others } = useMemo(() => mineFirst(item, itinerary), [item, itinerary]);
+  const [shown, more] = useFirstFew([...mine, ...others], Math.min(mine.length, MOST_OF_MINE) || EXAMPLES);
+  const showsDay = events.some(({ head }) => head.eventDate !== item.head.eventDate);
   return (
     <Card flush testID="change-card">
-      <View style={styles.body}>
+      <Column gap={8} style={styles.body}>
         <Row gap={10}>
-          <Disc icon="calendar" />
+          <Disc {...LOOKS[gist.kind]} />
           <Column grow>
-            <Text font="h4">{t("changes.eventsChanged", { count: events.length })}</Text>
+            <Text font="h4">{gistText({ t, format }, gist)}</Text>
             <Text font="sub" color="body">
               {daysText(item, format)}
             </Text>
@@ -67,25 +65,20 @@ export function BatchCard({ item, events, copy }: Props): ReactElement {
           </Column>
         </Row>
         <Reason reason={item.head.reason} />
-        {shown.map((event) => (
-          <EventChange key={event.head.id} item={event} copy={copy} />
-        ))}
-        {more}
-        <NotSeenBy names={notSeenBy} />
-      </View>
+        <Column gap={4}>
+          {shown.map((event) => (
+            <Fragment key={event.head.id}>
+              {event === mine[0] && others.length > 0 && <Text font="caption">{t("changes.yours")}</Text>}
+              {event === others[0] && <Text font="caption">{t("changes.others")}</Text>}
+              <BatchEvent item={event} copy={copy} gist={gist} showsDay={showsDay} />
+            </Fragment>
+          ))}
+          {more}
+        </Column>
+      </Column>
+      <CardFoot {...card} notSeenBy={notSeenBy} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  body: { gap: 8, paddingVertical: 11, paddingHorizontal: 14 },
-  event: {
-    gap: 2,
-    justifyContent: "center",
-    minHeight: sizes.touch,
-    paddingVertical: 8,
-    paddingHorizontal: 10,
-    borderRadius: radii.tile,
-    backgroundColor: colors.ground,
-  },
-});
+const styles = StyleSheet.create({ body: { paddingVertical: 11, paddingHorizontal: 14 } });

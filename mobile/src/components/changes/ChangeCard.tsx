@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BatchCard } from "./BatchCard";
+import { CardFoot, type CardProps } from "./CardFoot";
 import { ChangeLines } from "./ChangeLines";
-import { NotSeenBy } from "./NotSeenBy";
 import { Reason } from "./Reason";
 import { useActions } from "../../hooks/app/useActions";
 import { useFormat } from "../../hooks/app/useFormat";
-import { type SaveProps, useSaveText } from "../../hooks/changes/useSaveText";
+import { useSaveText } from "../../hooks/changes/useSaveText";
 import { colors, radii } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import type { StackNavigation } from "../../types/navigation";
@@ -22,12 +22,13 @@ import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
-export function ChangeCard(props: SaveProps): ReactElement {
+export function ChangeCard(props: CardProps): ReactElement {
   const events = byEvent(props.item);
   return events.length > 1 ? <BatchCard {...props} events={events} /> : <SingleCard {...props} />;
 }
 
-function SingleCard({ item, copy }: SaveProps): ReactElement {
+function SingleCard(props: CardProps): ReactElement {
+  const { item, copy } = props;
   const format = useFormat();
   const navigation = useNavigation<StackNavigation>();
   const { chooseTour } = useActions();
@@ -52,7 +53,7 @@ function SingleCard({ item, copy }: SaveProps): ReactElement {
           />
           <Column grow>
             <Row wrap spread gap={2}>
-              <Text font="h4" numberOfLines={2} style={tag?.tone === "danger" && styles.struck}>
+              <Text font="h4" numberOfLines={2} struck={tag?.tone === "danger"}>
                 {title}
               </Text>
               {tag && <Tag {...tag} />}
@@ -71,23 +72,17 @@ function SingleCard({ item, copy }: SaveProps): ReactElement {
           </View>
         )}
       </Touchable>
-      {notSeenBy.length > 0 && (
-        <View style={styles.foot}>
-          <NotSeenBy names={notSeenBy} />
-        </View>
-      )}
+      <CardFoot {...props} notSeenBy={notSeenBy} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   target: { gap: 8, paddingVertical: 11, paddingHorizontal: 14 },
-  struck: { color: colors.muted, textDecorationLine: "line-through" },
   inset: {
     paddingVertical: 8,
     paddingHorizontal: 10,
     borderRadius: radii.tile,
     backgroundColor: colors.ground,
   },
-  foot: { paddingHorizontal: 16, paddingBottom: 10, marginTop: -2 },
 });

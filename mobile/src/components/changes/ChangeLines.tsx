@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { OldAndNew } from "./OldAndNew";
 import type { ChangeLine } from "../../utils/changeText";
 import { Column, Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
@@ -18,17 +19,7 @@ export function ChangeLines({ lines }: Props): ReactElement {
             <Text font="caption" style={styles.label}>
               {label}
             </Text>
-            <Text font={isTime ? "h3" : "label"} numberOfLines={6}>
-              {before !== undefined && (
-                <Text font="sub">
-                  <Text font="sub" style={styles.struck}>
-                    {before}
-                  </Text>
-                  {" → "}
-                </Text>
-              )}
-              {after}
-            </Text>
+            <OldAndNew font={isTime ? "h3" : "label"} before={before} after={after} />
           </Row>
           {shift !== undefined && <Tag label={shift} tone="changed" />}
         </Row>
@@ -40,5 +31,4 @@ export function ChangeLines({ lines }: Props): ReactElement {
 const styles = StyleSheet.create({
   words: { flexShrink: 1 },
   label: { minWidth: 40, flexShrink: 0 },
-  struck: { textDecorationLine: "line-through" },
 });

@@ -36,8 +36,12 @@ export function ChangeTags({ event, variant }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const marks = marksOf(event, useHeldChanges(event.tourId), useFeedReader(event.tourId), useNow());
+  const large = variant === "card";
+  if (event.cancelled)
+    return <Tag label={t("changes.cancelled")} icon="close-circle" tone="danger" large={large} />;
 
   const labels = [
+    "cancelled" in marks ? t("changes.reinstated") : null,
     startLabel({ event, variant }, marks, t, format),
     PLACE_FIELDS.some((field) => field in marks) ? t("changes.marks.place") : null,
   ].filter((label) => label !== null);
@@ -48,7 +52,6 @@ export function ChangeTags({ event, variant }: Props): ReactElement {
     labels.push(t(`changes.marks.${other === "endLocal" || other === "document" ? other : "other"}`));
   }
 
-  const large = variant === "card";
   return (
     <>
       {isAdded && labels.length === 0 && (

@@ -39,7 +39,7 @@ export function Feed({ copy }: { copy: TourCopy }): ReactElement {
         <Column gap={sizes.cardGap} style={styles.item}>
           {index === 0 && firstSeen > 0 && <Rule isNew label={t("changes.new", { count: newCount })} />}
           {index === firstSeen && <Rule label={t("changes.seen")} />}
-          <ChangeCard item={item} copy={copy} />
+          <ChangeCard item={item} copy={copy} history={history.entries} />
         </Column>
       )}
       onEndReached={() => history.older === "available" && history.loadOlder()}

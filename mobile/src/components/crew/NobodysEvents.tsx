@@ -25,7 +25,9 @@ export function NobodysEvents({ tourId }: { tourId: string }): ReactElement | nu
     if (!copy) return [];
     const from = firstOpenDate(copy.cursor);
     const isNobodys = whichAreNobodys(copy.members);
-    return copy.events.filter((event) => event.date >= from && isNobodys(event)).sort(compareEvents);
+    return copy.events
+      .filter((event) => event.date >= from && !event.cancelled && isNobodys(event))
+      .sort(compareEvents);
   }, [copy]);
   if (events.length === 0) return null;
   return (

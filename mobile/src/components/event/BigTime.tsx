@@ -5,9 +5,9 @@ import { useTranslation } from "react-i18next";
 import { zoneAt } from "../../utils/eventText";
 import { Text } from "../ui/Text";
 
-type Props = { local: string | null; zone: string; font?: "big" | "h1"; align?: "right" };
+type Props = { local: string | null; zone: string; font?: "big" | "h1"; align?: "right"; struck?: boolean };
 
-export function BigTime({ local, zone, font = "big", align }: Props): ReactElement {
+export function BigTime({ local, zone, font = "big", align, struck }: Props): ReactElement {
   const { t } = useTranslation();
   if (!local) {
     return (
@@ -17,7 +17,7 @@ export function BigTime({ local, zone, font = "big", align }: Props): ReactEleme
     );
   }
   return (
-    <Text font={font} align={align}>
+    <Text font={font} align={align} struck={struck}>
       {timeOf(local)}
       <Text font="strong" color="muted">{` ${zoneAt(local, zone)}`}</Text>
     </Text>

@@ -18,11 +18,11 @@ export function EventHero({ event }: { event: TourEvent }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Card hero gap={10}>
+    <Card hero={!event.cancelled} gap={10}>
       <Column gap={4}>
         <Row wrap spread gap={4}>
           <Doubted event={event} flags={["startLocal", "timezone"]}>
-            <BigTime local={event.startLocal} zone={event.timezone} />
+            <BigTime local={event.startLocal} zone={event.timezone} struck={event.cancelled} />
           </Doubted>
           <Row wrap gap={4}>
             {isListedNightBefore(event) && (

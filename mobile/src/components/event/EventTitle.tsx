@@ -9,15 +9,19 @@ import { Column, Row } from "../ui/Layout";
 import { UnconfirmedTag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 
-type Props = Pick<TourEvent, "type" | "title" | "date"> & { city?: string; unconfirmed?: boolean };
+type Props = Pick<TourEvent, "type" | "title" | "date"> & {
+  city?: string;
+  unconfirmed?: boolean;
+  cancelled?: boolean;
+};
 
-export function EventTitle({ type, title, date, city, unconfirmed }: Props): ReactElement {
+export function EventTitle({ type, title, date, city, unconfirmed, cancelled }: Props): ReactElement {
   const format = useFormat();
   return (
     <Row gap={12} style={styles.title}>
       <Disc tile {...EVENT_LOOKS[type]} />
       <Column grow>
-        <Text font="h2" heading={1}>
+        <Text font="h2" heading={1} struck={cancelled}>
           {title}
         </Text>
         <Row wrap gap={6}>

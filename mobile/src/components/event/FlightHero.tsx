@@ -31,7 +31,7 @@ function FlightEnd({ event, local, zone, flags, align }: EndProps): ReactElement
   return (
     <Column grow style={align && styles.right}>
       <Doubted event={event} flags={flags} style={align && styles.end}>
-        <BigTime local={local} zone={zone} font={font} align={align} />
+        <BigTime local={local} zone={zone} font={font} align={align} struck={event.cancelled} />
       </Doubted>
       {local !== null && (
         <Text font="sub" align={align}>
@@ -47,7 +47,7 @@ export function FlightHero({ event }: { event: TourEvent }): ReactElement {
   const format = useFormat();
   const length = lengthOf(event);
   return (
-    <Card hero gap={6}>
+    <Card hero={!event.cancelled} gap={6}>
       <Row gap={6}>
         <Column>
           <Text font="caption">{t("event.from")}</Text>

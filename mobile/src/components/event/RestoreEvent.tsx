@@ -1,8 +1,8 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
+import { isRestorable } from "@lobbycall/domain/changes/opposite";
 import { LIMITS } from "@lobbycall/domain/limits";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { DAY } from "@lobbycall/domain/time/dates";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +12,7 @@ import { useAppState } from "../../hooks/app/useAppState";
 import { useHeldChanges } from "../../hooks/changes/useHeldChanges";
 import { useEvent } from "../../hooks/event/useEvent";
 import { useTask } from "../../hooks/ui/useTask";
+import { restorationOf } from "../../sync/undoFromFeed";
 import type { StackNavigation } from "../../types/navigation";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
@@ -24,13 +25,12 @@ export function RestoreEvent({ copy, eventId, removal }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const { save, newId } = useActions();
-  const { tourId, eventTitle, eventDate, eventType, changedAt } = removal;
+  const { tourId } = removal;
   const restored = useHeldChanges(tourId).find(({ restoredFrom }) => restoredFrom === eventId);
   const isWaiting = useAppState(({ queue }) => queue.some(({ id }) => id === restored?.editId));
 
   const [id] = useState(newId);
-  const subject = { title: eventTitle ?? "", date: eventDate, type: eventType };
-  const restore = useTask(() => save(tourId, [{ kind: "event", id, restore: eventId, subject }]));
+  const restore = useTask(() => save(tourId, [restorationOf(removal, id)]));
   const isBack = Boolean(useEvent(tourId, id));
   useEffect(() => {
     if (isBack) navigation.replace("Event", { tourId, eventId: id });
@@ -47,13 +47,11 @@ export function RestoreEvent({ copy, eventId, removal }: Props): ReactElement {
     );
   }
 
-  const isErased = eventTitle === null;
-  // The tour's cursor is by the server's clock, as the removal is. The phone's may be wrong.
-  const isRecent = Date.parse(copy.cursor) - Date.parse(changedAt) < LIMITS.restorableDays * DAY;
+  const isErased = removal.eventTitle === null;
   return (
     <>
       <Note tone="danger" icon="close-circle" text={t("event.wasRemoved")} />
-      {isRecent && !isErased && mayNow(copy.tour, "plan") && (
+      {isRestorable(removal, copy.cursor) && !isErased && mayNow(copy.tour, "plan") && (
         <>
           <Note tone="danger" text={restore.error} />
           <Button

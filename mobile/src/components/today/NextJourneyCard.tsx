@@ -7,7 +7,7 @@ import { dateOf } from "@lobbycall/domain/time/dates";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CardBanner } from "./CardBanner";
+import { CancelledEventsBanner, CancelledFlightBanner } from "./CardBanner";
 import { CallFacts, ComingLine, UnderWayLine } from "./CardLines";
 import { NextJourney } from "./NextJourney";
 import { useActions } from "../../hooks/app/useActions";
@@ -30,10 +30,8 @@ export const NextJourneyCard = memo(function NextJourneyCard({
   const { t } = useTranslation();
   const { chooseTour } = useActions();
   const copies = useAppState((state) => state.copies);
-  const { cancelled, underWay, toFollow, waiting, before, next, untimed, after } = journeyCardOf(
-    itinerary,
-    now,
-  );
+  const { cancelled, cancelledEvents, underWay, toFollow, waiting, before, next, untimed, after } =
+    journeyCardOf(itinerary, now);
   const others = activeItineraries(copies, itinerary.userId).filter(
     ({ tour }) => tour.id !== itinerary.tour.id,
   );
@@ -60,8 +58,9 @@ export const NextJourneyCard = memo(function NextJourneyCard({
     <Column gap={sizes.cardGap}>
       <Card testID="next-journey" flush hero={next !== null || underWay.length > 0}>
         {cancelled.map((event) => (
-          <CardBanner key={event.id} event={event} />
+          <CancelledFlightBanner key={event.id} event={event} />
         ))}
+        <CancelledEventsBanner events={cancelledEvents} />
         {underWay.map((journey) => (
           <UnderWayLine
             key={journey.event.id}

@@ -2,6 +2,7 @@ import type { RowState } from "@lobbycall/domain/day/timeline";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { CancelledDetails } from "./CancelledDetails";
 import { RowDetails, type RowSubject } from "./RowDetails";
 import { useOpenEvent } from "../../hooks/event/useOpenEvent";
 import { colors, TIGHT_SCALING } from "../../theme";
@@ -29,7 +30,9 @@ export const TimelineRow = memo(function TimelineRow({
 }: Props): ReactElement {
   const openEvent = useOpenEvent();
   const { icon, tone } = EVENT_LOOKS[row.event.type];
-  const color = state === "past" ? "muted" : "ink";
+  const { cancelled } = row.event;
+  const isFaded = cancelled || state === "past";
+  const color = isFaded ? "muted" : "ink";
   return (
     <Touchable
       testID="day-row"
@@ -37,7 +40,13 @@ export const TimelineRow = memo(function TimelineRow({
       style={[styles.row, state === "next" && styles.next]}
     >
       <View style={styles.when}>
-        <Text font="h3" maxFontSizeMultiplier={TIGHT_SCALING} color={color} style={styles.time}>
+        <Text
+          font="h3"
+          maxFontSizeMultiplier={TIGHT_SCALING}
+          color={color}
+          struck={cancelled}
+          style={styles.time}
+        >
           {time}
         </Text>
         <Text font="caption" maxFontSizeMultiplier={TIGHT_SCALING}>
@@ -46,11 +55,11 @@ export const TimelineRow = memo(function TimelineRow({
       </View>
       <View style={styles.track}>
         <View style={[styles.above, railAbove && styles.rail]} />
-        <Disc icon={icon} tone={state === "past" ? "neutral" : tone} />
+        <Disc icon={icon} tone={isFaded ? "neutral" : tone} />
         <View style={[styles.below, railBelow && styles.rail]} />
       </View>
       <View style={styles.details}>
-        <RowDetails {...row} color={color} />
+        {cancelled ? <CancelledDetails {...row} /> : <RowDetails {...row} color={color} />}
       </View>
     </Touchable>
   );

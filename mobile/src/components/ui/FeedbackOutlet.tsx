@@ -1,19 +1,14 @@
 import { type ReactElement, useEffect, useId, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { Button } from "./Button";
 import { ChoiceRow } from "./ChoiceRow";
 import { Group } from "./Group";
-import { Note } from "./Note";
 import { SheetPanel, SheetWindow } from "./SheetPanel";
 import { Text } from "./Text";
+import { ToastNote } from "./ToastNote";
 import { type Feedback, useFeedback } from "../../hooks/ui/useFeedback";
-import { column, radii, shadows, sizes } from "../../theme";
-
-const TOAST_MS = 4000;
 
 function QuestionSheet({ question }: { question: NonNullable<Feedback["question"]> }): ReactElement {
   const { t } = useTranslation();
@@ -49,27 +44,6 @@ function QuestionSheet({ question }: { question: NonNullable<Feedback["question"
   );
 }
 
-function ToastNote({ toast }: { toast: NonNullable<Feedback["toast"]> }): ReactElement {
-  const feedback = useFeedback();
-  const { top } = useSafeAreaInsets();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.text);
-    const timer = setTimeout(() => feedback.setState({ toast: null }), TOAST_MS);
-    return () => clearTimeout(timer);
-  }, [feedback, toast]);
-  return (
-    <View role="status" style={[styles.toast, { top: top + 8 }]}>
-      <View style={styles.lifted}>
-        <Note
-          text={toast.text}
-          tone={toast.failed ? "danger" : "ink"}
-          icon={toast.failed ? undefined : "checkmark-circle"}
-        />
-      </View>
-    </View>
-  );
-}
-
 /** Shows questions and toasts. The app has one, and so has each sheet, which would otherwise cover them. */
 export function FeedbackOutlet(): ReactElement | null {
   const id = useId();
@@ -87,8 +61,3 @@ export function FeedbackOutlet(): ReactElement | null {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  toast: { position: "absolute", left: sizes.margin, right: sizes.margin, pointerEvents: "none" },
-  lifted: { ...column, borderRadius: radii.control, boxShadow: shadows.floating },
-});

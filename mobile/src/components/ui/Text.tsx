@@ -3,13 +3,20 @@ import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "
 
 import { type Color, colors, type Font, fonts } from "../../theme";
 
-type Props = TextProps & { font?: Font; color?: Color; align?: "center" | "right"; heading?: 1 | 2 | 3 };
+type Props = TextProps & {
+  font?: Font;
+  color?: Color;
+  align?: "center" | "right";
+  heading?: 1 | 2 | 3;
+  /** For what no longer holds. */
+  struck?: boolean;
+};
 
 const USUAL_COLORS: Partial<Record<Font, Color>> = { body: "body", sub: "muted", caption: "muted" };
 /** These are read at arm's length already, and doubled they would no longer fit a phone. */
 const MOST_SCALING: Partial<Record<Font, number>> = { display: 1.3, big: 1.4, h1: 1.5 };
 
-export function Text({ font = "body", color, align, heading, style, ...props }: Props): ReactElement {
+export function Text({ font = "body", color, align, heading, struck, style, ...props }: Props): ReactElement {
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
@@ -19,6 +26,7 @@ export function Text({ font = "body", color, align, heading, style, ...props }: 
         styles[font],
         inks[color ?? USUAL_COLORS[font] ?? "ink"],
         align && styles[align],
+        struck && styles.struck,
         style,
       ]}
       {...(heading && { role: "heading", "aria-level": heading })}
@@ -34,6 +42,7 @@ const inks: Record<string, TextStyle> = StyleSheet.create(
 const styles = StyleSheet.create({
   ...fonts,
   text: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
+  struck: { color: colors.muted, textDecorationLine: "line-through" },
   center: { textAlign: "center" },
   right: { textAlign: "right" },
 });

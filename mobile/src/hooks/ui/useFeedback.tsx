@@ -10,7 +10,7 @@ type Question = {
   /** Something more that a yes does. It starts ticked. */
   option?: { label: string; onChange: (isTicked: boolean) => void };
 };
-type Toast = { text: string; failed: boolean };
+type Toast = { text: string; failed?: boolean; action?: { label: string; onPress: () => unknown } };
 
 export type Feedback = {
   question: (Question & { answer: (yes: boolean) => void }) | null;
@@ -18,7 +18,7 @@ export type Feedback = {
   /** The mounted outlets. The last lies on top, and shows the question and the toast. */
   outlets: string[];
   ask: (question: Question) => Promise<boolean>;
-  say: (text: string, options?: { failed?: boolean }) => void;
+  say: (text: string, options?: Omit<Toast, "text">) => void;
 };
 
 function createFeedback(): StoreApi<Feedback> {
@@ -35,7 +35,7 @@ function createFeedback(): StoreApi<Feedback> {
         };
         set({ question: { ...question, answer } });
       }),
-    say: (text, { failed = false } = {}) => set({ toast: { text, failed } }),
+    say: (text, options) => set({ toast: { text, ...options } }),
   }));
 }
 

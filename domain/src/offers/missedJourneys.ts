@@ -1,0 +1,67 @@
+import { eventsAfter, type PlannedSave, type Proposal } from "./plannedSave";
+import { travellersAmong } from "../crew/travellers";
+import { isSame } from "../edits/merge";
+import { TIME_FIELDS } from "../edits/units";
+import { expectedTimes } from "../flights/status";
+import { isFlight, MEETS_WITHIN } from "../journey/delays";
+import { journeysOf, overlapsOf, type Transfer, transfersOf, waitOf } from "../journey/overlaps";
+import { moveByTime } from "../moves/move";
+import { isJourney } from "../schemas/event";
+
+const DECIDING_FIELDS = [...TIME_FIELDS, "type", "connectedUserIds", "cancelled"] as const;
+
+/** `key` names the pair of journeys. */
+export type MissedJourney = Transfer & { key: string; remedy: Proposal };
+
+const keyOf = ({ from, to }: Transfer) => [from.event.id, to.event.id].sort().join();
+
+/** Gives the transfer back the wait that it had. A flight cannot be moved by us, so the ride to it leaves sooner. */
+function remedyFor(transfer: Transfer, formerWait: number | undefined, editedIds: Set<string>): Proposal {
+  const { from, to } = transfer;
+  const movesRide = isFlight(to.event) && !isFlight(from.event) && formerWait !== undefined;
+  const { event } = movesRide ? from : to;
+  const isEdited = editedIds.has(event.id);
+  const lack = (isEdited && !movesRide ? 0 : (formerWait ?? 0)) - waitOf(transfer);
+  const set = moveByTime(event, movesRide ? -lack : lack);
+  // A time that was just typed stands, unless its author chooses otherwise.
+  return { id: event.id, event, set, isTickedAtFirst: !isEdited && !isFlight(event) };
+}
+
+/**
+ * The journeys that a save leaves starting before their people have arrived. That includes the van which was to meet
+ * a flight, when the flight is put back so far that it has not even left by then.
+ */
+export function missedJourneys(save: PlannedSave): MissedJourney[] {
+  const edited = save.events.filter(
+    ({ before, after }) =>
+      isJourney(after.type) && DECIDING_FIELDS.some((field) => !isSame(before?.[field], after[field])),
+  );
+  if (edited.length === 0) return [];
+  const editedIds = new Set(edited.map(({ id }) => id));
+  const isTouched = ({ from, to }: Transfer) => editedIds.has(from.event.id) || editedIds.has(to.event.id);
+
+  const tour = { members: save.copy.members, events: eventsAfter(save) };
+  const travellers = travellersAmong(tour.members);
+  const journeys = new Map(journeysOf(tour).map((timed) => [timed.event.id, expectedTimes(timed)]));
+  const former = transfersOf(save.copy, MEETS_WITHIN).filter((one) => isTouched(one) && waitOf(one) >= 0);
+  const formerWaits = new Map(former.map((transfer) => [keyOf(transfer), waitOf(transfer)]));
+  const broken = former
+    .flatMap((transfer) => {
+      const [from, to] = [journeys.get(transfer.from.event.id), journeys.get(transfer.to.event.id)];
+      return from && to ? { from, to, userIds: travellers.sharedBy(from.event, to.event) } : [];
+    })
+    .filter((transfer) => transfer.userIds.length > 0 && waitOf(transfer) < 0);
+
+  const missed = new Map([...overlapsOf(tour).filter(isTouched), ...broken].map((one) => [keyOf(one), one]));
+  return [...missed].map(([key, transfer]) => ({
+    ...transfer,
+    key,
+    remedy: remedyFor(transfer, formerWaits.get(key), editedIds),
+  }));
+}
+
+/** One for each event. Where a bus waits for two flights, it is the longer wait. */
+export function remediesOf(missed: MissedJourney[]): Proposal[] {
+  const worstLast = [...missed].sort((a, b) => waitOf(b) - waitOf(a));
+  return [...new Map(worstLast.map(({ remedy }) => [remedy.id, remedy])).values()];
+}

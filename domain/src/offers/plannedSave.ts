@@ -1,0 +1,44 @@
+import { eventEditBetween } from "../edits/editBetween";
+import { previewEvent } from "../edits/preview";
+import type { EventFields, TourEvent } from "../schemas/event";
+import type { LegFields } from "../schemas/leg";
+import type { TourCopy } from "../schemas/tourRead";
+
+/** `before` is what the author saw, or null for a new record. */
+export type EventRevision = { kind: "event"; id: string; before: EventFields | null; after: EventFields };
+export type LegRevision = { kind: "leg"; id: string; before: LegFields | null; after: LegFields };
+
+/** What someone is about to save, and the tour as it stands without it. */
+export type PlannedSave = { copy: TourCopy; events: EventRevision[]; leg?: LegRevision };
+
+/** A further change that could be part of a save. `event` is as the save itself leaves it. */
+export type Proposal = {
+  id: string;
+  event: EventFields;
+  set: Partial<EventFields>;
+  isTickedAtFirst: boolean;
+};
+
+export function revisionOf(event: TourEvent, set: Partial<EventFields>): EventRevision {
+  return { kind: "event", id: event.id, before: event, after: { ...event, ...set } };
+}
+
+/** Each event stays one revision, however many proposals change it. */
+export function withProposals(save: PlannedSave, accepted: Proposal[]): PlannedSave {
+  const revisions = new Map(save.events.map((revision) => [revision.id, revision]));
+  for (const { id, event, set } of accepted) {
+    const { before, after } = revisions.get(id) ?? { before: event, after: event };
+    revisions.set(id, { kind: "event", id, before, after: { ...after, ...set } });
+  }
+  return { ...save, events: [...revisions.values()] };
+}
+
+export function eventsAfter({ copy, events }: PlannedSave): TourEvent[] {
+  const byId = new Map(copy.events.map((event) => [event.id, event]));
+  for (const { id, before, after } of events) {
+    const edit = { editId: "", ...eventEditBetween(before, after) };
+    const event = previewEvent(copy, byId.get(id) ?? null, { id, edit, userId: "", madeAt: 0 });
+    if (event) byId.set(id, event);
+  }
+  return [...byId.values()];
+}

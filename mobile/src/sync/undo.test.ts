@@ -1,0 +1,165 @@
+import { groupIntoFeed } from "@lobbycall/domain/changes/feed";
+import { oppositeOf } from "@lobbycall/domain/changes/opposite";
+import { changePeople, confirmAll, reviseEach } from "@lobbycall/domain/editor/manyEvents";
+import { withAutomaticFlags } from "@lobbycall/domain/edits/eventRules";
+import { moveByTime, moveToAnotherDay } from "@lobbycall/domain/moves/move";
+import { eventsWithLeg } from "@lobbycall/domain/offers/legEvents";
+import { withProposals } from "@lobbycall/domain/offers/plannedSave";
+import { HOUR, MINUTE, shiftDate } from "@lobbycall/domain/time/dates";
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { setUpCrew } from "./testing/crew";
+import { noSignal, working } from "./testing/phone";
+import { undoFromFeed } from "./undoFromFeed";
+
+const { onTour } = setUpCrew();
+
+const later = (event) => moveByTime(event, 45 * MINUTE);
+
+async function nightOnTour() {
+  const scene = await onTour({ title: "Van", address: "31 Sowol-ro", lat: 37.5563, lng: 126.9775 });
+  const { app, tour, mina, copyOn } = scene;
+  const doubted = { address: "424 Olympic-ro", unconfirmedFields: ["startLocal", "address", "title"] };
+  await tour.addEvent({
+    title: "Show",
+    startLocal: "2027-03-05T23:30",
+    endLocal: "2027-03-06T01:00",
+    ...doubted,
+  });
+  await tour.addEvent({
+    title: "Bus",
+    date: "2027-03-05",
+    startLocal: "2027-03-06T01:30",
+    connectedUserIds: [mina.id],
+  });
+  await tour.addEvent({ title: "Call", startLocal: "2027-03-06T05:30", lat: 35.1, lng: 129.04 });
+  await tour.addEvent({ title: "Hotel", type: "hotel_checkin", date: "2027-03-04", startLocal: null });
+  await app.refresh();
+
+  /** Of the newest save, or of one so many before it. */
+  function oppositeOfCard(index = 0) {
+    const copy = copyOn(app);
+    const item = groupIntoFeed(copy.changes)[index];
+    const byId = new Map(copy.events.map((event) => [event.id, event]));
+    const opposite = oppositeOf(item, [...copy.changes, ...copy.earlierChanges], { ...copy, byId });
+    return { ...opposite, undo: undoFromFeed(item.head, opposite, app.newId) };
+  }
+  const saveToAll = (change) => app.save(tour.id, reviseEach(copyOn(app).events, change)).then(app.refresh);
+  return { ...scene, oppositeOfCard, saveToAll };
+}
+
+/** A restored event has a new id, so events go by their titles. */
+function plan({ legs, events }) {
+  const fields = events.map(({ id, updatedAt, updatedBy, ...event }) => ({
+    ...event,
+    connectedUserIds: event.connectedUserIds.toSorted(),
+  }));
+  return { legs, events: fields.sort((a, b) => a.title.localeCompare(b.title)) };
+}
+
+const CHANGES = [
+  later,
+  (event) => moveByTime(event, 6 * HOUR),
+  (event) => moveByTime(event, -2 * HOUR),
+  (event) => moveToAnotherDay(event, 2),
+  confirmAll,
+  () => ({ cancelled: true }),
+  () => ({ address: "1 Stadium Way", lat: null, lng: null, notes: "Side door" }),
+  () => ({ address: "31 Sowol-ro, Seoul" }),
+  () => ({ lat: 1.5, lng: -2 }),
+  (event) => {
+    const emptied = { startLocal: null, address: null };
+    return { ...emptied, unconfirmedFields: withAutomaticFlags(event.unconfirmedFields, emptied) };
+  },
+  (event, { members }) => changePeople(event, { way: "takeOff", userIds: [members[1].userId] }, members),
+  (event, { members }) => changePeople(event, { way: "only", userIds: [] }, members),
+];
+
+test.each(["the toast", "the feed's card"])(
+  "an undo from %s gives back exactly the tour before, after any batch",
+  async (from) => {
+    const { app, tour, copyOn, oppositeOfCard } = await nightOnTour();
+    const original = plan(await tour.read());
+
+    function revisionsFor(batch, copy) {
+      if (Array.isArray(batch)) {
+        return copy.events.flatMap((event, index) => {
+          const step = batch[index];
+          if (step === "delete") return { kind: "event", id: event.id, delete: true };
+          if (step === "copy") return { kind: "event", id: app.newId(), before: null, after: event };
+          return reviseEach([event], () => step(event, copy));
+        });
+      }
+      const [before] = copy.legs;
+      const after = {
+        ...before,
+        startDate: shiftDate(before.startDate, batch),
+        endDate: shiftDate(before.endDate, batch + 1),
+      };
+      const save = { copy, events: [], leg: { kind: "leg" as const, id: before.id, before, after } };
+      return [save.leg, ...withProposals(save, eventsWithLeg(save).proposals).events];
+    }
+
+    const mixed = fc.array(fc.constantFrom<unknown>(...CHANGES, "delete", "copy"), {
+      minLength: 5,
+      maxLength: 5,
+    });
+    const batches = [
+      ...CHANGES.map((change) => Array(5).fill(change)),
+      -2,
+      7,
+      ...fc.sample(mixed, { seed: 45, numRuns: 12 }),
+    ];
+    for (const batch of batches) {
+      const undo = await app.save(tour.id, revisionsFor(batch, copyOn(app)));
+      await app.refresh();
+      expect(plan(copyOn(app))).not.toEqual(original);
+      await app.undo(from === "the toast" ? undo : oppositeOfCard().undo);
+      await app.refresh();
+      expect([plan(await tour.read()), app.state().outbox]).toEqual([original, []]);
+    }
+  },
+  60_000,
+);
+
+test("an undo from the feed skips what has changed since, and the server what changes while it waits offline", async () => {
+  const { app, tour, pickup, copyOn, editOn, saveToAll, oppositeOfCard } = await nightOnTour();
+  const idOf = (title) => copyOn(app).events.find((event) => event.title === title).id;
+  await saveToAll(later);
+  await editOn(app, { startLocal: "2027-03-05T09:00" }, pickup.id);
+  await app.refresh();
+  await tour.edit(tour.owner, idOf("Show"), { notes: "Curfew lifted" });
+  await app.refresh();
+  app.moveTo(noSignal);
+  await tour.edit(tour.owner, idOf("Bus"), { notes: "The driver knows" });
+
+  expect(oppositeOfCard(2)).toMatchObject({ count: 2, skipped: 2 });
+  await app.undo(oppositeOfCard(2).undo);
+  expect(oppositeOfCard(2).count).toBe(0);
+  app.moveTo(working);
+  await app.refresh();
+  expect(
+    plan(await tour.read()).events.map(({ title, startLocal }) => [title, startLocal?.slice(11)]),
+  ).toEqual([
+    ["Bus", "02:15"],
+    ["Call", "05:30"],
+    ["Hotel", undefined],
+    ["Show", "00:15"],
+    ["Van", "09:00"],
+  ]);
+  expect(app.state().refused).toMatchObject([
+    { isUntold: true, reasons: { [idOf("Bus")]: "changed_since" } },
+  ]);
+});
+
+test("erasing an address erases the pin that was kept for an undo, and closes that undo", async () => {
+  const { app, tour, pickup, editOn, oppositeOfCard } = await nightOnTour();
+  await editOn(app, { address: "1 Stadium Way", lat: null, lng: null });
+  await app.refresh();
+  expect(JSON.stringify(await tour.read())).toContain("37.5563");
+  await tour.owner.delete(`${tour.path}/events/${pickup.id}/history?field=address`);
+  await app.refresh();
+  expect(JSON.stringify(await tour.read())).not.toContain("37.5563");
+  expect(oppositeOfCard(1).count).toBe(0);
+});
