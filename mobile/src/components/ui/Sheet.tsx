@@ -1,13 +1,16 @@
 import { NavigationContext } from "@react-navigation/native";
 import { type ReactElement, use, useEffect } from "react";
+import { useStore } from "zustand";
 
 import { FeedbackOutlet } from "./FeedbackOutlet";
 import { SheetPanel, SheetWindow, type SheetWindowProps } from "./SheetPanel";
+import { useFeedback } from "../../hooks/ui/useFeedback";
 
 type Props = SheetWindowProps & { visible?: boolean };
 
 export function Sheet({ visible = true, interrupts, ...panel }: Props): ReactElement | null {
   const { onClose } = panel;
+  const isAsking = useStore(useFeedback(), ({ question }) => question !== null);
   const screen = use(NavigationContext);
   // The browser's Back or a link can leave the screen, which stays mounted, with its sheet over the next one.
   useEffect(
@@ -17,7 +20,7 @@ export function Sheet({ visible = true, interrupts, ...panel }: Props): ReactEle
   if (!visible) return null;
   return (
     <SheetWindow title={panel.title} onClose={onClose} interrupts={interrupts}>
-      <SheetPanel {...panel} />
+      <SheetPanel {...panel} isCovered={isAsking} />
       <FeedbackOutlet />
     </SheetWindow>
   );

@@ -17,16 +17,26 @@ export type SheetPanelProps = {
   footer?: ReactNode;
   /** Takes the full height, so that it does not jump while a search narrows its list. */
   tall?: boolean;
+  /** A question lies over it. Two modal views side by side would each hide the other from VoiceOver. */
+  isCovered?: boolean;
   children?: ReactNode;
 };
 
-export function SheetPanel({ title, sub, onClose, footer, tall, children }: SheetPanelProps): ReactElement {
+export function SheetPanel({
+  title,
+  sub,
+  onClose,
+  footer,
+  tall,
+  isCovered,
+  children,
+}: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      accessibilityViewIsModal
+      accessibilityViewIsModal={!isCovered}
       style={[styles.scrim, { paddingTop: top + 24 }]}
     >
       <View
