@@ -77,7 +77,7 @@ function saveBatch(caller: Caller, tourId: string, sent: Batch) {
   return { results };
 }
 
-export function itineraryResources(caller: Caller): Pick<Backend, "legs" | "events" | "batches"> {
+export function itineraryResources(caller: Caller): Pick<Backend, "legs" | "parties" | "events" | "batches"> {
   return {
     legs: {
       async edit(tourId, id, edit) {
@@ -85,6 +85,13 @@ export function itineraryResources(caller: Caller): Pick<Backend, "legs" | "even
         return { leg: found(tour.legs.get(id)).record, conflicts };
       },
       delete: async (tourId, id, terms) => remove(caller, tourId, "legs", id, terms),
+    },
+    parties: {
+      async edit(tourId, id, edit) {
+        const { tour, conflicts } = saveRecord(caller, tourId, "parties", id, edit);
+        return { party: found(tour.parties.get(id)).record, conflicts };
+      },
+      delete: async (tourId, id, terms) => remove(caller, tourId, "parties", id, terms),
     },
     events: {
       async edit(tourId, id, edit) {

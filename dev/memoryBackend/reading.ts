@@ -7,6 +7,7 @@ import {
   maySeeEvent,
   visibleLegs,
   visibleMembers,
+  visibleParties,
 } from "@lobbycall/domain/access/visibility";
 import { stillMarking } from "@lobbycall/domain/changes/earlier";
 import { isUnseen } from "@lobbycall/domain/changes/feed";
@@ -57,6 +58,7 @@ export function copyFor(access: Access): TourCopy {
     cursor: tour.cursor,
     tour: { ...tour.record, ...spanOf(legs), memberCount: countMembers(members), role: viewer.role },
     legs,
+    parties: visibleParties(viewer, recordsOf(tour.parties), events),
     events,
     members,
     documents: recordsOf(tour.documents).filter((document) => maySeeDocument(viewer, document, connections)),

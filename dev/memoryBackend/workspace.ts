@@ -21,8 +21,12 @@ export function openWorkspace(caller: Caller, tourId: string, terms: BatchTerms)
     viewer,
     terms,
     arrival: arrivalAt(caller, tour),
-    records: { legs: new Staged(tour.legs), events: new Staged<Stamped<TourEvent>>(tour.events) },
-    counts: { legs: tour.legs.size, events: tour.events.size },
+    records: {
+      legs: new Staged(tour.legs),
+      parties: new Staged(tour.parties),
+      events: new Staged<Stamped<TourEvent>>(tour.events),
+    },
+    counts: { legs: tour.legs.size, parties: tour.parties.size, events: tour.events.size },
     documents: new Staged(new Map(documents.map(({ id, eventId, date }) => [id, { eventId, date }]))),
     attachments: attachmentsOf(documents),
     restorables: new Staged(tour.restorables),
@@ -47,6 +51,7 @@ export function storeWorkspace(tour: HeldTour, space: Workspace): void {
   log(tour, entries);
 
   for (const { id, after } of records.legs.changes()) keep(tour.legs, id, after);
+  for (const { id, after } of records.parties.changes()) keep(tour.parties, id, after);
   for (const { id, after } of records.events.changes()) {
     const since = tour.events.get(id)?.connectedAt ?? {};
     if (!after)

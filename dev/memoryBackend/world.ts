@@ -12,6 +12,7 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Leg } from "@lobbycall/domain/schemas/leg";
 import type { LocationShare } from "@lobbycall/domain/schemas/location";
 import { type Invite, type Member, NO_MEMBER_DETAILS } from "@lobbycall/domain/schemas/member";
+import type { Party } from "@lobbycall/domain/schemas/party";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { User } from "@lobbycall/domain/schemas/user";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
@@ -22,6 +23,7 @@ import { newId } from "../../mobile/src/device/newId";
 /** What is held of one record of each kind. */
 type Held = {
   legs: Stamped<Leg>;
+  parties: Stamped<Party>;
   events: Stamped<TourEvent> & { connectedAt: Record<string, string> };
   members: Member & {
     formerIds: string[];

@@ -13,6 +13,7 @@ export const LIMITS = {
   eventsPerTour: 20_000,
   legsPerTour: 1_000,
   membersPerTour: 500,
+  partiesPerTour: 50,
   documentsPerTour: 5_000,
   fileBytes: 20 * 1024 * 1024,
   importPages: 50,

@@ -4,7 +4,7 @@ import { documentsApi } from "./documents";
 import { flightsApi } from "./flights";
 import { createHttp, type HttpOptions } from "./http";
 import { importsApi } from "./imports";
-import { batchesApi, changesApi, eventsApi, legsApi, toursApi } from "./tours";
+import { batchesApi, changesApi, eventsApi, legsApi, partiesApi, toursApi } from "./tours";
 
 export function createHttpBackend(options: HttpOptions) {
   const http = createHttp(options);
@@ -14,6 +14,7 @@ export function createHttpBackend(options: HttpOptions) {
     me: meApi(http),
     tours: toursApi(http),
     legs: legsApi(http),
+    parties: partiesApi(http),
     events: eventsApi(http),
     batches: batchesApi(http),
     changes: changesApi(http),

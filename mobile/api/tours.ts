@@ -4,6 +4,7 @@ import { changesPageSchema, type ChangesQuery } from "@lobbycall/domain/schemas/
 import { conflictSchema, type DeletionTerms } from "@lobbycall/domain/schemas/edit";
 import { type EventEdit, eventSchema } from "@lobbycall/domain/schemas/event";
 import { type LegEdit, legSchema } from "@lobbycall/domain/schemas/leg";
+import { type PartyEdit, partySchema } from "@lobbycall/domain/schemas/party";
 import {
   listedTourSchema,
   type NewTourFields,
@@ -28,6 +29,7 @@ const oneTour = z.object({ tour: tourSchema }).transform(({ tour }) => tour);
 const tourList = z.object({ tours: z.array(listedTourSchema) }).transform(({ tours }) => tours);
 const editedTour = z.object({ tour: tourSchema, conflicts });
 const editedLeg = z.object({ leg: legSchema, conflicts });
+const editedParty = z.object({ party: partySchema, conflicts });
 const editedEvent = z.object({ event: eventSchema, conflicts });
 
 type ReadOptions = { since?: string; wait?: number; signal?: AbortSignal };
@@ -54,6 +56,13 @@ export const legsApi = (http: Http) => ({
     http.json(editedLeg, { method: "PUT", url: path`/tours/${tourId}/legs/${id}`, data }),
   delete: (tourId: string, id: string, params: DeletionTerms = {}) =>
     http.empty({ method: "DELETE", url: path`/tours/${tourId}/legs/${id}`, params }),
+});
+
+export const partiesApi = (http: Http) => ({
+  edit: (tourId: string, id: string, data: PartyEdit) =>
+    http.json(editedParty, { method: "PUT", url: path`/tours/${tourId}/parties/${id}`, data }),
+  delete: (tourId: string, id: string, params: DeletionTerms = {}) =>
+    http.empty({ method: "DELETE", url: path`/tours/${tourId}/parties/${id}`, params }),
 });
 
 export const eventsApi = (http: Http) => ({

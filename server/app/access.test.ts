@@ -23,6 +23,8 @@ const OF_A_TOUR = {
   "DELETE /tours/{tourId}": [204, 403, 403, 403],
   "PUT /tours/{tourId}/legs/{id}": [200, 200, 403, 403, editOf({ city: "Busan" })],
   "DELETE /tours/{tourId}/legs/{id}": [204, 204, 403, 403],
+  "PUT /tours/{tourId}/parties/{id}": [200, 200, 403, 403, editOf({ name: "B party" })],
+  "DELETE /tours/{tourId}/parties/{id}": [204, 204, 403, 403],
   "PUT /tours/{tourId}/events/{id}": [200, 200, 403, 200, editOf({ notes: "Late" })],
   "DELETE /tours/{tourId}/events/{id}": [204, 204, 403, 403],
   "POST /tours/{tourId}/events/{id}/restore": [409, 409, 403, 403],
@@ -114,12 +116,16 @@ async function setScene() {
   for (const [name, role] of Object.entries(roles)) {
     await ok(people[name].post("/invites/accept", { inviteCode: await t.invite(role) }));
   }
-  const event = await t.addEvent({ connectedUserIds: [people.promoter.id, people.removed.id] });
+  const party = await t.addParty("A party", []);
+  const event = await t.addEvent({
+    partyIds: [party.id],
+    connectedUserIds: [people.promoter.id, people.removed.id],
+  });
   const document = await t.upload({ eventId: event.id }, people.removed);
   await ok(t.owner.delete(`${t.path}/members/${people.removed.id}`));
   const { invites } = await ok(people.editor.get(`${t.path}/invites`));
   const ids = { legs: t.legId, events: event.id, documents: document.id, invites: invites[0].id };
-  return { ...t, ids: { ...ids, tours: t.id, members: people.colleague.id } };
+  return { ...t, ids: { ...ids, tours: t.id, parties: party.id, members: people.colleague.id } };
 }
 
 /** `ids` holds the id that follows each word of the path. */

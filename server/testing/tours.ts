@@ -2,6 +2,7 @@ import type { DocumentDetails, TourDocument } from "@lobbycall/domain/schemas/do
 import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
+import type { Party } from "@lobbycall/domain/schemas/party";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { randomUUID } from "node:crypto";
 
@@ -42,6 +43,10 @@ export async function planTour(server: TestServer, givenOwner?: Person) {
     return (await ok(edit(owner, randomUUID(), { legId, ...PICKUP, ...when, ...fields }))).event;
   }
 
+  async function addParty(name: string, userIds: string[]): Promise<Party> {
+    return (await ok(owner.put(`${path}/parties/${randomUUID()}`, anEdit({ name, userIds })))).party;
+  }
+
   async function invite(role: InvitedRole, email?: string): Promise<string> {
     return (await ok(owner.post(`${path}/invites`, { role, email }))).inviteCode;
   }
@@ -59,7 +64,20 @@ export async function planTour(server: TestServer, givenOwner?: Person) {
   const read = (person: Client = owner, since?: string): Promise<TourRead> =>
     ok(person.get(since ? `${path}?since=${since}` : path));
 
-  return { id: tour.id as string, path, legId, owner, addLeg, addEvent, edit, invite, join, upload, read };
+  return {
+    id: tour.id as string,
+    path,
+    legId,
+    owner,
+    addLeg,
+    addParty,
+    addEvent,
+    edit,
+    invite,
+    join,
+    upload,
+    read,
+  };
 }
 
 /** Reaches a limit quickly: adds copies of one of a tour's rows, each with a new id. */

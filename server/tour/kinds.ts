@@ -9,6 +9,8 @@ import { legsSince } from "./legs/queries";
 import { legs } from "./legs/tables";
 import { type MemberRow, membersSince } from "./members/queries";
 import { memberships } from "./members/tables";
+import { partiesSince } from "./parties/queries";
+import { parties } from "./parties/tables";
 import type { Db } from "../platform/db/db";
 
 /** A member comes with the times that decide to whom they are news. */
@@ -29,6 +31,7 @@ export const STORED_KINDS = {
     primaryKey: [memberships.userId, memberships.tourId],
     readSince: membersSince,
   },
+  parties: { table: parties, primaryKey: [parties.id, parties.tourId], readSince: partiesSince },
   events: { table: events, primaryKey: [events.id, events.tourId], readSince: eventsSince },
   documents: { table: documents, primaryKey: [documents.id], readSince: documentsSince },
 } satisfies { [K in Kind]: StoredKind<K> };

@@ -5,6 +5,7 @@ import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";
 import type { Member, Role } from "../schemas/member";
+import type { Party } from "../schemas/party";
 
 type Connected = Pick<TourEvent, "connectedUserIds">;
 
@@ -20,6 +21,17 @@ export function visibleLegs<L extends { id: string }>(
   if (may(viewer.role, "seeEverything")) return legs;
   const legIds = new Set(visibleEvents.map((event) => event.legId));
   return legs.filter((leg) => legIds.has(leg.id));
+}
+
+/** A promoter gets the names of their events' parties, and not who is in them. */
+export function visibleParties(
+  viewer: Viewer,
+  parties: Party[],
+  visibleEvents: Pick<TourEvent, "partyIds">[],
+): Party[] {
+  if (may(viewer.role, "seeEverything")) return parties;
+  const partyIds = new Set(visibleEvents.flatMap((event) => event.partyIds));
+  return parties.filter(({ id }) => partyIds.has(id)).map((party) => ({ ...party, userIds: [] }));
 }
 
 export function maySeeDocument(

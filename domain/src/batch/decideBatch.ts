@@ -1,5 +1,6 @@
 import { eventEditing } from "./eventEditing";
 import { legEditing } from "./legEditing";
+import { partyEditing } from "./partyEditing";
 import type { BatchStep } from "./steps";
 import { type Editing, type EditOf, restorableOf, stageRestored, type Workspace } from "./workspace";
 import { may } from "../access/permissions";
@@ -14,7 +15,11 @@ import { tourReadSchema } from "../schemas/tourRead";
 import { DAY } from "../time/dates";
 import { EDITED_KINDS, type EditedKind, type RecordOf, requireRoom } from "../tours/kinds";
 
-const EDITING: { [K in EditedKind]: Editing<K> } = { legs: legEditing, events: eventEditing };
+const EDITING: { [K in EditedKind]: Editing<K> } = {
+  legs: legEditing,
+  parties: partyEditing,
+  events: eventEditing,
+};
 
 type Target<K extends EditedKind = EditedKind> = { kind: K; id: string };
 type StepTo<Action extends BatchStep["action"], K extends EditedKind> = Target<K> &

@@ -1,6 +1,8 @@
-import { type Editing, restorableOf, stageRestored, type Workspace } from "./workspace";
+import { catchUpWithParties, rosterIn, withPartyPeople } from "./eventParties";
+import { type Editing, presentIdOf, restorableOf, stageRestored, type Workspace } from "./workspace";
 import { maySeeEvent } from "../access/visibility";
 import { NOBODY_ID, promoterIdsOf } from "../crew/nobody";
+import { overAt } from "../day/over";
 import { peopleById, withPresentPeople } from "../edits/connections";
 import { editEvent } from "../edits/editEvent";
 import { Refusal } from "../refusal";
@@ -16,8 +18,7 @@ function documentsAmong({ documents }: Workspace, ids: string[] = []) {
 
 /** Its own leg, under whichever id that has today. A deleted one comes back, unless it was entered anew by hand. */
 function legForRestored(space: Workspace, { legId, date }: TourEvent): string {
-  let id = legId;
-  for (let next; (next = space.restorables.get(id)?.restoredAs);) id = next;
+  const id = presentIdOf(space, legId);
   if (space.records.legs.get(id)) return id;
 
   const kept = restorableOf(space, "legs", id);
@@ -50,7 +51,13 @@ export const eventEditing: Editing<"events"> = {
 
   decide(space, id, current, sent) {
     const { tour, records, people, arrival } = space;
-    const edit = withPresentPeople(sent, people, current?.record.connectedUserIds ?? [], arrival.arrivedAt);
+    const peopled = withPresentPeople(
+      sent,
+      people,
+      current?.record.connectedUserIds ?? [],
+      arrival.arrivedAt,
+    );
+    const edit = withPartyPeople(space, current, peopled);
     const legTimezone = records.legs.get(edit.set.legId ?? "")?.record.timezone;
     const decision = editEvent({ id, tourId: tour.id, current, edit, legTimezone, ...arrival });
 
@@ -59,7 +66,12 @@ export const eventEditing: Editing<"events"> = {
     for (const document of documentsAmong(space, space.attachments.get(id)))
       if (document.date === current?.record.date && document.date !== date)
         space.documents.set(document.id, { ...document, date });
-    return decision;
+
+    // A past event that is moved to a day to come is for its parties as they are today.
+    const mayReturn = current?.record.partyIds.length && decision.changed && !sent.set.connectedUserIds;
+    const wasOverAt = mayReturn ? overAt(current.record, rosterIn(space).legs) : Infinity;
+    if (wasOverAt > arrival.arrivedAt) return decision;
+    return { ...decision, record: catchUpWithParties(space, decision.record, wasOverAt) };
   },
 
   contentsOf: () => [],
@@ -73,7 +85,7 @@ export const eventEditing: Editing<"events"> = {
     };
   },
 
-  readmit(space, event, { promoterIds, documentIds }) {
+  readmit(space, event, { promoterIds, documentIds, deletedAt }) {
     const legId = legForRestored(space, event);
     const unattached = documentsAmong(space, documentIds).filter(({ eventId }) => eventId === null);
     for (const document of unattached) space.documents.set(document.id, { ...document, eventId: event.id });
@@ -81,7 +93,7 @@ export const eventEditing: Editing<"events"> = {
       event.id,
       unattached.map(({ id }) => id),
     );
-    return {
+    const readmitted = {
       ...event,
       legId,
       connectedUserIds: peopleWhoStillFit(space, event.connectedUserIds, promoterIds),
@@ -89,5 +101,6 @@ export const eventEditing: Editing<"events"> = {
       updatedBy: space.arrival.author.userId,
       updatedAt: space.arrival.changedAt,
     };
+    return catchUpWithParties(space, readmitted, Date.parse(deletedAt));
   },
 };

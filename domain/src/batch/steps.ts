@@ -4,10 +4,11 @@ import { Refusal } from "../refusal";
 import type { Batch } from "../schemas/batch";
 import { termsInput } from "../schemas/edit";
 import { idInput, omissible, parseOrRefuse, refusalOf, requiredLine } from "../schemas/fields";
+import { partyIdsInput } from "../schemas/party";
 import { EDITED_KINDS, type EditedKind, KINDS } from "../tours/kinds";
 
 /** As much of an edit as the checks before its validation need. Whatever is malformed reads as absent. */
-type Outline = { editId: string | null; fields: string[]; legId?: string };
+type Outline = { editId: string | null; fields: string[]; legId?: string; partyIds: string[] };
 
 /** One edit of a batch, as the rules take it. */
 export type BatchStep = { id: string } & (
@@ -27,6 +28,7 @@ export function outlineOf(sent: unknown): Outline {
     editId,
     fields: Object.keys(set),
     legId: set.legId ? idInput.safeParse(set.legId).data : undefined,
+    partyIds: (set.partyIds ? partyIdsInput.safeParse(set.partyIds).data : undefined) ?? [],
   };
 }
 

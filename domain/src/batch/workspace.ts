@@ -79,6 +79,13 @@ export function restorableOf<K extends EditedKind>(
   return kept?.kind === kind ? (kept as Restorable<K>) : null;
 }
 
+/** A record that was deleted and restored lives on under another id. */
+export function presentIdOf({ restorables }: Workspace, firstId: string): string {
+  let id = firstId;
+  for (let next; (next = restorables.get(id)?.restoredAs);) id = next;
+  return id;
+}
+
 export function stageRestored<K extends EditedKind>(
   space: Workspace,
   deletedId: string,

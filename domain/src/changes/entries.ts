@@ -83,7 +83,10 @@ function entryAbout(event: About, values: Values, save: Save): EntryDraft {
 
 export function eventEntries(before: TourEvent | null, after: TourEvent, save: Save): EntryDraft[] {
   if (!before) return [entryAbout(after, { field: "event", oldValue: null, newValue: after.title }, save)];
-  return changedFields(before, after).map((field) => ({
+  // Giving a party's name to the people on an event, or taking it away, is no news to anyone.
+  const hasSamePeople = isSame(before.connectedUserIds, after.connectedUserIds);
+  const news = changedFields(before, after).filter((field) => field !== "partyIds" || !hasSamePeople);
+  return news.map((field) => ({
     ...entryAbout(after, { field, oldValue: textOf(before, field), newValue: textOf(after, field) }, save),
     alsoReplaced: alsoReplaced(before, after, field),
   }));

@@ -2,6 +2,7 @@ import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 
 type Person = Pick<Member, "userId" | "role">;
+type PeopleChange = { before: string[]; after: string[]; meant?: string[]; partyIds?: string[] };
 
 /** An event without travellers is everyone's, so one that has lost its last holds this id in their place. */
 export const NOBODY_ID = "00000000-0000-0000-0000-000000000000";
@@ -13,15 +14,17 @@ export function promoterIdsOf(people: Person[]): string[] {
 /**
  * An event's people after a change, with `NOBODY_ID` in place of the last traveller and never beside one.
  * `meant` is the list that the change's author asked for: only by leaving no traveller in it do they pick Everyone.
+ * An event that has a party is never everyone's.
  */
 export function settlePeople(
-  { before, after, meant = before }: { before: string[]; after: string[]; meant?: string[] },
+  { before, after, meant = before, partyIds = [] }: PeopleChange,
   promoterIds: string[],
 ): string[] {
   const hasTraveller = (ids: string[]) => ids.some((id) => !promoterIds.includes(id));
   const people = after.filter((id) => id !== NOBODY_ID);
   if (hasTraveller(people)) return people;
-  return hasTraveller(before) && hasTraveller(meant) ? [...people, NOBODY_ID] : after;
+  const isNobodys = partyIds.length > 0 || (hasTraveller(before) && hasTraveller(meant));
+  return isNobodys ? [...people, NOBODY_ID] : after;
 }
 
 /** An event's people without one whose role is about to change. `promoterIds` are as before that change. */

@@ -24,6 +24,7 @@ const REQUIRE_MAY_EDIT: Record<EditAttempt["kind"], (role: Role, isNew: boolean,
   {
     tour: (role) => requirePermission(role, "editTour"),
     legs: (role) => requirePermission(role, "plan"),
+    parties: (role) => requirePermission(role, "plan"),
     events: requireMayEditEvent,
   };
 

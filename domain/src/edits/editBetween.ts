@@ -1,4 +1,5 @@
 import { LEG_FIELDS } from "./editLeg";
+import { PARTY_FIELDS } from "./editParty";
 import { TOUR_FIELDS } from "./editTour";
 import { AUTOMATIC_FLAGS, followThrough } from "./eventRules";
 import { isSame, pick, touchedUnits } from "./merge";
@@ -6,6 +7,7 @@ import { LEG_DATES, TIME_FIELDS, UNITS_BESIDE_TIMES } from "./units";
 import { EVENT_FIELD_NAMES } from "../events/fields";
 import type { EventFields } from "../schemas/event";
 import type { LegFields } from "../schemas/leg";
+import type { PartyFields } from "../schemas/party";
 import type { TourFields } from "../schemas/tour";
 
 /** The `set` and `base` of an edit. An empty `set` means that nothing changed. */
@@ -37,12 +39,18 @@ export function eventEditBetween(before: EventFields | null, after: EventFields)
       (flag) => set[flag] && !before[flag] && after.unconfirmedFields.includes(flag),
     );
     if (keepsFlag) set.unconfirmedFields = after.unconfirmedFields;
+    // So do people whom the author kept, or they would follow the parties.
+    if (set.partyIds) set.connectedUserIds = after.connectedUserIds;
   }
   return withBase(before, set, [TIME_FIELDS, ...UNITS_BESIDE_TIMES]);
 }
 
 export function legEditBetween(before: LegFields | null, after: LegFields): Difference<LegFields> {
   return withBase(before, changedBetween(before, after, LEG_FIELDS), [LEG_DATES]);
+}
+
+export function partyEditBetween(before: PartyFields | null, after: PartyFields): Difference<PartyFields> {
+  return withBase(before, changedBetween(before, after, PARTY_FIELDS), []);
 }
 
 export function tourEditBetween(before: TourFields, after: TourFields): Difference<TourFields> {

@@ -1,6 +1,14 @@
 import type { PeopledEdit } from "./connections";
 import { followThrough, pinProblem, timeProblem, withAutomaticFlags } from "./eventRules";
-import { firstStamps, withChanges, type NewStamp, type Stamped, stampOf, touchedUnits } from "./merge";
+import {
+  firstStamps,
+  isSame,
+  withChanges,
+  type NewStamp,
+  type Stamped,
+  stampOf,
+  touchedUnits,
+} from "./merge";
 import { mayEditField, requirePermission } from "../access/permissions";
 import { type EntryDraft, eventEntries } from "../changes/entries";
 import { settlePeople } from "../crew/nobody";
@@ -70,10 +78,10 @@ export function editEvent(request: EventRequest): Decision<TourEvent> & { entrie
   if (edit.set.legId && !request.legTimezone) throw new Refusal("unknown_leg", { field: "legId" });
   const stamp = stampOf(request, edit);
   const { fields, stamps, conflicts } = current ? update(request, current, stamp) : create(request, stamp);
-  const meant = edit.set.connectedUserIds;
+  const meant = edit.meant ?? edit.set.connectedUserIds;
   if (meant) {
     const people = { before: current?.record.connectedUserIds ?? [], after: fields.connectedUserIds, meant };
-    fields.connectedUserIds = settlePeople(people, edit.promoterIds ?? []);
+    fields.connectedUserIds = settlePeople({ ...people, partyIds: fields.partyIds }, edit.promoterIds ?? []);
   }
 
   // A new number or start is a rebooking, so what was reported of the old one does not hold.
@@ -81,6 +89,6 @@ export function editEvent(request: EventRequest): Decision<TourEvent> & { entrie
   const flightStatus = status && hopKeyOf(current.record) === hopKeyOf({ ...fields, id }) ? status : null;
   const record = { ...fields, id, tourId, flightStatus, updatedBy: author.userId, updatedAt: changedAt };
   const entries = eventEntries(current?.record ?? null, record, { editId: edit.editId, author, changedAt });
-  const changed = entries.length > 0;
+  const changed = entries.length > 0 || !isSame(current?.record.partyIds, record.partyIds);
   return { record: current && !changed ? current.record : record, stamps, changed, conflicts, entries };
 }

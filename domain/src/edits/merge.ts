@@ -1,7 +1,7 @@
 import type { Conflict, Edit, FieldValue } from "../schemas/edit";
 
 /** When a field's last edit was made, and by whom. */
-type Stamp = {
+export type Stamp = {
   madeAt: number;
   /** The cursor of its write, as a number. Release 1.0 stored none. */
   writtenAt?: number;

@@ -2,9 +2,11 @@ import { promoterIdsOf } from "../crew/nobody";
 import { Refusal } from "../refusal";
 import { editEvent } from "./editEvent";
 import { editLeg } from "./editLeg";
+import { editParty } from "./editParty";
 import type { EventEdit, TourEvent } from "../schemas/event";
 import type { Leg, LegEdit } from "../schemas/leg";
 import type { Member } from "../schemas/member";
+import type { Party, PartyEdit } from "../schemas/party";
 import type { Tour } from "../schemas/tour";
 
 // A queued edit shows at once, decided by the server's own rules on the assumption that it wins.
@@ -41,4 +43,12 @@ export function previewEvent(
 export function previewLeg(copy: TourWithLegs, current: Leg | null, queued: Queued<LegEdit>): Leg | null {
   const defaults = { timezone: copy.tour.defaultTimezone, sortIndex: copy.legs.length };
   return unlessRefused(() => editLeg({ ...unopposed(copy, current, queued), defaults }), current);
+}
+
+export function previewParty(
+  copy: TourWithLegs,
+  current: Party | null,
+  queued: Queued<PartyEdit>,
+): Party | null {
+  return unlessRefused(() => editParty(unopposed(copy, current, queued)), current);
 }

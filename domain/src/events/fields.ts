@@ -140,6 +140,13 @@ export const EVENT_FIELDS = {
     mergesWith: "contactName",
     label: { en: "Contact’s phone", ko: "담당자 전화" },
   },
+  partyIds: {
+    ...PLANNED,
+    empty: [],
+    mergesWith: null,
+    entryIsInternal: true,
+    label: { en: "Party", ko: "팀" },
+  },
   connectedUserIds: {
     ...PLANNED,
     empty: [],

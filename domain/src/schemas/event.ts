@@ -22,6 +22,7 @@ import {
 } from "./fields";
 import { flightStatusSchema } from "./flight";
 import { unknownAs } from "./otherVersions";
+import { partyIdsInput } from "./party";
 
 export const eventTypeSchema = z.enum([
   "pickup",
@@ -92,7 +93,9 @@ export const eventSchema = z.object({
   contactPhone: text,
   notes: text,
   unconfirmedFields: z.array(flagSchema),
+  /** Everyone who is on it, the people of its parties included. */
   connectedUserIds: z.array(id),
+  partyIds: z.array(id),
   /** It stays on the itinerary, but will not take place. `cancellationOf` finds the reason. */
   cancelled: z.boolean(),
   flightStatus: flightStatusSchema.nullable(),
@@ -127,6 +130,7 @@ export const eventFieldsInput = z.object({
   notes: optionalText(LIMITS.notes),
   unconfirmedFields: blankAs([], z.array(flagSchema).max(100)),
   connectedUserIds: blankAs([], z.array(idInput).max(2 * LIMITS.membersPerTour)),
+  partyIds: partyIdsInput,
   cancelled: blankAs(false, z.boolean()),
 });
 /** The part of an event that people edit. */

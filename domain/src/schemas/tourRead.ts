@@ -7,6 +7,7 @@ import { id, instant } from "./fields";
 import { legSchema } from "./leg";
 import { memberSchema } from "./member";
 import { alwaysSent } from "./otherVersions";
+import { partySchema } from "./party";
 import { type Tour, tourSchema } from "./tour";
 
 /** The answer to reading a tour: all of it (`full`), or what changed after a cursor. */
@@ -15,6 +16,7 @@ export const tourReadSchema = z.object({
   full: alwaysSent(z.boolean()),
   tour: tourSchema.nullable(),
   legs: alwaysSent(z.array(legSchema)),
+  parties: z.array(partySchema),
   events: alwaysSent(z.array(eventSchema)),
   /** Invited and active members. One who was removed is in `removed`. */
   members: alwaysSent(z.array(memberSchema)),

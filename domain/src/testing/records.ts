@@ -129,6 +129,14 @@ export function aDocument(fields: Partial<TourDocument> = {}): TourDocument {
 
 export function aCopy(fields: Partial<TourCopy> = {}): TourCopy {
   const members = [aMember({ userId: OWNER_ID, role: "owner", displayName: "Marcus" })];
-  const lists = { legs: [aLeg()], events: [], members, documents: [], changes: [], earlierChanges: [] };
+  const lists = {
+    legs: [aLeg()],
+    parties: [],
+    events: [],
+    members,
+    documents: [],
+    changes: [],
+    earlierChanges: [],
+  };
   return { cursor: CREATED, tour: aTour(), ...lists, unseenChanges: 0, ...fields };
 }

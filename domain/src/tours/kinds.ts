@@ -4,6 +4,7 @@ import { LIMITS } from "../limits";
 import { Refusal, type RefusalCode } from "../refusal";
 import { eventEditInput } from "../schemas/event";
 import { legEditInput } from "../schemas/leg";
+import { partyEditInput } from "../schemas/party";
 import type { TourCopy } from "../schemas/tourRead";
 
 /** A kind of record, by the name of its list. A list that is added to a tour's read needs a row in `KINDS`. */
@@ -41,6 +42,12 @@ export const KINDS = {
     edits: { name: "leg", input: legEditInput, addedBy: "city", ifDeleted: "leg_deleted" },
   },
   members: { key: "userId", limit: LIMITS.membersPerTour, ifFull: "too_many_members", edits: null },
+  parties: {
+    key: "id",
+    limit: LIMITS.partiesPerTour,
+    ifFull: "too_many_parties",
+    edits: { name: "party", input: partyEditInput, addedBy: "name", ifDeleted: "party_deleted" },
+  },
   events: {
     key: "id",
     limit: LIMITS.eventsPerTour,

@@ -1,5 +1,6 @@
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 
 import type { EditActions } from "./actions";
 import type { Core } from "./core";
@@ -8,7 +9,7 @@ import { logged } from "../device/errorLog";
 import type { Change, OutboxItem } from "../sync/outboxItems";
 import { afterRetrying, afterTelling } from "../sync/outboxRules";
 import { overlaid } from "../sync/overlay";
-import { changesOf, revisionTaking } from "../sync/revisions";
+import { changesOf, type Revision, revisionTaking } from "../sync/revisions";
 import { revisionsBack, type Undo } from "../sync/undo";
 
 export function createEditActions({ device, getState }: Core, { open }: SessionKeeper): EditActions {
@@ -27,8 +28,16 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
     const before = getState().copies[tourId];
     if (!before || !open.replica) return null;
     const made = { id: "", tourId, order: 0, madeAt: device.now(), cursor: before.cursor };
-    const items = changes.map((change): OutboxItem => ({ status: "waiting", ...made, change }));
-    const revisions = revisionsBack(overlaid(before, items, open.replica.userId), before, device.newId);
+    const { userId } = open.replica;
+    const laidOver = (copy: TourCopy, some: Change[]) =>
+      overlaid(
+        copy,
+        some.map((change): OutboxItem => ({ status: "waiting", ...made, change })),
+        userId,
+      );
+    const saved = laidOver(before, changes);
+    const copyAfter = (back: Revision[]) => laidOver(saved, changesOf(back, {}, tourId, saved));
+    const revisions = revisionsBack(copyAfter, before, device.newId);
     const fits = revisions.length > 0 && revisions.length <= LIMITS.editsPerBatch;
     return fits ? { tourId, cursor: before.cursor, revisions } : null;
   }

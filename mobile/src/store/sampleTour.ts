@@ -107,6 +107,7 @@ export function sampleTour(
     ],
     documents: [ticket],
     changes: changes.map((entry) => ({ ...entry, id: newId() })),
+    parties: [],
     earlierChanges: [],
     unseenChanges: changes.length,
   };

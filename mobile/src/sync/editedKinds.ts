@@ -1,5 +1,12 @@
-import { type Difference, eventEditBetween, legEditBetween } from "@lobbycall/domain/edits/editBetween";
-import { previewEvent, previewLeg } from "@lobbycall/domain/edits/preview";
+import {
+  type Difference,
+  eventEditBetween,
+  legEditBetween,
+  partyEditBetween,
+} from "@lobbycall/domain/edits/editBetween";
+import { previewEvent, previewLeg, previewParty } from "@lobbycall/domain/edits/preview";
+import { followParties } from "@lobbycall/domain/parties/moves";
+import { except } from "@lobbycall/domain/parties/roster";
 import type { Edit } from "@lobbycall/domain/schemas/edit";
 import { eventSchema } from "@lobbycall/domain/schemas/event";
 import { date } from "@lobbycall/domain/schemas/fields";
@@ -31,7 +38,12 @@ type OfflineRules<K extends EditedKind, Fields> = {
   /** The other records that these values name. An edit is of no use without the edits that add those. */
   pointsTo(values: Partial<Fields>): string[];
   /** What the server changes in the rest of the tour, after edits and deletions of this kind. */
-  followUp(copy: TourCopy, deletedIds: string[]): Partial<TourCopy>;
+  followUp(
+    copy: TourCopy,
+    run: { before: TourCopy; deletedIds: string[]; madeAt: number },
+  ): Partial<TourCopy>;
+  /** Set where that depends on when each save was made, so that several cannot be followed up at once. */
+  followsEachSave?: true;
 };
 
 /** How the device queues and shows each kind that can be edited offline. */
@@ -42,17 +54,32 @@ const EDITED_KINDS: { [K in EditedKind as KindName<K>]: OfflineRules<K, FieldsOf
     editBetween: legEditBetween,
     preview: previewLeg,
     pointsTo: () => [],
-    followUp: ({ tour, legs, events }, deletedIds) => ({
+    followUp: ({ tour, legs, events }, { deletedIds }) => ({
       tour: { ...tour, ...spanOf(legs) },
       events: events.filter(({ legId }) => !deletedIds.includes(legId)),
     }),
+  },
+  party: {
+    list: "parties",
+    subjectOf: ({ name }) => ({ title: name, date: null, type: null }),
+    editBetween: partyEditBetween,
+    preview: previewParty,
+    pointsTo: () => [],
+    followUp: (copy, { before, deletedIds, madeAt }) => ({
+      events: followParties(copy, before.parties, madeAt).map((event) =>
+        event.partyIds.some((id) => deletedIds.includes(id))
+          ? { ...event, partyIds: except(event.partyIds, deletedIds) }
+          : event,
+      ),
+    }),
+    followsEachSave: true,
   },
   event: {
     list: "events",
     subjectOf: ({ title, date, type }) => ({ title, date, type }),
     editBetween: eventEditBetween,
     preview: previewEvent,
-    pointsTo: ({ legId }) => (legId ? [legId] : []),
+    pointsTo: ({ legId, partyIds = [] }) => (legId ? [legId, ...partyIds] : partyIds),
     followUp: () => ({}),
   },
 };

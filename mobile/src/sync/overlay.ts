@@ -20,7 +20,9 @@ function runsOf(items: OutboxItem[]) {
   for (const item of items) {
     for (const edit of editsIn(item.change)) {
       const last = runs.at(-1);
-      if (last?.kind === edit.kind) last.run.push({ edit, item });
+      const standsApart =
+        edit.kind !== "tour" && rulesOf(edit.kind).followsEachSave && last?.run[0]?.item !== item;
+      if (last?.kind === edit.kind && !standsApart) last.run.push({ edit, item });
       else runs.push({ kind: edit.kind, run: [{ edit, item }] });
     }
   }
@@ -51,7 +53,7 @@ function withRecordEdits(copy: TourCopy, kind: KindName, run: Pending[], userId:
   }
   const next = { ...copy, [list]: withRecords(records, edited, idOf) };
   const deletedIds = run.flatMap(({ edit }) => ("delete" in edit ? edit.id : []));
-  return { ...next, ...followUp(next, deletedIds) };
+  return { ...next, ...followUp(next, { before: copy, deletedIds, madeAt: run[0]?.item.madeAt ?? 0 }) };
 }
 
 function withTourEdits(copy: TourCopy, run: Pending[]): TourCopy {
@@ -96,6 +98,7 @@ export function overlaid(
     ...copy,
     tour: keepIfEqual(shown?.tour, copy.tour),
     legs: keepIfSame(shown?.legs, copy.legs),
+    parties: keepIfSame(shown?.parties, copy.parties),
     events: keepIfSame(shown?.events, copy.events),
     members: keepIfEqual(shown?.members, copy.members),
     earlierChanges: keepIfEqual(shown?.earlierChanges, copy.earlierChanges),

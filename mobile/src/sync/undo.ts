@@ -9,8 +9,16 @@ export type Undo = { tourId: string; cursor: string; revisions: Revision[] };
 
 const byId = (records: RecordOf<EditedKind>[]) => new Map(records.map((record) => [record.id, record]));
 
-/** The revisions that lead from a copy back to how it was. What was deleted is restored, under a new id. */
-export function revisionsBack(now: TourCopy, before: TourCopy, newId: () => string): Revision[] {
+/**
+ * The revisions that lead from a copy back to how it was. What was deleted is restored, under a new id.
+ * `copyAfter` gives the copy with some of them made: a party that is put back takes its events along, and only
+ * what that leaves different needs a revision of its own.
+ */
+export function revisionsBack(
+  copyAfter: (revisions: Revision[]) => TourCopy,
+  before: TourCopy,
+  newId: () => string,
+): Revision[] {
   const restoredAs = new Map<unknown, string>();
   const renamed = (value: unknown): unknown =>
     Array.isArray(value) ? value.map(renamed) : (restoredAs.get(value) ?? value);
@@ -22,7 +30,7 @@ export function revisionsBack(now: TourCopy, before: TourCopy, newId: () => stri
   const deletions: Revision[] = [];
   for (const list of EDITED_KINDS) {
     const kind = KINDS[list].edits.name;
-    const added = byId(now[list]);
+    const added = byId(copyAfter(revisions)[list]);
     for (const record of before[list]) {
       const { id } = record;
       const present = added.get(id);

@@ -10,8 +10,12 @@ type Values = Partial<Record<string, FieldValue | string[]>>;
 
 export type FieldLine = { label: string; text: string };
 
+/** A tour and a party both have a `name`. */
+export const labelIn = (t: TFunction, kind: SingleEdit["kind"] | undefined, field: string): string =>
+  fieldLabel(t, kind === "party" && field === "name" ? "partyName" : field);
+
 /** The values of an edit in words. A date is told by its start, and a longitude with its latitude. */
-export function fieldLines(wording: ValueWording, values: Values): FieldLine[] {
+export function fieldLines(wording: ValueWording, values: Values, kind?: SingleEdit["kind"]): FieldLine[] {
   const told = { ...values };
   if (told.startLocal) delete told.date;
   for (const { lat, lng } of Object.values(END_FIELDS)) {
@@ -20,7 +24,7 @@ export function fieldLines(wording: ValueWording, values: Values): FieldLine[] {
     delete told[lng];
   }
   return Object.entries(told).map(([field, value = null]) => ({
-    label: fieldLabel(wording.t, field),
+    label: labelIn(wording.t, kind, field),
     text: fieldValue(wording, field, value),
   }));
 }
@@ -36,7 +40,7 @@ export function entered(values: Values): Values {
 
 export function editLines(wording: ValueWording, edit: SingleEdit): FieldLine[] {
   if (!("set" in edit) || restoredBy(edit)) return [];
-  return fieldLines(wording, "isNew" in edit && edit.isNew ? entered(edit.set) : edit.set);
+  return fieldLines(wording, "isNew" in edit && edit.isNew ? entered(edit.set) : edit.set, edit.kind);
 }
 
 /** All that was typed in some edits, for the clipboard. Several are told apart by their titles. */

@@ -11,7 +11,7 @@ import { fields } from "../i18n/en/fields";
 
 /** What it takes to put a tour's stored values into words. */
 export type Wording<Copy = TourCopy> = { t: TFunction; format: Format; copy: Copy };
-export type ValueWording = Wording<Pick<TourCopy, "legs" | "members">>;
+export type ValueWording = Wording<Pick<TourCopy, "legs" | "parties" | "members">>;
 
 type FieldName = keyof typeof fields;
 
@@ -29,7 +29,13 @@ export function fieldValue(wording: ValueWording, field: string, value: FieldVal
   const { t, format, copy } = wording;
   if (Array.isArray(value)) {
     if (field === "connectedUserIds") return namesOf(wording, value) || t("common.everyone");
-    return value.map((flag) => fieldLabel(t, flag)).join(", ") || t("changes.none");
+    if (field === "userIds") return namesOf(wording, value) || t("changes.none");
+    const partyName = (partyId: string) =>
+      copy.parties.find(({ id }) => id === partyId)?.name ?? t("changes.removed");
+    return (
+      value.map((one) => (field === "partyIds" ? partyName(one) : fieldLabel(t, one))).join(", ") ||
+      t("changes.none")
+    );
   }
   if (value === null) return t("changes.none");
   const text = String(value);

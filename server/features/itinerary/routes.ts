@@ -3,6 +3,7 @@ import { batchAnswerSchema, batchInput } from "@lobbycall/domain/schemas/batch";
 import { conflictSchema, deletionInput } from "@lobbycall/domain/schemas/edit";
 import { eventSchema } from "@lobbycall/domain/schemas/event";
 import { legSchema } from "@lobbycall/domain/schemas/leg";
+import { partySchema } from "@lobbycall/domain/schemas/party";
 import { type EditedKind, KINDS } from "@lobbycall/domain/tours/kinds";
 import * as z from "zod";
 
@@ -15,6 +16,11 @@ import { writeTour } from "../../tour/writing/writeTour";
 
 const RECORD_ROUTES: Record<EditedKind, { schema: z.ZodType; saving: string; deleting: string }> = {
   legs: { schema: legSchema, saving: "Add or edit a leg", deleting: "Delete a leg and its events" },
+  parties: {
+    schema: partySchema,
+    saving: "Add or edit a party; its coming events follow",
+    deleting: "Delete a party; its people stay on its events",
+  },
   events: { schema: eventSchema, saving: "Add or edit an event", deleting: "Delete an event" },
 };
 

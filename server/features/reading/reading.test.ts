@@ -13,6 +13,7 @@ const NOTHING = {
   full: false,
   tour: null,
   legs: [],
+  parties: [],
   events: [],
   members: [],
   documents: [],

@@ -10,9 +10,10 @@ import { randomUUID } from "node:crypto";
 import { deletedAmong, documentsOfEvents, restorablesAmong, takenAmong, unattachedAmong } from "./queries";
 import type { Db } from "../../platform/db/db";
 import type { DocumentRow } from "../documents/tables";
-import { countEvents, stampedEvents, stampedEventsInLegs } from "../events/queries";
+import { countEvents, stampedEvents, stampedEventsInLegs, stampedEventsOfParties } from "../events/queries";
 import { allStampedLegs, stampedLegs } from "../legs/queries";
 import { listPeople } from "../members/queries";
+import { allStampedParties } from "../parties/queries";
 import { arrivalOf, type MemberWrite } from "../writing/writeTour";
 
 export type LoadedWorkspace = Workspace & { documentRows: DocumentRow[] };
@@ -45,32 +46,45 @@ export async function loadWorkspace(
 
   const steps = allSteps.filter((step) => step.action !== "refuse");
   const ofLegs = steps.filter(({ kind }) => kind === "legs");
+  const ofParties = steps.filter(({ kind }) => kind === "parties");
   const ofEvents = steps.filter(({ kind }) => kind === "events");
   const restoredIds = steps.flatMap((step) => (step.action === "restore" ? step.deletedId : []));
   const legIds = steps.flatMap((step) => (step.action === "save" && step.legId) || []);
+  const partyIds = [...new Set(steps.flatMap((step) => (step.action === "save" ? step.partyIds : [])))];
   // A leg's events go with it, and decide whether a promoter may know of it.
   const openedLegs = ofLegs.filter(({ action }) => action === "delete" || !may(viewer.role, "seeEverything"));
 
-  const needsAllLegs = ofLegs.length + restoredIds.length > 0;
-  const legs = await (needsAllLegs ? allStampedLegs(tx, { tourId }) : find(stampedLegs, legIds));
   const events = [
     ...(await find(stampedEvents, [...idsOf(ofEvents), ...restoredIds])),
     ...(await find(stampedEventsInLegs, idsOf(openedLegs))),
+    ...(await find(stampedEventsOfParties, idsOf(ofParties))),
   ];
-  const records = { legs: stagedRecords(legs), events: stagedRecords(events) };
+  const needsParties =
+    ofParties.length + partyIds.length + restoredIds.length > 0 ||
+    events.some(({ record }) => record.partyIds.length > 0);
+  const parties = needsParties ? await allStampedParties(tx, { tourId }) : [];
+  // Parties leave alone what is over, which for a stay can depend on its leg.
+  const needsAllLegs = needsParties || ofLegs.length > 0;
+  const legs = await (needsAllLegs ? allStampedLegs(tx, { tourId }) : find(stampedLegs, legIds));
+  const records = {
+    legs: stagedRecords(legs),
+    parties: stagedRecords(parties),
+    events: stagedRecords(events),
+  };
   const unknownIds = idsOf(steps.filter(({ kind, id }) => !records[kind].get(id)));
   const unknownLegIds = legIds.filter((id) => !records.legs.get(id));
+  const unknownPartyIds = partyIds.filter((id) => !records.parties.get(id));
+  const maybeDeleted = [...unknownIds, ...unknownLegIds, ...unknownPartyIds, ...restoredIds];
 
-  const restorables = await find(restorablesAmong, restoredIds);
+  const restorables = await find(restorablesAmong, [...restoredIds, ...unknownPartyIds]);
   const eventIds = events.map(({ record }) => record.id);
   const detachedIds = restorables.flatMap(({ documentIds }) => documentIds);
   const documentRows = [
     ...(await find(documentsOfEvents, eventIds)),
     ...(await find(unattachedAmong, detachedIds)),
   ];
-  const needsPeople = steps.some(
-    (step) => step.action !== "save" || step.fields.includes("connectedUserIds"),
-  );
+  const needsPeople =
+    needsParties || steps.some((step) => step.action !== "save" || step.fields.includes("connectedUserIds"));
 
   return {
     tour,
@@ -78,12 +92,16 @@ export async function loadWorkspace(
     terms,
     arrival: arrivalOf(write),
     records,
-    counts: { legs: legs.length, events: await eventCountOf(write, unknownIds.length) },
+    counts: {
+      legs: legs.length,
+      parties: parties.length,
+      events: await eventCountOf(write, unknownIds.length),
+    },
     documentRows,
     documents: stagedRows<Pick<DocumentRow, "eventId" | "date">>(documentRows),
     attachments: attachmentsOf(documentRows),
     restorables: stagedRows<Restorable>(restorables),
-    deletedIds: new Set(idsOf(await find(deletedAmong, [...unknownIds, ...unknownLegIds, ...restoredIds]))),
+    deletedIds: new Set(idsOf(await find(deletedAmong, maybeDeleted))),
     takenIds: new Set(idsOf(await find(takenAmong, unknownIds))),
     people: needsPeople ? await listPeople(tx, { tourId }) : [],
     newId: randomUUID,

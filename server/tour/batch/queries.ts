@@ -1,4 +1,4 @@
-import { and, eq, isNull, or, sql } from "drizzle-orm";
+import { and, isNull, ne, or, sql } from "drizzle-orm";
 
 import { users } from "../../identity/tables";
 import { given, prepared } from "../../platform/db/prepared";
@@ -29,12 +29,12 @@ export const takenAmong = prepared("taken_among", (db) => {
   return db.select({ id: sql<string>`id` }).from(sql`(${sql.join(holders, sql` union all `)}) holders`);
 });
 
-/** With every deleted leg, since an event's own may have been restored and deleted again. */
+/** With every deleted leg and party, since an event's own may have been restored and deleted again. */
 export const restorablesAmong = prepared("restorables_among", (db) =>
   db
     .select()
     .from(restorables)
-    .where(and(inTour(restorables), or(isAnyOf(restorables.id, IDS), eq(restorables.kind, "legs")))),
+    .where(and(inTour(restorables), or(isAnyOf(restorables.id, IDS), ne(restorables.kind, "events")))),
 );
 
 export const documentsOfEvents = prepared("documents_of_events", (db) =>

@@ -10,6 +10,7 @@ import { noticeIfUrgent } from "../changes/urgentNotices";
 import { removeEvents, storeEvents } from "../events/store";
 import { withKnownStatuses } from "../flights/reports";
 import { storeLegs } from "../legs/store";
+import { storeParties } from "../parties/store";
 import { storeSummary } from "../store";
 import { restorables } from "../tables";
 import type { TourWrite } from "../writing/tourWrite";
@@ -29,6 +30,14 @@ const STORING: { [K in EditedKind]: Storing<K> } = {
       removed.map(({ id }) => id),
     );
     await storeSummary(write, spanOf(records.legs.values().map(({ record }) => record)));
+  },
+
+  async parties(write, { changed, removed }) {
+    await storeParties(write, changed);
+    await write.delete(
+      "parties",
+      removed.map(({ id }) => id),
+    );
   },
 
   async events(write, { changed, removed }, { records }) {

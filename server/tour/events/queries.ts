@@ -22,6 +22,10 @@ export const stampedEventsInLegs = prepared("stamped_events_in_legs", (db) =>
   selectStamped(db).where(and(inTour(events), isAnyOf(events.legId, given("ids")))),
 );
 
+export const stampedEventsOfParties = prepared("stamped_events_of_parties", (db) =>
+  selectStamped(db).where(and(inTour(events), sql`${events.partyIds} ?| ${given("ids")}::text[]`)),
+);
+
 export function findStampedEvents(db: Db, tourId: string, condition: SQL): Promise<Stamped<TourEvent>[]> {
   return selectStamped(db).where(and(eq(events.tourId, tourId), condition));
 }

@@ -1,4 +1,4 @@
-import type { Stamps } from "@lobbycall/domain/edits/merge";
+import { isSame, type Stamps } from "@lobbycall/domain/edits/merge";
 import { flightKeyOf } from "@lobbycall/domain/flights/hop";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { and, eq, sql } from "drizzle-orm";
@@ -29,8 +29,9 @@ export async function storeEvents(write: TourWrite, versions: EventVersion[]): P
 
   const haveOtherPeople = new Set([...added, ...dropped].map(({ eventId }) => eventId));
   for (const { before, after } of versions) {
-    // Other people or another leg change which members and legs its promoters may see.
-    if (haveOtherPeople.has(after.id) || before?.legId !== after.legId) {
+    // Its people, parties and leg decide which of those its promoters may see.
+    const pointsElsewhere = before?.legId !== after.legId || !isSame(before.partyIds, after.partyIds);
+    if (haveOtherPeople.has(after.id) || pointsElsewhere) {
       write.resetPromoters([...(before?.connectedUserIds ?? []), ...after.connectedUserIds]);
     } else {
       write.tellPromoters(after.connectedUserIds);

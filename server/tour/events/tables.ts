@@ -47,6 +47,7 @@ export const events = pgTable(
     notes: text(),
     unconfirmedFields: jsonb().$type<Flag[]>().notNull(),
     connectedUserIds: jsonb().$type<string[]>().notNull(),
+    partyIds: jsonb().$type<string[]>().notNull().default([]),
     cancelled: boolean().notNull().default(false),
     flightStatus: jsonb().$type<FlightStatus>(),
     updatedBy: uuid(),

@@ -1,16 +1,23 @@
 import { withoutPerson } from "@lobbycall/domain/crew/nobody";
+import { joinParties, leaveParties, passParties } from "@lobbycall/domain/parties/crewChanges";
+import { followMoves } from "@lobbycall/domain/parties/moves";
 import { and, eq, inArray } from "drizzle-orm";
 
-import { promoterIds } from "./queries";
-import { findStampedEvents } from "../events/queries";
+import { listPeople, promoterIds } from "./queries";
+import { findStampedEvents, stampedEventsOfParties } from "../events/queries";
 import { storeEvents } from "../events/store";
 import { eventConnections, events } from "../events/tables";
+import { allStampedLegs } from "../legs/queries";
+import { allStampedParties } from "../parties/queries";
+import { storeParties } from "../parties/store";
 import type { TourWrite } from "../writing/tourWrite";
 
 // These follow from a change in the crew. Nobody edited the events, so the feed gets no entries.
 
 const isConnectionOf = ({ tour }: TourWrite, userId: string) =>
   and(eq(eventConnections.tourId, tour.id), eq(eventConnections.userId, userId));
+
+const partiesOf = ({ tx, tour }: TourWrite) => allStampedParties(tx, { tourId: tour.id });
 
 async function changeTheirEvents(
   write: TourWrite,
@@ -34,6 +41,7 @@ async function changeTheirEvents(
 export async function dropConnections(write: TourWrite, userId: string): Promise<void> {
   const promoters = await promoterIds(write.tx, write.tour.id);
   await changeTheirEvents(write, userId, (people) => withoutPerson(people, userId, promoters));
+  await storeParties(write, leaveParties(await partiesOf(write), userId, write));
   // What is left are their connections to deleted events.
   await write.tx.delete(eventConnections).where(isConnectionOf(write, userId));
 }
@@ -49,4 +57,31 @@ export async function passConnections(write: TourWrite, from: string, to: string
       .onConflictDoNothing();
   }
   await changeTheirEvents(write, from, (people) => people.map((id) => (id === from ? to : id)));
+  await storeParties(write, passParties(await partiesOf(write), from, to));
+}
+
+/** Puts a new member of the crew in the parties that their invite names, and so on those parties' coming events. */
+export async function connectToParties(write: TourWrite, userId: string, partyIds: string[]): Promise<void> {
+  if (partyIds.length === 0) return;
+  const { tx, now } = write;
+  const tourId = write.tour.id;
+  const joined = joinParties(await partiesOf(write), userId, partyIds, write);
+  await storeParties(write, joined);
+
+  const tour = {
+    parties: joined.map(({ record }) => record),
+    members: await listPeople(tx, { tourId }),
+    legs: (await allStampedLegs(tx, { tourId })).map(({ record }) => record),
+  };
+  const moves = new Map(tour.parties.map(({ id }) => [id, [userId]]));
+  const theirs = await stampedEventsOfParties(tx, { tourId, ids: partyIds });
+  const versions = theirs.map(({ record, stamps }) => ({
+    before: record,
+    after: followMoves(record, moves, tour, now),
+    stamps,
+  }));
+  await storeEvents(
+    write,
+    versions.filter(({ before, after }) => before !== after),
+  );
 }

@@ -62,6 +62,8 @@ export const invites = pgTable(
     /** Null for a link code, like `inviteeId`. */
     email: text(),
     inviteeId: uuid(),
+    /** The parties that it joins: at once if it is mailed, and for a link when someone takes it. */
+    partyIds: jsonb().$type<string[]>().notNull().default([]),
     madeBy: uuid().references(() => users.id, { onDelete: "set null" }),
     /** The tour's cursor when it was made, to compare with that of a removal. */
     madeAt: instant().notNull(),

@@ -1,5 +1,5 @@
 import { may, type Viewer } from "@lobbycall/domain/access/permissions";
-import { visibleMembers } from "@lobbycall/domain/access/visibility";
+import { visibleMembers, visibleParties } from "@lobbycall/domain/access/visibility";
 import type { Member } from "@lobbycall/domain/schemas/member";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { ALL_KINDS, listsOf } from "@lobbycall/domain/tours/kinds";
@@ -18,6 +18,7 @@ import { DOCUMENT_COLUMNS } from "../documents/queries";
 import { documents } from "../documents/tables";
 import { isConnected } from "../events/queries";
 import type { MemberRow } from "../members/queries";
+import { partiesSince } from "../parties/queries";
 
 /**
  * A tour's read in two parts: `shared` is one object for all who asked the same at the same moment.
@@ -89,8 +90,11 @@ export async function promoterAnswer(db: Db, access: Access, since: string | nul
   const values = { ...scope, since: since ?? THE_BEGINNING };
   const view = await readPromoterView(db, access);
   const { changes, more } = await readChanges(db, values);
+  const theirEvents = newRecords(view.events, null);
+  const parties = hasChanged(tour, "parties", since) ? await partiesSince(db, values) : [];
   const shared = {
     legs: newRecords(view.legs, since),
+    parties: visibleParties(viewer, parties, theirEvents),
     events: newRecords(view.events, since),
     documents: await connectedDocumentsSince(db, values),
     changes,
@@ -102,7 +106,7 @@ export async function promoterAnswer(db: Db, access: Access, since: string | nul
     cursor,
     full: since === null,
     tour: isTourNew || maySumDiffer ? toTour(access, view.summary) : null,
-    members: visibleMembers(viewer, newMembers(viewer, view.members, since), newRecords(view.events, null)),
+    members: visibleMembers(viewer, newMembers(viewer, view.members, since), theirEvents),
     unseenChanges,
     removed: [],
   };

@@ -9,8 +9,7 @@ import { useNow } from "../../hooks/app/useNow";
 import { useEditWording } from "../../hooks/sync/useEditWording";
 import type { ConflictNotice } from "../../sync/outboxItems";
 import { colors } from "../../theme";
-import { disputedTime, disputedValues, fieldLines, replacedSide } from "../../utils/editText";
-import { fieldLabel } from "../../utils/fieldText";
+import { disputedTime, disputedValues, fieldLines, labelIn, replacedSide } from "../../utils/editText";
 import { Card } from "../ui/Card";
 import { Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
@@ -60,7 +59,7 @@ export function ConflictSides({ notice }: Pick<Props, "notice">): ReactElement {
   const { kept, field } = notice.conflict;
   return (
     <>
-      <EditSubject subject={notice.change.subject} what={fieldLabel(t, field)} />
+      <EditSubject subject={notice.change.subject} what={labelIn(t, notice.change.kind, field)} />
       <Row wrap align="stretch">
         <ConflictSide notice={notice} side={replacedSide(notice.conflict)} />
         <ConflictSide notice={notice} side={kept} />

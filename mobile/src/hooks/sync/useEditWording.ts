@@ -7,5 +7,5 @@ import { useTourCopy } from "../tours/useTourCopy";
 /** An edit that was set aside can outlive its tour. */
 export function useEditWording(tourId: string): ValueWording {
   const { t } = useTranslation();
-  return { t, format: useFormat(), copy: useTourCopy(tourId) ?? { legs: [], members: [] } };
+  return { t, format: useFormat(), copy: useTourCopy(tourId) ?? { legs: [], parties: [], members: [] } };
 }

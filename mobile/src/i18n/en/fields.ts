@@ -9,6 +9,8 @@ export const fields = {
   endDate: "Last day",
   sortIndex: "Order",
   name: "Tour name",
+  partyName: "Party name",
+  userIds: "People",
   defaultTimezone: "Time zone",
   other: "Another detail",
 };

@@ -30,6 +30,7 @@ export const sync = {
     undo: "Undo",
     deleteAnyway: "Delete it anyway",
     leg: "Leg",
+    party: "Party",
     tour: "Tour",
     copy: "Copy text",
     copied: "Text copied",

@@ -11,6 +11,8 @@ export const fields: Korean<typeof english> = {
   endDate: "마지막 날",
   sortIndex: "순서",
   name: "투어 이름",
+  partyName: "팀 이름",
+  userIds: "인원",
   defaultTimezone: "시간대",
   other: "기타 항목",
 };

@@ -30,6 +30,7 @@ export const sync: Korean<typeof english> = {
     undo: "되돌리기",
     deleteAnyway: "그래도 삭제",
     leg: "도시",
+    party: "팀",
     tour: "투어",
     copy: "내용 복사",
     copied: "내용을 복사했어요",
