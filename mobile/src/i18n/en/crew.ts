@@ -74,7 +74,8 @@ export const crew = {
     action: "Leave tour",
     question: "Leave {{tour}}?",
     text: "Its itinerary and files go from your devices. You need a new invite to come back.",
-    ownerHint: "Tap a member to change their role, remove them or hand the tour over.",
+    ownerHint:
+      "Tap a member to add their job and phone, change their role, remove them or hand the tour over.",
     aloneHint: "It’s only you so far. Invite the band, crew and promoters to follow this itinerary.",
   },
   handOver: {

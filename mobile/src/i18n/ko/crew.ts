@@ -70,7 +70,7 @@ export const crew: Korean<typeof english> = {
     action: "투어 나가기",
     question: "‘{{tour}}’에서 나갈까요?",
     text: "내 기기에서 이 투어의 일정과 파일이 지워져요. 다시 참여하려면 새 초대가 필요해요.",
-    ownerHint: "멤버를 누르면 역할을 바꾸거나, 내보내거나, 투어를 넘길 수 있어요.",
+    ownerHint: "멤버를 누르면 업무·전화번호·역할을 바꾸거나, 내보내거나, 투어를 넘길 수 있어요.",
     aloneHint: "아직 혼자예요. 아티스트와 크루, 프로모터를 초대해 일정을 함께 보세요.",
   },
   handOver: {
