@@ -1,25 +1,23 @@
 import { catchCalls } from "./support/calls";
-import { enterPacificTour } from "./support/pacificTour";
 import { button, expectSaved, textbox } from "./support/planning";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
+import { enterWorldTour, SHOW_DAY } from "./support/worldTour";
 
-const now = "2027-03-05T06:48+09:00";
+const now = `${SHOW_DAY}T13:20+09:00`;
 
 test("a promoter enters the driver as numbers are written at home, and the crew rings in one tap with no data", async ({
   people,
 }) => {
-  const [mina, dana] = [await people.create("Mina"), await people.create("Dana")];
-  const tour = await enterPacificTour(mina);
+  const [tour, dana] = [await enterWorldTour(people), await people.create("Dana")];
   await tour.addMember(dana, "promoter");
-  const van = {
-    connectedUserIds: [dana.id],
+  const van = (await tour.eventsOn(SHOW_DAY)).find(({ title }) => title === "Van to the arena");
+  await tour.editEvent(van.id, {
+    connectedUserIds: [...van.connectedUserIds, dana.id],
     notes: "Black Staria\nTolls are paid",
-    endLocal: "2027-03-05T08:30",
-  };
-  await tour.editEvent(tour.pickup.id, van);
+  });
 
-  const hers = await people.signIn(dana, { now, path: `/tour/${tour.id}/edit-event/${tour.pickup.id}` });
+  const hers = await people.signIn(dana, { now, path: `/tour/${tour.id}/edit-event/${van.id}` });
   await button(hers, /^Add a contact/).click();
   await textbox(hers, "Contact’s name").fill("Mr Park");
   await textbox(hers, "Contact’s phone").fill("010-2345-6789");
@@ -29,7 +27,7 @@ test("a promoter enters the driver as numbers are written at home, and the crew 
   await button(hers, /^Save/).click();
   await expectSaved(tour, { contactName: "Mr Park", contactPhone: "+82 10 2345 6789" });
 
-  const page = await people.signIn(mina, { now });
+  const page = await people.signIn(tour.band[0], { now });
   const card = page.getByTestId("next-journey");
   await expect(card).toContainText("Black Staria");
   await expect(card).not.toContainText("Tolls");
@@ -39,9 +37,8 @@ test("a promoter enters the driver as numbers are written at home, and the crew 
   await expect(call).toBeInViewport({ ratio: 1 });
   expect(await countTaps(page, () => call.tap())).toBe(1);
 
-  // The van is overdue, and the flight has taken the lead.
-  await page.clock.fastForward("01:20:00");
-  await expect(card).not.toContainText("Black Staria");
+  // The driver is wanted most when the van should have left.
+  await page.clock.fastForward("01:05:00");
   await call.tap();
   expect(await calls()).toEqual(["tel:+821023456789", "tel:+821023456789"]);
 });

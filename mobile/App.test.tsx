@@ -88,6 +88,7 @@ test("every tab and screen opens with the phone's own modules", async () => {
     [`${TOUR}/document/${ticket.id}/details`, /^PDF/],
     [`${TOUR}/upload`, "Voucher"],
     [`${TOUR}/invite`, "Promoter"],
+    [`${TOUR}/edit-member/${crewMate.userId}`, "The crew can see it. Promoters can’t."],
     [`${TOUR}/find/${crewMate.userId}`, "Heading unavailable"],
     ["import/autumn", "“07:30 Van”"],
     ["premium", "Done"],
