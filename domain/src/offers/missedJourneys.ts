@@ -11,7 +11,7 @@ import { isJourney } from "../schemas/event";
 const DECIDING_FIELDS = [...TIME_FIELDS, "type", "connectedUserIds", "cancelled"] as const;
 
 /** `key` names the pair of journeys. */
-export type MissedJourney = Transfer & { key: string; remedy: Proposal };
+type MissedJourney = Transfer & { key: string; remedy: Proposal };
 
 const keyOf = ({ from, to }: Transfer) => [from.event.id, to.event.id].sort().join();
 
@@ -61,7 +61,8 @@ export function missedJourneys(save: PlannedSave): MissedJourney[] {
 }
 
 /** One for each event. Where a bus waits for two flights, it is the longer wait. */
-export function remediesOf(missed: MissedJourney[]): Proposal[] {
-  const worstLast = [...missed].sort((a, b) => waitOf(b) - waitOf(a));
-  return [...new Map(worstLast.map(({ remedy }) => [remedy.id, remedy])).values()];
+export function remediesOf(save: PlannedSave): Proposal[] {
+  const worstLast = missedJourneys(save).sort((a, b) => waitOf(b) - waitOf(a));
+  const remedies = [...new Map(worstLast.map(({ remedy }) => [remedy.id, remedy])).values()];
+  return save.isSelection ? remedies.map((remedy) => ({ ...remedy, isTickedAtFirst: false })) : remedies;
 }

@@ -131,11 +131,11 @@ describe("after a start is changed", () => {
 });
 
 describe("a journey that starts before its people have arrived", () => {
-  const warned = (events, title, set) => told(remediesOf(missedJourneys(saving(events, title, set))));
+  const warned = (events, title, set) => told(remediesOf(saving(events, title, set)));
 
   test("is offered the wait that it had, which ends the warning", () => {
     const save = saving(TRAVEL_DAY, "flight", { endLocal: local("5 15:20") });
-    const remedies = remediesOf(missedJourneys(save));
+    const remedies = remediesOf(save);
     expect(told(remedies)).toEqual(["☑ bus 15:35"]);
     expect(missedJourneys(withProposals(save, remedies))).toEqual([]);
   });

@@ -9,7 +9,13 @@ export type EventRevision = { kind: "event"; id: string; before: EventFields | n
 export type LegRevision = { kind: "leg"; id: string; before: LegFields | null; after: LegFields };
 
 /** What someone is about to save, and the tour as it stands without it. */
-export type PlannedSave = { copy: TourCopy; events: EventRevision[]; leg?: LegRevision };
+export type PlannedSave = {
+  copy: TourCopy;
+  events: EventRevision[];
+  leg?: LegRevision;
+  /** Its events were picked one by one, so the others were left out on purpose. */
+  isSelection?: boolean;
+};
 
 /** A further change that could be part of a save. `event` is as the save itself leaves it. */
 export type Proposal = {

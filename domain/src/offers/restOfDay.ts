@@ -36,9 +36,9 @@ function heldByFlights(moved: Timed, later: Timed[], inOrder: Timed[], traveller
 }
 
 /** What else could move, when a save gives one event a new start. Each keeps its distance from that event. */
-export function restOfDay({ copy, events: [revision, ...more] }: PlannedSave): RestOfDay | null {
+export function restOfDay({ copy, events: [revision], isSelection }: PlannedSave): RestOfDay | null {
   const present = copy.events.find(({ id }) => id === revision?.id);
-  if (!revision?.before || !present || more.length > 0) return null;
+  if (!revision?.before || !present || isSelection) return null;
   const { id, before, after } = revision;
   const shifts = shiftsBetween(before, after);
   // Another zone corrects a mistake, and moves nothing.

@@ -19,6 +19,7 @@ import { LegEditorScreen } from "../screens/LegEditorScreen";
 import { MemberEditorScreen } from "../screens/MemberEditorScreen";
 import { OutboxScreen } from "../screens/OutboxScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
+import { SelectionScreen } from "../screens/SelectionScreen";
 import { StorageScreen } from "../screens/StorageScreen";
 import { TourEditorScreen } from "../screens/TourEditorScreen";
 import { UploadScreen } from "../screens/UploadScreen";
@@ -51,6 +52,7 @@ export const tourScreens = (
     <Stack.Screen name="TourEditor" component={TourEditorScreen} />
     <Stack.Screen name="LegEditor" component={LegEditorScreen} />
     <Stack.Screen name="EventEditor" component={EventEditorScreen} />
+    <Stack.Screen name="Selection" component={SelectionScreen} />
     <Stack.Screen name="Viewer" component={ViewerScreen} />
     <Stack.Screen name="Upload" component={UploadScreen} />
     <Stack.Screen name="DocumentDetails" component={DocumentDetailsScreen} />

@@ -29,6 +29,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       TourEditor: "tour/:tourId?",
       LegEditor: "tour/:tourId/edit-leg/:legId?",
       EventEditor: "tour/:tourId/edit-event/:eventId?",
+      Selection: "tour/:tourId/select",
       Event: "tour/:tourId/event/:eventId",
       Driver: "tour/:tourId/event/:eventId/driver/:end(start|destination)",
       Changes: "tour/:tourId/changes",

@@ -27,6 +27,7 @@ export type StackRoutes = {
   TourEditor: { tourId?: string } | undefined;
   LegEditor: InTour<{ legId?: string; date?: string }>;
   EventEditor: InTour<{ eventId?: string; legId?: string; type?: EventType; date?: string }>;
+  Selection: InTour<{ date?: string; legId?: string }>;
   Event: InTour<{ eventId: string }>;
   Driver: InTour<{ eventId: string; end: End }>;
   Changes: InTour;

@@ -6,6 +6,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { CancelButton, CancelledNote } from "./Cancellation";
 import { ContactCard } from "./ContactCard";
 import { isDoubted } from "./Doubted";
 import { EventFacts } from "./EventFacts";
@@ -36,6 +37,7 @@ function EventDetails({ event, copy }: { event: TourEvent; copy: TourCopy }): Re
   return (
     <>
       <EventTitle {...event} city={city} unconfirmed={isDoubted(event, ["title", "date"])} />
+      {event.cancelled && <CancelledNote event={event} copy={copy} />}
       {event.type === "journey_flight" ? (
         <>
           <FlightHero event={event} />
@@ -55,6 +57,7 @@ function EventDetails({ event, copy }: { event: TourEvent; copy: TourCopy }): Re
       <ContactCard event={event} />
       <EventFacts event={event} copy={copy} />
       <EventDocuments event={event} />
+      {!event.cancelled && <CancelButton event={event} copy={copy} />}
     </>
   );
 }

@@ -2,12 +2,13 @@ import { copyEventTo } from "@lobbycall/domain/editor/copyEvents";
 import { isWithinLeg } from "@lobbycall/domain/editor/plan";
 import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { daysBetween, shiftDate } from "@lobbycall/domain/time/dates";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useActions } from "../../hooks/app/useActions";
 import { useFormat } from "../../hooks/app/useFormat";
-import { useToast } from "../../hooks/ui/useFeedback";
+import { useUndoToast } from "../../hooks/changes/useUndoToast";
 import { useTask } from "../../hooks/ui/useTask";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { joined, timeText } from "../../utils/eventText";
@@ -25,6 +26,7 @@ import { SwitchRow } from "../ui/SwitchRow";
 type Props = {
   title: string;
   tour: TourCopy;
+  /** The events' first day. Those of later days are copied to as many days later. */
   date: string;
   events: EventFields[];
   onCopied?: (date: string) => void;
@@ -36,22 +38,26 @@ export function CopySheet({ title, tour, date, onCopied, onClose, ...props }: Pr
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useActions();
-  const say = useToast();
+  const sayDone = useUndoToast();
   const [events] = useState(props.events);
   const [target, setTarget] = useState<string | null>(null);
   const [leftOut, setLeftOut] = useState<number[]>([]);
   const [keepDetails, setKeepDetails] = useState(false);
 
   const options = { keepDetails, locale: format.locale };
-  const copies = target ? events.map((event) => copyEventTo(target, event, tour, options)) : [];
+  const copies = target
+    ? events.map((event) =>
+        copyEventTo(shiftDate(event.date, daysBetween(date, target)), event, tour, options),
+      )
+    : [];
   const wanted = copies.filter((_, index) => !leftOut.includes(index));
   const count = wanted.length;
   const task = useTask(async (to: string) => {
-    await actions.save(
+    const undo = await actions.save(
       tour.tour.id,
       wanted.map(({ fields }) => ({ kind: "event", id: actions.newId(), before: null, after: fields })),
     );
-    say(t("editor.copy.done", { count, day: format.day(to) }));
+    sayDone(t("editor.copy.done", { count, day: format.day(to) }), undo);
     onCopied?.(to);
     onClose();
   });

@@ -11,6 +11,9 @@ import { CopySheet } from "./CopySheet";
 import { EventForm } from "./EventForm";
 import { useMe } from "../../hooks/account/useMe";
 import { useActions } from "../../hooks/app/useActions";
+import { useReason } from "../../hooks/offers/useReason";
+import { useSaveWithOffers } from "../../hooks/offers/useSaveWithOffers";
+import { useDeleteEvents } from "../../hooks/selection/useDeleteEvents";
 import { useGoBack } from "../../hooks/ui/useGoBack";
 import type { StackNavigation } from "../../types/navigation";
 import { fieldLabel } from "../../utils/fieldText";
@@ -31,12 +34,15 @@ export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
   const [copying, setCopying] = useState<EventFields | null>(null);
   const { id: tourId, role } = copy.tour;
   const isPlanner = may(role, "plan");
+  const typedReason = useReason();
+  const reason = eventId ? typedReason : undefined;
+  const saving = useSaveWithOffers(reason);
+  const deleteEvents = useDeleteEvents(tourId);
 
   function save(after: EventFields) {
     if (!copy.legs.some((leg) => leg.id === after.legId)) throw new Refusal("unknown_leg");
-    return actions.save(tourId, [
-      { kind: "event", id: eventId ?? actions.newId(), before: eventId ? opened : null, after },
-    ]);
+    const before = eventId ? opened : null;
+    return saving.save({ copy, events: [{ kind: "event", id: eventId ?? actions.newId(), before, after }] });
   }
 
   function leaveDeleted() {
@@ -58,9 +64,9 @@ export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
     label: t("editor.event.delete"),
     question: {
       title: t("editor.event.deleteTitle"),
-      text: t("editor.event.deleteText", { title: opened.title }),
+      text: `${t("editor.event.deleteText", { title: opened.title })} ${t("selection.delete.text")}`,
     },
-    run: () => actions.save(tourId, [{ kind: "event", id, delete: true }]),
+    run: () => deleteEvents([id]),
     onLeave: leaveDeleted,
   });
 
@@ -74,11 +80,13 @@ export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
         role={role}
         isNew={!eventId}
         news={news()}
+        reason={reason}
         removal={eventId && isPlanner ? removalOf(eventId) : undefined}
         onSubmit={save}
         onCopy={eventId && isPlanner ? setCopying : undefined}
         onAddLeg={(date) => navigation.navigate("LegEditor", { tourId, date })}
       />
+      {saving.sheet}
       {copying && (
         <CopySheet
           title={t("editor.copy.event")}

@@ -13,7 +13,9 @@ import { TimesSection } from "./TimesSection";
 import { TypePills } from "./TypePills";
 import { useEventForm } from "../../hooks/eventEditor/useEventForm";
 import { usePlaceSuggestions } from "../../hooks/eventEditor/usePlaceSuggestions";
+import type { ReasonState } from "../../hooks/offers/useReason";
 import { type FormFrame, FormScreen } from "../form/FormScreen";
+import { ReasonField } from "../offers/ReasonField";
 import { Button } from "../ui/Button";
 import { Column } from "../ui/Layout";
 import { Note } from "../ui/Note";
@@ -25,12 +27,25 @@ type Props = FormFrame<EventFields> & {
   role?: Role;
   /** What has happened to the event since the form was opened. */
   news?: string | null;
+  /** For an event that the crew already know. */
+  reason?: ReasonState;
   onCopy?: (fields: EventFields) => void;
   onAddLeg?: (date: string) => void;
 };
 
 export function EventForm(props: Props): ReactElement {
-  const { initial, tour, isNew = false, role = "owner", news, onCopy, onAddLeg, children, ...frame } = props;
+  const {
+    initial,
+    tour,
+    isNew = false,
+    role = "owner",
+    news,
+    reason,
+    onCopy,
+    onAddLeg,
+    children,
+    ...frame
+  } = props;
   const { t } = useTranslation();
   const form = useEventForm(initial, tour, role, isNew);
   const suggestions = usePlaceSuggestions(form);
@@ -61,9 +76,14 @@ export function EventForm(props: Props): ReactElement {
     <FormScreen
       {...frame}
       form={{ isDirty: form.isDirty, handleSubmit }}
+      aboveSubmit={
+        reason &&
+        form.isDirty && <ReasonField reason={reason} events={[form.values]} members={tour.members} />
+      }
       summary={hasCrew && !isNew && count ? t("editor.event.crewWillSee", { count }) : null}
     >
       <Note tone="changed" text={news} />
+      {initial.cancelled && <Note icon="close-circle" text={t("changes.cancellation.note")} />}
       {form.mayEdit("type") && <TypePills form={form} />}
       <TitleSection form={form} />
       {/* A flight's airports come first, because they set the zones of its times. */}

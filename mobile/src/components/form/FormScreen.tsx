@@ -25,7 +25,7 @@ export type FormFrame<Fields> = {
   submitLabel: string;
   /** A line above the button. */
   summary?: string | null;
-  /** If it rejects, the form stays and says why. */
+  /** The form stays if it resolves to false. If it rejects, the form also says why. */
   onSubmit: (fields: Fields) => unknown;
   /** Follows a save or a cancel, in place of going back. */
   onLeave?: () => void;
@@ -41,6 +41,8 @@ type Props<Fields> = FormFrame<Fields> & {
   form: { isDirty: boolean; handleSubmit: (onValid: (fields: Fields) => unknown) => () => Promise<unknown> };
   /** For a form whose screen goes on to show what was made. */
   staysAfterSubmit?: boolean;
+  /** Stays in view with the button. */
+  aboveSubmit?: ReactNode;
 };
 
 /** What every editor has around its fields: saving, removing, and a question before typed text is lost. */
@@ -65,8 +67,8 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
       leave();
   }
   async function save(fields: Fields) {
-    await onSubmit(fields);
-    if (!props.staysAfterSubmit) leave();
+    const isSaved = (await onSubmit(fields)) !== false;
+    if (isSaved && !props.staysAfterSubmit) leave();
   }
   async function remove({ label, question, run, onLeave: way }: Removal) {
     if (question && !(await confirm({ ...question, confirm: label, destructive: true }))) return;
@@ -77,6 +79,7 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
   const footer = (
     <>
       <Note tone="danger" text={task.error} />
+      {props.aboveSubmit}
       {!!summary && (
         <Text font="caption" align="center" aria-live="polite">
           {summary}

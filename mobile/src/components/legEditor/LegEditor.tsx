@@ -7,6 +7,9 @@ import { useTranslation } from "react-i18next";
 import { LegForm } from "./LegForm";
 import { useActions } from "../../hooks/app/useActions";
 import { useFormat } from "../../hooks/app/useFormat";
+import { useUndoToast } from "../../hooks/changes/useUndoToast";
+import { useReason } from "../../hooks/offers/useReason";
+import { useSaveWithOffers } from "../../hooks/offers/useSaveWithOffers";
 
 type Props = { copy: TourCopy; opened: LegFields; legId?: string; today: string };
 
@@ -38,6 +41,8 @@ export function LegEditor(props: Props): ReactElement {
   const { copy, opened, legId: id, today } = props;
   const { t } = useTranslation();
   const actions = useActions();
+  const saving = useSaveWithOffers(useReason());
+  const sayDone = useUndoToast();
   if (!id) return <NewLegs {...props} />;
 
   const count = copy.events.filter((event) => event.legId === id).length;
@@ -46,18 +51,27 @@ export function LegEditor(props: Props): ReactElement {
     text: t("editor.leg.deleteText", { city: opened.city, count }),
   };
   return (
-    <LegForm
-      heading={t("editor.leg.edit")}
-      submitLabel={t("editor.saveChanges")}
-      initial={opened}
-      today={today}
-      hasEvents={count > 0}
-      onSubmit={(after) => actions.save(copy.tour.id, [{ kind: "leg", id, before: opened, after }])}
-      removal={{
-        label: t("editor.leg.delete"),
-        question: count > 0 ? question : undefined,
-        run: () => actions.save(copy.tour.id, [{ kind: "leg", id, delete: true }]),
-      }}
-    />
+    <>
+      <LegForm
+        heading={t("editor.leg.edit")}
+        submitLabel={t("editor.saveChanges")}
+        initial={opened}
+        today={today}
+        hasEvents={count > 0}
+        onSubmit={(after) =>
+          saving.save({ copy, events: [], leg: { kind: "leg", id, before: opened, after } })
+        }
+        removal={{
+          label: t("editor.leg.delete"),
+          question: count > 0 ? question : undefined,
+          run: async () =>
+            sayDone(
+              t("offers.done.legDeleted"),
+              await actions.save(copy.tour.id, [{ kind: "leg", id, delete: true }]),
+            ),
+        }}
+      />
+      {saving.sheet}
+    </>
   );
 }

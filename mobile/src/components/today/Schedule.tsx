@@ -1,3 +1,4 @@
+import { mayNow } from "@lobbycall/domain/access/permissions";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -14,6 +15,7 @@ import type { TourDay } from "../../hooks/today/useTourDay";
 import { sizes } from "../../theme";
 import { RemovedEvents } from "../changes/RemovedEvents";
 import { NobodysEvents } from "../crew/NobodysEvents";
+import { SelectButton } from "../selection/SelectButton";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
@@ -28,9 +30,18 @@ export function Schedule(tourDay: TourDay): ReactElement {
       <DayPage date={day.date}>
         {(!day.isEmpty || day.hasOthers) && (
           <Row spread wrap style={styles.heading}>
-            <Text font="h3" heading={2}>
-              {day.date === today ? t("today.schedule") : format.day(day.date)}
-            </Text>
+            <Row wrap gap={2}>
+              <Text font="h3" heading={2}>
+                {day.date === today ? t("today.schedule") : format.day(day.date)}
+              </Text>
+              {mayNow(itinerary.tour, "plan") && itinerary.listed.has(day.date) && (
+                <SelectButton
+                  kind="link"
+                  icon={undefined}
+                  among={{ tourId: itinerary.tour.id, date: day.date }}
+                />
+              )}
+            </Row>
             <ScopeSwitch {...tourDay} />
           </Row>
         )}

@@ -12,6 +12,7 @@ import { useFormat } from "../../hooks/app/useFormat";
 import { colors, radii } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { timeText } from "../../utils/eventText";
+import { SelectButton } from "../selection/SelectButton";
 import { Button } from "../ui/Button";
 import { Disc } from "../ui/Disc";
 import { Group } from "../ui/Group";
@@ -73,8 +74,12 @@ export function LegCard({ leg, number, events, isOpen, mayPlan, onToggle }: Prop
                 .filter(Boolean)
                 .join(" · ")}
               trailing={
-                !isWithinLeg(event.date, leg) &&
-                mayPlan && <Tag tone="changed" label={t("editor.outside.tag")} />
+                event.cancelled ? (
+                  <Tag tone="danger" label={t("changes.cancelled")} />
+                ) : (
+                  !isWithinLeg(event.date, leg) &&
+                  mayPlan && <Tag tone="changed" label={t("editor.outside.tag")} />
+                )
               }
               onPress={() =>
                 navigation.navigate(mayPlan ? "EventEditor" : "Event", { tourId, eventId: event.id })
@@ -105,6 +110,7 @@ export function LegCard({ leg, number, events, isOpen, mayPlan, onToggle }: Prop
               onPress={() => navigation.navigate("LegEditor", { tourId, legId })}
               style={styles.action}
             />
+            {events.length > 0 && <SelectButton grow among={{ tourId, legId }} style={styles.action} />}
           </Row>
         </View>
       )}

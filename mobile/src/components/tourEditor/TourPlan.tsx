@@ -12,6 +12,7 @@ import { useLeaveGuard } from "../../hooks/form/useLeaveGuard";
 import { useToday } from "../../hooks/today/useToday";
 import { useTourDetails } from "../../hooks/tourEditor/useTourDetails";
 import type { StackNavigation } from "../../types/navigation";
+import { SelectButton } from "../selection/SelectButton";
 import { SyncBanner } from "../sync/SyncBanner";
 import { Button } from "../ui/Button";
 import { NavHeader } from "../ui/Header";
@@ -103,6 +104,9 @@ export function TourPlan({ copy }: Props): ReactElement {
                 label={t("editor.tour.invite")}
                 onPress={() => navigation.navigate("Invite", { tourId: tour.id })}
               />
+            )}
+            {mayNow(tour, "plan") && copy.events.length > 0 && (
+              <SelectButton grow among={{ tourId: tour.id }} label={t("selection.title")} />
             )}
           </Row>
         )}

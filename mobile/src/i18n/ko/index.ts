@@ -11,8 +11,10 @@ import { fields } from "./fields";
 import { handoff } from "./handoff";
 import { imports } from "./imports";
 import { location } from "./location";
+import { offers } from "./offers";
 import { plans } from "./plans";
 import { practice } from "./practice";
+import { selection } from "./selection";
 import { settings } from "./settings";
 import { sync } from "./sync";
 import { today } from "./today";
@@ -32,8 +34,10 @@ export const ko = {
   handoff,
   imports,
   location,
+  offers,
   plans,
   practice,
+  selection,
   settings,
   sync,
   today,

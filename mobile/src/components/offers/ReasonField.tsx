@@ -1,0 +1,70 @@
+import { promoterIdsOf } from "@lobbycall/domain/crew/nobody";
+import { LIMITS } from "@lobbycall/domain/limits";
+import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { Member } from "@lobbycall/domain/schemas/member";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMe } from "../../hooks/account/useMe";
+import type { ReasonState } from "../../hooks/offers/useReason";
+import { Button } from "../ui/Button";
+import { ChoiceRow } from "../ui/ChoiceRow";
+import { TextField } from "../ui/Field";
+import { Group } from "../ui/Group";
+
+type Props = {
+  reason: ReasonState;
+  /** Those that the save changes. */
+  events: Pick<EventFields, "connectedUserIds">[];
+  members: Member[];
+  startsOpen?: boolean;
+};
+
+export function ReasonField({ reason, events, members, startsOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const myId = useMe().user.id;
+  const [wasOpened, setOpened] = useState(false);
+  if (!startsOpen && !wasOpened && reason.text === "") {
+    return (
+      <Button
+        kind="link"
+        size="small"
+        icon="chatbox-outline"
+        label={t("offers.reason.add")}
+        onPress={() => setOpened(true)}
+      />
+    );
+  }
+
+  const promoters = promoterIdsOf(members).filter((id) => id !== myId);
+  const hasPromoter = events.some(({ connectedUserIds }) =>
+    promoters.some((id) => connectedUserIds.includes(id)),
+  );
+  return (
+    <Group>
+      <TextField
+        label={t("offers.reason.label")}
+        placeholder={t("offers.reason.example")}
+        value={reason.text}
+        error={
+          reason.text.trim().length > LIMITS.reason
+            ? t("offers.reason.tooLong", { most: LIMITS.reason })
+            : null
+        }
+        autoFocus={wasOpened}
+        returnKeyType="done"
+        onFocus={() => setOpened(true)}
+        onChangeText={reason.setText}
+      />
+      {hasPromoter && (
+        <ChoiceRow
+          role="checkbox"
+          title={t("offers.reason.tellPromoters")}
+          sub={t("offers.reason.tellPromotersHint")}
+          checked={reason.tellPromoters}
+          onPress={() => reason.setTellPromoters(!reason.tellPromoters)}
+        />
+      )}
+    </Group>
+  );
+}

@@ -1,0 +1,122 @@
+import { isWithinLeg } from "@lobbycall/domain/editor/plan";
+import { MINUTE } from "@lobbycall/domain/time/dates";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { SaveSheet, type SelectionProps } from "./SaveSheet";
+import { useFormat } from "../../hooks/app/useFormat";
+import { MOST_MINUTES, useMoveChoice, WAYS } from "../../hooks/selection/useMoveChoice";
+import { useFirstFew } from "../../hooks/ui/useFirstFew";
+import { EVENT_LOOKS } from "../../theme/eventTypes";
+import { moveText } from "../../utils/moveText";
+import { MonthCalendar } from "../calendar/MonthCalendar";
+import { OldAndNew } from "../changes/OldAndNew";
+import { Disc } from "../ui/Disc";
+import { PickerField, TextField } from "../ui/Field";
+import { Group } from "../ui/Group";
+import { Row } from "../ui/Layout";
+import { ListRow } from "../ui/ListRow";
+import { Note } from "../ui/Note";
+import { Pill } from "../ui/Pill";
+import { Segmented } from "../ui/Segmented";
+
+const USUAL_MINUTES = [15, 30, 45, 60, 120];
+const ROWS_AT_FIRST = 20;
+
+type ChoiceProps = Pick<SelectionProps, "copy" | "events"> & { choice: ReturnType<typeof useMoveChoice> };
+
+function MinutesChoice({ events, choice: { typed, setTyped, minutes } }: ChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const untimed = events.filter(({ startLocal }) => !startLocal).length;
+  return (
+    <>
+      <Row wrap gap={6} role="radiogroup" aria-label={t("selection.move.minutes")}>
+        {USUAL_MINUTES.map((usual) => (
+          <Pill
+            key={usual}
+            label={format.duration(usual * MINUTE)}
+            selected={usual === minutes}
+            onPress={() => setTyped(String(usual))}
+          />
+        ))}
+      </Row>
+      <TextField
+        alone
+        label={t("selection.move.minutes")}
+        inputMode="numeric"
+        value={typed}
+        error={typed.trim() && !minutes ? t("selection.move.badMinutes", { most: MOST_MINUTES }) : null}
+        onChangeText={setTyped}
+      />
+      {untimed > 0 && <Note text={t("selection.move.untimed", { count: untimed })} />}
+    </>
+  );
+}
+
+function DayChoice({
+  copy,
+  events,
+  choice: { date, setDate, firstDate, revisions },
+}: ChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!date) {
+    const busyDates = [...new Set(copy.events.map((event) => event.date))];
+    return <MonthCalendar first={firstDate} last={firstDate} busyDates={busyDates} onPick={setDate} />;
+  }
+  const leavesLeg = revisions.some(
+    ({ after }) => !copy.legs.some((leg) => leg.id === after.legId && isWithinLeg(after.date, leg)),
+  );
+  return (
+    <>
+      <PickerField
+        alone
+        label={t(events.at(-1)?.date === firstDate ? "selection.move.to" : "selection.move.firstDayTo")}
+        value={format.day(date)}
+        onPress={() => setDate(null)}
+      />
+      {leavesLeg && <Note tone="changed" text={t("selection.move.outsideLeg")} />}
+      {revisions.length === 0 && <Note text={t("selection.nothingToChange")} />}
+    </>
+  );
+}
+
+export function MoveSheet(selection: SelectionProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const choice = useMoveChoice(selection.events);
+  const { way, setWay, revisions } = choice;
+  const [shown, more] = useFirstFew(revisions, ROWS_AT_FIRST);
+  const Choice = way === "day" ? DayChoice : MinutesChoice;
+  const ways = WAYS.map((value) => ({ value, label: t(`selection.move.${value}`) }));
+  return (
+    <SaveSheet
+      {...selection}
+      tall
+      title={t("selection.move.title", { count: selection.events.length })}
+      saveLabel={t("selection.move.title", { count: revisions.length || selection.events.length })}
+      revisions={revisions}
+      controls={
+        <>
+          <Segmented label={t("selection.move.way")} options={ways} value={way} onChange={setWay} />
+          <Choice {...selection} choice={choice} />
+        </>
+      }
+    >
+      {shown.length > 0 && (
+        <Group>
+          {shown.map(({ id, before, after }) => (
+            <ListRow
+              key={id}
+              leading={<Disc {...EVENT_LOOKS[after.type]} />}
+              title={after.title}
+              sub={<OldAndNew font="label" {...moveText(format, before ?? after, after)} />}
+            />
+          ))}
+        </Group>
+      )}
+      {more}
+    </SaveSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import type { EventRevision } from "@lobbycall/domain/offers/plannedSave";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { type ReactElement, type ReactNode, useMemo } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useOffers } from "../../hooks/offers/useOffers";
+import { useReason } from "../../hooks/offers/useReason";
+import { useUndoableSave } from "../../hooks/offers/useUndoableSave";
+import { useConfirm } from "../../hooks/ui/useFeedback";
+import { useTask } from "../../hooks/ui/useTask";
+import { OfferList } from "../offers/OfferList";
+import { ReasonField } from "../offers/ReasonField";
+import { Button } from "../ui/Button";
+import { Note } from "../ui/Note";
+import { Sheet } from "../ui/Sheet";
+
+/** `copy` and `events` are as their author saw them on opening the sheet, so what others change meanwhile is not moved twice. */
+export type SelectionProps = {
+  copy: TourCopy;
+  events: TourEvent[];
+  onSaved: () => void;
+  onClose: () => void;
+};
+
+type Props = SelectionProps & {
+  title: string;
+  sub?: string;
+  revisions: EventRevision[];
+  saveLabel: string;
+  /** Bad news, for which the crew will want a reason. */
+  destructive?: boolean;
+  tall?: boolean;
+  /** What to change. It stands above the warnings, and the children under them. */
+  controls?: ReactNode;
+  children?: ReactNode;
+};
+
+/** One change to the selected events: its warnings, its reason and its Save. */
+export function SaveSheet(props: Props): ReactElement {
+  const { copy, events, revisions, title, sub, saveLabel, destructive, tall, controls, children } = props;
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const reason = useReason();
+  const saveNow = useUndoableSave();
+  const offers = useOffers(
+    useMemo(() => ({ copy, events: revisions, isSelection: true }), [copy, revisions]),
+  );
+  const task = useTask(() => saveNow(offers.chosen, reason.terms).then(props.onSaved));
+
+  async function close() {
+    const question = { ...t("common.unsaved", { returnObjects: true }), destructive: true };
+    if (!reason.terms.reason || (await confirm(question))) props.onClose();
+  }
+
+  const footer = (
+    <>
+      <Note tone="danger" text={task.error} />
+      <ReasonField reason={reason} events={events} members={copy.members} startsOpen={destructive} />
+      <Button
+        kind={destructive ? "danger" : "primary"}
+        size="large"
+        label={saveLabel}
+        disabled={revisions.length === 0}
+        onPress={task.run}
+      />
+    </>
+  );
+  return (
+    <Sheet title={title} sub={sub} tall={tall} footer={footer} onClose={close}>
+      {controls}
+      <OfferList state={offers} />
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { reviseEach } from "@lobbycall/domain/editor/manyEvents";
+import { moveByTime, moveToAnotherDay } from "@lobbycall/domain/moves/move";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { DAY, daysBetween, MINUTE } from "@lobbycall/domain/time/dates";
+import { useMemo, useState } from "react";
+
+export const WAYS = ["later", "earlier", "day"] as const;
+export const MOST_MINUTES = DAY / MINUTE;
+
+function readMinutes(text: string): number | null {
+  const minutes = Number(/^\+?(\d+)\s*(?:min|분)?$/.exec(text.normalize("NFKC").trim())?.[1]);
+  return minutes >= 1 && minutes <= MOST_MINUTES ? minutes : null;
+}
+
+/** How far to move some events, which are in order, and what that makes of them. */
+export function useMoveChoice(events: TourEvent[]) {
+  const [way, setWay] = useState<(typeof WAYS)[number]>("later");
+  const [typed, setTyped] = useState("");
+  const [date, setDate] = useState<string | null>(null);
+  const firstDate = events[0]?.date ?? "";
+  const minutes = readMinutes(typed);
+
+  const revisions = useMemo(() => {
+    if (way === "day")
+      return date ? reviseEach(events, (event) => moveToAnotherDay(event, daysBetween(firstDate, date))) : [];
+    const timed = events.filter(({ startLocal }) => startLocal);
+    return minutes
+      ? reviseEach(timed, (event) => moveByTime(event, (way === "later" ? minutes : -minutes) * MINUTE))
+      : [];
+  }, [events, way, minutes, date, firstDate]);
+
+  return { way, setWay, typed, setTyped, minutes, date, setDate, firstDate, revisions };
+}

@@ -1,0 +1,16 @@
+import { mayNow } from "@lobbycall/domain/access/permissions";
+import type { ReactElement } from "react";
+
+import { NotEditable } from "../components/form/NotEditable";
+import { MissingTour } from "../components/MissingTour";
+import { EventSelection } from "../components/selection/EventSelection";
+import { useTourCopy } from "../hooks/tours/useTourCopy";
+import type { ScreenProps } from "../types/navigation";
+
+export function SelectionScreen({ route }: ScreenProps<"Selection">): ReactElement {
+  const { tourId, date, legId } = route.params;
+  const copy = useTourCopy(tourId);
+  if (!copy) return <MissingTour tourId={tourId} />;
+  if (!mayNow(copy.tour, "plan")) return <NotEditable tour={copy.tour} />;
+  return <EventSelection copy={copy} date={date} legId={legId} />;
+}

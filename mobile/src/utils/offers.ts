@@ -1,0 +1,69 @@
+import { eventsWithLeg } from "@lobbycall/domain/offers/legEvents";
+import { remediesOf } from "@lobbycall/domain/offers/missedJourneys";
+import type { PlannedSave, Proposal } from "@lobbycall/domain/offers/plannedSave";
+import { restOfDay } from "@lobbycall/domain/offers/restOfDay";
+
+import type { Wording } from "./eventText";
+import { moveText } from "./moveText";
+
+/** A proposal in words: the value that it replaces, and the new one. */
+export type OfferRow = Proposal & { title: string; before: string; after: string; note?: string };
+
+/** One question of the sheet that follows Save. Its ticked rows become part of that same save. */
+export type Offer = { question: string; text?: string; rows: OfferRow[] };
+
+function movingRows(proposals: Proposal[], { t, format }: Wording): OfferRow[] {
+  return proposals.map((proposal) => {
+    const { event, set } = proposal;
+    const moved = { ...event, ...set };
+    const end = moveText(format, event, moved, "endLocal");
+    if (!set.date) return { ...proposal, ...end, title: t("offers.endOf", { title: event.title }) };
+    const note =
+      event.type === "hotel_checkin" && moved.endLocal !== event.endLocal
+        ? t("offers.checkOut", { when: end.after })
+        : undefined;
+    return { ...proposal, ...moveText(format, event, moved), title: event.title, note };
+  });
+}
+
+function offerRestOfDay(save: PlannedSave, wording: Wording): Offer[] {
+  const { t, format } = wording;
+  const rest = restOfDay(save);
+  if (!rest) return [];
+  const { shift, end, later, earlier } = rest;
+  const leadUp = (proposals: Proposal[]) => ({
+    question: t("offers.leadUp"),
+    rows: movingRows(proposals, wording),
+  });
+  if (later.length === 0) return [leadUp([...earlier, ...end])];
+  const question = t(shift < 0 ? "offers.laterSooner" : "offers.later", { length: format.duration(shift) });
+  return [{ question, rows: movingRows([...end, ...later], wording) }, leadUp(earlier)];
+}
+
+function offerLegEvents(save: PlannedSave, wording: Wording): Offer[] {
+  const { t } = wording;
+  const move = eventsWithLeg(save);
+  if (!move) return [];
+  const length = t("common.days", { count: Math.abs(move.days) });
+  const question = t(move.days < 0 ? "offers.legSooner" : "offers.legLater", { length });
+  return [{ question, text: t("offers.legText"), rows: movingRows(move.proposals, wording) }];
+}
+
+function offerMissedJourneys(save: PlannedSave, wording: Wording): Offer[] {
+  return [{ question: wording.t("offers.missed"), rows: movingRows(remediesOf(save), wording) }];
+}
+
+/** All that a save can be followed by. They share one sheet, in this order, so that declining is always one tap. */
+const OFFERS = [offerRestOfDay, offerLegEvents, offerMissedJourneys];
+
+export const keyOfRow = ({ id, set }: Proposal) => `${id} ${Object.keys(set).join()}`;
+
+/** Where two offers would change the same fields of an event, the first does. */
+export function offersFor(save: PlannedSave, wording: Wording): Offer[] {
+  const taken = new Set<string>();
+  return OFFERS.flatMap((offer) => offer(save, wording)).flatMap((offer) => {
+    const rows = offer.rows.filter((row) => !taken.has(keyOfRow(row)));
+    for (const row of rows) taken.add(keyOfRow(row));
+    return rows.length > 0 ? { ...offer, rows } : [];
+  });
+}
