@@ -1,7 +1,13 @@
 // The cities, venues and airports are real. The band, its people, its hotels and its bookings are invented,
 // and its phone numbers are from ranges that ring nobody.
 
-export type Place = { name: string; address: string; lat?: number; lng?: number };
+export type Place = {
+  name: string;
+  address: string;
+  localAddress?: string | null;
+  lat?: number;
+  lng?: number;
+};
 type Contact = { contactName: string; contactPhone: string };
 export type Stop = {
   leg: { city: string; countryCode: string; timezone: string };
@@ -19,8 +25,16 @@ export const TOKYO: Stop = {
   airport: "NRT",
   driver: { contactName: "Mr Sato, driver", contactPhone: "+81 90-0000-0101" },
   stageManager: { contactName: "Yui Mori, stage manager", contactPhone: "+81 3-0000-0102" },
-  venue: { name: "Zepp Haneda", address: "東京都大田区羽田空港1-1-4" },
-  hotel: { name: "Hotel Tsukikage", address: "東京都港区高輪4丁目" },
+  venue: {
+    name: "Zepp Haneda",
+    address: "1-1-4 Hanedakuko, Ota-ku, Tokyo",
+    localAddress: "Zepp 羽田\n東京都大田区羽田空港1-1-4",
+  },
+  hotel: {
+    name: "Hotel Tsukikage",
+    address: "4-chome Takanawa, Minato-ku, Tokyo",
+    localAddress: "ホテル月影\n東京都港区高輪4丁目",
+  },
   flight: { carrier: "Korean Air", flightNumber: "KE704", minutes: 165 },
 };
 
@@ -29,8 +43,20 @@ export const SEOUL: Stop = {
   airport: "ICN",
   driver: { contactName: "Mr Park, driver", contactPhone: "+82 10-0000-0201" },
   stageManager: { contactName: "Hana Lim, stage manager", contactPhone: "+82 10-0000-0202" },
-  venue: { name: "YES24 Live Hall", address: "서울특별시 광진구 구천면로 20", lat: 37.5457, lng: 127.1079 },
-  hotel: { name: "Hotel Noeul Mapo", address: "서울특별시 마포구 양화로 45", lat: 37.5509, lng: 126.9139 },
+  venue: {
+    name: "YES24 Live Hall",
+    address: "20 Gucheonmyeon-ro, Gwangjin-gu, Seoul",
+    localAddress: "예스24 라이브홀\n서울특별시 광진구 구천면로 20",
+    lat: 37.5457,
+    lng: 127.1079,
+  },
+  hotel: {
+    name: "Hotel Noeul Mapo",
+    address: "45 Yanghwa-ro, Mapo-gu, Seoul",
+    localAddress: "호텔 노을 마포\n서울특별시 마포구 양화로 45",
+    lat: 37.5509,
+    lng: 126.9139,
+  },
   flight: { carrier: "Korean Air", flightNumber: "KE17", minutes: 660 },
 };
 

@@ -43,10 +43,17 @@ function airportOf({ airport }: Stop): Place {
   return airportPlace(found);
 }
 
-const at = ({ name, address, lat, lng }: Place) => ({ locationName: name, address, lat, lng });
-const to = ({ name, address, lat, lng }: Place) => ({
+const at = ({ name, address, localAddress, lat, lng }: Place) => ({
+  locationName: name,
+  address,
+  localAddress,
+  lat,
+  lng,
+});
+const to = ({ name, address, localAddress, lat, lng }: Place) => ({
   destinationName: name,
   destinationAddress: address,
+  destinationLocalAddress: localAddress,
   destinationLat: lat,
   destinationLng: lng,
 });

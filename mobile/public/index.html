@@ -25,6 +25,12 @@
         word-break: keep-all;
         -webkit-font-smoothing: antialiased;
       }
+      /* These have no spaces, and wrap between letters. */
+      :lang(ja),
+      :lang(zh) {
+        word-break: normal;
+        line-break: strict;
+      }
       #root {
         display: flex;
       }

@@ -9,6 +9,10 @@ const INPUTS = [
   "package-lock.json",
   "scripts/generate",
   "scripts/lib/framePage.js",
+  "scripts/lib/airports.js",
+  "scripts/lib/airportNames.js",
+  "scripts/lib/placeTables.js",
+  "domain/src/places/searchKey.ts",
   "mobile/frames",
   "mobile/src/assets/logo.svg",
 ];

@@ -9,7 +9,8 @@ import {
   type TypedField,
 } from "./formValues";
 import { readPastedPin } from "./pastedPin";
-import { memoryOfPlace } from "./placeActions";
+import { pinInQuestion } from "./pinQuestion";
+import { countryAt, memoryOfPlace } from "./placeActions";
 import type { PlannedLeg } from "./plan";
 import { followingTitle } from "./suggestedTitle";
 import { readTypedTime } from "./typedTime";
@@ -100,22 +101,21 @@ export function automaticFlags(values: EventFormValues): Flag[] {
   return withAutomaticFlags(hasOnlyCheckOutDate(values) ? ["endLocal"] : [], values);
 }
 
-const typedText = (read: typeof readTypedTime | typeof readPastedPin) =>
-  z
-    .string()
-    .nullable()
-    .superRefine((text, issues) => {
-      const reading = text?.trim() ? read(text) : null;
-      if (reading && "problem" in reading) issues.addIssue({ code: "custom", message: reading.problem });
-    });
+const timeText = z
+  .string()
+  .nullable()
+  .superRefine((text, issues) => {
+    const reading = text?.trim() ? readTypedTime(text) : null;
+    if (reading && "problem" in reading) issues.addIssue({ code: "custom", message: reading.problem });
+  });
 
 const inputsSchema = eventFieldsInput.extend({
   // An event of a type that this version does not know can still be edited, and keeps its type.
   type: eventSchema.shape.type,
-  startText: typedText(readTypedTime),
-  endText: typedText(readTypedTime),
-  pinText: typedText(readPastedPin),
-  destinationPinText: typedText(readPastedPin),
+  startText: timeText,
+  endText: timeText,
+  pinText: z.string().nullable(),
+  destinationPinText: z.string().nullable(),
   anchor: z.custom<EventFormValues["anchor"]>(),
   typedEnd: z.custom<EventFormValues["typedEnd"]>(),
   isEndDateChosen: z.boolean(),
@@ -135,6 +135,11 @@ export function eventFormSchema(context: FormContext) {
         issues.addIssue({ code: "custom", message, path: [input] });
       for (const end of ["start", "destination"] as const) {
         if (zonesInQuestion(end, values, context).length > 0) refuse(END_INPUTS[end].timeText, "zone_needed");
+        const { pinText } = END_INPUTS[end];
+        const text = values[pinText]?.trim();
+        const reading = text && readPastedPin(text, countryAt(end, values, context));
+        if (reading && "problem" in reading) refuse(pinText, reading.problem);
+        else if (pinInQuestion(end, values, context)) refuse(pinText, "pin_far");
       }
       const isRetimed = TIME_FIELDS.some((field) => values[field] !== opened[field]);
       const problem = isRetimed && timeProblem(values);

@@ -2,6 +2,7 @@ import type { Pin } from "./pastedPin";
 import type { PlannedTour } from "./plan";
 import type { EventField } from "../events/fields";
 import type { End } from "../handoff/place";
+import type { measureFarPin } from "../places/farPin";
 import type { EventFields } from "../schemas/event";
 import type { Role } from "../schemas/member";
 import type { Locale } from "../schemas/user";
@@ -13,6 +14,8 @@ export type FormContext = {
   tour: PlannedTour;
   role: Role;
   locale: Locale;
+  /** It needs the cities, which are loaded only once a pin is entered. */
+  measureFarPin?: typeof measureFarPin;
 };
 
 /** What belongs to each end of an event, besides its place. */
@@ -35,6 +38,8 @@ export type PlaceMemory = {
   awaitsLookup: boolean;
   /** The pin that stands while the text in its input cannot be read. */
   lastPin: Pin | null;
+  /** Far from the event, and right all the same. */
+  confirmedPin: Pin | null;
 };
 
 /** What the form remembers beside its inputs. None of it is saved. */

@@ -2,7 +2,15 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { pushedEnd } from "./formEnd";
-import { keepPlace, leaveName, pickPlace, typeAddress, typeName, typePin } from "./placeActions";
+import {
+  keepPlace,
+  leaveName,
+  pickPlace,
+  typeAddress,
+  typeLocalAddress,
+  typeName,
+  typePin,
+} from "./placeActions";
 import { lengthOf, nextPossibleEndDate, startDateOf } from "./retime";
 import { aForm, enterTime, keyByKey } from "./testing/aForm";
 import { acceptEndDate, listUnderNightBefore, pickDate, pickEndDate } from "./timeActions";
@@ -50,11 +58,13 @@ const savedEvents = fc
       endTimezone,
       locationName: "Incheon (ICN)",
       address: "272 Gonghang-ro",
+      localAddress: "공항로 272",
       lat: 37.46,
       lng: 126.44,
       ...(isJourney(type) && {
         destinationName: "Kennedy (JFK)",
         destinationAddress: "Queens",
+        destinationLocalAddress: "Queens, NY",
         destinationLat: 40.64,
         destinationLng: -73.78,
       }),
@@ -119,6 +129,7 @@ const STEPS = {
     ],
   ],
   typeAddress: [[ends], (end) => [typeAddress(end, "1 Main St"), [END_FIELDS[end].address]]],
+  typeLocalAddress: [[ends], (end) => [typeLocalAddress(end, "중앙로 1"), [END_FIELDS[end].localAddress]]],
   pastePin: [[ends], (end) => [typePin(end, "35.1, 129.04"), pinAt(end)]],
 };
 const steps = fc.oneof(

@@ -2,6 +2,7 @@ import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { pinText, readPastedPin } from "./pastedPin";
+import { distanceM } from "../location/bearing";
 
 const HALL = { lat: 37.5209, lng: 127.1215 };
 
@@ -26,6 +27,21 @@ test.each([
   "geo:0,0?q=37.5209,127.1215(Example%20Hall)",
   "https://www.openstreetmap.org/?mlat=37.5209&mlon=127.1215#map=17/37.53/127.1",
   "https://map.kakao.com/link/to/별빛홀, 1,2번 문,37.5209,127.1215",
+  "https://www.google.com/maps/dir/Example+Hotel/37.5209,127.1215/@37.54,127.05,13z/data=!4m9!4m8!1m5!1m1!1s0x0:0x0!2m2!1d126.9775!2d37.5563!1m0!3e0",
+  "https://www.google.com/maps/dir/37.5563,126.9775/Hall/@37.54,127.05,13z/data=!3m1!4b1!4m9!4m8!1m0!1m5!1m1!1s0x0:0x0!2m2!1d127.1215!2d37.5209!3e0",
+  "https://www.google.com/maps/dir//37.5209,+127.1215",
+  "https://map.naver.com/p/entry/place/1234567?lng=127.1215&lat=37.5209",
+  "https://map.kakao.com/link/from/Hotel,37.5563,126.9775/to/Hall,37.5209,127.1215",
+  "tmap://route?goalx=127.1215&goaly=37.5209",
+  "https://yandex.com.tr/harita/?ll=127.1%2C37.53&pt=127.1215%2C37.5209&z=17",
+  "https://yandex.ru/maps/?whatshere%5Bpoint%5D=127.1215%2C37.5209",
+  "https://yandex.ru/maps/?rtext=37.5563,126.9775~37.5209,127.1215&rtt=auto",
+  "https://2gis.kz/almaty/geo/127.1215,37.5209",
+  "https://www.waze.com/ul?ll=37.5209%2C127.1215&navigate=yes",
+  "https://www.bing.com/maps?cp=37.53%7E127.1&sp=point.37.5209_127.1215_Hall",
+  "https://share.here.com/l/37.5209,127.1215,Hall?z=15",
+  "https://citymapper.com/directions?startcoord=37.5563,126.9775&endcoord=37.5209,127.1215",
+  "https://hall.example/about https://maps.google.com/?q=37.5209,127.1215",
   "nmap://place?lat=37.5209&lng=127.1215&name=Hall",
   "37.5209, 127.1215",
   "(37.5209,127.1215)",
@@ -56,6 +72,8 @@ test.each([
   "https://maps.apple.com/?ll=37.5209,127.1215",
   "https://maps.apple.com/?q=Hall&sll=37.5209,127.1215",
   "geo:37.5209,127.1215?q=Example+Hall",
+  "https://yandex.com/maps/?ll=127.1215%2C37.5209&z=17",
+  "https://map.yahoo.co.jp/?lon=127.1215&lat=37.5209",
   "https://www.openstreetmap.org/#map=17/37.5209/127.1215",
 ])("%s holds only a viewport, which is no pin until someone says so", (text) => {
   expect(readPastedPin(text)).toEqual({ problem: "only_viewport", viewport: HALL });
@@ -67,6 +85,13 @@ test.each([
   ["https://maps.google.com/?q=10,20+High+Street", "link_without_pin"],
   ["https://maps.google.com/?q=10,20,+High+Street", "link_without_pin"],
   ["https://map.kakao.com/?rt=523953,1084098", "link_without_pin"],
+  ["https://maps.example/?ll=28.9784,41.0082&q=28.9784,41.0082", "link_without_pin"],
+  ["https://google.com.maps.example/?q=28.9784,41.0082", "link_without_pin"],
+  [
+    "https://www.google.com/maps/dir/Hotel/Hall/data=!4m8!1m5!1m1!1s0x0:0x0!2m2!1d126.9775!2d37.5563!1m0",
+    "link_without_pin",
+  ],
+  ["https://www.google.com/maps/dir/37.5563,126.9775//", "link_without_pin"],
   ["geo:0,0?q=Example+Hall", "link_without_pin"],
   ["91, 127.1", "pin_out_of_range"],
   ["37.5, 181", "pin_out_of_range"],
@@ -91,4 +116,26 @@ test("any pin is read back from its own text and from a link", () => {
     }),
     { seed: 2, numRuns: 300 },
   );
+});
+
+test("in mainland China a link gives a GPS position, or no pin if its map does not say how it is shifted", () => {
+  const metresMoved = (link) => distanceM(readPastedPin(link, "CN").pin, { lat: 31.2304, lng: 121.4737 });
+  const [amap, baidu] = [
+    "https://uri.amap.com/marker?position=121.4737,31.2304",
+    "https://api.map.baidu.com/marker?location=31.2304,121.4737",
+  ];
+  expect(readPastedPin(amap, "CN").pin).toEqual({
+    lat: expect.closeTo(31.2323, 3),
+    lng: expect.closeTo(121.4692, 3),
+  });
+  expect(metresMoved(baidu)).toBeGreaterThan(1000);
+  expect(
+    [`${amap}&coordinate=wgs84`, `${baidu}&coord_type=wgs84`, "31.2304, 121.4737"].map(metresMoved),
+  ).toEqual([0, 0, 0]);
+  expect(readPastedPin("https://maps.google.com/?q=31.2304,121.4737", "CN")).toEqual({
+    problem: "shifted_map",
+  });
+  expect(readPastedPin("https://uri.amap.com/marker?position=114.17,22.3", "HK")).toEqual({
+    problem: "shifted_map",
+  });
 });

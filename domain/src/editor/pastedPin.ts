@@ -1,51 +1,13 @@
+import { readLink } from "./linkPin";
 import { latitudeInput, longitudeInput } from "../schemas/fields";
 
 export type Pin = { lat: number; lng: number };
-type PinTextProblem = "unreadable_pin" | "link_without_pin" | "pin_out_of_range" | "only_viewport";
+type PinTextProblem =
+  "unreadable_pin" | "link_without_pin" | "pin_out_of_range" | "only_viewport" | "shifted_map";
 /** A viewport is the middle of someone's map window, which can be far from the place: ask before using it. */
 type PinReading = { pin: Pin } | { problem: PinTextProblem; viewport?: Pin };
 
 const NUMBER = String.raw`([-+]?\d{1,3}(?:\.\d+)?)`;
-const PAIR = String.raw`${NUMBER},[ +]*${NUMBER}`;
-/** Whole numbers count only with nothing after them: `q=10,20 High Street` is an address. */
-const WHOLE_PAIR = String.raw`(?=[-+]?\d+\.|[-+\d.,\s]+(?:[(&#/?]|$))${PAIR}(?!\d)`;
-
-type LinkForm = { pattern: RegExp; longitudeFirst?: boolean; onlyWith?: RegExp };
-
-const form = (source: string, options?: Omit<LinkForm, "pattern">): LinkForm => ({
-  pattern: new RegExp(source, "gi"),
-  ...options,
-});
-
-/** The most exact first. */
-const PLACE_FORMS = [
-  form(`!1d${NUMBER}!2d${NUMBER}`, { longitudeFirst: true, onlyWith: /\/maps\/dir\// }),
-  form(`!3d${NUMBER}!4d${NUMBER}`),
-  form(`[?&](?:q|query|destination|daddr|coordinate)=(?:loc:)?${WHOLE_PAIR}`),
-  form(`/(?:place|search)/${WHOLE_PAIR}`),
-  form(`[?&]ll=${PAIR}`, { onlyWith: /maps\.apple\.com.*[?&]q=/ }),
-  form(`[?&]m?lat=${NUMBER}&(?:mlon|lng)=${NUMBER}`),
-  form(`/link/(?:to|map)/(?:[^/]*,)?${WHOLE_PAIR}`),
-  form(String.raw`geo:(?!.*[?&]q=)${PAIR}`),
-];
-
-const VIEWPORT_FORMS = [
-  form(`/@${PAIR}`),
-  form(`[?&](?:s?ll|center)=${PAIR}`),
-  form(String.raw`#map=[\d.]+/${NUMBER}/${NUMBER}`),
-  form(`geo:${PAIR}`),
-];
-
-function lastMatch(link: string, forms: LinkForm[]): Pin | null {
-  for (const { pattern, longitudeFirst, onlyWith } of forms) {
-    const match = [...link.matchAll(pattern)].at(-1);
-    if (!match || onlyWith?.test(link) === false) continue;
-    const [first, second] = [Number(match[1]), Number(match[2])];
-    return longitudeFirst ? { lat: second, lng: first } : { lat: first, lng: second };
-  }
-  return null;
-}
-
 const DECIMAL_PAIR = new RegExp(`^${NUMBER}°?(?: ?[,;/] ?| )${NUMBER}°?$`);
 const ANGLE = String.raw`(\d{1,3}(?:\.\d+)?) ?°? ?(?:([0-5]?\d(?:\.\d+)?) ?' ?)?(?:([0-5]?\d(?:\.\d+)?) ?" ?)?`;
 const ANGLE_PAIR = new RegExp(`^${ANGLE}([NS])[,; ]*${ANGLE}([EW])$`);
@@ -83,25 +45,25 @@ function onEarth(found: Pin): Pin | null {
 /** Far longer than any map link, and short enough to search at each keystroke. */
 const LONGEST_TEXT = 4000;
 
-/** Reads a pin from a map link or from coordinates, with no network. */
-export function readPastedPin(pasted: string): PinReading {
+/** Reads a GPS position from a map link or from coordinates, with no network. `country` is the place's. */
+export function readPastedPin(pasted: string, country: string | null = null): PinReading {
   if (pasted.length > LONGEST_TEXT) return { problem: "unreadable_pin" };
   const text = pasted
     .replace(/[º˚]/g, "°")
     .normalize("NFKC")
     .replace(/\p{Cf}/gu, "")
     .replace(/[−–]/g, "-")
-    .replace(/%(2[0189BC]|3A|40)/gi, decodeURIComponent);
-  const isLink = /geo:|:\/\/|\.[a-z]{2,}\//i.test(text);
-  const place = isLink ? lastMatch(text, PLACE_FORMS) : readCoordinates(text);
-  if (place) {
-    const pin = onEarth(place);
-    return pin ? { pin } : { problem: "pin_out_of_range" };
+    .replace(/%(2[0189BC]|3A|40|5[BD]|7E)/gi, decodeURIComponent);
+  const link = readLink(text, country);
+  if (link && "problem" in link) return link;
+  if (link && "viewport" in link) {
+    const viewport = onEarth(link.viewport);
+    return viewport ? { problem: "only_viewport", viewport } : { problem: "link_without_pin" };
   }
-  if (!isLink) return { problem: "unreadable_pin" };
-  const middle = lastMatch(text, VIEWPORT_FORMS);
-  const viewport = middle && onEarth(middle);
-  return viewport ? { problem: "only_viewport", viewport } : { problem: "link_without_pin" };
+  const position = link?.marker ?? readCoordinates(text);
+  if (!position) return { problem: "unreadable_pin" };
+  const pin = onEarth(position);
+  return pin ? { pin } : { problem: "pin_out_of_range" };
 }
 
 export function pinText({ lat, lng }: Pin): string {

@@ -2,11 +2,13 @@ import { describe, expect, test } from "vitest";
 
 import { blankEvent } from "./eventForm";
 import {
+  confirmPin,
   droppedByAddress,
   keepPlace,
   leaveName,
   pickPlace,
   typeAddress,
+  typeLocalAddress,
   typeName,
   typePin,
 } from "./placeActions";
@@ -14,6 +16,9 @@ import { isSamePlace } from "./samePlace";
 import { aForm, enterTime, keyByKey } from "./testing/aForm";
 import { pickDate } from "./timeActions";
 import { chooseType, moveToLeg, pickZone, zonesInQuestion } from "./zoneActions";
+import { eventEditBetween } from "../edits/editBetween";
+import { followThrough } from "../edits/eventRules";
+import { measureFarPin } from "../places/farPin";
 import { zoneOfPlace } from "../places/placeZone";
 import { aLeg, anEvent, uuid } from "../testing/records";
 
@@ -194,4 +199,46 @@ describe("a suggested title", () => {
       expect(form.act(rebook).saved.title).toBe(after);
     },
   );
+});
+
+describe("a hall in Seoul", () => {
+  const hall = anEvent({
+    locationName: "Starlight Hall",
+    address: "424 Olympic-ro",
+    localAddress: "올림픽로 424",
+  });
+
+  test("loses its local address with its address, unless it is kept", () => {
+    const moved = aForm(hall).act(typeAddress("start", "424 Olympic-ro, Gate 2"));
+    expect(moved.saved.localAddress).toBeNull();
+    const { saved } = moved.act(typeLocalAddress("start", moved.values.places.start.dropped.localAddress));
+    expect(followThrough(hall, eventEditBetween(hall, saved).set).localAddress).toBe("올림픽로 424");
+  });
+
+  test.each([
+    "[네이버 지도]\n달빛홀\n서울 마포구 양화로 45\nhttps://naver.me/xAbC123",
+    "[카카오맵] 달빛홀\r\n서울 마포구 양화로 45\r\n\r\nhttps://kko.kakao.com/xAbC123\n",
+    "달빛홀\n서울 마포구 양화로 45\nhttp://kko.to/xAbC123".normalize("NFD"),
+    "424 Olympic-ro[NAVER Map]\n달빛홀\n서울 마포구 양화로 45 https://naver.me/xAbC123",
+  ])("takes its name and address from the shared text %j", (text) => {
+    const { saved } = aForm(hall).act(typeAddress("start", text));
+    expect(saved).toMatchObject({
+      locationName: "달빛홀",
+      address: "서울 마포구 양화로 45",
+      localAddress: null,
+    });
+    expect(aForm(hall).act(typeLocalAddress("start", text)).saved.localAddress).toBe(
+      "달빛홀\n서울 마포구 양화로 45",
+    );
+  });
+
+  test("is not saved with a pin in another city until someone says that this pin is right", () => {
+    const form = aForm(hall, { measureFarPin });
+    expect(form.act(typePin("start", "37.5209, 127.1215")).problems).toEqual([]);
+    const inBusan = form.act(typePin("start", "35.1, 129.04"));
+    expect(inBusan.problems).toEqual(["pinText: pin_far"]);
+    const confirmed = inBusan.act(confirmPin("start"));
+    expect(aForm(confirmed.saved, { measureFarPin }).saved.lat).toBe(35.1);
+    expect(confirmed.act(typePin("start", "35.1, -129.04")).problems).toEqual(["pinText: pin_far"]);
+  });
 });

@@ -1,18 +1,32 @@
-import { END_INPUTS, type EventFormValues, type FormAction, type PlaceMemory } from "./formValues";
+import {
+  END_INPUTS,
+  type EventFormValues,
+  type FormAction,
+  type FormContext,
+  type PlaceMemory,
+} from "./formValues";
 import { type Pin, readPastedPin } from "./pastedPin";
 import { isSamePlace } from "./samePlace";
+import { readSharedPlace } from "./sharedPlace";
 import { type KnownPlace, pinAt, pinFields, placeFields } from "./usedBefore";
 import { pickZone, zoneAtEnd } from "./zoneActions";
 import { pick } from "../edits/merge";
 import { unitOf } from "../edits/units";
 import { EMPTY_DETAILS, type OptionalField } from "../events/fields";
-import { type End, END_FIELDS } from "../handoff/place";
+import { countryOf, type End, END_FIELDS } from "../handoff/place";
 import { airportCodeIn } from "../places/airportCode";
 
 type Changes = Partial<EventFormValues>;
 
 export function memoryOfPlace(name: string | null): PlaceMemory {
-  return { name, own: [], dropped: {}, awaitsLookup: false, lastPin: null };
+  return { name, own: [], dropped: {}, awaitsLookup: false, lastPin: null, confirmedPin: null };
+}
+
+export function countryAt(end: End, values: EventFormValues, { tour }: FormContext): string | null {
+  return countryOf(
+    zoneAtEnd(end, values),
+    tour.legs.find(({ id }) => id === values.legId),
+  );
 }
 
 /** The address, and then what is true of that address only. */
@@ -105,7 +119,18 @@ export function pickPlace(end: End, place: KnownPlace): FormAction {
 
 /** A pin beats the text beside it, so one that came with the old address must not outlive it. */
 export function typeAddress(end: End, text: string): FormAction {
-  return (values) => dropStale(enterByHand(values, end, { [END_FIELDS[end].address]: text || null }), end);
+  const { name, address } = END_FIELDS[end];
+  const shared = readSharedPlace(text);
+  return (values) => {
+    const typed = dropStale(enterByHand(values, end, { [address]: shared?.address ?? (text || null) }), end);
+    return shared?.name ? { ...remember(typed, end, { name: shared.name }), [name]: shared.name } : typed;
+  };
+}
+
+export function typeLocalAddress(end: End, text: string): FormAction {
+  const shared = readSharedPlace(text);
+  const entered = shared ? [shared.name, shared.address].filter(Boolean).join("\n") : text;
+  return (values) => enterByHand(values, end, { [END_FIELDS[end].localAddress]: entered || null });
 }
 
 /** For a place that only has a new name. */
@@ -117,15 +142,20 @@ export function setPin(end: End, pin: Pin | null): FormAction {
   return (values) => enterByHand(values, end, { ...pinFields(end, pin), [END_INPUTS[end].pinText]: null });
 }
 
-const readPin = (text: string) => (text.trim() ? readPastedPin(text.trim()) : { pin: null });
+export function confirmPin(end: End): FormAction {
+  return (values) => remember(values, end, { confirmedPin: pinAt(end, values) });
+}
+
+const readPin = (text: string, country: string | null) =>
+  text.trim() ? readPastedPin(text.trim(), country) : { pin: null };
 
 /** Text that is no pin leaves the pin as it was before the typing, or after the last paste. */
 export function typePin(end: End, text: string): FormAction {
   const { pinText } = END_INPUTS[end];
-  return (values) => {
+  return (values, context) => {
     const oldText = values[pinText];
     const lastPin = oldText === null ? pinAt(end, values) : values.places[end].lastPin;
-    const reading = readPin(text);
+    const reading = readPin(text, countryAt(end, values, context));
     if (!("pin" in reading))
       return { ...remember(values, end, { lastPin }), ...pinFields(end, lastPin), [pinText]: text };
     const isPasted = text.length > (oldText?.length ?? 0) + 1;
@@ -136,5 +166,6 @@ export function typePin(end: End, text: string): FormAction {
 
 export function leavePin(end: End): FormAction {
   const { pinText } = END_INPUTS[end];
-  return (values) => ("pin" in readPin(values[pinText] ?? "") ? { [pinText]: null } : {});
+  return (values, context) =>
+    "pin" in readPin(values[pinText] ?? "", countryAt(end, values, context)) ? { [pinText]: null } : {};
 }

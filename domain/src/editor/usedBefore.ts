@@ -1,12 +1,20 @@
 import type { Pin } from "./pastedPin";
 import type { PlannedTour } from "./plan";
-import { type End, END_FIELDS } from "../handoff/place";
+import { type End, END_FIELDS, ENDS } from "../handoff/place";
 import { itemsStartingWith, type Keyed, keysFromEachWord } from "../places/searchKey";
 import type { EventFields } from "../schemas/event";
 import { dateOf, daysBetween } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 
-export type KnownPlace = { name: string; address: string | null; pin: Pin | null; timezone: string };
+export type KnownPlace = {
+  name: string;
+  address: string | null;
+  localAddress?: string | null;
+  pin: Pin | null;
+  timezone: string;
+};
+/** An end of an event as it is stored. */
+export type EnteredPlace = Omit<KnownPlace, "name" | "timezone"> & { name: string | null };
 type Visit = KnownPlace & { daysAway: number };
 
 type PlaceFields = Pick<EventFields, (typeof END_FIELDS)[End][keyof (typeof END_FIELDS)[End]]>;
@@ -16,13 +24,29 @@ export function pinAt(end: End, event: PlaceFields): Pin | null {
   return lat === null || lng === null ? null : { lat, lng };
 }
 
+export function enteredAt(end: End, event: PlaceFields): Required<EnteredPlace> {
+  const { name, address, localAddress } = END_FIELDS[end];
+  return {
+    name: event[name],
+    address: event[address],
+    localAddress: event[localAddress],
+    pin: pinAt(end, event),
+  };
+}
+
 export function pinFields(end: End, pin: Pin | null): Partial<PlaceFields> {
   return { [END_FIELDS[end].lat]: pin?.lat ?? null, [END_FIELDS[end].lng]: pin?.lng ?? null };
 }
 
 /** A place replaces the address and the pin too, even with nothing: the old ones were another place's. */
-export function placeFields(end: End, { name, address, pin }: KnownPlace): Partial<PlaceFields> {
-  return { [END_FIELDS[end].name]: name, [END_FIELDS[end].address]: address, ...pinFields(end, pin) };
+export function placeFields(end: End, place: EnteredPlace): Partial<PlaceFields> {
+  const { name, address, localAddress } = END_FIELDS[end];
+  return {
+    [name]: place.name,
+    [address]: place.address,
+    [localAddress]: place.localAddress ?? null,
+    ...pinFields(end, place.pin),
+  };
 }
 
 /** The keys wait for the first search, so that a long tour's editor opens as quickly as a short one's. */
@@ -54,15 +78,19 @@ export function placesUsed(
     const stayEnd = event.type === "hotel_checkin" ? legEnds.get(event.legId) : undefined;
     const lastDate = event.endLocal ? dateOf(event.endLocal) : (stayEnd ?? event.date);
     const daysAway = Math.max(0, daysUntil(event.date), -daysUntil(lastDate));
-    for (const end of ["start", "destination"] as const) {
-      const [name, address] = [event[END_FIELDS[end].name], event[END_FIELDS[end].address]];
+    for (const end of ENDS) {
+      const { name, address, ...more } = enteredAt(end, event);
       if (name === null) continue;
       const timezone = end === "start" ? event.timezone : endZone(event);
-      const visit = { name, address, pin: pinAt(end, event), timezone, daysAway };
+      const visit = { name, address, ...more, timezone, daysAway };
       const key = `${name}\n${address}`;
       const known = visits.get(key) ?? visit;
       const [nearer, farther] = known.daysAway <= daysAway ? [known, visit] : [visit, known];
-      visits.set(key, { ...nearer, pin: nearer.pin ?? farther.pin });
+      visits.set(key, {
+        ...nearer,
+        localAddress: nearer.localAddress ?? farther.localAddress,
+        pin: nearer.pin ?? farther.pin,
+      });
     }
   }
   const addressed = new Set([...visits.values()].filter(({ address }) => address).map(({ name }) => name));

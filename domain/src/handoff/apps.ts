@@ -11,7 +11,7 @@ export type HandoffApp = {
   id: string;
   kind: AppKind;
   name: { en: string; ko: string };
-  /** Asked for on a phone to learn whether the app is there. Without one, its link always opens. */
+  /** Asked for on a phone to learn whether the app is there. Without one, it is offered where it serves. */
   scheme?: string;
   /** Where it is the usual choice. Left out, it serves everywhere. */
   countries?: string[];
@@ -19,6 +19,8 @@ export type HandoffApp = {
   firstIn?: string[];
   /** On its maker's phones it goes before the others that serve everywhere. */
   builtInto?: Platform;
+  /** Its link says that a pin is from GPS, and it moves the pin onto China's shifted maps. Others get text there. */
+  shiftsPinInChina?: boolean;
 } & Partial<Record<Platform, Links>>;
 
 const phones = (links: Links) => ({ ios: links, android: links });
@@ -30,6 +32,10 @@ const APPLE = {
   pin: "https://maps.apple.com/?ll={lat},{lng}&q={name}",
   directions: "https://maps.apple.com/?daddr={lat},{lng}",
 };
+const baidu = (root: string, caller: string) => ({
+  text: `${root}/geocoder?address={address}&${caller}`,
+  pin: `${root}/marker?location={lat},{lng}&title={name}&content={address}&coord_type=wgs84&${caller}`,
+});
 const CITYMAPPER = "directions?endcoord={lat}%2C{lng}&endname={name}&endaddress={address}";
 const UBER_PICKUP = "?action=setPickup&pickup=my_location";
 const UBER_RIDE = `${UBER_PICKUP}&dropoff%5Blatitude%5D={lat}&dropoff%5Blongitude%5D={lng}&dropoff%5Bnickname%5D={name}&dropoff%5Bformatted_address%5D={address}`;
@@ -66,6 +72,30 @@ export const HANDOFF_APPS: HandoffApp[] = [
       text: "https://map.kakao.com/link/search/{address}",
       pin: "https://map.kakao.com/link/to/{name},{lat},{lng}",
     },
+  },
+  {
+    id: "amap",
+    kind: "maps",
+    name: { en: "Amap", ko: "가오더 지도" },
+    countries: ["CN"],
+    firstIn: ["CN"],
+    shiftsPinInChina: true,
+    ...everywhere({
+      text: "https://uri.amap.com/search?keyword={address}&callnative=1",
+      pin: "https://uri.amap.com/marker?position={lng},{lat}&name={name}&coordinate=wgs84&callnative=1",
+    }),
+  },
+  {
+    id: "baidu",
+    kind: "maps",
+    name: { en: "Baidu Maps", ko: "바이두 지도" },
+    scheme: "baidumap",
+    countries: ["CN"],
+    firstIn: ["CN"],
+    shiftsPinInChina: true,
+    ios: baidu("baidumap://map", "src=ios.{app}"),
+    android: baidu("baidumap://map", "src=andr.{app}"),
+    web: baidu("https://api.map.baidu.com", "output=html&src=webapp.lobbycall.lobbycall"),
   },
   {
     id: "google",

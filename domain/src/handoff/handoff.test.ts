@@ -4,7 +4,7 @@ import { describe, expect, it } from "vitest";
 import { queriedSchemes } from "./apps";
 import { notePieces } from "./noteLinks";
 import { offersFor } from "./offers";
-import { addressLine, placeOf } from "./place";
+import { addressLine, placeOf, placeText } from "./place";
 import { anEvent } from "../testing/records";
 
 const PLATFORMS = ["ios", "android", "web"];
@@ -49,6 +49,15 @@ describe("each app's link", () => {
     ["naver", ["web"], "https://map.naver.com/p/search/A"],
     ["kakaomap", PHONES, "kakaomap://search?q=A", "kakaomap://look?p=1.5,-2"],
     ["kakaomap", ["web"], "https://map.kakao.com/link/search/A", "https://map.kakao.com/link/to/N,1.5,-2"],
+    ...[
+      ["ios", "ios"],
+      ["android", "andr"],
+    ].map(([platform, caller]) => [
+      "baidu",
+      [platform],
+      `baidumap://map/geocoder?address=A&src=${caller}.com.example.lobbycall`,
+      `baidumap://map/marker?location=1.5,-2&title=N&content=A&coord_type=wgs84&src=${caller}.com.example.lobbycall`,
+    ]),
     ["tmap", PHONES, "tmap://search?name=A", "tmap://route?goalx=-2&goaly=1.5&goalname=N"],
     ["citymapper", PHONES, undefined, `citymapper://${citymapper}`],
     ["citymapper", ["web"], undefined, `https://citymapper.com/${citymapper}`],
@@ -162,8 +171,35 @@ describe("the apps offered", () => {
     expect(offersFor(place({ country: "SG" }), "taxi", device("web"))).toEqual([]);
   });
 
-  it("are none for a place with neither address nor pin", () => {
-    expect(links({ address: null }, "ios")).toEqual({});
+  it("search for a place without an address by its name and city, unless it has no name yet", () => {
+    expect(links({ address: null, city: "Osaka" }, "ios").apple).toBe(
+      "https://maps.apple.com/?q=N%2C%20Osaka",
+    );
+    for (const name of [null, "Hotel TBA", "숙소 미정"])
+      expect(links({ name, address: null }, "ios")).toEqual({});
+  });
+
+  it("get the local address in their own country, and never both addresses", () => {
+    const osaka = place({ country: "JP", localAddress: "月影\n西心斎橋1-3" });
+    const sent = offersFor(osaka, "maps", device("android", ["kakaomap"])).map(({ link }) =>
+      decodeURIComponent(link),
+    );
+    expect(sent).toEqual([
+      "https://www.google.com/maps/search/?api=1&query=月影, 西心斎橋1-3",
+      "kakaomap://search?q=A",
+    ]);
+    expect([placeText(osaka, "usual"), placeText(osaka, "local")]).toEqual(["A", "月影, 西心斎橋1-3"]);
+  });
+
+  it("get a pin in Shanghai only if they can be told that it is from GPS", () => {
+    const shanghai = place({ country: "CN", localAddress: "L", pin: { lat: 31.2, lng: 121.4 } });
+    expect(offersFor(shanghai, "maps", device("ios", ["baidumap"])).map(({ link }) => link)).toEqual([
+      "https://uri.amap.com/marker?position=121.4,31.2&name=N&coordinate=wgs84&callnative=1",
+      "baidumap://map/marker?location=31.2,121.4&title=N&content=L&coord_type=wgs84&src=ios.com.example.lobbycall",
+      "https://maps.apple.com/?q=L",
+      "https://www.google.com/maps/search/?api=1&query=L",
+    ]);
+    expect(ids(offersFor(shanghai, "directions", device("web")))).toEqual(["amap", "baidu"]);
   });
 });
 

@@ -1,6 +1,6 @@
 import type { Timed } from "../day/order";
 import { isCancelled, isWaiting } from "../flights/status";
-import { type End, placeOf } from "../handoff/place";
+import { canBeHandedOver, type End, placeOf } from "../handoff/place";
 import type { TourEvent } from "../schemas/event";
 import { MINUTE } from "../time/dates";
 
@@ -23,8 +23,10 @@ export function countdownOf(step: Step, now: number): number | null {
 
 /** Whether a pickup or a drive goes somewhere that maps or a taxi can be sent to. */
 export function canBeFollowed(event: TourEvent): boolean {
-  const { address, pin } = placeOf(event, "destination");
-  return (event.type === "pickup" || event.type === "journey_ground") && (address ?? pin) !== null;
+  return (
+    (event.type === "pickup" || event.type === "journey_ground") &&
+    canBeHandedOver(placeOf(event, "destination"))
+  );
 }
 
 /** Whoever has missed the van needs a taxi to where it went, not to the lobby that they stand in. */

@@ -1,7 +1,9 @@
 import { findCountry } from "./countries";
 import { CITIES } from "./generated/cities";
-import { itemsStartingWith, searchKey } from "./searchKey";
-import { lazyTable, listIn } from "./table";
+import { CITIES_INDEX } from "./generated/citiesIndex";
+import { searchKey } from "./searchKey";
+import { indexedTable, listIn } from "./table";
+import type { Point } from "../location/bearing";
 
 export type City = {
   name: string;
@@ -11,37 +13,31 @@ export type City = {
   countryCode: string;
   timezone: string;
   population: number;
+  /** To a tenth of a degree. A town that is known only as an airport's has none. */
+  centre?: Point;
 };
 
-/** New York City is New York, and Frankfurt am Main is Frankfurt. */
-const LEFT_UNSAID = / (City$|(am|an der|im|upon|on) .*)/;
 const KOREAN_CITY_SUFFIX = /(특별자치시|특별시|광역시|시)$/;
 
 /** Largest first. */
-const cities = lazyTable(
+const cities = indexedTable(
   CITIES,
-  ([name = "", state, countryCode = "", timezone = "", thousands, korean = "", spellings = ""]) => {
-    const koreanNames = listIn(korean);
-    const population = Number(thousands) * 1000;
-    const item: City = { name, koreanNames, state: state || null, countryCode, timezone, population };
-    const names = new Set([name, name.replace(LEFT_UNSAID, ""), ...koreanNames]);
-    return { item, keys: [...names].map(searchKey), spellings: listIn(spellings) };
-  },
+  CITIES_INDEX,
+  ([name = "", state, countryCode = "", timezone = "", thousands, korean = "", lat, lng]): City => ({
+    name,
+    koreanNames: listIn(korean),
+    state: state || null,
+    countryCode,
+    timezone,
+    population: Number(thousands) * 1000,
+    centre: { lat: Number(lat), lng: Number(lng) },
+  }),
 );
 
-let citiesByKey: Map<string, City[]> | undefined;
-
 function named(text: string): City[] {
-  if (!citiesByKey) {
-    citiesByKey = new Map();
-    for (const { item, keys, spellings } of cities()) {
-      for (const key of new Set([...keys, ...spellings])) {
-        citiesByKey.set(key, [...(citiesByKey.get(key) ?? []), item]);
-      }
-    }
-  }
+  const found = cities.find(["name", "spelling"], text);
   const withoutSuffix = text.normalize("NFC").trim().replace(KOREAN_CITY_SUFFIX, "");
-  return citiesByKey.get(searchKey(text)) ?? citiesByKey.get(searchKey(withoutSuffix)) ?? [];
+  return found.length > 0 || withoutSuffix === text ? found : cities.find(["name"], withoutSuffix);
 }
 
 /** Whether the words name the city's state, its country, or one after the other. */
@@ -73,9 +69,11 @@ export function searchCities(text: string, limit: number): City[] {
   if (!searchKey(text)) return [];
   const exact = findCities(text);
   const [name = ""] = exact.length > 0 ? [text] : text.split(",");
+  const begun = cities.findStarting(["name"], name, limit);
   // A whole name counts for more than the beginning of one, but Sant is still on its way to Santiago.
-  const weight = (city: City) => city.population * (exact.includes(city) ? 20 : 1);
-  return [...new Set([...exact, ...itemsStartingWith(cities(), name, limit)])]
+  const weight = (city: City) =>
+    city.population * (exact.includes(city) ? 400 : begun.includes(city) ? 20 : 1);
+  return [...new Set([...exact, ...begun, ...cities.findStarting(["laterWord"], name, limit)])]
     .sort((a, b) => weight(b) - weight(a))
     .slice(0, limit);
 }

@@ -1,5 +1,5 @@
 import { COUNTRIES } from "./generated/countries";
-import { itemsStartingWith, keysFromEachWord, searchKey } from "./searchKey";
+import { itemsStartingWith, type Keyed, keysFromEachWord, searchKey } from "./searchKey";
 import { lazyTable } from "./table";
 
 export type Country = { code: string; en: string; ko: string };
@@ -15,19 +15,28 @@ const EVERYDAY_NAMES: Record<string, string[]> = {
   US: ["USA"],
 };
 
-const countries = lazyTable(COUNTRIES, ([code = "", en = "", ko = ""]) => {
-  const names = [code, en, ko, ...(EVERYDAY_NAMES[code] ?? [])];
-  return { item: { code, en, ko }, names: names.map(searchKey), keys: names.flatMap(keysFromEachWord) };
-});
+const countries = lazyTable(COUNTRIES, ([code = "", en = "", ko = ""]): Country => ({ code, en, ko }));
+
+let keyed: (Keyed<Country> & { names: string[] })[] | undefined;
+
+/** Made at the first search by name, which a country's code does not need. */
+function countriesWithKeys() {
+  return (keyed ??= countries().map((item) => {
+    const keys = [item.code, item.en, item.ko, ...(EVERYDAY_NAMES[item.code] ?? [])].map(keysFromEachWord);
+    return { item, names: keys.map(([whole = ""]) => whole), keys: keys.flat() };
+  }));
+}
 
 /** By its code or its whole name: "KR", "South Korea", "한국". */
 export function findCountry(text: string): Country | null {
+  const byCode = countries().find(({ code }) => code === text);
+  if (byCode) return byCode;
   const key = searchKey(text);
-  return countries().find(({ names }) => names.includes(key))?.item ?? null;
+  return countriesWithKeys().find(({ names }) => names.includes(key))?.item ?? null;
 }
 
 export function searchCountries(text: string, limit: number): Country[] {
   const exact = findCountry(text);
-  const found = itemsStartingWith(countries(), text, limit);
+  const found = itemsStartingWith(countriesWithKeys(), text, limit);
   return [...new Set(exact ? [exact, ...found] : found)].slice(0, limit);
 }

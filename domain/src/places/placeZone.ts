@@ -13,7 +13,7 @@ const CLEARLY_LARGER = 15;
  */
 export function zoneOfPlace(name: string, legs: LegFields[], { onTourOnly = false } = {}): string | null {
   const airport = findAirport(airportCodeIn(name) ?? "");
-  if (airport) return airport.timezone;
+  if (airport) return airport.isScheduled ? airport.timezone : null;
 
   const cities = findCities(name);
   const isNamed = (leg: LegFields) =>

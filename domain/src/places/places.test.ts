@@ -4,19 +4,55 @@ import { airportCodeIn } from "./airportCode";
 import { airportPlace, airportsOfCity, findAirport, searchAirports } from "./airports";
 import { findCities, searchCities } from "./cities";
 import { findCountry, searchCountries } from "./countries";
+import { measureFarPin } from "./farPin";
 import { AIRPORTS } from "./generated/airports";
 import { CITIES } from "./generated/cities";
+import { zoneOfPlace } from "./placeZone";
+import { searchKey } from "./searchKey";
 import { zonePlaceName } from "./zonePlaceName";
 import { searchZones } from "./zoneSearch";
 import { findZone } from "../time/zones";
+
+const rowsOf = (table) =>
+  table
+    .trimEnd()
+    .split("\n")
+    .map((line) => line.split("\t"));
 
 describe("airports", () => {
   test("an airport fills a place, an address and a zone, and no pin", () => {
     expect(airportPlace(findAirport(" icn"))).toEqual({
       name: "Incheon International Airport (ICN)",
       address: "Incheon International Airport, South Korea",
+      localAddress: "인천국제공항",
       timezone: "Asia/Seoul",
     });
+  });
+
+  test.each([
+    ["인천공항", "인천국제공항 (ICN)", "인천국제공항"],
+    ["간사이", "간사이 국제공항 (KIX)", "関西国際空港"],
+    ["샤를드골 공항", "샤를 드골 공항 (CDG)", null],
+    ["프라하", "프라하 공항 (PRG)", null],
+  ])("for a Korean planner, %s fills %s", (text, name, localAddress) => {
+    expect(airportPlace(searchAirports(text, 1)[0], "ko")).toMatchObject({ name, localAddress });
+  });
+
+  test("a code that has gone to another airport means that one, which keeps its old code too", () => {
+    for (const code of ["BSZ", "FRU"]) {
+      expect(findAirport(code)).toMatchObject({
+        city: "Bishkek",
+        timezone: "Asia/Bishkek",
+        isScheduled: true,
+      });
+    }
+  });
+
+  test("an airfield with no scheduled flights gives no zone, and is not suggested for a leg", () => {
+    expect(findAirport("TXL").isScheduled).toBe(false);
+    expect(zoneOfPlace("Tegel (TXL)", [])).toBeNull();
+    const berlin = airportsOfCity({ city: "Berlin", countryCode: "DE", timezone: "Europe/Berlin" });
+    expect(berlin.map(({ code }) => code)).toEqual(["BER"]);
   });
 
   test.each([
@@ -68,6 +104,7 @@ describe("cities", () => {
     ["sao  paulo", "BR", "America/Sao_Paulo"],
     ["Saint Louis", "US", "America/Chicago"],
     ["Brooklyn, NY", "US", "America/New_York"],
+    ["Vegas", "US", "America/Los_Angeles"],
     ["Portland", "US", "America/Los_Angeles"],
     ["Portland, ME", "US", "America/New_York"],
     ["Portland ME, USA", "US", "America/New_York"],
@@ -85,6 +122,13 @@ describe("cities", () => {
     expect(searchCities("los an", 3)[0].name).toBe("Los Angeles");
     expect(searchCities("서우", 3)[0].name).toBe("Seoul");
     expect(searchCities("Portland, M", 3).map((city) => city.state)).toContain("ME");
+  });
+
+  test("a well-known city is found by a later word of its name", () => {
+    expect(["Vegas", "janeiro"].map((text) => searchCities(text, 3)[0].name)).toEqual([
+      "Las Vegas",
+      "Rio de Janeiro",
+    ]);
   });
 });
 
@@ -112,8 +156,32 @@ describe("zones", () => {
   });
 
   test("every zone of a city or an airport is in the bundled zone data", () => {
-    const column = (table, index) => table.split("\n").map((line) => line.split("\t")[index]);
+    const column = (table, index) => rowsOf(table).map((row) => row[index]);
     const zones = new Set([...column(CITIES, 3), ...column(AIRPORTS, 4)]);
     expect([...zones].filter((zone) => findZone(zone) === null)).toEqual([]);
   });
+});
+
+test("the index finds every airport by its code, and a city by its name or its beginning", () => {
+  expect(rowsOf(AIRPORTS).filter(([code, name]) => findAirport(code)?.name !== name)).toEqual([]);
+  const names = rowsOf(CITIES).flatMap(([name], row) => (row % 20 === 0 ? name : []));
+  const finds = (text, name) => searchCities(text, 5000).some((city) => city.name === name);
+  expect(
+    names.filter((name) => !finds(searchKey(name), name) || !finds(searchKey(name).slice(0, 6), name)),
+  ).toEqual([]);
+});
+
+test("a pin is far if it is outside its city or, where the city is unknown, its zone", () => {
+  const tokyo = { city: "도쿄", countryCode: "JP" };
+  const [narita, osaka, seoul] = [
+    { lat: 35.77, lng: 140.39 },
+    { lat: 34.69, lng: 135.5 },
+    { lat: 37.56, lng: 126.98 },
+  ];
+  expect(measureFarPin(narita, [tokyo], "Asia/Tokyo")).toBeNull();
+  expect(measureFarPin(osaka, [tokyo], "Asia/Tokyo")).toEqual({ km: 400, city: "도쿄" });
+  const festival = [{ city: "Fuji Rock site", countryCode: "JP" }];
+  expect(measureFarPin(osaka, festival, "Asia/Tokyo")).toBeNull();
+  expect(measureFarPin(seoul, festival, "Asia/Tokyo")).toMatchObject({ city: null });
+  expect(measureFarPin(seoul, [], "UTC")).toBeNull();
 });

@@ -28,6 +28,9 @@ export function keysFromEachWord(text: string): string[] {
   return wordsOf(text).map((_, index, words) => words.slice(index).join(""));
 }
 
+/** The first character of a key in a table's index, which tells what the key is of. */
+export const KEY_MARKS = { name: "N", spelling: "S", laterWord: "W", code: "C", city: "T" };
+
 export type Keyed<T> = { item: T; keys: string[] };
 
 /** The first `limit` items with a key that begins with the typed text, in the order given. */

@@ -1,11 +1,16 @@
 import { type City, findCities, searchCities } from "./cities";
 import { findCountry } from "./countries";
-import { itemsStartingWith, keysFromEachWord, searchKey } from "./searchKey";
+import { itemsStartingWith, type Keyed, keysFromEachWord, searchKey } from "./searchKey";
 import { zonePlaceName } from "./zonePlaceName";
 import { countriesOfZone, zoneLabel, zoneNames, zonesOfCountry } from "../time/zones";
 
 /** `city` is the one that was searched for or, failing that, the one that the zone is named after. */
 type ZoneMatch = { timezone: string; city: City | null };
+
+/** KST, MSK, WIB or UTC+4. Only such a text is worth unpacking every zone's rules for. */
+const ZONE_LABEL = /^(?:[A-Z]{2,3}T|MSK|WIB|WITA|UTC.*)$/;
+
+let byName: Keyed<string>[] | undefined;
 
 function cityOfZone(timezone: string): City | null {
   const [country] = countriesOfZone(timezone);
@@ -17,10 +22,10 @@ export function searchZones(text: string, instant: number, limit: number): ZoneM
   if (!searchKey(text)) return [];
   const country = findCountry(text);
   const label = text.trim().toUpperCase().replace("-", "−");
-  const byName = zoneNames().map((zone) => ({ item: zone, keys: keysFromEachWord(zone) }));
+  byName ??= zoneNames().map((zone) => ({ item: zone, keys: keysFromEachWord(zone) }));
   const withCity = (timezone: string) => ({ timezone, city: cityOfZone(timezone) });
   const matches = [
-    ...zoneNames()
+    ...(ZONE_LABEL.test(label) ? zoneNames() : [])
       .filter((zone) => zoneLabel(instant, zone) === label)
       .map(withCity)
       .sort((a, b) => (b.city?.population ?? 0) - (a.city?.population ?? 0)),

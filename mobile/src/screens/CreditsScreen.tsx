@@ -24,6 +24,12 @@ const WORKS = [
     licence: "CC BY",
     url: "https://github.com/opentraveldata/opentraveldata",
   },
+  {
+    use: "airports",
+    name: "airport-data-js",
+    licence: "CC BY 4.0",
+    url: "https://github.com/aashishvanand/airport-data-js",
+  },
   { use: "map", name: "Natural Earth", licence: null, url: "https://www.naturalearthdata.com" },
   { use: "zones", name: "IANA Time Zone Database", licence: null, url: "https://www.iana.org/time-zones" },
 ] as const;

@@ -18,9 +18,22 @@ type Form = {
 /** The editor without its screen. An event without a title is a new one. */
 export function aForm(
   opened: EventFields,
-  { legs = [aLeg()], events = [], role = "owner", locale = "en" }: Partial<PlannedTour & FormContext> = {},
+  {
+    legs = [aLeg()],
+    events = [],
+    role = "owner",
+    locale = "en",
+    measureFarPin,
+  }: Partial<PlannedTour & FormContext> = {},
 ): Form {
-  const context = { opened, isNew: opened.title === "", role, locale, tour: { legs, events, members: [] } };
+  const context = {
+    opened,
+    isNew: opened.title === "",
+    role,
+    locale,
+    measureFarPin,
+    tour: { legs, events, members: [] },
+  };
   const schema = eventFormSchema(context);
   function formWith(state: EventFormValues): Form {
     const values = completeValues(state, context);

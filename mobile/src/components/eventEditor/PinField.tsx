@@ -1,12 +1,20 @@
 import { END_INPUTS } from "@lobbycall/domain/editor/formValues";
 import { type Pin, pinText, readPastedPin } from "@lobbycall/domain/editor/pastedPin";
-import { droppedByAddress, leavePin, setPin, typePin } from "@lobbycall/domain/editor/placeActions";
+import { hasUncheckedPin, pinInQuestion } from "@lobbycall/domain/editor/pinQuestion";
+import {
+  confirmPin,
+  droppedByAddress,
+  leavePin,
+  setPin,
+  typePin,
+} from "@lobbycall/domain/editor/placeActions";
 import { type End, placeOf } from "@lobbycall/domain/handoff/place";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
 import { useTypedText } from "../../hooks/eventEditor/useTypedText";
+import { usePlaceSearch } from "../../hooks/form/usePlaceSearch";
 import { useHandoff } from "../../hooks/handoff/useHandoff";
 import { Button } from "../ui/Button";
 import { TextField } from "../ui/Field";
@@ -19,17 +27,25 @@ export function PinField({ form, end, label }: Props): ReactElement {
   const droppedPin = droppedByAddress(form.values, end);
   const place = placeOf(form.values, end, form.leg);
   const { pin } = place;
-  const handoff = useHandoff(place);
+  // An app that takes only text would show the address, and prove nothing of the pin.
+  const handoff = useHandoff({ ...place, name: null, address: null, localAddress: null });
+  const { search } = usePlaceSearch(hasUncheckedPin(form.values, end));
+  const far = pinInQuestion(end, form.values, { ...form, measureFarPin: search?.measureFarPin });
 
   const { input, isFocused } = useTypedText(form, END_INPUTS[end].pinText, pin ? pinText(pin) : "", {
     type: (text) => typePin(end, text),
     leave: leavePin(end),
   });
-  const reading = input.value.trim() ? readPastedPin(input.value) : null;
+  const reading = input.value.trim() ? readPastedPin(input.value, place.country) : null;
   const failure = reading && "problem" in reading ? reading : null;
   const isUnfinished = isFocused && !form.isSubmitted && failure?.problem === "unreadable_pin";
 
   const choose = (chosen: Pin | null) => form.act(setPin(end, chosen));
+
+  function error(): string | null {
+    if (failure) return isUnfinished ? null : t(`editor.pin.${failure.problem}`);
+    return far && t(far.city === null ? "editor.pin.farFromZone" : "editor.pin.farFromCity", far);
+  }
 
   function hint(): string | null {
     if (droppedPin) return t("editor.pin.dropped");
@@ -41,6 +57,7 @@ export function PinField({ form, end, label }: Props): ReactElement {
   const viewport = failure?.viewport;
   const keepable = droppedPin ?? (failure && pin);
   const actions = [
+    far && !failure && { label: t("editor.pin.confirm"), onPress: () => form.act(confirmPin(end)) },
     viewport && { label: t("editor.pin.useViewport"), onPress: () => choose(viewport) },
     keepable && { label: t("editor.pin.keep", { pin: pinText(keepable) }), onPress: () => choose(keepable) },
     pin && !failure && { label: t("editor.pin.check"), onPress: () => handoff.open("maps") },
@@ -52,13 +69,7 @@ export function PinField({ form, end, label }: Props): ReactElement {
 
   return (
     <>
-      <TextField
-        {...input}
-        label={label}
-        placeholder={t("editor.pin.example")}
-        error={failure && !isUnfinished ? t(`editor.pin.${failure.problem}`) : null}
-        hint={hint()}
-      >
+      <TextField {...input} label={label} placeholder={t("editor.pin.example")} error={error()} hint={hint()}>
         {actions.length > 0 && (
           <Row wrap gap={6}>
             {actions.map((action) => (

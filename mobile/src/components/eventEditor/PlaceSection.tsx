@@ -6,10 +6,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EventTextField } from "./EventTextField";
+import { LocalAddressField, needsLocalAddress } from "./LocalAddressField";
 import { PinField } from "./PinField";
 import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
 import type { PlaceSuggestions } from "../../hooks/eventEditor/usePlaceSuggestions";
-import { addressUnderName } from "../../utils/eventText";
+import { addressUnderName, joined } from "../../utils/eventText";
 import { Matches } from "../form/Matches";
 import { PillRow } from "../form/PillRow";
 import { Button } from "../ui/Button";
@@ -27,10 +28,10 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
   const name = form.values[fields.name];
   const isEmpty = name === null;
   const isOffering = isEmpty ? form.values[fields.address] === null : suggestions.typingAt === end;
-  const code = suggestions.unknownCodeAt(end);
+  const doubt = suggestions.doubtAt(end);
   const matches = (isOffering ? suggestions.at(end) : []).map((place) => ({
     title: place.name,
-    sub: addressUnderName(place),
+    sub: joined([addressUnderName(place), suggestions.isAirfield(place) && t("editor.where.noFlights")]),
     icon: airportCodeIn(place.name) ? ("airplane-outline" as const) : ("time-outline" as const),
     onPress: () => suggestions.fill(end, place),
   }));
@@ -70,7 +71,7 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
         placeholder={t(
           form.values.type === "journey_flight" ? "editor.where.airportExample" : "editor.where.example",
         )}
-        hint={code && t("editor.where.unknownAirport", { code })}
+        hint={doubt && t(`editor.where.${doubt.why}`, doubt)}
         autoCorrect={false}
         autoCapitalize="words"
         onChangeText={changeName}
@@ -101,6 +102,7 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
           </Note>
         )}
       </EventTextField>
+      {needsLocalAddress(form, end) && <LocalAddressField form={form} end={end} label={words.local} />}
       <PinField form={form} end={end} label={words.pin} />
     </Group>
   );

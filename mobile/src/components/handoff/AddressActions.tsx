@@ -1,4 +1,4 @@
-import type { End } from "@lobbycall/domain/handoff/place";
+import { canBeHandedOver, type End, placeText } from "@lobbycall/domain/handoff/place";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -27,10 +27,10 @@ export function AddressActions({ event, end, variant }: Props): ReactElement | n
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
   const place = usePlace(event, end);
-  const hasAddress = place.address !== null;
+  const hasText = placeText(place, "usual") !== null;
   const showDriver = () => navigation.navigate("Driver", { tourId: event.tourId, eventId: event.id, end });
-  const handoff = useHandoff(place, hasAddress ? showDriver : undefined);
-  if (!hasAddress && !place.pin) return null;
+  const handoff = useHandoff(place, hasText ? showDriver : undefined);
+  if (!canBeHandedOver(place)) return null;
 
   const hasRoom = width >= ROOM_FOR_FOUR || !handoff.can("taxi");
   const isFull = variant === "full";
@@ -45,21 +45,21 @@ export function AddressActions({ event, end, variant }: Props): ReactElement | n
   });
   return (
     <Row wrap align="stretch">
-      {hasAddress && (
+      {hasText && (
         <Button
           {...shared}
           testID="copy-address"
           icon="copy-outline"
-          label={t(`handoff.copy.${length}`)}
-          onPress={handoff.copy}
+          label={t(`handoff.${handoff.copies === "name" ? "copyName" : "copy"}.${length}`)}
+          onPress={() => handoff.copy("usual")}
         />
       )}
       <Button {...app("maps")} icon="navigate" kind={variant === "row" ? "tint" : "primary"} />
       {handoff.can("taxi") && <Button {...app("taxi")} icon="car-outline" />}
-      {hasAddress && isFull && (
+      {hasText && isFull && (
         <Button {...shared} icon="expand" label={t("handoff.driver")} onPress={showDriver} />
       )}
-      {hasAddress && !isFull && hasRoom && (
+      {hasText && !isFull && hasRoom && (
         <IconButton
           kind="tint"
           icon="expand"

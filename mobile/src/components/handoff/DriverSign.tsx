@@ -1,13 +1,17 @@
+import { driverLanguages, languageOf } from "@lobbycall/domain/handoff/driverLanguage";
 import type { End } from "@lobbycall/domain/handoff/place";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { LocalText } from "./LocalText";
+import { useFormat } from "../../hooks/app/useFormat";
 import { useHandoff } from "../../hooks/handoff/useHandoff";
 import { usePlace } from "../../hooks/handoff/usePlace";
 import { useGoBack } from "../../hooks/ui/useGoBack";
 import { radii } from "../../theme";
+import { addressUnderName, joined } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -19,19 +23,25 @@ import { Text } from "../ui/Text";
 
 type Props = { event: TourEvent; end: End };
 
+/** Chinese, Japanese and Korean letters are twice as wide as others, and Thai marks take no room. */
+const widthOf = (text: string) =>
+  text.replace(/\p{M}/gu, "").replace(/[\u2e80-\ud7ff\uff00-\uff60]/g, "..").length;
+
 /** The largest letters in which a text of this length still fits a phone. */
-function fontFor(text: string) {
-  if (text.length > 60) return "h1";
-  const fitsDisplay = text.length <= 20 && text.split(" ").every((word) => word.length <= 9);
-  return fitsDisplay ? "display" : "big";
-}
+const fontFor = (text: string) => (widthOf(text) > 75 ? "h1" : "big");
 
 export function DriverSign({ event, end }: Props): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
   const place = usePlace(event, end);
-  const { copy } = useHandoff(place);
-  const { name, address, country } = place;
+  const { locale } = useFormat();
+  const { copy, copies } = useHandoff(place);
+  const { name, localAddress, city, country } = place;
+  const languages = driverLanguages(country);
+  const usual = joined([name, addressUnderName(place) ?? city], "\n");
+  const shown = localAddress ?? usual;
+  const font = fontFor(shown);
+  const isRequestShort = widthOf(languages.map(({ request }) => request).join()) <= 24;
 
   const header = (
     <Row style={styles.header}>
@@ -44,14 +54,14 @@ export function DriverSign({ event, end }: Props): ReactElement {
   );
   const footer = (
     <Row wrap>
-      {address !== null && (
+      {copies && (
         <Button
           grow
           size="large"
           kind="onInk"
           icon="copy-outline"
-          label={t("handoff.copy.long")}
-          onPress={copy}
+          label={t(copies === "name" ? "handoff.copyName.long" : "handoff.copy.long")}
+          onPress={() => copy("local")}
         />
       )}
       <Button
@@ -66,14 +76,20 @@ export function DriverSign({ event, end }: Props): ReactElement {
   );
   return (
     <Screen dark header={header} footer={footer} scrollProps={{ tabIndex: 0 }}>
-      <Column gap={12} style={styles.words}>
-        {/* It is the driver who reads this, so the country picks the language. */}
-        <Text font="h1" color="brass">
-          {t("handoff.takeMeTo", { lng: country === "KR" ? "ko" : "en" })}
-        </Text>
-        {name !== null && (
-          <Text font={fontFor(name)} color="white">
-            {name}
+      <Column gap={4} style={styles.words}>
+        {languages.map(({ tag, request }) => (
+          <LocalText
+            key={tag}
+            language={tag}
+            font={font === "big" && isRequestShort ? "h1" : "h2"}
+            color="brass"
+          >
+            {request}
+          </LocalText>
+        ))}
+        {languages.every(({ tag }) => tag !== locale) && (
+          <Text font="sub" color="white">
+            {t("handoff.takeMeTo")}
           </Text>
         )}
       </Column>
@@ -82,12 +98,17 @@ export function DriverSign({ event, end }: Props): ReactElement {
           <Icon name="location" size={40} color="primary" />
           {place.unconfirmed && <UnconfirmedTag large />}
         </Row>
-        {address !== null && (
-          <Text selectable font={address.length > 60 ? "h1" : "big"}>
-            {address}
-          </Text>
-        )}
+        {shown.split(/\s*\n\s*/).map((line, index) => (
+          <LocalText key={index} selectable language={languageOf(country)} font={font}>
+            {line}
+          </LocalText>
+        ))}
       </Card>
+      {localAddress !== null && (
+        <Text selectable color="white" style={styles.words}>
+          {usual}
+        </Text>
+      )}
     </Screen>
   );
 }
@@ -96,6 +117,6 @@ const styles = StyleSheet.create({
   header: { minHeight: 48, paddingLeft: 24, paddingRight: 12 },
   title: { flex: 1 },
   words: { paddingVertical: 16, paddingHorizontal: 8 },
-  sign: { paddingVertical: 28, paddingHorizontal: 22, borderRadius: radii.hero },
+  sign: { paddingVertical: 22, paddingHorizontal: 22, borderRadius: radii.hero },
   done: { minWidth: "40%" },
 });

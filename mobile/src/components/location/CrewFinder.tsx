@@ -33,7 +33,14 @@ export function CrewFinder({ copy, member }: Props): ReactElement {
   const [mine, theirs] = [myId, member.userId].map((id) => positions.find(({ userId }) => userId === id));
   const name = format.person(member);
   const country = countryOf(myZone(itineraryOf(copy, myId), now));
-  const handoff = useHandoff({ name, address: null, pin: theirs ?? null, country, unconfirmed: false });
+  const handoff = useHandoff({
+    name,
+    address: null,
+    localAddress: null,
+    pin: theirs ?? null,
+    country,
+    unconfirmed: false,
+  });
 
   const header = (
     <>

@@ -43,7 +43,8 @@ export function Detail({ event, fields, text, font = "sub", color, children }: P
 
 /** The address that stands under a place's name. */
 export function EndAddress({ event, end }: { event: TourEvent; end: End }): ReactElement {
-  const text = addressUnderName(placeOf(event, end));
+  const place = placeOf(event, end);
+  const text = addressUnderName(place) ?? place.localAddress;
   return <Detail event={event} fields={[END_FIELDS[end].address]} text={text} font="body" />;
 }
 

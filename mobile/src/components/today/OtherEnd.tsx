@@ -1,4 +1,4 @@
-import { type End, placeOf } from "@lobbycall/domain/handoff/place";
+import { canBeHandedOver, type End, placeOf } from "@lobbycall/domain/handoff/place";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -19,7 +19,7 @@ type Props = { event: TourEvent; end: End };
 export function OtherEnd({ event, end }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
-  const { address, pin } = placeOf(event, end);
+  const place = placeOf(event, end);
   const [origin, destination] = [originText(event), destinationText(event)];
   const name =
     end === "start" ? (
@@ -33,11 +33,13 @@ export function OtherEnd({ event, end }: Props): ReactElement | null {
       <Detail
         event={event}
         fields={["destinationName", "destinationAddress"]}
-        text={(destination ?? pin) && `→ ${destination ?? t("event.destination")}`}
+        text={
+          (destination ?? place.localAddress ?? place.pin) && `→ ${destination ?? t("event.destination")}`
+        }
         font="h4"
       />
     );
-  if (address === null && pin === null) {
+  if (!canBeHandedOver(place)) {
     return <Column style={!!(end === "start" ? origin : destination) && styles.plain}>{name}</Column>;
   }
   return (

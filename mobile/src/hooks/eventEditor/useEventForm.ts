@@ -11,15 +11,19 @@ import {
   openForm,
 } from "@lobbycall/domain/editor/eventForm";
 import type { EventFormValues, FormAction, FormContext } from "@lobbycall/domain/editor/formValues";
+import { hasUncheckedPin } from "@lobbycall/domain/editor/pinQuestion";
 import type { PlannedTour, PlannedLeg } from "@lobbycall/domain/editor/plan";
+import { ENDS } from "@lobbycall/domain/handoff/place";
 import type { EventFields, Flag } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
 import { useMemo, useState } from "react";
 import type { Resolver } from "react-hook-form";
 
+import { logError } from "../../device/errorLog";
 import { toggled } from "../../utils/toggled";
 import { useFormat } from "../app/useFormat";
 import { type EditorForm, useEditorForm } from "../form/useEditorForm";
+import { loadPlaces } from "../form/usePlaceSearch";
 
 export type EventFormState = EditorForm<EventFormValues, EventFields> &
   FormContext & {
@@ -53,8 +57,14 @@ export function useEventForm(
     [opened, isNew, role, locale, legs, members, events],
   );
   const schema = useMemo(() => eventFormSchema(context), [context]);
-  const resolver: EventResolver = (values, ...rest) =>
-    (zodResolver(schema) as EventResolver)(completeValues(values, context), ...rest);
+  const resolver: EventResolver = async (values, ...rest) => {
+    // Save waits for the cities, so that a quick tap does not keep a pin that would have been asked about.
+    const needsCities = ENDS.some((end) => hasUncheckedPin(values, end));
+    const places =
+      needsCities && (await loadPlaces().catch((error: unknown) => logError("checking a pin", error)));
+    const rules = places ? eventFormSchema({ ...context, measureFarPin: places.measureFarPin }) : schema;
+    return (zodResolver(rules) as EventResolver)(completeValues(values, context), ...rest);
+  };
   const form = useEditorForm(openForm(context), resolver, { checksWhileTyping: true });
 
   const values = completeValues(form.values, context);

@@ -25,11 +25,14 @@ export type PlaceSuggestions = {
   finish: (end: End) => void;
   /** The same when the focus leaves, but "los" may then be on its way to a tap on Los Angeles, and not the code of Lagos. */
   leave: (end: End) => void;
-  unknownCodeAt: (end: End) => string | null;
+  /** Why a typed code fills nothing by itself. */
+  doubtAt: (end: End) => { code: string; why: "unknownAirport" | "airfield" } | null;
+  /** One with no scheduled flights fills a place and sets a zone only when it is tapped. */
+  isAirfield: (place: KnownPlace) => boolean;
 };
 
 export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
-  const { tour, values, opened } = form;
+  const { tour, values, opened, locale } = form;
   const { type, date, legId } = values;
   const isFlight = type === "journey_flight";
   const [typingAt, setTypingAt] = useState<End | null>(null);
@@ -44,7 +47,7 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
 
   const nameAt = (end: End) => values[END_FIELDS[end].name] ?? "";
   const asPlaces = (airports: Airport[]) =>
-    search ? airports.map((airport) => ({ ...search.airportPlace(airport), pin: null })) : [];
+    search ? airports.map((airport) => ({ ...search.airportPlace(airport, locale), pin: null })) : [];
 
   function at(end: End): KnownPlace[] {
     const typed = nameAt(end);
@@ -58,7 +61,12 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
       typed && isJourney(type) ? (search?.searchAirports(typed, isFlight ? 4 : 2) ?? []) : nearby,
     );
     // An airport used before has the terminal's address and pin that someone gave it then.
-    const all = airports.map((airport) => known.find(({ name }) => name === airport.name) ?? airport);
+    const all = airports.map((airport) => {
+      const before = known.find(({ name }) => name.endsWith(`(${airportCodeIn(airport.name)})`));
+      const isPlain = before?.address === airport.address;
+      const localAddress = before?.localAddress ?? (isPlain ? airport.localAddress : null);
+      return before ? { ...before, localAddress } : airport;
+    });
     const isHere = (place: KnownPlace) => place.timezone === values.timezone;
     const others = known
       .filter(
@@ -70,6 +78,9 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
       .filter(({ name }) => name !== nameAt(OTHER_END[end]))
       .slice(0, MOST_SUGGESTIONS);
   }
+
+  const isAirfield = ({ name }: KnownPlace) =>
+    search?.findAirport(airportCodeIn(name) ?? "")?.isScheduled === false;
 
   function fill(end: End, place: KnownPlace) {
     const { timezone } = (isFlight && search?.findAirport(airportCodeIn(place.name) ?? "")) || place;
@@ -86,7 +97,7 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
 
   function finish(end: End, code = typedCode(end)) {
     const place = code && at(end).find(({ name }) => airportCodeIn(name) === code);
-    if (place) fill(end, place);
+    if (place && !isAirfield(place)) fill(end, place);
     else if (search && values.places[end].awaitsLookup) {
       const zone = isJourney(type)
         ? search.zoneOfPlace(nameAt(end), tour.legs, { onTourOnly: !isFlight })
@@ -106,9 +117,12 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
       const isOnRoute = legAirports.flat().some((airport) => airport.code === code);
       finish(end, nameAt(end).trim() === code || isOnRoute || at(end).length === 1 ? code : null);
     },
-    unknownCodeAt(end) {
+    doubtAt(end) {
       const code = typedCode(end);
-      return code && search && !search.findAirport(code) ? code : null;
+      if (!code || !search) return null;
+      const airport = search.findAirport(code);
+      return airport?.isScheduled ? null : { code, why: airport ? "airfield" : "unknownAirport" };
     },
+    isAirfield,
   };
 }

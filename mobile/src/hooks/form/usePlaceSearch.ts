@@ -2,7 +2,7 @@ import type * as PlaceSearch from "@lobbycall/domain/places/search";
 
 import { useLoaded } from "./useLoaded";
 
-const loadPlaces = () => import("@lobbycall/domain/places/search");
+export const loadPlaces = () => import("@lobbycall/domain/places/search");
 
 /** Airports, cities and zones, loaded on demand. Until they are there, a form takes places as plain text. */
 export function usePlaceSearch(isNeeded = true): { search: typeof PlaceSearch | null; failed: boolean } {

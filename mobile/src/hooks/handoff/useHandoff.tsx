@@ -1,5 +1,5 @@
 import { kindFor, type Offer, offersFor, type Purpose } from "@lobbycall/domain/handoff/offers";
-import type { Place } from "@lobbycall/domain/handoff/place";
+import { type Place, placeText, type Script } from "@lobbycall/domain/handoff/place";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,7 +18,9 @@ type Handoff = {
   choose: (purpose: Purpose) => void;
   /** Whether an app was chosen for this country, which the user may want to change. */
   hasChoice: boolean;
-  copy: () => void;
+  /** What Copy would give, if anything. */
+  copies: "address" | "name" | null;
+  copy: (script: Script) => void;
   /** The chooser, while it is open. */
   sheet: ReactElement | null;
 };
@@ -32,21 +34,25 @@ export function useHandoff(place: Place, onShowDriver?: () => void): Handoff {
   const country = place.country ?? "";
   const offers = (purpose: Purpose) => offersFor(place, purpose, device);
   const isRemembered = ({ app }: Offer) => remembered[app.kind][0][country] === app.id;
+  const hasAddress = Boolean(place.address ?? place.localAddress);
 
   function report(text: string | null) {
-    const parts = [text, place.unconfirmed && t("handoff.stillUnconfirmed")].filter(Boolean);
+    const doubt = t(hasAddress ? "handoff.stillUnconfirmed" : "handoff.noAddress");
+    const parts = [text, place.unconfirmed && doubt].filter(Boolean);
     if (parts.length > 0) say(parts.join(" "));
   }
 
-  async function copy(done: string) {
-    if (!place.address) return;
-    if (await copyText(place.address)) report(done);
+  async function copy(script: Script, done: string) {
+    const text = placeText(place, script);
+    if (!text) return;
+    if (await copyText(text)) report(done);
     else say(t("common.copyFailed"), { failed: true });
   }
 
   async function handTo(offer: Offer, purpose: Purpose) {
     // A taxi app can open and ignore the destination, and we cannot tell when it does.
-    if (offer.app.kind === "taxi") await copy(t("handoff.copiedForTaxi"));
+    if (offer.app.kind === "taxi")
+      await copy(offer.script, t(hasAddress ? "handoff.copiedForTaxi" : "handoff.copiedName"));
     else report(null);
     if (!(await openLink(offer.link))) return setAsking({ purpose, failed: offer });
     const [choices, setChoices] = remembered[offer.app.kind];
@@ -83,7 +89,8 @@ export function useHandoff(place: Place, onShowDriver?: () => void): Handoff {
     open,
     choose: (purpose) => setAsking({ purpose }),
     hasChoice: Object.values(remembered).some(([choices]) => country in choices),
-    copy: () => void copy(t("handoff.copied")),
+    copies: hasAddress ? "address" : placeText(place, "usual") === null ? null : "name",
+    copy: (script) => void copy(script, t(hasAddress ? "handoff.copied" : "handoff.copiedName")),
     sheet,
   };
 }

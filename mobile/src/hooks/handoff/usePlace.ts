@@ -1,9 +1,16 @@
-import { type End, type Place, placeOf } from "@lobbycall/domain/handoff/place";
+import { type End, END_FIELDS, type Place, placeOf } from "@lobbycall/domain/handoff/place";
+import { cityOfEnd } from "@lobbycall/domain/places/endCity";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 
 import { useAppState } from "../app/useAppState";
 
 export function usePlace(event: TourEvent, end: End): Place {
   const leg = useAppState((state) => state.copies[event.tourId]?.legs.find(({ id }) => id === event.legId));
-  return placeOf(event, end, leg);
+  const city = useAppState((state) => {
+    const copy = state.copies[event.tourId];
+    if (!copy || event[END_FIELDS[end].address] !== null) return undefined;
+    const { legs, isSure } = cityOfEnd(event, end, copy);
+    return isSure ? legs[0]?.city : undefined;
+  });
+  return { ...placeOf(event, end, leg), city };
 }

@@ -119,12 +119,18 @@ export const editor: Korean<typeof english> = {
     tag: "기간 밖",
   },
   where: {
-    only: { name: "장소", address: "주소", pin: "지도 핀" },
-    start: { name: "출발지", address: "출발지 주소", pin: "출발지 핀" },
-    destination: { name: "도착지", address: "도착지 주소", pin: "도착지 핀" },
+    only: { name: "장소", address: "주소", local: "현지어 주소", pin: "지도 핀" },
+    start: { name: "출발지", address: "출발지 주소", local: "출발지 현지어 주소", pin: "출발지 핀" },
+    destination: { name: "도착지", address: "도착지 주소", local: "도착지 현지어 주소", pin: "도착지 핀" },
     example: "장소 이름",
     airportExample: "공항 이름이나 코드",
     unknownAirport: "{{code}} 코드를 쓰는 공항이 없어요. 입력한 그대로 저장되니 시간대를 확인해 주세요.",
+    airfield:
+      "{{code}} 코드는 정기편이 없는 비행장이에요. 맞으면 아래에서 고르고, 아니면 코드를 확인해 주세요.",
+    noFlights: "정기편 없음",
+    localExample: "현지 기사님이 읽을 이름과 주소",
+    localDropped: "주소가 바뀌어서 현지어 주소를 지웠어요.",
+    keepLocal: "현지어 주소 유지",
     addToConfirm: "입력하면 확정돼요",
     dropped: "다른 장소인 것 같아서 ‘{{name}}’의 주소와 핀을 지웠어요.",
     keep: "같은 장소예요: 그대로 두기",
@@ -132,7 +138,13 @@ export const editor: Korean<typeof english> = {
   pin: {
     example: "지도 링크나 좌표 붙여넣기",
     used: "지도와 택시 앱이 이 위치({{pin}})로 안내해요.",
-    china: "중국 본토에서는 구글 지도의 핀이 실제 위치와 어긋날 수 있어요. 주소를 쓰는 편이 안전해요.",
+    china:
+      "중국 본토에서는 가오더 지도와 바이두 지도에만 핀을 GPS 좌표로 보내요. 지도에서 복사한 좌표는 어긋날 수 있으니 확인해 주세요.",
+    farFromCity: "이 핀은 {{city}}에서 약 {{km, number}}km 떨어져 있어요. 맞는 위치인가요?",
+    farFromZone: "이 핀은 일정의 시간대 지역에서 약 {{km, number}}km 떨어져 있어요. 맞는 위치인가요?",
+    confirm: "맞아요, 이 핀 쓰기",
+    shifted_map:
+      "이 나라에서는 그 지도의 좌표가 실제 위치와 어긋날 수 있어요. GPS 좌표를 붙여넣거나, 중국 본토라면 가오더·바이두 지도 링크를 붙여넣어 주세요. 주소만 있어도 돼요.",
     dropped: "주소가 바뀌어서 핀을 지웠어요.",
     check: "지도에서 확인",
     remove: "핀 삭제",
@@ -141,7 +153,7 @@ export const editor: Korean<typeof english> = {
     useViewport: "지도 가운데를 핀으로 쓰기",
     unreadable_pin: "지도 링크나 좌표가 아니에요. 좌표는 37.5209, 127.1215처럼 입력해 주세요.",
     link_without_pin:
-      "위치가 들어 있지 않은 링크예요. 브라우저에서 연 뒤 전체 링크를 붙여넣거나 좌표를 붙여넣어 주세요.",
+      "위치를 읽을 수 없는 링크예요. 브라우저에서 연 뒤 전체 링크를 붙여넣거나 좌표를 붙여넣어 주세요.",
     pin_out_of_range: "위도(90까지), 경도(180까지) 순서로 입력해 주세요. 0, 0은 쓸 수 없어요.",
     only_viewport: "지도 화면의 가운데 위치만 담긴 링크예요. 실제 장소와 멀 수 있어요.",
   },
