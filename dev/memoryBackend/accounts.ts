@@ -71,6 +71,7 @@ export function accountResources(caller: Caller): Pick<Backend, "server" | "auth
       },
       async signOutOthers() {
         const { userId } = author();
+        delete account().calendarLinkedAt;
         for (const [other, owner] of world.sessions)
           if (owner === userId && other !== token) world.sessions.delete(other);
       },
@@ -85,6 +86,13 @@ export function accountResources(caller: Caller): Pick<Backend, "server" | "auth
         }
         return read();
       },
+      readCalendarLink: async () => ({ createdAt: account().calendarLinkedAt ?? null }),
+      async makeCalendarLink() {
+        account().calendarLinkedAt = nowIn(world);
+        // No calendar can reach a backend that lives inside the app.
+        return { url: `https://lobbycall.invalid/calendars/${newId()}/lobbycall.ics` };
+      },
+      endCalendarLink: async () => void delete account().calendarLinkedAt,
       async delete() {
         for (const { tour, member } of memberships()) {
           if (member.role === "owner") world.tours.delete(member.tourId);

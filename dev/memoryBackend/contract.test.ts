@@ -136,8 +136,14 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
     await edit(mina, { startLocal: "2027-03-05T07:30" });
     const { unseenChanges, changes } = await joon.tours.read(id);
     expect(unseenChanges).toBe(1);
-    await joon.changes.markSeen(id, changes[0].changedAt);
+    const [{ changedAt, eventId }] = changes;
+    const marks = async () =>
+      (await joon.tours.read(id)).members.flatMap(({ seenEvents }) => seenEvents ?? []);
+    await joon.changes.markSeen(id, changedAt, [eventId]);
     expect((await joon.tours.read(id)).unseenChanges).toBe(0);
+    expect(await marks()).toContainEqual({ [eventId]: changedAt });
+    await joon.changes.markSeen(id, changedAt);
+    expect(await marks()).not.toContainEqual({ [eventId]: changedAt });
     expect((await joon.me.read()).user.lastChangesSeenAt).toEqual({ [id]: changes[0].changedAt });
     expect(await joon.changes.list(id, { before: changes[0].changedAt })).toEqual({
       changes: [changes[1]],

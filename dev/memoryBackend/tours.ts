@@ -1,13 +1,13 @@
 import { requirePermission } from "@lobbycall/domain/access/permissions";
 import { newestPage } from "@lobbycall/domain/changes/page";
+import { afterSeeing } from "@lobbycall/domain/changes/seen";
 import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
 import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
 import { entitlementOf } from "@lobbycall/domain/plans/grants";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { changesQueryInput } from "@lobbycall/domain/schemas/change";
-import { instantInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { changesQueryInput, sightingInput } from "@lobbycall/domain/schemas/change";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { newTourInput } from "@lobbycall/domain/schemas/tour";
-import { movedSeenMark } from "@lobbycall/domain/tours/cursor";
 
 import { saveTour } from "./edits";
 import { eraseHistory } from "./erase";
@@ -103,11 +103,11 @@ export function tourResources(caller: Caller): Pick<Backend, "tours" | "changes"
         return { changes, more: changes.length < asked.length };
       },
       erase: async (tourId, eventId, input) => eraseHistory(caller, tourId, eventId, input),
-      async markSeen(tourId, changedAt) {
+      async markSeen(tourId, changedAt, eventIds) {
         const { tour, viewer } = accessTo(caller, tourId);
-        const seenAt = movedSeenMark(viewer.seenAt, parseOrRefuse(instantInput, changedAt), tour.cursor);
-        if (seenAt !== viewer.seenAt) beginWrite(caller, tour);
-        viewer.seenAt = seenAt;
+        const marks = afterSeeing(viewer, parseOrRefuse(sightingInput, { changedAt, eventIds }), tour.cursor);
+        if (marks) beginWrite(caller, tour);
+        Object.assign(viewer, marks);
       },
     },
   };

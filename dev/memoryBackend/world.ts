@@ -26,7 +26,6 @@ type Held = {
   parties: Stamped<Party>;
   events: Stamped<TourEvent> & { connectedAt: Record<string, string> };
   members: Member & {
-    formerIds: string[];
     removedAt: string | null;
     hasLeft?: boolean;
     switchedAt?: string;
@@ -60,7 +59,7 @@ export type HeldTour = HeldRecords & {
 
 export type World = {
   now(): number;
-  accounts: Map<string, { user: User; holdings: Holdings }>;
+  accounts: Map<string, { user: User; holdings: Holdings; calendarLinkedAt?: string }>;
   /** User ids by token. */
   sessions: Map<string, string>;
   tours: Map<string, HeldTour>;
@@ -109,6 +108,7 @@ export function addMember(tour: HeldTour, person: Viewer & Pick<Member, "status"
     tourId: record.id,
     invitedAt: cursor,
     seenAt,
+    seenEvents: {},
     formerIds: [],
     removedAt: null,
     deletedEvents: new Map(),

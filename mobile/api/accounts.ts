@@ -1,6 +1,8 @@
 import type { ShareScope } from "@lobbycall/domain/schemas/location";
 import {
   type AppleSessionInput,
+  calendarLinkSchema,
+  calendarStateSchema,
   type Locale,
   meSchema,
   type ProfileInput,
@@ -34,4 +36,7 @@ export const meApi = (http: Http) => ({
   read: () => http.json(meSchema, { url: "/me" }),
   update: (data: ProfileInput) => http.json(meSchema, { method: "PATCH", url: "/me", data }),
   delete: () => http.empty({ method: "DELETE", url: "/me" }),
+  readCalendarLink: () => http.json(calendarStateSchema, { url: "/me/calendar" }),
+  makeCalendarLink: () => http.json(calendarLinkSchema, { method: "POST", url: "/me/calendar" }),
+  endCalendarLink: () => http.empty({ method: "DELETE", url: "/me/calendar" }),
 });

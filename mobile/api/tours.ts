@@ -87,6 +87,6 @@ export const changesApi = (http: Http) => ({
     http.json(changesPageSchema, { url: path`/tours/${tourId}/changes`, params }),
   erase: (tourId: string, eventId: string, params: ErasureInput) =>
     http.empty({ method: "DELETE", url: path`/tours/${tourId}/events/${eventId}/history`, params }),
-  markSeen: (tourId: string, changedAt: string) =>
-    http.empty({ method: "PUT", url: path`/tours/${tourId}/changes/seen`, data: { changedAt } }),
+  markSeen: (tourId: string, changedAt: string, eventIds?: string[]) =>
+    http.empty({ method: "PUT", url: path`/tours/${tourId}/changes/seen`, data: { changedAt, eventIds } }),
 });

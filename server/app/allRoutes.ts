@@ -1,5 +1,6 @@
 import { accountRoutes } from "../features/account/routes";
 import { signInRoutes } from "../features/account/signInRoutes";
+import { calendarRoutes } from "../features/calendar/routes";
 import { changeRoutes } from "../features/changes/routes";
 import { crewRoutes } from "../features/crew/routes";
 import { documentRoutes } from "../features/documents/routes";
@@ -26,6 +27,7 @@ export const ALL_ROUTES: Routes<ContextWithWaker>[] = [
   flightRoutes,
   signInRoutes,
   accountRoutes,
+  calendarRoutes,
   planRoutes,
   importRoutes,
 ];

@@ -40,6 +40,14 @@ export const endedSessions = pgTable(
   (table) => [index("ended_sessions_user").on(table.userId)],
 );
 
+export const calendarLinks = pgTable("calendar_links", {
+  userId: uuid()
+    .primaryKey()
+    .references(() => users.id, { onDelete: "cascade" }),
+  tokenHash: text().notNull().unique("calendar_links_token"),
+  createdAt: instant().notNull(),
+});
+
 /** An address has one code at a time: a new one replaces it. */
 export const signInCodes = pgTable("sign_in_codes", {
   email: text().primaryKey(),

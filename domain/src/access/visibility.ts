@@ -73,8 +73,9 @@ export function isOfPresentDocument(
   return !documentId || documents.some((file) => file.id === documentId && file.eventId === eventId);
 }
 
-/** To a promoter, being connected to an event is its being added. */
+/** To a promoter, being connected to an event is its being added. Of a deleted one they keep the title and day. */
 export function asToldToPromoter(entry: ChangeEntry): ChangeEntry {
+  if (entry.field === "event") return { ...entry, alsoReplaced: null };
   if (entry.field !== "connectedUserIds") return entry;
   return { ...entry, field: "event", oldValue: null, newValue: entry.eventTitle };
 }
@@ -88,7 +89,8 @@ export function memberAsSeenBy(viewer: Viewer, member: Member): Member {
     email: seesAll ? member.email : null,
     phone: seesAll || isSelf || may(member.role, "plan") ? member.phone : null,
     ticketName: isSelf || may(viewer.role, "plan") ? member.ticketName : null,
-    seenAt: isSelf || may(viewer.role, "seeWhoHasSeen") ? member.seenAt : null,
+    formerIds: seesAll ? member.formerIds : [],
+    ...(!isSelf && !may(viewer.role, "seeWhoHasSeen") && { seenAt: null, seenEvents: null }),
   };
 }
 

@@ -76,7 +76,7 @@ function signed({ editId, changedAt, author, reason = null }: Save) {
   return { editId, changedAt, reason, restoredFrom: null, alsoReplaced: null, ...by };
 }
 
-function entryAbout(event: About, values: Values, save: Save): EntryDraft {
+export function entryAbout(event: About, values: Values, save: Save): EntryDraft {
   const about = { eventId: event.id, eventTitle: event.title, eventDate: event.date, eventType: event.type };
   return { tourId: event.tourId, documentId: null, ...about, ...values, ...signed(save) };
 }
@@ -92,8 +92,12 @@ export function eventEntries(before: TourEvent | null, after: TourEvent, save: S
   }));
 }
 
-export function removalEntry(event: About, save: Save): EntryDraft {
-  return entryAbout(event, { field: "event", oldValue: event.title, newValue: null }, save);
+/** It keeps what tells whom the removal concerns, and how soon. */
+export function removalEntry(event: TourEvent, save: Save): EntryDraft {
+  return {
+    ...entryAbout(event, { field: "event", oldValue: event.title, newValue: null }, save),
+    alsoReplaced: pick(event, ["startLocal", "timezone", "connectedUserIds"]),
+  };
 }
 
 /** For a document that was added (`oldName` null), replaced, or deleted (`newName` null). */

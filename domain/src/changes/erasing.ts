@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { type EntryDraft, removalEntry, type Save, textOf } from "./entries";
+import { entryAbout, type EntryDraft, type Save, textOf } from "./entries";
 import { requirePermission } from "../access/permissions";
 import {
   entryNamesOf,
@@ -51,12 +51,10 @@ export function decideErasure({ role, field, present, newestEntry }: Attempt, sa
   if (!present && field) throw new Refusal("event_deleted");
 
   const { eventId: id, tourId, eventDate: date, eventType } = newestEntry;
+  const about = present ?? { id, tourId, date, title: "", type: eventType ?? "other" };
   const entry: EntryDraft = {
-    ...removalEntry(present ?? { id, tourId, date, title: "", type: eventType ?? "other" }, save),
+    ...entryAbout(about, { field: "erased", oldValue: null, newValue: field ?? "event" }, save),
     eventTitle: present?.title ?? null,
-    field: "erased",
-    oldValue: null,
-    newValue: field ?? "event",
   };
   return { erasure: { fields: erasedFieldsOf(entry), present }, entry };
 }

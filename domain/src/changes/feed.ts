@@ -1,3 +1,4 @@
+import { type SeenMarks, seenUpTo } from "./seen";
 import { maySeeEntry, maySeeEvent } from "../access/visibility";
 import { EDITED_FIELDS } from "../events/fields";
 import type { ChangeEntry } from "../schemas/change";
@@ -5,7 +6,7 @@ import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 import { MINUTE } from "../time/dates";
 
-export type FeedReader = Pick<Member, "userId" | "seenAt">;
+export type FeedReader = Pick<Member, "userId"> & SeenMarks;
 
 /** One save, of one event or of many, or a run of uploads. `head` is its newest entry. */
 export type FeedItem = { head: ChangeEntry; entries: ChangeEntry[]; unseen: boolean };
@@ -13,8 +14,9 @@ export type FeedItem = { head: ChangeEntry; entries: ChangeEntry[]; unseen: bool
 /** Files that one person adds with no longer pause than this are one piece of news. */
 const UPLOAD_PAUSE = 10 * MINUTE;
 
-export function isUnseen(entry: ChangeEntry, { userId, seenAt }: FeedReader): boolean {
-  return entry.changedBy !== userId && seenAt !== null && entry.changedAt > seenAt;
+export function isUnseen(entry: ChangeEntry, reader: FeedReader): boolean {
+  const { changedBy, changedAt, eventId } = entry;
+  return changedBy !== reader.userId && reader.seenAt !== null && changedAt > seenUpTo(reader, eventId);
 }
 
 export function isUpload(entry: ChangeEntry): boolean {
@@ -42,8 +44,12 @@ export function groupIntoFeed(entries: ChangeEntry[], reader?: FeedReader): Feed
     const unseen = !reader || isUnseen(entry, reader);
     const item = items.at(-1);
     const newer = item?.entries.at(-1);
-    if (item && newer && item.unseen === unseen && belongTogether(newer, entry)) item.entries.push(entry);
-    else items.push({ head: entry, entries: [entry], unseen });
+    // A save stays one card, and new, though some of its events have been opened.
+    const mayJoin = item?.unseen === unseen || newer?.changedAt === entry.changedAt;
+    if (item && newer && mayJoin && belongTogether(newer, entry)) {
+      item.entries.push(entry);
+      item.unseen ||= unseen;
+    } else items.push({ head: entry, entries: [entry], unseen });
   }
   for (const item of items) item.entries.sort((a, b) => place(a) - place(b));
   return items;

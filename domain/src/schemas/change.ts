@@ -4,6 +4,7 @@ import { type EventFields, eventSchema } from "./event";
 import { date, id, idInput, instant, instantInput, omissible } from "./fields";
 import type { LegFields } from "./leg";
 import type { EditedField } from "../events/fields";
+import { LIMITS } from "../limits";
 
 export type ChangedField = EditedField | "event" | "document" | "flightStatus" | "erased";
 
@@ -19,7 +20,10 @@ export const changeEntrySchema = z.object({
   /** As text: lists and a flight's `{status, estDeparture}` as JSON, pins as `lat,lng`. */
   oldValue: z.string().nullable(),
   newValue: z.string().nullable(),
-  /** The old values of what follows this field without an entry, such as an address's pin. An undo needs them. */
+  /**
+   * The old values of what follows this field without an entry, such as an address's pin. An undo needs them.
+   * For a removal: when the event was, and whose.
+   */
   alsoReplaced: (z.record(z.string(), z.unknown()) as z.ZodType<OldValues>).nullable(),
   /** Null when the operator's flight data made the change, or the author's account is gone. */
   changedBy: id.nullable(),
@@ -44,6 +48,20 @@ export const changesQueryInput = z.object({
   eventId: omissible(idInput),
 });
 export type ChangesQuery = z.infer<typeof changesQueryInput>;
+
+/** The entries up to `changedAt` were seen: all of them, or those of these events. */
+export type Sighting = { changedAt: string; eventIds?: string[] };
+
+export const sightingInput = z
+  .object({
+    changedAt: instantInput,
+    eventId: omissible(idInput),
+    eventIds: omissible(z.array(idInput).max(LIMITS.editsPerBatch)),
+  })
+  .transform(({ changedAt, eventId, eventIds }): Sighting => ({
+    changedAt,
+    eventIds: eventId ? [eventId, ...(eventIds ?? [])] : eventIds,
+  }));
 
 export const changesPageSchema = z.object({ changes: z.array(changeEntrySchema), more: z.boolean() });
 export type ChangesPage = z.infer<typeof changesPageSchema>;

@@ -24,6 +24,10 @@ export const memberSchema = z.object({
   invitedAt: instant,
   /** Their seen mark in the feed. Only they, the owner and editors get it. */
   seenAt: instant.nullable(),
+  /** By event, how far they have read its entries beyond `seenAt`. Null for those who do not get that. */
+  seenEvents: z.record(id, instant).nullable(),
+  /** The ids that stood for them while they were invited, which older entries still hold. A promoter gets none. */
+  formerIds: z.array(id),
 });
 export type Member = z.infer<typeof memberSchema>;
 

@@ -49,6 +49,10 @@ export type Me = z.infer<typeof meSchema>;
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
+export const calendarLinkSchema = z.object({ url: z.string() });
+/** Null for someone who has no link. */
+export const calendarStateSchema = z.object({ createdAt: instant.nullable() });
+
 export const serverInfoSchema = z.object({
   product: z.literal("lobbycall"),
   version: z.string(),

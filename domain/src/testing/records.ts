@@ -61,6 +61,8 @@ export function aMember(fields: Partial<Member> = {}): Member {
     status: "active",
     invitedAt: CREATED,
     seenAt: CREATED,
+    seenEvents: {},
+    formerIds: [],
     ...fields,
   };
 }

@@ -8,12 +8,12 @@ import { DAY } from "../time/dates";
 import { startInstant } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
 
-export type FieldChange = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
+type FieldChange = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
 
 /** One save of one event. `before` is null for a new event, `after` for a deleted one. */
 export type EventChange = { before: TourEvent | null; after: TourEvent | null; entries: FieldChange[] };
 
-const URGENT_FIELDS: ChangedField[] = [
+export const URGENT_FIELDS: ChangedField[] = [
   ...entryNamesOf(fieldsWhere("urgent", "time", "place", true)),
   "flightStatus",
 ];
@@ -21,17 +21,15 @@ const URGENT_FIELDS: ChangedField[] = [
 /** What a change means for one person. `gained`: they were put on the event; `lost`: taken off it. */
 export type Urgency = "added" | "removed" | "gained" | "lost" | "changed";
 
-/** The entries about an event's time, place or flight status. A first word that all is as planned is no news. */
-export function urgentEntries(entries: FieldChange[]): FieldChange[] {
-  const isAsPlanned = ({ field, oldValue, newValue }: FieldChange) =>
+/** Whether an entry is about an event's time, place or status. A first word that a flight is as planned is no news. */
+export function isUrgent({ field, oldValue, newValue }: FieldChange): boolean {
+  const isAsPlanned =
     field === "flightStatus" && oldValue === null && JSON.parse(newValue ?? "{}").status === "scheduled";
-  return entries
-    .filter((entry) => URGENT_FIELDS.includes(entry.field) && !isAsPlanned(entry))
-    .map(({ field, oldValue, newValue }) => ({ field, oldValue, newValue }));
+  return URGENT_FIELDS.includes(field) && !isAsPlanned;
 }
 
 /** An event without a time may be at any hour of its day, and a delayed or cancelled flight is still to come. */
-function isWithinADay(event: TourEvent, now: number): boolean {
+export function isWithinADay(event: TourEvent, now: number): boolean {
   const start = startInstant(event);
   const earliest = start ?? toInstant(`${event.date}T00:00`, event.timezone);
   const estimate = event.flightStatus?.status === "delayed" ? event.flightStatus.estDeparture : null;
@@ -59,7 +57,7 @@ export function urgencyFor(
     : (event: TourEvent) => maySeeEvent(person, event);
   const was = before !== null && isMine(before);
   const is = after !== null && isMine(after);
-  if (was && is) return urgentEntries(entries).length > 0 ? "changed" : null;
+  if (was && is) return entries.some(isUrgent) ? "changed" : null;
   if (is) return before ? "gained" : "added";
   if (was) return after ? "lost" : "removed";
   return null;

@@ -43,7 +43,8 @@ export type EditActions = {
    */
   save(tourId: string, revisions: Revision[], terms?: Omit<SaveTerms, "ifUnchanged">): Promise<Undo | null>;
   undo(undo: Undo): Promise<void>;
-  markSeen(tourId: string, changedAt: string): Promise<void>;
+  /** Marks the entries up to `changedAt` as seen: all of them, or those of these events. */
+  markSeen(tourId: string, changedAt: string, eventIds?: string[]): Promise<void>;
   /** Choosing the side that was not kept saves it as a new edit. */
   resolveConflict(noticeId: string, side: "yours" | "theirs"): Promise<void>;
   /** For notices and refusals that a sheet has shown together. Everything stays as the server decided. */

@@ -1,3 +1,4 @@
+import { afterSeeing } from "@lobbycall/domain/changes/seen";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -60,11 +61,12 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
       const changes = changesOf(revisions, { ifUnchanged: true }, tourId, getState().copies[tourId]);
       await enqueue(tourId, changes, cursor);
     },
-    async markSeen(tourId, changedAt) {
-      const me = getState().copies[tourId]?.members.find(({ userId }) => userId === open.replica?.userId);
-      if (!me || changedAt <= (me.seenAt ?? "")) return;
+    async markSeen(tourId, changedAt, eventIds) {
+      const copy = getState().copies[tourId];
+      const me = copy?.members.find(({ userId }) => userId === open.replica?.userId);
+      if (!copy || !me || !afterSeeing(me, { changedAt, eventIds }, copy.cursor)) return;
       // With a full storage the badge stays, which is the safe way to be wrong.
-      await enqueue(tourId, [{ kind: "seen", changedAt }]).catch(logged("storing a seen mark"));
+      await enqueue(tourId, [{ kind: "seen", changedAt, eventIds }]).catch(logged("storing a seen mark"));
     },
     async resolveConflict(noticeId, side) {
       const notice = getState().conflicts.find(({ id }) => id === noticeId);

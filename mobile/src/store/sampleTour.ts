@@ -40,10 +40,12 @@ export function sampleTour(
   const member = {
     ...NO_MEMBER_DETAILS,
     tourId,
-    status: "active",
+    status: "active" as const,
     email: null,
     invitedAt: createdAt,
-  } as const;
+    seenEvents: {},
+    formerIds: [],
+  };
 
   const pickup: TourEvent = {
     ...event,

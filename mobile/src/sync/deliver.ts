@@ -21,7 +21,8 @@ function asSentInBatch(edit: SingleEdit) {
 async function request(backend: Backend, item: OutboxItem, now: number): Promise<EditResult[]> {
   const { id: editId, tourId, madeAt, cursor, change } = item;
   const when = { ageMs: Math.max(0, now - madeAt), cursor: cursor ?? undefined };
-  if (change.kind === "seen") return backend.changes.markSeen(tourId, change.changedAt).then(() => []);
+  if (change.kind === "seen")
+    return backend.changes.markSeen(tourId, change.changedAt, change.eventIds).then(() => []);
   if (change.kind === "batch") {
     const { kind, edits, ...terms } = change;
     const batch = { editId, ...when, ...terms, edits: edits.map(asSentInBatch) };

@@ -44,7 +44,7 @@ const batchSchema = z.object({
 const changeSchema = z.union([
   singleEditSchema,
   batchSchema,
-  z.object({ kind: z.literal("seen"), changedAt: instant }),
+  z.object({ kind: z.literal("seen"), changedAt: instant, eventIds: z.array(id).optional() }),
 ]);
 /** What one item asks of the server, in one request. */
 export type Change = z.infer<typeof changeSchema>;

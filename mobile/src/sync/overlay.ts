@@ -1,5 +1,7 @@
+import { heldEntries } from "@lobbycall/domain/changes/concern";
 import { isUnseen } from "@lobbycall/domain/changes/feed";
-import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
+import { afterSeeing } from "@lobbycall/domain/changes/seen";
+import type { ChangeEntry, Sighting } from "@lobbycall/domain/schemas/change";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { EditedKind, RecordOf } from "@lobbycall/domain/tours/kinds";
 
@@ -65,22 +67,23 @@ export function unseenEntries({ changes, members }: TourCopy, userId: string): C
   return me ? changes.filter((entry) => isUnseen(entry, me)) : [];
 }
 
-function withSeenMark(copy: TourCopy, userId: string, seenAt: string): TourCopy {
-  const me = copy.members.find((member) => member.userId === userId);
-  if (!me || (me.seenAt ?? "") >= seenAt) return copy;
-  const seen = {
-    ...copy,
-    members: copy.members.map((member) => (member === me ? { ...me, seenAt } : member)),
-  };
-  return { ...seen, unseenChanges: unseenEntries(seen, userId).length };
+function withSighting(copy: TourCopy, userId: string, sighting: Sighting): TourCopy {
+  const before = copy.members.find((member) => member.userId === userId);
+  const marks = before && afterSeeing(before, sighting, copy.cursor);
+  if (!marks) return copy;
+  const me = { ...before, ...marks };
+  const seen = { ...copy, members: copy.members.map((member) => (member === before ? me : member)) };
+  if (!sighting.eventIds) return { ...seen, unseenChanges: unseenEntries(seen, userId).length };
+  // Unseen entries of other events may lie behind the page, so they cannot be counted here.
+  const cleared = heldEntries(copy).filter((entry) => isUnseen(entry, before) && !isUnseen(entry, me));
+  return { ...seen, unseenChanges: copy.unseenChanges - cleared.length };
 }
 
 function withItems(confirmed: TourCopy, items: OutboxItem[], userId: string): TourCopy {
   let copy = confirmed;
   for (const { kind, run } of runsOf(items))
     copy = kind === "tour" ? withTourEdits(copy, run) : withRecordEdits(copy, kind, run, userId);
-  for (const { change } of items)
-    if (change.kind === "seen") copy = withSeenMark(copy, userId, change.changedAt);
+  for (const { change } of items) if (change.kind === "seen") copy = withSighting(copy, userId, change);
   // They join the entries behind the page, since the feed shows only what the crew can see too.
   const entries = pendingEntries(copy, items, userId);
   return entries.length > 0 ? { ...copy, earlierChanges: [...entries, ...copy.earlierChanges] } : copy;

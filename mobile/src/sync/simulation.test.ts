@@ -6,7 +6,14 @@ import { comparable, setUpCrew } from "./testing/crew";
 import { keepLedger } from "./testing/ledger";
 import { answering, losingReplies, noSignal, working } from "./testing/phone";
 import { mailPromoters, toggleConnection } from "./testing/promoterMail";
-import { changeDocuments, floodFeed, leaksIn, randomRevision, seededChance } from "./testing/simulation";
+import {
+  changeDocuments,
+  floodFeed,
+  leaksIn,
+  markSomeSeen,
+  randomRevision,
+  seededChance,
+} from "./testing/simulation";
 import { ok } from "../../../server/testing/client";
 import { planTour } from "../../../server/testing/tours";
 
@@ -151,7 +158,7 @@ test(
       [6, async () => promoterMails.push(...(await mailPromoters(server, tour, people)))],
       [2, (_user, _copy, step) => floodFeed(tour, step)],
       [4, restart],
-      [4, ({ app }, copy) => copy?.changes[0] && app.markSeen(tour.id, copy.changes[0].changedAt)],
+      [4, ({ app }, copy) => copy?.changes[0] && markSomeSeen(app, copy)],
       [2, ({ app }) => app.setVisible(below(3) > 0)],
       [2, (user) => tour.owner.patch(memberPath(user), { role: oneOf(ROLES) })],
       [1, (user) => tour.owner.delete(memberPath(user))],

@@ -8,7 +8,7 @@ import { appleRevocation } from "./appleTokens";
 import { lockAccount } from "../../identity/accountLock";
 import { readEntitlement } from "../../identity/entitlements";
 import { type Caller, endSessions, openSession } from "../../identity/sessions";
-import { sessions, signInCodes, users } from "../../identity/tables";
+import { calendarLinks, sessions, signInCodes, users } from "../../identity/tables";
 import type { UserRow } from "../../identity/users";
 import type { Context } from "../../platform/context";
 import type { Db } from "../../platform/db/db";
@@ -45,6 +45,8 @@ export function signOutOthers({ db }: Context, { sessionId, userId }: Caller): P
   return db.transaction(async (tx) => {
     await lockAccount(tx, userId);
     await endSessions(tx, and(eq(sessions.userId, userId), ne(sessions.id, sessionId)));
+    // A lost phone's calendar would go on reading it.
+    await tx.delete(calendarLinks).where(eq(calendarLinks.userId, userId));
   });
 }
 

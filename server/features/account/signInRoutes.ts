@@ -104,7 +104,7 @@ export const signInRoutes: Routes = async (app, ctx) => {
 
   app.delete(
     "/auth/sessions",
-    { schema: { summary: "End my other sessions", response: { 204: noContent } } },
+    { schema: { summary: "End my other sessions and my calendar link", response: { 204: noContent } } },
     async ({ caller }, reply) => {
       await signOutOthers(ctx, caller);
       return reply.code(204).send();

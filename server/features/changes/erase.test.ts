@@ -30,6 +30,7 @@ async function afterSlip(field: string) {
   const t = await planTour(server);
   const [theo, joon] = [await t.join("editor"), await t.join("member")];
   const { id, ...atFirst } = await t.addEvent();
+  await ok(joon.put(`${t.path}/changes/seen`, { changedAt: atFirst.updatedAt }));
   const secret = `M${randomUUID().slice(0, 8)}`;
   await ok(t.edit(t.owner, id, { [field]: secret, startLocal: "2027-03-05T07:30" }));
   await ok(t.edit(theo, id, { [field]: "Side door" }, { base: { [field]: atFirst[field] } }));

@@ -2,10 +2,8 @@ import {
   decideErasure,
   eraseFromEntry,
   eraseFromReceipt,
-  eraseValues,
   type Erasure,
   type ErasureInput,
-  isErased,
 } from "@lobbycall/domain/changes/erasing";
 import { pick } from "@lobbycall/domain/edits/merge";
 import { EMPTY_DETAILS } from "@lobbycall/domain/events/fields";
@@ -60,7 +58,6 @@ function eraseFromNews(erasure: Erasure, news: UrgentNews): UrgentNews {
   return {
     ...news,
     event: { ...news.event, ...pick(present ?? { ...news.event, ...EMPTY_DETAILS, title: "" }, fields) },
-    entries: news.entries.map((entry) => eraseValues(erasure, entry)).filter((entry) => !isErased(entry)),
     reason: present ? news.reason : undefined,
   };
 }

@@ -1,8 +1,6 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { erasureInput } from "@lobbycall/domain/changes/erasing";
-import { changesPageSchema, changesQueryInput } from "@lobbycall/domain/schemas/change";
-import { instantInput } from "@lobbycall/domain/schemas/fields";
-import * as z from "zod";
+import { changesPageSchema, changesQueryInput, sightingInput } from "@lobbycall/domain/schemas/change";
 
 import { eraseHistory } from "./erase";
 import { markSeen } from "./seen";
@@ -50,14 +48,14 @@ export const changeRoutes: Routes = async (app, ctx) => {
     "/tours/:tourId/changes/seen",
     {
       schema: {
-        summary: "Move my seen mark forward",
+        summary: "Mark the feed, or some events' entries, as seen",
         params: tourParams,
-        body: z.object({ changedAt: instantInput }),
+        body: sightingInput,
         response: { 204: noContent },
       },
     },
     async ({ caller, params, body }, reply) => {
-      await writeTour(ctx, caller, params.tourId, (write) => markSeen(write, body.changedAt));
+      await writeTour(ctx, caller, params.tourId, (write) => markSeen(write, body));
       return reply.code(204).send();
     },
   );

@@ -1,11 +1,11 @@
-import { movedSeenMark } from "@lobbycall/domain/tours/cursor";
+import { afterSeeing } from "@lobbycall/domain/changes/seen";
+import type { Sighting } from "@lobbycall/domain/schemas/change";
 
 import { cursorOf } from "../../tour/access";
-import { storeSeenMark } from "../../tour/members/store";
+import { storeSeenMarks } from "../../tour/members/store";
 import type { MemberWrite } from "../../tour/writing/writeTour";
 
-export async function markSeen(write: MemberWrite, changedAt: string): Promise<void> {
-  const { viewer } = write;
-  const seenAt = movedSeenMark(viewer.seenAt, changedAt, cursorOf(write));
-  if (seenAt !== viewer.seenAt) await storeSeenMark(write, viewer.userId, seenAt);
+export async function markSeen(write: MemberWrite, sighting: Sighting): Promise<void> {
+  const marks = afterSeeing(write.viewer, sighting, cursorOf(write));
+  if (marks) await storeSeenMarks(write, write.viewer.userId, marks);
 }

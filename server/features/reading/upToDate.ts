@@ -16,7 +16,7 @@ const standings = prepared("standings", (db) =>
   db
     .select({
       tour: pick(tours, ["id", "cursor", "entryCount"]),
-      viewer: pick(memberships, ["userId", "role", "seenAt", "knownEntries"]),
+      viewer: pick(memberships, ["userId", "role", "seenAt", "seenEvents", "knownEntries"]),
     })
     .from(memberships)
     .innerJoin(tours, eq(tours.id, memberships.tourId))

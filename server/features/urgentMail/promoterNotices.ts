@@ -23,7 +23,6 @@ export async function disclosureToPromoter(
   unseen: Notice[],
 ): Promise<Disclosure | null> {
   const { eventId, news } = notice;
-  if (news.role !== viewer.role) return null;
   const event = await findEvent(db, tour.id, eventId);
   if (event && maySeeEvent(viewer, event)) return news.urgency === "lost" ? null : "all";
 

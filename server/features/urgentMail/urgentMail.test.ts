@@ -1,32 +1,13 @@
-import { MINUTE } from "@lobbycall/domain/time/dates";
 import { expect, test, vi } from "vitest";
 
-import { urgentMailJob } from "./urgentMailJob";
+import { theNightBefore } from "./testing/theNightBefore";
 import { ok } from "../../testing/client";
 import { setUpServer } from "../../testing/testServer";
-import { planTour } from "../../testing/tours";
 
 const server = setUpServer();
 
-/** 23:10 in Seoul, on the night before an 08:00 pickup. */
-async function theNightBefore(role = "member") {
-  server.clock.set("2027-03-04T23:10+09:00");
-  const t = await planTour(server);
-  const pickup = await t.addEvent({ locationName: "Hotel lobby" });
-  const joon = await t.join(role, "Joon");
-  const firstMail = server.mails.length;
-
-  async function mailsAfter(minutes, person = joon) {
-    server.clock.advance(minutes * MINUTE);
-    await server.runJobs(urgentMailJob);
-    return server.mails.slice(firstMail).filter(({ to }) => to === person.email);
-  }
-  const change = (set) => ok(t.edit(t.owner, pickup.id, set));
-  return { ...t, pickup, joon, mailsAfter, change };
-}
-
 test("a moved pickup that I have not seen after 10 minutes is mailed once, and not to its author", async () => {
-  const t = await theNightBefore();
+  const t = await theNightBefore(server);
   await t.change({ startLocal: "2027-03-05T07:30", notes: "Passports" });
   expect(await t.mailsAfter(9)).toEqual([]);
   const [mail] = await t.mailsAfter(1);
@@ -39,7 +20,7 @@ test("a moved pickup that I have not seen after 10 minutes is mailed once, and n
 });
 
 test("other urgent changes go in the same mail, in my language, each event as it stands now", async () => {
-  const t = await theNightBefore();
+  const t = await theNightBefore(server);
   await ok(t.joon.patch("/me", { locale: "ko" }));
   await t.change({ startLocal: "2027-03-05T07:30" });
   await t.mailsAfter(8);
@@ -49,9 +30,7 @@ test("other urgent changes go in the same mail, in my language, each event as it
 
   const mails = await t.mailsAfter(20);
   expect(mails.map(({ subject }) => subject)).toEqual(["일정 변경: Hotel to arena 외 1건"]);
-  expect(mails[0].text).toContain(
-    "3월 5일 (금) 07:00 KST · Hotel lobby\n시작: 08:00 → 07:30\n시작: 07:30 → 07:00",
-  );
+  expect(mails[0].text).toContain("3월 5일 (금) 07:00 KST · Hotel lobby\n시작: 08:00 → 07:00");
   expect(mails[0].text).toContain("사운드체크 · Spring Tour\n3월 5일 (금) (미확정)\n일정이 추가됐어요.");
 });
 
@@ -61,14 +40,14 @@ test.each([
   ["left the tour", (t) => t.joon.delete(`${t.path}/members/${t.joon.id}`)],
   ["became a promoter", (t) => t.owner.patch(`${t.path}/members/${t.joon.id}`, { role: "promoter" })],
 ])("nothing is mailed once I %s", async (_, act) => {
-  const t = await theNightBefore();
+  const t = await theNightBefore(server);
   await t.change({ startLocal: "2027-03-05T07:30" });
   await ok(act(t));
   expect(await t.mailsAfter(10)).toEqual([]);
 });
 
 test("notes, someone else's event and an event next week are not urgent", async () => {
-  const t = await theNightBefore();
+  const t = await theNightBefore(server);
   await t.change({ notes: "Passports" });
   await t.addEvent({ connectedUserIds: [t.owner.id] });
   await t.addEvent({ startLocal: "2027-03-12T08:00" });
@@ -76,17 +55,17 @@ test("notes, someone else's event and an event next week are not urgent", async 
 });
 
 test.each([
-  ["Start: Fri 5 Mar 08:00 → 08:00", (t) => t.change({ startLocal: "2027-03-12T08:00" })],
+  ["Start: Fri 5 Mar 08:00 → Fri 12 Mar 08:00", (t) => t.change({ startLocal: "2027-03-12T08:00" })],
   ["You are no longer on this.", (t) => t.change({ connectedUserIds: [t.owner.id] })],
   ["Removed from the schedule.", (t) => t.owner.delete(`${t.path}/legs/${t.legId}`)],
 ])("an event that leaves my next 24 hours is urgent too: %s", async (words, act) => {
-  const t = await theNightBefore();
+  const t = await theNightBefore(server);
   await act(t);
   expect(await t.mailsAfter(10)).toMatchObject([{ text: expect.stringContaining(words) }]);
 });
 
 test("a delay from the operator's data is mailed with the new time in the flight's zone", async () => {
-  const t = await theNightBefore();
+  const t = await theNightBefore(server);
   await t.change({ type: "journey_flight", flightNumber: "KE17" });
   const report = { flightNumber: "KE17", date: "2027-03-05", status: "scheduled" };
   await ok(server.admin.put("/admin/flights", report));
@@ -104,7 +83,7 @@ test("a delay from the operator's data is mailed with the new time in the flight
 });
 
 test("a promoter who is taken off an event is told so, and nothing of what it has become", async () => {
-  const t = await theNightBefore("promoter");
+  const t = await theNightBefore(server, "promoter");
   await t.change({ address: "Not theirs yet" });
   expect(await t.mailsAfter(10)).toEqual([]);
   await t.change({ connectedUserIds: [t.joon.id] });
@@ -116,7 +95,7 @@ test("a promoter who is taken off an event is told so, and nothing of what it ha
 });
 
 test("a mail that the mail server did not take is tried again", async () => {
-  const t = await theNightBefore();
+  const t = await theNightBefore(server);
   await t.change({ startLocal: "2027-03-05T07:30" });
   const outage = vi.spyOn(server.ctx.mailer, "send").mockRejectedValue(new Error("down"));
   expect(await t.mailsAfter(10)).toEqual([]);
@@ -127,7 +106,7 @@ test("a mail that the mail server did not take is tried again", async () => {
 test.each([false, true])(
   "a batch is one mail, whose reason a promoter gets only if told (%s)",
   async (tellPromoters) => {
-    const t = await theNightBefore();
+    const t = await theNightBefore(server);
     const pia = await t.join("promoter");
     const show = await t.addEvent({ title: "Show", connectedUserIds: [pia.id] });
     await t.mailsAfter(10);

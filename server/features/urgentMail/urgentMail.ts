@@ -1,4 +1,5 @@
 import type { FlightNews } from "@lobbycall/domain/changes/entries";
+import type { NetChange } from "@lobbycall/domain/changes/net";
 import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { Flag } from "@lobbycall/domain/schemas/event";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
@@ -9,27 +10,45 @@ import { URGENT_WORDS, type Words } from "./urgentWords";
 import { mailTemplate } from "../../platform/mail/template";
 import type { UrgentNews } from "../../tour/changes/tables";
 
-export type UrgentChange = UrgentNews & { tourName: string; disclosure: Disclosure };
+export type UrgentChange = Pick<UrgentNews, "urgency" | "event" | "reason"> & {
+  tourName: string;
+  disclosure: Disclosure;
+  details: NetChange[];
+  authors: string[];
+};
 type Facts = { changes: UrgentChange[]; publicUrl: string };
 type Brief = UrgentNews["event"];
 
 const dayText = (words: Words, date: string) => words.day.format(new Date(date));
 
+const dayAndTime = (words: Words, local: string) => `${dayText(words, dateOf(local))} ${timeOf(local)}`;
+
+const isTime = (field: ChangedField) => field === "startLocal" || field === "endLocal";
+
 /** Names the day only when it is not that of the event's start. */
 function timeText(words: Words, local: string, event: Brief): string {
   const isSameDay = dateOf(local) === dateOf(event.startLocal ?? event.date);
-  return isSameDay ? timeOf(local) : `${dayText(words, dateOf(local))} ${timeOf(local)}`;
+  return isSameDay ? timeOf(local) : dayAndTime(words, local);
 }
 
 function valueText(words: Words, field: ChangedField, value: string | null, event: Brief): string {
   if (value === null) return "–";
   if (field === "cancelled") return value === "true" ? words.cancelled : words.goingAhead;
   if (field === "date") return dayText(words, value);
-  if (field === "startLocal" || field === "endLocal") return timeText(words, value, event);
+  if (isTime(field)) return timeText(words, value, event);
   if (field !== "flightStatus") return value.replaceAll("\n", ", ");
   const { status, estDeparture }: FlightNews = JSON.parse(value);
   const departure = estDeparture && timeText(words, toLocal(Date.parse(estDeparture), event.timezone), event);
   return words.flightStates[status] + (departure ? ` (${departure})` : "");
+}
+
+function detailText(words: Words, { field, oldValue, newValue, isBack }: NetChange, event: Brief): string {
+  const label = words.fields[field] + (field === "flightStatus" ? words.checkWithAirline : "");
+  const text = (value: string | null) => valueText(words, field, value, event);
+  if (isBack) return `${label}: ${words.backTo(text(newValue))}`;
+  if (isTime(field) && oldValue && newValue && dateOf(oldValue) !== dateOf(newValue))
+    return `${label}: ${dayAndTime(words, oldValue)} → ${dayAndTime(words, newValue)}`;
+  return `${label}: ${text(oldValue)} → ${text(newValue)}`;
 }
 
 function whenAndWhere(words: Words, event: Brief): string {
@@ -52,19 +71,16 @@ function titleOf(words: Words, { event, disclosure }: UrgentChange): string {
 }
 
 function paragraph(words: Words, change: UrgentChange): string {
-  const { tourName, disclosure, urgency, event, entries, reason, changedByName } = change;
+  const { tourName, disclosure, urgency, event, details, reason, authors } = change;
   const facts = { all: [whenAndWhere(words, event)], title: [dayText(words, event.date)], nothing: [] };
-  const details = entries.map(({ field, oldValue, newValue }) => {
-    const values = [oldValue, newValue].map((value) => valueText(words, field, value, event));
-    const caution = field === "flightStatus" ? words.checkWithAirline : "";
-    return `${words.fields[field]}${caution}: ${values.join(" → ")}`;
-  });
   return [
     `${titleOf(words, change)} · ${tourName}`,
     ...facts[disclosure],
-    ...(urgency === "changed" ? details : [words.urgencies[urgency]]),
+    ...(urgency === "changed"
+      ? details.map((detail) => detailText(words, detail, event))
+      : [words.urgencies[urgency]]),
     ...(reason && disclosure !== "nothing" ? [words.because(reason)] : []),
-    ...(changedByName ? [words.by(changedByName)] : []),
+    ...(authors.length > 0 ? [words.by(authors.join(", "))] : []),
   ].join("\n");
 }
 

@@ -1,89 +1,70 @@
 import { may } from "@lobbycall/domain/access/permissions";
+import { seenUpTo } from "@lobbycall/domain/changes/seen";
+import { compareEvents } from "@lobbycall/domain/day/order";
 import { DAY } from "@lobbycall/domain/time/dates";
 import { eq, inArray, lte } from "drizzle-orm";
 
-import { type Disclosure, disclosureToPromoter, type Notice } from "./promoterNotices";
-import { type UrgentChange, urgentMail } from "./urgentMail";
+import { type JudgedNotice, type NetNews, readNetNews } from "./netNews";
+import { disclosureToPromoter, type Notice } from "./promoterNotices";
+import { urgentMail } from "./urgentMail";
 import { users } from "../../identity/tables";
+import type { UserRow } from "../../identity/users";
 import type { Context, Job } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { loggable } from "../../platform/db/failures";
 import { type Access, selectAccess } from "../../tour/access";
 import { urgentNotices } from "../../tour/changes/tables";
+import { isAnyOf } from "../../tour/conditions";
 import { memberships } from "../../tour/members/tables";
-
-type Unseen = Notice & { tourName: string; disclosure: Disclosure };
 
 /** After this long without a mail server, the event has passed. */
 const GIVE_UP_AFTER_MS = DAY;
 
-/** Null for a notice that is no longer news. */
-async function disclosureOf(
-  db: Db,
-  access: Access,
-  notice: Notice,
-  all: Notice[],
-): Promise<Disclosure | null> {
+/** Those of a person's notices that are of this tour, and still news to them. */
+async function judgeNotices(db: Db, access: Access, notices: Notice[]): Promise<JudgedNotice[]> {
   const { tour, viewer } = access;
-  const isUnseen = ({ changedAt }: Notice) => changedAt > (viewer.seenAt ?? "");
-  if (tour.status === "archived" || !isUnseen(notice)) return null;
-  return may(viewer.role, "seeEverything")
-    ? "all"
-    : disclosureToPromoter(db, access, notice, all.filter(isUnseen));
+  if (tour.status === "archived") return [];
+  const unseen = notices.filter(
+    ({ tourId, eventId, changedAt }) => tourId === tour.id && changedAt > seenUpTo(viewer, eventId),
+  );
+  if (may(viewer.role, "seeEverything")) return unseen.map((notice) => ({ ...notice, disclosure: "all" }));
+
+  const asPromoter = unseen.filter(({ news }) => news.role === viewer.role);
+  const judged = [];
+  for (const notice of asPromoter)
+    judged.push({ ...notice, disclosure: await disclosureToPromoter(db, access, notice, asPromoter) });
+  return judged;
 }
 
-async function forget(db: Db, notices: Notice[]): Promise<void> {
-  const ids = notices.map((notice) => notice.id);
-  await db.delete(urgentNotices).where(inArray(urgentNotices.id, ids));
-}
-
-/** An event that changed twice is shown once, as it stands, so that no outdated time heads a paragraph. */
-function byEvent(oldestFirst: Unseen[]): UrgentChange[] {
-  const changes = new Map<string, UrgentChange>();
-  for (const { eventId, tourName, disclosure, news } of oldestFirst) {
-    const earlier = changes.get(eventId);
-    const urgency = earlier && news.urgency === "changed" ? earlier.urgency : news.urgency;
-    changes.set(eventId, {
-      ...news,
-      tourName,
-      disclosure,
-      urgency,
-      reason: news.reason ?? earlier?.reason,
-      entries: [...(earlier?.entries ?? []), ...news.entries],
-    });
-  }
-  return [...changes.values()];
-}
-
-/** Once one unseen change is due, all the person's others go in the same mail. */
-async function mailPerson(
-  { db, mailer, settings, now }: Context,
-  user: typeof users.$inferSelect,
-): Promise<void> {
-  const tours = await selectAccess(db, eq(memberships.userId, user.id));
+async function readWaiting(db: Db, user: UserRow): Promise<{ notices: Notice[]; news: NetNews[] }> {
   const notices = await db
     .select()
     .from(urgentNotices)
     .where(eq(urgentNotices.userId, user.id))
     .orderBy(urgentNotices.changedAt);
+  const news = [];
+  for (const access of user.urgentMailOn ? await selectAccess(db, eq(memberships.userId, user.id)) : [])
+    news.push(await readNetNews(db, access, await judgeNotices(db, access, notices)));
+  return { notices, news: news.flat() };
+}
 
-  const unseen: Unseen[] = [];
-  const settled: Notice[] = [];
-  for (const notice of notices) {
-    const access = tours.find(({ tour }) => tour.id === notice.tourId);
-    const disclosure = access && user.urgentMailOn && (await disclosureOf(db, access, notice, notices));
-    if (disclosure) unseen.push({ ...notice, tourName: access.tour.name, disclosure });
-    else settled.push(notice);
-  }
-  await forget(db, settled);
-  if (!unseen.some(({ dueAt }) => Date.parse(dueAt) <= now())) return;
+/** Once one unseen change is due, all the person's others go in the same mail. */
+async function mailPerson({ db, mailer, settings, now }: Context, user: UserRow): Promise<void> {
+  const forget = (ids: string[]) => db.delete(urgentNotices).where(isAnyOf(urgentNotices.id, ids));
+  const { notices, news } = await db.snapshot((snapshot) => readWaiting(snapshot, user));
+  const toTell = news.flatMap((one) => one.notices);
+  const idsToTell = new Set(toTell.map(({ id }) => id));
+  await forget(notices.map(({ id }) => id).filter((id) => !idsToTell.has(id)));
+  if (!toTell.some(({ dueAt }) => Date.parse(dueAt) <= now())) return;
 
-  const changes = byEvent(unseen);
+  const changes = news
+    .map(({ change }) => change)
+    .sort((a, b) => compareEvents({ id: "", ...a.event }, { id: "", ...b.event }));
   await mailer.send(
     urgentMail({ to: user.email, locale: user.locale, changes, publicUrl: settings.publicUrl }),
   );
-  await forget(db, unseen);
+  await forget([...idsToTell]);
 }
 
 /** A notice stays until its mail was taken, so one that failed is tried again a minute later. */

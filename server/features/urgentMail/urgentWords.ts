@@ -17,6 +17,7 @@ export type Words = {
   goingAhead: string;
   checkWithAirline: string;
   unconfirmed: string;
+  backTo(value: string): string;
   because(reason: string): string;
   by(name: string): string;
   closing(publicUrl: string): string[];
@@ -44,6 +45,7 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     ...CANCELLED_LABELS.en,
     checkWithAirline: " (check with the airline)",
     unconfirmed: "unconfirmed",
+    backTo: (value) => `back to ${value}`,
     because: (reason) => `Reason: ${reason}`,
     by: (name) => `Changed by ${name}`,
     closing: (publicUrl) => [
@@ -72,6 +74,7 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     ...CANCELLED_LABELS.ko,
     checkWithAirline: "(항공사에 확인해 주세요)",
     unconfirmed: "미확정",
+    backTo: (value) => `원래대로 ${value}`,
     because: (reason) => `사유: ${reason}`,
     by: (name) => `${name} 님이 변경`,
     closing: (publicUrl) => [

@@ -1,6 +1,7 @@
 import { asToldToPromoter, FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
 import { firstOpenDate, stillMarking } from "@lobbycall/domain/changes/earlier";
 import { TIME_AND_PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
+import type { SeenMarks } from "@lobbycall/domain/changes/seen";
 import { LIMITS } from "@lobbycall/domain/limits";
 import {
   type ChangeEntry,
@@ -89,6 +90,9 @@ const isStillMarking = or(marksOpenEvent, eq(changes.field, "erased"));
 /** Written out, since a partial index serves no condition that has a parameter. */
 const isAboutCancelling = sql`${changes.field} = 'cancelled'`;
 
+const isPastEventMark = sql`${changes.changedAt} >
+  coalesce((${given("seenEvents")}::jsonb ->> ${changes.eventId}::text)::timestamptz, ${THE_BEGINNING})`;
+
 const ANY_REASON = sql<string | null>`${changes.reason}`;
 const REASON_FOR_PROMOTER = sql<string | null>`
   case when ${changes.tellPromoters} or ${changes.changedBy} = ${given("promoterId")} then ${changes.reason} end`;
@@ -124,7 +128,9 @@ function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined,
       db
         .select({ count: count() })
         .from(changes)
-        .where(and(isNew(db), sql`${changes.changedBy} is distinct from ${given("userId")}`)),
+        .where(
+          and(isNew(db), sql`${changes.changedBy} is distinct from ${given("userId")}`, isPastEventMark),
+        ),
     ),
   };
 }
@@ -171,11 +177,13 @@ export async function readEarlierChanges(
   return stillMarking([...(await marking(db, values)), ...(await cancelling(db, values))], cursor);
 }
 
-/** The entries after `since` that someone other than `userId` made. */
+/** The entries past these seen marks that someone other than `userId` made. */
 export async function countByOthers(
   db: Db,
-  asked: Scope & { userId: string; since: string },
+  asked: Scope & { userId: string },
+  { seenAt, seenEvents }: SeenMarks,
 ): Promise<number> {
-  const [entries] = await queriesFor(asked).byOthers(db, asked);
+  const values = { ...asked, since: seenAt ?? THE_BEGINNING, seenEvents: JSON.stringify(seenEvents) };
+  const [entries] = await queriesFor(asked).byOthers(db, values);
   return entries?.count ?? 0;
 }

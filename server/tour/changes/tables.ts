@@ -1,7 +1,7 @@
 import type { ChangedField, ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { EventType, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
-import type { FieldChange, Urgency } from "@lobbycall/domain/tours/urgency";
+import type { Urgency } from "@lobbycall/domain/tours/urgency";
 import { sql } from "drizzle-orm";
 import { boolean, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from "drizzle-orm/pg-core";
 
@@ -51,7 +51,6 @@ export type UrgentNews = {
     TourEvent,
     "title" | "date" | "startLocal" | "timezone" | "locationName" | "address" | "unconfirmedFields"
   >;
-  entries: FieldChange[];
   changedByName: string | null;
   /** Left out where there is none that they may read. */
   reason?: string;

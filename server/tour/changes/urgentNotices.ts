@@ -1,7 +1,7 @@
 import { may, type Viewer } from "@lobbycall/domain/access/permissions";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { MINUTE } from "@lobbycall/domain/time/dates";
-import { type EventChange, isImminent, urgencyFor, urgentEntries } from "@lobbycall/domain/tours/urgency";
+import { type EventChange, isImminent, urgencyFor } from "@lobbycall/domain/tours/urgency";
 import { randomUUID } from "node:crypto";
 
 import { type UrgentNews, urgentNotices } from "./tables";
@@ -11,7 +11,7 @@ import { listPeople } from "../members/queries";
 import type { TourWrite } from "../writing/tourWrite";
 
 /** Long enough for someone whose app is open to see the change there. */
-const MAIL_AFTER_MS = 10 * MINUTE;
+export const MAIL_AFTER_MS = 10 * MINUTE;
 
 const insertNotices = preparedInsert("insert_urgent_notices", urgentNotices);
 
@@ -37,7 +37,6 @@ function noticesOf(
       urgency,
       role: person.role,
       event: inBrief(event),
-      entries: urgency === "changed" ? urgentEntries(change.entries) : [],
       changedByName: save.author?.name ?? null,
       reason: (mayReadReason && save.reason) || undefined,
     };

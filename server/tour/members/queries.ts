@@ -26,6 +26,8 @@ const selectMembers = (db: Db) =>
         ...details,
         invitedAt,
         seenAt,
+        seenEvents: memberships.seenEvents,
+        formerIds,
       },
       changedAt,
       seenChangedAt,

@@ -1,5 +1,6 @@
 import { may, type Viewer } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
+import type { SeenMarks } from "@lobbycall/domain/changes/seen";
 import { changedDetails } from "@lobbycall/domain/crew/details";
 import { type MemberDetails, NO_MEMBER_DETAILS, type Role } from "@lobbycall/domain/schemas/member";
 import { countMembers } from "@lobbycall/domain/tours/summary";
@@ -30,6 +31,7 @@ export function newMembership(
     formerIds: [],
     changedAt: cursor,
     seenAt: cursor,
+    seenEvents: {},
     seenChangedAt: cursor,
     knownEntries: tour.entryCount,
     concernedAt: cursor,
@@ -67,9 +69,9 @@ export async function storeDetails(
   write.tellPromoters(showsToPromoters ? await whoKnows(write, member) : [member.userId]);
 }
 
-export async function storeSeenMark(write: TourWrite, userId: string, seenAt: string): Promise<void> {
-  const knownEntries = await countKnown(write.tx, write.tour, userId, seenAt);
-  await write.update("members", { seenAt, knownEntries }, eq(memberships.userId, userId), "seenChangedAt");
+export async function storeSeenMarks(write: TourWrite, userId: string, marks: SeenMarks): Promise<void> {
+  const knownEntries = await countKnown(write.tx, write.tour, userId, marks);
+  await write.update("members", { ...marks, knownEntries }, eq(memberships.userId, userId), "seenChangedAt");
   write.tellPromoters([userId]);
 }
 

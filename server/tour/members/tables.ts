@@ -32,6 +32,7 @@ export const memberships = pgTable(
     formerIds: jsonb().$type<string[]>().notNull(),
     changedAt: instant().notNull(),
     seenAt: instant(),
+    seenEvents: jsonb().$type<Member["seenEvents"]>().notNull().default({}),
     /** Apart from `changedAt`, since only some roles hear of a seen mark. */
     seenChangedAt: instant().notNull(),
     /** How many entries they have seen or made. The badge is the rest, so it needs no counting. */

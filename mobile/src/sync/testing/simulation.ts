@@ -113,6 +113,12 @@ export async function floodFeed(tour, step: number): Promise<void> {
   await tour.owner.delete(`${tour.path}/legs/${id}`);
 }
 
+/** As when someone opens the event that changed last or, every third time or so, the feed. */
+export function markSomeSeen(app, { tour, changes }) {
+  const [{ changedAt, eventId }] = changes;
+  return app.markSeen(tour.id, changedAt, eventId && changes.length % 3 > 0 ? [eventId] : undefined);
+}
+
 /** What an answer to a promoter holds that is not theirs. `known` is the copy that they had. */
 export function leaksIn(read, userId: string, known): unknown[] {
   const events = [...read.events, ...(read.full ? [] : known.events)];
@@ -128,7 +134,9 @@ export function leaksIn(read, userId: string, known): unknown[] {
         /^(legId|connected)/.test(entry.field) ||
         (entry.documentId && !documents.some(({ id }) => id === entry.documentId)),
     ),
-    ...read.members.filter((member) => member.email || (member.seenAt && member.userId !== userId)),
+    ...read.members.filter(
+      (member) => member.email || ((member.seenAt || member.seenEvents) && member.userId !== userId),
+    ),
     ...read.removed,
   ];
 }

@@ -1,0 +1,48 @@
+import type { ChangedField, ChangeEntry } from "../schemas/change";
+
+type Step = Pick<ChangeEntry, "field" | "oldValue" | "newValue" | "changedAt">;
+
+/**
+ * What some entries of one field add up to. `isBack`: it ends as it began, and was something else for `awayMs`.
+ * `lastOther` is the value before the present one.
+ */
+export type NetChange = Omit<Step, "changedAt"> & {
+  isBack: boolean;
+  awayMs: number;
+  lastOther: string | null;
+};
+
+/** For the entries of one event, newest first. */
+export function netChanges(entries: Step[]): NetChange[] {
+  const net = new Map<ChangedField, NetChange>();
+  const replacedAt = new Map<ChangedField, number>();
+  for (const { field, oldValue, newValue, changedAt } of entries) {
+    const change = net.get(field);
+    const madeAt = Date.parse(changedAt);
+    if (change) {
+      change.oldValue = oldValue;
+      // Adding one file and deleting another also leads from nothing to nothing.
+      change.isBack = oldValue === change.newValue && field !== "document";
+      if (newValue !== change.newValue) change.awayMs += (replacedAt.get(field) ?? madeAt) - madeAt;
+    } else net.set(field, { field, oldValue, newValue, isBack: false, awayMs: 0, lastOther: oldValue });
+    replacedAt.set(field, madeAt);
+  }
+  return [...net.values()];
+}
+
+/** Entries, newest first, by their event. One that was deleted and restored is the same event under its new id. */
+export function byPresentEvent<Entry extends Pick<ChangeEntry, "eventId"> & { restoredFrom?: string | null }>(
+  entries: Entry[],
+): Map<string, Entry[]> {
+  const presentIds = new Map<string, string>();
+  const groups = new Map<string, Entry[]>();
+  for (const entry of entries) {
+    if (entry.eventId === null) continue;
+    const id = presentIds.get(entry.eventId) ?? entry.eventId;
+    if (entry.restoredFrom) presentIds.set(entry.restoredFrom, id);
+    const group = groups.get(id) ?? [];
+    group.push(entry);
+    groups.set(id, group);
+  }
+  return groups;
+}
