@@ -27,6 +27,8 @@ function townOf(item: Item, day: DaySheet): Town | null {
 function entriesOf(day: DaySheet, items: Item[]): Entry[] {
   const misread = (text?: string | null) =>
     text && day.rows.some((row) => row.source.includes(text) && isDoubtful(row, text)) && "hard_to_read";
+  // In a skewed photo, one time without words means that the others may stand beside the wrong ones.
+  const isShifted = day.rows.some(({ scanned }) => scanned) && day.items.some(({ title }) => !title);
   // An act plays on one day of a festival, and on each day of a run at a theatre.
   const isFestival = day.runsUntil && FESTIVAL_WORDS.test(items[0]?.source ?? "") && items.length === 1;
   return day.days.slice(0, isFestival ? 1 : undefined).flatMap(({ date, doubt }) =>
@@ -35,6 +37,7 @@ function entriesOf(day: DaySheet, items: Item[]): Entry[] {
       const title = item.title || (item.type && (item.place?.name ?? town?.name)) || item.source;
       const doubts = doubtsWhere({
         date: doubt ?? (day.runsUntil && "one_of_several_days"),
+        startLocal: isShifted && item.start && "unclear_layout",
         type: !item.type && "by_default",
         title: !item.title && title === item.source ? "by_default" : misread(title),
         locationName: misread(item.place?.name),

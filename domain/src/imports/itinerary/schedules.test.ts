@@ -102,7 +102,7 @@ test("a day of a programme is no show by itself, and takes its date from the tri
     June 1-5, 2027
     Day 2 – Rome
     After breakfast at the hotel we have a guided walk and the evening is free.
-    Friday – Lucca
+    Friday – Bologna
     There is free time in the old town, followed by a concert in San Michele Church.`),
-  ).toEqual(["06-04 show Lucca / San Michele Church"]);
+  ).toEqual(["06-04 show Bologna / San Michele Church"]);
 });

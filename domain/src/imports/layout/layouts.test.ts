@@ -171,3 +171,16 @@ test("a line of a photo stays whole though its far end has drifted upwards", () 
   const words = [word("21:00", 0, 0), word("Show", 700, 0), word("22:45", 0, 60), word("Van", 700, 48)];
   expect(toLines(words).map(textOf)).toEqual(["21:00\tShow", "22:45\tVan"]);
 });
+
+test("a centred venue over a narrow schedule is no panel beside it", () => {
+  const day = (date, venue) =>
+    `${date} March 2027 Berlin\n${" ".repeat(40)}Venue: ${venue}\n19:00 Doors\n20:00 Show\n`;
+  const { events } = draftOf(day(5, "Lido") + day(6, "Astra"));
+  expect(events.map(({ locationName }) => locationName)).toEqual(["Lido", "Lido", "Astra", "Astra"]);
+});
+
+test("in a picture, a time without words puts the day's other times in doubt", () => {
+  expect(startsIn("Sheet¿\n5 March 2027 Berlin\n11:15\n13:30 Lobby call")[1]).toBe(
+    "2027-03-05 13:30? Lobby call",
+  );
+});

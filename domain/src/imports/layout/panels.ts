@@ -29,6 +29,8 @@ function arePanels({ left, right }: Sides): boolean {
   const isDetailsBeside = (details: Line[], schedule: Line[]) =>
     count(schedule, isScheduleItem) >= 3 &&
     count(details, opensWithPlaceLabel) > 0 &&
+    // A centred "Venue: Lido" over a narrow schedule stands beside nothing.
+    details.some((line) => schedule.some(({ top, bottom }) => top < line.bottom && line.top < bottom)) &&
     details.some((line) => /^\D+:/.test(textOf(line)) || !schedule.some(({ top }) => top === line.top));
   const hasFlights = count(left, (text) => findFlightNumber(text) !== null) > 1;
   return (
@@ -73,7 +75,7 @@ export function unfoldPanels(lines: Line[]): Line[] {
       const key = `${start} ${run.length} ${sides.left.flatMap(({ cells }) => cells).length}`;
       if (tried.has(key)) continue;
       tried.add(key);
-      if (!arePanels(sides) || cutsTable(run, gutter)) continue;
+      if (sides.left.length === 0 || cutsTable(run, gutter) || !arePanels(sides)) continue;
       const below = lines.slice(start + run.length);
       return [...lines.slice(0, start), ...[sides.left, sides.right, below].flatMap(unfoldPanels)];
     }

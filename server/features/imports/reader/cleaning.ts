@@ -38,20 +38,25 @@ async function strongestNear(contrast: Picture): Promise<Uint8Array> {
   ).data;
 }
 
-/** Black on white, whether the print lay in shadow, on a dark page, or was red on yellow beside black. */
+/** Dark on white, whether the print lay in shadow, on a coloured band or on a dark page. */
 async function liftInk(picture: Picture): Promise<Picture> {
   const paper = await paperOf(picture);
-  const contrast = picture.data.map((shade, index) => {
+  const data = picture.data.map((shade, index) => {
     const ground = paper[index] ?? 255;
-    return (
-      255 * Math.min(1, Math.max(0, Math.abs(shade - ground) / Math.max(shade, ground, 96) - GRAIN) * 1.5)
-    );
+    const contrast = Math.abs(shade - ground) / Math.max(shade, ground, 96);
+    return 255 * (1 - Math.min(1, Math.max(0, contrast - GRAIN) * 1.5));
   });
-  const strongest = await strongestNear({ ...picture, data: contrast });
+  return { ...picture, data };
+}
+
+/** Beside black print, the recogniser takes red on yellow for blank paper. */
+async function blacken(ink: Picture): Promise<Picture> {
+  const contrast = ink.data.map((shade) => 255 - shade);
+  const strongest = await strongestNear({ ...ink, data: contrast });
   const data = contrast.map(
     (value, index) => 255 * (1 - Math.min(1, value / Math.max(strongest[index] ?? 0, PALEST_PRINT))),
   );
-  return { ...picture, data };
+  return { ...ink, data };
 }
 
 /** The angle at which the ink gathers into the sharpest rows. */
@@ -101,8 +106,9 @@ function eraseRules(picture: Picture): Picture {
 /** A page made level, as it is and cleaned. Cleaning rescues tables and photos, but harms large titles. */
 export async function straighten(picture: Picture): Promise<{ plain: Picture; cleaned: Picture }> {
   const ink = await liftInk(picture);
+  // Once blackened, the paper's edges would count as lines of print.
   const tilt = tiltOf(ink);
-  return { plain: await turn(picture, -tilt), cleaned: eraseRules(await turn(ink, -tilt)) };
+  return { plain: await turn(picture, -tilt), cleaned: eraseRules(await turn(await blacken(ink), -tilt)) };
 }
 
 export const isBlank = ({ data }: Picture): boolean => !data.some((shade) => shade < INK);

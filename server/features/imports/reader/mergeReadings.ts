@@ -3,6 +3,7 @@ import type { RecognisedWord } from "./recogniser";
 /** Below this, a scrap of one or two characters is a speck, a bullet or the edge of the paper. */
 const SCRAP_CONFIDENCE = 60;
 const NOISE_CONFIDENCE = 20;
+const CLEARLY_SURER = 12;
 /** In pixels. Anything flatter is what is left of a ruled line. */
 const SMALLEST_PRINT = 11;
 
@@ -34,12 +35,12 @@ export function fillGaps(words: RecognisedWord[], others: RecognisedWord[]): Rec
   return [...words, ...others.filter((other) => !words.some((word) => overlap(word, other)))];
 }
 
-/** Of two readings of the same print, word by word the surer. */
+/** Of two readings of the same print, the first, but for each word that the second has clearly better. */
 export function takeSurer(first: RecognisedWord[], second: RecognisedWord[]): RecognisedWord[] {
   const winners = second.flatMap((word) => {
     const rivals = first.filter((rival) => overlap(word, rival));
     const { top, bottom } = rivals[0] ?? word;
-    return word.confidence > Math.max(meanConfidence(rivals), SCRAP_CONFIDENCE)
+    return word.confidence > Math.max(meanConfidence(rivals) + CLEARLY_SURER, SCRAP_CONFIDENCE)
       ? { ...word, top, bottom }
       : [];
   });
