@@ -72,6 +72,6 @@ test("an unconfirmed address keeps its tag for the driver, offline, and a link t
 
   await button(page.getByRole("dialog"), "Show the driver").click();
   await expect(page.getByRole("main")).toHaveText(
-    /이곳으로 가 주세요.*Hotel Maru.*Unconfirmed.*112 Yanghwa-ro/,
+    /이곳으로 가 주세요.*Please take me to.*Unconfirmed.*Hotel Maru.*112 Yanghwa-ro/,
   );
 });

@@ -148,6 +148,9 @@ test("a pasted link pins the marker, and text without a position leaves the pin 
   await pin.fill("https://www.google.com/maps/@51.4779,0,17z");
   await button(page, "Use the middle of the map").click();
   await button(page, "Save changes").click();
+  await expect(pin).toHaveAccessibleDescription(/about 8,\d\d0 km from Seoul/);
+  await button(page, "Yes, keep this pin").click();
+  await button(page, "Save changes").click();
   await expectSaved(tour, { id: show.id, lat: 51.4779, lng: 0 });
 });
 

@@ -152,6 +152,7 @@ describe("used before", () => {
     expect(names("kessel")).toEqual(["Kesselhaus"]);
     expect(placeFields("start", suggestPlaces(places, "lark", 5)[0])).toEqual({
       ...larkin,
+      localAddress: null,
       lat: 34.06,
       lng: 0,
     });

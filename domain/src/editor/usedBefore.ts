@@ -1,8 +1,9 @@
 import type { Pin } from "./pastedPin";
 import type { PlannedTour } from "./plan";
+import { chosenFlags, withAutomaticFlags } from "../edits/eventRules";
 import { type End, END_FIELDS, ENDS } from "../handoff/place";
 import { itemsStartingWith, type Keyed, keysFromEachWord } from "../places/searchKey";
-import type { EventFields } from "../schemas/event";
+import type { EventFields, Flag } from "../schemas/event";
 import { dateOf, daysBetween } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 
@@ -13,24 +14,32 @@ export type KnownPlace = {
   pin: Pin | null;
   timezone: string;
 };
-/** An end of an event as it is stored. */
-export type EnteredPlace = Omit<KnownPlace, "name" | "timezone"> & { name: string | null };
+/** An end of an event as it is stored, with what someone has marked as unconfirmed. */
+export type EnteredPlace = Record<"name" | "address" | "localAddress", string | null> & {
+  pin: Pin | null;
+  doubted: (typeof DOUBTABLE)[number][];
+};
 type Visit = KnownPlace & { daysAway: number };
 
 type PlaceFields = Pick<EventFields, (typeof END_FIELDS)[End][keyof (typeof END_FIELDS)[End]]>;
+
+const DOUBTABLE = ["name", "address"] as const;
 
 export function pinAt(end: End, event: PlaceFields): Pin | null {
   const [lat, lng] = [event[END_FIELDS[end].lat], event[END_FIELDS[end].lng]];
   return lat === null || lng === null ? null : { lat, lng };
 }
 
-export function enteredAt(end: End, event: PlaceFields): Required<EnteredPlace> {
+export function enteredAt(end: End, event: EventFields): EnteredPlace {
   const { name, address, localAddress } = END_FIELDS[end];
+  const flags = chosenFlags(event.unconfirmedFields, [event]);
+  const doubted = DOUBTABLE.filter((part) => flags.includes(END_FIELDS[end][part]));
   return {
     name: event[name],
     address: event[address],
     localAddress: event[localAddress],
     pin: pinAt(end, event),
+    doubted,
   };
 }
 
@@ -39,7 +48,7 @@ export function pinFields(end: End, pin: Pin | null): Partial<PlaceFields> {
 }
 
 /** A place replaces the address and the pin too, even with nothing: the old ones were another place's. */
-export function placeFields(end: End, place: EnteredPlace): Partial<PlaceFields> {
+export function placeFields(end: End, place: KnownPlace | EnteredPlace): Partial<PlaceFields> {
   const { name, address, localAddress } = END_FIELDS[end];
   return {
     [name]: place.name,
@@ -47,6 +56,15 @@ export function placeFields(end: End, place: EnteredPlace): Partial<PlaceFields>
     [localAddress]: place.localAddress ?? null,
     ...pinFields(end, place.pin),
   };
+}
+
+/** The event with another place at one end, which is as sure there as where it came from. */
+export function withPlace(event: EventFields, end: End, place: EnteredPlace): EventFields {
+  const flagsOf = (parts: readonly EnteredPlace["doubted"][number][]): Flag[] =>
+    parts.map((part) => END_FIELDS[end][part]);
+  const placed = { ...event, ...placeFields(end, place) };
+  const others = event.unconfirmedFields.filter((flag) => !flagsOf(DOUBTABLE).includes(flag));
+  return { ...placed, unconfirmedFields: withAutomaticFlags([...others, ...flagsOf(place.doubted)], placed) };
 }
 
 /** The keys wait for the first search, so that a long tour's editor opens as quickly as a short one's. */

@@ -1,13 +1,17 @@
+import { pinText } from "@lobbycall/domain/editor/pastedPin";
+import { addressLine } from "@lobbycall/domain/handoff/place";
 import { eventsWithLeg } from "@lobbycall/domain/offers/legEvents";
 import { remediesOf } from "@lobbycall/domain/offers/missedJourneys";
+import { type PlaceFix, placeFixes } from "@lobbycall/domain/offers/placeFixes";
 import type { PlannedSave, Proposal } from "@lobbycall/domain/offers/plannedSave";
 import { restOfDay } from "@lobbycall/domain/offers/restOfDay";
 
-import type { Wording } from "./eventText";
+import { dayAndTime, type Wording } from "./eventText";
+import { fieldLabel } from "./fieldText";
 import { moveText } from "./moveText";
 
-/** A proposal in words: the value that it replaces, and the new one. */
-export type OfferRow = Proposal & { title: string; before: string; after: string; note?: string };
+/** A proposal in words: its event's time, after the one that it replaces if it moves. */
+export type OfferRow = Proposal & { title: string; before?: string; after: string; note?: string };
 
 /** One question of the sheet that follows Save. Its ticked rows become part of that same save. */
 export type Offer = { question: string; text?: string; rows: OfferRow[] };
@@ -53,15 +57,43 @@ function offerMissedJourneys(save: PlannedSave, wording: Wording): Offer[] {
   return [{ question: wording.t("offers.missed"), rows: movingRows(remediesOf(save), wording) }];
 }
 
+/** "Address: 121 Harbour Road", for each part of the place that changed. */
+function fixLines({ was, is }: PlaceFix, { t }: Wording): string[] {
+  const partsOf = ({ name, address, localAddress, pin }: PlaceFix["is"]) =>
+    Object.entries({ locationName: name, address, localAddress, pin: pin && pinText(pin) });
+  const old = new Map(partsOf(was));
+  return partsOf(is)
+    .filter(([field, text]) => text !== old.get(field))
+    .map(
+      ([field, text]) =>
+        `${fieldLabel(t, field)}: ${text === null ? t("offers.removed") : addressLine(text)}`,
+    );
+}
+
+function offerPlaceFixes(save: PlannedSave, wording: Wording, now: number): Offer[] {
+  const { t, format } = wording;
+  const { fixes, proposals } = placeFixes(save, now);
+  const rows = proposals.map((proposal) => {
+    const { title, date, startLocal, timezone } = proposal.event;
+    return {
+      ...proposal,
+      title,
+      after: startLocal ? dayAndTime(format, startLocal, timezone) : format.day(date),
+    };
+  });
+  const text = [...new Set(fixes.flatMap((fix) => fixLines(fix, wording)))].join("\n");
+  return [{ question: t("offers.samePlace", { count: rows.length }), text, rows }];
+}
+
 /** All that a save can be followed by. They share one sheet, in this order, so that declining is always one tap. */
-const OFFERS = [offerRestOfDay, offerLegEvents, offerMissedJourneys];
+const OFFERS = [offerRestOfDay, offerLegEvents, offerMissedJourneys, offerPlaceFixes];
 
 export const keyOfRow = ({ id, set }: Proposal) => `${id} ${Object.keys(set).join()}`;
 
 /** Where two offers would change the same fields of an event, the first does. */
-export function offersFor(save: PlannedSave, wording: Wording): Offer[] {
+export function offersFor(save: PlannedSave, wording: Wording, now: number): Offer[] {
   const taken = new Set<string>();
-  return OFFERS.flatMap((offer) => offer(save, wording)).flatMap((offer) => {
+  return OFFERS.flatMap((offer) => offer(save, wording, now)).flatMap((offer) => {
     const rows = offer.rows.filter((row) => !taken.has(keyOfRow(row)));
     for (const row of rows) taken.add(keyOfRow(row));
     return rows.length > 0 ? { ...offer, rows } : [];

@@ -1,18 +1,18 @@
-import { copyEventTo } from "@lobbycall/domain/editor/copyEvents";
 import { isWithinLeg } from "@lobbycall/domain/editor/plan";
 import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { daysBetween, shiftDate } from "@lobbycall/domain/time/dates";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PlaceSwaps } from "./PlaceSwaps";
 import { useActions } from "../../hooks/app/useActions";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useUndoToast } from "../../hooks/changes/useUndoToast";
+import { useCopies } from "../../hooks/eventEditor/useCopies";
+import { useConfirm } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { joined, timeText } from "../../utils/eventText";
-import { toggled } from "../../utils/toggled";
 import { MonthCalendar } from "../calendar/MonthCalendar";
 import { Button } from "../ui/Button";
 import { ChoiceRow } from "../ui/ChoiceRow";
@@ -34,23 +34,14 @@ type Props = {
 };
 
 /** First the day to copy to, then what will be made there. */
-export function CopySheet({ title, tour, date, onCopied, onClose, ...props }: Props): ReactElement {
+export function CopySheet({ title, tour, date, events, onCopied, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const actions = useActions();
   const sayDone = useUndoToast();
-  const [events] = useState(props.events);
-  const [target, setTarget] = useState<string | null>(null);
-  const [leftOut, setLeftOut] = useState<number[]>([]);
-  const [keepDetails, setKeepDetails] = useState(false);
-
-  const options = { keepDetails, locale: format.locale };
-  const copies = target
-    ? events.map((event) =>
-        copyEventTo(shiftDate(event.date, daysBetween(date, target)), event, tour, options),
-      )
-    : [];
-  const wanted = copies.filter((_, index) => !leftOut.includes(index));
+  const confirm = useConfirm();
+  const state = useCopies(events, date, tour);
+  const { target, setTarget, keepDetails, setKeepDetails, copies, wanted } = state;
   const count = wanted.length;
   const task = useTask(async (to: string) => {
     const undo = await actions.save(
@@ -62,10 +53,16 @@ export function CopySheet({ title, tour, date, onCopied, onClose, ...props }: Pr
     onClose();
   });
 
+  async function close() {
+    const hasTyped = Object.values(state.typed).some(({ name, address }) => name || address);
+    const question = { ...t("common.unsaved", { returnObjects: true }), destructive: true };
+    if (!hasTyped || (await confirm(question))) onClose();
+  }
+
   if (!target) {
     const busyDates = [...new Set(tour.events.map((event) => event.date))];
     return (
-      <Sheet title={title} sub={t("editor.copy.chooseDay")} onClose={onClose}>
+      <Sheet title={title} sub={t("editor.copy.chooseDay")} onClose={close}>
         <MonthCalendar first={date} last={date} busyDates={busyDates} onPick={setTarget} />
       </Sheet>
     );
@@ -87,7 +84,7 @@ export function CopySheet({ title, tour, date, onCopied, onClose, ...props }: Pr
     </>
   );
   return (
-    <Sheet title={title} footer={footer} onClose={onClose}>
+    <Sheet title={title} footer={footer} onClose={close}>
       <Group>
         <PickerField
           label={t("editor.copy.to")}
@@ -103,25 +100,40 @@ export function CopySheet({ title, tour, date, onCopied, onClose, ...props }: Pr
           />
         )}
       </Group>
+      <PlaceSwaps state={state} />
       {!tour.legs.some((leg) => isWithinLeg(target, leg)) && (
         <Note tone="changed" text={t("editor.copy.noLeg")} />
       )}
       {wanted.some(({ lostTime }) => lostTime) && <Note tone="changed" text={t("editor.copy.lostTime")} />}
       <Group>
-        {copies.map(({ fields: { type, title: name, date, startLocal, timezone, locationName } }, index) => (
-          <ChoiceRow
-            key={index}
-            role="checkbox"
-            leading={<Disc {...EVENT_LOOKS[type]} />}
-            title={name}
-            sub={joined([
-              startLocal ? timeText(startLocal, timezone, date) : t("editor.untimed"),
-              locationName,
-            ])}
-            checked={!leftOut.includes(index)}
-            onPress={() => setLeftOut(toggled(leftOut, index))}
-          />
-        ))}
+        {copies.map((copy, index) => {
+          const {
+            type,
+            title: name,
+            date,
+            startLocal,
+            timezone,
+            locationName,
+            destinationName,
+          } = copy.fields;
+          const isTicked = wanted.includes(copy);
+          return (
+            <ChoiceRow
+              key={index}
+              role="checkbox"
+              leading={<Disc {...EVENT_LOOKS[type]} />}
+              title={name}
+              sub={joined([
+                startLocal ? timeText(startLocal, timezone, date) : t("editor.untimed"),
+                copy.isThereAlready
+                  ? t("editor.copy.thereAlready")
+                  : joined([locationName, destinationName && `→ ${destinationName}`], " "),
+              ])}
+              checked={isTicked}
+              onPress={() => state.tick(index, !isTicked)}
+            />
+          );
+        })}
       </Group>
     </Sheet>
   );

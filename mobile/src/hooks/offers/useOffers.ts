@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { overlapText } from "../../utils/moveText";
 import { keyOfRow, type OfferRow, offersFor } from "../../utils/offers";
+import { useAppStore } from "../app/useAppStore";
 import { useFormat } from "../app/useFormat";
 
 export type OffersState = ReturnType<typeof useOffers>;
@@ -14,7 +15,8 @@ export function useOffers(save: PlannedSave) {
   const { t } = useTranslation();
   const format = useFormat();
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
-  const offers = useMemo(() => offersFor(save, { t, format }), [save, t, format]);
+  const store = useAppStore();
+  const offers = useMemo(() => offersFor(save, { t, format }, store.now()), [save, t, format, store]);
 
   const outcome = useMemo(() => {
     const ticked = offers

@@ -6,6 +6,7 @@ import type { ReasonState } from "./useReason";
 import { useUndoableSave } from "./useUndoableSave";
 import { type Choice, OfferSheet } from "../../components/offers/OfferSheet";
 import { offersFor } from "../../utils/offers";
+import { useAppStore } from "../app/useAppStore";
 import { useFormat } from "../app/useFormat";
 
 /**
@@ -18,6 +19,7 @@ export function useSaveWithOffers(reason?: ReasonState): {
 } {
   const { t } = useTranslation();
   const format = useFormat();
+  const store = useAppStore();
   const saveNow = useUndoableSave();
   const [asking, setAsking] = useState<{ save: PlannedSave; onChoose: (choice: Choice) => void } | null>(
     null,
@@ -25,7 +27,7 @@ export function useSaveWithOffers(reason?: ReasonState): {
 
   async function save(planned: PlannedSave): Promise<boolean> {
     const choice =
-      offersFor(planned, { t, format }).length === 0
+      offersFor(planned, { t, format }, store.now()).length === 0
         ? { save: planned, terms: reason?.terms }
         : await new Promise<Choice>((onChoose) => setAsking({ save: planned, onChoose }));
     setAsking(null);

@@ -12,6 +12,8 @@ export const offers: Korean<typeof english> = {
   leavesFirst: "‘{{journey}}’ 출발({{start}})이 ‘{{previous}}’ 도착({{arrival}})보다 빨라요.",
   leavesBeforeStart: "‘{{journey}}’ 출발({{start}})이 ‘{{previous}}’ 출발({{arrival}})보다 빨라요.",
   unlessMoved: "함께 옮기지 않으면 {{warning}}",
+  samePlace_other: "이 장소의 다른 일정 {{count}}개도 바꿀까요?",
+  removed: "지움",
   endOf: "{{title}} 종료",
   checkOut: "체크아웃 {{when}}",
   tickAll: "모두 선택",
