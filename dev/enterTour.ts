@@ -3,6 +3,7 @@ import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ImportJob } from "@lobbycall/domain/schemas/import";
 import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
+import type { Party } from "@lobbycall/domain/schemas/party";
 import type { Tour, TourFields } from "@lobbycall/domain/schemas/tour";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { randomUUID } from "node:crypto";
@@ -50,6 +51,10 @@ export function callsOnTour(owner: Account, tourId: string) {
     read: (by = owner) => by.api.get<TourRead>(path),
     addLeg: async (set: Partial<LegFields>) =>
       (await owner.api.put<{ leg: Leg }>(`${path}/legs/${randomUUID()}`, edit(set))).leg,
+    async addParty(name: string, people: { id: string }[]) {
+      const set = { name, userIds: people.map(({ id }) => id) };
+      return (await owner.api.put<{ party: Party }>(`${path}/parties/${randomUUID()}`, edit(set))).party;
+    },
     addEvent: (set: Partial<EventFields>, by = owner) => editEvent(randomUUID(), set, by),
     removeEvent: (id: string, by = owner) => by.api.delete(`${path}/events/${id}`),
     addMember: async (account: Account, role: InvitedRole) =>

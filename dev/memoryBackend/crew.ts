@@ -3,15 +3,51 @@ import { losesConnections, memberAsSeenBy } from "@lobbycall/domain/access/visib
 import { requireMayEditDetails } from "@lobbycall/domain/crew/details";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
 import { promoterIdsOf, withoutPerson } from "@lobbycall/domain/crew/nobody";
+import { joinParties, leaveParties, type Newcomer, passParties } from "@lobbycall/domain/parties/crewChanges";
+import { followMoves } from "@lobbycall/domain/parties/moves";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { type Member, memberDetailsInput, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
+import { nextCursor } from "@lobbycall/domain/tours/cursor";
 
 import { claimTourSlot } from "./tours";
-import { accessTo, beginWrite, type Caller, found, type HeldTour, nowIn } from "./world";
+import {
+  accessTo,
+  beginWrite,
+  type Caller,
+  found,
+  type HeldTour,
+  nowIn,
+  recordsOf,
+  type World,
+} from "./world";
 import type { Backend } from "../../mobile/api/backend";
 
-/** Gives a person's places on events to someone else, or to nobody. */
-export function passConnections(tour: HeldTour, from: string, to?: string): void {
+const momentOf = (world: World, tour: HeldTour) => ({
+  now: world.now(),
+  cursor: nextCursor(tour.cursor, world.now()),
+});
+
+export function connectToParties(world: World, tour: HeldTour, newcomer: Newcomer): void {
+  const joined = joinParties([...tour.parties.values()], newcomer, { now: world.now(), cursor: tour.cursor });
+  for (const party of joined) tour.parties.set(party.record.id, party);
+  const moves = new Map(joined.map(({ record }) => [record.id, [newcomer.userId]]));
+  const roster = {
+    parties: recordsOf(tour.parties),
+    legs: recordsOf(tour.legs),
+    members: [...tour.members.values()],
+  };
+  for (const event of tour.events.values()) {
+    const record = followMoves(event.record, moves, roster, world.now());
+    if (record !== event.record) event.connectedAt[newcomer.userId] = tour.cursor;
+    event.record = record;
+  }
+}
+
+/** Gives a person's places on events and in parties to someone else, or to nobody. */
+export function passConnections(world: World, tour: HeldTour, from: string, to?: string): void {
+  const parties = [...tour.parties.values()];
+  const changed = to ? passParties(parties, from, to) : leaveParties(parties, from, momentOf(world, tour));
+  for (const party of changed) tour.parties.set(party.record.id, party);
   const promoterIds = promoterIdsOf([...tour.members.values()]);
   tour.members.get(from)?.deletedEvents.clear();
   for (const event of tour.events.values()) {
@@ -33,7 +69,7 @@ function memberOf(tour: HeldTour, userId: string) {
 
 export function setRole({ world }: Caller, tour: HeldTour, member: Member, role: Role): void {
   if (losesConnections(member.role, role)) {
-    passConnections(tour, member.userId);
+    passConnections(world, tour, member.userId);
     memberOf(tour, member.userId).switchedAt = nowIn(world);
   }
   member.role = role;
@@ -45,7 +81,7 @@ export function dropInvitesOf(tour: HeldTour, userId: string): void {
 
 export function removeMember(caller: Caller, tour: HeldTour, userId: string): void {
   const member = memberOf(tour, userId);
-  if (losesConnections(member.role, null)) passConnections(tour, userId);
+  if (losesConnections(member.role, null)) passConnections(caller.world, tour, userId);
   member.status = "removed";
   member.removedAt = beginWrite(caller, tour).changedAt;
   tour.shares.delete(userId);
@@ -86,6 +122,13 @@ export function crewResources(caller: Caller): Pick<Backend, "members"> {
         removeMember(caller, tour, userId);
         for (const [code, { madeBy, inviteeId }] of tour.invites)
           if (revokeLinks && madeBy === userId && !inviteeId) tour.invites.delete(code);
+      },
+      async listFormer(tourId) {
+        const { tour, viewer } = accessTo(caller, tourId);
+        requirePermission(viewer.role, "plan");
+        return [...tour.members.values()]
+          .filter(({ status, userId }) => status === "removed" && world.accounts.has(userId))
+          .map(({ userId, displayName }) => ({ userId, displayName }));
       },
       async listDepartures() {
         const mine = [...world.tours.values()].flatMap(

@@ -6,6 +6,7 @@ import {
   letsIn,
   mayInviteAs,
   requireMayInviteAs,
+  requireMayJoinParties,
   requireRoomInCrew,
 } from "@lobbycall/domain/crew/invites";
 import { Refusal } from "@lobbycall/domain/refusal";
@@ -19,8 +20,17 @@ import {
 } from "@lobbycall/domain/schemas/member";
 import { customAlphabet } from "nanoid";
 
-import { dropInvitesOf, passConnections, removeMember, setRole } from "./crew";
-import { accessTo, activeMember, addMember, beginWrite, type Caller, found, type HeldTour } from "./world";
+import { connectToParties, dropInvitesOf, passConnections, removeMember, setRole } from "./crew";
+import {
+  accessTo,
+  activeMember,
+  addMember,
+  beginWrite,
+  type Caller,
+  found,
+  type HeldTour,
+  recordsOf,
+} from "./world";
 import type { Backend } from "../../mobile/api/backend";
 import { newId } from "../../mobile/src/device/newId";
 
@@ -37,7 +47,7 @@ export function inviteResource(caller: Caller): Backend["invites"] {
     const { id: userId, displayName, email } = user();
     const earlier = tour.members.get(userId);
     requireActive(tour.record.status);
-    if (earlier && losesConnections(earlier.role, role)) passConnections(tour, userId);
+    if (earlier && losesConnections(earlier.role, role)) passConnections(world, tour, userId);
     beginWrite(caller, tour);
     return addMember(tour, { userId, role, status: "active", displayName, email });
   }
@@ -52,9 +62,10 @@ export function inviteResource(caller: Caller): Backend["invites"] {
 
     async create(tourId, input) {
       const { tour, viewer } = accessTo(caller, tourId);
-      const { role, email = null } = parseOrRefuse(inviteInput, input);
+      const { role, email = null, partyIds = [] } = parseOrRefuse(inviteInput, input);
       requireMayInviteAs(viewer.role, role);
       requireActive(tour.record.status);
+      requireMayJoinParties(role, partyIds, recordsOf(tour.parties));
       let invitee = memberWith(tour, email);
       if (invitee?.status === "active") throw new Refusal("already_member", { field: "email" });
       if (!invitee) requireRoomInCrew([...tour.members.values()]);
@@ -63,6 +74,7 @@ export function inviteResource(caller: Caller): Backend["invites"] {
         invitee ??= addMember(tour, { userId: newId(), role, status: "invited", displayName: null, email });
         setRole(caller, tour, invitee, role);
         dropInvitesOf(tour, invitee.userId);
+        connectToParties(world, tour, { userId: invitee.userId, partyIds });
       }
       const inviteCode = newCode();
       const life = { madeAt: tour.cursor, expiresAt: new Date(world.now() + INVITE_LIFE_MS).toISOString() };
@@ -71,6 +83,7 @@ export function inviteResource(caller: Caller): Backend["invites"] {
         inviteCode,
         role,
         email,
+        partyIds,
         madeBy: viewer.userId,
         inviteeId: invitee?.userId ?? null,
         ...life,
@@ -99,9 +112,10 @@ export function inviteResource(caller: Caller): Backend["invites"] {
       if (joined.wasMember && invite.inviteeId && invite.email !== email) return joined;
       const named = memberWith(tour, invite.email ?? email);
       const invitee = named?.status === "invited" ? named : undefined;
+      const isBack = tour.members.has(userId);
       const member = activeMember(tour, userId) ?? admit(tour, invitee?.role ?? invite.role);
       if (invitee && !losesConnections(invitee.role, member.role)) {
-        passConnections(tour, invitee.userId, userId);
+        passConnections(world, tour, invitee.userId, userId);
         member.formerIds.push(invitee.userId);
       }
       for (const document of tour.documents.values()) {
@@ -112,6 +126,8 @@ export function inviteResource(caller: Caller): Backend["invites"] {
         Object.assign(member, detailsAfterJoining(member, invitee));
         removeMember(caller, tour, invitee.userId);
       }
+      if (!joined.wasMember && member.role !== "promoter")
+        connectToParties(world, tour, { userId, partyIds: invite.inviteeId ? [] : invite.partyIds, isBack });
       return joined;
     },
   };

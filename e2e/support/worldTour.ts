@@ -25,14 +25,14 @@ const CREW = "Ana Ben Cleo Dae Emre Finn Gil Hyun Ines Jo Kai Lena Milo Nari Oma
 /** The first show day, in Seoul. */
 export const SHOW_DAY = "2027-03-05";
 
-const dateAfter = (days: number) =>
-  new Date(Date.parse(SHOW_DAY) + days * 86_400_000).toISOString().slice(0, 10);
+const dateAfter = (date: string, days: number) =>
+  new Date(Date.parse(date) + days * 86_400_000).toISOString().slice(0, 10);
 
 /**
  * 25 people in two parties, and 12 cities. Each city has a travel day, a show day of 13 events (eight of them from the
  * soundcheck at 15:00 on) and a day off. The manager owns the tour, and travels with the band.
  */
-export async function enterWorldTour(people: People, language: Locale = "en") {
+export async function enterWorldTour(people: People, language: Locale = "en", firstShowDay = SHOW_DAY) {
   const say = (english: string, korean: string) => (language === "ko" ? korean : english);
   const manager = await people.create("Marcus Bell");
   const tour = await enterTour(manager, { name: say("Asia 2027", "2027 아시아 투어") });
@@ -45,12 +45,13 @@ export async function enterWorldTour(people: People, language: Locale = "en") {
       }),
     );
   const [band, crew] = [await join(BAND), await join(CREW)];
-  const ofBand = { connectedUserIds: [manager, ...band].map(({ id }) => id) };
-  const ofCrew = { connectedUserIds: crew.map(({ id }) => id) };
+  const aParty = await tour.addParty(say("A party", "A팀"), [manager, ...band]);
+  const bParty = await tour.addParty(say("B party", "B팀"), crew);
+  const [ofBand, ofCrew] = [aParty, bParty].map(({ id }) => ({ partyIds: [id] }));
 
   const edits = CITIES.flatMap(([english, korean, countryCode, timezone], index) => {
     const [legId, city] = [randomUUID(), say(english, korean)];
-    const [travelDay, showDay, dayOff] = [-1, 0, 1].map((day) => dateAfter(3 * index + day));
+    const [travelDay, showDay, dayOff] = [-1, 0, 1].map((day) => dateAfter(firstShowDay, 3 * index + day));
     const place = (locationName: string, street: string) => ({ locationName, address: `${street}, ${city}` });
     const hotel = place(say(`Hotel Maru ${city}`, `마루 호텔 ${city}`), "112 Harbour Road");
     const arena = place(say(`${city} Arena`, `${city} 아레나`), "1 Stadium Way");
@@ -102,5 +103,5 @@ export async function enterWorldTour(people: People, language: Locale = "en") {
     (await tour.read()).events
       .filter((event) => event.date === date)
       .sort((a, b) => a.startLocal.localeCompare(b.startLocal));
-  return { ...tour, say, manager, band, crew, eventsOn };
+  return { ...tour, say, manager, band, crew, aParty, bParty, eventsOn };
 }

@@ -7,6 +7,7 @@ import {
 } from "@lobbycall/domain/schemas/location";
 import {
   departuresSchema,
+  formerMembersSchema,
   type InviteInput,
   inviteSchema,
   joinedSchema,
@@ -22,6 +23,7 @@ import { path } from "./path";
 
 const inviteList = z.object({ invites: z.array(inviteSchema) }).transform(({ invites }) => invites);
 const newCode = z.object({ inviteCode: z.string() }).transform(({ inviteCode }) => inviteCode);
+const formerList = formerMembersSchema.transform(({ formerMembers }) => formerMembers);
 const departureList = departuresSchema.transform(({ departures }) => departures);
 const oneMember = z.object({ member: memberSchema }).transform(({ member }) => member);
 const shareList = z
@@ -51,6 +53,7 @@ export const membersApi = (http: Http) => ({
     http.json(oneMember, { method: "PATCH", url: path`/tours/${tourId}/members/${userId}`, data }),
   remove: (tourId: string, userId: string, params: { revokeLinks?: boolean } = {}) =>
     http.empty({ method: "DELETE", url: path`/tours/${tourId}/members/${userId}`, params }),
+  listFormer: (tourId: string) => http.json(formerList, { url: path`/tours/${tourId}/former-members` }),
   listDepartures: () => http.json(departureList, { url: "/me/departures" }),
 });
 

@@ -37,6 +37,7 @@ const OF_A_TOUR = {
   "GET /tours/{tourId}/invites": [200, 200, 403, 403],
   "DELETE /tours/{tourId}/invites/{id}": [204, 204, 403, 403],
   "PATCH /tours/{tourId}/members/{userId}": [200, 403, 403, 403, () => ({ role: "editor" })],
+  "GET /tours/{tourId}/former-members": [200, 200, 403, 403],
   "DELETE /tours/{tourId}/members/{userId}": [204, 403, 403, 403],
   "PUT /tours/{tourId}/location": [204, 204, 204, 204, () => POSITION],
   "PATCH /tours/{tourId}/location": [204, 204, 204, 204, () => POSITION],

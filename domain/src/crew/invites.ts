@@ -29,3 +29,10 @@ export function letsIn(
 ): boolean {
   return now < Date.parse(invite.expiresAt) && (removedAt === null || removedAt <= invite.madeAt);
 }
+
+export function requireMayJoinParties(role: Role, partyIds: string[], parties: { id: string }[]): void {
+  const field = "partyIds";
+  if (role === "promoter" && partyIds.length > 0) throw new Refusal("promoter_in_party", { field });
+  if (partyIds.some((id) => !parties.some((party) => party.id === id)))
+    throw new Refusal("unknown_party", { field });
+}

@@ -1,14 +1,16 @@
 import { compareEvents, inTimeOrder, type Timed } from "./order";
 import { whichAreMine } from "../access/visibility";
 import { type Expected, isFlight, mayBeJourney, notRebooked, withDelays } from "../journey/delays";
+import { crewIdsOf, whichAreOfParty } from "../parties/roster";
 import { isJourney, type TourEvent } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
 import type { Member } from "../schemas/member";
+import type { Party } from "../schemas/party";
 import type { Tour } from "../schemas/tour";
 import { dateOf } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 
-type Source = { tour: Tour; legs: Leg[]; events: TourEvent[]; members: Member[] };
+type Source = { tour: Tour; legs: Leg[]; parties: Party[]; events: TourEvent[]; members: Member[] };
 
 /** A tour as one person follows it, sorted once so that asking about a day or a moment is cheap. */
 export type Itinerary = Source & {
@@ -54,8 +56,11 @@ function byDate(events: TourEvent[], dateFor: (event: TourEvent) => string | nul
 /** A planner who cancels it may not have got to the van that was to meet it, which nobody can reach. */
 const cutsOff = (event: TourEvent) => isFlight(event) && endZone(event) !== event.timezone;
 
-function index({ tour, legs, events, members }: Source, userId: string): Itinerary {
-  const isMine = whichAreMine(userId, members);
+function index(
+  { tour, legs, parties, events, members }: Source,
+  userId: string,
+  isMine: Itinerary["isMine"],
+): Itinerary {
   const planned = events.filter(isMine);
   const mine = planned.filter(({ cancelled }) => !cancelled);
   const route = planned.filter((event) => !isStay(event) && (!event.cancelled || cutsOff(event)));
@@ -64,6 +69,7 @@ function index({ tour, legs, events, members }: Source, userId: string): Itinera
   return {
     tour,
     legs,
+    parties,
     events,
     members,
     userId,
@@ -90,9 +96,16 @@ export function itineraryOf(source: Source, userId: string): Itinerary {
     known?.userId === userId &&
     known.tour === source.tour &&
     known.legs === source.legs &&
+    known.parties === source.parties &&
     known.members === source.members;
   if (isCurrent) return known;
-  const itinerary = index(source, userId);
+  const itinerary = index(source, userId, whichAreMine(userId, source.members));
   indexed.set(source.events, itinerary);
   return itinerary;
+}
+
+/** The tour as a party follows it: what is "mine" is the party's. */
+export function itineraryOfParty(source: Source, party: Party): Itinerary {
+  const crew = crewIdsOf(source.members);
+  return index(source, party.userIds.find((id) => crew.has(id)) ?? party.id, whichAreOfParty(party, source));
 }

@@ -4,6 +4,7 @@ import { followingTitle } from "./suggestedTitle";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, fieldsWhere } from "../events/fields";
+import { withParties } from "../parties/roster";
 import type { EventFields } from "../schemas/event";
 import type { Locale } from "../schemas/user";
 import { daysBetween } from "../time/dates";
@@ -40,7 +41,7 @@ function inOneZone(copy: EventFields, timezone: string, length: number | null): 
 export function copyEventTo(
   date: string,
   event: EventFields,
-  { legs, members }: Pick<PlannedTour, "legs" | "members">,
+  { legs, members, parties = [] }: Pick<PlannedTour, "legs" | "members" | "parties">,
   { keepDetails = false, locale = "en" }: { keepDetails?: boolean; locale?: Locale } = {},
 ): EventCopy {
   const own = legs.find((leg) => leg.id === event.legId);
@@ -48,6 +49,9 @@ export function copyEventTo(
   const other = own && covering.includes(own) ? undefined : covering.at(-1);
   const copy = movedByDays(pick(event, EVENT_FIELD_NAMES), daysBetween(event.date, date));
   Object.assign(copy, NEVER_COPIED);
+  // Whoever sat the original out, or joined its party after it, belongs on the copy.
+  if (copy.partyIds.length > 0)
+    Object.assign(copy, withParties({ ...copy, partyIds: [] }, copy.partyIds, { parties, members }));
   if (other) {
     const promoters = members.filter(({ role }) => role === "promoter").map(({ userId }) => userId);
     copy.legId = other.id;

@@ -29,3 +29,17 @@ test("marking events confirmed leaves an empty field unconfirmed, and skips an e
     { id: doubted.id, after: { unconfirmedFields: ["address"] } },
   ]);
 });
+
+test("a party is put on several events, taken off them, or made their only one", () => {
+  const parties = [
+    { id: "a", userIds: [ME] },
+    { id: "b", userIds: [COLLEAGUE] },
+  ];
+  const ofA = anEvent({ partyIds: ["a"], connectedUserIds: [ME] });
+  const after = (event, way, partyId) =>
+    changePeople(event, { way, userIds: [], partyIds: [partyId] }, tourOf([]).members, parties);
+  expect(after(ofA, "putOn", "b")).toEqual({ partyIds: ["a", "b"], connectedUserIds: [ME, COLLEAGUE] });
+  expect(after(ofA, "only", "b")).toEqual({ partyIds: ["b"], connectedUserIds: [COLLEAGUE] });
+  expect(after(ofA, "takeOff", "a")).toEqual({ partyIds: [], connectedUserIds: [NOBODY_ID] });
+  expect(after(anEvent(), "takeOff", "a").connectedUserIds).toEqual([COLLEAGUE]);
+});

@@ -1,11 +1,12 @@
 import { changedFields } from "../changes/entries";
-import { NOBODY_ID, promoterIdsOf } from "../crew/nobody";
-import { travellersAmong } from "../crew/travellers";
+import { promoterIdsOf, settlePeople } from "../crew/nobody";
 import { withAutomaticFlags } from "../edits/eventRules";
 import { isSame } from "../edits/merge";
 import { type EventRevision, revisionOf } from "../offers/plannedSave";
+import { crewIdsOf, except, peopleIn, withParties } from "../parties/roster";
 import type { EventFields, TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
+import type { Party } from "../schemas/party";
 
 /** The same change to each event, without those that it leaves as they are. */
 export function reviseEach(
@@ -24,23 +25,30 @@ export function confirmAll(event: EventFields): Partial<EventFields> {
 }
 
 /** With "only" and no ids, the event becomes everyone's. */
-export type PeopleChange = { way: "putOn" | "takeOff" | "only"; userIds: string[] };
+export type PeopleChange = { way: "putOn" | "takeOff" | "only"; userIds: string[]; partyIds?: string[] };
 
 /** Changes who travels, and leaves the promoters connected. */
 export function changePeople(
   event: EventFields,
-  { way, userIds }: PeopleChange,
+  { way, userIds, partyIds = [] }: PeopleChange,
   members: Member[],
+  parties: Party[] = [],
 ): Partial<EventFields> {
-  const before = event.connectedUserIds;
+  const roster = { members, parties };
   const promoterIds = promoterIdsOf(members);
-  const promoters = before.filter((id) => promoterIds.includes(id));
-  if (way === "only") return { connectedUserIds: [...userIds, ...promoters] };
+  const promoters = event.connectedUserIds.filter((id) => promoterIds.includes(id));
+  if (way === "only")
+    return withParties({ partyIds: [], connectedUserIds: [...userIds, ...promoters] }, partyIds, roster);
 
-  const present = travellersAmong(members).of(event);
-  const wanted =
-    way === "putOn" ? [...new Set([...present, ...userIds])] : present.filter((id) => !userIds.includes(id));
-  if (isSame(wanted, present)) return {};
-  // Taking off the last traveller must not make the event everyone's.
-  return { connectedUserIds: [...(wanted.length > 0 ? wanted : [NOBODY_ID]), ...promoters] };
+  const isEveryones = promoters.length === event.connectedUserIds.length;
+  if (way === "putOn") {
+    const withPeople = { ...event, connectedUserIds: [...event.connectedUserIds, ...userIds] };
+    return isEveryones ? {} : withParties(withPeople, [...new Set([...event.partyIds, ...partyIds])], roster);
+  }
+
+  const before = isEveryones ? [...crewIdsOf(members), ...promoters] : event.connectedUserIds;
+  const staying = except(event.partyIds, partyIds);
+  const going = [...userIds, ...except(peopleIn(partyIds, parties), peopleIn(staying, parties))];
+  const connectedUserIds = settlePeople({ before, after: except(before, going) }, promoterIds);
+  return isSame(connectedUserIds, before) ? { partyIds: staying } : { partyIds: staying, connectedUserIds };
 }

@@ -2,6 +2,7 @@ import { compareLegs } from "../day/order";
 import { type EventFields, isJourney } from "../schemas/event";
 import type { LegFields } from "../schemas/leg";
 import type { Member } from "../schemas/member";
+import type { Party } from "../schemas/party";
 import { dateOf, shiftDate } from "../time/dates";
 import { endInstant, endZone, startInstant } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
@@ -9,7 +10,7 @@ import { toInstant } from "../time/zones";
 export type PlannedLeg = LegFields & { id: string };
 
 /** What an editor knows of the rest of the tour: a tour's copy, or an import's draft. */
-export type PlannedTour = { legs: PlannedLeg[]; events: EventFields[]; members: Member[] };
+export type PlannedTour = { legs: PlannedLeg[]; events: EventFields[]; members: Member[]; parties?: Party[] };
 
 export function isWithinLeg(date: string, leg: Pick<LegFields, "startDate" | "endDate">): boolean {
   return leg.startDate <= date && date <= leg.endDate;

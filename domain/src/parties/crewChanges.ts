@@ -19,10 +19,24 @@ const stampAt = ({ now, cursor }: Moment) => ({
 const holding = (parties: Parties, userId: string) =>
   parties.filter(({ record }) => record.userIds.includes(userId));
 
-export function joinParties(parties: Parties, userId: string, partyIds: string[], moment: Moment): Parties {
+/** `isBack`: they had left the tour, and also return to the parties in which nobody has replaced them. */
+export type Newcomer = { userId: string; partyIds: string[]; isBack?: boolean };
+
+export function joinParties(
+  parties: Parties,
+  { userId, partyIds, isBack }: Newcomer,
+  moment: Moment,
+): Parties {
   return parties
-    .filter(({ record }) => partyIds.includes(record.id) && !record.userIds.includes(userId))
-    .map((party) => withMembers(party, [...party.record.userIds, userId], stampAt(moment)));
+    .filter(({ record }) => (record.userIds.includes(userId) ? isBack : partyIds.includes(record.id)))
+    .map(({ record, stamps }) => {
+      const others = except(record.userIds, [userId]);
+      return withMembers(
+        { record: { ...record, userIds: others }, stamps },
+        [...others, userId],
+        stampAt(moment),
+      );
+    });
 }
 
 export function leaveParties(parties: Parties, userId: string, moment: Moment): Parties {

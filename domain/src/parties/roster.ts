@@ -59,3 +59,17 @@ export function inNameOrder(parties: Party[]): Party[] {
   const keyOf = ({ name, id }: Party) => `${name.toLowerCase()}\n${id}`;
   return [...parties].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
 }
+
+/** A party's day: its own events, everyone's, those that all its people are on, and those that name one of them. */
+export function whichAreOfParty(party: Party, roster: Roster): (event: Partial<Attendance>) => boolean {
+  const promoterIds = promoterIdsOf(roster.members);
+  const crew = crewIdsOf(roster.members);
+  const people = party.userIds.filter((id) => crew.has(id));
+  return ({ partyIds = [], connectedUserIds = [] }) => {
+    const travellers = except(connectedUserIds, promoterIds);
+    if (partyIds.includes(party.id) || travellers.length === 0) return true;
+    const present = people.filter((id) => travellers.includes(id));
+    if (present.length === 0) return false;
+    return present.length === people.length || except(present, peopleIn(partyIds, roster.parties)).length > 0;
+  };
+}

@@ -68,7 +68,7 @@ export const reviewedDraftInput = z.object({
     .min(1, "required")
     .max(LIMITS.legsPerTour, "too_many_legs"),
   events: z
-    .array(eventFieldsInput.omit({ connectedUserIds: true }).partial())
+    .array(eventFieldsInput.omit({ connectedUserIds: true, partyIds: true }).partial())
     .max(LIMITS.eventsPerTour, "too_many_events"),
 });
 export type ReviewedDraft = z.infer<typeof reviewedDraftInput>;

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { LIMITS } from "../limits";
 import { emailInput, id, instant, optional, optionalLine, phoneInput } from "./fields";
 import { unknownAs } from "./otherVersions";
+import { partyIdsInput } from "./party";
 
 export const roleSchema = unknownAs("member", z.enum(["owner", "editor", "member", "promoter"]));
 export type Role = z.infer<typeof roleSchema>;
@@ -56,6 +57,7 @@ export const inviteSchema = z.object({
   role: invitedRoleSchema,
   email: z.string().nullable(),
   expiresAt: instant,
+  partyIds: z.array(id),
   madeBy: id.nullable(),
 });
 export type Invite = z.infer<typeof inviteSchema>;
@@ -69,7 +71,15 @@ export const departuresSchema = z.object({
   departures: z.array(z.object({ tourId: id, hasLeft: z.boolean() })),
 });
 
-export const inviteInput = z.object({ role: invitedRoleSchema, email: optional(emailInput).optional() });
+export const formerMembersSchema = z.object({
+  formerMembers: z.array(memberSchema.pick({ userId: true, displayName: true })),
+});
+
+export const inviteInput = z.object({
+  role: invitedRoleSchema,
+  email: optional(emailInput).optional(),
+  partyIds: partyIdsInput.optional(),
+});
 export type InviteInput = z.infer<typeof inviteInput>;
 
 export const INVITE_CODE_LENGTH = 8;

@@ -18,9 +18,11 @@ import { InviteScreen } from "../screens/InviteScreen";
 import { LegEditorScreen } from "../screens/LegEditorScreen";
 import { MemberEditorScreen } from "../screens/MemberEditorScreen";
 import { OutboxScreen } from "../screens/OutboxScreen";
+import { PartyEditorScreen } from "../screens/PartyEditorScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
 import { SelectionScreen } from "../screens/SelectionScreen";
 import { StorageScreen } from "../screens/StorageScreen";
+import { TakeoverScreen } from "../screens/TakeoverScreen";
 import { TourEditorScreen } from "../screens/TourEditorScreen";
 import { UploadScreen } from "../screens/UploadScreen";
 import { ViewerScreen } from "../screens/ViewerScreen";
@@ -58,6 +60,9 @@ export const tourScreens = (
     <Stack.Screen name="DocumentDetails" component={DocumentDetailsScreen} />
     <Stack.Screen name="Invite" component={InviteScreen} />
     <Stack.Screen name="MemberEditor" component={MemberEditorScreen} />
+    <Stack.Screen name="PartyEditor" component={PartyEditorScreen} />
+    <Stack.Screen name="Replace" component={TakeoverScreen} />
+    <Stack.Screen name="SameSchedule" component={TakeoverScreen} />
     <Stack.Screen name="Compass" component={CompassScreen} />
     <Stack.Screen name="Storage" component={StorageScreen} />
     <Stack.Screen name="Credits" component={CreditsScreen} />

@@ -8,6 +8,8 @@ import { LeaveTour } from "../components/crew/LeaveTour";
 import { NobodysEvents } from "../components/crew/NobodysEvents";
 import { OpenInvites } from "../components/crew/OpenInvites";
 import { CrewLocations } from "../components/location/CrewLocations";
+import { PartyList } from "../components/parties/PartyList";
+import { Vacancies } from "../components/parties/Vacancies";
 import { SyncBanner } from "../components/sync/SyncBanner";
 import { NoTour } from "../components/today/NoTour";
 import { TourSwitcher } from "../components/today/TourSwitcher";
@@ -54,8 +56,10 @@ export function CrewScreen({ navigation }: TabProps<"Crew">): ReactElement {
   }
   const above = (
     <>
+      <Vacancies tourId={copy.tour.id} />
       <NobodysEvents tourId={copy.tour.id} />
       <CrewLocations copy={copy} />
+      <PartyList copy={copy} />
     </>
   );
   const below = (

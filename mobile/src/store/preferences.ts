@@ -1,3 +1,4 @@
+import { id } from "@lobbycall/domain/schemas/fields";
 import { localeSchema } from "@lobbycall/domain/schemas/user";
 import * as z from "zod";
 
@@ -14,8 +15,8 @@ export const preferencesSchema = z.object({
   /** From a link that was opened while signed out. */
   pendingInviteCode: z.string().nullable().catch(null),
   lastOpenedTourId: z.string().nullable().catch(null),
-  /** Whose events the day lists. */
-  scope: z.enum(["mine", "everyone"]).catch("everyone"),
+  /** Whose events the day lists: mine, everyone's, or those of the party with this id. */
+  scope: z.union([z.enum(["mine", "everyone"]), id]).catch("everyone"),
   /** The tours that were taken off this device, until the person has read why. */
   lostTours: z.array(z.object({ id: z.string(), name: z.string() })).catch([]),
   notifyOnDevice: z.boolean().catch(false),

@@ -39,6 +39,10 @@ export type StackRoutes = {
   Import: { jobId?: string } | undefined;
   Invite: InTour;
   MemberEditor: InTour<{ userId: string }>;
+  /** `people` are the ids that a new party starts with, between commas. */
+  PartyEditor: InTour<{ partyId?: string; people?: string }>;
+  Replace: InTour<{ userId: string }>;
+  SameSchedule: InTour<{ userId: string }>;
   Compass: InTour<{ userId: string }>;
   Paywall: { reason?: "tours" | "ai" } | undefined;
   Storage: undefined;

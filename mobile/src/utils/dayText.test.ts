@@ -16,8 +16,9 @@ import { expect, test } from "vitest";
 
 import { createTranslator } from "../i18n";
 import { dayText } from "./dayText";
-import { addressUnderName, countdownText, timeText, travellersText } from "./eventText";
+import { addressUnderName, countdownText, timeText } from "./eventText";
 import { createFormat } from "./format";
+import { travellersText } from "./partyText";
 
 const [english, korean] = (["en", "ko"] as const).map((locale) => {
   const { t } = createTranslator(locale);
@@ -108,4 +109,30 @@ test("a long list of travellers starts with me and counts the rest", () => {
   const crew = { members, userId: members[4].userId };
   expect(travellersText(english, crew, event)).toBe("You, Mina, Theo +2");
   expect(travellersText(korean, crew, event)).toBe("나, Mina, Theo 외 2명");
+});
+
+test("a row names its parties with their exceptions, and someone who has left only once it is over", () => {
+  const members = ["Mina", "Theo", "Joon"].map((displayName) => aMember({ displayName }));
+  const [mina, theo, joon] = members.map(({ userId }) => userId);
+  const party = { id: "b", name: "B party", userIds: [mina, theo, "gone"] };
+  const crew = { members, parties: [party], tour: { role: "member" }, userId: null };
+  const row = (connectedUserIds, reader = crew) =>
+    travellersText(english, reader, { partyIds: ["b"], connectedUserIds });
+  expect([[mina, theo, "gone"], [mina, theo], [mina, theo, joon], [mina]].map((ids) => row(ids))).toEqual([
+    "B party",
+    "B party",
+    "B party +1",
+    "B party, without Theo",
+  ]);
+  expect(
+    row([mina, joon], { ...crew, parties: [{ ...party, userIds: [] }], tour: { role: "promoter" } }),
+  ).toBe("B party");
+
+  const named = (connectedUserIds, isPast) =>
+    travellersText(english, crew, { partyIds: [], connectedUserIds }, isPast);
+  expect([named([mina, "gone"], false), named(["gone"], false), named(["gone"], true)]).toEqual([
+    "Mina",
+    "Nobody",
+    "Former member",
+  ]);
 });

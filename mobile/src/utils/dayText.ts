@@ -9,15 +9,8 @@ import { endZone } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
 import type { TFunction } from "i18next";
 
-import {
-  addressUnderName,
-  carrierText,
-  joined,
-  originText,
-  timeText,
-  travellersText,
-  type Wording,
-} from "./eventText";
+import { addressUnderName, carrierText, joined, originText, timeText, type Wording } from "./eventText";
+import { travellersText } from "./partyText";
 
 export function rowTitle(t: TFunction, { kind, event }: Pick<DayRow, "kind" | "event">): string {
   // A stay's title is usually "Hotel check-in", so its place says better which one is being left.
@@ -58,7 +51,7 @@ export function dayText(wording: Wording, itinerary: Itinerary, day: Day): strin
       flightNews(t, event),
       fullPlace(event, "start"),
       destination && `→ ${destination}`,
-      travellersText(wording, { members: itinerary.members, userId: null }, event),
+      travellersText(wording, { ...itinerary, userId: null }, event),
       doubts && `${t("common.unconfirmed")}: ${doubts}`,
     ];
     return joined(lines, "\n");

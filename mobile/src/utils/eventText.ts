@@ -1,5 +1,3 @@
-import { NOBODY_ID } from "@lobbycall/domain/crew/nobody";
-import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { addressLine, type Place } from "@lobbycall/domain/handoff/place";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
 import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
@@ -10,8 +8,6 @@ import type { TFunction } from "i18next";
 import type { Format } from "./format";
 
 export type Wording = { t: TFunction; format: Format };
-
-const NAMED_TRAVELLERS = 3;
 
 export const joined = (parts: (string | false | null | undefined)[], by = " · ") =>
   parts.filter(Boolean).join(by);
@@ -82,23 +78,6 @@ export function carrierText({ title, carrier, flightNumber }: TourEvent): string
     [carrier, flightNumber].filter((part) => part && !title.includes(part)),
     " ",
   );
-}
-
-/** "You, Mina, Theo +4". Empty for an event that is everyone's. */
-export function travellersText(
-  { t, format }: Wording,
-  { members, userId }: Pick<Itinerary, "members"> & { userId: string | null },
-  event: TourEvent,
-): string {
-  if (event.connectedUserIds.includes(NOBODY_ID)) return t("crew.nobody.name");
-  const names = [...event.connectedUserIds]
-    .sort((a, b) => Number(b === userId) - Number(a === userId))
-    .map((id) => members.find((member) => member.userId === id))
-    .filter((member) => member?.role !== "promoter")
-    .map((member) => (member?.userId === userId ? t("common.you") : format.person(member)));
-  const named = names.slice(0, NAMED_TRAVELLERS).join(", ");
-  const others = names.length - NAMED_TRAVELLERS;
-  return others > 0 ? t("today.row.andOthers", { names: named, others }) : named;
 }
 
 /** "in 42 min", "15 min ago" or, from a day away, "in 2 days" as a calendar counts them. */

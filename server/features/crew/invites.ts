@@ -3,6 +3,7 @@ import {
   INVITE_LIFE_MS,
   mayInviteAs,
   requireMayInviteAs,
+  requireMayJoinParties,
   requireRoomInCrew,
 } from "@lobbycall/domain/crew/invites";
 import { LIMITS } from "@lobbycall/domain/limits";
@@ -27,9 +28,12 @@ import type { Context, Job } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { type Access, requireAccess } from "../../tour/access";
+import { THE_BEGINNING } from "../../tour/conditions";
+import { connectToParties } from "../../tour/members/connections";
 import { findMemberByEmail, listPeople } from "../../tour/members/queries";
 import { addMember, newMembership, removeMember, setRole } from "../../tour/members/store";
 import { invites } from "../../tour/members/tables";
+import { partiesSince } from "../../tour/parties/queries";
 import { type MemberWrite, writeTour } from "../../tour/writing/writeTour";
 
 /** Room for two full crews a day, and little for someone who would use the server to send spam. */
@@ -39,9 +43,11 @@ const MAILS_TO_ONE_ADDRESS = { name: "invite-mails", times: 20, perMs: DAY };
 const newCode = customAlphabet(INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH);
 
 /** Refuses an invite that cannot be made. Returns the person, if this address has been invited already. */
-async function checkInvite(db: Db, { tour, viewer }: Access, { role, email }: InviteInput) {
+async function checkInvite(db: Db, { tour, viewer }: Access, { role, email, partyIds = [] }: InviteInput) {
   requireMayInviteAs(viewer.role, role);
   requireActive(tour.status);
+  if (partyIds.length > 0)
+    requireMayJoinParties(role, partyIds, await partiesSince(db, { tourId: tour.id, since: THE_BEGINNING }));
   const known = email ? await findMemberByEmail(db, tour.id, email) : undefined;
   if (known?.status === "active") throw new Refusal("already_member", { field: "email" });
   if (known) requireMayInviteAs(viewer.role, known.role);
@@ -73,7 +79,7 @@ async function mailInvite(
 
 async function storeInvite(write: MemberWrite, input: InviteInput, inviteCode: string): Promise<void> {
   const { tx, tour, viewer } = write;
-  const { role, email = null } = input;
+  const { role, email = null, partyIds = [] } = input;
   const known = await checkInvite(tx, write, input);
   const userId = known?.userId ?? randomUUID();
   if (known) {
@@ -83,6 +89,7 @@ async function storeInvite(write: MemberWrite, input: InviteInput, inviteCode: s
     const membership = newMembership(write, { userId, role });
     await addMember(write, { ...membership, status: "invited", invitedEmail: email, seenAt: null });
   }
+  if (email) await connectToParties(write, { userId, partyIds });
   await tx.insert(invites).values({
     id: randomUUID(),
     tourId: tour.id,
@@ -90,6 +97,7 @@ async function storeInvite(write: MemberWrite, input: InviteInput, inviteCode: s
     role,
     email,
     inviteeId: email ? userId : null,
+    partyIds,
     madeBy: viewer.userId,
     madeAt: tour.cursor,
     expiresAt: toIso(write.now + INVITE_LIFE_MS),

@@ -14,7 +14,7 @@ import type { Context } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { readdressDocuments } from "../../tour/documents/store";
-import { dropConnections, passConnections } from "../../tour/members/connections";
+import { connectToParties, dropConnections, passConnections } from "../../tour/members/connections";
 import { findMember, findMemberByEmail, isMembership, listPeople } from "../../tour/members/queries";
 import {
   addMember,
@@ -99,6 +99,11 @@ async function join(write: TourWrite, caller: Caller, inviteCode: string): Promi
   const member =
     present ?? (await admit(write, { userId, role: invitee?.role ?? invite.role }, { earlier, invitee }));
   if (invitee) await takePlace(write, member, invitee);
+  if (!present && member.role !== "promoter") {
+    // Someone invited by mail was put in their parties then, and a planner may have changed that since.
+    const partyIds = invite.inviteeId ? [] : invite.partyIds;
+    await connectToParties(write, { userId, partyIds, isBack: earlier !== undefined });
+  }
   return joined;
 }
 

@@ -7,7 +7,9 @@ import type { Member, MemberChange, Role } from "@lobbycall/domain/schemas/membe
 import { and, eq } from "drizzle-orm";
 
 import { revokeLinksOf } from "./invites";
+import { users } from "../../identity/tables";
 import type { Db } from "../../platform/db/db";
+import type { Access } from "../../tour/access";
 import { findMember } from "../../tour/members/queries";
 import { removeMember, setRole, storeDetails, updateMembership } from "../../tour/members/store";
 import { memberships } from "../../tour/members/tables";
@@ -67,4 +69,14 @@ export function listDepartures(db: Db, userId: string) {
     .select({ tourId: memberships.tourId, hasLeft: memberships.hasLeft })
     .from(memberships)
     .where(and(eq(memberships.userId, userId), eq(memberships.status, "removed")));
+}
+
+/** Only those who still have an account, and so a name. */
+export function listFormerMembers(db: Db, { tour, viewer }: Access) {
+  requirePermission(viewer.role, "plan");
+  return db
+    .select({ userId: memberships.userId, displayName: users.displayName })
+    .from(memberships)
+    .innerJoin(users, eq(users.id, memberships.userId))
+    .where(and(eq(memberships.tourId, tour.id), eq(memberships.status, "removed")));
 }

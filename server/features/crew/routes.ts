@@ -2,6 +2,7 @@ import { idInput } from "@lobbycall/domain/schemas/fields";
 import {
   acceptInviteInput,
   departuresSchema,
+  formerMembersSchema,
   inviteInput,
   inviteSchema,
   joinedSchema,
@@ -12,7 +13,7 @@ import * as z from "zod";
 
 import { createInvite, listInvites, revokeInvite } from "./invites";
 import { acceptInvite } from "./join";
-import { changeMember, listDepartures, removeOrLeave } from "./members";
+import { changeMember, listDepartures, listFormerMembers, removeOrLeave } from "./members";
 import { noContent, type Routes } from "../../platform/http/routes";
 import { requireAccess } from "../../tour/access";
 import { recordParams, tourParams } from "../../tour/params";
@@ -80,6 +81,23 @@ export const crewRoutes: Routes = async (app, ctx) => {
       },
     },
     async ({ caller }) => ({ departures: await listDepartures(ctx.db, caller.userId) }),
+  );
+
+  app.get(
+    "/tours/:tourId/former-members",
+    {
+      schema: {
+        summary: "List the names of those who have left the tour",
+        params: tourParams,
+        response: { 200: formerMembersSchema },
+      },
+    },
+    async ({ caller, params }) => ({
+      formerMembers: await listFormerMembers(
+        ctx.db,
+        await requireAccess(ctx.db, caller.userId, params.tourId),
+      ),
+    }),
   );
 
   app.patch(

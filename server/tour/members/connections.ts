@@ -1,5 +1,5 @@
 import { withoutPerson } from "@lobbycall/domain/crew/nobody";
-import { joinParties, leaveParties, passParties } from "@lobbycall/domain/parties/crewChanges";
+import { joinParties, leaveParties, type Newcomer, passParties } from "@lobbycall/domain/parties/crewChanges";
 import { followMoves } from "@lobbycall/domain/parties/moves";
 import { and, eq, inArray } from "drizzle-orm";
 
@@ -61,11 +61,11 @@ export async function passConnections(write: TourWrite, from: string, to: string
 }
 
 /** Puts a new member of the crew in the parties that their invite names, and so on those parties' coming events. */
-export async function connectToParties(write: TourWrite, userId: string, partyIds: string[]): Promise<void> {
-  if (partyIds.length === 0) return;
+export async function connectToParties(write: TourWrite, newcomer: Newcomer): Promise<void> {
+  if (newcomer.partyIds.length === 0 && !newcomer.isBack) return;
   const { tx, now } = write;
   const tourId = write.tour.id;
-  const joined = joinParties(await partiesOf(write), userId, partyIds, write);
+  const joined = joinParties(await partiesOf(write), newcomer, write);
   await storeParties(write, joined);
 
   const tour = {
@@ -73,8 +73,8 @@ export async function connectToParties(write: TourWrite, userId: string, partyId
     members: await listPeople(tx, { tourId }),
     legs: (await allStampedLegs(tx, { tourId })).map(({ record }) => record),
   };
-  const moves = new Map(tour.parties.map(({ id }) => [id, [userId]]));
-  const theirs = await stampedEventsOfParties(tx, { tourId, ids: partyIds });
+  const moves = new Map(tour.parties.map(({ id }) => [id, [newcomer.userId]]));
+  const theirs = await stampedEventsOfParties(tx, { tourId, ids: [...moves.keys()] });
   const versions = theirs.map(({ record, stamps }) => ({
     before: record,
     after: followMoves(record, moves, tour, now),

@@ -9,7 +9,9 @@ import { InviteCard } from "./InviteCard";
 import { RoleChoice } from "./RoleChoice";
 import { useInviteForm } from "../../hooks/crew/useInviteForm";
 import { EmailField } from "../account/EmailField";
+import { PartyPills } from "../parties/PartyPills";
 import { Button } from "../ui/Button";
+import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Segmented } from "../ui/Segmented";
@@ -28,6 +30,14 @@ export function InviteForm({ copy }: Props): ReactElement {
     <>
       <SectionTitle title={t("crew.role")} aside={tour.name} />
       <RoleChoice roles={invitableRoles(tour.role)} value={form.role} onChange={form.setRole} />
+      {form.parties.length > 0 && (
+        <>
+          <SectionTitle title={t("parties.invite")} />
+          <Row wrap gap={6}>
+            <PartyPills parties={form.parties} chosen={form.partyIds} onChange={form.setPartyIds} />
+          </Row>
+        </>
+      )}
       <SectionTitle title={t("crew.invite.how")} />
       <Segmented label={t("crew.invite.how")} options={ways} value={form.way} onChange={form.setWay} />
       {form.way === "link" ? (

@@ -14,6 +14,8 @@ import { useRemoveMember } from "../../hooks/crew/useRemoveMember";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
 import { joined } from "../../utils/eventText";
+import { partyNames } from "../../utils/partyText";
+import { ScheduleActions } from "../parties/ScheduleActions";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
@@ -25,10 +27,18 @@ export function MemberSheet(props: Props): ReactElement {
   const { copy, member, onClose } = props;
   const { t } = useTranslation();
   const name = useFormat().person(member);
-  const sub = joined([member.job, member.status === "invited" ? t("crew.invited") : member.email]);
+  const parties = copy.parties.filter(({ userIds }) => userIds.includes(member.userId));
+  const sub = joined([
+    member.job,
+    partyNames(parties),
+    member.status === "invited" ? t("crew.invited") : member.email,
+  ]);
   return (
     <Sheet title={name} sub={sub} onClose={onClose}>
       <MemberDetails tour={copy.tour} member={member} />
+      {mayNow(copy.tour, "plan") && member.role !== "promoter" && (
+        <ScheduleActions member={member} onLeave={onClose} />
+      )}
       {may(copy.tour.role, "manageCrew") && <OwnersActions {...props} />}
     </Sheet>
   );
@@ -52,7 +62,7 @@ function OwnersActions({ copy, member, onClose }: Props): ReactElement {
     if (role !== "owner") await changes.invite({ role, email });
     toast(t("crew.invite.sent", { email }));
   });
-  const remove = useRemoveMember(member, onClose);
+  const remove = useRemoveMember(copy, member, onClose);
 
   return (
     <>

@@ -12,6 +12,8 @@ import { useOpenInvites } from "../../hooks/crew/useOpenInvites";
 import { useConfirm } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
 import { errorText } from "../../utils/errorText";
+import { joined } from "../../utils/eventText";
+import { partyNames } from "../../utils/partyText";
 import { Button } from "../ui/Button";
 import { Disc } from "../ui/Disc";
 import { Group } from "../ui/Group";
@@ -30,9 +32,15 @@ export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
   const [shown, setShown] = useState(INVITES_AT_A_TIME);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const chosen = open.find(({ id }) => id === chosenId);
-  const wordsOf = ({ email, role, expiresAt }: Invite) => ({
+  const wordsOf = ({ email, role, partyIds, expiresAt }: Invite) => ({
     title: email ?? t("crew.invite.link"),
-    sub: t("crew.invite.until", { role: t(`common.roles.${role}`), date: format.moment(expiresAt, now) }),
+    sub: t("crew.invite.until", {
+      role: joined([
+        t(`common.roles.${role}`),
+        partyNames(copy.parties.filter(({ id }) => partyIds.includes(id))),
+      ]),
+      date: format.moment(expiresAt, now),
+    }),
   });
 
   if (open.length === 0 && !error) return null;

@@ -1,3 +1,4 @@
+import { isOver } from "@lobbycall/domain/day/over";
 import { notePieces } from "@lobbycall/domain/handoff/noteLinks";
 import type { Flag, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -9,9 +10,11 @@ import { StyleSheet } from "react-native";
 import { Doubted, isDoubted } from "./Doubted";
 import { openLink } from "../../device/links";
 import { useFormat } from "../../hooks/app/useFormat";
+import { useNow } from "../../hooks/app/useNow";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { dayAndTime } from "../../utils/eventText";
 import { namesOf } from "../../utils/fieldText";
+import { partiesText, shownTravellers } from "../../utils/partyText";
 import { Group } from "../ui/Group";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
@@ -45,12 +48,13 @@ function LinkedNotes({ notes }: { notes: string }): ReactNode {
 export function EventFacts({ event, copy }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const now = useNow();
   const { endLocal, connectedUserIds, notes } = event;
 
   const promoters = connectedUserIds.filter(
     (id) => copy.members.find(({ userId }) => userId === id)?.role === "promoter",
   );
-  const travellers = connectedUserIds.filter((id) => !promoters.includes(id));
+  const travellers = shownTravellers(event, copy.members, isOver(event, copy.legs, now));
   const names = (ids: string[]) => namesOf({ t, format, copy }, ids);
   const end: Fact = {
     label: t(`event.ends.${event.type}`),
@@ -61,6 +65,7 @@ export function EventFacts({ event, copy }: Props): ReactElement {
     ...(event.type === "journey_flight" ? [] : [end]),
     { label: t("fields.flightNumber"), value: event.flightNumber, flags: ["flightNumber"] },
     { label: t("fields.carrier"), value: event.carrier, flags: ["carrier"] },
+    { label: t("fields.partyIds"), value: partiesText({ t, format }, copy, event), flags: [] },
     { label: t("event.travellers"), value: names(travellers) || t("common.everyone"), flags: [] },
     { label: t("event.promoters"), value: names(promoters), flags: [] },
     { label: t("fields.notes"), value: notes && <LinkedNotes notes={notes} />, flags: ["notes"] },

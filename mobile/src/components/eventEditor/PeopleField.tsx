@@ -1,7 +1,7 @@
 import { NOBODY_ID } from "@lobbycall/domain/crew/nobody";
 import { isSame } from "@lobbycall/domain/edits/merge";
 import type { Member } from "@lobbycall/domain/schemas/member";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/app/useFormat";
@@ -24,23 +24,39 @@ const withoutNobody = (ids: string[]) => ids.filter((id) => id !== NOBODY_ID);
 type Props = {
   kind: "travellers" | "promoters";
   people: Member[];
-  /** May hold someone who has left the tour. */
+  /** May hold someone who has left the tour. They are not shown, and stay until they are replaced. */
   chosen: string[];
   /** Offered as one tap each. */
   groups?: string[][];
+  /** In place of the names of those chosen. */
+  text?: string;
+  /** Before the groups. */
+  pills?: ReactNode;
+  /** Something else to do with those chosen. */
+  action?: { label: string; onPress: () => void };
   onChange: (chosen: string[]) => void;
 };
 
-export function PeopleField({ kind, people, chosen, groups = [], onChange }: Props): ReactElement {
+export function PeopleField({
+  kind,
+  people,
+  chosen,
+  groups = [],
+  text,
+  pills,
+  action,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [isOpen, setIsOpen] = useState(false);
-  const [chosenAtFirst] = useState(chosen);
   const words = t(`editor.people.${kind}`, { returnObjects: true });
   const personOf = (id: string) => people.find(({ userId }) => userId === id);
-  const nameOf = (id: string) => (id === NOBODY_ID ? t("crew.nobody.name") : format.person(personOf(id)));
+  const nameOf = (id: string) => format.person(personOf(id));
   const offered = groups.filter((group) => !isSame(group, chosen));
-  const listed = [...new Set([...people.map(({ userId }) => userId), ...withoutNobody(chosenAtFirst)])];
+  const listed = people.map(({ userId }) => userId);
+  const present = chosen.filter(personOf);
+  const noOne = chosen.length > 0 ? t("crew.nobody.name") : words.none;
 
   function summary(ids: string[]): string {
     const names = ids.map(nameOf).sort().slice(0, NAMED).join(", ");
@@ -52,13 +68,14 @@ export function PeopleField({ kind, people, chosen, groups = [], onChange }: Pro
     <>
       <PickerField
         label={words.label}
-        value={summary(chosen) || words.none}
+        value={text || summary(present) || noOne}
         icon="chevron-forward"
-        trailing={<AvatarStack names={withoutNobody(chosen).map(nameOf).sort()} />}
+        trailing={<AvatarStack names={present.map(nameOf).sort()} />}
         onPress={() => setIsOpen(true)}
       >
-        {offered.length > 0 && (
+        {(!!pills || offered.length > 0) && (
           <PillRow>
+            {pills}
             {offered.map((group) => (
               <Pill
                 key={group.join()}
@@ -75,7 +92,12 @@ export function PeopleField({ kind, people, chosen, groups = [], onChange }: Pro
           title={words.label}
           sub={words.meaning}
           onClose={close}
-          footer={<Button kind="primary" size="large" label={t("common.done")} onPress={close} />}
+          footer={
+            <>
+              {action && <Button kind="link" icon="people" {...action} />}
+              <Button kind="primary" size="large" label={t("common.done")} onPress={close} />
+            </>
+          }
         >
           {listed.length === 0 ? (
             <Note text={t("editor.people.noPromoters")} />

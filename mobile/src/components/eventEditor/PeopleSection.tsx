@@ -3,6 +3,7 @@ import { travellerGroups } from "@lobbycall/domain/editor/usedBefore";
 import { type ReactElement, useMemo } from "react";
 
 import { PeopleField } from "./PeopleField";
+import { TravellersField } from "./TravellersField";
 import { useFormat } from "../../hooks/app/useFormat";
 import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
 import { Group } from "../ui/Group";
@@ -23,12 +24,14 @@ export function PeopleSection({ form }: Props): ReactElement {
   const travellers = form.values.connectedUserIds.filter((id) => !isPromoter(id));
   return (
     <Group>
-      <PeopleField
-        kind="travellers"
-        people={members.filter(({ role }) => role !== "promoter")}
-        chosen={travellers}
+      <TravellersField
+        members={tour.members}
+        parties={tour.parties ?? []}
+        value={{ partyIds: form.values.partyIds, connectedUserIds: travellers }}
         groups={groups}
-        onChange={(ids) => change({ connectedUserIds: [...ids, ...connected] })}
+        onChange={({ partyIds, connectedUserIds: ids }) =>
+          change({ partyIds, connectedUserIds: [...ids, ...connected] })
+        }
       />
       <PeopleField
         kind="promoters"

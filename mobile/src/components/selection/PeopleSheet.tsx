@@ -6,10 +6,12 @@ import { useTranslation } from "react-i18next";
 import { SaveSheet, type SelectionProps } from "./SaveSheet";
 import { useFormat } from "../../hooks/app/useFormat";
 import { toggled } from "../../utils/toggled";
+import { PartyPills } from "../parties/PartyPills";
 import { Avatar } from "../ui/Avatar";
 import { ChoiceRow } from "../ui/ChoiceRow";
 import { Disc } from "../ui/Disc";
 import { Group } from "../ui/Group";
+import { Row } from "../ui/Layout";
 import { Segmented } from "../ui/Segmented";
 
 const WAYS = ["putOn", "takeOff", "only"] as const;
@@ -18,9 +20,9 @@ export function PeopleSheet(selection: SelectionProps): ReactElement {
   const { copy, events } = selection;
   const { t } = useTranslation();
   const format = useFormat();
-  const [change, setChange] = useState<PeopleChange>({ way: "putOn", userIds: [] });
+  const [change, setChange] = useState<Required<PeopleChange>>({ way: "putOn", userIds: [], partyIds: [] });
   const revisions = useMemo(
-    () => reviseEach(events, (event) => changePeople(event, change, copy.members)),
+    () => reviseEach(events, (event) => changePeople(event, change, copy.members, copy.parties)),
     [events, change, copy],
   );
   const crew = copy.members
@@ -43,14 +45,23 @@ export function PeopleSheet(selection: SelectionProps): ReactElement {
         />
       }
     >
+      {copy.parties.length > 0 && (
+        <Row wrap gap={6}>
+          <PartyPills
+            parties={copy.parties}
+            chosen={change.partyIds}
+            onChange={(partyIds) => setChange({ ...change, partyIds })}
+          />
+        </Row>
+      )}
       <Group>
         {change.way === "only" && (
           <ChoiceRow
             role="checkbox"
             title={t("common.everyone")}
             leading={<Disc icon="people" />}
-            checked={change.userIds.length === 0}
-            onPress={() => setChange({ ...change, userIds: [] })}
+            checked={change.userIds.length + change.partyIds.length === 0}
+            onPress={() => setChange({ ...change, userIds: [], partyIds: [] })}
           />
         )}
         {crew.map(({ id, name }) => (

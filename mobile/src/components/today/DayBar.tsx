@@ -20,7 +20,7 @@ type Props = TourDay & { isPinned: boolean };
 export function DayBar({ isPinned, ...tourDay }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { itinerary, day, today, scope, showDate } = tourDay;
+  const { followed, day, today, scope, showDate } = tourDay;
   const [isCalendarOpen, setCalendarOpen] = useState(false);
   const openCalendar = () => setCalendarOpen(true);
   return (
@@ -48,7 +48,7 @@ export function DayBar({ isPinned, ...tourDay }: Props): ReactElement {
           title={t("today.goToDate")}
           date={day.date}
           today={today}
-          busyDates={busyDates(itinerary, scope)}
+          busyDates={busyDates(followed, scope)}
           onPick={showDate}
           onClose={() => setCalendarOpen(false)}
         />

@@ -15,7 +15,8 @@ import { SectionTitle } from "../ui/SectionTitle";
 
 export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactElement {
   const { t } = useTranslation();
-  const crew = { members: itinerary.members, userId: itinerary.userId };
+  const { tour, parties, members, userId } = itinerary;
+  const crew = { tour, parties, members, userId };
 
   const withoutTimes = (events: TourEvent[], title: string, caption: string) =>
     events.length > 0 && (

@@ -14,7 +14,13 @@ import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { Row } from "../ui/Layout";
 
-export function EmptyDay({ itinerary, day: { date, hasOthers }, today, showDate }: TourDay): ReactElement {
+export function EmptyDay({
+  followed: itinerary,
+  party,
+  day: { date, hasOthers },
+  today,
+  showDate,
+}: TourDay): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -24,6 +30,7 @@ export function EmptyDay({ itinerary, day: { date, hasOthers }, today, showDate 
   const nothing = date === today ? t("today.empty.today") : t("today.empty.day", { day: format.day(date) });
   if (events.length === 0) return <Unplanned tour={tour} title={nothing} />;
 
+  const nothingOfTheirs = party ? t("parties.day.empty", { name: party.name }) : t("today.empty.mine");
   const next = myDates.find((other) => other > date);
   const nearest = next ?? myDates.at(-1);
   const named = (other: string) =>
@@ -31,7 +38,7 @@ export function EmptyDay({ itinerary, day: { date, hasOthers }, today, showDate 
   return (
     <EmptyState
       picture={<DayOffDrawing />}
-      title={hasOthers ? t("today.empty.mine") : nothing}
+      title={hasOthers ? nothingOfTheirs : nothing}
       text={
         date === today && nearest
           ? t(next ? "today.empty.next" : "today.empty.last", { day: named(nearest) })

@@ -19,8 +19,8 @@ import {
   destinationText,
   joined,
   originText,
-  travellersText,
 } from "../../utils/eventText";
+import { travellersText } from "../../utils/partyText";
 import { ChangeTags } from "../changes/ChangeTags";
 import { TicketSavedTag } from "../documents/TicketSavedTag";
 import { isDoubted } from "../event/Doubted";
@@ -32,11 +32,12 @@ import { Text } from "../ui/Text";
 /** These have no line of their own for a tag to follow. */
 const OTHER_FIELDS: Flag[] = ["date", "timezone", "endLocal", "endTimezone", "notes"];
 
-export type RowSubject = Pick<DayRow, "kind" | "event"> & Pick<Itinerary, "members" | "userId">;
+export type RowSubject = Pick<DayRow, "kind" | "event"> &
+  Pick<Itinerary, "tour" | "parties" | "members" | "userId">;
 
-type Props = RowSubject & { color: Color };
+type Props = RowSubject & { color: Color; isPast: boolean };
 
-export function RowDetails({ color, ...row }: Props): ReactElement {
+export function RowDetails({ color, isPast, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { event } = row;
@@ -51,7 +52,7 @@ export function RowDetails({ color, ...row }: Props): ReactElement {
   const isPlaceDoubted = isDoubted(event, ["locationName", "address"]);
   const place = joined([origin, !isPlaceDoubted && until]);
   const carrier = carrierText(event);
-  const travellers = travellersText({ t, format }, row, event);
+  const travellers = travellersText({ t, format }, row, event, isPast);
   return (
     <Column gap={2}>
       <Detail event={event} fields={["title"]} text={rowTitle(t, row)} font="h4" color={color} />

@@ -15,6 +15,7 @@ import type { TourDay } from "../../hooks/today/useTourDay";
 import { sizes } from "../../theme";
 import { RemovedEvents } from "../changes/RemovedEvents";
 import { NobodysEvents } from "../crew/NobodysEvents";
+import { Vacancies } from "../parties/Vacancies";
 import { SelectButton } from "../selection/SelectButton";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
@@ -26,6 +27,7 @@ export function Schedule(tourDay: TourDay): ReactElement {
 
   return (
     <DaySwipe date={day.date} onTurn={showDate} style={styles.page}>
+      <Vacancies tourId={itinerary.tour.id} />
       <NobodysEvents tourId={itinerary.tour.id} />
       <DayPage date={day.date}>
         {(!day.isEmpty || day.hasOthers) && (
@@ -47,8 +49,8 @@ export function Schedule(tourDay: TourDay): ReactElement {
         )}
         {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} />}
         <RemovedEvents tourId={itinerary.tour.id} date={day.date} />
-        <HotelCard {...tourDay} />
-        {!day.isEmpty && <DayActions {...tourDay} />}
+        <HotelCard {...tourDay} itinerary={tourDay.followed} />
+        {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}
       </DayPage>
     </DaySwipe>
   );

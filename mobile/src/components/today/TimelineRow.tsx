@@ -59,7 +59,11 @@ export const TimelineRow = memo(function TimelineRow({
         <View style={[styles.below, railBelow && styles.rail]} />
       </View>
       <View style={styles.details}>
-        {cancelled ? <CancelledDetails {...row} /> : <RowDetails {...row} color={color} />}
+        {cancelled ? (
+          <CancelledDetails {...row} />
+        ) : (
+          <RowDetails {...row} color={color} isPast={state === "past"} />
+        )}
       </View>
     </Touchable>
   );

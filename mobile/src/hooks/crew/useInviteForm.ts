@@ -15,19 +15,23 @@ export function useInviteForm(copy: TourCopy) {
   const confirmRole = useConfirmRole(copy);
   const [lastRole, setLastRole] = useState<InvitedRole>("member");
   const [pickedRole, setRole] = useState<InvitedRole | null>(null);
+  const [pickedPartyIds, setPartyIds] = useState<string[]>([]);
   const [way, setWay] = useState<"link" | "email">("link");
   const [address, setAddress] = useState("");
   const [sentTo, setSentTo] = useState<string[]>([]);
-  const [linkCodes, setLinkCodes] = useState<Partial<Record<InvitedRole, string>>>({});
+  const [linkCodes, setLinkCodes] = useState<Partial<Record<string, string>>>({});
   useLeaveGuard(address.trim() !== "");
 
   const typedEmail = way === "email" && emailInput.safeParse(address).data;
   const invited = copy.members.find(({ status, email }) => status === "invited" && email === typedEmail);
   const role = pickedRole ?? (invited && invited.role !== "owner" ? invited.role : lastRole);
+  const parties = role === "promoter" ? [] : copy.parties;
+  const partyIds = parties.map(({ id }) => id).filter((id) => pickedPartyIds.includes(id));
+  const linkKey = [role, ...partyIds].join();
 
   const makeLink = useTask(async () => {
-    const code = await invite({ role });
-    setLinkCodes((codes) => ({ ...codes, [role]: code }));
+    const code = await invite({ role, partyIds });
+    setLinkCodes((codes) => ({ ...codes, [linkKey]: code }));
   });
 
   const send = useTask(async () => {
@@ -36,7 +40,7 @@ export function useInviteForm(copy: TourCopy) {
       const roles = { from: t(`common.roles.${invited.role}`), to: t(`common.roles.${role}`) };
       if (!(await confirmRole(invited, role, t("crew.invite.otherRole", roles)))) return;
     }
-    await invite({ role, email });
+    await invite({ role, email, partyIds });
     setLastRole(pickedRole ?? lastRole);
     setRole((picked) => (picked === pickedRole ? null : picked));
     setSentTo((earlier) => [...new Set([email, ...earlier])]);
@@ -47,13 +51,16 @@ export function useInviteForm(copy: TourCopy) {
   return {
     role,
     setRole,
+    parties,
+    partyIds,
+    setPartyIds,
     invited,
     way,
     setWay,
     address,
     setAddress,
     sentTo,
-    linkCode: linkCodes[role],
+    linkCode: linkCodes[linkKey],
     makeLink,
     send,
   };

@@ -12,6 +12,7 @@ import { handoff } from "./handoff";
 import { imports } from "./imports";
 import { location } from "./location";
 import { offers } from "./offers";
+import { parties } from "./parties";
 import { plans } from "./plans";
 import { practice } from "./practice";
 import { selection } from "./selection";
@@ -35,6 +36,7 @@ export const en = {
   imports,
   location,
   offers,
+  parties,
   plans,
   practice,
   selection,
