@@ -18,6 +18,8 @@ export const LIMITS = {
   fileBytes: 20 * 1024 * 1024,
   importPages: 50,
   importPixels: 120_000_000,
+  sheetRows: 2_000,
+  sheetUnpackedBytes: 100 * 1024 * 1024,
   changesPerPage: 200,
   waitSeconds: 25,
   freeTours: 3,

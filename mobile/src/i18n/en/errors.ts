@@ -40,6 +40,12 @@ export const errors = {
   too_many_edits: `At most ${LIMITS.editsPerBatch} things can be changed at once. Choose fewer.`,
   too_many_pages: `At most ${LIMITS.importPages} pages can be read. Send a shorter file.`,
   too_many_pixels: `That picture is over ${LIMITS.importPixels / 1e6} megapixels. Send a smaller one.`,
+  too_many_rows: `At most ${LIMITS.sheetRows} rows can be read at once. Send the sheet in parts.`,
+  no_dated_rows: "No row has a date that can be read. Each event needs one, like 5 Mar 2027.",
+  sheet_too_large: `That workbook holds over ${LIMITS.sheetUnpackedBytes / 2 ** 20} MB. Copy the schedule into a new one, or paste its rows.`,
+  old_spreadsheet:
+    "That is an old .xls file, or has a password. In Excel choose File → Save As → Excel Workbook (.xlsx), without a password.",
+  file_replaced: "The file has been replaced since it was read, so these values weren’t kept.",
   empty_file: "That file is empty.",
   damaged_file: "That file is damaged or cut off. Get it again from where it came.",
   locked_file: "That PDF is locked with a password. Send an unlocked copy.",

@@ -42,6 +42,12 @@ export const errors: Korean<typeof english> = {
   too_many_edits: `한 번에 ${LIMITS.editsPerBatch}개까지만 바꿀 수 있어요. 선택을 줄여 주세요.`,
   too_many_pages: `${LIMITS.importPages}쪽까지만 읽을 수 있어요. 더 짧은 파일을 올려 주세요.`,
   too_many_pixels: `사진이 ${LIMITS.importPixels / 1e6}메가픽셀을 넘어요. 더 작은 사진을 올려 주세요.`,
+  too_many_rows: `한 번에 ${LIMITS.sheetRows}행까지 읽을 수 있어요. 나누어서 올려 주세요.`,
+  no_dated_rows: "날짜를 읽을 수 있는 행이 없어요. 일정마다 2027-03-05 같은 날짜가 필요해요.",
+  sheet_too_large: `파일 내용이 ${LIMITS.sheetUnpackedBytes / 2 ** 20}MB를 넘어요. 일정만 새 파일로 옮기거나 행을 붙여 넣어 주세요.`,
+  old_spreadsheet:
+    "예전 형식(.xls)이거나 암호가 걸린 파일이에요. 엑셀에서 파일 → 다른 이름으로 저장을 눌러 암호 없이 .xlsx로 저장해 주세요.",
+  file_replaced: "읽은 뒤에 파일이 교체되어서 이 내용은 저장하지 않았어요.",
   empty_file: "내용이 없는 파일이에요.",
   damaged_file: "손상되었거나 중간에 끊긴 파일이에요. 원본을 다시 받아 주세요.",
   locked_file: "비밀번호가 걸린 PDF예요. 비밀번호를 푼 파일을 올려 주세요.",
