@@ -30,12 +30,15 @@ export async function morningOnTour(people: People, serviceWorkers: "allow" | "b
   return { tour, pickup, show, mina, page };
 }
 
-/** From Today and back to it. `typed` is by the label of each field. */
+/** From Today and back to it, moving no other event. `typed` is by the label of each field. */
 export async function editFromToday(page: Page, t: Translate, title: string, typed: Record<string, string>) {
   await dayRow(page, title).click();
   await button(page, t("common.edit")).click();
   for (const [label, text] of Object.entries(typed)) await textbox(page, label).fill(text);
   await button(page, t("editor.saveChanges")).click();
+  const decline = button(page, t("offers.saveEventOnly"));
+  await expect(decline.or(button(page, t("common.back")))).toBeVisible();
+  if (await decline.isVisible()) await decline.click();
   await button(page, t("common.back")).click();
   await expect(dayRow(page, title)).toBeVisible();
 }

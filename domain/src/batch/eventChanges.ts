@@ -32,8 +32,19 @@ export function eventChangesOf({ records, restorables, arrival, terms }: Workspa
     }));
   }
 
-  return records.events.changes().flatMap((change) => {
+  const changes = records.events.changes().flatMap((change) => {
     const [before, after] = [change.before?.record ?? null, change.after?.record ?? null];
     return before === after ? [] : { before, after, entries: entriesBetween(before, after) };
   });
+
+  // A party writes no entry, so the first event that merely followed keeps its old people. No promoter gets that entry.
+  const [followed] =
+    changes.find(({ before, after }) => before?.updatedAt === after?.updatedAt)?.entries ?? [];
+  if (followed?.field === "connectedUserIds") {
+    const edited = records.parties
+      .changes()
+      .flatMap(({ id, before }) => (before ? [[id, before.record.userIds]] : []));
+    followed.alsoReplaced = { userIdsByParty: Object.fromEntries(edited) };
+  }
+  return changes;
 }

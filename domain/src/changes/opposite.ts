@@ -8,12 +8,15 @@ import type { EventRevision, LegRevision } from "../offers/plannedSave";
 import type { ChangeEntry } from "../schemas/change";
 import type { EventFields, TourEvent } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
+import type { Party } from "../schemas/party";
 import type { TourCopy } from "../schemas/tourRead";
 import { DAY, daysBetween } from "../time/dates";
 
+type PartyRevision = { kind: "party"; id: string; before: Party; after: Party };
+
 /** What takes back a save that is known only by its entries. */
 export type Opposite = {
-  revisions: (LegRevision | EventRevision)[];
+  revisions: (LegRevision | PartyRevision | EventRevision)[];
   /** The ids of the events that it added. */
   toDelete: string[];
   /** The entries of the events that it deleted. */
@@ -43,7 +46,7 @@ function asBefore(event: TourEvent, entries: ChangeEntry[]): EventFields {
   const set: Partial<EventFields> = { unconfirmedFields: chosenFlags(event.unconfirmedFields, [event]) };
   for (const entry of entries) {
     const field = editedFieldOf(entry);
-    const { startDate, endDate, ...followers } = entry.alsoReplaced ?? {};
+    const { startDate, endDate, userIdsByParty, ...followers } = entry.alsoReplaced ?? {};
     if (field) Object.assign(set, followers, valuesOf(entry.oldValue, field));
   }
   // An entry of release 1.0 has no `alsoReplaced`, so the date and the pin follow as in any edit.
@@ -59,11 +62,23 @@ function legMovedBack(leg: Leg | undefined, entries: ChangeEntry[], days: number
   return { kind: "leg", id: leg.id, before: leg, after: { ...leg, startDate, endDate } };
 }
 
+function partiesPutBack(parties: Party[], { alsoReplaced }: ChangeEntry): PartyRevision[] {
+  return parties.flatMap((party) => {
+    const userIds = alsoReplaced?.userIdsByParty?.[party.id];
+    return userIds ? { kind: "party", id: party.id, before: party, after: { ...party, userIds } } : [];
+  });
+}
+
 /** `entries` must hold every entry that is newer than the save. */
 export function oppositeOf(
   save: FeedItem,
   entries: ChangeEntry[],
-  { byId, legs, cursor }: Pick<TourCopy, "legs" | "cursor"> & { byId: ReadonlyMap<string, TourEvent> },
+  {
+    byId,
+    legs,
+    parties,
+    cursor,
+  }: Pick<TourCopy, "legs" | "parties" | "cursor"> & { byId: ReadonlyMap<string, TourEvent> },
 ): Opposite {
   const later = entries.filter(({ changedAt }) => changedAt > save.head.changedAt);
   const eventIdsWhere = (counts: (entry: ChangeEntry) => unknown) =>
@@ -78,6 +93,7 @@ export function oppositeOf(
   const items = byEvent(save);
   const events: EventRevision[] = [];
   const movedLegs = new Map<string, LegRevision>();
+  const regrouped: PartyRevision[] = [];
   const toDelete: string[] = [];
   const toRestore: ChangeEntry[] = [];
   for (const { head, entries: ofEvent } of items.filter(({ head }) => !closed.has(head.eventId))) {
@@ -94,10 +110,11 @@ export function oppositeOf(
       daysBetween(event.date, after.date),
     );
     if (leg) movedLegs.set(leg.id, leg);
+    regrouped.push(...partiesPutBack(parties, head));
   }
   const count = events.length + toDelete.length + toRestore.length;
   return {
-    revisions: [...movedLegs.values(), ...events],
+    revisions: [...movedLegs.values(), ...regrouped, ...events],
     toDelete,
     toRestore,
     count,

@@ -8,7 +8,9 @@ import { LIMITS } from "../limits";
 
 export type ChangedField = EditedField | "event" | "document" | "flightStatus" | "erased";
 
-type OldValues = Partial<EventFields & Pick<LegFields, "startDate" | "endDate">>;
+type OldValues = Partial<
+  EventFields & Pick<LegFields, "startDate" | "endDate"> & { userIdsByParty: Record<string, string[]> }
+>;
 
 export const changeEntrySchema = z.object({
   id,

@@ -153,6 +153,23 @@ test("an undo from the feed skips what has changed since, and the server what ch
   ]);
 });
 
+test("an undo from the feed puts back a party with the events that followed it", async () => {
+  const { app, tour, mina, pickup, copyOn, oppositeOfCard } = await nightOnTour();
+  const id = app.newId();
+  await app.save(tour.id, [{ kind: "party", id, before: null, after: { name: "Band", userIds: [mina.id] } }]);
+  await app.refresh();
+  await tour.edit(tour.owner, pickup.id, { partyIds: [id] });
+  await app.refresh();
+  const original = await tour.read();
+  const [before] = copyOn(app).parties;
+  await app.save(tour.id, [{ kind: "party", id, before, after: { ...before, userIds: [tour.owner.id] } }]);
+  await app.refresh();
+  await app.undo(oppositeOfCard().undo);
+  await app.refresh();
+  const read = await tour.read();
+  expect([plan(read), read.parties]).toEqual([plan(original), original.parties]);
+});
+
 test("erasing an address erases the pin that was kept for an undo, and closes that undo", async () => {
   const { app, tour, pickup, editOn, oppositeOfCard } = await nightOnTour();
   await editOn(app, { address: "1 Stadium Way", lat: null, lng: null });

@@ -1,7 +1,7 @@
 import { arrivalOf } from "@lobbycall/domain/journey/delays";
 import type { Transfer } from "@lobbycall/domain/journey/overlaps";
 import type { MovedTimes } from "@lobbycall/domain/moves/move";
-import { timeOf } from "@lobbycall/domain/time/dates";
+import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import { endZone } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
 
@@ -21,7 +21,11 @@ export function moveText(
       ? joined([timeOf(local), dayMark(local, date)], " ")
       : momentText(format, local, "");
   }
-  return { before: textOf(from), after: textOf(to) };
+  const keepsTime = from.date !== to.date && timeOf(from[field] ?? "") === timeOf(to[field] ?? "");
+  return {
+    before: keepsTime ? format.day(dateOf(from[field] ?? from.date)) : textOf(from),
+    after: textOf(to),
+  };
 }
 
 /** For a journey that leaves before the previous one has arrived. */

@@ -17,8 +17,10 @@ export function BigTime({ local, zone, font = "big", align, struck }: Props): Re
     );
   }
   return (
-    <Text font={font} align={align} struck={struck}>
-      {timeOf(local)}
+    <Text font={font} align={align}>
+      <Text font={font} struck={struck}>
+        {timeOf(local)}
+      </Text>
       <Text font="strong" color="muted">{` ${zoneAt(local, zone)}`}</Text>
     </Text>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLeaveGuard } from "../../hooks/form/useLeaveGuard";
 import { useBackButton } from "../../hooks/ui/useBackButton";
-import { useConfirm } from "../../hooks/ui/useFeedback";
+import { useConfirm, useWithoutActionToast } from "../../hooks/ui/useFeedback";
 import { useGoBack } from "../../hooks/ui/useGoBack";
 import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
@@ -52,6 +52,7 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
   const confirm = useConfirm();
   const goBack = useGoBack();
   const release = useLeaveGuard(form.isDirty);
+  useWithoutActionToast();
   useBackButton(onLeave && cancel);
   const task = useTask((work: () => Promise<unknown>) => work());
 

@@ -11,6 +11,7 @@ import { SelectableEvent } from "./SelectableEvent";
 import { SelectionActions } from "./SelectionActions";
 import { useMe } from "../../hooks/account/useMe";
 import { useFormat } from "../../hooks/app/useFormat";
+import { useWithoutActionToast } from "../../hooks/ui/useFeedback";
 import { idOf } from "../../sync/records";
 import { sizes } from "../../theme";
 import { joined } from "../../utils/eventText";
@@ -27,6 +28,7 @@ type Props = { copy: TourCopy; date?: string; legId?: string };
 export function EventSelection({ copy, date, legId }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  useWithoutActionToast();
   const itinerary = itineraryOf(copy, useMe().user.id);
   const events = useMemo(
     () =>

@@ -8,7 +8,7 @@ import { Group } from "./Group";
 import { SheetPanel, SheetWindow } from "./SheetPanel";
 import { Text } from "./Text";
 import { ToastNote } from "./ToastNote";
-import { type Feedback, useFeedback } from "../../hooks/ui/useFeedback";
+import { type Feedback, useFeedback, useWithoutActionToast } from "../../hooks/ui/useFeedback";
 
 function QuestionSheet({ question }: { question: NonNullable<Feedback["question"]> }): ReactElement {
   const { t } = useTranslation();
@@ -49,6 +49,7 @@ export function FeedbackOutlet(): ReactElement | null {
   const id = useId();
   const feedback = useFeedback();
   const { question, toast, outlets } = useStore(feedback);
+  useWithoutActionToast();
   useEffect(() => {
     feedback.setState((state) => ({ outlets: [...state.outlets, id] }));
     return () => feedback.setState((state) => ({ outlets: state.outlets.filter((other) => other !== id) }));

@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, type ReactNode, useContext, useState } from "react";
+import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useState } from "react";
 import { createStore, type StoreApi } from "zustand";
 
 type Question = {
@@ -50,6 +50,14 @@ export function useFeedback(): StoreApi<Feedback> {
   const feedback = useContext(FeedbackContext);
   if (!feedback) throw new Error("FeedbackProvider is missing.");
   return feedback;
+}
+
+/** For a sheet or a form. Whoever opens one has moved on, and the last save's Undo would lie over its controls. */
+export function useWithoutActionToast(): void {
+  const feedback = useFeedback();
+  useEffect(() => {
+    if (feedback.getState().toast?.action) feedback.setState({ toast: null });
+  }, [feedback]);
 }
 
 /** Asks a yes-or-no question in a sheet. */

@@ -8,7 +8,7 @@ export const offers = {
   missed: "Move a journey, so that everyone makes it?",
   leavesFirst: "“{{journey}}” leaves at {{start}}, before “{{previous}}” arrives at {{arrival}}.",
   leavesBeforeStart: "“{{journey}}” leaves at {{start}}, before “{{previous}}” at {{arrival}}.",
-  unlessMoved: "Unless you move more, {{warning}}",
+  unlessMoved: "Otherwise {{warning}}",
   samePlace_one: "Update the other event here?",
   samePlace_other: "Update the {{count}} other events here?",
   removed: "removed",
