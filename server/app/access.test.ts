@@ -76,6 +76,9 @@ const OF_MY_ACCOUNT = [
   "PATCH /me",
   "DELETE /me",
   "GET /me/location",
+  "GET /me/calendar",
+  "POST /me/calendar",
+  "DELETE /me/calendar",
   "DELETE /auth/session",
   "DELETE /auth/sessions",
   "GET /me/departures",
@@ -89,6 +92,7 @@ const OF_THE_OPERATOR = ["PUT /admin/entitlements", "PUT /admin/flights"];
 const PUBLIC = [
   "GET /health",
   "GET /server",
+  "GET /calendars/{token}/lobbycall.ics",
   "POST /auth/email/code",
   "POST /auth/email/session",
   "POST /auth/apple/session",

@@ -1,8 +1,8 @@
-import { concernIn, heldEntries, idsIn } from "./concern";
+import { concernIn, heldEntries, listOf } from "./concern";
 import { isRemoval, isUnseen } from "./feed";
 import { byPresentEvent, type NetChange, netChanges } from "./net";
 import { itineraryOf } from "../day/itinerary";
-import { compareEvents } from "../day/order";
+import { compareEvents, compareText } from "../day/order";
 import { EMPTY_DETAILS } from "../events/fields";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
@@ -16,6 +16,9 @@ export type Unreached = { member: Member; missed: ChangeEntry[] };
 /** Of the `concerned` people, who is `left`. Those who are only invited can see nothing yet, and do not count. */
 export type Chase = { concerned: number; left: Unreached[] };
 
+const byName = (a: Unreached, b: Unreached) =>
+  compareText(a.member.displayName ?? "", b.member.displayName ?? "");
+
 /** For a planner's copy. The author does not count, and `userId`, who is reading about it, has seen it. */
 export function chaseOf(entries: ChangeEntry[], copy: TourCopy, userId: string): Chase {
   const audiences = entries.map(concernIn(copy).whomItConcerns);
@@ -26,7 +29,10 @@ export function chaseOf(entries: ChangeEntry[], copy: TourCopy, userId: string):
     if (member.status !== "active" || theirs.length === 0) return [];
     return { member, missed: theirs.filter((entry) => member.userId !== userId && isUnseen(entry, member)) };
   });
-  return { concerned: concerned.length, left: concerned.filter(({ missed }) => missed.length > 0) };
+  return {
+    concerned: concerned.length,
+    left: concerned.filter(({ missed }) => missed.length > 0).sort(byName),
+  };
 }
 
 /** What its removal entry tells of a deleted event. That of release 1.0 has only the day. */
@@ -69,7 +75,7 @@ export function urgentlyUnreached(copy: TourCopy, userId: string, now: number): 
   function matters({ field, oldValue, newValue, isBack }: NetChange, member: Member): boolean {
     if (field !== "connectedUserIds") return !isBack;
     const [wasOn, isOn] = [oldValue, newValue].map((people) =>
-      concernIn(copy).whoIsOn(idsIn(people))(member),
+      concernIn(copy).whoIsOn(listOf(people))(member),
     );
     return wasOn !== isOn;
   }

@@ -16,21 +16,27 @@ export type Concern = {
   whomItConcerns: (entry: ChangeEntry) => Audience;
 };
 
-export const idsIn = (value: string | null): string[] => JSON.parse(value ?? "[]");
+export const listOf = (value: string | null): string[] => JSON.parse(value ?? "[]");
 
 /** Every entry that a device has, newest first. */
 export const heldEntries = (copy: TourCopy): ChangeEntry[] => [...copy.changes, ...copy.earlierChanges];
 
 /** The people that an entry replaced, or that its event had when it was deleted. */
 function peopleBefore({ field, oldValue, alsoReplaced }: ChangeEntry): string[] | undefined {
-  return field === "connectedUserIds" ? idsIn(oldValue) : alsoReplaced?.connectedUserIds;
+  return field === "connectedUserIds" ? listOf(oldValue) : alsoReplaced?.connectedUserIds;
+}
+
+/** An entry keeps the id that stood for someone while they were only invited. This gives their own in its place. */
+export function withOwnIds(members: Member[]): (userIds: string[]) => string[] {
+  const ownIds = new Map(members.flatMap(({ userId, formerIds }) => formerIds.map((id) => [id, userId])));
+  return (userIds) => userIds.map((id) => ownIds.get(id) ?? id);
 }
 
 function workOut(copy: TourCopy): Concern {
   const { events, members, documents } = copy;
   const present = new Map(events.map(({ id, connectedUserIds }) => [id, connectedUserIds]));
   const files = new Map(documents.map((document) => [document.id, document]));
-  const accounts = new Map(members.flatMap(({ userId, formerIds }) => formerIds.map((id) => [id, userId])));
+  const toOwnIds = withOwnIds(members);
   const promoters = new Set(promoterIdsOf(members));
   const earlier = new Map<string | null, { until: string; people: string[] }[]>();
   for (const entry of heldEntries(copy)) {
@@ -40,7 +46,7 @@ function workOut(copy: TourCopy): Concern {
   }
 
   function whoIsOn(userIds: string[]): Audience {
-    const ids = userIds.map((id) => accounts.get(id) ?? id);
+    const ids = toOwnIds(userIds);
     const [named, isEveryones] = [new Set(ids), ids.every((id) => promoters.has(id))];
     return ({ userId, role }) => named.has(userId) || (isEveryones && role !== "promoter");
   }

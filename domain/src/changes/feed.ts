@@ -1,8 +1,6 @@
-import { type SeenMarks, seenUpTo } from "./seen";
-import { maySeeEntry, maySeeEvent } from "../access/visibility";
+import { MOST_SEEN_EVENTS, type SeenMarks, seenUpTo } from "./seen";
 import { EDITED_FIELDS } from "../events/fields";
-import type { ChangeEntry } from "../schemas/change";
-import type { TourEvent } from "../schemas/event";
+import type { ChangeEntry, Sighting } from "../schemas/change";
 import type { Member } from "../schemas/member";
 import { MINUTE } from "../time/dates";
 
@@ -68,20 +66,12 @@ export function byEvent({ entries, unseen }: FeedItem): FeedItem[] {
   return [...items.values()];
 }
 
-/** Those on the tour who may see an entry and have not. `history` is its event's entries, newest first. */
-export function whoHasNotSeen(
-  entry: ChangeEntry,
-  members: Member[],
-  event: TourEvent | undefined,
-  history: ChangeEntry[],
-): Member[] {
-  return members.filter((member) => {
-    if (member.status !== "active" || !isUnseen(entry, member)) return false;
-    const connection = history.find(
-      ({ field, oldValue }) => field === "connectedUserIds" && !oldValue?.includes(member.userId),
-    );
-    const connectedAt =
-      event && maySeeEvent(member, event) ? ([[event.id, connection?.changedAt ?? ""]] as const) : [];
-    return maySeeEntry(member, entry, new Map(connectedAt));
-  });
+/** What marks these entries, which come newest first, as seen, and none of another event. Null if they all are. */
+export function sightingOf(entries: ChangeEntry[], reader: FeedReader): Sighting | null {
+  // Whoever reads that an event is back need not look up that it was removed.
+  const ids = entries.flatMap((entry) =>
+    isUnseen(entry, reader) ? [entry.eventId, entry.restoredFrom] : [],
+  );
+  const eventIds = [...new Set(ids)].filter((id) => id !== null).slice(0, MOST_SEEN_EVENTS);
+  return entries[0] && eventIds.length > 0 ? { changedAt: entries[0].changedAt, eventIds } : null;
 }

@@ -51,11 +51,11 @@ test("a card lists the events that name me, then everyone's, then other people's
   ]);
 });
 
-test("an event that I was taken off, or that was deleted, is not folded away", () => {
+test("an event that I was taken off, or one of mine that was deleted, is not folded away", () => {
   expect(saved(() => ({ connectedUserIds: [COLLEAGUE] })).titles).toEqual([["doors", "show", "my van"], []]);
   const [removal] = groupIntoFeed(NIGHT.map((event) => ({ ...removalEntry(event, SAVE), id: event.id })));
   expect([gistOf(removal, new Map()).kind, mineFirst(removal, tourOf([])).mine.length]).toEqual([
     "removed",
-    4,
+    3,
   ]);
 });

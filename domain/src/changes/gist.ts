@@ -75,7 +75,7 @@ export function gistOf(save: FeedItem, byId: Itinerary["byId"]): Gist {
 
 /**
  * A save's events, each group in the order of the day. Of mine, those that name me come before everyone's. An event
- * that the save took me off counts as naming me, and a deleted one, whose people are unknown, as everyone's.
+ * that the save took me off counts as naming me.
  */
 export function mineFirst(
   save: FeedItem,
@@ -89,6 +89,7 @@ export function mineFirst(
       startLocal: null,
       timezone: "UTC",
       connectedUserIds: [] as string[],
+      ...item.head.alsoReplaced,
     };
     const people = item.entries.find(({ field }) => field === "connectedUserIds")?.oldValue;
     const wasMine = isMine({ ...event, ...(people && valuesOf(people, "connectedUserIds")) });

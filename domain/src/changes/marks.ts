@@ -1,4 +1,5 @@
 import { isUnseen, type FeedReader } from "./feed";
+import { netChanges } from "./net";
 import { entryNamesOf, fieldsWhere } from "../events/fields";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
@@ -24,23 +25,27 @@ function isShortNotice(entry: ChangeEntry, event: TourEvent, now: number): boole
   return now < end + AFTERMATH && Date.parse(entry.changedAt) >= start - SHORT_NOTICE;
 }
 
-/** What to mark on an event: all that I have not seen, and a time or place changed at short notice. */
+/**
+ * How an event differs from what I last knew, and any time or place that changed at short notice. What went back to
+ * where it began is in `undone`, with its value in between, which I may have read without opening the event.
+ */
 export function marksOf(
   event: TourEvent,
   newestFirst: ChangeEntry[],
   reader: FeedReader,
   now: number,
-): Marks {
+): { marks: Marks; undone: Marks } {
+  const entries = newestFirst.filter(({ eventId, field }) => eventId === event.id && field !== "erased");
   const marks: Marks = {};
-  const present: Marks = {};
-  for (const entry of newestFirst) {
-    if (entry.eventId !== event.id || entry.field === "erased") continue;
-    const { field, oldValue, newValue } = entry;
-    const isLatest = !(field in present);
-    if (isLatest) present[field] = newValue;
-    // Going back through the unseen entries ends on the value that I last saw.
-    const isMarked = isUnseen(entry, reader) || (isLatest && isShortNotice(entry, event, now));
-    if (isMarked && (isLatest || oldValue !== present[field])) marks[field] = oldValue;
+  const undone: Marks = {};
+  for (const field of new Set(entries.map((entry) => entry.field))) {
+    const steps = entries.filter((entry) => entry.field === field);
+    const known = steps.findIndex((entry) => !isUnseen(entry, reader));
+    const [unseen] = netChanges(known < 0 ? steps : steps.slice(0, known));
+    const [late] = netChanges(steps.slice(0, 2).filter((entry) => isShortNotice(entry, event, now)));
+    const change = unseen ?? late;
+    if (change?.isBack) undone[field] = change.lastOther;
+    else if (change) marks[field] = unseen ? unseen.oldValue : change.lastOther;
   }
-  return marks;
+  return { marks, undone };
 }

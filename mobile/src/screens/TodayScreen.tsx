@@ -2,6 +2,7 @@ import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { ChaseLine } from "../components/changes/ChaseLine";
 import { DayDocuments } from "../components/documents/DayDocuments";
 import { SyncBanner } from "../components/sync/SyncBanner";
 import { BackToToday } from "../components/today/BackToToday";
@@ -62,6 +63,7 @@ function OnTour({ itinerary }: { itinerary: Itinerary }): ReactElement {
     >
       <Column gap={sizes.cardGap} onLayout={measureAbove}>
         {tour.status === "archived" && <Note icon="archive" text={t("today.archivedNote")} />}
+        <ChaseLine tourId={tour.id} now={now} />
         <DaySwipe date={day.date} onTurn={showDate}>
           <NextJourneyCard itinerary={itinerary} today={today} now={now} />
         </DaySwipe>

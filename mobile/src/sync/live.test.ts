@@ -11,6 +11,21 @@ const { server, appOf, onTour } = setUpCrew();
 const heldBy = (app) =>
   app.requests.filter(({ params, signal }) => params?.wait && !signal.aborted).map(({ url }) => url);
 
+test("an event that is opened with no signal stays seen after a restart, and the server hears of that one alone", async () => {
+  const { tour, pickup, mina, app, copyOn } = await onTour();
+  await tour.addEvent();
+  await tour.edit(tour.owner, pickup.id, { notes: "Side door", carrier: "Kim Bus" });
+  await app.refresh();
+  app.moveTo(noSignal);
+  await app.markSeen(tour.id, copyOn(app).cursor, [pickup.id]);
+  const again = await app.relaunch();
+  expect([copyOn(again).unseenChanges, (await tour.read(mina)).unseenChanges]).toEqual([1, 3]);
+
+  again.moveTo(working);
+  await again.refresh();
+  expect([copyOn(again).unseenChanges, (await tour.read(mina)).unseenChanges]).toEqual([1, 1]);
+});
+
 test("a change shows by itself, and listeners hear of other people's saves alone", async () => {
   const { app, tour, pickup, copyOn, editOn } = await onTour();
   const heard = vi.fn();

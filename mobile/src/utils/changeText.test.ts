@@ -1,5 +1,5 @@
 import { groupIntoFeed } from "@lobbycall/domain/changes/feed";
-import { aCopy, anEntry, anEvent } from "@lobbycall/domain/testing/records";
+import { aCopy, aMember, anEntry, anEvent } from "@lobbycall/domain/testing/records";
 import { expect, test } from "vitest";
 
 import { createTranslator } from "../i18n";
@@ -40,4 +40,39 @@ test.each([
   const van = anEvent();
   const wording = { t, format: createFormat(t, "en"), copy: aCopy({ events: [van] }) };
   expect(describeSave(groupIntoFeed([anEntry(van, entry)])[0], van, wording).lines).toMatchObject([line]);
+});
+
+function linesOf(entry, members = []) {
+  const { t } = createTranslator("en");
+  const van = anEvent();
+  const wording = { t, format: createFormat(t, "en"), copy: aCopy({ events: [van], members }) };
+  return describeSave(groupIntoFeed([anEntry(van, entry)])[0], van, wording).lines;
+}
+
+test.each([
+  ["a\nb\nc", "a\nB\nc", { before: "b", after: "B" }],
+  ["a\nb", "a\nb\n\nc", { before: undefined, after: "c" }],
+  ["a\nTBC\nb\nTBC", "a\nTBC\nb", { before: "TBC", after: "" }],
+])(
+  "of a note that goes from %j to %j, the feed gives the changed lines and keeps the whole",
+  (oldValue, newValue, line) => {
+    expect(linesOf({ field: "notes", oldValue, newValue })).toMatchObject([
+      { ...line, whole: { before: oldValue, after: newValue } },
+    ]);
+  },
+);
+
+test.each([
+  ["promoter", []],
+  ["member", [{ label: "Taken off", after: "Everyone else" }]],
+])("a %s who was put on an event while invited is named there once they have joined", (role, more) => {
+  const pia = aMember({ role, displayName: "Pia", formerIds: ["invited"] });
+  const entry = { field: "connectedUserIds", oldValue: "[]", newValue: '["invited"]' };
+  expect(linesOf(entry, [pia])).toEqual([{ label: "Put on", after: "Pia" }, ...more]);
+});
+
+test("a promoter, who gets no e-mail addresses, reads that someone is invited", () => {
+  const { person } = createFormat(createTranslator("en").t, "en");
+  const invitee = aMember({ status: "invited", displayName: null, email: null });
+  expect(person(invitee)).toBe("Invited person");
 });

@@ -1,24 +1,33 @@
+import { listOf, withOwnIds } from "@lobbycall/domain/changes/concern";
 import type { FlightNews } from "@lobbycall/domain/changes/entries";
 import { isErased } from "@lobbycall/domain/changes/erasing";
 import { type FeedItem, isUpload } from "@lobbycall/domain/changes/feed";
 import { shiftBetween, zonesAround } from "@lobbycall/domain/changes/shifts";
+import { promoterIdsOf } from "@lobbycall/domain/crew/nobody";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { flightStateSchema } from "@lobbycall/domain/schemas/flight";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 
 import type { Tone } from "../theme";
+import { changedLines } from "./changedLines";
 import { dayMark, estimateText, joined, timeText } from "./eventText";
 import { fieldLabel, fieldValue, namesOf, type Wording } from "./fieldText";
 
-export type ChangeLine = { label: string; before?: string; after: string; shift?: string; isTime?: boolean };
+type OldAndNewText = { before?: string; after: string };
+export type ChangeLine = OldAndNewText & {
+  label: string;
+  shift?: string;
+  isTime?: boolean;
+  /** All of a note, of which `before` and `after` are only the changed lines. */
+  whole?: OldAndNewText;
+};
 type SaveText = { title: string; tag?: { label: string; tone: Tone }; lines: ChangeLine[] };
 
 export function lineText({ label, before, after, shift }: ChangeLine): string {
-  return [label, before && `${before} →`, after, shift && `(${shift})`].filter(Boolean).join(" ");
+  return [label, before && `${before} →`, after || "–", shift && `(${shift})`].filter(Boolean).join(" ");
 }
 
-const listOf = (json: string | null) => JSON.parse(json ?? "[]") as string[];
 const without = (list: string[], others: string[]) => list.filter((element) => !others.includes(element));
 
 function timeLine(entry: ChangeEntry, item: FeedItem, event: TourEvent | undefined, wording: Wording) {
@@ -33,17 +42,22 @@ function timeLine(entry: ChangeEntry, item: FeedItem, event: TourEvent | undefin
 
 function peopleLines({ oldValue, newValue }: ChangeEntry, wording: Wording): ChangeLine[] {
   const { t, copy } = wording;
-  const [before, after] = [listOf(oldValue), listOf(newValue)];
-  const promoters = copy.members.filter(({ role }) => role === "promoter").map(({ userId }) => userId);
-  const isForEveryone = (ids: string[]) => without(ids, promoters).length === 0;
-  // Naming the first traveller takes everybody else off, which a list of additions would hide.
-  if (isForEveryone(before) !== isForEveryone(after)) {
-    const party = (ids: string[]) => fieldValue(wording, "connectedUserIds", isForEveryone(ids) ? [] : ids);
-    return [{ label: t("fields.connectedUserIds"), before: party(before), after: party(after) }];
-  }
+  const toOwnIds = withOwnIds(copy.members);
+  const [before, after] = [toOwnIds(listOf(oldValue)), toOwnIds(listOf(newValue))];
+  const isForEveryone = (ids: string[]) => without(ids, promoterIdsOf(copy.members)).length === 0;
+  // Naming the first traveller takes everybody else off, and dropping the last puts them all on.
+  const [takesOthersOff, putsAllOn] = [
+    isForEveryone(before) && !isForEveryone(after),
+    !isForEveryone(before) && isForEveryone(after),
+  ];
+  if (putsAllOn)
+    return [
+      { label: t("fields.connectedUserIds"), before: namesOf(wording, before), after: t("common.everyone") },
+    ];
+  const takenOff = [namesOf(wording, without(before, after)), takesOthersOff && t("changes.everyoneElse")];
   return [
     { label: t("changes.putOn"), after: namesOf(wording, without(after, before)) },
-    { label: t("changes.takenOff"), after: namesOf(wording, without(before, after)) },
+    { label: t("changes.takenOff"), after: joined(takenOff, ", ") },
   ].filter((line) => line.after);
 }
 
@@ -90,6 +104,7 @@ function linesOf(
     before: oldValue === null ? undefined : text(oldValue),
     after: text(newValue),
   };
+  if (field === "notes" && oldValue && newValue) return [{ ...line, ...changedLines(oldValue, newValue) }];
   return [
     field === "startLocal" || field === "endLocal"
       ? { ...line, ...timeLine(entry, item, event, wording) }
@@ -109,6 +124,21 @@ function describeDocuments({ head, entries }: FeedItem, { t }: Wording): SaveTex
     title: t("changes.newDocuments", { count: entries.length }),
     lines: [{ label: t("changes.files"), after: names }],
   };
+}
+
+export function authorOf(t: Wording["t"], { changedByName, field }: ChangeEntry): string {
+  return changedByName ?? t(field === "flightStatus" ? "changes.flightData" : "common.someone");
+}
+
+/** What some entries are about: "Crew call and 2 more". */
+export function subjectText(t: Wording["t"], entries: ChangeEntry[]): string {
+  const names = new Map(
+    entries.map(({ documentId, eventId, eventTitle, newValue, oldValue }) =>
+      documentId ? [documentId, newValue ?? oldValue] : [eventId, eventTitle],
+    ),
+  );
+  const title = [...names.values()][0] ?? t("changes.erase.event");
+  return names.size > 1 ? t("changes.andMore", { title, count: names.size - 1 }) : title;
 }
 
 /** The day, or the span of days, of all that a save changed. */

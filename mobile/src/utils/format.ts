@@ -116,8 +116,13 @@ export function createFormat(t: TFunction, locale: Locale) {
       return `${(metres / 1000).toFixed(metres < 100_000 ? 1 : 0)}\u00a0km`;
     },
 
-    person(member?: Pick<Member, "displayName" | "email"> | null): string {
-      return member ? (member.displayName ?? member.email ?? t("common.someone")) : t("common.formerMember");
+    person(member?: Pick<Member, "displayName" | "email" | "status"> | null): string {
+      if (!member) return t("common.formerMember");
+      return (
+        member.displayName ??
+        member.email ??
+        t(member.status === "invited" ? "common.invitedPerson" : "common.crewMember")
+      );
     },
   };
 }

@@ -46,7 +46,7 @@ export function BatchCard({ events, ...card }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const itinerary = itineraryOf(copy, useMe().user.id);
-  const { byline, notSeenBy } = useSaveText({ item: events[0] ?? item, copy });
+  const { byline } = useSaveText({ item: events[0] ?? item, copy });
   const gist = useMemo(() => gistOf(item, itinerary.byId), [item, itinerary]);
   const { mine, others } = useMemo(() => mineFirst(item, itinerary), [item, itinerary]);
   const [shown, more] = useFirstFew([...mine, ...others], Math.min(mine.length, MOST_OF_MINE) || EXAMPLES);
@@ -76,7 +76,7 @@ export function BatchCard({ events, ...card }: Props): ReactElement {
           {more}
         </Column>
       </Column>
-      <CardFoot {...card} notSeenBy={notSeenBy} />
+      <CardFoot {...card} />
     </Card>
   );
 }

@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { NotSeenBy } from "./NotSeenBy";
+import { SeenBy } from "./SeenBy";
+import { useChase } from "../../hooks/changes/useChase";
 import { useFeedUndo } from "../../hooks/changes/useFeedUndo";
 import type { SaveProps } from "../../hooks/changes/useSaveText";
 import { Button } from "../ui/Button";
@@ -14,20 +15,15 @@ import { Note } from "../ui/Note";
 export type CardProps = SaveProps & { history: ChangeEntry[] };
 
 /** What a planner has under a save: who has yet to see it and, under their own, Undo. */
-export function CardFoot({
-  notSeenBy,
-  history,
-  ...save
-}: CardProps & { notSeenBy: string[] }): ReactElement | null {
+export function CardFoot({ history, ...save }: CardProps): ReactElement | null {
   const { t } = useTranslation();
   const undo = useFeedUndo(save, history);
-  if (!undo && notSeenBy.length === 0) return null;
+  const chase = useChase(save);
+  if (!undo && !chase) return null;
   return (
     <Column gap={6} style={styles.foot}>
       <Row wrap>
-        <View style={styles.names}>
-          <NotSeenBy names={notSeenBy} />
-        </View>
+        <View style={styles.names}>{chase && <SeenBy {...save} chase={chase} />}</View>
         {undo && (
           <Button
             kind="outline"

@@ -32,7 +32,7 @@ function SingleCard(props: CardProps): ReactElement {
   const format = useFormat();
   const navigation = useNavigation<StackNavigation>();
   const { chooseTour } = useActions();
-  const { title, tag, lines, byline, notSeenBy } = useSaveText({ item, copy });
+  const { title, tag, lines, byline } = useSaveText({ item, copy });
   const { tourId, eventId, documentId, eventType, field } = item.head;
 
   function open() {
@@ -72,7 +72,7 @@ function SingleCard(props: CardProps): ReactElement {
           </View>
         )}
       </Touchable>
-      <CardFoot {...props} notSeenBy={notSeenBy} />
+      <CardFoot {...props} />
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { useFormat } from "../../hooks/app/useFormat";
 import { useNow } from "../../hooks/app/useNow";
 import { useFeedReader } from "../../hooks/changes/useFeedReader";
 import { useHeldChanges } from "../../hooks/changes/useHeldChanges";
-import { timeText } from "../../utils/eventText";
+import { joined, timeText } from "../../utils/eventText";
 import type { Format } from "../../utils/format";
 import { Tag } from "../ui/Tag";
 
@@ -31,19 +31,44 @@ function startLabel({ event, variant }: Props, marks: Marks, t: TFunction, forma
   return t("changes.marks.was", { value: isSameDay ? time : `${format.monthDay(dateOf(local))} ${time}` });
 }
 
+function backLabel(
+  { startLocal, date }: TourEvent,
+  undone: Marks,
+  t: TFunction,
+  format: Format,
+): string | null {
+  if (!("startLocal" in undone || "date" in undone)) return null;
+  const day = dateOf(startLocal ?? date);
+  const wasOnOtherDay = dateOf(undone.startLocal ?? undone.date ?? day) !== day;
+  const value = joined([wasOnOtherDay && format.monthDay(day), startLocal && timeOf(startLocal)], " ");
+  return value ? t("changes.marks.backTo", { value }) : null;
+}
+
 /** Renders its tags side by side into a wrapping row. */
 export function ChangeTags({ event, variant }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const marks = marksOf(event, useHeldChanges(event.tourId), useFeedReader(event.tourId), useNow());
+  const { marks, undone } = marksOf(
+    event,
+    useHeldChanges(event.tourId),
+    useFeedReader(event.tourId),
+    useNow(),
+  );
   const large = variant === "card";
   if (event.cancelled)
     return <Tag label={t("changes.cancelled")} icon="close-circle" tone="danger" large={large} />;
 
+  const start = startLabel({ event, variant }, marks, t, format);
+  const hasPlace = (some: Marks) => PLACE_FIELDS.some((field) => field in some);
+  const quietLabels = [
+    "cancelled" in undone ? t("changes.goingAhead") : null,
+    start ? null : backLabel(event, undone, t, format),
+    hasPlace(undone) && !hasPlace(marks) ? t("changes.marks.placeBack") : null,
+  ].filter((label) => label !== null);
   const labels = [
     "cancelled" in marks ? t("changes.reinstated") : null,
-    startLabel({ event, variant }, marks, t, format),
-    PLACE_FIELDS.some((field) => field in marks) ? t("changes.marks.place") : null,
+    start,
+    hasPlace(marks) ? t("changes.marks.place") : null,
   ].filter((label) => label !== null);
   const isAdded = "event" in marks;
   // A flight's status has a tag of its own.
@@ -59,6 +84,9 @@ export function ChangeTags({ event, variant }: Props): ReactElement {
       )}
       {labels.map((label) => (
         <Tag key={label} label={label} tone="changed" large={large} />
+      ))}
+      {quietLabels.map((label) => (
+        <Tag key={label} label={label} large={large} />
       ))}
     </>
   );

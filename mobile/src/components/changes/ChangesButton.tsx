@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { useAppState } from "../../hooks/app/useAppState";
+import { useUnseen } from "../../hooks/changes/useUnseen";
 import { colors, radii } from "../../theme";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
@@ -15,16 +15,16 @@ const MOST_SHOWN = 99;
 export function ChangesButton({ tourId }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const count = useAppState((state) => state.copies[tourId]?.unseenChanges ?? 0);
+  const { count, isMine } = useUnseen(tourId);
   return (
     <IconButton
       kind="outline"
-      icon="notifications-outline"
-      label={count > 0 ? t("changes.button", { count }) : t("changes.title")}
+      icon={isMine ? "notifications" : "notifications-outline"}
+      label={count > 0 ? t(isMine ? "changes.buttonMine" : "changes.button", { count }) : t("changes.title")}
       onPress={() => navigation.navigate("Changes", { tourId })}
     >
       {count > 0 && (
-        <View testID="changes-badge" style={styles.badge}>
+        <View testID="changes-badge" style={[styles.badge, isMine && styles.urgent]}>
           <Text font="tag" color="white" allowFontScaling={false} numberOfLines={1}>
             {count > MOST_SHOWN ? `${MOST_SHOWN}+` : count}
           </Text>
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     borderWidth: 2,
     borderColor: colors.ground,
-    backgroundColor: colors.changed,
+    backgroundColor: colors.muted,
   },
+  urgent: { backgroundColor: colors.changed },
 });

@@ -5,10 +5,11 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { ChangeLines } from "./ChangeLines";
-import { NotSeenBy } from "./NotSeenBy";
 import { OlderChanges } from "./OlderChanges";
 import { Reason } from "./Reason";
+import { SeenBy } from "./SeenBy";
 import type { ChangeHistory } from "../../hooks/changes/useChangeHistory";
+import { useChase } from "../../hooks/changes/useChase";
 import { useFeedReader } from "../../hooks/changes/useFeedReader";
 import { type SaveProps, useSaveText } from "../../hooks/changes/useSaveText";
 import { Avatar } from "../ui/Avatar";
@@ -23,7 +24,8 @@ const SAVES_AT_A_TIME = 10;
 
 const HistoryRow = memo(function HistoryRow({ item, copy }: SaveProps): ReactElement {
   const { t } = useTranslation();
-  const { title, tag, lines, author, byline, notSeenBy } = useSaveText({ item, copy });
+  const { title, tag, lines, author, byline } = useSaveText({ item, copy });
+  const chase = useChase({ item, copy });
   return (
     <Row gap={12} align="top" style={styles.row}>
       <Avatar name={author} />
@@ -34,13 +36,13 @@ const HistoryRow = memo(function HistoryRow({ item, copy }: SaveProps): ReactEle
             {item.head.field === "document" && <Text font="label">{title}</Text>}
           </Row>
         ) : (
-          <ChangeLines lines={lines} />
+          <ChangeLines lines={lines} canUnfold />
         )}
         <Reason reason={item.head.reason} />
         <Text font="caption" color={item.unseen ? "changed" : "muted"}>
           {item.unseen ? t("changes.newByline", { byline }) : byline}
         </Text>
-        <NotSeenBy names={notSeenBy} />
+        {chase && <SeenBy item={item} copy={copy} chase={chase} />}
       </Column>
     </Row>
   );

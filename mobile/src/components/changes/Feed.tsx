@@ -5,11 +5,12 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { ChangeCard } from "./ChangeCard";
 import { OlderChanges } from "./OlderChanges";
-import { useFeed } from "../../hooks/changes/useFeed";
+import { type FeedRow, useFeed } from "../../hooks/changes/useFeed";
 import { colors, sizes } from "../../theme";
 import { EmptyState } from "../ui/EmptyState";
 import { Column, Row } from "../ui/Layout";
 import { useBottomClearance } from "../ui/Screen";
+import { Segmented } from "../ui/Segmented";
 import { Text } from "../ui/Text";
 
 function Rule({ label, isNew }: { label: string; isNew?: boolean }): ReactElement {
@@ -27,31 +28,56 @@ function Rule({ label, isNew }: { label: string; isNew?: boolean }): ReactElemen
 
 export function Feed({ copy }: { copy: TourCopy }): ReactElement {
   const { t } = useTranslation();
-  const { items, newCount, history } = useFeed(copy);
-  const firstSeen = items.map(({ unseen }) => unseen).lastIndexOf(true) + 1;
+  const { rows, newCount, hasOthers, scope, setScope, history } = useFeed(copy);
   const paddingBottom = useBottomClearance();
+  const empty = scope === "mine" ? "emptyMine" : "empty";
+  const scopes = [
+    { value: "mine", label: t("today.mine") },
+    { value: "everyone", label: t("common.everyone") },
+  ] as const;
+
+  function headingOf({ section }: FeedRow, index: number): ReactElement | null {
+    if (rows[index - 1]?.section === section) return null;
+    if (section === "seen") return <Rule label={t("changes.seen")} />;
+    if (index === 0)
+      return <Rule isNew={section === "newForMe"} label={t("changes.new", { count: newCount })} />;
+    return <Rule label={t("changes.others")} />;
+  }
+
   return (
-    <FlatList
-      data={items}
-      keyExtractor={({ head }) => head.id}
-      contentContainerStyle={[styles.list, { paddingBottom }]}
-      renderItem={({ item, index }) => (
-        <Column gap={sizes.cardGap} style={styles.item}>
-          {index === 0 && firstSeen > 0 && <Rule isNew label={t("changes.new", { count: newCount })} />}
-          {index === firstSeen && <Rule label={t("changes.seen")} />}
-          <ChangeCard item={item} copy={copy} history={history.entries} />
-        </Column>
+    <>
+      {hasOthers && (
+        <View style={styles.scope}>
+          <Segmented label={t("changes.scope")} options={scopes} value={scope} onChange={setScope} />
+        </View>
       )}
-      onEndReached={() => history.older === "available" && history.loadOlder()}
-      ListFooterComponent={<OlderChanges history={history} />}
-      ListEmptyComponent={
-        <EmptyState picture="notifications" title={t("changes.empty.title")} text={t("changes.empty.text")} />
-      }
-    />
+      <FlatList
+        key={scope}
+        data={rows}
+        keyExtractor={({ item }) => item.head.id}
+        contentContainerStyle={[styles.list, { paddingBottom }]}
+        renderItem={({ item: row, index }) => (
+          <Column gap={sizes.cardGap} style={styles.item}>
+            {headingOf(row, index)}
+            <ChangeCard item={row.item} copy={copy} history={history.entries} />
+          </Column>
+        )}
+        onEndReached={() => history.older === "available" && history.loadOlder()}
+        ListFooterComponent={<OlderChanges history={history} />}
+        ListEmptyComponent={
+          <EmptyState
+            picture="notifications"
+            title={t(`changes.${empty}.title`)}
+            text={t(`changes.${empty}.text`)}
+          />
+        }
+      />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  scope: { paddingHorizontal: sizes.margin, paddingBottom: sizes.cardGap },
   list: { flexGrow: 1, paddingHorizontal: sizes.margin },
   item: { paddingBottom: sizes.cardGap },
   line: { flex: 1, height: 1, backgroundColor: colors.border },

@@ -14,6 +14,7 @@ import { useChangeHistory } from "../../hooks/changes/useChangeHistory";
 import { useEvent } from "../../hooks/event/useEvent";
 import { EraseHistory } from "../changes/EraseHistory";
 import { EventHistory } from "../changes/EventHistory";
+import { SeenOnOpening } from "../changes/SeenOnOpening";
 import { EventDocuments } from "../documents/EventDocuments";
 import { MissingTour } from "../MissingTour";
 import { EventHero } from "./EventHero";
@@ -90,18 +91,20 @@ export function EventPage({ copy, eventId }: Props): ReactElement {
     </>
   );
   return (
-    <Screen header={header}>
-      {event && <EventDetails event={event} copy={copy} />}
-      {removal?.eventType && (
-        <EventTitle
-          type={removal.eventType}
-          title={removal.eventTitle ?? t("changes.erase.event")}
-          date={removal.eventDate}
-        />
-      )}
-      {removal && <RestoreEvent copy={copy} eventId={eventId} removal={removal} />}
-      <EventHistory copy={copy} history={history} />
-      {may(copy.tour.role, "plan") && <EraseHistory tourId={tourId} eventId={eventId} history={history} />}
-    </Screen>
+    <SeenOnOpening tourId={tourId} entries={history.entries}>
+      <Screen header={header}>
+        {event && <EventDetails event={event} copy={copy} />}
+        {removal?.eventType && (
+          <EventTitle
+            type={removal.eventType}
+            title={removal.eventTitle ?? t("changes.erase.event")}
+            date={removal.eventDate}
+          />
+        )}
+        {removal && <RestoreEvent copy={copy} eventId={eventId} removal={removal} />}
+        <EventHistory copy={copy} history={history} />
+        {may(copy.tour.role, "plan") && <EraseHistory tourId={tourId} eventId={eventId} history={history} />}
+      </Screen>
+    </SeenOnOpening>
   );
 }

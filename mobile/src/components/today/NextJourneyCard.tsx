@@ -13,6 +13,7 @@ import { NextJourney } from "./NextJourney";
 import { useActions } from "../../hooks/app/useActions";
 import { useAppState } from "../../hooks/app/useAppState";
 import { sizes } from "../../theme";
+import { GotIt } from "../changes/GotIt";
 import { UnsavedTicketWarning } from "../documents/UnsavedTicketWarning";
 import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";
@@ -43,6 +44,7 @@ export const NextJourneyCard = memo(function NextJourneyCard({
   const following = next && !lead ? [next, ...after] : after;
   const cardDate = lead ? dateOf(lead.event.startLocal ?? lead.event.date) : today;
   const needTickets = [...waiting, ...(next ? [next] : []), ...after].filter((step) => !isCutOff(step));
+  const steps = [...underWay, ...waiting, ...before, ...(next ? [next] : []), ...after];
   const lineOf = (label: string, dateInView: string, step: Step) => (
     <ComingLine
       key={step.event.id}
@@ -92,6 +94,10 @@ export const NextJourneyCard = memo(function NextJourneyCard({
           <ComingLine key={event.id} label={t("today.card.also")} event={event} dateInView={cardDate} />
         ))}
         {following.map((step) => lineOf(t("today.card.then"), cardDate, step))}
+        <GotIt
+          tourId={itinerary.tour.id}
+          events={[...cancelled, ...cancelledEvents, ...untimed, ...steps.map(({ event }) => event)]}
+        />
       </Card>
       <UnsavedTicketWarning events={needTickets.map(({ event }) => event)} />
     </Column>

@@ -13,6 +13,7 @@ import { Appear } from "../../device/Appear";
 import { useFormat } from "../../hooks/app/useFormat";
 import type { TourDay } from "../../hooks/today/useTourDay";
 import { sizes } from "../../theme";
+import { MovedEvents } from "../changes/MovedEvents";
 import { RemovedEvents } from "../changes/RemovedEvents";
 import { NobodysEvents } from "../crew/NobodysEvents";
 import { Vacancies } from "../parties/Vacancies";
@@ -48,6 +49,7 @@ export function Schedule(tourDay: TourDay): ReactElement {
           </Row>
         )}
         {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} />}
+        <MovedEvents {...tourDay} />
         <RemovedEvents tourId={itinerary.tour.id} date={day.date} />
         <HotelCard {...tourDay} itinerary={tourDay.followed} />
         {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}

@@ -1,15 +1,18 @@
+import { hasNewsForMe } from "@lobbycall/domain/changes/concern";
 import { compareText } from "@lobbycall/domain/day/order";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { useMe } from "../../hooks/account/useMe";
 import { useActions } from "../../hooks/app/useActions";
 import { useAppState } from "../../hooks/app/useAppState";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useToday } from "../../hooks/today/useToday";
 import { useCurrentTour } from "../../hooks/tours/useCurrentTour";
 import { sizes, TIGHT_SCALING } from "../../theme";
+import { UnseenTag } from "../changes/UnseenTag";
 import { ChoiceRow } from "../ui/ChoiceRow";
 import { Group } from "../ui/Group";
 import { Icon } from "../ui/Icon";
@@ -32,6 +35,15 @@ export function TourSwitcher({ large, sub, onSwitch }: Props): ReactElement | nu
   const tour = useCurrentTour();
   const [isOpen, setOpen] = useState(false);
   const { chooseTour } = useActions();
+  const myId = useMe().user.id;
+  const copies = useAppState((state) => state.copies);
+  const hasNewsElsewhere = useMemo(
+    () =>
+      Object.values(copies).some(
+        (copy) => copy.tour.id !== tour?.id && copy.tour.status === "active" && hasNewsForMe(copy, myId),
+      ),
+    [copies, tour, myId],
+  );
   if (!tour) return null;
 
   const choose = (tourId: string) => {
@@ -42,7 +54,9 @@ export function TourSwitcher({ large, sub, onSwitch }: Props): ReactElement | nu
   return (
     <>
       <Touchable
-        aria-label={[tour.name, sub, t("today.switchTour")].filter(Boolean).join(", ")}
+        aria-label={[tour.name, sub, t("today.switchTour"), hasNewsElsewhere && t("changes.newElsewhere")]
+          .filter(Boolean)
+          .join(", ")}
         onPress={() => setOpen(true)}
         style={styles.switcher}
       >
@@ -56,6 +70,7 @@ export function TourSwitcher({ large, sub, onSwitch }: Props): ReactElement | nu
             {tour.name}
           </Text>
           <Icon name="chevron-down" size={large ? 18 : 15} />
+          {hasNewsElsewhere && <Icon name="ellipse" size={10} color="changed" />}
         </Row>
         {!!sub && (
           <Text font="sub" numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALING}>
@@ -87,7 +102,7 @@ function TourSheet({ current, onChoose, onClose }: SheetProps): ReactElement {
             checked={id === current.id}
             title={name}
             sub={startDate && endDate && format.range(startDate, endDate, today)}
-            trailing={status === "archived" && <Tag label={t("today.archived")} />}
+            trailing={status === "archived" ? <Tag label={t("today.archived")} /> : <UnseenTag tourId={id} />}
             onPress={() => onChoose(id)}
           />
         ))}

@@ -10,6 +10,7 @@ import { useTourCopy } from "../../hooks/tours/useTourCopy";
 import { useTourLine } from "../../hooks/tours/useTourLine";
 import { colors, radii } from "../../theme";
 import { inCrewOrder } from "../../utils/crewOrder";
+import { UnseenTag } from "../changes/UnseenTag";
 import { AvatarStack } from "../ui/Avatar";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -40,7 +41,10 @@ export function CurrentTourCard({ tour, today }: Props): ReactElement {
       <Card hero>
         <Row spread wrap gap={2}>
           <Text font="sub">{t(`common.roles.${tour.role}`)}</Text>
-          <ProgressTag tour={tour} today={today} />
+          <Row wrap gap={4}>
+            <UnseenTag tourId={tour.id} />
+            <ProgressTag tour={tour} today={today} />
+          </Row>
         </Row>
         <Text font="h1">{tour.name}</Text>
         {!!cities && <Text>{more > 0 ? t("tours.moreCities", { cities, more }) : cities}</Text>}

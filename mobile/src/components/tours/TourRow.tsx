@@ -7,6 +7,7 @@ import { useFormat } from "../../hooks/app/useFormat";
 import { useTourLine } from "../../hooks/tours/useTourLine";
 import { colors, radii, type Tone, tones } from "../../theme";
 import { toneOfName } from "../../utils/initials";
+import { UnseenTag } from "../changes/UnseenTag";
 import { Disc } from "../ui/Disc";
 import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";
@@ -29,8 +30,13 @@ export function TourRow({ tour, today }: Props): ReactElement {
         icon={isActive ? "map-outline" : "archive-outline"}
       />
     );
-  const joined = tour.role !== "owner" && <Tag label={t("tours.joined")} />;
-  return <ListRow leading={tile} title={tour.name} sub={summary} trailing={joined} onPress={open} />;
+  const tags = (
+    <>
+      {isActive && <UnseenTag tourId={tour.id} />}
+      {tour.role !== "owner" && <Tag label={t("tours.joined")} />}
+    </>
+  );
+  return <ListRow leading={tile} title={tour.name} sub={summary} trailing={tags} onPress={open} />;
 }
 
 function DateTile({ date, tone }: { date: string; tone: Tone }): ReactElement {

@@ -14,7 +14,10 @@ export type ChangeHistory = {
 };
 
 /** The entries on the device, followed by older pages from the server. One event's are fetched at once. */
-export function useChangeHistory({ tour, changes }: TourCopy, eventId?: string): ChangeHistory {
+export function useChangeHistory(
+  { tour, changes, earlierChanges }: TourCopy,
+  eventId?: string,
+): ChangeHistory {
   const backend = useBackend();
   const oldestHeld = changes.length >= LIMITS.changesPerPage ? changes.at(-1)?.changedAt : undefined;
   const lastErasure = changes.find(({ field }) => field === "erased");
@@ -29,9 +32,12 @@ export function useChangeHistory({ tour, changes }: TourCopy, eventId?: string):
   });
 
   const entries = useMemo(() => {
-    const held = eventId ? changes.filter((entry) => entry.eventId === eventId) : changes;
-    return [...held, ...(data?.pages.flatMap((page) => page.changes) ?? [])];
-  }, [changes, eventId, data]);
+    const fetched = data?.pages.flatMap((page) => page.changes);
+    if (!eventId) return [...changes, ...(fetched ?? [])];
+    // Without signal, the device still knows of an event's removal or new time.
+    const behindThePage = fetched ?? earlierChanges.filter(({ changedAt }) => changedAt < (oldestHeld ?? ""));
+    return [...changes, ...behindThePage].filter((entry) => entry.eventId === eventId);
+  }, [changes, earlierChanges, oldestHeld, eventId, data]);
 
   const hasOlder = data ? hasNextPage : oldestHeld !== undefined;
   const idle = isError ? "failed" : "available";

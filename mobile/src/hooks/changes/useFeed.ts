@@ -1,32 +1,69 @@
-import { groupIntoFeed, type FeedItem, isUnseen } from "@lobbycall/domain/changes/feed";
+import { concernsMe } from "@lobbycall/domain/changes/concern";
+import { type FeedItem, groupIntoFeed, isUnseen, sightingOf } from "@lobbycall/domain/changes/feed";
+import { itineraryOf } from "@lobbycall/domain/day/itinerary";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { useIsFocused } from "@react-navigation/native";
 import { useEffect, useMemo, useState } from "react";
 
-import { type ChangeHistory, useChangeHistory } from "./useChangeHistory";
+import { useChangeHistory } from "./useChangeHistory";
 import { useFeedReader } from "./useFeedReader";
-import { useActions } from "../app/useActions";
-import { useIsForeground } from "../app/useIsForeground";
+import { useMarkSeen } from "./useMarkSeen";
 
-type Feed = { items: FeedItem[]; newCount: number; history: ChangeHistory };
+const SECTIONS = ["newForMe", "newForOthers", "seen"] as const;
+export type FeedRow = { item: FeedItem; isMine: boolean; section: (typeof SECTIONS)[number] };
 
-/** A tour's feed. Showing it moves my seen mark, while what was new on opening stays marked as new. */
-export function useFeed(copy: TourCopy): Feed {
-  const tourId = copy.tour.id;
+/** A tour's feed. What it shows counts as seen, while what was new on opening keeps its place at the top. */
+export function useFeed(copy: TourCopy) {
   const history = useChangeHistory(copy);
-  const reader = useFeedReader(tourId);
+  const { entries, older, loadOlder } = history;
+  const reader = useFeedReader(copy.tour.id);
+  const { userId } = reader;
   const [onOpening] = useState({ reader, unseen: copy.unseenChanges });
-  const items = useMemo(() => groupIntoFeed(history.entries, onOpening.reader), [history.entries, onOpening]);
+  const [scope, setScope] = useState<"mine" | "everyone">("everyone");
 
-  const { markSeen } = useActions();
-  const isFocused = useIsFocused();
-  const isWatched = useIsForeground() && isFocused;
-  const newest = copy.changes[0]?.changedAt;
+  const items = useMemo(() => groupIntoFeed(entries, onOpening.reader), [entries, onOpening]);
+  const mine = useMemo(
+    () => new Set(entries.filter((entry) => concernsMe(entry, copy, userId))),
+    [entries, copy, userId],
+  );
+  const rows = items.map((item): FeedRow => {
+    const own = item.entries.filter((entry) => mine.has(entry));
+    const section = item.unseen ? "newForOthers" : "seen";
+    return {
+      item,
+      isMine: own.length > 0,
+      section: own.some((entry) => isUnseen(entry, onOpening.reader)) ? "newForMe" : section,
+    };
+  });
+
+  const shown = scope === "mine" ? [...mine] : entries;
+  const showsAllUnseen =
+    scope === "everyone" || shown.filter((entry) => isUnseen(entry, reader)).length === copy.unseenChanges;
+  useMarkSeen(
+    copy.tour.id,
+    showsAllUnseen && entries[0] ? { changedAt: entries[0].changedAt } : sightingOf(shown, reader),
+  );
+
+  // My moved pickup belongs on top, although 200 tickets were uploaded after it.
+  const isMineFurtherBack = copy.earlierChanges.some(
+    (entry) =>
+      entry.changedAt < (entries.at(-1)?.changedAt ?? "") &&
+      isUnseen(entry, onOpening.reader) &&
+      concernsMe(entry, copy, userId),
+  );
   useEffect(() => {
-    // If the mark cannot be stored, the badge stays, which is the safe side.
-    if (isWatched && newest && newest > (reader.seenAt ?? "")) void markSeen(tourId, newest);
-  }, [isWatched, newest, reader.seenAt, markSeen, tourId]);
+    if (isMineFurtherBack && older === "available") loadOlder();
+  }, [isMineFurtherBack, older, loadOlder]);
 
-  const newOnPages = history.entries.filter((entry) => isUnseen(entry, onOpening.reader)).length;
-  return { items, newCount: Math.max(newOnPages, onOpening.unseen), history };
+  const newShown = shown.filter((entry) => isUnseen(entry, onOpening.reader)).length;
+  return {
+    rows: SECTIONS.flatMap((section) =>
+      rows.filter((row) => row.section === section && (row.isMine || scope === "everyone")),
+    ),
+    newCount: scope === "mine" ? newShown : Math.max(newShown, onOpening.unseen),
+    hasOthers:
+      scope === "mine" || mine.size < entries.length || !copy.events.every(itineraryOf(copy, userId).isMine),
+    scope,
+    setScope,
+    history,
+  };
 }

@@ -14,6 +14,8 @@ export const common = {
   everyone: "Everyone",
   you: "You",
   someone: "Someone",
+  crewMember: "Crew member",
+  invitedPerson: "Invited person",
   formerMember: "Former member",
   openSettings: "Open settings",
   copyFailed: "Couldn’t copy. Press and hold the text to select it.",

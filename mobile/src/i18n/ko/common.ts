@@ -17,6 +17,8 @@ export const common: Korean<typeof english> = {
   everyone: "전체",
   you: "나",
   someone: "이름 없는 멤버",
+  crewMember: "크루 멤버",
+  invitedPerson: "초대된 사람",
   formerMember: "나간 멤버",
   openSettings: "설정 열기",
   copyFailed: "복사하지 못했어요. 글자를 길게 눌러 선택해 주세요.",
