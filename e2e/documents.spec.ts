@@ -1,6 +1,5 @@
 import { bytesOf, HEIC, pdfOfSize, pdfSaying } from "@lobbycall/domain/documents/testing/files";
 import { LIMITS } from "@lobbycall/domain/limits";
-import type { Page } from "@playwright/test";
 import sharp from "sharp";
 
 import { waitUntilInstalled } from "./support/app";
@@ -15,20 +14,11 @@ import {
 } from "./support/documents";
 import { koreanPdf, lockedPdf } from "./support/oddPdfs";
 import { enterPacificTour } from "./support/pacificTour";
+import { scan } from "./support/scanner";
 import { expect, test } from "./support/test";
-import { findBarcodes } from "../server/features/imports/reader/barcodes";
 
 const now = "2027-03-05T06:48+09:00";
 const TICKET = { date: "2027-03-05", kind: "ticket" } as const;
-
-/** What a gate's scanner reads off the screen. */
-async function scan(page: Page): Promise<string> {
-  const { data, info } = await sharp(await page.screenshot())
-    .greyscale()
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return (await findBarcodes({ data, width: info.width, height: info.height })).join();
-}
 
 test("acceptance 7: in airplane mode after a restart, a saved ticket is one tap away and scans, and an unsaved one says Connect to open", async ({
   people,
@@ -47,6 +37,7 @@ test("acceptance 7: in airplane mode after a restart, a saved ticket is one tap 
   }
   const page = await people.signIn(jiwoo, { now, serviceWorkers: "allow", path: "/today" });
   await page.getByTestId("unsaved-warning").getByRole("button", { name: "Save offline" }).click();
+  await button(page, "No, thanks").click();
   await expect(page.getByTestId("ticket-chip")).toHaveAccessibleName("Ticket, Saved");
   await waitUntilInstalled(page);
 
@@ -69,10 +60,10 @@ test("acceptance 7: in airplane mode after a restart, a saved ticket is one tap 
   await expect(documentRow(page, "Mina Park.pdf")).toContainText("Save offline");
 });
 
-test("the viewer draws pages as they come into view, zooms, reopens at my page, and opens odd files", async ({
+test("the viewer draws pages as they come into view, zooms, reopens where I was, and opens odd files", async ({
   people,
 }) => {
-  const mina = await people.create("Mina");
+  const mina = await people.create("박민아");
   const tour = await enterPacificTour(mina);
   const [mine, other] = [await passFor("Mina Park"), await passFor("Someone Else")];
   const sideways = sharp({
@@ -205,6 +196,7 @@ test("a document saved on a plain-http page is edited, replaced and deleted, and
   });
   await page.reload();
   await page.getByRole("button", { name: "Save my next 3 days" }).click();
+  await button(page, "No, thanks").click();
   await expect(page.getByText("1 of 1 saved")).toBeVisible();
   await tapDocument(page, "old.pdf");
   await button(page, "Details").click();

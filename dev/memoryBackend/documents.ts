@@ -10,7 +10,7 @@ import {
 import { cleanFileName } from "@lobbycall/domain/documents/fileName";
 import { checkFile, needsPreview } from "@lobbycall/domain/documents/fileType";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { documentPatchInput, type TourDocument } from "@lobbycall/domain/schemas/document";
+import { AS_UPLOADED, documentPatchInput, type TourDocument } from "@lobbycall/domain/schemas/document";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { sha256 } from "@noble/hashes/sha2";
 import { bytesToHex } from "@noble/hashes/utils";
@@ -84,7 +84,7 @@ export function documentResource(caller: Caller): Backend["documents"] {
         kind,
         eventId,
         forUserId,
-        extracted: null,
+        ...AS_UPLOADED,
         ...facts,
         ...origin,
       };

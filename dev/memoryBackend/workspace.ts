@@ -27,7 +27,7 @@ export function openWorkspace(caller: Caller, tourId: string, terms: BatchTerms)
       events: new Staged<Stamped<TourEvent>>(tour.events),
     },
     counts: { legs: tour.legs.size, parties: tour.parties.size, events: tour.events.size },
-    documents: new Staged(new Map(documents.map(({ id, eventId, date }) => [id, { eventId, date }]))),
+    documents: new Staged(new Map(documents.map((document) => [document.id, document]))),
     attachments: attachmentsOf(documents),
     restorables: new Staged(tour.restorables),
     deletedIds: new Set(tour.deletedIds),

@@ -90,6 +90,7 @@ test("today on tour", async ({ people, shot, t, language }) => {
     .getByRole("button", { name: t("documents.saveOffline"), exact: true })
     .first()
     .click();
+  await page.getByRole("button", { name: t("documents.ready.decline") }).click();
   await expect(page.getByText(t("documents.ticketSaved"))).toBeVisible();
   await shot(page, "today-ticket-saved");
   await scrollTo(page, 2);

@@ -3,6 +3,7 @@ import { type Editing, presentIdOf, restorableOf, stageRestored, type Workspace 
 import { maySeeEvent } from "../access/visibility";
 import { NOBODY_ID, promoterIdsOf } from "../crew/nobody";
 import { overAt } from "../day/over";
+import { formerFlightAfter } from "../documents/rebooking";
 import { peopleById, withPresentPeople } from "../edits/connections";
 import { editEvent } from "../edits/editEvent";
 import { Refusal } from "../refusal";
@@ -10,10 +11,17 @@ import type { TourEvent } from "../schemas/event";
 import { requireRoom } from "../tours/kinds";
 
 function documentsAmong({ documents }: Workspace, ids: string[] = []) {
-  return ids.flatMap((id) => {
-    const document = documents.get(id);
-    return document ? { ...document, id } : [];
-  });
+  return ids.flatMap((id) => documents.get(id) ?? []);
+}
+
+function bringDocumentsAlong(space: Workspace, before: TourEvent, after: TourEvent): void {
+  for (const document of documentsAmong(space, space.attachments.get(after.id))) {
+    // Documents that are dated on the event's day move with it. One that was given another date on purpose stays.
+    const date = document.date === before.date ? after.date : document.date;
+    const formerFlightNumber = formerFlightAfter(document, before, after);
+    if (date !== document.date || formerFlightNumber !== document.formerFlightNumber)
+      space.documents.set(document.id, { ...document, date, formerFlightNumber });
+  }
 }
 
 /** Its own leg, under whichever id that has today. A deleted one comes back, unless it was entered anew by hand. */
@@ -61,11 +69,7 @@ export const eventEditing: Editing<"events"> = {
     const legTimezone = records.legs.get(edit.set.legId ?? "")?.record.timezone;
     const decision = editEvent({ id, tourId: tour.id, current, edit, legTimezone, ...arrival });
 
-    // Documents that are dated on the event's day move with it. One that was given another date on purpose stays.
-    const { date } = decision.record;
-    for (const document of documentsAmong(space, space.attachments.get(id)))
-      if (document.date === current?.record.date && document.date !== date)
-        space.documents.set(document.id, { ...document, date });
+    if (current) bringDocumentsAlong(space, current.record, decision.record);
 
     // A past event that is moved to a day to come is for its parties as they are today.
     const mayReturn = current?.record.partyIds.length && decision.changed && !sent.set.connectedUserIds;
@@ -78,7 +82,8 @@ export const eventEditing: Editing<"events"> = {
 
   release(space, { id, connectedUserIds }) {
     const attached = documentsAmong(space, space.attachments.get(id));
-    for (const document of attached) space.documents.set(document.id, { ...document, eventId: null });
+    for (const document of attached)
+      space.documents.set(document.id, { ...document, eventId: null, formerTravellerIds: connectedUserIds });
     return {
       documentIds: attached.map((document) => document.id),
       promoterIds: promoterIdsOf(space.people).filter((userId) => connectedUserIds.includes(userId)),
@@ -88,7 +93,8 @@ export const eventEditing: Editing<"events"> = {
   readmit(space, event, { promoterIds, documentIds, deletedAt }) {
     const legId = legForRestored(space, event);
     const unattached = documentsAmong(space, documentIds).filter(({ eventId }) => eventId === null);
-    for (const document of unattached) space.documents.set(document.id, { ...document, eventId: event.id });
+    for (const document of unattached)
+      space.documents.set(document.id, { ...document, eventId: event.id, formerTravellerIds: [] });
     space.attachments.set(
       event.id,
       unattached.map(({ id }) => id),

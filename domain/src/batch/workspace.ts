@@ -31,7 +31,7 @@ export type Workspace = {
   records: { [K in EditedKind]: Staged<Stamped<RecordOf<K>>> };
   /** How many the tour holds. Far enough below a kind's limit, any lower number will do. */
   counts: Record<EditedKind, number>;
-  documents: Staged<Pick<TourDocument, "eventId" | "date">>;
+  documents: Staged<TourDocument>;
   /** The ids of each event's documents. */
   attachments: Map<string, string[]>;
   restorables: Staged<Restorable>;

@@ -51,7 +51,10 @@ export function requireValidLinks(viewer: Viewer, before: Links | null, after: L
 export function patchDocument<D extends TourDocument>(document: D, patch: DocumentPatch): D {
   const { date = document.date, kind = document.kind, extracted = document.extracted } = patch;
   const { eventId = document.eventId, forUserId = document.forUserId } = patch;
-  return { ...document, date, kind, eventId, forUserId, extracted };
+  const isMoved = eventId !== document.eventId;
+  const formerTravellerIds = isMoved || forUserId !== document.forUserId ? [] : document.formerTravellerIds;
+  const { formerFlightNumber = isMoved ? null : document.formerFlightNumber } = patch;
+  return { ...document, date, kind, eventId, forUserId, extracted, formerTravellerIds, formerFlightNumber };
 }
 
 /** The promoters who will see a document that is attached to this event. */
@@ -87,8 +90,8 @@ type FileFacts = Pick<TourDocument, "fileName" | "mimeType" | "sizeBytes" | "sha
 export function withFile<D extends TourDocument>(document: D, file: FileFacts): D | null {
   const isSame = document.sha256 === file.sha256;
   if (isSame && document.fileName === file.fileName) return null;
-  // What was read from the old ticket, such as its seat, may be wrong for the new one.
-  return { ...document, ...file, extracted: isSame ? document.extracted : null };
+  // What was known of the old ticket, such as its seat or its flight, may be wrong for the new one.
+  return { ...document, ...file, ...(!isSame && { extracted: null, formerFlightNumber: null }) };
 }
 
 export function requireMayUpload(viewer: Viewer, status: TourStatus, documentCount = 0): void {

@@ -65,3 +65,16 @@ test("a search finds a document by words of its name, its holder and its event, 
     false,
   ]);
 });
+
+test("a pass that was left open is not mine if I have my own, and a rebooked flight's comes after the new one", () => {
+  const flight = anEvent();
+  const onFlight = (name, fields = {}) => named(name, { eventId: flight.id, ...fields });
+  const mine = (...documents) =>
+    myDocumentsOf(shelfWith([onFlight("open"), ...documents], [flight]), flight.id);
+  expect(names(mine(onFlight("own", { forUserId: ME })))).toEqual(["own"]);
+  expect(mine(onFlight("Theo's", { forUserId: THEO }))).toMatchObject([{ isLeftOpen: true }]);
+  expect(names(mine(onFlight("old", { forUserId: ME, formerFlightNumber: "BR177" })))).toEqual([
+    "open",
+    "old",
+  ]);
+});

@@ -13,7 +13,9 @@ export type Filed = {
   /** Whose it is, if they are still on the tour. */
   holder: Member | null;
   isForMe: boolean;
-  /** For me, or for nobody in particular and not attached to someone else's event. */
+  /** It has no holder, though others of its kind on its event have: it may be any one person's. */
+  isLeftOpen: boolean;
+  /** For me, or for nobody in particular on no event but mine, unless I have my own there. */
   isMine: boolean;
 };
 
@@ -27,7 +29,11 @@ export type Shelf = {
 
 const DAYS_AHEAD = 3;
 
-const closeness = ({ isForMe, isMine }: Filed) => (isForMe ? 0 : isMine ? 1 : 2);
+const closeness = ({ document, isForMe, isMine }: Filed) =>
+  !isMine ? 3 : document.formerFlightNumber ? 2 : isForMe ? 0 : 1;
+/** The passes of one flight make a set, and so do the vouchers of one stay. */
+const setOf = ({ eventId, kind, formerFlightNumber }: TourDocument) =>
+  [eventId, kind, formerFlightNumber].join();
 const kindOrder = ({ document }: Filed) => documentKindSchema.options.indexOf(document.kind);
 
 function compareFiled(a: Filed, b: Filed): number {
@@ -52,11 +58,22 @@ function grouped(all: Filed[], keyOf: (filed: Filed) => string | null): Map<stri
 
 function index(itinerary: Itinerary, documents: TourDocument[]): Shelf {
   const members = new Map(itinerary.members.map((member) => [member.userId, member]));
+  const held = documents.filter(({ forUserId, eventId, kind }) => forUserId && eventId && kind !== "other");
+  const heldSets = new Set(held.map(setOf));
+  const mySets = new Set(held.filter(({ forUserId }) => forUserId === itinerary.userId).map(setOf));
   const all = documents.map((document): Filed => {
     const event = itinerary.byId.get(document.eventId ?? "") ?? null;
     const isForMe = document.forUserId === itinerary.userId;
-    const isMine = isForMe || (document.forUserId === null && (!event || itinerary.isMine(event)));
-    return { document, event, holder: members.get(document.forUserId ?? "") ?? null, isForMe, isMine };
+    const isUnheld = document.forUserId === null;
+    const isOfMyEvent = itinerary.isMine(event ?? { connectedUserIds: document.formerTravellerIds });
+    return {
+      document,
+      event,
+      holder: members.get(document.forUserId ?? "") ?? null,
+      isForMe,
+      isLeftOpen: isUnheld && heldSets.has(setOf(document)),
+      isMine: isForMe || (isUnheld && isOfMyEvent && !mySets.has(setOf(document))),
+    };
   });
   return {
     itinerary,
@@ -79,6 +96,13 @@ export function shelfOf(itinerary: Itinerary, documents: TourDocument[]): Shelf 
 
 export function myDocumentsOf(shelf: Shelf, eventId: string): Filed[] {
   return shelf.byEvent.get(eventId)?.filter(({ isMine }) => isMine) ?? [];
+}
+
+/** The tickets that an event still has from before it was rebooked. */
+export function formerPassesOf(shelf: Shelf, eventId: string): TourDocument[] {
+  return (
+    shelf.byEvent.get(eventId)?.flatMap(({ document }) => (document.formerFlightNumber ? document : [])) ?? []
+  );
 }
 
 /** Whether each typed word is part of the file's name, its holder's or its event's. */

@@ -39,11 +39,22 @@ export const documentSchema = z.object({
   sha256: z.string(),
   storagePath: z.string(),
   forUserId: id.nullable(),
+  /** The people of the deleted event that it was attached to. With no holder, it stays theirs. */
+  formerTravellerIds: z.array(id),
+  /** The number that a ticket's flight had before it was rebooked. */
+  formerFlightNumber: z.string().nullable(),
   extracted: extractedSchema.nullable(),
   uploadedBy: id.nullable(),
   createdAt: instant,
 });
 export type TourDocument = z.infer<typeof documentSchema>;
+
+/** What a document has none of when it is uploaded. */
+export const AS_UPLOADED = {
+  extracted: null,
+  formerTravellerIds: [],
+  formerFlightNumber: null,
+} satisfies Partial<TourDocument>;
 
 export const documentDetailsInput = z.object({
   date: dateInput,
@@ -54,6 +65,10 @@ export const documentDetailsInput = z.object({
 export type DocumentDetails = z.infer<typeof documentDetailsInput>;
 
 export const documentPatchInput = documentDetailsInput
-  .extend({ extracted: z.partialRecord(extractedFieldSchema, optionalLine(LIMITS.address)).nullable() })
+  .extend({
+    extracted: z.partialRecord(extractedFieldSchema, optionalLine(LIMITS.address)).nullable(),
+    /** Says that a ticket holds for the flight as it is today. */
+    formerFlightNumber: z.null(),
+  })
   .partial();
 export type DocumentPatch = z.infer<typeof documentPatchInput>;

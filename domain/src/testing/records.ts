@@ -1,7 +1,7 @@
 import { withAutomaticFlags } from "../edits/eventRules";
 import { EMPTY_DETAILS } from "../events/fields";
 import type { ChangeEntry } from "../schemas/change";
-import type { TourDocument } from "../schemas/document";
+import { AS_UPLOADED, type TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
 import { type Member, NO_MEMBER_DETAILS } from "../schemas/member";
@@ -122,7 +122,7 @@ export function aDocument(fields: Partial<TourDocument> = {}): TourDocument {
     sha256: "0".repeat(64),
     storagePath: id,
     forUserId: null,
-    extracted: null,
+    ...AS_UPLOADED,
     uploadedBy: OWNER_ID,
     createdAt: CREATED,
     ...fields,

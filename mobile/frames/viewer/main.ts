@@ -1,10 +1,15 @@
+import { fromBase64 } from "../base64";
 import { listenToApp, sendToApp } from "../bridge";
-import { embedded, fromBase64 } from "./embedded";
+import { embedded } from "./embedded";
 import { logError } from "./logError";
 import type { FromViewer, OpenMessage, ToViewer } from "./messages";
+import type { Pdf } from "./pdf";
 import { openPicture } from "./picture";
 import { type Sheets, type SheetSource, showSheets } from "./sheets";
 import { enableZoom } from "./zoom";
+
+/** A longer file is no party's tickets, and looking through it would keep its first page waiting. */
+const MOST_PAGES_READ = 200;
 
 const send: (message: FromViewer) => void = sendToApp;
 
@@ -15,6 +20,8 @@ scroller.tabIndex = 0;
 column.className = "column";
 
 const chunks: Uint8Array<ArrayBuffer>[] = [];
+let source: SheetSource | undefined;
+let pdf: Pdf | undefined;
 let sheets: Sheets | undefined;
 let tryPassword: ((password: string) => void) | undefined;
 const zoomBy = enableZoom(scroller, column, () => sheets?.sharpen());
@@ -25,7 +32,7 @@ const worker = new Worker(
 );
 const allBlocksRead = new Promise((resolve) => document.addEventListener("DOMContentLoaded", resolve));
 
-async function readPdf(file: Blob): Promise<SheetSource> {
+async function readPdf(file: Blob): Promise<Pdf> {
   await allBlocksRead;
   const { openPdf } = await import("./pdf");
   return openPdf(file, worker, (answer, wasWrong) => {
@@ -36,9 +43,30 @@ async function readPdf(file: Blob): Promise<SheetSource> {
 
 async function open({ mimeType, name, page }: OpenMessage): Promise<void> {
   const file = new Blob(chunks.splice(0), { type: mimeType });
-  const source = mimeType === "application/pdf" ? await readPdf(file) : await openPicture(file, name);
-  sheets = showSheets({ scroller, column, source, send });
-  sheets.goTo(page);
+  await pdf?.close();
+  pdf = undefined;
+  if (mimeType === "application/pdf") pdf = await readPdf(file);
+  source = pdf ?? (await openPicture(file, name));
+  send({ type: "opened", pageCount: source.count });
+  if (page !== null) goTo(page);
+}
+
+function goTo(page: number): void {
+  if (source) sheets ??= showSheets({ scroller, column, source, send });
+  sheets?.goTo(page);
+}
+
+async function sendText(): Promise<void> {
+  send({ type: "text", texts: pdf && pdf.count <= MOST_PAGES_READ ? await pdf.readTexts() : [] });
+}
+
+async function search(text: string): Promise<void> {
+  if (!pdf || !sheets) return;
+  const hits = await pdf.search(text);
+  const [first] = hits.pages;
+  if (first && !hits.pages.includes(sheets.currentPage())) goTo(first);
+  sheets.redraw();
+  send({ type: "hits", ...hits });
 }
 
 listenToApp<ToViewer>((message) => {
@@ -53,7 +81,13 @@ listenToApp<ToViewer>((message) => {
     case "password":
       return tryPassword?.(message.password);
     case "goTo":
-      return sheets?.goTo(message.page);
+      return goTo(message.page);
+    case "readText":
+      return sendText();
+    case "search":
+      return search(message.text);
+    case "takePicture":
+      return pdf?.takePicture(message.page).then((base64) => send({ type: "picture", base64 }), logError);
     case "zoom":
       return zoomBy(message.factor);
   }

@@ -8,7 +8,7 @@ export type SheetSource = {
   ratio: number;
   draw(page: number, pixelWidth: number): Promise<{ element: HTMLElement; ratio: number }>;
 };
-export type Sheets = { goTo(page: number): void; sharpen(): void };
+export type Sheets = { goTo(page: number): void; sharpen(): void; redraw(): void; currentPage(): number };
 
 type Sheet = { page: number; element: HTMLElement; drawnWidth: number };
 type Options = {
@@ -121,7 +121,13 @@ export function showSheets({ scroller, column, source, send }: Options): Sheets 
     if (column.offsetWidth !== columnWidth) goTo(current);
     void sharpen();
   }).observe(scroller, { box: "border-box" });
-  return { goTo, sharpen };
+
+  function redraw(): void {
+    for (const sheet of near) sheet.drawnWidth = 0;
+    void sharpen();
+  }
+
+  return { goTo, sharpen, redraw, currentPage: () => current };
 }
 
 function fill(sheet: Sheet, content: HTMLElement | null): void {

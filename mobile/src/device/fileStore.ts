@@ -16,6 +16,11 @@ export const deviceFileStore: FileStore = {
     return file.exists ? file.bytes() : null;
   },
 
+  async uriOf(name) {
+    const file = fileNamed(name);
+    return file.exists ? file.uri : null;
+  },
+
   async write(name, bytes) {
     const partName = `${name}.part`;
     try {

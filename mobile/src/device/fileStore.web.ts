@@ -4,6 +4,8 @@ import type { FileStore } from "../types/fileStore";
 
 /** IndexedDB, since the Cache API and the private file system are missing on plain-http pages. */
 const blobs = createStore("lobbycall-files", "files");
+/** One picture is on show at a time, so each address gives way to the next. */
+let lastUri = "";
 
 export const deviceFileStore: FileStore = {
   async list() {
@@ -15,6 +17,12 @@ export const deviceFileStore: FileStore = {
     return blob ? new Uint8Array(await blob.arrayBuffer()) : null;
   },
 
+  async uriOf(name) {
+    const blob = await get<Blob>(name, blobs);
+    URL.revokeObjectURL(lastUri);
+    return blob ? (lastUri = URL.createObjectURL(blob)) : null;
+  },
+
   async write(name, bytes) {
     await set(name, new Blob([bytes]), blobs);
     // Asks the browser not to purge us. Not awaited, since Firefox puts the question to the user.
@@ -22,5 +30,9 @@ export const deviceFileStore: FileStore = {
   },
 
   remove: (name) => del(name, blobs),
-  clear: () => clear(blobs),
+
+  clear() {
+    URL.revokeObjectURL(lastUri);
+    return clear(blobs);
+  },
 };

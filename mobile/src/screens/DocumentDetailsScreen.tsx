@@ -1,5 +1,7 @@
 import { mayChangeDocument, mayNow } from "@lobbycall/domain/access/permissions";
+import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { hasDetails, patchDocument } from "@lobbycall/domain/documents/details";
+import type { Filed } from "@lobbycall/domain/documents/shelf";
 import type { DocumentDetails } from "@lobbycall/domain/schemas/document";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,40 +22,51 @@ import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
 import { useActions } from "../hooks/app/useActions";
 import { useBackend } from "../hooks/app/useBackend";
+import { useHolderQuestions } from "../hooks/documents/useHolderQuestions";
 import { useShelf } from "../hooks/documents/useShelf";
 import { useLeaveGuard } from "../hooks/form/useLeaveGuard";
 import { useToast } from "../hooks/ui/useFeedback";
 import { useTask } from "../hooks/ui/useTask";
 import type { ScreenProps } from "../types/navigation";
 
-export function DocumentDetailsScreen({
+type Props = ScreenProps<"DocumentDetails">;
+
+export function DocumentDetailsScreen(props: Props): ReactElement {
+  const { tourId, documentId } = props.route.params;
+  const shelf = useShelf(tourId);
+  const filed = shelf?.byId.get(documentId);
+  return shelf && filed ? <Details {...props} itinerary={shelf.itinerary} filed={filed} /> : <DocumentGone />;
+}
+
+function Details({
   navigation,
   route: { params },
-}: ScreenProps<"DocumentDetails">): ReactElement {
+  itinerary,
+  filed,
+}: Props & { itinerary: Itinerary; filed: Filed }): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const backend = useBackend();
   const { refresh } = useActions();
-  const shelf = useShelf(params.tourId);
-  const filed = shelf?.byId.get(params.documentId);
+  const questions = useHolderQuestions(itinerary);
+  const { document } = filed;
   const [changed, setChanged] = useState<Partial<DocumentDetails>>({});
-  const isChanged = !!filed && !hasDetails(filed.document, changed);
+  const shown = patchDocument(document, changed);
+  const isChanged = !hasDetails(document, changed);
   const release = useLeaveGuard(isChanged);
 
   const save = useTask(async () => {
-    await backend.documents.update(params.documentId, changed);
+    if (!(await questions.confirmUnreached([shown]))) return;
+    await backend.documents.update(document.id, changed);
     await refresh();
     setChanged((latest) => (latest === changed ? {} : latest));
     toast(t("documents.details.changed"));
   });
 
-  if (!shelf || !filed) return <DocumentGone />;
-  const { document } = filed;
-  const { tour, members, userId } = shelf.itinerary;
+  const { tour, members, userId } = itinerary;
   const mayChange = mayNow(tour, "upload") && mayChangeDocument({ userId, role: tour.role }, document);
   // The practice has no such screen.
   const mayRead = navigation.getState().routeNames.includes("DocumentReading");
-  const shown = patchDocument(document, changed);
   const change = (fields: Partial<DocumentDetails>) => setChanged({ ...changed, ...fields });
 
   const footer = isChanged && (
@@ -73,10 +86,11 @@ export function DocumentDetailsScreen({
     <Screen header={<NavHeader title={t("documents.details.title")} />} footer={footer}>
       <DocumentSummary document={document} members={members} />
       {mayChange ? (
-        <DetailsForm itinerary={shelf.itinerary} details={shown} onChange={change}>
+        <DetailsForm itinerary={itinerary} details={shown} onChange={change}>
           <HolderField
-            members={members}
-            userId={shown.forUserId}
+            itinerary={itinerary}
+            details={shown}
+            fileName={document.fileName}
             onChoose={(forUserId) => change({ forUserId })}
           />
         </DetailsForm>
@@ -92,7 +106,7 @@ export function DocumentDetailsScreen({
             onPress={() => navigation.navigate("DocumentReading", params)}
           />
         )}
-        {mayChange && <ReplaceFileRow documentId={document.id} />}
+        {mayChange && <ReplaceFileRow itinerary={itinerary} document={document} />}
         {mayChange && <DeleteDocumentRow document={document} onDeleted={release} />}
       </Group>
     </Screen>

@@ -1,7 +1,7 @@
 import { pdfOfSize } from "@lobbycall/domain/documents/testing/files";
-import { aCopy, aDocument, anEvent } from "@lobbycall/domain/testing/records";
+import { aCopy, aDocument, aMember, anEvent, OWNER_ID } from "@lobbycall/domain/testing/records";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, configure, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, configure, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { Asset } from "expo-asset";
 import { restoreSystemBrightnessAsync, setBrightnessAsync } from "expo-brightness";
 import { File, Paths } from "expo-file-system";
@@ -38,14 +38,24 @@ const BYTES = new Uint8Array(pdfOfSize(600_000));
 const flight = anEvent();
 
 const webView = () => screen.getByTestId("web-view").props;
-const pageSays = (message) =>
-  act(async () => webView().onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
+const unseenWebView = () =>
+  within(screen.getByTestId("unseen-viewer", { hidden: true })).getByTestId("web-view", { hidden: true })
+    .props;
+const pageSays = (message, page = webView) =>
+  act(async () => page().onMessage({ nativeEvent: { data: JSON.stringify(message) } }));
 
-async function pageStarts() {
+async function pageStarts(page = webView) {
   mockPosted.length = 0;
-  await screen.findByTestId("web-view");
-  await pageSays("ready");
+  await waitFor(page);
+  await pageSays("ready", page);
   await waitFor(() => expect(mockPosted.at(-1).type).toBe("open"));
+}
+
+const picture = () => within(screen.getByTestId("viewer-still")).findByLabelText("ticket.pdf");
+
+async function pictureShowsAndPageStarts() {
+  fireEvent(await picture(), "load", { nativeEvent: { source: { width: 1280, height: 2000 } } });
+  await pageStarts();
 }
 
 beforeEach(async () => {
@@ -62,17 +72,40 @@ beforeEach(async () => {
       <Stack.Screen name="Viewer" component={ViewerScreen} />
     </Stack.Navigator>,
     {
-      copies: [aCopy({ events: [flight], documents: [ticket] })],
+      copies: [
+        aCopy({
+          events: [flight],
+          documents: [ticket],
+          members: [aMember({ userId: OWNER_ID, ticketName: "KIM MINJUN" })],
+        }),
+      ],
       now: Date.now,
       backend: { documents: { download } },
     },
   );
   fireEvent.press(await screen.findByText("Save offline"));
+  fireEvent.press(await screen.findByText("No, thanks"));
+
+  await pageStarts(unseenWebView);
+  const texts = Array.from({ length: 25 }, (_, index) => (index === 8 ? "KIM/MINJUN MR" : "KIM/MINJUNG"));
+  await pageSays({ type: "opened", pageCount: 25 }, unseenWebView);
+  await pageSays({ type: "text", texts }, unseenWebView);
+  await pageSays({ type: "picture", base64: btoa(`page ${mockPosted.at(-1).page}`) }, unseenWebView);
   fireEvent.press(await screen.findByText("Saved"));
-  await pageStarts();
 });
 
-test("a saved ticket goes in pieces to the app's own page, which can go nowhere else", () => {
+test("my page shows as a picture before any WebView has started, and until one has drawn it", async () => {
+  expect((await picture()).props.source.uri).toContain(btoa("page 9"));
+  expect(screen.getByText("Your page, 9 of 25")).toBeVisible();
+  expect(screen.queryAllByTestId("web-view", { hidden: true })).toHaveLength(0);
+  await pictureShowsAndPageStarts();
+  expect(mockPosted.at(-1)).toMatchObject({ page: 9 });
+  await pageSays({ type: "drawn" });
+  expect(screen.queryAllByTestId("viewer-still")).toHaveLength(0);
+});
+
+test("a saved ticket goes in pieces to the app's own page, which can go nowhere else", async () => {
+  await pictureShowsAndPageStarts();
   const chunks = mockPosted.slice(0, -1).map(({ base64 }) => Buffer.from(base64, "base64"));
   expect([chunks.length, Buffer.concat(chunks).equals(BYTES)]).toEqual([2, true]);
   expect(webView().source).toEqual({ html: "<p>viewer</p>" });
@@ -80,7 +113,8 @@ test("a saved ticket goes in pieces to the app's own page, which can go nowhere 
   expect(["about:blank", "https://example.com/", "file:///saved"].map(loads)).toEqual([true, false, false]);
 });
 
-test("a page that the system has ended starts again at my page", async () => {
+test("a page that the system has ended starts again where I was", async () => {
+  await pictureShowsAndPageStarts();
   await pageSays({ type: "page", page: 17, pageCount: 25 });
   await pageSays({ type: "drawn" });
   expect(screen.getByText("Page 17 of 25")).toBeVisible();
@@ -92,6 +126,7 @@ test("a page that the system has ended starts again at my page", async () => {
 });
 
 test("the screen is bright and awake until the viewer closes", async () => {
+  await picture();
   expect(setBrightnessAsync).toHaveBeenLastCalledWith(1);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   jest.clearAllMocks();

@@ -26,6 +26,8 @@ export const preferencesSchema = z.object({
   taxiApps: appByCountry,
   /** By document id. */
   viewerPages: z.record(z.string(), z.number()).catch({}),
+  /** The pages of which I said "This is mine", by `versionKey`. */
+  myPages: z.record(z.string(), z.number()).catch({}),
   /** `isInDoubt`: a request to change it went unanswered, so the server may hold another. */
   locationShare: z
     .object({ tourId: z.string(), expiresAt: z.string().nullable(), isInDoubt: z.boolean().optional() })

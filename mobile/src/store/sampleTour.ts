@@ -1,6 +1,6 @@
 import { eventEntries } from "@lobbycall/domain/changes/entries";
 import { EMPTY_DETAILS } from "@lobbycall/domain/events/fields";
-import type { TourDocument } from "@lobbycall/domain/schemas/document";
+import { AS_UPLOADED, type TourDocument } from "@lobbycall/domain/schemas/document";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { NO_MEMBER_DETAILS } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -80,7 +80,7 @@ export function sampleTour(
     mimeType: "image/png",
     storagePath: "",
     forUserId: user.id,
-    extracted: null,
+    ...AS_UPLOADED,
     uploadedBy: managerId,
     createdAt,
   };

@@ -6,6 +6,8 @@ export type FileStore = {
   list(): Promise<StoredFile[]>;
   /** Null if there is no such file. */
   read(name: string): Promise<Bytes | null>;
+  /** An address from which a picture can be shown, or null if there is no such file. */
+  uriOf(name: string): Promise<string | null>;
   /** Writes all of the file or none of it. */
   write(name: string, bytes: Bytes): Promise<void>;
   remove(name: string): Promise<void>;

@@ -33,7 +33,7 @@ export type StackRoutes = {
   Changes: InTour;
   Outbox: undefined;
   Viewer: InTour<{ documentId: string }>;
-  Upload: InTour<{ date?: string; eventId?: string }>;
+  Upload: InTour<{ date?: string; eventId?: string; replace?: "passes" }>;
   DocumentDetails: InTour<{ documentId: string }>;
   DocumentReading: InTour<{ documentId: string }>;
   Import: { jobId?: string } | undefined;

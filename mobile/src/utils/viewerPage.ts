@@ -1,3 +1,4 @@
+import { toBase64 } from "../../frames/base64";
 import type { OpenMessage, ToViewer } from "../../frames/viewer/messages";
 import viewerHtml from "../assets/generated/viewer.html";
 import { logError } from "../device/errorLog";
@@ -6,7 +7,6 @@ import { readPage } from "../device/readPage";
 
 /** A WebView takes each message as one script, so a large file goes in pieces. */
 const CHUNK_BYTES = 512 * 1024;
-const ARGUMENTS_AT_ONCE = 16 * 1024;
 
 let page: Promise<string> | undefined;
 
@@ -30,12 +30,4 @@ export async function showInViewer(
     port.send({ type: "chunk", base64: toBase64(bytes.subarray(start, start + CHUNK_BYTES)) });
   }
   port.send({ type: "open", ...file });
-}
-
-function toBase64(bytes: Uint8Array): string {
-  const pieces: string[] = [];
-  for (let start = 0; start < bytes.length; start += ARGUMENTS_AT_ONCE) {
-    pieces.push(Reflect.apply(String.fromCharCode, null, bytes.subarray(start, start + ARGUMENTS_AT_ONCE)));
-  }
-  return btoa(pieces.join(""));
 }

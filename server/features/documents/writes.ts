@@ -5,7 +5,7 @@ import {
   requireValidLinks,
   withFile,
 } from "@lobbycall/domain/documents/details";
-import type { DocumentDetails, DocumentPatch } from "@lobbycall/domain/schemas/document";
+import { AS_UPLOADED, type DocumentDetails, type DocumentPatch } from "@lobbycall/domain/schemas/document";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
@@ -50,7 +50,7 @@ export function addDocument(
         ...file,
         storagePath,
         previewPath: null,
-        extracted: null,
+        ...AS_UPLOADED,
         uploadId: uploadId ?? null,
         uploadedBy: caller.userId,
         createdAt: write.cursor,

@@ -5,6 +5,7 @@ import { attachmentsOf, type Restorable, type Workspace } from "@lobbycall/domai
 import type { Stamped } from "@lobbycall/domain/edits/merge";
 import { LIMITS } from "@lobbycall/domain/limits";
 import type { BatchTerms } from "@lobbycall/domain/schemas/batch";
+import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { randomUUID } from "node:crypto";
 
 import { deletedAmong, documentsOfEvents, restorablesAmong, takenAmong, unattachedAmong } from "./queries";
@@ -98,7 +99,7 @@ export async function loadWorkspace(
       events: await eventCountOf(write, unknownIds.length),
     },
     documentRows,
-    documents: stagedRows<Pick<DocumentRow, "eventId" | "date">>(documentRows),
+    documents: stagedRows<TourDocument>(documentRows),
     attachments: attachmentsOf(documentRows),
     restorables: stagedRows<Restorable>(restorables),
     deletedIds: new Set(idsOf(await find(deletedAmong, maybeDeleted))),

@@ -1,4 +1,4 @@
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 
 import { type DocumentRow, documents } from "./tables";
 import { events } from "../events/tables";
@@ -37,4 +37,16 @@ export async function removeDocument(write: TourWrite, id: string): Promise<void
 export async function readdressDocuments(write: TourWrite, from: string, to: string): Promise<void> {
   const ids = await write.update("documents", { forUserId: to }, eq(documents.forUserId, from));
   write.tellPromoters(await peopleOnTheirEvents(write, ids));
+
+  const ofDeletedEvents = await write.tx
+    .select()
+    .from(documents)
+    .where(and(eq(documents.tourId, write.tour.id), sql`${documents.formerTravellerIds} ? ${from}`));
+  await write.put(
+    "documents",
+    ofDeletedEvents.map((row) => ({
+      ...row,
+      formerTravellerIds: row.formerTravellerIds.map((id) => (id === from ? to : id)),
+    })),
+  );
 }

@@ -20,6 +20,8 @@ export const documents = pgTable(
     /** The JPEG that stands in for a HEIC, once it has been made. */
     previewPath: text(),
     forUserId: uuid(),
+    formerTravellerIds: jsonb().$type<string[]>().notNull().default([]),
+    formerFlightNumber: text(),
     extracted: jsonb().$type<Extracted>(),
     /** Made by the sender, to recognise an upload that is sent again. */
     uploadId: text(),

@@ -7,9 +7,13 @@ import { Sheet } from "../ui/Sheet";
 
 export type Choice = { id: string | null; title: string; sub?: string; leading?: ReactNode };
 
-type Props = Pick<ComponentProps<typeof PickerField>, "label" | "placeholder" | "error"> & {
+type Props = Pick<
+  ComponentProps<typeof PickerField>,
+  "label" | "placeholder" | "error" | "hint" | "unconfirmed" | "children"
+> & {
   choices: Choice[];
-  chosenId: string | null;
+  /** Undefined while nothing is chosen. */
+  chosenId: string | null | undefined;
   /** Under the sheet's title. */
   sub?: string;
   onChoose: (id: string | null) => void;

@@ -1,6 +1,7 @@
 import { splitFileName } from "@lobbycall/domain/documents/fileName";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { MoreDocuments } from "./MoreDocuments";
@@ -44,6 +45,7 @@ export function DayDocuments({ tourId, date }: Props): ReactElement | null {
 }
 
 function DocumentChip({ document }: { document: TourDocument }): ReactElement {
+  const { t } = useTranslation();
   const openDocument = useOpenDocument();
   const state = useSaveState(document);
   return (
@@ -57,6 +59,11 @@ function DocumentChip({ document }: { document: TourDocument }): ReactElement {
         <Text font="label" numberOfLines={1}>
           {splitFileName(document.fileName).stem}
         </Text>
+        {!!document.formerFlightNumber && (
+          <Text font="caption" color="changed">
+            {t("documents.rebooked.for", { flight: document.formerFlightNumber })}
+          </Text>
+        )}
         <SaveMark bare state={state} />
       </Column>
     </Touchable>

@@ -14,6 +14,18 @@ export function OpenTicketButton({ event }: Props): ReactElement | null {
   const openDocument = useOpenDocument();
   const ticket = useMyDocuments(event).find(({ document }) => document.kind !== "other")?.document;
   if (!ticket) return null;
+  if (ticket.formerFlightNumber) {
+    const label = t("documents.rebooked.open", { flight: ticket.formerFlightNumber });
+    return (
+      <Button
+        kind="outline"
+        color="changed"
+        icon="warning"
+        label={label}
+        onPress={() => openDocument(ticket)}
+      />
+    );
+  }
   const label = t(ticket.kind === "ticket" ? "documents.openTicket" : "documents.openVoucher");
   return (
     <Button kind="primary" icon={lookOf(ticket).icon} label={label} onPress={() => openDocument(ticket)} />

@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { useAppState } from "../../hooks/app/useAppState";
 import { useFormat } from "../../hooks/app/useFormat";
-import { usePreference } from "../../hooks/app/usePreference";
-import { useMissingCount, useSavedFiles, useUnsaved } from "../../hooks/documents/useSavedFiles";
+import { useSave } from "../../hooks/documents/useSave";
+import { useMissingCount, useUnsaved } from "../../hooks/documents/useSavedFiles";
 import { useSaveFailure } from "../../hooks/documents/useSaveState";
 import { totalBytes } from "../../store/files/offlineFile";
 import { canDownload } from "../../store/files/upkeep";
@@ -22,9 +22,8 @@ type Props = { nextDays: Filed[] };
 export function ReadyCard({ nextDays }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const savedFiles = useSavedFiles();
+  const save = useSave();
   const isOnline = useAppState(canDownload);
-  const [keepsSaved, setKeepsSaved] = usePreference("keepNextDaysSaved");
   const documents = nextDays.map(({ document }) => document);
   const unsaved = useUnsaved(documents);
   const failure = useSaveFailure(documents);
@@ -47,28 +46,8 @@ export function ReadyCard({ nextDays }: Props): ReactElement {
           icon="arrow-down-circle"
           busy={unsaved.length === 0}
           label={joined([t("documents.ready.save"), unsaved.length > 0 && format.bytes(totalBytes(unsaved))])}
-          onPress={() => savedFiles.save(unsaved)}
+          onPress={() => save(unsaved)}
         />
-      )}
-      {saved === total && keepsSaved === null && (
-        <>
-          <Text>{t("documents.ready.offer")}</Text>
-          <Row wrap>
-            <Button
-              grow
-              size="small"
-              label={t("documents.ready.accept")}
-              onPress={() => setKeepsSaved(true)}
-            />
-            <Button
-              grow
-              size="small"
-              kind="outline"
-              label={t("documents.ready.decline")}
-              onPress={() => setKeepsSaved(false)}
-            />
-          </Row>
-        </>
       )}
     </Card>
   );

@@ -1,4 +1,6 @@
+import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { checkFile } from "@lobbycall/domain/documents/fileType";
+import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -7,6 +9,7 @@ import { UploadProgress } from "./UploadProgress";
 import type { PickedFile } from "../../../api/upload";
 import { useActions } from "../../hooks/app/useActions";
 import { useBackend } from "../../hooks/app/useBackend";
+import { useHolderQuestions } from "../../hooks/documents/useHolderQuestions";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { useStoppable } from "../../hooks/ui/useStoppable";
 import { useTask } from "../../hooks/ui/useTask";
@@ -15,9 +18,9 @@ import { ListRow } from "../ui/ListRow";
 import { Note } from "../ui/Note";
 import { Sheet } from "../ui/Sheet";
 
-type Props = { documentId: string };
+type Props = { itinerary: Itinerary; document: TourDocument };
 
-export function ReplaceFileRow({ documentId }: Props): ReactElement {
+export function ReplaceFileRow(props: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -27,25 +30,29 @@ export function ReplaceFileRow({ documentId }: Props): ReactElement {
         title={t("documents.details.replace")}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ReplaceSheet documentId={documentId} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ReplaceSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
 
 /** Closing it stops the upload. */
-function ReplaceSheet({ documentId, onClose }: Props & { onClose: () => void }): ReactElement {
+function ReplaceSheet({ itinerary, document, onClose }: Props & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const backend = useBackend();
   const { refresh } = useActions();
   const { begin } = useStoppable();
+  const questions = useHolderQuestions(itinerary);
   const [fraction, setFraction] = useState(0);
 
   const replace = useTask(async (file: PickedFile) => {
     const signal = begin();
     setFraction(0);
     await checkFile(file);
-    await backend.documents.replace(documentId, file, { signal, onProgress: setFraction });
+    const holding = await questions.askWhoseReplacement(document, file.name);
+    if (!holding) return;
+    await backend.documents.replace(document.id, file, { signal, onProgress: setFraction });
+    if (holding.forUserId !== document.forUserId) await backend.documents.update(document.id, holding);
     await refresh();
     onClose();
     toast(t("documents.details.replaced"));

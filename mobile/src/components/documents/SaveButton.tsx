@@ -2,6 +2,7 @@ import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useSave } from "../../hooks/documents/useSave";
 import { useSavedFiles } from "../../hooks/documents/useSavedFiles";
 import type { SaveState } from "../../hooks/documents/useSaveState";
 import { Button } from "../ui/Button";
@@ -13,6 +14,7 @@ type Props = Pick<ComponentProps<typeof Button>, "kind"> & { document: TourDocum
 export function SaveButton({ document, state: { status }, kind }: Props): ReactElement {
   const { t } = useTranslation();
   const savedFiles = useSavedFiles();
+  const save = useSave();
   if (status === "saving") {
     const label = `${t("documents.stopSaving")}: ${document.fileName}`;
     return (
@@ -38,7 +40,7 @@ export function SaveButton({ document, state: { status }, kind }: Props): ReactE
       icon="arrow-down"
       label={label}
       aria-label={`${label}: ${document.fileName}`}
-      onPress={() => savedFiles.save([document])}
+      onPress={() => save([document])}
     />
   );
 }

@@ -4,7 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import { useAppState } from "../../hooks/app/useAppState";
 import { useFormat } from "../../hooks/app/useFormat";
-import { useSavedFiles, useUnsaved } from "../../hooks/documents/useSavedFiles";
+import { useSave } from "../../hooks/documents/useSave";
+import { useUnsaved } from "../../hooks/documents/useSavedFiles";
 import { totalBytes } from "../../store/files/offlineFile";
 import { canDownload } from "../../store/files/upkeep";
 import { Button } from "../ui/Button";
@@ -14,18 +15,12 @@ type Props = Pick<ComponentProps<typeof Button>, "kind" | "style"> & { day: File
 export function SaveDayButton({ day, ...button }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const savedFiles = useSavedFiles();
+  const save = useSave();
   const isOnline = useAppState(canDownload);
   const unsaved = useUnsaved(day.map(({ document }) => document));
   if (!isOnline || unsaved.length === 0) return null;
   const label = t("documents.saveDay", { size: format.bytes(totalBytes(unsaved)) });
   return (
-    <Button
-      size="small"
-      icon="arrow-down-circle"
-      label={label}
-      onPress={() => savedFiles.save(unsaved)}
-      {...button}
-    />
+    <Button size="small" icon="arrow-down-circle" label={label} onPress={() => save(unsaved)} {...button} />
   );
 }

@@ -28,8 +28,11 @@ export function TicketChips({ event }: Props): ReactElement | null {
   const mine = useMyDocuments(event);
   if (mine.length === 0) return null;
 
-  function labelOf({ document: { kind, fileName } }: Filed): string {
-    const isOnlyOne = mine.filter(({ document }) => document.kind === kind).length === 1;
+  function labelOf({ document: { kind, fileName, formerFlightNumber }, isLeftOpen }: Filed): string {
+    if (formerFlightNumber) return t("documents.rebooked.for", { flight: formerFlightNumber });
+    if (isLeftOpen) return splitFileName(fileName).stem;
+    const isOnlyOne =
+      mine.filter(({ document }) => document.kind === kind && !document.formerFlightNumber).length === 1;
     return kind !== "other" && isOnlyOne ? t(`documents.kinds.${kind}`) : splitFileName(fileName).stem;
   }
 
@@ -46,7 +49,8 @@ export function TicketChips({ event }: Props): ReactElement | null {
 function TicketChip({ document, label }: { document: TourDocument; label: string }): ReactElement {
   const openDocument = useOpenDocument();
   const state = useSaveState(document);
-  const warning = state.status === "connect" || state.status === "outdated" ? SAVE_LOOKS[state.status] : null;
+  const status = document.formerFlightNumber ? "outdated" : state.status;
+  const warning = status === "connect" || status === "outdated" ? SAVE_LOOKS[status] : null;
   const color = warning ? tones[warning.tone].color : "primary";
   return (
     <Touchable

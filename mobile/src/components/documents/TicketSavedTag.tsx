@@ -12,7 +12,9 @@ type Props = { event: TourEvent };
 /** Shows once all my tickets and vouchers for the event are on the device. */
 export function TicketSavedTag({ event }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const tickets = useMyDocuments(event).filter(({ document }) => document.kind !== "other");
+  const tickets = useMyDocuments(event).filter(
+    ({ document }) => document.kind !== "other" && !document.formerFlightNumber,
+  );
   const areSaved = useMissingCount(tickets.map(({ document }) => document)) === 0;
   if (!tickets[0] || !areSaved) return null;
   const label = t(tickets[0].document.kind === "ticket" ? "documents.ticketSaved" : "documents.voucherSaved");

@@ -4,12 +4,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { useAppState } from "../../hooks/app/useAppState";
-import {
-  useFilesState,
-  useMissingCount,
-  useSavedFiles,
-  useUnsaved,
-} from "../../hooks/documents/useSavedFiles";
+import { useSave } from "../../hooks/documents/useSave";
+import { useFilesState, useMissingCount, useUnsaved } from "../../hooks/documents/useSavedFiles";
 import { useSaveFailure } from "../../hooks/documents/useSaveState";
 import { useMyDocuments } from "../../hooks/documents/useShelf";
 import { canDownload } from "../../store/files/upkeep";
@@ -23,7 +19,7 @@ type Props = { events: TourEvent[] };
 /** Warns while there is still signal to act on it. */
 export function UnsavedTicketWarning({ events }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const savedFiles = useSavedFiles();
+  const save = useSave();
   const isOnline = useAppState(canDownload);
   const documents = useMyDocuments(...events).map(({ document }) => document);
   const unsaved = useUnsaved(documents);
@@ -46,7 +42,7 @@ export function UnsavedTicketWarning({ events }: Props): ReactElement | null {
           size="small"
           label={t("documents.saveOffline")}
           busy={unsaved.length === 0}
-          onPress={() => savedFiles.save(unsaved)}
+          onPress={() => save(unsaved)}
         />
       }
     />

@@ -1,7 +1,10 @@
-import type { Member } from "@lobbycall/domain/schemas/member";
+import type { Itinerary } from "@lobbycall/domain/day/itinerary";
+import { travellersFor } from "@lobbycall/domain/documents/holders";
+import type { DocumentDetails } from "@lobbycall/domain/schemas/document";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { FoundTravellers } from "./FoundTravellers";
 import { HolderField } from "./HolderField";
 import { SAVE_LOOKS } from "./SaveMark";
 import { UploadProgress } from "./UploadProgress";
@@ -18,43 +21,64 @@ import { Text } from "../ui/Text";
 
 type Props = {
   item: UploadItem;
-  members: Member[];
+  itinerary: Itinerary;
+  details: DocumentDetails;
   onHolder: (userId: string | null) => void;
   onLeaveOut: () => void;
 };
 
-export function UploadCard({ item, members, onHolder, onLeaveOut }: Props): ReactElement {
+export function UploadCard({ item, itinerary, details, onHolder, onLeaveOut }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { name, state } = item;
+  const { name, state, forUserId, isOpen, contents, replaces } = item;
+  const isTicket = details.kind === "ticket";
   return (
-    <Group testID="upload-card">
-      <ListRow
-        leading={<Disc tile icon="document-text" tone={state === "unfit" ? "danger" : "neutral"} />}
-        title={name}
-        sub={
-          <Column gap={3}>
-            {state === "sending" ? (
-              <UploadProgress fraction={item.fraction} />
-            ) : (
-              <Text font="sub">{format.bytes(item.file.sizeBytes)}</Text>
-            )}
-            <FieldError message={item.error} />
-          </Column>
-        }
-        trailing={state === "sent" && <Tag {...SAVE_LOOKS.saved} label={t("documents.upload.sent")} />}
-        actions={
-          (state === "unfit" || state === "waiting") && (
-            <IconButton
-              icon="close"
-              color="body"
-              label={`${t("documents.upload.leaveOut")}: ${name}`}
-              onPress={onLeaveOut}
-            />
-          )
-        }
-      />
-      {state === "waiting" && <HolderField members={members} userId={item.forUserId} onChoose={onHolder} />}
-    </Group>
+    <Column gap={6} testID="upload-card">
+      <Group>
+        <ListRow
+          leading={<Disc tile icon="document-text" tone={state === "unfit" ? "danger" : "neutral"} />}
+          title={name}
+          sub={
+            <Column gap={3}>
+              {state === "sending" ? (
+                <UploadProgress fraction={item.fraction} />
+              ) : (
+                <Text font="sub">{format.bytes(item.file.sizeBytes)}</Text>
+              )}
+              {isTicket && item.isBeingRead && <Text font="sub">{t("documents.upload.reading")}</Text>}
+              {replaces && (
+                <Text font="sub" color="changed">
+                  {t("documents.upload.replaces", { name: replaces.fileName })}
+                </Text>
+              )}
+              <FieldError message={item.error} />
+            </Column>
+          }
+          trailing={state === "sent" && <Tag {...SAVE_LOOKS.saved} label={t("documents.upload.sent")} />}
+          actions={
+            (state === "unfit" || state === "waiting") && (
+              <IconButton
+                icon="close"
+                color="body"
+                label={`${t("documents.upload.leaveOut")}: ${name}`}
+                onPress={onLeaveOut}
+              />
+            )
+          }
+        />
+        {state === "waiting" && (
+          <HolderField
+            itinerary={itinerary}
+            details={{ ...details, forUserId }}
+            fileName={name}
+            isOpen={isOpen}
+            onChoose={onHolder}
+          />
+        )}
+      </Group>
+      {contents && isTicket && !forUserId && !isOpen && (
+        <FoundTravellers contents={contents} travellers={travellersFor(itinerary, details)} />
+      )}
+    </Column>
   );
 }

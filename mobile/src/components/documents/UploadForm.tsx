@@ -1,5 +1,5 @@
 import { mayChangeDocument } from "@lobbycall/domain/access/permissions";
-import type { Itinerary } from "@lobbycall/domain/day/itinerary";
+import { formerPassesOf, type Shelf } from "@lobbycall/domain/documents/shelf";
 import { suggestKind } from "@lobbycall/domain/documents/suggestions";
 import type { DocumentDetails } from "@lobbycall/domain/schemas/document";
 import { type ReactElement, useState } from "react";
@@ -8,57 +8,70 @@ import { useTranslation } from "react-i18next";
 import { DetailsForm } from "./DetailsForm";
 import { PickButtons } from "./PickButtons";
 import { UploadCard } from "./UploadCard";
+import { useHolderQuestions } from "../../hooks/documents/useHolderQuestions";
 import { useUploads } from "../../hooks/documents/useUploads";
 import { useEvent } from "../../hooks/event/useEvent";
 import { useLeaveGuard } from "../../hooks/form/useLeaveGuard";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { useGoBack } from "../../hooks/ui/useGoBack";
+import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
 import { NavHeader } from "../ui/Header";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 
 type Chosen = Partial<DocumentDetails> & { date: string };
-type Props = { itinerary: Itinerary; initial: Chosen };
+type Props = { shelf: Shelf; initial: Chosen; replacesPasses: boolean };
 
-export function UploadForm({ itinerary, initial }: Props): ReactElement {
+export function UploadForm({ shelf, initial, replacesPasses }: Props): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const goBack = useGoBack();
-  const { tour, members, userId } = itinerary;
-  const { items, waiting, isSending, ...uploads } = useUploads(tour.id, members);
-  const release = useLeaveGuard(isSending || waiting.length > 0);
+  const { itinerary } = shelf;
+  const { tour, userId } = itinerary;
+  const questions = useHolderQuestions(itinerary);
   const [chosen, setChosen] = useState(initial);
   const event = useEvent(tour.id, chosen.eventId);
-
   const eventId = event?.id ?? null;
-  const firstName = items.find(({ state }) => state !== "unfit")?.name ?? "";
-  const details = { kind: suggestKind(firstName, event?.type ?? null), ...chosen, eventId };
+  const { details, items, waiting, isSending, ...uploads } = useUploads(
+    shelf,
+    (firstName) => ({ kind: suggestKind(firstName, event?.type ?? null), ...chosen, eventId }),
+    replacesPasses && eventId ? formerPassesOf(shelf, eventId) : [],
+  );
+  const release = useLeaveGuard(isSending || waiting.length > 0);
   const lacksEvent = !mayChangeDocument({ userId, role: tour.role }, { uploadedBy: userId, eventId });
 
-  async function send(): Promise<void> {
-    if (!(await uploads.send(details))) return;
+  const sending = useTask(async () => {
+    if (!(await questions.confirmOpen(waiting.flatMap(({ isOpen, name }) => (isOpen ? name : []))))) return;
+    if (!(await questions.confirmUnreached(waiting.map(({ forUserId }) => ({ ...details, forUserId })))))
+      return;
+    if (!(await uploads.send())) return;
     toast(t("documents.upload.done", { count: waiting.length }));
     release();
     goBack();
+  });
+
+  function stop(): void {
+    uploads.stop();
+    toast(t("documents.upload.stopped"));
   }
 
-  const footer = isSending ? (
-    <Button kind="outline" size="large" label={t("documents.upload.stop")} onPress={uploads.stop} />
-  ) : (
-    waiting.length > 0 && (
+  const sendLabel = waiting.some(({ error }) => error)
+    ? t("common.retry")
+    : t("documents.upload.send", { count: waiting.length });
+  // Stop appears above the main button and never in its place, where the second tap of a double tap would land.
+  const footer = (isSending || waiting.length > 0) && (
+    <>
+      {isSending && <Button kind="outline" label={t("documents.upload.stop")} onPress={stop} />}
       <Button
         kind="primary"
         size="large"
-        label={
-          waiting.some(({ error }) => error)
-            ? t("common.retry")
-            : t("documents.upload.send", { count: waiting.length })
-        }
+        label={isSending ? t("documents.upload.underWay") : sendLabel}
+        busy={isSending || (details.kind === "ticket" && waiting.some(({ isBeingRead }) => isBeingRead))}
         disabled={lacksEvent}
-        onPress={send}
+        onPress={sending.run}
       />
-    )
+    </>
   );
 
   return (
@@ -77,8 +90,9 @@ export function UploadForm({ itinerary, initial }: Props): ReactElement {
         <UploadCard
           key={item.uploadId}
           item={item}
-          members={members}
-          onHolder={(forUserId) => uploads.change(item, { forUserId })}
+          itinerary={itinerary}
+          details={details}
+          onHolder={(forUserId) => uploads.choose(item, forUserId)}
           onLeaveOut={() => uploads.leaveOut(item)}
         />
       ))}

@@ -1,29 +1,25 @@
-import { exportedFileName } from "@lobbycall/domain/documents/fileName";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { SAVE_LOOKS } from "./SaveMark";
-import { logError } from "../../device/errorLog";
-import { shareFile } from "../../device/shareFile";
+import type { Opened } from "../../hooks/documents/useDocumentContent";
 import { useOpenDocument } from "../../hooks/documents/useOpenDocument";
 import type { SaveState } from "../../hooks/documents/useSaveState";
-import { useToast } from "../../hooks/ui/useFeedback";
+import { useShareDocument } from "../../hooks/documents/useShareDocument";
 import { useGoBack } from "../../hooks/ui/useGoBack";
-import { useTask } from "../../hooks/ui/useTask";
-import type { Content } from "../../store/files/copies";
 import { sizes } from "../../theme";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
-type Props = { document: TourDocument; state: SaveState; content: Content | null };
+type Props = { document: TourDocument; state: SaveState; content: Opened | null };
 
 export function ViewerHeader({ document, state, content }: Props): ReactElement {
   const { t } = useTranslation();
-  const toast = useToast();
+  const share = useShareDocument(document);
   const goBack = useGoBack();
   const openDocument = useOpenDocument();
   const status = state.status === "connect" ? "unsaved" : state.status;
@@ -32,14 +28,6 @@ export function ViewerHeader({ document, state, content }: Props): ReactElement 
     saved: t("documents.viewer.saved"),
     unsaved: t("documents.status.unsaved"),
   };
-
-  // What is shown is what is shared, so a HEIC goes as the JPEG that any phone can open.
-  const share = useTask(({ bytes, mimeType }: Content) =>
-    shareFile(exportedFileName(document.fileName, mimeType), mimeType, bytes).catch((error: unknown) => {
-      logError("sharing a file", error);
-      toast(t("documents.viewer.shareFailed"), { failed: true });
-    }),
-  );
 
   return (
     <Row gap={0} style={styles.header}>
@@ -72,7 +60,7 @@ export function ViewerHeader({ document, state, content }: Props): ReactElement 
         color="white"
         label={t("documents.viewer.share")}
         disabled={!content}
-        onPress={() => content && share.run(content)}
+        onPress={() => content && share(content)}
       />
     </Row>
   );

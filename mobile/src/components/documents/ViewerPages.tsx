@@ -1,69 +1,84 @@
-import type { TourDocument } from "@lobbycall/domain/schemas/document";
-import type { ReactElement } from "react";
+import type { Itinerary } from "@lobbycall/domain/day/itinerary";
+import type { Filed } from "@lobbycall/domain/documents/shelf";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
+import { MyPageBar } from "./MyPageBar";
 import { PasswordNotice } from "./PasswordNotice";
+import { ViewerControls } from "./ViewerControls";
 import { ViewerNotice } from "./ViewerNotice";
+import { ViewerSearch } from "./ViewerSearch";
+import { ViewerStill } from "./ViewerStill";
 import { ViewerWait } from "./ViewerWait";
-import type { ToViewer } from "../../../frames/viewer/messages";
 import { HtmlFrame } from "../../device/HtmlFrame";
 import { useBrightScreen } from "../../hooks/documents/useBrightScreen";
 import type { Opened } from "../../hooks/documents/useDocumentContent";
+import { useMyPage } from "../../hooks/documents/useMyPage";
+import type { Still } from "../../hooks/documents/useStill";
 import { useViewerFrame } from "../../hooks/documents/useViewerFrame";
-import { sizes } from "../../theme";
-import type { IconName } from "../ui/Icon";
-import { IconButton } from "../ui/IconButton";
-import { Column, Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
+import { Column } from "../ui/Layout";
 
-const ZOOM_STEP = 1.6;
+type Props = {
+  itinerary: Itinerary;
+  filed: Filed;
+  /** The version that `opened` and `still` are of. */
+  sha256: string;
+  opened: Opened | null;
+  still: Still | null;
+  /** The still is on the screen, or never will be. */
+  onStillSettled: () => void;
+};
 
-type Props = { document: TourDocument; opened: Opened };
-
-export function ViewerPages({ document, opened }: Props): ReactElement {
+export function ViewerPages({
+  itinerary,
+  filed,
+  sha256,
+  opened,
+  onStillSettled,
+  ...first
+}: Props): ReactElement {
   const { t } = useTranslation();
-  const { stage, position, send, ...frame } = useViewerFrame(document, opened);
-  const { page, pageCount } = position;
+  const { fileName } = filed.document;
+  const [still, setStill] = useState(first.still);
+  const [isStillShown, setStillShown] = useState(false);
+  const [isSearching, setSearching] = useState(false);
+  const finder = useMyPage(itinerary, filed, sha256, still?.mine ?? null);
+  const { stage, position, hits, send, ...frame } = useViewerFrame(
+    fileName,
+    opened,
+    finder,
+    still?.pageCount,
+  );
   useBrightScreen();
 
-  const control = (icon: IconName, label: string, message: ToViewer, disabled = false) => (
-    <IconButton icon={icon} color="white" label={label} disabled={disabled} onPress={() => send(message)} />
-  );
+  // It stays up even if the viewer fails: at the gate, the barcode is all that counts.
+  const isCovered = !!still && stage !== "drawn";
+  const isSeen = stage === "drawn" || (isCovered && isStillShown);
+
+  function settleStill(isShown: boolean): void {
+    if (isShown) setStillShown(true);
+    else setStill(null);
+    onStillSettled();
+  }
 
   return (
     <Column grow>
-      <HtmlFrame html={opened.html} title={document.fileName} {...frame} />
-      <Row spread gap={0} style={styles.controls} testID={`viewer-${stage}`}>
-        {stage === "drawn" &&
-          control("remove-circle-outline", t("documents.viewer.zoomOut"), {
-            type: "zoom",
-            factor: 1 / ZOOM_STEP,
-          })}
-        {stage === "drawn" && pageCount > 1 && (
-          <Row gap={0} style={styles.pager}>
-            {control(
-              "chevron-back",
-              t("documents.viewer.previousPage"),
-              { type: "goTo", page: page - 1 },
-              page === 1,
-            )}
-            <Text font="caption" color="mutedOnInk" align="center" aria-live="polite">
-              {t("documents.viewer.page", { page, pageCount })}
-            </Text>
-            {control(
-              "chevron-forward",
-              t("documents.viewer.nextPage"),
-              { type: "goTo", page: page + 1 },
-              page === pageCount,
-            )}
-          </Row>
-        )}
-        {stage === "drawn" &&
-          control("add-circle-outline", t("documents.viewer.zoomIn"), { type: "zoom", factor: ZOOM_STEP })}
-      </Row>
-      {stage === "drawing" && <ViewerWait />}
-      {stage === "damaged" && (
+      {isSearching && (
+        <ViewerSearch page={position.page} hits={hits} send={send} onClose={() => setSearching(false)} />
+      )}
+      <MyPageBar finder={finder} position={position} onGoTo={(page) => send({ type: "goTo", page })} />
+      <Column grow>
+        {opened && <HtmlFrame html={opened.html} title={fileName} {...frame} />}
+        {isCovered && <ViewerStill name={still.name} label={fileName} onSettled={settleStill} />}
+      </Column>
+      <ViewerControls
+        testID={`viewer-${isSeen ? "drawn" : stage}`}
+        position={isSeen ? position : null}
+        send={stage === "drawn" ? send : null}
+        onSearch={filed.document.mimeType === "application/pdf" ? () => setSearching(true) : null}
+      />
+      {stage === "drawing" && !isCovered && <ViewerWait />}
+      {stage === "damaged" && !isCovered && (
         <ViewerNotice
           picture="alert-circle"
           title={t("documents.viewer.failed")}
@@ -79,8 +94,3 @@ export function ViewerPages({ document, opened }: Props): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  controls: { minHeight: sizes.touch, paddingHorizontal: 8 },
-  pager: { flexShrink: 1 },
-});

@@ -23,6 +23,7 @@ export function summaryOf(t: TFunction, format: Format, { document, event, holde
   const what =
     document.kind === "other" ? typeText(t, document.mimeType) : t(`documents.kinds.${document.kind}`);
   return joined([
+    document.formerFlightNumber && t("documents.rebooked.for", { flight: document.formerFlightNumber }),
     document.forUserId ? whose : what,
     (event && startText(event, document.date)) ?? format.bytes(document.sizeBytes),
   ]);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, column, radii, shadows, sizes } from "../../theme";
@@ -23,10 +23,14 @@ type Props = {
 /** The frame keeps clear of the notch and the home bar, so the screens within need not. */
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 
+/** On a phone lower than this, the whole guide would leave no room for the ticket. */
+const ROOMY_HEIGHT = 700;
+
 /** The guide around the real screens. */
 export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isBrief = useWindowDimensions().height < ROOMY_HEIGHT && step === "ticket";
   const index = STEPS.indexOf(step);
   const [previous, next] = [STEPS[index - 1], STEPS[index + 1]];
   const words = t(`practice.steps.${step}`, { returnObjects: true });
@@ -45,19 +49,27 @@ export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Pro
       </Row>
       <SafeAreaInsetsContext value={NO_INSETS}>{children}</SafeAreaInsetsContext>
       <View role="complementary" style={[styles.guide, { paddingBottom: Math.max(bottom, 12) }]}>
-        <ScrollView tabIndex={0} aria-live="polite" contentContainerStyle={styles.content}>
-          <Row gap={6}>
-            {STEPS.map((name, place) => (
-              <View key={name} style={[styles.stretch, place <= index && styles.reached]} />
-            ))}
-          </Row>
-          <Text font="sub" color="primary">
-            {t("practice.step", { number: index + 1, total: STEPS.length })}
-          </Text>
-          <Text font="h2" heading={2}>
+        <ScrollView
+          tabIndex={0}
+          aria-live="polite"
+          contentContainerStyle={[styles.content, isBrief && styles.brief]}
+        >
+          {!isBrief && (
+            <Row gap={6}>
+              {STEPS.map((name, place) => (
+                <View key={name} style={[styles.stretch, place <= index && styles.reached]} />
+              ))}
+            </Row>
+          )}
+          {!isBrief && (
+            <Text font="sub" color="primary">
+              {t("practice.step", { number: index + 1, total: STEPS.length })}
+            </Text>
+          )}
+          <Text font={isBrief ? "h4" : "h2"} heading={2}>
             {words.title}
           </Text>
-          <Text>{words.text}</Text>
+          <Text font={isBrief ? "sub" : "body"}>{words.text}</Text>
         </ScrollView>
         <Row wrap style={styles.buttons}>
           {previous && next && (
@@ -90,6 +102,7 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   content: { gap: 6, paddingTop: 20, paddingBottom: 4, paddingHorizontal: 20 },
+  brief: { gap: 2, paddingTop: 12, paddingBottom: 0 },
   stretch: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.sky },
   reached: { backgroundColor: colors.primary },
   buttons: { paddingVertical: 8, paddingHorizontal: 20 },

@@ -1,35 +1,66 @@
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
-import { createContext, type ReactElement, type ReactNode, useContext, useEffect, useMemo } from "react";
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+} from "react";
+import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import { HtmlFrame } from "../../device/HtmlFrame";
 import { sha256 } from "../../device/sha256";
 import { type FilesState, needsSaving, statusOf } from "../../store/files/filesState";
+import { keepPagePictures } from "../../store/files/pagePictures";
 import { createSavedFiles, type SavedFiles } from "../../store/files/savedFiles";
 import type { FileStore } from "../../types/fileStore";
+import type { PdfReader } from "../../types/pdfReader";
+import { createUnseenViewer } from "../../utils/unseenViewer";
 import { loadViewerPage } from "../../utils/viewerPage";
 import { useAppStore } from "../app/useAppStore";
 
-const SavedFilesContext = createContext<SavedFiles | null>(null);
+type Files = SavedFiles & { readPdf: PdfReader };
+
+const SavedFilesContext = createContext<Files | null>(null);
 
 type Props = { fileStore: FileStore; children: ReactNode };
 
 /** Keeps the file store in step with the itinerary of the store above it. */
 export function SavedFilesProvider({ fileStore, children }: Props): ReactElement {
   const app = useAppStore();
-  const savedFiles = useMemo(() => createSavedFiles({ app, fileStore, sha256 }), [app, fileStore]);
+  const [{ frame, readPdf }] = useState(createUnseenViewer);
+  const savedFiles = useMemo(
+    () => ({ ...createSavedFiles({ app, fileStore, sha256 }), readPdf }),
+    [app, fileStore, readPdf],
+  );
   useEffect(() => savedFiles.start(), [savedFiles]);
+  const unseen = useStore(frame);
 
   // A plain-http page has no service worker, and could not fetch the viewer once the signal is gone.
   const hasFiles = useStore(savedFiles, ({ files }) => Object.keys(files).length > 0);
   useEffect(() => {
-    if (hasFiles) void loadViewerPage();
-  }, [hasFiles]);
+    if (!hasFiles) return;
+    void loadViewerPage();
+    return keepPagePictures(app, savedFiles, readPdf);
+  }, [hasFiles, app, savedFiles, readPdf]);
 
-  return <SavedFilesContext value={savedFiles}>{children}</SavedFilesContext>;
+  return (
+    <SavedFilesContext value={savedFiles}>
+      {children}
+      {unseen && (
+        <View aria-hidden testID="unseen-viewer" style={styles.unseen}>
+          <HtmlFrame title="" {...unseen} />
+        </View>
+      )}
+    </SavedFilesContext>
+  );
 }
 
-export function useSavedFiles(): SavedFiles {
+export function useSavedFiles(): Files {
   const savedFiles = useContext(SavedFilesContext);
   if (!savedFiles) throw new Error("SavedFilesProvider is missing.");
   return savedFiles;
@@ -52,3 +83,8 @@ export function useMissingCount(documents: TourDocument[]): number {
     (state) => documents.filter((document) => statusOf(state, document) !== "saved").length,
   );
 }
+
+const styles = StyleSheet.create({
+  // A phone starts no WebView that is not laid out.
+  unseen: { position: "absolute", top: 0, left: 0, width: 1, height: 1, opacity: 0, pointerEvents: "none" },
+});

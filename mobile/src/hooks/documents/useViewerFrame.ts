@@ -1,46 +1,53 @@
-import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { useRef, useState } from "react";
 
-import type { FromViewer, ToViewer } from "../../../frames/viewer/messages";
+import type { PageFinder } from "./useMyPage";
+import type { FromViewer, Hits, ToViewer } from "../../../frames/viewer/messages";
 import { logError } from "../../device/errorLog";
 import type { FramePort } from "../../device/frameMessages";
 import type { Content } from "../../store/files/copies";
 import { showInViewer } from "../../utils/viewerPage";
-import { useAppStore } from "../app/useAppStore";
-
-const PAGES_REMEMBERED = 100;
 
 type Stage = "drawing" | "drawn" | "locked" | "wrongPassword" | "damaged";
+export type Position = { page: number; pageCount: number };
 
 /** The talk with the viewer page about one file. */
-export function useViewerFrame({ id, fileName }: TourDocument, { bytes, mimeType }: Content) {
-  const store = useAppStore();
+export function useViewerFrame(name: string, content: Content | null, finder: PageFinder, pageCount = 1) {
   const port = useRef<FramePort<ToViewer>>(null);
+  /** Where a page that the system has ended starts again. */
+  const shownPage = useRef(finder.start);
   const [stage, setStage] = useState<Stage>("drawing");
-  const [position, setPosition] = useState({ page: 1, pageCount: 1 });
-  const rememberedPages = () => store.getState().preferences.viewerPages;
-
-  function remember(page: number): void {
-    if (page === (rememberedPages()[id] ?? 1)) return;
-    const others = Object.entries(rememberedPages()).filter(([other]) => other !== id);
-    store.actions.setPreference("viewerPages", {
-      ...Object.fromEntries(others.slice(1 - PAGES_REMEMBERED)),
-      [id]: page,
-    });
-  }
+  const [position, setPosition] = useState<Position>({ page: finder.start ?? 1, pageCount });
+  const [hits, setHits] = useState<Hits | null>(null);
+  const send = (message: ToViewer) => port.current?.send(message);
 
   function onReady(ready: FramePort<ToViewer>): void {
     port.current = ready;
-    void showInViewer(ready, bytes, { mimeType, name: fileName, page: rememberedPages()[id] ?? 1 });
+    if (content)
+      void showInViewer(ready, content.bytes, { mimeType: content.mimeType, name, page: shownPage.current });
   }
 
   function onMessage(message: FromViewer): void {
-    if (message.type === "error") return logError("showing a file", message);
-    if (message.type === "locked") return setStage(message.wasWrong ? "wrongPassword" : "locked");
-    if (message.type !== "page") return setStage(message.type);
-    setPosition(message);
-    remember(message.page);
+    switch (message.type) {
+      case "error":
+        return logError("showing a file", message);
+      case "locked":
+        return setStage(message.wasWrong ? "wrongPassword" : "locked");
+      case "opened":
+        if (shownPage.current !== null) return;
+        return send(message.pageCount > 1 ? { type: "readText" } : { type: "goTo", page: 1 });
+      case "text":
+        return send({ type: "goTo", page: finder.lookThrough(message.texts) });
+      case "hits":
+        return setHits(message);
+      case "page":
+        shownPage.current = message.page;
+        finder.rememberShown(message.page);
+        return setPosition(message);
+      case "drawn":
+      case "damaged":
+        return setStage(message.type);
+    }
   }
 
-  return { stage, position, onReady, onMessage, send: (message: ToViewer) => port.current?.send(message) };
+  return { stage, position, hits, send, onReady, onMessage };
 }

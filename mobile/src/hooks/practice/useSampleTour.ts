@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { fromBase64 } from "../../../frames/base64";
 import sampleTickets from "../../assets/generated/sampleTickets.json";
 import { memoryFileStore } from "../../store/files/memoryFileStore";
 import { nameFor } from "../../store/files/offlineFile";
@@ -18,7 +19,7 @@ export function useSampleTour() {
   const me = useMe();
   const [sample] = useState(() => {
     const { base64, sha256 } = sampleTickets[locale];
-    const bytes = Uint8Array.from(atob(base64), (letter) => letter.charCodeAt(0));
+    const bytes = fromBase64(base64);
     const words = t("practice.sample", { returnObjects: true });
     const { copy, ticket, now } = sampleTour(words, me.user, { sizeBytes: bytes.length, sha256 }, real.now());
     return {

@@ -1,13 +1,14 @@
 import { bytesSource, checkFile, needsPreview } from "@lobbycall/domain/documents/fileType";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 
-import { namesOf, type OfflineFile, previewName, wholeCopies } from "./offlineFile";
+import { isNameTag } from "./nameTags";
+import { namesOf, type OfflineFile, previewName, shownName, wholeCopies } from "./offlineFile";
 import type { Backend } from "../../../api/backend";
 import type { Transfer } from "../../../api/transfer";
 import { Unreachable } from "../../../api/unreachable";
 import { logged } from "../../device/errorLog";
 import { StorageFull } from "../../sync/storageFull";
-import type { Bytes, FileStore } from "../../types/fileStore";
+import type { Bytes, FileStore, StoredFile } from "../../types/fileStore";
 
 /** `sha256` names the version of the document, also when the bytes are its preview. */
 export type Content = { bytes: Bytes; mimeType: string; sha256: string };
@@ -52,22 +53,19 @@ export function createFileCopies(fileStore: FileStore, sha256: Digest, backend: 
 
   return {
     fetch,
-    remove: (files: OfflineFile[]) => remove(files.flatMap(namesOf)),
+    remove,
 
     /** The newest whole copy of each document. Anything else was left by an interrupted save, and goes. */
-    async load(): Promise<Record<string, OfflineFile>> {
-      const stored = await fileStore.list();
+    async load(stored: StoredFile[]): Promise<Record<string, OfflineFile>> {
       const files = Object.fromEntries(wholeCopies(stored).map((file) => [file.documentId, file]));
       const kept = new Set(Object.values(files).flatMap(namesOf));
-      await remove(stored.map(({ name }) => name).filter((name) => !kept.has(name)));
+      await remove(stored.map(({ name }) => name).filter((name) => !kept.has(name) && !isNameTag(name)));
       return files;
     },
 
     /** Null if the copy has vanished or is no longer what was saved. */
     async read(file: OfflineFile): Promise<Content | null> {
-      const bytes = await fileStore.read(
-        shownPart(file) === "preview" ? previewName(file.localUri) : file.localUri,
-      );
+      const bytes = await fileStore.read(shownName(file));
       return bytes && verified(bytes, file, shownPart(file));
     },
 

@@ -6,6 +6,8 @@ import type { OfflineFile } from "./offlineFile";
 export type Attempt = { tourId: string; sha256: string } & (
   | { state: "saving"; fraction: number }
   | { state: "failed"; failure: unknown; tries: number }
+  /** The app was closed before this user's save had ended. */
+  | { state: "interrupted"; userId: string }
   /** The user cancelled it or removed the copy, so it is not fetched again unasked. */
   | { state: "declined" }
 );

@@ -4,6 +4,8 @@ import { expect, onTestFinished, test, vi } from "vitest";
 
 import { statusOf } from "./filesState";
 import { memoryFileStore } from "./memoryFileStore";
+import { nameFor } from "./offlineFile";
+import { keepPagePictures } from "./pagePictures";
 import { createSavedFiles } from "./savedFiles";
 import { aForm, uploaded } from "../../../../server/features/documents/testing/uploads";
 import { ok } from "../../../../server/testing/client";
@@ -22,6 +24,7 @@ function filesOn(app, fileStore = memoryFileStore()) {
   return {
     ...files,
     fileStore,
+    copies: async () => (await fileStore.list()).filter(({ name }) => !name.endsWith(".name")),
     status: (document) => statusOf(files.getState(), document),
     bytes: async ({ id }) => (await files.readSaved(id))?.bytes,
     catchUp: () => app.refresh().then(files.keepUp),
@@ -62,9 +65,9 @@ test("a HEIC is saved with its preview, and without it is not saved", async () =
   await files.save([ticket]);
   expect(await files.readSaved(ticket.id)).toMatchObject({ mimeType: "image/jpeg" });
 
-  await files.fileStore.remove((await files.fileStore.list())[1].name);
+  await files.fileStore.remove((await files.copies())[1].name);
   expect(await filesOn(app, files.fileStore).bytes(ticket)).toBeUndefined();
-  expect(await files.fileStore.list()).toEqual([]);
+  expect(await files.copies()).toEqual([]);
 });
 
 test.each([
@@ -75,7 +78,7 @@ test.each([
   const { app, ticket, files } = await withTicket();
   app.moveTo(forDownloads(network));
   await files.save([ticket]);
-  expect([files.status(ticket), await files.fileStore.list()]).toEqual(["failed", []]);
+  expect([files.status(ticket), await files.copies()]).toEqual(["failed", []]);
 
   app.moveTo(working);
   await files.catchUp();
@@ -102,7 +105,7 @@ test.each(["cancelled", "wiped"])("a save that is %s at the last moment leaves n
   const { ticket, files } = await withTicket();
   const { write } = files.fileStore;
   files.fileStore.write = async (...file) => {
-    await (how === "wiped" ? files.wipe(null) : files.cancel(ticket));
+    if (!file[0].endsWith(".name")) await (how === "wiped" ? files.wipe(null) : files.cancel(ticket));
     await write(...file);
   };
   await files.save([ticket]).then(files.keepUp);
@@ -129,7 +132,9 @@ test("the copy of a replaced document is outdated, still opens, and is fetched a
   app.moveTo(working);
   await files.catchUp();
   await expect.poll(() => files.bytes(document)).toEqual(pdfSaying("12C"));
-  expect(await files.fileStore.list()).toHaveLength(1);
+  await expect
+    .poll(async () => (await files.fileStore.list()).map(({ name }) => name.includes(document.sha256)))
+    .toEqual([true, true]);
 });
 
 test.each([
@@ -144,7 +149,7 @@ test.each([
 ])("a saved copy goes by itself when %s", async (_, happen) => {
   const scene = await withTicket();
   await scene.files.save([scene.ticket]);
-  expect(await scene.files.fileStore.list()).toHaveLength(1);
+  expect(await scene.files.copies()).toHaveLength(1);
   await happen(scene).then(scene.app.refresh);
   await expect.poll(scene.files.fileStore.list, { timeout: 10_000 }).toEqual([]);
 });
@@ -171,4 +176,72 @@ test("once asked to, it keeps my next three days saved, but not a copy that I re
   expect(Object.keys(files.getState().files)).toEqual([ticket.id]);
   await files.remove(ticket).then(files.keepUp);
   expect(files.getState().files).toEqual({});
+});
+
+test("a save goes on after the app was closed during it", async () => {
+  const { app, ticket, files } = await withTicket();
+  let left;
+  app.moveTo(
+    forDownloads(async (...request) => {
+      const { list, read } = files.fileStore;
+      left ??= await Promise.all((await list()).map(async ({ name }) => [name, await read(name)]));
+      return noSignal(...request);
+    }),
+  );
+  await files.save([ticket]);
+  app.moveTo(working);
+  const later = filesOn(await app.relaunch(), memoryFileStore(Object.fromEntries(left)));
+  await later.catchUp();
+  await expect.poll(() => later.status(ticket)).toBe("saved");
+});
+
+test("updating goes on after one update was stopped, and meanwhile the old copy has its own name", async () => {
+  const { tour, ticket, files } = await withTicket({ fileName: "옛날 34A.pdf" });
+  const replace = async (seat) =>
+    (
+      await ok(
+        tour.owner.put(`/documents/${ticket.id}/file`, aForm({ fileName: seat, bytes: pdfSaying(seat) })),
+      )
+    ).document;
+  await files.save([ticket]);
+  const stopped = await replace("12C");
+  files.cancel(stopped);
+  await files.catchUp();
+  const meanwhile = await files.readSaved(ticket.id);
+
+  await replace("1A");
+  await files.catchUp();
+  await expect.poll(() => files.bytes(ticket)).toEqual(pdfSaying("1A"));
+  expect(meanwhile).toMatchObject({ fileName: "옛날 34A.pdf", sha256: ticket.sha256 });
+});
+
+test("a copy as release 1.0 saved it opens, and gets a picture of my page that follows my name and goes with the file", async () => {
+  const { tour, app, mina, ticket } = await withTicket();
+  const files = filesOn(app, memoryFileStore({ [nameFor(mina.id, ticket, 1)]: pdfSaying("34A") }));
+  const pdf = {
+    pageCount: 2,
+    texts: ["HAN/JIWOO", "BAK/MINAH"],
+    takePicture: async (page) => bytesOf(`page ${page}`),
+  };
+  onTestFinished(keepPagePictures(app.store, files, async (_, work) => work(pdf)));
+  const pictures = async () => (await files.copies()).filter(({ name }) => name.endsWith(".png"));
+  const pictureIn = (saved) => saved.getState().files[ticket.id]?.picture;
+  expect(await files.readSaved(ticket.id)).toMatchObject({ bytes: pdfSaying("34A"), fileName: null });
+  await expect.poll(() => pictureIn(files)).toMatchObject({ page: 1, certainty: "none" });
+
+  await ok(tour.owner.patch(`${tour.path}/members/${mina.id}`, { ticketName: "BAK MINAH" })).then(
+    app.refresh,
+  );
+  await expect.poll(() => pictureIn(files)).toMatchObject({ page: 2, pageCount: 2, certainty: "found" });
+  const restarted = createSavedFiles({ app: app.store, fileStore: files.fileStore, sha256 });
+  await restarted.keepUp();
+  expect([pictureIn(restarted), (await pictures()).length]).toEqual([pictureIn(files), 1]);
+
+  const { document } = await ok(
+    tour.owner.put(`/documents/${ticket.id}/file`, aForm({ bytes: pdfSaying("12C") })),
+  );
+  await files.catchUp();
+  await expect.poll(pictures).toMatchObject([{ name: expect.stringContaining(document.sha256) }]);
+  await files.remove(document);
+  expect(await files.fileStore.list()).toEqual([]);
 });

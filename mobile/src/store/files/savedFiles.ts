@@ -4,11 +4,19 @@ import { createStore } from "zustand/vanilla";
 
 import type { Transfer } from "../../../api/transfer";
 import { Unreachable } from "../../../api/unreachable";
-import type { FileStore } from "../../types/fileStore";
+import type { Bytes, FileStore } from "../../types/fileStore";
 import type { AppStore } from "../appStore";
 import { type Content, createFileCopies, type Digest } from "./copies";
 import { type Attempt, type FilesState, needsSaving, without } from "./filesState";
-import { nameFor } from "./offlineFile";
+import { createNameTags } from "./nameTags";
+import {
+  nameFor,
+  namesOf,
+  type OfflineFile,
+  type PictureFacts,
+  pictureName,
+  withPicture,
+} from "./offlineFile";
 import { canDownload, dueDocuments, strayCopies } from "./upkeep";
 import { logError, logged } from "../../device/errorLog";
 
@@ -28,17 +36,23 @@ export type SavedFiles = ReturnType<typeof createSavedFiles>;
 export function createSavedFiles({ app, fileStore, sha256 }: Options) {
   const { setState, ...store } = createStore<FilesState>(() => ({ loaded: false, files: {}, attempts: {} }));
   const copies = createFileCopies(fileStore, sha256, () => app.getState().backend);
+  const tags = createNameTags(fileStore);
   const inTurn = pLimit(DOWNLOADS_AT_ONCE);
   const running = new Map<string, AbortController>();
   let loading: Promise<void> | undefined;
   let wasOffline = false;
 
-  /** A store that cannot be listed holds nothing that could be opened, and saving to it will say so. */
-  const load = () =>
-    (loading ??= copies
-      .load()
-      .catch(logged("listing the saved files", {}))
-      .then((files) => setState({ files, loaded: true })));
+  async function readFolder(): Promise<void> {
+    // A store that cannot be listed holds nothing that could be opened, and saving to it will say so.
+    const stored = await fileStore.list().catch(logged("listing the saved files", []));
+    const files = await copies.load(stored);
+    const attempts: FilesState["attempts"] = {};
+    for (const { documentId, ...tag } of tags.load(stored))
+      if (files[documentId]?.sha256 !== tag.sha256) attempts[documentId] = { ...tag, state: "interrupted" };
+    setState({ files, attempts, loaded: true });
+  }
+  const load = () => (loading ??= readFolder());
+  const dropTags = (id: string) => tags.drop(id, store.getState().files[id]);
 
   function note(id: string, attempt: Attempt): void {
     setState(({ attempts }) => ({ attempts: { ...attempts, [id]: attempt } }));
@@ -55,6 +69,7 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
     running.set(id, controller);
     onProgress(0);
     try {
+      await tags.write(userId, document);
       const [file] = await inTurn(() =>
         copies.save(document, nameFor(userId, document, app.now()), { signal, onProgress }),
       );
@@ -66,12 +81,14 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
         }));
       }
       if (replaced && replaced.localUri !== store.getState().files[id]?.localUri)
-        await copies.remove([replaced]);
+        await copies.remove(namesOf(replaced));
     } catch (failure) {
       logError("saving a file", failure);
       if (!signal.aborted) note(id, { tourId, sha256, state: "failed", failure, tries });
     } finally {
       if (running.get(id) === controller) running.delete(id);
+      // A failed save keeps its tag, and so goes on after a restart.
+      if (!running.has(id) && store.getState().attempts[id]?.state !== "failed") await dropTags(id);
     }
   }
 
@@ -90,7 +107,8 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
     const { files, attempts } = store.getState();
     for (const id of ids) running.get(id)?.abort();
     setState({ files: without(files, ids), attempts: without(attempts, ids) });
-    await copies.remove(ids.flatMap((id) => files[id] ?? []));
+    await Promise.all(ids.map(dropTags));
+    await copies.remove(ids.flatMap((id) => files[id] ?? []).flatMap(namesOf));
   }
 
   /** Takes one tour's files, or with null all of them. */
@@ -105,15 +123,17 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
   function cancel({ id, tourId, sha256 }: TourDocument): void {
     running.get(id)?.abort();
     note(id, { tourId, sha256, state: "declined" });
+    void dropTags(id);
   }
 
   async function keepUp(): Promise<void> {
     await load();
     const state = app.getState();
     if (!state.hydrated || !state.me) return;
+    const forgetting = forget(strayCopies(state, store.getState()));
     const due = dueDocuments(state, store.getState(), app.now(), wasOffline);
     wasOffline = !state.online;
-    await Promise.all([forget(strayCopies(state, store.getState())), save(due)]);
+    await Promise.all([forgetting, save(due)]);
   }
 
   return {
@@ -122,6 +142,7 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
     cancel,
     wipe,
     keepUp,
+    uriOf: (name: string) => fileStore.uriOf(name),
 
     async remove(document: TourDocument): Promise<void> {
       const removing = forget([document.id]);
@@ -130,12 +151,25 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
     },
 
     /** The saved copy, even an outdated one. A copy that turns out lost or damaged no longer counts as saved. */
-    async readSaved(id: string): Promise<Content | null> {
+    async readSaved(id: string): Promise<(Content & { fileName: string | null }) | null> {
       await load();
       const file = store.getState().files[id];
       const content = file ? await copies.read(file) : null;
-      if (file && !content && store.getState().files[id] === file) await forget([id]);
-      return content;
+      if (file && !content && store.getState().files[id]?.localUri === file.localUri) await forget([id]);
+      return file && content ? { ...content, fileName: await tags.read(file) } : null;
+    },
+
+    /** Stores the picture of my page in place of any earlier one, unless its copy has gone meanwhile. */
+    async keepPicture(of: OfflineFile, facts: PictureFacts, bytes: Bytes): Promise<void> {
+      const name = pictureName(of, facts);
+      await fileStore.write(name, bytes);
+      const { files } = store.getState();
+      const file = files[of.documentId];
+      if (file?.localUri !== of.localUri) return copies.remove([name]);
+      setState({
+        files: { ...files, [of.documentId]: withPicture(file, { name, sizeBytes: bytes.length }) },
+      });
+      if (file.picture && file.picture.name !== name) await copies.remove([file.picture.name]);
     },
 
     /** Fetches a document to look at, without saving it. */

@@ -14,11 +14,14 @@ export const canDownload = ({ online, session }: AppState) => online && session 
 
 const documentsIn = ({ copies }: AppState) => Object.values(copies).flatMap((copy) => copy.documents);
 
-/** The ids of saved copies that are someone else's, or whose document is gone or no longer mine to see. */
-export function strayCopies(app: AppState, { files }: FilesState): string[] {
+/** The ids of copies and unfinished saves that are someone else's, or whose document is gone or no longer mine to see. */
+export function strayCopies(app: AppState, { files, attempts }: FilesState): string[] {
   const documentIds = new Set(documentsIn(app).map(({ id }) => id));
   const isUnlisted = (tourId: string) => app.toursKnown && !app.tours.some((tour) => tour.id === tourId);
-  return Object.values(files)
+  const unfinished = Object.entries(attempts).flatMap(([documentId, attempt]) =>
+    attempt.state === "saving" ? [] : { userId: app.me?.user.id, documentId, ...attempt },
+  );
+  return [...Object.values(files), ...unfinished]
     .filter(
       ({ userId, tourId, documentId }) =>
         userId !== app.me?.user.id ||
@@ -48,14 +51,17 @@ export function dueDocuments(
   if (!canDownload(app)) return [];
   const wanted = new Set([
     ...Object.keys(state.files),
-    ...Object.keys(state.attempts),
+    ...Object.keys(state.attempts).filter((id) => state.attempts[id]?.state !== "declined"),
     ...nextDaysIds(app, now),
   ]);
   return documentsIn(app).filter((document) => {
     if (!wanted.has(document.id) || statusOf(state, document) === "saved") return false;
     const attempt = state.attempts[document.id];
-    if (attempt?.state !== "failed") return !attempt;
+    if (!attempt || attempt.state === "interrupted") return true;
+    if (attempt.state === "saving") return false;
+    // Stopping one version, or failing at it, says nothing about the next.
     if (attempt.sha256 !== document.sha256) return true;
+    if (attempt.state === "declined") return false;
     return attempt.failure instanceof Unreachable && (isReconnected || attempt.tries < MAX_UNASKED_TRIES);
   });
 }

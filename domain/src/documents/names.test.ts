@@ -1,0 +1,98 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { suggestHolder } from "./holders";
+import { findMyPage, findPeople } from "./myPage";
+import { crewOf } from "./testing/crew";
+
+const pass = (name, flight = "KE 0703") => `Boarding pass\nPassenger\n${name}\tICN\t${flight}\nSeat 34A`;
+
+function pageOf(texts, me, ...others) {
+  const people = crewOf(me, ...others);
+  const { certainty, page } = findMyPage(texts, { userId: people[0].userId, people, flightNumber: "KE703" });
+  return `${certainty} ${page}`;
+}
+
+test.each([
+  ["Seo-yeon Lee", "KE703_LEE_SEOYEON"],
+  ["Seo-yeon Lee", "LEE/SEOYEON MS"],
+  ["Seo-yeon Lee", "LEE/SEO YEON"],
+  ["김민준=KIM MINJUN", "KIM/MINJUNMR"],
+  ["김민준=KIM MINJUN", "Minjun Kim"],
+  ["김민준=KIM/MIN JUN MR", "승객명 KIM MINJUN"],
+  ["김민준", "김민준님".normalize("NFD")],
+  ["Jörg Müller", "MUELLER/JOERG"],
+  ["Jörg Müller", "MULLER/JORG"],
+  ["Joerg Mueller", "Jörg Müller"],
+  ["Siobhán O’Brien (FOH)", "OBRIEN/SIOBHAN MISS"],
+])("%s is found as %s, on a page and in a file's name alike", (member, written) => {
+  expect(pageOf([pass("HAN/JIWOO"), pass(written)], member, "Jiwoo Han")).toBe("found 2");
+  expect(suggestHolder(`${written}.pdf`, crewOf(member, "Jiwoo Han"))).toBe(member.split("=")[0]);
+});
+
+test.each([
+  ["김민준=KIM MINJUN", "KIM/MINJUNG"],
+  ["김민준", "KE703_KIM_MINJUN"],
+  ["Mina Park", "Mina Cho"],
+  ["Austin Reed", "Hilton Austin voucher"],
+])("%s is not guessed to be %s", (member, written) => {
+  expect(pageOf(["", pass(written)], member)).toBe("none 1");
+  expect(suggestHolder(`${written}.pdf`, crewOf(member))).toBeNull();
+});
+
+test.each([
+  ["a longer name", "Min Kim", "KIM/MIN JUN"],
+  ["a longer Korean name", "김민준", "김민준호"],
+  ["two lines of a list", "Mina Park", "LEE/MINA\nPARK/JISOO"],
+  ["a name of one word", "Mina", "CHO/MINA"],
+  ["the person who booked", "Mina Park", "HAN/JIWOO\nBooked by Mina Park"],
+])("a page is not called mine for %s", (_, member, written) => {
+  expect(pageOf(["", pass(written)], member, "Jiwoo Han")).toBe("unsure 2");
+});
+
+test("of several pages, mine is the pass with this flight, and neither the list nor one that I booked", () => {
+  const booked = (text) => `${text}\nBooked by Mina Park`;
+  const passes = [pass("PARK/MINA", "KE7031"), pass("HAN/JIWOO"), pass("PARK/MINA"), pass("DOE/JOHN")];
+  const texts = ["KE703\nPARK/MINA\nHAN/JIWOO\nLEE/SORA", ...passes.map(booked)];
+  expect(pageOf(texts, "Mina Park", "Jiwoo Han", "Sora Lee")).toBe("found 4");
+});
+
+test("my name on tickets comes before my stage name, and namesakes choose for themselves", () => {
+  expect(pageOf([pass("PARK/JAY"), pass("PARK/JAEBEOM")], "Jay Park=PARK JAEBEOM")).toBe("found 2");
+  const twins = ["김민준=KIM MINJUN", "Minjun Kim"];
+  expect(pageOf(["", pass("KIM/MINJUN")], ...twins)).toBe("unsure 2");
+  expect(findPeople([pass("KIM/MINJUN"), pass("HAN/JIWOO")], crewOf(...twins, "Jiwoo Han"))).toEqual([
+    "Jiwoo Han",
+  ]);
+});
+
+test("in a party whose names differ by a syllable, each finds their own pass, and nobody is given another's", () => {
+  const given = fc.shuffledSubarray(["MIN", "JUN", "JUNG", "SEO", "A"], { minLength: 1, maxLength: 2 });
+  const traveller = fc.record({
+    family: fc.constantFrom("KIM", "LEE"),
+    given,
+    space: fc.constantFrom("", " ", "-"),
+    title: fc.constantFrom("", " MR", "MS"),
+    isBooked: fc.boolean(),
+  });
+  const nameOf = ({ family, given }) => `${family} ${given.join("")}`;
+  fc.assert(
+    fc.property(
+      fc.uniqueArray(traveller, { selector: nameOf, minLength: 2, maxLength: 25, size: "max" }),
+      (party) => {
+        const booked = party.filter(({ isBooked }) => isBooked);
+        const texts = booked.map(({ family, given, space, title }) =>
+          pass(`${family}/${given.join(space)}${title}`),
+        );
+        for (const one of party) {
+          // A member's phone knows no name on tickets but their own.
+          const found = pageOf(texts, `나=${nameOf(one)}`);
+          expect(found).toMatch(
+            one.isBooked ? new RegExp(`^found ${booked.indexOf(one) + 1}$`) : /^(none|unsure)/,
+          );
+        }
+      },
+    ),
+    { seed: 21, numRuns: 60 },
+  );
+});

@@ -1,0 +1,1 @@
+export type FittedPictureProps = { uri: string; label: string; onShown: () => void; onFailed: () => void };
