@@ -37,11 +37,16 @@ export function stillMarking(behindThePage: ChangeEntry[], cursor: string): Chan
   return [...marking, ...standingCancellations(behindThePage)].sort(byNewest);
 }
 
-/** Who cancelled an event, when and why. A promoter who was connected to it afterwards has no such entry. */
+/**
+ * Who cancelled an event, when and why, also if that was before it was deleted and restored. A promoter who was
+ * connected to it afterwards has no such entry.
+ */
 export function cancellationOf(
-  { changes, earlierChanges }: Pick<TourCopy, "changes" | "earlierChanges">,
+  copy: Pick<TourCopy, "changes" | "earlierChanges">,
   eventId: string,
 ): ChangeEntry | undefined {
-  const ofEvent = [...changes, ...earlierChanges].filter((entry) => entry.eventId === eventId);
+  const ofEvent = [...copy.changes, ...copy.earlierChanges].filter((entry) => entry.eventId === eventId);
+  const formerId = ofEvent.find(({ restoredFrom }) => restoredFrom)?.restoredFrom;
+  if (formerId && !ofEvent.some(({ field }) => field === "cancelled")) return cancellationOf(copy, formerId);
   return standingCancellations(ofEvent.sort(byNewest))[0];
 }

@@ -54,7 +54,10 @@ export function valuesOf(text: string | null, entry: EditedField): Partial<Event
 export function changedFields(before: EventFields, after: EventFields): EditedField[] {
   const valueIn = (event: EventFields, field: EventField) =>
     field === "unconfirmedFields" ? chosenFlags(event[field], [before, after]) : event[field];
-  const differs = (field: EventField) => !isSame(valueIn(before, field), valueIn(after, field));
+  // An arrival that had the departure's zone keeps it by naming it.
+  const keepsEndZone = before.endTimezone === null && after.endTimezone === before.timezone;
+  const differs = (field: EventField) =>
+    !(field === "endTimezone" && keepsEndZone) && !isSame(valueIn(before, field), valueIn(after, field));
   const writesEntry = (field: EventField) => {
     // Without a start to tell of the new day, the date has to.
     const toldBy = field === "date" && after.startLocal === null ? null : EVENT_FIELDS[field].toldBy;

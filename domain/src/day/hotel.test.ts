@@ -47,7 +47,47 @@ describe("on the day of a move", () => {
   });
 
   test("a cancelled flight takes me nowhere", () => {
-    expect(hotel([open, reported(toTaipei, "cancelled"), taipei], "5 22:00 Osaka")).toBe("leaving Osaka");
+    expect(hotel([open, reported(toTaipei, "cancelled"), taipei], "5 22:00 Osaka")).toBe("Osaka");
+  });
+
+  const checkedOut = stay("Osaka", "3 15:00 Osaka", "5 11:00 Osaka");
+  const cancelled = reported(toTaipei, "cancelled");
+
+  test.each([
+    ["the airline cancels", [cancelled], null],
+    ["a planner cancels", [{ ...toTaipei, cancelled: true }], null],
+    ["it is delayed overnight", [reported(toTaipei, "delayed", "6 10:00 Osaka")], "Taipei"],
+    [
+      "I am rebooked for the next day",
+      [cancelled, flight("new", "6 10:00 Osaka", "6 12:00 Taipei")],
+      "Taipei",
+    ],
+    [
+      "I take the next day's ferry",
+      [cancelled, ground("ferry", "6 08:00 Osaka", "6 19:00 Taipei")],
+      "Taipei",
+    ],
+  ])("the hotel beyond a flight is not mine before I get there, when %s", (_, journeys, nextNight) => {
+    const hotels = ["5 22:00 Osaka", "6 22:00 Osaka"].map((when) =>
+      hotel([checkedOut, ...journeys, taipei], when),
+    );
+    expect(hotels).toEqual(["leaving Osaka", nextNight]);
+  });
+
+  test("within one zone, a cancelled flight leaves me the room booked for the wait, or the far one by train", () => {
+    const home = flight("flight", "5 14:00 Osaka", "5 15:10 Osaka", { locationName: "Itami (ITM)" });
+    const events = [
+      checkedOut,
+      reported(home, "cancelled", null, "5 12:00 Osaka"),
+      stay("Tokyo", "5 18:00 Osaka", null, NEXT_LEG),
+    ];
+    const inn = stay("Airport inn", "5 15:00 Osaka", null, { updatedAt: "2027-03-05T04:00:00.000Z" });
+    const added = [[], [inn], [ground("train", "5 16:00 Osaka")]];
+    expect(added.map((more) => hotel([...events, ...more], "5 22:00 Osaka"))).toEqual([
+      "leaving Osaka",
+      "Airport inn",
+      "Tokyo",
+    ]);
   });
 
   test("the night bus has taken me away already", () => {

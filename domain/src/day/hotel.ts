@@ -1,5 +1,6 @@
 import type { Itinerary } from "./itinerary";
 import type { Timed } from "./order";
+import { whichAreOutOfReach } from "./outOfReach";
 import { hasLeft, isCancelled, lastKnownStart } from "../flights/status";
 import { expectedDay, isFlight } from "../journey/delays";
 import { isJourney, type TourEvent } from "../schemas/event";
@@ -52,7 +53,8 @@ function overrides({ userId }: Itinerary, stay: TourEvent, other: TourEvent): bo
 }
 
 function bedOf(itinerary: Itinerary, date: string, flown: Timed[]): TourEvent | undefined {
-  const latestFirst = itinerary.myStays.filter((stay) => stay.date <= date).reverse();
+  const isOutOfReach = whichAreOutOfReach(itinerary, date);
+  const latestFirst = itinerary.myStays.filter((stay) => stay.date <= date && !isOutOfReach(stay)).reverse();
   const booked = latestFirst.filter((stay, index) => {
     if (stay.endLocal !== null) return date < dateOf(stay.endLocal);
     if (date > stay.date && date > (legOf(itinerary, stay)?.endDate ?? "")) return false;

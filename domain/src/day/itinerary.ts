@@ -65,7 +65,7 @@ function index(
   const mine = planned.filter(({ cancelled }) => !cancelled);
   const route = planned.filter((event) => !isStay(event) && (!event.cancelled || cutsOff(event)));
   const grounded = notRebooked(route).sort(compareEvents);
-  const myTimed = withDelays(inTimeOrder(route), grounded).filter(({ event }) => !event.cancelled);
+  const myTimed = withDelays(inTimeOrder(route), grounded, mine).filter(({ event }) => !event.cancelled);
   return {
     tour,
     legs,

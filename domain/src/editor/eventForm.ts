@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { endOf, hasOnlyCheckOutDate, USUAL_CHECK_OUT } from "./formEnd";
+import { endOf, hasOnlyCheckOutDate } from "./formEnd";
 import {
   END_INPUTS,
   type EventFormValues,
@@ -21,7 +21,7 @@ import { isSame, pick } from "../edits/merge";
 import { TIME_FIELDS, unitOf } from "../edits/units";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, EVENT_FIELDS, type OptionalField } from "../events/fields";
 import { type EventFields, eventFieldsInput, eventSchema, type EventType, type Flag } from "../schemas/event";
-import { endZone } from "../time/eventTimes";
+import { endsOnDateAlone, endZone } from "../time/eventTimes";
 
 /** The form's values as they would be saved: with the suggested title, and without the fields of other types. */
 export type CompleteValues = EventFormValues & { title: string };
@@ -53,10 +53,7 @@ export function openForm({ opened, role, locale }: FormContext): EventFormValues
   // A title that someone may not edit must not follow what they do edit.
   const titleFollows = mayEditField(role, "title") && followingTitle(opened, opened, locale) !== null;
   const flags = chosenFlags(opened.unconfirmedFields, [opened]);
-  const lacksCheckOutTime =
-    opened.type === "hotel_checkin" &&
-    flags.includes("endLocal") &&
-    opened.endLocal?.endsWith(USUAL_CHECK_OUT);
+  const lacksCheckOutTime = flags.includes("endLocal") && endsOnDateAlone(opened);
   return {
     ...pick(opened, EVENT_FIELD_NAMES),
     title: titleFollows ? null : opened.title,

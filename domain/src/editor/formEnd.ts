@@ -3,9 +3,7 @@ import { endAfter, lengthOf, retypedEnd, shiftLocal, startDateOf } from "./retim
 import { mayBelongToNightBefore } from "../edits/eventRules";
 import type { EventFields } from "../schemas/event";
 import { dateOf, daysBetween, shiftDate } from "../time/dates";
-
-/** An end is stored with a time, so a check-out of which only the date is known gets this one, as unconfirmed. */
-export const USUAL_CHECK_OUT = "11:00";
+import { END_OF_DAY, endsOnDateAlone } from "../time/eventTimes";
 
 export function hasOnlyCheckOutDate({ endLocal, typedEnd }: EventFormValues): boolean {
   return endLocal !== null && typedEnd?.time === null;
@@ -21,12 +19,16 @@ export function usualCheckOutDate(values: EventFormValues, { tour }: FormContext
 
 /** Where a start that has passed the saved end takes it: an event keeps its length, and a stay its nights. */
 export function pushedEnd(values: EventFormValues, opened: EventFields): string | null {
-  const { date, startLocal } = values;
+  const { startLocal } = values;
   const { endLocal } = values.anchor;
   if (endLocal === null || opened.endLocal === null || values.isEndDateChosen) return null;
   if (values.type === "hotel_checkin") {
     const days = daysBetween(startDateOf(opened), startDateOf(values));
-    return days > 0 && (startLocal ?? `${date}T23:59`) >= endLocal ? shiftLocal(opened.endLocal, days) : null;
+    const isPassed =
+      startLocal === null || endsOnDateAlone(opened)
+        ? startDateOf(values) >= dateOf(endLocal)
+        : startLocal >= endLocal;
+    return days > 0 && isPassed ? shiftLocal(opened.endLocal, days) : null;
   }
   // A new zone alone moves no end: a flight from farther away does not take as long as the old one.
   const isPassed = [opened, values].every((zones) => !lengthOf({ ...zones, startLocal, endLocal }));
@@ -36,7 +38,7 @@ export function pushedEnd(values: EventFormValues, opened: EventFields): string 
 
 /** The end, from what was saved and what was entered. So it is the same in whichever order the form is filled in. */
 export function endOf(values: EventFormValues, context: FormContext): string | null {
-  const { typedEnd, startLocal } = values;
+  const { typedEnd } = values;
   const untyped = pushedEnd(values, context.opened) ?? values.anchor.endLocal;
   if (!typedEnd) return untyped;
   const { time } = typedEnd;
@@ -44,9 +46,7 @@ export function endOf(values: EventFormValues, context: FormContext): string | n
 
   if (values.type === "hotel_checkin") {
     if (time !== null) return `${date ?? usualCheckOutDate(values, context)}T${time}`;
-    const usual = `${date}T${USUAL_CHECK_OUT}`;
-    const isDayRoom = startLocal !== null && dateOf(startLocal) === date && startLocal > usual;
-    return date && (isDayRoom ? `${date}T23:59` : usual);
+    return date && `${date}T${END_OF_DAY}`;
   }
   if (time === null) return null;
   if (date && values.isEndDateChosen) return `${date}T${time}`;

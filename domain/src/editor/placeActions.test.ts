@@ -2,8 +2,10 @@ import { describe, expect, test } from "vitest";
 
 import { blankEvent } from "./eventForm";
 import {
+  clearPlace,
   confirmPin,
   droppedByAddress,
+  isKeptUnderNewName,
   keepPlace,
   leaveName,
   pickPlace,
@@ -16,6 +18,7 @@ import { isSamePlace } from "./samePlace";
 import { aForm, enterTime, keyByKey } from "./testing/aForm";
 import { pickDate } from "./timeActions";
 import { chooseType, moveToLeg, pickZone, zonesInQuestion } from "./zoneActions";
+import { changedFields } from "../changes/entries";
 import { eventEditBetween } from "../edits/editBetween";
 import { followThrough } from "../edits/eventRules";
 import { measureFarPin } from "../places/farPin";
@@ -67,6 +70,10 @@ describe("a typed name", () => {
     ["Hall A", "Hall B", false],
     ["Hyatt North", "Hyatt South", false],
     ["부산역", "울산역", false],
+    ["신촌역", "신천역", false],
+    ["롯대호텔", "롯데호텔", true],
+    ["東京駅北口", "東京駅南口", false],
+    ["Incheon (ICN) Gate 1", "Incheon (ICN) Gate 12", false],
   ])("%s retyped as %s is the same place: %s", (before, after, isSame) => {
     expect(isSamePlace(before, after)).toBe(isSame);
   });
@@ -76,6 +83,19 @@ describe("a typed name", () => {
     expect(elsewhere.saved).toMatchObject({ address: null, lat: null, lng: null });
     expect(elsewhere.act(keepPlace("start"), name("start", "Olympic Hall 2")).saved).toMatchObject(door);
     expect(elsewhere.act(name("start", "Starlight Hall")).saved).toMatchObject(door);
+  });
+
+  test("that looks like a corrected spelling keeps them, but not in silence", () => {
+    const respelt = hall.act(name("start", "Starlight Hall"));
+    const cleared = respelt.act(clearPlace("start"));
+    const forms = [hall, hall.act(name("start", "STARLIHGT hall")), respelt, cleared];
+    expect(forms.map(({ values }) => isKeptUnderNewName(values, "start"))).toEqual([
+      false,
+      false,
+      true,
+      false,
+    ]);
+    expect([respelt.saved, cleared.saved]).toMatchObject([door, { address: null, lat: null }]);
   });
 
   test("of a station leaves nothing of the airport in a flight that became a train", () => {
@@ -241,4 +261,24 @@ describe("a hall in Seoul", () => {
     expect(aForm(confirmed.saved, { measureFarPin }).saved.lat).toBe(35.1);
     expect(confirmed.act(typePin("start", "35.1, -129.04")).problems).toEqual(["pinText: pin_far"]);
   });
+});
+
+test("an arrival that keeps its zone when the departure gets another is no change", () => {
+  const home = { ...ke17, endLocal: "2027-03-05T23:00", endTimezone: null };
+  const { saved } = aForm(home).act(pickZone("start", "Asia/Taipei"));
+  expect([saved.endTimezone, changedFields(home, saved)]).toEqual([SEOUL, ["timezone"]]);
+});
+
+test.each([
+  ["everyone's flight", {}, [PACIFIC, SEOUL]],
+  ["its own people's flight", { connectedUserIds: [uuid(1), uuid(2)] }, [PACIFIC, SEOUL]],
+  ["another party's flight", { connectedUserIds: [uuid(2)] }, []],
+  ["a flight that a planner cancelled", { cancelled: true }, []],
+  ["a flight that its airline cancelled", { flightStatus: { status: "cancelled" } }, []],
+])("the zone of a new show after %s is in question only if they fly", (_, fields, zones) => {
+  const show = { ...blankEvent("show", aLeg(), "2027-03-05"), connectedUserIds: [uuid(1)] };
+  const form = aForm(show, { legs, events: [Object.assign({}, ke17, fields)] }).act(
+    enterTime("start", "2000"),
+  );
+  expect(asked("start", form)).toEqual(zones);
 });

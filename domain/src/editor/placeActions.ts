@@ -15,6 +15,7 @@ import { unitOf } from "../edits/units";
 import { EMPTY_DETAILS, type OptionalField } from "../events/fields";
 import { countryOf, type End, END_FIELDS } from "../handoff/place";
 import { airportCodeIn } from "../places/airportCode";
+import { searchKey } from "../places/searchKey";
 
 type Changes = Partial<EventFormValues>;
 
@@ -49,6 +50,14 @@ function dropStale(values: EventFormValues, end: End): EventFormValues {
 export function droppedByName({ places }: EventFormValues, end: End): PlaceMemory["dropped"] | null {
   const { own, dropped } = places[end];
   return Object.keys(dropped).length > 0 && !own.includes(END_FIELDS[end].address) ? dropped : null;
+}
+
+/** Whether the old address or pin stays under a name that only looks alike. Bolton is one letter from Boston. */
+export function isKeptUnderNewName(values: EventFormValues, end: End): boolean {
+  const [old, typed] = [values.places[end].name, values[END_FIELDS[end].name]];
+  return (
+    old !== null && typed !== null && searchKey(old) !== searchKey(typed) && dropStale(values, end) !== values
+  );
 }
 
 /** The pin that went with the old address. */
@@ -136,6 +145,11 @@ export function typeLocalAddress(end: End, text: string): FormAction {
 /** For a place that only has a new name. */
 export function keepPlace(end: End): FormAction {
   return (values) => remember(restoreDropped(values, end), end, { name: null });
+}
+
+/** For another place, whose name only looks like the old one's. */
+export function clearPlace(end: End): FormAction {
+  return (values) => dropStale(values, end);
 }
 
 export function setPin(end: End, pin: Pin | null): FormAction {

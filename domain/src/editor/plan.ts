@@ -1,5 +1,5 @@
 import { compareLegs } from "../day/order";
-import { type EventFields, isJourney } from "../schemas/event";
+import { type EventFields, isJourney, type TourEvent } from "../schemas/event";
 import type { LegFields } from "../schemas/leg";
 import type { Member } from "../schemas/member";
 import type { Party } from "../schemas/party";
@@ -9,8 +9,15 @@ import { toInstant } from "../time/zones";
 
 export type PlannedLeg = LegFields & { id: string };
 
+type PlannedEvent = EventFields & Partial<Pick<TourEvent, "flightStatus">>;
+
 /** What an editor knows of the rest of the tour: a tour's copy, or an import's draft. */
-export type PlannedTour = { legs: PlannedLeg[]; events: EventFields[]; members: Member[]; parties?: Party[] };
+export type PlannedTour = {
+  legs: PlannedLeg[];
+  events: PlannedEvent[];
+  members: Member[];
+  parties?: Party[];
+};
 
 export function isWithinLeg(date: string, leg: Pick<LegFields, "startDate" | "endDate">): boolean {
   return leg.startDate <= date && date <= leg.endDate;

@@ -172,13 +172,17 @@ describe("a stay", () => {
   });
 
   test("keeps a check-out date without a time, as unconfirmed until a time is typed", () => {
-    const dated = { endLocal: march("07T11:00"), unconfirmedFields: ["endLocal"] };
+    const dated = { endLocal: march("07T23:59"), unconfirmedFields: ["endLocal"] };
     const open = stay.act(removeEnd).saved;
     expect(open).toMatchObject({ endLocal: null, unconfirmedFields: [] });
     expect(aForm(open).act(pickEndDate(march("07"))).saved).toMatchObject(dated);
     const emptied = stay.act(end("")).saved;
     expect(emptied).toMatchObject(dated);
     expect(aForm(emptied).act(start("1600")).saved).toMatchObject(dated);
-    expect(aForm(emptied).act(end("11")).saved).toMatchObject({ ...dated, unconfirmedFields: [] });
+    expect(aForm(emptied).act(end("11")).saved).toMatchObject({
+      endLocal: march("07T11:00"),
+      unconfirmedFields: [],
+    });
+    expect(aForm(emptied).act(pickDate(march("07"))).saved.endLocal).toBe(march("09T23:59"));
   });
 });

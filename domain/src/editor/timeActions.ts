@@ -1,10 +1,10 @@
-import { USUAL_CHECK_OUT } from "./formEnd";
 import { END_INPUTS, type EventFormValues, type FormAction } from "./formValues";
 import { acrossMidnight, fitsItsDay, movedByDays, retypedStart, shiftLocal, startDateOf } from "./retime";
 import { readTypedTime } from "./typedTime";
 import type { End } from "../handoff/place";
 import type { EventFields } from "../schemas/event";
 import { dateOf, daysBetween, shiftDate, timeOf } from "../time/dates";
+import { END_OF_DAY } from "../time/eventTimes";
 
 const read = (text: string) => (text.trim() ? readTypedTime(text) : { time: null });
 
@@ -87,7 +87,7 @@ export const moveToThatNight: FormAction = (values, { opened }) => {
 /** For a date that was offered to fit the time: if the time is retyped, the date may follow again. */
 export function acceptEndDate(date: string): FormAction {
   return ({ anchor, endLocal, typedEnd }) => ({
-    anchor: { ...anchor, endLocal: `${date}T${endLocal ? timeOf(endLocal) : USUAL_CHECK_OUT}` },
+    anchor: { ...anchor, endLocal: `${date}T${endLocal ? timeOf(endLocal) : END_OF_DAY}` },
     typedEnd: typedEnd ?? { time: endLocal && timeOf(endLocal) },
   });
 }

@@ -2,6 +2,7 @@ import type { EventFormValues, FormAction, FormContext } from "./formValues";
 import { isWithinLeg, legsAround, type PlannedLeg, zonesAt, zonesOfDay } from "./plan";
 import { startDateOf } from "./retime";
 import { isSamePlace } from "./samePlace";
+import { promoterIdsOf } from "../crew/nobody";
 import type { End } from "../handoff/place";
 import { airportCodeIn } from "../places/airportCode";
 import { type EventFields, type EventType, isJourney } from "../schemas/event";
@@ -47,7 +48,7 @@ export function chooseType(type: EventType): FormAction {
   };
 }
 
-/** Where the tour is at the event's start, if the event was put there in this form and has another zone. */
+/** Where the event's people are at its start, if it was put there in this form and has another zone. */
 function zonesOfTour(values: EventFormValues, { opened, isNew, tour }: FormContext): string[] {
   const { date, timezone } = values;
   const isMoved = date !== opened.date && startDateOf(values) !== startDateOf(opened);
@@ -57,7 +58,18 @@ function zonesOfTour(values: EventFormValues, { opened, isNew, tour }: FormConte
 
   const isItself = (event: EventFields) =>
     event.startLocal === opened.startLocal && event.title === opened.title;
-  const zones = zonesAt(values, { legs: tour.legs, events: tour.events.filter((event) => !isItself(event)) });
+  const promoters = promoterIdsOf(tour.members);
+  const travellersOf = ({ connectedUserIds }: Pick<EventFields, "connectedUserIds">) =>
+    connectedUserIds.filter((id) => !promoters.includes(id));
+  const people = travellersOf(values);
+  const sharesPeople = (others: string[]) =>
+    people.length === 0 || others.length === 0 || others.some((id) => people.includes(id));
+  const events = tour.events
+    .filter(
+      (event) => isJourney(event.type) && !isItself(event) && event.flightStatus?.status !== "cancelled",
+    )
+    .filter((event) => sharesPeople(travellersOf(event)));
+  const zones = zonesAt(values, { legs: tour.legs, events });
   // A show in Malmö is not in doubt because the party landed in Copenhagen.
   const hasLegsZone = tour.legs.some((leg) => leg.id === values.legId && leg.timezone === timezone);
   const noonIn = (zone: string) => toInstant(`${date}T12:00`, zone);

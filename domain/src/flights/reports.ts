@@ -1,5 +1,6 @@
 import { flightKeyOf, flightOf, hopKeyOf, keyOfFlight } from "./hop";
-import { isDelayBeforePlan, isWaiting, meansLeft, MOST_EARLY, shownStatus } from "./status";
+import { isDelayBeforePlan, isWaiting, meansLeft, shownStatus } from "./status";
+import { isOfAnotherHop } from "./whichHop";
 import { type EntryDraft, flightEntries, type FlightNews, type Save } from "../changes/entries";
 import { Refusal } from "../refusal";
 import type { TourEvent } from "../schemas/event";
@@ -7,7 +8,6 @@ import { parseOrRefuse } from "../schemas/fields";
 import { flightInput, type FlightStatus, type TourReport } from "../schemas/flight";
 import { dateOf } from "../time/dates";
 import { startInstant } from "../time/eventTimes";
-import { toLocal } from "../time/zones";
 
 export const NOTHING_KNOWN = {
   status: "unknown",
@@ -24,10 +24,8 @@ export function reportedEvents(events: TourEvent[], report: TourReport, newsAt: 
   const news = { ...NOTHING_KNOWN, ...report };
   if (!report.eventId) {
     const key = keyOfFlight(parseOrRefuse(flightInput, report));
-    return events.filter(
-      (event) =>
-        flightKeyOf(event) === key && !isDelayBeforePlan(news, event) && !isOfEarlierHop(news, newsAt, event),
-    );
+    const hops = events.filter((event) => flightKeyOf(event) === key);
+    return hops.filter((event) => !isOfAnotherHop(news, newsAt, event, hops));
   }
   const named = events.find(({ id }) => id === report.eventId);
   const key = named && hopKeyOf(named);
@@ -59,15 +57,6 @@ export function latestReport(reports: StoredReport[]): StoredReport | undefined 
     .find(({ flight }) => flight.status !== "unknown");
 }
 
-/** If a number has left hours before my departure, that was its earlier hop, and mine is still to come. */
-function isOfEarlierHop({ status, estDeparture }: FlightNews, newsAt: string, event: TourEvent): boolean {
-  const leftAt = Date.parse(estDeparture ?? newsAt);
-  const isTooEarly = leftAt < (startInstant(event) ?? -Infinity) - MOST_EARLY;
-  return (
-    meansLeft(status) && isTooEarly && dateOf(toLocal(leftAt, event.timezone)) === nameOfFlight(event).date
-  );
-}
-
 /** A flight that leaves or is cancelled keeps its last estimate, since its arrival or its banner counts from that. */
 function estimateAfter(event: TourEvent, { flight, newsAt }: StoredReport): string | null {
   if (flight.status !== "cancelled" && !meansLeft(flight.status)) return flight.estDeparture;
@@ -80,23 +69,27 @@ function estimateAfter(event: TourEvent, { flight, newsAt }: StoredReport): stri
 
 /**
  * The status that the reports give an event. A tour's report on a whole flight reaches an event that joins
- * the flight, but does not return to one from which a new start has cleared it.
+ * the flight, but does not return to one from which a new start has cleared it. Its other hops are among `flights`.
  */
 export function statusFrom(
   reports: StoredReport[],
   event: TourEvent,
-  { joins = false } = {},
+  { joins = false, flights = [] }: { joins?: boolean; flights?: TourEvent[] } = {},
 ): FlightStatus | null {
   const [hopKey, flightKey] = [hopKeyOf(event), flightKeyOf(event)];
   const hearsTour = joins || event.flightStatus?.source === "tour";
-  const isAboutIt = (report: StoredReport) =>
-    report.key === hopKey ||
-    (report.key === flightKey &&
-      (hearsTour || report.flight.source !== "tour") &&
-      !isOfEarlierHop(report.flight, report.newsAt, event));
-  const latest = latestReport(
-    reports.filter((report) => isAboutIt(report) && !isDelayBeforePlan(report.flight, event)),
-  );
+  const shown = shownStatus(event);
+  function heardOf(report: StoredReport): StoredReport[] {
+    const { key, flight, newsAt } = report;
+    if (key === hopKey) return isDelayBeforePlan(flight, event) ? [] : [report];
+    if (key !== flightKey || (flight.source === "tour" && !hearsTour)) return [];
+    const hops = flights.filter((other) => flightKeyOf(other) === key);
+    if (!isOfAnotherHop(flight, newsAt, event, hops)) return [report];
+    // News of another hop has taken the place of this source's last word on mine, which still holds.
+    const stillHolds = shown?.source === flight.source && hops.some((hop) => hopKeyOf(hop) !== hopKey);
+    return stillHolds ? [{ key, flight: shown, newsAt: shown.fetchedAt }] : [];
+  }
+  const latest = latestReport(reports.flatMap(heardOf));
   return latest ? { ...latest.flight, estDeparture: estimateAfter(event, latest) } : null;
 }
 

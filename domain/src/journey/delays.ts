@@ -1,8 +1,8 @@
-import type { Timed } from "../day/order";
+import { compareEvents, type Timed } from "../day/order";
 import { expectedTimes, hasLeft, isCancelled, lastKnownStart } from "../flights/status";
 import { airportCodeIn } from "../places/airportCode";
 import { isJourney, type TourEvent } from "../schemas/event";
-import { dateOf, DAY, HOUR } from "../time/dates";
+import { dateOf, DAY, HOUR, shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 import { toLocal } from "../time/zones";
 
@@ -29,11 +29,42 @@ export function isSamePlace(a: string | null, b: string | null): boolean {
   return a !== null && (airportCodeIn(a) ?? a) === (airportCodeIn(b) ?? b);
 }
 
-/** Whether an event lies where a flight leaves from, as the ride back to the hotel and the new one to the airport do. */
-function isOnThisSide(event: TourEvent, flight: TourEvent): boolean {
+export const startsOrEndsAt = (event: TourEvent, place: string | null) =>
+  isSamePlace(place, event.locationName) || isSamePlace(place, event.destinationName);
+
+/** Whether a planner saved the event when the flight's delay or cancellation was already known. */
+export const isPlannedAround = (event: TourEvent, flight: TourEvent) =>
+  event.updatedAt > (flight.cancelled ? flight.updatedAt : (flight.flightStatus?.fetchedAt ?? ""));
+
+/**
+ * Whether an event lies where a flight leaves from, as the ride back to the hotel and the new call and ride to the
+ * airport do. Within one zone only the places tell, among `mine`, and what a planner entered in reply to the news.
+ */
+function isOnThisSide(event: TourEvent, flight: TourEvent, mine: TourEvent[]): boolean {
   if (endZone(flight) !== flight.timezone) return event.timezone === flight.timezone;
-  const places = isFlight(event) ? [event.locationName] : [event.locationName, event.destinationName];
-  return places.some((place) => isSamePlace(place, flight.locationName));
+  if (isFlight(event)) return isSamePlace(event.locationName, flight.locationName);
+  if (startsOrEndsAt(event, flight.locationName)) return true;
+  const there = mine.filter((other) => !isFlight(other) && startsOrEndsAt(other, event.locationName));
+  const since = shiftDate(flight.date, -1);
+  const lately = there.filter(
+    (other) => dateOf(other.endLocal ?? other.date) >= since && other.date <= event.date,
+  );
+  if (lately.some((other) => startsOrEndsAt(other, flight.destinationName))) return false;
+  const isEarlier = (other: TourEvent) => compareEvents(other, flight) < 0;
+  const hotel = mine
+    .filter((other) => other.type === "hotel_checkin" && other.date < flight.date)
+    .sort(compareEvents)
+    .at(-1);
+  return (
+    there.some((other) => other === hotel) ||
+    lately.some(
+      (other) =>
+        startsOrEndsAt(other, flight.locationName) || (other.type !== "hotel_checkin" && isEarlier(other)),
+    ) ||
+    (event.type === "call_time" &&
+      isPlannedAround(event, flight) &&
+      !lately.some(({ type }) => type === "show"))
+  );
 }
 
 /** One person's cancelled flights, but for those whose route a planner has since booked again. */
@@ -51,26 +82,26 @@ export function notRebooked(mine: TourEvent[]): TourEvent[] {
 export const arrivalOf = ({ start, end }: Timed) => end ?? start;
 
 /** A train can take the place of a cancelled flight. */
-function reachesFarEnd(event: TourEvent, flight: TourEvent): boolean {
+export function reachesFarEnd(event: TourEvent, flight: TourEvent): boolean {
   return isJourney(event.type) && endZone(event) !== event.timezone && endZone(event) === endZone(flight);
 }
 
 /**
  * One person's events, given in their planned order, at the times that they count from: a delayed flight
- * from its estimate, and a journey at its far end from no sooner than its landing.
+ * from its estimate, and a journey at its far end from no sooner than its landing. `mine` has their stays too.
  */
-export function withDelays(planned: Timed[], cancelledFlights: TourEvent[]): Expected[] {
+export function withDelays(planned: Timed[], cancelledFlights: TourEvent[], mine: TourEvent[]): Expected[] {
   let late: Timed | undefined;
   let cancelled: Timed | undefined;
 
   function expectOf(timed: Timed): Expected {
     const { event, start, end } = timed;
     if (isCancelled(event) || hasLeft(event)) return timed;
-    if (late && start < arrivalOf(late) && !isOnThisSide(event, late.event)) {
+    if (late && start < arrivalOf(late) && !isOnThisSide(event, late.event, mine)) {
       const wait = mayBeJourney(event) ? arrivalOf(late) - start : 0;
       return { event, start: start + wait, end: end === null ? null : end + wait, behind: late };
     }
-    if (!cancelled || isFlight(event) || isOnThisSide(event, cancelled.event)) return timed;
+    if (!cancelled || isFlight(event) || isOnThisSide(event, cancelled.event, mine)) return timed;
     return start <= arrivalOf(cancelled) + MEETS_WITHIN ? { ...timed, behind: cancelled } : timed;
   }
 

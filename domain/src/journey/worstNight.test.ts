@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { journeyCardOf } from "./nextJourney";
-import { at, call, flight, march, pickup, reported, show, tourOf } from "../day/testing/tours";
+import { at, call, flight, march, pickup, reported, show, stay, tourOf } from "../day/testing/tours";
 import { todayOf } from "../day/today";
 
 /** The card from top to bottom. What leads is in capitals, and "!" marks what a flight keeps me from. */
@@ -131,6 +131,26 @@ describe("a flight that is delayed to tomorrow evening", () => {
     const home = flight("flight", "5 21:00 Seoul", "5 22:10 Seoul", { locationName: "Jeju (CJU)" });
     const ride = pickup("ride", "6 16:00 Seoul", null, { destinationName: "Jeju Airport (CJU)" });
     expect(cardAt([reported(home, "delayed", "6 19:00 Seoul"), ride], "6 08:00 Seoul")).toBe("RIDE, flight");
+  });
+
+  test.each([
+    ["at the hotel that I slept in", { locationName: "Harbour Hotel" }, "call, FLIGHT"],
+    ["that a planner entered after the news", { updatedAt: "2027-03-05T13:00:00.000Z" }, "call, FLIGHT"],
+    ["at the far end's hotel", { locationName: "Hotel Maru" }, "call!, FLIGHT"],
+    [
+      "at the far end's venue, though edited since",
+      { locationName: "Arena", updatedAt: "2027-03-05T13:00:00.000Z" },
+      "call!, FLIGHT",
+    ],
+  ])("within one zone, tells on which side a call lies %s", (_, fields, card) => {
+    const home = flight("flight", "5 21:00 Seoul", "5 22:10 Seoul", { locationName: "Jeju (CJU)" });
+    const planned = [
+      stay("Jeju", "2 15:00 Seoul", null, { locationName: "Harbour Hotel" }),
+      stay("Seoul", "5 15:00 Seoul", null, { locationName: "Hotel Maru" }),
+      reported(home, "delayed", "6 19:00 Seoul", "5 20:00 Seoul"),
+      show("show", "6 22:00 Seoul", null, { locationName: "Arena" }),
+    ];
+    expect(cardAt([...planned, call("call", "6 15:45 Seoul", null, fields)], "6 08:00 Seoul")).toBe(card);
   });
 
   test("does not keep today on yesterday's date", () => {

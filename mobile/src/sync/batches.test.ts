@@ -4,7 +4,7 @@ import { MINUTE } from "@lobbycall/domain/time/dates";
 import { expect, test } from "vitest";
 
 import { comparable, setUpCrew } from "./testing/crew";
-import { isEdit, losingReplies, noSignal, working } from "./testing/phone";
+import { answering, isEdit, losingReplies, noSignal, working } from "./testing/phone";
 
 const { server, appOf, onTour } = setUpCrew();
 
@@ -141,4 +141,26 @@ test("a large batch is stored in pieces that fit a phone's rows, and one past th
   await reconnect(await app.relaunch());
   expect((await tour.read()).events.filter((event) => event.notes === notes)).toHaveLength(110);
   expect([...stored.keys()].filter((key) => key.includes("outbox"))).toEqual([]);
+});
+
+test("deletes that a server without batches cannot take are kept under Not saved", async () => {
+  const { app, tour, day, copyOn } = await offlineDay();
+  await app.save(
+    tour.id,
+    day.map(({ id }) => ({ kind: "event", id, delete: true })),
+  );
+  const notFound = answering(404, { error: { code: "not_found", message: "Not found." } });
+  app.moveTo((request, send) => (isEdit(request) ? notFound : working)(request, send));
+  await app.refresh();
+  expect(app.state().outbox).toMatchObject([{ status: "refused", change: { edits: { length: 3 } } }]);
+  expect(copyOn(app).events).toHaveLength(3);
+});
+
+test("a cancelled event that is deleted and restored keeps its reason", async () => {
+  const { app, tour, pickup, copyOn } = await onTour();
+  await tour.edit(tour.owner, pickup.id, { cancelled: true }, { reason: "Typhoon" });
+  await tour.owner.delete(`${tour.path}/events/${pickup.id}`);
+  await tour.owner.post(`${tour.path}/events/${pickup.id}/restore`);
+  await app.refresh();
+  expect(cancellationOf(copyOn(app), copyOn(app).events[0].id).reason).toBe("Typhoon");
 });

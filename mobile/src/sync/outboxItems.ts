@@ -80,6 +80,8 @@ const made = {
   order: z.number(),
   /** By the device's clock, and moved along when that is set. */
   madeAt: z.number(),
+  /** The server's time in the last answer before it was made, and how long before that was by the device's clock. */
+  lastContact: z.object({ serverTime: z.number(), agoMs: z.number() }).optional(),
   /** How far its author had read the tour. */
   cursor: instant.nullable(),
 };
@@ -136,6 +138,10 @@ export function awaitsRead({ status }: OutboxItem): boolean {
 
 /** The server did not refuse it but failed on it, so another try may work. */
 export const mayRetry = ({ reason }: ItemThatIs<"refused">) => reason === "internal";
+
+/** A server that knows batches refuses their edits one by one, for as long as the tour is there. */
+export const isUnknownToServer = ({ change }: OutboxItem, reason: RefusalCode) =>
+  change.kind === "batch" && reason === "not_found";
 
 export function isLaidOver({ status }: OutboxItem): boolean {
   return status === "waiting" || status === "sent";

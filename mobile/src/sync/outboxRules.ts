@@ -9,6 +9,7 @@ import {
   editsIn,
   holdsText,
   isEdit,
+  isUnknownToServer,
   itemsThatAre,
   mayRetry,
   type OutboxItem,
@@ -25,7 +26,7 @@ const waitingAfter = (items: OutboxItem[], item: OutboxItem) =>
 const alikeAfter = (items: OutboxItem[], item: OutboxItem) =>
   itemsAfter(items, item).filter(({ status }) => status === item.status);
 
-type Made = Pick<OutboxItem, "id" | "tourId" | "madeAt" | "cursor"> & { change: Change };
+type Made = Pick<OutboxItem, "id" | "tourId" | "madeAt" | "lastContact" | "cursor"> & { change: Change };
 
 export function afterMaking(items: OutboxItem[], made: Made[]): Step {
   const first = (items.at(-1)?.order ?? 0) + 1;
@@ -64,7 +65,9 @@ export function afterRefusal(items: OutboxItem[], item: OutboxItem, reason: Refu
   const edits = refused.flatMap(({ change }) => editsIn(change));
   const neverAdded = new Set(edits.filter((edit) => "isNew" in edit && edit.isNew).map(idOf));
   const isWorthTelling = (one: OutboxItem) =>
-    holdsText(one) || (reason !== "not_found" && editsIn(one.change).some(({ id }) => !neverAdded.has(id)));
+    holdsText(one) ||
+    ((reason !== "not_found" || isUnknownToServer(item, reason)) &&
+      editsIn(one.change).some(({ id }) => !neverAdded.has(id)));
   const { put, drop } = settingAside(refused, reason, isWorthTelling, item);
   return { put: [...put, ...left], drop };
 }

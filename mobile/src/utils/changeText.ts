@@ -8,6 +8,7 @@ import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { flightStateSchema } from "@lobbycall/domain/schemas/flight";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 
 import type { Tone } from "../theme";
 import { changedLines } from "./changedLines";
@@ -33,6 +34,8 @@ const without = (list: string[], others: string[]) => list.filter((element) => !
 function timeLine(entry: ChangeEntry, item: FeedItem, event: TourEvent | undefined, wording: Wording) {
   const { oldValue: from, newValue: to } = entry;
   if (from === null || to === null) return {};
+  const lacksTime = (endLocal: string) => endsOnDateAlone({ type: entry.eventType, endLocal });
+  if (entry.field === "endLocal" && [from, to].some(lacksTime)) return {};
   const zones = zonesAround(entry, item.entries, event);
   const shift = shiftBetween({ local: from, zone: zones.before }, { local: to, zone: zones.after });
   const after = joined([timeOf(to), dayMark(to, entry.eventDate)], " ");
@@ -98,7 +101,9 @@ function linesOf(
   if (field === "connectedUserIds") return peopleLines(entry, wording);
   if (field === "unconfirmedFields") return flagLines(entry, wording);
   const text = (value: string | null) =>
-    field === "flightStatus" && value ? flightText(value, event, wording) : fieldValue(wording, field, value);
+    field === "flightStatus" && value
+      ? flightText(value, event, wording)
+      : fieldValue(wording, field, value, entry.eventType);
   const line = {
     label: fieldLabel(wording.t, field),
     before: oldValue === null ? undefined : text(oldValue),

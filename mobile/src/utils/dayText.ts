@@ -5,7 +5,7 @@ import { citiesOf } from "@lobbycall/domain/day/tourDates";
 import { isCancelled, isWaiting, lateTimes } from "@lobbycall/domain/flights/status";
 import { type End, placeOf } from "@lobbycall/domain/handoff/place";
 import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
-import { endZone } from "@lobbycall/domain/time/eventTimes";
+import { endsOnDateAlone, endZone } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
 import type { TFunction } from "i18next";
 
@@ -24,6 +24,7 @@ function fullPlace(event: TourEvent, end: End): string {
 }
 
 function rowTimes({ kind, event, local, zone }: DayRow, date: string): string {
+  if (kind === "checkOut" && endsOnDateAlone(event)) return "";
   const end = kind === "start" && !isStay(event) && event.endLocal;
   return joined([timeText(local, zone, date), end && timeText(end, endZone(event), date)], " – ");
 }

@@ -15,7 +15,12 @@ export const labelIn = (t: TFunction, kind: SingleEdit["kind"] | undefined, fiel
   fieldLabel(t, kind === "party" && field === "name" ? "partyName" : field);
 
 /** The values of an edit in words. A date is told by its start, and a longitude with its latitude. */
-export function fieldLines(wording: ValueWording, values: Values, kind?: SingleEdit["kind"]): FieldLine[] {
+export function fieldLines(
+  wording: ValueWording,
+  values: Values,
+  kind?: SingleEdit["kind"],
+  type?: string | null,
+): FieldLine[] {
   const told = { ...values };
   if (told.startLocal) delete told.date;
   for (const { lat, lng } of Object.values(END_FIELDS)) {
@@ -25,7 +30,7 @@ export function fieldLines(wording: ValueWording, values: Values, kind?: SingleE
   }
   return Object.entries(told).map(([field, value = null]) => ({
     label: labelIn(wording.t, kind, field),
-    text: fieldValue(wording, field, value),
+    text: fieldValue(wording, field, value, type),
   }));
 }
 
@@ -40,7 +45,12 @@ export function entered(values: Values): Values {
 
 export function editLines(wording: ValueWording, edit: SingleEdit): FieldLine[] {
   if (!("set" in edit) || restoredBy(edit)) return [];
-  return fieldLines(wording, "isNew" in edit && edit.isNew ? entered(edit.set) : edit.set, edit.kind);
+  return fieldLines(
+    wording,
+    "isNew" in edit && edit.isNew ? entered(edit.set) : edit.set,
+    edit.kind,
+    edit.subject.type,
+  );
 }
 
 /** All that was typed in some edits, for the clipboard. Several are told apart by their titles. */

@@ -4,6 +4,7 @@ import type { FieldValue } from "@lobbycall/domain/schemas/edit";
 import { eventTypeSchema } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 import type { TFunction } from "i18next";
 
 import type { Format } from "./format";
@@ -25,7 +26,12 @@ export function namesOf({ t, format, copy }: ValueWording, userIds: string[]): s
   return userIds.map((id) => (id === NOBODY_ID ? t("crew.nobody.name") : nameOf(id))).join(", ");
 }
 
-export function fieldValue(wording: ValueWording, field: string, value: FieldValue | string[]): string {
+export function fieldValue(
+  wording: ValueWording,
+  field: string,
+  value: FieldValue | string[],
+  type?: string | null,
+): string {
   const { t, format, copy } = wording;
   if (Array.isArray(value)) {
     if (field === "connectedUserIds") return namesOf(wording, value) || t("common.everyone");
@@ -39,6 +45,7 @@ export function fieldValue(wording: ValueWording, field: string, value: FieldVal
   }
   if (value === null) return t("changes.none");
   const text = String(value);
+  if (field === "endLocal" && endsOnDateAlone({ type, endLocal: text })) return format.day(dateOf(text));
   switch (field) {
     case "startLocal":
     case "endLocal":

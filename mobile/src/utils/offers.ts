@@ -5,6 +5,8 @@ import { remediesOf } from "@lobbycall/domain/offers/missedJourneys";
 import { type PlaceFix, placeFixes } from "@lobbycall/domain/offers/placeFixes";
 import type { PlannedSave, Proposal } from "@lobbycall/domain/offers/plannedSave";
 import { restOfDay } from "@lobbycall/domain/offers/restOfDay";
+import { dateOf } from "@lobbycall/domain/time/dates";
+import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 
 import { dayAndTime, type Wording } from "./eventText";
 import { fieldLabel } from "./fieldText";
@@ -23,8 +25,10 @@ function movingRows(proposals: Proposal[], { t, format }: Wording): OfferRow[] {
     const end = moveText(format, event, moved, "endLocal");
     if (!set.date) return { ...proposal, ...end, title: t("offers.endOf", { title: event.title }) };
     const note =
-      event.type === "hotel_checkin" && moved.endLocal !== event.endLocal
-        ? t("offers.checkOut", { when: end.after })
+      event.type === "hotel_checkin" && moved.endLocal && moved.endLocal !== event.endLocal
+        ? t("offers.checkOut", {
+            when: endsOnDateAlone(moved) ? format.day(dateOf(moved.endLocal)) : end.after,
+          })
         : undefined;
     return { ...proposal, ...moveText(format, event, moved), title: event.title, note };
   });

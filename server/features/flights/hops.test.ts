@@ -61,6 +61,29 @@ test("data that names no hop neither delays a later one to before its plan, nor 
 });
 
 test.each([
+  ["byOperator", "KE41"],
+  ["byEditor", "KE42"],
+])(
+  "a report %s that names no hop goes by its time, and leaves the other hop as it was",
+  async (by, number) => {
+    const t = await flying(number, ["08:00", "10:00"]);
+    const steps = [
+      ["06:30", delayedTo("16:00"), [null, "delayed"]],
+      ["06:40", { status: "unknown" }, [null, null]],
+      ["07:00", { status: "delayed" }, ["delayed", null]],
+      ["09:20", { status: "landed" }, ["landed", null]],
+      ["09:30", delayedTo("12:00"), ["landed", "delayed"]],
+      ["11:00", { status: "cancelled" }, ["landed", "cancelled"]],
+    ];
+    for (const [time, news, states] of steps) {
+      server.clock.set(instantAt(time));
+      await ok(t[by](news));
+      expect([time, await t.shown()]).toEqual([time, states]);
+    }
+  },
+);
+
+test.each([
   ["on its event", "KE14", ["21:00"]],
   ["on the whole flight, as release 1.0 stored it", "KE15", []],
 ])(

@@ -40,7 +40,7 @@ async function spreadStatus(write: TourWrite, flights: Stamped<TourEvent>[]): Pr
   const records = flights.map(({ record }) => record);
   const reports = await reportsOnEvents(write.tx, write.tour.id, records);
   const changes = flights.flatMap(({ record: before, stamps }) => {
-    const after = { ...before, flightStatus: statusFrom(reports, before) };
+    const after = { ...before, flightStatus: statusFrom(reports, before, { flights: records }) };
     if (isDeepStrictEqual(before.flightStatus, after.flightStatus)) return [];
     return { before, after, stamps, entries: statusEntries(before, after, write.save) };
   });

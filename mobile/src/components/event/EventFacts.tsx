@@ -2,7 +2,8 @@ import { isOver } from "@lobbycall/domain/day/over";
 import { notePieces } from "@lobbycall/domain/handoff/noteLinks";
 import type { Flag, TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { endZone } from "@lobbycall/domain/time/eventTimes";
+import { dateOf } from "@lobbycall/domain/time/dates";
+import { endsOnDateAlone, endZone } from "@lobbycall/domain/time/eventTimes";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -58,7 +59,9 @@ export function EventFacts({ event, copy }: Props): ReactElement {
   const names = (ids: string[]) => namesOf({ t, format, copy }, ids);
   const end: Fact = {
     label: t(`event.ends.${event.type}`),
-    value: endLocal && dayAndTime(format, endLocal, endZone(event)),
+    value:
+      endLocal &&
+      (endsOnDateAlone(event) ? format.day(dateOf(endLocal)) : dayAndTime(format, endLocal, endZone(event))),
     flags: ["endLocal", "endTimezone"],
   };
   const facts: Fact[] = [

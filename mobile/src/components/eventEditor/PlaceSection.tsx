@@ -1,4 +1,4 @@
-import { droppedByName, keepPlace, typeAddress, typeName } from "@lobbycall/domain/editor/placeActions";
+import { typeAddress, typeName } from "@lobbycall/domain/editor/placeActions";
 import { type End, END_FIELDS } from "@lobbycall/domain/handoff/place";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
@@ -7,15 +7,14 @@ import { useTranslation } from "react-i18next";
 
 import { EventTextField } from "./EventTextField";
 import { LocalAddressField, needsLocalAddress } from "./LocalAddressField";
+import { OldPlaceNote } from "./OldPlaceNote";
 import { PinField } from "./PinField";
 import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
 import type { PlaceSuggestions } from "../../hooks/eventEditor/usePlaceSuggestions";
 import { addressUnderName, joined } from "../../utils/eventText";
 import { Matches } from "../form/Matches";
 import { PillRow } from "../form/PillRow";
-import { Button } from "../ui/Button";
 import { Group } from "../ui/Group";
-import { Note } from "../ui/Note";
 import { Pill } from "../ui/Pill";
 
 type Props = { form: EventFormState; end: End; suggestions: PlaceSuggestions };
@@ -90,17 +89,7 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
         autoCorrect={false}
         onChangeText={changeAddress}
       >
-        {droppedByName(form.values, end) && (
-          <Note tone="changed" text={t("editor.where.dropped", { name: form.values.places[end].name })}>
-            <Button
-              kind="outline"
-              color="primary"
-              size="small"
-              label={t("editor.where.keep")}
-              onPress={() => form.act(keepPlace(end))}
-            />
-          </Note>
-        )}
+        <OldPlaceNote form={form} end={end} />
       </EventTextField>
       {needsLocalAddress(form, end) && <LocalAddressField form={form} end={end} label={words.local} />}
       <PinField form={form} end={end} label={words.pin} />

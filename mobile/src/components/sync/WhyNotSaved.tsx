@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/app/useFormat";
 import { useTourCopy } from "../../hooks/tours/useTourCopy";
-import { mayRetry, type RefusedEdit } from "../../sync/outboxItems";
+import { isUnknownToServer, mayRetry, type RefusedEdit } from "../../sync/outboxItems";
 import { describeSave, lineText } from "../../utils/changeText";
 import { errorText } from "../../utils/errorText";
 import { joined } from "../../utils/eventText";
@@ -48,9 +48,11 @@ export function WhyNotSaved({ item, recordId }: Props): ReactElement {
   const { t } = useTranslation();
   const reason = item.reasons[recordId] ?? item.reason;
   const dependency = item.setAsideWith && t("sync.outbox.dependent");
+  const hasTour = useTourCopy(item.tourId) !== undefined;
+  const needsUpdate = hasTour && !item.reasons[recordId] && !dependency && isUnknownToServer(item, reason);
   const sentences = mayRetry(item)
     ? [dependency ?? t("sync.outbox.failed")]
-    : [dependency, errorText(t, reason)];
+    : [dependency, needsUpdate ? t("sync.outbox.olderServer") : errorText(t, reason)];
   return (
     <Note tone="changed" text={sentences.filter(Boolean).join(" ")}>
       {reason === "changed_since" && <ChangesSince item={item} recordId={recordId} />}

@@ -2,6 +2,7 @@ import { timelineOf } from "@lobbycall/domain/day/timeline";
 import { myClockZones } from "@lobbycall/domain/day/today";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { timeOf } from "@lobbycall/domain/time/dates";
+import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +13,8 @@ import type { TourDay } from "../../hooks/today/useTourDay";
 import { joined, timeText, zoneText } from "../../utils/eventText";
 import { Card } from "../ui/Card";
 import { SectionTitle } from "../ui/SectionTitle";
+
+const NO_TIME = "– : –";
 
 export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +27,14 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
         <SectionTitle title={title} />
         <Card flush>
           {events.map((event) => (
-            <TimelineRow key={event.id} {...crew} kind="start" event={event} time="– : –" caption={caption} />
+            <TimelineRow
+              key={event.id}
+              {...crew}
+              kind="start"
+              event={event}
+              time={NO_TIME}
+              caption={caption}
+            />
           ))}
         </Card>
       </>
@@ -56,6 +66,7 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
         />
       );
     }
+    const hasTime = row.kind !== "checkOut" || !endsOnDateAlone(row.event);
     return (
       <TimelineRow
         key={row.event.id}
@@ -63,8 +74,8 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
         kind={row.kind}
         event={row.event}
         state={item.state}
-        time={timeOf(row.local)}
-        caption={zoneText(row.local, row.zone, day.date)}
+        time={hasTime ? timeOf(row.local) : NO_TIME}
+        caption={hasTime ? zoneText(row.local, row.zone, day.date) : t("today.row.noTime")}
         railAbove={row !== day.rows[0]}
         railBelow={row !== day.rows.at(-1)}
       />

@@ -1,4 +1,6 @@
 import { hotelOf } from "@lobbycall/domain/day/hotel";
+import { dateOf } from "@lobbycall/domain/time/dates";
+import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -25,6 +27,9 @@ export function HotelCard({ itinerary, day: { date }, today, now }: TourDay): Re
 
   const { stay, isCheckOutDay } = hotel;
   const leaving = stay.endLocal?.startsWith(date) ? "today.hotel.leaving" : "today.hotel.untilLeaving";
+  const checkOut =
+    stay.endLocal &&
+    (endsOnDateAlone(stay) ? format.day(dateOf(stay.endLocal)) : momentText(format, stay.endLocal, date));
   return (
     <>
       <SectionTitle title={t(isCheckOutDay ? leaving : "today.hotel.tonight")} />
@@ -47,9 +52,7 @@ export function HotelCard({ itinerary, day: { date }, today, now }: TourDay): Re
           <Detail
             event={stay}
             fields={["endLocal"]}
-            text={
-              stay.endLocal && t("today.hotel.checkOut", { time: momentText(format, stay.endLocal, date) })
-            }
+            text={checkOut && t("today.hotel.checkOut", { time: checkOut })}
           />
           <TicketChips event={stay} />
         </Row>

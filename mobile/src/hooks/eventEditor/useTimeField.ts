@@ -99,7 +99,7 @@ export function useTimeField(form: EventFormState, end: End) {
     const pushed =
       !isStart && !values.typedEnd?.time && pushedEnd(values, opened) ? t("editor.time.pushed") : "";
     if (isOnlyDate) {
-      const hint = joined([nights, t("editor.time.onlyDate", { time: timeOf(time) })]);
+      const hint = joined([nights, t("editor.time.onlyDate")]);
       return { hint, caution: pushed, offers: [button(t("editor.time.removeCheckOut"), removeEnd)] };
     }
     const isRepeated = clockQuirk(time, zone)?.kind === "repeated";

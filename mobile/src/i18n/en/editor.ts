@@ -107,7 +107,7 @@ export const editor = {
     nights_other: "{{count}} nights",
     whichDay: "That time no longer belongs to the night before. Which day is it on?",
     pushed: "This moved too, since the start passed it. The length is the same.",
-    onlyDate: "Until you add a time, it shows as {{time}}, unconfirmed.",
+    onlyDate: "The time is unconfirmed until you add one.",
     removeCheckOut: "Remove check-out",
   },
   night: {
@@ -136,6 +136,8 @@ export const editor = {
     addToConfirm: "Add one to confirm",
     dropped: "This looks like another place, so the address and pin of “{{name}}” were cleared.",
     keep: "Same place: keep them",
+    kept: "This is still the address and pin of “{{name}}”.",
+    clear: "Another place: clear them",
   },
   pin: {
     example: "Paste a map link or coordinates",

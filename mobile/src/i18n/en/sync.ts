@@ -35,6 +35,8 @@ export const sync = {
     copy: "Copy text",
     copied: "Text copied",
     failed: "The server couldn’t save this, after several tries.",
+    olderServer:
+      "The server is too old for this kind of save. Ask whoever runs it to update it, or change the events one at a time.",
     dependent: "This builds on an earlier edit that wasn’t saved.",
     unreadable_one:
       "{{count}} unsent edit can’t be read. If a newer version of the app made it, update the app to send it.",

@@ -104,7 +104,7 @@ export const editor: Korean<typeof english> = {
     nights_other: "{{count}}박",
     whichDay: "전날 밤 일정으로 둘 수 없는 시간이에요. 어느 날인가요?",
     pushed: "시작이 더 늦어져서 같은 간격으로 함께 옮겼어요.",
-    onlyDate: "시간을 입력하기 전까지는 {{time}}(미확정)으로 표시돼요.",
+    onlyDate: "시간은 입력하기 전까지 미확정으로 표시돼요.",
     removeCheckOut: "체크아웃 삭제",
   },
   night: {
@@ -134,6 +134,8 @@ export const editor: Korean<typeof english> = {
     addToConfirm: "입력하면 확정돼요",
     dropped: "다른 장소인 것 같아서 ‘{{name}}’의 주소와 핀을 지웠어요.",
     keep: "같은 장소예요: 그대로 두기",
+    kept: "‘{{name}}’의 주소와 핀이 그대로 남아 있어요.",
+    clear: "다른 장소예요: 지우기",
   },
   pin: {
     example: "지도 링크나 좌표 붙여넣기",

@@ -35,6 +35,8 @@ export const sync: Korean<typeof english> = {
     copy: "내용 복사",
     copied: "내용을 복사했어요",
     failed: "여러 번 시도했지만 서버가 저장하지 못했어요.",
+    olderServer:
+      "서버 버전이 낮아서 이 방식으로는 저장할 수 없어요. 서버 운영자에게 업데이트를 요청하거나 일정을 하나씩 바꿔 주세요.",
     dependent: "앞선 수정이 저장되지 않아 함께 보류됐어요.",
     unreadable_other:
       "보내지 못한 수정 {{count}}건을 읽을 수 없어요. 더 새로운 버전에서 수정했다면 앱을 업데이트한 뒤에 전송돼요.",
