@@ -10,7 +10,7 @@ import { eventsOf, legOf, planVisits } from "./schedule";
 test("at any hour of any season the demo is a valid tour, with a pickup within the hour", () => {
   for (let now = Date.parse("2027-01-01"); now < Date.parse("2028-01-01"); now += 1_013 * MINUTE) {
     const events = planVisits(now).flatMap((visit) =>
-      eventsOf(visit, { band: [], crew: [] }).map((event) => ({
+      eventsOf(visit, { band: "", crew: "" }).map((event) => ({
         ...legOf(visit),
         date: event.startLocal.slice(0, 10),
         endLocal: null,
@@ -45,6 +45,8 @@ test("the demo has a login for each role, news for each, and a boarding pass who
     ["member", 5, 4],
     ["promoter", 1, 1],
   ]);
+
+  expect(seen[0].parties.map(({ name }) => name).sort()).toEqual(["A party", "B party"]);
 
   const pass = seen[0].documents.find(({ fileName }) => fileName === "KE17 Mina Seo.pdf");
   const { fields, unconfirmedFields } = await logins.owner.api.post(`/documents/${pass.id}/reading`);

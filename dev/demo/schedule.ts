@@ -63,8 +63,8 @@ export function legOf({ stop, arrival, departure }: Visit) {
   return { ...stop.leg, startDate: date(arrival - NIGHT_ENDS), endDate: date(departure) };
 }
 
-/** The crew goes ahead with the gear, and the band follows. */
-export type Parties = { band: string[]; crew: string[] };
+/** Their ids. The crew goes ahead with the gear, and the band follows. */
+export type Parties = { band: string; crew: string };
 
 export function eventsOf(
   { stop, arrival, showDate, departure, next }: Visit,
@@ -97,13 +97,13 @@ export function eventsOf(
     event("pickup", "Crew van to the venue", `${showDate}T11:15`, {
       ...at(hotel),
       ...to(venue),
-      connectedUserIds: crew,
+      partyIds: [crew],
     }),
-    event("call_time", "Load-in", `${showDate}T12:00`, { ...at(venue), connectedUserIds: crew }),
+    event("call_time", "Load-in", `${showDate}T12:00`, { ...at(venue), partyIds: [crew] }),
     event("pickup", "Van to the venue", `${showDate}T15:00`, {
       ...at(hotel),
       ...to(venue),
-      connectedUserIds: band,
+      partyIds: [band],
     }),
     event("call_time", "Soundcheck", `${showDate}T16:30`, at(venue)),
     event("show", `Show at ${venue.name}`, `${showDate}T20:00`, {
@@ -125,12 +125,12 @@ export function eventsOf(
       ...to(airportOf(stop)),
       endLocal: local(pickup + HOUR),
       notes: "Black van at the side entrance.\nInstruments go in the gear van.",
-      connectedUserIds: band,
+      partyIds: [band],
     }),
     event("pickup", "Gear van to the airport", local(pickup + QUARTER_HOUR), {
       ...at(hotel),
       ...to(airportOf(stop)),
-      connectedUserIds: crew,
+      partyIds: [crew],
     }),
     event("journey_flight", `${leg.city} to ${next.leg.city}`, local(departure), {
       ...at(airportOf(stop)),

@@ -7,6 +7,7 @@ import { keepLedger } from "./testing/ledger";
 import { answering, losingReplies, noSignal, working } from "./testing/phone";
 import { mailPromoters, toggleConnection } from "./testing/promoterMail";
 import {
+  brokenParties,
   changeDocuments,
   floodFeed,
   leaksIn,
@@ -183,16 +184,18 @@ test(
     }
 
     const feed = await wholeFeed(tour);
-    const { events, legs, earlierChanges } = await tour.read();
-    const verdict = ledger.judge(feed, [...events, ...legs]);
+    const { events, legs, parties, members, earlierChanges } = await tour.read();
+    const verdict = ledger.judge(feed, [...events, ...legs, ...parties]);
     expect(verdict.faults).toEqual({ lost: [], overwrittenInSilence: [], heldInPart: [] });
     expect(new Set(feed.map(({ editId, eventId, field }) => `${editId} ${eventId} ${field}`)).size).toBe(
       feed.length,
     );
     expect([...leaks, ...promoterMails.flat()]).toEqual([]);
+    expect(brokenParties({ parties, events, members })).toEqual([]);
     const counts = {
       ...verdict.counts,
       entries: feed.length,
+      partyEntries: feed.filter(({ field }) => field === "partyIds").length,
       promoterReads,
       promoterDocuments,
       promoterMails: promoterMails.length,

@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useAppState } from "../../hooks/app/useAppState";
 import { useNow } from "../../hooks/app/useNow";
 import { useFormerName } from "../../hooks/crew/useFormerName";
+import { useFeedback } from "../../hooks/ui/useFeedback";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 
@@ -17,16 +18,18 @@ type Props = { tourId: string; userId: string; count: number };
 function Vacancy({ tourId, userId, count }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const feedback = useFeedback();
   const name = useFormerName(tourId, userId);
   const text = name ? t("parties.vacancy.named", { name, count }) : t("parties.vacancy.nameless", { count });
+
+  function replace() {
+    // The toast of a removal makes the same offer, and would lie over the next screen.
+    feedback.setState({ toast: null });
+    navigation.navigate("Replace", { tourId, userId });
+  }
   return (
     <Note tone="changed" icon="person-remove-outline" text={text}>
-      <Button
-        kind="outline"
-        size="small"
-        label={t("parties.takeover.replace.action")}
-        onPress={() => navigation.navigate("Replace", { tourId, userId })}
-      />
+      <Button kind="outline" size="small" label={t("parties.takeover.replace.action")} onPress={replace} />
     </Note>
   );
 }

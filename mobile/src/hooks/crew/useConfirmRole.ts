@@ -5,11 +5,12 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useTranslation } from "react-i18next";
 
 import { joined } from "../../utils/eventText";
+import { partyNames } from "../../utils/partyText";
 import { useFormat } from "../app/useFormat";
 import { useConfirm } from "../ui/useFeedback";
 
-/** Asks before a change of role that takes someone off events. With a `warning`, it asks before any. */
-export function useConfirmRole({ events, members }: TourCopy) {
+/** Asks before a change of role that takes someone off events or out of parties. With a `warning`, it asks before any. */
+export function useConfirmRole({ events, parties, members }: TourCopy) {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();
@@ -24,11 +25,14 @@ export function useConfirmRole({ events, members }: TourCopy) {
       (people) =>
         !people.includes(NOBODY_ID) && withoutPerson(people, userId, promoterIds).includes(NOBODY_ID),
     );
+    const names =
+      role === "promoter" && partyNames(parties.filter(({ userIds }) => userIds.includes(userId)));
     const text = joined(
       [
         warning,
         lost.length > 0 && t("crew.changeRole.text", { count: lost.length }),
         orphans.length > 0 && t("crew.changeRole.orphans", { count: orphans.length }),
+        names && t("parties.leftByPromoter", { names }),
       ],
       " ",
     );

@@ -51,10 +51,10 @@ export function useEventForm(
   const [opened] = useState(initial);
   // Suggestions come from the events as they were on opening, so that no save has to wait for them to be redone.
   const [events] = useState(liveTour.events);
-  const { legs, members } = liveTour;
+  const { legs, parties, members } = liveTour;
   const context = useMemo(
-    () => ({ opened, isNew, role, locale, tour: { legs, members, events } }),
-    [opened, isNew, role, locale, legs, members, events],
+    () => ({ opened, isNew, role, locale, tour: { legs, parties, members, events } }),
+    [opened, isNew, role, locale, legs, parties, members, events],
   );
   const schema = useMemo(() => eventFormSchema(context), [context]);
   const resolver: EventResolver = async (values, ...rest) => {

@@ -27,6 +27,7 @@ export const parties = {
     deleted: "{{name}} deleted. Its people stay on its events.",
   },
   invite: "Parties to join",
+  leftByPromoter: "A promoter is in no party, so they leave {{names}}.",
   day: {
     choose: "Party",
     title: "Show one party’s day",

@@ -26,6 +26,7 @@ export const parties: Korean<typeof english> = {
     deleted: "‘{{name}}’ 삭제했어요. 일정의 인원은 그대로예요.",
   },
   invite: "합류할 팀",
+  leftByPromoter: "프로모터는 팀에 속할 수 없어 {{names}}에서 빠져요.",
   day: {
     choose: "팀",
     title: "팀별 일정 보기",

@@ -1,5 +1,6 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { isRemoval } from "@lobbycall/domain/changes/feed";
+import { inNameOrder, withParties } from "@lobbycall/domain/parties/roster";
 import { aLeg, anEvent } from "@lobbycall/domain/testing/records";
 import { shiftDate } from "@lobbycall/domain/time/dates";
 import fc from "fast-check";
@@ -33,6 +34,8 @@ export function randomRevision(
     [...copy.events].sort((a, b) => (a.title < b.title ? -1 : 1)).slice(0, below(3) ? 3 : undefined),
   );
   const leg = oneOf(copy.legs);
+  const party = oneOf(inNameOrder(copy.parties));
+  const crew = copy.members.filter(({ role }) => role !== "promoter").map(({ userId }) => userId);
   const time = () => `2027-03-0${4 + below(2)}T${10 + below(10)}:${below(6)}0`;
   const toggled = (list, element) =>
     list.includes(element) ? list.filter((e) => e !== element) : [...list, element];
@@ -57,7 +60,22 @@ export function randomRevision(
       before: null,
       after: anEvent({ legId: leg.id, title: text, startLocal: time(), connectedUserIds: people() }),
     };
+  const addParty = () => ({
+    kind: "party",
+    id,
+    before: null,
+    after: { name: text, userIds: crew.filter(() => below(2)) },
+  });
+  const editParty = (fields) =>
+    party ? { kind: "party", id: party.id, before: party, after: { ...party, ...fields() } } : addParty();
+  const toggleParty = () =>
+    party ? edit((before) => withParties(before, toggled(before.partyIds, party.id), copy)) : addParty();
   const planners = [
+    () => (copy.parties.length > 2 ? { kind: "party", id: party.id, delete: true } : addParty()),
+    () => editParty(() => ({ userIds: toggled(party.userIds, oneOf(crew)) })),
+    () => editParty(() => ({ name: text, userIds: crew.filter(() => below(2)) })),
+    toggleParty,
+    toggleParty,
     add,
     () => (copy.events.length > 8 ? { kind: "event", id: event.id, delete: true } : add()),
     () =>
@@ -127,16 +145,31 @@ export function leaksIn(read, userId: string, known): unknown[] {
   return [
     ...read.events.filter(({ connectedUserIds }) => !connectedUserIds.includes(userId)),
     ...read.legs.filter(({ id }) => !events.some(({ legId }) => legId === id)),
+    ...read.parties.filter(
+      ({ id, userIds }) => userIds.length > 0 || !events.some(({ partyIds }) => partyIds.includes(id)),
+    ),
     ...read.documents.filter(({ eventId }) => !eventIds.includes(eventId)),
     ...[...read.changes, ...read.earlierChanges].filter(
       (entry) =>
         (!eventIds.includes(entry.eventId) && !isRemoval(entry)) ||
-        /^(legId|connected)/.test(entry.field) ||
+        /^(legId|party|connected)/.test(entry.field) ||
         (entry.documentId && !documents.some(({ id }) => id === entry.documentId)),
     ),
     ...read.members.filter(
       (member) => member.email || ((member.seenAt || member.seenEvents) && member.userId !== userId),
     ),
     ...read.removed,
+  ];
+}
+
+/** The parties that hold a promoter, and the events that name a party and are everyone's, or name one that is gone. */
+export function brokenParties({ parties, events, members }): unknown[] {
+  const isPromoter = (id) => members.some(({ userId, role }) => userId === id && role === "promoter");
+  const isGone = (partyId) => !parties.some(({ id }) => id === partyId);
+  return [
+    ...parties.filter(({ userIds }) => userIds.some(isPromoter)),
+    ...events.filter(({ partyIds, connectedUserIds }) =>
+      partyIds.some((id) => isGone(id) || connectedUserIds.every(isPromoter)),
+    ),
   ];
 }
