@@ -2,8 +2,8 @@ import { expect, test } from "vitest";
 
 import { withChecks } from "./checkDraft";
 import { doubtsOf } from "./doubts";
-import { withDatesConfirmed, withEvent } from "./review";
 import { draftOf } from "./testing/typed";
+import { withConfirmed, withEvent } from "../review/corrections";
 
 const STRAY = "5 March 2026 Lido, Berlin\n6 March 2027 Vega, Copenhagen\n8 March 2027 Koko, London";
 const reasonsIn = ({ events }) =>
@@ -35,7 +35,8 @@ test("a correction lifts the flag of what it mends, and flags what it breaks", (
 });
 
 test("what the reviewer has confirmed is not flagged again by the next correction", () => {
-  const draft = withDatesConfirmed(draftOf(STRAY));
+  const read = draftOf(STRAY);
+  const draft = withConfirmed(read, [read.events[0].id], ({ field }) => field === "date");
   expect(reasonsIn(withEvent(draft, draft.events[1].id, { ...draft.events[1], title: "Opening" }))).toEqual([
     "",
     "",

@@ -35,15 +35,19 @@ const reasonSchema = unknownAs(
     "travel_day", // a lobby call before the flight to the city that heads the day
     "by_default", // "15:00 Pow-wow", where no word tells the type
     "not_in_file", // a language model's value that the file does not bear out
+    "unreadable", // "after lunch" in a column of times
+    "garbled", // "ºÎ»ê", from a file whose encoding could not be told
+    "other_zone", // Paris, beside the time zone Asia/Seoul
+    "no_country", // the phone number "010-1234-5678"
     ...CHECK_REASONS,
     "other", // a draft of another version, which gave no reason or one that is unknown here
   ]),
 );
 export type Reason = z.infer<typeof reasonSchema>;
 
-/** A saved event has no flag for its city or its type, so these two are doubted only in a draft. */
+/** A saved event has no flag for its city, type or phone, so these are doubted only in a draft. */
 export const doubtSchema = z.object({
-  field: z.enum([...flagSchema.options, "city", "type"]),
+  field: z.enum([...flagSchema.options, "city", "type", "contactPhone"]),
   reason: reasonSchema,
 });
 export type Doubt = z.infer<typeof doubtSchema>;

@@ -21,6 +21,8 @@ const draftLegSchema = legSchema.omit({ tourId: true }).extend({
 });
 export type DraftLeg = z.infer<typeof draftLegSchema>;
 
+const fieldNames = z.array(eventFieldsInput.keyof());
+
 const draftEventSchema = eventSchema
   .omit({ tourId: true, flightStatus: true, updatedBy: true, updatedAt: true })
   .extend({
@@ -30,10 +32,25 @@ const draftEventSchema = eventSchema
     /** The city that its address names. */
     addressCity: z.string().nullable(),
     doubts: z.array(doubtSchema),
+    /** The event of the tour that this is, where that is settled. Null: none of them. */
+    eventId: id.nullable().optional(),
+    /** Only an event from a spreadsheet has this. */
+    row: z
+      .object({
+        /** The fields that its own cells give. No other may change an event that the tour has. */
+        stated: fieldNames,
+        /** It is a row of our own export, so its cells are taken to the letter. */
+        isExact: z.boolean(),
+        /** Those on it who are neither a party nor a member of the tour. */
+        unknownNames: z.array(z.string()),
+      })
+      .optional(),
+    /** The fields that the reviewer has set by hand. */
+    corrected: fieldNames.optional(),
   });
 export type DraftEvent = z.infer<typeof draftEventSchema>;
 
-const draftSchema = z.object({
+export const draftSchema = z.object({
   name: z.string(),
   legs: z.array(draftLegSchema),
   events: z.array(draftEventSchema),
@@ -41,6 +58,17 @@ const draftSchema = z.object({
   unreadLines: z.array(z.string()),
 });
 export type Draft = z.infer<typeof draftSchema>;
+
+/** A draft under review, with what its reviewer has decided. The device keeps it until it is saved. */
+export const reviewSchema = draftSchema.extend({
+  fileName: z.string(),
+  /** The tour that it is added to. Null: it becomes a new one. */
+  tourId: id.nullable(),
+  /** The events of that tour which the reviewer wants gone. */
+  removedIds: z.array(id),
+  newParties: z.array(z.object({ id, name: z.string() })),
+});
+export type Review = z.infer<typeof reviewSchema>;
 
 export const importJobSchema = z.object({
   id,
@@ -79,3 +107,7 @@ export const documentReadingSchema = z.object({
   unconfirmedFields: z.array(extractedFieldSchema),
 });
 export type DocumentReading = z.infer<typeof documentReadingSchema>;
+
+/** `sha256` is that of the file which was read. */
+export const fileReadingSchema = documentReadingSchema.extend({ sha256: z.string().optional() });
+export type FileReading = z.infer<typeof fileReadingSchema>;

@@ -1,9 +1,12 @@
-import type { ReactElement } from "react";
+import { beginReview } from "@lobbycall/domain/review/corrections";
+import { reviewSchema } from "@lobbycall/domain/schemas/import";
+import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ImportReview } from "./ImportReview";
 import { ClosedImport, FailedImport, ReadingImport } from "./JobStates";
 import { useImportJob } from "../../hooks/imports/useImportJob";
+import { useKeptReview } from "../../hooks/review/useKeptReview";
 import { errorText } from "../../utils/errorText";
 import { Button } from "../ui/Button";
 import { EmptyState, Loading } from "../ui/EmptyState";
@@ -25,7 +28,11 @@ type Props = { jobId: string; onStartOver: () => void };
 export function ImportJobView({ jobId, onStartOver }: Props): ReactElement {
   const { t } = useTranslation();
   const { data: job, error, isPending, refetch } = useImportJob(jobId);
-  if (job?.draft) return <ImportReview jobId={jobId} fileName={job.fileName} original={job.draft} />;
+  const kept = useKeptReview(`import/${jobId}`, reviewSchema);
+  const asRead = useMemo(() => job?.draft && beginReview(job.draft, job.fileName, null), [job]);
+  // With no answer from the server, the corrections that the device holds are still there to work on.
+  const draft = kept.review !== undefined && (asRead || (error && !job)) && (kept.review ?? asRead);
+  if (draft) return <ImportReview jobId={jobId} draft={draft} kept={kept} />;
 
   const State = job && STATES[job.status];
   return (

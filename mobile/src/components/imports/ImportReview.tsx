@@ -1,71 +1,76 @@
-import type { Draft } from "@lobbycall/domain/schemas/import";
-import type { ReactElement } from "react";
+import { LIMITS } from "@lobbycall/domain/limits";
+import type { Review } from "@lobbycall/domain/schemas/import";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
-import { DraftItemEditor } from "./DraftItemEditor";
-import { DraftList } from "./DraftList";
-import { DraftSummary } from "./DraftSummary";
-import { useDraftReview } from "../../hooks/imports/useDraftReview";
+import { TourChoiceSheet } from "./TourChoiceSheet";
+import { useImportReview } from "../../hooks/imports/useImportReview";
+import type { KeptReview } from "../../hooks/review/useKeptReview";
+import { ReviewPage } from "../review/ReviewPage";
+import { SaveToTour } from "../review/SaveToTour";
 import { Button } from "../ui/Button";
-import { NavHeader } from "../ui/Header";
+import { PickerField, TextField } from "../ui/Field";
 import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
-import { Screen } from "../ui/Screen";
-import { Text } from "../ui/Text";
 
-type Props = { jobId: string; fileName: string; original: Draft };
+type Props = { jobId: string; draft: Review; kept: KeptReview<Review> };
 
-export function ImportReview({ jobId, fileName, original }: Props): ReactElement {
+export function ImportReview({ jobId, draft, kept }: Props): ReactElement {
   const { t } = useTranslation();
-  const review = useDraftReview(jobId, original);
-  const { draft, opened, undo, save, discard } = review;
-  if (opened?.isOpen) return <DraftItemEditor review={review} id={opened.id} />;
+  const { review, tours, nameError, saveAsTour, finish, discard } = useImportReview(jobId, draft, kept);
+  const [isChoosing, setIsChoosing] = useState(false);
 
+  const asTour = (
+    <Row wrap>
+      {tours.length > 0 && (
+        <Button grow size="large" label={t("imports.review.addToTour")} onPress={() => setIsChoosing(true)} />
+      )}
+      <Button
+        grow
+        kind="primary"
+        size="large"
+        label={t("imports.review.save")}
+        disabled={draft.legs.length === 0}
+        busy={saveAsTour.busy}
+        onPress={saveAsTour.run}
+      />
+    </Row>
+  );
   const footer = (
     <>
-      <Note tone="danger" text={save.error ?? discard.error} />
-      {undo && (
-        <Row spread>
-          <Text font="sub" color="body" role="status" numberOfLines={1}>
-            {undo.text}
-          </Text>
-          <Button
-            kind="link"
-            size="small"
-            icon="arrow-undo"
-            label={t("imports.review.undo")}
-            onPress={undo.run}
-          />
-        </Row>
-      )}
-      <Row wrap>
-        <Button
-          kind="outline"
-          size="large"
-          color="danger"
-          label={t("imports.discard.confirm")}
-          disabled={save.busy}
-          style={styles.discard}
-          onPress={discard.run}
-        />
-        <Button
-          grow
-          kind="primary"
-          size="large"
-          label={t("imports.review.save")}
-          disabled={draft.legs.length === 0}
-          busy={save.busy}
-          onPress={save.run}
-        />
-      </Row>
+      <Note tone="danger" text={discard.error ?? (review.copy ? null : saveAsTour.error)} />
+      {review.copy ? <SaveToTour review={review} onSaved={finish} /> : asTour}
     </>
   );
   return (
-    <Screen fixed header={<NavHeader title={t("imports.review.title")} />} footer={footer}>
-      <DraftList review={review} header={<DraftSummary review={review} fileName={fileName} />} />
-    </Screen>
+    <>
+      <ReviewPage review={review} footer={footer} onDiscard={discard.run}>
+        {review.copy ? (
+          <PickerField
+            alone
+            label={t("imports.review.addingTo")}
+            value={review.copy.tour.name}
+            onPress={() => setIsChoosing(true)}
+          />
+        ) : (
+          <TextField
+            alone
+            label={t("fields.name")}
+            value={draft.name}
+            maxLength={LIMITS.name}
+            error={nameError}
+            onChangeText={(name) => review.change((old) => ({ ...old, name }))}
+          />
+        )}
+      </ReviewPage>
+      {isChoosing && (
+        <TourChoiceSheet
+          tours={tours}
+          chosenId={review.copy?.tour.id ?? null}
+          onChoose={(tourId) => review.change((old) => ({ ...old, tourId }))}
+          onClose={() => setIsChoosing(false)}
+        />
+      )}
+    </>
   );
 }
-
-const styles = StyleSheet.create({ discard: { minWidth: 110 } });

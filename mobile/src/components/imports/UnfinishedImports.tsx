@@ -2,6 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAppStore } from "../../hooks/app/useAppStore";
 import { useBackend } from "../../hooks/app/useBackend";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useNow } from "../../hooks/app/useNow";
@@ -23,9 +24,15 @@ export function UnfinishedImports({ onOpen }: Props): ReactElement | null {
   const format = useFormat();
   const now = useNow();
   const backend = useBackend();
+  const { reviews } = useAppStore();
   const { data: jobs } = useQuery({
     queryKey: ["imports"],
-    queryFn: () => backend.imports.listOpen(),
+    async queryFn() {
+      const open = await backend.imports.listOpen();
+      // An import may have expired, or been finished on another device.
+      await reviews.remove((key) => key.startsWith("import/") && !open.some(({ id }) => key.endsWith(id)));
+      return open;
+    },
     gcTime: 0,
   });
   if (!jobs?.length) return null;

@@ -1,5 +1,7 @@
 import { LIMITS } from "@lobbycall/domain/limits";
 
+import { review } from "./review";
+
 export const imports = {
   title: "Import itinerary",
   choose: {
@@ -20,33 +22,7 @@ export const imports = {
   failed: { title: "No draft from this file", another: "Choose another file" },
   closed: { saved: "Saved as a tour", discarded: "This import was discarded", open: "Open the tour" },
   unavailable: "Couldn’t open this import",
-  review: {
-    title: "Review import",
-    found: "{{legs}} and {{events}} from {{file}}",
-    legs_one: "{{count}} leg",
-    legs_other: "{{count}} legs",
-    events_one: "{{count}} event",
-    events_other: "{{count}} events",
-    doubtful_one: "{{count}} item needs a look. Nothing is saved yet.",
-    doubtful_other: "{{count}} items need a look. Nothing is saved yet.",
-    notSaved: "Check it against your file. Nothing is saved yet.",
-    confirmDates: "I’ve checked all the dates",
-    datesConfirmed: "All dates confirmed",
-    cityNeeded: "Which city?",
-    nameCities: "Give every leg a city before saving.",
-    source: "From your file",
-    edit: "Edit {{name}}",
-    remove: "Remove {{name}}",
-    noTime: "No time given",
-    removed: "Removed {{name}}",
-    undo: "Undo",
-    empty: "Nothing is left in this draft. Undo the last removal, or discard it.",
-    unread_one: "{{count}} line not understood",
-    unread_other: "{{count}} lines not understood",
-    unreadText: "Add anything that matters after saving.",
-    save: "Save as tour",
-    saved: "Tour saved",
-  },
+  review,
   discard: {
     title: "Discard this import?",
     text: "The draft and the uploaded file will be deleted.",
@@ -58,6 +34,9 @@ export const imports = {
     failed: "Couldn’t read this document",
     check: "Check these against the document. Nothing is saved yet.",
     readOnly: "Check these against the document. Only someone who can change it can keep them.",
+    again: "Read the new file",
+    checkOutFirst: "Check-out is before check-in.",
+    dateExample: "Write a date that exists, like 2027-03-05.",
     view: "View document",
     more: "Show all fields",
     keep: "Keep with document",

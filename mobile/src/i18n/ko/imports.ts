@@ -1,5 +1,6 @@
 import { LIMITS } from "@lobbycall/domain/limits";
 
+import { review } from "./review";
 import type { imports as english } from "../en/imports";
 import type { Korean } from "../korean";
 
@@ -23,29 +24,7 @@ export const imports: Korean<typeof english> = {
   failed: { title: "초안을 만들지 못했어요", another: "다른 파일 고르기" },
   closed: { saved: "투어로 저장했어요", discarded: "삭제한 초안이에요", open: "투어 열기" },
   unavailable: "초안을 열지 못했어요",
-  review: {
-    title: "초안 검토",
-    found: "{{file}}에서 {{legs}}, {{events}}를 찾았어요",
-    legs_other: "도시 {{count}}곳",
-    events_other: "일정 {{count}}개",
-    doubtful_other: "{{count}}건은 확인이 필요해요. 아직 저장 전이에요.",
-    notSaved: "원본과 맞는지 확인해 주세요. 아직 저장 전이에요.",
-    confirmDates: "날짜를 모두 확인했어요",
-    datesConfirmed: "날짜를 모두 확정했어요",
-    cityNeeded: "어느 도시인가요?",
-    nameCities: "비어 있는 도시를 입력해야 저장할 수 있어요.",
-    source: "원본 내용",
-    edit: "{{name}} 수정",
-    remove: "{{name}} 빼기",
-    noTime: "시간 미확정",
-    removed: "{{name}} 항목을 뺐어요",
-    undo: "되돌리기",
-    empty: "초안에 남은 내용이 없어요. 되돌리거나 초안을 삭제해 주세요.",
-    unread_other: "일정으로 읽지 못한 {{count}}줄",
-    unreadText: "필요한 내용은 저장한 뒤에 추가해 주세요.",
-    save: "투어로 저장",
-    saved: "투어를 저장했어요",
-  },
+  review,
   discard: {
     title: "초안을 삭제할까요?",
     text: "초안과 올린 파일이 모두 삭제돼요.",
@@ -57,6 +36,9 @@ export const imports: Korean<typeof english> = {
     failed: "문서를 읽지 못했어요",
     check: "문서와 맞는지 확인해 주세요. 아직 저장 전이에요.",
     readOnly: "문서와 맞는지 확인해 주세요. 문서를 수정할 수 있는 사람만 저장할 수 있어요.",
+    again: "새 파일 읽기",
+    checkOutFirst: "체크아웃이 체크인보다 빨라요.",
+    dateExample: "2027-03-05처럼 실제로 있는 날짜를 입력해 주세요.",
     view: "문서 보기",
     more: "모든 항목 보기",
     keep: "문서에 저장",

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
-import { sizes } from "../../theme";
 import { Group } from "../ui/Group";
 import { Icon } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
@@ -18,7 +17,7 @@ export function UnreadLines({ lines }: Props): ReactElement | null {
   const [isOpen, setIsOpen] = useState(lines.length <= SHOWN_AT_ONCE);
   if (lines.length === 0) return null;
   return (
-    <Group style={styles.card}>
+    <Group>
       <ListRow
         icon="help-circle-outline"
         title={t("imports.review.unread", { count: lines.length })}
@@ -37,6 +36,5 @@ export function UnreadLines({ lines }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: sizes.margin, marginBottom: sizes.margin },
   lines: { paddingVertical: 12, paddingHorizontal: 14 },
 });

@@ -1,0 +1,147 @@
+import { NOBODY_ID } from "../crew/nobody";
+import { endAfter, lengthOf, movedByDays, type Times } from "../editor/retime";
+import { isSamePlace } from "../editor/samePlace";
+import { chosenFlags, followThrough, timeProblem, withAutomaticFlags } from "../edits/eventRules";
+import { isSame, pick } from "../edits/merge";
+import { TIME_FIELDS } from "../edits/units";
+import { EVENT_FIELD_NAMES, type EventField } from "../events/fields";
+import { END_FIELDS } from "../handoff/place";
+import {
+  type Attendance,
+  crewIdsOf,
+  except,
+  peopleIn,
+  regroup,
+  type Roster,
+  withParties,
+} from "../parties/roster";
+import { airportCodeIn } from "../places/airportCode";
+import { searchKey } from "../places/searchKey";
+import type { Reason } from "../schemas/doubt";
+import type { EventFields, Flag } from "../schemas/event";
+import { readFlightNumber } from "../schemas/flight";
+import type { DraftEvent } from "../schemas/import";
+import { dateOf, daysBetween } from "../time/dates";
+
+// What a row of a file makes of the event that it matches.
+
+const MERGED_APART: EventField[] = [
+  ...TIME_FIELDS,
+  "legId",
+  "partyIds",
+  "connectedUserIds",
+  "unconfirmedFields",
+];
+
+const isDoubted = ({ doubts }: DraftEvent, field: string, ...reasons: Reason[]) =>
+  doubts.some((doubt) => doubt.field === field && (reasons.length === 0 || reasons.includes(doubt.reason)));
+
+/** Whether the row merely writes the event's value in another way, as "ICN" does "Incheon (ICN) Terminal 2". */
+function saysTheSame(field: EventField, row: DraftEvent, event: EventFields): boolean {
+  const [written, saved] = [row[field], event[field]];
+  if (row.row?.isExact || typeof written !== "string" || typeof saved !== "string") return written === saved;
+  if (field === "flightNumber") return written === (readFlightNumber(saved) ?? saved);
+  if (field === "title") return searchKey(written) === searchKey(saved);
+  return (
+    written === saved || (field !== "notes" && airportCodeIn(written) !== null && saved.includes(written))
+  );
+}
+
+function detailsOf(row: DraftEvent, event: EventFields): Partial<EventFields> {
+  const news = (row.row?.stated ?? []).filter(
+    (field) => row[field] !== null && !saysTheSame(field, row, event),
+  );
+  // An airport brings its address, and a show that is called after its venue takes the new one's name.
+  for (const { name, address } of Object.values(END_FIELDS))
+    if (news.includes(name) && row[address]) news.push(address);
+  if (news.includes("locationName") && [row, event].every((own) => own.title === own.locationName))
+    news.push("title");
+  return pick(
+    row,
+    [...news, ...(row.corrected ?? [])].filter((field) => !MERGED_APART.includes(field)),
+  );
+}
+
+const onTwelveHours = (local: string) => `${Number(local.slice(11, 13)) % 12}${local.slice(13)}`;
+
+/** Whether the saved time is one reading of what the row has, as 19:30 is of "7:30". */
+function isReadingOf(row: DraftEvent, field: "startLocal" | "endLocal", saved: string | null): boolean {
+  const written = row[field];
+  if (!written || !saved) return false;
+  if (isDoubted(row, field, "am_or_pm", "after_midnight", "impossible_time"))
+    return onTwelveHours(written) === onTwelveHours(saved);
+  return isDoubted(row, field, "by_default") && dateOf(written) === dateOf(saved);
+}
+
+function timesOf(row: DraftEvent, event: EventFields, takesZones: boolean): Times {
+  if (row.corrected?.includes("startLocal")) return pick(row, TIME_FIELDS);
+  const keepsDay = row.startLocal !== null && row.startLocal === event.startLocal && !row.row?.isExact;
+  const times = movedByDays(pick(event, TIME_FIELDS), keepsDay ? 0 : daysBetween(event.date, row.date));
+  for (const field of ["startLocal", "endLocal"] as const)
+    if (row[field] && !isReadingOf(row, field, times[field])) times[field] = row[field];
+  if (takesZones || row.row?.stated.includes("timezone")) times.timezone = row.timezone;
+  if (takesZones || (row.endTimezone && row.row?.stated.includes("endTimezone")))
+    times.endTimezone = row.endTimezone;
+  // A start that has passed the end keeps the event's length.
+  if (timeProblem(times)?.code === "end_before_start") times.endLocal = endAfter(times, lengthOf(event) ?? 0);
+  return times;
+}
+
+/** A row's parties replace the event's. The people whom it names are added, and take nobody off. */
+export function attendanceOf(row: DraftEvent, event: Attendance, roster: Roster): Attendance {
+  const named = row.partyIds.filter((id) => roster.parties.some((party) => party.id === id));
+  const before = pick(event, ["partyIds", "connectedUserIds"]);
+  if (row.corrected?.includes("connectedUserIds")) {
+    const partyIds = row.corrected.includes("partyIds") || named.length > 0 ? named : event.partyIds;
+    return { partyIds, connectedUserIds: row.connectedUserIds };
+  }
+  if (!row.row?.stated.includes("partyIds") && !row.corrected?.includes("partyIds")) return before;
+  const people = except(row.connectedUserIds, [NOBODY_ID, ...peopleIn(named, roster.parties)]);
+  const isEveryones = row.partyIds.length + people.length === 0;
+  if (isEveryones)
+    return {
+      partyIds: [],
+      connectedUserIds: except(event.connectedUserIds, [NOBODY_ID, ...crewIdsOf(roster.members)]),
+    };
+
+  const replaces = named.length > 0 && !row.row?.unknownNames.length;
+  const partyIds = [
+    ...new Set([...event.partyIds.filter((id) => !replaces || named.includes(id)), ...named]),
+  ];
+  const grouped = isSame(partyIds, event.partyIds) ? before : withParties(before, partyIds, roster);
+  const coming = except(people, grouped.connectedUserIds);
+  if (coming.length === 0) return grouped;
+  return { partyIds, connectedUserIds: regroup(grouped, { coming, going: [] }, roster) };
+}
+
+/** A new value is as sure as its row. An address is not, once the place's name has changed over it. */
+function flagsOf(row: DraftEvent, before: EventFields, after: EventFields): Flag[] {
+  const isChanged = (flag: Flag) => after[flag] !== before[flag];
+  const isRows = (flag: Flag) => isChanged(flag) || row.corrected?.includes("unconfirmedFields");
+  const stale = Object.values(END_FIELDS)
+    .filter(({ name, address }) => before[name] && isChanged(name) && after[address] && !isRows(address))
+    .filter(({ name }) => !isSamePlace(before[name], after[name]));
+  const flags = [
+    ...chosenFlags(before.unconfirmedFields, [before]).filter((flag) => !isRows(flag)),
+    ...chosenFlags(row.unconfirmedFields, [row]).filter(isRows),
+    ...stale.map(({ address }) => address),
+  ];
+  return withAutomaticFlags(flags, after);
+}
+
+/** An empty cell erases nothing, and what the reader only inferred overwrites nothing. */
+export function mergeRow(row: DraftEvent, event: EventFields, legId: string, roster: Roster): EventFields {
+  const before = pick(event, EVENT_FIELD_NAMES);
+  const details = detailsOf(row, before);
+  const isRerouted =
+    row.type === "journey_flight" &&
+    Boolean(row.locationName && row.destinationName && (details.locationName ?? details.destinationName));
+  const takesZones = legId !== before.legId || (isRerouted && !isDoubted(row, "timezone"));
+  const after = {
+    ...followThrough(before, details),
+    ...timesOf(row, before, takesZones),
+    ...attendanceOf(row, before, roster),
+    legId,
+  };
+  return { ...after, unconfirmedFields: flagsOf(row, before, after) };
+}
