@@ -3,6 +3,7 @@ import type { StoreApi } from "zustand/vanilla";
 
 import type { Actions } from "./actions";
 import type { AppState } from "./state";
+import type { KeptReviews } from "../types/keptReviews";
 
 /** `tourId` is null when everything of the user's goes: on signing out, or when someone else signs in. */
 export type WipeListener = (tourId: string | null) => unknown;
@@ -12,6 +13,7 @@ export type ChangesListener = (tourId: string, entries: ChangeEntry[]) => unknow
 
 export type AppStore = Omit<StoreApi<AppState>, "setState"> & {
   actions: Actions;
+  reviews: KeptReviews;
   now(): number;
   /** Opens what the device has stored, and keeps it in step with the server until the result is called. */
   start(): () => void;

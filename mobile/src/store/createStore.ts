@@ -1,6 +1,7 @@
 import type { AppStore } from "./appStore";
 import { type Core, createCore, type Device } from "./core";
 import { createEditActions } from "./editActions";
+import { createKeptReviews } from "./keptReviews";
 import { createSessionKeeper, type SessionKeeper } from "./session";
 import { createSessionActions } from "./sessionActions";
 import { createTourActions } from "./tourActions";
@@ -14,6 +15,7 @@ export function storeOver(core: Core, session: SessionKeeper): Omit<AppStore, "s
     now: device.now,
     onWipe: listeners.wipe.add,
     onChanges: listeners.changes.add,
+    reviews: createKeptReviews(core, session),
     actions: {
       ...createSessionActions(core, session),
       ...createTourActions(core, session),

@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/app/useFormat";
-import { joined, timeText, zoneAt } from "../../utils/eventText";
+import { joined, timeText, type Wording, zoneAt } from "../../utils/eventText";
 import { fieldLabel, fieldValue } from "../../utils/fieldText";
 import { travellersText } from "../../utils/partyText";
 import { OldAndNew } from "../changes/OldAndNew";
@@ -21,6 +21,10 @@ type Props = { verdict: Verdict; comparison: Comparison };
 function placeText(...parts: (string | null)[]): string {
   return joined(parts, ", ").replace(/\s*\n\s*/g, ", ");
 }
+
+/** Only a planner reviews, and so knows who is in each party. */
+export const whoText = (wording: Wording, crew: Comparison, event: EventFields): string =>
+  travellersText(wording, { ...crew, tour: { role: "editor" }, userId: null }, event);
 
 function timesText(event: EventFields, noTime: string): string {
   const { date, startLocal, endLocal, timezone } = event;
@@ -43,7 +47,7 @@ export function EventValues({ verdict: { after, row }, comparison }: Props): Rea
     joined([after.carrier, after.flightNumber], " "),
     placeText(after.locationName, after.address, after.localAddress),
     destination && `→ ${destination}`,
-    travellersText({ t, format }, comparison, after),
+    whoText({ t, format }, comparison, after),
     joined([after.contactName, after.contactPhone], " "),
     after.notes,
   ];

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { whoText } from "./EventValues";
 import { useFormat } from "../../hooks/app/useFormat";
 import type { OpenReview } from "../../hooks/review/useReview";
 import { useFirstFew } from "../../hooks/ui/useFirstFew";
 import { dayAndTime, joined } from "../../utils/eventText";
-import { travellersText } from "../../utils/partyText";
 import { toggled } from "../../utils/toggled";
 import { ChoiceRow } from "../ui/ChoiceRow";
 import { Group } from "../ui/Group";
@@ -38,7 +38,7 @@ export function LackingEvents({ review: { comparison, draft, change } }: Props):
               role="checkbox"
               checked={isRemoved}
               title={title}
-              sub={joined([when, locationName, travellersText({ t, format }, comparison, event)])}
+              sub={joined([when, locationName, whoText({ t, format }, comparison, event)])}
               trailing={isRemoved && <Tag tone="danger" label={t("imports.review.toRemove")} />}
               onPress={() => change((old) => ({ ...old, removedIds: toggled(old.removedIds, id) }))}
             />
