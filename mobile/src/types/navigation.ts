@@ -32,6 +32,7 @@ export type StackRoutes = {
   Driver: InTour<{ eventId: string; end: End }>;
   Changes: InTour;
   Outbox: undefined;
+  DaySheet: InTour<{ date?: string }>;
   Viewer: InTour<{ documentId: string }>;
   Upload: InTour<{ date?: string; eventId?: string; replace?: "passes" }>;
   DocumentDetails: InTour<{ documentId: string }>;

@@ -3,6 +3,7 @@ import { changes } from "./changes";
 import { common } from "./common";
 import { contacts } from "./contacts";
 import { crew } from "./crew";
+import { daySheet } from "./daySheet";
 import { documents } from "./documents";
 import { editor } from "./editor";
 import { errors } from "./errors";
@@ -27,6 +28,7 @@ export const ko = {
   common,
   contacts,
   crew,
+  daySheet,
   documents,
   editor,
   errors,
