@@ -27,12 +27,8 @@ const SIGNS = {
   latin: ["Europe/Brussels", "Anspachlaan 110, 1000 Brussel", null],
 };
 
-test("the sign for the driver in each script, and what the editor asks about places", async ({
-  people,
-  shot,
-  t,
-}) => {
-  const { tour, seoul, hotel, path, open } = await plannedTour(people);
+test("what the editor and a copy ask about places", async ({ people, shot, t }) => {
+  const { tour, seoul, hotel, open } = await plannedTour(people);
   const inSeoul = { legId: seoul.id, startLocal: "2027-03-04T16:00" };
   await tour.addEvent({
     ...inSeoul,
@@ -91,12 +87,27 @@ test("the sign for the driver in each script, and what the editor asks about pla
     locationName: null,
     destinationName: "윌턴 극장",
   });
+});
 
-  for (const [script, [timezone, address, localAddress]] of Object.entries(SIGNS)) {
-    const place = { locationName: "Moonlight Hotel", address, localAddress };
-    const { id } = await tour.addEvent({ ...inSeoul, type: "other", title: "Sign", timezone, ...place });
+test("the sign for the driver in each script", async ({ people, shot }) => {
+  const { tour, seoul, path, open } = await plannedTour(people);
+  const signs = await Promise.all(
+    Object.entries(SIGNS).map(([title, [timezone, address, localAddress]]) => {
+      const place = { locationName: "Moonlight Hotel", address, localAddress };
+      return tour.addEvent({
+        legId: seoul.id,
+        type: "call_time",
+        title,
+        date: "2027-03-04",
+        timezone,
+        ...place,
+      });
+    }),
+  );
+  const page = await open();
+  for (const { id, title, address } of signs) {
     await page.goto(`${path}/event/${id}/driver/start`);
     await expect(page.getByText(address).last()).toBeVisible();
-    await shot(page, `driver-${script}`, { typed: await page.locator("main [lang]").allTextContents() });
+    await shot(page, `driver-${title}`, { typed: await page.locator("main [lang]").allTextContents() });
   }
 });

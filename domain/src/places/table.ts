@@ -52,7 +52,8 @@ export function indexedTable<Row>(
       const lines = index.slice(firstLineFrom(index, wanted), firstLineFrom(index, `${wanted}\uffff`));
       for (const start of lines.match(/\t\w+/g) ?? []) starts.add(parseInt(start, 36));
     }
-    return Array.from(Uint32Array.from(starts).sort().subarray(0, limit), rowAt);
+    // Hermes makes an empty typed array of a Set.
+    return Array.from(new Uint32Array([...starts]).sort().subarray(0, limit), rowAt);
   }
 
   return {

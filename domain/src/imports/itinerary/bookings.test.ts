@@ -18,7 +18,7 @@ test.each([
     {
       type: "journey_flight",
       flightNumber: "KE17",
-      locationName: "Incheon International Airport (ICN)",
+      locationName: text.includes("인천") ? "인천국제공항 (ICN)" : "Incheon International Airport (ICN)",
       startLocal: "2027-03-05T14:30",
       timezone: "Asia/Seoul",
       endLocal: "2027-03-05T08:30",

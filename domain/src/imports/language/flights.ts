@@ -68,11 +68,11 @@ function airportNamed(name: string, town: Town | null): Airport | null {
   return airports.find(isWrittenOut) ?? airports.find(hasOwnWord) ?? null;
 }
 
-function townOfAirport({ city: name, countryCode, timezone }: Airport, inKorean: boolean): Town {
+function townOfAirport({ city: name, countryCode, timezone, isScheduled }: Airport, inKorean: boolean): Town {
   const inCountry = findCities(name).filter((city) => city.countryCode === countryCode);
   const served = inCountry.find((city) => city.timezone === timezone) ?? inCountry[0];
   const city = { name, countryCode, state: null, koreanNames: [], population: 1, ...served, timezone };
-  return toTown([city], inKorean ? city.koreanNames.join() : name);
+  return toTown([city], inKorean ? city.koreanNames.join() : name, isScheduled ? null : "unknown_city");
 }
 
 /** Where an airport is meant, a town in its name is the town that it serves: "Berlin-Tegel". */
@@ -103,11 +103,12 @@ export function flightPlace(text: string, inKorean: boolean): Place | null {
       address: null,
       town,
     };
-  const { name: airportName, address } = airportPlace(airport);
+  const { name: airportName, address, localAddress } = airportPlace(airport, inKorean ? "ko" : "en");
   const terminal = TERMINAL.exec(name)?.[0];
   return {
     name: terminal ? `${airportName} ${terminal}` : airportName,
     address,
+    localAddress,
     town: townOfAirport(airport, inKorean),
   };
 }

@@ -7,7 +7,13 @@ import { AIRPORT_WORDS, STATION_WORDS } from "./vocabulary";
 import type { Reason } from "../../schemas/doubt";
 
 /** `doubt` is that of its name. */
-export type Place = { name: string | null; address: string | null; town: Town | null; doubt?: Reason | null };
+export type Place = {
+  name: string | null;
+  address: string | null;
+  localAddress?: string | null;
+  town: Town | null;
+  doubt?: Reason | null;
+};
 /** The words from each end's name on. Either may be empty. */
 export type Route = { from: string; to: string };
 

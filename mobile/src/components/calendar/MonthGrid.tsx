@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, useContext } from "react";
+import { createContext, memo, type ReactElement, useContext, useEffect, useMemo, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
 
@@ -20,20 +20,36 @@ type Props = { month: string; firstWeekday: number; choice: DayChoice };
 
 /** The library lays out the weeks. Its own days and header speak only English to a screen reader. */
 export function MonthGrid({ month, firstWeekday, choice }: Props): ReactElement {
+  const { first, last, today, busyDates, onPick } = choice;
+  const pick = useRef(onPick);
+  useEffect(() => {
+    pick.current = onPick;
+  });
+  // A key typed in a form around the calendar must not draw every day again.
+  const marks = useMemo(
+    () => ({ first, last, today, busyDates, onPick: (date: string) => pick.current(date) }),
+    [first, last, today, busyDates],
+  );
   return (
-    <ChoiceContext value={choice}>
-      <Calendar
-        key={month}
-        current={`${month}-15`}
-        firstDay={firstWeekday}
-        hideExtraDays
-        customHeader={NoHeader}
-        dayComponent={Day}
-        theme={THEME}
-        style={styles.grid}
-      />
+    <ChoiceContext value={marks}>
+      <Weeks month={month} firstWeekday={firstWeekday} />
     </ChoiceContext>
   );
 }
+
+const Weeks = memo(function Weeks({ month, firstWeekday }: Omit<Props, "choice">): ReactElement {
+  return (
+    <Calendar
+      key={month}
+      current={`${month}-15`}
+      firstDay={firstWeekday}
+      hideExtraDays
+      customHeader={NoHeader}
+      dayComponent={Day}
+      theme={THEME}
+      style={styles.grid}
+    />
+  );
+});
 
 const styles = StyleSheet.create({ grid: { paddingLeft: 0, paddingRight: 0 } });

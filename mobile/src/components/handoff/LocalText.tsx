@@ -19,7 +19,7 @@ export function LocalText({ language, font = "body", ...props }: Props): ReactEl
       font={font}
       {...{ lang: language, dir }}
       {...props}
-      style={[styles.text, styles[dir], { lineHeight }]}
+      style={[styles.text, styles[dir], { lineHeight }, Number(fonts[font].fontWeight) > 700 && styles.bold]}
     />
   );
 }
@@ -27,6 +27,8 @@ export function LocalText({ language, font = "body", ...props }: Props): ReactEl
 const styles = StyleSheet.create({
   // Any spacing would part the joined letters of Arabic.
   text: { letterSpacing: 0 },
+  // The device's own fonts, which draw what ours lacks, go no bolder.
+  bold: { fontWeight: "700" },
   ltr: { textAlign: "left" },
   rtl: { textAlign: "right", writingDirection: "rtl" },
 });
