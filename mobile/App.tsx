@@ -1,17 +1,16 @@
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect, useState } from "react";
+import { type ReactElement, useEffect } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { AppProviders } from "./src/components/AppProviders";
-import { deviceFileStore } from "./src/device/fileStore";
-import { SavedFilesProvider } from "./src/hooks/documents/useSavedFiles";
+import { RunningFilesProvider } from "./src/hooks/documents/useSavedFiles";
 import { AppNavigation } from "./src/navigation/AppNavigation";
-import { createDeviceStore } from "./src/store/deviceStore";
+import { getRunningApp } from "./src/store/runningApp";
 
 export function App(): ReactElement | null {
-  const [store] = useState(createDeviceStore);
-  useEffect(() => store.start(), [store]);
+  const { store, savedFiles, hold } = getRunningApp();
+  useEffect(() => hold(), [hold]);
   // The splash stays until something is drawn, so the first thing seen is the itinerary.
   if (!useStore(store, (state) => state.hydrated)) return null;
 
@@ -19,9 +18,9 @@ export function App(): ReactElement | null {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
       <AppProviders store={store}>
-        <SavedFilesProvider fileStore={deviceFileStore}>
+        <RunningFilesProvider savedFiles={savedFiles}>
           <AppNavigation />
-        </SavedFilesProvider>
+        </RunningFilesProvider>
       </AppProviders>
     </SafeAreaProvider>
   );

@@ -65,6 +65,7 @@ const config: ExpoConfig = {
   plugins: [
     "expo-apple-authentication",
     "expo-asset",
+    "expo-background-task",
     [
       "expo-font",
       {

@@ -62,6 +62,14 @@ describe("the native projects that expo prebuild writes", () => {
     expect(read("ios/Lobbycall/Lobbycall.entitlements")).toContain("com.apple.developer.applesignin");
   });
 
+  test("iOS may run the task that catches up in the background", () => {
+    const plist = read("ios/Lobbycall/Info.plist");
+    expect(plist).toMatch(
+      /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>processing</,
+    );
+    expect(plist).toContain("com.expo.modules.backgroundtask.processing");
+  });
+
   test("iOS keeps saved tickets out of backups", () => {
     expect(read("ios/Lobbycall/AppDelegate.swift")).toMatch(
       /didFinishLaunchingWithOptions.*\.documentDirectory.*isExcludedFromBackup = true.*didFinishLaunchingWithOptions/s,

@@ -9,7 +9,7 @@ import { useStage } from "./useStage";
 import { ConflictSheet } from "../components/sync/ConflictSheet";
 import { LostTourNotice } from "../components/tours/LostTourNotice";
 import { isWebPage } from "../device/build";
-import { useNotifications } from "../hooks/changes/useNotifications";
+import { useNotificationTaps } from "../hooks/changes/useNotificationTaps";
 import { useSharingUpkeep } from "../hooks/location/useSharingUpkeep";
 import { useFeedback } from "../hooks/ui/useFeedback";
 import { CodeScreen } from "../screens/CodeScreen";
@@ -25,7 +25,7 @@ const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: c
 
 /** What a user is told of whichever screen is open. */
 function Notices(): ReactElement {
-  useNotifications();
+  useNotificationTaps();
   return (
     <>
       <LostTourNotice />

@@ -17,6 +17,8 @@ export type AppStore = Omit<StoreApi<AppState>, "setState"> & {
   now(): number;
   /** Opens what the device has stored, and keeps it in step with the server until the result is called. */
   start(): () => void;
+  /** For a store that was started, if only this instant: resolves once it is in step, or has failed to get there. */
+  catchUp(): Promise<void>;
   onWipe(listener: WipeListener): () => void;
   onChanges(listener: ChangesListener): () => void;
 };

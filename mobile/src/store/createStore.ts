@@ -13,6 +13,7 @@ export function storeOver(core: Core, session: SessionKeeper): Omit<AppStore, "s
     getInitialState,
     subscribe,
     now: device.now,
+    catchUp: () => session.load().then(() => session.open.sync?.refresh()),
     onWipe: listeners.wipe.add,
     onChanges: listeners.changes.add,
     reviews: createKeptReviews(core, session),
@@ -46,6 +47,8 @@ export function createStore(device: Device): AppStore {
         device.onNetworkChange(reconnect),
         device.onVisibilityChange((isVisible) => {
           void open.replica?.outbox.followClock();
+          // The system may have launched the app in the background, while the keychain was still locked.
+          if (isVisible && !core.getState().me) void session.load();
           return isVisible ? reconnect() : open.sync?.wake();
         }),
       ];

@@ -9,8 +9,11 @@ type Unsubscribe = () => void;
 export interface Notifier {
   /** Resolves to whether notifications may be shown. */
   requestPermission(): Promise<boolean>;
-  /** Starts notifying this device. `feed` tells of each save as the running app learns of it. */
-  register(feed: (listener: (notice: Notice) => void) => Unsubscribe): Unsubscribe;
+  /**
+   * Starts notifying this device. `feed` tells of each save as the app learns of it, on screen or in the
+   * background, where the app stays awake until the promise that the listener returns has settled.
+   */
+  register(feed: (listener: (notice: Notice) => unknown) => Unsubscribe): Unsubscribe;
   /** Hears of each notification that the user opens. */
   onMessage(listener: (target: NoticeTarget) => void): Unsubscribe;
 }

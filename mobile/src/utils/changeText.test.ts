@@ -71,8 +71,12 @@ test.each([
   expect(linesOf(entry, [pia])).toEqual([{ label: "Put on", after: "Pia" }, ...more]);
 });
 
-test("a promoter, who gets no e-mail addresses, reads that someone is invited", () => {
-  const { person } = createFormat(createTranslator("en").t, "en");
+test("a promoter, who is told of few people, reads of no one on the tour as a former member or as someone", () => {
+  const { person, personFor } = createFormat(createTranslator("en").t, "en");
   const invitee = aMember({ status: "invited", displayName: null, email: null });
-  expect(person(invitee)).toBe("Invited person");
+  expect([person(invitee), personFor("promoter"), personFor("member")]).toEqual([
+    "Invited person",
+    "Crew member",
+    "Former member",
+  ]);
 });

@@ -1,4 +1,4 @@
-import type { Member } from "@lobbycall/domain/schemas/member";
+import type { Member, Role } from "@lobbycall/domain/schemas/member";
 import type { Locale } from "@lobbycall/domain/schemas/user";
 import { DAY, HOUR, MINUTE } from "@lobbycall/domain/time/dates";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
@@ -36,6 +36,8 @@ const PATTERNS = {
   },
 };
 
+type Named = Pick<Member, "displayName" | "email"> & Partial<Pick<Member, "status">>;
+
 export type Format = ReturnType<typeof createFormat>;
 
 /** Dates, lengths of time, sizes and names, as the user's language writes them. */
@@ -63,6 +65,15 @@ export function createFormat(t: TFunction, locale: Locale) {
       (minutes > 0 || rounded === 0) && t("common.minutes", { minutes }),
     ];
     return parts.filter(Boolean).join(" ");
+  }
+
+  function person(member?: Named | null): string {
+    if (!member) return t("common.formerMember");
+    return (
+      member.displayName ??
+      member.email ??
+      t(member.status === "invited" ? "common.invitedPerson" : "common.crewMember")
+    );
   }
 
   return {
@@ -116,13 +127,10 @@ export function createFormat(t: TFunction, locale: Locale) {
       return `${(metres / 1000).toFixed(metres < 100_000 ? 1 : 0)}\u00a0km`;
     },
 
-    person(member?: Pick<Member, "displayName" | "email" | "status"> | null): string {
-      if (!member) return t("common.formerMember");
-      return (
-        member.displayName ??
-        member.email ??
-        t(member.status === "invited" ? "common.invitedPerson" : "common.crewMember")
-      );
-    },
+    person,
+
+    /** A promoter is told of only some of the crew, so to that reader someone who is missing need not have left. */
+    personFor: (readersRole: Role | undefined, member?: Named | null) =>
+      !member && readersRole === "promoter" ? t("common.crewMember") : person(member),
   };
 }

@@ -8,6 +8,7 @@ import { SaveMark } from "./SaveMark";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useOpenDocument } from "../../hooks/documents/useOpenDocument";
 import { useSaveState } from "../../hooks/documents/useSaveState";
+import { useTourCopy } from "../../hooks/tours/useTourCopy";
 import { lookOf } from "../../theme/documentLooks";
 import { Disc } from "../ui/Disc";
 import { FieldError } from "../ui/Field";
@@ -21,6 +22,7 @@ type Props = { filed: Filed; onLeave?: () => void };
 export function DocumentRow({ filed, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const role = useTourCopy(filed.document.tourId)?.tour.role;
   const openDocument = useOpenDocument();
   const { document } = filed;
   const state = useSaveState(document);
@@ -40,7 +42,7 @@ export function DocumentRow({ filed, onLeave }: Props): ReactElement {
       titleLines={3}
       sub={
         <Column gap={3}>
-          {!isSaving && <Text font="sub">{summaryOf(t, format, filed)}</Text>}
+          {!isSaving && <Text font="sub">{summaryOf(t, format, filed, role)}</Text>}
           {hasButton && (isSaving || state.status === "outdated") && <SaveMark bare state={state} />}
           {isSaving && <ProgressBar label={state.label} fraction={state.fraction} />}
           <FieldError message={state.failure} />

@@ -10,6 +10,7 @@ import { useFormat } from "../../hooks/app/useFormat";
 import { useNow } from "../../hooks/app/useNow";
 import { useFilesState, useSavedFiles } from "../../hooks/documents/useSavedFiles";
 import { useSaveState } from "../../hooks/documents/useSaveState";
+import { useTourCopy } from "../../hooks/tours/useTourCopy";
 import { lookOf } from "../../theme/documentLooks";
 import { joined } from "../../utils/eventText";
 import { Button } from "../ui/Button";
@@ -25,11 +26,15 @@ type Props = { document: TourDocument; members: Member[] };
 export function DocumentSummary({ document, members }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const role = useTourCopy(document.tourId)?.tour.role;
   const now = useNow();
   const savedFiles = useSavedFiles();
   const state = useSaveState(document);
   const hasCopy = useFilesState(({ files }) => document.id in files);
-  const name = format.person(members.find(({ userId }) => userId === document.uploadedBy));
+  const name = format.personFor(
+    role,
+    members.find(({ userId }) => userId === document.uploadedBy),
+  );
 
   return (
     <Card gap={8}>

@@ -38,7 +38,7 @@ export function HolderField({ itinerary, details, fileName, isOpen, onChoose }: 
   return (
     <ChoiceField
       label={t("documents.form.holder")}
-      placeholder={isOpen ? t("documents.holder.choose") : format.person(null)}
+      placeholder={isOpen ? t("documents.holder.choose") : format.personFor(tour.role)}
       unconfirmed={!!doubt}
       hint={doubt && t(`documents.holder.${doubt}`)}
       choices={[{ id: null, title: t("documents.form.noHolder") }, ...people]}

@@ -1,6 +1,7 @@
 import type { Filed } from "@lobbycall/domain/documents/shelf";
 import { startDateOf } from "@lobbycall/domain/editor/retime";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import type { Role } from "@lobbycall/domain/schemas/member";
 import type { TFunction } from "i18next";
 
 import { joined, timeText } from "../../utils/eventText";
@@ -18,8 +19,13 @@ export function typeText(t: TFunction, mimeType: string): string {
 }
 
 /** "Yours · 14:30 KST", or with neither holder nor event "Image · 1.8 MB". */
-export function summaryOf(t: TFunction, format: Format, { document, event, holder, isForMe }: Filed): string {
-  const whose = isForMe ? t("documents.yours") : format.person(holder);
+export function summaryOf(
+  t: TFunction,
+  format: Format,
+  { document, event, holder, isForMe }: Filed,
+  role?: Role,
+): string {
+  const whose = isForMe ? t("documents.yours") : format.personFor(role, holder);
   const what =
     document.kind === "other" ? typeText(t, document.mimeType) : t(`documents.kinds.${document.kind}`);
   return joined([

@@ -32,12 +32,18 @@ type Props = { fileStore: FileStore; children: ReactNode };
 /** Keeps the file store in step with the itinerary of the store above it. */
 export function SavedFilesProvider({ fileStore, children }: Props): ReactElement {
   const app = useAppStore();
-  const [{ frame, readPdf }] = useState(createUnseenViewer);
-  const savedFiles = useMemo(
-    () => ({ ...createSavedFiles({ app, fileStore, sha256 }), readPdf }),
-    [app, fileStore, readPdf],
-  );
+  const savedFiles = useMemo(() => createSavedFiles({ app, fileStore, sha256 }), [app, fileStore]);
   useEffect(() => savedFiles.start(), [savedFiles]);
+  return <RunningFilesProvider savedFiles={savedFiles}>{children}</RunningFilesProvider>;
+}
+
+type RunningProps = { savedFiles: SavedFiles; children: ReactNode };
+
+/** Gives the screens saved files that something else keeps in step, and adds what needs a WebView. */
+export function RunningFilesProvider({ savedFiles: running, children }: RunningProps): ReactElement {
+  const app = useAppStore();
+  const [{ frame, readPdf }] = useState(createUnseenViewer);
+  const savedFiles = useMemo(() => ({ ...running, readPdf }), [running, readPdf]);
   const unseen = useStore(frame);
 
   // A plain-http page has no service worker, and could not fetch the viewer once the signal is gone.
