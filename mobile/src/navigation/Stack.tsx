@@ -4,6 +4,7 @@ import { enableScreens } from "react-native-screens";
 
 import { withErrorBoundary } from "./ScreenErrorBoundary";
 import { isWebPage } from "../device/build";
+import { CalendarLinkScreen } from "../screens/CalendarLinkScreen";
 import { ChangesScreen } from "../screens/ChangesScreen";
 import { CompassScreen } from "../screens/CompassScreen";
 import { CreditsScreen } from "../screens/CreditsScreen";
@@ -75,6 +76,7 @@ export const accountScreens = (
     <Stack.Screen name="DocumentReading" component={DocumentReadingScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
     <Stack.Screen name="Paywall" component={PaywallScreen} />
+    <Stack.Screen name="CalendarLink" component={CalendarLinkScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );

@@ -48,6 +48,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Paywall: "premium",
       Storage: "storage",
       Credits: "credits",
+      CalendarLink: "calendar-link",
       DeleteAccount: "delete-account",
     },
   },

@@ -29,6 +29,12 @@ export function SettingsScreen({ navigation }: TabProps<"Settings">): ReactEleme
       <SectionTitle title={t("settings.preferences")} />
       <Group>
         <LanguageRow />
+        <ListRow
+          icon="calendar-outline"
+          title={t("settings.calendarLink.title")}
+          sub={t("settings.calendarLink.hint")}
+          onPress={() => navigation.navigate("CalendarLink")}
+        />
       </Group>
       <SectionTitle title={t("settings.notifications")} />
       <Group>

@@ -48,6 +48,7 @@ export type StackRoutes = {
   Paywall: { reason?: "tours" | "ai" } | undefined;
   Storage: undefined;
   Credits: undefined;
+  CalendarLink: undefined;
   DeleteAccount: undefined;
 };
 

@@ -17,10 +17,47 @@ export const settings = {
   signOutAnyway: "Sign out anyway",
   signOutOffline:
     "The server is told when this app next has signal. Until then, the crew may see a position that you shared.",
+  calendarLink: {
+    title: "Calendar link",
+    hint: "Your events in your own calendar",
+    holds: {
+      title: "Your events, from all active tours",
+      text: "With their times and addresses. No notes, people or documents.",
+    },
+    secret: {
+      title: "Whoever has the link can read them",
+      text: "You can turn it off here. Signing out your other devices ends it too.",
+    },
+    late: {
+      title: "A calendar can be hours behind",
+      text: "It chooses when to update. On the day, go by Lobbycall.",
+    },
+    make: {
+      first: "Make my link",
+      again: "Make a new link",
+      question: "Replace your link?",
+      confirm: "Replace it",
+    },
+    end: {
+      action: "Turn off the link",
+      question: "Turn off your link?",
+      confirm: "Turn it off",
+      done: "Your calendar link is off.",
+    },
+    oldOneStops:
+      "Calendars that use it stop updating, and may go on showing old times. Remove it from them too.",
+    madeEarlier: "Your link is on (made {{when}}). It can’t be shown again: if you need it, make a new one.",
+    shownOnce:
+      "The link is shown only this once. In Google Calendar or Outlook, paste it where you add a calendar from the web.",
+    copy: "Copy link",
+    copied: "Link copied",
+    subscribe: "Subscribe",
+    noApp: "No calendar here takes the link. Copy it instead.",
+  },
   otherDevices: {
     action: "Sign out my other devices",
     question: "Sign out your other devices?",
-    text: "They stop getting updates, sending edits and sharing your location. What they have saved stays on them.",
+    text: "They stop getting updates, sending edits and sharing your location. What they have saved stays on them. Your calendar link, if you have one, ends too.",
     confirm: "Sign them out",
     done: "Your other devices are signed out.",
   },
