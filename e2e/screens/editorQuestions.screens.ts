@@ -8,6 +8,11 @@ test("what the event editor asks, clears and leaves open", async ({ people, shot
 
   await button(page, /^Opening night/).click();
   await textbox(page, t("editor.when.plain.start")).fill("2300");
+  await textbox(page, t("editor.where.only.name")).fill("Starlight Mall");
+  await centre(button(page, t("editor.where.clear")));
+  await shot(page, "event-editor-similar-place", { typed: ["Starlight Mall"] });
+  await button(page, t("editor.where.clear")).click();
+  await expect(textbox(page, t("editor.where.only.address"))).toHaveValue("");
   await textbox(page, t("editor.where.only.name")).fill("올림픽홀");
   await button(page, t("editor.where.keep")).scrollIntoViewIfNeeded();
   await centre(textbox(page, t("editor.where.only.name")));
@@ -36,4 +41,11 @@ test("what the event editor asks, clears and leaves open", async ({ people, shot
   await button(page, /^08:30 .*PST/).click();
   await button(page, t("editor.event.add")).click();
   await expectSaved(tour, { endLocal: "2027-03-03T08:30", endTimezone: "America/Los_Angeles" });
+
+  await page.clock.setSystemTime("2027-03-05T09:00+09:00");
+  await page.goto("/");
+  await expect(page.getByTestId("day-row").filter({ hasText: "Hotel Namsan" })).toContainText(
+    t("today.row.noTime"),
+  );
+  await shot(page, "today-check-out-date");
 });

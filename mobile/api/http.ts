@@ -21,7 +21,11 @@ export type HttpOptions = Connection & {
 };
 
 export type Http = {
-  json<T>(schema: z.ZodType<T>, request: AxiosRequestConfig): Promise<T>;
+  json<T>(
+    schema: z.ZodType<T>,
+    request: AxiosRequestConfig,
+    onServerTime?: (time: number) => void,
+  ): Promise<T>;
   empty(request: AxiosRequestConfig): Promise<void>;
   bytes(request: AxiosRequestConfig): Promise<Uint8Array<ArrayBuffer>>;
 };
@@ -95,9 +99,11 @@ export function createHttp({ serverUrl, token, onUnauthorized, signal, adapter }
   }
 
   return {
-    async json(schema, request) {
-      const { data } = await send(request);
+    async json(schema, request, onServerTime) {
+      const { data, headers } = await send(request);
       const answer = parseAnyVersion(schema, data);
+      const serverTime = Date.parse(String(headers.date));
+      if (answer.success && serverTime) onServerTime?.(serverTime);
       return answer.success ? answer.data : rejectAnswer(data, answer.error);
     },
     async empty(request) {

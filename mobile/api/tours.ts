@@ -35,7 +35,7 @@ const editedEvent = z.object({ event: eventSchema, conflicts });
 type ReadOptions = { since?: string; wait?: number; signal?: AbortSignal };
 
 export const toursApi = (http: Http) => ({
-  list: () => http.json(tourList, { url: "/tours" }),
+  list: (onServerTime?: (time: number) => void) => http.json(tourList, { url: "/tours" }, onServerTime),
   create: (data: NewTourFields) => http.json(oneTour, { method: "POST", url: "/tours", data }),
   read: (tourId: string, { since, wait, signal }: ReadOptions = {}) =>
     http.json(tourReadSchema, {

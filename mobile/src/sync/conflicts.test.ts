@@ -134,10 +134,39 @@ test("if the detail changes again while a notice is open, it shows the present v
   expect((await tour.read()).events).toMatchObject([{ startLocal: "2027-03-05T07:45" }]);
 });
 
+function whileClosed(app, step) {
+  app.kill();
+  app.phone.clockErrorMs += step;
+  return app.relaunch();
+}
+
+test.each([HOUR, -HOUR])(
+  "a step of %i ms before an edit was made, unseen and offline, does not age it",
+  async (step) => {
+    const { app, tour, pickup, editOn } = await onTour();
+    await app.refresh();
+    app.moveTo(noSignal);
+    const again = await whileClosed(app, step);
+    await tour.edit(tour.owner, pickup.id, { notes: "Before hers" });
+    server.clock.advance(5 * MINUTE);
+    await editOn(again, { notes: "Hers", carrier: "Hers" });
+    server.clock.advance(5 * MINUTE);
+    await tour.edit(tour.owner, pickup.id, { carrier: "After hers" });
+    await reconnect(await again.relaunch());
+    expect((await tour.read()).events).toMatchObject([{ notes: "Hers", carrier: "After hers" }]);
+  },
+);
+
 test.each([
   ["is set back", (app) => (app.phone.clockErrorMs -= HOUR)],
   ["is set forward", (app) => (app.phone.clockErrorMs += HOUR)],
   ["is set back behind the app", (app) => (app.setVisible(false), (app.phone.clockErrorMs -= HOUR))],
+  [
+    "is set forward behind the app",
+    (app) => (app.setVisible(false), app.refresh().then(() => (app.phone.clockErrorMs += HOUR))),
+  ],
+  ["is set back while the app is closed", (app) => whileClosed(app, -HOUR)],
+  ["is set forward while the app is closed", (app) => whileClosed(app, HOUR)],
   [
     "runs on in its sleep",
     (app) => (app.setVisible(false), server.clock.advance(HOUR), (app.phone.sleptMs = HOUR)),
@@ -150,9 +179,10 @@ test.each([
   await editOn(app, { notes: "Hers", carrier: "Hers" });
   server.clock.advance(5 * MINUTE);
   await tour.edit(tour.owner, pickup.id, { carrier: "After hers" });
-  happen(app);
-  await app.refresh();
-  await reconnect(app);
+  const outcome = await happen(app);
+  const running = outcome?.store ? outcome : app;
+  await running.refresh();
+  await reconnect(running);
   expect((await tour.read()).events).toMatchObject([{ notes: "Hers", carrier: "After hers" }]);
 });
 

@@ -10,6 +10,7 @@ import type { Outbox } from "./outbox";
 import { awaitsRead, type OutboxItem } from "./outboxItems";
 import { afterFailing, afterRefusal } from "./outboxRules";
 import { idOf, withOrWithout } from "./records";
+import type { ClockReading } from "./serverClock";
 import type { Backend } from "../../api/backend";
 import { Unreachable } from "../../api/unreachable";
 import { Unreadable } from "../../api/unreadable";
@@ -73,7 +74,10 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
     async list(): Promise<{ me?: Me; behind: string[] }> {
       // Without signal this is tried every few seconds, so a clock step is stored before the app is closed.
       void outbox.followClock();
-      const answers = await ifReadable(ACCOUNT, Promise.all([backend.tours.list(), backend.me.read()]));
+      let clocks: ClockReading | undefined;
+      const listing = backend.tours.list((serverTime) => (clocks = { serverTime, deviceTime: device.now() }));
+      const answers = await ifReadable(ACCOUNT, Promise.all([listing, backend.me.read()]));
+      if (clocks) await unlessAbandoned(outbox.followServerTime(clocks));
       const { listed, confirmed, needFullRead, unreadableAnswers } = getState();
       if (!answers) return { behind: (listed ?? []).filter(({ status }) => status === "active").map(idOf) };
 

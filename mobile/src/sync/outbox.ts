@@ -4,6 +4,7 @@ import { outboxFormat } from "./outboxFormat";
 import { type Change, isLaidOver, itemsThatAre, type OutboxItem } from "./outboxItems";
 import { afterDiscarding, afterMaking, type Step, stepped } from "./outboxRules";
 import { idOf, keepIfEqual } from "./records";
+import { type ClockReading, madeAtByServer, readingFormat } from "./serverClock";
 import { StorageFull } from "./storageFull";
 import { folderOf } from "./stored";
 import { logged } from "../device/errorLog";
@@ -15,6 +16,9 @@ export type Outbox = ReturnType<typeof createOutbox>;
 export function createOutbox({ storage, device, getState, update, inTurn }: Account) {
   const folder = inPieces(folderOf(storage, "outbox"), folderOf(storage, "outboxPieces"), device.newId);
   const lookAtClock = watchClock(device);
+  /** The items since whose making the clock has been watched without a gap. */
+  const watched = new Set<string>();
+  let lastReading: ClockReading | undefined;
   const store = (items: OutboxItem[] = []) =>
     folder.write(items.map((item) => [item.id, outboxFormat.encode(item)]));
   const forget = (items: OutboxItem[] = []) => folder.remove(items.map(idOf));
@@ -36,7 +40,8 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
 
   /** Keeps the age of the waiting items, if the clock was set. */
   async function followClock(): Promise<void> {
-    const moved = lookAtClock(getState().outbox);
+    const { moved, hadGap } = lookAtClock(getState().outbox);
+    if (hadGap) watched.clear();
     if (moved.size === 0) return;
     await change((items) => ({
       put: itemsThatAre("waiting", items).map((item) => ({
@@ -46,9 +51,24 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
     }));
   }
 
+  /** The server's time shows a step that was taken while the app was closed or asleep. */
+  async function followServerTime(reading: ClockReading): Promise<void> {
+    lastReading = reading;
+    await followClock();
+    await change((items) => ({
+      put: itemsThatAre("waiting", items)
+        .filter((item) => !watched.has(item.id) && madeAtByServer(item, reading) !== item.madeAt)
+        .map((item) => ({ ...item, madeAt: madeAtByServer(item, reading) })),
+    }));
+    void inTurn(() => storage.write([["clocks", readingFormat.encode(reading)]])).catch(
+      logged("storing the server's time"),
+    );
+  }
+
   return {
     change,
     followClock,
+    followServerTime,
 
     /** Takes up what is stored: on launch, and after another tab has written. */
     load: () =>
@@ -66,14 +86,21 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
           outbox: stepped(finished, { put: stored.map((item) => keepIfEqual(known.get(item.id), item)) }),
           unreadableEdits: keepIfEqual(getState().unreadableEdits, unreadable),
         });
+        lastReading = readingFormat.decode((await storage.read(["clocks"]))[0]) ?? lastReading;
         await folder.sweep();
       }).then(followClock),
 
     async add(tourId: string, changes: Change[], cursor: string | null): Promise<void> {
+      const madeAt = device.now();
+      const lastContact = lastReading && {
+        serverTime: lastReading.serverTime,
+        agoMs: madeAt - lastReading.deviceTime,
+      };
       const made = changes.map((change) => ({
         id: device.newId(),
         tourId,
-        madeAt: device.now(),
+        madeAt,
+        lastContact,
         cursor,
         change,
       }));
@@ -89,6 +116,7 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
         show(step);
       });
       await followClock();
+      for (const { id } of made) watched.add(id);
     },
 
     /** Unlike other steps it fails on a full storage, or the edit would be sent after the next launch. */

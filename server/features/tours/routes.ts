@@ -25,7 +25,11 @@ export const tourRoutes: Routes = async (app, ctx) => {
     {
       schema: { summary: "List my tours", response: { 200: z.object({ tours: z.array(listedTourSchema) }) } },
     },
-    async ({ caller }) => ({ tours: await ctx.db.snapshot((db) => listTours(db, caller.userId)) }),
+    async ({ caller }, reply) => {
+      // Devices check their clocks against this, so it is by the clock that edits are stamped with.
+      reply.header("date", new Date(ctx.now()).toUTCString());
+      return { tours: await ctx.db.snapshot((db) => listTours(db, caller.userId)) };
+    },
   );
 
   app.post(
