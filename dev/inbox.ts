@@ -8,11 +8,11 @@ export type Inbox = Awaited<ReturnType<typeof startInbox>>;
 
 const WAIT_MS = 20_000;
 
-/** A real SMTP listener on loopback that keeps every mail and delivers none. */
+/** A real SMTP listener on loopback that keeps every mail and delivers none. It answers once `onMail` has settled. */
 export async function startInbox({
   port = 0,
   onMail,
-}: { port?: number; onMail?: (mail: Mail) => void } = {}) {
+}: { port?: number; onMail?: (mail: Mail) => unknown } = {}) {
   const mails: Mail[] = [];
   const taken = new Set<Mail>();
   const arrivals = new EventEmitter().setMaxListeners(0);
@@ -22,15 +22,21 @@ export async function startInbox({
     disableReverseLookup: true,
     closeTimeout: 50,
     onData(stream, { envelope }, done) {
-      simpleParser(stream).then(({ from, subject = "", text = "", html }) => {
-        for (const { address } of envelope.rcptTo) {
-          const mail = { to: address.toLowerCase(), from: from?.text ?? "", subject, text, html: html || "" };
-          mails.push(mail);
-          onMail?.(mail);
-        }
-        arrivals.emit("mail");
-        done();
-      }, done);
+      const addresses = envelope.rcptTo.map(({ address }) => address.toLowerCase());
+      simpleParser(stream)
+        .then(({ from, subject = "", text = "", html }) => {
+          const arrived = addresses.map((to) => ({
+            to,
+            from: from?.text ?? "",
+            subject,
+            text,
+            html: html || "",
+          }));
+          mails.push(...arrived);
+          arrivals.emit("mail");
+          return Promise.all(arrived.map((mail) => onMail?.(mail)));
+        })
+        .then(() => done(), done);
     },
   });
   await once(smtp.listen(port, "127.0.0.1"), "listening");

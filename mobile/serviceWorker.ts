@@ -1,6 +1,11 @@
 // Keeps the web app on the device, so that it starts with no network.
-import { clientsClaim } from "workbox-core";
-import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from "workbox-precaching";
+import { clientsClaim, setCacheNameDetails } from "workbox-core";
+import {
+  cleanupOutdatedCaches,
+  createHandlerBoundToURL,
+  precacheAndRoute,
+  type PrecacheEntry,
+} from "workbox-precaching";
 import { NavigationRoute, registerRoute } from "workbox-routing";
 
 /** The build writes this list above the script. */
@@ -12,6 +17,9 @@ addEventListener("message", ({ data }) => {
   if (data?.type === "SKIP_WAITING") void skipWaiting();
 });
 
+// A file that is in the cache is not fetched again, and release 1.0 filled the default cache without checking.
+setCacheNameDetails({ precache: "precache-checked" });
+cleanupOutdatedCaches();
 clientsClaim();
 precacheAndRoute(APP_FILES);
 registerRoute(new NavigationRoute(createHandlerBoundToURL("/index.html"), { denylist: [/^\/api\//] }));

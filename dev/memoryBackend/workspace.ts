@@ -5,6 +5,7 @@ import type { Stamped } from "@lobbycall/domain/edits/merge";
 import type { BatchTerms } from "@lobbycall/domain/schemas/batch";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
+import { totalSizeOf } from "@lobbycall/domain/tours/size";
 
 import { accessTo, type Caller, found, type HeldTour, log, recordsOf } from "./world";
 import { newId } from "../../mobile/src/device/newId";
@@ -27,6 +28,7 @@ export function openWorkspace(caller: Caller, tourId: string, terms: BatchTerms)
       events: new Staged<Stamped<TourEvent>>(tour.events),
     },
     counts: { legs: tour.legs.size, parties: tour.parties.size, events: tour.events.size },
+    sizeBytes: totalSizeOf([...recordsOf(tour.events), ...documents]),
     documents: new Staged(new Map(documents.map((document) => [document.id, document]))),
     attachments: attachmentsOf(documents),
     restorables: new Staged(tour.restorables),

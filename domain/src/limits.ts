@@ -15,6 +15,7 @@ export const LIMITS = {
   membersPerTour: 500,
   partiesPerTour: 50,
   documentsPerTour: 5_000,
+  tourBytes: 32 * 1024 * 1024,
   fileBytes: 20 * 1024 * 1024,
   importPages: 50,
   importPixels: 120_000_000,

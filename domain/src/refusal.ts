@@ -31,6 +31,10 @@ const REFUSALS = {
   too_many_parties: [400, `A tour holds at most ${LIMITS.partiesPerTour} parties.`],
   too_many_members: [400, `A tour holds at most ${LIMITS.membersPerTour} members.`],
   too_many_documents: [400, `A tour holds at most ${LIMITS.documentsPerTour} documents.`],
+  tour_too_large: [
+    400,
+    `A tour's events and the details of its documents hold at most ${LIMITS.tourBytes / 2 ** 20} MB. Shorten or delete some.`,
+  ],
   too_many_edits: [400, `A batch holds at most ${LIMITS.editsPerBatch} edits.`],
   too_many_pages: [400, `At most ${LIMITS.importPages} pages can be read.`],
   too_many_pixels: [400, `A picture may have at most ${LIMITS.importPixels / 1e6} megapixels.`],
@@ -49,6 +53,7 @@ const REFUSALS = {
   tour_limit: [402, `The free plan allows ${LIMITS.freeTours} active tours.`],
   premium_required: [402, "This needs Premium."],
   forbidden: [403, "Your role does not allow this."],
+  not_invited: [403, "This server makes accounts only for people who were invited."],
   not_found: [404, "Not found."],
   invalid_invite: [404, "The invite code is wrong, used, revoked or expired."],
   tour_archived: [409, "The tour is archived."],
@@ -60,6 +65,8 @@ const REFUSALS = {
   leg_deleted: [410, "The leg was deleted."],
   party_deleted: [410, "The party was deleted."],
   too_large: [413, "The request is too large."],
+  too_large_for_proxy: [413, "A proxy in front of the server refused the request for its size."],
+  storage_full: [413, "The account has no room for these files. A tour's count against its owner."],
   file_too_large: [413, `A file may be at most ${LIMITS.fileBytes / 2 ** 20} MB.`],
   sheet_too_large: [
     413,

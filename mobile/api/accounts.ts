@@ -15,7 +15,7 @@ import type { Http } from "./http";
 /** For requests that are answered only once the mail server has taken a mail. */
 export const MAIL_TIMEOUT_MS = 40_000;
 
-export type EmailCode = { email: string; code: string };
+export type EmailCode = { email: string; code: string; inviteCode?: string };
 
 export const serverApi = (http: Http) => ({
   info: () => http.json(serverInfoSchema, { url: "/server" }),

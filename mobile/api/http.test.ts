@@ -5,6 +5,7 @@ import * as z from "zod";
 
 import { createHttp } from "./http";
 import { path } from "./path";
+import { toursApi } from "./tours";
 
 async function httpTo(listener: RequestListener) {
   const server = createServer(listener).listen(0, "127.0.0.1");
@@ -55,4 +56,29 @@ test.each<[string, RequestListener]>([
 
 test("an id from a link stays one segment of the path", () => {
   expect(path`/tours/${"../me?x=1#"}/changes`).toBe("/tours/..%2Fme%3Fx%3D1%23/changes");
+});
+
+test("a proxy's own 413 is told from having no connection", async () => {
+  const http = await httpTo((_, response) =>
+    response.writeHead(413).end("<h1>413 Request Entity Too Large</h1>"),
+  );
+  await expect(http.empty({ method: "POST", url: "/imports" })).rejects.toMatchObject({
+    code: "too_large_for_proxy",
+  });
+});
+
+test("reading a tour may take ten minutes while it keeps arriving, and ends with the sync that asked", async () => {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const sync = new AbortController();
+  const adapter = vi.fn(() => new Promise(() => {}));
+  void toursApi(createHttp({ serverUrl: "", token: "token", signal: sync.signal, adapter })).read("tour");
+  for (let step = 0; step < 30; step++) {
+    await vi.advanceTimersByTimeAsync(20_000);
+    adapter.mock.calls[0][0].onDownloadProgress({});
+  }
+  const [[{ timeout, signal }]] = adapter.mock.calls;
+  expect([timeout, signal.aborted]).toEqual([0, false]);
+  sync.abort();
+  expect(signal.aborted).toBe(true);
 });

@@ -4,6 +4,7 @@ import { serverInfoSchema } from "@lobbycall/domain/schemas/user";
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from "axios";
 import * as z from "zod";
 
+import { type Transfer, watchTransfer } from "./transfer";
 import { Unreachable } from "./unreachable";
 import { Unreadable } from "./unreadable";
 import { logError } from "../src/device/errorLog";
@@ -26,6 +27,8 @@ export type Http = {
     request: AxiosRequestConfig,
     onServerTime?: (time: number) => void,
   ): Promise<T>;
+  /** For an answer that can be megabytes. It may take any time, as long as it keeps arriving. */
+  longJson<T>(schema: z.ZodType<T>, request: AxiosRequestConfig, transfer?: Transfer): Promise<T>;
   empty(request: AxiosRequestConfig): Promise<void>;
   bytes(request: AxiosRequestConfig): Promise<Uint8Array<ArrayBuffer>>;
 };
@@ -70,7 +73,7 @@ export function createHttp({ serverUrl, token, onUnauthorized, signal, adapter }
   async function failureOf(response: AxiosResponse): Promise<Refusal | Unreachable> {
     const { status, headers } = response;
     const error = errorBody.safeParse(bodyOf(response)).data?.error;
-    if (!error) return new Unreachable("offline", status);
+    if (!error) return new Unreachable(status === 413 ? "too_large_for_proxy" : "offline", status);
     const details = {
       message: error.message,
       field: error.field ?? undefined,
@@ -98,14 +101,20 @@ export function createHttp({ serverUrl, token, onUnauthorized, signal, adapter }
     throw isOurs ? new Unreadable(answer, cause) : new Unreachable();
   }
 
+  const json: Http["json"] = async (schema, request, onServerTime) => {
+    const { data, headers } = await send(request);
+    const answer = parseAnyVersion(schema, data);
+    const serverTime = Date.parse(String(headers.date));
+    if (answer.success && serverTime) onServerTime?.(serverTime);
+    return answer.success ? answer.data : rejectAnswer(data, answer.error);
+  };
+
   return {
-    async json(schema, request, onServerTime) {
-      const { data, headers } = await send(request);
-      const answer = parseAnyVersion(schema, data);
-      const serverTime = Date.parse(String(headers.date));
-      if (answer.success && serverTime) onServerTime?.(serverTime);
-      return answer.success ? answer.data : rejectAnswer(data, answer.error);
-    },
+    json,
+    longJson: (schema, request, transfer) =>
+      watchTransfer("onDownloadProgress", { ...transfer, signal: transfer?.signal ?? signal }, (config) =>
+        json(schema, { ...config, ...request }),
+      ),
     async empty(request) {
       const { status, data } = await send(request);
       if (status !== 204) await rejectAnswer(data);

@@ -18,8 +18,8 @@ import * as z from "zod";
 import { ANSWER_TIMEOUT_MS, type Http } from "./http";
 import { path } from "./path";
 
-/** A whole tour can be megabytes, on a slow connection. */
-const READ_TIMEOUT_MS = 60_000;
+/** On a busy server, a whole tour may have to wait for its turn. */
+const READ_BEGINS_WITHIN_MS = 60_000;
 
 /** A poor mobile connection, on which a large batch must still get through. */
 const SLOWEST_CHARACTERS_PER_MS = 5;
@@ -38,12 +38,11 @@ export const toursApi = (http: Http) => ({
   list: (onServerTime?: (time: number) => void) => http.json(tourList, { url: "/tours" }, onServerTime),
   create: (data: NewTourFields) => http.json(oneTour, { method: "POST", url: "/tours", data }),
   read: (tourId: string, { since, wait, signal }: ReadOptions = {}) =>
-    http.json(tourReadSchema, {
-      url: path`/tours/${tourId}`,
-      params: { since, wait },
-      timeout: wait ? wait * 1000 + ANSWER_TIMEOUT_MS : READ_TIMEOUT_MS,
-      signal,
-    }),
+    http.longJson(
+      tourReadSchema,
+      { url: path`/tours/${tourId}`, params: { since, wait } },
+      { signal, beginsWithinMs: wait ? wait * 1000 + ANSWER_TIMEOUT_MS : READ_BEGINS_WITHIN_MS },
+    ),
   edit: (tourId: string, data: TourEdit) =>
     http.json(editedTour, { method: "PUT", url: path`/tours/${tourId}`, data }),
   setStatus: (tourId: string, status: TourStatus) =>
@@ -84,7 +83,7 @@ export const batchesApi = (http: Http) => ({
 
 export const changesApi = (http: Http) => ({
   list: (tourId: string, params: ChangesQuery = {}) =>
-    http.json(changesPageSchema, { url: path`/tours/${tourId}/changes`, params }),
+    http.longJson(changesPageSchema, { url: path`/tours/${tourId}/changes`, params }),
   erase: (tourId: string, eventId: string, params: ErasureInput) =>
     http.empty({ method: "DELETE", url: path`/tours/${tourId}/events/${eventId}/history`, params }),
   markSeen: (tourId: string, changedAt: string, eventIds?: string[]) =>

@@ -2,21 +2,26 @@ import type { AxiosProgressEvent, AxiosRequestConfig } from "axios";
 
 import { Unreachable } from "./unreachable";
 
-export type Transfer = { signal?: AbortSignal; onProgress?: (fraction: number) => void };
+export type Transfer = {
+  signal?: AbortSignal;
+  onProgress?: (fraction: number) => void;
+  /** How long the first byte may take. */
+  beginsWithinMs?: number;
+};
 
 const STALL_MS = 30_000;
 
 export const isOffline = (failure: unknown) => failure instanceof Unreachable && failure.code === "offline";
 
-/** A large file on a slow line may take any time, so a transfer fails only once nothing has moved for a while. */
+/** A large file or tour on a slow line may take any time, so a transfer fails only once nothing has moved for a while. */
 export async function watchTransfer<T>(
   direction: "onUploadProgress" | "onDownloadProgress",
-  { signal, onProgress }: Transfer,
+  { signal, onProgress, beginsWithinMs = STALL_MS }: Transfer,
   request: (config: AxiosRequestConfig) => Promise<T>,
 ): Promise<T> {
   const controller = new AbortController();
   const abort = () => controller.abort();
-  let timer = setTimeout(abort, STALL_MS);
+  let timer = setTimeout(abort, beginsWithinMs);
   let isOver = false;
 
   function moved({ progress = 0 }: AxiosProgressEvent): void {

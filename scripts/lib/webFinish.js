@@ -29,7 +29,9 @@ async function writeServiceWorker(folder) {
   const files = await Promise.all(
     listFiles(folder).map(async (file) => {
       const url = path.relative(folder, file).replaceAll(path.sep, "/");
-      return { url, revision: HASHED_NAME.test(url) ? null : hash("md5", await readFile(file)) };
+      const digest = hash("sha256", await readFile(file), "base64");
+      // With `integrity`, a maintenance page that answers in a file's place fails the install, and is not kept.
+      return { url, revision: HASHED_NAME.test(url) ? null : digest, integrity: `sha256-${digest}` };
     }),
   );
   const script = await bundleScript(inRoot("mobile/serviceWorker.ts"));

@@ -88,7 +88,13 @@ const OF_MY_ACCOUNT = [
   "GET /imports",
   "POST /imports",
 ];
-const OF_THE_OPERATOR = ["PUT /admin/entitlements", "PUT /admin/flights"];
+const OF_THE_OPERATOR = [
+  "DELETE /admin/accounts/{userId}",
+  "DELETE /admin/entitlements",
+  "GET /admin/accounts",
+  "PUT /admin/entitlements",
+  "PUT /admin/flights",
+];
 const PUBLIC = [
   "GET /health",
   "GET /server",

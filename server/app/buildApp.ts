@@ -12,7 +12,6 @@ import type { Context } from "../platform/context";
 import { sendError } from "../platform/http/errors";
 import { openApiOptions } from "../platform/http/openApi";
 import type { Routes } from "../platform/http/routes";
-import { COMPRESS_FROM_BYTES } from "../platform/http/sharedJson";
 import { allowEmptyJson, validateWithZod } from "../platform/http/validation";
 import type { ContextWithWaker } from "../tour/waker";
 
@@ -20,6 +19,9 @@ export const API_PREFIX = "/api/v1";
 
 /** Time for the largest file to arrive over a poor connection. Without a limit, a stalled sender stays for ever. */
 const RECEIVE_WITHIN_MS = 15 * MINUTE;
+
+/** The answer to a save is smaller than this, and would take longer to compress than to send. */
+const COMPRESS_FROM_BYTES = 2000;
 
 export type AppOptions = FastifyServerOptions & {
   /** Set up on the root, before the API, so that their hooks cover it. */

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import { setFlagsFromString } from "node:v8";
 
+import { serveSnapshots } from "./backup/snapshots";
 import { buildApp } from "./buildApp";
 import { openContext } from "./openContext";
 import type { Routes } from "../platform/http/routes";
@@ -13,6 +14,9 @@ import { openStorage } from "../platform/storage/storage";
 
 /** A stop lets running requests finish, but a stalled upload must not hold it up. */
 const STOP_GRACE_MS = 5_000;
+
+/** Past this, the database hangs. Every save that was answered is on its disk, so leaving loses nothing. */
+const STOP_WITHIN_MS = 15_000;
 
 export type RunningServer = { stop(): Promise<void> };
 
@@ -43,7 +47,10 @@ export async function startServer(
     extraRoutes,
   });
 
+  const stopSnapshots = serveSnapshots(ctx);
+
   async function stop(): Promise<void> {
+    stopSnapshots();
     const cutOff = setTimeout(() => app.server.closeAllConnections(), STOP_GRACE_MS);
     await app.close();
     clearTimeout(cutOff);
@@ -75,10 +82,19 @@ async function listen(app: FastifyInstance, { host, port }: Settings): Promise<v
   });
 }
 
+async function stopAndExit(server: RunningServer): Promise<void> {
+  setTimeout(() => {
+    console.error(`The database did not close within ${STOP_WITHIN_MS / 1000} seconds. Ending without it.`);
+    process.exit(1);
+  }, STOP_WITHIN_MS);
+  await server.stop();
+  process.exit(0);
+}
+
 /** Ctrl-C under npm arrives twice, so a repeated signal joins the stop that is under way. */
 export function stopOnSignal(server: RunningServer): void {
   let stopping: Promise<void> | undefined;
   for (const signal of ["SIGINT", "SIGTERM"]) {
-    process.on(signal, () => (stopping ??= server.stop().then(() => process.exit(0))));
+    process.on(signal, () => (stopping ??= stopAndExit(server)));
   }
 }

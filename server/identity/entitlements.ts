@@ -18,3 +18,9 @@ export async function grantPlan(tx: Db, userId: string, grant: Grant, now: numbe
   await tx.update(entitlements).set(held).where(theirs);
   return entitlementOf(userId, held, now);
 }
+
+/** Takes back one of someone's plans, or both. No grant can lower a legacy plan, so this is the only way. */
+export async function revokePlan(db: Db, userId: string, plan?: "premium" | "legacy_paid"): Promise<void> {
+  const revoked = plan ? { premium: { premium: null }, legacy_paid: { legacy: null } }[plan] : NO_HOLDINGS;
+  await db.update(entitlements).set(revoked).where(eq(entitlements.userId, userId));
+}

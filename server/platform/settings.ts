@@ -67,6 +67,16 @@ const variables = z.object({
     .regex(/^[1-9]\d{3,8}$/, "must be a whole number from 1000, which a phone's queue may need")
     .transform(Number)
     .default(30_000),
+  SIGN_UP: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(["open", "invited"], "must be open or invited"))
+    .default("open"),
+  STORAGE_PER_ACCOUNT_MB: z
+    .string()
+    .regex(/^[1-9]\d{0,8}$/, "must be a whole number of megabytes from 1, such as 2048")
+    .transform(Number)
+    .default(2048),
   LOG_LEVEL: z.enum(LOG_LEVELS, `must be one of ${LOG_LEVELS.join(", ")}`).default("info"),
   S3_ENDPOINT: httpUrl("https://s3.example.com").optional(),
   S3_BUCKET: z.string().optional(),
@@ -156,6 +166,8 @@ function toSettings(env: Omit<Variables, "SMTP_URL">) {
     adminToken: env.ADMIN_TOKEN ?? null,
     trustedProxies: env.TRUSTED_PROXIES,
     editsPerMinute: env.EDITS_PER_MINUTE,
+    signUp: env.SIGN_UP,
+    storageBytesPerAccount: env.STORAGE_PER_ACCOUNT_MB * 2 ** 20,
     logLevel: env.LOG_LEVEL,
     s3:
       env.S3_ENDPOINT && env.S3_BUCKET && env.S3_ACCESS_KEY_ID && env.S3_SECRET_ACCESS_KEY

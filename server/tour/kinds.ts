@@ -3,7 +3,7 @@ import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
 import { documentsSince } from "./documents/queries";
 import { documents } from "./documents/tables";
-import { eventsSince } from "./events/queries";
+import { eventIdsSince } from "./events/queries";
 import { events } from "./events/tables";
 import { legsSince } from "./legs/queries";
 import { legs } from "./legs/tables";
@@ -13,8 +13,12 @@ import { partiesSince } from "./parties/queries";
 import { parties } from "./parties/tables";
 import type { Db } from "../platform/db/db";
 
-/** A member comes with the times that decide to whom they are news. */
-export type Changed<K extends Kind> = K extends "members" ? MemberRow : RecordOf<K>;
+/** A member comes with the times that decide to whom they are news. An event comes as its id, and is read later. */
+export type Changed<K extends Kind> = K extends "members"
+  ? MemberRow
+  : K extends "events"
+    ? string
+    : RecordOf<K>;
 
 export type StoredKind<K extends Kind = Kind> = {
   table: PgTable & { tourId: PgColumn; changedAt: PgColumn };
@@ -32,7 +36,7 @@ export const STORED_KINDS = {
     readSince: membersSince,
   },
   parties: { table: parties, primaryKey: [parties.id, parties.tourId], readSince: partiesSince },
-  events: { table: events, primaryKey: [events.id, events.tourId], readSince: eventsSince },
+  events: { table: events, primaryKey: [events.id, events.tourId], readSince: eventIdsSince },
   documents: { table: documents, primaryKey: [documents.id], readSince: documentsSince },
 } satisfies { [K in Kind]: StoredKind<K> };
 

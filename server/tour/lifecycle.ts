@@ -9,6 +9,7 @@ import { lockAccount } from "../identity/accountLock";
 import type { Caller } from "../identity/sessions";
 import type { Context } from "../platform/context";
 import { discardTourFiles } from "./documents/cleanup";
+import { tourFolder } from "./documents/paths";
 import { newMembership } from "./members/store";
 import { memberships } from "./members/tables";
 import { tourAsSeen } from "./reading/tourAsSeen";
@@ -18,6 +19,7 @@ import { wakeReaders } from "./waker";
 import { authorOf } from "./writing/writeTour";
 import { toIso } from "../platform/db/columns";
 import type { Db } from "../platform/db/db";
+import { awaitsRemoval } from "../platform/storage/files";
 
 /** A repeated `id` answers with the first tour. */
 export async function createTour(
@@ -42,13 +44,16 @@ export async function createTour(
     endDate: null,
     memberCount: 1,
     entryCount: 0,
+    sizeBytes: 0,
     stamps: firstStamps(stampOf({ author: authorOf(caller), arrivedAt: now, changedAt: cursor })),
     cursor,
     partsChangedAt: {},
   };
   const viewer = newMembership({ tour, cursor }, { userId: caller.userId, role: "owner" });
   const { rowCount } = await tx.insert(tours).values(tour).onConflictDoNothing();
-  if (rowCount === 0) throw new Refusal("invalid", { field: "id", message: "Something else has this id." });
+  // The folder of a tour that was deleted goes a little later, and would take the files of this one along.
+  if (rowCount === 0 || (await awaitsRemoval(tx, tourFolder(id))))
+    throw new Refusal("invalid", { field: "id", message: "Something else has this id." });
   await tx.insert(memberships).values(viewer);
   await tx.insert(writes).values({ tourId: tour.id, cursor, conflicts: [] });
   return tourAsSeen(tx, { tour, viewer });

@@ -4,7 +4,18 @@ import type { EditResult } from "@lobbycall/domain/schemas/batch";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { TourStatus } from "@lobbycall/domain/schemas/tour";
 import type { Kind } from "@lobbycall/domain/tours/kinds";
-import { date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
+import {
+  bigint,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
 
 import { users } from "../identity/tables";
 import { instant } from "../platform/db/columns";
@@ -28,6 +39,8 @@ export const tours = pgTable(
     endDate: date(),
     memberCount: integer().notNull(),
     entryCount: integer().notNull(),
+    /** Of its events and documents as records, by `sizeOf`. */
+    sizeBytes: bigint({ mode: "number" }).notNull().default(0),
     stamps: jsonb().$type<Stamps>().notNull(),
     /** The tour's own clock, which every write moves forward. */
     cursor: instant().notNull(),

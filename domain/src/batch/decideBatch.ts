@@ -2,6 +2,7 @@ import { eventEditing } from "./eventEditing";
 import { legEditing } from "./legEditing";
 import { partyEditing } from "./partyEditing";
 import type { BatchStep } from "./steps";
+import { stageWithinSize } from "./withinSize";
 import { type Editing, type EditOf, restorableOf, stageRestored, type Workspace } from "./workspace";
 import { may } from "../access/permissions";
 import { checkDeletion, checkEdit, checkRestoring, type Presence } from "../edits/checks";
@@ -114,13 +115,17 @@ function restore<K extends EditedKind>(space: Workspace, step: StepTo<"restore",
   stageRestored(space, deletedId, kept, EDITING[kind].readmit(space, record, kept));
 }
 
-/** Stages one edit, and returns its conflicts. A refusal is thrown before anything of it is staged. */
-export function decideStep(space: Workspace, step: BatchStep): Conflict[] {
+function stageStep(space: Workspace, step: BatchStep): Conflict[] {
   if (step.action === "refuse") throw step.refusal;
   if (step.action === "save") return save(space, step);
   if (step.action === "delete") remove(space, step);
   else restore(space, step);
   return [];
+}
+
+/** Stages one edit, and returns its conflicts. If it throws a refusal, nothing of it is staged. */
+export function decideStep(space: Workspace, step: BatchStep): Conflict[] {
+  return stageWithinSize(space, () => stageStep(space, step));
 }
 
 /** Stages the edits in order. One that is refused leaves no trace, and the others stand. */

@@ -5,6 +5,8 @@ export type StagedChange<T> = { id: string; before: T | null; after: T | null };
 export class Staged<T> {
   readonly #stored: ReadonlyMap<string, T>;
   readonly #changed = new Map<string, T | null>();
+  /** What `#changed` held at the last mark, for the ids that were set since. */
+  readonly #atMark = new Map<string, T | null | undefined>();
 
   constructor(stored: ReadonlyMap<string, T>) {
     this.#stored = stored;
@@ -16,11 +18,31 @@ export class Staged<T> {
 
   /** Null deletes. */
   set(id: string, value: T | null): void {
+    if (!this.#atMark.has(id)) this.#atMark.set(id, this.#changed.get(id));
     this.#changed.set(id, value);
   }
 
   values(): T[] {
     return [...new Map([...this.#stored, ...this.#changed]).values()].filter((value) => value !== null);
+  }
+
+  mark(): void {
+    this.#atMark.clear();
+  }
+
+  changesSinceMark(): StagedChange<T>[] {
+    return [...this.#atMark].map(([id, before = this.#stored.get(id) ?? null]) => ({
+      id,
+      before,
+      after: this.get(id),
+    }));
+  }
+
+  returnToMark(): void {
+    for (const [id, before] of this.#atMark) {
+      if (before === undefined) this.#changed.delete(id);
+      else this.#changed.set(id, before);
+    }
   }
 
   /** One for each thing, however often it was set. */

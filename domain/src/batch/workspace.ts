@@ -31,6 +31,8 @@ export type Workspace = {
   records: { [K in EditedKind]: Staged<Stamped<RecordOf<K>>> };
   /** How many the tour holds. Far enough below a kind's limit, any lower number will do. */
   counts: Record<EditedKind, number>;
+  /** The whole tour's, by `sizeOf`. */
+  sizeBytes: number;
   documents: Staged<TourDocument>;
   /** The ids of each event's documents. */
   attachments: Map<string, string[]>;

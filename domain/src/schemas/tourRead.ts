@@ -27,8 +27,10 @@ export const tourReadSchema = z.object({
   earlierChanges: z.array(changeEntrySchema),
   unseenChanges: z.number(),
   removed: alwaysSent(z.array(id)),
+  /** Only for a caller whose cursor was lost when a backup was restored: when that backup was made. */
+  wentBackTo: instant.optional(),
 });
 export type TourRead = z.infer<typeof tourReadSchema>;
 
 /** Everything that one person may see of a tour. Only `changes` has an order. */
-export type TourCopy = Omit<TourRead, "full" | "removed" | "tour"> & { tour: Tour };
+export type TourCopy = Omit<TourRead, "full" | "removed" | "wentBackTo" | "tour"> & { tour: Tour };

@@ -11,6 +11,7 @@ import {
   optionalLine,
   requiredLine,
 } from "./fields";
+import { readInviteCode } from "./member";
 import { unknownAs } from "./otherVersions";
 
 export const localeSchema = unknownAs("en", z.enum(["en", "ko"]));
@@ -59,6 +60,8 @@ export const serverInfoSchema = z.object({
   appleSignIn: z.boolean(),
   tileUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),
+  /** The last time that it went back to a backup. What was saved between the two instants is lost. */
+  restore: z.object({ backupAt: instant, restoredAt: instant }).nullable(),
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 
@@ -66,7 +69,11 @@ export const codeRequestInput = z.object({ email: emailInput, locale: omissible(
 
 export const TRIES_PER_CODE = 5;
 
+/** Makes an account on a server that is for invited people only. It is not used up. */
+const heldInviteInput = omissible(z.string().max(2000).overwrite(readInviteCode));
+
 export const emailSessionInput = z.object({
+  inviteCode: heldInviteInput,
   email: emailInput,
   code: z
     .string()
@@ -76,6 +83,7 @@ export const emailSessionInput = z.object({
 
 export const appleSessionInput = z.object({
   identityToken: z.string().max(8000),
+  inviteCode: heldInviteInput,
   nonce: z.string().min(16).max(200),
   authorizationCode: omissible(z.string().max(1000)),
   displayName: optionalLine(LIMITS.name).optional(),

@@ -20,7 +20,7 @@ export type SessionActions = {
   browseSaved(browsing: boolean): void;
 };
 
-/** All but `chooseTour` and `refresh` need the server, and reject as the `Backend` does. */
+/** All but `chooseTour`, `dismissRollback` and `refresh` need the server, and reject as the `Backend` does. */
 export type TourActions = {
   /** Resolves to the id of the tour, which becomes the current one. A repeat with its `id` makes no second. */
   createTour(fields: NewTourFields): Promise<string>;
@@ -30,6 +30,8 @@ export type TourActions = {
   deleteTour(tourId: string): Promise<void>;
   leaveTour(tourId: string): Promise<void>;
   chooseTour(tourId: string): void;
+  /** Forgets what a restored backup took from the tour. */
+  dismissRollback(tourId: string): Promise<void>;
   /** Catches up with the server now. Resolves when that is done or has failed: see `online`. */
   refresh(): Promise<void>;
 };

@@ -45,6 +45,7 @@ export const NOBODY = {
   unreadableAnswers: [],
   outbox: [],
   unreadableEdits: [],
+  rollbacks: {},
 } satisfies Patch;
 
 function createListeners<Args extends unknown[]>() {

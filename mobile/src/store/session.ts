@@ -15,12 +15,14 @@ import { createCopies } from "../sync/copies";
 import type { Replica } from "../sync/exchange";
 import { createOutbox } from "../sync/outbox";
 import { keepIfEqual } from "../sync/records";
+import { createRollbacks } from "../sync/rollbacks";
 import { startSync, type Sync } from "../sync/syncLoop";
 
 export function openReplica(core: Core, owner: Owner): Replica {
   const account = openAccount(core, owner);
   const outbox = createOutbox(account);
-  return { ...account, outbox, copies: createCopies(account, outbox) };
+  const rollbacks = createRollbacks(account);
+  return { ...account, outbox, rollbacks, copies: createCopies(account, outbox, rollbacks) };
 }
 
 export type SessionKeeper = ReturnType<typeof createSessionKeeper>;
@@ -99,6 +101,7 @@ export function createSessionKeeper(core: Core) {
     await Promise.all([
       preferences.loadUsers(replica).catch(logged("reading the preferences")),
       replica.outbox.load().catch(logged("reading the outbox")),
+      replica.rollbacks.load().catch(logged("reading the rollbacks")),
       isOpen || loadTours().catch(logged("reading the stored tours")),
     ]);
     if (!isOpen || token !== getState().connection.token) {

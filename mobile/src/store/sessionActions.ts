@@ -18,6 +18,9 @@ export function createSessionActions(
     await session.begin({ serverUrl: connection.serverUrl, token, me: { user, entitlement } });
   }
 
+  /** A server that is for invited people makes an account for whoever has opened an invite's link. */
+  const heldInvite = () => ({ inviteCode: getState().preferences.pendingInviteCode ?? undefined });
+
   const signOut = () => session.end(getState().connection);
 
   return {
@@ -27,8 +30,8 @@ export function createSessionActions(
       session.preferences.set("serverUrl", serverUrl);
       await (getState().me ? signOut() : session.load());
     },
-    signInWithCode: (input) => signIn(({ auth }) => auth.signInWithCode(input)),
-    signInWithApple: (input) => signIn(({ auth }) => auth.signInWithApple(input)),
+    signInWithCode: (input) => signIn(({ auth }) => auth.signInWithCode({ ...input, ...heldInvite() })),
+    signInWithApple: (input) => signIn(({ auth }) => auth.signInWithApple({ ...input, ...heldInvite() })),
     signOut,
     async deleteAccount() {
       await getState().backend.me.delete();

@@ -1,3 +1,4 @@
+import type { Rollback } from "@lobbycall/domain/rollback/rollback";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { Me } from "@lobbycall/domain/schemas/user";
@@ -50,6 +51,8 @@ export type AppState = View & {
   updatedAt: Record<string, number>;
   /** The ids of stored edits that are damaged, or that only a later version of the app can read and send. */
   unreadableEdits: string[];
+  /** By tour id: what this device held beyond a backup that the server went back to. */
+  rollbacks: Record<string, Rollback>;
   /** Chosen by hand, created or joined since the app started. */
   chosenTourId: string | null;
   preferences: Preferences;

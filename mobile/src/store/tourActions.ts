@@ -39,10 +39,13 @@ export function createTourActions(
   listeners.list.add((gone) => {
     const {
       tours,
+      rollbacks,
       preferences: { lostTours },
     } = getState();
     const stillLost = lostTours.filter((lost) => ![...tours, ...gone].some(({ id }) => id === lost.id));
-    const taken = gone.filter(({ id }) => !givingUp.has(id)).map(({ id, name }) => ({ id, name }));
+    const taken = gone
+      .filter(({ id }) => !givingUp.has(id) && !rollbacks[id])
+      .map(({ id, name }) => ({ id, name }));
     preferences.set("lostTours", [...stillLost, ...taken]);
   });
 
@@ -74,6 +77,7 @@ export function createTourActions(
       if (status === "archived" && getState().chosenTourId === tourId) update({ chosenTourId: null });
       await refresh();
     },
+    dismissRollback: async (tourId) => open.replica?.rollbacks.forget(tourId),
     deleteTour: (tourId) => giveUp(tourId, () => getState().backend.tours.delete(tourId)),
     async leaveTour(tourId) {
       const { backend, me } = getState();

@@ -7,6 +7,7 @@ import type { OutboxItem } from "./outboxItems";
 import { afterLosingTour, stepped } from "./outboxRules";
 import { unseenEntries } from "./overlay";
 import { keepIfEqual, withOrWithout } from "./records";
+import type { Rollbacks } from "./rollbacks";
 import { folderOf } from "./stored";
 import { type CachedTour, createTourCache } from "./tourCache";
 import { logged } from "../device/errorLog";
@@ -15,7 +16,7 @@ import type { Account } from "../store/account";
 export type Copies = ReturnType<typeof createCopies>;
 
 /** Keeps what the server has said of the user's tours, in the state and on the device. */
-export function createCopies(account: Account, outbox: Outbox) {
+export function createCopies(account: Account, outbox: Outbox, rollbacks: Rollbacks) {
   const { userId, device, getState, update, inTurn, listeners } = account;
   const cache = createTourCache(folderOf(account.storage, "cache"), device.newId);
 
@@ -42,7 +43,8 @@ export function createCopies(account: Account, outbox: Outbox) {
     const { id } = copy.tour;
     const cached = { copy, updatedAt: device.now() };
     await storeIfPossible(async () => {
-      await cache.save(cached);
+      // The tour may have been wiped while its answer was on the way.
+      if (isWanted(id)) await cache.save(cached);
       await outbox.forget(included);
     });
     if (!isWanted(id)) return;
@@ -76,6 +78,7 @@ export function createCopies(account: Account, outbox: Outbox) {
     const gone = before.tours.filter((tour) => !isListed(tour.id));
     for (const { id } of gone) {
       await outbox.change((items) => afterLosingTour(items, id));
+      if (getState().rollbacks[id]?.cursor) await rollbacks.forget(id);
       await listeners.wipe.tell(id);
     }
     await listeners.list.tell(gone);

@@ -1,5 +1,6 @@
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { Locale, Me } from "@lobbycall/domain/schemas/user";
 
 import { afterAnswer } from "./afterAnswer";
@@ -11,6 +12,7 @@ import { awaitsRead, type OutboxItem } from "./outboxItems";
 import { afterFailing, afterRefusal } from "./outboxRules";
 import { idOf, withOrWithout } from "./records";
 import type { ClockReading } from "./serverClock";
+import type { Rollbacks } from "./rollbacks";
 import type { Backend } from "../../api/backend";
 import { Unreachable } from "../../api/unreachable";
 import { Unreadable } from "../../api/unreadable";
@@ -18,7 +20,7 @@ import { logError } from "../device/errorLog";
 import type { Account } from "../store/account";
 import { ACCOUNT } from "../store/state";
 
-export type Replica = Account & { copies: Copies; outbox: Outbox };
+export type Replica = Account & { copies: Copies; outbox: Outbox; rollbacks: Rollbacks };
 
 /** Signed out, too slow, too often, or a gateway with no server behind it: none says anything of the edit. */
 const isOutageStatus = (status: number) => status < 400 || status > 500 || [401, 408, 429].includes(status);
@@ -30,7 +32,8 @@ function isOutage(error: unknown): boolean {
 
 /** The single requests that keep a device in step. Once `signal` aborts, no answer to any of them is used. */
 export function createExchange(replica: Replica, backend: Backend, signal: AbortSignal) {
-  const { copies, outbox, device, getState, update } = replica;
+  const { copies, rollbacks, outbox, device, getState, update } = replica;
+  const beingRead = new Set<string>();
 
   const unlessAbandoned = <T>(request: Promise<T>) =>
     request.finally(() => {
@@ -48,22 +51,40 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
     return answer;
   }
 
+  /** A tour that was made after a restored backup is gone from the server, though nobody deleted it. */
+  async function keepIfLostInRestore(gone: TourCopy[]): Promise<void> {
+    const restore = gone.length > 0 && (await unlessAbandoned(backend.server.info())).restore;
+    if (!restore) return;
+    for (const copy of gone) {
+      const { createdAt } = copy.tour;
+      if (restore.backupAt < createdAt && createdAt < restore.restoredAt)
+        await rollbacks.keep(copy, null, restore.backupAt);
+    }
+  }
+
   /** With `until`, the server holds the request until there is news or that signal aborts. Resolves to whether there was. */
   async function read(tourId: string, until?: AbortSignal): Promise<boolean> {
     const copy = getState().confirmed[tourId];
     const since = getState().needFullRead.includes(tourId) ? undefined : copy?.cursor;
     const finished = getState().outbox.filter((item) => awaitsRead(item) && item.tourId === tourId);
     const options = until ? { since, wait: LIMITS.waitSeconds, signal: until } : { since };
+    beingRead.add(tourId);
     try {
       const answer = await ifReadable(tourId, backend.tours.read(tourId, options));
       if (!answer) return false;
-      await copies.keep(applyRead(copy, answer), finished);
+      const newCopy = applyRead(copy, answer);
+      if (copy && answer.wentBackTo) await rollbacks.keep(copy, newCopy, answer.wentBackTo);
+      await copies.keep(newCopy, finished);
+      await rollbacks.follow(newCopy);
       return answer.cursor !== since;
     } catch (error) {
       if (!(error instanceof Refusal) || error.code !== "not_found") throw error;
+      await keepIfLostInRestore(copy ? [copy] : []);
       await copies.drop(tourId);
       await outbox.change(() => ({ drop: finished }));
       return true;
+    } finally {
+      beingRead.delete(tourId);
     }
   }
 
@@ -78,11 +99,17 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
       const listing = backend.tours.list((serverTime) => (clocks = { serverTime, deviceTime: device.now() }));
       const answers = await ifReadable(ACCOUNT, Promise.all([listing, backend.me.read()]));
       if (clocks) await unlessAbandoned(outbox.followServerTime(clocks));
-      const { listed, confirmed, needFullRead, unreadableAnswers } = getState();
-      if (!answers) return { behind: (listed ?? []).filter(({ status }) => status === "active").map(idOf) };
+      if (!answers)
+        return { behind: (getState().listed ?? []).filter(({ status }) => status === "active").map(idOf) };
 
       const [tours, me] = answers;
-      const inDoubt = [...needFullRead, ...unreadableAnswers];
+      const gone = Object.values(getState().confirmed).filter(
+        ({ tour }) => !tours.some(({ id }) => id === tour.id),
+      );
+      await keepIfLostInRestore(gone);
+      const { confirmed, needFullRead, unreadableAnswers } = getState();
+      // Storing again a copy that is being read could put it over the newer one.
+      const inDoubt = [...needFullRead, ...unreadableAnswers, ...beingRead];
       const behind = tours.filter(
         ({ id, cursor }) => confirmed[id]?.cursor !== cursor || inDoubt.includes(id),
       );

@@ -3,6 +3,7 @@ import { Refusal } from "@lobbycall/domain/refusal";
 import type { Me } from "@lobbycall/domain/schemas/user";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 
+import { createCatchingUp } from "./catchingUp";
 import { createExchange, type Replica } from "./exchange";
 import { awaitsRead, type OutboxItem } from "./outboxItems";
 import { LONGEST_PAUSE_MS, pause, pauseAfter, SHORTEST_PAUSE_MS } from "./pauses";
@@ -29,7 +30,7 @@ export type Sync = {
 
 type SyncHost = { connect(signal: AbortSignal): Backend; acceptMe(me: Me): void };
 
-/** Makes one request after another, so that no answer can overtake an older one. */
+/** Sends the queue and follows the current tour, one request after another. The other tours are read beside that. */
 export function startSync(replica: Replica, { connect, acceptMe }: SyncHost): Sync {
   const { userId, device, getState, update } = replica;
   let running = new AbortController();
@@ -49,7 +50,9 @@ export function startSync(replica: Replica, { connect, acceptMe }: SyncHost): Sy
 
   async function run(signal: AbortSignal): Promise<void> {
     const exchange = createExchange(replica, connect(signal), signal);
-    let behind = new Set<string>();
+    const catchingUp = createCatchingUp(exchange.read, signal, afterAnotherTour);
+    /** Set while there is nothing to do but listen to this tour. */
+    let idle: { tourId?: string } | undefined;
     let isListDue = true;
     let failures = 0;
     let isReadFailing = false;
@@ -63,17 +66,28 @@ export function startSync(replica: Replica, { connect, acceptMe }: SyncHost): Sy
       const patience = setTimeout(() => signal.aborted || update({ online: false }), PATIENCE_MS);
       const listed = await exchange.list().finally(() => clearTimeout(patience));
       if (listed.me) acceptMe(listed.me);
-      behind = new Set(listed.behind);
+      catchingUp.setBehind(listed.behind);
       isListDue = false;
     }
 
-    async function read(tourId: string): Promise<void> {
-      await exchange.read(tourId).catch((error: unknown) => {
-        isReadFailing = !isOffline(error);
-        throw error;
-      });
-      isReadFailing = false;
-      behind.delete(tourId);
+    function afterAnotherTour(): void {
+      if (!idle) return;
+      if (catchingUp.isFailing()) release();
+      else if (catchingUp.isDone() || currentTourId() !== idle.tourId) wake();
+    }
+
+    /** Stops waiting when woken, since another tour may have become the current one. The read goes on. */
+    function readCurrentIfDue(until: AbortSignal): Promise<unknown> | undefined {
+      const tourId = !catchingUp.isDone() && currentTourId();
+      if (!tourId || !catchingUp.isDue(tourId)) return undefined;
+      const reading = catchingUp.readOrJoin(tourId).then(
+        () => (isReadFailing = false),
+        (error: unknown) => {
+          isReadFailing = !isOffline(error);
+          throw error;
+        },
+      );
+      return Promise.race([reading, new Promise((resolve) => until.addEventListener("abort", resolve))]);
     }
 
     async function send(item: OutboxItem, until: AbortSignal): Promise<void> {
@@ -89,21 +103,26 @@ export function startSync(replica: Replica, { connect, acceptMe }: SyncHost): Sy
     /** The current tour is read before a long queue is sent, if it can be: a missed change matters more. */
     function nextRequest(until: AbortSignal): Promise<unknown> | undefined {
       if (isListDue) return list();
-      const currentId = behind.size > 0 && !isReadFailing && currentTourId();
-      if (currentId && behind.has(currentId)) return read(currentId);
+      const reading = !isReadFailing && readCurrentIfDue(until);
+      if (reading) return reading;
       const { outbox, preferences } = getState();
       const waiting = outbox.find(({ status }) => status === "waiting");
       if (waiting) return send(waiting, until);
       const { unsentLocale } = preferences;
       if (unsentLocale && !isUnreadable(ACCOUNT)) return exchange.sendLocale(unsentLocale).then(acceptMe);
-      const finished = outbox.find((item) => awaitsRead(item) && !isUnreadable(item.tourId));
-      const tourId = finished?.tourId ?? [...behind][0];
-      return tourId ? read(tourId) : undefined;
+      for (const { tourId } of outbox.filter(awaitsRead))
+        if (!isUnreadable(tourId) && !catchingUp.isDue(tourId)) catchingUp.addBehind(tourId);
+      return readCurrentIfDue(until);
     }
 
     async function listen(until: AbortSignal): Promise<void> {
-      const tourId = device.isVisible() && !until.aborted && currentTourId();
-      if (!tourId) return pause(LIST_EVERY_MS, until);
+      const tourId = currentTourId();
+      idle = { tourId };
+      failures = 0;
+      update({ online: true });
+      if (catchingUp.isDone() || catchingUp.isFailing()) release();
+      void catchingUp.readInBackground();
+      if (!tourId || !device.isVisible() || until.aborted) return pause(LIST_EVERY_MS, until);
       // A server that is shutting down answers at once, and must not be asked in a spin.
       const soonestRepeat = pause(SHORTEST_PAUSE_MS, until);
       const hadNews = await exchange
@@ -125,13 +144,8 @@ export function startSync(replica: Replica, { connect, acceptMe }: SyncHost): Sy
       resting = new AbortController();
       const until = resting.signal;
       try {
-        const request = nextRequest(until);
-        if (!request) {
-          failures = 0;
-          update({ online: true });
-          release();
-        }
-        await (request ?? listen(until));
+        idle = undefined;
+        await (nextRequest(until) ?? listen(until));
       } catch (error) {
         logError("keeping in step", error);
         if (!signal.aborted) await recover(error, until);

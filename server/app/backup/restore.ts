@@ -1,9 +1,11 @@
-import { mkdir, mkdtemp, readdir, readFile, rm } from "node:fs/promises";
+import { mkdir, mkdtemp, readdir, readFile, rm, stat } from "node:fs/promises";
 import path from "node:path";
 import { extract } from "tar";
 
+import { announceRestore, endAllSessions } from "./afterRestore";
 import {
   copyFirstMigrations,
+  countAppliedMigrations,
   countMigrations,
   FILES,
   MANIFEST,
@@ -13,6 +15,7 @@ import {
 } from "./format";
 import { loadRows } from "./rows";
 import { users } from "../../identity/tables";
+import { toIso } from "../../platform/db/columns";
 import type { Database } from "../../platform/db/engine";
 import { openJobs } from "../../platform/jobs";
 import { createLog } from "../../platform/log";
@@ -20,13 +23,17 @@ import { OperatorError } from "../../platform/operatorError";
 import type { DataSettings } from "../../platform/settings";
 import { openStorage, type Storage } from "../../platform/storage/storage";
 import { ALL_JOBS } from "../allJobs";
-import { openDatabase } from "../database";
+import { migrateTables, openDatabase } from "../database";
 
 /**
  * Loads a backup into the unused database and the file store that the settings name, whichever kind they are.
- * The tables get the shape that the backup knew, and the server brings them up to date when it starts.
+ * The tables get the shape that the backup knew, and are then brought up to date. Resolves to the backup's time.
  */
-export async function restore(settings: DataSettings, file: string): Promise<void> {
+export async function restore(
+  settings: DataSettings,
+  file: string,
+  { endSessions = false } = {},
+): Promise<string> {
   const log = createLog(settings.logLevel);
   const storage = await openStorage(settings);
   const folder = await mkdtemp(path.join(settings.dataDir, "restore-"));
@@ -38,9 +45,15 @@ export async function restore(settings: DataSettings, file: string): Promise<voi
     database = await openDatabase(settings, log, migrations);
     await requireUnused(database, manifest);
     await (await openJobs(database, ALL_JOBS, log)).stop();
-    // Files first, and all rows at once: a restore that breaks off can simply be run again.
+    // Files first, and all rows at once: a restore that breaks off before they are in can simply be run again.
     await putFiles(path.join(folder, FILES), storage);
     await database.db.transaction((tx) => loadRows(tx.$client, path.join(folder, TABLES)));
+    await migrateTables(database);
+    await database.db.transaction(async (tx) => {
+      await announceRestore(tx, manifest.takenAt);
+      if (endSessions) await endAllSessions(tx);
+    });
+    return manifest.takenAt;
   } finally {
     await database?.close();
     await rm(folder, { recursive: true, force: true });
@@ -51,7 +64,10 @@ async function unpack(file: string, folder: string): Promise<Manifest> {
   let manifest: Manifest;
   try {
     extract({ file, cwd: folder, strict: true, sync: true }, [path.dirname(MANIFEST), FILES]);
-    manifest = manifestSchema.parse(JSON.parse(await readFile(path.join(folder, MANIFEST), "utf8")));
+    const manifestFile = path.join(folder, MANIFEST);
+    // A backup of release 1.0 has its time only as that of its files.
+    const takenAt = toIso((await stat(manifestFile)).mtimeMs);
+    manifest = manifestSchema.parse({ takenAt, ...JSON.parse(await readFile(manifestFile, "utf8")) });
   } catch (error) {
     throw new OperatorError(`${file} cannot be read as a Lobbycall backup: ${(error as Error).message}`);
   }
@@ -63,9 +79,8 @@ async function unpack(file: string, folder: string): Promise<Manifest> {
   return manifest;
 }
 
-async function requireUnused({ db, pool }: Database, manifest: Manifest): Promise<void> {
-  const applied = await pool.query("select from drizzle.__drizzle_migrations");
-  if (applied.rowCount === manifest.migrations && (await db.$count(users)) === 0) return;
+async function requireUnused({ db }: Database, manifest: Manifest): Promise<void> {
+  if ((await countAppliedMigrations(db)) === manifest.migrations && (await db.$count(users)) === 0) return;
   throw new OperatorError(
     "This database is in use, and nothing was changed. Restore into a new DATA_DIR or an empty database.",
   );

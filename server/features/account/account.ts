@@ -72,7 +72,10 @@ export async function updateProfile(
 }
 
 /** Their own tours go for everyone. Plan, position and imports go with their row. */
-export function deleteAccount(ctx: Context, { userId, email }: Caller): Promise<void> {
+export function deleteAccount(
+  ctx: Context,
+  { userId, email }: Pick<Caller, "userId" | "email">,
+): Promise<void> {
   return ctx.db.transaction(async (tx) => {
     const { appleRefreshToken } = await lockAccount(tx, userId);
     if (appleRefreshToken) await ctx.jobs.send(appleRevocation, { token: appleRefreshToken }, { tx });

@@ -1,10 +1,8 @@
 import { and, asc, eq } from "drizzle-orm";
 
+import { unsignWork } from "./unsignWork";
 import type { Context } from "../../platform/context";
 import type { Db } from "../../platform/db/db";
-import { changes } from "../../tour/changes/tables";
-import { documents } from "../../tour/documents/tables";
-import { events } from "../../tour/events/tables";
 import { deleteTour } from "../../tour/lifecycle";
 import { findMember } from "../../tour/members/queries";
 import { removeMember, updateMembership, whoKnows } from "../../tour/members/store";
@@ -44,19 +42,6 @@ export async function seenMarksOf(db: Db, userId: string): Promise<Record<string
     .from(memberships)
     .where(and(eq(memberships.userId, userId), eq(memberships.status, "active")));
   return Object.fromEntries(own.flatMap(({ tourId, seenAt }) => (seenAt ? [[tourId, seenAt]] : [])));
-}
-
-/** No delta can change an old entry, so if there is one of theirs, everyone reads the tour afresh. */
-async function unsignWork(write: TourWrite, userId: string): Promise<void> {
-  const { tx, tour } = write;
-  const { rowCount } = await tx
-    .update(changes)
-    .set({ changedBy: null })
-    .where(and(eq(changes.tourId, tour.id), eq(changes.changedBy, userId)));
-  if (rowCount === 0) return;
-  await write.update("events", { updatedBy: null }, eq(events.updatedBy, userId));
-  await write.update("documents", { uploadedBy: null }, eq(documents.uploadedBy, userId));
-  await write.resetEveryone();
 }
 
 /** For an account that is being deleted: the tours that it owns go for everyone, and it leaves the others. */

@@ -5,6 +5,7 @@ import { eq } from "drizzle-orm";
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
 import * as z from "zod";
 
+import { refusalOfStranger } from "./admission";
 import { APPLE_ISSUER, keepAppleToken } from "./appleTokens";
 import { spend } from "../../identity/allowances";
 import { sha256 } from "../../identity/hash";
@@ -79,7 +80,9 @@ export function appleSignIn(
       throw new Refusal("invalid_token", { message: "Apple gave no verified e-mail address." });
     }
     return db.transaction(async (tx) => {
-      const { displayName, locale = "en" } = input;
+      const { displayName, inviteCode, locale = "en" } = input;
+      const refusal = await refusalOfStranger(ctx, tx, { email, inviteCode });
+      if (refusal) throw refusal;
       const user = await findOrCreateUser(tx, { email, displayName, locale }, now());
       await tx.update(users).set({ appleSubject: sub }).where(eq(users.id, user.id));
       return user;

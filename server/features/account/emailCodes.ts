@@ -4,6 +4,7 @@ import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
 import { and, eq, gt, sql } from "drizzle-orm";
 import { randomInt } from "node:crypto";
 
+import { refusalOfStranger } from "./admission";
 import { codeMail } from "./codeMail";
 import { type Allowance, refund, spend } from "../../identity/allowances";
 import { sha256 } from "../../identity/hash";
@@ -47,7 +48,12 @@ function wrongCode(tries = 0): Refusal {
 }
 
 /** The try is counted before the code is compared, so simultaneous guesses get no more than five between them. */
-export async function redeemCode({ db, now }: Context, email: string, code: string): Promise<UserRow> {
+export async function redeemCode(
+  ctx: Context,
+  attempt: { email: string; code: string; inviteCode?: string },
+): Promise<UserRow> {
+  const { db, now } = ctx;
+  const { email, code } = attempt;
   const outcome = await db.transaction(async (tx) => {
     const theirs = eq(signInCodes.email, email);
     const [live] = await tx
@@ -57,6 +63,8 @@ export async function redeemCode({ db, now }: Context, email: string, code: stri
       .returning();
     // The refusal is returned, since throwing it would roll back the count.
     if (live?.codeHash !== hashOf(email, code) || live.tries > TRIES_PER_CODE) return wrongCode(live?.tries);
+    const refusal = await refusalOfStranger(ctx, tx, attempt);
+    if (refusal) return refusal;
     await tx.delete(signInCodes).where(theirs);
     return findOrCreateUser(tx, { email, locale: live.locale }, now());
   });

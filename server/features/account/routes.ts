@@ -1,9 +1,12 @@
 import { meSchema, profileInput } from "@lobbycall/domain/schemas/user";
 
 import { deleteAccount, readMe, updateProfile } from "./account";
+import { operatorRoutes } from "./operatorRoutes";
 import { noContent, type Routes } from "../../platform/http/routes";
 
 export const accountRoutes: Routes = async (app, ctx) => {
+  await app.register(operatorRoutes, ctx);
+
   app.get("/me", { schema: { summary: "My profile and plan", response: { 200: meSchema } } }, ({ caller }) =>
     readMe(ctx, caller.userId),
   );

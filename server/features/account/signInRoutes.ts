@@ -16,6 +16,7 @@ import { appleSignIn } from "./apple";
 import { redeemCode, sendCode } from "./emailCodes";
 import { version } from "../../../package.json";
 import { type Allowance, spend } from "../../identity/allowances";
+import { listRestores } from "../../platform/db/restores";
 import { noContent, type Routes } from "../../platform/http/routes";
 
 // Room for 200 people on one hotel's Wi-Fi to ask for five codes each, and to try each of those twice.
@@ -25,6 +26,8 @@ const TRIES_PER_NETWORK: Allowance = { name: "network-tries", times: 2_000, perM
 export const signInRoutes: Routes = async (app, ctx) => {
   const { apple, tileUrl, privacyUrl } = ctx.settings;
   const findAppleUser = apple && appleSignIn(ctx, apple);
+  // A database is restored while no server uses it, and this route has to answer when it is down.
+  const [lastRestore = null] = await listRestores(ctx.db);
   const config = { access: "public" } as const;
   const limitByNetwork = (allowance: Allowance) => (request: FastifyRequest) =>
     spend(ctx.db, allowance, normalizeIP(request.ip), ctx.now());
@@ -38,6 +41,7 @@ export const signInRoutes: Routes = async (app, ctx) => {
       appleSignIn: apple !== null,
       tileUrl,
       privacyUrl,
+      restore: lastRestore,
     }),
   );
 
@@ -65,7 +69,7 @@ export const signInRoutes: Routes = async (app, ctx) => {
         response: { 200: sessionSchema },
       },
     },
-    async ({ body }) => signIn(ctx, await redeemCode(ctx, body.email, body.code)),
+    async ({ body }) => signIn(ctx, await redeemCode(ctx, body)),
   );
 
   app.post(

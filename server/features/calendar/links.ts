@@ -13,8 +13,7 @@ import type { Context } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { selectAccess } from "../../tour/access";
-import { THE_BEGINNING } from "../../tour/conditions";
-import { eventsSince } from "../../tour/events/queries";
+import { findStampedEvents } from "../../tour/events/queries";
 import { listPeople } from "../../tour/members/queries";
 import { memberships } from "../../tour/members/tables";
 import { tours } from "../../tour/tables";
@@ -54,7 +53,7 @@ export async function listAppointments(db: Db, userId: string): Promise<Appointm
     eq(tours.status, "active"),
   )) {
     const isMine = whichAreMine(userId, await listPeople(db, { tourId: tour.id }));
-    const events = await eventsSince(db, { tourId: tour.id, since: THE_BEGINNING });
+    const events = (await findStampedEvents(db, tour.id)).map(({ record }) => record);
     const mine = events.filter((event) => maySeeEvent(viewer, event) && isMine(event));
     byTour.push(mine.map((event) => ({ event, tourName: tour.name })));
   }

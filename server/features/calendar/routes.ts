@@ -1,5 +1,6 @@
 import { calendarLinkSchema, calendarStateSchema } from "@lobbycall/domain/schemas/user";
 import { MINUTE } from "@lobbycall/domain/time/dates";
+import { totalSizeOf } from "@lobbycall/domain/tours/size";
 import { eq } from "drizzle-orm";
 import { Readable } from "node:stream";
 import * as z from "zod";
@@ -8,6 +9,7 @@ import { calendarText } from "./calendarText";
 import { findOwner, listAppointments, makeLink } from "./links";
 import { type Allowance, spend } from "../../identity/allowances";
 import { calendarLinks } from "../../identity/tables";
+import { buildInTurn, holdUntilSent } from "../../platform/http/inFlight";
 import { noContent, type Routes } from "../../platform/http/routes";
 
 /** The limits on an account count only requests that have a session. */
@@ -61,7 +63,11 @@ export const calendarRoutes: Routes = async (app, ctx) => {
     async ({ params }, reply) => {
       const { id, locale } = await findOwner(db, params.token);
       await spend(db, READS_PER_LINK, params.token, now());
-      const appointments = await db.snapshot((snapshot) => listAppointments(snapshot, id));
+      const appointments = await buildInTurn(id, async () => {
+        const found = await db.snapshot((snapshot) => listAppointments(snapshot, id));
+        holdUntilSent(reply.raw, id, [{ bytes: totalSizeOf(found.map(({ event }) => event)) }]);
+        return found;
+      });
       return reply
         .type("text/calendar; charset=utf-8")
         .send(Readable.from(calendarText(appointments, locale), { objectMode: false }));

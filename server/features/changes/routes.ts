@@ -4,7 +4,9 @@ import { changesPageSchema, changesQueryInput, sightingInput } from "@lobbycall/
 
 import { eraseHistory } from "./erase";
 import { markSeen } from "./seen";
+import { buildInTurn, holdUntilSent } from "../../platform/http/inFlight";
 import { noContent, type Routes } from "../../platform/http/routes";
+import { sendJson, writeEnding, writeOpening } from "../../platform/http/sharedJson";
 import { requireAccess } from "../../tour/access";
 import { readChanges } from "../../tour/changes/queries";
 import { recordParams, tourParams } from "../../tour/params";
@@ -14,6 +16,7 @@ export const changeRoutes: Routes = async (app, ctx) => {
   app.get(
     "/tours/:tourId/changes",
     {
+      compress: false,
       schema: {
         summary: "Read a page of the feed, newest first",
         params: tourParams,
@@ -21,10 +24,16 @@ export const changeRoutes: Routes = async (app, ctx) => {
         response: { 200: changesPageSchema },
       },
     },
-    async ({ caller, params: { tourId }, query }) => {
-      const { viewer } = await requireAccess(ctx.db, caller.userId, tourId);
+    async ({ caller, params: { tourId }, query }, reply) => {
+      const { tour, viewer } = await requireAccess(ctx.db, caller.userId, tourId);
       const promoterId = may(viewer.role, "seeEverything") ? undefined : viewer.userId;
-      return readChanges(ctx.db, { ...query, tourId, promoterId });
+      const body = await buildInTurn(tour.ownerId, async () => {
+        const { changes, more } = await readChanges(ctx.db, { ...query, tourId, promoterId });
+        const [opening, ending] = [await writeOpening({ changes }), await writeEnding({ more })];
+        holdUntilSent(reply.raw, tour.ownerId, [opening, ending]);
+        return { opening, ending };
+      });
+      return sendJson(reply, body);
     },
   );
 

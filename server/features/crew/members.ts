@@ -9,11 +9,14 @@ import { and, eq } from "drizzle-orm";
 import { revokeLinksOf } from "./invites";
 import { users } from "../../identity/tables";
 import type { Db } from "../../platform/db/db";
+import type { Settings } from "../../platform/settings";
 import type { Access } from "../../tour/access";
 import { findMember } from "../../tour/members/queries";
 import { removeMember, setRole, storeDetails, updateMembership } from "../../tour/members/store";
 import { memberships } from "../../tour/members/tables";
+import { claimStorage, sumFileBytes } from "../../tour/storageLimit";
 import { storeTour } from "../../tour/store";
+import { tours } from "../../tour/tables";
 import { claimTourSlot } from "../../tour/tourLimit";
 import type { MemberWrite } from "../../tour/writing/writeTour";
 
@@ -25,29 +28,36 @@ async function requireMember({ tx, tour }: MemberWrite, userId: string): Promise
   return member;
 }
 
-async function handOver(write: MemberWrite, ownerId: string): Promise<void> {
+async function handOver(write: MemberWrite, settings: Settings, ownerId: string): Promise<void> {
   if (write.tour.status === "active") await claimTourSlot(write.tx, ownerId, write.now);
+  await claimStorage(write.tx, settings, ownerId, await sumFileBytes(write.tx, eq(tours.id, write.tour.id)));
   await storeTour(write, { ownerId });
   await setRole(write, write.viewer, ROLE_AFTER_HANDING_OVER);
 }
 
-async function changeRole(write: MemberWrite, member: Member, role: Role): Promise<Member> {
+async function changeRole(
+  write: MemberWrite,
+  settings: Settings,
+  member: Member,
+  role: Role,
+): Promise<Member> {
   if (member.role === role) return member;
   requireRoleFits(member, role);
-  if (role === "owner") await handOver(write, member.userId);
+  if (role === "owner") await handOver(write, settings, member.userId);
   await setRole(write, member, role);
   return { ...member, role };
 }
 
 export async function changeMember(
   write: MemberWrite,
+  settings: Settings,
   userId: string,
   { role, ...set }: MemberChange,
 ): Promise<Member> {
   if (role) requirePermission(write.viewer.role, "manageCrew");
   requireMayEditDetails(write.viewer, userId);
   const found = await requireMember(write, userId);
-  const member = await changeRole(write, found, role ?? found.role);
+  const member = await changeRole(write, settings, found, role ?? found.role);
   const changed = { ...member, ...set };
   await storeDetails(write, member, changed);
   return memberAsSeenBy(write.viewer, changed);

@@ -111,7 +111,9 @@ export const crewRoutes: Routes = async (app, ctx) => {
       },
     },
     async ({ caller, params: { tourId, userId }, body }) => ({
-      member: await writeTour(ctx, caller, tourId, (write) => changeMember(write, userId, body)),
+      member: await writeTour(ctx, caller, tourId, (write) =>
+        changeMember(write, ctx.settings, userId, body),
+      ),
     }),
   );
 

@@ -21,6 +21,7 @@ import { removeDocument, storeDocument } from "../../tour/documents/store";
 import { type DocumentRow, documents } from "../../tour/documents/tables";
 import { findEvent } from "../../tour/events/queries";
 import { findMember } from "../../tour/members/queries";
+import { claimStorage } from "../../tour/storageLimit";
 import { type MemberWrite, writeTour } from "../../tour/writing/writeTour";
 
 export function addDocument(
@@ -40,6 +41,7 @@ export function addDocument(
         write.tour.status,
         await write.tx.$count(documents, eq(documents.tourId, tourId)),
       );
+      await claimStorage(write.tx, ctx.settings, write.tour.ownerId, file.sizeBytes);
 
       const document: DocumentRow = {
         id: randomUUID(),
@@ -91,6 +93,7 @@ export function replaceFile(
     changeDocument(ctx, caller, target, async (write, before) => {
       const after = withFile({ ...before, storagePath, previewPath: null }, file);
       if (!after) return before;
+      await claimStorage(write.tx, ctx.settings, write.tour.ownerId, after.sizeBytes - before.sizeBytes);
       await storeDocument(write, before, after);
       await keepFile(write.tx, storagePath);
       await discardDocumentFile(ctx, write.tx, before);
@@ -102,7 +105,7 @@ export function replaceFile(
 
 export function deleteDocument(ctx: Context, caller: Caller, target: DocumentRow): Promise<void> {
   return changeDocument(ctx, caller, target, async (write, document) => {
-    await removeDocument(write, document.id);
+    await removeDocument(write, document);
     await discardDocumentFile(ctx, write.tx, document);
     await announce(write, document, null);
   });

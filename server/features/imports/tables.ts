@@ -15,6 +15,7 @@ export const importJobs = pgTable(
     status: text().$type<ImportJob["status"]>().notNull(),
     fileName: text().notNull(),
     sourcePath: text(),
+    sourceBytes: integer().notNull().default(0),
     pagesRead: integer().notNull().default(0),
     pageCount: integer(),
     draft: jsonb().$type<Draft>(),

@@ -1,4 +1,5 @@
 import { Refusal } from "@lobbycall/domain/refusal";
+import { and, eq, isNotNull, sum } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 
 import { importAnalysis } from "./analysis";
@@ -9,6 +10,7 @@ import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { keepFile, withStoredFile } from "../../platform/storage/files";
 import type { ReceivedFile } from "../../platform/storage/receiveUpload";
+import { claimStorage } from "../../tour/storageLimit";
 
 /** Queues the import in the transaction that `prepare` makes it wait in, so that neither exists alone. */
 async function queueAnalysis(ctx: Context, prepare: (tx: Db) => Promise<ImportRow>): Promise<ImportRow> {
@@ -21,18 +23,35 @@ async function queueAnalysis(ctx: Context, prepare: (tx: Db) => Promise<ImportRo
   return queued;
 }
 
+async function sumOpenImports(db: Db, userId: string): Promise<number> {
+  const [open] = await db
+    .select({ bytes: sum(importJobs.sourceBytes) })
+    .from(importJobs)
+    .where(and(eq(importJobs.userId, userId), isNotNull(importJobs.sourcePath)));
+  return Number(open?.bytes ?? 0);
+}
+
 export function startImport(
   ctx: Context,
   userId: string,
-  { fileName, localPath }: ReceivedFile,
+  { fileName, localPath, sizeBytes: sourceBytes }: ReceivedFile,
 ): Promise<ImportRow> {
   const id = randomUUID();
   const sourcePath = `imports/${userId}/${id}`;
   return withStoredFile(ctx, sourcePath, localPath, () =>
     queueAnalysis(ctx, async (tx) => {
+      await claimStorage(tx, ctx.settings, userId, sourceBytes + (await sumOpenImports(tx, userId)));
       await tx
         .insert(importJobs)
-        .values({ id, userId, fileName, sourcePath, status: "analyzing", createdAt: toIso(ctx.now()) });
+        .values({
+          id,
+          userId,
+          fileName,
+          sourcePath,
+          sourceBytes,
+          status: "analyzing",
+          createdAt: toIso(ctx.now()),
+        });
       await keepFile(tx, sourcePath);
       return requireImport(tx, userId, id);
     }),

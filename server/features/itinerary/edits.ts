@@ -10,11 +10,12 @@ import type { EditedKind } from "@lobbycall/domain/tours/kinds";
 import { randomUUID } from "node:crypto";
 
 import { type LateChecked, validBody } from "../../platform/http/validation";
+import { mapGivingWay } from "../../platform/longLists";
 import { loadWorkspace } from "../../tour/batch/loadWorkspace";
 import { restorablesAmong } from "../../tour/batch/queries";
 import { saveAllOrNone } from "../../tour/batch/saveAllOrNone";
 import { storeWorkspace } from "../../tour/batch/storeWorkspace";
-import { connectedEvents, findEvent } from "../../tour/events/queries";
+import { connectedEventIds, findEvent } from "../../tour/events/queries";
 import { findReceipt } from "../../tour/writing/receipts";
 import type { Receipt } from "../../tour/writing/tourWrite";
 import type { MemberWrite } from "../../tour/writing/writeTour";
@@ -22,8 +23,7 @@ import type { MemberWrite } from "../../tour/writing/writeTour";
 /** A conflict holds an event's values, which a promoter may have lost the right to since the first answer. */
 async function stillTheirs({ tx, tour, viewer }: MemberWrite, results: EditResult[]): Promise<EditResult[]> {
   if (may(viewer.role, "seeEverything")) return results;
-  const theirs = await connectedEvents(tx, { tourId: tour.id, userId: viewer.userId });
-  const ids = new Set(theirs.map(({ record }) => record.id));
+  const ids = new Set(await connectedEventIds(tx, { tourId: tour.id, userId: viewer.userId }));
   return results.map((result) =>
     "conflicts" in result && !ids.has(result.id) ? { ...result, conflicts: [] } : result,
   );
@@ -43,7 +43,7 @@ export async function saveBatch(write: MemberWrite, request: LateChecked<Batch>)
   const batch = validBody(request);
   const steps = stepsOf(batch);
   const space = await loadWorkspace(write, batch, steps);
-  const results = decideBatch(space, steps);
+  const results = (await mapGivingWay(steps, (step) => decideBatch(space, [step]))).flat();
   await storeWorkspace(write, space);
   write.remember(batch.editId, { results });
   return results;

@@ -1,14 +1,10 @@
-import { type Answer, hasNews } from "../../tour/reading/answers";
+import type { Answer } from "../../tour/reading/answers";
 import type { Waker } from "../../tour/waker";
 
 export type Hold = { answer: Promise<Answer>; release(): void };
 
 /** Reads until there is something for this reader, or the hold is released. Waiting costs no query. */
-export function holdForNews(
-  waker: Waker,
-  tourId: string,
-  read: (hasWaited: boolean) => Promise<Answer>,
-): Hold {
+export function holdForNews(waker: Waker, tourId: string, read: (earlier?: Answer) => Promise<Answer>): Hold {
   let isStale = false;
   let isReleased = false;
   let resume = () => {};
@@ -19,12 +15,12 @@ export function holdForNews(
   });
 
   async function wait(): Promise<Answer> {
-    let answer = await read(false);
-    while (!hasNews(answer) && !isReleased) {
+    let answer = await read();
+    while (!answer.hasNews && !isReleased) {
       if (!isStale) await new Promise<void>((resolve) => (resume = resolve));
       if (!isStale) break;
       isStale = false;
-      answer = await read(true);
+      answer = await read(answer);
     }
     return answer;
   }

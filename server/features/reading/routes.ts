@@ -7,7 +7,7 @@ import * as z from "zod";
 import { type Hold, holdForNews } from "./hold";
 import { createUpToDateCheck } from "./upToDate";
 import type { Routes } from "../../platform/http/routes";
-import { sendSharedJson } from "../../platform/http/sharedJson";
+import { sendJson } from "../../platform/http/sharedJson";
 import { tourParams } from "../../tour/params";
 import type { Answer } from "../../tour/reading/answers";
 import { createTourReader } from "../../tour/reading/reader";
@@ -22,8 +22,9 @@ const readQuery = z.object({
     .describe(`Seconds to hold the answer until there is news, ${LIMITS.waitSeconds} at most`),
 });
 
-export const readingRoutes: Routes<ContextWithWaker> = async (app, { db, waker }) => {
-  const readTour = createTourReader(db);
+export const readingRoutes: Routes<ContextWithWaker> = async (app, ctx) => {
+  const { db, waker } = ctx;
+  const readTour = createTourReader(ctx);
   const ifUpToDate = createUpToDateCheck(db);
   const holds = new Set<Hold>();
   let isStopping = false;
@@ -59,16 +60,15 @@ export const readingRoutes: Routes<ContextWithWaker> = async (app, { db, waker }
       },
     },
     async ({ caller, params: { tourId }, query: { since, wait } }, reply) => {
-      async function read(hasWaited: boolean): Promise<Answer> {
+      async function read(earlier?: Answer): Promise<Answer> {
         const known =
-          wait > 0 && !hasWaited && since && (await ifUpToDate({ tourId, userId: caller.userId, since }));
-        return known || readTour(tourId, { caller, since, hasWaited });
+          wait > 0 && !earlier && since && (await ifUpToDate({ tourId, userId: caller.userId, since }));
+        return known || readTour(tourId, { caller, since, earlier, response: reply.raw });
       }
-      const answer =
-        wait > 0 && !isStopping ? held(reply, holdForNews(waker, tourId, read), wait) : read(false);
-      const { shared, own } = await answer;
+      const answer = wait > 0 && !isStopping ? held(reply, holdForNews(waker, tourId, read), wait) : read();
+      const { body } = await answer;
       // Past the response schema: the queries select by it, and checking each record would take as long as they do.
-      return sendSharedJson(reply, shared, own);
+      return sendJson(reply, body);
     },
   );
 };

@@ -1,8 +1,8 @@
-import { DAY } from "@lobbycall/domain/time/dates";
 import { and, isNull, lte } from "drizzle-orm";
 
 import type { Job } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
+import { CURSORS_KEPT_MS } from "../../tour/reading/cursors";
 import { writes } from "../../tour/tables";
 
 /**
@@ -13,6 +13,8 @@ export const cursorSweep: Job = {
   name: "sweep-cursors",
   cron: "53 3 * * *",
   async run({ db, now }) {
-    await db.delete(writes).where(and(isNull(writes.editId), lte(writes.cursor, toIso(now() - 30 * DAY))));
+    await db
+      .delete(writes)
+      .where(and(isNull(writes.editId), lte(writes.cursor, toIso(now() - CURSORS_KEPT_MS))));
   },
 };

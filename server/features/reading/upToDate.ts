@@ -7,7 +7,7 @@ import type { Db } from "../../platform/db/db";
 import { given, prepared } from "../../platform/db/prepared";
 import { countUnseen } from "../../tour/changes/unseen";
 import { memberships } from "../../tour/members/tables";
-import { type Answer, emptyAnswer } from "../../tour/reading/answers";
+import { type Answer, writeEmptyAnswer } from "../../tour/reading/answers";
 import { tours } from "../../tour/tables";
 
 type Asked = { tourId: string; userId: string; since: string };
@@ -37,6 +37,6 @@ export function createUpToDateCheck(db: Db): (asked: Asked) => Promise<Answer | 
   return async (asked) => {
     const standing = await lookUp(asked);
     if (standing?.tour.cursor !== asked.since || !may(standing.viewer.role, "seeEverything")) return null;
-    return emptyAnswer(asked.since, await countUnseen(db, standing));
+    return writeEmptyAnswer(asked.since, await countUnseen(db, standing));
   };
 }

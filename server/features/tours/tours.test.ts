@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 
+import { fileSweep } from "../../platform/storage/files";
 import { ok, outcome } from "../../testing/client";
 import { setUpServer } from "../../testing/testServer";
 import { anEdit, multiplyRows, planTour, SEOUL } from "../../testing/tours";
@@ -150,4 +151,14 @@ describe("legs", () => {
     expect(await outcome(refused)).toBe("400 too_many_legs");
     expect(await outcome(t.owner.put(`${t.path}/legs/${t.legId}`, anEdit({ city: "Busan" })))).toBe("200");
   });
+});
+
+test("a deleted tour's id is refused until its files have gone, so that they take no new ones along", async () => {
+  const t = await planTour(server);
+  const createAgain = () =>
+    outcome(t.owner.post("/tours", { id: t.id, name: "Again", defaultTimezone: "UTC" }));
+  await ok(t.owner.delete(t.path));
+  expect(await createAgain()).toBe("400 invalid");
+  await server.runJobs(fileSweep);
+  expect(await createAgain()).toBe("201");
 });

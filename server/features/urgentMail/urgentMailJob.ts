@@ -1,8 +1,9 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { seenUpTo } from "@lobbycall/domain/changes/seen";
 import { compareEvents } from "@lobbycall/domain/day/order";
-import { DAY } from "@lobbycall/domain/time/dates";
-import { eq, inArray, lte } from "drizzle-orm";
+import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
+import { and, eq, inArray, lte } from "drizzle-orm";
+import pLimit from "p-limit";
 
 import { type JudgedNotice, type NetNews, readNetNews } from "./netNews";
 import { disclosureToPromoter, type Notice } from "./promoterNotices";
@@ -20,6 +21,12 @@ import { memberships } from "../../tour/members/tables";
 
 /** After this long without a mail server, the event has passed. */
 const GIVE_UP_AFTER_MS = DAY;
+
+const MAILS_AT_ONCE = 3;
+/** Nobody is waiting, and a refusal that comes late is worth hearing. */
+const ANSWER_WITHIN_MS = MINUTE;
+/** A mail that is being sent is not due for this long, so a second run leaves it alone, unless its server has died. */
+const SENDING_MS = 10 * MINUTE;
 
 /** Those of a person's notices that are of this tour, and still news to them. */
 async function judgeNotices(db: Db, access: Access, notices: Notice[]): Promise<JudgedNotice[]> {
@@ -56,18 +63,29 @@ async function mailPerson({ db, mailer, settings, now }: Context, user: UserRow)
   const toTell = news.flatMap((one) => one.notices);
   const idsToTell = new Set(toTell.map(({ id }) => id));
   await forget(notices.map(({ id }) => id).filter((id) => !idsToTell.has(id)));
-  if (!toTell.some(({ dueAt }) => Date.parse(dueAt) <= now())) return;
+  const firstDue = toTell.find(({ dueAt }) => Date.parse(dueAt) <= now());
+  if (!firstDue) return;
 
   const changes = news
     .map(({ change }) => change)
     .sort((a, b) => compareEvents({ id: "", ...a.event }, { id: "", ...b.event }));
-  await mailer.send(
-    urgentMail({ to: user.email, locale: user.locale, changes, publicUrl: settings.publicUrl }),
-  );
+  const mail = urgentMail({ to: user.email, locale: user.locale, changes, publicUrl: settings.publicUrl });
+  const areToTell = isAnyOf(urgentNotices.id, [...idsToTell]);
+  const { rowCount: claimed } = await db
+    .update(urgentNotices)
+    .set({ dueAt: toIso(now() + SENDING_MS) })
+    .where(and(areToTell, lte(urgentNotices.dueAt, toIso(now()))));
+  if (!claimed) return;
+  try {
+    await mailer.send(mail, { answerWithinMs: ANSWER_WITHIN_MS });
+  } catch (error) {
+    await db.update(urgentNotices).set({ dueAt: firstDue.dueAt }).where(areToTell);
+    throw error;
+  }
   await forget([...idsToTell]);
 }
 
-/** A notice stays until its mail was taken, so one that failed is tried again a minute later. */
+/** A mail that certainly failed is tried again a minute later. One that may have arrived is not. */
 export const urgentMailJob: Job = {
   name: "urgent-mail",
   cron: "* * * * *",
@@ -78,10 +96,9 @@ export const urgentMailJob: Job = {
       .select({ id: urgentNotices.userId })
       .from(urgentNotices)
       .where(lte(urgentNotices.dueAt, toIso(now())));
-    for (const user of await db.select().from(users).where(inArray(users.id, due))) {
-      await mailPerson(ctx, user).catch((error: unknown) =>
-        log.warn({ err: loggable(error) }, "an urgent mail was not sent"),
-      );
-    }
+    const inTurn = pLimit(MAILS_AT_ONCE);
+    const noteFailure = (error: unknown) => log.warn({ err: loggable(error) }, "an urgent mail was not sent");
+    const people = await db.select().from(users).where(inArray(users.id, due));
+    await Promise.all(people.map((user) => inTurn(mailPerson, ctx, user).catch(noteFailure)));
   },
 };

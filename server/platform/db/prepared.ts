@@ -2,6 +2,9 @@ import { type Column, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { alias, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 
 import type { Db } from "./db";
+import { mapGivingWay, slicesOf } from "../longLists";
+
+const ROWS_PER_INSERT = 500;
 
 type Values = Record<string, unknown>;
 type Statement<Result> = { execute(values: Values): Promise<Result> };
@@ -31,7 +34,7 @@ export function givenRow<Key extends string>(columns: Record<Key, Column>): Reco
 }
 
 /**
- * Inserts any number of rows in one prepared statement, which is given a list of values for each column.
+ * Inserts any number of rows in sets, by a prepared statement that is given a list of values for each column.
  * With `primaryKey`, a row replaces the one that has its key.
  */
 export function preparedInsert<Table extends PgTable>(
@@ -47,12 +50,15 @@ export function preparedInsert<Table extends PgTable>(
     return primaryKey ? insert.onConflictDoUpdate({ target: primaryKey, set }) : insert;
   });
 
-  return async (db, rows: Values[]) => {
-    if (rows.length === 0) return;
+  function insertSet(db: Db, rows: Values[]): Promise<unknown> {
     const values = columns.map(([key, column]) => [
       key,
       rows.map((row) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
     ]);
-    await statement(db, Object.fromEntries(values));
+    return statement(db, Object.fromEntries(values));
+  }
+
+  return async (db, rows: Values[]) => {
+    await mapGivingWay(slicesOf(rows, ROWS_PER_INSERT), (slice) => insertSet(db, slice));
   };
 }

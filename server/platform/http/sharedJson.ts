@@ -1,59 +1,97 @@
 import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply } from "fastify";
 import { Readable } from "node:stream";
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { promisify } from "node:util";
-import { constants, crc32, deflateRawSync, gzip } from "node:zlib";
+import { constants, crc32, deflateRaw, deflateRawSync } from "node:zlib";
+import pLimit from "p-limit";
 
-/** A save and its delta are smaller than this, and would take longer to compress than to send. */
-export const COMPRESS_FROM_BYTES = 2000;
+import { mapGivingWay, slicesOf } from "../longLists";
 
-/** The start of a body, up to the comma before each receiver's own fields. */
-type Opening = { text: Buffer; gzipped?: Promise<Buffer>; checksum?: number };
+/** Less than this fits in one packet either way. */
+const GZIP_FROM_BYTES = 1000;
+const CHARACTERS_PER_PIECE = 250_000;
+/** Handing less than this to another thread, or to a stream, takes longer than the work itself. */
+const SHORT_BYTES = 16_000;
 
-/** An opening is kept only as long as some request still holds the object that it was made from. */
-const openings = new WeakMap<object, Opening>();
+/** Some fields of a JSON object as text. It is in pieces, so no list is too long for a string. */
+export type JsonPart = { pieces: Buffer[]; bytes: number; deflated?: Promise<Buffer[]>; checksum?: number };
 
-function openingOf(shared: object): Opening {
-  const opening = openings.get(shared) ?? { text: Buffer.from(`${JSON.stringify(shared).slice(0, -1)},`) };
-  openings.set(shared, opening);
-  return opening;
-}
-
-/**
- * One gzip stream, since some clients stop after the first of several. The opening is flushed but not finished,
- * so any ending can follow it, and then the checksum and length of the whole (RFC 1952).
- */
-async function gzipTogether(opening: Opening, ending: Buffer): Promise<Buffer[]> {
-  opening.gzipped ??= promisify(gzip)(opening.text, { finishFlush: constants.Z_SYNC_FLUSH });
-  opening.checksum ??= crc32(opening.text);
-  const trailer = Buffer.alloc(8);
-  trailer.writeUInt32LE(crc32(ending, opening.checksum), 0);
-  trailer.writeUInt32LE(opening.text.length + ending.length, 4);
-  return [await opening.gzipped, deflateRawSync(ending), trailer];
-}
+/** However many bodies have the same `opening`, it is compressed once and held in memory once. */
+export type JsonBody = { opening: JsonPart; ending: JsonPart };
 
 const sizeOf = (pieces: Buffer[]) => pieces.reduce((size, piece) => size + piece.length, 0);
 
-/**
- * Sends `{ ...shared, ...own }`, where each has at least one field. However many replies are given the same
- * `shared` object, it is turned into text once, compressed once, and held in memory once.
- */
-export async function sendSharedJson(
-  reply: FastifyReply,
-  shared: object,
-  own: object,
-): Promise<FastifyReply> {
-  const opening = openingOf(shared);
-  const ending = Buffer.from(JSON.stringify(own).slice(1));
-  let pieces = [opening.text, ending];
-  reply.type("application/json; charset=utf-8");
-  if (sizeOf(pieces) < COMPRESS_FROM_BYTES) return reply.send(Buffer.concat(pieces));
+function slicesIn(value: unknown): Iterable<unknown[]> | AsyncIterable<unknown[]> | null {
+  if (Array.isArray(value)) return slicesOf(value);
+  return Symbol.asyncIterator in Object(value) ? (value as AsyncIterable<unknown[]>) : null;
+}
 
-  if (negotiate(reply.request.headers["accept-encoding"] ?? "", ["gzip"])) {
-    pieces = await gzipTogether(opening, ending);
+async function writePart(start: string, fields: object, end: string): Promise<JsonPart> {
+  const pieces: Buffer[] = [];
+  let text = start;
+  for (const [index, [name, value]] of Object.entries(fields).entries()) {
+    const slices = slicesIn(value);
+    text += `${index > 0 ? "," : ""}"${name}":${slices ? "[" : JSON.stringify(value)}`;
+    if (!slices) continue;
+    let comma = "";
+    for await (const slice of slices) {
+      text += comma + JSON.stringify(slice).slice(1, -1);
+      comma = ",";
+      if (text.length < CHARACTERS_PER_PIECE) continue;
+      pieces.push(Buffer.from(text));
+      text = "";
+      await nextTurn();
+    }
+    text += "]";
+  }
+  pieces.push(Buffer.from(text + end));
+  return { pieces, bytes: sizeOf(pieces) };
+}
+
+// Each needs at least one field, and none that is undefined. A list may come in slices, of which none is empty.
+export const writeOpening = (fields: object) => writePart("{", fields, ",");
+export const writeEnding = (fields: object) => writePart("", fields, "}");
+
+const FLUSHED = { finishFlush: constants.Z_SYNC_FLUSH };
+const GZIP_HEADER = Buffer.from([0x1f, 0x8b, 8, 0, 0, 0, 0, 0, 0, 0xff]);
+const LAST_BLOCK = deflateRawSync("");
+
+/** Leaves two of Node's four threads to files. */
+const onAnotherThread = pLimit(2);
+
+function deflate(piece: Buffer): Buffer | Promise<Buffer> {
+  if (piece.length < SHORT_BYTES) return deflateRawSync(piece, FLUSHED);
+  return onAnotherThread(() => promisify(deflateRaw)(piece, FLUSHED));
+}
+
+const checksumOf = (pieces: Buffer[], before = 0) => pieces.reduce((sum, piece) => crc32(piece, sum), before);
+
+/**
+ * One gzip stream, since some clients stop after the first of several. Each piece is flushed but not finished,
+ * so any other can follow it, and then the checksum and length of the whole (RFC 1952).
+ */
+async function gzipTogether({ opening, ending }: JsonBody): Promise<Buffer[]> {
+  opening.deflated ??= mapGivingWay(opening.pieces, deflate);
+  opening.checksum ??= checksumOf(opening.pieces);
+  const blocks = [...(await opening.deflated), ...(await mapGivingWay(ending.pieces, deflate))];
+  const trailer = Buffer.alloc(8);
+  trailer.writeUInt32LE(checksumOf(ending.pieces, opening.checksum), 0);
+  trailer.writeUInt32LE(opening.bytes + ending.bytes, 4);
+  return [GZIP_HEADER, ...blocks, LAST_BLOCK, trailer];
+}
+
+/** For a route with `compress: false`. The body goes past the response schema. */
+export async function sendJson(reply: FastifyReply, body: JsonBody): Promise<FastifyReply> {
+  if (reply.raw.destroyed) return reply.send();
+  let pieces = [...body.opening.pieces, ...body.ending.pieces];
+  reply.type("application/json; charset=utf-8").header("vary", "accept-encoding");
+  const accepted = reply.request.headers["accept-encoding"] ?? "";
+  if (sizeOf(pieces) >= GZIP_FROM_BYTES && negotiate(accepted, ["gzip"])) {
+    pieces = await gzipTogether(body);
     reply.header("content-encoding", "gzip");
   }
-  return reply
-    .headers({ vary: "accept-encoding", "content-length": sizeOf(pieces) })
-    .send(Readable.from(pieces));
+  const length = sizeOf(pieces);
+  reply.header("content-length", length);
+  return reply.send(length < SHORT_BYTES ? Buffer.concat(pieces) : Readable.from(pieces));
 }

@@ -2,6 +2,9 @@
 export type Mail = { to: string; subject: string; text: string };
 
 export type Mailer = {
-  /** Resolves once the mail server has taken the mail. Refuses with `mail_unavailable` or `invalid_email`. */
-  send(mail: Mail): Promise<void>;
+  /**
+   * Refuses with `mail_unavailable` or `invalid_email` only if the mail will not arrive. One that the mail server has
+   * received, and has not answered within `answerWithinMs`, counts as sent: it most likely arrives.
+   */
+  send(mail: Mail, options?: { answerWithinMs?: number }): Promise<void>;
 };

@@ -66,3 +66,18 @@ test.each([
   const url = `smtp://127.0.0.1:${(smtp.server.address() as AddressInfo).port}`;
   await expect(createSmtpMailer({ url, from }).send(aCodeMail())).rejects.toMatchObject({ code });
 });
+
+test("a mail that was received counts as sent, though no answer comes, unless it is refused", async () => {
+  async function send(answer) {
+    const slow = await startInbox({ onMail: answer });
+    onTestFinished(slow.close);
+    const sending = createSmtpMailer({ url: slow.url, from }).send(aCodeMail(), { answerWithinMs: 2000 });
+    return sending.then(
+      () => `sent ${slow.mails.length}`,
+      ({ code }) => code,
+    );
+  }
+  const never = () => new Promise(() => {});
+  const outcomes = [send(never), send(() => Promise.reject(new Error("Spam")))];
+  expect(await Promise.all(outcomes)).toEqual(["sent 1", "mail_unavailable"]);
+});

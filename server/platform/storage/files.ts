@@ -46,6 +46,10 @@ export async function discardFiles(ctx: Context, tx: Db, paths: string[]): Promi
   await ctx.jobs.send(fileSweep, {}, { tx });
 }
 
+export async function awaitsRemoval(db: Db, path: string): Promise<boolean> {
+  return (await db.$count(fileRemovals, eq(fileRemovals.path, path))) > 0;
+}
+
 async function listForRemoval(db: Db, paths: string[], due: number): Promise<void> {
   const dueAt = new Date(due).toISOString();
   await db

@@ -1,5 +1,4 @@
 import { Disk } from "flydrive";
-import { S3Driver } from "flydrive/drivers/s3";
 import { createReadStream } from "node:fs";
 import { stat } from "node:fs/promises";
 
@@ -12,7 +11,15 @@ const CONNECT_MS = 5_000;
 const SILENCE_MS = 30_000;
 
 /** Without an endpoint and credentials the client would go looking for a cloud, so it always gets both. */
-export function s3Drive({ endpoint, region, bucket, accessKeyId, secretAccessKey }: S3Settings): Drive {
+export async function s3Drive({
+  endpoint,
+  region,
+  bucket,
+  accessKeyId,
+  secretAccessKey,
+}: S3Settings): Promise<Drive> {
+  // The S3 client is large, so only servers that use it load it. The bundler would hoist a plain import.
+  const { S3Driver } = await import("flydrive/drivers/s3");
   const disk = new Disk(
     new S3Driver({
       endpoint,

@@ -10,6 +10,7 @@ import type { Readable } from "node:stream";
 import type { Settings } from "../settings";
 import type { Drive } from "./drive";
 import { moveDurably } from "./moveDurably";
+import { s3Drive } from "./s3";
 
 /** Where uploads are kept, under paths made of ids. Every failure is the refusal `storage_unavailable`. */
 export type Storage = {
@@ -25,8 +26,7 @@ export type Storage = {
 export async function openStorage({ dataDir, s3 }: Pick<Settings, "dataDir" | "s3">): Promise<Storage> {
   const incomingDir = resolve(dataDir, "incoming");
   await mkdir(incomingDir, { recursive: true, mode: 0o700 });
-  // The S3 client is large, so only servers that use it load it.
-  const { disk, put } = s3 ? (await import("./s3")).s3Drive(s3) : localDrive(resolve(dataDir, "files"));
+  const { disk, put } = s3 ? await s3Drive(s3) : localDrive(resolve(dataDir, "files"));
 
   return {
     incomingDir,

@@ -98,6 +98,7 @@ export async function loadWorkspace(
       parties: parties.length,
       events: await eventCountOf(write, unknownIds.length),
     },
+    sizeBytes: tour.sizeBytes,
     documentRows,
     documents: stagedRows<TourDocument>(documentRows),
     attachments: attachmentsOf(documentRows),

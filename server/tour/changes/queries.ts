@@ -45,15 +45,23 @@ type Scope = { tourId: string; promoterId?: string };
 
 const isOfEvent = and(eq(changes.eventId, given("eventId")), alsoInTour(changes));
 
+const isPromotersConnection = and(inTour(eventConnections), eq(eventConnections.userId, given("promoterId")));
+
+function isOfPromotersEvents(db: Db): SQL | undefined {
+  const theirEvents = db
+    .select({ id: eventConnections.eventId })
+    .from(eventConnections)
+    .where(isPromotersConnection);
+  return and(sql`${changes.eventId} = any(array${theirEvents})`, alsoInTour(changes));
+}
+
 /** `maySeeEntry` and `isOfPresentDocument` as a condition, since a page has to be full after them and not before. */
 function isSeenByPromoter(db: Db): SQL | undefined {
-  const { userId, eventId, connectedAt } = eventConnections;
-  const isTheirs = and(inTour(eventConnections), eq(userId, given("promoterId")));
-  const theirEvents = db.select({ eventId }).from(eventConnections).where(isTheirs);
+  const { eventId, connectedAt } = eventConnections;
   const connectedSince = db
     .select({ connectedAt })
     .from(eventConnections)
-    .where(and(isTheirs, eq(eventId, changes.eventId)));
+    .where(and(isPromotersConnection, eq(eventId, changes.eventId)));
   const names = (people: AnyColumn) => sql`(strpos(${people}, ${given("promoterId")}::text) > 0)`;
   const connectsThem = and(
     eq(changes.field, "connectedUserIds"),
@@ -65,8 +73,6 @@ function isSeenByPromoter(db: Db): SQL | undefined {
     .from(documents)
     .where(and(eq(documents.id, changes.documentId), eq(documents.eventId, changes.eventId)));
   return and(
-    sql`${changes.eventId} = any(array${theirEvents})`,
-    alsoInTour(changes),
     or(
       and(gt(changes.changedAt, connectedSince), notInArray(changes.field, FIELDS_HIDDEN_FROM_PROMOTERS)),
       and(eq(changes.changedAt, connectedSince), or(eq(changes.field, "event"), connectsThem)),
@@ -140,7 +146,17 @@ const CREW = {
   event: prepareFeedQueries("event_feed", () => isOfEvent),
 };
 const PROMOTER = {
-  tour: prepareFeedQueries("promoter_tour_feed", isSeenByPromoter, REASON_FOR_PROMOTER),
+  tour: prepareFeedQueries(
+    "promoter_tour_feed",
+    (db) => and(isOfPromotersEvents(db), isSeenByPromoter(db)),
+    REASON_FOR_PROMOTER,
+  ),
+  /** The same entries, found among the tour's latest and not through each of the promoter's events. */
+  news: prepareFeedQueries(
+    "promoter_news",
+    (db) => and(inTour(changes), isSeenByPromoter(db)),
+    REASON_FOR_PROMOTER,
+  ),
   event: prepareFeedQueries(
     "promoter_event_feed",
     (db) => and(isOfEvent, isSeenByPromoter(db)),
@@ -148,7 +164,8 @@ const PROMOTER = {
   ),
 };
 
-function queriesFor({ promoterId, eventId }: Scope & ChangesQuery) {
+function queriesFor({ promoterId, eventId, since }: Scope & ChangesQuery) {
+  if (promoterId && since && !eventId) return PROMOTER.news;
   return (promoterId ? PROMOTER : CREW)[eventId ? "event" : "tour"];
 }
 

@@ -1,4 +1,5 @@
 import { may, type Viewer } from "@lobbycall/domain/access/permissions";
+import { compareEvents } from "@lobbycall/domain/day/order";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import { type EventChange, isImminent, urgencyFor } from "@lobbycall/domain/tours/urgency";
@@ -7,11 +8,15 @@ import { randomUUID } from "node:crypto";
 import { type UrgentNews, urgentNotices } from "./tables";
 import { toIso } from "../../platform/db/columns";
 import { preparedInsert } from "../../platform/db/prepared";
+import { mapGivingWay } from "../../platform/longLists";
 import { listPeople } from "../members/queries";
 import type { TourWrite } from "../writing/tourWrite";
 
 /** Long enough for someone whose app is open to see the change there. */
 export const MAIL_AFTER_MS = 10 * MINUTE;
+
+/** Shared out among the crew, who each hear of their soonest events: 400 in a crew of 25, and 20 in the largest. */
+const NOTICES_PER_SAVE = 10_000;
 
 const insertNotices = preparedInsert("insert_urgent_notices", urgentNotices);
 
@@ -20,40 +25,53 @@ function inBrief(event: TourEvent): UrgentNews["event"] {
   return { title, date, startLocal, timezone, locationName, address, unconfirmedFields };
 }
 
-function noticesOf(
+function noticeFor(
   { tour, cursor, now, save }: TourWrite,
-  readers: Viewer[],
+  person: Viewer,
   promoters: Viewer[],
   change: EventChange,
 ) {
+  const urgency = urgencyFor(person, promoters, change);
+  // Someone who was taken off an event hears of it as they knew it: its new state may not be theirs to see.
+  const event = urgency === "lost" ? change.before : (change.after ?? change.before);
+  if (!urgency || !event) return null;
+  const mayReadReason = save.tellPromoters || may(person.role, "seeEverything");
+  const news = {
+    urgency,
+    role: person.role,
+    event: inBrief(event),
+    changedByName: save.author?.name ?? null,
+    reason: (mayReadReason && save.reason) || undefined,
+  };
   const times = { changedAt: cursor, dueAt: toIso(now + MAIL_AFTER_MS) };
-  return readers.flatMap((person) => {
-    const urgency = urgencyFor(person, promoters, change);
-    // Someone who was taken off an event hears of it as they knew it: its new state may not be theirs to see.
-    const event = urgency === "lost" ? change.before : (change.after ?? change.before);
-    if (!urgency || !event) return [];
-    const mayReadReason = save.tellPromoters || may(person.role, "seeEverything");
-    const news = {
-      urgency,
-      role: person.role,
-      event: inBrief(event),
-      changedByName: save.author?.name ?? null,
-      reason: (mayReadReason && save.reason) || undefined,
-    };
-    return { id: randomUUID(), userId: person.userId, tourId: tour.id, eventId: event.id, ...times, news };
-  });
+  return { id: randomUUID(), userId: person.userId, tourId: tour.id, eventId: event.id, ...times, news };
+}
+
+function bySoonest(a: EventChange, b: EventChange): number {
+  const [first, second] = [a.after ?? a.before, b.after ?? b.before];
+  return first && second ? compareEvents(first, second) : 0;
 }
 
 /** Notes, in the save's own transaction, who is to be mailed about it unless they see it first. */
 export async function noticeIfUrgent(write: TourWrite, changes: EventChange[]): Promise<void> {
   const { tx, tour, now, save } = write;
-  const imminent = changes.filter((change) => isImminent(change, now));
+  const imminent = (await mapGivingWay(changes, (change) => (isImminent(change, now) ? [change] : [])))
+    .flat()
+    .sort(bySoonest);
   if (imminent.length === 0) return;
   const people = await listPeople(tx, { tourId: tour.id });
   const promoters = people.filter(({ role }) => role === "promoter");
   const readers = people.filter(
     ({ status, userId }) => status === "active" && userId !== save.author?.userId,
   );
-  const notices = imminent.flatMap((change) => noticesOf(write, readers, promoters, change));
-  await insertNotices(tx, notices);
+  const notices = await mapGivingWay(readers, (person) => {
+    const theirs = [];
+    for (const change of imminent) {
+      const notice = noticeFor(write, person, promoters, change);
+      if (notice) theirs.push(notice);
+      if (theirs.length >= NOTICES_PER_SAVE / readers.length) break;
+    }
+    return theirs;
+  });
+  await insertNotices(tx, notices.flat());
 }

@@ -1,8 +1,12 @@
+import { documentSchema } from "@lobbycall/domain/schemas/document";
 import { and, eq, inArray, sql } from "drizzle-orm";
 
 import { type DocumentRow, documents } from "./tables";
+import { recordColumns } from "../../platform/db/columns";
 import { events } from "../events/tables";
 import type { TourWrite } from "../writing/tourWrite";
+
+const recordOf = (row: DocumentRow) => recordColumns(row, documentSchema);
 
 /** The people on the events that these documents are attached to at this point of the write. */
 async function peopleOnTheirEvents({ tx }: TourWrite, documentIds: string[]): Promise<string[]> {
@@ -22,6 +26,7 @@ export async function storeDocument(
 ): Promise<void> {
   const isMoved = before !== null && before.eventId !== after.eventId;
   if (isMoved) write.resetPromoters(await peopleOnTheirEvents(write, [after.id]));
+  await write.resize([{ before: before && recordOf(before), after: recordOf(after) }]);
   await write.put("documents", [after]);
   const people = await peopleOnTheirEvents(write, [after.id]);
   // A file that comes back to an event brings its old entries along, which no delta holds.
@@ -29,7 +34,9 @@ export async function storeDocument(
   else write.tellPromoters(people);
 }
 
-export async function removeDocument(write: TourWrite, id: string): Promise<void> {
+export async function removeDocument(write: TourWrite, document: DocumentRow): Promise<void> {
+  const { id } = document;
+  await write.resize([{ before: recordOf(document), after: null }]);
   write.resetPromoters(await peopleOnTheirEvents(write, [id]));
   await write.delete("documents", [id]);
 }

@@ -6,29 +6,108 @@ import { eventConnections, events } from "./tables";
 import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { given, prepared } from "../../platform/db/prepared";
+import { mapGivingWay, slicesOf } from "../../platform/longLists";
 import { alsoInTour, areRecords, changedSince, inTour, isAnyOf } from "../conditions";
 
 const EVENT_COLUMNS = recordColumns(events, eventSchema);
 
+type Values = { tourId: string } & Record<string, unknown>;
+type Condition = (db: Db) => SQL | undefined;
+
 const selectStamped = (db: Db) => db.select({ record: EVENT_COLUMNS, stamps: events.stamps }).from(events);
+const selectIds = (db: Db, condition?: SQL) => db.select({ id: events.id }).from(events).where(condition);
+const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
-export const eventsSince = prepared("events_since", (db) =>
-  db.select(EVENT_COLUMNS).from(events).where(changedSince(events)),
-);
+const AS_ASKED = sql`array_position(${given("ids")}::uuid[], ${events.id})`;
+const areInLegs = () => and(inTour(events), isAnyOf(events.legId, given("ids")));
+const areOfParties = () => and(inTour(events), sql`${events.partyIds} ?| ${given("ids")}::text[]`);
+const areConnected = (db: Db) => and(isConnected(db, events.id), alsoInTour(events));
 
-export const stampedEvents = prepared("stamped_events", (db) => selectStamped(db).where(areRecords(events)));
+// A tour's events can be many megabytes, and no other request would be served while one result of that size is
+// taken apart. So they are found by their ids, and then read in slices.
 
-export const stampedEventsInLegs = prepared("stamped_events_in_legs", (db) =>
-  selectStamped(db).where(and(inTour(events), isAnyOf(events.legId, given("ids")))),
-);
-
-export const stampedEventsOfParties = prepared("stamped_events_of_parties", (db) =>
-  selectStamped(db).where(and(inTour(events), sql`${events.partyIds} ?| ${given("ids")}::text[]`)),
-);
-
-export function findStampedEvents(db: Db, tourId: string, condition: SQL): Promise<Stamped<TourEvent>[]> {
-  return selectStamped(db).where(and(eq(events.tourId, tourId), condition));
+function prepareIds(name: string, condition: Condition) {
+  const query = prepared(name, (db) => selectIds(db, condition(db)));
+  return (db: Db, values: Values) => query(db, values).then(idsOf);
 }
+
+const eventSlice = prepared("event_slice", (db) =>
+  db.select(EVENT_COLUMNS).from(events).where(areRecords(events)).orderBy(AS_ASKED),
+);
+const stampedSlice = prepared("stamped_event_slice", (db) =>
+  selectStamped(db).where(areRecords(events)).orderBy(AS_ASKED),
+);
+
+export async function* readEventSlices(
+  db: Db,
+  tourId: string,
+  allIds: string[],
+): AsyncGenerator<TourEvent[]> {
+  for (const ids of slicesOf(allIds)) yield await eventSlice(db, { tourId, ids });
+}
+
+export async function stampedEvents(
+  db: Db,
+  { tourId, ids }: { tourId: string; ids: string[] },
+): Promise<Stamped<TourEvent>[]> {
+  return (await mapGivingWay(slicesOf(ids), (slice) => stampedSlice(db, { tourId, ids: slice }))).flat();
+}
+
+function prepareStamped(name: string, condition: Condition) {
+  const findIds = prepareIds(name, condition);
+  return async (db: Db, values: Values) => stampedEvents(db, { ...values, ids: await findIds(db, values) });
+}
+
+export const eventIdsSince = prepareIds("event_ids_since", () => changedSince(events));
+export const connectedEventIds = prepareIds("connected_event_ids", areConnected);
+
+/** Goes by the events that changed, which are mostly far fewer than those of the person. */
+export const connectedEventIdsSince = prepareIds("connected_event_ids_since", (db) => {
+  const { userId, eventId } = eventConnections;
+  const connection = db
+    .select({ eventId })
+    .from(eventConnections)
+    .where(and(inTour(eventConnections), eq(userId, given("userId")), eq(eventId, events.id)));
+  return and(changedSince(events), sql`${connection} is not null`);
+});
+
+export const stampedEventsInLegs = prepareStamped("event_ids_in_legs", areInLegs);
+export const stampedEventsOfParties = prepareStamped("event_ids_of_parties", areOfParties);
+
+export async function findStampedEvents(
+  db: Db,
+  tourId: string,
+  condition?: SQL,
+): Promise<Stamped<TourEvent>[]> {
+  const ids = idsOf(await selectIds(db, and(eq(events.tourId, tourId), condition)));
+  return stampedEvents(db, { tourId, ids });
+}
+
+/** The ids that a list holds in any of some events, without reading those. Most events share their list with others. */
+function prepareListed(name: string, list: AnyColumn, condition: Condition) {
+  const query = prepared(name, (db) => {
+    const lists = db
+      .selectDistinct({ ids: sql`${list}`.as("ids") })
+      .from(events)
+      .where(condition(db))
+      .as("lists");
+    return db.selectDistinct({ id: sql<string>`jsonb_array_elements_text(${lists.ids})` }).from(lists);
+  });
+  return (db: Db, values: Values) => query(db, values).then(idsOf);
+}
+
+export const peopleInLegs = prepareListed("people_in_legs", events.connectedUserIds, areInLegs);
+export const peopleWithParties = prepareListed("people_with_parties", events.connectedUserIds, areOfParties);
+export const peopleOnConnectedEvents = prepareListed(
+  "people_on_connected",
+  events.connectedUserIds,
+  areConnected,
+);
+export const partiesOnConnectedEvents = prepareListed("parties_on_connected", events.partyIds, areConnected);
+
+/** For a prepared query: the legs of the events that the given `userId` is connected to. */
+export const selectConnectedLegIds = (db: Db) =>
+  db.selectDistinct({ id: events.legId }).from(events).where(areConnected(db));
 
 export async function findEvent(db: Db, tourId: string, id: string): Promise<TourEvent | undefined> {
   const [found] = await stampedEvents(db, { tourId, ids: [id] });
@@ -50,13 +129,6 @@ export function isConnected(db: Db, eventId: AnyColumn): SQL {
     .where(and(inTour(eventConnections), eq(eventConnections.userId, given("userId"))));
   return sql`${eventId} = any(array${connected})`;
 }
-
-export const connectedEvents = prepared("connected_events", (db) =>
-  db
-    .select({ record: EVENT_COLUMNS, changedAt: events.changedAt })
-    .from(events)
-    .where(and(isConnected(db, events.id), alsoInTour(events))),
-);
 
 export const countEvents = prepared("count_events", (db) =>
   db.select({ count: count() }).from(events).where(inTour(events)),

@@ -4,7 +4,9 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { and, eq, sql } from "drizzle-orm";
 
 import { eventConnections } from "./tables";
+import { mapGivingWay, slicesOf } from "../../platform/longLists";
 import { isAnyOf } from "../conditions";
+import { promoterIds } from "../members/queries";
 import type { TourWrite } from "../writing/tourWrite";
 
 type EventVersion = { before: TourEvent | null; after: TourEvent; stamps: Stamps };
@@ -20,7 +22,12 @@ function connectionsOnlyIn(event: TourEvent | null, other: TourEvent | null): Co
 
 /** Stores a new version of each event, with its connections. */
 export async function storeEvents(write: TourWrite, versions: EventVersion[]): Promise<void> {
+  await mapGivingWay(slicesOf(versions), (slice) => storeSlice(write, slice));
+}
+
+async function storeSlice(write: TourWrite, versions: EventVersion[]): Promise<void> {
   const rows = versions.map(({ after, stamps }) => ({ ...after, stamps, flightKey: flightKeyOf(after) }));
+  await write.resize(versions);
   await write.put("events", rows);
 
   const added = versions.flatMap(({ before, after }) => connectionsOnlyIn(after, before));
@@ -66,10 +73,14 @@ export async function removeEvents(write: TourWrite, removed: TourEvent[]): Prom
   if (removed.length === 0) return;
   const { tx, tour } = write;
   const ids = removed.map((event) => event.id);
+  await write.resize(removed.map((before) => ({ before, after: null })));
   await write.delete("events", ids);
-  await tx
+  // The crew's rows are never read again, and can be hundreds for each event.
+  const { tourId, userId, eventId } = eventConnections;
+  const promoters = await tx
     .update(eventConnections)
     .set({ connectedAt: write.cursor })
-    .where(and(eq(eventConnections.tourId, tour.id), isAnyOf(eventConnections.eventId, ids)));
-  write.resetPromoters(removed.flatMap((event) => event.connectedUserIds));
+    .where(and(eq(tourId, tour.id), isAnyOf(userId, await promoterIds(tx, tour.id)), isAnyOf(eventId, ids)))
+    .returning({ userId });
+  write.resetPromoters(promoters.map((promoter) => promoter.userId));
 }

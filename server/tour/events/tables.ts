@@ -66,8 +66,8 @@ export const events = pgTable(
 );
 
 /**
- * `connectedUserIds` by person, with the cursor at which each was connected. The rows of a deleted event stay,
- * with the cursor of its deletion, so that its promoters read that it was removed and nothing before that.
+ * `connectedUserIds` by person, with the cursor at which each was connected. The rows of a deleted event stay.
+ * Its promoters' get the cursor of its deletion, so that they read that it was removed and nothing before that.
  */
 export const eventConnections = pgTable(
   "event_connections",

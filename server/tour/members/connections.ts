@@ -1,7 +1,7 @@
 import { withoutPerson } from "@lobbycall/domain/crew/nobody";
 import { joinParties, leaveParties, type Newcomer, passParties } from "@lobbycall/domain/parties/crewChanges";
 import { followMoves } from "@lobbycall/domain/parties/moves";
-import { and, eq, inArray } from "drizzle-orm";
+import { and, eq, inArray, sql } from "drizzle-orm";
 
 import { listPeople, promoterIds } from "./queries";
 import { findStampedEvents, stampedEventsOfParties } from "../events/queries";
@@ -49,13 +49,12 @@ export async function dropConnections(write: TourWrite, userId: string): Promise
 /** Each connection keeps its time, so a promoter sees what changed while they were only invited. */
 export async function passConnections(write: TourWrite, from: string, to: string): Promise<void> {
   const { tx } = write;
-  const held = await tx.select().from(eventConnections).where(isConnectionOf(write, from));
-  for (const connection of held) {
-    await tx
-      .insert(eventConnections)
-      .values({ ...connection, userId: to })
-      .onConflictDoNothing();
-  }
+  const { tourId, eventId, connectedAt } = eventConnections;
+  const passed = tx
+    .select({ tourId, userId: sql`${to}::uuid`.as("user_id"), eventId, connectedAt })
+    .from(eventConnections)
+    .where(isConnectionOf(write, from));
+  await tx.insert(eventConnections).select(passed).onConflictDoNothing();
   await changeTheirEvents(write, from, (people) => people.map((id) => (id === from ? to : id)));
   await storeParties(write, passParties(await partiesOf(write), from, to));
 }

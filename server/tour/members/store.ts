@@ -11,7 +11,7 @@ import { listPeople, promoterIds } from "./queries";
 import { invites, locationShares, type MembershipRow, memberships } from "./tables";
 import { toIso } from "../../platform/db/columns";
 import { countKnown } from "../changes/unseen";
-import { connectedEvents } from "../events/queries";
+import { peopleOnConnectedEvents } from "../events/queries";
 import { storeSummary } from "../store";
 import type { TourWrite } from "../writing/tourWrite";
 
@@ -44,8 +44,7 @@ export function newMembership(
 /** The people whose list of the crew has this person in it, should they be promoters. */
 export async function whoKnows({ tx, tour }: TourWrite, { userId, role }: Viewer): Promise<string[]> {
   if (may(role, "plan")) return promoterIds(tx, tour.id);
-  const shared = await connectedEvents(tx, { tourId: tour.id, userId });
-  return [userId, ...shared.flatMap(({ record }) => record.connectedUserIds)];
+  return [userId, ...(await peopleOnConnectedEvents(tx, { tourId: tour.id, userId }))];
 }
 
 export async function updateMembership(

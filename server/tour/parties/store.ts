@@ -1,7 +1,7 @@
 import type { Stamped } from "@lobbycall/domain/edits/merge";
 import type { Party } from "@lobbycall/domain/schemas/party";
 
-import { stampedEventsOfParties } from "../events/queries";
+import { peopleWithParties } from "../events/queries";
 import type { TourWrite } from "../writing/tourWrite";
 
 /** `before` is needed where the name may have changed, which is all that a promoter knows of a party. */
@@ -16,6 +16,5 @@ export async function storeParties(
     before && before.name !== record.name ? record.id : [],
   );
   if (ids.length === 0) return;
-  const events = await stampedEventsOfParties(write.tx, { tourId: write.tour.id, ids });
-  write.tellPromoters(events.flatMap(({ record }) => record.connectedUserIds));
+  write.tellPromoters(await peopleWithParties(write.tx, { tourId: write.tour.id, ids }));
 }

@@ -1,18 +1,37 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { sql } from "drizzle-orm";
+import type { ServerResponse } from "node:http";
 
-import { type News, readNews, wasIssued } from "./news";
+import { type Answer, writeAnswer } from "./answers";
+import { type Contents, crewContents, promoterContents } from "./contents";
+import { type CursorStanding, judgeCursor } from "./cursors";
+import { type News, readNews } from "./news";
 import type { Caller } from "../../identity/sessions";
 import { sessions } from "../../identity/tables";
-import type { Db, PooledDb } from "../../platform/db/db";
-import { given, prepared } from "../../platform/db/prepared";
-import { type Access, accessOfMany, cursorOf } from "../access";
-import { type Answer, crewAnswer, promoterAnswer } from "./answers";
+import type { Context } from "../../platform/context";
 import { inBatches } from "../../platform/db/batches";
+import type { Db } from "../../platform/db/db";
+import { given, prepared } from "../../platform/db/prepared";
+import { buildInTurn, hasRoom, holdUntilSent, isLarge } from "../../platform/http/inFlight";
+import { mapGivingWay } from "../../platform/longLists";
+import { type Access, accessOfMany, cursorOf } from "../access";
 
-/** `hasWaited`: the caller's session may have ended since it was checked. */
-export type Question = { caller: Caller; since?: string; hasWaited: boolean };
+/** An answer of a larger tour, if it is full or has more events than this, waits for its turn to be built. */
+const SMALL_TOUR_BYTES = 256 * 1024;
+const FEW_EVENTS = 50;
+
+export type Question = {
+  caller: Caller;
+  since?: string;
+  /** The answer without news that a held request has waited on. The caller's session may have ended meanwhile. */
+  earlier?: Answer;
+  response: ServerResponse;
+};
+
+/** In place of an answer that has to wait. Its memory counts against the tour's owner. */
+type Postponed = { ownerId: string };
+type Moment = { db: Db; now: number; hasTurn: boolean };
 
 const liveSessions = prepared("live_sessions", (db) =>
   db
@@ -28,49 +47,82 @@ function cached<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value)
 }
 
 /** Reads one moment of one tour for any number of members. Those at the same cursor share their look-ups. */
-function readerOfSnapshot(db: Db): (access: Access, since?: string) => Promise<Answer> {
+function readerOf({ db, now, hasTurn }: Moment) {
   const news = new Map<string | null, Promise<News>>();
-  const promoterAnswers = new Map<string, Promise<Answer>>();
-  const issued = new Map<string, Promise<boolean>>();
+  const ofPromoters = new Map<string, Promise<Contents>>();
+  const standings = new Map<string, Promise<CursorStanding>>();
 
-  async function canCatchUp(access: Access, since: string): Promise<boolean> {
-    if (since < access.viewer.resetAt) return false;
-    if (since === cursorOf(access)) return true;
-    return cached(issued, since, () => wasIssued(db, access.tour, since));
+  async function contentsOf(access: Access, since: string | null): Promise<Contents> {
+    const { tour, viewer } = access;
+    if (may(viewer.role, "seeEverything"))
+      return crewContents(db, access, since, await cached(news, since, () => readNews(db, tour, since)));
+    return cached(ofPromoters, `${viewer.userId} ${since}`, () => promoterContents(db, access, since));
   }
 
-  async function read(access: Access, since: string | null): Promise<Answer> {
-    const lookUp = () => readNews(db, access.tour, since);
-    const answer = may(access.viewer.role, "seeEverything")
-      ? await crewAnswer(db, access, since, await cached(news, since, lookUp))
-      : await cached(promoterAnswers, `${access.viewer.userId} ${since}`, () =>
-          promoterAnswer(db, access, since),
-        );
-    return answer.more && since !== null ? read(access, null) : answer;
+  async function read(access: Access, since: string | null, wentBackTo?: string): Promise<Answer | null> {
+    const { tour } = access;
+    const mayBeLong = tour.sizeBytes < SMALL_TOUR_BYTES || (hasTurn && hasRoom(tour.ownerId));
+    if (since === null && !mayBeLong) return null;
+    const contents = await contentsOf(access, since);
+    if (contents.more && since !== null) return read(access, null);
+    if (contents.eventIds.length > FEW_EVENTS && !mayBeLong) return null;
+    return writeAnswer(db, tour, since, contents, wentBackTo);
   }
 
-  return async (access, since) => read(access, since && (await canCatchUp(access, since)) ? since : null);
+  async function catchUp(access: Access, { since, earlier }: Question): Promise<Answer | null> {
+    if (earlier?.cursor === cursorOf(access)) return earlier;
+    if (!since || since === cursorOf(access)) return read(access, since ?? null);
+    const { isIssued, wentBackTo } = await cached(standings, since, () =>
+      judgeCursor(db, access.tour.id, since, now),
+    );
+    return read(access, isIssued && since >= access.viewer.resetAt ? since : null, wentBackTo);
+  }
+
+  return async (access: Access, question: Question): Promise<Answer | Postponed> => {
+    const { ownerId } = access.tour;
+    const hadRoom = hasRoom(ownerId);
+    const answer = await catchUp(access, question);
+    const parts = answer ? Object.values(answer.body) : [];
+    if (!answer || (!hadRoom && parts.some(isLarge))) return { ownerId };
+    holdUntilSent(question.response, ownerId, parts);
+    return answer;
+  };
 }
 
-async function answerAll(db: Db, tourId: string, questions: Question[]): Promise<(Answer | Refusal)[]> {
+async function answerAll(moment: Moment, tourId: string, questions: Question[]) {
+  const { db } = moment;
   const granted = await accessOfMany(db, { tourId, userIds: questions.map(({ caller }) => caller.userId) });
   const accessByUser = new Map(granted.map((access) => [access.viewer.userId, access]));
-  const ids = questions.filter(({ hasWaited }) => hasWaited).map(({ caller }) => caller.sessionId);
+  const ids = questions.filter(({ earlier }) => earlier).map(({ caller }) => caller.sessionId);
   const live = new Set(ids.length > 0 ? (await liveSessions(db, { ids })).map(({ id }) => id) : []);
 
-  const read = readerOfSnapshot(db);
-  const answers: (Answer | Refusal)[] = [];
-  for (const { caller, since, hasWaited } of questions) {
-    const access = accessByUser.get(caller.userId);
-    if (hasWaited && !live.has(caller.sessionId)) answers.push(new Refusal("unauthorized"));
-    else answers.push(access ? await read(access, since) : new Refusal("not_found"));
-  }
-  return answers;
+  const read = readerOf(moment);
+  return mapGivingWay(questions, async (question) => {
+    const access = accessByUser.get(question.caller.userId);
+    if (question.earlier && !live.has(question.caller.sessionId)) return new Refusal("unauthorized");
+    return access ? read(access, question) : new Refusal("not_found");
+  });
 }
 
-/** A save wakes a whole crew at once, so the reads of a tour are answered together, at the cost of one. */
-export function createTourReader(db: PooledDb): (tourId: string, question: Question) => Promise<Answer> {
-  return inBatches<Question, Answer>((tourId, questions) =>
-    db.snapshot((snapshot) => answerAll(snapshot, tourId, questions)),
+/**
+ * A save wakes a whole crew at once, so the reads of a tour are answered together, at the cost of one.
+ * Long answers wait in a line of their own, where they hold up no delta.
+ */
+export function createTourReader({
+  db,
+  now,
+}: Context): (tourId: string, question: Question) => Promise<Answer> {
+  const answerTogether = (tourId: string, questions: Question[], hasTurn = false) =>
+    db.snapshot((snapshot) => answerAll({ db: snapshot, now: now(), hasTurn }, tourId, questions));
+
+  const askAtOnce = inBatches<Question, Answer | Postponed>(answerTogether);
+  const askInTurn = inBatches<Question & Postponed, Answer | Postponed>((tourId, questions) =>
+    buildInTurn(questions[0]?.ownerId ?? tourId, () => answerTogether(tourId, questions, true)),
   );
+
+  return async (tourId, question) => {
+    let answer = await askAtOnce(tourId, question);
+    while ("ownerId" in answer) answer = await askInTurn(tourId, { ...question, ...answer });
+    return answer;
+  };
 }

@@ -27,7 +27,12 @@ export const publish = prepared("publish_write", (db) => {
   return db
     .with(db.$with("issued").as(issued), db.$with("told").as(told))
     .update(tours)
-    .set({ cursor, entryCount: given("entryCount"), partsChangedAt: given("partsChangedAt") })
+    .set({
+      cursor,
+      entryCount: given("entryCount"),
+      sizeBytes: given("sizeBytes"),
+      partsChangedAt: given("partsChangedAt"),
+    })
     .where(eq(tours.id, given("tourId")))
     .returning({ woken: wakeReaders });
 });

@@ -1,13 +1,16 @@
 import type { EntryDraft, Save } from "@lobbycall/domain/changes/entries";
 import type { Stamps } from "@lobbycall/domain/edits/merge";
+import { Refusal } from "@lobbycall/domain/refusal";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
 import { ALL_KINDS, type EditedKind, type Kind } from "@lobbycall/domain/tours/kinds";
+import { fitsInTour, type Measured, sizeOf } from "@lobbycall/domain/tours/size";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 
 import { publish } from "./publish";
 import type { Db } from "../../platform/db/db";
 import { preparedInsert } from "../../platform/db/prepared";
+import { mapGivingWay } from "../../platform/longLists";
 import { changes } from "../changes/tables";
 import { isAnyOf } from "../conditions";
 import { type RowOf, STORED_KINDS, type StoredKind } from "../kinds";
@@ -41,6 +44,7 @@ export class TourWrite {
   readonly #entries: EntryDraft[] = [];
   readonly #concerned = new Set<string>();
   readonly #reset = new Set<string>();
+  #growth = 0;
   #receipt: ({ editId: string } & Partial<Receipt>) | null = null;
 
   constructor(
@@ -58,7 +62,12 @@ export class TourWrite {
     return this.tour.entryCount + this.#entries.length;
   }
 
-  /** Adds or replaces whole rows, in one statement. */
+  /** Counts events or documents toward the tour's size. `finish` refuses a write that has made it too large. */
+  async resize(versions: Record<"before" | "after", Measured | null>[]): Promise<void> {
+    await mapGivingWay(versions, ({ before, after }) => (this.#growth += sizeOf(after) - sizeOf(before)));
+  }
+
+  /** Adds or replaces whole rows, as a set. */
   async put<K extends Kind>(kind: K, rows: Omit<RowOf<K>, "changedAt">[]): Promise<void> {
     if (rows.length === 0) return;
     const dated = rows.map((row) => ({ ...row, changedAt: this.cursor }));
@@ -144,6 +153,7 @@ export class TourWrite {
   async finish(): Promise<void> {
     if (this.#parts.size === 0 && !this.#receipt) return;
     const { tx, tour, cursor } = this;
+    if (!fitsInTour(tour.sizeBytes, this.#growth)) throw new Refusal("tour_too_large");
     const tellPromoters = this.save.tellPromoters ?? false;
     const entries = this.#entries.map((entry, position) => ({
       ...entry,
@@ -164,6 +174,7 @@ export class TourWrite {
       partsChangedAt: { ...tour.partsChangedAt, ...changedParts },
       newEntries: entries.length,
       entryCount: this.entryCount,
+      sizeBytes: Math.max(tour.sizeBytes + this.#growth, 0),
       concerned: [...this.#concerned],
       reset: [...this.#reset],
     });

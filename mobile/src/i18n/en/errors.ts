@@ -37,6 +37,7 @@ export const errors = {
   too_many_parties: `A tour holds at most ${LIMITS.partiesPerTour} parties.`,
   too_many_members: `A tour holds at most ${LIMITS.membersPerTour} members.`,
   too_many_documents: `A tour holds at most ${LIMITS.documentsPerTour} documents.`,
+  tour_too_large: `This tour is full: it holds at most ${LIMITS.tourBytes / 2 ** 20} MB, files aside. Shorten long notes or delete past events, or start a new tour.`,
   too_many_edits: `At most ${LIMITS.editsPerBatch} things can be changed at once. Choose fewer.`,
   too_many_pages: `At most ${LIMITS.importPages} pages can be read. Send a shorter file.`,
   too_many_pixels: `That picture is over ${LIMITS.importPixels / 1e6} megapixels. Send a smaller one.`,
@@ -59,6 +60,8 @@ export const errors = {
   tour_limit: `The owner’s free plan allows ${LIMITS.freeTours} active tours. Archive one, or go Premium.`,
   premium_required: "This needs Premium.",
   forbidden: "Your role on this tour doesn’t allow that.",
+  not_invited:
+    "This server is for invited people only. Open your invite link first, or use the email address that was invited.",
   not_found: "That is gone, or no longer shared with you.",
   invalid_invite: "That invite code is wrong, used or expired. Ask for a new one.",
   tour_archived: "The tour is archived. Unarchive it to make changes.",
@@ -69,6 +72,10 @@ export const errors = {
   party_deleted: "The party has been deleted.",
   leg_deleted: "The leg has been deleted.",
   too_large: "That is too large to send.",
+  too_large_for_proxy:
+    "The server isn’t set up to take something this large. Send a smaller one, or ask whoever runs it to raise its proxy’s limit.",
+  storage_full:
+    "There is no room left on the server. A tour’s files count against its owner: delete documents that aren’t needed, or ask whoever runs the server for more.",
   file_too_large: `That file is over ${LIMITS.fileBytes / 2 ** 20} MB.`,
   unsupported_file: "File type not supported",
   too_often: "Too many tries. Wait a few minutes, then try again.",

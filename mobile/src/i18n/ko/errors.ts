@@ -39,6 +39,7 @@ export const errors: Korean<typeof english> = {
   too_many_parties: `투어 하나에 팀은 ${LIMITS.partiesPerTour}개까지 만들 수 있어요.`,
   too_many_members: `투어 하나에 멤버는 ${LIMITS.membersPerTour}명까지 참여할 수 있어요.`,
   too_many_documents: `투어 하나에 문서는 ${LIMITS.documentsPerTour}개까지 올릴 수 있어요.`,
+  tour_too_large: `투어가 가득 찼어요. 파일을 빼고 ${LIMITS.tourBytes / 2 ** 20}MB까지 담을 수 있어요. 긴 메모를 줄이거나 지난 일정을 삭제하거나, 새 투어를 만들어 주세요.`,
   too_many_edits: `한 번에 ${LIMITS.editsPerBatch}개까지만 바꿀 수 있어요. 선택을 줄여 주세요.`,
   too_many_pages: `${LIMITS.importPages}쪽까지만 읽을 수 있어요. 더 짧은 파일을 올려 주세요.`,
   too_many_pixels: `사진이 ${LIMITS.importPixels / 1e6}메가픽셀을 넘어요. 더 작은 사진을 올려 주세요.`,
@@ -61,6 +62,8 @@ export const errors: Korean<typeof english> = {
   tour_limit: `소유자가 무료 플랜이면 투어를 ${LIMITS.freeTours}개까지 진행할 수 있어요. 하나를 보관하거나 프리미엄을 이용해 주세요.`,
   premium_required: "프리미엄 기능이에요.",
   forbidden: "이 투어에서 맡은 역할로는 할 수 없어요.",
+  not_invited:
+    "초대받은 사람만 가입할 수 있는 서버예요. 초대 링크를 먼저 열거나, 초대받은 이메일 주소로 로그인해 주세요.",
   not_found: "삭제되었거나 더 이상 공유되지 않아요.",
   invalid_invite: "초대 코드가 틀렸거나, 이미 사용 또는 만료됐어요. 새 코드를 요청해 주세요.",
   tour_archived: "보관된 투어예요. 수정하려면 보관을 해제해 주세요.",
@@ -71,6 +74,10 @@ export const errors: Korean<typeof english> = {
   party_deleted: "이미 삭제된 팀이에요.",
   leg_deleted: "이미 삭제된 도시예요.",
   too_large: "용량이 너무 커서 보낼 수 없어요.",
+  too_large_for_proxy:
+    "서버에 설정된 전송 용량을 넘었어요. 용량을 줄이거나 서버 관리자에게 프록시 한도를 늘려 달라고 요청해 주세요.",
+  storage_full:
+    "서버의 저장 공간이 부족해요. 투어의 파일은 소유자의 공간을 사용해요. 필요 없는 문서를 삭제하거나 서버 관리자에게 문의해 주세요.",
   file_too_large: `파일이 ${LIMITS.fileBytes / 2 ** 20}MB를 넘어요.`,
   unsupported_file: "지원하지 않는 파일 형식이에요",
   too_often: "시도가 너무 많았어요. 몇 분 뒤에 다시 시도해 주세요.",

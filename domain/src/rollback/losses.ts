@@ -1,0 +1,116 @@
+import { differingFields, valueIn } from "./fields";
+import { type Pair, pairsOf, recordsById, type Rollback } from "./rollback";
+import { may } from "../access/permissions";
+import { promoterIdsOf, settlePeople } from "../crew/nobody";
+import { pick } from "../edits/merge";
+import { LEG_DATES, TIME_FIELDS, UNITS_BESIDE_TIMES } from "../edits/units";
+import type { TourCopy } from "../schemas/tourRead";
+import { ALL_KINDS, type EditedKind, type Kind, type RecordOf } from "../tours/kinds";
+
+/** One way in which a tour still differs from what a device held before a restore. */
+export type Loss<K extends Kind = Kind> = {
+  [Each in K]: {
+    kind: Each;
+    id: string;
+    /** Null for what had been deleted, and is back. */
+    held: RecordOf<Each> | null;
+    /** Null for what is missing. */
+    present: RecordOf<Each> | null;
+    /** Those that went back, if the record exists on both sides. */
+    fields: string[];
+    /** Someone may have changed it on purpose since the restore, so it is not sent again unless a planner picks it. */
+    mayBeNewer: boolean;
+  };
+}[K];
+
+export function stateOf({ held, present }: Loss): "missing" | "back" | "changed" {
+  if (!held) return "back";
+  return present ? "changed" : "missing";
+}
+
+function lossesOfKind<K extends Kind>(
+  kind: K,
+  { pairs, backupAt, cursor }: Rollback,
+  copy?: TourCopy,
+): Loss<K>[] {
+  const ofKind: Pair<K>[] = pairs[kind];
+  const byId = recordsById(ofKind.length > 0 ? copy : null, kind);
+
+  function mayBeNewer(present: RecordOf<K>, restored: RecordOf<K> | null): boolean {
+    if ("updatedAt" in present) return present.updatedAt > backupAt;
+    // Legs and parties have no time of their own, so any save before the device's first read could have been theirs.
+    return !restored || (cursor ?? "") > backupAt || differingFields(kind, present, restored).length > 0;
+  }
+
+  return ofKind.flatMap(({ id, held, restored }) => {
+    const present = byId.get(id) ?? null;
+    // It has been deleted since the restore.
+    if (!present && restored) return [];
+    const differing = held && present ? differingFields(kind, held, present) : [];
+    const wentBack = held && restored ? differingFields(kind, held, restored) : [];
+    const fields = differing.filter((field) => wentBack.includes(field));
+    if (held && present && fields.length === 0) return [];
+    return [
+      { kind, id, held, present, fields, mayBeNewer: present !== null && mayBeNewer(present, restored) },
+    ];
+  });
+}
+
+/** A kind comes after those that its records point to. Whatever someone has put right meanwhile is left out. */
+export function lossesOf(rollback: Rollback, copy?: TourCopy): Loss[] {
+  return ALL_KINDS.flatMap((kind): Loss[] => lossesOfKind(kind, rollback, copy));
+}
+
+export function lostTourFields({ tour }: Rollback, copy?: TourCopy) {
+  return (["name", "defaultTimezone"] as const).filter((field) => copy && copy.tour[field] !== tour[field]);
+}
+
+/** Without what has been put right or erased, or is no longer this person's to see. Null if nothing is left. */
+export function rollbackAfter(rollback: Rollback, copy: TourCopy): Rollback | null {
+  if (may(rollback.tour.role, "seeEverything") && !may(copy.tour.role, "seeEverything")) return null;
+  const left = new Set<string | null>(lossesOf(rollback, copy).map(({ id }) => id));
+  for (const { field, eventId, changedAt } of [...copy.changes, ...copy.earlierChanges])
+    if (field === "erased" && changedAt > rollback.backupAt) left.delete(eventId);
+  if (left.size + lostTourFields(rollback, copy).length === 0) return null;
+  const pairs = pairsOf((kind) => rollback.pairs[kind].filter(({ id }) => left.has(id)));
+  return { ...rollback, cursor: rollback.cursor ?? copy.cursor, pairs };
+}
+
+/** Whoever joined after the backup is no member now. If they were invited by then, their invite takes their place. */
+function presentPeople(ids: string[], { pairs }: Rollback, copy: TourCopy, onItNow: string[]): string[] {
+  const known = new Set([...copy.members.map(({ userId }) => userId), ...onItNow]);
+  const formerIdsOf = (id: string) => pairs.members.find((pair) => pair.id === id)?.held?.formerIds ?? [];
+  return ids.flatMap((id) => (known.has(id) ? id : formerIdsOf(id).filter((former) => known.has(former))));
+}
+
+const UNITS: (readonly string[])[] = [TIME_FIELDS, ...UNITS_BESIDE_TIMES, LEG_DATES];
+
+/** The record that puts a loss right, or null if that takes deleting it. A time goes back whole, as does a place. */
+export function mendedRecord(
+  { held, present, fields }: Loss<EditedKind>,
+  rollback: Rollback,
+  copy: TourCopy,
+): RecordOf<EditedKind> | null {
+  if (!held) return null;
+  const whole = fields.flatMap((field) => UNITS.find((unit) => unit.includes(field)) ?? field);
+  const mended = present
+    ? {
+        ...present,
+        ...pick(
+          held,
+          whole.filter((field): field is keyof typeof held => field in held),
+        ),
+      }
+    : held;
+  const peopleIn = (field: string) =>
+    presentPeople(
+      valueIn(mended, field) as string[],
+      rollback,
+      copy,
+      present ? (valueIn(present, field) as string[]) : [],
+    );
+  if ("userIds" in mended) return { ...mended, userIds: peopleIn("userIds") };
+  if (!("connectedUserIds" in mended)) return mended;
+  const change = { before: mended.connectedUserIds, after: peopleIn("connectedUserIds") };
+  return { ...mended, connectedUserIds: settlePeople(change, promoterIdsOf(copy.members)) };
+}

@@ -1,0 +1,90 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+
+import { lossesOf, mendedRecord, rollbackAfter, stateOf } from "./losses";
+import { rollbackBetween } from "./rollback";
+import { NOBODY_ID } from "../crew/nobody";
+import { aMember, anEvent } from "../testing/records";
+import { listsOf } from "../tours/kinds";
+
+const [BEFORE, BACKUP, LATER, AFTER_RESTORE] = [1, 2, 3, 4].map((hour) => `2027-03-01T0${hour}:00:00.000Z`);
+
+const copyOf = (cursor, lists, role = "owner") => ({
+  ...listsOf(() => []),
+  cursor,
+  tour: { role },
+  changes: [],
+  earlierChanges: [],
+  ...lists,
+});
+const call = anEvent({ id: "call", startLocal: "2027-03-05T08:00", updatedAt: BEFORE });
+const moved = { ...call, startLocal: "2027-03-05T06:30", updatedAt: LATER };
+const inBrief = (losses) => losses.map((loss) => `${loss.id} ${stateOf(loss)}`).sort();
+
+test("all that happened between the backup and the restore is listed, and nothing that happened afterwards", () => {
+  const fate = fc.record({ what: fc.constantFrom("missing", "back", "changed"), isLost: fc.boolean() });
+  fc.assert(
+    fc.property(fc.array(fate), (fates) => {
+      const [held, restored] = [
+        copyOf(LATER, { events: [] }),
+        copyOf(AFTER_RESTORE, { events: [], changes: [] }),
+      ];
+      for (const [index, { what, isLost }] of fates.entries()) {
+        const id = String(index);
+        const [withIt, withoutIt] = isLost ? [held, restored] : [restored, held];
+        if (what !== "back") withIt.events.push({ ...moved, id, updatedAt: withIt.cursor });
+        if (what !== "missing") withoutIt.events.push({ ...call, id });
+        if (!isLost) restored.changes.push({ eventId: id, documentId: null, changedAt: AFTER_RESTORE });
+      }
+      const expected = fates.flatMap(({ what, isLost }, index) => (isLost ? `${index} ${what}` : []));
+      expect(inBrief(lossesOf(rollbackBetween(held, restored, BACKUP), restored))).toEqual(expected.sort());
+    }),
+    { seed: 1 },
+  );
+});
+
+test("an event that was edited since the restore is not chosen by itself, and keeps that edit if it is", () => {
+  const rollback = rollbackBetween(
+    copyOf(LATER, { events: [moved] }),
+    copyOf(BEFORE, { events: [call] }),
+    BACKUP,
+  );
+  const copy = copyOf(AFTER_RESTORE, { events: [{ ...call, notes: "Side door", updatedAt: AFTER_RESTORE }] });
+  const [loss] = lossesOf(rollback, copy);
+  expect(loss).toMatchObject({ fields: ["startLocal"], mayBeNewer: true });
+  expect(mendedRecord(loss, rollback, copy)).toMatchObject({
+    startLocal: moved.startLocal,
+    notes: "Side door",
+  });
+});
+
+test("an event of people who joined after the backup goes to their invite, or else to nobody, never to everyone", () => {
+  const members = [
+    aMember({ userId: "ana", formerIds: ["invited"], invitedAt: BEFORE }),
+    aMember({ userId: "tom", invitedAt: LATER }),
+  ];
+  const events = ["ana", "tom"].map((id) => ({ ...moved, id: `van of ${id}`, connectedUserIds: [id] }));
+  const copy = copyOf(BEFORE, {
+    members: [aMember({ userId: "invited", status: "invited", invitedAt: BEFORE })],
+  });
+  const rollback = rollbackBetween(copyOf(LATER, { members, events }), copy, BACKUP);
+  const losses = lossesOf(rollback, copy);
+  expect(inBrief(losses)).toEqual(["ana missing", "tom missing", "van of ana missing", "van of tom missing"]);
+  const vans = losses.filter(({ kind }) => kind === "events");
+  expect(vans.map((loss) => mendedRecord(loss, rollback, copy).connectedUserIds)).toEqual([
+    ["invited"],
+    [NOBODY_ID],
+  ]);
+});
+
+test("the list outlasts a second restore, and goes once it is put right, erased, or no longer one's to see", () => {
+  const restored = copyOf(BEFORE, { events: [call] });
+  const first = rollbackBetween(copyOf(LATER, { events: [moved] }), restored, BACKUP);
+  const rollback = rollbackBetween(restored, restored, BACKUP, first);
+  expect(rollbackAfter(rollback, restored)).toEqual(first);
+
+  const erasure = { field: "erased", eventId: call.id, changedAt: AFTER_RESTORE };
+  expect(rollbackAfter(rollback, copyOf(AFTER_RESTORE, { events: [moved] }))).toBeNull();
+  expect(rollbackAfter(rollback, { ...restored, changes: [erasure] })).toBeNull();
+  expect(rollbackAfter(rollback, copyOf(AFTER_RESTORE, { events: [call] }, "promoter"))).toBeNull();
+});

@@ -1,0 +1,109 @@
+import * as z from "zod";
+
+import { differingFields } from "./fields";
+import { documentSchema } from "../schemas/document";
+import { eventSchema, type TourEvent } from "../schemas/event";
+import { id, instant } from "../schemas/fields";
+import { legSchema } from "../schemas/leg";
+import { memberSchema } from "../schemas/member";
+import { partySchema } from "../schemas/party";
+import { tourSchema } from "../schemas/tour";
+import type { TourCopy } from "../schemas/tourRead";
+import { MINUTE } from "../time/dates";
+import { ALL_KINDS, keyOf, type Kind, type RecordOf } from "../tours/kinds";
+
+/** A record as a device held it, and as the restored server first sent it. Null where it did not exist. */
+export type Pair<K extends Kind = Kind> = {
+  id: string;
+  held: RecordOf<K> | null;
+  restored: RecordOf<K> | null;
+};
+export type Pairs = { [K in Kind]: Pair<K>[] };
+
+const pairsSchema = <Schema extends z.ZodType>(record: Schema) =>
+  z.array(z.object({ id, held: record.nullable(), restored: record.nullable() }));
+
+/** What a device held of a tour beyond the backup that its server went back to. It may be the only copy. */
+export const rollbackSchema = z.object({
+  backupAt: instant,
+  /** As it was held. */
+  tour: tourSchema,
+  /** The restored server's, when the device first read it. Null while the whole tour is missing there. */
+  cursor: instant.nullable(),
+  pairs: z.object({
+    legs: pairsSchema(legSchema),
+    members: pairsSchema(memberSchema),
+    parties: pairsSchema(partySchema),
+    events: pairsSchema(eventSchema),
+    documents: pairsSchema(documentSchema),
+  }) satisfies z.ZodType<Pairs> as z.ZodType<Pairs>,
+});
+export type Rollback = z.infer<typeof rollbackSchema>;
+
+export function pairsOf(list: <K extends Kind>(kind: K) => Pair<K>[]): Pairs {
+  return Object.fromEntries(ALL_KINDS.map((kind) => [kind, list(kind)])) as Pairs;
+}
+
+/** A save is dated when it arrives, so one that was waiting while the backup was made is a little older than that. */
+export function mayBeLost(savedAt: string, backupAt: string): boolean {
+  return Date.parse(savedAt) > Date.parse(backupAt) - MINUTE;
+}
+
+/** `toldOf` has the events and documents that the restored server's feed tells of after the backup's time. */
+type Restored = { backupAt: string; toldOf: Set<string | null> };
+
+const newsOf = ({ updatedAt, flightStatus }: TourEvent) => [updatedAt, flightStatus?.fetchedAt ?? updatedAt];
+
+/** Whether a difference comes of the restore. A device that was away also gets what people have done since. */
+const IS_LOSS: { [K in Kind]: (pair: Pair<K>, restored: Restored) => boolean } = {
+  legs: () => true,
+  parties: () => true,
+  members: ({ held, restored }, { backupAt }) =>
+    held
+      ? restored !== null || mayBeLost(held.invitedAt, backupAt) || held.formerIds.length > 0
+      : restored?.status === "active" && restored.invitedAt <= backupAt,
+  events({ id, held, restored }, { backupAt, toldOf }) {
+    if (!held) return restored !== null && restored.updatedAt <= backupAt;
+    const isUntouched = restored ? restored.updatedAt <= backupAt && !toldOf.has(id) : false;
+    return (
+      isUntouched ||
+      ((restored !== null || !toldOf.has(id)) && newsOf(held).some((at) => mayBeLost(at, backupAt)))
+    );
+  },
+  documents: ({ id, restored }, { backupAt, toldOf }) =>
+    !toldOf.has(id) && (restored?.createdAt ?? "") <= backupAt,
+};
+
+/** `restored` is null if the server no longer has the tour. What an `earlier` restore took stays listed. */
+export function rollbackBetween(
+  held: TourCopy,
+  restored: TourCopy | null,
+  backupAt: string,
+  earlier?: Rollback,
+): Rollback {
+  const entries = [...(restored?.changes ?? []), ...(restored?.earlierChanges ?? [])];
+  const since = entries.filter(({ changedAt }) => changedAt > backupAt);
+  const toldOf = new Set(since.map(({ documentId, eventId }) => documentId ?? eventId));
+
+  function lostPairs<K extends Kind>(kind: K): Pair<K>[] {
+    const [before, after] = [recordsById(held, kind), recordsById(restored, kind)];
+    const found = [...new Set([...before.keys(), ...after.keys()])]
+      .map((id) => ({ id, held: before.get(id) ?? null, restored: after.get(id) ?? null }))
+      .filter(
+        (pair) => !pair.held || !pair.restored || differingFields(kind, pair.held, pair.restored).length > 0,
+      )
+      .filter((pair) => IS_LOSS[kind](pair, { backupAt, toldOf }));
+    const all: Pair<K>[] = [...(earlier?.pairs[kind] ?? []), ...found];
+    return [...new Map(all.map((pair) => [pair.id, pair])).values()];
+  }
+
+  return { backupAt, tour: held.tour, cursor: restored?.cursor ?? null, pairs: pairsOf(lostPairs) };
+}
+
+export function recordsById<K extends Kind>(
+  copy: TourCopy | null | undefined,
+  kind: K,
+): Map<string, RecordOf<K>> {
+  const records: RecordOf<K>[] = copy?.[kind] ?? [];
+  return new Map(records.map((record) => [keyOf(kind, record), record]));
+}
