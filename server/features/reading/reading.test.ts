@@ -104,7 +104,7 @@ test("a crew that reads the tour at one moment shares one text of it, and each g
   const answers = await Promise.all(
     crew.map((person) => person.send("GET", t.path, undefined, { "accept-encoding": "br, gzip" })),
   );
-  const texts = stringify.mock.calls.filter(([value]) => value?.events).length;
+  const texts = stringify.mock.calls.filter(([value]) => value?.[0]?.legId).length;
   stringify.mockRestore();
 
   expect(texts).toBe(1);

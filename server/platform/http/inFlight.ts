@@ -41,11 +41,11 @@ export function hasRoom(holder: string): boolean {
 
 /** A part counts once, however many responses are sending it. */
 export function holdUntilSent(response: ServerResponse, holder: string, parts: Sized[]): void {
+  if (parts.some(isLarge)) response.setTimeout(STALL_MS, () => response.destroy());
   for (const part of parts.filter(isLarge)) {
     const holding = held.get(part) ?? { holder, receivers: 0 };
     held.set(part, holding);
     if (holding.receivers++ === 0) count(holder, part.bytes);
-    response.setTimeout(STALL_MS);
     finished(response, () => {
       if (--holding.receivers > 0) return;
       held.delete(part);

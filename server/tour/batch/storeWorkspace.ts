@@ -7,6 +7,7 @@ import { spanOf } from "@lobbycall/domain/tours/summary";
 import type { LoadedWorkspace } from "./loadWorkspace";
 import { preparedInsert } from "../../platform/db/prepared";
 import { noticeIfUrgent } from "../changes/urgentNotices";
+import { resizeByDocuments } from "../documents/store";
 import { removeEvents, storeEvents } from "../events/store";
 import { withKnownStatuses } from "../flights/reports";
 import { storeLegs } from "../legs/store";
@@ -76,6 +77,12 @@ export async function storeWorkspace(write: TourWrite, space: LoadedWorkspace): 
     const staged = space.documents.get(row.id);
     return staged === row ? [] : { ...row, ...staged };
   });
+  const changedIds = new Set(documents.map(({ id }) => id));
+  await resizeByDocuments(
+    write,
+    space.documentRows.filter(({ id }) => changedIds.has(id)),
+    documents,
+  );
   await write.put("documents", documents);
   const kept = space.restorables
     .changes()

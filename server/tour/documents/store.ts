@@ -8,6 +8,17 @@ import type { TourWrite } from "../writing/tourWrite";
 
 const recordOf = (row: DocumentRow) => recordColumns(row, documentSchema);
 
+export function resizeByDocuments(
+  write: TourWrite,
+  going: DocumentRow[],
+  coming: DocumentRow[],
+): Promise<void> {
+  return write.resize([
+    ...going.map((row) => ({ before: recordOf(row), after: null })),
+    ...coming.map((row) => ({ before: null, after: recordOf(row) })),
+  ]);
+}
+
 /** The people on the events that these documents are attached to at this point of the write. */
 async function peopleOnTheirEvents({ tx }: TourWrite, documentIds: string[]): Promise<string[]> {
   if (documentIds.length === 0) return [];
@@ -26,7 +37,7 @@ export async function storeDocument(
 ): Promise<void> {
   const isMoved = before !== null && before.eventId !== after.eventId;
   if (isMoved) write.resetPromoters(await peopleOnTheirEvents(write, [after.id]));
-  await write.resize([{ before: before && recordOf(before), after: recordOf(after) }]);
+  await resizeByDocuments(write, before ? [before] : [], [after]);
   await write.put("documents", [after]);
   const people = await peopleOnTheirEvents(write, [after.id]);
   // A file that comes back to an event brings its old entries along, which no delta holds.
@@ -36,7 +47,7 @@ export async function storeDocument(
 
 export async function removeDocument(write: TourWrite, document: DocumentRow): Promise<void> {
   const { id } = document;
-  await write.resize([{ before: recordOf(document), after: null }]);
+  await resizeByDocuments(write, [document], []);
   write.resetPromoters(await peopleOnTheirEvents(write, [id]));
   await write.delete("documents", [id]);
 }

@@ -16,6 +16,7 @@ import { offers } from "./offers";
 import { parties } from "./parties";
 import { plans } from "./plans";
 import { practice } from "./practice";
+import { rollback } from "./rollback";
 import { selection } from "./selection";
 import { settings } from "./settings";
 import { sync } from "./sync";
@@ -41,6 +42,7 @@ export const ko = {
   parties,
   plans,
   practice,
+  rollback,
   selection,
   settings,
   sync,
