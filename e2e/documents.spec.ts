@@ -3,19 +3,12 @@ import { LIMITS } from "@lobbycall/domain/limits";
 import sharp from "sharp";
 
 import { waitUntilInstalled } from "./support/app";
-import {
-  button,
-  chooseFiles,
-  documentRow,
-  joinPdfs,
-  passFor,
-  tapDocument,
-  whenDrawn,
-} from "./support/documents";
+import { button, chooseFiles, documentRow, passFor, tapDocument, whenDrawn } from "./support/documents";
 import { koreanPdf, lockedPdf } from "./support/oddPdfs";
 import { enterPacificTour } from "./support/pacificTour";
 import { scan } from "./support/scanner";
 import { expect, test } from "./support/test";
+import { joinPdfs } from "../dev/demo/papers";
 
 const now = "2027-03-05T06:48+09:00";
 const TICKET = { date: "2027-03-05", kind: "ticket" } as const;

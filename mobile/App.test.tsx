@@ -86,6 +86,7 @@ test("every tab and screen opens with the phone's own modules", async () => {
     [`${TOUR}/changes`, "30 min earlier"],
     [`${TOUR}/document/${ticket.id}`, "Save offline"],
     [`${TOUR}/document/${ticket.id}/details`, /^PDF/],
+    [`${TOUR}/day-sheet`, "For the venue"],
     [`${TOUR}/upload`, "Voucher"],
     [`${TOUR}/invite`, "Promoter"],
     [`${TOUR}/edit-member/${crewMate.userId}`, "The crew can see it. Promoters can’t."],

@@ -48,8 +48,13 @@ test("the demo has a login for each role, news for each, and a boarding pass who
 
   expect(seen[0].parties.map(({ name }) => name).sort()).toEqual(["A party", "B party"]);
 
-  const pass = seen[0].documents.find(({ fileName }) => fileName === "KE17 Mina Seo.pdf");
+  const { documents, events } = seen[0];
+  expect(documents).toContainEqual(
+    expect.objectContaining({ fileName: "KE17 boarding passes.pdf", forUserId: null }),
+  );
+  const pass = documents.find(({ fileName }) => fileName.endsWith(" Mina Seo.pdf"));
+  const { flightNumber } = events.find(({ id }) => id === pass.eventId);
   const { fields, unconfirmedFields } = await logins.owner.api.post(`/documents/${pass.id}/reading`);
-  expect(fields).toMatchObject({ flightNumber: "KE17", seat: "31A", bookingReference: "PL7Q2K" });
+  expect(fields).toMatchObject({ flightNumber, seat: "31A", bookingReference: "PL7Q2K" });
   expect(unconfirmedFields).not.toContain("seat");
 });

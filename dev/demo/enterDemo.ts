@@ -6,7 +6,7 @@ import { toLocal } from "@lobbycall/domain/time/zones";
 import { type Account, type Api, signUp } from "../api";
 import { type EnteredTour, enterTour } from "../enterTour";
 import type { Inbox } from "../inbox";
-import { boardingPass, paper } from "./papers";
+import { boardingPass, joinPdfs, paper } from "./papers";
 import { BERLIN, LONDON, LOS_ANGELES, SEOUL, type Stop } from "./route";
 import { eventsOf, legOf, type Parties, planVisits, type Visit } from "./schedule";
 
@@ -111,8 +111,23 @@ async function enterVisit(
     }
     if (!flightNumber || !startLocal || !visit.next) continue;
     const flight = { flightNumber, from: visit.stop.airport, to: visit.next.airport, departure: startLocal };
-    for (const [row, { id, name }] of travellers.entries()) {
-      const bytes = await boardingPass({ ...flight, name, seat: `${31 + row}A` });
+    const passOf = ({ name }: Account, row: number) =>
+      boardingPass({ ...flight, name, seat: `${31 + row}A` });
+    if (visit.stop === SEOUL) {
+      // As an agent sends them: one file for the whole party.
+      const bytes = await joinPdfs(await Promise.all(travellers.map(passOf)));
+      await tour.upload({
+        eventId,
+        date,
+        kind: "ticket",
+        fileName: `${flightNumber} boarding passes.pdf`,
+        bytes,
+      });
+      continue;
+    }
+    for (const [row, traveller] of travellers.entries()) {
+      const { id, name } = traveller;
+      const bytes = await passOf(traveller, row);
       await tour.upload({
         eventId,
         date,

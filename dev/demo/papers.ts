@@ -81,3 +81,10 @@ export function boardingPass({ name, flightNumber, from, to, departure, seat }: 
   ];
   return paper("Boarding pass", rows, encode({ data: { passengerName, legs: [leg] } }));
 }
+
+export async function joinPdfs(files: Uint8Array[]): Promise<Uint8Array> {
+  const joined = await PDFDocument.create();
+  for (const file of files)
+    for (const page of await joined.copyPages(await PDFDocument.load(file), [0])) joined.addPage(page);
+  return joined.save();
+}

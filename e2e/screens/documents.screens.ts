@@ -1,15 +1,7 @@
 import { bytesOf, HEIC } from "@lobbycall/domain/documents/testing/files";
 
-import { paper } from "../../dev/demo/papers";
-import {
-  button,
-  chooseFiles,
-  documentRow,
-  joinPdfs,
-  passFor,
-  tapDocument,
-  whenDrawn,
-} from "../support/documents";
+import { joinPdfs, paper } from "../../dev/demo/papers";
+import { button, chooseFiles, documentRow, passFor, tapDocument, whenDrawn } from "../support/documents";
 import { lockedPdf } from "../support/oddPdfs";
 import { enterPacificTour } from "../support/pacificTour";
 import { expect, test } from "../support/screens";

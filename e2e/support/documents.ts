@@ -1,15 +1,29 @@
 import { expect, type Page } from "@playwright/test";
-import { PDFDocument } from "pdf-lib";
 
-import { boardingPass } from "../../dev/demo/papers";
+import { boardingPass, joinPdfs } from "../../dev/demo/papers";
 
 export const passFor = (name: string, seat = "34A") =>
   boardingPass({ name, seat, flightNumber: "KE017", from: "ICN", to: "LAX", departure: "2027-03-05T14:30" });
 
-export async function joinPdfs(files: Uint8Array[]): Promise<Uint8Array> {
-  const joined = await PDFDocument.create();
-  for (const file of files) joined.addPage((await joined.copyPages(await PDFDocument.load(file), [0]))[0]);
-  return joined.save();
+/** A party's PDF, with a page for each. */
+export const passesFor = async (names: string[]) =>
+  joinPdfs(await Promise.all(names.map((name) => passFor(name))));
+
+/** The picture of my page follows a moment after "Saved", and nothing on the screen tells of it. */
+export async function untilPicturesAreKept(page: Page, count = 1): Promise<void> {
+  const countPictures = () =>
+    new Promise<number>((resolve) => {
+      const opening = indexedDB.open("lobbycall-files");
+      opening.onsuccess = () => {
+        const listing = opening.result.transaction("files").objectStore("files").getAllKeys();
+        listing.onsuccess = () =>
+          resolve(listing.result.filter((name) => /\.pdf\..+\.png$/.test(String(name))).length);
+        opening.result.close();
+      };
+    });
+  await expect
+    .poll(() => page.evaluate(countPictures), { intervals: [200], timeout: 30_000 })
+    .toBeGreaterThanOrEqual(count);
 }
 
 export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });

@@ -8,6 +8,7 @@ import { CalendarLinkScreen } from "../screens/CalendarLinkScreen";
 import { ChangesScreen } from "../screens/ChangesScreen";
 import { CompassScreen } from "../screens/CompassScreen";
 import { CreditsScreen } from "../screens/CreditsScreen";
+import { DaySheetScreen } from "../screens/DaySheetScreen";
 import { DeleteAccountScreen } from "../screens/DeleteAccountScreen";
 import { DocumentDetailsScreen } from "../screens/DocumentDetailsScreen";
 import { DocumentReadingScreen } from "../screens/DocumentReadingScreen";
@@ -56,6 +57,7 @@ export const tourScreens = (
     <Stack.Screen name="LegEditor" component={LegEditorScreen} />
     <Stack.Screen name="EventEditor" component={EventEditorScreen} />
     <Stack.Screen name="Selection" component={SelectionScreen} />
+    <Stack.Screen name="DaySheet" component={DaySheetScreen} />
     <Stack.Screen name="Viewer" component={ViewerScreen} />
     <Stack.Screen name="Upload" component={UploadScreen} />
     <Stack.Screen name="DocumentDetails" component={DocumentDetailsScreen} />

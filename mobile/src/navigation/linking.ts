@@ -33,6 +33,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       Event: "tour/:tourId/event/:eventId",
       Driver: "tour/:tourId/event/:eventId/driver/:end(start|destination)",
       Changes: "tour/:tourId/changes",
+      DaySheet: "tour/:tourId/day-sheet/:date?",
       Viewer: "tour/:tourId/document/:documentId",
       DocumentDetails: "tour/:tourId/document/:documentId/details",
       DocumentReading: "tour/:tourId/document/:documentId/reading",

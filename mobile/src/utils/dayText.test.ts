@@ -1,4 +1,3 @@
-import { dayOf } from "@lobbycall/domain/day/day";
 import {
   at,
   call,
@@ -48,7 +47,7 @@ test("a shared day is plain text with zones, addresses, travellers and doubts, a
     }),
     call("Interview", "5 ? LA"),
   ]);
-  expect(dayText(english, tour, dayOf(tour, march(5)))).toBe(`Spring 2027
+  expect(dayText(english, tour, march(5))).toBe(`Spring 2027
 Friday 5 March · Seoul
 
 14:30 KST – 08:30 PST · To LA · KE017
@@ -69,7 +68,7 @@ The Larkin, 939 Figueroa St, Los Angeles`);
 
 test("leaving a hotel is not called a check-in", () => {
   const tour = tourOf([stay("Hotel check-in", "4 15:00 LA", "5 11:00 LA", { locationName: "The Larkin" })]);
-  expect(dayText(english, tour, dayOf(tour, march(5)))).toContain("11:00 PST · Check-out\nThe Larkin");
+  expect(dayText(english, tour, march(5))).toContain("11:00 PST · Check-out\nThe Larkin");
 });
 
 test.each([

@@ -1,15 +1,11 @@
-import type { Day, DayRow } from "@lobbycall/domain/day/day";
-import { hotelOf } from "@lobbycall/domain/day/hotel";
-import { isStay, type Itinerary } from "@lobbycall/domain/day/itinerary";
-import { citiesOf } from "@lobbycall/domain/day/tourDates";
-import { isCancelled, isWaiting, lateTimes } from "@lobbycall/domain/flights/status";
-import { type End, placeOf } from "@lobbycall/domain/handoff/place";
-import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
-import { endsOnDateAlone, endZone } from "@lobbycall/domain/time/eventTimes";
-import { toLocal } from "@lobbycall/domain/time/zones";
+import type { DayRow } from "@lobbycall/domain/day/day";
+import type { Itinerary } from "@lobbycall/domain/day/itinerary";
+import { daySheetsOf, type SheetEntry } from "@lobbycall/domain/day/sheet";
+import type { Stop } from "@lobbycall/domain/day/sheetPlaces";
 import type { TFunction } from "i18next";
 
-import { addressUnderName, carrierText, joined, originText, timeText, type Wording } from "./eventText";
+import { addressesOf, doubtsText, guestsText, momentsOf, newsText, stopName } from "./daySheet/entryWords";
+import { carrierText, joined, originText, timeText, type Wording } from "./eventText";
 import { travellersText } from "./partyText";
 
 export function rowTitle(t: TFunction, { kind, event }: Pick<DayRow, "kind" | "event">): string {
@@ -18,54 +14,46 @@ export function rowTitle(t: TFunction, { kind, event }: Pick<DayRow, "kind" | "e
   return kind === "start" ? event.title : t(`today.row.${kind}`, { title: event.title });
 }
 
-function fullPlace(event: TourEvent, end: End): string {
-  const place = placeOf(event, end);
-  return joined([place.name, addressUnderName(place)], ", ");
-}
-
-function rowTimes({ kind, event, local, zone }: DayRow, date: string): string {
-  if (kind === "checkOut" && endsOnDateAlone(event)) return "";
-  const end = kind === "start" && !isStay(event) && event.endLocal;
-  return joined([timeText(local, zone, date), end && timeText(end, endZone(event), date)], " – ");
-}
-
-function flightNews(t: TFunction, event: TourEvent): string {
-  if (isCancelled(event)) return t("event.flight.states.cancelled");
-  if (isWaiting(event)) return t("event.flight.states.delayed");
-  const late = lateTimes(event);
-  if (!late) return "";
-  return t("event.flight.delayedTo", {
-    time: timeText(toLocal(late.start, event.timezone), event.timezone, event.date),
-  });
+function stopText(stop: Stop): string | undefined {
+  return stop.isFirst ? joined([stop.name, ...addressesOf(stop.place)], ", ") : stopName(stop);
 }
 
 /** A day for a driver or a group chat. Notes stay behind, since they hold booking references and door codes. */
-export function dayText(wording: Wording, itinerary: Itinerary, day: Day): string {
+export function dayText(wording: Wording, itinerary: Itinerary, date: string, whose = "everyone"): string {
   const { t, format } = wording;
 
-  function entry(when: string, row: Pick<DayRow, "kind" | "event">): string {
-    const { event } = row;
-    const destination = isJourney(event.type) && fullPlace(event, "destination");
-    const doubts = event.unconfirmedFields.map((flag) => t(`fields.${flag}`)).join(", ");
+  function entryText(entry: SheetEntry): string {
+    const { event, time, from, to } = entry;
+    const times = momentsOf(entry).map(({ local, zone }) => timeText(local, zone, date));
+    const when = typeof time === "string" ? t(`today.row.${time}`) : times.join(" – ");
     const lines = [
-      joined([when, rowTitle(t, row), carrierText(event)]),
-      flightNews(t, event),
-      fullPlace(event, "start"),
-      destination && `→ ${destination}`,
+      joined([when, rowTitle(t, entry), carrierText(event)]),
+      newsText(t, event),
+      from && stopText(from),
+      to && `→ ${stopText(to)}`,
       travellersText(wording, { ...itinerary, userId: null }, event),
-      doubts && `${t("common.unconfirmed")}: ${doubts}`,
+      doubtsText(t, event),
     ];
     return joined(lines, "\n");
   }
 
-  const hotel = hotelOf(itinerary, day.date);
-  const isHotelListed = !hotel || hotel.isCheckOutDay || hotel.stay.date === day.date;
-  const paragraphs = [
-    `${itinerary.tour.name}\n${joined([format.longDay(day.date), citiesOf(itinerary, day.date).join(" → ")])}`,
-    ...day.underWay.map((event) => entry(t("today.row.underWay"), { kind: "start", event })),
-    ...day.rows.map((row) => entry(rowTimes(row, day.date), row)),
-    ...day.untimed.map((event) => entry(t("today.row.untimed"), { kind: "start", event })),
-    !isHotelListed && `${t("today.hotel.tonight")}\n${fullPlace(hotel.stay, "start") || hotel.stay.title}`,
-  ];
+  const paragraphs = daySheetsOf(itinerary, [date], { whose, isForVenue: false }).flatMap(
+    ({ cities, entries, places }) => {
+      const visited = entries.flatMap(({ from, to }) => [from?.place, to?.place]);
+      const hotels = places
+        .filter(({ role, bookings }) => role === "hotel" && bookings.every((stay) => stay.date !== date))
+        .map((place) =>
+          joined([
+            stopText({ name: place.name, place, isFirst: !visited.includes(place) }),
+            guestsText(wording, itinerary, place),
+          ]),
+        );
+      return [
+        `${itinerary.tour.name}\n${joined([format.longDay(date), cities.join(" → ")])}`,
+        ...entries.map(entryText),
+        hotels.length > 0 && [t("today.hotel.tonight"), ...hotels].join("\n"),
+      ];
+    },
+  );
   return joined(paragraphs, "\n\n");
 }

@@ -5,7 +5,6 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DocumentRow } from "./DocumentRow";
-import { FormerPasses } from "./FormerPasses";
 import { MoreDocuments } from "./MoreDocuments";
 import { useShelf } from "../../hooks/documents/useShelf";
 import { Group } from "../ui/Group";
@@ -26,7 +25,6 @@ export function EventDocuments({ event }: Props): ReactElement | null {
   return (
     <>
       <SectionTitle title={t("common.tabs.Documents")} />
-      {shelf && <FormerPasses shelf={shelf} event={event} />}
       <Group>
         {attached.slice(0, MOST_ROWS).map((filed) => (
           <DocumentRow key={filed.document.id} filed={{ ...filed, event: null }} />

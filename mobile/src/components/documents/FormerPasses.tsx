@@ -1,5 +1,5 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
-import { formerPassesOf, type Shelf } from "@lobbycall/domain/documents/shelf";
+import { formerPassesOf } from "@lobbycall/domain/documents/shelf";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useActions } from "../../hooks/app/useActions";
 import { useBackend } from "../../hooks/app/useBackend";
+import { useShelf } from "../../hooks/documents/useShelf";
 import { useConfirm } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
@@ -14,16 +15,17 @@ import { FieldError } from "../ui/Field";
 import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 
-type Props = { shelf: Shelf; event: TourEvent };
+type Props = { event: TourEvent };
 
 /** Asks a planner what becomes of the passes of a flight that was rebooked, until one of them has answered. */
-export function FormerPasses({ shelf, event }: Props): ReactElement | null {
+export function FormerPasses({ event }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const backend = useBackend();
   const { refresh } = useActions();
-  const passes = formerPassesOf(shelf, event.id);
+  const shelf = useShelf(event.tourId);
+  const passes = shelf && mayNow(shelf.itinerary.tour, "plan") ? formerPassesOf(shelf, event.id) : [];
   const flight = [...new Set(passes.map((pass) => pass.formerFlightNumber))].join(", ");
   const words = { count: passes.length, flight };
 
@@ -34,7 +36,7 @@ export function FormerPasses({ shelf, event }: Props): ReactElement | null {
       await refresh();
     }
   });
-  if (passes.length === 0 || !mayNow(shelf.itinerary.tour, "plan")) return null;
+  if (passes.length === 0) return null;
 
   const replace = () =>
     navigation.navigate("Upload", { tourId: event.tourId, eventId: event.id, replace: "passes" });

@@ -16,6 +16,7 @@ import { EraseHistory } from "../changes/EraseHistory";
 import { EventHistory } from "../changes/EventHistory";
 import { SeenOnOpening } from "../changes/SeenOnOpening";
 import { EventDocuments } from "../documents/EventDocuments";
+import { FormerPasses } from "../documents/FormerPasses";
 import { MissingTour } from "../MissingTour";
 import { EventHero } from "./EventHero";
 import { EventTitle } from "./EventTitle";
@@ -39,6 +40,7 @@ function EventDetails({ event, copy }: { event: TourEvent; copy: TourCopy }): Re
     <>
       <EventTitle {...event} city={city} unconfirmed={isDoubted(event, ["title", "date"])} />
       {event.cancelled && <CancelledNote event={event} copy={copy} />}
+      <FormerPasses event={event} />
       {event.type === "journey_flight" ? (
         <>
           <FlightHero event={event} />

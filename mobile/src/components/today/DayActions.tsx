@@ -1,8 +1,10 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/app/useFormat";
+import { usePrintableDays } from "../../hooks/daySheet/usePrintableDays";
 import type { TourDay } from "../../hooks/today/useTourDay";
 import { useShareText } from "../../hooks/ui/useShareText";
 import { dayText } from "../../utils/dayText";
@@ -12,16 +14,21 @@ import { Row } from "../ui/Layout";
 
 const LOOK = { kind: "outline", size: "small", grow: true } as const;
 
-export function DayActions({ itinerary, day, showDate }: TourDay): ReactElement {
+export function DayActions({ itinerary, day, party, scope, showDate }: TourDay): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNavigation();
   const shareText = useShareText();
   const [isCopying, setCopying] = useState(false);
   const { tour, listed } = itinerary;
-  const share = () => shareText(dayText({ t, format }, itinerary, day));
+  const whose = party?.id ?? scope;
+  const share = () => shareText(dayText({ t, format }, itinerary, day.date, whose));
+  const openSheet = () => navigation.navigate("DaySheet", { tourId: tour.id, date: day.date });
+  usePrintableDays(itinerary, { first: day.date, last: day.date, whose, isForVenue: false });
   return (
     <Row wrap>
       <Button {...LOOK} icon="share-outline" label={t("today.share.action")} onPress={share} />
+      <Button {...LOOK} icon="print-outline" label={t("daySheet.title")} onPress={openSheet} />
       {mayNow(tour, "plan") && listed.has(day.date) && (
         <Button
           {...LOOK}

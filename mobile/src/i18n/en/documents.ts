@@ -120,7 +120,7 @@ export const documents = {
     namedText: "It would replace a document of {{holder}}.",
     handOver: "Give it to {{name}}",
     replace: "Replace",
-    keepNameText: "Is this the name on tickets of {{name}}? Keep it, and the next ones find them.",
+    keepNameText: "Is this how tickets name {{name}}? Keep it, and the next ones match by themselves.",
     keepName: "Keep “{{ticketName}}”",
     nameKept: "Name on tickets saved",
   },

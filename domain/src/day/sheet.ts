@@ -1,0 +1,120 @@
+import { dayOf, type DayRow } from "./day";
+import { hotelOf } from "./hotel";
+import { isStay, type Itinerary, itineraryOf, itineraryOfParty } from "./itinerary";
+import { collectPlaces, isOnePlace, type SheetPlace, type Stop } from "./sheetPlaces";
+import { citiesOf } from "./tourDates";
+import { may } from "../access/permissions";
+import { type End, placeOf } from "../handoff/place";
+import { isFlight } from "../journey/delays";
+import { crewIdsOf } from "../parties/roster";
+import { isJourney, type TourEvent } from "../schemas/event";
+import type { Member } from "../schemas/member";
+import { shiftDate } from "../time/dates";
+
+/** `whose` is "everyone", "mine" or a party's id. */
+export type SheetChoice = { whose: string; isForVenue: boolean };
+
+/** The title is empty where it would give a hotel away. */
+export type SheetEntry = Pick<DayRow, "kind" | "event"> & {
+  time: Pick<DayRow, "local" | "zone"> | "underWay" | "untimed";
+  from: Stop | null;
+  to: Stop | null;
+};
+
+/** One day as it is printed, or sent as text. */
+export type DaySheet = {
+  date: string;
+  cities: string[];
+  places: SheetPlace[];
+  entries: SheetEntry[];
+  /** Those to ring, planners first. */
+  crew: Member[];
+};
+
+/** More would push the schedule off the page. */
+const MOST_PHONES = 30;
+
+/** An itinerary for each group of people who have the same hotels and flights. */
+function sleepersAmong(itinerary: Itinerary, userIds: string[]): Itinerary[] {
+  const events = itinerary.events.filter((event) => isStay(event) || isFlight(event));
+  const routeOf = (id: string) => events.map((event) => Number(event.connectedUserIds.includes(id))).join("");
+  const oneOfEach = new Map(userIds.map((id) => [routeOf(id), id]));
+  return [...oneOfEach.values()].map((id) => itineraryOf({ ...itinerary, events: [...events] }, id));
+}
+
+/** Null for a stay or a flight. */
+function asToldToVenue({ events, members }: Itinerary): (event: TourEvent) => TourEvent | null {
+  const digitsOf = (phone: string | null) => phone?.replace(/\D/g, "").slice(-8);
+  const crewPhones = new Set(
+    members.flatMap(({ role, phone }) => (role !== "promoter" && digitsOf(phone)) || []),
+  );
+  const hotels = events
+    .filter(isStay)
+    .flatMap((stay) => (stay.locationName ?? stay.title).split(",")[0] || []);
+  return (event) => {
+    if (isStay(event) || isFlight(event)) return null;
+    const namesHotel = hotels.some((name) => event.title.toLowerCase().includes(name.toLowerCase()));
+    const contact = crewPhones.has(digitsOf(event.contactPhone) ?? "") && {
+      contactName: null,
+      contactPhone: null,
+    };
+    return { ...event, ...contact, notes: null, title: namesHotel ? "" : event.title };
+  };
+}
+
+export function daySheetsOf(
+  itinerary: Itinerary,
+  dates: string[],
+  { whose, isForVenue }: SheetChoice,
+): DaySheet[] {
+  const { members, userId, tour } = itinerary;
+  const party = itinerary.parties.find(({ id }) => id === whose);
+  const followed = party ? itineraryOfParty(itinerary, party) : itinerary;
+  const isOnlyMine = whose === "mine" || !may(tour.role, "seeEverything");
+  const peopleIds = isOnlyMine
+    ? [userId]
+    : [...crewIdsOf(members)].filter((id) => party?.userIds.includes(id) ?? true);
+  const sleepers = isForVenue ? [] : sleepersAmong(itinerary, peopleIds);
+  const asTold = isForVenue ? asToldToVenue(itinerary) : (event: TourEvent) => event;
+  const reachable = members.filter(({ phone }) => phone && !isForVenue);
+  const planners = reachable.filter(({ role }) => may(role, "plan"));
+  const crew = [...new Set([...planners, ...reachable.filter((one) => peopleIds.includes(one.userId))])];
+
+  return dates.map((date) => {
+    const day = dayOf(followed, date, party || whose === "mine" ? "mine" : "everyone");
+    const rows: Omit<SheetEntry, "from" | "to">[] = [
+      ...day.underWay.map((event) => ({ kind: "start", event, time: "underWay" }) as const),
+      ...day.rows.map(({ kind, event, ...time }) => ({ kind, event, time })),
+      ...day.untimed.map((event) => ({ kind: "start", event, time: "untimed" }) as const),
+    ];
+    const legIds = new Set(rows.map(({ event }) => event.legId));
+    const shows = itinerary.events.filter(({ type, legId }) => type === "show" && legIds.has(legId));
+    const bedsOn = (night: string) =>
+      sleepers
+        .flatMap((sleeper) => hotelOf(sleeper, night) ?? [])
+        .flatMap(({ stay, isCheckOutDay }) => (isCheckOutDay ? [] : stay));
+    const places = collectPlaces({
+      venue: shows,
+      hotel: bedsOn(date),
+      lastHotel: bedsOn(shiftDate(date, -1)),
+    });
+
+    function stopAt(event: TourEvent, end: End): Stop | null {
+      if (end === "destination" && !isJourney(event.type)) return null;
+      // Any other place may be a hotel that was never entered as a stay.
+      const isVenue = (show: TourEvent) => isOnePlace(placeOf(show, "start"), placeOf(event, end));
+      return !isForVenue || shows.some(isVenue) ? places.visit(event, end) : null;
+    }
+    const entries = rows.flatMap((row) => {
+      const event = asTold(row.event);
+      return event ? { ...row, event, from: stopAt(event, "start"), to: stopAt(event, "destination") } : [];
+    });
+    return {
+      date,
+      cities: citiesOf(itinerary, date),
+      entries,
+      places: places.list(),
+      crew: crew.slice(0, MOST_PHONES),
+    };
+  });
+}
