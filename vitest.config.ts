@@ -4,7 +4,7 @@ import { defaultExclude, defineConfig } from "vitest/config";
 const PROGRAMS = [
   "dev/{demo,samples}/*.test.ts",
   "server/**/{backup,reader}/*.test.ts",
-  "server/**/{database,files,imports,servers}.test.ts",
+  "server/**/{database,files,imports,servers,sheets}.test.ts",
 ];
 const FAULTS = "dev/faults/*.test.ts";
 const RELEASE = "dev/release/*.test.ts";

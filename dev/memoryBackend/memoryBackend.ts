@@ -17,6 +17,8 @@ const refusing = (code: RefusalCode) => () => Promise.reject(new Refusal(code));
 const IMPORTS: Backend["imports"] = {
   listOpen: async () => [],
   start: refusing("premium_required"),
+  readSheet: refusing("reading_failed"),
+  exportSheet: refusing("reading_failed"),
   readDocument: refusing("premium_required"),
   read: refusing("not_found"),
   retry: refusing("not_found"),

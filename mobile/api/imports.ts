@@ -1,4 +1,5 @@
-import { documentReadingSchema, importJobSchema, type ReviewedDraft } from "@lobbycall/domain/schemas/import";
+import { fileReadingSchema, importJobSchema, type ReviewedDraft } from "@lobbycall/domain/schemas/import";
+import { type SheetChoices, sheetDraftSchema } from "@lobbycall/domain/schemas/sheet";
 import * as z from "zod";
 
 import type { Http } from "./http";
@@ -11,6 +12,7 @@ const LONG_ANSWER_MS = 150_000;
 
 const oneJob = z.object({ job: importJobSchema }).transform(({ job }) => job);
 const jobs = z.object({ jobs: z.array(importJobSchema) }).transform((answer) => answer.jobs);
+const oneDraft = z.object({ draft: sheetDraftSchema }).transform(({ draft }) => draft);
 
 export const importsApi = (http: Http) => ({
   /** Those not yet saved or discarded, newest first, without their drafts. */
@@ -22,8 +24,23 @@ export const importsApi = (http: Http) => ({
   saveAsTour: (id: string, data: ReviewedDraft) =>
     http.json(oneJob, { method: "POST", url: path`/imports/${id}/tour`, data, timeout: LONG_ANSWER_MS }),
   discard: (id: string) => http.empty({ method: "DELETE", url: path`/imports/${id}` }),
+  readSheet(
+    tourId: string,
+    file: PickedFile,
+    { sheet, columns, dateOrder }: SheetChoices,
+    transfer?: Transfer,
+  ) {
+    const fields = { sheet: sheet?.toString(), columns: columns?.join(), dateOrder };
+    return sendFile(
+      http,
+      oneDraft,
+      { method: "POST", url: path`/tours/${tourId}/sheet`, fields, file },
+      transfer,
+    );
+  },
+  exportSheet: (tourId: string) => http.bytes({ url: path`/tours/${tourId}/sheet`, timeout: LONG_ANSWER_MS }),
   readDocument: (id: string, signal?: AbortSignal) =>
-    http.json(documentReadingSchema, {
+    http.json(fileReadingSchema, {
       method: "POST",
       url: path`/documents/${id}/reading`,
       data: {},

@@ -49,6 +49,7 @@ export function requireValidLinks(viewer: Viewer, before: Links | null, after: L
 }
 
 export function patchDocument<D extends TourDocument>(document: D, patch: DocumentPatch): D {
+  if (patch.readFrom && patch.readFrom !== document.sha256) throw new Refusal("file_replaced");
   const { date = document.date, kind = document.kind, extracted = document.extracted } = patch;
   const { eventId = document.eventId, forUserId = document.forUserId } = patch;
   const isMoved = eventId !== document.eventId;

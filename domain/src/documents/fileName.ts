@@ -29,6 +29,11 @@ export function exportedFileName(name: string, mimeType: string): string {
   return shorten(stem, EXPORTED_STEM_LENGTH) + (fits ? extension : `.${extensionsOf(mimeType)[0]}`);
 }
 
+/** A file named after something that people wrote, such as a tour. */
+export function fileNamedAfter(words: string, extension: string): string {
+  return `${shorten(words.replace(UNPORTABLE, "_"), EXPORTED_STEM_LENGTH)}.${extension}`;
+}
+
 function shorten(text: string, length: number): string {
   return [...text].slice(0, length).join("");
 }

@@ -2,6 +2,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { File, FileMode } from "expo-file-system";
 import { launchImageLibraryAsync } from "expo-image-picker";
 
+import { sharedFolder } from "./folders";
 import type { PickedFile } from "../../api/upload";
 
 type Options = { multiple: boolean };
@@ -19,6 +20,14 @@ export async function pickPhotos({ multiple }: Options): Promise<PickedFile[]> {
     allowsMultipleSelection: multiple,
   });
   return assets?.map(({ uri, fileName }) => pickedFile(uri, fileName)) ?? [];
+}
+
+/** A phone sends only what lies in a file. This one goes with the next share, or at signing out. */
+export function textAsFile(text: string, name: string): PickedFile {
+  const file = new File(sharedFolder(), name);
+  file.create({ intermediates: true, overwrite: true });
+  file.write(new TextEncoder().encode(text));
+  return pickedFile(file.uri, name);
 }
 
 function pickedFile(uri: string, name?: string | null): PickedFile {

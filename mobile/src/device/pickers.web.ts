@@ -13,3 +13,5 @@ async function pick(type: string[], { multiple }: Options): Promise<PickedFile[]
 export const pickFiles = (options: Options) => pick(["*/*"], options);
 
 export const pickPhotos = (options: Options) => pick(["image/*", ".heic", ".heif"], options);
+
+export const textAsFile = (text: string, name: string): PickedFile => pickedBlob(new Blob([text]), name);

@@ -25,6 +25,7 @@ import { useBackend } from "../hooks/app/useBackend";
 import { useHolderQuestions } from "../hooks/documents/useHolderQuestions";
 import { useShelf } from "../hooks/documents/useShelf";
 import { useLeaveGuard } from "../hooks/form/useLeaveGuard";
+import { usePlan } from "../hooks/plans/usePlan";
 import { useToast } from "../hooks/ui/useFeedback";
 import { useTask } from "../hooks/ui/useTask";
 import type { ScreenProps } from "../types/navigation";
@@ -45,6 +46,7 @@ function Details({
   filed,
 }: Props & { itinerary: Itinerary; filed: Filed }): ReactElement {
   const { t } = useTranslation();
+  const { mayUseAi } = usePlan();
   const toast = useToast();
   const backend = useBackend();
   const { refresh } = useActions();
@@ -66,7 +68,7 @@ function Details({
   const { tour, members, userId } = itinerary;
   const mayChange = mayNow(tour, "upload") && mayChangeDocument({ userId, role: tour.role }, document);
   // The practice has no such screen.
-  const mayRead = navigation.getState().routeNames.includes("DocumentReading");
+  const mayRead = navigation.getState().routeNames.includes("DocumentReading") && (mayChange || mayUseAi);
   const change = (fields: Partial<DocumentDetails>) => setChanged({ ...changed, ...fields });
 
   const footer = isChanged && (

@@ -1,10 +1,11 @@
 import { mayChangeDocument, mayNow } from "@lobbycall/domain/access/permissions";
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { DocumentGone } from "../components/documents/DocumentGone";
 import { ExtractedFields } from "../components/documents/ExtractedFields";
+import { NotEditable } from "../components/form/NotEditable";
 import { ReadingForm } from "../components/imports/ReadingForm";
 import { Button } from "../components/ui/Button";
 import { EmptyState, Loading } from "../components/ui/EmptyState";
@@ -21,17 +22,25 @@ export function DocumentReadingScreen({ route }: ScreenProps<"DocumentReading">)
   const { tourId, documentId } = route.params;
   const { t } = useTranslation();
   const backend = useBackend();
-  const isAllowed = usePremiumScreen();
   const withPremium = usePremiumCall();
   const shelf = useShelf(tourId);
   const document = shelf?.byId.get(documentId)?.document;
+  const { tour, userId = "" } = shelf?.itinerary ?? {};
+  const mayKeep =
+    !!tour &&
+    !!document &&
+    mayNow(tour, "upload") &&
+    mayChangeDocument({ userId, role: tour.role }, document);
+  const isAllowed = usePremiumScreen(mayKeep);
+  const queries = useQueryClient();
+  const queryKey = ["reading", documentId];
   const {
     data: reading,
     error,
     isPending,
     refetch,
   } = useQuery({
-    queryKey: ["reading", documentId],
+    queryKey,
     queryFn: ({ signal }) => withPremium(backend.imports.readDocument(documentId, signal)),
     enabled: isAllowed && document !== undefined,
     staleTime: Infinity,
@@ -39,10 +48,17 @@ export function DocumentReadingScreen({ route }: ScreenProps<"DocumentReading">)
     refetchOnWindowFocus: false,
   });
 
-  if (!shelf || !document) return <DocumentGone />;
-  const { tour, userId } = shelf.itinerary;
-  const mayKeep = mayNow(tour, "upload") && mayChangeDocument({ userId, role: tour.role }, document);
-  if (reading && mayKeep) return <ReadingForm document={document} reading={reading} />;
+  if (!tour || !document) return <DocumentGone />;
+  // Premium is not offered to someone who could not keep what it reads.
+  if (!isAllowed && !mayKeep) return <NotEditable tour={tour} />;
+  if (reading && mayKeep)
+    return (
+      <ReadingForm
+        document={document}
+        reading={reading}
+        onReadAgain={() => queries.resetQueries({ queryKey })}
+      />
+    );
 
   return (
     <Screen header={<NavHeader title={t("imports.document.title")} />}>

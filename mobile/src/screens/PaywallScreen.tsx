@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Benefits } from "../components/plans/Benefits";
@@ -12,6 +12,7 @@ import { Text } from "../components/ui/Text";
 import { useFormat } from "../hooks/app/useFormat";
 import { usePaywall } from "../hooks/plans/usePaywall";
 import { usePlan } from "../hooks/plans/usePlan";
+import { useToast } from "../hooks/ui/useFeedback";
 import { useGoBack } from "../hooks/ui/useGoBack";
 import type { ScreenProps } from "../types/navigation";
 import { priceText } from "../utils/price";
@@ -25,6 +26,17 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">): ReactElement {
   const hasEverything = usePlan().mayUseAi;
   const { sells, offers, period, deal, outcome, ...shop } = usePaywall();
   const offer = hasEverything ? undefined : offers.find((each) => each.period === period);
+  const toast = useToast();
+  const wantsAi = route.params?.reason === "ai";
+
+  // The import or the reading that was asked for waits underneath.
+  const goOn = useEffectEvent(() => {
+    if (deal.busy || outcome) toast(t("plans.outcomes.purchased"));
+    goBack();
+  });
+  useEffect(() => {
+    if (wantsAi && hasEverything) goOn();
+  }, [wantsAi, hasEverything]);
 
   const header = (
     <NavHeader leave="close">
@@ -63,7 +75,7 @@ export function PaywallScreen({ route }: ScreenProps<"Paywall">): ReactElement {
   );
   return (
     <Screen header={header} footer={footer}>
-      <PlanStatus wantsAi={route.params?.reason === "ai"} />
+      <PlanStatus wantsAi={wantsAi} />
       <Benefits />
       {!hasEverything && (
         <>

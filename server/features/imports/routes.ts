@@ -2,7 +2,7 @@ import multipart from "@fastify/multipart";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { requireAi } from "@lobbycall/domain/plans/entitlement";
 import { idInput } from "@lobbycall/domain/schemas/fields";
-import { documentReadingSchema, importJobSchema, reviewedDraftInput } from "@lobbycall/domain/schemas/import";
+import { fileReadingSchema, importJobSchema, reviewedDraftInput } from "@lobbycall/domain/schemas/import";
 import { HOUR } from "@lobbycall/domain/time/dates";
 import type { FastifyRequest } from "fastify";
 import * as z from "zod";
@@ -11,6 +11,7 @@ import { resumeInterrupted, wasInterrupted } from "./analysis";
 import { createDocumentReader } from "./documentReader";
 import { listOpenImports, requireImport } from "./queries";
 import { saveAsTour } from "./saveAsTour";
+import { sheetRoutes } from "./sheets/routes";
 import { discardImport, retryImport, startImport } from "./writes";
 import { type Allowance, spend } from "../../identity/allowances";
 import { readEntitlement } from "../../identity/entitlements";
@@ -26,6 +27,7 @@ const answer = z.object({ job: importJobSchema });
 
 export const importRoutes: Routes = async (app, ctx) => {
   await app.register(multipart);
+  await sheetRoutes(app, ctx);
   const readDocument = createDocumentReader(ctx);
 
   async function requirePremium({ caller }: Pick<FastifyRequest, "caller">): Promise<void> {
@@ -109,7 +111,7 @@ export const importRoutes: Routes = async (app, ctx) => {
       schema: {
         summary: "Read a ticket or voucher, saving nothing",
         params,
-        response: { 200: documentReadingSchema },
+        response: { 200: fileReadingSchema },
       },
     },
     async (request, reply) => {

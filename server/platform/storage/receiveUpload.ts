@@ -1,6 +1,6 @@
 import type { MultipartFile } from "@fastify/multipart";
 import { cleanFileName } from "@lobbycall/domain/documents/fileName";
-import { checkFile, type FileType } from "@lobbycall/domain/documents/fileType";
+import { type ByteSource, checkFile, type FileType } from "@lobbycall/domain/documents/fileType";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { FastifyRequest } from "fastify";
@@ -11,14 +11,16 @@ import * as z from "zod";
 import { withIncomingFile } from "./incoming";
 import { type Storage, orUnavailable } from "./storage";
 
-export type ReceivedFile = {
+export type ReceivedFile<Type = FileType> = {
   localPath: string;
   fileName: string;
-  mimeType: FileType;
+  mimeType: Type;
   sizeBytes: number;
   sha256: string;
 };
-type Upload = { fields: Record<string, unknown>; file: ReceivedFile };
+type Upload<Type = FileType> = { fields: Record<string, unknown>; file: ReceivedFile<Type> };
+/** Tells a file's type from its bytes, or refuses it. */
+type Check<Type> = (file: ByteSource) => Promise<Type>;
 
 const FORM_LIMITS = { fileSize: LIMITS.fileBytes, files: 1, fields: 20, fieldSize: 4096, parts: 21 };
 
@@ -32,18 +34,28 @@ export function uploadForm(fields: z.ZodObject = z.object({})) {
   };
 }
 
-/**
- * Streams the one file of a multipart request to a local file, checks it, and lends it to `work`.
- * The local file is gone afterwards, whatever happened.
- */
+/** Receives a PDF or a picture. */
 export function receiveUpload<T>(
   storage: Storage,
   request: FastifyRequest,
   work: (upload: Upload) => Promise<T>,
 ): Promise<T> {
+  return receiveFile(storage, request, checkFile, work);
+}
+
+/**
+ * Streams the one file of a multipart request to a local file, checks it, and lends it to `work`.
+ * The local file is gone afterwards, whatever happened.
+ */
+export function receiveFile<T, Type>(
+  storage: Storage,
+  request: FastifyRequest,
+  check: Check<Type>,
+  work: (upload: Upload<Type>) => Promise<T>,
+): Promise<T> {
   return withIncomingFile(storage, async (localPath) => {
     const handle = await orUnavailable(open(localPath, "ax+", 0o600));
-    const { fields, file } = await readForm(request, handle)
+    const { fields, file } = await readForm(request, handle, check)
       .catch(refuseBrokenForm)
       .finally(() => {
         // A sender that is still writing reads no answer until the rest of its body has been taken.
@@ -54,7 +66,7 @@ export function receiveUpload<T>(
   });
 }
 
-async function readForm(request: FastifyRequest, handle: FileHandle) {
+async function readForm<Type>(request: FastifyRequest, handle: FileHandle, check: Check<Type>) {
   const fields: Upload["fields"] = {};
   let written;
   for await (const part of request.parts({ limits: FORM_LIMITS })) {
@@ -64,7 +76,7 @@ async function readForm(request: FastifyRequest, handle: FileHandle) {
   if (!written) throw new Refusal("required", { field: "file" });
 
   const { sizeBytes, sha256, headerName } = written;
-  const mimeType = await checkFile({
+  const mimeType = await check({
     sizeBytes,
     read: async (start, end) =>
       (await orUnavailable(handle.read(Buffer.alloc(end - start), 0, end - start, start))).buffer,

@@ -110,11 +110,15 @@ function toEvent(located: Located, id: string, legId: string, hasOneZone: boolea
   return withDoubts(event, [...entry.doubts, ...doubts]);
 }
 
-/** A run of days in one town is a leg. */
 export function toLegsAndEvents(entries: Entry[], newId: () => string): Pick<Draft, "legs" | "events"> {
   if (entries.length === 0) throw new Refusal("nothing_found");
-  if (entries.length > LIMITS.eventsPerTour) throw new Refusal("too_many_events");
-  const all = withUsualPlaces(locate(settleNamesakes(entries).sort((a, b) => a.date.localeCompare(b.date))));
+  const inOrder = settleNamesakes(entries).sort((a, b) => a.date.localeCompare(b.date));
+  return draftOfLocated(withUsualPlaces(locate(inOrder)), newId);
+}
+
+/** Each entry becomes an event, in their order. A run of days in one town is a leg. */
+export function draftOfLocated(all: Located[], newId: () => string): Pick<Draft, "legs" | "events"> {
+  if (all.length > LIMITS.eventsPerTour) throw new Refusal("too_many_events");
   const hasOneZone = all.every(
     ({ start, leg }) => start.timezone === leg.timezone && leg.timezone === all[0]?.leg.timezone,
   );

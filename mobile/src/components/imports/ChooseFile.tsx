@@ -33,6 +33,9 @@ export function ChooseFile({ onJob }: Props): ReactElement {
   const footer = (
     <>
       <Note tone="danger" text={upload.error} />
+      {upload.error === t("errors.unsupported_file") && (
+        <Note icon="grid-outline" text={t("imports.sheet.pointer")} />
+      )}
       {upload.error && file && (
         <Button kind="primary" label={t("common.retry")} onPress={() => upload.run(file)} />
       )}

@@ -1,12 +1,12 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { LIMITS } from "@lobbycall/domain/limits";
 import {
-  documentPatchInput,
   type Extracted,
   extractedFieldSchema,
+  extractedInput,
   type TourDocument,
 } from "@lobbycall/domain/schemas/document";
-import type { DocumentReading } from "@lobbycall/domain/schemas/import";
+import type { FileReading } from "@lobbycall/domain/schemas/import";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,12 +24,13 @@ import { Note } from "../ui/Note";
 import { UnconfirmedTag } from "../ui/Tag";
 
 const FIELDS = extractedFieldSchema.options;
+const DATES = ["date", "checkIn", "checkOut"];
 const BLANK: Extracted = Object.fromEntries(FIELDS.map((field) => [field, null]));
-const resolver = zodResolver(documentPatchInput.shape.extracted.unwrap().unwrap());
+const resolver = zodResolver(extractedInput);
 
-type Props = { document: TourDocument; reading: DocumentReading };
+type Props = { document: TourDocument; reading: FileReading; onReadAgain: () => unknown };
 
-export function ReadingForm({ document, reading }: Props): ReactElement {
+export function ReadingForm({ document, reading, onReadAgain }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const toast = useToast();
@@ -44,8 +45,7 @@ export function ReadingForm({ document, reading }: Props): ReactElement {
   const [showsAll, setShowsAll] = useState(false);
 
   async function keep(extracted: Extracted) {
-    await backend.documents.update(document.id, { extracted });
-    await refresh();
+    await backend.documents.update(document.id, { extracted, readFrom: reading.sha256 }).finally(refresh);
     toast(t("imports.document.kept"));
   }
 
@@ -56,7 +56,13 @@ export function ReadingForm({ document, reading }: Props): ReactElement {
       form={form}
       onSubmit={keep}
     >
-      <Note tone="primary" icon="sparkles" text={t("imports.document.check")} />
+      {(reading.sha256 ?? document.sha256) === document.sha256 ? (
+        <Note tone="primary" icon="sparkles" text={t("imports.document.check")} />
+      ) : (
+        <Note tone="changed" text={t("imports.document.replaced")}>
+          <Button kind="outline" size="small" label={t("imports.document.again")} onPress={onReadAgain} />
+        </Note>
+      )}
       <Group>
         {FIELDS.filter((field) => showsAll || found[field]).map((field) => {
           const isUnsure =
@@ -70,6 +76,7 @@ export function ReadingForm({ document, reading }: Props): ReactElement {
               name={field}
               max={LIMITS.address}
               label={t(`imports.fields.${field}`)}
+              hint={DATES.includes(field) ? t("imports.document.dateExample") : null}
               autoCorrect={false}
               unconfirmed={isUnsure}
               accessory={isUnsure && <UnconfirmedTag />}

@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { usePlan } from "../../hooks/plans/usePlan";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 
@@ -10,9 +9,7 @@ import { Row } from "../ui/Layout";
 export function OtherWaysIn(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { mayUseAi } = usePlan();
-  const startImport = () =>
-    mayUseAi ? navigation.navigate("Import") : navigation.navigate("Paywall", { reason: "ai" });
+  const startImport = () => navigation.navigate("Import");
   return (
     <Row wrap>
       <Button grow kind="outline" icon="sparkles-outline" label={t("tours.import")} onPress={startImport} />

@@ -1,26 +1,35 @@
 import { Refusal } from "@lobbycall/domain/refusal";
-import { useNavigation } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { usePlan } from "./usePlan";
-import type { StackNavigation } from "../../types/navigation";
 import { useActions } from "../app/useActions";
+import { useGoBack } from "../ui/useGoBack";
 
-/** Swaps the screen for the paywall unless I have Premium. A plan that ends later takes no edits away. */
-export function usePremiumScreen(): boolean {
-  const navigation = useNavigation<StackNavigation>();
+/**
+ * Covers the screen with the paywall unless I have Premium. Buying uncovers it, and declining leaves it too.
+ * A plan that ends later takes no edits away.
+ */
+export function usePremiumScreen(offersPremium = true): boolean {
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const isFocused = useIsFocused();
   const { refresh } = useActions();
   const { mayUseAi } = usePlan();
   const [isAllowed, setIsAllowed] = useState(mayUseAi);
-  const [hasAsked, setHasAsked] = useState(false);
+  const wasOffered = useRef(false);
   if (mayUseAi && !isAllowed) setIsAllowed(true);
 
-  useEffect(() => {
-    if (isAllowed) return;
+  const offerOrLeave = useEffectEvent(() => {
+    if (wasOffered.current) return goBack();
+    wasOffered.current = true;
+    navigation.navigate("Paywall", { reason: "ai" });
     // Premium may have been bought elsewhere since this device last heard.
-    if (hasAsked) navigation.replace("Paywall", { reason: "ai" });
-    else void refresh().then(() => setHasAsked(true));
-  }, [isAllowed, hasAsked, navigation, refresh]);
+    void refresh();
+  });
+  useEffect(() => {
+    if (isFocused && offersPremium && !isAllowed) offerOrLeave();
+  }, [isFocused, offersPremium, isAllowed]);
   return isAllowed;
 }
 

@@ -1,6 +1,7 @@
 import { LIMITS } from "@lobbycall/domain/limits";
 
 import { review } from "./review";
+import { sheet } from "./sheet";
 
 export const imports = {
   title: "Import itinerary",
@@ -23,6 +24,7 @@ export const imports = {
   closed: { saved: "Saved as a tour", discarded: "This import was discarded", open: "Open the tour" },
   unavailable: "Couldn’t open this import",
   review,
+  sheet,
   discard: {
     title: "Discard this import?",
     text: "The draft and the uploaded file will be deleted.",
@@ -35,8 +37,8 @@ export const imports = {
     check: "Check these against the document. Nothing is saved yet.",
     readOnly: "Check these against the document. Only someone who can change it can keep them.",
     again: "Read the new file",
-    checkOutFirst: "Check-out is before check-in.",
-    dateExample: "Write a date that exists, like 2027-03-05.",
+    replaced: "The file has been replaced since this was read.",
+    dateExample: "Year first, like 2027-03-05",
     view: "View document",
     more: "Show all fields",
     keep: "Keep with document",

@@ -1,6 +1,7 @@
 import { LIMITS } from "@lobbycall/domain/limits";
 
 import { review } from "./review";
+import { sheet } from "./sheet";
 import type { imports as english } from "../en/imports";
 import type { Korean } from "../korean";
 
@@ -25,6 +26,7 @@ export const imports: Korean<typeof english> = {
   closed: { saved: "투어로 저장했어요", discarded: "삭제한 초안이에요", open: "투어 열기" },
   unavailable: "초안을 열지 못했어요",
   review,
+  sheet,
   discard: {
     title: "초안을 삭제할까요?",
     text: "초안과 올린 파일이 모두 삭제돼요.",
@@ -37,8 +39,8 @@ export const imports: Korean<typeof english> = {
     check: "문서와 맞는지 확인해 주세요. 아직 저장 전이에요.",
     readOnly: "문서와 맞는지 확인해 주세요. 문서를 수정할 수 있는 사람만 저장할 수 있어요.",
     again: "새 파일 읽기",
-    checkOutFirst: "체크아웃이 체크인보다 빨라요.",
-    dateExample: "2027-03-05처럼 실제로 있는 날짜를 입력해 주세요.",
+    replaced: "읽은 뒤에 파일이 교체됐어요.",
+    dateExample: "예: 2027-03-05",
     view: "문서 보기",
     more: "모든 항목 보기",
     keep: "문서에 저장",

@@ -2,33 +2,31 @@ import { draftFromTicket, isBoardingPass } from "@lobbycall/domain/imports/draft
 import { type Line, textOf } from "@lobbycall/domain/imports/layout/lines";
 import { draftFromModel } from "@lobbycall/domain/imports/modelAnswer";
 import { readItinerary } from "@lobbycall/domain/imports/readItinerary";
-import { readTicket } from "@lobbycall/domain/imports/readTicket";
-import { Refusal } from "@lobbycall/domain/refusal";
+import { readFiledTicket } from "@lobbycall/domain/imports/ticket/holdersPages";
 import { randomUUID } from "node:crypto";
-import { Worker } from "node:worker_threads";
 
 import { askModel } from "./model";
 import { openPages, type Page } from "./pages";
-import { type ItineraryTask, type Report, STEP_MS, type Task, type TicketTask } from "./task";
+import { report, serveTask } from "./serveTask";
+import { type ItineraryTask, STEP_MS, type TicketTask } from "./task";
 
 const MODEL_MS = 300_000;
-/** The rest of a ticket is its conditions of carriage, or other people's passes. */
+/** Unless a holder or a flight is looked for, the rest of a ticket is its conditions of carriage. */
 const TICKET_PAGES = 2;
+/** Printed pages take no time. Scanned ones are searched for this long, since someone is waiting. */
+const SEARCH_MS = 40_000;
 
-/** Pictures and WebAssembly lie outside V8's heap limit, and can keep this thread busy, so another watches. */
-const MEMORY_WATCH = `setInterval(() => {
-  if (process.memoryUsage.rss() > Number(process.argv.at(-1))) process.kill(process.pid, "SIGKILL");
-}, 50)`;
-
-const report = (message: Report) => void process.send?.(message);
-
-async function readPages(pages: Page[]): Promise<Line[][]> {
+async function readPages(
+  pages: Page[],
+  isEnough = (count: number) => count === pages.length,
+): Promise<Line[][]> {
   const read: Line[][] = [];
   const onStep = () =>
     report({ progress: { pagesRead: read.length, pageCount: pages.length }, allowMs: STEP_MS });
   for (const page of pages) {
     onStep();
     read.push(await page.read(onStep));
+    if (isEnough(read.length)) break;
   }
   return read;
 }
@@ -50,17 +48,11 @@ async function itinerary({ bytes, fileName, today, model }: ItineraryTask) {
   return draftFromModel(await askModel(model, lines.map(textOf), today), lines, occasion);
 }
 
-async function ticket({ bytes, around }: TicketTask) {
-  const pages = (await openPages(bytes)).slice(0, TICKET_PAGES);
-  return readTicket(await readPages(pages), await barcodesOn(pages), around);
+async function ticket({ bytes, ...filing }: TicketTask) {
+  const opened = await openPages(bytes);
+  const searchEnds = Date.now() + (filing.holder || filing.flightNumber ? SEARCH_MS : 0);
+  const pages = await readPages(opened, (count) => count >= TICKET_PAGES && Date.now() >= searchEnds);
+  return readFiledTicket(pages, (indexes) => barcodesOn(indexes.flatMap((at) => opened[at] ?? [])), filing);
 }
 
-new Worker(MEMORY_WATCH, { eval: true, execArgv: [], argv: process.argv.slice(2) }).unref();
-process.once("disconnect", () => process.exit());
-process.once("message", async (task: Task) => {
-  try {
-    report({ result: await (task.kind === "itinerary" ? itinerary(task) : ticket(task)) });
-  } catch (error) {
-    report(error instanceof Refusal ? { refusal: error.code } : { fault: String(error) });
-  }
-});
+serveTask((task: ItineraryTask | TicketTask) => (task.kind === "itinerary" ? itinerary(task) : ticket(task)));

@@ -14,6 +14,14 @@ type Options = {
   memoryBytes?: number;
 };
 
+/** Each program loads only the libraries that its task needs, and so starts sooner. */
+const PROGRAMS: Record<Task["kind"], string> = {
+  itinerary: "./reader.child",
+  ticket: "./reader.child",
+  sheet: "../sheets/sheet.child",
+  export: "../sheets/export.child",
+};
+
 /** Enough for a HEIC at the limit of pixels, whose decoder holds the picture twice. */
 const MEMORY_BYTES = 1.5 * 2 ** 30;
 
@@ -25,7 +33,7 @@ export function runReader<T extends Task>(
   task: T,
   { signal, limitMs, log, onProgress, memoryBytes = MEMORY_BYTES }: Options,
 ): Promise<Results[T["kind"]]> {
-  const { path, execArgv } = childEntry("./reader.child", import.meta.url);
+  const { path, execArgv } = childEntry(PROGRAMS[task.kind], import.meta.url);
   const child = fork(path, [String(memoryBytes)], {
     execArgv,
     serialization: "advanced",

@@ -1,0 +1,82 @@
+import { columnLabel, TYPE_LABELS } from "./labels";
+import { compareEvents } from "../day/order";
+import { shiftLocal, startDateOf } from "../editor/retime";
+import { chosenFlags, isListedNightBefore } from "../edits/eventRules";
+import { EVENT_FIELDS } from "../events/fields";
+import { CANCELLED_LABELS } from "../events/labels";
+import { travellersOf } from "../parties/roster";
+import { findCountry } from "../places/countries";
+import type { KnownTour } from "../review/compare";
+import type { TourEvent } from "../schemas/event";
+import type { ColumnRole } from "../schemas/sheet";
+import type { Locale } from "../schemas/user";
+import { dateOf, timeOf } from "../time/dates";
+import { endZone, startInstant } from "../time/eventTimes";
+import { toInstant } from "../time/zones";
+
+/** The export's columns in their order, each with its width in characters. The first is the date. */
+export const EXPORTED_COLUMNS = {
+  date: 12,
+  startLocal: 9,
+  endLocal: 7,
+  title: 32,
+  type: 10,
+  city: 16,
+  locationName: 30,
+  address: 36,
+  destinationName: 30,
+  destinationAddress: 36,
+  flightNumber: 9,
+  carrier: 14,
+  partyIds: 14,
+  connectedUserIds: 20,
+  contactName: 16,
+  contactPhone: 18,
+  notes: 40,
+  cancelled: 11,
+  unconfirmedFields: 14,
+  localAddress: 30,
+  destinationLocalAddress: 30,
+  region: 16,
+  timezone: 20,
+  endDate: 12,
+  endTimezone: 20,
+  id: 38,
+} satisfies Partial<Record<ColumnRole, number>>;
+type Exported = keyof typeof EXPORTED_COLUMNS;
+
+/** Left out where the end is plainly that day's, so that a new date moves the whole event. */
+function endDateOf(event: TourEvent): string | null {
+  if (!event.endLocal) return null;
+  const fitsDayBefore =
+    toInstant(shiftLocal(event.endLocal, -1), endZone(event)) >= (startInstant(event) ?? Infinity);
+  return fitsDayBefore || dateOf(event.endLocal) !== startDateOf(event) ? dateOf(event.endLocal) : null;
+}
+
+/** A tour as headings and a row for each event, in a form that `readSheet` reads back. */
+export function exportRows(tour: KnownTour, locale: Locale): string[][] {
+  const roles = Object.keys(EXPORTED_COLUMNS) as Exported[];
+  const legs = new Map(tour.legs.map((leg) => [leg.id, leg]));
+  const names = new Map(tour.members.map(({ userId, displayName, email }) => [userId, displayName ?? email]));
+  const rows = [...tour.events].sort(compareEvents).map((event) => {
+    const leg = legs.get(event.legId);
+    const { parties, others } = travellersOf(event, tour);
+    const cells: Record<Exported, string | null | undefined> = {
+      ...event,
+      startLocal: event.startLocal && timeOf(event.startLocal) + (isListedNightBefore(event) ? " +1" : ""),
+      endLocal: event.endLocal && timeOf(event.endLocal),
+      endDate: endDateOf(event),
+      type: TYPE_LABELS[event.type][locale],
+      city: leg?.city,
+      region: leg && findCountry(leg.countryCode)?.[locale],
+      partyIds: parties.map(({ name }) => name).join(", "),
+      connectedUserIds: others.flatMap((id) => names.get(id) ?? []).join(", "),
+      cancelled: event.cancelled ? CANCELLED_LABELS[locale].cancelled : null,
+      unconfirmedFields: chosenFlags(event.unconfirmedFields, [event])
+        .map((flag) => EVENT_FIELDS[flag].label[locale])
+        .join(", "),
+    };
+    return roles.map((role) => cells[role] ?? "");
+  });
+  return [roles.map((role) => columnLabel(role)[locale]), ...rows];
+}

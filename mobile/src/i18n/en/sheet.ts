@@ -1,0 +1,35 @@
+import { LIMITS } from "@lobbycall/domain/limits";
+
+export const sheet = {
+  title: "Add from a spreadsheet",
+  intro: "A routing, a schedule or a flight list",
+  introText: "You see what is new or changed before anything is saved, so the next version doubles nothing.",
+  limits: `An .xlsx or .csv, up to ${LIMITS.sheetRows} rows and ${LIMITS.fileBytes / 2 ** 20} MB.`,
+  choose: "Choose a file",
+  paste: "Paste rows here",
+  pasteHint: "Copy them from Excel or Google Sheets, with their headings.",
+  readPasted: "Read these rows",
+  pasted: "pasted rows",
+  pointer: "Is it a spreadsheet? Open the tour’s plan and tap Add from a spreadsheet. That is free.",
+  columns: "Columns",
+  whichSheet: "Sheet",
+  column: "Column {{number}}",
+  guessed: "The tinted columns were recognised by their cells. Tap any to correct it.",
+  noEvents: "These columns give no event. One must be the date, and another say what happens or where.",
+  whichDate: "Which day is {{written}}?",
+  whichDateText: "Your answer holds for every date in the sheet.",
+  toReview_one: "Review {{count}} event",
+  toReview_other: "Review {{count}} events",
+  allRead: "All were read",
+  notRead: "Not read: {{headings}}",
+  chooseAgain:
+    "A file that you choose takes the place of the draft under review. To change its columns, choose it again.",
+  reread: {
+    title: "Read the sheet again?",
+    text: "The corrections that you have made in the review will be lost.",
+    confirm: "Read again",
+  },
+  discard: { title: "Discard this draft?", text: "The tour stays as it is.", confirm: "Discard" },
+  export: "Export .xlsx",
+  exportFailed: "The spreadsheet couldn’t be made. Try again.",
+};
