@@ -52,8 +52,9 @@ function detailsOf(row: DraftEvent, event: EventFields): Partial<EventFields> {
     (field) => row[field] !== null && !saysTheSame(field, row, event),
   );
   // An airport brings its address, and a show that is called after its venue takes the new one's name.
-  for (const { name, address } of Object.values(END_FIELDS))
-    if (news.includes(name) && row[address]) news.push(address);
+  for (const { name, address, localAddress } of Object.values(END_FIELDS))
+    if (news.includes(name) && row[address] && row[address] !== event[address])
+      news.push(address, ...(row.row?.isExact ? [] : [localAddress]));
   if (news.includes("locationName") && [row, event].every((own) => own.title === own.locationName))
     news.push("title");
   return pick(

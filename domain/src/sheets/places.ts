@@ -34,7 +34,7 @@ function toEnd(type: EventType, name?: string, address?: string): Place | null {
   if (!place?.name) return place;
   if (type !== "journey_flight") return { ...place, town: place.town ?? stopNamed(place.name)?.town ?? null };
   const airport = airportNamed(place.name);
-  return { ...place, ...airport, address: place.address ?? airport?.address ?? null };
+  return { ...place, ...airport, ...(place.address && { address: place.address, localAddress: null }) };
 }
 
 /** The places of an exported row, to the letter. */

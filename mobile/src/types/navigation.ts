@@ -38,6 +38,7 @@ export type StackRoutes = {
   DocumentDetails: InTour<{ documentId: string }>;
   DocumentReading: InTour<{ documentId: string }>;
   Import: { jobId?: string } | undefined;
+  Spreadsheet: InTour;
   Invite: InTour;
   MemberEditor: InTour<{ userId: string }>;
   /** `people` are the ids that a new party starts with, between commas. */
