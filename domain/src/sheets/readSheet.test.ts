@@ -78,9 +78,16 @@ test("a row a day gives an event for each timed column, and a stay for each new 
   expect(reviewOf(sheet).unreadLines).toHaveLength(2);
 });
 
+test("a curfew after midnight is in the night after the show, in whatever order the columns stand", () => {
+  expect(eventsIn("Curfew|Set time|Venue|City|Date\n12:00 AM|10:00 PM|Lido|Berlin|2027-03-15")).toEqual([
+    "2027-03-15T22:00 show Set time, Berlin / Lido",
+    "2027-03-16T00:00 call_time Curfew, Berlin / Lido startLocal:after_midnight",
+  ]);
+});
+
 test("a state's column says which town is meant, and a cancelled row is no live show", () => {
   const { legs, events } = reviewOf(
-    "date|venue|city|state\n9/28/2027|Barn|Portland|ME\n9/30/2027|Shed (CANCELLED)|Aurora CO|CO",
+    "date|venue|city|state\n9/28/2027|Barn|Portland|ME\n9/30/2027|Shed (CANCELLED)|Frisco CO|CO",
   );
   expect(legs.map(({ timezone }) => timezone)).toEqual(["America/New_York", "America/Denver"]);
   expect(events).toMatchObject([

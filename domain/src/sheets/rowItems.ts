@@ -25,6 +25,7 @@ export type SheetItem = Item & {
 export type SheetKind = { isListOfDates: boolean; listsOnlyCities: boolean };
 
 const USUAL_CHECK_OUT = "11:00";
+const ENDS_THE_DAY = /curfew|(?:load|get)[ _-]?out|bus[ _]call|after ?(?:show|party)|철수|종료/i;
 const PLACE_FIELDS = ["locationName", "address"] as const;
 
 const typeNamed = remembering(typeOf);
@@ -87,12 +88,14 @@ function typeOfRow(cells: Cells, isExact: boolean): { type: EventType | null; is
 function toldItem(row: SheetRow, cells: Cells, { isListOfDates }: SheetKind): SheetItem {
   const isExact = row.eventId !== null;
   const found = typeOfRow(cells, isExact);
-  const type = found.type ?? (isListOfDates && cells.locationName ? "show" : "call_time");
+  const type =
+    found.type ?? (isListOfDates && (cells.locationName ?? !cells.startLocal) ? "show" : "call_time");
   const { place, destination } = isExact ? exactPlaces(cells) : placesOf(type, cells);
   const written = cells.flightNumber && withoutTba(cells.flightNumber);
   const read =
     type === "journey_flight" &&
-    (readFlightNumber(written ?? "") ?? findFlightNumber(written || (cells.title ?? ""))?.flightNumber);
+    (readFlightNumber(written ?? "") ??
+      findFlightNumber(written ? `${cells.carrier ?? ""} ${written}` : (cells.title ?? ""))?.flightNumber);
   const flightNumber = isExact ? (cells.flightNumber?.toUpperCase() ?? null) : read || null;
   const journey =
     destination?.name && journeyTitle(flightNumber ?? written ?? cells.type ?? "", place, destination);
@@ -110,8 +113,11 @@ function toldItem(row: SheetRow, cells: Cells, { isListOfDates }: SheetKind): Sh
       cells.title ??
       (journey || flightNumber || (type === "show" && place?.name) || cells.type || row.source),
     // "KTX 101", or the second flight of "KE901 / AF1234".
-    notes: written && !isExact && readFlightNumber(written) !== (flightNumber ?? "") ? [written] : [],
-    doubts: doubtsWhere({ type: !found.isSure && "by_default" }),
+    notes:
+      written && !isExact && !(flightNumber && (readFlightNumber(written) ?? /^\d+$/.test(written)))
+        ? [written]
+        : [],
+    doubts: doubtsWhere({ type: (!found.isSure || cells.title !== row.cells.title) && "by_default" }),
     stated: [
       ...given.filter((field) => field in cells),
       ...(cells.type && found.isSure ? (["type"] as const) : []),
@@ -131,7 +137,7 @@ function timedItems({ timed, source }: SheetRow): SheetItem[] {
     if (isDayOff(text) || /^(?:x|no)$/i.test(text)) return [];
     const type = typeNamed(heading.replaceAll("_", " "));
     const title =
-      tidy(heading.replace(/(?<!call|set|stage)[ _]?times?$|(?<=..) ?(?:시간|시각)$/i, "")) || heading;
+      tidy(heading.replace(/(?<!(?:call|set|stage)[ _]?)times?$|(?<=..) ?(?:시간|시각)$/i, "")) || heading;
     const item = anItem(source, { title, doubts: doubtsWhere({ type: !type && "by_default" }) });
     const isCancelled = CANCELLED.test(text);
     return atTimes(
@@ -150,7 +156,7 @@ function withTitle(cells: Cells): Cells {
 }
 
 /** A row is one event, or a day with its journey, its timed columns and its show. */
-export function itemsOf(row: SheetRow, kind: SheetKind): SheetItem[] {
+function itemsAsWritten(row: SheetRow, kind: SheetKind): SheetItem[] {
   const start = row.cells.startLocal ?? (row.timeOfDate || undefined);
   if (row.eventId) return atTimes(toldItem(row, row.cells, kind), start, row.cells.endLocal);
 
@@ -195,9 +201,14 @@ export function itemsOf(row: SheetRow, kind: SheetKind): SheetItem[] {
     start,
     cells.endLocal,
   );
-  // The day's times are read in their order, in which the show comes before its curfew.
-  const closing = rest.filter((item) => /curfew|(?:load|get)[ -]?out|bus call|철수/i.test(item.title));
-  return [...rest.filter((item) => !closing.includes(item)), ...shows, ...closing];
+  return [...rest, ...shows];
+}
+
+/** A day's times are read in their order. So a curfew at 00:30 comes last, whichever column it has. */
+export function itemsOf(row: SheetRow, kind: SheetKind): SheetItem[] {
+  return itemsAsWritten(row, kind).sort(
+    (a, b) => Number(ENDS_THE_DAY.test(a.title)) - Number(ENDS_THE_DAY.test(b.title)),
+  );
 }
 
 /** A hotel that a day only names is a stay from that day on. */

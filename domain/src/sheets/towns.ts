@@ -3,6 +3,7 @@ import type { SheetRow } from "./rows";
 import { inLegOrder, isWithinLeg } from "../editor/plan";
 import { townNamed } from "../imports/language/findTown";
 import { regionsNamed } from "../imports/language/regions";
+import { tidy } from "../imports/language/text";
 import { doubted, toTown, type Town } from "../imports/language/towns";
 import { NO_SHOW } from "../imports/language/vocabulary";
 import { findCities } from "../places/cities";
@@ -14,8 +15,13 @@ const keyOf = remembering(searchKey);
 
 /** The city on the first line, and its state and country on the next. "London" under State names no region. */
 const townWritten = remembering((lines) => {
-  const [city = "", ...others] = lines.split("\n");
-  const regions = others.filter((region) => regionsNamed(region).length > 0 && !city.endsWith(` ${region}`));
+  const [written = "", ...others] = lines.split("\n");
+  const regions = others.filter((region) => regionsNamed(region).length > 0);
+  // "Frisco CO" may have its state in the next column too.
+  const city = regions.reduceRight(
+    (name, region) => (name.endsWith(` ${region}`) ? tidy(name.slice(0, -region.length)) : name),
+    written,
+  );
   const town = townNamed([city, ...regions].join(", "));
   if (town.timezone) return town;
   const [region] = regions.flatMap(regionsNamed);

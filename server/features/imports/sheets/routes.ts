@@ -1,4 +1,4 @@
-import { requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
+import { may, requireActive, requirePermission } from "@lobbycall/domain/access/permissions";
 import type { ByteSource } from "@lobbycall/domain/documents/fileType";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { KnownTour } from "@lobbycall/domain/review/compare";
@@ -12,11 +12,14 @@ import * as z from "zod";
 import { type Allowance, spend } from "../../../identity/allowances";
 import type { Caller } from "../../../identity/sessions";
 import { toIso } from "../../../platform/db/columns";
+import type { Db } from "../../../platform/db/db";
 import type { Routes } from "../../../platform/http/routes";
 import { receiveFile, uploadForm } from "../../../platform/storage/receiveUpload";
 import { requireAccess } from "../../../tour/access";
+import { readEventSlices } from "../../../tour/events/queries";
 import { tourParams } from "../../../tour/params";
-import { createTourReader } from "../../../tour/reading/reader";
+import { crewContents, promoterContents } from "../../../tour/reading/contents";
+import { readNews } from "../../../tour/reading/news";
 import { runReader } from "../reader/runReader";
 import type { ExportTask, SheetTask } from "../reader/task";
 
@@ -33,13 +36,26 @@ async function checkSheetFile({ sizeBytes, read }: ByteSource): Promise<SheetTas
   return head === "PK\x03\x04" ? "xlsx" : "text";
 }
 
+/** The tour as the caller may see it. Only an export needs its events. */
+async function readTour(db: Db, caller: Caller, tourId: string, use: "sheet" | "export"): Promise<KnownTour> {
+  const access = await requireAccess(db, caller.userId, tourId);
+  const contents = may(access.viewer.role, "seeEverything")
+    ? await crewContents(db, access, null, await readNews(db, access.tour, null))
+    : await promoterContents(db, access, null);
+  const { legs, parties } = contents.shared === null ? contents.own : contents.shared;
+  const events = [];
+  if (use === "export")
+    for await (const slice of readEventSlices(db, tourId, contents.eventIds)) events.push(...slice);
+  return { legs, parties, events, members: contents.own.members };
+}
+
 /** They are free, unlike the imports whose reader they share. */
 export const sheetRoutes: Routes = async (app, { db, storage, log, now }) => {
-  const readTour = createTourReader(db);
   const inTurn = pLimit(AT_ONCE);
 
   /** The tour is read only when its turn has come, so that those who wait hold no memory. */
   function runOnTour<T extends SheetTask | ExportTask>(
+    kind: T["kind"],
     caller: Caller,
     tourId: string,
     reply: FastifyReply,
@@ -48,13 +64,7 @@ export const sheetRoutes: Routes = async (app, { db, storage, log, now }) => {
     const waiting = new AbortController();
     reply.raw.once("close", () => waiting.abort());
     return inTurn(async () => {
-      const { shared, own } = await readTour(tourId, { caller, hasWaited: false });
-      const tour = {
-        legs: shared.legs,
-        parties: shared.parties,
-        events: shared.events,
-        members: own.members,
-      };
+      const tour = await db.snapshot((snapshot) => readTour(snapshot, caller, tourId, kind));
       return runReader(taskOf(tour), { ...CAPS, log, signal: waiting.signal });
     });
   }
@@ -78,7 +88,7 @@ export const sheetRoutes: Routes = async (app, { db, storage, log, now }) => {
       const draft = await receiveFile(storage, request, checkSheetFile, ({ fields, file }) => {
         const choices = parseOrRefuse(sheetChoicesInput, fields);
         const { localPath: path, mimeType: format, fileName } = file;
-        return runOnTour(caller, tour.id, reply, ({ legs, parties, members }): SheetTask => ({
+        return runOnTour("sheet", caller, tour.id, reply, ({ legs, parties, members }): SheetTask => ({
           kind: "sheet",
           path,
           format,
@@ -101,7 +111,7 @@ export const sheetRoutes: Routes = async (app, { db, storage, log, now }) => {
     async ({ caller, params: { tourId } }, reply) => {
       await requireAccess(db, caller.userId, tourId);
       await spend(db, SHEETS, caller.userId, now());
-      const bytes = await runOnTour(caller, tourId, reply, (tour): ExportTask => ({
+      const bytes = await runOnTour("export", caller, tourId, reply, (tour): ExportTask => ({
         kind: "export",
         tour,
         locale: caller.locale,
