@@ -53,13 +53,20 @@ function personalDocuments(
   now: number,
   today: string,
 ): TourDocument[] {
+  const events = new Map(tour.events.map((event) => [event.id, event]));
+  const promoterIds = promoterIdsOf(tour.members);
+  const isTheirs = ({ forUserId, kind, eventId }: TourDocument) => {
+    if (forUserId || kind !== "ticket") return forUserId === fromId;
+    // Nobody names the holder of a ticket for a journey that one person makes alone.
+    return isSame(except(events.get(eventId ?? "")?.connectedUserIds ?? [], promoterIds), [fromId]);
+  };
   const isStillNeeded = (document: TourDocument) => {
-    const event = tour.events.find(({ id }) => id === document.eventId);
+    const event = events.get(document.eventId ?? "");
     if (!event) return document.date >= (date ?? today);
     return !event.cancelled && !isOver(event, tour.legs, now) && event.date >= (date ?? "");
   };
   return tour.documents
-    .filter((document) => document.forUserId === fromId && isStillNeeded(document))
+    .filter((document) => isTheirs(document) && isStillNeeded(document))
     .sort((a, b) => compareText(a.date, b.date));
 }
 

@@ -4,11 +4,14 @@ const DASHES = /[\u2010-\u2015\u2212\u30FC]/g;
 /** Most countries dial abroad with 00. In 001, 002, 00365 and 00700, what follows names a Korean carrier, not a country. */
 const EXIT_CODE = /^00 ?(?!365|700)(?=[2-9]\d)/;
 const NUMBER = /^(\+?[\d ()./-]+?)(?:[ ,;(]*(?:ext(?:ension)?|x|#|,|내선)[ .:=]*(\d{1,6})\)?)?$/i;
+/** No country code begins another, so one is found without a space after it. */
+const COUNTRY_CODE =
+  /[17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|(?:2[1-69]|3[578]|42|5[09]|6[7-9]|8[58]|9[679])\d/;
 /**
  * In "+44 (0)20…" and "+82 010…", the zero is dialled only from within the country.
- * Italy, San Marino, Côte d'Ivoire, Benin, Gabon and Congo keep theirs.
+ * Italy, San Marino, Côte d'Ivoire, Burkina Faso, Benin, Gabon and Congo keep theirs.
  */
-const HOME_ZERO = /^(\+(?!39|378|22[59]|24[12])(?:82|\d{1,3}(?=\D)))\D*0/;
+const HOME_ZERO = new RegExp(`^(\\+(?!39|378|22[569]|24[12])(?:${COUNTRY_CODE.source}))\\D*0`);
 /** With the country code. */
 const DIGITS = { fewest: 7, most: 15 };
 

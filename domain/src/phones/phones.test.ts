@@ -12,6 +12,8 @@ test.each([
   ["+82 10-1234-5678", "tel:+821012345678"],
   ["+82 010-1234-5678", "tel:+821012345678"],
   ["+8201012345678", "tel:+821012345678"],
+  ["+4407700900123", "tel:+447700900123"],
+  ["+226 01 23 45 67", "tel:+22601234567"],
   ["(+82) 10.1234.5678", "tel:+821012345678"],
   ["＋８２　１０－１２３４－５６７８", "tel:+821012345678"],
   ["\u202A+1 (213) 555\u20110142\u202C", "tel:+12135550142"],
@@ -52,6 +54,15 @@ test("in every country, a mobile number as it is written at home rings the same 
     expect(dial(readInCountries(example.formatNational(), [country])[0].phone), country).toBe(
       `tel:${example.number}`,
     );
+  }
+});
+
+test("in every country, a home zero left after the country code is not dialled", () => {
+  for (const country of getCountries()) {
+    const example = getExampleNumber(country, examples);
+    const { countryCallingCode, nationalNumber, number } = example;
+    if (example.formatNational().replace(/\D/g, "") === `0${nationalNumber}`)
+      expect(dial(`+${countryCallingCode}0${nationalNumber}`), country).toBe(`tel:${number}`);
   }
 });
 

@@ -1,3 +1,4 @@
+import { partiesByDay } from "@lobbycall/domain/parties/handovers";
 import { withParties } from "@lobbycall/domain/parties/roster";
 import { planTakeover, vacanciesOf } from "@lobbycall/domain/parties/takeover";
 import { anEvent } from "@lobbycall/domain/testing/records";
@@ -80,6 +81,30 @@ test("a replacement gets parties and single events from the chosen day, tickets 
 
   await t.offline(() => app.undo(undo));
   expect(whoIsWhere(await t.read())).toEqual(before);
+});
+
+test.each([
+  ["2027-03-05", "ben cleo"],
+  [null, "ben dae"],
+])("after a replacement from %s, the party brings %s to another event on the 4th", async (date, expected) => {
+  const { app, events, dae, ...t } = await cleosWeek();
+  events.added = await t.addEvent({ title: "added", startLocal: "2027-03-04T06:00" });
+  await t.takeOver({ toId: dae.id, date });
+  const partiesOn = partiesByDay(t.copy(), MOMENT.now);
+  const revisions = [events.added, events.everyone].map((before) => {
+    const people = withParties(before, idsOf(t.b), { ...t.copy(), parties: partiesOn(before.date) });
+    return { kind: "event", id: before.id, before, after: { ...before, ...people } };
+  });
+  await t.offline(() => app.save(t.id, revisions));
+  expect(await t.whoIsOn("added", "everyone")).toEqual([expected, "ben dae"]);
+});
+
+test("a ticket with no holder needs reissuing if the one replaced was to travel alone", async () => {
+  const { app, events, dae, ...t } = await cleosWeek();
+  const ticket = await t.upload({ eventId: events.single.id, kind: "ticket" });
+  await t.upload({ eventId: events.without.id, kind: "ticket" });
+  await app.refresh();
+  expect(t.plan({ toId: dae.id }).tickets).toEqual([ticket]);
 });
 
 test("someone who has left can be replaced afterwards, also on what was planned for their party since", async () => {

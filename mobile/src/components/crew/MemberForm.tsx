@@ -8,12 +8,14 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { deviceCountry } from "../../device/locale";
+import { useMe } from "../../hooks/account/useMe";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useCrewChanges } from "../../hooks/crew/useCrewChanges";
 import { useEditorForm } from "../../hooks/form/useEditorForm";
 import { PhoneField } from "../contacts/PhoneField";
 import { FormScreen } from "../form/FormScreen";
 import { FormTextField } from "../form/FormTextField";
+import { ScheduleActions } from "../parties/ScheduleActions";
 import { Group } from "../ui/Group";
 
 type Props = { copy: TourCopy; member: Member };
@@ -21,6 +23,8 @@ type Props = { copy: TourCopy; member: Member };
 export function MemberForm({ copy, member }: Props): ReactElement {
   const { t } = useTranslation();
   const name = useFormat().person(member);
+  // Others have the schedule's actions on their sheet, which one's own row skips.
+  const isMe = useMe().user.id === member.userId;
   const { setDetails } = useCrewChanges(copy.tour.id);
   const [opened] = useState(detailsOf(member));
   const form = useEditorForm<MemberDetails, MemberDetails>(opened, zodResolver(memberDetailsInput));
@@ -61,6 +65,7 @@ export function MemberForm({ copy, member }: Props): ReactElement {
           autoCorrect={false}
         />
       </Group>
+      {isMe && <ScheduleActions tour={copy.tour} member={member} />}
     </FormScreen>
   );
 }

@@ -36,9 +36,7 @@ export function MemberSheet(props: Props): ReactElement {
   return (
     <Sheet title={name} sub={sub} onClose={onClose}>
       <MemberDetails tour={copy.tour} member={member} />
-      {mayNow(copy.tour, "plan") && member.role !== "promoter" && (
-        <ScheduleActions member={member} onLeave={onClose} />
-      )}
+      <ScheduleActions tour={copy.tour} member={member} onLeave={onClose} />
       {may(copy.tour.role, "manageCrew") && <OwnersActions {...props} />}
     </Sheet>
   );

@@ -27,6 +27,7 @@ export function PeopleSection({ form }: Props): ReactElement {
       <TravellersField
         members={tour.members}
         parties={tour.parties ?? []}
+        date={form.values.date}
         value={{ partyIds: form.values.partyIds, connectedUserIds: travellers }}
         groups={groups}
         onChange={({ partyIds, connectedUserIds: ids }) =>

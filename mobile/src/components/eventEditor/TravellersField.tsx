@@ -1,5 +1,6 @@
 import { NOBODY_ID } from "@lobbycall/domain/crew/nobody";
 import { isSame } from "@lobbycall/domain/edits/merge";
+import { partiesByDay } from "@lobbycall/domain/parties/handovers";
 import {
   type Attendance,
   crewIdsOf,
@@ -15,6 +16,7 @@ import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from "
 import { useTranslation } from "react-i18next";
 
 import { PeopleField } from "./PeopleField";
+import { useAppStore } from "../../hooks/app/useAppStore";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useCrewByName } from "../../hooks/parties/useCrewByName";
 import { partiesText } from "../../utils/partyText";
@@ -23,6 +25,7 @@ import { PartyPills } from "../parties/PartyPills";
 type Props = {
   members: Member[];
   parties: Party[];
+  date: string;
   /** Without promoters. */
   value: Attendance;
   /** Sets of people that have no name, offered beside the parties. */
@@ -31,11 +34,20 @@ type Props = {
 };
 
 /** Who travels: parties in one tap each, and people one by one. */
-export function TravellersField({ members, parties, value, groups = [], onChange }: Props): ReactElement {
+export function TravellersField({
+  members,
+  parties,
+  date,
+  value,
+  groups = [],
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const store = useAppStore();
   const navigation = useNavigation();
   const people = useCrewByName(members);
+  const tourId = people[0]?.tourId;
   const roster = { members, parties };
   const crew = crewIdsOf(members);
   const crewIn = (partyId: string) => peopleIn([partyId], parties).filter((id) => crew.has(id));
@@ -43,7 +55,17 @@ export function TravellersField({ members, parties, value, groups = [], onChange
   // Someone who joins a party between its being picked here and the save must not count as left out on purpose.
   const [pickedAtFirst] = useState(value.partyIds);
   const known = useRef(parties);
+  const [isMakingParty, setIsMakingParty] = useState(false);
   const follow = useEffectEvent((before: Party[]) => {
+    const made = parties.find(
+      ({ id }) =>
+        !before.some((party) => party.id === id) &&
+        isSame(
+          crewIn(id),
+          value.connectedUserIds.filter((one) => crew.has(one)),
+        ),
+    );
+    if (isMakingParty && made) return onChange({ ...value, partyIds: [made.id] });
     const picked = except(value.partyIds, pickedAtFirst).filter((id) =>
       parties.some((party) => party.id === id),
     );
@@ -57,7 +79,9 @@ export function TravellersField({ members, parties, value, groups = [], onChange
   }, [parties]);
 
   function pickParties(partyIds: string[]) {
-    const { connectedUserIds } = withParties(value, partyIds, roster);
+    const copy = tourId && store.getState().copies[tourId];
+    const thatDay = copy ? partiesByDay({ ...copy, parties }, store.now())(date) : parties;
+    const { connectedUserIds } = withParties(value, partyIds, { members, parties: thatDay });
     // A second tap on the only party takes back the first, to Everyone.
     onChange({
       partyIds,
@@ -72,12 +96,14 @@ export function TravellersField({ members, parties, value, groups = [], onChange
   }
 
   const chosen = value.connectedUserIds;
-  const tourId = people[0]?.tourId;
   const makeParty = tourId &&
     chosen.length > 1 &&
     value.partyIds.length === 0 && {
       label: t("parties.fromChosen"),
-      onPress: () => navigation.navigate("PartyEditor", { tourId, people: chosen.join() }),
+      onPress() {
+        setIsMakingParty(true);
+        navigation.navigate("PartyEditor", { tourId, people: chosen.join() });
+      },
     };
   return (
     <PeopleField

@@ -1,4 +1,6 @@
+import { mayNow } from "@lobbycall/domain/access/permissions";
 import type { Member } from "@lobbycall/domain/schemas/member";
+import type { Tour } from "@lobbycall/domain/schemas/tour";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,14 +8,19 @@ import { useTranslation } from "react-i18next";
 import { Group } from "../ui/Group";
 import { ListRow } from "../ui/ListRow";
 
-type Props = { member: Member; onLeave: () => void };
+type Props = { tour: Tour; member: Member; onLeave?: () => void };
 
 /** What a planner can do with the events of someone in the crew. */
-export function ScheduleActions({ member: { tourId, userId }, onLeave }: Props): ReactElement {
+export function ScheduleActions({
+  tour,
+  member: { tourId, userId, role },
+  onLeave,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  if (!mayNow(tour, "plan") || role === "promoter") return null;
   function open(screen: "Replace" | "SameSchedule") {
-    onLeave();
+    onLeave?.();
     navigation.navigate(screen, { tourId, userId });
   }
   return (

@@ -1,10 +1,12 @@
 import { compareText } from "@lobbycall/domain/day/order";
 import { changePeople, type PeopleChange, reviseEach } from "@lobbycall/domain/editor/manyEvents";
+import { partiesByDay } from "@lobbycall/domain/parties/handovers";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { SaveSheet, type SelectionProps } from "./SaveSheet";
 import { useFormat } from "../../hooks/app/useFormat";
+import { useNow } from "../../hooks/app/useNow";
 import { toggled } from "../../utils/toggled";
 import { PartyPills } from "../parties/PartyPills";
 import { Avatar } from "../ui/Avatar";
@@ -21,9 +23,11 @@ export function PeopleSheet(selection: SelectionProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [change, setChange] = useState<Required<PeopleChange>>({ way: "putOn", userIds: [], partyIds: [] });
+  const now = useNow();
+  const partiesOn = useMemo(() => partiesByDay(copy, now), [copy, now]);
   const revisions = useMemo(
-    () => reviseEach(events, (event) => changePeople(event, change, copy.members, copy.parties)),
-    [events, change, copy],
+    () => reviseEach(events, (event) => changePeople(event, change, copy.members, partiesOn(event.date))),
+    [events, change, copy, partiesOn],
   );
   const crew = copy.members
     .filter(({ role }) => role !== "promoter")
