@@ -245,6 +245,10 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
 
     await mina.changes.erase(id, pickup.id, { field: "notes" });
     expect(JSON.stringify(await feedOf(mina))).not.toContain("M1234");
+    await mina.events.edit(id, pickup.id, { editId: "why", set: { notes: "Dock B" }, reason: "M1234" });
+    expect((await feedOf(mina))[0].reason).toBe("M1234");
+    await mina.changes.erase(id, pickup.id, { field: "reason" });
+    expect(JSON.stringify(await feedOf(mina))).not.toContain("M1234");
     await mina.events.delete(id, pickup.id);
     expect(await feedOf(dana)).toMatchObject([{ field: "event", newValue: null }]);
     await mina.members.remove(id, dana.id);

@@ -120,8 +120,8 @@ export function crewResources(caller: Caller): Pick<Backend, "members"> {
         requireMayRemove(viewer, userId);
         memberOf(tour, userId).hasLeft = userId === viewer.userId;
         removeMember(caller, tour, userId);
-        for (const [code, { madeBy, inviteeId }] of tour.invites)
-          if (revokeLinks && madeBy === userId && !inviteeId) tour.invites.delete(code);
+        for (const [code, { madeBy }] of tour.invites)
+          if (revokeLinks && madeBy === userId) tour.invites.delete(code);
       },
       async listFormer(tourId) {
         const { tour, viewer } = accessTo(caller, tourId);

@@ -4,6 +4,7 @@ import {
   eraseFromReceipt,
   type ErasureInput,
   erasureInput,
+  savesWithReason,
 } from "@lobbycall/domain/changes/erasing";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 
@@ -25,6 +26,12 @@ export function eraseHistory(caller: Caller, tourId: string, eventId: string, in
     if (old.restoredFrom) eventIds.push(old.restoredFrom);
     return eraseFromEntry(erasure, old);
   });
+  if (input.field === "reason") {
+    const saves = savesWithReason(tour.changes.filter((old) => eventIds.includes(old.eventId ?? "")));
+    tour.changes = tour.changes.map((old) =>
+      saves.includes(old.changedAt) ? { ...old, reason: null } : old,
+    );
+  }
   for (const [key, receipt] of tour.receipts)
     tour.receipts.set(key, eraseFromReceipt(erasure, eventIds, receipt));
   const kept = tour.restorables.get(eventId);

@@ -11,6 +11,7 @@ test("invites, roles and erasing", async ({ people, shot, t, allowProblem }) => 
   await tour.addMember(joon, "member");
   await tour.addMember(theo, "editor");
   await theo.api.post(`${tour.path}/invites`, { role: "member" });
+  await theo.api.post(`${tour.path}/invites`, { role: "member", email: "sam@example.com" });
   const email = "sora@example.com";
   const { inviteCode } = await owner.api.post(`${tour.path}/invites`, { role: "promoter", email });
   const van = await tour.addEvent({
@@ -22,7 +23,8 @@ test("invites, roles and erasing", async ({ people, shot, t, allowProblem }) => 
     connectedUserIds: [joon.id],
   });
   await tour.editEvent(van.id, { notes: "Passport M1235" });
-  await tour.editEvent(van.id, { notes: "Side door" });
+  const correction = { editId: "correction", set: { notes: "Side door" }, reason: "M1235" };
+  await owner.api.put(`${tour.path}/events/${van.id}`, correction);
 
   const his = await people.signIn(theo, { ...MORNING, path: `/join/${inviteCode}` });
   await expect(his.getByText(t("crew.invite.alreadyOnTour"))).toBeVisible();
@@ -44,6 +46,7 @@ test("invites, roles and erasing", async ({ people, shot, t, allowProblem }) => 
   await page.getByText("Theo", { exact: true }).click();
   await button(page, t("crew.remove.action")).click();
   await expect(page.getByRole("checkbox")).toBeChecked();
+  await shot(page, "remove-member");
   await answer(t("crew.remove.action"));
   await expect(his.getByText(t("crew.lost.removed", { tour: "Spring 2027" }))).toBeVisible();
   expect(JSON.stringify(await owner.api.get(`${tour.path}/invites`))).not.toContain(theo.id);
@@ -72,6 +75,11 @@ test("invites, roles and erasing", async ({ people, shot, t, allowProblem }) => 
   await button(page, t("changes.erase.action")).click();
   await shot(page, "erase-choice");
   await answer(t("fields.notes"));
+  await answer(t("changes.erase.confirm"));
+  await expect(page.getByText(t("changes.erase.choose"))).toBeHidden();
+  await button(page, t("changes.erase.action")).click();
+  await answer(t("fields.reason"));
+  await shot(page, "erase-reasons");
   await answer(t("changes.erase.confirm"));
   await page.getByText(t("changes.erase.value")).scrollIntoViewIfNeeded();
   await expect(page.getByText(/M123/)).toHaveCount(0);

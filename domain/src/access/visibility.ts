@@ -77,7 +77,7 @@ export function isOfPresentDocument(
 export function asToldToPromoter(entry: ChangeEntry): ChangeEntry {
   if (entry.field === "event") return { ...entry, alsoReplaced: null };
   if (entry.field !== "connectedUserIds") return entry;
-  return { ...entry, field: "event", oldValue: null, newValue: entry.eventTitle };
+  return { ...entry, field: "event", oldValue: null, newValue: entry.eventTitle, alsoReplaced: null };
 }
 
 /** A member without what the viewer may not know of them. */

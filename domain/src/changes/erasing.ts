@@ -18,12 +18,17 @@ import type { Role } from "../schemas/member";
 
 const ERASABLE_FIELDS = fieldsWhere("erasable", true);
 
-/** Without `field`, everything of a deleted event. */
-export const erasureInput = z.object({ field: z.enum(ERASABLE_FIELDS).optional() });
+/** `reason` stands for the reasons given for an event's changes. Without `field`, everything of a deleted event. */
+export const erasureInput = z.object({ field: z.enum([...ERASABLE_FIELDS, "reason"]).optional() });
 export type ErasureInput = z.infer<typeof erasureInput>;
 
 /** Every value that these fields have had is to go, but for those of `present`, which is null for a deleted event. */
 export type Erasure = { fields: EventField[]; present: TourEvent | null };
+
+/** The saves that gave a reason. A save's reason is on the entries of all its events, and must go from them all. */
+export function savesWithReason(entries: Pick<ChangeEntry, "reason" | "changedAt">[]): string[] {
+  return [...new Set(entries.flatMap(({ reason, changedAt }) => (reason ? changedAt : [])))];
+}
 
 /** Stands where a value's absence would mean something else, as it does in the entry that adds an event. */
 export const ERASED_TEXT = "…";
@@ -102,10 +107,11 @@ export function eraseFromReceipt({ fields }: Erasure, eventIds: string[], receip
   };
 }
 
-/** The fields of which these entries of an event hold an earlier value. All of them, if there are more entries. */
+/** What these entries of an event hold that can be erased. Everything, if there are more entries. */
 export function fieldsWorthErasing(present: TourEvent, entries: ChangeEntry[], hasMore: boolean) {
-  return ERASABLE_FIELDS.filter((field) => {
+  const fields = ERASABLE_FIELDS.filter((field) => {
     const erasure = { fields: withDependants(field), present };
     return hasMore || entries.some((entry) => eraseValues(erasure, entry).oldValue !== entry.oldValue);
   });
+  return hasMore || savesWithReason(entries).length > 0 ? [...fields, "reason" as const] : fields;
 }

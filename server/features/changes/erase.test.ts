@@ -75,6 +75,25 @@ test("erasing a deleted event takes its restorable copy too, and still tells the
   expect(await t.mailToJoon()).toContain("One of your events · Spring Tour\nFri 5 Mar\nRemoved");
 });
 
+test("erasing an event's reasons takes them from every event of those saves, from mail and from a promoter's device", async () => {
+  const t = await afterSlip("notes");
+  const pia = await t.join("promoter");
+  const show = await t.addEvent({ connectedUserIds: [pia.id] });
+  await ok(t.edit(t.owner, show.id, { notes: "Dock B" }, { reason: "Roadworks" }));
+  const set = { startLocal: "2027-03-05T09:00" };
+  const edits = [t.eventId, show.id].map((id) => ({ kind: "event", id, set }));
+  const reason = `In hospital ${randomUUID()}`;
+  await ok(t.owner.post(`${t.path}/edits`, { editId: "both", reason, tellPromoters: true, edits }));
+  const { cursor } = await t.read(pia);
+
+  expect(await tablesHolding(reason)).toEqual(["changes", "urgent_notices"]);
+  expect([await t.erase("?field=reason"), await t.erase("?field=reason")]).toEqual(["204", "204"]);
+  expect(await tablesHolding(reason)).toEqual([]);
+  expect((await t.read(pia, cursor)).full).toBe(true);
+  expect((await t.read()).changes.flatMap((entry) => entry.reason ?? [])).toEqual(["Roadworks"]);
+  expect(await t.mailToJoon()).toContain("09:00");
+});
+
 test("erasing reaches the history from before a restore, also in an archived tour", async () => {
   const t = await afterSlip("notes");
   await ok(t.owner.delete(t.eventPath));

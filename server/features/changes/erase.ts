@@ -4,6 +4,7 @@ import {
   eraseFromReceipt,
   type Erasure,
   type ErasureInput,
+  savesWithReason,
 } from "@lobbycall/domain/changes/erasing";
 import { pick } from "@lobbycall/domain/edits/merge";
 import { EMPTY_DETAILS } from "@lobbycall/domain/events/fields";
@@ -26,6 +27,10 @@ const putEntries = preparedInsert("put_entries", changes, [
   changes.position,
 ]);
 const putReceipts = preparedInsert("put_receipts", writes, [writes.tourId, writes.cursor]);
+
+const eventIdsOf = (rows: Pick<EntryRow, "eventId">[]) => [
+  ...new Set(rows.flatMap((row) => row.eventId ?? [])),
+];
 
 /** Newest first, and on through the ids that the event had before it was restored. */
 async function historyOf(write: MemberWrite, eventId: string): Promise<EntryRow[]> {
@@ -76,6 +81,34 @@ async function eraseFromMail({ tx, tour }: MemberWrite, erasure: Erasure, eventI
       .where(eq(urgentNotices.id, id));
 }
 
+async function eraseValues(write: MemberWrite, erasure: Erasure, history: EntryRow[]): Promise<string[]> {
+  const { tx, tour } = write;
+  const eventIds = eventIdsOf(history);
+  const erased = history.map((row) => eraseFromEntry(erasure, row));
+  await putEntries(tx, erased);
+  await eraseFromReceipts(write, erasure, eventIds);
+  await eraseFromMail(write, erasure, eventIds);
+  await tx
+    .update(restorables)
+    .set({ record: null })
+    .where(and(eq(restorables.tourId, tour.id), isAnyOf(restorables.id, eventIds)));
+  return eventIds;
+}
+
+async function eraseReasons({ tx, tour }: MemberWrite, history: EntryRow[]): Promise<string[]> {
+  const saves = savesWithReason(history);
+  await tx
+    .update(urgentNotices)
+    .set({ news: sql`${urgentNotices.news} - 'reason'` })
+    .where(and(eq(urgentNotices.tourId, tour.id), inArray(urgentNotices.changedAt, saves)));
+  const erased = await tx
+    .update(changes)
+    .set({ reason: null })
+    .where(and(eq(changes.tourId, tour.id), inArray(changes.changedAt, saves)))
+    .returning({ eventId: changes.eventId });
+  return eventIdsOf([...history, ...erased]);
+}
+
 export async function eraseHistory(
   write: MemberWrite,
   eventId: string,
@@ -86,20 +119,13 @@ export async function eraseHistory(
   const history = await historyOf(write, eventId);
   const attempt = { role: viewer.role, field, present, newestEntry: history[0] };
   const { erasure, entry } = decideErasure(attempt, write.save);
-  const eventIds = [...new Set(history.flatMap((row) => row.eventId ?? []))];
 
-  const erased = history.map((row) => eraseFromEntry(erasure, row));
-  await putEntries(tx, erased);
-  await eraseFromReceipts(write, erasure, eventIds);
-  await eraseFromMail(write, erasure, eventIds);
-  await tx
-    .update(restorables)
-    .set({ record: null })
-    .where(and(eq(restorables.tourId, tour.id), eq(restorables.id, eventId)));
+  const touchedIds =
+    field === "reason" ? await eraseReasons(write, history) : await eraseValues(write, erasure, history);
   write.log([entry]);
   const connected = tx
     .select({ userId: eventConnections.userId })
     .from(eventConnections)
-    .where(and(eq(eventConnections.tourId, tour.id), isAnyOf(eventConnections.eventId, eventIds)));
+    .where(and(eq(eventConnections.tourId, tour.id), isAnyOf(eventConnections.eventId, touchedIds)));
   await write.resetEveryone(or(ne(memberships.role, "promoter"), inArray(memberships.userId, connected)));
 }

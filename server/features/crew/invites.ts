@@ -150,11 +150,11 @@ export async function revokeInvite(write: MemberWrite, id: string): Promise<void
   if (invite.inviteeId) await removeMember(write, { userId: invite.inviteeId, role: invite.role });
 }
 
-/** The invites that they mailed stay, since each holds the place of someone who is expected. */
+/** Mailed ones too, since their maker knows the code. Whoever those were for keeps their place, as on expiry. */
 export async function revokeLinksOf({ tx, tour }: MemberWrite, userId: string): Promise<void> {
   await tx
     .delete(invites)
-    .where(and(eq(invites.tourId, tour.id), eq(invites.madeBy, userId), isNull(invites.inviteeId)));
+    .where(and(eq(invites.tourId, tour.id), eq(invites.madeBy, userId), isNull(invites.takenBy)));
 }
 
 /** Someone whose code has expired stays invited, with their events, until invited again or removed. */

@@ -45,6 +45,19 @@ test.each([
   },
 );
 
+test("revoking a removed editor's links ends those that they mailed, and the person invited keeps their events", async () => {
+  const t = await planTour(server);
+  const [theo, sora] = [await t.join("editor"), await server.signIn("Sora")];
+  const mailed = await ok(theo.post(`${t.path}/invites`, { role: "member", email: sora.email }));
+  const { userId } = (await t.read()).members.find(({ status }) => status === "invited");
+  await t.addEvent({ connectedUserIds: [userId] });
+  await ok(t.owner.delete(`${t.path}/members/${theo.id}?revokeLinks=true`));
+  expect(await outcome((await server.signIn()).post("/invites/accept", mailed))).toBe("404 invalid_invite");
+
+  await ok(sora.post("/invites/accept", { inviteCode: await t.invite("member", sora.email) }));
+  expect((await t.read(sora)).events).toMatchObject([{ connectedUserIds: [sora.id] }]);
+});
+
 test("someone who is off a tour can ask whether they left or were removed", async () => {
   const t = await planTour(server);
   const [joon, theo] = [await t.join("member"), await t.join("member")];

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useId, useState } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
@@ -36,7 +36,13 @@ function QuestionSheet({ question }: { question: NonNullable<Feedback["question"
         {!!text && <Text>{text}</Text>}
         {option && (
           <Group>
-            <ChoiceRow role="checkbox" title={option.label} checked={isTicked} onPress={toggle} />
+            <ChoiceRow
+              role="checkbox"
+              title={option.label}
+              sub={option.sub}
+              checked={isTicked}
+              onPress={toggle}
+            />
           </Group>
         )}
       </SheetPanel>
@@ -45,8 +51,7 @@ function QuestionSheet({ question }: { question: NonNullable<Feedback["question"
 }
 
 /** Shows questions and toasts. The app has one, and so has each sheet, which would otherwise cover them. */
-export function FeedbackOutlet(): ReactElement | null {
-  const id = useId();
+export function FeedbackOutlet({ id = "app" }: { id?: string }): ReactElement | null {
   const feedback = useFeedback();
   const { question, toast, outlets } = useStore(feedback);
   useWithoutActionToast();

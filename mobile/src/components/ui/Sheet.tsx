@@ -1,5 +1,5 @@
 import { NavigationContext } from "@react-navigation/native";
-import { type ReactElement, use, useEffect } from "react";
+import { type ReactElement, use, useEffect, useId } from "react";
 import { useStore } from "zustand";
 
 import { FeedbackOutlet } from "./FeedbackOutlet";
@@ -10,7 +10,11 @@ type Props = SheetWindowProps & { visible?: boolean };
 
 export function Sheet({ visible = true, interrupts, ...panel }: Props): ReactElement | null {
   const { onClose } = panel;
-  const isAsking = useStore(useFeedback(), ({ question }) => question !== null);
+  const id = useId();
+  const isCovered = useStore(
+    useFeedback(),
+    ({ question, outlets }) => outlets.includes(id) && (question !== null || outlets.at(-1) !== id),
+  );
   const screen = use(NavigationContext);
   // The browser's Back or a link can leave the screen, which stays mounted, with its sheet over the next one.
   useEffect(
@@ -19,9 +23,9 @@ export function Sheet({ visible = true, interrupts, ...panel }: Props): ReactEle
   );
   if (!visible) return null;
   return (
-    <SheetWindow title={panel.title} onClose={onClose} interrupts={interrupts}>
-      <SheetPanel {...panel} isCovered={isAsking} />
-      <FeedbackOutlet />
+    <SheetWindow title={panel.title} onClose={onClose} interrupts={interrupts} isCovered={isCovered}>
+      <SheetPanel {...panel} isCovered={isCovered} />
+      <FeedbackOutlet id={id} />
     </SheetWindow>
   );
 }

@@ -15,10 +15,16 @@ export function useErase(tourId: string, eventId: string, onErased: () => void) 
   const { changes } = useBackend();
   const { refresh } = useActions();
 
+  function wordsFor(field: ErasureInput["field"]) {
+    if (!field) return { title: t("changes.erase.allQuestion"), text: t("changes.erase.allText") };
+    const text = t("changes.erase.text");
+    return field === "reason"
+      ? { title: t("changes.erase.reasonsQuestion"), text: `${t("changes.erase.reasonsText")} ${text}` }
+      : { title: t("changes.erase.question", { field: fieldLabel(t, field) }), text };
+  }
+
   return useTask(async ({ field }: ErasureInput) => {
-    const words = field
-      ? { title: t("changes.erase.question", { field: fieldLabel(t, field) }), text: t("changes.erase.text") }
-      : { title: t("changes.erase.allQuestion"), text: t("changes.erase.allText") };
+    const words = wordsFor(field);
     if (!(await confirm({ ...words, confirm: t("changes.erase.confirm"), destructive: true }))) return;
     // The edit that took the value out may still be on its way.
     await refresh();

@@ -26,11 +26,13 @@ export function useRemoveMember(copy: TourCopy, member: Member, onRemoved: () =>
   const name = useFormat().person(member);
 
   return useTask(async () => {
-    const open = await invites.list(tourId);
-    const count = open.filter(({ madeBy, email }) => madeBy === userId && email === null).length;
+    const theirs = (await invites.list(tourId)).filter(({ madeBy }) => madeBy === userId);
+    const count = theirs.length;
+    const emails = theirs.flatMap(({ email }) => email ?? []).join(", ");
     const chosen = { revokeLinks: true };
     const option = {
       label: t("crew.remove.revokeLinks", { count }),
+      sub: emails ? t("crew.remove.inviteAgain", { emails }) : undefined,
       onChange: (isTicked: boolean) => void (chosen.revokeLinks = isTicked),
     };
     const coming =

@@ -8,7 +8,7 @@ type Question = {
   cancel?: string;
   destructive?: boolean;
   /** Something more that a yes does. It starts ticked. */
-  option?: { label: string; onChange: (isTicked: boolean) => void };
+  option?: { label: string; sub?: string; onChange: (isTicked: boolean) => void };
 };
 type Toast = { text: string; failed?: boolean; action?: { label: string; onPress: () => unknown } };
 

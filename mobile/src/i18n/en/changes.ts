@@ -97,6 +97,8 @@ export const changes = {
     question: "Erase the earlier values of {{field}}?",
     text: "They go from the history and from waiting mail, and from each device when it next connects. Mail that was sent can’t be taken back. This can’t be undone.",
     done: "Earlier values erased",
+    reasonsQuestion: "Erase the reasons for this event’s changes?",
+    reasonsText: "That includes reasons shared with other events that changed with it.",
     allAction: "Erase this event for good",
     allQuestion: "Erase this event for good?",
     allText:

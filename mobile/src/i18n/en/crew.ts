@@ -55,6 +55,7 @@ export const crew = {
     text: "The itinerary and its files go from their devices. They need a new invite to come back.",
     revokeLinks_one: "Revoke the invite link they made",
     revokeLinks_other: "Revoke the {{count}} invite links they made",
+    inviteAgain: "Then invite {{emails}} again. Their events and tickets stay.",
   },
   nobody: {
     name: "Nobody",

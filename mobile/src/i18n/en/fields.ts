@@ -12,5 +12,6 @@ export const fields = {
   partyName: "Party name",
   userIds: "People",
   defaultTimezone: "Time zone",
+  reason: "Reasons",
   other: "Another detail",
 };

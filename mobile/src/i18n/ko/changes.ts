@@ -92,6 +92,8 @@ export const changes: Korean<typeof english> = {
     question: "‘{{field}}’의 이전 내용을 지울까요?",
     text: "변경 기록과 아직 보내지 않은 메일에서 지워지고, 각 기기에서는 다음에 연결될 때 지워져요. 이미 보낸 메일은 지울 수 없어요. 지운 내용은 되돌릴 수 없어요.",
     done: "이전 내용을 지웠어요",
+    reasonsQuestion: "이 일정의 변경 사유를 지울까요?",
+    reasonsText: "함께 변경한 다른 일정에 붙은 같은 사유도 지워져요.",
     allAction: "이 일정 완전히 지우기",
     allQuestion: "이 일정을 완전히 지울까요?",
     allText:

@@ -53,6 +53,7 @@ export const crew: Korean<typeof english> = {
     question: "{{name}} 님을 내보낼까요?",
     text: "그분의 기기에서 일정과 파일이 지워져요. 다시 참여하려면 새 초대가 필요해요.",
     revokeLinks_other: "그분이 만든 초대 링크 {{count}}개도 철회",
+    inviteAgain: "{{emails}}에는 초대를 다시 보내 주세요. 배정한 일정과 티켓은 그대로예요.",
   },
   nobody: {
     name: "아무도 없음",

@@ -14,5 +14,6 @@ export const fields: Korean<typeof english> = {
   partyName: "팀 이름",
   userIds: "인원",
   defaultTimezone: "시간대",
+  reason: "변경 사유",
   other: "기타 항목",
 };
