@@ -46,5 +46,6 @@ export async function startPostgres() {
     /** Drops every connection, where SIGTERM would wait for them. */
     stop: () => program.stop("SIGINT"),
     start: program.start,
+    pid: program.pid,
   };
 }

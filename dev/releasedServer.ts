@@ -1,19 +1,39 @@
+import { execFile } from "node:child_process";
+import { rmSync } from "node:fs";
 import { mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
+import { promisify } from "node:util";
 
-import { type ServerProcess, startServerProcess } from "./serverProcess";
+import { NO_SETTINGS, type ServerProcess, startServerProcess } from "./serverProcess";
 import { inRoot } from "../scripts/lib/paths.js";
 import { buildServer } from "../scripts/lib/serverBuild.js";
 import type { Environment } from "../server/platform/settings";
 
-/** The server as released, without the app: for measuring, since running from source costs time and memory. */
-export async function startReleasedServer(settings?: Environment): Promise<ServerProcess> {
-  const folder = inRoot(".build/released");
+let built: Promise<string> | undefined;
+
+/** Resolves to the script of the `lobbycall` command. */
+async function build(): Promise<string> {
+  const folder = inRoot(".build/released", String(process.pid));
+  process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
   await buildServer(join(folder, "server"));
   await mkdir(join(folder, "web"), { recursive: true });
   await writeFile(join(folder, "web/script-hashes.json"), "[]");
-  return startServerProcess({
-    settings,
-    command: [process.execPath, join(folder, "server/cli.js"), "serve"],
-  });
+  return join(folder, "server/cli.js");
+}
+
+/** The server as released, without the app: for measuring, since running from source costs time and memory. */
+export async function startReleasedServer(
+  settings?: Environment,
+  nodeOptions: string[] = [],
+): Promise<ServerProcess> {
+  const command = [process.execPath, ...nodeOptions, await (built ??= build()), "serve"];
+  return startServerProcess({ settings, command });
+}
+
+/** Runs `lobbycall` with these settings alone, and resolves to what it printed. */
+export async function runCommand(args: string[], settings: Environment): Promise<string> {
+  const env = { ...process.env, ...NO_SETTINGS, ...settings };
+  // Optimising the embedded database's WebAssembly takes longer than a small backup could win back.
+  const command = ["--liftoff-only", await (built ??= build()), ...args];
+  return (await promisify(execFile)(process.execPath, command, { env })).stdout;
 }

@@ -26,7 +26,7 @@ type Options = {
   cwd?: string;
 };
 
-async function preparedDataFolder(): Promise<string> {
+export async function preparedDataFolder(): Promise<string> {
   const folder = path.join(scratchFolder(), "data");
   await rename((await createTestDatabase(null)).dataDir, folder);
   return folder;

@@ -29,7 +29,8 @@ export function createWire(serverUrl: string) {
       response.on("data", (chunk) => chunks.push(chunk)),
       "end",
     );
-    if (response.statusCode !== 200) throw new Error(`${path}: ${response.statusCode} ${chunks.join("")}`);
+    if (Number(response.statusCode) >= 300)
+      throw new Error(`${path}: ${response.statusCode} ${chunks.join("")}`);
     return Buffer.concat(chunks);
   }
 

@@ -59,3 +59,35 @@ test("the app starts with no network, and a new release waits until nothing type
   await expect(page.locator("body.next").getByTestId("sign-in-email")).toBeVisible();
   await server.close();
 });
+
+test("a maintenance page that answers during an install is not kept in the app's place", async ({
+  people,
+  allowProblem,
+}) => {
+  allowProblem(/integrity|Failed to fetch/i);
+  const webFolder = scratchFolder();
+  await cp(process.env.E2E_WEB_FOLDER!, webFolder, { recursive: true });
+  const server = await serve(webFolder);
+  const page = await people.visit({ baseURL: server.url, serviceWorkers: "allow" });
+  await waitUntilInstalled(page);
+  const outcomeOfInstalling = () =>
+    page.evaluate(async () => {
+      const registration = await navigator.serviceWorker.ready;
+      const found = new Promise(
+        (resolve) => (registration.onupdatefound = () => resolve(registration.installing)),
+      );
+      void registration.update();
+      const worker = await found;
+      return new Promise((resolve) => (worker.onstatechange = () => resolve(worker.state)));
+    });
+  await page.getByTestId("sign-in-email").fill("mina@exam");
+
+  await publishNextRelease(webFolder);
+  const index = path.join(webFolder, "index.html");
+  const released = await readFile(index);
+  await writeFile(index, "<h1>Back in ten minutes</h1>");
+  expect(await outcomeOfInstalling()).toBe("redundant");
+  await writeFile(index, released);
+  expect(await outcomeOfInstalling()).toBe("installed");
+  await server.close();
+});

@@ -1,7 +1,10 @@
+import { allReset, everyoneOnEverything, largestTour } from "./heavyTours";
 import { killEmbedded, killOnPostgres } from "./kills";
 import { load } from "./load";
 import { damagedFiles, malformedRequests } from "./malformed";
 import { diskFull, secondServer, servicesDown } from "./outages";
+import { restoredBackup } from "./restored";
+import { hungDatabase, slowLink, slowMail } from "./slowness";
 import { twoServers } from "./twoServers";
 
 /** Those that depend on neither the machine's speed nor its kernel's settings. */
@@ -13,6 +16,11 @@ export const PORTABLE_FAULTS = [
   servicesDown,
   malformedRequests,
   damagedFiles,
+  allReset,
+  everyoneOnEverything,
+  slowLink,
+  slowMail,
+  restoredBackup,
 ];
 
-export const FAULTS = [...PORTABLE_FAULTS, diskFull, load];
+export const FAULTS = [...PORTABLE_FAULTS, hungDatabase, largestTour, diskFull, load];

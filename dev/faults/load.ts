@@ -3,15 +3,14 @@ import assert from "node:assert/strict";
 import { setTimeout as sleep } from "node:timers/promises";
 
 import { openDatabase } from "../../server/app/database";
-import { openSession } from "../../server/identity/sessions";
-import { findOrCreateUser } from "../../server/identity/users";
 import { createLog } from "../../server/platform/log";
-import { type Account, createApi } from "../api";
+import type { Account } from "../api";
 import { startPostgres } from "../postgres";
 import { startReleasedServer } from "../releasedServer";
 import type { ServerProcess } from "../serverProcess";
 import { median, percentile } from "../statistics";
 import { createWire } from "../wire";
+import { enterAccount } from "./crowd";
 import { type Fault, smallTour } from "./fault";
 import { heldPath } from "./follow";
 
@@ -20,18 +19,9 @@ const MOST_MB = 500;
 /** How far memory may rise from the second quarter of the run to the last, and still count as flat. */
 const MOST_GROWTH = 1.15;
 
-/** The accounts are written to the database, since one network address may not ask for this many codes. */
 async function enterCrews({ url, dataDir }: ServerProcess, databaseUrl: string, tours: number) {
   const { db, close } = await openDatabase({ databaseUrl, dataDir }, createLog("silent"));
-  async function account(name: string): Promise<Account> {
-    const { id, email, locale } = await findOrCreateUser(
-      db,
-      { email: `${name}@example.com`, displayName: name, locale: "en" },
-      Date.now(),
-    );
-    const token = await openSession(db, id, Date.now());
-    return { id, email, name, locale, token, api: createApi(url, token) };
-  }
+  const account = (name: string) => enterAccount(db, url, name);
   const crews = [];
   for (let number = 0; number < tours; number++) {
     const tour = await smallTour(await account(`manager-${number}`));

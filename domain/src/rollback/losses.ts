@@ -28,6 +28,14 @@ export function stateOf({ held, present }: Loss): "missing" | "back" | "changed"
   return present ? "changed" : "missing";
 }
 
+/** A file that is uploaded again, or someone who is invited again, has a new id. */
+function isBackAsAnother(held: RecordOf<Kind>, backupAt: string, copy?: TourCopy): boolean | undefined {
+  if ("sha256" in held)
+    return copy?.documents.some(({ sha256, createdAt }) => sha256 === held.sha256 && createdAt > backupAt);
+  if (!("email" in held) || !held.email) return false;
+  return copy?.members.some(({ email, invitedAt }) => email === held.email && invitedAt > backupAt);
+}
+
 function lossesOfKind<K extends Kind>(
   kind: K,
   { pairs, backupAt, cursor }: Rollback,
@@ -46,6 +54,7 @@ function lossesOfKind<K extends Kind>(
     const present = byId.get(id) ?? null;
     // It has been deleted since the restore.
     if (!present && restored) return [];
+    if (!present && held && isBackAsAnother(held, backupAt, copy)) return [];
     const differing = held && present ? differingFields(kind, held, present) : [];
     const wentBack = held && restored ? differingFields(kind, held, restored) : [];
     const fields = differing.filter((field) => wentBack.includes(field));

@@ -4,7 +4,7 @@ import { expect, test } from "vitest";
 import { lossesOf, mendedRecord, rollbackAfter, stateOf } from "./losses";
 import { rollbackBetween } from "./rollback";
 import { NOBODY_ID } from "../crew/nobody";
-import { aMember, anEvent } from "../testing/records";
+import { aDocument, aMember, anEvent } from "../testing/records";
 import { listsOf } from "../tours/kinds";
 
 const [BEFORE, BACKUP, LATER, AFTER_RESTORE] = [1, 2, 3, 4].map((hour) => `2027-03-01T0${hour}:00:00.000Z`);
@@ -87,4 +87,15 @@ test("the list outlasts a second restore, and goes once it is put right, erased,
   expect(rollbackAfter(rollback, copyOf(AFTER_RESTORE, { events: [moved] }))).toBeNull();
   expect(rollbackAfter(rollback, { ...restored, changes: [erasure] })).toBeNull();
   expect(rollbackAfter(rollback, copyOf(AFTER_RESTORE, { events: [call] }, "promoter"))).toBeNull();
+});
+
+test("a document that is uploaded again, and someone who is invited again, leave the list", () => {
+  const copyAt = (at) =>
+    copyOf(at, {
+      documents: [aDocument({ id: `ticket ${at}`, createdAt: at })],
+      members: [aMember({ userId: at, email: "tom@example.com", status: "invited", invitedAt: at })],
+    });
+  const rollback = rollbackBetween(copyAt(LATER), copyOf(BEFORE, {}), BACKUP);
+  expect(lossesOf(rollback, copyOf(BEFORE, {}))).toHaveLength(2);
+  expect(lossesOf(rollback, copyAt(AFTER_RESTORE))).toEqual([]);
 });

@@ -75,7 +75,7 @@ function flagLines({ oldValue, newValue }: ChangeEntry, { t }: Wording): ChangeL
   }));
 }
 
-function flightText(json: string, event: TourEvent | undefined, { t, format }: Wording): string {
+export function flightText(json: string, event: TourEvent | undefined, { t, format }: Wording): string {
   const { status, estDeparture } = JSON.parse(json) as FlightNews;
   const estimate = estDeparture && event && estimateText(format, estDeparture, event);
   return [t(`event.flight.states.${flightStateSchema.safeParse(status).data ?? "unknown"}`), estimate]

@@ -83,6 +83,8 @@ export async function storeWorkspace(write: TourWrite, space: LoadedWorkspace): 
     space.documentRows.filter(({ id }) => changedIds.has(id)),
     documents,
   );
+  // Its tickets can gain more than an event had, and deleting it must work in a full tour too.
+  write.acceptGrowth();
   await write.put("documents", documents);
   const kept = space.restorables
     .changes()

@@ -67,6 +67,12 @@ export class TourWrite {
     await mapGivingWay(versions, ({ before, after }) => (this.#growth += sizeOf(after) - sizeOf(before)));
   }
 
+  /** For growth that the rules have allowed already. */
+  acceptGrowth(): void {
+    this.tour.sizeBytes += this.#growth;
+    this.#growth = 0;
+  }
+
   /** Adds or replaces whole rows, as a set. */
   async put<K extends Kind>(kind: K, rows: Omit<RowOf<K>, "changedAt">[]): Promise<void> {
     if (rows.length === 0) return;

@@ -1,15 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
 
+import { Banner } from "./Banner";
 import { useAppState } from "../../hooks/app/useAppState";
 import { useLastUpdated } from "../../hooks/sync/useLastUpdated";
-import { colors, radii, sizes } from "../../theme";
-import { Icon } from "../ui/Icon";
-import { Row } from "../ui/Layout";
-import { Text } from "../ui/Text";
-import { Touchable } from "../ui/Touchable";
+import { RollbackBanner } from "../rollback/RollbackBanner";
 
 /** Every save waits for a moment, and a banner that flashed each time would only push the screen about. */
 const SLOW_SEND_MS = 2000;
@@ -25,8 +21,7 @@ function useHasLasted(isSo: boolean, ms: number): boolean {
 
 type Props = { tourId?: string };
 
-/** Goes in a screen's header, under the title. */
-export function SyncBanner({ tourId }: Props): ReactElement | null {
+function ConnectionBanner({ tourId }: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const online = useAppState((state) => state.online);
@@ -46,46 +41,25 @@ export function SyncBanner({ tourId }: Props): ReactElement | null {
     refused > 0 && t("sync.refused", { count: refused }),
     waiting > 0 && state && t("sync.waiting", { count: waiting }),
     isExpired && t("sync.signInAgain"),
-  ].filter(Boolean);
+  ].filter((concern) => typeof concern === "string");
 
   return (
-    <Touchable
+    <Banner
       testID="sync-banner"
-      aria-live="polite"
+      icon={online ? onlineIcon : "cloud-offline"}
+      state={state}
+      concerns={concerns}
       onPress={() => navigation.navigate("Outbox")}
-      style={styles.banner}
-    >
-      <Icon name={online ? onlineIcon : "cloud-offline"} size={18} color="white" />
-      <Row grow wrap spread gap={0} style={styles.words}>
-        {state && (
-          <Text font="label" color="white">
-            {state}
-          </Text>
-        )}
-        {concerns.length > 0 && (
-          <Text font="label" color="brass">
-            {concerns.join(" · ")}
-          </Text>
-        )}
-      </Row>
-      <Icon name="chevron-forward" size={16} color="white" />
-    </Touchable>
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  banner: {
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 7,
-    minHeight: sizes.touch,
-    marginHorizontal: sizes.margin,
-    marginBottom: sizes.cardGap,
-    paddingVertical: 6,
-    paddingLeft: 14,
-    paddingRight: 10,
-    borderRadius: radii.control,
-    backgroundColor: colors.ink,
-  },
-  words: { columnGap: 8 },
-});
+/** Goes in a screen's header, under the title. */
+export function SyncBanner({ tourId }: Props): ReactElement {
+  return (
+    <>
+      <ConnectionBanner tourId={tourId} />
+      <RollbackBanner tourId={tourId} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { compareEvents } from "@lobbycall/domain/day/order";
+import { type Loss, lossesOf, lostTourFields } from "@lobbycall/domain/rollback/losses";
+import type { Rollback } from "@lobbycall/domain/rollback/rollback";
+import { useMemo } from "react";
+
+import { canBeSentAgain } from "../../sync/sendingAgain";
+import { useFormat } from "../app/useFormat";
+import { useNow } from "../app/useNow";
+import { useTourCopy } from "../tours/useTourCopy";
+
+export type Losses = ReturnType<typeof useLosses>;
+
+function withEventsInOrder(losses: Loss[]): Loss[] {
+  const ofEvents = losses.flatMap((loss) => {
+    const event = loss.kind === "events" && (loss.held ?? loss.present);
+    return event ? { loss, event } : [];
+  });
+  ofEvents.sort((a, b) => compareEvents(a.event, b.event));
+  return [...losses.filter(({ kind }) => kind !== "events"), ...ofEvents.map(({ loss }) => loss)];
+}
+
+/** How the tour on show, with its unsent edits, still differs from what this device held before a restore. */
+export function useLosses(rollback: Rollback) {
+  const copy = useTourCopy(rollback.tour.id);
+  const time = useFormat().moment(rollback.backupAt, useNow());
+  const lists = useMemo(() => {
+    const isTourGone = rollback.cursor === null && !copy;
+    const all = copy || isTourGone ? withEventsInOrder(lossesOf(rollback, copy)) : [];
+    const tourFields = lostTourFields(rollback, copy);
+    return {
+      isTourGone,
+      tourFields,
+      toSend: all.filter(canBeSentAgain),
+      byHand: all.filter((loss) => loss.fields.includes("flightStatus") || !canBeSentAgain(loss)),
+      count: all.length + tourFields.length,
+    };
+  }, [rollback, copy]);
+  return { rollback, copy, time, ...lists };
+}
