@@ -37,6 +37,6 @@ export const meApi = (http: Http) => ({
   update: (data: ProfileInput) => http.json(meSchema, { method: "PATCH", url: "/me", data }),
   delete: () => http.empty({ method: "DELETE", url: "/me" }),
   readCalendarLink: () => http.json(calendarStateSchema, { url: "/me/calendar" }),
-  makeCalendarLink: () => http.json(calendarLinkSchema, { method: "POST", url: "/me/calendar" }),
+  makeCalendarLink: () => http.json(calendarLinkSchema, { method: "POST", url: "/me/calendar", data: {} }),
   endCalendarLink: () => http.empty({ method: "DELETE", url: "/me/calendar" }),
 });
