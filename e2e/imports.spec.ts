@@ -24,6 +24,8 @@ test("acceptance 8: a free user who taps Import itinerary gets the paywall", asy
   const page = await people.signIn(await people.create("Theo"));
   await openImport(page);
   await expect(page.getByRole("heading", { name: "Lobbycall Premium" })).toBeVisible();
+  await button(page, "Close").click();
+  await expect(button(page, "Import itinerary")).toBeVisible();
 
   await page.goto("/import");
   await expect(page.getByRole("heading", { name: "Lobbycall Premium" })).toBeVisible();

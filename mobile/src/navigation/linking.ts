@@ -45,6 +45,7 @@ export const linking: LinkingOptions<StackRoutes> = {
       SameSchedule: "tour/:tourId/same-schedule/:userId",
       Compass: "tour/:tourId/find/:userId",
       Outbox: "waiting",
+      Spreadsheet: "tour/:tourId/spreadsheet",
       Import: "import/:jobId?",
       Paywall: "premium",
       Storage: "storage",
