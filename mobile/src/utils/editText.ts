@@ -1,6 +1,7 @@
 import { END_FIELDS } from "@lobbycall/domain/handoff/place";
 import type { Conflict, FieldValue } from "@lobbycall/domain/schemas/edit";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+import { END_OF_DAY } from "@lobbycall/domain/time/eventTimes";
 import type { TFunction } from "i18next";
 
 import { fieldLabel, fieldValue, type ValueWording } from "./fieldText";
@@ -77,6 +78,8 @@ export function disputedTime(conflict: Conflict, side: Conflict["kept"]): string
     typeof theirs !== "string"
   )
     return null;
+  // It may be a check-out without a time, which only its whole line can tell.
+  if (field === "endLocal" && [yours, theirs].some((local) => local.endsWith(END_OF_DAY))) return null;
   const isAll = dateOf(yours) === dateOf(theirs) && Object.keys(disputedValues(conflict, side)).length === 1;
   return isAll ? timeOf({ yours, theirs }[side]) : null;
 }

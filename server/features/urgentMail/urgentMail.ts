@@ -3,6 +3,7 @@ import type { NetChange } from "@lobbycall/domain/changes/net";
 import type { ChangedField } from "@lobbycall/domain/schemas/change";
 import type { Flag } from "@lobbycall/domain/schemas/event";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
+import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 import { toInstant, toLocal, zoneLabel } from "@lobbycall/domain/time/zones";
 
 import type { Disclosure } from "./promoterNotices";
@@ -25,6 +26,9 @@ const dayAndTime = (words: Words, local: string) => `${dayText(words, dateOf(loc
 
 const isTime = (field: ChangedField) => field === "startLocal" || field === "endLocal";
 
+const lacksTime = (field: ChangedField, endLocal: string | null, { type }: Brief) =>
+  field === "endLocal" && endsOnDateAlone({ type, endLocal });
+
 /** Names the day only when it is not that of the event's start. */
 function timeText(words: Words, local: string, event: Brief): string {
   const isSameDay = dateOf(local) === dateOf(event.startLocal ?? event.date);
@@ -35,6 +39,7 @@ function valueText(words: Words, field: ChangedField, value: string | null, even
   if (value === null) return "–";
   if (field === "cancelled") return value === "true" ? words.cancelled : words.goingAhead;
   if (field === "date") return dayText(words, value);
+  if (lacksTime(field, value, event)) return dayText(words, dateOf(value));
   if (isTime(field)) return timeText(words, value, event);
   if (field !== "flightStatus") return value.replaceAll("\n", ", ");
   const { status, estDeparture }: FlightNews = JSON.parse(value);
@@ -46,7 +51,8 @@ function detailText(words: Words, { field, oldValue, newValue, isBack }: NetChan
   const label = words.fields[field] + (field === "flightStatus" ? words.checkWithAirline : "");
   const text = (value: string | null) => valueText(words, field, value, event);
   if (isBack) return `${label}: ${words.backTo(text(newValue))}`;
-  if (isTime(field) && oldValue && newValue && dateOf(oldValue) !== dateOf(newValue))
+  const hasTimes = isTime(field) && ![oldValue, newValue].some((value) => lacksTime(field, value, event));
+  if (hasTimes && oldValue && newValue && dateOf(oldValue) !== dateOf(newValue))
     return `${label}: ${dayAndTime(words, oldValue)} → ${dayAndTime(words, newValue)}`;
   return `${label}: ${text(oldValue)} → ${text(newValue)}`;
 }

@@ -50,7 +50,8 @@ export type UrgentNews = {
   event: Pick<
     TourEvent,
     "title" | "date" | "startLocal" | "timezone" | "locationName" | "address" | "unconfirmedFields"
-  >;
+  > &
+    Partial<Pick<TourEvent, "type">>;
   changedByName: string | null;
   /** Left out where there is none that they may read. */
   reason?: string;

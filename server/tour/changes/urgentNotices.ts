@@ -21,8 +21,8 @@ const NOTICES_PER_SAVE = 10_000;
 const insertNotices = preparedInsert("insert_urgent_notices", urgentNotices);
 
 function inBrief(event: TourEvent): UrgentNews["event"] {
-  const { title, date, startLocal, timezone, locationName, address, unconfirmedFields } = event;
-  return { title, date, startLocal, timezone, locationName, address, unconfirmedFields };
+  const { type, title, date, startLocal, timezone, locationName, address, unconfirmedFields } = event;
+  return { type, title, date, startLocal, timezone, locationName, address, unconfirmedFields };
 }
 
 function noticeFor(

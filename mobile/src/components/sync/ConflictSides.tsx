@@ -17,13 +17,13 @@ import { Text } from "../ui/Text";
 
 type Props = { notice: ConflictNotice; side: Conflict["kept"] };
 
-function ConflictSide({ notice: { tourId, madeAt, conflict }, side }: Props): ReactElement {
+function ConflictSide({ notice: { tourId, madeAt, change, conflict }, side }: Props): ReactElement {
   const wording = useEditWording(tourId);
   const { t, format } = wording;
   const now = useNow();
   const isKept = side === conflict.kept;
   const time = disputedTime(conflict, side);
-  const lines = fieldLines(wording, disputedValues(conflict, side));
+  const lines = fieldLines(wording, disputedValues(conflict, side), change.kind, change.subject.type);
   const authors = {
     yours: `${t("common.you")} · ${format.moment(madeAt, now)}`,
     theirs: conflict.changedByName ?? t("common.someone"),
