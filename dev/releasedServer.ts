@@ -21,7 +21,7 @@ async function build(): Promise<string> {
   return join(folder, "server/cli.js");
 }
 
-/** The server as released, without the app: for measuring, since running from source costs time and memory. */
+/** The server as released, for measuring: running from source costs time and memory. With no `webFolder` it has no app. */
 export async function startReleasedServer(
   settings?: Environment,
   nodeOptions: string[] = [],

@@ -49,8 +49,10 @@ test("a purchase gives Premium, a restore brings it back, and neither lowers a l
   await page.getByRole("radio", { name: "Monthly" }).click();
   await tap(page, "Subscribe for $4.99 a month");
   await expect(page.getByText("Welcome to Premium.")).toBeVisible();
+  await expect(page.getByText("Skip the typing")).toBeVisible();
   expect(await mina.api.get("/me")).toMatchObject({ entitlement: { plan: "premium", period: "monthly" } });
 
+  await page.goto("/premium");
   await grant("free");
   await expect(page.getByText("this account doesn’t show yet")).toBeVisible();
   await tap(page, "Restore purchases");
