@@ -6,10 +6,11 @@ import type { ExpoConfig } from "expo/config";
 
 import { version } from "../package.json";
 import { permissionTexts } from "./plugins/permissionTexts";
+import { palettes } from "./src/theme/palettes";
 
 const APP_ID = process.env.LOBBYCALL_APP_ID ?? "app.lobbycall";
-const PRIMARY = "#2158E8";
-const GROUND = "#F7F9FB";
+const PRIMARY = palettes.light.primary;
+const GROUND = palettes.light.ground;
 
 const icon = (name: string) => `./src/assets/generated/icons/${name}.png`;
 
@@ -24,6 +25,7 @@ const fonts = Object.entries({ Medium: 500, SemiBold: 600, Bold: 700, ExtraBold:
 const UNUSED_ANDROID_PERMISSIONS = [
   "ACCESS_BACKGROUND_LOCATION",
   "ACTIVITY_RECOGNITION",
+  "CAMERA",
   "READ_EXTERNAL_STORAGE",
   "SYSTEM_ALERT_WINDOW",
   "WRITE_EXTERNAL_STORAGE",
@@ -37,8 +39,8 @@ const config: ExpoConfig = {
   version,
   scheme: "lobbycall",
   orientation: "portrait",
-  userInterfaceStyle: "light",
-  backgroundColor: GROUND,
+  // No `backgroundColor`, which has one value for both schemes: the app colours its root view itself.
+  userInterfaceStyle: "automatic",
   primaryColor: PRIMARY,
   icon: icon("icon"),
   locales: {
@@ -49,7 +51,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleAllowMixedLocalizations: true, LSApplicationQueriesSchemes: queriedSchemes("ios") },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      LSApplicationQueriesSchemes: queriedSchemes("ios"),
+      // Share › Save Image asks in our name.
+      NSPhotoLibraryAddUsageDescription: permissionTexts.en.NSPhotoLibraryAddUsageDescription,
+    },
   },
   android: {
     package: APP_ID,
@@ -61,11 +68,13 @@ const config: ExpoConfig = {
     },
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
-  web: { bundler: "metro", output: "single", themeColor: GROUND },
+  web: { bundler: "metro", output: "single" },
   plugins: [
     "expo-apple-authentication",
     "expo-asset",
     "expo-background-task",
+    // Built with Xcode 27, an app without scenes is ended at launch by iOS 27.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     [
       "expo-font",
       {
@@ -77,7 +86,8 @@ const config: ExpoConfig = {
       "expo-image-picker",
       {
         photosPermission: permissionTexts.en.NSPhotoLibraryUsageDescription,
-        cameraPermission: false,
+        // The picker links the camera, so the App Store wants this text though it is never shown.
+        cameraPermission: permissionTexts.en.NSCameraUsageDescription,
         microphonePermission: false,
       },
     ],
@@ -98,7 +108,15 @@ const config: ExpoConfig = {
     ["expo-notifications", { icon: icon("notification"), color: PRIMARY }],
     ["expo-secure-store", { faceIDPermission: false }],
     ["expo-sensors", { motionPermission: permissionTexts.en.NSMotionUsageDescription }],
-    ["expo-splash-screen", { image: icon("splash"), imageWidth: 96, backgroundColor: GROUND }],
+    [
+      "expo-splash-screen",
+      {
+        image: icon("splash"),
+        imageWidth: 96,
+        backgroundColor: GROUND,
+        dark: { image: icon("splash"), backgroundColor: palettes.dark.ground },
+      },
+    ],
     ["./plugins/withAndroidQueries", queriedSchemes("android")],
     ["./plugins/withAsyncStorageSize", { megabytes: 200 }],
     "./plugins/withoutIosBackup",

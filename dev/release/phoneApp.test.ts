@@ -3,6 +3,7 @@ import { cpSync, readFileSync, symlinkSync } from "node:fs";
 import path from "node:path";
 import { beforeAll, describe, expect, test } from "vitest";
 
+import { palettes } from "../../mobile/src/theme/palettes";
 import { runExpo, STAND_INS } from "../../scripts/lib/expo.js";
 import { listFiles } from "../../scripts/lib/files.js";
 import { inRoot } from "../../scripts/lib/paths.js";
@@ -49,8 +50,10 @@ describe("the native projects that expo prebuild writes", () => {
     const plist = read("ios/Lobbycall/Info.plist");
     const prompts = all(plist, /<key>(\w+UsageDescription)</g);
     expect(prompts).toEqual([
+      "NSCameraUsageDescription",
       "NSLocationWhenInUseUsageDescription",
       "NSMotionUsageDescription",
+      "NSPhotoLibraryAddUsageDescription",
       "NSPhotoLibraryUsageDescription",
     ]);
     expect(
@@ -60,6 +63,29 @@ describe("the native projects that expo prebuild writes", () => {
       /UIBackgroundModes<\/key>\s*<array>(\s*<string>\w+<\/string>)*\s*<string>location</,
     );
     expect(read("ios/Lobbycall/Lobbycall.entitlements")).toContain("com.apple.developer.applesignin");
+  });
+
+  test("iOS starts the app in a scene, as iOS 27 demands", () => {
+    expect(read("ios/Lobbycall/Info.plist")).toMatch(
+      /UIApplicationSceneManifest<.*UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate</s,
+    );
+    const delegate = read("ios/Lobbycall/AppDelegate.swift");
+    expect(delegate).toContain("ExpoReactNativeFactoryProvider");
+    expect(delegate).not.toContain("startReactNative");
+  });
+
+  test("both have a dark splash, and turn dark without a restart", () => {
+    const plist = read("ios/Lobbycall/Info.plist");
+    expect(plist).toMatch(/UIUserInterfaceStyle<\/key>\s*<string>Automatic</);
+    expect(plist).not.toContain("RCTRootViewBackgroundColor");
+    expect(read("ios/Lobbycall/Images.xcassets/SplashScreenBackground.colorset/Contents.json")).toContain(
+      '"dark"',
+    );
+    expect(read("android/app/src/main/res/values-night/colors.xml")).toContain(
+      `"splashscreen_background">${palettes.dark.ground}<`,
+    );
+    expect(read("android/app/src/main/res/values/styles.xml")).toContain("DayNight");
+    expect(read("android/app/src/main/AndroidManifest.xml")).toMatch(/configChanges="[^"]*uiMode/);
   });
 
   test("iOS may run the task that catches up in the background", () => {

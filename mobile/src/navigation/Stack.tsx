@@ -28,7 +28,6 @@ import { TakeoverScreen } from "../screens/TakeoverScreen";
 import { TourEditorScreen } from "../screens/TourEditorScreen";
 import { UploadScreen } from "../screens/UploadScreen";
 import { ViewerScreen } from "../screens/ViewerScreen";
-import { colors } from "../theme";
 import type { StackRoutes } from "../types/navigation";
 
 // As on phones, so that a tab that is not shown is out of the keyboard's way.
@@ -36,7 +35,7 @@ if (isWebPage) enableScreens();
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
-const OPTIONS = { headerShown: false, contentStyle: { backgroundColor: colors.ground } };
+const OPTIONS = { headerShown: false };
 
 export function ScreenStack({ children }: { children: ReactNode }): ReactElement {
   return (
