@@ -4,12 +4,15 @@ import { expect, type People } from "./test";
 import { type EnteredTour, enterTour } from "../../dev/enterTour";
 
 export const PLANNING_DAY = "2027-03-04T10:00+09:00";
+export const LAPTOP = { width: 1280, height: 800 };
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
 export const textbox = (page: Page, name: string) => page.getByRole("textbox", { name, exact: true });
 /** A field that opens a sheet is named by its label, then its value. */
 export const picker = (page: Page, label: string) =>
   page.getByRole("button", { name: new RegExp(`^${label}`) });
+export const planRow = (page: Page, title: string) =>
+  page.getByTestId("plan-row").filter({ has: page.getByText(title, { exact: true }), visible: true });
 
 /** Two legs, with a hotel stay and a show in the first. */
 export async function plannedTour(people: People) {

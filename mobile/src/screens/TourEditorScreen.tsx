@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { MissingTour } from "../components/MissingTour";
+import { PlanAndEditor } from "../components/plan/PlanAndEditor";
 import { NewTour } from "../components/tourEditor/NewTour";
-import { TourPlan } from "../components/tourEditor/TourPlan";
 import { useTourCopy } from "../hooks/tours/useTourCopy";
 import type { ScreenProps } from "../types/navigation";
 
@@ -10,5 +10,5 @@ export function TourEditorScreen({ navigation, route }: ScreenProps<"TourEditor"
   const tourId = route.params?.tourId;
   const copy = useTourCopy(tourId);
   if (!tourId) return <NewTour onCreated={(id) => navigation.setParams({ tourId: id })} />;
-  return copy ? <TourPlan key={tourId} copy={copy} /> : <MissingTour tourId={tourId} />;
+  return copy ? <PlanAndEditor key={tourId} copy={copy} /> : <MissingTour tourId={tourId} />;
 }

@@ -1,3 +1,4 @@
+import type { DayKind } from "@lobbycall/domain/day/dayKinds";
 import type { EventType } from "@lobbycall/domain/schemas/event";
 
 import type { Tone } from ".";
@@ -12,3 +13,8 @@ export const EVENT_LOOKS = {
   call_time: { icon: "alarm", tone: "neutral" },
   other: { icon: "calendar", tone: "neutral" },
 } as const satisfies Record<EventType, { icon: IconName; tone: Tone }>;
+
+export const DAY_LOOKS = {
+  show: EVENT_LOOKS.show,
+  travel: { icon: "briefcase", tone: "teal" },
+} as const satisfies Record<DayKind, { icon: IconName; tone: Tone }>;

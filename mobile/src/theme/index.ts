@@ -93,8 +93,10 @@ export const sizes = {
   margin: 16,
   cardGap: 10,
   tabBar: 58,
-  /** On a wide window the app stays one readable column. */
+  /** The widest that a column of text stays readable. */
   column: 600,
+  /** From this window width, the plan and Today have two columns. */
+  wideFrom: 1000,
 } as const;
 
 export const shadows = {
@@ -104,3 +106,4 @@ export const shadows = {
 } as const;
 
 export const column = { width: "100%", maxWidth: sizes.column, alignSelf: "center" } as const;
+export const twoColumns = { ...column, maxWidth: 2 * sizes.column } as const;

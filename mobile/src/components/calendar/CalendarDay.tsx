@@ -1,9 +1,11 @@
+import type { DayKind } from "@lobbycall/domain/day/dayKinds";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { DayKindMarks } from "./DayKindMarks";
 import { useFormat } from "../../hooks/app/useFormat";
-import { colors, radii, sizes } from "../../theme";
+import { colors, radii, sizes, TIGHT_SCALING } from "../../theme";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
@@ -12,23 +14,24 @@ export type DayChoice = {
   first: string;
   last: string;
   today?: string;
-  /** The dates that get a dot. */
-  busyDates?: readonly string[];
+  /** The dates that get a mark. */
+  dayKinds?: Map<string, DayKind[]>;
   onPick: (date: string) => void;
 };
 
 type Props = DayChoice & { date: string };
 
-export function CalendarDay({ date, first, last, today, busyDates, onPick }: Props): ReactElement {
+export function CalendarDay({ date, first, last, today, dayKinds, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isEdge = date === first || date === last;
   const isChosen = isEdge || (first < date && date < last);
-  const isBusy = busyDates?.includes(date);
+  const kinds = dayKinds?.get(date);
   const label = [
     format.longDay(date),
     date === today && t("editor.calendar.today"),
-    isBusy && t("editor.calendar.busy"),
+    ...(kinds ?? []).map((kind) => t(`editor.calendar.kinds.${kind}`)),
+    kinds?.length === 0 && t("editor.calendar.busy"),
     isChosen && t("editor.calendar.chosen"),
   ];
   return (
@@ -36,16 +39,23 @@ export function CalendarDay({ date, first, last, today, busyDates, onPick }: Pro
       {isChosen && first < last && (
         <View style={[styles.band, date === first && styles.opens, date === last && styles.closes]} />
       )}
-      <View style={[styles.disc, date === today && styles.today, isEdge && styles.edge]}>
+      <View
+        style={[
+          styles.disc,
+          dayKinds && styles.marked,
+          date === today && styles.today,
+          isEdge && styles.edge,
+        ]}
+      >
         <Text
           font={isChosen ? "strong" : "body"}
           color={isEdge ? "white" : "ink"}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={dayKinds ? TIGHT_SCALING : 1.5}
           numberOfLines={1}
         >
           {Number(date.slice(8))}
         </Text>
-        {isBusy && <View style={[styles.dot, isEdge && styles.dotOnEdge]} />}
+        {kinds && <DayKindMarks kinds={kinds} isOnPrimary={isEdge} />}
       </View>
     </Touchable>
   );
@@ -59,13 +69,5 @@ const styles = StyleSheet.create({
   disc: { width: 40, height: 40, borderRadius: radii.pill, alignItems: "center", justifyContent: "center" },
   today: { boxShadow: `inset 0 0 0 1.5px ${colors.primary}` },
   edge: { backgroundColor: colors.primary },
-  dot: {
-    position: "absolute",
-    bottom: 4,
-    width: 4,
-    height: 4,
-    borderRadius: 2,
-    backgroundColor: colors.primary,
-  },
-  dotOnEdge: { backgroundColor: colors.white },
+  marked: { height: 42, justifyContent: "flex-start", paddingTop: 3, borderRadius: radii.tile },
 });

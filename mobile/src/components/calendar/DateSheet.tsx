@@ -5,7 +5,7 @@ import type { DayChoice } from "./CalendarDay";
 import { MonthCalendar } from "./MonthCalendar";
 import { Sheet } from "../ui/Sheet";
 
-type Props = Pick<DayChoice, "today" | "busyDates" | "onPick"> & {
+type Props = Pick<DayChoice, "today" | "dayKinds" | "onPick"> & {
   visible: boolean;
   date: string;
   title?: string;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { DayChoice } from "./CalendarDay";
 import { CalendarHeader } from "./CalendarHeader";
+import { DayKindLegend } from "./DayKindMarks";
 import { useFormat } from "../../hooks/app/useFormat";
 import { sizes } from "../../theme";
 import { Loading } from "../ui/EmptyState";
@@ -70,6 +71,7 @@ export function MonthCalendar(choice: DayChoice): ReactElement {
         onToggleYear={() => setShowsYear(!showsYear)}
       />
       <View style={styles.page}>{showsYear ? year : days}</View>
+      {choice.dayKinds && <DayKindLegend />}
     </View>
   );
 }

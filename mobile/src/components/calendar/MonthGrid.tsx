@@ -20,15 +20,15 @@ type Props = { month: string; firstWeekday: number; choice: DayChoice };
 
 /** The library lays out the weeks. Its own days and header speak only English to a screen reader. */
 export function MonthGrid({ month, firstWeekday, choice }: Props): ReactElement {
-  const { first, last, today, busyDates, onPick } = choice;
+  const { first, last, today, dayKinds, onPick } = choice;
   const pick = useRef(onPick);
   useEffect(() => {
     pick.current = onPick;
   });
   // A key typed in a form around the calendar must not draw every day again.
   const marks = useMemo(
-    () => ({ first, last, today, busyDates, onPick: (date: string) => pick.current(date) }),
-    [first, last, today, busyDates],
+    () => ({ first, last, today, dayKinds, onPick: (date: string) => pick.current(date) }),
+    [first, last, today, dayKinds],
   );
   return (
     <ChoiceContext value={marks}>

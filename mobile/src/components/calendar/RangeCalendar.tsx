@@ -13,8 +13,7 @@ import { Text } from "../ui/Text";
 
 type Range = Pick<LegFields, "startDate" | "endDate">;
 
-type Props = Range &
-  Pick<DayChoice, "today" | "busyDates"> & { error?: string | null; onChange: (range: Range) => void };
+type Props = Range & Pick<DayChoice, "today"> & { error?: string | null; onChange: (range: Range) => void };
 
 /** One tap chooses a day, and a second on a later day makes it a range. So an end never precedes its start. */
 export function RangeCalendar({ startDate, endDate, error, onChange, ...marks }: Props): ReactElement {

@@ -1,3 +1,4 @@
+import { dayKindsOf } from "@lobbycall/domain/day/dayKinds";
 import { isWithinLeg } from "@lobbycall/domain/editor/plan";
 import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -60,10 +61,9 @@ export function CopySheet({ title, tour, date, events, onCopied, onClose }: Prop
   }
 
   if (!target) {
-    const busyDates = [...new Set(tour.events.map((event) => event.date))];
     return (
       <Sheet title={title} sub={t("editor.copy.chooseDay")} onClose={close}>
-        <MonthCalendar first={date} last={date} busyDates={busyDates} onPick={setTarget} />
+        <MonthCalendar first={date} last={date} dayKinds={dayKindsOf(tour.events)} onPick={setTarget} />
       </Sheet>
     );
   }

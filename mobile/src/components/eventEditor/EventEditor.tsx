@@ -1,5 +1,6 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { changedFields } from "@lobbycall/domain/changes/entries";
+import { blankEventAfter } from "@lobbycall/domain/editor/nextEvent";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -11,11 +12,13 @@ import { CopySheet } from "./CopySheet";
 import { EventForm } from "./EventForm";
 import { useMe } from "../../hooks/account/useMe";
 import { useActions } from "../../hooks/app/useActions";
+import { useFormat } from "../../hooks/app/useFormat";
 import { useReason } from "../../hooks/offers/useReason";
 import { useSaveWithOffers } from "../../hooks/offers/useSaveWithOffers";
 import { useDeleteEvents } from "../../hooks/selection/useDeleteEvents";
 import { useGoBack } from "../../hooks/ui/useGoBack";
 import type { StackNavigation } from "../../types/navigation";
+import { momentText } from "../../utils/eventText";
 import { fieldLabel } from "../../utils/fieldText";
 
 type Props = {
@@ -23,15 +26,20 @@ type Props = {
   /** The event as it was on opening. Only what the person changes from this is sent. */
   opened: EventFields;
   eventId?: string;
+  /** In place of going back. */
+  onLeave?: () => void;
 };
 
-export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
+export function EventEditor({ copy, opened, eventId, onLeave }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation<StackNavigation>();
   const actions = useActions();
   const { user } = useMe();
   const goBack = useGoBack();
   const [copying, setCopying] = useState<EventFields | null>(null);
+  const [added, setAdded] = useState<EventFields[]>([]);
+  const last = added.at(-1);
   const { id: tourId, role } = copy.tour;
   const isPlanner = may(role, "plan");
   const typedReason = useReason();
@@ -43,6 +51,17 @@ export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
     if (!copy.legs.some((leg) => leg.id === after.legId)) throw new Refusal("unknown_leg");
     const before = eventId ? opened : null;
     return saving.save({ copy, events: [{ kind: "event", id: eventId ?? actions.newId(), before, after }] });
+  }
+
+  async function saveAndGoOn(fields: EventFields) {
+    if (await save(fields)) setAdded([...added, fields]);
+  }
+
+  function addedText({ title, date, startLocal }: EventFields): string {
+    return t("editor.event.added", {
+      title,
+      when: startLocal ? momentText(format, startLocal, "") : format.day(date),
+    });
   }
 
   function leaveDeleted() {
@@ -67,15 +86,17 @@ export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
       text: `${t("editor.event.deleteText", { title: opened.title })} ${t("selection.delete.text")}`,
     },
     run: () => deleteEvents([id]),
-    onLeave: leaveDeleted,
+    onLeave: onLeave ?? leaveDeleted,
   });
 
   return (
     <>
       <EventForm
+        key={added.length}
         heading={t(eventId ? "editor.event.edit" : "editor.event.new")}
         submitLabel={t(eventId ? "editor.saveChanges" : "editor.event.add")}
-        initial={opened}
+        initial={last ? blankEventAfter(last, copy.legs) : opened}
+        summary={last && addedText(last)}
         tour={copy}
         role={role}
         isNew={!eventId}
@@ -83,6 +104,8 @@ export function EventEditor({ copy, opened, eventId }: Props): ReactElement {
         reason={reason}
         removal={eventId && isPlanner ? removalOf(eventId) : undefined}
         onSubmit={save}
+        another={eventId ? undefined : { label: t("editor.leg.saveAndNext"), onSubmit: saveAndGoOn }}
+        onLeave={onLeave}
         onCopy={eventId && isPlanner ? setCopying : undefined}
         onAddLeg={(date) => navigation.navigate("LegEditor", { tourId, date })}
       />

@@ -80,7 +80,7 @@ export function EventForm(props: Props): ReactElement {
         reason &&
         form.isDirty && <ReasonField reason={reason} events={[form.values]} members={tour.members} />
       }
-      summary={hasCrew && !isNew && count ? t("editor.event.crewWillSee", { count }) : null}
+      summary={hasCrew && !isNew && count ? t("editor.event.crewWillSee", { count }) : frame.summary}
     >
       <Note tone="changed" text={news} />
       {initial.cancelled && <Note icon="close-circle" text={t("changes.cancellation.note")} />}

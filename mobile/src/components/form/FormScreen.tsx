@@ -1,10 +1,13 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { isWebPage } from "../../device/build";
 import { useLeaveGuard } from "../../hooks/form/useLeaveGuard";
+import { useSaveKeys } from "../../hooks/form/useSaveKeys";
 import { useBackButton } from "../../hooks/ui/useBackButton";
 import { useConfirm, useWithoutActionToast } from "../../hooks/ui/useFeedback";
 import { useGoBack } from "../../hooks/ui/useGoBack";
+import { useIsWide } from "../../hooks/ui/useIsWide";
 import { useTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
 import { NavHeader } from "../ui/Header";
@@ -77,6 +80,10 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
     leave(way);
   }
 
+  const submit = (way: (fields: Fields) => unknown) => task.run(form.handleSubmit(way));
+  useSaveKeys((withShift) => submit(withShift && another ? another.onSubmit : save));
+  const namesKeys = useIsWide() && isWebPage;
+
   const footer = (
     <>
       <Note tone="danger" text={task.error} />
@@ -88,21 +95,15 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
       )}
       <Row wrap>
         {another && (
-          <Button
-            grow
-            size="large"
-            label={another.label}
-            onPress={() => task.run(form.handleSubmit(another.onSubmit))}
-          />
+          <Button grow size="large" label={another.label} onPress={() => submit(another.onSubmit)} />
         )}
-        <Button
-          grow
-          kind="primary"
-          size="large"
-          label={submitLabel}
-          onPress={() => task.run(form.handleSubmit(save))}
-        />
+        <Button grow kind="primary" size="large" label={submitLabel} onPress={() => submit(save)} />
       </Row>
+      {namesKeys && (
+        <Text font="caption" align="center">
+          {t(another ? "editor.keys.saveOrAnother" : "editor.keys.save")}
+        </Text>
+      )}
     </>
   );
   return (

@@ -1,3 +1,4 @@
+import { dayKindsOf } from "@lobbycall/domain/day/dayKinds";
 import { isWithinLeg } from "@lobbycall/domain/editor/plan";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
@@ -62,8 +63,9 @@ function DayChoice({
   const { t } = useTranslation();
   const format = useFormat();
   if (!date) {
-    const busyDates = [...new Set(copy.events.map((event) => event.date))];
-    return <MonthCalendar first={firstDate} last={firstDate} busyDates={busyDates} onPick={setDate} />;
+    return (
+      <MonthCalendar first={firstDate} last={firstDate} dayKinds={dayKindsOf(copy.events)} onPick={setDate} />
+    );
   }
   const leavesLeg = revisions.some(
     ({ after }) => !copy.legs.some((leg) => leg.id === after.legId && isWithinLeg(after.date, leg)),

@@ -1,4 +1,4 @@
-import { busyDates } from "@lobbycall/domain/day/tourDates";
+import { dayKindsOf } from "@lobbycall/domain/day/dayKinds";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -48,7 +48,9 @@ export function DayBar({ isPinned, ...tourDay }: Props): ReactElement {
           title={t("today.goToDate")}
           date={day.date}
           today={today}
-          busyDates={busyDates(followed, scope)}
+          dayKinds={dayKindsOf(
+            scope === "everyone" ? followed.events : followed.events.filter(followed.isMine),
+          )}
           onPick={showDate}
           onClose={() => setCalendarOpen(false)}
         />

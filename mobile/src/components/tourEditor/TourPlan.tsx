@@ -4,7 +4,6 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { LegList } from "./LegList";
 import { TourFieldsGroup } from "./TourFieldsGroup";
 import { TourMenu, useTourFate } from "./TourMenu";
 import { useActions } from "../../hooks/app/useActions";
@@ -12,7 +11,9 @@ import { useLeaveGuard } from "../../hooks/form/useLeaveGuard";
 import { useToday } from "../../hooks/today/useToday";
 import { useTourDetails } from "../../hooks/tourEditor/useTourDetails";
 import type { StackNavigation } from "../../types/navigation";
+import { type Editing, PlanList } from "../plan/PlanList";
 import { SelectButton } from "../selection/SelectButton";
+import { SheetButtons } from "../sheets/SheetButtons";
 import { SyncBanner } from "../sync/SyncBanner";
 import { Button } from "../ui/Button";
 import { NavHeader } from "../ui/Header";
@@ -22,9 +23,9 @@ import { Note } from "../ui/Note";
 import { Screen } from "../ui/Screen";
 import { Text } from "../ui/Text";
 
-type Props = { copy: TourCopy };
+type Props = Editing & { copy: TourCopy };
 
-export function TourPlan({ copy }: Props): ReactElement {
+export function TourPlan({ copy, ...editing }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const actions = useActions();
@@ -63,7 +64,7 @@ export function TourPlan({ copy }: Props): ReactElement {
   );
   return (
     <Screen fixed header={header}>
-      <LegList copy={copy} today={today}>
+      <PlanList {...editing} copy={copy} today={today}>
         {isEditable ? (
           <TourFieldsGroup form={form} date={tour.startDate ?? today} />
         ) : (
@@ -110,7 +111,8 @@ export function TourPlan({ copy }: Props): ReactElement {
             )}
           </Row>
         )}
-      </LegList>
+        <SheetButtons copy={copy} />
+      </PlanList>
       {isMenuOpen && <TourMenu tour={tour} onChoose={fate.run} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );

@@ -18,6 +18,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     borderTopColor: colors.hairline,
     backgroundColor: colors.card,
+    overflow: "hidden",
   },
   first: { borderTopColor: colors.border, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {

@@ -1,13 +1,16 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, type Ref, useContext } from "react";
+import { createContext, type ReactElement, type ReactNode, type Ref, useContext } from "react";
 import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, column, sizes } from "../../theme";
+import { colors, column, sizes, twoColumns } from "../../theme";
 
 const FOOTER_PADDING = 12;
+
+/** True around a screen that stands beside the page's main one. */
+export const IsSidePane = createContext(false);
 
 type Props = {
   /** Stays above the scrolling content: a header, and any banner. */
@@ -19,6 +22,8 @@ type Props = {
   /** The content scrolls by itself or fills the screen. A list pads its end with `useBottomClearance`. */
   fixed?: boolean;
   dark?: boolean;
+  /** Its children stand side by side, across the width of two columns. */
+  split?: boolean;
   scrollProps?: ScrollViewProps & { ref?: Ref<ScrollView> };
   children?: ReactNode;
 };
@@ -44,30 +49,32 @@ export function Screen({
   floating,
   fixed,
   dark,
+  split,
   scrollProps,
   children,
 }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
+  const isSidePane = useContext(IsSidePane);
   const paddingBottom = (footer ? sizes.margin : clearance) + (floating ? sizes.touch + 8 : 0);
   const homeBar = Math.max(bottom - FOOTER_PADDING, 0);
   const insets = { paddingTop: top + 6, paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView
-      role="main"
+      role={isSidePane ? "complementary" : "main"}
       behavior="padding"
       // The keyboard covers the home bar, and may cover the room that the footer leaves for it.
       keyboardVerticalOffset={footer ? -homeBar : 0}
       style={[styles.screen, dark && styles.dark, insets]}
     >
       {dark && top > 0 && <LightStatusBar />}
-      {header && <View style={column}>{header}</View>}
+      {header && <View style={split ? twoColumns : column}>{header}</View>}
       {fixed ? (
         <View style={styles.fixed}>{children}</View>
       ) : (
         <ScrollView
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, { paddingBottom }]}
+          contentContainerStyle={[styles.content, split && styles.split, { paddingBottom }]}
           {...scrollProps}
         >
           {children}
@@ -88,6 +95,7 @@ const styles = StyleSheet.create({
   dark: { backgroundColor: colors.ink },
   fixed: { ...column, flex: 1 },
   content: { ...column, flexGrow: 1, gap: sizes.cardGap, paddingTop: 4, paddingHorizontal: sizes.margin },
+  split: { ...twoColumns, flexDirection: "row", gap: 24 },
   floating: { position: "absolute", alignSelf: "center" },
   footerGround: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.border },
   footer: { ...column, gap: 8, paddingVertical: FOOTER_PADDING, paddingHorizontal: sizes.margin },

@@ -7,6 +7,7 @@ import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Appear } from "../../device/Appear";
+import { useIsWide } from "../../hooks/ui/useIsWide";
 import { colors, column, radii } from "../../theme";
 
 export type SheetPanelProps = {
@@ -33,11 +34,12 @@ export function SheetPanel({
 }: SheetPanelProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const isWide = useIsWide();
   return (
     <KeyboardAvoidingView
       behavior="padding"
       accessibilityViewIsModal={!isCovered}
-      style={[styles.scrim, { paddingTop: top + 24 }]}
+      style={[styles.scrim, isWide && styles.centred, { paddingTop: top + 24 }]}
     >
       <View
         style={StyleSheet.absoluteFill}
@@ -46,9 +48,14 @@ export function SheetPanel({
       />
       <Appear
         from="below"
-        style={[styles.panel, tall && styles.tall, { paddingBottom: Math.max(bottom, 16) }]}
+        style={[
+          styles.panel,
+          isWide && styles.dialog,
+          tall && styles.tall,
+          { paddingBottom: Math.max(bottom, 16) },
+        ]}
       >
-        <View style={styles.handle} />
+        {!isWide && <View style={styles.handle} />}
         <Row align="top" style={styles.head}>
           <Column grow gap={2} style={styles.words}>
             <Text font="h2" heading={2}>
@@ -75,7 +82,13 @@ export type SheetWindowProps = SheetPanelProps & {
 };
 
 /** The window that a sheet lies in: it holds the focus, and closes on Escape and Android's back button. */
-export function SheetWindow({ title, onClose, interrupts, children }: SheetWindowProps): ReactNode {
+export function SheetWindow({
+  title,
+  onClose,
+  interrupts,
+  isCovered,
+  children,
+}: SheetWindowProps): ReactNode {
   // iOS never shows a modal that is asked for while a picker, a share sheet or a closing sheet is up.
   const isInPlace = interrupts && Platform.OS === "ios";
   useEffect(() => {
@@ -89,6 +102,7 @@ export function SheetWindow({ title, onClose, interrupts, children }: SheetWindo
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      aria-hidden={Platform.OS === "web" && isCovered}
       onRequestClose={onClose}
     >
       {children}
@@ -105,6 +119,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
+  centred: { justifyContent: "center" },
+  dialog: { marginBottom: 24, paddingTop: 8, borderRadius: radii.sheet },
   tall: { flexGrow: 1 },
   handle: {
     alignSelf: "center",

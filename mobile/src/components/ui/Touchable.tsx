@@ -1,14 +1,16 @@
-import type { KeyboardEvent, ReactElement } from "react";
+import type { KeyboardEvent, ReactElement, Ref } from "react";
 import {
   Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from "react-native";
 
 export type TouchableProps = Omit<PressableProps, "style" | "onPress"> & {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   onPress?: () => unknown;
 };

@@ -1,9 +1,12 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useEffect, useRef } from "react";
+import { createContext, useContext, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { holdPage } from "../../device/page";
 import { useConfirm } from "../ui/useFeedback";
+
+/** Hears whether the form inside it has unsaved text, for a screen that can close a form without being left. */
+export const UnsavedListener = createContext<((hasUnsaved: boolean) => void) | null>(null);
 
 /**
  * Asks before a screen with unsaved text is left, by whatever way.
@@ -20,6 +23,11 @@ export function useLeaveGuard(hasUnsaved: boolean): () => void {
     if (isReleased.current || (await confirm(question))) navigation.dispatch(data.action);
   });
   useEffect(() => (hasUnsaved ? holdPage() : undefined), [hasUnsaved]);
+  const tell = useContext(UnsavedListener);
+  useEffect(() => {
+    tell?.(hasUnsaved);
+    return () => tell?.(false);
+  }, [hasUnsaved, tell]);
 
   return () => {
     isReleased.current = true;

@@ -1,0 +1,78 @@
+import { whichAreNobodys } from "../crew/nobody";
+import { travellersAmong } from "../crew/travellers";
+import { compareEvents } from "../day/order";
+import { isOver } from "../day/over";
+import type { Shelf } from "../documents/shelf";
+import { hasLeft, isCancelled } from "../flights/status";
+import { isFlight } from "../journey/delays";
+import { overlapsOf, type Transfer } from "../journey/overlaps";
+import { except } from "../parties/roster";
+import type { Flag, TourEvent } from "../schemas/event";
+import { shiftDate } from "../time/dates";
+
+const DAYS_AHEAD = 14;
+
+/** Something about an event that a planner has yet to settle. */
+export type Gap =
+  | { kind: "nobody" }
+  | { kind: "overlap"; transfer: Transfer }
+  /** `unnamedFiles` counts the flight's tickets that are in nobody's name, which may be these people's. */
+  | { kind: "tickets"; userIds: string[]; unnamedFiles: number }
+  | { kind: "unconfirmed"; fields: Flag[] };
+
+export type ToDo = { event: TourEvent; gaps: Gap[] };
+
+/** A flight with no ticket at all, or only with files for the whole party, leaves nobody out. */
+function ticketGap({ byEvent }: Shelf, flight: TourEvent, travellerIds: string[]): Gap | null {
+  const tickets = (byEvent.get(flight.id) ?? [])
+    .map(({ document }) => document)
+    .filter(({ kind }) => kind === "ticket");
+  const valid = tickets.filter(({ formerFlightNumber }) => !formerFlightNumber);
+  const holderIds = valid.flatMap(({ forUserId }) => forUserId ?? []);
+  if (tickets.length === 0 || (valid.length > 0 && holderIds.length === 0)) return null;
+  const userIds = except(travellerIds, holderIds);
+  return userIds.length > 0
+    ? { kind: "tickets", userIds, unnamedFiles: valid.length - holderIds.length }
+    : null;
+}
+
+/**
+ * The events that are neither over nor cancelled and have a gap, in order, each with its gravest gap first.
+ * `coming` spans two weeks from today or, before the tour and in a break, from its next event.
+ */
+export function toDoOf(
+  shelf: Shelf,
+  today: string,
+  now: number,
+): { coming: ToDo[]; later: ToDo[]; lastDate: string } {
+  const { itinerary } = shelf;
+  const { events, legs, members } = itinerary;
+  const isNobodys = whichAreNobodys(members);
+  const travellers = travellersAmong(members);
+  const overlaps = new Map(overlapsOf(itinerary).map((transfer) => [transfer.to.event.id, transfer]));
+
+  function gapsOf(event: TourEvent): Gap[] {
+    const transfer = overlaps.get(event.id);
+    const fields = event.unconfirmedFields;
+    const gaps: (Gap | null)[] = [
+      isNobodys(event) ? { kind: "nobody" } : null,
+      transfer ? { kind: "overlap", transfer } : null,
+      isFlight(event) && !hasLeft(event) ? ticketGap(shelf, event, travellers.of(event)) : null,
+      fields.length > 0 ? { kind: "unconfirmed", fields } : null,
+    ];
+    return gaps.filter((gap) => gap !== null);
+  }
+
+  // No zone is two days ahead of another, so later events need no look at the clock.
+  const surelyAhead = shiftDate(today, 2);
+  const ahead = events
+    .filter((event) => !isCancelled(event) && (event.date > surelyAhead || !isOver(event, legs, now)))
+    .sort(compareEvents);
+  const lastDate = shiftDate(ahead.find(({ date }) => date >= today)?.date ?? today, DAYS_AHEAD - 1);
+  const all = ahead.map((event) => ({ event, gaps: gapsOf(event) })).filter(({ gaps }) => gaps.length > 0);
+  return {
+    coming: all.filter(({ event }) => event.date <= lastDate),
+    later: all.filter(({ event }) => event.date > lastDate),
+    lastDate,
+  };
+}

@@ -1,0 +1,101 @@
+import { dayKindsOf } from "@lobbycall/domain/day/dayKinds";
+import type { PlanRow } from "@lobbycall/domain/planning/planRows";
+import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
+import { FlatList, StyleSheet } from "react-native";
+
+import { LegActions, LegHeading } from "./LegRows";
+import { PlanDay } from "./PlanDay";
+import { PlanEnd } from "./PlanEnd";
+import { PlanEvent } from "./PlanEvent";
+import { PlanFilters } from "./PlanFilters";
+import type { EditorTarget } from "../../hooks/plan/useEditorPane";
+import { usePlanRows } from "../../hooks/plan/usePlanRows";
+import { sizes } from "../../theme";
+import { CardSlice } from "../ui/CardSlice";
+import { Column } from "../ui/Layout";
+import { useBottomClearance } from "../ui/Screen";
+
+/** About what a laptop shows without scrolling. */
+const FIRST_ROWS = 16;
+
+const opensCard = (row?: PlanRow) => !row || row.kind === "leg" || (row.kind === "day" && !row.leg);
+
+export type Editing = { editing?: EditorTarget; onEdit: (target: EditorTarget) => unknown };
+
+type Props = Editing & { copy: TourCopy; today: string; children: ReactNode };
+
+/** The plan, under whatever the screen puts above it. */
+export function PlanList({ copy, today, editing, onEdit, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  const paddingBottom = useBottomClearance();
+  const plan = usePlanRows(copy, today, editing);
+  const { rows, itinerary, mayPlan } = plan;
+  const tourId = copy.tour.id;
+  const dayKinds = useMemo(() => dayKindsOf(copy.events), [copy.events]);
+  const openEvent = useCallback(
+    (eventId: string) => (mayPlan ? onEdit({ eventId }) : navigation.navigate("Event", { tourId, eventId })),
+    [mayPlan, navigation, onEdit, tourId],
+  );
+
+  function contentOf(row: PlanRow): ReactElement {
+    switch (row.kind) {
+      case "leg":
+        return <LegHeading row={row} onToggle={() => plan.openLeg(row.isOpen ? null : row.leg.id)} />;
+      case "day":
+        return (
+          <PlanDay
+            row={row}
+            itinerary={itinerary}
+            kinds={dayKinds.get(row.date)}
+            isToday={row.date === today}
+            onAdd={mayPlan ? onEdit : undefined}
+          />
+        );
+      case "event":
+        return (
+          <PlanEvent
+            event={row.event}
+            gaps={row.gaps}
+            itinerary={itinerary}
+            isOpen={row.event.id === editing?.eventId}
+            onOpen={openEvent}
+          />
+        );
+      case "legActions":
+        return <LegActions row={row} onAdd={onEdit} />;
+    }
+  }
+
+  return (
+    <FlatList
+      data={rows}
+      initialNumToRender={FIRST_ROWS}
+      windowSize={7}
+      renderItem={({ item, index }) => (
+        <CardSlice isFirst={opensCard(item)} isLast={opensCard(rows[index + 1])}>
+          {contentOf(item)}
+        </CardSlice>
+      )}
+      ListHeaderComponent={
+        <Column gap={sizes.cardGap} style={styles.header}>
+          {children}
+          {copy.legs.length > 0 && <PlanFilters plan={plan} today={today} />}
+        </Column>
+      }
+      ListFooterComponent={<PlanEnd plan={plan} />}
+      ListFooterComponentStyle={styles.end}
+      keyboardShouldPersistTaps="handled"
+      // Clipping would take the focus from the fields in the header on Android.
+      removeClippedSubviews={false}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingTop: 4 },
+  header: { marginBottom: sizes.cardGap, paddingHorizontal: sizes.margin },
+  end: { flexGrow: 1, paddingHorizontal: sizes.margin },
+});
