@@ -1,6 +1,6 @@
 import { execFile } from "node:child_process";
 import { rmSync } from "node:fs";
-import { mkdir, writeFile } from "node:fs/promises";
+import { cp, mkdir, writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { promisify } from "node:util";
 
@@ -25,8 +25,11 @@ async function build(): Promise<string> {
 export async function startReleasedServer(
   settings?: Environment,
   nodeOptions: string[] = [],
+  webFolder?: string,
 ): Promise<ServerProcess> {
-  const command = [process.execPath, ...nodeOptions, await (built ??= build()), "serve"];
+  const script = await (built ??= build());
+  if (webFolder) await cp(webFolder, join(script, "../../web"), { recursive: true });
+  const command = [process.execPath, ...nodeOptions, script, "serve"];
   return startServerProcess({ settings, command });
 }
 

@@ -2,12 +2,13 @@ import { readTimeCell, spelledOut } from "./cells";
 import type { Column } from "./columns";
 import { statusOf, withStatus } from "./details";
 import { toPlace } from "./places";
-import { itemsOf, type SheetItem, stayOf } from "./rowItems";
+import { ENDS_THE_DAY, itemsOf, type SheetItem, stayOf } from "./rowItems";
 import type { SheetRow } from "./rows";
 import type { TourTowns } from "./towns";
+import { mayBelongToNightBefore } from "../edits/eventRules";
 import { doubtsWhere } from "../imports/doubts";
 import { inClockOrder, writes24Hours } from "../imports/itinerary/clockOrder";
-import type { Entry } from "../imports/itinerary/entry";
+import type { Entry, Item } from "../imports/itinerary/entry";
 import { groupedBy } from "../review/grouped";
 import type { ColumnRole } from "../schemas/sheet";
 
@@ -41,6 +42,23 @@ function inTimeOrder(rows: SheetRow[]): SheetRow[] {
   return trend < 0 && (dates[0] ?? "") > (dates.at(-1) ?? "") ? [...rows].reverse() : rows;
 }
 
+/** In a row a day, a curfew at 00:30 follows the show, whichever column it has. */
+function inItsNight(item: Item, { row: { timed }, date }: SheetEntry): Item {
+  const { start, title, doubts } = item;
+  if (
+    timed.length === 0 ||
+    start?.addedDays !== 0 ||
+    !ENDS_THE_DAY.test(title) ||
+    !mayBelongToNightBefore(`${date}T${start.time}`)
+  )
+    return item;
+  return {
+    ...item,
+    start: { ...start, addedDays: 1 },
+    doubts: [...doubts, ...doubtsWhere({ startLocal: "after_midnight" })],
+  };
+}
+
 /** Settles 4:30 and 01:30 by the party's other times that day. A flight leaves on the date that is written. */
 function withSettledClocks(entries: SheetEntry[], is24Hours: boolean): SheetEntry[] {
   const settled = new Map<SheetEntry, SheetEntry>();
@@ -50,7 +68,7 @@ function withSettledClocks(entries: SheetEntry[], is24Hours: boolean): SheetEntr
   ).values()) {
     const items = inClockOrder(run, is24Hours);
     for (const [at, entry] of run.entries()) {
-      const { start, end, doubts } = items[at] ?? entry;
+      const { start, end, doubts } = inItsNight(items[at] ?? entry, entry);
       // A row with a date of its own is on that day, in whatever order the sheet is sorted.
       settled.set(entry, {
         ...entry,

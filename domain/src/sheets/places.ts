@@ -14,9 +14,9 @@ const townIn = remembering((text) => {
   const { found } = findWhere(text);
   return found?.stands === "apart" && !found.town.doubt ? found.town : null;
 });
-const airportNamed = remembering((name) =>
-  flightPlace(name.length === 3 ? name.toUpperCase() : name, hasHangul(name)),
-);
+const airportReader = (inKorean: boolean) =>
+  remembering((name) => flightPlace(name.length === 3 ? name.toUpperCase() : name, inKorean));
+const [airportInEnglish, airportInKorean] = [airportReader(false), airportReader(true)];
 const stopNamed = remembering(groundPlace);
 const flightRouteIn = remembering(findFlightRoute);
 const placesInTitle = remembering((title): Ends => readActivity(title, false));
@@ -29,11 +29,11 @@ export function toPlace(written = "", writtenAddress = ""): Place | null {
   return { name, address, town, doubt: name && name !== written ? "tentative" : null };
 }
 
-function toEnd(type: EventType, name?: string, address?: string): Place | null {
+function toEnd(type: EventType, inKorean: boolean, name?: string, address?: string): Place | null {
   const place = toPlace(name, address);
   if (!place?.name) return place;
   if (type !== "journey_flight") return { ...place, town: place.town ?? stopNamed(place.name)?.town ?? null };
-  const airport = airportNamed(place.name);
+  const airport = (inKorean ? airportInKorean : airportInEnglish)(place.name);
   return { ...place, ...airport, ...(place.address && { address: place.address, localAddress: null }) };
 }
 
@@ -69,8 +69,9 @@ export function placesOf(type: EventType, cells: Cells): Ends {
       : cells.route || ARROW.test(oneCell)
         ? findRoute(oneCell)
         : null;
-  const place = toEnd(type, cells.origin ?? (route?.from || cells.locationName), cells.address);
-  const destination = toEnd(type, cells.destinationName ?? route?.to, cells.destinationAddress);
+  const inKorean = [title, cells.city, cells.origin, oneCell].some((text) => text && hasHangul(text));
+  const place = toEnd(type, inKorean, cells.origin ?? (route?.from || cells.locationName), cells.address);
+  const destination = toEnd(type, inKorean, cells.destinationName ?? route?.to, cells.destinationAddress);
   if (type === "journey_flight" || destination || !title) return { place, destination };
   const told = placesInTitle(title);
   return { place: place ?? told.place, destination: told.destination };

@@ -79,8 +79,11 @@ test("a row a day gives an event for each timed column, and a stay for each new 
 });
 
 test("a curfew after midnight is in the night after the show, in whatever order the columns stand", () => {
-  expect(eventsIn("Curfew|Set time|Venue|City|Date\n12:00 AM|10:00 PM|Lido|Berlin|2027-03-15")).toEqual([
+  expect(
+    eventsIn("Curfew|Set time|Load-in|Venue|City|Date\n12:00 AM|10:00 PM|4 PM|Ｌｉｄｏ|Berlin|2027-03-15"),
+  ).toEqual([
     "2027-03-15T22:00 show Set time, Berlin / Lido",
+    "2027-03-15T16:00 call_time Load-in, Berlin / Lido",
     "2027-03-16T00:00 call_time Curfew, Berlin / Lido startLocal:after_midnight",
   ]);
 });

@@ -25,7 +25,7 @@ export type SheetItem = Item & {
 export type SheetKind = { isListOfDates: boolean; listsOnlyCities: boolean };
 
 const USUAL_CHECK_OUT = "11:00";
-const ENDS_THE_DAY = /curfew|(?:load|get)[ _-]?out|bus[ _]call|after ?(?:show|party)|철수|종료/i;
+export const ENDS_THE_DAY = /curfew|(?:load|get)[ _-]?out|bus[ _]call|after ?(?:show|party)|철수|종료/i;
 const PLACE_FIELDS = ["locationName", "address"] as const;
 
 const typeNamed = remembering(typeOf);
@@ -204,7 +204,7 @@ function itemsAsWritten(row: SheetRow, kind: SheetKind): SheetItem[] {
   return [...rest, ...shows];
 }
 
-/** A day's times are read in their order. So a curfew at 00:30 comes last, whichever column it has. */
+/** A day's times are read in their order. A curfew comes last, whichever column it has. */
 export function itemsOf(row: SheetRow, kind: SheetKind): SheetItem[] {
   return itemsAsWritten(row, kind).sort(
     (a, b) => Number(ENDS_THE_DAY.test(a.title)) - Number(ENDS_THE_DAY.test(b.title)),

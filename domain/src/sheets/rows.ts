@@ -29,6 +29,8 @@ export type SheetRow = {
 };
 
 const DITTO = /^(?:["”〃]|''|ditto|same(?: as above)?|상동)$/i;
+/** ＧＭＰ, as an East Asian keyboard can type it. */
+const FULL_WIDTH = /[\uff01-\uff5e]+/g;
 const TICK = /^(?:y|yes|true|x|1|o|예|✓)$/i;
 const LONGEST_RUN_DAYS = 14;
 
@@ -37,7 +39,9 @@ function toCells(row: string[], columns: Column[]): Pick<SheetRow, "cells" | "ti
   const id = row[columns.findIndex(({ role }) => role === "id")];
   const eventId = (id && idInput.safeParse(id).data) || null;
   for (const [at, { role, heading }] of columns.entries()) {
-    const text = eventId ? row[at] : row[at]?.replace(/[^\S\n]+/g, " ");
+    const text = eventId
+      ? row[at]
+      : row[at]?.replace(/[^\S\n]+/g, " ").replace(FULL_WIDTH, (letters) => letters.normalize("NFKC"));
     if (!text) continue;
     if (role === "timed") timed.push({ heading, text });
     else if (role === "cancelled" && TICK.test(text) && CANCELLED.test(heading)) cells[role] = heading;

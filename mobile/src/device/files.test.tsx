@@ -8,7 +8,7 @@ import { shareAsync } from "expo-sharing";
 import PhoneFormData from "react-native/Libraries/Network/FormData";
 
 import { deviceFileStore as fileStore } from "./fileStore";
-import { pickFiles, pickPhotos } from "./pickers";
+import { pickFiles, pickPhotos, textAsFile } from "./pickers";
 import { sha256 } from "./sha256";
 import { shareFile } from "./shareFile";
 import { documentsApi } from "../../api/documents";
@@ -111,4 +111,11 @@ test("a picked file is sent from where it lies, with its name unescaped, and can
     { fieldName: "file", uri },
   ]);
   expect(await pickFiles({ multiple: false })).toEqual([]);
+});
+
+test("pasted rows are sent from a file, which holds only the last of them", async () => {
+  textAsFile("Date\tCity\tVenue", "rows.tsv");
+  const file = textAsFile("날짜\t도시", "rows.tsv");
+  expect(Buffer.from(await file.read(0, file.sizeBytes)).toString()).toBe("날짜\t도시");
+  expect(file.part).toMatchObject({ uri: expect.stringMatching(/^file:.*rows\.tsv$/) });
 });
