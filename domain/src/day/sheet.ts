@@ -1,6 +1,7 @@
 import { dayOf, type DayRow } from "./day";
 import { hotelOf } from "./hotel";
 import { isStay, type Itinerary, itineraryOf, itineraryOfParty } from "./itinerary";
+import { compareText } from "./order";
 import { collectPlaces, isOnePlace, type SheetPlace, type Stop } from "./sheetPlaces";
 import { citiesOf } from "./tourDates";
 import { may } from "../access/permissions";
@@ -76,7 +77,9 @@ export function daySheetsOf(
     : [...crewIdsOf(members)].filter((id) => party?.userIds.includes(id) ?? true);
   const sleepers = isForVenue ? [] : sleepersAmong(itinerary, peopleIds);
   const asTold = isForVenue ? asToldToVenue(itinerary) : (event: TourEvent) => event;
-  const reachable = members.filter(({ phone }) => phone && !isForVenue);
+  const reachable = members
+    .filter(({ phone }) => phone && !isForVenue)
+    .sort((a, b) => compareText(a.displayName ?? "", b.displayName ?? ""));
   const planners = reachable.filter(({ role }) => may(role, "plan"));
   const crew = [...new Set([...planners, ...reachable.filter((one) => peopleIds.includes(one.userId))])];
 

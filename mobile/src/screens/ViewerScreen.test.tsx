@@ -92,6 +92,7 @@ beforeEach(async () => {
   await pageSays({ type: "text", texts }, unseenWebView);
   await pageSays({ type: "picture", base64: btoa(`page ${mockPosted.at(-1).page}`) }, unseenWebView);
   fireEvent.press(await screen.findByText("Saved"));
+  await picture();
 });
 
 test("my page shows as a picture before any WebView has started, and until one has drawn it", async () => {
@@ -126,7 +127,6 @@ test("a page that the system has ended starts again where I was", async () => {
 });
 
 test("the screen is bright and awake until the viewer closes", async () => {
-  await picture();
   expect(setBrightnessAsync).toHaveBeenLastCalledWith(1);
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   jest.clearAllMocks();

@@ -75,5 +75,5 @@ ${Object.values(SHARES)
 .day-sheet .doubt { border: .8pt dashed; font-weight: normal }
 .day-sheet footer { margin-top: .9em; page-break-inside: avoid }
 .day-sheet .phones { display: grid; grid-template-columns: repeat(3, 1fr); column-gap: 1.6em; font-size: ${SMALL}em }
-.day-sheet .phones b { white-space: nowrap }
+.day-sheet .phones span { white-space: nowrap }
 `;

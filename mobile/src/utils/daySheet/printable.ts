@@ -54,9 +54,7 @@ function page(t: TFunction, words: PageWords, subject: string, asOf: string): Ma
   const { heading, cities, timeHeading, boxes, rows, phones } = words;
   const columns = [timeHeading, t("daySheet.paper.what"), t("daySheet.paper.where"), t("daySheet.paper.who")];
   const table = tags`<table><thead><tr>${columns.map((name) => tags`<th>${name}</th>`)}</tr></thead>${rows.map(row)}</table>`;
-  const numbers = phones.map(
-    ({ name, phone }) => tags`<p class="ends"><span>${name}</span><b>${phone}</b></p>`,
-  );
+  const numbers = phones.map(({ name, phone }) => tags`<p><b>${name}</b> <span>${phone}</span></p>`);
   return tags`<section class="day-sheet" style="font-size: ${typeSizeFor(words)}pt">
     <p class="ends"><b>${subject}</b><span>${asOf}</span></p>
     <h1 class="ends"><span>${heading}</span><span>${cities}</span></h1>
