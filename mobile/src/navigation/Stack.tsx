@@ -23,6 +23,7 @@ import { OutboxScreen } from "../screens/OutboxScreen";
 import { PartyEditorScreen } from "../screens/PartyEditorScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
 import { SelectionScreen } from "../screens/SelectionScreen";
+import { SpreadsheetScreen } from "../screens/SpreadsheetScreen";
 import { StorageScreen } from "../screens/StorageScreen";
 import { TakeoverScreen } from "../screens/TakeoverScreen";
 import { TourEditorScreen } from "../screens/TourEditorScreen";
@@ -76,6 +77,7 @@ export const accountScreens = (
   <>
     <Stack.Screen name="DocumentReading" component={DocumentReadingScreen} />
     <Stack.Screen name="Import" component={ImportScreen} />
+    <Stack.Screen name="Spreadsheet" component={SpreadsheetScreen} />
     <Stack.Screen name="Paywall" component={PaywallScreen} />
     <Stack.Screen name="CalendarLink" component={CalendarLinkScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
