@@ -13,10 +13,10 @@ import { Pill } from "../ui/Pill";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Segmented } from "../ui/Segmented";
 
-type Props = { plan: Plan; today: string };
+type Props = { plan: Plan; today: string; onSearch: () => void };
 
 /** The ways to narrow the plan, once it has events, and the title of what it then lists. */
-export function PlanFilters({ plan, today }: Props): ReactElement {
+export function PlanFilters({ plan, today, onSearch }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { itinerary, filter, party, toDo, lists, rows, changeFilter } = plan;
@@ -70,6 +70,7 @@ export function PlanFilters({ plan, today }: Props): ReactElement {
           placeholder={t("editor.plan.searchExample")}
           value={filter.search}
           onChangeText={(search) => changeFilter({ search })}
+          onFocus={onSearch}
           enterKeyHint="search"
           autoCapitalize="none"
           autoComplete="off"

@@ -2,7 +2,7 @@ import { dayKindsOf } from "@lobbycall/domain/day/dayKinds";
 import type { PlanRow } from "@lobbycall/domain/planning/planRows";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useCallback, useMemo } from "react";
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { LegActions, LegHeading } from "./LegRows";
@@ -12,6 +12,7 @@ import { PlanEvent } from "./PlanEvent";
 import { PlanFilters } from "./PlanFilters";
 import type { EditorTarget } from "../../hooks/plan/useEditorPane";
 import { usePlanRows } from "../../hooks/plan/usePlanRows";
+import { useIsWide } from "../../hooks/ui/useIsWide";
 import { sizes } from "../../theme";
 import { CardSlice } from "../ui/CardSlice";
 import { Column } from "../ui/Layout";
@@ -38,6 +39,14 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
     (eventId: string) => (mayPlan ? onEdit({ eventId }) : navigation.navigate("Event", { tourId, eventId })),
     [mayPlan, navigation, onEdit, tourId],
   );
+
+  // On a phone, the keyboard would cover all that a search finds.
+  const list = useRef<FlatList<PlanRow>>(null);
+  const filtersTop = useRef(0);
+  const isWide = useIsWide();
+  function liftFilters() {
+    if (!isWide) list.current?.scrollToOffset({ offset: filtersTop.current, animated: false });
+  }
 
   function contentOf(row: PlanRow): ReactElement {
     switch (row.kind) {
@@ -70,6 +79,7 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
 
   return (
     <FlatList
+      ref={list}
       data={rows}
       initialNumToRender={FIRST_ROWS}
       windowSize={7}
@@ -80,8 +90,13 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
       )}
       ListHeaderComponent={
         <Column gap={sizes.cardGap} style={styles.header}>
-          {children}
-          {copy.legs.length > 0 && <PlanFilters plan={plan} today={today} />}
+          <Column
+            gap={sizes.cardGap}
+            onLayout={({ nativeEvent }) => (filtersTop.current = nativeEvent.layout.height + sizes.cardGap)}
+          >
+            {children}
+          </Column>
+          {copy.legs.length > 0 && <PlanFilters plan={plan} today={today} onSearch={liftFilters} />}
         </Column>
       }
       ListFooterComponent={<PlanEnd plan={plan} />}
