@@ -96,6 +96,7 @@ export function EventEditor({ copy, opened, eventId, onLeave }: Props): ReactEle
         heading={t(eventId ? "editor.event.edit" : "editor.event.new")}
         submitLabel={t(eventId ? "editor.saveChanges" : "editor.event.add")}
         initial={last ? blankEventAfter(last, copy.legs) : opened}
+        isFollowUp={last !== undefined}
         summary={last && addedText(last)}
         tour={copy}
         role={role}

@@ -35,6 +35,8 @@ export type FormFrame<Fields> = {
   removal?: Removal;
   /** A second way to save, after which the form stays. */
   another?: { label: string; onSubmit: (fields: Fields) => unknown };
+  /** The form that follows `another`. Untouched it saves nothing, so a second tap adds no empty record. */
+  isFollowUp?: boolean;
   /** Above the fields. */
   lead?: ReactNode;
   children?: ReactNode;
@@ -80,7 +82,10 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
     leave(way);
   }
 
-  const submit = (way: (fields: Fields) => unknown) => task.run(form.handleSubmit(way));
+  function submit(way: (fields: Fields) => unknown) {
+    if (form.isDirty || !props.isFollowUp) void task.run(form.handleSubmit(way));
+    else if (way === save) leave();
+  }
   useSaveKeys((withShift) => submit(withShift && another ? another.onSubmit : save));
   const namesKeys = useIsWide() && isWebPage;
 

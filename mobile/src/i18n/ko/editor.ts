@@ -12,7 +12,7 @@ export const editor: Korean<typeof english> = {
   },
   plan: {
     view: "보기 방식",
-    days: "날짜별",
+    days: "일정",
     whose: "누구의 일정",
     search: "일정 검색",
     searchExample: "제목, 장소, 도시, 편명, 메모",
