@@ -7,7 +7,7 @@ import { restoredBackup } from "./restored";
 import { hungDatabase, slowLink, slowMail } from "./slowness";
 import { twoServers } from "./twoServers";
 
-/** Those that depend on neither the machine's speed nor its kernel's settings. */
+/** Those that can be made short, and depend on neither the machine's speed nor its kernel's settings. */
 export const PORTABLE_FAULTS = [
   killEmbedded,
   killOnPostgres,
@@ -16,11 +16,20 @@ export const PORTABLE_FAULTS = [
   servicesDown,
   malformedRequests,
   damagedFiles,
-  allReset,
-  everyoneOnEverything,
+  allReset.postgres,
+  everyoneOnEverything.postgres,
   slowLink,
   slowMail,
   restoredBackup,
 ];
 
-export const FAULTS = [...PORTABLE_FAULTS, hungDatabase, largestTour, diskFull, load];
+export const FAULTS = [
+  ...PORTABLE_FAULTS,
+  allReset.embedded,
+  everyoneOnEverything.embedded,
+  largestTour.postgres,
+  largestTour.embedded,
+  hungDatabase,
+  diskFull,
+  load,
+];

@@ -21,30 +21,32 @@ const times = <T>(length: number, make: (index: number) => T) =>
   Array.from({ length }, (_, index) => make(index));
 const someText = (length: number) => randomBytes(length / 2).toString("hex");
 
-/** The quick size has 20 members, and runs on PostgreSQL alone. */
-function onBothDatabases(name: string, members: number, scene: Scene): Fault {
-  return {
-    name,
-    needs: ["postgres"],
+function onBothDatabases(name: string, members: number, scene: Scene) {
+  const on = (database: "postgres" | "embedded"): Fault => ({
+    name: `${name}-${database}`,
+    needs: database === "postgres" ? [database] : [],
     async run({ quick }) {
-      const reports = [];
-      for (const onPostgres of quick ? [true] : [true, false]) {
-        const crowd = await serveCrowd({ members: quick ? 20 : members, onPostgres });
-        const wire = createWire(crowd.server.url);
-        const askAll: AskAll = (phones, path, method) =>
-          Promise.all(phones.map((phone) => wire.send(phone, path, { method, compressed: true })));
-        reports.push(`\n  ${onPostgres ? "PostgreSQL" : "embedded"}: ${await scene(crowd, askAll, quick)}`);
-        wire.close();
-        await crowd.close();
-      }
-      return reports.join("");
+      const crowd = await serveCrowd({ members: quick ? 20 : members, onPostgres: database === "postgres" });
+      const wire = createWire(crowd.server.url);
+      const askAll: AskAll = (phones, path, method) =>
+        Promise.all(phones.map((phone) => wire.send(phone, path, { method, compressed: true })));
+      const report = await scene(crowd, askAll, quick);
+      wire.close();
+      await crowd.close();
+      return report;
     },
-  };
+  });
+  return { postgres: on("postgres"), embedded: on("embedded") };
 }
 
 /** Resolves once the phones are waiting: a tour's deltas are answered in order, so theirs came before the last one here. */
 async function startWaiting({ tour }: Crowd, askAll: AskAll, phones: Account[], cursor: string) {
-  const answers = askAll(phones, heldPath(tour.path, cursor));
+  async function waitForNews(phone: Account): Promise<Buffer> {
+    const answer = Buffer.concat(await askAll([phone], heldPath(tour.path, cursor)));
+    // Only an answer without news is too short to be compressed.
+    return answer.subarray(0, 1).toString() === "{" ? waitForNews(phone) : answer;
+  }
+  const answers = Promise.all(phones.map(waitForNews));
   for (let round = 0; round < 3; round++) {
     await sleep(100 + 2 * phones.length);
     await askAll([tour.owner], `${tour.path}?since=${cursor}`);
@@ -133,7 +135,7 @@ export const largestTour = onBothDatabases("largest-tour", 30, async (crowd, ask
     waits.push(`${what}: peak ${peakMb} MB, ${cpuSeconds} CPU-seconds, another tour waits ${waitedMs} ms`);
   };
   // As many events as a tour may have, and each a little too long for all of them to fit.
-  const [count, length] = quick ? [3_200, LIMITS.notes] : [LIMITS.eventsPerTour, 900];
+  const [count, length] = quick ? [3_200, LIMITS.notes] : [LIMITS.eventsPerTour, 1000];
   let stored = 0;
 
   await noteWait("filling it", async () => {

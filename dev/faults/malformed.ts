@@ -15,7 +15,7 @@ const ADMIN_TOKEN = randomUUID();
 /** A request may archive the tour or delete from it, so each batch gets a new one, and a new owner. */
 const BATCH = 100;
 /** These take no body. The deletions would leave their batch nothing to reach, and `damagedFiles` tries the slow reading. */
-const SKIPPED = /^DELETE .*(\/me|\/session|\/tours\/\{\w+\})$|\/reading$/;
+const SKIPPED = /^DELETE .*(\/me|\/session|\/(tours|accounts)\/\{\w+\})$|\/reading$/;
 
 async function stage(server: ServerProcess) {
   const tour = await smallTour(await server.signUp("Mina", { premium: true }));

@@ -7,8 +7,9 @@ import { listFiles } from "./files.js";
 import { inRoot, ROOT } from "./paths.js";
 
 const SERVER = inRoot("server");
-/** The zone data is inside, so that it is the app's own. Any other package that gets in is missing from `dependencies`. */
-const BUNDLED = /^(server|domain\/src|node_modules\/(moment|moment-timezone|date-fns-tz))\/|^package\.json/;
+/** The zone data and the numbering plans are inside, so that they are the app's own. Any other package that gets in is missing from `dependencies`. */
+const BUNDLED =
+  /^(server|domain\/src|node_modules\/(moment|moment-timezone|date-fns-tz|libphonenumber-js))\/|^package\.json/;
 
 /**
  * Bundles the command and each child process, with `domain` inside, into the same places that they have in server/.

@@ -31,6 +31,9 @@ const OF_A_TOUR = {
   "POST /tours/{tourId}/edits": [200, 200, 403, 200, () => ({ editId: randomUUID(), edits: [] })],
   // The event is not deleted, and no field is named.
   "DELETE /tours/{tourId}/events/{id}/history": [400, 400, 403, 403],
+  // A ticket is no spreadsheet.
+  "POST /tours/{tourId}/sheet": [415, 415, 403, 403, () => aTicket()],
+  "GET /tours/{tourId}/sheet": [200, 200, 200, 200],
   "GET /tours/{tourId}/changes": [200, 200, 200, 200],
   "PUT /tours/{tourId}/changes/seen": [204, 204, 204, 204, () => ({ changedAt: "2027-03-02T00:00:00Z" })],
   "POST /tours/{tourId}/invites": [201, 201, 403, 403, () => ({ role: "member" })],

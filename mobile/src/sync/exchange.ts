@@ -11,8 +11,8 @@ import type { Outbox } from "./outbox";
 import { awaitsRead, type OutboxItem } from "./outboxItems";
 import { afterFailing, afterRefusal } from "./outboxRules";
 import { idOf, withOrWithout } from "./records";
-import type { ClockReading } from "./serverClock";
 import type { Rollbacks } from "./rollbacks";
+import type { ClockReading } from "./serverClock";
 import type { Backend } from "../../api/backend";
 import { Unreachable } from "../../api/unreachable";
 import { Unreadable } from "../../api/unreadable";
@@ -51,13 +51,13 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
     return answer;
   }
 
-  /** A tour that was made after a restored backup is gone from the server, though nobody deleted it. */
+  /** A tour that was made or joined after a restored backup is gone from the list, though nobody took it away. */
   async function keepIfLostInRestore(gone: TourCopy[]): Promise<void> {
     const restore = gone.length > 0 && (await unlessAbandoned(backend.server.info())).restore;
     if (!restore) return;
     for (const copy of gone) {
-      const { createdAt } = copy.tour;
-      if (restore.backupAt < createdAt && createdAt < restore.restoredAt)
+      const since = copy.members.find((member) => member.userId === replica.userId)?.invitedAt ?? "";
+      if (restore.backupAt < since && since < restore.restoredAt)
         await rollbacks.keep(copy, null, restore.backupAt);
     }
   }

@@ -7,6 +7,7 @@ import { listsOf } from "@lobbycall/domain/tours/kinds";
 import { and } from "drizzle-orm";
 
 import { hasChanged, type News } from "./news";
+import { countBadge } from "./promoterBadges";
 import { mayViewHaveChanged, readPromoterView } from "./promoterView";
 import { toTour } from "./tourAsSeen";
 import type { Db } from "../../platform/db/db";
@@ -105,8 +106,8 @@ async function partiesOfPromoter(
 export async function promoterContents(db: Db, access: Access, since: string | null): Promise<Contents> {
   const { tour, viewer } = access;
   const cursor = cursorOf(access);
-  const unseenChanges = await countUnseen(db, access);
-  if (since !== null && since >= cursor) return emptyContents(cursor, unseenChanges);
+  if (since !== null && since >= cursor)
+    return emptyContents(cursor, await countBadge(db, access, since, { changes: [], more: false }));
 
   const scope = { tourId: tour.id, userId: viewer.userId, promoterId: viewer.userId };
   const values = { ...scope, since: since ?? THE_BEGINNING };
@@ -127,7 +128,7 @@ export async function promoterContents(db: Db, access: Access, since: string | n
     documents: has("documents") ? await connectedDocumentsSince(db, values) : [],
     changes,
     earlierChanges: since ? [] : await readEarlierChanges(db, scope, changes, cursor),
-    unseenChanges,
+    unseenChanges: await countBadge(db, access, since, { changes, more }),
     removed: [],
   };
   const eventIds = await (since ? connectedEventIdsSince : connectedEventIds)(db, values);

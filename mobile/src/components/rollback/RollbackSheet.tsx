@@ -28,8 +28,7 @@ export function RollbackSheet({ losses, onClose }: Props): ReactElement {
   const maySend = isTourGone ? tour.role === "owner" : mayNow(tour, "plan");
 
   function advice(): string | null {
-    if (isTourGone)
-      return `${t("rollback.gone")} ${t(maySend ? "rollback.goneForOwner" : "rollback.goneForCrew")}`;
+    if (isTourGone) return t(maySend ? "rollback.goneForOwner" : "rollback.goneForCrew");
     if (maySend) return null;
     return t(may(tour.role, "plan") ? "rollback.archived" : "rollback.askPlanner");
   }

@@ -6,9 +6,9 @@ export const rollback = {
   text: "The server was restored from a backup. This device had later changes to {{tour}}.",
   askPlanner: "These changes may still hold. Check with your tour manager, who can send them again.",
   archived: "Unarchive the tour to send these again.",
-  gone: "The backup is older than this tour, so it is gone from the server.",
-  goneForOwner: "You can create it again with what is listed here, and then invite the crew again.",
-  goneForCrew: "Its owner can create it again, and invite you.",
+  goneForOwner:
+    "The backup is older than this tour, so it is gone from the server. You can create it again with what is listed here, and then invite the crew.",
+  goneForCrew: "The backup is from before you joined this tour. Ask your tour manager for a new invite.",
   itinerary: "On the itinerary",
   byHand: "To put right by hand",
   other: "Crew, documents and flights",
