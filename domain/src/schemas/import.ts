@@ -101,7 +101,7 @@ export const reviewedDraftInput = z.object({
 });
 export type ReviewedDraft = z.infer<typeof reviewedDraftInput>;
 
-export const documentReadingSchema = z.object({
+const documentReadingSchema = z.object({
   fields: extractedSchema,
   /** The fields that were guessed, or read from a picture with doubt. */
   unconfirmedFields: z.array(extractedFieldSchema),

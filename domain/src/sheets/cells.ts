@@ -53,7 +53,7 @@ export const fullDatesIn = remembering((text) =>
 );
 
 /** `remark` is what else the cell says. */
-export type TimeCell = { times: FoundTime[]; doubt: Reason | null; remark: string };
+type TimeCell = { times: FoundTime[]; doubt: Reason | null; remark: string };
 
 /** A cell that is known to hold a time, so that "1930" and "8" are times too. */
 export const readTimeCell = remembering((written): TimeCell => {

@@ -22,7 +22,7 @@ export type SheetItem = Item & {
 };
 
 /** What the whole sheet says about how to take a row. `isListOfDates`: most days have one row. */
-export type SheetKind = { isListOfDates: boolean; listsOnlyCities: boolean };
+type SheetKind = { isListOfDates: boolean; listsOnlyCities: boolean };
 
 const USUAL_CHECK_OUT = "11:00";
 export const ENDS_THE_DAY = /curfew|(?:load|get)[ _-]?out|bus[ _]call|after ?(?:show|party)|철수|종료/i;

@@ -14,7 +14,7 @@ const OF_A_PERSON: ExtractedField[] = ["passenger", "seat", "bookingReference"];
 const OF_A_FLIGHT: ExtractedField[] = ["flightNumber", "from", "to", "date", "time", "seat"];
 
 /** Which pages to read, counting from 0. `isSure` is false if they may be someone else's. */
-export function findHoldersPages(pages: Line[][], { flightNumber, holder }: Filing) {
+function findHoldersPages(pages: Line[][], { flightNumber, holder }: Filing) {
   const texts = pages.map((lines) => lines.map(textOf).join("\n"));
   const withFlight = texts.flatMap((text, at) => (flightNumber && namesFlight(text, flightNumber) ? at : []));
   const found = holder && findMyPage(texts, { ...holder, flightNumber });

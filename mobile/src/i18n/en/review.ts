@@ -58,7 +58,7 @@ export const review = {
   day: "{{weekday}} {{date}}",
   changeDate: "Change the day’s date",
   changeCity: "Change the day’s city",
-  moveAll: "Move every other day by as much",
+  moveAll: "Move all the other days too",
   moved_one: "Moved {{count}} event",
   moved_other: "Moved {{count}} events",
   legsTitle: "Legs",
