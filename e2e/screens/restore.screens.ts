@@ -77,6 +77,7 @@ test("a restored backup: what went back, and sending it again", async ({
   await expect(banner(crew)).toHaveCount(0);
 
   await expect(banner(page)).toContainText("Autumn Tour");
+  await expect(banner(page)).toContainText(t("rollback.differences", { count: 1 }));
   await banner(page).click();
   await expect(button(page, t("rollback.createAgain"))).toBeVisible();
   await shot(page, "restore-tour-gone");

@@ -18,7 +18,7 @@ export type Pair<K extends Kind = Kind> = {
   held: RecordOf<K> | null;
   restored: RecordOf<K> | null;
 };
-export type Pairs = { [K in Kind]: Pair<K>[] };
+type Pairs = { [K in Kind]: Pair<K>[] };
 
 const pairsSchema = <Schema extends z.ZodType>(record: Schema) =>
   z.array(z.object({ id, held: record.nullable(), restored: record.nullable() }));

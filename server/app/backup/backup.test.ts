@@ -66,18 +66,26 @@ test("a restore brings back tours, sessions and files, and a phone that was ahea
 });
 
 test.skipIf(!["postgres", "weed"].every(findProgram))(
-  "a backup moves an embedded server to PostgreSQL, and one of that running server moves its files to S3",
+  "a backup moves an embedded server to PostgreSQL and S3",
   async () => {
     const [postgres, s3] = await Promise.all([startPostgres(), startS3()]);
     onTestFinished(() => Promise.all([postgres.stop(), s3.stop()]));
-    const env = { DATA_DIR: scratchFolder(), DATABASE_URL: postgres.url };
-    const { server } = await restoreAndServe(env);
-    await backUp(readDataSettings(env), `${file}.postgres`);
-    await server.close();
-    const DATABASE_URL = await postgres.createDatabase();
-    await restoreAndServe({ DATA_DIR: scratchFolder(), DATABASE_URL, ...s3.settings }, `${file}.postgres`);
+    await restoreAndServe({ DATA_DIR: scratchFolder(), DATABASE_URL: postgres.url, ...s3.settings });
   },
 );
+
+test.skipIf(!findProgram("postgres"))("a server on PostgreSQL is backed up while it runs", async () => {
+  const postgres = await startPostgres();
+  onTestFinished(postgres.stop);
+  const env = { DATA_DIR: scratchFolder(), DATABASE_URL: postgres.url };
+  const { server } = await restoreAndServe(env);
+  await backUp(readDataSettings(env), `${file}.postgres`);
+  await server.stop();
+  await restoreAndServe(
+    { DATA_DIR: scratchFolder(), DATABASE_URL: await postgres.createDatabase() },
+    `${file}.postgres`,
+  );
+});
 
 test("a running server's backup holds every table with every column, and leaves nothing in its folder", () => {
   const folder = scratchFolder();

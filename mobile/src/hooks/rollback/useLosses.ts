@@ -4,6 +4,7 @@ import type { Rollback } from "@lobbycall/domain/rollback/rollback";
 import { useMemo } from "react";
 
 import { canBeSentAgain } from "../../sync/sendingAgain";
+import { useAppState } from "../app/useAppState";
 import { useFormat } from "../app/useFormat";
 import { useNow } from "../app/useNow";
 import { useTourCopy } from "../tours/useTourCopy";
@@ -22,10 +23,13 @@ function withEventsInOrder(losses: Loss[]): Loss[] {
 /** How the tour on show, with its unsent edits, still differs from what this device held before a restore. */
 export function useLosses(rollback: Rollback) {
   const copy = useTourCopy(rollback.tour.id);
+  const myId = useAppState(({ me }) => me?.user.id);
   const time = useFormat().moment(rollback.backupAt, useNow());
   const lists = useMemo(() => {
     const isTourGone = rollback.cursor === null && !copy;
-    const all = copy || isTourGone ? withEventsInOrder(lossesOf(rollback, copy)) : [];
+    const found = copy || isTourGone ? lossesOf(rollback, copy) : [];
+    // That I am missing from a tour that is gone needs no line.
+    const all = withEventsInOrder(found.filter(({ id, present }) => present || id !== myId));
     const tourFields = lostTourFields(rollback, copy);
     return {
       isTourGone,
@@ -34,6 +38,6 @@ export function useLosses(rollback: Rollback) {
       byHand: all.filter((loss) => loss.fields.includes("flightStatus") || !canBeSentAgain(loss)),
       count: all.length + tourFields.length,
     };
-  }, [rollback, copy]);
+  }, [rollback, copy, myId]);
   return { rollback, copy, time, ...lists };
 }

@@ -18,9 +18,9 @@ export const rollback = {
   mayBeNewer: "May have been changed since",
   actions: { missing: "Add it again", back: "Delete it again", changed: "Send what I had" },
   member: {
-    back: "Had left or been removed, and is back as: {{role}}",
+    back: "{{role}} again, after leaving or being removed.",
     missing: "No longer on the tour. Needs a new invite.",
-    role: "Had the role {{held}}, and is back to: {{role}}",
+    role: "{{role}} again, instead of {{held}}.",
     changed: "Their job, phone or ticket name went back.",
     setRole: "Change role",
   },
