@@ -7,6 +7,8 @@ import { PartyEditorScreen } from "./PartyEditorScreen";
 import { TakeoverScreen } from "./TakeoverScreen";
 import { renderScreens } from "../../testing/renderScreens";
 
+jest.useFakeTimers();
+
 const press = async (name, role: "button" | "radio" | "checkbox" = "button") =>
   userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 
@@ -32,7 +34,7 @@ test("on Crew, a party's coming event follows someone who joins it, and then a r
   );
   const travellers = () => store.getState().copies[TOUR_ID].events[0].connectedUserIds;
 
-  await userEvent.press(await screen.findByTestId("party-row"));
+  await userEvent.press(await screen.findByText("B party"));
   await press(/Ben/, "checkbox");
   await press("Save");
   expect(travellers()).toEqual([ana, ben]);
