@@ -8,6 +8,7 @@ import { TakeoverScreen } from "./TakeoverScreen";
 import { renderScreens } from "../../testing/renderScreens";
 
 jest.useFakeTimers();
+afterEach(() => jest.clearAllTimers());
 
 const press = async (name, role: "button" | "radio" | "checkbox" = "button") =>
   userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
