@@ -1,6 +1,6 @@
 import { LEG_ID, TOUR_ID } from "@lobbycall/domain/testing/records";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { BackHandler, Keyboard, Linking, Modal, Platform, StatusBar } from "react-native";
+import { BackHandler, Keyboard, Linking, Modal, Platform, StatusBar, StyleSheet } from "react-native";
 
 import { App } from "./App";
 import { crewMate, flight, pickup, ticket } from "./testing/travelDay";
@@ -70,6 +70,17 @@ function textOutsideText(node) {
   return node.type === "Text" ? [] : (node.children ?? []).flatMap(textOutsideText);
 }
 
+/** A browser fills in the theme's variables anywhere, and a phone only in the components of src/theme/jsx. */
+function unfilledVariables(node) {
+  if (typeof node === "string") return [];
+  const values = Object.values({ ...node.props, ...StyleSheet.flatten(node.props.style) });
+  const own = values.filter((value) => typeof value === "string" && value.includes("var(--"));
+  return [
+    ...own.map((value) => `${node.type}: ${value}`),
+    ...(node.children ?? []).flatMap(unfilledVariables),
+  ];
+}
+
 test("every tab and screen opens with the phone's own modules", async () => {
   launch("today");
   await see("in 42 min");
@@ -100,6 +111,7 @@ test("every tab and screen opens with the phone's own modules", async () => {
     await follow(path);
     await see(text);
     expect([screen.toJSON()].flat().flatMap(textOutsideText)).toEqual([]);
+    expect([screen.toJSON()].flat().flatMap(unfilledVariables)).toEqual([]);
     await pressBack();
   }
   await see("in 42 min");

@@ -18,6 +18,13 @@ export const test = base.extend<{ shot: Shot }>({
       expect.soft(await findViolations(page), `Accessibility of ${name}`).toEqual([]);
       if (language === "ko") expect.soft(await findEnglish(page, typed), `English on ${name}`).toEqual([]);
       if (process.env.SCREENS_ALL_SIZES) await takeOtherSizes(page, picture);
+      // Colours are the same in both languages, so the tests check them in one, and save the time of the pictures.
+      else if (language !== "en") return;
+      await page.emulateMedia({ colorScheme: "dark" });
+      await page.locator("html[data-scheme=dark]").waitFor({ state: "attached" });
+      if (process.env.SCREENS_ALL_SIZES) await picture("dark");
+      expect.soft(await findViolations(page, ["color-contrast"]), `${name} in the dark`).toEqual([]);
+      await page.emulateMedia({ colorScheme: "light" });
     }),
 });
 
@@ -32,11 +39,11 @@ async function takePicture(page: Page, path: string): Promise<void> {
   await page.screenshot({ path, animations: "disabled" });
 }
 
-async function findViolations(page: Page): Promise<string[]> {
+async function findViolations(page: Page, runOnly?: string[]): Promise<string[]> {
   // The legacy mode works in the page itself, where the other opens a second one for each check.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
-    .options({ iframes: false, preload: false, resultTypes: ["violations"] })
+    .options({ iframes: false, preload: false, resultTypes: ["violations"], runOnly })
     .analyze();
   return violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.replace(/ class=".*?"/g, "")}`),

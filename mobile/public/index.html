@@ -6,12 +6,28 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <meta name="color-scheme" content="only light" />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#f7f9fb" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#0c111b" />
     <title>Lobbycall</title>
     <link rel="icon" type="image/svg+xml" href="/generated/icons/logo.svg" />
     <link rel="apple-touch-icon" href="/generated/icons/touch.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
+    <script>
+      // The app's script takes a while to load, and a dark phone must not flash white until then.
+      document.documentElement.dataset.scheme =
+        localStorage.getItem("lobbycall.scheme") ??
+        (matchMedia("(prefers-color-scheme: dark)").matches ? "dark" : "light");
+    </script>
     <style>
+      html {
+        color-scheme: only light;
+        background: #f7f9fb;
+      }
+      html[data-scheme="dark"] {
+        color-scheme: dark;
+        background: #0c111b;
+      }
       html,
       body,
       #root {
@@ -20,7 +36,6 @@
       body {
         margin: 0;
         overflow: hidden;
-        background: #f7f9fb;
         /* Korean wraps between words. */
         word-break: keep-all;
         -webkit-font-smoothing: antialiased;

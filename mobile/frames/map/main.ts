@@ -18,25 +18,29 @@ const map = L.map(document.body.appendChild(document.createElement("div")), {
   scrollWheelZoom: false,
   maxZoom: 18,
 });
+const countries = L.featureGroup().addTo(map);
 const shown = L.layerGroup().addTo(map);
 let tiles: L.TileLayer | undefined;
 let markers: MapMarker[] | undefined;
 
-function drawGround({ land, words }: ToMap): void {
+function drawGround({ words }: ToMap): void {
   document.documentElement.lang = words.language;
   L.control.scale({ imperial: false }).addTo(map);
   L.control.zoom({ position: "topright", zoomInTitle: words.zoomIn, zoomOutTitle: words.zoomOut }).addTo(map);
   // Under the tiles, if there are any, so that the outline shows wherever one fails to load.
   map.createPane("outline").style.zIndex = "100";
-  const style = {
-    pane: "outline",
-    color: land.edge,
-    weight: 1,
-    fillColor: land.fill,
-    fillOpacity: 1,
-    interactive: false,
-  };
-  for (const polygon of countryPolygons()) L.polygon(polygon, style).addTo(map);
+  for (const polygon of countryPolygons())
+    L.polygon(polygon, { pane: "outline", weight: 1, fillOpacity: 1, interactive: false }).addTo(countries);
+}
+
+function paint({ isDark, land, controls }: ToMap): void {
+  const { style, classList } = document.documentElement;
+  if (style.getPropertyValue("--ground") === controls.ground) return;
+  classList.toggle("dark", isDark);
+  style.setProperty("--ground", controls.ground);
+  style.setProperty("--text", controls.text);
+  style.setProperty("--edge", land.edge);
+  countries.setStyle({ color: land.edge, fillColor: land.fill });
 }
 
 function markerOf(
@@ -95,6 +99,7 @@ listenToApp<ToMap>((message) => {
   if (isOutgrown || people.length < before.length)
     map.fitBounds(L.latLngBounds(people), { padding: [80, 40], maxZoom: 16, animate: false });
   if (!markers) drawGround(message);
+  paint(message);
   if (message.tileUrl) tiles ??= L.tileLayer(message.tileUrl).addTo(map);
   markers = message.markers;
   drawMarkers();

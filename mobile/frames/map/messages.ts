@@ -11,7 +11,9 @@ export type MapMarker = {
 export type ToMap = {
   markers: MapMarker[];
   tileUrl: string | null;
+  isDark: boolean;
   land: { fill: string; edge: string };
+  controls: { ground: string; text: string };
   words: { language: string; zoomIn: string; zoomOut: string };
 };
 

@@ -13,17 +13,34 @@ body,
   line-height: 44px;
 }
 
+.leaflet-container .leaflet-bar a,
+.leaflet-container .leaflet-control-scale-line {
+  border-color: var(--edge);
+  background: var(--ground);
+  color: var(--text);
+  text-shadow: none;
+}
+
+.leaflet-container .leaflet-bar a.leaflet-disabled {
+  color: var(--edge);
+}
+
+/* An operator's tiles are drawn for daylight. Turning the hue back keeps water blue and parks green. */
+.dark .leaflet-tile-pane {
+  filter: invert(0.9) hue-rotate(180deg);
+}
+
 .person span {
   display: grid;
   place-items: center;
   width: 34px;
   height: 34px;
   margin: 2px;
-  border: 3px solid white;
+  border: 3px solid var(--ground);
   border-radius: 50%;
   background: var(--color);
   box-shadow: 0 2px 6px #0004;
-  color: white;
+  color: var(--ground);
   font-size: 12px;
   font-weight: 800;
 }

@@ -19,4 +19,5 @@ export function HtmlFrame<Outgoing, Incoming>(props: HtmlFrameProps<Outgoing, In
   return <iframe ref={frame} title={props.title} sandbox="allow-scripts" srcDoc={props.html} style={FILL} />;
 }
 
-const FILL = { flex: 1, width: "100%", minHeight: 0, border: 0 };
+/** A browser puts solid white behind a page whose `colorScheme` is not its frame's, and these pages name none. */
+const FILL = { flex: 1, width: "100%", minHeight: 0, border: 0, colorScheme: "light" };

@@ -14,6 +14,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { radii } from "../theme";
+import { useScheme } from "../theme/scheme";
 
 /** Null when the person cancels. */
 async function askForIdentity(): Promise<AppleSessionInput | null> {
@@ -37,11 +38,13 @@ async function askForIdentity(): Promise<AppleSessionInput | null> {
 
 /** Apple requires its own button. */
 function Button({ onPress }: { onPress: () => void }): ReactElement {
+  const { BLACK, WHITE } = AppleAuthenticationButtonStyle;
+  const scheme = useScheme();
   return (
     <AppleAuthenticationButton
       testID="sign-in-apple"
       buttonType={AppleAuthenticationButtonType.SIGN_IN}
-      buttonStyle={AppleAuthenticationButtonStyle.BLACK}
+      buttonStyle={scheme === "dark" ? WHITE : BLACK}
       cornerRadius={radii.control}
       onPress={onPress}
       style={styles.button}

@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, useNavigationContainerRef } from "@react-navigation/native";
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -18,10 +23,14 @@ import { PracticeScreen } from "../screens/PracticeScreen";
 import { ProfileScreen } from "../screens/ProfileScreen";
 import { ServerScreen } from "../screens/ServerScreen";
 import { WelcomeScreen } from "../screens/WelcomeScreen";
-import { colors } from "../theme";
+import { palettes } from "../theme/palettes";
+import { useScheme } from "../theme/scheme";
 import type { StackRoutes } from "../types/navigation";
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+const THEMES = {
+  light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palettes.light.ground } },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: palettes.dark.ground } },
+};
 
 /** What a user is told of whichever screen is open. */
 function Notices(): ReactElement {
@@ -40,11 +49,12 @@ export function AppNavigation(): ReactElement {
   const stage = useStage(navigation);
   const [isReady, setReady] = useState(false);
   const feedback = useFeedback();
+  const scheme = useScheme();
   useSharingUpkeep();
   return (
     <NavigationContainer
       ref={navigation}
-      theme={THEME}
+      theme={THEMES[scheme]}
       linking={linking}
       documentTitle={{ formatter: () => t("common.appName") }}
       onReady={() => setReady(true)}

@@ -9,6 +9,7 @@ import { useTabBarOffset } from "../components/ui/Screen";
 import { Text } from "../components/ui/Text";
 import { Touchable } from "../components/ui/Touchable";
 import { colors, radii, shadows, sizes } from "../theme";
+import { usePalette } from "../theme/scheme";
 import type { TabRoutes } from "../types/navigation";
 
 const ICONS = {
@@ -21,14 +22,11 @@ const ICONS = {
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
+  const { clear, ground } = usePalette();
   const offset = useTabBarOffset();
   return (
     <View role="navigation" style={[styles.dock, { paddingBottom: offset }]}>
-      <LinearGradient
-        colors={[colors.clear, colors.ground]}
-        locations={[0, 0.3]}
-        style={StyleSheet.absoluteFill}
-      />
+      <LinearGradient colors={[clear, ground]} locations={[0, 0.3]} style={StyleSheet.absoluteFill} />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;

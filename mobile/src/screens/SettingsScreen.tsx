@@ -7,6 +7,7 @@ import { StorageRow } from "../components/documents/StorageRow";
 import { About } from "../components/settings/About";
 import { AccountRows } from "../components/settings/AccountRows";
 import { ProfileCard } from "../components/settings/ProfileCard";
+import { SchemeRow } from "../components/settings/SchemeRow";
 import { SyncBanner } from "../components/sync/SyncBanner";
 import { Group } from "../components/ui/Group";
 import { TabHeader } from "../components/ui/Header";
@@ -29,6 +30,7 @@ export function SettingsScreen({ navigation }: TabProps<"Settings">): ReactEleme
       <SectionTitle title={t("settings.preferences")} />
       <Group>
         <LanguageRow />
+        <SchemeRow />
         <ListRow
           icon="calendar-outline"
           title={t("settings.calendarLink.title")}

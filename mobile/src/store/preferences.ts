@@ -10,6 +10,8 @@ export const preferencesSchema = z.object({
   locale: localeSchema.nullable().catch(null),
   /** A language that was chosen here, and that the server has yet to hear of. */
   unsentLocale: localeSchema.nullable().catch(null),
+  /** Null: as the device is set. */
+  scheme: z.enum(["light", "dark"]).nullable().catch(null),
   /** The server to sign in to. Null: the one that this build names. */
   serverUrl: z.string().nullable().catch(null),
   /** From a link that was opened while signed out. */
@@ -38,5 +40,11 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 
 export const DEFAULT_PREFERENCES = preferencesSchema.parse({});
 
-/** These say nothing of a user, and are needed to sign in, so they outlast signing out. */
-export const DEVICE_PREFERENCES = ["locale", "unsentLocale", "serverUrl", "pendingInviteCode"] as const;
+/** These say nothing of a user, and apply while signing in, so they outlast signing out. */
+export const DEVICE_PREFERENCES = [
+  "locale",
+  "unsentLocale",
+  "scheme",
+  "serverUrl",
+  "pendingInviteCode",
+] as const;

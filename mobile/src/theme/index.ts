@@ -1,47 +1,13 @@
 import { Platform, type TextStyle } from "react-native";
 
-export const colors = {
-  primary: "#2158E8",
-  tint: "#EAF1FF",
-  ground: "#F7F9FB",
-  card: "#FFFFFF",
-  white: "#FFFFFF",
-  fill: "#EDF1F7",
-  wash: "#F2F7FF",
-  ink: "#1C2534",
-  body: "#44526A",
-  muted: "#5B6B82",
-  changed: "#B23C08",
-  changedTint: "#FFEDE0",
-  unconfirmed: "#775400",
-  unconfirmedTint: "#FFF8DC",
-  unconfirmedEdge: "#A67C12",
-  saved: "#0B7347",
-  savedTint: "#E2F6EB",
-  danger: "#C0202E",
-  dangerTint: "#FDECEE",
-  pink: "#B01E78",
-  pinkTint: "#FCE8F4",
-  teal: "#096C80",
-  tealTint: "#DFF4F8",
-  violet: "#6A3BD2",
-  violetTint: "#F0EAFE",
-  /** Never text on a light ground. */
-  brass: "#FFC94D",
-  border: "#DDE6F2",
-  hairline: "#EBF0F6",
-  control: "#8090A8",
-  handle: "#C9D3E1",
-  glow: "#B9DCFF",
-  sky: "#D7E9FF",
-  path: "#9DB7F5",
-  inkRaised: "#36425A",
-  mutedOnInk: "#C9D3E1",
-  savedOnInk: "#8FE3B8",
-  scrim: "#0F172A80",
-  clear: "#F7F9FB00",
-} as const;
-export type Color = keyof typeof colors;
+import { type Color, type Palette, palettes } from "./palettes";
+
+export type { Color };
+
+/** Each is a variable, as in CSS, so that a style made once is right in the light and in the dark. */
+export const colors = Object.fromEntries(
+  Object.keys(palettes.light).map((name) => [name, `var(--${name})`]),
+) as Palette;
 
 /** A colour on its own tint, for discs, tags and notes. Each pair has a contrast of at least 5. */
 export const tones = {
@@ -100,9 +66,9 @@ export const sizes = {
 } as const;
 
 export const shadows = {
-  hero: "0 6px 20px #74B8FF5C",
-  primary: "0 4px 10px #2158E83D",
-  floating: "0 6px 18px #0F172A1A",
+  hero: `0 6px 20px ${colors.heroShadow}`,
+  primary: `0 4px 10px ${colors.primaryShadow}`,
+  floating: `0 6px 18px ${colors.floatingShadow}`,
 } as const;
 
 export const column = { width: "100%", maxWidth: sizes.column, alignSelf: "center" } as const;

@@ -3,7 +3,6 @@ import { StyleSheet } from "react-native";
 import { Calendar, type DateData } from "react-native-calendars";
 
 import { CalendarDay, type DayChoice } from "./CalendarDay";
-import { colors } from "../../theme";
 
 const ChoiceContext = createContext<DayChoice | null>(null);
 
@@ -14,7 +13,7 @@ function Day({ date }: { date?: DateData }): ReactElement | null {
 
 const NoHeader = () => null;
 
-const THEME = { calendarBackground: colors.card, weekVerticalMargin: 0 };
+const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 
 type Props = { month: string; firstWeekday: number; choice: DayChoice };
 

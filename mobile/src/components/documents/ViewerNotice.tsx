@@ -21,6 +21,6 @@ export function ViewerNotice(props: ComponentProps<typeof EmptyState>): ReactEle
 }
 
 const styles = StyleSheet.create({
-  cover: { position: "absolute", inset: 0, backgroundColor: colors.ink },
+  cover: { position: "absolute", inset: 0, backgroundColor: colors.stage },
   middle: { flexGrow: 1, justifyContent: "center", padding: sizes.margin },
 });

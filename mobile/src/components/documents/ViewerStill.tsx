@@ -32,5 +32,5 @@ export function ViewerStill({ name, label, onSettled }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cover: { position: "absolute", top: 0, bottom: 0, left: 8, right: 8, backgroundColor: colors.ink },
+  cover: { position: "absolute", top: 0, bottom: 0, left: 8, right: 8, backgroundColor: colors.stage },
 });

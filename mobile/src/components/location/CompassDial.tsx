@@ -3,7 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import Svg, { Circle, G, Line, Path, Text } from "react-native-svg";
 
-import { colors, fonts } from "../../theme";
+import { fonts } from "../../theme";
+import { usePalette } from "../../theme/scheme";
 
 type Props = { heading: number; bearing: number | null };
 
@@ -12,16 +13,17 @@ const CARDINALS = ["n", "e", "s", "w"] as const;
 const { fontFamily, fontSize, fontWeight } = fonts.h3;
 
 export function CompassDial({ heading, bearing }: Props): ReactElement {
+  const palette = usePalette();
   const { t } = useTranslation();
   return (
     <View aria-hidden style={styles.dial}>
       <Svg width="100%" height="100%" viewBox="-165 -165 330 330">
-        <Circle r={154} fill={colors.card} stroke={colors.glow} strokeWidth={2} />
-        <Circle r={88} fill={colors.tint} />
+        <Circle r={154} fill={palette.card} stroke={palette.glow} strokeWidth={2} />
+        <Circle r={88} fill={palette.tint} />
         <G transform={`rotate(${-heading})`}>
           {TICKS.map((angle) => {
             const isMajor = angle % 30 === 0;
-            const stroke = isMajor ? colors.body : colors.handle;
+            const stroke = isMajor ? palette.body : palette.handle;
             return (
               <Line
                 key={angle}
@@ -38,7 +40,7 @@ export function CompassDial({ heading, bearing }: Props): ReactElement {
               key={point}
               y={7}
               textAnchor="middle"
-              fill={point === "n" ? colors.danger : colors.body}
+              fill={point === "n" ? palette.dangerText : palette.body}
               transform={`rotate(${index * 90}) translate(0 -113) rotate(${heading - index * 90})`}
               {...{ fontFamily, fontSize, fontWeight }}
             >
@@ -48,15 +50,15 @@ export function CompassDial({ heading, bearing }: Props): ReactElement {
           {bearing !== null && (
             <Path
               d="M0 -62L42 46L0 22L-42 46Z"
-              fill={colors.primary}
-              stroke={colors.primary}
+              fill={palette.primaryText}
+              stroke={palette.primaryText}
               strokeWidth={10}
               strokeLinejoin="round"
               transform={`rotate(${bearing})`}
             />
           )}
         </G>
-        <Path d="M-9 -164H9L0 -148Z" fill={colors.ink} />
+        <Path d="M-9 -164H9L0 -148Z" fill={palette.inkText} />
       </Svg>
     </View>
   );

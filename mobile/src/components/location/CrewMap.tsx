@@ -17,6 +17,8 @@ import { useFormat } from "../../hooks/app/useFormat";
 import { useNow } from "../../hooks/app/useNow";
 import { useToday } from "../../hooks/today/useToday";
 import { colors, tones } from "../../theme";
+import { palettes, textShadeOf } from "../../theme/palettes";
+import { useScheme } from "../../theme/scheme";
 import { initialsOf, toneOfName } from "../../utils/initials";
 import { Card } from "../ui/Card";
 import { Note } from "../ui/Note";
@@ -28,15 +30,18 @@ export function CrewMap({ copy: { tour, members, events }, positions }: Props): 
   const format = useFormat();
   const navigation = useNavigation();
   const now = useNow();
+  const scheme = useScheme();
   const today = useToday(tour.id);
   const tileUrl = useServerInfo()?.tileUrl ?? null;
   const page = useQuery({ queryKey: ["map page"], queryFn: () => readPage(mapPage), staleTime: Infinity });
   const [port, setPort] = useState<FramePort<ToMap> | null>(null);
 
   useEffect(() => {
+    const palette = palettes[scheme];
     const people = positions.map(({ userId, lat, lng, updatedAt }): MapMarker => {
       const name = format.person(members.find((member) => member.userId === userId));
-      const color = colors[isStale({ updatedAt }, now) ? "muted" : tones[toneOfName(name)].color];
+      const color =
+        palette[textShadeOf(isStale({ updatedAt }, now) ? "muted" : tones[toneOfName(name)].color)];
       return {
         userId,
         lat,
@@ -48,16 +53,18 @@ export function CrewMap({ copy: { tour, members, events }, positions }: Props): 
     });
     const places = events.flatMap(({ date, lat, lng, locationName, title }) =>
       date === today && lat !== null && lng !== null
-        ? { lat, lng, name: locationName ?? title, color: colors.body }
+        ? { lat, lng, name: locationName ?? title, color: palette.body }
         : [],
     );
     port?.send({
       markers: [...places, ...people],
       tileUrl,
-      land: { fill: colors.fill, edge: colors.handle },
+      isDark: scheme === "dark",
+      land: { fill: palette.fill, edge: palette.handle },
+      controls: { ground: palette.card, text: palette.inkText },
       words: { language: format.locale, zoomIn: t("location.zoomIn"), zoomOut: t("location.zoomOut") },
     });
-  }, [port, positions, members, events, today, now, tileUrl, format, t]);
+  }, [port, positions, members, events, today, now, tileUrl, scheme, format, t]);
 
   if (page.isError) return <Note icon="cloud-offline" text={t("errors.offline")} />;
   return (

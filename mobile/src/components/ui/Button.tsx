@@ -5,6 +5,7 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { type Color, colors, radii, shadows, sizes } from "../../theme";
+import { textShadeOf } from "../../theme/palettes";
 
 const LABEL_COLORS = {
   primary: "white",
@@ -43,7 +44,7 @@ export function Button(props: Props): ReactElement {
       style={[styles.button, styles[size], styles[kind], grow && styles.grow, style]}
       {...touchable}
     >
-      {busy && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {busy && <ActivityIndicator aria-hidden color={colors[textShadeOf(color)]} />}
       {icon && !busy && <Icon name={icon} size={SIZES[size].icon} color={color} />}
       <Text font={SIZES[size].font} color={color} align="center">
         {label}

@@ -90,7 +90,7 @@ export function TextField(props: TextFieldProps): ReactElement {
       <TextInput
         aria-label={label}
         {...(error && { "aria-invalid": true, "aria-describedby": errorId })}
-        placeholderTextColor={colors.muted}
+        placeholderTextColor={colors.mutedText}
         // It grows with its text. iOS brings its caret above the keyboard only if it cannot scroll by itself.
         scrollEnabled={false}
         {...input}
@@ -158,7 +158,7 @@ const styles = StyleSheet.create({
   // The input reaches up under its caption, so the whole row is its target.
   input: {
     ...fonts.value,
-    color: colors.ink,
+    color: colors.inkText,
     width: "100%",
     minHeight: 56,
     marginTop: -25,

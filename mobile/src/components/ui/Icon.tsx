@@ -2,7 +2,8 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { type Color, colors } from "../../theme";
+import { type Color, textShadeOf } from "../../theme/palettes";
+import { usePalette } from "../../theme/scheme";
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -10,9 +11,10 @@ type Props = { name: IconName; size?: number; color?: Color };
 
 /** Decoration: whatever an icon says, the words beside it or its button's name say too. */
 export function Icon({ name, size = 20, color = "ink" }: Props): ReactElement {
+  const palette = usePalette();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
-      <Ionicons name={name} size={size} color={colors[color]} style={{ lineHeight: size }} />
+      <Ionicons name={name} size={size} color={palette[textShadeOf(color)]} style={{ lineHeight: size }} />
     </View>
   );
 }

@@ -92,7 +92,7 @@ export function Screen({
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.ground },
-  dark: { backgroundColor: colors.ink },
+  dark: { backgroundColor: colors.stage },
   fixed: { ...column, flex: 1 },
   content: { ...column, flexGrow: 1, gap: sizes.cardGap, paddingTop: 4, paddingHorizontal: sizes.margin },
   split: { ...twoColumns, flexDirection: "row", gap: 24 },

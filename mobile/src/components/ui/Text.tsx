@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "react-native";
 
 import { type Color, colors, type Font, fonts } from "../../theme";
+import { textShadeOf } from "../../theme/palettes";
 
 type Props = TextProps & {
   font?: Font;
@@ -24,7 +25,7 @@ export function Text({ font = "body", color, align, heading, struck, style, ...p
       style={[
         styles.text,
         styles[font],
-        inks[color ?? USUAL_COLORS[font] ?? "ink"],
+        inks[textShadeOf(color ?? USUAL_COLORS[font] ?? "ink")],
         align && styles[align],
         struck && styles.struck,
         style,
@@ -42,7 +43,7 @@ const inks: Record<string, TextStyle> = StyleSheet.create(
 const styles = StyleSheet.create({
   ...fonts,
   text: { flexShrink: 1, minWidth: 0, maxWidth: "100%" },
-  struck: { color: colors.muted, textDecorationLine: "line-through" },
+  struck: { color: colors.mutedText, textDecorationLine: "line-through" },
   center: { textAlign: "center" },
   right: { textAlign: "right" },
 });

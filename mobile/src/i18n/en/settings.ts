@@ -2,6 +2,7 @@ export const settings = {
   plan: "Plan",
   freeUsage: "Free · {{used}} of {{limit}} tours",
   preferences: "Preferences",
+  scheme: { title: "Theme", device: "Auto", light: "Light", dark: "Dark" },
   notifications: "Notifications",
   onDevice: "Offline and help",
   replayPractice: "Replay practice",
