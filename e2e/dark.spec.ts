@@ -28,13 +28,13 @@ test("the app turns dark with the device and keeps what is typed, and a ticket s
     bytes: await passFor("Mina Kim"),
   });
   const page = await people.signIn(mina, { path: `/tour/${tour.id}/edit-event/${tour.flight.id}` });
-  await page.getByLabel("Notes").fill("Gate 3");
+  await page.getByRole("textbox", { name: "Notes" }).fill("Gate 3");
   await expectGround(page, "light");
   await page.emulateMedia({ colorScheme: "dark" });
   await expectGround(page, "dark");
-  await expect(page.getByLabel("Notes")).toHaveValue("Gate 3");
+  await expect(page.getByRole("textbox", { name: "Notes" })).toHaveValue("Gate 3");
   await page.getByRole("button", { name: "Save changes" }).click();
-  await expect(page.getByLabel("Notes")).toBeHidden();
+  await expect(page.getByRole("textbox", { name: "Notes" })).toBeHidden();
 
   await page.goto(`/tour/${tour.id}/document/${ticket.id}`);
   await expect(page.getByTestId("viewer-drawn")).toBeVisible();
