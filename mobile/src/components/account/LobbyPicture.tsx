@@ -91,7 +91,7 @@ function DeskWithBell(): ReactElement {
         y={166}
         width={136}
         height={76}
-        fill={palette.white}
+        fill={palette.card}
         stroke={palette.glow}
         strokeWidth={2}
       />

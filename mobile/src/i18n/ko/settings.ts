@@ -5,7 +5,7 @@ export const settings: Korean<typeof english> = {
   plan: "플랜",
   freeUsage: "무료 · 투어 {{used}}/{{limit}}",
   preferences: "환경 설정",
-  scheme: { title: "테마", device: "자동", light: "라이트", dark: "다크" },
+  scheme: { title: "테마", hint: "자동은 기기 설정을 따라요", device: "자동", light: "라이트", dark: "다크" },
   notifications: "알림",
   onDevice: "오프라인과 도움말",
   replayPractice: "연습 다시 하기",
