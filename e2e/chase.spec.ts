@@ -90,15 +90,19 @@ test("my changes come first, also from another tour, and Mine marks only what it
   await expect(cards.first()).toContainText("Mine 2");
   await expect(cards.filter({ hasText: "Hers" })).toHaveCount(0);
   await bell("Back").click();
-  await expect(bell("Changes, 2 new")).toBeVisible();
+  await expect(bell("Changes, 3 new")).toBeVisible();
 
   await other.addMember(joon, "member");
   await other.editEvent(other.pickup.id, { notes: "Elsewhere" });
   await page.reload();
   await page.getByRole("button", { name: "Switch tour" }).click();
   await expect(page.getByRole("radio", { name: /Side project.*1 new/ })).toBeVisible();
-  await page.getByRole("radio", { name: /2 new/ }).click();
+  await page.getByRole("radio", { name: /3 new/ }).click();
   await expect(page.getByRole("button", { name: "New changes for you on another tour" })).toBeVisible();
+  await bell("Changes, 3 new").click();
+  await expect(cards.first()).toContainText("Hers 2");
+  await bell("Back").click();
+  await expect(bell("Changes")).toBeVisible();
   await page.getByTestId("tab-tours").click();
   await expect(page.getByRole("button", { name: /Side project.*1 new/ })).toBeVisible();
 });

@@ -2,8 +2,9 @@ import { describe, expect, it } from "vitest";
 
 import { byEvent, groupIntoFeed, sightingOf } from "./feed";
 import { marksOf } from "./marks";
-import { movedAwayFrom } from "./movedAway";
+import { movedAwayFrom, removedFrom } from "./movedAway";
 import { shiftBetween } from "./shifts";
+import { COLLEAGUE, ME, tourOf } from "../day/testing/tours";
 import { anEntry, anEvent, OWNER_ID } from "../testing/records";
 import { HOUR } from "../time/dates";
 
@@ -99,6 +100,20 @@ describe("an event's marks", () => {
     expect(
       [from("2027-03-04", nightBus), from("2027-03-05", {}), from("2027-03-06", sameNight)].flat(),
     ).toEqual([]);
+  });
+
+  it("include a line for each deleted event, mine first, and under Mine no one else's", () => {
+    const removal = (eventTitle, alsoReplaced) =>
+      anEntry(pickup, { field: "event", newValue: null, eventTitle, alsoReplaced });
+    const entries = [
+      removal("theirs", { startLocal: "2027-03-05T07:00", connectedUserIds: [COLLEAGUE] }),
+      removal("mine", { startLocal: "2027-03-05T09:00", connectedUserIds: [ME] }),
+      removal("of 1.0", null),
+    ];
+    const titles = (scope) =>
+      removedFrom(pickup.date, entries, tourOf([]), scope).map(({ eventTitle }) => eventTitle);
+    expect(titles("everyone")).toEqual(["of 1.0", "mine", "theirs"]);
+    expect(titles("mine")).toEqual(["of 1.0", "mine"]);
   });
 
   it("keep a time changed at short notice until the event has passed, seen or not", () => {

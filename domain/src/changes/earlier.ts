@@ -18,7 +18,7 @@ function standingCancellations(newestFirst: ChangeEntry[]): ChangeEntry[] {
   return [...latest.values()].filter(({ newValue }) => newValue === "true");
 }
 
-const byNewest = (a: ChangeEntry, b: ChangeEntry) => Date.parse(b.changedAt) - Date.parse(a.changedAt);
+export const byNewest = (a: ChangeEntry, b: ChangeEntry) => Date.parse(b.changedAt) - Date.parse(a.changedAt);
 
 const isMarking = (entry: ChangeEntry) =>
   TIME_AND_PLACE_FIELDS.includes(entry.field) || isRemoval(entry) || entry.restoredFrom !== null;

@@ -29,10 +29,12 @@ const MOVED_FIELDS: ChangedField[] = ["startLocal", "date", "endLocal"];
 export function gistKindOf({ head, entries }: FeedItem): GistKind {
   if (isRemoval(head)) return "removed";
   if (head.field === "event") return head.restoredFrom ? "restored" : "added";
-  const isMove = entries.every(
+  // A cancelled flight that is rebooked has moved, like the van that goes with it.
+  const rest = entries.filter(({ field, newValue }) => field !== "cancelled" || newValue === "true");
+  const isMove = rest.every(
     ({ field, oldValue, newValue }) => MOVED_FIELDS.includes(field) && oldValue && newValue,
   );
-  if (isMove && entries.some(({ field }) => field !== "endLocal")) return "moved";
+  if (isMove && rest.some(({ field }) => field !== "endLocal")) return "moved";
   if (entries.some(({ field }) => field === "connectedUserIds") && entries.every(isAboutPeople))
     return "people";
   if (entries.length > 1) return "changed";
@@ -45,7 +47,7 @@ export function gistKindOf({ head, entries }: FeedItem): GistKind {
 const isAboutPeople = ({ field }: { field: ChangedField }) => ID_LISTS.some((list) => list === field);
 
 function shiftsOf({ entries }: FeedItem, event: TourEvent | undefined) {
-  const entry = entries.find(({ field }) => field !== "endLocal");
+  const entry = entries.find(({ field }) => field === "startLocal" || field === "date");
   if (!entry) return { onTheClock: 0, elapsed: 0 };
   const noon = entry.field === "date" ? "T12:00" : "";
   const between = ({ before, after }: ReturnType<typeof zonesAround>) =>

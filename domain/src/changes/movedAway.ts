@@ -1,4 +1,8 @@
-import { compareEvents } from "../day/order";
+import { withOwnIds } from "./concern";
+import { isRemoval } from "./feed";
+import type { Scope } from "../day/day";
+import type { Itinerary } from "../day/itinerary";
+import { compareEvents, compareText } from "../day/order";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import { dateOf } from "../time/dates";
@@ -20,4 +24,25 @@ export function movedAwayFrom(
     .filter((entry) => dayBefore(entry) === date)
     .flatMap(({ eventId }) => byId.get(eventId ?? "") ?? []);
   return [...new Set(moved)].filter((event) => event.date !== date).sort(compareEvents);
+}
+
+/** The entries of a day's deleted events that are not back: mine first, each in its order. */
+export function removedFrom(
+  date: string,
+  entries: ChangeEntry[],
+  { isMine, members }: Pick<Itinerary, "isMine" | "members">,
+  scope: Scope,
+): ChangeEntry[] {
+  const restored = new Set(entries.flatMap(({ restoredFrom }) => restoredFrom ?? []));
+  const removals = entries
+    .filter((entry) => isRemoval(entry) && entry.eventDate === date && !restored.has(entry.eventId ?? ""))
+    .sort((a, b) => compareText(a.alsoReplaced?.startLocal ?? "", b.alsoReplaced?.startLocal ?? ""));
+  const toOwnIds = withOwnIds(members);
+  // A promoter's entry, or one of release 1.0, names no people and so counts as everyone's.
+  const wasMine = ({ alsoReplaced }: ChangeEntry) =>
+    isMine({ connectedUserIds: toOwnIds(alsoReplaced?.connectedUserIds ?? []) });
+  return [
+    ...removals.filter(wasMine),
+    ...removals.filter((entry) => scope === "everyone" && !wasMine(entry)),
+  ];
 }

@@ -1,13 +1,14 @@
+import { LIMITS } from "../limits";
 import type { Sighting } from "../schemas/change";
 import type { Member } from "../schemas/member";
 
 export type SeenMarks = Pick<Member, "seenAt" | "seenEvents">;
 
 /**
- * Opening the feed clears the marks of single events. Someone who never does loses their oldest past this number,
- * so that their row stays small. Those changes then count as unseen again, which is the safe way to be wrong.
+ * Reading everyone's feed clears the marks of single events. Someone who never does loses their oldest past this
+ * number, so that their row stays bounded. It is enough for a page of the feed with another event in each entry.
  */
-export const MOST_SEEN_EVENTS = 50;
+export const MOST_SEEN_EVENTS = LIMITS.changesPerPage;
 
 /** How far someone has read an event's entries. */
 export function seenUpTo({ seenAt, seenEvents }: SeenMarks, eventId: string | null): string {

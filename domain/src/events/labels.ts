@@ -34,5 +34,5 @@ export const FLIGHT_STATE_LABELS: Record<Locale, Record<FlightState, string>> = 
 
 export const CANCELLED_LABELS: Record<Locale, Record<"cancelled" | "goingAhead", string>> = {
   en: { cancelled: "Cancelled", goingAhead: "Going ahead" },
-  ko: { cancelled: "취소됨", goingAhead: "예정대로 진행" },
+  ko: { cancelled: "취소됨", goingAhead: "정상 진행" },
 };

@@ -8,7 +8,7 @@ import { isJourney } from "../schemas/event";
 import { HOUR } from "../time/dates";
 
 /** After a longer wait, a call or a ride was for something else. Only a flight asks for more. */
-const LONGEST_WAIT = 3 * HOUR;
+export const LONGEST_WAIT = 3 * HOUR;
 
 /**
  * What gets an event's people there: for each of them, the rides that come right before it, back to their call.

@@ -43,9 +43,18 @@ export function missedJourneys(save: PlannedSave): MissedJourney[] {
   const tour = { members: save.copy.members, events: eventsAfter(save) };
   const travellers = travellersAmong(tour.members);
   const journeys = new Map(journeysOf(tour).map((timed) => [timed.event.id, expectedTimes(timed)]));
-  const former = transfersOf(save.copy, MEETS_WITHIN).filter((one) => isTouched(one) && waitOf(one) >= 0);
+  const sound = transfersOf(save.copy, MEETS_WITHIN).filter((one) => waitOf(one) >= 0);
+  const former = sound.filter(isTouched);
+  // A van that goes to another day with its show was not the way to a journey that its people still get to.
+  const wasByChance = ({ from, to, userIds }: Transfer) =>
+    from.event.type === "pickup" &&
+    from.event.date !== journeys.get(from.event.id)?.event.date &&
+    sound.some(
+      (other) => other.to === to && !isTouched(other) && userIds.every((id) => other.userIds.includes(id)),
+    );
   const formerWaits = new Map(former.map((transfer) => [keyOf(transfer), waitOf(transfer)]));
   const broken = former
+    .filter((transfer) => !wasByChance(transfer))
     .flatMap((transfer) => {
       const [from, to] = [journeys.get(transfer.from.event.id), journeys.get(transfer.to.event.id)];
       return from && to ? { from, to, userIds: travellers.sharedBy(from.event, to.event) } : [];

@@ -1,5 +1,6 @@
 import { describe, expect, test } from "vitest";
 
+import { backOn } from "./backOn";
 import { eventsWithLeg } from "./legEvents";
 import { missedJourneys, remediesOf } from "./missedJourneys";
 import { eventsAfter, revisionOf, withProposals } from "./plannedSave";
@@ -122,6 +123,25 @@ describe("after a start is changed", () => {
     );
   });
 
+  test("nobody is left with a van to the airport on the day that their flight has left", () => {
+    const leadUp = (events, start) => told(restOfDay(saving(events, "flight", times(start))).earlier);
+    expect(leadUp(TRAVEL_DAY, "6 09:00")).toEqual(["☑ lobby 05:15", "☑ van 05:30"]);
+    const lateNight = [call("lobby", "5 20:00 Seoul"), flight("flight", "5 23:30 Seoul")];
+    expect(leadUp(lateNight, "6 00:30")).toEqual(["☐ lobby 21:00"]);
+  });
+
+  test("a cancelled flight that gets a new start is put back on, with the rest of its day", () => {
+    const events = TRAVEL_DAY.map((event) => ({ ...event, cancelled: event.title === "flight" }));
+    const save = saving(events, "flight", times("5 13:00", "5 15:00"));
+    expect(backOn(save)).toMatchObject([{ set: { cancelled: false }, isTickedAtFirst: true }]);
+    expect(told(restOfDay(save).later)).toContain("☑ bus 15:15");
+    expect(backOn(saving(events, "flight", { notes: "Refund asked for" }))).toEqual([]);
+
+    const movingAll = (start) =>
+      backOn({ ...save, events: events.map((event) => revisionOf(event, times(start))), isSelection: true });
+    expect([movingAll("5 20:00"), movingAll("6 20:00")]).toMatchObject([[], [{ isTickedAtFirst: false }]]);
+  });
+
   test("a flight that stays holds what comes after it, and the way to it unless that is what changed", () => {
     const ticked = (title, start) =>
       told(restOfDay(saving(TRAVEL_DAY, title, times(start))).later).filter((row) => row.startsWith("☑"));
@@ -156,6 +176,12 @@ describe("a journey that starts before its people have arrived", () => {
     expect(warned(withBus(only(COLLEAGUE)), "flight", { ...late, ...only(ME) })).toEqual([]);
     expect(warned(withBus({ cancelled: true }), "flight", late)).toEqual([]);
     expect(warned(withBus(times("5 13:00")), "flight", { notes: "Gate 12" })).toEqual([]);
+  });
+
+  test("is no warning when a van that was not the way to it goes to another day", () => {
+    const events = [...TRAVEL_DAY, pickup("arena van", "5 10:00 Seoul")];
+    expect(warned(events, "arena van", times("6 10:00"))).toEqual([]);
+    expect(warned(TRAVEL_DAY, "van", times("6 08:30", "6 09:30"))).toContain("☐ van 08:30");
   });
 
   test("is among a tour's overlaps once a delay is reported", () => {

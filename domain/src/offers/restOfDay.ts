@@ -4,7 +4,7 @@ import { isStay } from "../day/itinerary";
 import { inTimeOrder, type Timed } from "../day/order";
 import { shiftsBetween } from "../editor/retime";
 import { isFlight, MEETS_WITHIN } from "../journey/delays";
-import { leadUpTo } from "../moves/leadUp";
+import { leadUpTo, LONGEST_WAIT } from "../moves/leadUp";
 import { moveByTime } from "../moves/move";
 import { isJourney } from "../schemas/event";
 import { DAY, daysBetween, timeOf } from "../time/dates";
@@ -42,7 +42,7 @@ export function restOfDay({ copy, events: [revision], isSelection }: PlannedSave
   const { id, before, after } = revision;
   const shifts = shiftsBetween(before, after);
   // Another zone corrects a mistake, and moves nothing.
-  if (shifts.startLocal === 0 || before.timezone !== after.timezone || after.cancelled) return null;
+  if (shifts.startLocal === 0 || before.timezone !== after.timezone) return null;
 
   const isNear = (date: string) => Math.abs(daysBetween(before.date, date)) <= 3;
   const others = copy.events.filter((event) => event !== present && !event.cancelled && isNear(event.date));
@@ -61,11 +61,12 @@ export function restOfDay({ copy, events: [revision], isSelection }: PlannedSave
       (timed.event.date === before.date || meetsIt(timed.start)),
   );
   const earlier = leadUpTo(moved, inOrder, travellers);
-  // Waiting costs nothing, but whoever sets off at the old time misses a journey that leaves earlier.
-  const mustLeaveSooner = travels && shifts.startLocal < 0;
-  if (later.length === 0 && !(earlier.length > 0 && (mustLeaveSooner || isFlight(moved.event)))) return null;
-
   const days = daysBetween(before.date, after.date);
+  // Whoever sets off at the old time can sit out a delay, but misses an earlier journey, or comes on the wrong day.
+  const takesLeadUp =
+    (travels && shifts.startLocal < 0) || (days !== 0 && Math.abs(shifts.startLocal) > LONGEST_WAIT);
+  if (later.length === 0 && !(earlier.length > 0 && (takesLeadUp || isFlight(moved.event)))) return null;
+
   // What follows a journey waits for its arrival, which a rebooking may move further than its departure.
   const follows = travels && shifts.endLocal !== 0 ? "endLocal" : "startLocal";
   const isWholeDays = days !== 0 && timeOf(before[follows] ?? "") === timeOf(after[follows] ?? "");
@@ -86,6 +87,6 @@ export function restOfDay({ copy, events: [revision], isSelection }: PlannedSave
     shift: isWholeDays ? Math.round(shifts[follows] / DAY) * DAY : shifts[follows],
     end: keepsOldEnd ? [{ id, event: after, set: { endLocal }, isTickedAtFirst: true }] : [],
     later: later.map((timed) => propose(timed, shifts[follows], goesAlong(timed))),
-    earlier: earlier.map((timed) => propose(timed, shifts.startLocal, mustLeaveSooner)),
+    earlier: earlier.map((timed) => propose(timed, shifts.startLocal, takesLeadUp)),
   };
 }

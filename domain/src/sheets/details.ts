@@ -10,7 +10,7 @@ import type { Doubt } from "../schemas/doubt";
 import { flagSchema } from "../schemas/event";
 import { phoneInput } from "../schemas/fields";
 
-const GOING_AHEAD = /^(?:going ahead|confirmed|확정|예정대로 진행)$/i;
+const GOING_AHEAD = /^(?:going ahead|confirmed|확정|(?:예정대로|정상) 진행)$/i;
 const ON_HOLD = /\b(?:hold|pending|pencil\w*|offer\w*|option|unconfirmed|not confirmed)\b|보류|협의/i;
 const PHONE = /\+?\(?\d[\d ().-]{6,}\d/;
 /** Korean read as Western letters, or bytes that were no letter at all. */

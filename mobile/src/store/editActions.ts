@@ -11,7 +11,7 @@ import type { Change, OutboxItem } from "../sync/outboxItems";
 import { afterRetrying, afterTelling } from "../sync/outboxRules";
 import { overlaid } from "../sync/overlay";
 import { changesOf, type Revision, revisionTaking } from "../sync/revisions";
-import { revisionsBack, type Undo } from "../sync/undo";
+import { formerReason, revisionsBack, type Undo } from "../sync/undo";
 
 export function createEditActions({ device, getState }: Core, { open }: SessionKeeper): EditActions {
   async function enqueue(
@@ -58,8 +58,9 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
     save,
     acknowledge,
     async undo({ tourId, cursor, revisions }) {
-      const changes = changesOf(revisions, { ifUnchanged: true }, tourId, getState().copies[tourId]);
-      await enqueue(tourId, changes, cursor);
+      const copy = getState().copies[tourId];
+      const terms = { ifUnchanged: true, reason: copy && formerReason(revisions, copy) };
+      await enqueue(tourId, changesOf(revisions, terms, tourId, copy), cursor);
     },
     async markSeen(tourId, changedAt, eventIds) {
       const copy = getState().copies[tourId];

@@ -1,4 +1,6 @@
+import { cancellationOf } from "@lobbycall/domain/changes/earlier";
 import { groupIntoFeed } from "@lobbycall/domain/changes/feed";
+import { gistOf } from "@lobbycall/domain/changes/gist";
 import { oppositeOf } from "@lobbycall/domain/changes/opposite";
 import { changePeople, confirmAll, reviseEach } from "@lobbycall/domain/editor/manyEvents";
 import { withAutomaticFlags } from "@lobbycall/domain/edits/eventRules";
@@ -179,4 +181,19 @@ test("erasing an address erases the pin that was kept for an undo, and closes th
   await app.refresh();
   expect(JSON.stringify(await tour.read())).not.toContain("37.5563");
   expect(oppositeOfCard(1).count).toBe(0);
+});
+
+test("a rebooking reads as a move, and undoing it brings back the cancellation with its reason", async () => {
+  const { app, tour, copyOn } = await onTour({ title: "Van" });
+  const save = (change, terms?) => app.save(tour.id, reviseEach(copyOn(app).events, change), terms);
+  await save(() => ({ cancelled: true }), { reason: "Fog" }).then(app.refresh);
+  const undo = await save((event) => ({ ...later(event), cancelled: false }));
+  await app.refresh();
+  const [van] = copyOn(app).events;
+  expect(gistOf(groupIntoFeed(copyOn(app).changes)[0], new Map([[van.id, van]]))).toMatchObject({
+    kind: "moved",
+    shift: 45 * MINUTE,
+  });
+  await app.undo(undo).then(app.refresh);
+  expect(cancellationOf(copyOn(app), van.id).reason).toBe("Fog");
 });

@@ -1,3 +1,5 @@
+import { heldEntries } from "@lobbycall/domain/changes/concern";
+import { byNewest } from "@lobbycall/domain/changes/earlier";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { EDITED_KINDS, type EditedKind, KINDS, type RecordOf } from "@lobbycall/domain/tours/kinds";
 
@@ -53,4 +55,20 @@ export function revisionsBack(
     for (const id of added.keys()) deletions.push({ kind, id, delete: true });
   }
   return [...revisions, ...deletions.reverse()];
+}
+
+/** Why the events that an undo cancels again were cancelled before, if it is the same for all of them. */
+export function formerReason(revisions: Revision[], copy: TourCopy): string | null {
+  const cancellations = heldEntries(copy)
+    .filter(({ field, newValue }) => field === "cancelled" && newValue === "true")
+    .sort(byNewest);
+  const reasons = revisions.flatMap((revision) =>
+    revision.kind === "event" &&
+    "after" in revision &&
+    revision.after.cancelled &&
+    !revision.before?.cancelled
+      ? [cancellations.find(({ eventId }) => eventId === revision.id)?.reason]
+      : [],
+  );
+  return new Set(reasons).size === 1 ? (reasons[0] ?? null) : null;
 }

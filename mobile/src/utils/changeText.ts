@@ -159,15 +159,16 @@ export function describeSave(item: FeedItem, event: TourEvent | undefined, wordi
   const { field, eventTitle, newValue } = item.head;
   if (field === "document") return describeDocuments(item, wording);
   const title = eventTitle ?? (item.head.eventId ? t("changes.erase.event") : wording.copy.tour.name);
-  if (field === "cancelled" && item.entries.length === 1) {
+  const linesFor = (entries: ChangeEntry[]) =>
+    entries.flatMap((entry) => linesOf(entry, item, event, wording));
+  if (field === "cancelled") {
     const tag =
       newValue === "true"
         ? { label: t("changes.cancelled"), tone: "danger" as const }
         : { label: t("changes.reinstated"), tone: "saved" as const };
-    return { title, tag, lines: [] };
+    return { title, tag, lines: linesFor(item.entries.slice(1)) };
   }
-  if (field !== "event")
-    return { title, lines: item.entries.flatMap((entry) => linesOf(entry, item, event, wording)) };
+  if (field !== "event") return { title, lines: linesFor(item.entries) };
   if (newValue === null) return { title, tag: { label: t("changes.removed"), tone: "danger" }, lines: [] };
   // The event's present time is the one that it was added with only if nobody has edited it since.
   const start =

@@ -1,5 +1,6 @@
 import { pinText } from "@lobbycall/domain/editor/pastedPin";
 import { addressLine } from "@lobbycall/domain/handoff/place";
+import { backOn } from "@lobbycall/domain/offers/backOn";
 import { eventsWithLeg } from "@lobbycall/domain/offers/legEvents";
 import { remediesOf } from "@lobbycall/domain/offers/missedJourneys";
 import { type PlaceFix, placeFixes } from "@lobbycall/domain/offers/placeFixes";
@@ -32,6 +33,22 @@ function movingRows(proposals: Proposal[], { t, format }: Wording): OfferRow[] {
         : undefined;
     return { ...proposal, ...moveText(format, event, moved), title: event.title, note };
   });
+}
+
+function stayingRows(proposals: Proposal[], { format }: Wording): OfferRow[] {
+  return proposals.map((proposal) => {
+    const { title, date, startLocal, timezone } = proposal.event;
+    return {
+      ...proposal,
+      title,
+      after: startLocal ? dayAndTime(format, startLocal, timezone) : format.day(date),
+    };
+  });
+}
+
+function offerBackOn(save: PlannedSave, wording: Wording): Offer[] {
+  const rows = stayingRows(backOn(save), wording);
+  return [{ question: wording.t("offers.backOn", { count: rows.length }), rows }];
 }
 
 function offerRestOfDay(save: PlannedSave, wording: Wording): Offer[] {
@@ -75,22 +92,15 @@ function fixLines({ was, is }: PlaceFix, { t }: Wording): string[] {
 }
 
 function offerPlaceFixes(save: PlannedSave, wording: Wording, now: number): Offer[] {
-  const { t, format } = wording;
+  const { t } = wording;
   const { fixes, proposals } = placeFixes(save, now);
-  const rows = proposals.map((proposal) => {
-    const { title, date, startLocal, timezone } = proposal.event;
-    return {
-      ...proposal,
-      title,
-      after: startLocal ? dayAndTime(format, startLocal, timezone) : format.day(date),
-    };
-  });
+  const rows = stayingRows(proposals, wording);
   const text = [...new Set(fixes.flatMap((fix) => fixLines(fix, wording)))].join("\n");
   return [{ question: t("offers.samePlace", { count: rows.length }), text, rows }];
 }
 
 /** All that a save can be followed by. They share one sheet, in this order, so that declining is always one tap. */
-const OFFERS = [offerRestOfDay, offerLegEvents, offerMissedJourneys, offerPlaceFixes];
+const OFFERS = [offerBackOn, offerRestOfDay, offerLegEvents, offerMissedJourneys, offerPlaceFixes];
 
 export const keyOfRow = ({ id, set }: Proposal) => `${id} ${Object.keys(set).join()}`;
 

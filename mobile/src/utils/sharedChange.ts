@@ -36,7 +36,8 @@ function paragraphsOf(save: FeedItem, wording: Wording): string[] {
     const standing = isToldByTag
       ? daysText(item, format)
       : t("changes.chase.standing", { facts: standingText(event, wording) });
-    return [joined([title, tag?.label]), ...(tag ? [] : lines.map(lineText)), standing].join("\n");
+    const details = item.head.field === "event" ? [] : lines.map(lineText);
+    return [joined([title, tag?.label]), ...details, standing].join("\n");
   });
   const { reason } = save.head;
   if (items.length > MOST_EVENTS)

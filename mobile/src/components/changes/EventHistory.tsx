@@ -30,14 +30,13 @@ const HistoryRow = memo(function HistoryRow({ item, copy }: SaveProps): ReactEle
     <Row gap={12} align="top" style={styles.row}>
       <Avatar name={author} />
       <Column grow gap={3}>
-        {tag ? (
+        {tag && (
           <Row wrap gap={6}>
             <Tag {...tag} />
             {item.head.field === "document" && <Text font="label">{title}</Text>}
           </Row>
-        ) : (
-          <ChangeLines lines={lines} canUnfold />
         )}
+        {item.head.field !== "event" && lines.length > 0 && <ChangeLines lines={lines} canUnfold />}
         <Reason reason={item.head.reason} />
         <Text font="caption" color={item.unseen ? "changed" : "muted"}>
           {item.unseen ? t("changes.newByline", { byline }) : byline}

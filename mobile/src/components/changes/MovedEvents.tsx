@@ -11,11 +11,13 @@ import { ListRow } from "../ui/ListRow";
 import { Tag } from "../ui/Tag";
 
 /** Where the events went that were on this day. Those that went to the same day share a line, mine first. */
-export function MovedEvents({ itinerary, day, showDate }: TourDay): ReactElement | null {
+export function MovedEvents({ followed: itinerary, scope, day, showDate }: TourDay): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const openEvent = useOpenEvent();
-  const moved = movedAwayFrom(day.date, useHeldChanges(itinerary.tour.id), itinerary.byId);
+  const moved = movedAwayFrom(day.date, useHeldChanges(itinerary.tour.id), itinerary.byId).filter(
+    (event) => scope === "everyone" || itinerary.isMine(event),
+  );
   if (moved.length === 0) return null;
   return (
     <Group>

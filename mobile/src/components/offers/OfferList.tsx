@@ -21,7 +21,7 @@ import { Note } from "../ui/Note";
 import { Text } from "../ui/Text";
 
 const ROWS_AT_FIRST = 30;
-const WARNINGS_AT_FIRST = 3;
+export const WARNINGS_AT_FIRST = 3;
 /** Fewer are ticked as quickly one by one. */
 const MANY_ROWS = 4;
 

@@ -50,7 +50,7 @@ export function Schedule(tourDay: TourDay): ReactElement {
         )}
         {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} />}
         <MovedEvents {...tourDay} />
-        <RemovedEvents tourId={itinerary.tour.id} date={day.date} />
+        <RemovedEvents {...tourDay} />
         <HotelCard {...tourDay} itinerary={tourDay.followed} />
         {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}
       </DayPage>

@@ -36,11 +36,12 @@ export function useFeed(copy: TourCopy) {
   });
 
   const shown = scope === "mine" ? [...mine] : entries;
-  const showsAllUnseen =
-    scope === "everyone" || shown.filter((entry) => isUnseen(entry, reader)).length === copy.unseenChanges;
+  const all = entries[0] ? { changedAt: entries[0].changedAt } : null;
+  const areAllUnseenMine = [...mine].filter((entry) => isUnseen(entry, reader)).length === copy.unseenChanges;
   useMarkSeen(
     copy.tour.id,
-    showsAllUnseen && entries[0] ? { changedAt: entries[0].changedAt } : sightingOf(shown, reader),
+    areAllUnseenMine ? all : sightingOf([...mine], reader),
+    scope === "everyone" ? all : null,
   );
 
   // My moved pickup belongs on top, although 200 tickets were uploaded after it.

@@ -1,9 +1,12 @@
 import { copyDay, swapsOf, type TypedPlace } from "@lobbycall/domain/editor/copyDay";
+import { missedJourneys } from "@lobbycall/domain/offers/missedJourneys";
+import type { EventRevision } from "@lobbycall/domain/offers/plannedSave";
 import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { daysBetween } from "@lobbycall/domain/time/dates";
 import { useMemo, useState } from "react";
 
+import { useActions } from "../app/useActions";
 import { useFormat } from "../app/useFormat";
 
 export type CopiesState = ReturnType<typeof useCopies>;
@@ -11,6 +14,7 @@ export type CopiesState = ReturnType<typeof useCopies>;
 /** What copying these events from `date` would make, as its author chooses the day, the events and the places. */
 export function useCopies(chosen: EventFields[], date: string, tour: TourCopy) {
   const { locale } = useFormat();
+  const { newId } = useActions();
   const [events] = useState(chosen);
   const [target, setTarget] = useState<string | null>(null);
   const [ticks, setTicks] = useState<Record<number, boolean>>({});
@@ -21,7 +25,16 @@ export function useCopies(chosen: EventFields[], date: string, tour: TourCopy) {
     () => (target ? copyDay(events, daysBetween(date, target), tour, { keepDetails, locale, typed }) : []),
     [events, date, target, tour, keepDetails, locale, typed],
   );
-  const wanted = copies.filter(({ isThereAlready }, index) => ticks[index] ?? !isThereAlready);
+  const { wanted, revisions, missed } = useMemo(() => {
+    const wanted = copies.filter(({ isThereAlready }, index) => ticks[index] ?? !isThereAlready);
+    const revisions = wanted.map(({ fields }): EventRevision => ({
+      kind: "event",
+      id: newId(),
+      before: null,
+      after: fields,
+    }));
+    return { wanted, revisions, missed: missedJourneys({ copy: tour, events: revisions }) };
+  }, [copies, ticks, tour, newId]);
   return {
     target,
     setTarget,
@@ -29,6 +42,8 @@ export function useCopies(chosen: EventFields[], date: string, tour: TourCopy) {
     setKeepDetails,
     copies,
     wanted,
+    revisions,
+    missed,
     tick: (index: number, isTicked: boolean) => setTicks({ ...ticks, [index]: isTicked }),
     swaps: swapsOf(wanted),
     typed,

@@ -1,4 +1,6 @@
 export const offers = {
+  backOn_one: "It is cancelled. Put it back on?",
+  backOn_other: "{{count}} are cancelled. Put them back on?",
   later: "Move later events by {{length}} too?",
   laterSooner: "Move later events {{length}} earlier too?",
   leadUp: "Move what leads up to it too?",

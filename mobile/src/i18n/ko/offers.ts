@@ -2,6 +2,7 @@ import type { offers as english } from "../en/offers";
 import type { Korean } from "../korean";
 
 export const offers: Korean<typeof english> = {
+  backOn_other: "취소된 일정 {{count}}개를 다시 진행할까요?",
   later: "이후 일정도 {{length}} 늦출까요?",
   laterSooner: "이후 일정도 {{length}} 앞당길까요?",
   leadUp: "앞선 집합과 이동도 옮길까요?",
