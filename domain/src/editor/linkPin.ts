@@ -1,11 +1,12 @@
 import gcoord from "gcoord";
 
-import { LAST_STOP, lastStopOfRoute, MAP_SITES, type MapSite } from "./mapLinks";
+import { LAST_STOP, lastStopOfRoute, MAP_SITES, type MapSite, withoutEarlierPlace } from "./mapLinks";
 import type { Point } from "../location/bearing";
 
 type LinkReading = { marker: Point } | { viewport: Point } | { problem: "link_without_pin" | "shifted_map" };
 
-const NUMBER = String.raw`([-+]?\d{1,3}(?:\.\d+)?)(?!\.?\d)`;
+/** Not the start of `74.01W` or `5.0E-4`, which are other numbers. */
+const NUMBER = String.raw`([-+]?\d{1,3}(?:\.\d+)?)(?!\.?\d|e-|[°+ ]*w\b)`;
 /** A host name, or the scheme of an app or of `geo:`. */
 const LINK_START = /(?<![\w.-])(?:(?:[\w-]+\.)+[a-z]{2,}(?=[/?#])|(?!http)[a-z]+(?=:\/\/)|geo(?=:))/i;
 
@@ -38,7 +39,7 @@ export function readLink(text: string, country: string | null): LinkReading | nu
     const site =
       start && MAP_SITES.find(({ host }) => new RegExp(`(?:^|\\.)(?:${host})$`, "i").test(start[0]));
     if (!site) continue;
-    const link = piece.slice(start.index).trim();
+    const link = withoutEarlierPlace(piece.slice(start.index).trim());
     const marker = findPosition(lastStopOfRoute(link), LAST_STOP) ?? findPosition(link, site.marker);
     const position = marker ?? findPosition(link, site.viewport);
     if (!position) continue;

@@ -16,8 +16,8 @@ export type MapSite = {
 };
 
 const inAnyOrder = (lat: string, lng: string) => `^(?=.*[?&]${lat}={lat})(?=.*[?&]${lng}={lng})`;
-/** Whole numbers count only with nothing after them: `q=10,20 High Street` is an address. */
-const AS_TEXT = String.raw`(?=[-+]?\d+\.|[-+\d.,\s]+(?:[(&#/?]|$)){lat},[ +]*{lng}`;
+/** A whole number counts only with nothing after the pair: `q=1.01, 22 High Street` is an address. */
+const AS_TEXT = String.raw`(?=[-+]?\d+\.\d+,[-+ ]*\d+\.\d|[-+\d.]+,[-+\d. ]+(?:[(&#/?]|$)){lat},[ +]*{lng}`;
 const ZOOM = String.raw`[\d.]+`;
 const IN_ANY_COUNTRY = String.raw`(?:\.com?)?\.[a-z]{2,3}`;
 const unknown = () => null;
@@ -51,16 +51,21 @@ export const MAP_SITES: MapSite[] = [
   },
   {
     host: String.raw`map\.naver\.com|nmap`,
-    marker: [inAnyOrder("[de]lat", "[de]lng"), inAnyOrder("lat", "lng")],
+    marker: [inAnyOrder("[de]lat", "[de]lng"), `(?!nmap://map)${inAnyOrder("lat", "lng")}`],
+    viewport: [inAnyOrder("lat", "lng")],
   },
   {
     host: String.raw`map\.kakao\.com|kakaomap`,
-    marker: [`/(?:to|link/map)/(?:[^/]*,)?${AS_TEXT}`, String.raw`(?:look\?p|[?&]ep)={lat},{lng}`],
+    marker: [
+      `/(?:to|link/map)/(?:[^/]*,)?${AS_TEXT}`,
+      "/link/by/.*/[^/]*,{lat},{lng}/?$",
+      String.raw`(?:look\?p|[?&]ep)={lat},{lng}`,
+    ],
   },
   { host: "tmap", marker: [inAnyOrder("goaly", "goalx")] },
   {
     host: String.raw`map\.yahoo\.co\.jp`,
-    marker: [inAnyOrder("hlat", "hlon")],
+    marker: [inAnyOrder("hlat", "hlon"), `(?=[^?]*/place)${inAnyOrder("lat", "lon")}`],
     viewport: [inAnyOrder("lat", "lon")],
   },
   {
@@ -78,8 +83,9 @@ export const MAP_SITES: MapSite[] = [
   },
   {
     host: String.raw`waze\.com|waze`,
-    marker: [String.raw`[?&](?:ll=|to=ll\.){lat},{lng}`],
-    viewport: ["[?&]latlng={lat},{lng}"],
+    // Beside a search, `ll` is only where to look.
+    marker: [String.raw`[?&]to=ll\.{lat},{lng}`, "^(?!.*[?&]q=).*[?&]ll={lat},{lng}"],
+    viewport: ["[?&](?:latlng|ll)={lat},{lng}"],
   },
   { host: String.raw`citymapper\.com|citymapper`, marker: ["[?&]endcoord={lat},{lng}"] },
   {
@@ -97,17 +103,26 @@ export const MAP_SITES: MapSite[] = [
   {
     host: `yandex${IN_ANY_COUNTRY}`,
     marker: [
-      String.raw`[?&](?:pt|whatshere\[point\])={lng},{lat}(?![^&]*~)`,
-      "[?&]rtext=[^&]*~{lat},{lng}(?![^&]*~)",
+      String.raw`[?&](?:pt|(?:whatshere|poi)\[point\])={lng},{lat}(?![^&]*~)`,
+      `[?&]rtext=[^&]*~${AS_TEXT}(?![^&]*~)`,
     ],
     viewport: ["[?&]ll={lng},{lat}"],
   },
   {
     host: `2gis${IN_ANY_COUNTRY}`,
-    marker: [String.raw`/geo/(?:\d+/)?{lng},{lat}`],
+    marker: [String.raw`/(?:geo|firm)/(?:\d+/)?{lng},{lat}`],
     viewport: ["[?&]m={lng},{lat}"],
   },
 ];
+
+/** Google's `data=` may begin with the place or search that was open before, in a part of so many fields. */
+export function withoutEarlierPlace(link: string): string {
+  const fields = link.split("!");
+  const at = fields.findIndex((field) => field.startsWith("4m")) + 1;
+  const size = at > 0 && /^1m(\d+)$/.exec(fields[at] ?? "")?.[1];
+  const rest = size ? fields.slice(at + 1 + Number(size)) : [];
+  return /^[2-4]m/.test(rest[0] ?? "") ? [...fields.slice(0, at), ...rest].join("!") : link;
+}
 
 /** The last stop of a Google Maps route, as far as it has a position: in the path, or else in its part of `data=`. */
 export const LAST_STOP = [`^${AS_TEXT}`, "!1d{lng}!2d{lat}"];
