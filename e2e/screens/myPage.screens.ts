@@ -47,6 +47,11 @@ test("a party's tickets", async ({ people, shot, t, language }) => {
   await tour.editEvent(tour.flight.id, { flightNumber: "KE011" });
   await expect(button(page, t("documents.rebooked.keep"))).toBeInViewport();
   await shot(page, "event-rebooked");
+  await page.goto("/today");
+  await button(page, t("documents.rebooked.keep")).scrollIntoViewIfNeeded();
+  await shot(page, "today-rebooked", { typed });
+  await tap("documents.rebooked.keep");
+  await expect(button(page, t("documents.rebooked.keep"))).toBeHidden();
 
   await page.setViewportSize({ width: 320, height: 568 });
   await page.goto("/practice");

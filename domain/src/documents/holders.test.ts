@@ -51,6 +51,19 @@ test.each([
 );
 
 test.each([
+  ["PARK_MINA_RAE.pdf", [], null],
+  ["PARK_MINA.pdf", ["Jiwoo Han"], null],
+  ["Mina Park Outbound.pdf", ["Mina Park"], "Mina Park"],
+  ["PARK_MINA.pdf", [], "Mina Park"],
+])("%s, whose text names %j, is for %s, or else asked about", (name, foundIds, forUserId) => {
+  const file = { name, foundIds, hasText: true, fileCount: 5 };
+  expect(suggestHolding(shelfOf(itinerary, []), { kind: "ticket", eventId: flight.id }, file)).toEqual({
+    forUserId,
+    isOpen: !forUserId,
+  });
+});
+
+test.each([
   ["김민준", "KE703_KIM_MINJUN.pdf", "KIM MINJUN"],
   ["김민준", "KE017_ICN-LAX_20270305_Kim_Minjun_e-ticket_receipt.pdf", "KIM MINJUN"],
   ["김민준", "scan 3.pdf", null],

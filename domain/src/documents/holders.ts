@@ -62,12 +62,23 @@ export function unreachedHolder({ members, byId }: Itinerary, { eventId, forUser
 /** `isOpen`: it looks like one person's pass, and nothing says whose. */
 export type Holding = { forUserId: string | null; isOpen: boolean };
 
-/** Whose one file of an upload is. `foundIds` are the people in its text, and `fileCount` counts the whole upload. */
+/** `foundIds` are the people in its text, and `fileCount` counts the whole upload. */
+type Uploaded = { name: string; foundIds: string[]; hasText?: boolean; fileCount: number };
+
+/** Whether a file's text speaks against the person in its name: `KIM_MIN_JUN.pdf` need not be Min Kim's. */
+function isDoubted(userId: string, people: Named[], { name, foundIds, hasText }: Uploaded): boolean {
+  if (!hasText || foundIds.includes(userId)) return false;
+  const mentions = findMentions(splitFileName(name).stem, people).filter((one) => one.userId === userId);
+  return foundIds.length > 0 || !mentions.some(({ isWhole }) => isWhole);
+}
+
+/** Whose one file of an upload is. */
 export function suggestHolding(
   { itinerary, byEvent }: Shelf,
   details: DocumentDetails,
-  { name, foundIds, fileCount }: { name: string; foundIds: string[]; fileCount: number },
+  file: Uploaded,
 ): Holding {
+  const { name, foundIds, fileCount } = file;
   const { kind, eventId } = details;
   const attached = byEvent.get(eventId ?? "")?.filter(({ document }) => document.kind === kind) ?? [];
   // An agent names a group's booking after its first guest or passenger.
@@ -76,7 +87,9 @@ export function suggestHolding(
   if (isOnlyVoucher && travellersFor(itinerary, details).length > 1)
     return { forUserId: null, isOpen: false };
 
-  const forUserId = suggestHolder(name, itinerary.members, placesAround(itinerary, details));
+  const named = suggestHolder(name, itinerary.members, placesAround(itinerary, details));
+  if (named && kind === "ticket" && isDoubted(named, itinerary.members, file))
+    return { forUserId: null, isOpen: true };
   const isOneOfMany = fileCount > 1 || attached.some(({ document }) => document.forUserId !== null);
-  return { forUserId, isOpen: !forUserId && kind === "ticket" && isOneOfMany && foundIds.length < 2 };
+  return { forUserId: named, isOpen: !named && kind === "ticket" && isOneOfMany && foundIds.length < 2 };
 }

@@ -23,6 +23,16 @@ test.each([
   ["김민준", "김민준님".normalize("NFD")],
   ["Jörg Müller", "MUELLER/JOERG"],
   ["Jörg Müller", "MULLER/JORG"],
+  ["김민준 Minjun Kim", "KIM/MINJUN"],
+  ["김민준 FOH", "김민준"],
+  ["Jan van der Berg", "VANDERBERG/JAN MR"],
+  ["Anne-Marie Smith-Jones", "SMITH JONES/ANNE MARIE"],
+  ["Nguyễn Văn An", "NGUYEN/VAN AN"],
+  ["Łukasz Weiß", "WEISS/LUKASZ"],
+  ["Mina Park", "Park, Mina"],
+  ["Mina Park", "Ms Mina PARK"],
+  ["Mina Park", "PARK / MINA"],
+  ["山田 太郎", "山田太郎"],
   ["Joerg Mueller", "Jörg Müller"],
   ["Siobhán O’Brien (FOH)", "OBRIEN/SIOBHAN MISS"],
 ])("%s is found as %s, on a page and in a file's name alike", (member, written) => {
@@ -34,6 +44,10 @@ test.each([
   ["김민준=KIM MINJUN", "KIM/MINJUNG"],
   ["김민준", "KE703_KIM_MINJUN"],
   ["Mina Park", "Mina Cho"],
+  ["Mina Park", "Mina CHO"],
+  ["Lin An", "LI/NAN"],
+  ["Jimin Seo", "JI MINSEO"],
+  ["서민지=SEO/MIN JI", "JI/SEO MIN"],
   ["Austin Reed", "Hilton Austin voucher"],
 ])("%s is not guessed to be %s", (member, written) => {
   expect(pageOf(["", pass(written)], member)).toBe("none 1");
@@ -45,6 +59,13 @@ test.each([
   ["a longer Korean name", "김민준", "김민준호"],
   ["two lines of a list", "Mina Park", "LEE/MINA\nPARK/JISOO"],
   ["a name of one word", "Mina", "CHO/MINA"],
+  ["a given name after a comma", "Jun Seo", "Park, Jun Seo"],
+  ["a given name after a spaced slash", "Jun Seo", "PARK / JUNSEO"],
+  ["a given name beside capitals", "John Paul", "John Paul JONES"],
+  ["the contact on a stranger's pass", "Mina Park", "John Doe\nContact: Ms Mina Park"],
+  ["the booker on a Korean pass", "박미나", "김민준\n예약자명 박미나"],
+  ["a companion", "Mina Park", "DOE/JOHN\nTravelling with PARK/MINA"],
+  ["any other name beside a stranger's", "Mina Park", "KIM/MINJUN\nTour manager: Mina Park"],
   ["the person who booked", "Mina Park", "HAN/JIWOO\nBooked by Mina Park"],
 ])("a page is not called mine for %s", (_, member, written) => {
   expect(pageOf(["", pass(written)], member, "Jiwoo Han")).toBe("unsure 2");
@@ -55,6 +76,13 @@ test("of several pages, mine is the pass with this flight, and neither the list 
   const passes = [pass("PARK/MINA", "KE7031"), pass("HAN/JIWOO"), pass("PARK/MINA"), pass("DOE/JOHN")];
   const texts = ["KE703\nPARK/MINA\nHAN/JIWOO\nLEE/SORA", ...passes.map(booked)];
   expect(pageOf(texts, "Mina Park", "Jiwoo Han", "Sora Lee")).toBe("found 4");
+});
+
+test("a cover with my name is not my page, though a voucher with only my name is", () => {
+  expect(pageOf(["Tickets for Mina Park", pass("PARK/MINA JANE")], "Mina Park")).toBe("unsure 2");
+  expect(pageOf(["Room 1\nJiwoo Han", "Room 2\nMina Park"], "Mina Park", "Jiwoo Han")).toBe("found 2");
+  const party = ["Mina Park", "Jiwoo Han", "Sora Lee"];
+  expect(findPeople(["Mina Park, Jiwoo Han / Sora Lee"], crewOf(...party))).toEqual(party);
 });
 
 test("my name on tickets comes before my stage name, and namesakes choose for themselves", () => {

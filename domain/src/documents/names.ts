@@ -1,4 +1,5 @@
-import { areWrittenAsOne, mayBeName, splitIntoWords, TITLES, type Word } from "./nameWords";
+import { goesOn, roleBefore } from "./nameContext";
+import { splitIntoWords, TITLES, type Word } from "./nameWords";
 import type { Member } from "../schemas/member";
 
 export type Named = Pick<Member, "userId" | "displayName" | "email" | "ticketName">;
@@ -12,11 +13,14 @@ export type Mention = Alias & {
   to: number;
   /** False where the name seems to go on, as "KIM/MIN" does in "KIM/MIN JUN". */
   isWhole: boolean;
-  /** Written with a slash, as airlines write a passenger, and nobody writes the person who booked. */
+  /** Labelled so, or written with a slash, as airlines write a passenger. */
   isPassenger: boolean;
+  /** Labelled as someone else than the passenger, such as the person who booked. */
+  isBystander: boolean;
 };
 
-type Index = { aliases: Map<string, Alias[]>; beginnings: Set<string> };
+/** `joints` counts the letters before each part of the name but the first. */
+type Index = { aliases: Map<string, (Alias & { joints: number[] })[]>; beginnings: Set<string> };
 
 const KOREAN_NAME = /^[가-힣]{3,4}$/;
 const NAME_WITHOUT_SPACES = /^\p{Lo}{3,}$/u;
@@ -33,23 +37,40 @@ function partsOf(name: string): string[] {
 }
 
 /** Without spaces, starting from each part in turn, so that the family name may come first or last. */
-function keysOf(parts: string[]): string[] {
-  return parts.flatMap((_, first) => {
-    const words = splitIntoWords([...parts.slice(first), ...parts.slice(0, first)].join(" "));
-    return [0, 1].map((way) => words.map(({ spellings }) => spellings[way]).join(""));
+function keysOf(parts: string[]): { key: string; joints: number[] }[] {
+  const words = parts.map(splitIntoWords);
+  return [0, 1].flatMap((way) => {
+    const spelt = words.map((part) => part.map(({ spellings }) => spellings[way]).join(""));
+    return spelt.map((_, first) => {
+      const turned = [...spelt.slice(first), ...spelt.slice(0, first)];
+      const joints = turned.map((_, at) => turned.slice(0, at).join("").length).slice(1);
+      return { key: turned.join(""), joints };
+    });
   });
 }
 
-function namesOf({ displayName, email, ticketName }: Named): [Alias["by"], string[]][] {
-  const parts = partsOf(displayName ?? email?.replace(/\d*@.*/, "") ?? "");
+type Name = [by: Alias["by"], parts: string[]];
+
+function formsOf(parts: string[]): Name[] {
   const joined = parts.join("");
-  const onTickets: [Alias["by"], string[]] = ["ticketName", partsOf(ticketName ?? "")];
-  if (parts.length < 2 && !NAME_WITHOUT_SPACES.test(joined)) return [onTickets, ["nickname", parts]];
+  if (parts.length < 2 && !NAME_WITHOUT_SPACES.test(joined)) return [["nickname", parts]];
   // A family name alone is too often another word, as in "Hyde Park".
   return [
-    onTickets,
     ["name", parts],
     ["givenName", KOREAN_NAME.test(joined) ? [joined.slice(-2)] : parts.slice(0, 1)],
+  ];
+}
+
+function namesOf({ displayName, email, ticketName }: Named): Name[] {
+  const parts = partsOf(displayName ?? email?.replace(/\d*@.*/, "") ?? "");
+  // "김민준 Minjun Kim" is one name in two scripts, and the lone word of "김민준 FOH" is none.
+  const byScript = [true, false].map((wanted) => parts.filter((part) => /\p{Lo}/u.test(part) === wanted));
+  const inEachScript = byScript.every(({ length }) => length > 0) ? byScript.flatMap(formsOf) : [];
+  const halves = (ticketName ?? "").split("/").map(partsOf);
+  return [
+    ["ticketName", halves.length > 1 ? halves.map((half) => half.join(" ")) : halves.flat()],
+    ...formsOf(parts),
+    ...inEachScript.filter(([by]) => by !== "nickname"),
   ];
 }
 
@@ -61,8 +82,8 @@ function indexOf(people: Named[]): Index {
   const index: Index = { aliases: new Map(), beginnings: new Set() };
   for (const person of people) {
     for (const [by, parts] of namesOf(person)) {
-      for (const key of new Set(keysOf(parts).filter(({ length }) => length > 1))) {
-        index.aliases.set(key, [...(index.aliases.get(key) ?? []), { userId: person.userId, by }]);
+      for (const { key, joints } of keysOf(parts).filter((one) => one.key.length > 1)) {
+        index.aliases.set(key, [...(index.aliases.get(key) ?? []), { userId: person.userId, by, joints }]);
         for (let length = 1; length <= key.length; length++) index.beginnings.add(key.slice(0, length));
       }
     }
@@ -71,10 +92,19 @@ function indexOf(people: Named[]): Index {
   return index;
 }
 
-function goesOn(words: Word[], edge: number, step: 1 | -1): boolean {
-  const [own, neighbour] = [words[edge], words[edge + step]];
-  if (!own || !neighbour || !mayBeName(neighbour)) return false;
-  return step === 1 ? areWrittenAsOne(own, neighbour) : areWrittenAsOne(neighbour, own);
+/** Lin An and LI/NAN have the same letters, and are two people. */
+function isPartedAt(joints: number[], written: Word[], way: number): boolean {
+  const breaks = written.slice(1).map(({ gap }, at) => ({
+    isSlash: gap.includes("/"),
+    letters: written
+      .slice(0, at + 1)
+      .map(({ spellings }) => spellings[way])
+      .join("").length,
+  }));
+  const telling = breaks.some(({ isSlash }) => isSlash) ? breaks.filter(({ isSlash }) => isSlash) : breaks;
+  return (
+    joints.length === 0 || breaks.length === 0 || telling.some(({ letters }) => joints.includes(letters))
+  );
 }
 
 function mentionsFrom(words: Word[], from: number, { aliases, beginnings }: Index): Mention[] {
@@ -85,13 +115,16 @@ function mentionsFrom(words: Word[], from: number, { aliases, beginnings }: Inde
     const { spellings, gap } = word;
     runs = runs.map((run, way) => run + spellings[way]);
     if (to > from) gaps += gap;
-    for (const run of new Set(runs)) {
+    for (const [way, run] of [...new Set(runs)].entries()) {
       const exact = aliases.get(run);
       const named = exact ?? aliases.get(run.replace(TITLE_AT_END, ""))?.filter(isFullName);
       if (!named) continue;
       const isOpen = goesOn(words, from, -1) || (exact && goesOn(words, to, 1)) || gaps.includes("\n");
-      const place = { from, to, isWhole: !isOpen, isPassenger: gaps.includes("/") };
-      mentions.push(...named.map((alias) => ({ ...alias, ...place })));
+      const role = roleBefore(words, from) ?? (gaps.includes("/") ? "passenger" : null);
+      const roles = { isPassenger: role === "passenger", isBystander: role === "bystander" };
+      for (const { joints, ...alias } of named)
+        if (isPartedAt(joints, words.slice(from, to + 1), way))
+          mentions.push({ ...alias, ...roles, from, to, isWhole: !isOpen });
     }
     if (!runs.some((run) => beginnings.has(run))) break;
   }
@@ -111,8 +144,8 @@ export function findMentions(text: string, people: Named[]): Mention[] {
   return all.filter((one) => !all.some((other) => other.userId !== one.userId && isWithin(one, other)));
 }
 
-/** A full name that ends where it should, and that nobody else goes by. */
+/** A traveller's full name that ends where it should, and that nobody else goes by. */
 export function isCertain(mention: Mention, all: Mention[]): boolean {
   const isNamesake = ({ userId, from }: Mention) => userId !== mention.userId && from === mention.from;
-  return isFullName(mention) && mention.isWhole && !all.some(isNamesake);
+  return isFullName(mention) && mention.isWhole && !mention.isBystander && !all.some(isNamesake);
 }

@@ -24,7 +24,7 @@ import {
 } from "../day/testing/tours";
 import { shelfOf } from "../documents/shelf";
 import { blankEventAfter } from "../editor/nextEvent";
-import { aDocument, aLeg, LEG_ID, TOUR_ID, uuid } from "../testing/records";
+import { aDocument, aLeg, aMember, LEG_ID, TOUR_ID, uuid } from "../testing/records";
 
 const PLACED = { address: "1 Stadium Way" };
 const losAngeles = aLeg({
@@ -83,6 +83,14 @@ describe("To do", () => {
   ])("knows who lacks a ticket on a flight with %s", (_, tickets, gap) => {
     const documents = tickets.map((ticket) => aDocument({ eventId: ke17.id, ...ticket }));
     expect(toDo([ke17], documents).coming[0]?.gaps).toEqual(gap && [{ kind: "tickets", ...gap }]);
+  });
+
+  test("takes a party's file to hold everyone who was not booked apart", () => {
+    const members = [ME, COLLEAGUE, uuid(77)].map((userId) => aMember({ userId }));
+    const itinerary = tourOf([ke17], { members });
+    const documents = [ME, null].map((forUserId) => aDocument({ eventId: ke17.id, forUserId }));
+    const listed = (files) => toDoOf(shelfOf(itinerary, files), march(5), at("5 06:00 Seoul")).coming.length;
+    expect([listed(documents), listed(documents.slice(0, 1))]).toEqual([0, 1]);
   });
 });
 

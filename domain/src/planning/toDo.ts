@@ -22,7 +22,7 @@ export type Gap =
 
 export type ToDo = { event: TourEvent; gaps: Gap[] };
 
-/** A flight with no ticket at all, or only with files for the whole party, leaves nobody out. */
+/** A flight with no ticket at all, or with a file for the whole party, leaves nobody out. */
 function ticketGap({ byEvent }: Shelf, flight: TourEvent, travellerIds: string[]): Gap | null {
   const tickets = (byEvent.get(flight.id) ?? [])
     .map(({ document }) => document)
@@ -31,9 +31,10 @@ function ticketGap({ byEvent }: Shelf, flight: TourEvent, travellerIds: string[]
   const holderIds = valid.flatMap(({ forUserId }) => forUserId ?? []);
   if (tickets.length === 0 || (valid.length > 0 && holderIds.length === 0)) return null;
   const userIds = except(travellerIds, holderIds);
-  return userIds.length > 0
-    ? { kind: "tickets", userIds, unnamedFiles: valid.length - holderIds.length }
-    : null;
+  const unnamedFiles = valid.length - holderIds.length;
+  // With so few files, the one in nobody's name is the party's, and the others are of those who were booked apart.
+  const hasPartyFile = unnamedFiles > 0 && valid.length <= userIds.length;
+  return userIds.length > 0 && !hasPartyFile ? { kind: "tickets", userIds, unnamedFiles } : null;
 }
 
 /**

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ChaseLine } from "../components/changes/ChaseLine";
 import { DayDocuments } from "../components/documents/DayDocuments";
+import { RebookedFlights } from "../components/documents/RebookedFlights";
 import { SyncBanner } from "../components/sync/SyncBanner";
 import { BackToToday } from "../components/today/BackToToday";
 import { DayBar } from "../components/today/DayBar";
@@ -80,6 +81,7 @@ function OnTour({ itinerary }: { itinerary: Itinerary }): ReactElement {
         <DaySwipe date={day.date} onTurn={showDate}>
           <NextJourneyCard itinerary={itinerary} today={today} now={now} />
         </DaySwipe>
+        <RebookedFlights tourId={tour.id} now={now} />
         <DayDocuments tourId={tour.id} date={day.date} />
       </Column>
       <View style={isSplit ? styles.dayBeside : styles.day}>

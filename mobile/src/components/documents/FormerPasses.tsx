@@ -27,7 +27,7 @@ export function FormerPasses({ event }: Props): ReactElement | null {
   const shelf = useShelf(event.tourId);
   const passes = shelf && mayNow(shelf.itinerary.tour, "plan") ? formerPassesOf(shelf, event.id) : [];
   const flight = [...new Set(passes.map((pass) => pass.formerFlightNumber))].join(", ");
-  const words = { count: passes.length, flight };
+  const words = { count: passes.length, flight, present: event.flightNumber ?? event.title };
 
   const settle = useTask(async (change: (id: string) => Promise<unknown>) => {
     try {

@@ -61,7 +61,7 @@ export function useUploads(
 
   const takenIds = new Set(picked.map(({ replaces }) => replaces?.id));
   const items = picked.map((item): UploadItem => {
-    const file = { name: item.name, foundIds: item.contents?.foundIds ?? [], fileCount: fit.length };
+    const file = { foundIds: [], ...item.contents, name: item.name, fileCount: fit.length };
     const holding =
       item.chosenId === undefined
         ? suggestHolding(shelf, details, file)

@@ -91,9 +91,9 @@ export const documents = {
     open: "Open ticket for {{flight}}",
     warning: "This ticket is for {{flight}}. The flight has changed since.",
     question_one:
-      "{{count}} ticket is still for {{flight}}. Replace it, or keep it if it holds for this flight.",
+      "{{count}} ticket is still for {{flight}}. Replace it, or keep it if it holds for {{present}}.",
     question_other:
-      "{{count}} tickets are still for {{flight}}. Replace them, or keep them if they hold for this flight.",
+      "{{count}} tickets are still for {{flight}}. Replace them, or keep them if they hold for {{present}}.",
     replace: "Replace",
     keep: "Keep",
     remove: "Remove",

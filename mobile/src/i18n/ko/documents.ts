@@ -91,7 +91,7 @@ export const documents: Korean<typeof english> = {
     open: "{{flight}}편 티켓 열기",
     warning: "{{flight}}편 티켓이에요. 그 뒤로 항공편이 바뀌었어요.",
     question_other:
-      "티켓 {{count}}장이 아직 {{flight}}편 티켓이에요. 교체하거나, 이 항공편에도 쓸 수 있다면 그대로 두세요.",
+      "티켓 {{count}}장이 아직 {{flight}}편 티켓이에요. 교체하거나, {{present}}에도 쓸 수 있다면 그대로 두세요.",
     replace: "교체",
     keep: "그대로 두기",
     remove: "지우기",
