@@ -54,6 +54,15 @@ const NOT_ON_HERMES = [
     message: "Hermes has no toSorted: write [...list].sort().",
   },
   {
+    selector: "MemberExpression[property.name='matchAll']",
+    message: "On Hermes, matchAll loses named groups: use matchesIn, from domain/.",
+  },
+  {
+    selector: "MemberExpression[object.name=/.Array$/][property.name='from']",
+    message:
+      "On Hermes, a typed array's from() is empty for a Set or an iterator: write new Uint8Array([...values]).",
+  },
+  {
     selector: "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
     message: "Hermes has no groupBy: fill a Map in a loop.",
   },

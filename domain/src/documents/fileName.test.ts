@@ -17,7 +17,9 @@ test.each([
 
 test("an overlong name is cut between characters, and keeps its extension", () => {
   expect(cleanFileName(`${"🎫".repeat(300)}.pdf`)).toBe(`${"🎫".repeat(196)}.pdf`);
-  expect(Buffer.byteLength(exportedFileName("🎫".repeat(196), "image/jpeg"))).toBeLessThanOrEqual(255);
+  expect(
+    new TextEncoder().encode(exportedFileName("🎫".repeat(196), "image/jpeg")).length,
+  ).toBeLessThanOrEqual(255);
 });
 
 test.each([

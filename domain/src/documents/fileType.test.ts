@@ -1,21 +1,26 @@
 import fc from "fast-check";
-import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 
 import { LIMITS } from "../limits";
 import { bytesSource, checkFile } from "./fileType";
-import { bytesOf, HEIC, pdfOfSize, pdfSaying } from "./testing/files";
+import { bytesOf, HEIC, JPEG, pdfOfSize, pdfSaying, PNG } from "./testing/files";
+
+function join(first: Uint8Array, second: Uint8Array) {
+  const both = new Uint8Array(first.length + second.length);
+  both.set(first);
+  both.set(second, first.length);
+  return both;
+}
 
 const verdict = (...parts: Uint8Array[]) =>
-  checkFile(bytesSource(Buffer.concat(parts))).catch((error) => error.code ?? Promise.reject(error));
-
-const picture = sharp({ create: { width: 16, height: 16, channels: 3, background: "teal" } });
-const JPEG = await picture.clone().jpeg().toBuffer();
+  checkFile(bytesSource(parts.reduce(join, new Uint8Array()))).catch(
+    (error) => error.code ?? Promise.reject(error),
+  );
 
 describe.each([
   ["application/pdf", pdfSaying("ticket").subarray(0, -1)],
   ["image/jpeg", JPEG],
-  ["image/png", await picture.clone().png().toBuffer()],
+  ["image/png", PNG],
   ["image/heic", HEIC],
 ])("%s", (type, bytes) => {
   test("is told from its bytes, whatever follows its end", async () => {

@@ -1,3 +1,4 @@
+import { matchesIn } from "../matchesIn";
 import { searchKey } from "../places/searchKey";
 
 export type Word = {
@@ -37,7 +38,7 @@ export function splitIntoWords(typed: string): Word[] {
   const whole = typed.normalize("NFKC");
   const known = new Map<string, Word["spellings"]>();
   let end = 0;
-  return [...whole.matchAll(WORD)].map(({ 0: text, index }) => {
+  return matchesIn(whole, WORD).map(({ 0: text, index }) => {
     const gap = whole.slice(end, index);
     end = index + text.length;
     const spellings = known.get(text) ?? spell(text);

@@ -148,7 +148,8 @@ test("after a save, every date, instant, zone and place that nobody changed is a
       if (form.saved) checkSave(event, form, meant, seen);
     }
   });
-  fc.assert(property, { seed: 3, numRuns: 1000 });
+  // The counts need every run, also on Hermes, where other properties are cut short.
+  fc.assert(property, { seed: 3, numRuns: 1000, interruptAfterTimeLimit: undefined });
   expect(seen.saves).toBeGreaterThan(1200);
   expect(Math.min(seen.pushedEnds, seen.clearedPlaces)).toBeGreaterThan(15);
 });

@@ -5,5 +5,5 @@ import { ID_LISTS, TIME_FIELDS, UNITS_BESIDE_TIMES } from "../edits/units";
 
 test("every field merges in exactly one unit, or as a list", () => {
   const merged = [...TIME_FIELDS, ...UNITS_BESIDE_TIMES.flat(), ...ID_LISTS, "unconfirmedFields"];
-  expect(merged.toSorted()).toEqual(EVENT_FIELD_NAMES.toSorted());
+  expect([...merged].sort()).toEqual([...EVENT_FIELD_NAMES].sort());
 });

@@ -137,7 +137,7 @@ describe("in any tour", () => {
       const listed = busyDates(tour, "everyone").flatMap((date) =>
         dayOf(tour, date).rows.filter(({ kind }) => kind === "start"),
       );
-      const expected = events.toSorted((a, b) => a.date.localeCompare(b.date) || a.start - b.start);
+      const expected = [...events].sort((a, b) => a.date.localeCompare(b.date) || a.start - b.start);
       expect(listed.map(({ event }) => event.id)).toEqual(expected.map(({ id }) => id));
     });
   });

@@ -1,5 +1,6 @@
 import type { Item } from "./entry";
 import { readListing } from "./listing";
+import { matchesIn } from "../../matchesIn";
 import { findWhere } from "../language/addresses";
 import { isActivity, typeOf } from "../language/eventTypes";
 import { hasPlaceWord, isName, openingPlace } from "../language/names";
@@ -15,7 +16,7 @@ const KOREAN_PLACE = /(\S+?)에서|^(\S+(?: \S*터미널| 앞| 로비)?) (?:도�
 
 /** "Dinner at Mia's Table", "Meet in the band room", "Soundcheck – Thalia Hall", "Hotel check-in, The Ramble". */
 function placeIn(text: string, type: Item["type"]): string | null {
-  for (const { 0: word, index, groups } of text.matchAll(BEFORE_PLACE)) {
+  for (const { 0: word, index, groups } of matchesIn(text, BEFORE_PLACE)) {
     const name = openingPlace(text.slice(index + word.length));
     const isOrigin = /from/i.test(word) && type !== "pickup";
     if (name && !isOrigin && (!groups?.inside || hasPlaceWord(name))) return name;

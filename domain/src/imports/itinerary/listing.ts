@@ -1,3 +1,4 @@
+import { matchesIn } from "../../matchesIn";
 import { findWhere, isBareStreet } from "../language/addresses";
 import { isActivity } from "../language/eventTypes";
 import { hasPlaceWord, isName, openingPlace } from "../language/names";
@@ -107,7 +108,7 @@ type Hints = {
 
 export function readListing(written: string, { recurring, isPlace = false }: Hints = {}): Listing {
   const text = written.replace(SALES_TALK, "\t").replace(DAY_COUNT, "\t");
-  const where = findWhere(blankedOut(text, [...text.matchAll(GUESTS)].map(spanOf)));
+  const where = findWhere(blankedOut(text, matchesIn(text, GUESTS).map(spanOf)));
   const { address } = where;
   const isOwnName =
     isPlace &&

@@ -8,6 +8,7 @@ import {
   ORDERS,
 } from "./dateMentions";
 import { hasHangul, type Span } from "./text";
+import { matchesIn } from "../../matchesIn";
 import type { Reason } from "../../schemas/doubt";
 import { dateInput } from "../../schemas/fields";
 import { daysBetween } from "../../time/dates";
@@ -82,7 +83,7 @@ function readInOrder(mentions: Mention[], order: Order, titleYears: number[], to
 /** Dotted pairs are dates if every one of them can be: a single 19.00 or 14.30 makes them all times. */
 function writesDottedDates(texts: string[]): boolean {
   const pairs = texts.flatMap((text) =>
-    [...text.matchAll(DOTTED_PAIR)].map(([pair]) => pair.split(".").map(Number)),
+    matchesIn(text, DOTTED_PAIR).map(([pair]) => pair.split(".").map(Number)),
   );
   const hasOtherDates = texts.some((text) => findDateMentions(text).length > 0);
   if (hasOtherDates && pairs.every(([, minutes = 0]) => minutes % 15 === 0)) return false;

@@ -1,4 +1,5 @@
 import { type Span, spanOf } from "./text";
+import { matchesIn } from "../../matchesIn";
 
 export const ORDERS = ["dmy", "mdy", "ymd"] as const;
 export type Order = (typeof ORDERS)[number];
@@ -107,7 +108,7 @@ export function findDateMentions(
 ): (DateMention & { link: string })[] {
   if (!/\d/.test(text)) return [];
   const matches: (Span & { groups: Groups })[] = [];
-  for (const match of [...PATTERNS, ...extraPatterns].flatMap((pattern) => [...text.matchAll(pattern)])) {
+  for (const match of [...PATTERNS, ...extraPatterns].flatMap((pattern) => matchesIn(text, pattern))) {
     const span = spanOf(match);
     const isTaken = matches.some(({ start, end }) => span.start < end && start < span.end);
     if (!isTaken) matches.push({ ...span, groups: match.groups ?? {} });

@@ -1,4 +1,5 @@
 import type { Span } from "./text";
+import { matchesIn } from "../../matchesIn";
 
 /** A run of words with no punctuation inside, which may be the name of a town or a region. */
 export type Phrase = Span & { text: string; words: number; before: string; after: string };
@@ -11,7 +12,7 @@ const mayEdgeName = (word: string) => !/\d|^\p{Ll}/u.test(word);
 
 /** "St. Louis MO" has six: St, St. Louis, St. Louis MO, Louis, and so on. Each begins and ends with a capital. */
 export function phrasesOf(text: string): Phrase[] {
-  const words = [...text.matchAll(WORD)];
+  const words = matchesIn(text, WORD);
   return words.flatMap(({ 0: first, index: start }, place) => {
     const phrases: Phrase[] = [];
     let end = start;

@@ -1,5 +1,6 @@
 import { type Span, spanOf } from "./text";
 import { readTypedTime } from "../../editor/typedTime";
+import { matchesIn } from "../../matchesIn";
 
 /** `eitherHalf`: written as 7:30, which may be morning or evening. `zoneLetters`: the ET of "9:00 ET". */
 export type Clock = { time: string; eitherHalf: boolean; addedDays: number; zoneLetters?: string };
@@ -87,7 +88,7 @@ export function writesMilitaryTime(texts: string[]): boolean {
 /** The times and spans of time in a text whose dates have been taken out. */
 export function findTimes(text: string, military = false): FoundTime[] {
   const found: FoundTime[] = [];
-  for (const match of text.matchAll(PATTERNS[military ? "military" : "usual"])) {
+  for (const match of matchesIn(text, PATTERNS[military ? "military" : "usual"])) {
     const { clock: written = "", days, nextDay, zone } = match.groups ?? {};
     const clock = readClock(written, nextDay ? 1 : Number(days ?? 0));
     if (!clock) continue;
