@@ -1,4 +1,5 @@
-import { checkSaving, decideBatch, decideStep } from "@lobbycall/domain/batch/decideBatch";
+import { checkSaving, decidingBatch, decidingStep } from "@lobbycall/domain/batch/decideBatch";
+import { runAtOnce } from "@lobbycall/domain/batch/paced";
 import { savingStep, stepsOf } from "@lobbycall/domain/batch/steps";
 import { checkBatch, checkEdit } from "@lobbycall/domain/edits/checks";
 import { editTour } from "@lobbycall/domain/edits/editTour";
@@ -51,7 +52,7 @@ function saveRecord(caller: Caller, tourId: string, kind: EditedKind, id: string
   const space = openWorkspace(caller, tourId, termsInput.safeParse(sent).data ?? { editId: "" });
   const check = (isRepeat: boolean) => checkSaving(space, step, isRepeat);
   const { conflicts } = decideOnce(access, sent.editId, check, () => {
-    const outcome = { conflicts: decideStep(space, step) };
+    const outcome = { conflicts: runAtOnce(decidingStep(space, step)) };
     storeWorkspace(access.tour, space);
     return outcome;
   });
@@ -60,7 +61,7 @@ function saveRecord(caller: Caller, tourId: string, kind: EditedKind, id: string
 
 function remove(caller: Caller, tourId: string, kind: EditedKind, id: string, terms?: DeletionTerms): void {
   const space = openWorkspace(caller, tourId, { editId: newId(), ...terms });
-  decideStep(space, { action: "delete", kind, id });
+  runAtOnce(decidingStep(space, { action: "delete", kind, id }));
   storeWorkspace(accessTo(caller, tourId).tour, space);
 }
 
@@ -70,7 +71,7 @@ function saveBatch(caller: Caller, tourId: string, sent: Batch) {
   const { results } = decideOnce({ tour, viewer }, sent.editId, check, () => {
     const batch = parseOrRefuse(batchInput, sent);
     const space = openWorkspace(caller, tourId, batch);
-    const outcome = { results: decideBatch(space, stepsOf(batch)) };
+    const outcome = { results: runAtOnce(decidingBatch(space, stepsOf(batch))) };
     storeWorkspace(tour, space);
     return outcome;
   });

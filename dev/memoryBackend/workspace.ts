@@ -1,4 +1,5 @@
-import { eventChangesOf } from "@lobbycall/domain/batch/eventChanges";
+import { listingEventChanges } from "@lobbycall/domain/batch/eventChanges";
+import { runAtOnce } from "@lobbycall/domain/batch/paced";
 import { Staged } from "@lobbycall/domain/batch/staged";
 import { attachmentsOf, type Workspace } from "@lobbycall/domain/batch/workspace";
 import type { Stamped } from "@lobbycall/domain/edits/merge";
@@ -29,6 +30,7 @@ export function openWorkspace(caller: Caller, tourId: string, terms: BatchTerms)
     },
     counts: { legs: tour.legs.size, parties: tour.parties.size, events: tour.events.size },
     sizeBytes: totalSizeOf([...recordsOf(tour.events), ...documents]),
+    partyReach: 0,
     documents: new Staged(new Map(documents.map((document) => [document.id, document]))),
     attachments: attachmentsOf(documents),
     restorables: new Staged(tour.restorables),
@@ -46,7 +48,7 @@ function keep<T>(held: Map<string, T>, id: string, value: T | null): void {
 
 export function storeWorkspace(tour: HeldTour, space: Workspace): void {
   const { records, documents, restorables, arrival, terms } = space;
-  const entries = eventChangesOf(space).flatMap((change) => change.entries);
+  const entries = runAtOnce(listingEventChanges(space)).flatMap((change) => change.entries);
   tour.cursor = arrival.changedAt;
   tour.deletedIds = space.deletedIds;
   if (terms.tellPromoters) tour.toldToPromoters.add(tour.cursor);

@@ -8,6 +8,7 @@ export const LIMITS = {
   notes: 10_000,
   reason: 200,
   editsPerBatch: 2_000,
+  partyEventsPerBatch: 60_000,
   batchBytes: 8 * 1024 * 1024,
   restorableDays: 30,
   eventsPerTour: 20_000,

@@ -16,6 +16,8 @@ export async function sumFileBytes(db: Db, whichTours: SQL): Promise<number> {
   return Number(files?.bytes ?? 0);
 }
 
+export const lockStorage = (tx: Db, ownerId: string) => lockName(tx, `storage:${ownerId}`);
+
 /**
  * Refuses unless an account has room for `bytes` more, beside the documents of its tours. Call it in the transaction
  * that adds them, before it does: simultaneous claims for one owner then wait for each other.
@@ -27,7 +29,7 @@ export async function claimStorage(
   bytes: number,
 ): Promise<void> {
   if (bytes <= 0) return;
-  await lockName(tx, `storage:${ownerId}`);
+  await lockStorage(tx, ownerId);
   if ((await sumFileBytes(tx, eq(tours.ownerId, ownerId))) + bytes <= storageBytesPerAccount) return;
   const message = `An account holds at most ${storageBytesPerAccount / 2 ** 20} MB of files. A tour's count against its owner.`;
   throw new Refusal("storage_full", { message });

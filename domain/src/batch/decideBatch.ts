@@ -1,8 +1,9 @@
 import { eventEditing } from "./eventEditing";
 import { legEditing } from "./legEditing";
+import type { Paced } from "./paced";
 import { partyEditing } from "./partyEditing";
 import type { BatchStep } from "./steps";
-import { stageWithinSize } from "./withinSize";
+import { stagingWithinSize } from "./withinSize";
 import { type Editing, type EditOf, restorableOf, stageRestored, type Workspace } from "./workspace";
 import { may } from "../access/permissions";
 import { checkDeletion, checkEdit, checkRestoring, type Presence } from "../edits/checks";
@@ -68,7 +69,7 @@ export function checkSaving(
   checkEdit({ ...attemptOn(space, step), kind: step.kind, fields: step.fields, isLegDeleted, isRepeat });
 }
 
-function save<K extends EditedKind>(space: Workspace, step: StepTo<"save", K>): Conflict[] {
+function* saving<K extends EditedKind>(space: Workspace, step: StepTo<"save", K>): Paced<Conflict[]> {
   const { kind, id } = step;
   checkSaving(space, step, false);
   const edit = step.validated() as EditOf<K>;
@@ -78,7 +79,8 @@ function save<K extends EditedKind>(space: Workspace, step: StepTo<"save", K>): 
 
   const { record, stamps, changed, conflicts } = EDITING[kind].decide(space, id, current, edit);
   space.records[kind].set(id, { record: current && !changed ? current.record : record, stamps });
-  if (!current) space.counts[kind]++;
+  if (current) yield* EDITING[kind].spreading?.(space, current.record, record) ?? [];
+  else space.counts[kind]++;
   return conflicts;
 }
 
@@ -92,14 +94,18 @@ function stageDeletion<K extends EditedKind>(space: Workspace, { kind, id }: Tar
   space.counts[kind]--;
 }
 
-function remove<K extends EditedKind>(space: Workspace, target: Target<K>): void {
+function* removing<K extends EditedKind>(space: Workspace, target: Target<K>): Paced {
   checkDeletion(attemptOn(space, target));
   const current = find(space, target);
   if (!current) return;
   const going = [...EDITING[target.kind].contentsOf(space, current.record), target];
   if (space.terms.ifUnchanged) requireUnchanged(space, going, isUnread);
   else if (space.terms.ageMs) requireUnchanged(space, going, isMadeAfter);
-  for (const one of going) stageDeletion(space, one);
+  yield* EDITING[target.kind].spreading?.(space, current.record, null) ?? [];
+  for (const one of going) {
+    stageDeletion(space, one);
+    yield;
+  }
 }
 
 function restore<K extends EditedKind>(space: Workspace, step: StepTo<"restore", K>): void {
@@ -115,27 +121,30 @@ function restore<K extends EditedKind>(space: Workspace, step: StepTo<"restore",
   stageRestored(space, deletedId, kept, EDITING[kind].readmit(space, record, kept));
 }
 
-function stageStep(space: Workspace, step: BatchStep): Conflict[] {
+function* stagingStep(space: Workspace, step: BatchStep): Paced<Conflict[]> {
+  yield;
   if (step.action === "refuse") throw step.refusal;
-  if (step.action === "save") return save(space, step);
-  if (step.action === "delete") remove(space, step);
+  if (step.action === "save") return yield* saving(space, step);
+  if (step.action === "delete") yield* removing(space, step);
   else restore(space, step);
   return [];
 }
 
 /** Stages one edit, and returns its conflicts. If it throws a refusal, nothing of it is staged. */
-export function decideStep(space: Workspace, step: BatchStep): Conflict[] {
-  return stageWithinSize(space, () => stageStep(space, step));
+export function decidingStep(space: Workspace, step: BatchStep): Paced<Conflict[]> {
+  return stagingWithinSize(space, stagingStep(space, step));
 }
 
 /** Stages the edits in order. One that is refused leaves no trace, and the others stand. */
-export function decideBatch(space: Workspace, steps: BatchStep[]): EditResult[] {
-  return steps.map((step) => {
+export function* decidingBatch(space: Workspace, steps: BatchStep[]): Paced<EditResult[]> {
+  const results: EditResult[] = [];
+  for (const step of steps) {
     try {
-      return { id: step.id, conflicts: decideStep(space, step) };
+      results.push({ id: step.id, conflicts: yield* decidingStep(space, step) });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      return { id: step.id, error: { code: error.code, message: error.message, field: error.field } };
+      results.push({ id: step.id, error: { code: error.code, message: error.message, field: error.field } });
     }
-  });
+  }
+  return results;
 }

@@ -1,3 +1,4 @@
+import type { Paced } from "./paced";
 import type { Workspace } from "./workspace";
 import { type EntryDraft, eventEntries, removalEntry } from "../changes/entries";
 import { pick } from "../edits/merge";
@@ -7,7 +8,12 @@ import type { TourEvent } from "../schemas/event";
 export type StagedEventChange = { before: TourEvent | null; after: TourEvent | null; entries: EntryDraft[] };
 
 /** What a batch does to each event in the end. A value that it sets and then replaces is in no entry. */
-export function eventChangesOf({ records, restorables, arrival, terms }: Workspace): StagedEventChange[] {
+export function* listingEventChanges({
+  records,
+  restorables,
+  arrival,
+  terms,
+}: Workspace): Paced<StagedEventChange[]> {
   const save = { ...terms, ...arrival };
   const deletedIds = new Map(restorables.changes().map(({ id, after }) => [after?.restoredAs, id]));
   const legsMovedFrom = new Map(
@@ -32,10 +38,12 @@ export function eventChangesOf({ records, restorables, arrival, terms }: Workspa
     }));
   }
 
-  const changes = records.events.changes().flatMap((change) => {
+  const changes: StagedEventChange[] = [];
+  for (const change of records.events.changes()) {
     const [before, after] = [change.before?.record ?? null, change.after?.record ?? null];
-    return before === after ? [] : { before, after, entries: entriesBetween(before, after) };
-  });
+    if (before !== after) changes.push({ before, after, entries: entriesBetween(before, after) });
+    yield;
+  }
 
   // A party writes no entry, so the first event that merely followed keeps its old people. No promoter gets that entry.
   const [followed] =

@@ -1,20 +1,40 @@
 import { rosterIn } from "./eventParties";
+import type { Paced } from "./paced";
 import type { Editing, Workspace } from "./workspace";
 import { maySeeEvent } from "../access/visibility";
 import { peopleById, withPresentCrew } from "../edits/connections";
 import { editParty } from "../edits/editParty";
+import { LIMITS } from "../limits";
 import { followMoves, movedBetween } from "../parties/moves";
 import { except } from "../parties/roster";
+import { Refusal } from "../refusal";
 import type { TourEvent } from "../schemas/event";
 
 const eventsOf = ({ records }: Workspace, partyId: string) =>
   records.events.values().filter(({ record }) => record.partyIds.includes(partyId));
 
+/** Without a limit, a batch that edits one party 2,000 times would take the server half an hour. */
+function reach(space: Workspace, count: number): void {
+  space.partyReach += count;
+  if (space.partyReach <= LIMITS.partyEventsPerBatch) return;
+  const message = `A batch's edits of parties reach at most ${LIMITS.partyEventsPerBatch} events. Send the rest in another.`;
+  throw new Refusal("too_many_edits", { message });
+}
+
 /** Nobody edited these events, so their stamps and `updatedAt` stay. */
-function changeItsEvents(space: Workspace, partyId: string, change: (event: TourEvent) => TourEvent): void {
-  for (const { record, stamps } of eventsOf(space, partyId)) {
+function* changingItsEvents(
+  space: Workspace,
+  partyId: string,
+  change: (event: TourEvent) => TourEvent,
+): Paced {
+  // Once past the limit, they are not even looked for.
+  reach(space, 0);
+  const events = eventsOf(space, partyId);
+  reach(space, events.length);
+  for (const { record, stamps } of events) {
     const changed = change(record);
     if (changed !== record) space.records.events.set(record.id, { record: changed, stamps });
+    yield;
   }
 }
 
@@ -26,26 +46,25 @@ export const partyEditing: Editing<"parties"> = {
     const { tour, people, arrival } = space;
     const before = current?.record.userIds ?? [];
     const edit = withPresentCrew(sent, people, before, arrival.arrivedAt);
-    const decision = editParty({ id, tourId: tour.id, current, edit, ...arrival });
+    return editParty({ id, tourId: tour.id, current, edit, ...arrival });
+  },
 
-    const moved = movedBetween(before, decision.record.userIds);
-    if (!current || moved.length === 0) return decision;
-    const roster = rosterIn(space);
-    const after = {
-      ...roster,
-      parties: roster.parties.map((party) => (party.id === id ? decision.record : party)),
-    };
-    const moves = new Map([[id, moved]]);
-    changeItsEvents(space, id, (event) => followMoves(event, moves, after, arrival.arrivedAt));
-    return decision;
+  *spreading(space, { id, userIds }, after) {
+    if (!after)
+      return yield* changingItsEvents(space, id, (event) => ({
+        ...event,
+        partyIds: except(event.partyIds, [id]),
+      }));
+    const moved = movedBetween(userIds, after.userIds);
+    if (moved.length === 0) return;
+    const [moves, roster] = [new Map([[id, moved]]), rosterIn(space)];
+    yield* changingItsEvents(space, id, (event) =>
+      followMoves(event, moves, roster, space.arrival.arrivedAt),
+    );
   },
 
   contentsOf: () => [],
-
-  release(space, { id }) {
-    changeItsEvents(space, id, (event) => ({ ...event, partyIds: except(event.partyIds, [id]) }));
-    return {};
-  },
+  release: () => ({}),
 
   readmit({ people }, party) {
     const byId = peopleById(people);

@@ -23,7 +23,8 @@ export class Staged<T> {
   }
 
   values(): T[] {
-    return [...new Map([...this.#stored, ...this.#changed]).values()].filter((value) => value !== null);
+    const added = [...this.#changed.keys()].filter((id) => !this.#stored.has(id));
+    return [...this.#stored.keys(), ...added].map((id) => this.get(id)).filter((value) => value !== null);
   }
 
   mark(): void {

@@ -1,5 +1,6 @@
 import type * as z from "zod";
 
+import type { Paced } from "./paced";
 import type { Staged } from "./staged";
 import type { Viewer } from "../access/permissions";
 import type { KnownPerson } from "../edits/connections";
@@ -33,6 +34,8 @@ export type Workspace = {
   counts: Record<EditedKind, number>;
   /** The whole tour's, by `sizeOf`. */
   sizeBytes: number;
+  /** How many events the edits of parties have gone through, each as often as it was reached. */
+  partyReach: number;
   documents: Staged<TourDocument>;
   /** The ids of each event's documents. */
   attachments: Map<string, string[]>;
@@ -47,7 +50,7 @@ export type Workspace = {
 
 export type EditOf<K extends EditedKind> = z.output<(typeof KINDS)[K]["edits"]["input"]>;
 
-/** All that differs between the kinds that are changed by edits. Each refuses before it stages anything. */
+/** All that differs between the kinds that are changed by edits. */
 export type Editing<K extends EditedKind> = {
   isSeenByPromoter(space: Workspace, record: RecordOf<K>): boolean;
   /** Decides an edit that has passed its checks, and stages what follows from it for other records. */
@@ -57,6 +60,8 @@ export type Editing<K extends EditedKind> = {
     current: Stamped<RecordOf<K>> | null,
     edit: EditOf<K>,
   ): Decision<RecordOf<K>>;
+  /** Stages what a change, or with null its deletion, does to any number of other records. */
+  spreading?(space: Workspace, before: RecordOf<K>, after: RecordOf<K> | null): Paced;
   /** The records that are deleted with it. */
   contentsOf(space: Workspace, record: RecordOf<K>): { kind: EditedKind; id: string }[];
   /** Stages what its deletion does to other records, and returns what restoring it has to know. */

@@ -5,6 +5,7 @@ import { describe, expect, onTestFinished, test } from "vitest";
 import { ok, outcome } from "../../testing/client";
 import { setUpServer } from "../../testing/testServer";
 import { aTicket, planTour } from "../../testing/tours";
+import { aForm } from "../documents/testing/uploads";
 
 const TICKET_BYTES = aTicket().get("file").size;
 const server = setUpServer({ settings: { storageBytesPerAccount: 2 * TICKET_BYTES } });
@@ -29,6 +30,31 @@ describe("an account's storage", () => {
     expect(await outcome(first.owner.put(`/documents/${kept.id}/file`, aTicket()))).toBe("200");
     await ok(first.owner.delete(`/documents/${kept.id}`));
     expect(await upload(second, editor)).toBe("201");
+  });
+
+  test("holds its open imports too, however many arrive at once", async () => {
+    const mina = await server.signIn();
+    await ok(server.admin.put("/admin/entitlements", { email: mina.email, plan: "premium" }));
+    const answers = await Promise.all(
+      Array.from({ length: 5 }, () => outcome(mina.post("/imports", aTicket()))),
+    );
+    expect(answers.filter((answer) => answer === "413 storage_full")).toHaveLength(3);
+  });
+
+  test("when full, takes a smaller file in place of another and refuses a larger one", async () => {
+    const t = await planTour(server);
+    const [{ id }] = [await t.upload(), await t.upload()];
+    const replace = (size) =>
+      outcome(
+        t.owner.put(
+          `/documents/${id}/file`,
+          aForm({ bytes: Buffer.from("%PDF-1.4\n".padEnd(size - 5) + "%%EOF") }),
+        ),
+      );
+    expect([await replace(TICKET_BYTES + 1), await replace(TICKET_BYTES - 1)]).toEqual([
+      "413 storage_full",
+      "200",
+    ]);
   });
 
   test("must have room for a tour that is handed to it", async () => {

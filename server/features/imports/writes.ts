@@ -10,7 +10,7 @@ import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { keepFile, withStoredFile } from "../../platform/storage/files";
 import type { ReceivedFile } from "../../platform/storage/receiveUpload";
-import { claimStorage } from "../../tour/storageLimit";
+import { claimStorage, lockStorage } from "../../tour/storageLimit";
 
 /** Queues the import in the transaction that `prepare` makes it wait in, so that neither exists alone. */
 async function queueAnalysis(ctx: Context, prepare: (tx: Db) => Promise<ImportRow>): Promise<ImportRow> {
@@ -40,18 +40,18 @@ export function startImport(
   const sourcePath = `imports/${userId}/${id}`;
   return withStoredFile(ctx, sourcePath, localPath, () =>
     queueAnalysis(ctx, async (tx) => {
+      // Before the sum, or simultaneous imports would each leave out the others.
+      await lockStorage(tx, userId);
       await claimStorage(tx, ctx.settings, userId, sourceBytes + (await sumOpenImports(tx, userId)));
-      await tx
-        .insert(importJobs)
-        .values({
-          id,
-          userId,
-          fileName,
-          sourcePath,
-          sourceBytes,
-          status: "analyzing",
-          createdAt: toIso(ctx.now()),
-        });
+      await tx.insert(importJobs).values({
+        id,
+        userId,
+        fileName,
+        sourcePath,
+        sourceBytes,
+        status: "analyzing",
+        createdAt: toIso(ctx.now()),
+      });
       await keepFile(tx, sourcePath);
       return requireImport(tx, userId, id);
     }),

@@ -1,5 +1,5 @@
 import { may } from "@lobbycall/domain/access/permissions";
-import { checkSaving, decideBatch, decideStep } from "@lobbycall/domain/batch/decideBatch";
+import { checkSaving, decidingBatch, decidingStep } from "@lobbycall/domain/batch/decideBatch";
 import { outlineOf, savingStep, stepsOf } from "@lobbycall/domain/batch/steps";
 import { checkBatch } from "@lobbycall/domain/edits/checks";
 import { Refusal } from "@lobbycall/domain/refusal";
@@ -10,7 +10,7 @@ import type { EditedKind } from "@lobbycall/domain/tours/kinds";
 import { randomUUID } from "node:crypto";
 
 import { type LateChecked, validBody } from "../../platform/http/validation";
-import { mapGivingWay } from "../../platform/longLists";
+import { runGivingWay } from "../../platform/longLists";
 import { loadWorkspace } from "../../tour/batch/loadWorkspace";
 import { restorablesAmong } from "../../tour/batch/queries";
 import { saveAllOrNone } from "../../tour/batch/saveAllOrNone";
@@ -43,7 +43,7 @@ export async function saveBatch(write: MemberWrite, request: LateChecked<Batch>)
   const batch = validBody(request);
   const steps = stepsOf(batch);
   const space = await loadWorkspace(write, batch, steps);
-  const results = (await mapGivingWay(steps, (step) => decideBatch(space, [step]))).flat();
+  const results = await runGivingWay(decidingBatch(space, steps));
   await storeWorkspace(write, space);
   write.remember(batch.editId, { results });
   return results;
@@ -57,7 +57,7 @@ export async function saveRecord(write: MemberWrite, kind: EditedKind, id: strin
   const space = await loadWorkspace(write, terms, [step]);
   const first = await findReceipt(write, step.editId);
   if (first) checkSaving(space, step, true);
-  const conflicts = first ? conflictsIn(first) : decideStep(space, step);
+  const conflicts = first ? conflictsIn(first) : await runGivingWay(decidingStep(space, step));
   await storeWorkspace(write, space);
   if (!first) write.remember(terms.editId, { results: [{ id, conflicts }] });
   return { record: space.records[kind].get(id)?.record, conflicts };

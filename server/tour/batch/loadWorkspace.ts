@@ -99,6 +99,7 @@ export async function loadWorkspace(
       events: await eventCountOf(write, unknownIds.length),
     },
     sizeBytes: tour.sizeBytes,
+    partyReach: 0,
     documentRows,
     documents: stagedRows<TourDocument>(documentRows),
     attachments: attachmentsOf(documentRows),

@@ -1,9 +1,10 @@
-import { decideStep } from "@lobbycall/domain/batch/decideBatch";
+import { decidingStep } from "@lobbycall/domain/batch/decideBatch";
 import type { BatchStep } from "@lobbycall/domain/batch/steps";
 import type { BatchTerms } from "@lobbycall/domain/schemas/batch";
 
 import { loadWorkspace } from "./loadWorkspace";
 import { storeWorkspace } from "./storeWorkspace";
+import { mapGivingWay, runGivingWay } from "../../platform/longLists";
 import type { MemberWrite } from "../writing/writeTour";
 
 /** A batch that the server puts together itself. The refusal of any edit is that of the whole. */
@@ -13,6 +14,6 @@ export async function saveAllOrNone(
   terms: Partial<BatchTerms> = {},
 ): Promise<void> {
   const space = await loadWorkspace(write, { editId: write.save.editId, ...terms }, steps);
-  for (const step of steps) decideStep(space, step);
+  await mapGivingWay(steps, (step) => runGivingWay(decidingStep(space, step)));
   await storeWorkspace(write, space);
 }

@@ -1,4 +1,4 @@
-import { eventChangesOf } from "@lobbycall/domain/batch/eventChanges";
+import { listingEventChanges } from "@lobbycall/domain/batch/eventChanges";
 import type { Workspace } from "@lobbycall/domain/batch/workspace";
 import { pick, type Stamped } from "@lobbycall/domain/edits/merge";
 import { EDITED_KINDS, type EditedKind, type RecordOf } from "@lobbycall/domain/tours/kinds";
@@ -6,6 +6,7 @@ import { spanOf } from "@lobbycall/domain/tours/summary";
 
 import type { LoadedWorkspace } from "./loadWorkspace";
 import { preparedInsert } from "../../platform/db/prepared";
+import { runGivingWay } from "../../platform/longLists";
 import { noticeIfUrgent } from "../changes/urgentNotices";
 import { resizeByDocuments } from "../documents/store";
 import { removeEvents, storeEvents } from "../events/store";
@@ -91,7 +92,7 @@ export async function storeWorkspace(write: TourWrite, space: LoadedWorkspace): 
     .flatMap(({ id, after }) => (after ? { ...after, id, tourId: write.tour.id } : []));
   await putRestorables(write.tx, kept);
 
-  const changes = eventChangesOf(space);
+  const changes = await runGivingWay(listingEventChanges(space));
   for (const { entries } of changes) write.log(entries);
   await noticeIfUrgent(write, changes);
 }

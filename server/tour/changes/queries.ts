@@ -40,6 +40,9 @@ import { eventConnections } from "../events/tables";
 
 const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
 
+/** A save can have an entry for each event, and no other request is served while one result is taken apart. */
+const ENTRIES_AT_ONCE = 1000;
+
 /** With `promoterId`, only the entries that this promoter may see. */
 type Scope = { tourId: string; promoterId?: string };
 
@@ -126,8 +129,15 @@ function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined,
       const lastSave = times(db)
         .limit(1)
         .offset(LIMITS.changesPerPage - 1);
-      return entries(db, gte(changes.changedAt, sql`coalesce(${lastSave}, ${THE_BEGINNING})`));
+      return entries(db, gte(changes.changedAt, sql`coalesce(${lastSave}, ${THE_BEGINNING})`)).limit(
+        ENTRIES_AT_ONCE,
+      );
     }),
+    restOfSave: prepared(`${name}_rest_of_save`, (db) =>
+      entries(db, eq(changes.changedAt, given("savedAt")))
+        .limit(ENTRIES_AT_ONCE)
+        .offset(sql.placeholder("known")),
+    ),
     marking: prepared(`${name}_marking`, (db) => entries(db, isStillMarking).limit(LIMITS.changesPerPage)),
     cancelling: prepared(`${name}_cancelling`, (db) => entries(db, isAboutCancelling)),
     byOthers: prepared(`${name}_by_others`, (db) =>
@@ -172,8 +182,12 @@ function queriesFor({ promoterId, eventId, since }: Scope & ChangesQuery) {
 /** The newest page of the entries made after `since` and before `before`. */
 export async function readChanges(db: Db, asked: Scope & ChangesQuery): Promise<ChangesPage> {
   const values = { ...asked, since: asked.since ?? THE_BEGINNING, before: asked.before ?? "infinity" };
-  const { page, newest } = queriesFor(asked);
+  const { page, restOfSave, newest } = queriesFor(asked);
   const stored = await page(db, values);
+  const savedAt = stored.at(-1)?.changedAt;
+  const saveBegins = stored.findIndex(({ changedAt }) => changedAt === savedAt);
+  for (let full = ENTRIES_AT_ONCE; stored.length === full; full += ENTRIES_AT_ONCE)
+    stored.push(...(await restOfSave(db, { ...values, savedAt, known: full - saveBegins })));
   const entries = asked.promoterId ? stored.map(asToldToPromoter) : stored;
   if (entries.length < LIMITS.changesPerPage) return { changes: entries, more: false };
   const older = await newest(db, { ...values, before: entries.at(-1)?.changedAt });

@@ -58,6 +58,23 @@ function prepareStamped(name: string, condition: Condition) {
   return async (db: Db, values: Values) => stampedEvents(db, { ...values, ids: await findIds(db, values) });
 }
 
+export const FEW_EVENTS = 50;
+
+const firstEventsSince = prepared("first_events_since", (db) =>
+  db
+    .select(EVENT_COLUMNS)
+    .from(events)
+    .where(changedSince(events))
+    .orderBy(events.changedAt)
+    .limit(FEW_EVENTS + 1),
+);
+
+/** Null if they are many. Nearly every delta has few, and so takes one query in place of two. */
+export async function fewEventsSince(db: Db, values: Values): Promise<TourEvent[] | null> {
+  const found = await firstEventsSince(db, values);
+  return found.length > FEW_EVENTS ? null : found;
+}
+
 export const eventIdsSince = prepareIds("event_ids_since", () => changedSince(events));
 export const connectedEventIds = prepareIds("connected_event_ids", areConnected);
 

@@ -19,12 +19,13 @@ async function openingOf(
   db: Db,
   tour: TourRow,
   since: string | null,
-  { eventIds, shared }: Contents,
+  { eventIds, fewEvents, shared }: Contents,
 ): Promise<JsonPart> {
   const key = `${tour.id} ${tour.cursor} ${shared ? since : hash("sha256", eventIds.join())}`;
   const known = openings.get(key)?.deref();
   if (known) return known;
-  const opening = await writeOpening({ events: readEventSlices(db, tour.id, eventIds), ...shared });
+  const events = fewEvents ?? readEventSlices(db, tour.id, eventIds);
+  const opening = await writeOpening({ events, ...shared });
   openings.set(key, new WeakRef(opening));
   onceUnused.register(opening, key);
   return opening;

@@ -31,6 +31,7 @@ import type { Part } from "../tables";
 /** A tour's read before it is turned into text. The events and `shared` are the same for many readers. */
 export type Contents = {
   eventIds: string[];
+  fewEvents?: News["fewEvents"];
   /** The entries after the cursor exceed a page. */
   more: boolean;
 } & (
@@ -79,7 +80,7 @@ export async function crewContents(
   news: News,
 ): Promise<Contents> {
   const { tour, viewer } = access;
-  const { lists, eventIds, deletedIds, more } = news;
+  const { lists, eventIds, fewEvents, deletedIds, more } = news;
   const members = newMembers(viewer, news.members, since);
   const goneIds = members.filter(({ status }) => status === "removed").map(({ userId }) => userId);
   const own = {
@@ -90,7 +91,7 @@ export async function crewContents(
     unseenChanges: await countUnseen(db, access),
     removed: since === null ? [] : [...deletedIds, ...goneIds],
   };
-  return { eventIds, shared: lists, own, more };
+  return { eventIds, fewEvents, shared: lists, own, more };
 }
 
 async function partiesOfPromoter(

@@ -1,3 +1,4 @@
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { ALL_KINDS, type Kind } from "@lobbycall/domain/tours/kinds";
 
@@ -5,6 +6,7 @@ import type { Db } from "../../platform/db/db";
 import { prepared } from "../../platform/db/prepared";
 import { readChanges, readEarlierChanges } from "../changes/queries";
 import { changedSince, THE_BEGINNING } from "../conditions";
+import { fewEventsSince } from "../events/queries";
 import { type Changed, STORED_KINDS } from "../kinds";
 import { type Part, tombstones, type TourRow } from "../tables";
 
@@ -13,6 +15,8 @@ export type News = {
   /** These, and the events, look the same to the whole crew. */
   lists: Pick<TourRead, Exclude<Kind, "members" | "events"> | "changes" | "earlierChanges">;
   eventIds: string[];
+  /** The events themselves, if they are few. */
+  fewEvents: TourEvent[] | null;
   members: Changed<"members">[];
   deletedIds: string[];
   more: boolean;
@@ -31,9 +35,11 @@ export async function readNews(db: Db, tour: TourRow, since: string | null): Pro
   const values = { tourId: tour.id, since: since ?? THE_BEGINNING };
   const has = (part: Part) => hasChanged(tour, part, since);
 
+  const fewEvents = since && has("events") ? await fewEventsSince(db, values) : null;
+  const isUnread = (kind: Kind) => has(kind) && !(kind === "events" && fewEvents);
   const changed = [];
   for (const kind of ALL_KINDS)
-    changed.push([kind, has(kind) ? await STORED_KINDS[kind].readSince(db, values) : []]);
+    changed.push([kind, isUnread(kind) ? await STORED_KINDS[kind].readSince(db, values) : []]);
   const { members, events, ...lists }: { [K in Kind]: Changed<K>[] } = Object.fromEntries(changed);
 
   const { changes, more } = has("changes") ? await readChanges(db, values) : { changes: [], more: false };
@@ -41,7 +47,8 @@ export async function readNews(db: Db, tour: TourRow, since: string | null): Pro
   const deleted = since && has("removed") ? await tombstonesSince(db, values) : [];
   return {
     lists: { ...lists, changes, earlierChanges },
-    eventIds: events,
+    eventIds: fewEvents?.map(({ id }) => id) ?? events,
+    fewEvents,
     members,
     deletedIds: deleted.map(({ id }) => id),
     more,

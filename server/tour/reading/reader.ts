@@ -16,10 +16,10 @@ import { given, prepared } from "../../platform/db/prepared";
 import { buildInTurn, hasRoom, holdUntilSent, isLarge } from "../../platform/http/inFlight";
 import { mapGivingWay } from "../../platform/longLists";
 import { type Access, accessOfMany, cursorOf } from "../access";
+import { FEW_EVENTS } from "../events/queries";
 
-/** An answer of a larger tour, if it is full or has more events than this, waits for its turn to be built. */
+/** An answer of a larger tour, if it is full or has more than a few events, waits for its turn to be built. */
 const SMALL_TOUR_BYTES = 256 * 1024;
-const FEW_EVENTS = 50;
 
 export type Question = {
   caller: Caller;

@@ -161,7 +161,7 @@ export class TourWrite {
     const { tx, tour, cursor } = this;
     if (!fitsInTour(tour.sizeBytes, this.#growth)) throw new Refusal("tour_too_large");
     const tellPromoters = this.save.tellPromoters ?? false;
-    const entries = this.#entries.map((entry, position) => ({
+    const entries = await mapGivingWay(this.#entries, (entry, position) => ({
       ...entry,
       id: randomUUID(),
       position,
