@@ -1,9 +1,10 @@
 import { differingFields, valueIn } from "./fields";
-import { type Pair, pairsOf, recordsById, type Rollback } from "./rollback";
+import { type Pair, pairsOf, recordsById, type Rollback, rollbackOnReturn } from "./rollback";
 import { may } from "../access/permissions";
 import { promoterIdsOf, settlePeople } from "../crew/nobody";
 import { pick } from "../edits/merge";
 import { LEG_DATES, TIME_FIELDS, UNITS_BESIDE_TIMES } from "../edits/units";
+import type { Member } from "../schemas/member";
 import type { TourCopy } from "../schemas/tourRead";
 import { ALL_KINDS, type EditedKind, type Kind, type RecordOf } from "../tours/kinds";
 
@@ -28,12 +29,15 @@ export function stateOf({ held, present }: Loss): "missing" | "back" | "changed"
   return present ? "changed" : "missing";
 }
 
+function invitedAgain(held: Member, backupAt: string, copy?: TourCopy): Member | undefined {
+  return copy?.members.find(({ email, invitedAt }) => email && email === held.email && invitedAt > backupAt);
+}
+
 /** A file that is uploaded again, or someone who is invited again, has a new id. */
 function isBackAsAnother(held: RecordOf<Kind>, backupAt: string, copy?: TourCopy): boolean | undefined {
   if ("sha256" in held)
     return copy?.documents.some(({ sha256, createdAt }) => sha256 === held.sha256 && createdAt > backupAt);
-  if (!("email" in held) || !held.email) return false;
-  return copy?.members.some(({ email, invitedAt }) => email === held.email && invitedAt > backupAt);
+  return "email" in held && !!invitedAgain(held, backupAt, copy);
 }
 
 function lossesOfKind<K extends Kind>(
@@ -75,21 +79,31 @@ export function lostTourFields({ tour }: Rollback, copy?: TourCopy) {
 }
 
 /** Without what has been put right or erased, or is no longer this person's to see. Null if nothing is left. */
-export function rollbackAfter(rollback: Rollback, copy: TourCopy): Rollback | null {
+export function rollbackAfter(known: Rollback, copy: TourCopy): Rollback | null {
+  const rollback = rollbackOnReturn(known, copy);
   if (may(rollback.tour.role, "seeEverything") && !may(copy.tour.role, "seeEverything")) return null;
   const left = new Set<string | null>(lossesOf(rollback, copy).map(({ id }) => id));
   for (const { field, eventId, changedAt } of [...copy.changes, ...copy.earlierChanges])
     if (field === "erased" && changedAt > rollback.backupAt) left.delete(eventId);
   if (left.size + lostTourFields(rollback, copy).length === 0) return null;
   const pairs = pairsOf((kind) => rollback.pairs[kind].filter(({ id }) => left.has(id)));
-  return { ...rollback, cursor: rollback.cursor ?? copy.cursor, pairs };
+  return { ...rollback, pairs };
 }
 
-/** Whoever joined after the backup is no member now. If they were invited by then, their invite takes their place. */
-function presentPeople(ids: string[], { pairs }: Rollback, copy: TourCopy, onItNow: string[]): string[] {
+/** Whoever joined after the backup is no member now. Their invite takes their place, or the new account of their address. */
+function presentPeople(
+  ids: string[],
+  { pairs, backupAt }: Rollback,
+  copy: TourCopy,
+  onItNow: string[],
+): string[] {
   const known = new Set([...copy.members.map(({ userId }) => userId), ...onItNow]);
-  const formerIdsOf = (id: string) => pairs.members.find((pair) => pair.id === id)?.held?.formerIds ?? [];
-  return ids.flatMap((id) => (known.has(id) ? id : formerIdsOf(id).filter((former) => known.has(former))));
+  return ids.flatMap((id) => {
+    if (known.has(id)) return id;
+    const held = pairs.members.find((pair) => pair.id === id)?.held;
+    if (!held) return [];
+    return invitedAgain(held, backupAt, copy)?.userId ?? held.formerIds.filter((former) => known.has(former));
+  });
 }
 
 const UNITS: (readonly string[])[] = [TIME_FIELDS, ...UNITS_BESIDE_TIMES, LEG_DATES];

@@ -99,3 +99,16 @@ test("a document that is uploaded again, and someone who is invited again, leave
   expect(lossesOf(rollback, copyOf(BEFORE, {}))).toHaveLength(2);
   expect(lossesOf(rollback, copyAt(AFTER_RESTORE))).toEqual([]);
 });
+
+test("whoever has to join again is still shown the call that went back, and nothing else", () => {
+  const show = anEvent({ id: "show", updatedAt: BEFORE });
+  const missing = rollbackBetween(copyOf(LATER, { events: [moved, show] }, "member"), null, BACKUP);
+  const copy = copyOf(AFTER_RESTORE, { events: [call, show] }, "member");
+  expect(inBrief(lossesOf(rollbackAfter(missing, copy), copy))).toEqual(["call changed"]);
+});
+
+test("a promoter who is an editor again is not offered to delete all that they could not see", () => {
+  const copy = copyOf(BEFORE, { events: [call, anEvent({ id: "flight", updatedAt: BEFORE })] }, "editor");
+  const rollback = rollbackBetween(copyOf(LATER, { events: [moved] }, "promoter"), copy, BACKUP);
+  expect(inBrief(lossesOf(rollback, copy))).toEqual(["call changed"]);
+});

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { differingFields } from "./fields";
+import { may } from "../access/permissions";
 import { documentSchema } from "../schemas/document";
 import { eventSchema, type TourEvent } from "../schemas/event";
 import { id, instant } from "../schemas/fields";
@@ -10,7 +11,7 @@ import { partySchema } from "../schemas/party";
 import { tourSchema } from "../schemas/tour";
 import type { TourCopy } from "../schemas/tourRead";
 import { MINUTE } from "../time/dates";
-import { ALL_KINDS, keyOf, type Kind, type RecordOf } from "../tours/kinds";
+import { ALL_KINDS, keyOf, type Kind, listsOf, type RecordOf } from "../tours/kinds";
 
 /** A record as a device held it, and as the restored server first sent it. Null where it did not exist. */
 export type Pair<K extends Kind = Kind> = {
@@ -74,9 +75,9 @@ const IS_LOSS: { [K in Kind]: (pair: Pair<K>, restored: Restored) => boolean } =
     !toldOf.has(id) && (restored?.createdAt ?? "") <= backupAt,
 };
 
-/** `restored` is null if the server no longer has the tour. What an `earlier` restore took stays listed. */
+/** `restored` is null if the tour is gone from the list, and then all of it is kept. What an `earlier` restore took stays listed. */
 export function rollbackBetween(
-  held: TourCopy,
+  held: Pick<TourCopy, "tour" | Kind>,
   restored: TourCopy | null,
   backupAt: string,
   earlier?: Rollback,
@@ -87,12 +88,15 @@ export function rollbackBetween(
 
   function lostPairs<K extends Kind>(kind: K): Pair<K>[] {
     const [before, after] = [recordsById(held, kind), recordsById(restored, kind)];
-    const found = [...new Set([...before.keys(), ...after.keys()])]
+    // What a promoter's device lacked had not been deleted: it was never theirs to see.
+    const mayBeBack =
+      may(held.tour.role, "seeEverything") || held.tour.role === restored?.tour.role ? after.keys() : [];
+    const found = [...new Set([...before.keys(), ...mayBeBack])]
       .map((id) => ({ id, held: before.get(id) ?? null, restored: after.get(id) ?? null }))
       .filter(
         (pair) => !pair.held || !pair.restored || differingFields(kind, pair.held, pair.restored).length > 0,
       )
-      .filter((pair) => IS_LOSS[kind](pair, { backupAt, toldOf }));
+      .filter((pair) => !restored || IS_LOSS[kind](pair, { backupAt, toldOf }));
     const all: Pair<K>[] = [...(earlier?.pairs[kind] ?? []), ...found];
     return [...new Map(all.map((pair) => [pair.id, pair])).values()];
   }
@@ -100,8 +104,19 @@ export function rollbackBetween(
   return { backupAt, tour: held.tour, cursor: restored?.cursor ?? null, pairs: pairsOf(lostPairs) };
 }
 
+/** Once a tour that was missing is there again, all that was held of it is compared with how it is. */
+export function rollbackOnReturn(rollback: Rollback, copy: TourCopy): Rollback {
+  const { tour, pairs, backupAt, cursor } = rollback;
+  if (cursor) return rollback;
+  function heldOf<K extends Kind>(kind: K): RecordOf<K>[] {
+    const ofKind: Pair<K>[] = pairs[kind];
+    return ofKind.flatMap(({ held }) => (held ? [held] : []));
+  }
+  return rollbackBetween({ tour, ...listsOf(heldOf) }, copy, backupAt);
+}
+
 export function recordsById<K extends Kind>(
-  copy: TourCopy | null | undefined,
+  copy: Pick<TourCopy, Kind> | null | undefined,
   kind: K,
 ): Map<string, RecordOf<K>> {
   const records: RecordOf<K>[] = copy?.[kind] ?? [];

@@ -36,3 +36,15 @@ export async function wipeAccounts(core: Core, except?: Owner): Promise<void> {
   await core.listeners.wipe.tell(null);
   await core.inTurn(async () => accounts.remove(await doomedKeys()));
 }
+
+/** Gives what the device holds of one owner to another. It needs little room, and can go on after being cut short. */
+export function handOverAccount(core: Core, from: Owner, to: Owner): Promise<void> {
+  const [source, target] = [folderOf(accountsOf(core), nameOf(from)), folderOf(accountsOf(core), nameOf(to))];
+  return core.inTurn(async () => {
+    for (const key of await source.keys()) {
+      const [text] = await source.read([key]);
+      if (text) await target.write([[key, text]]);
+      await source.remove([key]);
+    }
+  });
+}

@@ -3,7 +3,7 @@ import type { RefusalCode } from "@lobbycall/domain/refusal";
 import type { Me } from "@lobbycall/domain/schemas/user";
 import pLimit from "p-limit";
 
-import { holdsAccounts, openAccount, type Owner, wipeAccounts } from "./account";
+import { handOverAccount, holdsAccounts, openAccount, type Owner, wipeAccounts } from "./account";
 import { type Core, NOBODY } from "./core";
 import { createPreferenceKeeper } from "./preferenceKeeper";
 import { DEFAULT_PREFERENCES, DEVICE_PREFERENCES } from "./preferences";
@@ -163,7 +163,9 @@ export function createSessionKeeper(core: Core) {
     oneAtATime(async () => {
       await preferences.loadDevices().catch(logged("reading the preferences"));
       const { session: stored } = await readSecrets(core);
-      if (open.replica && open.replica.userId !== stored?.me.user.id) await core.listeners.wipe.tell(null);
+      // By address, since saved files outlast an account that a restore took.
+      if (open.replica && getState().me?.user.email !== stored?.me.user.email)
+        await core.listeners.wipe.tell(null);
       if (stored && !(await isNewInstall())) return enter(stored);
       if (stored) await forgetStored(stored).catch(logged("forgetting the session"));
       showSignedOut();
@@ -187,13 +189,15 @@ export function createSessionKeeper(core: Core) {
       };
     },
 
-    begin: (session: StoredSession) =>
+    /** With `former`, the new account takes over what the device holds of that one. */
+    begin: (session: StoredSession, former?: Owner) =>
       oneAtATime(async () => {
         const owner = { serverUrl: session.serverUrl, userId: session.me.user.id };
         if (open.replica?.userId !== owner.userId || open.replica.serverUrl !== owner.serverUrl) {
           if (open.replica) preferences.forgetUsersLocale();
           showSignedOut();
         }
+        if (former) await handOverAccount(core, former, owner);
         await wipeAccounts(core, owner);
         await changeSecrets(core, () => ({ session }));
         preferences.hearLocale(session.me.user.locale);

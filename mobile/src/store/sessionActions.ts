@@ -3,19 +3,22 @@ import type { Session } from "@lobbycall/domain/schemas/user";
 
 import type { SessionActions } from "./actions";
 import type { Core } from "./core";
+import { findLostAccount, keepToursAsLost } from "./lostAccount";
 import type { SessionKeeper } from "./session";
 import type { Backend } from "../../api/backend";
 
-export function createSessionActions(
-  { device, getState, update }: Core,
-  session: SessionKeeper,
-): SessionActions {
+export function createSessionActions(core: Core, session: SessionKeeper): SessionActions {
+  const { device, getState, update } = core;
+
   async function signIn(ask: (backend: Backend) => Promise<Session>): Promise<void> {
     const { backend, connection } = getState();
+    const lost = await findLostAccount(core);
     const { token, user } = await ask(backend);
     // The code is used up, so nothing more may fail now. The real plan comes with the list of tours.
     const entitlement = entitlementOf(user.id, NO_HOLDINGS, device.now());
-    await session.begin({ serverUrl: connection.serverUrl, token, me: { user, entitlement } });
+    const former = lost?.email === user.email && lost.userId !== user.id ? lost : undefined;
+    if (former && session.open.replica) await keepToursAsLost(session.open.replica, former.backupAt);
+    await session.begin({ serverUrl: connection.serverUrl, token, me: { user, entitlement } }, former);
   }
 
   /** A server that is for invited people makes an account for whoever has opened an invite's link. */

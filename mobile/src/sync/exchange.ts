@@ -55,10 +55,12 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
   async function keepIfLostInRestore(gone: TourCopy[]): Promise<void> {
     const restore = gone.length > 0 && (await unlessAbandoned(backend.server.info())).restore;
     if (!restore) return;
+    const wasLost = (time = "") => restore.backupAt < time && time < restore.restoredAt;
     for (const copy of gone) {
-      const since = copy.members.find((member) => member.userId === replica.userId)?.invitedAt ?? "";
-      if (restore.backupAt < since && since < restore.restoredAt)
-        await rollbacks.keep(copy, null, restore.backupAt);
+      const me = copy.members.find((member) => member.userId === replica.userId);
+      // Whoever took a mailed invite keeps its time, which can be from before the backup.
+      if (wasLost(me?.invitedAt) || (me?.formerIds.length && wasLost(copy.cursor)))
+        await rollbacks.keep(getState().copies[copy.tour.id] ?? copy, null, restore.backupAt);
     }
   }
 

@@ -3,10 +3,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { openInApp } from "../../device/openInApp";
+import { useServerInfo } from "../../hooks/account/useServerInfo";
 import { useServerUrl } from "../../hooks/account/useServerUrl";
 import { useActions } from "../../hooks/app/useActions";
 import { useAppState } from "../../hooks/app/useAppState";
 import { usePreference } from "../../hooks/app/usePreference";
+import { wasLostIn } from "../../store/lostAccount";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
@@ -41,9 +43,11 @@ export function ExpiredSessionNote(): ReactElement | null {
   const { browseSaved } = useActions();
   const isExpired = useAppState((state) => state.session === "expired");
   const hasSaved = useAppState((state) => state.tours.length > 0);
+  const restore = useServerInfo()?.restore;
+  const isAccountGone = useAppState(({ me }) => !!me && !!restore && wasLostIn(restore, me.user));
   if (!isExpired) return null;
   return (
-    <Note tone="unconfirmed" text={t("account.welcome.expired")}>
+    <Note tone="unconfirmed" text={t(isAccountGone ? "rollback.accountGone" : "account.welcome.expired")}>
       {hasSaved && (
         <Button
           kind="outline"

@@ -5,6 +5,7 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LostDocument } from "./LostDocument";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useCrewChanges } from "../../hooks/crew/useCrewChanges";
 import { useRemoveMember } from "../../hooks/crew/useRemoveMember";
@@ -67,8 +68,10 @@ export function LossesByHand({ losses, title }: { losses: Losses; title: string 
       return <ListRow key={loss.id} icon="person" title={format.person(held)} sub={sub} />;
     }
     if (loss.kind === "documents") {
-      const name = (loss.held ?? loss.present)?.fileName ?? "";
-      return <ListRow key={loss.id} icon="document" title={name} sub={t(`rollback.document.${state}`)} />;
+      const document = loss.held ?? loss.present;
+      return (
+        document && <LostDocument key={loss.id} document={document} sub={t(`rollback.document.${state}`)} />
+      );
     }
     if (loss.kind !== "events" || !loss.held || !copy) return null;
     const news = JSON.stringify(loss.held.flightStatus ?? { status: "unknown" });

@@ -11,13 +11,15 @@ import { useTask } from "../ui/useTask";
 /** iOS cannot present its share sheet from a question that is still closing. */
 const QUESTION_CLOSES_MS = 400;
 
+type Shared = Omit<Opened, "html">;
+
 /** What is shown is what is shared, so a HEIC goes as the JPEG that any phone can open. */
-export function useShareDocument(document: TourDocument): (opened: Opened) => Promise<boolean> {
+export function useShareDocument(document: TourDocument): (shared: Shared) => Promise<boolean> {
   const { t } = useTranslation();
   const toast = useToast();
   const confirm = useConfirm();
 
-  return useTask(async ({ bytes, mimeType, sha256, fileName }: Opened) => {
+  return useTask(async ({ bytes, mimeType, sha256, fileName }: Shared) => {
     const isOutdated = sha256 !== document.sha256;
     if (isOutdated) {
       if (!(await confirm(t("documents.viewer.shareOutdated", { returnObjects: true })))) return;

@@ -23,13 +23,15 @@ function withEventsInOrder(losses: Loss[]): Loss[] {
 /** How the tour on show, with its unsent edits, still differs from what this device held before a restore. */
 export function useLosses(rollback: Rollback) {
   const copy = useTourCopy(rollback.tour.id);
-  const myId = useAppState(({ me }) => me?.user.id);
+  const user = useAppState(({ me }) => me?.user);
   const time = useFormat().moment(rollback.backupAt, useNow());
   const lists = useMemo(() => {
     const isTourGone = rollback.cursor === null && !copy;
     const found = copy || isTourGone ? lossesOf(rollback, copy) : [];
     // That I am missing from a tour that is gone needs no line.
-    const all = withEventsInOrder(found.filter(({ id, present }) => present || id !== myId));
+    const isMe = (loss: Loss) =>
+      loss.id === user?.id || (loss.kind === "members" && loss.held?.email === user?.email);
+    const all = withEventsInOrder(found.filter((loss) => loss.present || !isMe(loss)));
     const tourFields = lostTourFields(rollback, copy);
     return {
       isTourGone,
@@ -38,6 +40,6 @@ export function useLosses(rollback: Rollback) {
       byHand: all.filter((loss) => loss.fields.includes("flightStatus") || !canBeSentAgain(loss)),
       count: all.length + tourFields.length,
     };
-  }, [rollback, copy, myId]);
+  }, [rollback, copy, user]);
   return { rollback, copy, time, ...lists };
 }

@@ -9,6 +9,8 @@ export const rollback = {
   goneForOwner:
     "The backup is older than this tour, so it is gone from the server. You can create it again with what is listed here, and then invite the crew.",
   goneForCrew: "The backup is from before you joined this tour. Ask your tour manager for a new invite.",
+  accountGone:
+    "The server was restored from a backup that is older than your account. Sign in with the same address: this device keeps what it has of your tours, so you can create or join them again.",
   itinerary: "On the itinerary",
   byHand: "To put right by hand",
   other: "Crew, documents and flights",
@@ -28,6 +30,7 @@ export const rollback = {
     missing: "Missing. It has to be uploaded again.",
     back: "Had been deleted, and is back.",
     changed: "Its file or details went back to older ones.",
+    share: "Share my copy",
   },
   flight: "The flight’s status had been: {{status}}",
   send_one: "Send {{count}} change again",

@@ -12,6 +12,8 @@ export const rollback: Korean<typeof english> = {
   goneForOwner:
     "백업한 뒤에 만든 투어라서 서버에서 사라졌어요. 아래 내용으로 투어를 다시 만든 뒤 크루를 초대해 주세요.",
   goneForCrew: "이 투어에 참여하기 전에 만든 백업이에요. 투어 매니저에게 초대를 다시 요청해 주세요.",
+  accountGone:
+    "서버가 계정을 만들기 전의 백업에서 복원됐어요. 같은 이메일 주소로 로그인해 주세요. 이 기기에 있는 투어 내용은 그대로 남으니, 투어를 다시 만들거나 다시 참여할 수 있어요.",
   itinerary: "일정",
   byHand: "직접 바로잡을 내용",
   other: "크루, 문서, 운항 상태",
@@ -31,6 +33,7 @@ export const rollback: Korean<typeof english> = {
     missing: "사라졌어요. 다시 올려야 해요.",
     back: "삭제했는데 되살아났어요.",
     changed: "파일이나 정보가 예전 것으로 돌아갔어요.",
+    share: "내 사본 공유",
   },
   flight: "복원 전 운항 상태: {{status}}",
   send_other: "변경 {{count}}건 다시 보내기",

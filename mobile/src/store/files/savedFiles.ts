@@ -17,7 +17,7 @@ import {
   pictureName,
   withPicture,
 } from "./offlineFile";
-import { canDownload, dueDocuments, strayCopies } from "./upkeep";
+import { canDownload, dueDocuments, isOnlyCopy, strayCopies } from "./upkeep";
 import { logError, logged } from "../../device/errorLog";
 
 const DOWNLOADS_AT_ONCE = 2;
@@ -116,7 +116,10 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
     await load();
     const { files, attempts } = store.getState();
     const known = Object.entries({ ...files, ...attempts });
-    await forget(known.filter(([, entry]) => !tourId || entry.tourId === tourId).map(([id]) => id));
+    const going = known.filter(
+      ([id, entry]) => !tourId || (entry.tourId === tourId && !isOnlyCopy(app.getState(), files[id])),
+    );
+    await forget(going.map(([id]) => id));
     if (!tourId) await fileStore.clear();
   }
 

@@ -6,6 +6,7 @@ import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { Unreachable } from "../../../api/unreachable";
 import type { AppState } from "../state";
 import { type FilesState, statusOf } from "./filesState";
+import type { OfflineFile } from "./offlineFile";
 
 /** Data abroad is dear, so a download that keeps breaking off waits for a tap or a new connection. */
 const MAX_UNASKED_TRIES = 3;
@@ -13,6 +14,12 @@ const MAX_UNASKED_TRIES = 3;
 export const canDownload = ({ online, session }: AppState) => online && session === "signedIn";
 
 const documentsIn = ({ copies }: AppState) => Object.values(copies).flatMap((copy) => copy.documents);
+
+/** A saved file that a restored server lacks may be the only one, so it stays as long as its loss is listed. */
+export function isOnlyCopy({ rollbacks }: Pick<AppState, "rollbacks">, file?: OfflineFile): boolean {
+  const pair = file && rollbacks[file.tourId]?.pairs.documents.find(({ id }) => id === file.documentId);
+  return !!pair && pair.held?.sha256 === file.sha256 && pair.restored?.sha256 !== file.sha256;
+}
 
 /** The ids of copies and unfinished saves that are someone else's, or whose document is gone or no longer mine to see. */
 export function strayCopies(app: AppState, { files, attempts }: FilesState): string[] {
@@ -27,7 +34,8 @@ export function strayCopies(app: AppState, { files, attempts }: FilesState): str
         userId !== app.me?.user.id ||
         (app.copies[tourId] ? !documentIds.has(documentId) : isUnlisted(tourId)),
     )
-    .map((file) => file.documentId);
+    .map((file) => file.documentId)
+    .filter((id) => !isOnlyCopy(app, files[id]));
 }
 
 function nextDaysIds({ copies, me, preferences }: AppState, now: number): string[] {
@@ -56,6 +64,7 @@ export function dueDocuments(
   ]);
   return documentsIn(app).filter((document) => {
     if (!wanted.has(document.id) || statusOf(state, document) === "saved") return false;
+    if (isOnlyCopy(app, state.files[document.id])) return false;
     const attempt = state.attempts[document.id];
     if (!attempt || attempt.state === "interrupted") return true;
     if (attempt.state === "saving") return false;
