@@ -25,6 +25,8 @@ const createQueries = () =>
 export function AppProviders({ store, children }: Props): ReactElement {
   const locale = useStore(store, (state) => state.preferences.locale) ?? deviceLocale();
   const [translator] = useState(() => createTranslator(locale));
+  // `useTranslation` copies the instance's own properties for each component that mounts, and an heir has none.
+  const [heir] = useState<typeof translator>(() => Object.create(translator));
   const [queries] = useState(createQueries);
 
   useEffect(() => {
@@ -35,7 +37,7 @@ export function AppProviders({ store, children }: Props): ReactElement {
 
   return (
     <StoreContext value={store}>
-      <I18nextProvider i18n={translator}>
+      <I18nextProvider i18n={heir}>
         <QueryClientProvider client={queries}>
           <FeedbackProvider>
             {children}

@@ -1,3 +1,4 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
 import { Workbox } from "workbox-window";
 import * as z from "zod";
 
@@ -10,6 +11,10 @@ z.config({ jitless: true });
 
 addEventListener("error", ({ error }) => logError("uncaught", error));
 addEventListener("unhandledrejection", ({ reason }) => logError("uncaught", reason));
+
+// The fonts arrive while the stored tour is read. Otherwise the first screen is laid out again for each of them.
+Ionicons.loadFont().catch(logged("loading the icons"));
+document.fonts.load("1em Pretendard", "Today 05:40 · → ’").catch(logged("loading the font"));
 
 // Browsers offer a service worker only on https and localhost, and may refuse one; the app then needs the network to start.
 if (!__DEV__ && "serviceWorker" in navigator) keepAppOffline().catch(logged("keeping the app offline"));

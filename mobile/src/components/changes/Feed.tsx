@@ -13,6 +13,9 @@ import { useBottomClearance } from "../ui/Screen";
 import { Segmented } from "../ui/Segmented";
 import { Text } from "../ui/Text";
 
+/** About what a phone shows without scrolling. */
+const CARDS_A_SCREEN = 4;
+
 function Rule({ label, isNew }: { label: string; isNew?: boolean }): ReactElement {
   const line = <View style={[styles.line, isNew && styles.newLine]} />;
   return (
@@ -54,6 +57,8 @@ export function Feed({ copy }: { copy: TourCopy }): ReactElement {
       <FlatList
         key={scope}
         data={rows}
+        initialNumToRender={CARDS_A_SCREEN}
+        maxToRenderPerBatch={CARDS_A_SCREEN}
         keyExtractor={({ item }) => item.head.id}
         contentContainerStyle={[styles.list, { paddingBottom }]}
         renderItem={({ item: row, index }) => (

@@ -27,6 +27,7 @@ import { RestoreEvent } from "./RestoreEvent";
 import { SyncBanner } from "../sync/SyncBanner";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
+import { DrawnLater } from "../ui/DrawnLater";
 import { NavHeader } from "../ui/Header";
 import { Screen } from "../ui/Screen";
 
@@ -104,8 +105,12 @@ export function EventPage({ copy, eventId }: Props): ReactElement {
           />
         )}
         {removal && <RestoreEvent copy={copy} eventId={eventId} removal={removal} />}
-        <EventHistory copy={copy} history={history} />
-        {may(copy.tour.role, "plan") && <EraseHistory tourId={tourId} eventId={eventId} history={history} />}
+        <DrawnLater>
+          <EventHistory copy={copy} history={history} />
+          {may(copy.tour.role, "plan") && (
+            <EraseHistory tourId={tourId} eventId={eventId} history={history} />
+          )}
+        </DrawnLater>
       </Screen>
     </SeenOnOpening>
   );

@@ -17,6 +17,7 @@ import type { ReasonState } from "../../hooks/offers/useReason";
 import { type FormFrame, FormScreen } from "../form/FormScreen";
 import { ReasonField } from "../offers/ReasonField";
 import { Button } from "../ui/Button";
+import { DrawnLater } from "../ui/DrawnLater";
 import { Column } from "../ui/Layout";
 import { Note } from "../ui/Note";
 
@@ -88,18 +89,20 @@ export function EventForm(props: Props): ReactElement {
       <TitleSection form={form} />
       {/* A flight's airports come first, because they set the zones of its times. */}
       {form.values.type === "journey_flight" ? [where, when] : [when, where]}
-      {hasCrew && form.mayEdit("connectedUserIds") && <PeopleSection form={form} />}
-      <ContactSection form={form} />
-      <DetailsSection form={form} />
-      {children}
-      {onCopy && (
-        <Button
-          kind="outline"
-          icon="copy-outline"
-          label={t("editor.copy.event")}
-          onPress={handleSubmit(onCopy)}
-        />
-      )}
+      <DrawnLater>
+        {hasCrew && form.mayEdit("connectedUserIds") && <PeopleSection form={form} />}
+        <ContactSection form={form} />
+        <DetailsSection form={form} />
+        {children}
+        {onCopy && (
+          <Button
+            kind="outline"
+            icon="copy-outline"
+            label={t("editor.copy.event")}
+            onPress={handleSubmit(onCopy)}
+          />
+        )}
+      </DrawnLater>
     </FormScreen>
   );
 }

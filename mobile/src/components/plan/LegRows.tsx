@@ -1,6 +1,6 @@
 import type { PlanRow } from "@lobbycall/domain/planning/planRows";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -17,11 +17,11 @@ import { Text } from "../ui/Text";
 
 const ADDABLE = ["show", "journey_flight", "hotel_checkin", "pickup", "call_time"] as const;
 
-type HeadingProps = { row: Extract<PlanRow, { kind: "leg" }>; onToggle: () => void };
+type HeadingProps = { row: Extract<PlanRow, { kind: "leg" }>; onOpen: (legId: string | null) => void };
 
-export function LegHeading({
+export const LegHeading = memo(function LegHeading({
   row: { leg, number, eventCount, isOpen },
-  onToggle,
+  onOpen,
 }: HeadingProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -40,10 +40,10 @@ export function LegHeading({
       title={leg.city}
       sub={`${format.range(leg.startDate, leg.endDate)} · ${count}`}
       mark={<Icon name={isOpen ? "chevron-up" : "chevron-down"} size={18} color="muted" />}
-      onPress={onToggle}
+      onPress={() => onOpen(isOpen ? null : leg.id)}
     />
   );
-}
+});
 
 type ActionsProps = {
   row: Extract<PlanRow, { kind: "legActions" }>;

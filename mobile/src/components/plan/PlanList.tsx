@@ -51,7 +51,7 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
   function contentOf(row: PlanRow): ReactElement {
     switch (row.kind) {
       case "leg":
-        return <LegHeading row={row} onToggle={() => plan.openLeg(row.isOpen ? null : row.leg.id)} />;
+        return <LegHeading row={row} onOpen={plan.openLeg} />;
       case "day":
         return (
           <PlanDay

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { type Color, textShadeOf } from "../../theme/palettes";
@@ -10,11 +10,11 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 type Props = { name: IconName; size?: number; color?: Color };
 
 /** Decoration: whatever an icon says, the words beside it or its button's name say too. */
-export function Icon({ name, size = 20, color = "ink" }: Props): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, color = "ink" }: Props): ReactElement {
   const palette = usePalette();
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Ionicons name={name} size={size} color={palette[textShadeOf(color)]} style={{ lineHeight: size }} />
     </View>
   );
-}
+});

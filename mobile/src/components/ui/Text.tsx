@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "react-native";
 
 import { type Color, colors, type Font, fonts } from "../../theme";
@@ -17,7 +17,15 @@ const USUAL_COLORS: Partial<Record<Font, Color>> = { body: "body", sub: "muted",
 /** These are read at arm's length already, and doubled they would no longer fit a phone. */
 const MOST_SCALING: Partial<Record<Font, number>> = { display: 1.3, big: 1.4, h1: 1.5 };
 
-export function Text({ font = "body", color, align, heading, struck, style, ...props }: Props): ReactElement {
+export const Text = memo(function Text({
+  font = "body",
+  color,
+  align,
+  heading,
+  struck,
+  style,
+  ...props
+}: Props): ReactElement {
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
@@ -34,7 +42,7 @@ export function Text({ font = "body", color, align, heading, struck, style, ...p
       {...props}
     />
   );
-}
+});
 
 const inks: Record<string, TextStyle> = StyleSheet.create(
   Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),

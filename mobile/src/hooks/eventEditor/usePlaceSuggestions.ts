@@ -31,13 +31,19 @@ export type PlaceSuggestions = {
   isAirfield: (place: KnownPlace) => boolean;
 };
 
+function once<T>(compute: () => T): () => T {
+  let known: T | undefined;
+  return () => (known ??= compute());
+}
+
 export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
   const { tour, values, opened, locale } = form;
   const { type, date, legId } = values;
   const isFlight = type === "journey_flight";
   const [typingAt, setTypingAt] = useState<End | null>(null);
   const { search } = usePlaceSearch(isFlight || (isJourney(type) && typingAt !== null));
-  const used = useMemo(() => placesUsed(date, tour), [date, tour]);
+  // It takes a pass over the whole tour, which an edit of the time never needs.
+  const findUsed = useMemo(() => once(() => placesUsed(date, tour)), [date, tour]);
   const legAirports = useMemo(() => {
     const { previous, leg, next } = legsAround(legId, tour.legs);
     return [previous, leg, next].map(
@@ -51,6 +57,7 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
 
   function at(end: End): KnownPlace[] {
     const typed = nameAt(end);
+    const used = findUsed();
     const known = suggestPlaces(
       isFlight ? used.filter(({ item }) => typed || airportCodeIn(item.name)) : used,
       typed,

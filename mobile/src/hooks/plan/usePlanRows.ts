@@ -6,7 +6,7 @@ import { whichAreFound } from "@lobbycall/domain/planning/findEvents";
 import { rowsByDay, rowsByLeg } from "@lobbycall/domain/planning/planRows";
 import { toDoOf } from "@lobbycall/domain/planning/toDo";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useDeferredValue, useMemo, useState } from "react";
 
 import type { EditorTarget } from "./useEditorPane";
 import { useMe } from "../account/useMe";
@@ -28,7 +28,7 @@ function useOpenLeg({ legs, events }: TourCopy, today: string, editing?: EditorT
     inLegOrder(legs).find(({ id }) => choice.known?.includes(id) === false) ?? legFor(today, legs);
   return {
     openId: choice.legId === undefined ? unchosen?.id : choice.legId,
-    openLeg: (legId: string | null) => setChoice({ legId }),
+    openLeg: useCallback((legId: string | null) => setChoice({ legId }), []),
     awaitNewLeg: () => setChoice({ known: legs.map(({ id }) => id) }),
   };
 }
