@@ -18,6 +18,7 @@ import { RemovedEvents } from "../changes/RemovedEvents";
 import { NobodysEvents } from "../crew/NobodysEvents";
 import { Vacancies } from "../parties/Vacancies";
 import { SelectButton } from "../selection/SelectButton";
+import { DrawnLater } from "../ui/DrawnLater";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
@@ -28,32 +29,34 @@ export function Schedule(tourDay: TourDay): ReactElement {
 
   return (
     <DaySwipe date={day.date} onTurn={showDate} style={styles.page}>
-      <Vacancies tourId={itinerary.tour.id} />
-      <NobodysEvents tourId={itinerary.tour.id} />
-      <DayPage date={day.date}>
-        {(!day.isEmpty || day.hasOthers) && (
-          <Row spread wrap style={styles.heading}>
-            <Row wrap gap={2}>
-              <Text font="h3" heading={2}>
-                {day.date === today ? t("today.schedule") : format.day(day.date)}
-              </Text>
-              {mayNow(itinerary.tour, "plan") && itinerary.listed.has(day.date) && (
-                <SelectButton
-                  kind="link"
-                  icon={undefined}
-                  among={{ tourId: itinerary.tour.id, date: day.date }}
-                />
-              )}
+      <DrawnLater>
+        <Vacancies tourId={itinerary.tour.id} />
+        <NobodysEvents tourId={itinerary.tour.id} />
+        <DayPage date={day.date}>
+          {(!day.isEmpty || day.hasOthers) && (
+            <Row spread wrap style={styles.heading}>
+              <Row wrap gap={2}>
+                <Text font="h3" heading={2}>
+                  {day.date === today ? t("today.schedule") : format.day(day.date)}
+                </Text>
+                {mayNow(itinerary.tour, "plan") && itinerary.listed.has(day.date) && (
+                  <SelectButton
+                    kind="link"
+                    icon={undefined}
+                    among={{ tourId: itinerary.tour.id, date: day.date }}
+                  />
+                )}
+              </Row>
+              <ScopeSwitch {...tourDay} />
             </Row>
-            <ScopeSwitch {...tourDay} />
-          </Row>
-        )}
-        {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} />}
-        <MovedEvents {...tourDay} />
-        <RemovedEvents {...tourDay} />
-        <HotelCard {...tourDay} itinerary={tourDay.followed} />
-        {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}
-      </DayPage>
+          )}
+          {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} />}
+          <MovedEvents {...tourDay} />
+          <RemovedEvents {...tourDay} />
+          <HotelCard {...tourDay} itinerary={tourDay.followed} />
+          {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}
+        </DayPage>
+      </DrawnLater>
     </DaySwipe>
   );
 }
