@@ -55,6 +55,7 @@ test.each([
   ["PARK_MINA.pdf", ["Jiwoo Han"], null],
   ["Mina Park Outbound.pdf", ["Mina Park"], "Mina Park"],
   ["PARK_MINA.pdf", [], "Mina Park"],
+  ["김서연탑승권.pdf", [], "김서연"],
 ])("%s, whose text names %j, is for %s, or else asked about", (name, foundIds, forUserId) => {
   const file = { name, foundIds, hasText: true, fileCount: 5 };
   expect(suggestHolding(shelfOf(itinerary, []), { kind: "ticket", eventId: flight.id }, file)).toEqual({

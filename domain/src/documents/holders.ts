@@ -69,7 +69,9 @@ type Uploaded = { name: string; foundIds: string[]; hasText?: boolean; fileCount
 function isDoubted(userId: string, people: Named[], { name, foundIds, hasText }: Uploaded): boolean {
   if (!hasText || foundIds.includes(userId)) return false;
   const mentions = findMentions(splitFileName(name).stem, people).filter((one) => one.userId === userId);
-  return foundIds.length > 0 || !mentions.some(({ isWhole }) => isWhole);
+  // Korean runs a name into the next word, as in 김민준탑승권.
+  const isWholeName = mentions.some(({ isWhole }) => isWhole) || splitIntoWords(name).some(isSyllable);
+  return foundIds.length > 0 || !isWholeName;
 }
 
 /** Whose one file of an upload is. */
