@@ -67,6 +67,8 @@ function roleUnder(
   const holdsTimes = most(mayBeTime) && !most(isDate);
   switch (role) {
     case undefined:
+      if (/^(?:name|이름)$/i.test(heading) && (named.includes("flightNumber") || named.includes("origin")))
+        return "connectedUserIds";
       return typeOf(heading.replaceAll("_", " ")) && (holdsTimes || !most(Boolean)) ? "timed" : undefined;
     case "date":
     case "endDate":

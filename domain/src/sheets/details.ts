@@ -11,15 +11,25 @@ import { flagSchema } from "../schemas/event";
 import { phoneInput } from "../schemas/fields";
 
 const GOING_AHEAD = /^(?:going ahead|confirmed|확정|(?:예정대로|정상) 진행)$/i;
-const ON_HOLD = /\b(?:hold|pending|pencil\w*|offer\w*|option|unconfirmed|not confirmed)\b|보류|협의/i;
+const ON_HOLD =
+  /\b(?:hold|pending|pencil\w*|offer\w*|option|unconfirmed|not confirmed|rescheduled|moved)\b|보류|협의/i;
 const PHONE = /\+?\(?\d[\d ().-]{6,}\d/;
 /** Korean read as Western letters, or bytes that were no letter at all. */
 const GARBLED = /[\u00a1-\u00ff]{4}|\ufffd/;
 
-/** Takes "CANCELLED" out of a row's title or venue, and into its status. */
+/** "HOLD - Lido" and "Lido (2nd hold)", but not the band The Hold Steady. */
+const HOLD_MARK =
+  /^(?:\d\w\w )?(?:hold|pencil\w*) ?[-–:] | ?[-–(] ?(?:\d\w\w |on )?(?:hold|pencil\w*|pending)\)?$/i;
+
+/** Takes "CANCELLED" or "HOLD" out of a row's title or venue, and into its status. */
 export function withStatus(row: SheetRow): SheetRow {
-  if (row.eventId || !CANCELLED.test(row.source)) return row;
+  if (row.eventId) return row;
   const cells = { ...row.cells };
+  if (cells.locationName && HOLD_MARK.test(cells.locationName)) {
+    cells.locationName = cells.locationName.replace(HOLD_MARK, "");
+    cells.cancelled ??= "Hold";
+  }
+  if (!CANCELLED.test(row.source)) return { ...row, cells };
   for (const role of ["title", "type", "locationName", "city", "startLocal", "notes", "ignored"] as const) {
     const text = cells[role] ?? "";
     const rest = tidy(text.replace(CANCELLED, ""));

@@ -9,7 +9,7 @@ import { type ColumnRole, columnRoleSchema } from "../schemas/sheet";
 /** Headings that a sheet has and a printed itinerary lacks, or that mean more in a sheet. */
 const OWN_HEADINGS: Partial<Record<ColumnRole, string>> = {
   ignored:
-    "(drive|driving|travel|flight|running|set)(length|hours|duration)|(drive|driving|travel|running)time|drive|length|miles|km|이동시간|러닝타임|.*(onsale|announce|deadline|updated|created).*",
+    "(drive|driving|travel|flight|running|set)(length|hours|duration)|(drive|driving|travel|running)time|drive|length|year|month|연도|년|월|miles|km|이동시간|러닝타임|.*(onsale|announce|deadline|updated|created).*",
   date: "startdate|시작일",
   weekday: "dow|dayofweek",
   endDate: "arr(ival)?date|도착일자?",

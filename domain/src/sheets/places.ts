@@ -3,7 +3,7 @@ import type { Cells } from "./rows";
 import { readActivity } from "../imports/itinerary/activity";
 import type { Item } from "../imports/itinerary/entry";
 import { findWhere } from "../imports/language/addresses";
-import { findFlightRoute, flightPlace } from "../imports/language/flights";
+import { findFlightNumber, findFlightRoute, flightPlace } from "../imports/language/flights";
 import { ARROW, findRoute, groundPlace, type Place } from "../imports/language/routes";
 import { hasHangul } from "../imports/language/text";
 import type { EventType } from "../schemas/event";
@@ -70,7 +70,12 @@ export function placesOf(type: EventType, cells: Cells): Ends {
         ? findRoute(oneCell)
         : null;
   const inKorean = [title, cells.city, cells.origin, oneCell].some((text) => text && hasHangul(text));
-  const place = toEnd(type, inKorean, cells.origin ?? (route?.from || cells.locationName), cells.address);
+  // "Flight to London" and "KE723 인천 → 오사카" begin with words that are no place.
+  const from = route?.from
+    .replace(findFlightNumber(route.from)?.written ?? "", "")
+    .replace(/^(?:flight|fly)\b/i, "")
+    .trim();
+  const place = toEnd(type, inKorean, cells.origin ?? (from || cells.locationName), cells.address);
   const destination = toEnd(type, inKorean, cells.destinationName ?? route?.to, cells.destinationAddress);
   if (type === "journey_flight" || destination || !title) return { place, destination };
   const told = placesInTitle(title);

@@ -5,6 +5,7 @@ import { findSheetEntries } from "./entries";
 import { splitAtHeader } from "./headings";
 import { createNameReader } from "./names";
 import { toSheetRows } from "./rows";
+import { withWholeDates } from "./splitDates";
 import { createTourTowns } from "./towns";
 import { hasHangul } from "../imports/language/text";
 import { isWorthListing, type Occasion, tourName } from "../imports/readItinerary";
@@ -24,8 +25,10 @@ export function readSheet(
   choices: SheetChoices,
   { today, fileName, newId }: Occasion,
 ): SheetDraft {
-  const parts = splitAtHeader(
-    cells.map((row) => row.slice(0, MOST_COLUMNS).map(cleanCell)).filter((row) => row.some(Boolean)),
+  const parts = withWholeDates(
+    splitAtHeader(
+      cells.map((row) => row.slice(0, MOST_COLUMNS).map(cleanCell)).filter((row) => row.some(Boolean)),
+    ),
   );
   if (parts.body.filter((row) => row.filter(Boolean).length > 1).length > LIMITS.sheetRows)
     throw new Refusal("too_many_rows");

@@ -7,9 +7,9 @@ import { doubtsWhere } from "../imports/doubts";
 import { journeyTitle } from "../imports/itinerary/bookings";
 import { anItem, clockAt, type Item } from "../imports/itinerary/entry";
 import { isActivity, typeOf } from "../imports/language/eventTypes";
-import { airportCodesIn, findFlightNumber } from "../imports/language/flights";
+import { airportCodesIn, findFlightNumber, findFlightRoute } from "../imports/language/flights";
 import { tidy } from "../imports/language/text";
-import { CANCELLED, NO_SHOW } from "../imports/language/vocabulary";
+import { CANCELLED, NO_SHOW, STATION_WORDS } from "../imports/language/vocabulary";
 import { type EventType, eventTypeSchema } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 
@@ -76,12 +76,18 @@ function typeOfRow(cells: Cells, isExact: boolean): { type: EventType | null; is
   }
   const named = told ?? typeNamed(written) ?? typeNamed(`${flightNumber} ${cells.carrier ?? ""}`);
   const hasAirports = airportCodesIn(`${origin} ${destinationName} ${route} ${title}`).length > 1;
+  const isNumbered = !told && findFlightNumber(title) && (/^\S+ ?\d+$/.test(title) || findFlightRoute(title));
+  // IC 148 from Berlin Hbf is a train.
+  const hasStations =
+    !hasAirports &&
+    STATION_WORDS.test(`${origin} ${destinationName} ${route} ${title}`.replace(/terminal|터미널/gi, ""));
   const isFlight =
-    findFlightNumber(flightNumber.toUpperCase()) ??
-    (hasAirports || (!told && /^\S+ ?\d+$/.test(title) && findFlightNumber(title)));
+    !hasStations &&
+    (findFlightNumber(`${cells.carrier ?? ""} ${flightNumber}`.toUpperCase()) ?? (hasAirports || isNumbered));
   if (isFlight && (!named || /^(?:travel|이동)/i.test(told ? title : written)))
     return { type: "journey_flight", isSure: true };
-  return { type: named ?? (destinationName || route ? "journey_ground" : null), isSure: named !== null };
+  const journey = flightNumber && cells.carrier && !hasStations ? "journey_flight" : "journey_ground";
+  return { type: named ?? (destinationName || route || isNumbered ? journey : null), isSure: named !== null };
 }
 
 /** The event of a row that says what happens. */

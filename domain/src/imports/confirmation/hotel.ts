@@ -5,6 +5,7 @@ import { roleOf, splitAtColon } from "../language/labels";
 import { isName } from "../language/names";
 import { regionsNamed } from "../language/regions";
 import type { Place } from "../language/routes";
+import { opensWithDate } from "../language/sentences";
 import { hasWords, tidy } from "../language/text";
 import { doubted } from "../language/towns";
 import { HOTEL_WORDS } from "../language/vocabulary";
@@ -41,7 +42,10 @@ function cellsUnder(lines: Line[], { cell, row }: Spot): Spot[] {
 /** An address that runs over several lines, as far as its town and country. */
 function joinAddress(texts: string[]): string | null {
   const isOther = (text: string) =>
-    CONTACT.test(text) || splitAtColon(text) !== null || roleOf(text) !== null;
+    CONTACT.test(text) ||
+    (opensWithDate(text) && !isAddress(text)) ||
+    splitAtColon(text) !== null ||
+    roleOf(text) !== null;
   const all = texts.map(withoutLabel);
   const start = all.findIndex(
     (text) => !isOther(text) && (isAddress(text) || (/,/.test(text) && findTown(text))),

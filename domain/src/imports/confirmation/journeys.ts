@@ -10,8 +10,9 @@ import { CARRIER, findFlightNumber } from "../language/flights";
 import { CANCELLED } from "../language/vocabulary";
 import { isDoubtful, textOf } from "../layout/lines";
 
-const BY_AIR = /flight|airline|airways|boarding pass|항공|편명|탑승권/gi;
-const BY_LAND = /\b(?:trains?|rail\w*|bus(?:es)?|coach|platform|station|hbf)\b|열차|승차|버스/gi;
+const BY_AIR = /flight|airline|airways|boarding pass|aircraft|layover|economy|항공|편명|탑승권/gi;
+const BY_LAND =
+  /\b(?:trains?|rail\w*|bus(?:es)?|(?<!economy\W+)coach|platform|station|hbf)\b|열차|승차|버스/gi;
 /** Farther from its times than this many rows, a fact may be another journey's. */
 const PLAINLY_NEAR = 5;
 const LONGEST_JOURNEY_DAYS = 2;
@@ -20,7 +21,10 @@ const LONGEST_JOURNEY_DAYS = 2;
 function flightNumberOn(row: Piece[] = []): string | undefined {
   const text = row.flatMap(({ words, end }) => (end === "other" ? [] : words)).join("\t");
   return findFlightNumber(
-    text.replace(/(?:operated by|codeshare|\bgate\b|\bseat\b|reference|\bpnr\b).*/is, ""),
+    // "SG - 8701"
+    text
+      .replace(/(?<=(?:^|\t)[A-Z\d]{2}) - (?=\d)/, " ")
+      .replace(/(?:operated by|codeshare|\bgate\b|\bseat\b|reference|\bpnr\b).*/is, ""),
   )?.flightNumber;
 }
 

@@ -55,7 +55,8 @@ function endOfCell(lines: Line[], row: number, column: number): End {
   const cells = lines[row]?.cells ?? [];
   const [left, cell] = [cells[column - 1], cells[column]];
   const beside = left && isLabel(left) && !/:./.test(left.text) ? labelEnd(left.text) : null;
-  if (beside || !cell) return beside;
+  // "Flight 1: 5 March" is the flight's, whatever stands above it.
+  if (beside || !cell || /^(?:flight|train|outbound|return)\b/i.test(cell.text)) return beside;
   const above = lines.slice(Math.max(0, row - FARTHEST_HEADER), row).reverse();
   const isHeader = (line: Line) =>
     line.cells.every(isLabel) && line.cells.filter(({ text }) => endOf(text)).length > 1;

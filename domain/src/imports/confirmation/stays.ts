@@ -33,7 +33,10 @@ function valuesOf(lines: Line[], labels: RegExp): Labelled[] {
       const upToNextLabel = (text: string) => text.replace(labels, "").split(EITHER)[0] ?? "";
       const beside = [after(cell.text), ...cells.slice(column + 1).map(({ text }) => text)].join("\t");
       const runOn = column === cells.length - 1 ? (lines[row + 1]?.cells[0]?.text ?? "") : "";
-      const values = [beside, after(stack), runOn].map(upToNextLabel);
+      // "Mar 05" over "Check In: 3:00 PM"
+      const over = lines[row - 1]?.cells.find((other) => overlapOf(other, cell) > 0)?.text;
+      const dated = over && hasTime(cell.text) && !hasDate(beside) ? `${over}\t${beside}` : "";
+      const values = [beside, after(stack), runOn, dated].map(upToNextLabel);
       const value =
         values.find(opensWithDate) ?? values.slice(0, 1).find((text) => hasDate(text) || hasTime(text));
       return value ? { label: tidy(label[0]), value, row } : [];

@@ -62,7 +62,7 @@ export function readActivity(words: string, isDated: boolean): Activity {
   const isVenue = (part: string) =>
     isName(part) &&
     hasPlaceWord(part.split(" ").at(-1) ?? "") &&
-    !/ (?:at|to|for|in|from) |@|^(?:arriv|depart|leav)|s hotel$/i.test(part);
+    !/ (?:at|to|for|in|from) |@|: |^(?:arriv|depart|leav|check)|s hotel$/i.test(part);
   const type = typeOf(
     text
       .split(/(?=[\t,])/)

@@ -44,6 +44,16 @@ function settleHalf(item: Item, start: Clock, previous: string | null): Item {
   };
 }
 
+/** A curfew at 12, after the evening's show, is at midnight. */
+function onTwelveHours(item: Item, start: Clock, previous: string | null): Item {
+  if (start.eitherHalf) return settleHalf(item, start, previous);
+  const isMidnight =
+    start.time.startsWith("12") &&
+    (previous ?? "") >= EVENING &&
+    /curfew|(?:load|get|lights)[ -]?out/i.test(item.title);
+  return isMidnight ? { ...item, start: { ...start, time: otherHalf(start.time) } } : item;
+}
+
 /**
  * Reads a day's times in their order: 4:30 after lunch is the afternoon, and 01:30 after the show is the next
  * morning. Both are guesses, and are marked so.
@@ -53,8 +63,7 @@ export function inClockOrder(items: Item[], is24Hours: boolean): Item[] {
   let isPastMidnight = false;
   let hasStartedOver = false;
   return items.map((written, index) => {
-    const item =
-      written.start?.eitherHalf && !is24Hours ? settleHalf(written, written.start, previous) : written;
+    const item = written.start && !is24Hours ? onTwelveHours(written, written.start, previous) : written;
     if (!item.start) return item;
     const { time } = item.start;
     const followsEvening = previous !== null && previous >= EVENING && isSmallHours(time);

@@ -2,8 +2,19 @@ import { mergePlaces } from "./entry";
 import { type Listing, readListing } from "./listing";
 import type { Sheet } from "./sheets";
 import { townNamed } from "../language/findTown";
+import { hasPlaceWord } from "../language/names";
+import { citiesNamed } from "../language/placeNames";
 import { findRoute, groundPlace } from "../language/routes";
-import { doubted, isSameTown, toTown, type Town, UNKNOWN_TOWN, unlistedTown } from "../language/towns";
+import { segmentsOf, tidy } from "../language/text";
+import {
+  doubted,
+  isSameTown,
+  toTown,
+  type Town,
+  UNKNOWN_TOWN,
+  unlistedTown,
+  WELL_KNOWN,
+} from "../language/towns";
 import { HOTEL_WORDS } from "../language/vocabulary";
 import type { Row } from "../layout/rows";
 
@@ -34,6 +45,20 @@ function recurringNames(sheets: Sheet[]): Set<string> {
   );
 }
 
+/** Where a day ends that is headed "Seoul to Los Angeles", or "Florence – Venice" over a schedule. */
+function goalOf(heading: string, hasSchedule: boolean): Town | null {
+  if (/ to |→/i.test(heading)) return groundPlace(findRoute(heading)?.to ?? "")?.town ?? null;
+  const parts = hasSchedule ? segmentsOf(heading.replaceAll("/", "\t")).map(tidy) : [];
+  const stops = parts.map((part) => citiesNamed(part)[0]);
+  const [first, last] = [stops[0], stops.at(-1)];
+  if (!first || !last || first === last || stops.includes(undefined)) return null;
+  // "Paris – Olympia" is a town and its venue.
+  const isRoute =
+    first.countryCode === last.countryCode ||
+    (last.population >= 2 * WELL_KNOWN && first.timezone.split("/")[0] === last.timezone.split("/")[0]);
+  return isRoute ? townNamed(parts.at(-1) ?? "") : null;
+}
+
 function readHead(sheet: Sheet, recurring: Set<string>): DaySheet {
   // Over a schedule, "Lido" and then "Hotel Amano" are two places. In a list, a hotel may be the venue.
   const hotelAt =
@@ -41,9 +66,7 @@ function readHead(sheet: Sheet, recurring: Set<string>): DaySheet {
   const [head, hotel] =
     hotelAt < 0 ? [sheet.head, []] : [sheet.head.slice(0, hotelAt), sheet.head.slice(hotelAt)];
   const listing = readListing(head.join("\n"), { recurring });
-  // "Seoul to Los Angeles"
-  const route = / to |→/i.test(head[0] ?? "") ? findRoute(head[0] ?? "") : null;
-  const goal = groundPlace(route?.to ?? "")?.town ?? null;
+  const goal = goalOf(head[0] ?? "", sheet.items.length > 0 || sheet.isProgramme);
   const isVenue = !goal && (listing.isPlainPlace || listing.found || sheet.items.length === 0);
   const isHotel = sheet.items.length > 0 && HOTEL_WORDS.test(listing.place?.name ?? "");
   const isGuess = sheet.items.length > 0 && !listing.isPlainPlace;
@@ -56,10 +79,10 @@ function readHead(sheet: Sheet, recurring: Set<string>): DaySheet {
     hotel: mergePlaces(sheet.hotel, isHotel ? place : readListing(hotel.join("\n")).place),
   };
   const found = listing.found?.isFaint ? null : (listing.found?.town ?? null);
-  const isGoal = goal ?? (listing.found?.stands === "inSentence" && / to /i.test(head.join()));
+  const isGoal = listing.found?.stands === "inSentence" && / to /i.test(head.join());
   const towns = [
     sheet.town,
-    isGoal ? doubted(goal ?? found, "travel_day") : found,
+    goal || isGoal ? doubted(goal ?? found, "travel_day") : found,
     own.venue?.town,
     own.hotel?.town,
   ];
@@ -85,18 +108,33 @@ function followList(day: DaySheet, leadsName: boolean, isTownFirst: boolean): vo
     });
   } else if (!leadsName && names.length === 2 && (!town || town.doubt === "from_a_name") && !listing.region) {
     const [townName = "", venueName = ""] = isTownFirst ? names : [...names].reverse();
-    Object.assign(day, { town: doubted(townNamed(townName), "unknown_city"), venue: named(venueName) });
+    if (!hasPlaceWord(townName))
+      Object.assign(day, { town: doubted(townNamed(townName), "unknown_city"), venue: named(venueName) });
   }
+}
+
+/** "Exeter – Phoenix" names two towns. The venue is the one that stands where the list has its venues. */
+function swapTownAndVenue(day: DaySheet): void {
+  const { found, names } = day.listing;
+  const [name = "", another] = names;
+  const isTown = (citiesNamed(name)[0]?.population ?? 0) >= WELL_KNOWN / 2;
+  if (found?.stands !== "apart" || another || day.venue?.address || !isTown) return;
+  Object.assign(day, { town: townNamed(name), venue: { name: found.town.name, address: null, town: null } });
 }
 
 function readList(days: DaySheet[]): void {
   const list = days.filter((day) => day.days.length > 0 && day.items.length === 0 && (day.town ?? day.venue));
   const placed = list.filter(({ town, listing }) => town ?? listing.found?.stands === "beforeName");
-  if (list.filter(({ town }) => town).length < Math.max(2, list.length / 2)) return;
+  const unplaced = days.filter(
+    (day) => day.days.length > 0 && day.listing.activity && !list.includes(day) && day.items.length === 0,
+  );
+  if (list.filter(({ town }) => town).length < Math.max(2, (list.length + unplaced.length) / 2)) return;
   const leadsName = isMost(placed, ({ listing }) => listing.found?.stands === "beforeName");
   const isTownFirst = isMost(placed, ({ listing }) => listing.isTownFirst);
+  const isTownLast = isMost(placed, ({ listing }) => listing.place && !listing.isTownFirst);
   list.forEach((day, index) => {
     const before = list[index - 1];
+    if (day.listing.isTownFirst ? isTownLast : isTownFirst) swapTownAndVenue(day);
     followList(day, leadsName, isTownFirst);
     // What comes before the first town, such as the date and title of a post, is not part of the list.
     day.isListed = Boolean(day.town ?? before?.isListed);

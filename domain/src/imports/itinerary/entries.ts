@@ -1,6 +1,7 @@
 import { inClockOrder, writes24Hours } from "./clockOrder";
 import { type DaySheet, readDays } from "./days";
 import { anItem, type Entry, type Item } from "./entry";
+import { withLandings } from "./landings";
 import { withAnyTown } from "./lastResort";
 import { toSheets } from "./sheets";
 import { itemsOf } from "./shows";
@@ -149,7 +150,7 @@ export function findEntries(rows: Row[]): { entries: Entry[]; unread: Row[] } {
   }
   const told = new Set(entries.map(({ source }) => source));
   return {
-    entries: withAnyTown(withoutRepeats(entries), rows),
+    entries: withAnyTown(withLandings(withoutRepeats(entries)), rows),
     unread: rows.filter((row) => !read.has(row) && !(row.isProse && told.has(row.source))),
   };
 }

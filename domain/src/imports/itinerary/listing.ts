@@ -2,6 +2,7 @@ import { matchesIn } from "../../matchesIn";
 import { findWhere, isBareStreet } from "../language/addresses";
 import { isActivity } from "../language/eventTypes";
 import { hasPlaceWord, isName, openingPlace } from "../language/names";
+import { citiesNamed } from "../language/placeNames";
 import { type Region, regionsNamed } from "../language/regions";
 import type { Place } from "../language/routes";
 import { blankedOut, hasHangul, hasWords, SEPARATOR, spanOf, tidy } from "../language/text";
@@ -34,7 +35,7 @@ const GUESTS =
   /(?:\bw\/|\b(?:with|feat|featuring|supporting|opening for|special guests?|presented by)\b|(?<=^|\s)\+ (?=\p{L})).*?(?=[,\t\n@|(]| at | in | [-–—] |$)/giu;
 const DAY_COUNT = /\b(?:day|show) #?\d+(?: of \d+)?\b:?|제? ?\d+ ?일차/gi;
 const NO_VENUE =
-  /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|mo|di|mi|do|fr|sa|so|on|venue)$|^\w+ day$|^the$/i;
+  /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|mo|di|mi|do|fr|sa|so|on|venue|today|tomorrow)$|^\w+ day$|^the$| (?:choirs?|chorus|bands?|orchestra|ensemble|team|trip)$/i;
 /** Two names whose merits differ by less are as likely as each other. */
 const CLEAR_LEAD = 1.5;
 
@@ -49,6 +50,14 @@ function splitAtPlace(text: string, followsTown: boolean): [string, string] | [s
       ? !isActivity(lastWords)
       : isName(lastWords) && !isActivity(lastWords) && (followsTown || hasPlaceWord(lastWords));
   return link[0] !== "@" && isOneName ? [text] : [before, after.replace(/^ ?the /, "")];
+}
+
+/** In brackets, "Sala Apolo" is a place. "Halle", "Main Room" and "MS & HS Bands" only say more of another. */
+function isOwnPlace(text: string): boolean {
+  const words = text.split(" ");
+  if (hasHangul(text)) return hasPlaceWord(text);
+  const isPartOfOne = /^(?:(?:in|main|small|big|large|upper|lower) |(?:halle?|club|studio|bar)$)/i.test(text);
+  return !isPartOfOne && hasPlaceWord(`${words[0]} ${words.slice(-2).join(" ")}`);
 }
 
 function partsOf(text: string, line: number): Part[] {
@@ -76,10 +85,13 @@ function partsOf(text: string, line: number): Part[] {
   const asides = (text.match(brackets) ?? []).map((words): Part => ({
     text: tidy(words),
     line,
-    kind: hasPlaceWord(words) ? "plain" : "aside",
+    kind: isOwnPlace(tidy(words)) ? "plain" : "aside",
   }));
   return [...own, ...asides].filter(
-    (part) => part.kind === "where" || hasWords(part.text) || /^\d{3}$/.test(part.text),
+    (part) =>
+      part.kind === "where" ||
+      hasWords(part.text) ||
+      (part.kind === "afterAt" ? /^\d{3,4}$/ : /^\d{3}$/).test(part.text),
   );
 }
 
@@ -155,8 +167,14 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
       at < 0 || isPlace
         ? -index
         : 2 / Math.abs(index - at) + 0.3 * Number(index < at) + 2 * Number(part.line === parts[at]?.line);
+    // "Half Moon, Putney, London"
+    const isDistrict = index === at - 1 && part.kind === "plain" && citiesNamed(name).length > 0;
     const merit =
-      marks + nearness - 3 * Number(isBareStreet(name)) - 4 * Number(recurring?.has(name) ?? false);
+      marks +
+      nearness -
+      3 * Number(isBareStreet(name)) -
+      2 * Number(isDistrict) -
+      4 * Number(recurring?.has(name) ?? false);
     return { part, index, name, marks, merit };
   });
   const [best, second] = [...names].sort((a, b) => b.merit - a.merit);

@@ -1,4 +1,5 @@
 import type { Entry } from "./entry";
+import { distanceM } from "../../location/bearing";
 import type { City } from "../../places/cities";
 import type { Place } from "../language/routes";
 import { RIVAL_SHARE, toTown, type Town, WELL_KNOWN } from "../language/towns";
@@ -6,6 +7,11 @@ import { RIVAL_SHARE, toTown, type Town, WELL_KNOWN } from "../language/towns";
 /** A city counts up to this many times as large if the whole tour is in its country, and more so in its zone. */
 const SAME_COUNTRY = 300;
 const SAME_ZONE = 4;
+/** And this many times more if it is not far from the tour's other towns, and again if it is a day's drive from one. */
+const NEARER = 3.5;
+const DRIVE_M = 500_000;
+/** This far from three or more other towns, a town is off the tour's way. */
+const FAR_M = 1_500_000;
 
 const townsOf = ({ town, place, destination }: Entry) =>
   [town, place?.town, destination?.town].flatMap((own) => own ?? []);
@@ -25,27 +31,59 @@ function tally(towns: Town[]): Map<string, number> {
   return votes;
 }
 
+const ranked = ({ namesakes }: Town, weight: (city: City) => number) =>
+  [...namesakes].sort((a, b) => weight(b) - weight(a));
+
 /** Decides between towns of one name by the rest of the tour: Birmingham after Atlanta and Nashville is Alabama's. */
 export function settleNamesakes(entries: Entry[]): Entry[] {
   const distinct = new Map(entries.flatMap(townsOf).map((town) => [keyOf(town), town]));
   const votes = tally([...distinct.values()]);
 
-  function settle(town: Town | null): Town | null {
-    const [largest] = town?.namesakes ?? [];
-    if (!town || !largest) return town;
+  function byVotes(town: Town) {
     const own = tally([distinct.get(keyOf(town)) ?? town]);
     const share = (key: string) => ((votes.get(key) ?? 0) - (own.get(key) ?? 0)) / (distinct.size + 1);
-    const weight = (city: City) =>
+    const size = (city: City) =>
       (city.population + 1) * SAME_COUNTRY ** share(city.countryCode) * SAME_ZONE ** share(city.timezone);
-    const [city = largest, ...rivals] = [...town.namesakes].sort((a, b) => weight(b) - weight(a));
-    const isOnTour = share(city.countryCode) > 0.1;
+    return { share, size };
+  }
+
+  const stops = [...distinct].flatMap(([key, town]) => {
+    const centre = ranked(town, byVotes(town).size)[0]?.centre;
+    return centre && town.doubt !== "from_a_name" ? { key, centre } : [];
+  });
+  const distances = new Map<City, number>();
+  function distanceFromTour(city: City, town: Town): number {
+    const [{ centre }, own] = [city, keyOf(town)];
+    const distance =
+      distances.get(city) ??
+      Math.min(
+        ...stops.flatMap((stop) => (centre && stop.key !== own ? distanceM(centre, stop.centre) : [])),
+      );
+    distances.set(city, distance);
+    return distance;
+  }
+
+  /** `isUnderstood`: in a line of no known type, a small town's name may be a team's or a person's. */
+  function settle(town: Town | null, isUnderstood = true): Town | null {
+    const [largest] = town?.namesakes ?? [];
+    if (!town || !largest) return town;
+    const { share, size } = byVotes(town);
+    const weight = (city: City) =>
+      size(city) * NEARER ** [DRIVE_M, FAR_M].filter((reach) => distanceFromTour(city, town) < reach).length;
+    const [city = largest, ...rivals] = ranked(town, weight);
+    const distance = distanceFromTour(city, town);
+    const isFar = stops.length >= 3 && distance > FAR_M;
+    const isOnTour = distance < DRIVE_M / 2 || (share(city.countryCode) > 0.1 && !isFar);
     // The Merton of "Merton College", on a tour that never comes near a town of that name.
-    if (town.doubt === "from_a_name" && !isOnTour && city.population < WELL_KNOWN) return null;
+    if (town.doubt === "from_a_name" && !isOnTour && city.population < (isFar ? 10 : 1) * WELL_KNOWN)
+      return null;
     const isOpen =
       city.population < largest.population / 2 ||
       rivals.some((rival) => rival.timezone !== city.timezone && weight(rival) > weight(city) * RIVAL_SHARE);
     const isSettled =
-      !town.doubt || town.doubt === "several_cities" || (town.doubt === "small_town" && isOnTour);
+      !town.doubt ||
+      town.doubt === "several_cities" ||
+      (town.doubt === "small_town" && isOnTour && isUnderstood);
     return {
       ...toTown([city, ...rivals], town.name ?? ""),
       doubt: isSettled ? (isOpen ? "several_cities" : null) : town.doubt,
@@ -55,7 +93,7 @@ export function settleNamesakes(entries: Entry[]): Entry[] {
   const settlePlace = (place: Place | null) => place && { ...place, town: settle(place.town) };
   return entries.map(({ heading, ...entry }) => ({
     ...entry,
-    town: settle(entry.town),
+    town: settle(entry.town, entry.type !== "show" || entry.doubts.every(({ field }) => field !== "type")),
     place: settlePlace(entry.place),
     destination: settlePlace(entry.destination),
     heading: heading && { venue: settlePlace(heading.venue), hotel: settlePlace(heading.hotel) },

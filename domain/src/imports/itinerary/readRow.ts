@@ -57,6 +57,9 @@ const isUntimedEvent = (text: string) =>
 /** "… followed by an evening concert in San Michele Church." */
 const TOLD_SHOW = /\b(?:[Cc]oncert|[Pp]erform(?:ance)?|[Ss]ing)(?: \p{L}+){0,2} (?:at|in) (?:the )?\p{Lu}.*/u;
 
+/** "Half Moon, London (doors 7.30pm)" */
+const ENDS_IN_DOORS = /^(.*\p{L}.*)[\t(,.|–-] ?(doors?\b[^\t,/|]*)(?:,\P{L}*)?$/isu;
+
 const untimed = (words: string): Clause => ({ words, written: "", start: null, end: null });
 
 /** Columns such as Doors or Depart, whose heading names the event and whose cell gives its time. */
@@ -75,6 +78,9 @@ function clausesOf(row: Row, isDated: boolean): { words: string; clauses: Clause
     (UNDECIDED.test(textFor(row, "time")) || (!isDated && !row.isProse && isUntimedEvent(text)))
   )
     return { words: "", clauses: [untimed(text)] };
+  const [, listed, doors] = (isDated && ENDS_IN_DOORS.exec(text)) || [];
+  if (listed && doors && !hasTime(listed))
+    return { words: listed, clauses: splitClauses(doors, row.military).clauses };
   const parts = (isDated || row.isProse ? sentencesOf(text) : [text]).map((part) =>
     splitClauses(part, row.military),
   );

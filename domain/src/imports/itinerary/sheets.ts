@@ -102,7 +102,7 @@ function opensSheet(
       datesIn(facts) !== datesIn(sheet) ||
       Boolean(isElsewhere) ||
       sheet.items.length === 0 ||
-      (isListed && row.inTable)
+      (isListed && (row.inTable || facts.items.some(({ title }) => !title)))
     );
   }
   // A page or block that names its town or venue above its date.

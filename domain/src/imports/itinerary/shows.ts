@@ -2,9 +2,8 @@ import type { DaySheet } from "./days";
 import { anItem, type Item } from "./entry";
 import { doubtsWhere } from "../doubts";
 import { typeOf } from "../language/eventTypes";
-import { flightPlace } from "../language/flights";
-import { hasHangul } from "../language/text";
-import { HOTEL_WORDS, NO_SHOW, TENTATIVE, UNDECIDED } from "../language/vocabulary";
+import { isName } from "../language/names";
+import { FIXTURE, HOTEL_WORDS, NO_SHOW, TENTATIVE, UNDECIDED } from "../language/vocabulary";
 
 /** What the file is as a whole: whether it speaks of shows, and whether most of its days have a schedule. */
 export type FileKind = { speaksOfShows: boolean; hasSchedules: boolean };
@@ -40,8 +39,9 @@ function headline(day: DaySheet, { speaksOfShows, hasSchedules }: FileKind): Ite
     !listing.hasOtherWords &&
     (told ?? (!hasSchedules && day.told.length === 0 && (isListed || speaksOfShows)));
   if (!hasPlace && !isTownAlone) return null;
-  // "Radio Interview" or "Hotel Amano", where the venue should be.
-  const isOdd = (typeOf(venue?.name ?? "") ?? "show") !== "show" || HOTEL_WORDS.test(venue?.name ?? "");
+  // "Radio Interview", "Hotel Amano" or "FB Away", where the venue should be.
+  const name = venue?.name ?? "";
+  const isOdd = (typeOf(name) ?? "show") !== "show" || HOTEL_WORDS.test(name) || FIXTURE.test(name);
   const isSure =
     told ??
     (!isOdd &&
@@ -72,13 +72,18 @@ const asListed = (item: Item): Item =>
     ? { ...item, type: "show", title: item.place.name }
     : item;
 
-/** "Flight AA 2345 departs ORD" goes to where the next line says: "Arrive DFW". */
-function withLanding(item: Item, index: number, items: Item[]): Item {
-  const next = items[index + 1];
-  if (item.type !== "journey_flight" || item.destination || !next || !/arriv|\bland|도착/i.test(next.title))
-    return item;
-  const destination = flightPlace(next.title, hasHangul(next.title));
-  return destination?.town ? { ...item, destination } : item;
+/** After "Doors", on a day that has no word for its show, "20:45 The Lanterns" is an act. */
+function withActs(items: Item[]): Item[] {
+  const doors = items.findIndex(({ title }) => /^doors?(?: open)?$/i.test(title));
+  if (doors < 0 || items.some(({ type }) => type === "show")) return items;
+  const end = items.findIndex(
+    ({ type, title }, index) => index > doors && type && !/change ?over/i.test(title),
+  );
+  return items.map((item, index) =>
+    index > doors && (end < 0 || index < end) && !item.type && isName(item.title)
+      ? { ...item, type: "show", doubts: [...item.doubts, ...doubtsWhere({ type: "by_default" })] }
+      : item,
+  );
 }
 
 /** A day's events: its schedule, or what its running text tells, or else the show that its head announces. */
@@ -88,7 +93,7 @@ export function itemsOf(day: DaySheet, kind: FileKind): Item[] {
   const timed = day.bareTimes.map((item) =>
     show ? { ...show, start: item.start, end: item.end, doubts: [...show.doubts, ...item.doubts] } : item,
   );
-  const items = [...timed, ...day.items.map(asListed).map(withLanding)];
+  const items = [...timed, ...withActs(day.items.map(asListed))];
   if (items.length === 0 && day.told.length > 0 && !(show?.place && day.isListed))
     return day.told.filter(({ start }) => start ?? day.isProgramme);
   // "5 March  Lido, Berlin  Doors 7pm"

@@ -44,10 +44,11 @@ export function withUsualPlaces(located: Located[]): Located[] {
       start,
       entry: { heading, town, date, type },
     } = own;
+    // A town that our table lacks has since been lent a zone, so only its name can be compared.
+    const isStart = (other: Town | null) =>
+      other && (other.timezone ? isSameTown(other, start) : other.name === (start.name ?? other.name));
     const isHere = (place: Place | null | undefined) =>
-      place && (!town || [town, place.town].some((other) => other && isSameTown(other, start)))
-        ? place
-        : null;
+      place && (!town || [town, place.town].some(isStart)) ? place : null;
     const isBeforeCheckIn = index < (checkIns.get(date) ?? 0);
     const lastNight = isSameTown(slept?.town, start)
       ? inferred(slept?.hotel, start.doubt === "travel_day" ? "travel_day" : "from_another_line")

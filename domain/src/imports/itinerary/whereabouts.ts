@@ -46,8 +46,15 @@ function leavingHome(entries: Entry[]): { count: number; isForHeading: boolean }
     HOTEL_WORDS.test(ride.title)
   )
     return { count: 0, isForHeading: false };
-  const goal = ride.destination?.name ?? "";
-  const isVenue = goal !== "" && ride.heading?.venue?.name?.includes(goal.split(" ")[0] ?? goal);
+  // "Depart Garrett HS", and then "Arrive at Lincoln HS".
+  const next = entries[count];
+  const goal =
+    ride.destination?.name ?? (next && /arriv|도착/i.test(next.title) ? next.place?.name : null) ?? "";
+  const isVenue =
+    goal !== "" &&
+    [ride.heading?.venue?.name, ride.town?.name, "공연장"].some((name) =>
+      name?.includes(goal.split(" ")[0] ?? goal),
+    );
   return { count, isForHeading: Boolean(isVenue) || regionsNamed(goal).length > 0 };
 }
 
@@ -125,7 +132,9 @@ export function locate(entries: Entry[]): Located[] {
   const located: Located[] = [];
   for (const day of days.values()) {
     const last = located.at(-1);
-    located.push(...locateDay(day, last ? (arrivalOf(last.entry) ?? last.leg) : null));
+    // A night flight that names no goal lands where the next day is.
+    const landed = last?.entry.type === "journey_flight" ? doubted(day[0]?.town ?? null, "travel_day") : null;
+    located.push(...locateDay(day, last ? (arrivalOf(last.entry) ?? landed ?? last.leg) : null));
   }
 
   returnHome(located);

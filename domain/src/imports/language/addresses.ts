@@ -1,6 +1,7 @@
 import { findTown } from "./findTown";
 import { blankedOut, hasHangul, type Span, spanOf, tidy } from "./text";
 import { toTown, type TownFind } from "./towns";
+import { FIXTURE } from "./vocabulary";
 
 const raw = String.raw;
 const STREET_WORD =
@@ -49,10 +50,19 @@ type Where = { address: (Span & { text: string }) | null; found: TownFind | null
 /** A text's address, from its street to its postcode, and its town: never the Washington of Washington Street. */
 export function findWhere(text: string): Where {
   const street = findStreet(text);
-  if (!street) return { address: null, found: findTown(text) };
+  if (!street) {
+    const found = findTown(text);
+    // In "FB Home  Twinsburg" it is the other team.
+    return { address: null, found: found?.town.doubt && FIXTURE.test(text) ? null : found };
+  }
   // A Korean address begins with its town.
   const isKorean = hasHangul(text.slice(street.start, street.end));
-  const own = findTown(blankedOut(text, [{ start: 0, end: isKorean ? street.start : street.end }]));
+  const townFrom = (end: number) => findTown(blankedOut(text, [{ start: 0, end }]));
+  // "170 4th Avenue North Nashville"
+  const direction = /^ (?:north|south|east|west)\b/i.exec(text.slice(street.end))?.[0];
+  const own =
+    townFrom(isKorean ? street.start : street.end) ??
+    (direction ? townFrom(street.end + direction.length) : null);
   const isOwn = own && own.start - street.end < FARTHEST_TOWN && own.town.doubt !== "from_a_name";
   const last = isOwn ? Math.max(own.end, street.end) : street.end;
   const end = last + (POSTCODE.exec(text.slice(last))?.[0].length ?? 0);

@@ -3,6 +3,7 @@ import {
   type DateMention,
   DOTTED_PAIR,
   findDateMentions,
+  LISTED_DAY,
   monthOfHeading,
   type Order,
   ORDERS,
@@ -96,9 +97,14 @@ function writesDottedDates(texts: string[]): boolean {
 function mentionsIn(texts: string[]) {
   const dotted = writesDottedDates(texts) ? [DOTTED_PAIR] : [];
   let headingMonth: number | undefined;
+  let isInList = false;
   return texts.map((text) => {
-    headingMonth = monthOfHeading(text) ?? headingMonth;
-    const mentions = findDateMentions(text, headingMonth ? [...dotted, BARE_DAY] : dotted);
+    const month = monthOfHeading(text);
+    headingMonth = month ?? headingMonth;
+    const bare = isInList ? [BARE_DAY, LISTED_DAY] : [BARE_DAY];
+    const mentions = findDateMentions(text, headingMonth ? [...dotted, ...bare] : dotted);
+    isInList =
+      month !== undefined || mentions.some(({ read, end }) => !read("dmy").month && end < text.length);
     return mentions.map((mention) => ({
       ...mention,
       headingMonth: mentions.length > 1 ? undefined : headingMonth,

@@ -46,7 +46,7 @@ const dayFirst = (gap: string) =>
 
 /** Where two overlap, the earlier wins. */
 const PATTERNS = [
-  raw`${FREE}${YEAR} ?[-./] ?(?<month>\d\d?) ?[-./] ?(?<day>\d\d?)(?!\d)\.?`,
+  raw`${FREE}${YEAR} ?[-./] ?(?<month>\d\d?) ?[-./] ?(?<day>\d\d?)(?!\d)(?:(?<link>[-–]| ?~ ?)(?<lastDay>[0-3]?\d)${NO_TIME}(?![/-]|\. ?\d| ?월))?\.?`,
   raw`(?<=\d{4}\. ?\d\d?\. ?\d\d?[^~–\d]{0,6}[~–-] ?)(?<month>\d\d?)\. ?(?<day>\d\d?)(?![\d:])\.?`,
   raw`(?:(?:${YEAR}|(?<year2>\d\d)) ?년\s?)?(?<month>\d\d?) ?월\s?(?<day>\d\d?)${LAST_DAY} ?일(?![정차])`,
   dayFirst("[ /-]?"),
@@ -66,6 +66,9 @@ export const BARE_DAY = new RegExp(
   raw`^${DAY}일?(?=\t|$|(?<=[a-z일]) | ${WEEKDAY}| ?[-–—:.|] | (?![ap]\.?m\b|[^,]* (?:st|street|road|rd|ave|avenue|lane)\b)[a-z].*[,–-])`,
   "gi",
 );
+/** "27 Leeds Stylus" has no punctuation to go by, so it counts only right under its month or another such day. */
+export const LISTED_DAY =
+  /^(?<day>[0-3]?\d)(?= (?![AP]M\b|.* (?:St|Street|Road|Rd|Ave|Avenue|Lane|Way|Place|Square|Drive)\b)\p{Lu}\S+ \S)/gu;
 
 const WEEKDAY_BEFORE = new RegExp(raw`(${WEEKDAY})[\s,|·–-]*(?:the )?$`, "i");
 const WEEKDAY_AFTER = new RegExp(

@@ -57,7 +57,7 @@ const TYPES: [EventType, RegExp][] = [
   [
     "show",
     anyOf(
-      `show( time|case)?, concert, gig, perform(ance|ing)?, on stage, (?<=^\\s*)stage(?=\\s*$), stage time, set( time)?, festival, recital,
+      `show( time|case)?, concert, gig, perform(ance|ing(?!\\sarts))?, on stage, (?<=^\\s*)stage(?=\\s*$), stage time, set( time)?, festival, recital,
        matin[eé]e, curtain, headlin(e|er), support, opener, live, evensong, vespers, eucharist, mass(?=\\s(at|in|participation)\\b), worship, sing, we play,
        parade, contest, compet(e|ition), half time, step off`,
       "공 연(?! 장), 콘서트, 페스티벌, 팬 미팅, 사인회, 쇼케이스, 연주회, 음악회, 축제, 본 무대, 라이브, 회차, 생방송",
@@ -71,14 +71,23 @@ const ANY_TYPE_WORD = new RegExp(TYPES.map(([, words]) => words.source).join("|"
 const FILLERS =
   /\b(?:day|night|morning|afternoon|evening|time|hotel|lobby|band|crew|choir|group|full|final|first|second|early|late|home|joint|public|private|free|solo|acoustic|release|record|album|radio|tv|tour|pre|production|tech(?:nical)?|dj|[ap]m)\b/gi;
 
+/** "Walk to warm-up" and "Head to the buses" stay on the grounds. */
+const SHORT_WALK =
+  /\b(?:walk|head|return|back|leave|depart)s? (?:(?:to|for) (?:the )?(?:bus(?:s?es)?|trailers?|trucks?|field|stands|rooms?)(?= *(?:$|[^\w ]|and\b|to\b|for\b))|(?:(?:to|for) (?:\w+ )?)?warm[ -]?up)/i;
+/** "High School Band Contest" is no school. */
+const ENDS_IN_EVENT = / (?:concert|contest|competition|recital|performance|banquet)$/i;
+
 /** The first phrase with a touring word decides: "Load bus – concert wear" is no show. */
 export function typeOf(text: string): EventType | null {
+  if (SHORT_WALK.test(text)) return "call_time";
   for (const phrase of text.split(NEXT_PHRASE)) {
     const type = TYPES.find(([, words]) => words.test(phrase))?.[0];
     if (!type) continue;
     const [sentence = ""] = text.split(/\. |\(|\b(?:for|before|prior)\b/i);
     // "Board coaches and depart"
-    if (BOARDING_WORDS.test(phrase) && DEPARTURE_WORDS.test(sentence)) return "journey_ground";
+    const setsOff =
+      DEPARTURE_WORDS.test(sentence) || / (?:and|&) (?:transfer|travel|head|drive|return) /i.test(sentence);
+    if (BOARDING_WORDS.test(phrase) && setsOff) return "journey_ground";
     // "Arrive at the Hilton and check in"
     if (/\barriv/i.test(phrase) && HOTEL_WORDS.test(text) && /check[ -]?in/i.test(text))
       return "hotel_checkin";
@@ -93,6 +102,7 @@ export function typeOf(text: string): EventType | null {
 export function isActivity(text: string): boolean {
   if (!typeOf(text)) return false;
   if (hasHangul(text)) return !VENUE_WORDS.test(text);
+  if (ENDS_IN_EVENT.test(text)) return true;
   const ownWords = text.replace(ANY_TYPE_WORD, "").replace(FILLERS, "");
   return (
     !/\p{Lu}/u.test(ownWords) || / (?:to|for|from|with) /i.test(text) || /^\S+(?: \p{Ll}\S*)+$/u.test(text)

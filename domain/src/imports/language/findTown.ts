@@ -1,18 +1,10 @@
+import { koreanVenueFind } from "./koreanVenues";
 import { closesPart, opensPart, phrasesOf } from "./phrases";
-import {
-  AFTER_AT,
-  citiesNamed,
-  isPlainRegion,
-  lookUp,
-  type Named,
-  regionBefore,
-  regionsAfter,
-} from "./placeNames";
+import { AFTER_AT, isPlainRegion, lookUp, type Named, regionBefore, regionsAfter } from "./placeNames";
 import { liesIn } from "./regions";
 import { blankedOut, hasHangul } from "./text";
 import { isSameTown, toTown, type Town, type TownFind, WELL_KNOWN } from "./towns";
 import { prefixedFind, unlistedFind } from "./unlistedTowns";
-import { VENUE_WORDS } from "./vocabulary";
 
 /** South Orange is not Orange, and Pinarella di Cervia is not Cervia. */
 const LONGER_NAME =
@@ -77,20 +69,6 @@ function listedFind(name: Named, regions: Named[], text: string): TownFind | nul
       (opens && closes ? 3 : 1.2 * Number(opens)) +
       (name.words - 1) * (closes && !opens && !hasRegion ? 0.5 : 1) -
       3 * Number(closes) * Number(AFTER_AT.test(name.before)),
-  };
-}
-
-/** Korean writes a venue's town into its name: 대전예술의전당. */
-function koreanVenueFind({ text, start }: Named): TownFind | null {
-  const cities = /^[가-힣]{4,}$/.test(text) && VENUE_WORDS.test(text) ? citiesNamed(text.slice(0, 2)) : [];
-  if (cities[0]?.countryCode !== "KR") return null;
-  return {
-    start,
-    end: start + 2,
-    town: toTown(cities, text, "from_a_name"),
-    stands: "inName",
-    isFaint: false,
-    weight: 1,
   };
 }
 

@@ -10,13 +10,22 @@ import { readFlightNumber } from "../../schemas/flight";
 
 /** KE 017, 4U8462 and EZY8209, but not "Gate A36" or an Airbus A320. */
 const FLIGHT_NUMBER =
-  /(?<![A-Za-z\d/-]|(?:[Gg]ate|GATE|[Ss]eat|SEAT):? )(?!(?:AM|PM|NO|TO|AT|ON|IN|RS) |A3[1-8]\d\b|B7\d7\b|T\d\b|\dH \d)(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]|EZY|EJU|EZS)[ -]?\d{1,4}(?![A-Za-z\d:]|[.,-]\d)/;
-/** North American airlines print "Delta 1234" or "Southwest Flight #12" in place of their code. */
+  /(?<![A-Za-z\d/-]|(?:[Gg]ate|GATE|[Ss]eat|SEAT):? )(?!(?:AM|PM|NO|TO|AT|ON|IN|RS) |A3[1-8]\d\b|B7\d7\b|T\d\b|\dH \d)(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]|EZY|EJU|EZS)[ -]?\d{1,4}(?![A-Za-z\d]|[:.,-]\d)/;
+/** "Delta 1234" or "Southwest Flight #12" may stand in place of a code. */
 const AIRLINE_CODES: Record<string, string> = {
+  "air canada": "AC",
+  "air france": "AF",
   alaska: "AS",
   american: "AA",
+  asiana: "OZ",
+  british: "BA",
   delta: "DL",
+  emirates: "EK",
   jetblue: "B6",
+  klm: "KL",
+  "korean air": "KE",
+  lufthansa: "LH",
+  qantas: "QF",
   southwest: "WN",
   united: "UA",
   westjet: "WS",
@@ -56,7 +65,12 @@ function airportNamed(name: string, town: Town | null): Airport | null {
     .map(searchKey)
     .filter((word) => !searchKey(town?.name ?? "").includes(word));
   const hasOwnWord = (airport: Airport) =>
-    airport.name.split(/[ /-]/).some((word) => ownWords.includes(searchKey(word)));
+    airport.name
+      .split(/[ /-]/)
+      // LaGuardia is La Guardia.
+      .some((word, at, words) =>
+        [word, `${word}${words[at + 1]}`].some((key) => ownWords.includes(searchKey(key))),
+      );
   if (hasHangul(name)) {
     const names = name.match(/[가-힣]{2,}/g)?.filter((word) => !/^(?:국제)?공항|터미널/.test(word)) ?? [];
     const found = names.map((word) => searchAirports(word, 2)).findLast(({ length }) => length === 1);
@@ -88,7 +102,7 @@ function townServed(name: string): Town | null {
 
 /** One end of a flight. A city with several airports gives its zone, but no airport is chosen for it. */
 export function flightPlace(text: string, inKorean: boolean): Place | null {
-  const name = tidy(tidy(text.replace(TRAVEL_WORDS, "")).replace(/^in |;.*| (?:on|with|via) .*/g, ""));
+  const name = tidy(tidy(text.replace(TRAVEL_WORDS, "")).replace(/^(?:in|at) |;.*| (?:on|with|via) .*/g, ""));
   if (!name) return null;
   const town = townServed(name);
   // The RIO of "RIO DE JANEIRO" and the DEL of "MAR DEL PLATA" are no codes.

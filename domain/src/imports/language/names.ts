@@ -5,7 +5,7 @@ import { HOTEL_WORDS, UNDECIDED, VENUE_WORDS } from "./vocabulary";
 const PARTICLE =
   /^(?:of|the|and|&|\+|at|on|in|upon|d[aeiou]|de[lnrs]|l[ae]s?|am|im|an|van|von|aux?|y|n|[dl]['’].*)$/;
 const ENDS_A_NAME = /^(?:for|to|with|w\/.*|after|before|via|at|on|by|from|in|if|then|until|is|will|or)$/i;
-const ENDS_A_PHRASE = /[\t\n,;(|•!*–—→]|: | [-/] |- |(?<!\b(?:St|Mt|Ft|Dr|Jr|Ste|\p{Lu}))\. /u;
+const ENDS_A_PHRASE = /[\t\n,;(|•!*–—→]|: | [-/+] |- |(?<!\b(?:St|Mt|Ft|Dr|Jr|Ste|Co|\p{Lu}))\. /u;
 const EVERYDAY_PLACE = /^(?:venue|lobby|lot|door|campus|office|dock)$/i;
 const LONGEST_NAME = 10;
 

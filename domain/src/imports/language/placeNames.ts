@@ -12,7 +12,7 @@ export type Named = Phrase & { cities: City[]; regions: Region[] };
 
 const BESIDE = /^\.?(?: ?[,(/[]? ?|,? ?\t| [-–] )$/;
 /** Spellings of towns that in an itinerary mean something else. */
-const NO_TOWN = /^(?:tour|march|spring|central|union)$| st$/i;
+const NO_TOWN = /^(?:tour|sun|mon|mar|march|spring|central|union)$| st$/i;
 export const AFTER_AT = /(?:@|\bat) *$/i;
 const NICKNAMES = new Map(
   Object.entries({
@@ -29,12 +29,23 @@ const NICKNAMES = new Map(
   }),
 );
 
+/** Towns that go by the first word of their name, which other towns have for their whole name. */
+const FULL_NAMES = new Map(
+  Object.entries({
+    newcastle: "Newcastle upon Tyne",
+    hull: "Kingston upon Hull",
+    stoke: "Stoke-on-Trent",
+    southend: "Southend-on-Sea",
+  }),
+);
+
 const knownNames = new Map<string, Pick<Named, "cities" | "regions">>();
 
 export function citiesNamed(text: string): City[] {
   if (NO_TOWN.test(text)) return [];
   const cities = [NICKNAMES.get(text) ?? text, text.replace(/(?:에서|으로|로|행|(?<=^qu[eé]bec) city)$/i, "")]
-    .map((name) => findCities(searchKey(name)))
+    .map(searchKey)
+    .map((key) => [...new Set([FULL_NAMES.get(key) ?? [], key].flat().flatMap(findCities))])
     .find(({ length }) => length);
   const isCommonWord = () =>
     !/[ -]/.test(text) && (typeOf(text) ?? roleOf(text) ?? VENUE_WORDS.exec(text) ?? HOTEL_WORDS.exec(text));

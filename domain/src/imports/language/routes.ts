@@ -60,6 +60,9 @@ export function groundPlace(text: string): Place | null {
     !/^(?:union|central|victoria)\b/i.test(name)
   )
     return { name, address: null, town: toTown(found.town.namesakes, name) };
+  // "Coach to Venice" may as well name a school, so the rest of the tour decides.
+  if (found?.town.doubt === "small_town" && found.start === 0 && found.end === name.length)
+    return { name, address: null, town: { ...found.town, doubt: "from_a_name" } };
   const isTown = found && found.town.doubt !== "from_a_name" && found.town.doubt !== "small_town";
   return { name, address: null, town: isTown ? found.town : null };
 }

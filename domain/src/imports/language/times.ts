@@ -40,9 +40,12 @@ const ADDED_DAYS = raw`(?: ?\(?\+ ?(?<days>[12])(?!\d)(?: ?(?:days?|일))?\)?| \
 
 const ZONE = raw`(?: \(?(?<zone>${ZONES_BY_LETTERS.map(([letters]) => letters).join("|")})\b(?![+-]\d)\)?)?`;
 
-/** Washington's 9:30 Club is no time. */
+/** Washington's 9:30 Club is no time, nor is the length of a drive: "215 miles / 4h30". */
 const pattern = (forms: string[]) =>
-  new RegExp(`(?!9:30 club)(?<clock>${forms.join("|")})${ZONE}${ADDED_DAYS}`, "gi");
+  new RegExp(
+    `(?!9:30 club|(?<=(?:miles|km)\\W{1,4})\\d\\d?h)(?<clock>${forms.join("|")})${ZONE}${ADDED_DAYS}`,
+    "gi",
+  );
 const PATTERNS = { usual: pattern(FORMS), military: pattern([...FORMS, FOUR_DIGITS]) };
 
 const HALF = new RegExp(`${KOREAN_HALF}|[ap]\\.?m|[ap]$`, "i");

@@ -64,5 +64,8 @@ export function isSameTown(a: Town | null | undefined, b: Town | null | undefine
   return nameOf(a) === nameOf(b) && (a?.timezone ?? null) === (b?.timezone ?? null);
 }
 
-export const doubted = (town: Town | null, reason: Reason): Town | null =>
-  town && { ...town, doubt: town.doubt ?? reason };
+/** Whether the event is there at all matters more than which town of that name is meant, which the tour may settle. */
+export function doubted(town: Town | null, reason: Reason): Town | null {
+  const isAboutName = town?.doubt === "small_town" || town?.doubt === "several_cities";
+  return town && { ...town, doubt: isAboutName ? reason : (town.doubt ?? reason) };
+}

@@ -21,10 +21,14 @@ export const HOTEL_WORDS = anyOf(
 );
 export const AIRPORT_WORDS = anyOf("airport, intl, international, terminal, T\\d", "공항");
 export const STATION_WORDS = anyOf(
-  "station, hbf, \\w*bahnhof, zob, centraa?le?, gare, termini, terminal, junction, jn, bus (stop|stand)",
+  `station, hbf, \\w*bahnhof, zob, centraa?le?, gare, termini, terminal, junction, jn, bus (stop|stand), nord, midi, zuid,
+   pancras, euston, paddington, king['’]?s cross, piccadilly, waverley, sants, atocha`,
   "역(?![가-힣]), 터미널",
 );
 export const FESTIVAL_WORDS = anyOf("\\w*fest(ival\\w*)?, open air", "페스티벌, 축제");
+
+/** A game at which a school's band plays: "FB Home", "Away game". */
+export const FIXTURE = /\b(?:FB|football|basketball)\W+(?:home|away|game|vs)\b|\b(?:home|away) game\b/i;
 
 export const ARRIVAL_WORDS = anyOf("arr, arriv(e|al|ing), land(ing)?, eta, until, end, finish", "도착, 종료");
 export const UNDECIDED = anyOf("tb[acd], to be (confirmed|announced|determined)", "미정, 미확정, 추후 공지");
@@ -35,25 +39,25 @@ export const TENTATIVE = anyOf(
 
 /** "CANCELLED", but not "if cancelled", or the "postponed from May" of a show that does take place. */
 export const CANCELLED =
-  /(?<!\b(?:if|unless|be|is) )\b(?:cancell?ed|postponed|called off)\b(?! from)|(?:취소|연기)됨?(?![가-힣/]| [시불가및수])/i;
+  /(?<!\b(?:if|unless|be|is) )\b(?:cancell?ed|cxld?|postponed|called off)\b(?! from)|(?:취소|연기)됨?(?![가-힣/]| [시불가및수])/i;
 
 /** A day of a routing on which nothing is played: "OFF", "Day off", "Travel", "Drive day". */
 export const NO_SHOW = anyOf(
-  "day off, (off|free|rest|travel|drive|driving|fly) day, no show, (?<=^|\\t|[-–—:]\\s)(off|dark|travel|transit)(?=\\s*($|[\\t\\n(/–—-]))",
+  "day off, (off|free|rest|travel|drive|driving|fly) day, no show, (?<=^|\\t|[-–—:]\\s)(off|dark|travel|transit)(?=\\s*($|[\\t\\n(/–—-])), (?<=^|\\t)(avail(able)?|open date)(?=$|\\t)",
   "휴무, 휴식, 자유 일정, 이동일",
 );
 
 /** Dates and times beside these words are about the paper or the audience, not the touring party. */
 export const ASIDE_WORDS = anyOf(
   `issued?, printed, updated?, revised, rev(?=\\W+\\d), created, generated, posted, published, as of, sent(?=:), booked on,
-   booking date, date of (booking|change|birth), on sale, pre sale, deadline, due, valid, expir(e|y), cancellation,
+   (booking|confirmation|purchase|ticketing|print) date, date of (booking|change|birth), on sale, pre sale, deadline, due, valid, expir(e|y), cancellation,
    invoice, copyright`,
   "작성, 발행, 발급, 수정일, 업데이트, 예약일, 예매, 배송, 발송, 티켓 오픈, 마감, 환불, 생년월일",
 );
 
 /** Words of a heading over a list, which is no venue however it is set. */
 export const HEADING_WORDS = anyOf(
-  "tour, dates, shows, gigs, itinerary, schedule, calendar, upcoming, comment, contact",
+  "tour, dates, shows, gigs, itinerary, schedule, timeline, agenda, season, calendar, upcoming, comment, contact",
   "투어, 일정, 안내",
 );
 

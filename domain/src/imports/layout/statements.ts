@@ -6,7 +6,9 @@ import { unfoldPanels } from "./panels";
 import { splitListedDays, unfoldGrids } from "./severalDays";
 import { readTable } from "./table";
 import { joinWraps } from "./wraps";
+import { typeOf } from "../language/eventTypes";
 import { type Role, roleOf, splitAtColon } from "../language/labels";
+import { hasTime, opensWithTime } from "../language/sentences";
 
 /** A value with its column's heading or its "Label:", if it has one. */
 export type Labelled = { label: string; role: Role | null; text: string };
@@ -34,7 +36,9 @@ function labelCells(line: Line): Labelled[] {
       label: last && (last.text || last.role !== "venue" || roleOf(text) !== "other") ? "" : text,
       value: "",
     };
-    const role = roleOf(label);
+    // In "6:00 pm  Check in: Hotel Amano" the label is what happens at that time.
+    const isActivity = last && !last.role && opensWithTime(last.text) && typeOf(label) && !hasTime(value);
+    const role = isActivity ? null : roleOf(label);
     if (role) fields.push({ label, role, text: value });
     else if (last) last.text = `${last.text}\t${text}`.trim();
     else fields.push({ label: "", role: null, text });

@@ -30,6 +30,7 @@ function carriesOn(whole: Line, upper: Line, lower: Line, margin: number): boole
   const opensAnew =
     followsFullStop ||
     opensWithDate(start.text) ||
+    [end, start].every(({ text }) => hasDate(text) && hasTime(text) && !isProse(text)) ||
     opensWithTime(start.text) ||
     /^(?:[•*※■○]|- )/.test(start.text) ||
     opensWithLabel(start.text) ||

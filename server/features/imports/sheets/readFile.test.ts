@@ -47,6 +47,17 @@ test.each([
   expect(readTextTable(bytes).slice(-3)).toEqual(ROWS);
 });
 
+test.each([
+  ["서울,Olympic Hall", "cp949"],
+  ["Busan,KBS홀", "cp949"],
+  ["Köln,Große Freiheit", "win1252"],
+  ["PORTO,ESTAÇÃO VELHA", "win1252"],
+  ["Montréal,Café Campus", "utf8"],
+])("a few words such as %s keep their letters in %s", (cells, encoding) => {
+  const bytes = iconv.encode(`Date,City,Venue\n2027-03-15,${cells}`, encoding);
+  expect(readTextTable(bytes)[1].slice(1).join()).toBe(cells);
+});
+
 test("letters that came out garbled are flagged, and an open quote swallows no row", async () => {
   const { events } = await read(Buffer.from("Date,City,Venue\n2027-03-15,Seoul,¿Ã¸²ÇÈÈ¦"), "text");
   expect(events[0].doubts).toEqual([{ field: "title", reason: "garbled" }]);

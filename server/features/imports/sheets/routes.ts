@@ -5,6 +5,7 @@ import type { KnownTour } from "@lobbycall/domain/review/compare";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { sheetChoicesInput, sheetDraftSchema, XLSX_TYPE } from "@lobbycall/domain/schemas/sheet";
 import { dateOf, HOUR, MINUTE } from "@lobbycall/domain/time/dates";
+import { totalSizeOf } from "@lobbycall/domain/tours/size";
 import type { FastifyReply } from "fastify";
 import pLimit from "p-limit";
 import * as z from "zod";
@@ -13,6 +14,7 @@ import { type Allowance, spend } from "../../../identity/allowances";
 import type { Caller } from "../../../identity/sessions";
 import { toIso } from "../../../platform/db/columns";
 import type { Db } from "../../../platform/db/db";
+import { buildInTurn, holdUntilSent } from "../../../platform/http/inFlight";
 import type { Routes } from "../../../platform/http/routes";
 import { receiveFile, uploadForm } from "../../../platform/storage/receiveUpload";
 import { requireAccess } from "../../../tour/access";
@@ -53,8 +55,8 @@ async function readTour(db: Db, caller: Caller, tourId: string, use: "sheet" | "
 export const sheetRoutes: Routes = async (app, { db, storage, log, now }) => {
   const inTurn = pLimit(AT_ONCE);
 
-  /** The tour is read only when its turn has come, so that those who wait hold no memory. */
-  function runOnTour<T extends SheetTask | ExportTask>(
+  /** A tour's events count against the bytes in flight from when they are read until their workbook has been sent. */
+  async function runOnTour<T extends SheetTask | ExportTask>(
     kind: T["kind"],
     caller: Caller,
     tourId: string,
@@ -63,10 +65,12 @@ export const sheetRoutes: Routes = async (app, { db, storage, log, now }) => {
   ) {
     const waiting = new AbortController();
     reply.raw.once("close", () => waiting.abort());
-    return inTurn(async () => {
-      const tour = await db.snapshot((snapshot) => readTour(snapshot, caller, tourId, kind));
-      return runReader(taskOf(tour), { ...CAPS, log, signal: waiting.signal });
+    const tour = await buildInTurn(caller.userId, async () => {
+      const read = await db.snapshot((snapshot) => readTour(snapshot, caller, tourId, kind));
+      holdUntilSent(reply.raw, caller.userId, [{ bytes: totalSizeOf(read.events) }]);
+      return read;
     });
+    return inTurn(() => runReader(taskOf(tour), { ...CAPS, log, signal: waiting.signal }));
   }
 
   app.post(
