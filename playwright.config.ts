@@ -21,6 +21,8 @@ export default defineConfig<{ language: string }>({
   },
   projects: [
     { name: "app", testMatch: "*.spec.ts" },
+    // It drives a browser of its own, and takes from Playwright only the builds and the report.
+    { name: "webkit", testMatch: "webKit.test.ts", timeout: 600_000 },
     ...["en", "ko"].map((language) => ({
       name: `screens-${language}`,
       testMatch: "*.screens.ts",

@@ -53,14 +53,19 @@ const ON_EMBEDDED_DATABASE = { TZ: "UTC", TEST_DATABASE_URL: "" };
 const SAME_ON_BOTH_DATABASES = /^(backup|mail|reader)$|^(settings|web)\./;
 
 /** @type {Promise<unknown> | undefined} */
-let browserReady;
+let chromiumReady;
+/** @type {Promise<unknown> | undefined} */
+let webAppReady;
+
+const buildWebApp = () => (webAppReady ??= ensureWebBuild("local"));
 
 /**
  * @param {string} part Playwright empties its folder of results as it starts, so each part has its own
  * @param {string[]} args
  */
 async function testInBrowser(part, args) {
-  await (browserReady ??= ensureChromium().then(() => ensureWebBuild("local")));
+  await (chromiumReady ??= ensureChromium());
+  await buildWebApp();
   return playwright([...args, `--output=test-results/${part}`]);
 }
 
@@ -95,19 +100,26 @@ const PARTS = {
     return sum(counts);
   },
   acceptance: () => testInBrowser("acceptance", ["--project=app", `--grep=${ACCEPTANCE}`]),
+  async webkit() {
+    await buildWebApp();
+    return playwright(["--project=webkit", "--output=test-results/webkit"]);
+  },
   "git-install": () => vitest(["--project=git-install"]),
+  hermes: async () => (await import("../dev/hermes/testRules")).testRulesInHermes(),
 };
 
 /** What fits into five minutes on two cores. The other parts run in CI, and elsewhere when named. */
 const QUICK = ["lint", "unit", "ios", "acceptance"];
 
+/** An install from git repeats the whole install and build, and Hermes has to be built by hand. */
+const ONLY_WHEN_NAMED = ["git-install", "hermes"];
+
 const ALL = Object.keys(PARTS);
 const isSkipAllowed = !process.env.TEST_NO_SKIPS;
 const asked = process.argv.slice(2);
-// An install from git repeats the whole install and build, so it runs only when named.
-const usual = isSkipAllowed ? QUICK : ALL.filter((name) => name !== "git-install");
+const usual = isSkipAllowed ? QUICK : ALL.filter((name) => !ONLY_WHEN_NAMED.includes(name));
 const names = asked.length > 0 ? asked : usual;
-const leftOut = ALL.filter((name) => !names.includes(name));
+const leftOut = ALL.filter((name) => ![...names, ...ONLY_WHEN_NAMED].includes(name));
 if (!names.every((name) => ALL.includes(name))) throw new CommandError(`The parts are: ${ALL.join(", ")}.`);
 
 const parts = Object.entries(PARTS).filter(([name]) => names.includes(name));
@@ -132,6 +144,8 @@ if (skipped > 0) {
   if (!findProgram("postgres"))
     console.log("PostgreSQL is not installed, so the runs that need it were skipped.");
   if (!findProgram("weed")) console.log("SeaweedFS is not installed, so the runs that need S3 were skipped.");
+  if (!findProgram("WebKitWebDriver") || !findProgram("Xvfb"))
+    console.log("WebKit's driver or Xvfb is not installed, so the run that needs them was skipped.");
   if (!isSkipAllowed) console.log("With TEST_NO_SKIPS, each skip counts as a failure.");
 }
 const failures = failed + (isSkipAllowed ? 0 : skipped);

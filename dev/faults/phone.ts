@@ -14,13 +14,13 @@ const sendOverHttp = axios.getAdapter("http");
 const never = () => () => {};
 
 /** The app's own store, sync and HTTP client. */
-export async function startPhone(serverUrl: string) {
+export async function startPhone(serverUrl: string, storage = memoryStorage(), secret = memorySecret()) {
   const store = createStore({
     createBackend: (options) =>
       createHttpBackend({ ...options, adapter: (request) => sendOverHttp({ ...request, proxy: false }) }),
     defaultServerUrl: serverUrl,
-    storage: memoryStorage(),
-    secret: memorySecret(),
+    storage,
+    secret,
     tabs: onlyTab,
     now: Date.now,
     elapsed: Date.now,
@@ -43,5 +43,5 @@ export async function startPhone(serverUrl: string) {
 
   const stop = store.start();
   await until("started", ({ hydrated }) => hydrated);
-  return { ...store.actions, state: store.getState, until, signIn, stop };
+  return { ...store.actions, store, state: store.getState, until, signIn, stop };
 }

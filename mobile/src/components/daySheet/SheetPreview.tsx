@@ -17,8 +17,10 @@ export function SheetPreview({ printable }: Props): ReactElement {
   const [shownWidth, setShownWidth] = useState(0);
   const { width, height, margin } = printable;
   const scale = shownWidth / (width * PIXELS_A_POINT);
+  // With `zoom`, WebKit would keep small text at its least readable size, and so break the lines elsewhere.
   const head = `<meta name="viewport" content="width=device-width, initial-scale=1"><style>
-    html { scrollbar-width: none; background: white } body { zoom: ${scale} }
+    html { scrollbar-width: none; background: white }
+    body { position: absolute; width: ${width}pt; transform: scale(${scale}); transform-origin: 0 0 }
     body > section { box-sizing: border-box; min-height: ${height - margin}pt; padding: ${margin}pt }
     section + section { border-top: 2pt dashed gray }</style>`;
   return (
