@@ -78,8 +78,9 @@ test("of two shares that release 1.0 stored, the upgrade keeps the later, which 
   await db.execute("alter table location_shares drop constraint location_shares_user");
   const updatedAt = new Date(server.clock.now() + 1).toISOString();
   await db.insert(locationShares).values({ ...HERE, userId: phone.id, tourId: b.id, updatedAt });
-  const migration = new URL("../../app/migrations/0001_ended_sessions_and_one_share.sql", import.meta.url);
-  for (const statement of readFileSync(migration, "utf8").split("--> statement-breakpoint").slice(-2))
+  const migration = new URL("../../app/migrations/0001_second.sql", import.meta.url);
+  const statements = readFileSync(migration, "utf8").split("--> statement-breakpoint");
+  for (const statement of statements.filter((sql) => sql.includes('"location_shares"')).slice(-2))
     await db.execute(statement);
 
   expect(await countsSeenOn(phone)).toEqual([0, 1]);

@@ -1,1 +1,0 @@
-ALTER TABLE "changes" ADD COLUMN "also_replaced" jsonb;
