@@ -1,10 +1,12 @@
 import { rename, rm } from "node:fs/promises";
 import path from "node:path";
 
+import { paper } from "../../dev/demo/papers";
 import { enterTour } from "../../dev/enterTour";
 import { scratchFolder } from "../../dev/processes";
 import { runCommand } from "../../dev/releasedServer";
 import { createTestDatabase } from "../../server/testing/databases";
+import { enterMailedCode } from "../support/app";
 import { dayRow } from "../support/offline";
 import { button, plannedTour } from "../support/planning";
 import { expect, test } from "../support/screens";
@@ -17,7 +19,7 @@ test("a restored backup: what went back, and sending it again", async ({
   allowProblem,
 }) => {
   test.setTimeout(240_000);
-  allowProblem(/ERR_|404/);
+  allowProblem(/ERR_|40[14]/);
   const { tour, owner: mina, show } = await plannedTour(people);
   const pickup = await tour.addEvent({
     legId: show.legId,
@@ -45,6 +47,18 @@ test("a restored backup: what went back, and sending it again", async ({
     locationName: "Studio 2",
   });
   const autumn = await enterTour(mina, { name: "Autumn Tour" });
+  const sora = await people.create("Sora Han");
+  const clubs = await enterTour(sora, { name: "Club Dates" });
+  await clubs.addLeg({ city: "Daegu", countryCode: "KR", startDate: "2027-03-04", endDate: "2027-03-05" });
+  await clubs.upload({
+    date: "2027-03-04",
+    kind: "ticket",
+    fileName: "KTX 103.pdf",
+    bytes: await paper("KTX 103", []),
+  });
+  const newcomer = await people.signIn(sora, { ...morning, path: "/documents" });
+  await newcomer.getByRole("button", { name: t("documents.ready.save") }).click();
+  await expect(newcomer.getByText(t("documents.status.saved"), { exact: true }).first()).toBeVisible();
   await autumn.addLeg({ city: "Busan", countryCode: "KR", startDate: "2027-10-01", endDate: "2027-10-02" });
   await Promise.all([page.waitForResponse((response) => response.url().endsWith(autumn.id)), page.reload()]);
   for (const phone of [page, crew]) await expect(dayRow(phone, "Radio interview")).toBeVisible();
@@ -84,4 +98,20 @@ test("a restored backup: what went back, and sending it again", async ({
   await button(page, t("rollback.createAgain")).click();
   await expect(banner(page)).toHaveCount(0);
   await expect.poll(async () => (await autumn.read()).legs).toMatchObject([{ city: "Busan" }]);
+
+  await newcomer.goto("/today");
+  await expect(newcomer.getByText(t("rollback.accountGone"))).toBeVisible();
+  await shot(newcomer, "restore-account-gone");
+  await enterMailedCode(newcomer, server.inbox, sora.email);
+  await newcomer.getByRole("textbox", { name: t("account.profile.name") }).fill("Sora Han");
+  await newcomer.keyboard.press("Enter");
+  await button(newcomer, t("practice.skip")).click();
+  await banner(newcomer).click();
+  await expect(button(newcomer, t("rollback.document.share"))).toBeVisible();
+  await shot(newcomer, "restore-new-account");
+  const download = newcomer.waitForEvent("download");
+  await button(newcomer, t("rollback.document.share")).click();
+  expect((await download).suggestedFilename()).toBe("KTX 103.pdf");
+  await button(newcomer, t("rollback.createAgain")).click();
+  await expect(banner(newcomer)).toContainText(t("rollback.differences", { count: 1 }));
 });
