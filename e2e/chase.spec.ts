@@ -5,7 +5,7 @@ import { enterPacificTour } from "./support/pacificTour";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
 
-test("a manager rings the first person who has not seen that their call moved within three taps, until nobody is left", async ({
+test("three taps let a manager ring someone who has missed a moved call, and the list empties as the crew read it", async ({
   people,
 }) => {
   const { manager, five, call, path, moveCall } = await callOfFive(people);

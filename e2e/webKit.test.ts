@@ -38,7 +38,7 @@ function findDaytime() {
   return places.find(([, , time]) => time >= "06:00" && time < "17:00")!;
 }
 
-test("in WebKit: sign in, Today, an edit, a ticket, the day sheet, and a launch with the server stopped", async ({
+test("in WebKit, someone signs in, edits their day, opens its papers, and comes back with no server", async ({
   server,
   webKit: { open, run, see, seeInFrame, shot, tap, type },
 }) => {

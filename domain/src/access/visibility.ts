@@ -23,7 +23,7 @@ export function visibleLegs<L extends { id: string }>(
   return legs.filter((leg) => legIds.has(leg.id));
 }
 
-/** A promoter gets the names of their events' parties, and not who is in them. */
+/** Promoters learn what the parties on their events are called, but not who is in them. */
 export function visibleParties(
   viewer: Viewer,
   parties: Party[],

@@ -135,7 +135,7 @@ export function decidingStep(space: Workspace, step: BatchStep): Paced<Conflict[
   return stagingWithinSize(space, stagingStep(space, step));
 }
 
-/** Stages the edits in order. One that is refused leaves no trace, and the others stand. */
+/** Stages the edits in order. A refusal stages nothing, and does not stop the edits after it. */
 export function* decidingBatch(space: Workspace, steps: BatchStep[]): Paced<EditResult[]> {
   const results: EditResult[] = [];
   for (const step of steps) {

@@ -69,7 +69,7 @@ function intentOf(space: Workspace, present: Attendance, { set, base }: PeopledE
 
 /**
  * Restates an edit of an event's parties or people as the plain additions and removals that it means today:
- * the parties' present people, plus or minus only the exceptions that its author made.
+ * whoever is in the parties when it arrives, apart from those whom its author ticked or unticked.
  */
 export function withPartyPeople(
   space: Workspace,

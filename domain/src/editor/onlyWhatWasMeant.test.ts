@@ -136,7 +136,7 @@ const steps = fc.oneof(
   ...Object.entries(STEPS).map(([name, [draws]]) => fc.tuple(fc.constant(name), ...draws)),
 );
 
-test("after a save, every date, instant, zone and place that nobody changed is as it was, or the form said so", () => {
+test("the editor alters no untouched date, time, zone or place without saying so", () => {
   const seen = { saves: 0, pushedEnds: 0, clearedPlaces: 0 };
   const property = fc.property(savedEvents, fc.array(steps, { maxLength: 6 }), (event, sequence) => {
     let form = aForm(event, { legs, events: [event] });

@@ -36,5 +36,5 @@ export function transfersOf(tour: Travel, waitBelow: number): Transfer[] {
   );
 }
 
-/** Wherever someone has a journey that starts before their previous one arrives, in the order of time. */
+/** Each journey that leaves while one of its people is still on an earlier one, in the order of time. */
 export const overlapsOf = (tour: Travel): Transfer[] => transfersOf(tour, 0);

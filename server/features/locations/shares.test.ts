@@ -39,7 +39,7 @@ test("an account has one share, which any of its devices can read and only the l
   expect(await ok(tablet.get("/me/location"))).toEqual({ location: null });
 });
 
-test("a position that has not been refreshed for 12 hours is deleted, whatever the share's length", async () => {
+test("the server forgets a position once it is 12 hours old, even if its share goes on", async () => {
   const { phone, a, countsSeenOn } = await sharing();
   server.clock.advance(12 * HOUR - 1);
   await ok(phone.patch(`${a.path}/location`, HERE));
