@@ -161,3 +161,25 @@ Fri, Mar 05, 2027                 Sun, Mar 07, 2027
 Check In: 3:00 PM                 Check Out: 11:00 AM`),
   ).toEqual(["03-05T15:00 hotel_checkin Nashville / Maple Inn"]);
 });
+
+test("an outbound and a return flight side by side keep their own times", () => {
+  const { events } = draftOf(`Booking ABCDEF
+Outbound                    Return
+Flight DY 1302              Flight DY 1311
+Fri 5 Mar 2027              Mon 8 Mar 2027
+07:50 Oslo (OSL)            19:20 London (LGW)
+09:10 London (LGW)          22:25 Oslo (OSL)`);
+  expect(events.map(({ flightNumber, startLocal }) => `${flightNumber} ${startLocal}`)).toEqual([
+    "DY1302 2027-03-05T07:50",
+    "DY1311 2027-03-08T19:20",
+  ]);
+});
+
+test("an arrival is no departure, whether it names its flight or is called a return", () => {
+  const { events } = draftOf(`10 June 2027, Dublin
+8:15 am Arrive Dublin Airport on flight EI 104
+8:00 pm Concert
+10:00 pm Leave hall
+10:45 pm Return to campus`);
+  expect(events.map(({ type }) => type)).toEqual(["call_time", "show", "journey_ground", "call_time"]);
+});

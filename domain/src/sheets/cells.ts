@@ -59,6 +59,7 @@ type TimeCell = { times: FoundTime[]; doubt: Reason | null; remark: string };
 export const readTimeCell = remembering((written): TimeCell => {
   const text = without(spelledOut(written), fullDatesIn(written))
     .trim()
+    .replace(/^\d\d?[ap]$/i, "$&m")
     .replace(/^(\d\d?)([0-5]\d)?(?=$| ?\+\d$)/, (_, hour, minutes = "00") => `${hour}:${minutes}`)
     .replace(/(?<=\d:\d\d):\d\d(?:\.\d+)?/g, "");
   const times = findTimes(text, true);

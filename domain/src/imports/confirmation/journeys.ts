@@ -24,6 +24,7 @@ function flightNumberOn(row: Piece[] = []): string | undefined {
     // "SG - 8701"
     text
       .replace(/(?<=(?:^|\t)[A-Z\d]{2}) - (?=\d)/, " ")
+      .replace(/(?:booking|confirmation|order) (?:id|no|number|code)\W+\w+/i, "")
       .replace(/(?:operated by|codeshare|\bgate\b|\bseat\b|reference|\bpnr\b).*/is, ""),
   )?.flightNumber;
 }

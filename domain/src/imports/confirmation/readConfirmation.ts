@@ -8,6 +8,7 @@ import { hasTime, isProse, opensWithDate, opensWithTime } from "../language/sent
 import { anyOf } from "../language/vocabulary";
 import { isHeader } from "../layout/header";
 import { type Line, textOf } from "../layout/lines";
+import { unfoldRoundTrip } from "../layout/panels";
 
 const BOOKING_WORDS = anyOf(
   "booking, reservation, confirmation, voucher, receipt, pnr, record locator, passenger, (e|electronic|your) ticket, ticket (no|number), boarding pass, operated by, non stop, economy, guest name",
@@ -41,7 +42,7 @@ function isConfirmation(lines: Line[]): boolean {
 /** The journeys and stays of an airline's, railway's, agency's or hotel's own paper. Empty for any other file. */
 export function readConfirmation(lines: Line[], today: string): Entry[] {
   if (!isConfirmation(lines)) return [];
-  const journeys = findJourneys(toPieces(lines, today));
+  const journeys = findJourneys(toPieces(unfoldRoundTrip(lines), today));
   const entries = [...journeys, ...findStays(lines, today, journeys.length > 0)];
   // A ticket repeats its flights for each passenger, or in each language.
   const keyOf = ({ type, date, start }: Entry) => `${type} ${date} ${start?.time}`;

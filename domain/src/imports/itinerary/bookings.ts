@@ -51,6 +51,8 @@ export function readJourney(row: Row): Item | null {
       : typeOf(number ? words.replace(ARRIVAL_WORDS, "") : words);
   const labelled = hasWords(from) && hasWords(to) ? { from, to } : null;
   if (type && !type.startsWith("journey")) return null;
+  // "8:15 Arrive Dublin on EI 104" does not say when it leaves.
+  if (/^\W*arriv/i.test(words) && !times.end && !ends.from) return null;
   if (!number && type !== "journey_flight" && !(ends.from && ends.to && times.start)) return null;
 
   const flightRoute = labelled ?? findFlightRoute(description);

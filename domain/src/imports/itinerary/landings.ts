@@ -1,6 +1,7 @@
 import type { Entry } from "./entry";
 import { daysBetween } from "../../time/dates";
 import { doubtsWhere } from "../doubts";
+import { DEPARTURE_WORDS } from "../language/eventTypes";
 import { findFlightNumber, flightPlace } from "../language/flights";
 import type { Place } from "../language/routes";
 import { hasHangul } from "../language/text";
@@ -37,15 +38,31 @@ function withOrigin(entry: Entry, index: number, entries: Entry[]): Entry {
   return { ...entry, place: { ...airport, town: doubted(airport.town, doubt), doubt } };
 }
 
+/** After "Leave stadium", "Return to school" is that ride's end. */
+function withReturn(entry: Entry, index: number, entries: Entry[]): Entry {
+  const before = entries[index - 1];
+  const isUnderWay =
+    before?.type === "journey_ground" &&
+    before.date === entry.date &&
+    !before.destination &&
+    DEPARTURE_WORDS.test(before.title);
+  if (!isUnderWay || entry.type !== "journey_ground" || !/\breturn/i.test(entry.title)) return entry;
+  const doubts = [...entry.doubts, ...doubtsWhere({ type: "by_default" })];
+  return { ...entry, type: "call_time", place: entry.destination, destination: null, doubts };
+}
+
 /** "Flight AA 2345 departs ORD" goes to where the next line says: "Arrive DFW". */
 export function withLandings(entries: Entry[]): Entry[] {
-  return entries.map(withOrigin).map((entry, index) => {
-    const next = entries[index + 1];
-    if (!entry.type.startsWith("journey") || entry.destination || !next) return entry;
-    const isArrival = /arriv|\bland|도착/i.test(next.title) && daysBetween(entry.date, next.date) <= 2;
-    const destination = isArrival ? flightPlace(next.title, hasHangul(next.title)) : null;
-    if (!destination?.town) return entry;
-    if (entry.type === "journey_flight") return { ...entry, destination };
-    return AIRPORT_WORDS.test(next.title) ? asTakeOff(entry, entries[index - 1], destination) : entry;
-  });
+  return entries
+    .map(withOrigin)
+    .map(withReturn)
+    .map((entry, index) => {
+      const next = entries[index + 1];
+      if (!entry.type.startsWith("journey") || entry.destination || !next) return entry;
+      const isArrival = /arriv|\bland|도착/i.test(next.title) && daysBetween(entry.date, next.date) <= 2;
+      const destination = isArrival ? flightPlace(next.title, hasHangul(next.title)) : null;
+      if (!destination?.town) return entry;
+      if (entry.type === "journey_flight") return { ...entry, destination };
+      return AIRPORT_WORDS.test(next.title) ? asTakeOff(entry, entries[index - 1], destination) : entry;
+    });
 }

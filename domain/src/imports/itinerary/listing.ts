@@ -167,13 +167,14 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
       at < 0 || isPlace
         ? -index
         : 2 / Math.abs(index - at) + 0.3 * Number(index < at) + 2 * Number(part.line === parts[at]?.line);
-    // "Half Moon, Putney, London"
+    // "Slowdown – Front Room", "Half Moon, Putney, London"
+    const isSideRoom = /^(?:front|back|main|small|big|large) (?:room|hall)$/i.test(name);
     const isDistrict = index === at - 1 && part.kind === "plain" && citiesNamed(name).length > 0;
     const merit =
       marks +
       nearness -
       3 * Number(isBareStreet(name)) -
-      2 * Number(isDistrict) -
+      2 * Number(isDistrict || isSideRoom) -
       4 * Number(recurring?.has(name) ?? false);
     return { part, index, name, marks, merit };
   });

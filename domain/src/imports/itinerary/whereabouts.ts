@@ -49,11 +49,13 @@ function leavingHome(entries: Entry[]): { count: number; isForHeading: boolean }
   // "Depart Garrett HS", and then "Arrive at Lincoln HS".
   const next = entries[count];
   const goal =
-    ride.destination?.name ?? (next && /arriv|도착/i.test(next.title) ? next.place?.name : null) ?? "";
+    ride.destination?.name ??
+    (next && /arriv|도착/i.test(next.title) ? (next.place?.name ?? next.title.split(" in ")[1]) : null) ??
+    "";
   const isVenue =
     goal !== "" &&
     [ride.heading?.venue?.name, ride.town?.name, "공연장"].some((name) =>
-      name?.includes(goal.split(" ")[0] ?? goal),
+      name?.toLowerCase().includes(goal.toLowerCase().split(/[ ,]/)[0] ?? goal),
     );
   return { count, isForHeading: Boolean(isVenue) || regionsNamed(goal).length > 0 };
 }
@@ -113,7 +115,7 @@ function returnHome(located: Located[]): void {
     !ride ||
     isTrip(ride.entry) ||
     leavings.length < 2 ||
-    !/arriv/i.test(after[0]?.entry.title ?? "")
+    !/arriv|return/i.test(after[0]?.entry.title ?? "")
   )
     return;
   if (

@@ -9,7 +9,7 @@ const KOREAN_VEHICLES = "버스, 기차, 열차, 택시, 차량, 신칸센, 복�
 
 export const RIDE_WORDS = anyOf(ON_THE_WAY, KOREAN_VEHICLES);
 export const DEPARTURE_WORDS = anyOf(
-  "depart(ure|ing)?, leav(e|ing), wheels (up|roll), (go|head) home",
+  "depart(ure|ing)?, leav(e|ing), wheels up, (wheels|bus(s?es)?) roll, (go|head) home",
   "출 발",
 );
 const BOARDING_WORDS = anyOf("(re)?load(ing)?, board(ing)?, check out", "탑승, 체크 아웃");
@@ -36,7 +36,10 @@ const TYPES: [EventType, RegExp][] = [
   ],
   [
     "journey_flight",
-    anyOf("flight(?!\\s(arrives|lands)), fly, take off(?!\\s[a-z])", "항공, 비행, 출국, 귀국"),
+    anyOf(
+      "(?<!^\\W*arriv.*)flight(?!\\s(arrives|lands)), fly, take off(?!\\s[a-z])",
+      "항공, 비행, 출국, 귀국",
+    ),
   ],
   ["journey_ground", DEPARTURE_WORDS],
   [

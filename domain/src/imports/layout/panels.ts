@@ -3,7 +3,7 @@ import { heightOf, type Line, textOf } from "./lines";
 import { findDateMentions } from "../language/dateMentions";
 import { findFlightNumber } from "../language/flights";
 import { roleOf, splitAtColon } from "../language/labels";
-import { opensWithDate, opensWithTime } from "../language/sentences";
+import { hasTime, opensWithDate, opensWithTime } from "../language/sentences";
 import { hasWords } from "../language/text";
 import { findTimes } from "../language/times";
 
@@ -57,6 +57,25 @@ function cutsTable(lines: Line[], gutter: number): boolean {
     const firstOnRight = cells.find(({ left }) => left >= gutter);
     return firstOnRight && firstOnRight.text !== cells[0]?.text;
   });
+}
+
+/** Puts a ticket's Return below its Outbound, if they stand side by side. */
+export function unfoldRoundTrip(lines: Line[]): Line[] {
+  const start = lines.findIndex((line) =>
+    /^(?:out(?:bound|ward)|depart|가는)[^\t]*\t(?:inbound|return|오는)[^\t]*$/i.test(textOf(line)),
+  );
+  const [top, back] = [lines[start], lines[start]?.cells[1]];
+  if (!top || !back) return lines;
+  const gutter = back.left - heightOf(top);
+  const end = lines.findIndex(
+    ({ cells }, index) => index > start && cells.some(({ left, right }) => left < gutter && right > gutter),
+  );
+  const run = lines.slice(start, end < 0 ? undefined : end);
+  const { left, right } = splitAt(run, gutter);
+  const areJourneys = count(left, hasTime) > 0 && count(right, hasTime) > 0;
+  return areJourneys
+    ? [...lines.slice(0, start), ...left, ...right, ...lines.slice(start + run.length)]
+    : lines;
 }
 
 /** Puts panels that stand side by side one below the other, as a person would read them. */

@@ -11,6 +11,7 @@ import { PlanEnd } from "./PlanEnd";
 import { PlanEvent } from "./PlanEvent";
 import { PlanFilters } from "./PlanFilters";
 import type { EditorTarget } from "../../hooks/plan/useEditorPane";
+import { useOpeningLeg } from "../../hooks/plan/useOpeningLeg";
 import { usePlanRows } from "../../hooks/plan/usePlanRows";
 import { useIsWide } from "../../hooks/ui/useIsWide";
 import { sizes } from "../../theme";
@@ -42,6 +43,7 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
 
   // On a phone, the keyboard would cover all that a search finds.
   const list = useRef<FlatList<PlanRow>>(null);
+  const opening = useOpeningLeg(list, rows, today);
   const filtersTop = useRef(0);
   const isWide = useIsWide();
   function liftFilters() {
@@ -80,6 +82,7 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
   return (
     <FlatList
       ref={list}
+      {...opening}
       data={rows}
       initialNumToRender={FIRST_ROWS}
       windowSize={7}
