@@ -1,4 +1,4 @@
-import { copyEventTo } from "./copyEvents";
+import { copyEventTo, type CopyOptions } from "./copyEvents";
 import type { PlannedLeg, PlannedTour } from "./plan";
 import { isSamePlace } from "./samePlace";
 import { followingTitle } from "./suggestedTitle";
@@ -9,7 +9,6 @@ import { type End, ENDS } from "../handoff/place";
 import { searchKey } from "../places/searchKey";
 import type { EventFields } from "../schemas/event";
 import { cleanLine, cleanText } from "../schemas/fields";
-import type { Locale } from "../schemas/user";
 import { daysBetween, shiftDate } from "../time/dates";
 
 /** The last city's venue or hotel, and the one that the new leg has in its place. Without one, `key` names the question. */
@@ -22,7 +21,7 @@ export type Swap = {
 };
 export type TypedPlace = { name: string; address: string };
 
-type Options = { keepDetails?: boolean; locale?: Locale; typed?: Record<string, TypedPlace> };
+type Options = CopyOptions & { typed?: Record<string, TypedPlace> };
 export type DayCopy = ReturnType<typeof copyEventTo> & { swaps: Swap[]; isThereAlready: boolean };
 
 /** A leg's shows tell its venues, and its stays its hotels. */

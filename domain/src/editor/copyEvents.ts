@@ -4,7 +4,8 @@ import { followingTitle } from "./suggestedTitle";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, fieldsWhere } from "../events/fields";
-import { withParties } from "../parties/roster";
+import type { PartiesOn } from "../parties/handovers";
+import { peopleIn, regroup } from "../parties/roster";
 import type { EventFields } from "../schemas/event";
 import type { Locale } from "../schemas/user";
 import { daysBetween } from "../time/dates";
@@ -12,6 +13,8 @@ import { endZone } from "../time/eventTimes";
 
 const NEVER_COPIED = pick(EMPTY_DETAILS, fieldsWhere("copied", "never"));
 const LEFT_IN_LAST_CITY = pick(EMPTY_DETAILS, fieldsWhere("copied", "inSameCity"));
+
+export type CopyOptions = { keepDetails?: boolean; locale?: Locale; partiesOn?: PartiesOn };
 
 type EventCopy = {
   fields: EventFields;
@@ -42,16 +45,19 @@ export function copyEventTo(
   date: string,
   event: EventFields,
   { legs, members, parties = [] }: Pick<PlannedTour, "legs" | "members" | "parties">,
-  { keepDetails = false, locale = "en" }: { keepDetails?: boolean; locale?: Locale } = {},
+  { keepDetails = false, locale = "en", partiesOn = () => parties }: CopyOptions = {},
 ): EventCopy {
   const own = legs.find((leg) => leg.id === event.legId);
   const covering = inLegOrder(legs).filter((leg) => isWithinLeg(date, leg));
   const other = own && covering.includes(own) ? undefined : covering.at(-1);
   const copy = movedByDays(pick(event, EVENT_FIELD_NAMES), daysBetween(event.date, date));
   Object.assign(copy, NEVER_COPIED);
-  // Whoever sat the original out, or joined its party after it, belongs on the copy.
-  if (copy.partyIds.length > 0)
-    Object.assign(copy, withParties({ ...copy, partyIds: [] }, copy.partyIds, { parties, members }));
+  // Whoever sat the original out, or joined its party after it, belongs on the copy. Whoever is replaced by then does not.
+  if (copy.partyIds.length > 0) {
+    const peopleOn = (day: string) => peopleIn(copy.partyIds, partiesOn(day));
+    const moved = { coming: peopleOn(date), going: peopleOn(event.date) };
+    copy.connectedUserIds = regroup(copy, moved, { parties: partiesOn(date), members });
+  }
   if (other) {
     const promoters = members.filter(({ role }) => role === "promoter").map(({ userId }) => userId);
     copy.legId = other.id;

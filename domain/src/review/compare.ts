@@ -8,6 +8,7 @@ import { isSamePlace } from "../editor/samePlace";
 import { isSame, pick } from "../edits/merge";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, type EventField } from "../events/fields";
 import { doubtsOf } from "../imports/doubts";
+import type { PartiesOn } from "../parties/handovers";
 import { searchKey } from "../places/searchKey";
 import type { Doubt } from "../schemas/doubt";
 import type { EventFields, TourEvent } from "../schemas/event";
@@ -69,7 +70,11 @@ function lackingIn(events: TourEvent[], verdicts: Verdict[]): TourEvent[] {
 }
 
 /** Sets a draft beside the tour that it is added to. Without one, all of it is new. */
-export function compare(review: Review, tour: KnownTour = NO_TOUR): Comparison {
+export function compare(
+  review: Review,
+  tour: KnownTour = NO_TOUR,
+  partiesOn: PartiesOn = () => tour.parties,
+): Comparison {
   const newParties = review.newParties.map((party) => ({
     ...party,
     tourId: review.tourId ?? "",
@@ -105,9 +110,10 @@ export function compare(review: Review, tour: KnownTour = NO_TOUR): Comparison {
   const verdicts = [...review.events].sort(compareEvents).map((row): Verdict => {
     const before = matches.get(row.id) ?? null;
     const legId = legIdOf(row, before);
+    const thatDay = { ...roster, travelling: partiesOn(row.date) };
     const after = before
-      ? mergeRow(row, before, legId, roster)
-      : { ...pick(row, EVENT_FIELD_NAMES), ...attendanceOf(row, EMPTY_DETAILS, roster), legId };
+      ? mergeRow(row, before, legId, thatDay)
+      : { ...pick(row, EVENT_FIELD_NAMES), ...attendanceOf(row, EMPTY_DETAILS, thatDay), legId };
     const leg = legs.get(legId);
     const isNewThere = after.date !== before?.date || legId !== before.legId;
     if (leg?.before && isNewThere) leg.after = covering(leg.after, after.date);

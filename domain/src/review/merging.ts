@@ -21,9 +21,13 @@ import type { Reason } from "../schemas/doubt";
 import type { EventFields, Flag } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import type { DraftEvent } from "../schemas/import";
+import type { Party } from "../schemas/party";
 import { dateOf, daysBetween } from "../time/dates";
 
 // What a row of a file makes of the event that it matches.
+
+/** `travelling` are the parties as they are on the row's day. */
+type DayRoster = Roster & { travelling: Party[] };
 
 const MERGED_APART: EventField[] = [
   ...TIME_FIELDS,
@@ -89,7 +93,7 @@ function timesOf(row: DraftEvent, event: EventFields, takesZones: boolean): Time
 }
 
 /** A row's parties replace the event's. The people whom it names are added, and take nobody off. */
-export function attendanceOf(row: DraftEvent, event: Attendance, roster: Roster): Attendance {
+export function attendanceOf(row: DraftEvent, event: Attendance, roster: DayRoster): Attendance {
   const named = row.partyIds.filter((id) => roster.parties.some((party) => party.id === id));
   const before = pick(event, ["partyIds", "connectedUserIds"]);
   if (row.corrected?.includes("connectedUserIds")) {
@@ -109,7 +113,8 @@ export function attendanceOf(row: DraftEvent, event: Attendance, roster: Roster)
   const partyIds = [
     ...new Set([...event.partyIds.filter((id) => !replaces || named.includes(id)), ...named]),
   ];
-  const grouped = isSame(partyIds, event.partyIds) ? before : withParties(before, partyIds, roster);
+  const thatDay = { ...roster, parties: roster.travelling };
+  const grouped = isSame(partyIds, event.partyIds) ? before : withParties(before, partyIds, thatDay);
   const coming = except(people, grouped.connectedUserIds);
   if (coming.length === 0) return grouped;
   return { partyIds, connectedUserIds: regroup(grouped, { coming, going: [] }, roster) };
@@ -131,15 +136,18 @@ function flagsOf(row: DraftEvent, before: EventFields, after: EventFields): Flag
 }
 
 /** An empty cell erases nothing, and what the reader only inferred overwrites nothing. */
-export function mergeRow(row: DraftEvent, event: EventFields, legId: string, roster: Roster): EventFields {
+export function mergeRow(row: DraftEvent, event: EventFields, legId: string, roster: DayRoster): EventFields {
   const before = pick(event, EVENT_FIELD_NAMES);
   const details = detailsOf(row, before);
   const isRerouted =
     row.type === "journey_flight" &&
     Boolean(row.locationName && row.destinationName && (details.locationName ?? details.destinationName));
   const takesZones = legId !== before.legId || (isRerouted && !isDoubted(row, "timezone"));
+  // Left cancelled, a rebooked flight would be nobody's next journey.
+  const isRebooked = before.flightNumber && details.flightNumber && !row.cancelled;
   const after = {
     ...followThrough(before, details),
+    ...(isRebooked && { cancelled: false }),
     ...timesOf(row, before, takesZones),
     ...attendanceOf(row, before, roster),
     legId,

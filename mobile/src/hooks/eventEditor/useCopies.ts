@@ -1,12 +1,14 @@
 import { copyDay, swapsOf, type TypedPlace } from "@lobbycall/domain/editor/copyDay";
 import { missedJourneys } from "@lobbycall/domain/offers/missedJourneys";
 import type { EventRevision } from "@lobbycall/domain/offers/plannedSave";
+import { partiesByDay } from "@lobbycall/domain/parties/handovers";
 import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { daysBetween } from "@lobbycall/domain/time/dates";
 import { useMemo, useState } from "react";
 
 import { useActions } from "../app/useActions";
+import { useAppStore } from "../app/useAppStore";
 import { useFormat } from "../app/useFormat";
 
 export type CopiesState = ReturnType<typeof useCopies>;
@@ -15,16 +17,18 @@ export type CopiesState = ReturnType<typeof useCopies>;
 export function useCopies(chosen: EventFields[], date: string, tour: TourCopy) {
   const { locale } = useFormat();
   const { newId } = useActions();
+  const store = useAppStore();
   const [events] = useState(chosen);
   const [target, setTarget] = useState<string | null>(null);
   const [ticks, setTicks] = useState<Record<number, boolean>>({});
   const [keepDetails, setKeepDetails] = useState(false);
   const [typed, setTyped] = useState<Record<string, TypedPlace>>({});
 
-  const copies = useMemo(
-    () => (target ? copyDay(events, daysBetween(date, target), tour, { keepDetails, locale, typed }) : []),
-    [events, date, target, tour, keepDetails, locale, typed],
-  );
+  const copies = useMemo(() => {
+    if (!target) return [];
+    const partiesOn = partiesByDay(tour, store.now());
+    return copyDay(events, daysBetween(date, target), tour, { keepDetails, locale, typed, partiesOn });
+  }, [events, date, target, tour, keepDetails, locale, typed, store]);
   const { wanted, revisions, missed } = useMemo(() => {
     const wanted = copies.filter(({ isThereAlready }, index) => ticks[index] ?? !isThereAlready);
     const revisions = wanted.map(({ fields }): EventRevision => ({

@@ -1,9 +1,11 @@
+import { partiesByDay } from "@lobbycall/domain/parties/handovers";
 import { checksOf } from "@lobbycall/domain/review/checks";
 import { compare, type Verdict } from "@lobbycall/domain/review/compare";
 import type { DraftLeg, Review } from "@lobbycall/domain/schemas/import";
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useAppStore } from "../app/useAppStore";
 import { useLeaveGuard } from "../form/useLeaveGuard";
 import { useTourCopy } from "../tours/useTourCopy";
 import { useToast } from "../ui/useFeedback";
@@ -27,7 +29,11 @@ export function useReview<R extends Review>(
   const { t } = useTranslation();
   const toast = useToast();
   const copy = useTourCopy(draft.tourId);
-  const comparison = useMemo(() => compare(draft, copy), [draft, copy]);
+  const store = useAppStore();
+  const comparison = useMemo(
+    () => compare(draft, copy, copy && partiesByDay(copy, store.now())),
+    [draft, copy, store],
+  );
   const checks = useMemo(() => checksOf(comparison), [comparison]);
   const [undo, setUndo] = useState<{ text: string; to: R } | null>(null);
   const [editor, setEditor] = useState<Editor | null>(null);
