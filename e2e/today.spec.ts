@@ -38,7 +38,7 @@ test("acceptance 6: a promoter connected to one of three events sees only that o
   await expect(page.getByRole("button", { name: "Add event" })).toHaveCount(0);
 });
 
-test("the card and the day follow a member from Seoul to Los Angeles without a reload", async ({
+test("an open Today keeps up with someone who flies over the date line to Los Angeles", async ({
   people,
 }) => {
   const [mina, joon] = [await people.create("Mina"), await people.create("Joon")];

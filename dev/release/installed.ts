@@ -18,7 +18,7 @@ export async function installGlobally(...source: string[]): Promise<string> {
   return path.join(prefix, "bin/lobbycall");
 }
 
-/** From an empty folder: the app's page, sign-in, a tour, an upload and an import. Leaves the server running. */
+/** Tries a new installation as its first user would, from signing in to importing. Leaves the server running. */
 export async function serveAndUse(lobbycall: string) {
   const cwd = scratchFolder();
   const server = await startServerProcess({

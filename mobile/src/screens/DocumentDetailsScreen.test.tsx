@@ -10,7 +10,7 @@ const Reading = () => null;
 const member = aMember({ role: "member" });
 
 test.each([
-  ["is not sold to a member who could not keep the result", "member", false, false],
+  ["shows no Paywall to a member, who may edit no document", "member", false, false],
   ["is offered to an owner without Premium", "owner", false, true],
   ["is there for a member who has Premium", "member", true, true],
 ])("Read with AI %s", async (_, role, ai, isOffered) => {

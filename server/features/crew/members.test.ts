@@ -122,7 +122,7 @@ describe("sharing a position", () => {
     ["leaving", (t) => leave(t, t.joon)],
     ["removal", (t) => t.owner.delete(`${t.path}/members/${t.joon.id}`)],
     ["archiving", (t) => t.owner.patch(t.path, { status: "archived" })],
-  ])("is deleted on %s, and a position still in flight does not start it again", async (_, act) => {
+  ])("is deleted on %s, and stays so when a last position arrives afterwards", async (_, act) => {
     const t = await sharing();
     await act(t);
     expect((await t.joon.patch(t.share, HERE)).status).toBeGreaterThan(400);

@@ -74,7 +74,7 @@ test("a promoter sees only the entries made since they were connected, and none 
   expect(changes.map(({ field }) => field)).toEqual(["carrier", "event"]);
 });
 
-test("the save that connects a promoter does not show them what it replaced", async () => {
+test("a promoter gets no old values from the edit that puts them on an event", async () => {
   const t = await tourWithPromoter();
   await ok(t.edit(t.owner, t.other.id, { notes: "Fee: 40,000" }));
   const shared = { notes: "Dock B", carrier: "Kim Bus", connectedUserIds: [t.promoter.id] };
