@@ -84,6 +84,8 @@ test("typed text outlasts another row, a search and a resized window", async ({ 
   await planRow(page, "Hotel check-in").click();
   await notes.fill("Late check-out");
   await page.setViewportSize(LAPTOP);
+  await expect(planRow(page, "Opening night")).toBeVisible();
+  await expect(notes).toBeFocused();
   await planRow(page, "Opening night").click();
   await button(page, "Keep editing").click();
   await expect(notes).toHaveValue("Late check-out");

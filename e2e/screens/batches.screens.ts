@@ -69,9 +69,11 @@ test("a batch in the feed, a delete that came too late, and restoring", async ({
 
   await page.goto(`/tour/${tour.id}/changes`);
   await expect(page.getByTestId("change-card").filter({ hasText: reason })).toHaveCount(1);
-  await expect(page.getByTestId("change-card").first()).toContainText(t("changes.removed"));
+  // Theo's save is unseen, so it stands above the newer removal.
+  const removal = page.getByTestId("change-card").nth(1);
+  await expect(removal).toContainText(t("changes.removed"));
   await shot(page, "feed-batch");
-  await page.getByTestId("change-card").first().getByRole("button").first().click();
+  await removal.getByRole("button").first().click();
   await expect(button(page, t("changes.restore.button"))).toBeVisible();
   await shot(page, "event-restorable");
   await loseSignal();

@@ -29,6 +29,7 @@ const TEXT = [
     ...pair([color, "ink", "body", "muted", "primary"], [tint]),
   ]),
   ["ink", "sky"],
+  ["primary", "thumb"],
   ...pair(["white"], ["primary", "danger", "changed", "muted"]),
   ...pair([ink.color, "brass", "mutedOnInk", "savedOnInk"], [ink.tint, "inkRaised", "stage"]),
 ].map(([color, ground]) => [textShadeOf(color), ground]);

@@ -5,6 +5,8 @@ const light = {
   card: "#FFFFFF",
   white: "#FFFFFF",
   fill: "#EDF1F7",
+  /** The chosen part of a switch, which is raised from the fill. */
+  thumb: "#FFFFFF",
   wash: "#F2F7FF",
   ink: "#1C2534",
   body: "#44526A",
@@ -62,6 +64,7 @@ const dark: Palette = {
   card: "#161D2B",
   white: light.white,
   fill: "#222B3D",
+  thumb: "#34415C",
   wash: "#18243D",
   ink: "#2B3750",
   body: "#BCC6D8",

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { isWebPage } from "../../device/build";
 import { useLeaveGuard } from "../../hooks/form/useLeaveGuard";
@@ -46,7 +47,7 @@ type Props<Fields> = FormFrame<Fields> & {
   form: { isDirty: boolean; handleSubmit: (onValid: (fields: Fields) => unknown) => () => Promise<unknown> };
   /** For a form whose screen goes on to show what was made. */
   staysAfterSubmit?: boolean;
-  /** Stays in view with the button. */
+  /** Stays in view with the button, on the line of the summary if it fits. */
   aboveSubmit?: ReactNode;
 };
 
@@ -92,11 +93,15 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
   const footer = (
     <>
       <Note tone="danger" text={task.error} />
-      {props.aboveSubmit}
-      {!!summary && (
-        <Text font="caption" align="center" aria-live="polite">
-          {summary}
-        </Text>
+      {!!(summary || props.aboveSubmit) && (
+        <Row wrap gap={4} style={styles.remarks}>
+          {!!summary && (
+            <Text font="caption" align="center" aria-live="polite">
+              {summary}
+            </Text>
+          )}
+          {props.aboveSubmit}
+        </Row>
       )}
       <Row wrap>
         {another && (
@@ -127,3 +132,5 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ remarks: { justifyContent: "space-around" } });

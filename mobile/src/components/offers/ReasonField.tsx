@@ -4,6 +4,7 @@ import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { Member } from "@lobbycall/domain/schemas/member";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useMe } from "../../hooks/account/useMe";
 import type { ReasonState } from "../../hooks/offers/useReason";
@@ -32,6 +33,7 @@ export function ReasonField({ reason, events, members, startsOpen }: Props): Rea
         icon="chatbox-outline"
         label={t("offers.reason.add")}
         onPress={() => setOpened(true)}
+        style={styles.closed}
       />
     );
   }
@@ -41,7 +43,7 @@ export function ReasonField({ reason, events, members, startsOpen }: Props): Rea
     promoters.some((id) => connectedUserIds.includes(id)),
   );
   return (
-    <Group>
+    <Group style={styles.open}>
       <TextField
         label={t("offers.reason.label")}
         placeholder={t("offers.reason.example")}
@@ -68,3 +70,9 @@ export function ReasonField({ reason, events, members, startsOpen }: Props): Rea
     </Group>
   );
 }
+
+const styles = StyleSheet.create({
+  // The target reaches into the gaps around it, since a footer above the keyboard has little room.
+  closed: { marginVertical: -8 },
+  open: { width: "100%" },
+});

@@ -16,7 +16,6 @@ export function SchemeRow(): ReactElement {
     <ListRow
       icon="moon-outline"
       title={title}
-      sub={t("settings.scheme.hint")}
       actions={<Segmented compact label={title} options={options} value={scheme} onChange={setScheme} />}
     />
   );

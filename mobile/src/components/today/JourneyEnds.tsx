@@ -28,7 +28,7 @@ export function JourneyEnds({ event, startLocal, endLocal, color }: Props): Reac
         </Text>
         <Text font="caption">{joined([airportCodeIn(event.locationName), start])}</Text>
       </View>
-      <Row gap={3} style={styles.path}>
+      <Row gap={2} style={styles.path}>
         <View style={styles.line} />
         <Text font="tag" color="primary" align="center" maxFontSizeMultiplier={TIGHT_SCALING}>
           {format.duration(length).replace(/ (?=\d)/g, "\n")}
@@ -49,12 +49,12 @@ const styles = StyleSheet.create({
   inset: {
     marginTop: 6,
     paddingVertical: 6,
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     borderRadius: radii.tile,
     backgroundColor: colors.tint,
   },
   arrival: { alignItems: "flex-end", marginLeft: "auto" },
   // Without a basis, its growing lines would take a whole row on a phone.
-  path: { flexGrow: 1, flexBasis: 44 },
+  path: { flexGrow: 1, flexBasis: 32 },
   line: { flexGrow: 1, height: 2, borderRadius: 1, backgroundColor: colors.path },
 });

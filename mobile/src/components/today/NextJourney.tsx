@@ -3,7 +3,7 @@ import { countdownOf, endInFront, isCall, type Step } from "@lobbycall/domain/jo
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { BehindFlightTag } from "./BehindFlightTag";
 import { ContactAndNote } from "./ContactAndNote";
@@ -24,6 +24,9 @@ import { UnconfirmedTag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
+/** In a narrower window the icon alone tells the type, so that the countdown keeps its place beside it. */
+const NAMES_TYPE_FROM = 375;
+
 type Props = { step: Step; today: string; now: number };
 
 /** What leads the card: a journey, or a call time with no journey close behind it. */
@@ -31,6 +34,7 @@ export function NextJourney({ step, today, now }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const openEvent = useOpenEvent();
+  const namesType = useWindowDimensions().width >= NAMES_TYPE_FROM;
   const { event, start } = step;
   const countdown = countdownOf(step, now);
   const end = endInFront(step, now);
@@ -41,14 +45,14 @@ export function NextJourney({ step, today, now }: Props): ReactElement {
   return (
     <Column style={styles.journey}>
       <Touchable onPress={() => openEvent(event)}>
-        <Row wrap gap={4} style={styles.head}>
-          <Row style={styles.label}>
+        <Row wrap spread gap={4} style={styles.head}>
+          <Row gap={6} style={namesType && styles.label}>
             <Disc {...EVENT_LOOKS[event.type]} size={28} />
             <Text font="sub" maxFontSizeMultiplier={TIGHT_SCALING}>
               <Text font="strong" color="primary" maxFontSizeMultiplier={TIGHT_SCALING}>
                 {t(isCall(step) ? "today.card.callTitle" : "today.card.title")}
               </Text>
-              {` · ${t(`common.types.${event.type}`)}`}
+              {namesType && ` · ${t(`common.types.${event.type}`)}`}
             </Text>
           </Row>
           {countdown !== null && (

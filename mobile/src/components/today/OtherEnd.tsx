@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import { Detail, EndAddress } from "./Detail";
-import { sizes } from "../../theme";
+import { sizes, TIGHT_SCALING } from "../../theme";
 import { destinationText, originText } from "../../utils/eventText";
 import { AddressActions } from "../handoff/AddressActions";
 import { Icon } from "../ui/Icon";
@@ -51,7 +51,7 @@ export function OtherEnd({ event, end }: Props): ReactElement | null {
         style={styles.toggle}
       >
         <Column grow>{name}</Column>
-        <Text font="label" color="primary">
+        <Text font="label" color="primary" maxFontSizeMultiplier={TIGHT_SCALING}>
           {t("fields.address")}
         </Text>
         <Icon name={isOpen ? "chevron-up" : "chevron-down"} size={16} color="primary" />
@@ -69,5 +69,13 @@ export function OtherEnd({ event, end }: Props): ReactElement | null {
 const styles = StyleSheet.create({
   plain: { marginTop: 8 },
   // The target reaches into the card's padding, so that it costs the card little height.
-  toggle: { flexDirection: "row", alignItems: "center", gap: 4, minHeight: sizes.touch, marginBottom: -8 },
+  toggle: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 4,
+    minHeight: sizes.touch,
+    paddingTop: 8,
+    paddingBottom: 6,
+    marginBottom: -8,
+  },
 });

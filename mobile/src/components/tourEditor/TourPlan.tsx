@@ -12,7 +12,6 @@ import { useToday } from "../../hooks/today/useToday";
 import { useTourDetails } from "../../hooks/tourEditor/useTourDetails";
 import type { StackNavigation } from "../../types/navigation";
 import { type Editing, PlanList } from "../plan/PlanList";
-import { SelectButton } from "../selection/SelectButton";
 import { SheetButtons } from "../sheets/SheetButtons";
 import { SyncBanner } from "../sync/SyncBanner";
 import { Button } from "../ui/Button";
@@ -48,6 +47,13 @@ export function TourPlan({ copy, ...editing }: Props): ReactElement {
   const header = (
     <>
       <NavHeader title={t(isEditable ? "editor.tour.edit" : "editor.tour.view")}>
+        {mayNow(tour, "plan") && copy.events.length > 0 && !form.isDirty && (
+          <IconButton
+            icon="checkbox-outline"
+            label={t("selection.title")}
+            onPress={() => navigation.navigate("Selection", { tourId: tour.id })}
+          />
+        )}
         {may(tour.role, "editTour") && (
           <IconButton
             icon="ellipsis-horizontal"
@@ -105,9 +111,6 @@ export function TourPlan({ copy, ...editing }: Props): ReactElement {
                 label={t("editor.tour.invite")}
                 onPress={() => navigation.navigate("Invite", { tourId: tour.id })}
               />
-            )}
-            {mayNow(tour, "plan") && copy.events.length > 0 && (
-              <SelectButton grow among={{ tourId: tour.id }} label={t("selection.title")} />
             )}
           </Row>
         )}

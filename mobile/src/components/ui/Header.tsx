@@ -7,7 +7,7 @@ import { IconButton } from "./IconButton";
 import { Row } from "./Layout";
 import { Text } from "./Text";
 import { useGoBack } from "../../hooks/ui/useGoBack";
-import { sizes } from "../../theme";
+import { sizes, TIGHT_SCALING } from "../../theme";
 
 type TabProps = { title: string; children?: ReactNode };
 
@@ -46,7 +46,7 @@ export function NavHeader({ title, leave = "back", onLeave, children }: NavProps
         )}
       </Row>
       {!!title && (
-        <Text font="h4" align="center" heading={1} numberOfLines={2}>
+        <Text font="h4" align="center" heading={1} numberOfLines={2} maxFontSizeMultiplier={TIGHT_SCALING}>
           {title}
         </Text>
       )}

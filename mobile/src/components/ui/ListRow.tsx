@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", justifyContent: "flex-end" },
   target: {
     flexGrow: 1,
-    flexBasis: 180,
+    flexBasis: 170,
     flexDirection: "row",
     alignItems: "center",
     gap: 12,

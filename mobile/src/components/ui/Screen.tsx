@@ -1,8 +1,15 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { createContext, type ReactElement, type ReactNode, type Ref, useContext } from "react";
-import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
+import { createContext, type ReactElement, type ReactNode, type Ref, useContext, useState } from "react";
+import {
+  KeyboardAvoidingView,
+  type Role,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, column, sizes, twoColumns } from "../../theme";
@@ -55,13 +62,14 @@ export function Screen({
 }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
-  const isSidePane = useContext(IsSidePane);
+  // On the web each role is another element, so a change of role would mount the whole form anew.
+  const [role] = useState<Role>(useContext(IsSidePane) ? "complementary" : "main");
   const paddingBottom = (footer ? sizes.margin : clearance) + (floating ? sizes.touch + 8 : 0);
   const homeBar = Math.max(bottom - FOOTER_PADDING, 0);
   const insets = { paddingTop: top + 6, paddingLeft: left, paddingRight: right };
   return (
     <KeyboardAvoidingView
-      role={isSidePane ? "complementary" : "main"}
+      role={role}
       behavior="padding"
       // The keyboard covers the home bar, and may cover the room that the footer leaves for it.
       keyboardVerticalOffset={footer ? -homeBar : 0}

@@ -41,16 +41,24 @@ export function Segmented<Value>({ label, options, value, onChange, compact }: P
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: "row", maxWidth: "100%", borderRadius: radii.hero, backgroundColor: colors.fill },
+  // In large text an option takes the next line, where it would otherwise break in mid-word.
+  track: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    maxWidth: "100%",
+    paddingHorizontal: 4,
+    borderRadius: radii.hero,
+    backgroundColor: colors.fill,
+  },
   grow: { flexGrow: 1 },
-  option: { flexShrink: 1, minHeight: sizes.touch, padding: 4 },
+  option: { flexShrink: 1, minWidth: sizes.touch, minHeight: sizes.touch, paddingVertical: 4 },
   thumb: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: 10,
+    paddingHorizontal: 9,
     borderRadius: radii.card,
     borderWidth: 1,
     borderColor: colors.fill,
   },
-  chosen: { backgroundColor: colors.card, borderColor: colors.border },
+  chosen: { backgroundColor: colors.thumb, borderColor: colors.border },
 });

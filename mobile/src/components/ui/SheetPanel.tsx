@@ -58,7 +58,7 @@ export function SheetPanel({
         {!isWide && <View style={styles.handle} />}
         <Row align="top" style={styles.head}>
           <Column grow gap={2} style={styles.words}>
-            <Text font="h2" heading={2}>
+            <Text font="h2" heading={2} maxFontSizeMultiplier={1.5}>
               {title}
             </Text>
             {!!sub && <Text>{sub}</Text>}

@@ -3,7 +3,7 @@ export const daySheet = {
   preview: "Preview of the day sheet",
   forVenue: "For the venue",
   forVenueText: "Without hotels, flights, notes or crew phones",
-  tooLong: "One go holds up to {{days}} days, so this one ends earlier. Print the rest after it.",
+  tooLong: "Up to {{days}} days print at once, so the last day was moved. Print the rest afterwards.",
   print: "Print",
   printOrSave: "Print or save as PDF",
   share: "Share as PDF",

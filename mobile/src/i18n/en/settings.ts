@@ -4,7 +4,6 @@ export const settings = {
   preferences: "Preferences",
   scheme: {
     title: "Theme",
-    hint: "Auto follows this device’s setting",
     device: "Auto",
     light: "Light",
     dark: "Dark",

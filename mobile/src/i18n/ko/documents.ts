@@ -59,7 +59,7 @@ export const documents: Korean<typeof english> = {
     olderVersion: "이전 버전",
     search: "파일에서 찾기",
     searchHint: "이름, 좌석, 예약 번호",
-    hits_other: "{{count}}개 쪽에서 찾았어요",
+    hits_other: "{{count}}개 페이지에서 찾았어요",
     noHits: "찾지 못했어요. 더 짧게 입력해 보세요.",
     noText: "스캔한 파일이라 검색할 글자가 없어요.",
     nextHit: "다음 결과",
@@ -91,7 +91,7 @@ export const documents: Korean<typeof english> = {
     open: "{{flight}}편 티켓 열기",
     warning: "{{flight}}편 티켓이에요. 그 뒤로 항공편이 바뀌었어요.",
     question_other:
-      "티켓 {{count}}장이 아직 {{flight}}편 티켓이에요. 교체하거나, {{present}}에도 쓸 수 있다면 그대로 두세요.",
+      "{{flight}}편 티켓이 아직 {{count}}장 남아 있어요. 교체하거나, {{present}}에도 쓸 수 있다면 그대로 두세요.",
     replace: "교체",
     keep: "그대로 두기",
     remove: "지우기",

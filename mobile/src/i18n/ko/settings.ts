@@ -5,7 +5,7 @@ export const settings: Korean<typeof english> = {
   plan: "플랜",
   freeUsage: "무료 · 투어 {{used}}/{{limit}}",
   preferences: "환경 설정",
-  scheme: { title: "테마", hint: "자동은 기기 설정을 따라요", device: "자동", light: "라이트", dark: "다크" },
+  scheme: { title: "테마", device: "자동", light: "라이트", dark: "다크" },
   notifications: "알림",
   onDevice: "오프라인과 도움말",
   replayPractice: "연습 다시 하기",
@@ -21,7 +21,7 @@ export const settings: Korean<typeof english> = {
     "서버에는 이 앱이 인터넷에 다시 연결될 때 알려요. 그때까지는 공유한 위치가 크루에게 보일 수 있어요.",
   calendarLink: {
     title: "캘린더 링크",
-    hint: "내 일정을 쓰던 캘린더에서 보기",
+    hint: "평소 쓰는 캘린더에서 내 일정 보기",
     holds: {
       title: "진행 중인 모든 투어의 내 일정",
       text: "시간과 주소가 담겨요. 메모, 인원, 문서는 담기지 않아요.",
@@ -48,7 +48,7 @@ export const settings: Korean<typeof english> = {
     },
     oldOneStops:
       "지금 링크를 쓰는 캘린더는 업데이트가 멈추고, 예전 시간이 계속 보일 수 있어요. 캘린더에서도 구독을 지워 주세요.",
-    madeEarlier: "링크가 켜져 있어요({{when}}에 만듦). 다시 볼 수는 없으니 필요하면 새로 만들어 주세요.",
+    madeEarlier: "{{when}}에 만든 링크가 켜져 있어요. 다시 볼 수는 없으니 필요하면 새로 만들어 주세요.",
     shownOnce:
       "링크는 지금 한 번만 보여요. 구글 캘린더나 아웃룩에서는 URL로 캘린더를 추가하는 곳에 붙여 넣어 주세요.",
     copy: "링크 복사",
