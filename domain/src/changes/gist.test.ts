@@ -46,16 +46,19 @@ test.each([
 
 test("a card lists the events that name me, then everyone's, then other people's", () => {
   expect(saved((event) => moveByTime(event, 45 * MINUTE)).titles).toEqual([
-    ["my van", "doors", "show"],
+    ["my van"],
+    ["doors", "show"],
     ["load-in"],
   ]);
 });
 
 test("an event that I was taken off, or one of mine that was deleted, is not folded away", () => {
-  expect(saved(() => ({ connectedUserIds: [COLLEAGUE] })).titles).toEqual([["doors", "show", "my van"], []]);
-  const [removal] = groupIntoFeed(NIGHT.map((event) => ({ ...removalEntry(event, SAVE), id: event.id })));
-  expect([gistOf(removal, new Map()).kind, mineFirst(removal, tourOf([])).mine.length]).toEqual([
-    "removed",
-    3,
+  expect(saved(() => ({ connectedUserIds: [COLLEAGUE] })).titles).toEqual([
+    ["doors", "show", "my van"],
+    [],
+    [],
   ]);
+  const [removal] = groupIntoFeed(NIGHT.map((event) => ({ ...removalEntry(event, SAVE), id: event.id })));
+  const { named, everyone } = mineFirst(removal, tourOf([]));
+  expect([gistOf(removal, new Map()).kind, named.length + everyone.length]).toEqual(["removed", 3]);
 });

@@ -82,7 +82,7 @@ export function gistOf(save: FeedItem, byId: Itinerary["byId"]): Gist {
 export function mineFirst(
   save: FeedItem,
   { byId, isMine, userId }: Pick<Itinerary, "byId" | "isMine" | "userId">,
-): { mine: FeedItem[]; others: FeedItem[] } {
+): Record<"named" | "everyone" | "others", FeedItem[]> {
   const events = byEvent(save).map((item) => {
     const { eventId, eventDate: date, id } = item.head;
     const event = byId.get(eventId ?? "") ?? {
@@ -100,5 +100,5 @@ export function mineFirst(
   });
   events.sort((a, b) => compareEvents(a.event, b.event));
   const inGroup = (name: string) => events.filter(({ group }) => group === name).map(({ item }) => item);
-  return { mine: [...inGroup("named"), ...inGroup("everyone")], others: inGroup("others") };
+  return { named: inGroup("named"), everyone: inGroup("everyone"), others: inGroup("others") };
 }

@@ -48,7 +48,8 @@ export function BatchCard({ events, ...card }: Props): ReactElement {
   const itinerary = itineraryOf(copy, useMe().user.id);
   const { byline } = useSaveText({ item: events[0] ?? item, copy });
   const gist = useMemo(() => gistOf(item, itinerary.byId), [item, itinerary]);
-  const { mine, others } = useMemo(() => mineFirst(item, itinerary), [item, itinerary]);
+  const { named, everyone, others } = useMemo(() => mineFirst(item, itinerary), [item, itinerary]);
+  const mine = [...named, ...everyone];
   const [shown, more] = useFirstFew([...mine, ...others], Math.min(mine.length, MOST_OF_MINE) || EXAMPLES);
   const showsDay = events.some(({ head }) => head.eventDate !== item.head.eventDate);
   return (
@@ -69,6 +70,9 @@ export function BatchCard({ events, ...card }: Props): ReactElement {
           {shown.map((event) => (
             <Fragment key={event.head.id}>
               {event === mine[0] && others.length > 0 && <Text font="caption">{t("changes.yours")}</Text>}
+              {event === everyone[0] && named.length > 0 && (
+                <Text font="caption">{t("common.everyone")}</Text>
+              )}
               {event === others[0] && <Text font="caption">{t("changes.others")}</Text>}
               <BatchEvent item={event} copy={copy} gist={gist} showsDay={showsDay} />
             </Fragment>

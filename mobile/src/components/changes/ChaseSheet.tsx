@@ -29,10 +29,8 @@ export function ChaseSheet({ title, saves, left, copy, onClose }: Props): ReactE
   const format = useFormat();
   const share = useShareText();
   const [shown, more] = useFirstFew(left, PEOPLE_AT_FIRST);
-  const subject = subjectText(
-    t,
-    saves.flatMap(({ entries }) => entries),
-  );
+  // It starts with the same event as the line on Today, and as the row of anyone who missed it all.
+  const subject = subjectText(t, [...(left[0]?.missed ?? []), ...saves.flatMap(({ entries }) => entries)]);
   const footer = (
     <Button
       icon="share-outline"

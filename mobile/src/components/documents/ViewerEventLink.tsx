@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { whenText } from "./documentText";
 import { useFormat } from "../../hooks/app/useFormat";
-import { colors, radii } from "../../theme";
+import { colors, radii, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import type { StackNavigation } from "../../types/navigation";
 import { Disc } from "../ui/Disc";
@@ -26,10 +26,10 @@ export function ViewerEventLink({ event }: Props): ReactElement {
     >
       <Disc {...EVENT_LOOKS[event.type]} />
       <Column grow>
-        <Text font="h4" color="white" numberOfLines={1}>
+        <Text font="h4" color="white" numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALING}>
           {event.title}
         </Text>
-        <Text font="sub" color="mutedOnInk">
+        <Text font="sub" color="mutedOnInk" maxFontSizeMultiplier={TIGHT_SCALING}>
           {whenText(format, event)}
         </Text>
       </Column>

@@ -9,7 +9,7 @@ import { useOpenDocument } from "../../hooks/documents/useOpenDocument";
 import type { SaveState } from "../../hooks/documents/useSaveState";
 import { useShareDocument } from "../../hooks/documents/useShareDocument";
 import { useGoBack } from "../../hooks/ui/useGoBack";
-import { sizes } from "../../theme";
+import { sizes, TIGHT_SCALING } from "../../theme";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { Column, Row } from "../ui/Layout";
@@ -39,12 +39,12 @@ export function ViewerHeader({ document, state, content }: Props): ReactElement 
         style={styles.close}
       />
       <Column grow style={styles.words}>
-        <Text font="h4" color="white" heading={1} numberOfLines={1}>
+        <Text font="h4" color="white" heading={1} numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALING}>
           {document.fileName}
         </Text>
         <Row gap={4}>
           <Icon name={SAVE_LOOKS[status].icon} size={13} color={color} />
-          <Text font="caption" color={color}>
+          <Text font="caption" color={color} maxFontSizeMultiplier={TIGHT_SCALING}>
             {ownLabels[status] ?? state.label}
           </Text>
         </Row>

@@ -5,7 +5,7 @@ export const parties = {
   empty: "Nobody yet",
   add: "New party",
   addHint: "A named group that goes on an event in one tap",
-  nameSet: "Name",
+  nameSet: "Name it",
   unnamed_one: "Together on {{count}} event",
   unnamed_other: "Together on {{count}} events",
   fromChosen: "Make a party of these",

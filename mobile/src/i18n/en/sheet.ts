@@ -3,7 +3,7 @@ import { LIMITS } from "@lobbycall/domain/limits";
 export const sheet = {
   title: "Add from a spreadsheet",
   intro: "A routing, a schedule or a flight list",
-  introText: "You see what is new or changed before anything is saved, so the next version doubles nothing.",
+  introText: "You see what is new or changed before anything is saved. A newer version adds no duplicates.",
   limits: `An .xlsx or .csv, up to ${LIMITS.sheetRows} rows and ${LIMITS.fileBytes / 2 ** 20} MB.`,
   choose: "Choose a file",
   paste: "Paste rows here",
