@@ -80,6 +80,14 @@ describe("an event's marks", () => {
     ]);
   });
 
+  it("do not call a time back once my waiting edit has moved it again", () => {
+    const entries = [moved("17:00", "08:00", at(4, "13:00")), moved("08:00", "17:00", at(4))];
+    expect(marksOf(pickup, entries, reader(at(4, "13:00")), Date.parse(at(4, "14:00")))).toEqual({
+      marks: { startLocal: "2027-03-05T08:00" },
+      undone: {},
+    });
+  });
+
   it("leave out what I have since changed myself", () => {
     const entries = [
       { ...moved("07:30", "07:00", at(2, "13:00")), changedBy: "me" },

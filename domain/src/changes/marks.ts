@@ -44,7 +44,10 @@ export function marksOf(
     const [unseen] = netChanges(known < 0 ? steps : steps.slice(0, known));
     const [late] = netChanges(steps.slice(0, 2).filter((entry) => isShortNotice(entry, event, now)));
     const change = unseen ?? late;
-    if (change?.isBack) undone[field] = change.lastOther;
+    // My own edit has no entry until it reaches the server.
+    const isMovedOn = (field === "startLocal" || field === "date") && event[field] !== change?.newValue;
+    if (change?.isBack && isMovedOn) marks[field] = change.newValue;
+    else if (change?.isBack) undone[field] = change.lastOther;
     else if (change) marks[field] = unseen ? unseen.oldValue : change.lastOther;
   }
   return { marks, undone };

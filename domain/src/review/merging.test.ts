@@ -17,3 +17,13 @@ test.each([
     { id: events[1].id, cancelled: true },
   ]);
 });
+
+test.each([
+  ["keeps the show's length if the row gives no end", "20:30|", "22:30"],
+  ["leaves the end that the row gives", "20:30|21:00", "21:00"],
+])("a new start %s", (_name, cells, end) => {
+  const schedule = (times) => `Date|Event|City|Start|End\n2027-03-05|Show|Seoul|${times}`;
+  expect(saved(schedule(cells), saved(schedule("19:00|21:00"))).events).toMatchObject([
+    { startLocal: "2027-03-05T20:30", endLocal: `2027-03-05T${end}` },
+  ]);
+});

@@ -82,13 +82,18 @@ function timesOf(row: DraftEvent, event: EventFields, takesZones: boolean): Time
   if (row.corrected?.includes("startLocal")) return pick(row, TIME_FIELDS);
   const keepsDay = row.startLocal !== null && row.startLocal === event.startLocal && !row.row?.isExact;
   const times = movedByDays(pick(event, TIME_FIELDS), keepsDay ? 0 : daysBetween(event.date, row.date));
+  const oldStart = times.startLocal;
   for (const field of ["startLocal", "endLocal"] as const)
     if (row[field] && !isReadingOf(row, field, times[field])) times[field] = row[field];
   if (takesZones || row.row?.stated.includes("timezone")) times.timezone = row.timezone;
   if (takesZones || (row.endTimezone && row.row?.stated.includes("endTimezone")))
     times.endTimezone = row.endTimezone;
-  // A start that has passed the end keeps the event's length.
-  if (timeProblem(times)?.code === "end_before_start") times.endLocal = endAfter(times, lengthOf(event) ?? 0);
+  // A new start keeps the event's length, if it comes without an end or has passed it.
+  const length = lengthOf(event);
+  const takesEndAlong =
+    length !== null && !row.endLocal && times.startLocal !== oldStart && event.type !== "hotel_checkin";
+  if (takesEndAlong || timeProblem(times)?.code === "end_before_start")
+    times.endLocal = endAfter(times, length ?? 0);
   return times;
 }
 
