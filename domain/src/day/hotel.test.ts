@@ -90,6 +90,28 @@ describe("on the day of a move", () => {
     ]);
   });
 
+  test.each(["Taipei", "Osaka"])(
+    "a flight to %s's zone that is moved to the next day takes me to its hotel only then",
+    (zone) => {
+      const events = [
+        checkedOut,
+        stay("Far", `5 18:00 ${zone}`, null, { ...NEXT_LEG, locationName: "Hotel Maru" }),
+        flight("flight", "6 08:00 Osaka", `6 10:00 ${zone}`),
+        pickup("van", `6 10:30 ${zone}`, null, { destinationName: "Hotel Maru" }),
+      ];
+      const moments = ["5 22:00 Osaka", "6 05:40 Osaka", "6 22:00 Osaka", 7];
+      expect(moments.map((when) => hotel(events, when))).toEqual(["leaving Osaka", "Far", "Far", "Far"]);
+    },
+  );
+
+  test.each([
+    ["in the small hours", "6 02:00 Taipei", "5 15:00 Taipei"],
+    ["back across the date line", "5 17:00 LA", "5 19:00 LA"],
+  ])("tomorrow's flight that lands %s gets me to tonight's hotel", (_, landing, checkIn) => {
+    const events = [flight("flight", "6 00:30 Osaka", landing), stay("Far", checkIn, null, NEXT_LEG)];
+    expect(hotel(events, 5)).toBe("Far");
+  });
+
   test("the night bus has taken me away already", () => {
     const bus = ground("bus", "5 01:30 Osaka", null, { date: march(4) });
     expect(hotel([open, bus, taipei], "5 08:00 Osaka")).toBe("Taipei");

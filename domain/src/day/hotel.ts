@@ -1,6 +1,6 @@
 import type { Itinerary } from "./itinerary";
 import type { Timed } from "./order";
-import { whichAreOutOfReach } from "./outOfReach";
+import { isLateWayIn, whichAreOutOfReach } from "./outOfReach";
 import { hasLeft, isCancelled, lastKnownStart } from "../flights/status";
 import { expectedDay, isFlight } from "../journey/delays";
 import { isJourney, type TourEvent } from "../schemas/event";
@@ -31,7 +31,7 @@ function leadsAway(itinerary: Itinerary, stay: TourEvent, { event, start }: Time
   if (start <= checkIn) return false;
   const leavesItsZone = event.timezone === stay.timezone;
   if (leavesItsZone !== (endZone(event) === stay.timezone)) return leavesItsZone;
-  if (event.date > stay.date) return true;
+  if (event.date > stay.date) return !isLateWayIn(itinerary, stay, event);
   const leg = legOf(itinerary, stay);
   const isLastDayInTown = leg !== undefined && leg.startDate < stay.date && leg.endDate <= stay.date;
   return leavesItsZone && isLastDayInTown && (startInstant(event) ?? start) > checkIn;

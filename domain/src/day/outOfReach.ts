@@ -10,7 +10,7 @@ import {
   startsOrEndsAt,
 } from "../journey/delays";
 import type { TourEvent } from "../schemas/event";
-import { daysBetween } from "../time/dates";
+import { daysBetween, shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 
 /** A flight can land this many dates after it leaves, and be replaced by one as much earlier. */
@@ -35,6 +35,27 @@ function liesBeyond(stay: TourEvent, flight: TourEvent): boolean {
   return stay.timezone === flight.timezone ? days >= 0 && !isPlannedAround(stay, flight) : days >= -1;
 }
 
+/**
+ * Whether a flight first brings me to a room that has waited since an earlier day, as after a rebooking.
+ * Within one zone, only the ride that meets it tells.
+ */
+export function isLateWayIn({ myJourneys, myStays }: Itinerary, stay: TourEvent, flight: TourEvent): boolean {
+  if (flight.date <= stay.date || endZone(flight) !== stay.timezone) return false;
+  if (daysBetween(stay.date, flight.date) > MOST_DAYS_APART) return false;
+  if (myStays.some(({ date }) => stay.date < date && date <= flight.date)) return false;
+  const since = myJourneys
+    .map(({ event }) => event)
+    .filter((event) => (event.endLocal ?? event.date) >= stay.date && !isCancelled(event));
+  if (since.find(isFlight) !== flight) return false;
+  const before = since.slice(0, since.indexOf(flight));
+  if (flight.timezone !== stay.timezone) return before.every(({ timezone }) => timezone !== stay.timezone);
+  const ride = since[before.length + 1];
+  return (
+    isSamePlace(stay.locationName, ride?.destinationName ?? null) &&
+    !before.some((event) => startsOrEndsAt(event, stay.locationName))
+  );
+}
+
 /** The stays at the far end of a flight that is cancelled or leaves after this night, if nothing else takes me there. */
 export function whichAreOutOfReach(itinerary: Itinerary, night: string): (stay: TourEvent) => boolean {
   const { myJourneys, myUntimedJourneys, myCancelledEvents } = itinerary;
@@ -51,5 +72,9 @@ export function whichAreOutOfReach(itinerary: Itinerary, night: string): (stay: 
       const untimed = myUntimedJourneys.map((event) => ({ event, start: lastKnownStart(event), end: null }));
       return ![...myJourneys, ...untimed].some((journey) => standsIn(journey, flight) && isMade(journey));
     });
-  return (stay) => missed.some((flight) => liesBeyond(stay, flight));
+  const next = myJourneys.find(({ event }) => event.date > night && isFlight(event))?.event;
+  // One that lands in the small hours, or back across the date line, still gets me to this night's bed.
+  const landsTooLate = next !== undefined && (next.endLocal ?? "") >= `${shiftDate(night, 1)}T06:00`;
+  return (stay) =>
+    missed.some((flight) => liesBeyond(stay, flight)) || (landsTooLate && isLateWayIn(itinerary, stay, next));
 }
