@@ -9,6 +9,8 @@ export const LIMITS = {
   reason: 200,
   editsPerBatch: 2_000,
   partyEventsPerBatch: 60_000,
+  /** Shared out among the crew, who each hear of their soonest events: 400 in a crew of 25, and 20 in the largest. */
+  urgentNoticesPerSave: 10_000,
   batchBytes: 8 * 1024 * 1024,
   restorableDays: 30,
   eventsPerTour: 20_000,

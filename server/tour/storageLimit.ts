@@ -1,7 +1,8 @@
 import { Refusal } from "@lobbycall/domain/refusal";
-import { eq, type SQL, sum } from "drizzle-orm";
+import { and, eq, isNotNull, type SQL, sum } from "drizzle-orm";
 
 import { documents } from "./documents/tables";
+import { importJobs } from "./imports/tables";
 import { tours } from "./tables";
 import type { Db } from "../platform/db/db";
 import { lockName } from "../platform/db/lockName";
@@ -16,11 +17,17 @@ export async function sumFileBytes(db: Db, whichTours: SQL): Promise<number> {
   return Number(files?.bytes ?? 0);
 }
 
-export const lockStorage = (tx: Db, ownerId: string) => lockName(tx, `storage:${ownerId}`);
+async function sumOpenImports(db: Db, userId: string): Promise<number> {
+  const [open] = await db
+    .select({ bytes: sum(importJobs.sourceBytes) })
+    .from(importJobs)
+    .where(and(eq(importJobs.userId, userId), isNotNull(importJobs.sourcePath)));
+  return Number(open?.bytes ?? 0);
+}
 
 /**
- * Refuses unless an account has room for `bytes` more, beside the documents of its tours. Call it in the transaction
- * that adds them, before it does: simultaneous claims for one owner then wait for each other.
+ * Refuses unless an account has room for `bytes` more, beside its tours' documents and its open imports. Call it in
+ * the transaction that adds them, before it does: simultaneous claims for one owner then wait for each other.
  */
 export async function claimStorage(
   tx: Db,
@@ -29,8 +36,9 @@ export async function claimStorage(
   bytes: number,
 ): Promise<void> {
   if (bytes <= 0) return;
-  await lockStorage(tx, ownerId);
-  if ((await sumFileBytes(tx, eq(tours.ownerId, ownerId))) + bytes <= storageBytesPerAccount) return;
+  await lockName(tx, `storage:${ownerId}`);
+  const held = (await sumFileBytes(tx, eq(tours.ownerId, ownerId))) + (await sumOpenImports(tx, ownerId));
+  if (held + bytes <= storageBytesPerAccount) return;
   const message = `An account holds at most ${storageBytesPerAccount / 2 ** 20} MB of files. A tour's count against its owner.`;
   throw new Refusal("storage_full", { message });
 }

@@ -39,6 +39,8 @@ describe("an account's storage", () => {
       Array.from({ length: 5 }, () => outcome(mina.post("/imports", aTicket()))),
     );
     expect(answers.filter((answer) => answer === "413 storage_full")).toHaveLength(3);
+    const t = await planTour(server, mina);
+    expect(await outcome(mina.post(`${t.path}/documents`, aTicket()))).toBe("413 storage_full");
   });
 
   test("when full, takes a smaller file in place of another and refuses a larger one", async () => {

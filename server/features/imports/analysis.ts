@@ -6,9 +6,9 @@ import { buffer } from "node:stream/consumers";
 import { deleteImports, type ImportRow } from "./queries";
 import { runReader } from "./reader/runReader";
 import type { Progress } from "./reader/task";
-import { importJobs } from "./tables";
 import type { Context, Job } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
+import { importJobs } from "../../tour/imports/tables";
 
 /** Fifty scanned pages at half a minute each, with room to spare. */
 const LONGEST_READING_MS = 30 * MINUTE;

@@ -7,7 +7,6 @@ import { join } from "node:path";
 import { expect, test, vi } from "vitest";
 
 import { importAnalysis, importUpkeep } from "./analysis";
-import { importJobs } from "./tables";
 import { analysed, jobOf, premiumUser, sendImport } from "./testing/imports";
 import { EUROPE, pdfOf } from "./testing/pdfs";
 import { boardingPass } from "../../../dev/demo/papers";
@@ -16,6 +15,7 @@ import { fileSweep } from "../../platform/storage/files";
 import { ok, outcome } from "../../testing/client";
 import { setUpServer } from "../../testing/testServer";
 import { planTour } from "../../testing/tours";
+import { importJobs } from "../../tour/imports/tables";
 import { uploaded } from "../documents/testing/uploads";
 
 vi.setConfig({ testTimeout: 90_000 });

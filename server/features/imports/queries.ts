@@ -3,10 +3,10 @@ import { type ImportJob, importJobSchema } from "@lobbycall/domain/schemas/impor
 import { fitted } from "@lobbycall/domain/schemas/otherVersions";
 import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from "drizzle-orm";
 
-import { importJobs } from "./tables";
 import type { Context } from "../../platform/context";
 import type { Db } from "../../platform/db/db";
 import { discardFiles } from "../../platform/storage/files";
+import { importJobs } from "../../tour/imports/tables";
 
 export type ImportRow = typeof importJobs.$inferSelect;
 

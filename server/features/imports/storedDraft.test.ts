@@ -1,10 +1,10 @@
 import { uuid } from "@lobbycall/domain/testing/records";
 import { expect, test } from "vitest";
 
-import { importJobs } from "./tables";
 import { jobOf, premiumUser } from "./testing/imports";
 import { ok } from "../../testing/client";
 import { setUpServer } from "../../testing/testServer";
+import { importJobs } from "../../tour/imports/tables";
 
 const server = setUpServer();
 

@@ -1,16 +1,15 @@
 import { Refusal } from "@lobbycall/domain/refusal";
-import { and, eq, isNotNull, sum } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 
 import { importAnalysis } from "./analysis";
 import { closeImport, type ImportRow, requireImport, updateImport } from "./queries";
-import { importJobs } from "./tables";
 import type { Context } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { keepFile, withStoredFile } from "../../platform/storage/files";
 import type { ReceivedFile } from "../../platform/storage/receiveUpload";
-import { claimStorage, lockStorage } from "../../tour/storageLimit";
+import { importJobs } from "../../tour/imports/tables";
+import { claimStorage } from "../../tour/storageLimit";
 
 /** Queues the import in the transaction that `prepare` makes it wait in, so that neither exists alone. */
 async function queueAnalysis(ctx: Context, prepare: (tx: Db) => Promise<ImportRow>): Promise<ImportRow> {
@@ -23,14 +22,6 @@ async function queueAnalysis(ctx: Context, prepare: (tx: Db) => Promise<ImportRo
   return queued;
 }
 
-async function sumOpenImports(db: Db, userId: string): Promise<number> {
-  const [open] = await db
-    .select({ bytes: sum(importJobs.sourceBytes) })
-    .from(importJobs)
-    .where(and(eq(importJobs.userId, userId), isNotNull(importJobs.sourcePath)));
-  return Number(open?.bytes ?? 0);
-}
-
 export function startImport(
   ctx: Context,
   userId: string,
@@ -40,9 +31,7 @@ export function startImport(
   const sourcePath = `imports/${userId}/${id}`;
   return withStoredFile(ctx, sourcePath, localPath, () =>
     queueAnalysis(ctx, async (tx) => {
-      // Before the sum, or simultaneous imports would each leave out the others.
-      await lockStorage(tx, userId);
-      await claimStorage(tx, ctx.settings, userId, sourceBytes + (await sumOpenImports(tx, userId)));
+      await claimStorage(tx, ctx.settings, userId, sourceBytes);
       await tx.insert(importJobs).values({
         id,
         userId,

@@ -1,4 +1,5 @@
-import { expect, test, vi } from "vitest";
+import { LIMITS } from "@lobbycall/domain/limits";
+import { expect, onTestFinished, test, vi } from "vitest";
 
 import { theNightBefore } from "./testing/theNightBefore";
 import { ok } from "../../testing/client";
@@ -128,4 +129,22 @@ test("a check-out without a time is mailed as its date", async () => {
   await t.change({ type: "hotel_checkin", endLocal: "2027-03-07T23:59" });
   const [mail] = await t.mailsAfter(10);
   expect(mail.text).toContain("End: – → Sun 7 Mar\n");
+});
+
+test.each([
+  [1, true],
+  [2, false],
+])("a mail with room for %i of a save's two events says that there are more: %s", async (room, hasMore) => {
+  const t = await theNightBefore(server);
+  const limit = vi.spyOn(LIMITS, "urgentNoticesPerSave", "get").mockReturnValue(room as never);
+  onTestFinished(() => limit.mockRestore());
+  const edits = Object.entries({ Dinner: "18:00", Lunch: "12:00" }).map(([title, time]) => ({
+    kind: "event",
+    id: crypto.randomUUID(),
+    set: { legId: t.legId, type: "call_time", title, startLocal: `2027-03-05T${time}` },
+  }));
+  await ok(t.owner.post(`${t.path}/edits`, { editId: "meals", edits }));
+  const [{ text }] = await t.mailsAfter(10);
+  const said = ["Lunch", "Dinner", "More has changed"].map((words) => text.includes(words));
+  expect(said).toEqual([true, !hasMore, hasMore]);
 });

@@ -17,7 +17,7 @@ export type UrgentChange = Pick<UrgentNews, "urgency" | "event" | "reason"> & {
   details: NetChange[];
   authors: string[];
 };
-type Facts = { changes: UrgentChange[]; publicUrl: string };
+type Facts = { changes: UrgentChange[]; hasMore: boolean; publicUrl: string };
 type Brief = UrgentNews["event"];
 
 const dayText = (words: Words, date: string) => words.day.format(new Date(date));
@@ -92,10 +92,11 @@ function paragraph(words: Words, change: UrgentChange): string {
 
 const worded =
   (words: Words) =>
-  ({ changes, publicUrl }: Facts) => ({
+  ({ changes, hasMore, publicUrl }: Facts) => ({
     subject: words.subject(changes[0] ? titleOf(words, changes[0]) : "", changes.length - 1),
     paragraphs: [
       words.opening,
+      ...(hasMore ? [words.notAll] : []),
       ...changes.map((change) => paragraph(words, change)),
       ...words.closing(publicUrl),
     ],

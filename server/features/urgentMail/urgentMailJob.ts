@@ -69,7 +69,9 @@ async function mailPerson({ db, mailer, settings, now }: Context, user: UserRow)
   const changes = news
     .map(({ change }) => change)
     .sort((a, b) => compareEvents({ id: "", ...a.event }, { id: "", ...b.event }));
-  const mail = urgentMail({ to: user.email, locale: user.locale, changes, publicUrl: settings.publicUrl });
+  const hasMore = toTell.some((notice) => notice.news.hasMore);
+  const { publicUrl } = settings;
+  const mail = urgentMail({ to: user.email, locale: user.locale, changes, hasMore, publicUrl });
   const areToTell = isAnyOf(urgentNotices.id, [...idsToTell]);
   const { rowCount: claimed } = await db
     .update(urgentNotices)

@@ -8,6 +8,7 @@ export type Words = {
   day: Intl.DateTimeFormat;
   subject(title: string, others: number): string;
   opening: string;
+  notAll: string;
   /** In place of the title of an event that the reader may not see, or that was erased. */
   unnamed: string;
   urgencies: Record<Exclude<Urgency, "changed">, string>;
@@ -33,6 +34,7 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     }),
     subject: (title, others) => `Schedule change: ${title}${others > 0 ? ` and ${others} more` : ""}`,
     opening: "Your next 24 hours have changed.",
+    notAll: "More has changed than fits in this mail. These come soonest; open Lobbycall for the rest.",
     unnamed: "One of your events",
     urgencies: {
       added: "Added to your schedule.",
@@ -62,6 +64,7 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     }),
     subject: (title, others) => `일정 변경: ${title}${others > 0 ? ` 외 ${others}건` : ""}`,
     opening: "24시간 안에 있는 내 일정이 바뀌었어요.",
+    notAll: "바뀐 일정이 많아 가까운 일정만 담았어요. 나머지는 로비콜에서 확인해 주세요.",
     unnamed: "내 일정 하나",
     urgencies: {
       added: "일정이 추가됐어요.",

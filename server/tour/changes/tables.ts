@@ -55,6 +55,8 @@ export type UrgentNews = {
   changedByName: string | null;
   /** Left out where there is none that they may read. */
   reason?: string;
+  /** The save changed more of their events than it made notices for. */
+  hasMore?: boolean;
 };
 
 /** A change to an event that is to be mailed to someone, unless they see it first. */

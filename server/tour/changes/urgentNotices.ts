@@ -1,5 +1,6 @@
 import { may, type Viewer } from "@lobbycall/domain/access/permissions";
 import { compareEvents } from "@lobbycall/domain/day/order";
+import { LIMITS } from "@lobbycall/domain/limits";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import { type EventChange, isImminent, urgencyFor } from "@lobbycall/domain/tours/urgency";
@@ -14,9 +15,6 @@ import type { TourWrite } from "../writing/tourWrite";
 
 /** Long enough for someone whose app is open to see the change there. */
 export const MAIL_AFTER_MS = 10 * MINUTE;
-
-/** Shared out among the crew, who each hear of their soonest events: 400 in a crew of 25, and 20 in the largest. */
-const NOTICES_PER_SAVE = 10_000;
 
 const insertNotices = preparedInsert("insert_urgent_notices", urgentNotices);
 
@@ -68,8 +66,11 @@ export async function noticeIfUrgent(write: TourWrite, changes: EventChange[]): 
     const theirs = [];
     for (const change of imminent) {
       const notice = noticeFor(write, person, promoters, change);
-      if (notice) theirs.push(notice);
-      if (theirs.length >= NOTICES_PER_SAVE / readers.length) break;
+      if (!notice) continue;
+      // Each is marked, as any of them may be seen or taken back before the mail leaves.
+      if (theirs.length >= LIMITS.urgentNoticesPerSave / readers.length)
+        return theirs.map((kept) => ({ ...kept, news: { ...kept.news, hasMore: true } }));
+      theirs.push(notice);
     }
     return theirs;
   });
