@@ -1,12 +1,12 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
-import { moveByTime, moveToAnotherDay } from "./move";
+import { isOutsideItsLeg, meetsRepeatedHour, moveByTime, moveToAnotherDay } from "./move";
 import { at, call, flight, ground, march, show, stay, ZONES } from "../day/testing/tours";
 import { lengthOf } from "../editor/retime";
 import { mayBelongToNightBefore, timeProblem } from "../edits/eventRules";
 import { eventTypeSchema } from "../schemas/event";
-import { anEvent } from "../testing/records";
+import { aLeg, anEvent } from "../testing/records";
 import { dateOf, DAY, daysBetween, HOUR, MINUTE, shiftDate, timeOf } from "../time/dates";
 import { endZone, startInstant } from "../time/eventTimes";
 import { clockQuirk, toInstant, toLocal } from "../time/zones";
@@ -122,4 +122,18 @@ test.each([
 test("a flight on a day after the clocks have changed at one end lands at another time", () => {
   const moved = moveToAnotherDay(flight("", "13 14:30 Seoul", "13 08:30 LA"), 2);
   expect(toInstant(moved.endLocal, ZONES.LA)).toBe(at("15 09:30 LA"));
+});
+
+test("a move is warned of if it puts a start or an end in the second of two like hours", () => {
+  const van = anEvent({ timezone: "Europe/Berlin", startLocal: "2027-10-31T01:30", endLocal: null });
+  const warnings = (event) => [60, 120, 180].map((shift) => meetsRepeatedHour(event, shift * MINUTE));
+  expect(warnings(van)).toEqual([false, true, false]);
+  expect(warnings({ ...van, endLocal: "2027-10-31T02:15" })).toEqual([true, true, false]);
+});
+
+test("a move out of an event's leg is warned of, by days or by minutes", () => {
+  const leg = aLeg({ startDate: "2027-03-04", endDate: "2027-03-05" });
+  const event = anEvent({ legId: leg.id, date: "2027-03-05", startLocal: "2027-03-05T22:00" });
+  const moves = [moveByTime(event, 3 * HOUR), moveByTime(event, 10 * HOUR), moveToAnotherDay(event, 1)];
+  expect(moves.map((times) => isOutsideItsLeg({ ...event, ...times }, [leg]))).toEqual([false, true, true]);
 });

@@ -1,3 +1,4 @@
+import { isWithinLeg, type PlannedLeg } from "../editor/plan";
 import { fitsItsDay, lengthOf, movedByDays, shiftLocal, type Times } from "../editor/retime";
 import type { EventFields } from "../schemas/event";
 import { dateOf, DAY, MINUTE, shiftDate } from "../time/dates";
@@ -52,4 +53,18 @@ export function moveToAnotherDay(event: Movable, days: number): MovedTimes {
   const moved = movedByDays(event, days);
   const startLocal = moved.startLocal && existingTime(moved.startLocal, event.timezone);
   return { date: moved.date, startLocal, endLocal: movedEnd(event, startLocal, days) };
+}
+
+/** Whether a move by `shift` had to go further, because its start or end fell in the second of two like hours. */
+export function meetsRepeatedHour(event: Movable, shift: number): boolean {
+  const start = startInstant(event);
+  if (start === null) return false;
+  const moved = { ...event, ...moveByTime(event, shift) };
+  const isStretched = event.type !== "hotel_checkin" && lengthOf(moved) !== lengthOf(event);
+  return isStretched || startInstant(moved) !== start + shift;
+}
+
+/** A move keeps an event's leg and zone, which are likely wrong on a day that is not that leg's. */
+export function isOutsideItsLeg(event: Pick<EventFields, "date" | "legId">, legs: PlannedLeg[]): boolean {
+  return !legs.some((leg) => leg.id === event.legId && isWithinLeg(event.date, leg));
 }

@@ -55,7 +55,7 @@ function mayChangeLeg(row: DraftEvent, event: TourEvent): boolean {
 function bearsOn(changed: EventField[], row: DraftEvent, { field, reason }: Doubt): boolean {
   const wasLeftOut =
     reason === "unreadable" || (reason === "impossible_time" && field !== "city" && !row[field]);
-  return wasLeftOut || changed.includes(field === "city" ? "legId" : field);
+  return wasLeftOut || reason === "struck_out" || changed.includes(field === "city" ? "legId" : field);
 }
 
 function lackingIn(events: TourEvent[], verdicts: Verdict[]): TourEvent[] {

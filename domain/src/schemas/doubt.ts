@@ -37,6 +37,7 @@ const reasonSchema = unknownAs(
     "not_in_file", // a language model's value that the file does not bear out
     "unreadable", // "after lunch" in a column of times
     "garbled", // "ºÎ»ê", from a file whose encoding could not be told
+    "struck_out", // a row of a workbook with a line through it
     "other_zone", // Paris, beside the time zone Asia/Seoul
     "no_country", // the phone number "010-1234-5678"
     ...CHECK_REASONS,

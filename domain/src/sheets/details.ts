@@ -46,7 +46,7 @@ export function withStatus(row: SheetRow): SheetRow {
 }
 
 /** Whether the row's events take place, if it says, and what it marks as unsure. */
-export function statusOf({ cells, source, eventId }: SheetRow): {
+export function statusOf({ cells, source, eventId, isStruck }: SheetRow): {
   cancelled: boolean | null;
   doubts: Doubt[];
 } {
@@ -64,6 +64,7 @@ export function statusOf({ cells, source, eventId }: SheetRow): {
         date: isTentative && "tentative",
         title: !eventId && GARBLED.test(source) && "garbled",
       }),
+      ...doubtsWhere({ date: isStruck && !CANCELLED.test(status) && "struck_out" }),
       ...flags.map((field): Doubt => ({ field, reason: "tentative" })),
     ],
   };

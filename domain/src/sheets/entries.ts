@@ -88,7 +88,7 @@ function withoutRepeats(entries: SheetEntry[]): SheetEntry[] {
     const isPassengers = flightNumber && who && !statusOf(row).cancelled;
     return row.eventId
       ? entry
-      : [date, start?.time, title, isPassengers ? flightNumber : row.source].join("\t");
+      : [date, start?.time, title, isPassengers ? flightNumber : row.source, row.isStruck].join("\t");
   };
   return [...groupedBy(entries, keyOf).values()].map((same) => ({
     ...same[0],

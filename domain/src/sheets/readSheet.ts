@@ -24,12 +24,13 @@ export function readSheet(
   tour: SheetTour,
   choices: SheetChoices,
   { today, fileName, newId }: Occasion,
+  struckRows = new Set<number>(),
 ): SheetDraft {
-  const parts = withWholeDates(
-    splitAtHeader(
-      cells.map((row) => row.slice(0, MOST_COLUMNS).map(cleanCell)).filter((row) => row.some(Boolean)),
-    ),
-  );
+  const cleaned = cells.map((row) => row.slice(0, MOST_COLUMNS).map(cleanCell));
+  const struck = new Set(cleaned.filter((_, at) => struckRows.has(at)));
+  const written = splitAtHeader(cleaned.filter((row) => row.some(Boolean)));
+  const areStruck = [...written.above, ...written.body].map((row) => struck.has(row));
+  const parts = withWholeDates(written);
   if (parts.body.filter((row) => row.filter(Boolean).length > 1).length > LIMITS.sheetRows)
     throw new Refusal("too_many_rows");
 
@@ -47,7 +48,8 @@ export function readSheet(
   if (!hasChosen && rows.every(({ days }) => days.length === 0)) throw new Refusal("no_dated_rows");
 
   const towns = createTourTowns(tour.legs);
-  const { entries, unread } = findSheetEntries(rows, columns, towns);
+  const marked = rows.map((row, at) => (areStruck[at] ? { ...row, isStruck: true } : row));
+  const { entries, unread } = findSheetEntries(marked, columns, towns);
   return {
     name: tourName(null, fileName),
     ...draftOfEntries(entries, { towns, readNames, newId }),

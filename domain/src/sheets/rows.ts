@@ -26,6 +26,8 @@ export type SheetRow = {
   isCityGuessed: boolean;
   /** The event that it was exported from. */
   eventId: string | null;
+  /** Some of its text has a line through it. */
+  isStruck?: boolean;
 };
 
 const DITTO = /^(?:["”〃]|''|ditto|same(?: as above)?|상동)$/i;

@@ -1,5 +1,5 @@
 import { dayKindsOf } from "@lobbycall/domain/day/dayKinds";
-import { isWithinLeg } from "@lobbycall/domain/editor/plan";
+import { isOutsideItsLeg } from "@lobbycall/domain/moves/move";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -26,7 +26,10 @@ const ROWS_AT_FIRST = 20;
 
 type ChoiceProps = Pick<SelectionProps, "copy" | "events"> & { choice: ReturnType<typeof useMoveChoice> };
 
-function MinutesChoice({ events, choice: { typed, setTyped, minutes } }: ChoiceProps): ReactElement {
+function MinutesChoice({
+  events,
+  choice: { typed, setTyped, minutes, goesFurther },
+}: ChoiceProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const untimed = events.filter(({ startLocal }) => !startLocal).length;
@@ -51,6 +54,7 @@ function MinutesChoice({ events, choice: { typed, setTyped, minutes } }: ChoiceP
         onChangeText={setTyped}
       />
       {untimed > 0 && <Note text={t("selection.move.untimed", { count: untimed })} />}
+      {goesFurther && <Note tone="changed" text={t("selection.move.repeatedHour")} />}
     </>
   );
 }
@@ -67,9 +71,6 @@ function DayChoice({
       <MonthCalendar first={firstDate} last={firstDate} dayKinds={dayKindsOf(copy.events)} onPick={setDate} />
     );
   }
-  const leavesLeg = revisions.some(
-    ({ after }) => !copy.legs.some((leg) => leg.id === after.legId && isWithinLeg(after.date, leg)),
-  );
   return (
     <>
       <PickerField
@@ -78,7 +79,6 @@ function DayChoice({
         value={format.day(date)}
         onPress={() => setDate(null)}
       />
-      {leavesLeg && <Note tone="changed" text={t("selection.move.outsideLeg")} />}
       {revisions.length === 0 && <Note text={t("selection.nothingToChange")} />}
     </>
   );
@@ -91,6 +91,7 @@ export function MoveSheet(selection: SelectionProps): ReactElement {
   const { way, setWay, revisions } = choice;
   const [shown, more] = useFirstFew(revisions, ROWS_AT_FIRST);
   const Choice = way === "day" ? DayChoice : MinutesChoice;
+  const leavesLeg = revisions.some(({ after }) => isOutsideItsLeg(after, selection.copy.legs));
   const ways = WAYS.map((value) => ({ value, label: t(`selection.move.${value}`) }));
   return (
     <SaveSheet
@@ -103,6 +104,7 @@ export function MoveSheet(selection: SelectionProps): ReactElement {
         <>
           <Segmented label={t("selection.move.way")} options={ways} value={way} onChange={setWay} />
           <Choice {...selection} choice={choice} />
+          {leavesLeg && <Note tone="changed" text={t("selection.move.outsideLeg")} />}
         </>
       }
     >

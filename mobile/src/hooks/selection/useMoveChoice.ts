@@ -1,5 +1,5 @@
 import { reviseEach } from "@lobbycall/domain/editor/manyEvents";
-import { moveByTime, moveToAnotherDay } from "@lobbycall/domain/moves/move";
+import { meetsRepeatedHour, moveByTime, moveToAnotherDay } from "@lobbycall/domain/moves/move";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { DAY, daysBetween, MINUTE } from "@lobbycall/domain/time/dates";
 import { useMemo, useState } from "react";
@@ -19,15 +19,18 @@ export function useMoveChoice(events: TourEvent[]) {
   const [date, setDate] = useState<string | null>(null);
   const firstDate = events[0]?.date ?? "";
   const minutes = readMinutes(typed);
+  const shift = minutes && (way === "earlier" ? -minutes : minutes) * MINUTE;
 
   const revisions = useMemo(() => {
     if (way === "day")
       return date ? reviseEach(events, (event) => moveToAnotherDay(event, daysBetween(firstDate, date))) : [];
     const timed = events.filter(({ startLocal }) => startLocal);
-    return minutes
-      ? reviseEach(timed, (event) => moveByTime(event, (way === "later" ? minutes : -minutes) * MINUTE))
-      : [];
-  }, [events, way, minutes, date, firstDate]);
+    return shift ? reviseEach(timed, (event) => moveByTime(event, shift)) : [];
+  }, [events, way, shift, date, firstDate]);
+  const goesFurther = useMemo(
+    () => shift !== null && events.some((event) => meetsRepeatedHour(event, shift)),
+    [events, shift],
+  );
 
-  return { way, setWay, typed, setTyped, minutes, date, setDate, firstDate, revisions };
+  return { way, setWay, typed, setTyped, minutes, date, setDate, firstDate, revisions, goesFurther };
 }

@@ -7,7 +7,7 @@ export const imports = {
   title: "Import itinerary",
   choose: {
     title: "Skip the typing",
-    text: "Send the agent’s PDF or a photo of a day sheet. You check the draft before anything is saved.",
+    text: "Turn an itinerary PDF or a day sheet photo into a draft. Nothing joins a tour until you save it.",
     limits: `PDF, JPG, PNG or HEIC, in English or Korean.\nUp to ${LIMITS.fileBytes / 2 ** 20} MB and ${LIMITS.importPages} pages.`,
     unfinished: "Unfinished imports",
     states: { analyzing: "Being read", review: "Ready to review", failed: "Couldn’t be read" },

@@ -23,6 +23,7 @@ const reasons = {
   not_in_file: "The model gave this, but the file doesn’t bear it out.",
   unreadable: "Its cell wasn’t understood, so it was left out.",
   garbled: "Some letters came out garbled. Save the file as .xlsx or CSV UTF-8, and add that instead.",
+  struck_out: "Its row has struck-out text. Check whether it still goes ahead.",
   other_zone: "The time zone in its row is not that of this city.",
   no_country: "The number has no country code, so it got that of the event’s city.",
   far_from_other_dates: "This date is months from all the others.",

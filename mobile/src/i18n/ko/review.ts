@@ -85,6 +85,7 @@ export const review: Korean<typeof english> = {
     not_in_file: "모델이 준 값인데 파일에서는 확인되지 않아요.",
     unreadable: "칸의 내용을 읽지 못해서 넣지 않았어요.",
     garbled: "글자가 깨졌어요. 파일을 엑셀 통합 문서로 저장해서 다시 올려 주세요.",
+    struck_out: "이 행에 취소선이 있어요. 그대로 진행하는 일정인지 확인해 주세요.",
     other_zone: "이 행에 적힌 시간대가 도시의 시간대와 달라요.",
     no_country: "국가 번호가 없어서 일정이 있는 도시의 국가 번호를 붙였어요.",
     far_from_other_dates: "다른 날짜들과 몇 달이나 떨어져 있어요.",

@@ -1,7 +1,9 @@
+import { compare } from "@lobbycall/domain/review/compare";
+import { beginReview } from "@lobbycall/domain/review/corrections";
 import { exportRows } from "@lobbycall/domain/sheets/exportRows";
 import { pasted, scheduleOf } from "@lobbycall/domain/sheets/testing/sampleSheets";
-import { BAND, EMPTY_TOUR } from "@lobbycall/domain/sheets/testing/sheetReview";
-import { aLeg, anEvent } from "@lobbycall/domain/testing/records";
+import { BAND, EMPTY_TOUR, saved } from "@lobbycall/domain/sheets/testing/sheetReview";
+import { aLeg, anEvent, TOUR_ID } from "@lobbycall/domain/testing/records";
 import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import iconv from "iconv-lite";
 import { randomBytes } from "node:crypto";
@@ -132,4 +134,35 @@ test("an export holds no formula, and its texts come back to the letter", async 
   const bytes = await writeWorkbook(rows);
   expect(strFromU8(unzipSync(bytes)["xl/worksheets/sheet1.xml"])).not.toContain("<f");
   expect(await openWorkbook(bytes)[0].read()).toEqual(rows);
+});
+
+test("a row with struck-out text is flagged, unless it says that it is cancelled", async () => {
+  const plain = (row) => row.map((value) => ({ value }));
+  const struck = (row) => row.map((value) => ({ value, textDecoration: { strikethrough: true } }));
+  const files = unzipSync(
+    await writeExcelFile([
+      plain(["Spring"]),
+      [null],
+      plain(["Date", "Time", "Event", "City", "Status"]),
+      plain(["2027-03-05", "19:00", "Show", "Seoul"]),
+      [null],
+      struck(["2027-03-06", "19:00", "Show", "Seoul"]),
+      struck(["2027-03-07", "19:00", "Show", "Seoul", "Cancelled"]),
+      [...plain(["2027-03-08", "19:00", "Show", "Seoul"]), ...struck([undefined])],
+      plain(["2027-03-09", "19:00", "Rehearsal", "Seoul"]),
+    ]).toBuffer(),
+  );
+  const strings = strFromU8(files["xl/sharedStrings.xml"]);
+  files["xl/sharedStrings.xml"] = strToU8(
+    strings.replace(/<t[^>]*>Rehearsal<\/t>/, "<r><rPr><strike/></rPr>$&</r>"),
+  );
+  const draft = await read(zipSync(files), "xlsx");
+  const { events } = draft;
+  const flagged = events.filter(({ doubts }) => doubts.some(({ reason }) => reason === "struck_out"));
+  expect(flagged.map(({ date }) => date)).toEqual(["2027-03-06", "2027-03-09"]);
+  expect(events.map(({ cancelled }) => cancelled)).toEqual([false, false, true, false, false]);
+
+  const tour = saved("Date|Time|Event|City\n2027-03-06|19:00|Show|Seoul");
+  const { verdicts } = compare(beginReview(draft, "tour", TOUR_ID), tour);
+  expect(verdicts[1]).toMatchObject({ state: "same", doubts: [{ reason: "struck_out" }] });
 });

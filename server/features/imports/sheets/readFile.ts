@@ -20,7 +20,8 @@ export async function readSheetFile(
   for (const [sheet, table] of tables.entries()) {
     if (sheet !== (choices.sheet ?? sheet)) continue;
     try {
-      const draft = readSheet(await table.read(), tour, choices, { fileName, today, newId: randomUUID });
+      const occasion = { fileName, today, newId: randomUUID };
+      const draft = readSheet(await table.read(), tour, choices, occasion, table.findStruckRows?.());
       const isPlain = draft.events.length > 0 && !draft.layout.columns.some(({ isGuessed }) => isGuessed);
       if (isPlain || draft.events.length > (best?.events.length ?? -1))
         best = { ...draft, layout: { ...draft.layout, sheetNames, sheet } };

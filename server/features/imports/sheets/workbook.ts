@@ -7,10 +7,11 @@ import { readSheet } from "read-excel-file/node";
 
 import { MOST_LINES } from "./textTable";
 
-export type Table = { name: string; read(): Promise<string[][]> };
+export type Table = { name: string; read(): Promise<string[][]>; findStruckRows?(): Set<number> };
 
 /** Where a cell with only a time lies, in a workbook from a Mac and in any other. */
 const DAY_ZEROS = [Date.UTC(1904, 0, 1), Date.UTC(1899, 11, 30)];
+const VALUE = /<(?:\w+:)?(?:v|is)>/;
 const ENTITIES: Record<string, string> = { amp: "&", lt: "<", gt: ">", quot: '"', apos: "'" };
 
 /** A time has no leading zero, as Excel shows it: whoever typed 7:30 may have meant the evening. */
@@ -23,7 +24,8 @@ function textOf(value: unknown): string {
   return instant % DAY === 0 ? dateOf(local) : `${dateOf(local)} ${timeOf(local)}`;
 }
 
-// The library gives the cells. It tells nothing of merged cells or hidden sheets, so those tags are looked up here.
+// The library gives the cells. It tells nothing of merged cells, struck-out text or hidden sheets, so those tags are
+// looked up here.
 
 function tagsIn(xml: string, name: string): Record<string, string | undefined>[] {
   return [...xml.matchAll(new RegExp(`<(?:\\w+:)?${name}((?:\\s+[\\w:]+="[^"]*")+)`, "g"))].map(
@@ -69,18 +71,49 @@ function partOf(bytes: Buffer, path: string): string {
   return part ? strFromU8(part) : "";
 }
 
+/** What stands in each element of this name, with its attributes in front. None of those asked for can hold its like. */
+function elementsIn(xml: string, name: string): string[] {
+  const [, ...elements] = xml.split(new RegExp(`<(?:\\w+:)?${name}(?=[\\s/>])`));
+  const end = new RegExp(`</(?:\\w+:)?${name}>`);
+  return elements.map((element) => element.split(end, 1).join(""));
+}
+
+const attributeOf = (element: string, name: string) =>
+  new RegExp(`^[^>]*?\\s${name}="([^"]*)"`).exec(element)?.[1];
+
+const hasStrike = (xml = "") => /<(?:\w+:)?strike\b(?!\s+val="(?:0|false)")/.test(xml);
+
+/** The rows, counted from 0, in which a cell's font or a part of its text is struck out. */
+function findStruckRows(bytes: Buffer, xml: string): Set<number> {
+  const [styles, strings] = [partOf(bytes, "xl/styles.xml"), partOf(bytes, "xl/sharedStrings.xml")];
+  if (![styles, strings, xml].some(hasStrike)) return new Set();
+  const listed = (list: string, name: string) => elementsIn(elementsIn(styles, list).join(""), name);
+  const fonts = listed("fonts", "font").map(hasStrike);
+  const formats = listed("cellXfs", "xf").map((format) => fonts[Number(attributeOf(format, "fontId"))]);
+  const texts = elementsIn(strings, "si").map(hasStrike);
+  const isStruck = (cell: string) =>
+    formats[Number(attributeOf(cell, "s"))] ||
+    (attributeOf(cell, "t") === "s" ? texts[Number(/v>(\d+)/.exec(cell)?.[1])] : hasStrike(cell));
+  return new Set(
+    elementsIn(xml, "row").flatMap((row, at) =>
+      elementsIn(row, "c").some((cell) => VALUE.test(cell) && isStruck(cell))
+        ? Number(attributeOf(row, "r") ?? at + 1) - 1
+        : [],
+    ),
+  );
+}
+
 /** The sheets of an .xlsx that its author left on show. */
 export function openWorkbook(bytes: Buffer): Table[] {
   const sheets = tagsIn(partOf(bytes, "xl/workbook.xml"), "sheet");
   if (sheets.length === 0) throw new Refusal("unsupported_file");
   const links = tagsIn(partOf(bytes, "xl/_rels/workbook.xml.rels"), "Relationship");
   return sheets.flatMap(({ name = "", id, state = "visible" }, index) => {
+    const readXml = () =>
+      partOf(bytes, posix.resolve("/xl", links.find(({ Id }) => Id === id)?.Target ?? "").slice(1));
     async function read(): Promise<string[][]> {
-      const xml = partOf(
-        bytes,
-        posix.resolve("/xl", links.find(({ Id }) => Id === id)?.Target ?? "").slice(1),
-      );
-      const filled = xml.split(/<\/(?:\w+:)?row>/).filter((row) => /<(?:\w+:)?(?:v|is)>/.test(row));
+      const xml = readXml();
+      const filled = xml.split(/<\/(?:\w+:)?row>/).filter((row) => VALUE.test(row));
       if (filled.length > MOST_LINES) throw new Refusal("too_many_rows");
       const rows = await readSheet(bytes, index + 1).catch(refuseAsDamaged);
       return fillMerged(
@@ -88,6 +121,6 @@ export function openWorkbook(bytes: Buffer): Table[] {
         xml,
       );
     }
-    return state === "visible" ? { name, read } : [];
+    return state === "visible" ? { name, read, findStruckRows: () => findStruckRows(bytes, readXml()) } : [];
   });
 }
