@@ -1,5 +1,6 @@
 // The whole app against what only a phone has. Expo's modules run as they are, down to their native halves.
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
 import { setBackgroundColorAsync } from "expo-system-ui";
@@ -251,4 +252,14 @@ test("the app turns dark with the phone and keeps what is typed, and a choice in
   await press("Auto", "radio");
   await setPhoneTo("dark");
   expect(bars()).toEqual(["light-content", palettes.dark.ground, "unspecified"]);
+});
+
+test("in the dark, the ground behind a screen that slides is dark, in the practice too", async () => {
+  await setPhoneTo("dark");
+  await follow("practice");
+  await see(/1 of 3/);
+  const grounds = screen
+    .UNSAFE_getAllByType(NavigationContainer)
+    .map(({ props }) => props.theme?.colors.background);
+  expect(grounds).toEqual([palettes.dark.ground, palettes.dark.ground]);
 });

@@ -10,6 +10,7 @@ module.exports = {
     roots: ["<rootDir>", "<rootDir>/../dev"],
     testMatch: ["**/*.test.tsx"],
     setupFiles: ["<rootDir>/testing/nativeMocks.js"],
+    setupFilesAfterEnv: ["<rootDir>/testing/strayColors.js"],
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULES})`,
       "/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/",

@@ -27,6 +27,8 @@ test("the iOS and Android bundles export, with the native modules and nothing fr
       (source) => !source.includes("node_modules"),
     );
     expect(ours).toContain("/mobile/src/device/startUp.ts");
+    // Only Babel imports this, and without it a phone would have no colours.
+    expect(ours).toContain("/mobile/src/theme/jsx/jsx-runtime.ts");
     expect(ours.filter((source) => /^\/(dev|server)\/|\/testing\/|\.web\./.test(source))).toEqual([]);
   }
 });

@@ -50,7 +50,7 @@ const draft = { name: "Autumn", legs: asRead(copy.legs[0]), events: asRead(picku
 export const createBackend = () => ({
   server: { info: async () => ({ appleSignIn: false, tileUrl: null }) },
   auth: { requestCode: async () => {}, signInWithCode: async () => ({ token: "the-token", user }) },
-  me: { read: async () => ({ user, entitlement }) },
+  me: { read: async () => ({ user, entitlement }), readCalendarLink: async () => ({ createdAt: null }) },
   tours: {
     list: async () => [{ ...copy.tour, cursor: copy.cursor }],
     read: async (_, { wait }) => (wait ? new Promise(() => {}) : { ...copy, full: true, removed: [] }),
@@ -59,5 +59,8 @@ export const createBackend = () => ({
   invites: { list: async () => [] },
   locations: { list: async () => copy.members.map(({ userId }) => ({ userId, ...position })) },
   documents: { download: async () => new Uint8Array(ticket.sizeBytes) },
-  imports: { read: async () => ({ fileName: "autumn.pdf", draft }) },
+  imports: {
+    read: async () => ({ fileName: "autumn.pdf", draft }),
+    readDocument: async () => ({ fields: { seat: "12A" }, unconfirmedFields: ["seat"] }),
+  },
 });

@@ -2,10 +2,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 
+import { withTheme } from "../theme/withTheme";
+
 export type SwipeProps = Pick<ViewProps, "children" | "style"> & {
   /** How far the finger went sideways, in points. Rightwards is positive. */
   onSwipe: (distance: number) => void;
 };
+
+const GestureRoot = withTheme(GestureHandlerRootView);
 
 export function Swipe({ onSwipe, style, children }: SwipeProps): ReactElement {
   const pan = Gesture.Pan()
@@ -14,13 +18,13 @@ export function Swipe({ onSwipe, style, children }: SwipeProps): ReactElement {
     .failOffsetY([-14, 14])
     .onEnd(({ translationX }, isComplete) => isComplete && onSwipe(translationX));
   return (
-    <GestureHandlerRootView style={[styles.root, style]}>
+    <GestureRoot style={[styles.root, style]}>
       <GestureDetector gesture={pan}>
         <View collapsable={false} style={styles.area}>
           {children}
         </View>
       </GestureDetector>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -2,6 +2,7 @@ import {
   NavigationContainer,
   NavigationIndependentTree,
   useNavigationContainerRef,
+  useTheme,
 } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
@@ -22,6 +23,7 @@ const STEP_OF_SCREEN: Record<string, Step> = { Today: "pickup", Changes: "change
 export function PracticeTour({ onReplay, onLeave }: Props): ReactElement {
   const { store, fileStore, ticket } = useSampleTour();
   const navigation = useNavigationContainerRef<StackRoutes>();
+  const theme = useTheme();
   const [step, setStep] = useState<Step>("pickup");
   const { tourId, id: documentId } = ticket;
   const overToday = {
@@ -37,7 +39,12 @@ export function PracticeTour({ onReplay, onLeave }: Props): ReactElement {
       <StoreContext value={store}>
         <SavedFilesProvider fileStore={fileStore}>
           <NavigationIndependentTree>
-            <NavigationContainer ref={navigation} documentTitle={{ enabled: false }} onStateChange={follow}>
+            <NavigationContainer
+              ref={navigation}
+              theme={theme}
+              documentTitle={{ enabled: false }}
+              onStateChange={follow}
+            >
               <ScreenStack>
                 <Stack.Screen name="Tabs" component={TodayAlone} />
                 {tourScreens}
