@@ -3,6 +3,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { NavigationContainer } from "@react-navigation/native";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Directory, File, Paths } from "expo-file-system";
+import { NavigationBar } from "expo-navigation-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { AppState, DeviceEventEmitter, Linking, Platform, StatusBar } from "react-native";
 
@@ -231,6 +232,7 @@ test("when the system ends the WebView, the ticket is drawn again at the same pa
 test("the app turns dark with the phone and keeps what is typed, and a choice in Settings overrules the phone", async () => {
   const bars = () => [
     screen.UNSAFE_getByType(StatusBar).props.barStyle,
+    screen.UNSAFE_getByType(NavigationBar).props.style,
     setBackgroundColorAsync.mock.lastCall[0],
     mockPhone.override,
   ];
@@ -243,15 +245,15 @@ test("the app turns dark with the phone and keeps what is typed, and a choice in
   expect(notes).toBeOnTheScreen();
   expect(notes).toHaveDisplayValue("Gate 3");
   expect(notes).toHaveStyle({ color: palettes.dark.inkText });
-  expect(bars()).toEqual(["light-content", palettes.dark.ground, "unspecified"]);
+  expect(bars()).toEqual(["light-content", "light", palettes.dark.ground, "unspecified"]);
 
   await press("Save changes");
   await follow("settings");
   await press("Light", "radio");
-  expect(bars()).toEqual(["dark-content", palettes.light.ground, "light"]);
+  expect(bars()).toEqual(["dark-content", "dark", palettes.light.ground, "light"]);
   await press("Auto", "radio");
   await setPhoneTo("dark");
-  expect(bars()).toEqual(["light-content", palettes.dark.ground, "unspecified"]);
+  expect(bars()).toEqual(["light-content", "light", palettes.dark.ground, "unspecified"]);
 });
 
 test("in the dark, the ground behind a screen that slides is dark, in the practice too", async () => {

@@ -16,5 +16,6 @@ jest.mock("react-native-worklets", () => require("react-native-worklets/lib/modu
 jest.mock("react-native-reanimated", () => require("react-native-reanimated/mock"));
 
 // These ship none, and fail as they load.
+jest.mock("expo-navigation-bar", () => ({ NavigationBar: () => null }));
 jest.mock("expo-sensors", () => ({ Magnetometer: { isAvailableAsync: async () => false } }));
 jest.mock("react-native-webview", () => ({ WebView: "WebView" }));

@@ -64,7 +64,7 @@ export function decideErasure({ role, field, present, newestEntry }: Attempt, sa
   return { erasure: { fields: erasedFieldsOf(entry), present }, entry };
 }
 
-export function eraseValues<Entry extends Values>({ fields, present }: Erasure, entry: Entry): Entry {
+function eraseValues<Entry extends Values>({ fields, present }: Erasure, entry: Entry): Entry {
   const field = entryNamesOf(fields).find((name) => name === entry.field);
   if (!field) return entry;
   const isPresent = present !== null && entry.newValue === textOf(present, field);

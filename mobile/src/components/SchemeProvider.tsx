@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useLayoutEffect } from "react";
 import { useColorScheme } from "react-native";
@@ -12,11 +13,14 @@ type Props = { choice: Scheme | null; children: ReactNode };
 export function SchemeProvider({ choice, children }: Props): ReactElement {
   const isDeviceDark = useColorScheme() === "dark";
   const scheme = choice ?? (isDeviceDark ? "dark" : "light");
+  const barInk = scheme === "dark" ? "light" : "dark";
   useLayoutEffect(() => chooseScheme(choice), [choice]);
   useLayoutEffect(() => paintRoot(scheme), [scheme]);
   return (
     <SchemeContext value={scheme}>
-      <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+      <StatusBar style={barInk} />
+      {/* React Native colours Android's three buttons only once, as the phone is set at launch. */}
+      <NavigationBar style={barInk} />
       {children}
     </SchemeContext>
   );
