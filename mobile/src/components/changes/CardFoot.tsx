@@ -41,5 +41,5 @@ export function CardFoot({ history, ...save }: CardProps): ReactElement | null {
 
 const styles = StyleSheet.create({
   foot: { paddingLeft: 16, paddingRight: 14, paddingBottom: 10, marginTop: -2 },
-  names: { flexGrow: 1, flexBasis: 160 },
+  names: { flexGrow: 1, flexBasis: 136 },
 });

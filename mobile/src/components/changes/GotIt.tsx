@@ -51,5 +51,5 @@ export function GotIt({ tourId, events }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   foot: { paddingVertical: 8, paddingLeft: 16, paddingRight: 12, backgroundColor: colors.changedTint },
-  words: { flexGrow: 1, flexBasis: 160, maxWidth: "100%" },
+  words: { flexGrow: 1, flexBasis: 136, maxWidth: "100%" },
 });

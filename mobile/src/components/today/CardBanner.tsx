@@ -5,7 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { useFormat } from "../../hooks/app/useFormat";
 import { useOpenEvent } from "../../hooks/event/useOpenEvent";
-import { colors, sizes } from "../../theme";
+import { colors, sizes, TIGHT_SCALING } from "../../theme";
 import { airportsText, dayAndTime, joined } from "../../utils/eventText";
 import { WhyCancelled } from "../changes/WhyCancelled";
 import { Icon } from "../ui/Icon";
@@ -55,7 +55,7 @@ function CardBanner({ event, headline, children }: Props): ReactElement {
     <Touchable testID="card-banner" onPress={() => openEvent(event)} style={styles.banner}>
       <Icon name="close-circle" size={28} color="danger" />
       <Column grow>
-        <Text font="h3" color="danger" numberOfLines={2}>
+        <Text font="h3" color="danger" numberOfLines={2} maxFontSizeMultiplier={TIGHT_SCALING}>
           {headline}
         </Text>
         <Text font="sub" color="body">

@@ -55,6 +55,6 @@ const styles = StyleSheet.create({
   },
   arrival: { alignItems: "flex-end", marginLeft: "auto" },
   // Without a basis, its growing lines would take a whole row on a phone.
-  path: { flexGrow: 1, flexBasis: 32 },
+  path: { flexGrow: 1, flexBasis: 44 },
   line: { flexGrow: 1, height: 2, borderRadius: 1, backgroundColor: colors.path },
 });
