@@ -2,7 +2,7 @@
 // A browser fills in the theme's variables anywhere, and a phone only in the components of src/theme/jsx.
 // So every test fails in which one reaches a native view, or a library that reads it as a colour.
 const strays = new Set();
-const searched = new WeakSet();
+let searched = new WeakSet();
 
 const isPlainData = (value) => Array.isArray(value) || (value?.constructor === Object && !value.$$typeof);
 
@@ -45,6 +45,7 @@ jest.mock("react-native/Libraries/StyleSheet/processColor", () =>
 function takeStrayColors() {
   const found = [...strays];
   strays.clear();
+  searched = new WeakSet();
   return found;
 }
 
