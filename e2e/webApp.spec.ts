@@ -4,6 +4,7 @@ import path from "node:path";
 
 import { scratchFolder } from "../dev/processes";
 import { waitUntilInstalled } from "./support/app";
+import { dayRow, morningOnTour } from "./support/offline";
 import { serve } from "./support/server";
 import { expect, test } from "./support/test";
 
@@ -90,4 +91,22 @@ test("a maintenance page that answers during an install is not kept in the app's
   await writeFile(index, released);
   expect(await outcomeOfInstalling()).toBe("installed");
   await server.close();
+});
+
+test("Today shows without the other screens' script, and a screen that lacks it can be tried again", async ({
+  people,
+  t,
+  allowProblem,
+}) => {
+  allowProblem(/script did not load/);
+  const { page, pickup } = await morningOnTour(people);
+  await page.route("**/laterScreens-*.js", (route) => route.abort("internetdisconnected"));
+  await page.reload();
+  await expect(dayRow(page, pickup.title)).toBeVisible();
+  await page.getByTestId("tab-crew").click();
+  await expect(page.getByText(t("common.crashed.title"))).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByRole("button", { name: t("common.retry") }).click();
+  await expect(page.getByText("Mina Park").filter({ visible: true }).first()).toBeVisible();
 });

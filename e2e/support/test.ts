@@ -98,6 +98,8 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
         const page = await visit({ language: account.locale, storageState, ...options });
         await untilToursAreRead(page.context());
         if (!options.path) await expect(page.getByTestId("tab-today")).toBeVisible();
+        // With no service worker, a test that goes offline at once would lack this script. Its tag goes once it has run.
+        await expect(page.locator('script[src*="/laterScreens-"]')).toHaveCount(0);
         return page;
       },
     });

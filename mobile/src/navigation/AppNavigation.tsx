@@ -7,6 +7,7 @@ import {
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
+import { LaterScreen, LaterScreensFetcher } from "./LaterScreen";
 import { linking } from "./linking";
 import { accountScreens, ScreenStack, Stack, tourScreens } from "./Stack";
 import { Tabs } from "./Tabs";
@@ -17,11 +18,8 @@ import { isWebPage } from "../device/build";
 import { useNotificationTaps } from "../hooks/changes/useNotificationTaps";
 import { useSharingUpkeep } from "../hooks/location/useSharingUpkeep";
 import { useFeedback } from "../hooks/ui/useFeedback";
-import { CodeScreen } from "../screens/CodeScreen";
 import { JoinScreen } from "../screens/JoinScreen";
 import { PracticeScreen } from "../screens/PracticeScreen";
-import { ProfileScreen } from "../screens/ProfileScreen";
-import { ServerScreen } from "../screens/ServerScreen";
 import { WelcomeScreen } from "../screens/WelcomeScreen";
 import { palettes } from "../theme/palettes";
 import { useScheme } from "../theme/scheme";
@@ -65,16 +63,17 @@ export function AppNavigation(): ReactElement {
         {stage === "tours" && <Stack.Screen name="Tabs" component={Tabs} />}
         {stage === "tours" && tourScreens}
         {stage === "tours" && accountScreens}
-        {stage === "tours" && <Stack.Screen name="Practice" component={PracticeScreen} />}
+        {stage === "tours" && <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />}
         <Stack.Group navigationKey={stage}>
-          {stage === "signIn" && <Stack.Screen name="Welcome" component={WelcomeScreen} />}
-          {stage === "signIn" && <Stack.Screen name="Code" component={CodeScreen} />}
-          {stage !== "signIn" && <Stack.Screen name="Profile" component={ProfileScreen} />}
-          <Stack.Screen name="Join" component={JoinScreen} />
-          {!isWebPage && <Stack.Screen name="Server" component={ServerScreen} />}
+          {stage === "signIn" && <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />}
+          {stage === "signIn" && <Stack.Screen name="Code" component={LaterScreen} />}
+          {stage !== "signIn" && <Stack.Screen name="Profile" component={LaterScreen} />}
+          <Stack.Screen name="Join" getComponent={() => JoinScreen} />
+          {!isWebPage && <Stack.Screen name="Server" component={LaterScreen} />}
         </Stack.Group>
       </ScreenStack>
       {stage === "tours" && isReady && <Notices />}
+      {isReady && <LaterScreensFetcher />}
     </NavigationContainer>
   );
 }

@@ -1,15 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
+import { LaterScreen } from "./LaterScreen";
 import { RestingTab } from "./RestingTab";
 import { withErrorBoundary } from "./ScreenErrorBoundary";
 import { TabBar } from "./TabBar";
 import { useAppState } from "../hooks/app/useAppState";
-import { CrewScreen } from "../screens/CrewScreen";
-import { DocumentsScreen } from "../screens/DocumentsScreen";
-import { SettingsScreen } from "../screens/SettingsScreen";
 import { TodayScreen } from "../screens/TodayScreen";
-import { ToursScreen } from "../screens/ToursScreen";
 import type { TabRoutes } from "../types/navigation";
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -25,10 +22,10 @@ export function Tabs(): ReactElement {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Tours" component={ToursScreen} />
-      <Tab.Screen name="Documents" component={DocumentsScreen} />
-      <Tab.Screen name="Crew" component={CrewScreen} />
-      <Tab.Screen name="Settings" component={SettingsScreen} />
+      <Tab.Screen name="Tours" component={LaterScreen} />
+      <Tab.Screen name="Documents" component={LaterScreen} />
+      <Tab.Screen name="Crew" component={LaterScreen} />
+      <Tab.Screen name="Settings" component={LaterScreen} />
     </Tab.Navigator>
   );
 }
