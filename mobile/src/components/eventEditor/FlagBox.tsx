@@ -8,6 +8,7 @@ import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { sizes } from "../../theme";
 import { Icon } from "../ui/Icon";
+import { memoPressable } from "../ui/memoPressable";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
@@ -23,16 +24,23 @@ type Props = {
 export function FlagBox({ form, flag, field, named }: Props): ReactElement {
   const { t } = useTranslation();
   const say = useToast();
-  const checked = form.isFlagged(flag);
-  const isAutomatic = automaticFlags(form.values).includes(flag);
+  const toggle = () =>
+    automaticFlags(form.values).includes(flag)
+      ? say(t("editor.flag.needsValue"), { failed: true })
+      : form.toggleFlag(flag);
+  return <Box field={field} named={named} checked={form.isFlagged(flag)} onPress={toggle} />;
+}
+
+type BoxProps = Pick<Props, "field" | "named"> & { checked: boolean; onPress: () => void };
+
+const Box = memoPressable(function Box({ field, named, checked, onPress }: BoxProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <Touchable
       role="checkbox"
       aria-checked={checked}
       aria-label={t("editor.flag.label", { field })}
-      onPress={() =>
-        isAutomatic ? say(t("editor.flag.needsValue"), { failed: true }) : form.toggleFlag(flag)
-      }
+      onPress={onPress}
       style={[styles.box, named && styles.named]}
     >
       <Text
@@ -49,7 +57,7 @@ export function FlagBox({ form, flag, field, named }: Props): ReactElement {
       />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   box: {

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
+import { memoPressable } from "./memoPressable";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { type Color, colors, radii, shadows, sizes } from "../../theme";
@@ -34,7 +35,7 @@ type Props = Omit<TouchableProps, "children"> & {
   busy?: boolean;
 };
 
-export function Button(props: Props): ReactElement {
+export const Button = memoPressable(function Button(props: Props): ReactElement {
   const { label, icon, kind = "tint", size = "medium", grow, busy, disabled, style, ...rest } = props;
   const { color = LABEL_COLORS[kind], ...touchable } = rest;
   return (
@@ -51,7 +52,7 @@ export function Button(props: Props): ReactElement {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

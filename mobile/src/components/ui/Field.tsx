@@ -10,6 +10,7 @@ import {
 
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
+import { memoPressable } from "./memoPressable";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { isWebPage } from "../../device/build";
@@ -125,7 +126,7 @@ type PickerFieldProps = FrameProps & {
 };
 
 /** A field whose value is chosen elsewhere, such as in a sheet. */
-export function PickerField(props: PickerFieldProps): ReactElement {
+export const PickerField = memoPressable(function PickerField(props: PickerFieldProps): ReactElement {
   const { value, placeholder, icon = "chevron-down", trailing, onPress, testID, ...frame } = props;
   const Target = onPress ? Touchable : View;
   const control = (
@@ -141,7 +142,7 @@ export function PickerField(props: PickerFieldProps): ReactElement {
     </Target>
   );
   return <Frame {...frame} control={control} />;
-}
+});
 
 const styles = StyleSheet.create({
   alone: {

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
+import { memoPressable } from "./memoPressable";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { colors, radii, shadows, sizes } from "../../theme";
@@ -13,7 +14,13 @@ type Props = Omit<TouchableProps, "children"> & {
   selected?: boolean;
 };
 
-export function Pill({ label, icon, selected, style, ...props }: Props): ReactElement {
+export const Pill = memoPressable(function Pill({
+  label,
+  icon,
+  selected,
+  style,
+  ...props
+}: Props): ReactElement {
   const color = selected ? "white" : "body";
   return (
     <Touchable
@@ -28,7 +35,7 @@ export function Pill({ label, icon, selected, style, ...props }: Props): ReactEl
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   pill: {
