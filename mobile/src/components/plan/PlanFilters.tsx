@@ -3,11 +3,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
+import { PlanSearch } from "./PlanSearch";
 import { useFormat } from "../../hooks/app/useFormat";
 import type { Plan } from "../../hooks/plan/usePlanRows";
 import { joined } from "../../utils/eventText";
-import { TextField } from "../ui/Field";
-import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Layout";
 import { Pill } from "../ui/Pill";
 import { SectionTitle } from "../ui/SectionTitle";
@@ -63,29 +62,10 @@ export function PlanFilters({ plan, today, onSearch }: Props): ReactElement {
             />
           </View>
         )}
-        <TextField
-          alone
-          role="searchbox"
-          label={t("editor.plan.search")}
-          placeholder={t("editor.plan.searchExample")}
-          value={filter.search}
-          onChangeText={(search) => changeFilter({ search })}
+        <PlanSearch
+          search={filter.search}
+          onChange={(search) => changeFilter({ search })}
           onFocus={onSearch}
-          enterKeyHint="search"
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          accessory={
-            filter.search !== "" && (
-              <IconButton
-                icon="close-circle"
-                color="muted"
-                label={t("editor.plan.clearSearch")}
-                onPress={() => changeFilter({ search: "" })}
-              />
-            )
-          }
-          style={styles.search}
         />
       </Row>
       {parties.length > 0 && toDo && (
@@ -113,5 +93,4 @@ export function PlanFilters({ plan, today, onSearch }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   views: { flexGrow: 1, flexBasis: 200, maxWidth: "100%" },
-  search: { flexGrow: 5, flexBasis: 220, maxWidth: "100%" },
 });

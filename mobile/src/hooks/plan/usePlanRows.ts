@@ -6,7 +6,7 @@ import { whichAreFound } from "@lobbycall/domain/planning/findEvents";
 import { rowsByDay, rowsByLeg } from "@lobbycall/domain/planning/planRows";
 import { toDoOf } from "@lobbycall/domain/planning/toDo";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { useCallback, useDeferredValue, useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 
 import type { EditorTarget } from "./useEditorPane";
 import { useMe } from "../account/useMe";
@@ -44,8 +44,7 @@ export function usePlanRows(copy: TourCopy, today: string, editing?: EditorTarge
   const mayPlan = mayNow(copy.tour, "plan");
   const { openId, ...legChoice } = useOpenLeg(copy, today, editing);
   const [filter, setFilter] = useState(WHOLE_PLAN);
-  // A typed letter shows at once, and the list follows it.
-  const search = useDeferredValue(filter.search.trim());
+  const search = filter.search.trim();
   const party = copy.parties.find(({ id }) => id === filter.partyId);
   const toDo = useMemo(() => (mayPlan ? toDoOf(shelf, today, now) : null), [mayPlan, shelf, today, now]);
   const shownToDo = filter.view === "toDo" ? toDo : null;
