@@ -88,9 +88,9 @@ test("the editors of a planned tour", async ({ people, shot, t }) => {
     "United States",
   ];
   await textbox(page, t("editor.event.flightNumber")).fill("KE17");
-  await button(page, /^Incheon/).click();
+  await button(page, /\(ICN\)$/).click();
   await shot(page, "event-editor-flight", { typed });
-  await button(page, /^Los Angeles International/).click();
+  await button(page, /\(LAX\)$/).click();
   await textbox(page, t("editor.when.journey.start")).fill("2030");
   await textbox(page, t("editor.when.journey.end")).fill("0030");
   await picker(page, t("editor.people.travellers.label")).scrollIntoViewIfNeeded();
