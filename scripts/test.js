@@ -34,7 +34,8 @@ const CHECKS = [
     "bench",
     "scripts",
   ],
-  ["knip/bin/knip.js", "--cache"],
+  // With its cache, knip can call an export unused that is imported.
+  ["knip/bin/knip.js"],
   ["prettier/bin/prettier.cjs", "--check", ".", ...CACHED],
   ["secretlint/bin/secretlint.js", "--secretlintignore=.gitignore", "**/*"],
 ];
