@@ -11,6 +11,7 @@ import { App } from "./App";
 import { newId } from "./src/device/newId";
 import { getRunningApp } from "./src/store/runningApp";
 import { palettes } from "./src/theme/palettes";
+import { edit, planPickup } from "./testing/plannedPickup";
 import { SIGN_IN_CODE } from "../dev/memoryBackend/accounts";
 import { createMemoryServer } from "../dev/memoryBackend/memoryBackend";
 
@@ -66,7 +67,6 @@ const filesIn = (folder) =>
   );
 const allFiles = () => [Paths.document, Paths.cache].flatMap(filesIn);
 const allStored = async () => JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
-const edit = (set) => ({ editId: newId(), set });
 
 async function press(name, role = "button") {
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
@@ -100,23 +100,7 @@ function launch(path) {
 }
 
 async function planTour() {
-  const { token } = await mockServer({}).auth.signInWithCode({
-    email: `${newId()}@example.com`,
-    code: SIGN_IN_CODE,
-  });
-  const legId = newId();
-  [manager, tourId, pickupId] = [mockServer({ token }), newId(), newId()];
-  await manager.tours.create({ id: tourId, name: "Spring", defaultTimezone: "Asia/Seoul" });
-  await manager.legs.edit(
-    tourId,
-    legId,
-    edit({ city: "Seoul", countryCode: "KR", startDate: "2027-03-04", endDate: "2027-03-06" }),
-  );
-  await manager.events.edit(
-    tourId,
-    pickupId,
-    edit({ legId, type: "pickup", title: "Van to Incheon", startLocal: "2027-03-05T08:00" }),
-  );
+  ({ manager, tourId, pickupId } = await planPickup(mockServer, "Van to Incheon"));
   ticket = await manager.documents.upload(
     tourId,
     { date: "2027-03-05", kind: "ticket", uploadId: newId() },

@@ -95,6 +95,12 @@ describe("a change concerns", () => {
     expect(t.chase(moved)).toEqual([4, "ana", "ben", "cleo", "dae"]);
   });
 
+  it("only the promoter who is put on an event, unless the same save changes more", () => {
+    const [alone, withMore] = [withCall([]), withCall([])];
+    expect(alone.chase(alone.change({ connectedUserIds: ["pia"] }))).toEqual([1, "pia"]);
+    expect(withMore.chase(withMore.change({ ...at("07:30"), connectedUserIds: ["pia"] }))[0]).toBe(5);
+  });
+
   it("the people that a deleted event had, and only the holder of a ticket", () => {
     const t = withCall(["ana", "ben", "pia"]);
     expect(t.chase(t.upload("ben"))).toEqual([1, "ben"]);

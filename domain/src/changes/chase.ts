@@ -1,9 +1,11 @@
-import { concernIn, heldEntries, listOf } from "./concern";
+import { concernIn, heldEntries, listOf, withOwnIds } from "./concern";
 import { isRemoval, isUnseen } from "./feed";
 import { byPresentEvent, type NetChange, netChanges } from "./net";
+import { promoterIdsOf } from "../crew/nobody";
 import { itineraryOf } from "../day/itinerary";
 import { compareEvents, compareText } from "../day/order";
 import { EMPTY_DETAILS } from "../events/fields";
+import { except } from "../parties/roster";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
@@ -19,9 +21,20 @@ export type Chase = { concerned: number; left: Unreached[] };
 const byName = (a: Unreached, b: Unreached) =>
   compareText(a.member.displayName ?? "", b.member.displayName ?? "");
 
+/** A promoter who comes or goes changes nobody else's day. */
+function whomToReach(entry: ChangeEntry, copy: TourCopy): (member: Member) => boolean {
+  const isConcerned = concernIn(copy).whomItConcerns(entry);
+  if (entry.field !== "connectedUserIds") return isConcerned;
+  const toOwnIds = withOwnIds(copy.members);
+  const [before, after] = [toOwnIds(listOf(entry.oldValue)), toOwnIds(listOf(entry.newValue))];
+  const moved = [...except(before, after), ...except(after, before)];
+  if (except(moved, promoterIdsOf(copy.members)).length > 0) return isConcerned;
+  return (member) => moved.includes(member.userId) && isConcerned(member);
+}
+
 /** For a planner's copy. The author does not count, and `userId`, who is reading about it, has seen it. */
 export function chaseOf(entries: ChangeEntry[], copy: TourCopy, userId: string): Chase {
-  const audiences = entries.map(concernIn(copy).whomItConcerns);
+  const audiences = entries.map((entry) => whomToReach(entry, copy));
   const concerned = copy.members.flatMap((member) => {
     const theirs = entries.filter(
       ({ changedBy }, index) => changedBy !== member.userId && audiences[index]?.(member),

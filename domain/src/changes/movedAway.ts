@@ -7,7 +7,8 @@ import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import { dateOf } from "../time/dates";
 
-function dayBefore({ field, oldValue, newValue, alsoReplaced }: ChangeEntry): string | null {
+/** The day from which an entry moved its event, if it did. */
+export function dayBefore({ field, oldValue, newValue, alsoReplaced }: ChangeEntry): string | null {
   if (field !== "startLocal") return field === "date" ? oldValue : null;
   // An entry of release 1.0 has only the two starts, and a night bus is not listed under the day of its start.
   const isOtherDay = oldValue && newValue && dateOf(oldValue) !== dateOf(newValue);

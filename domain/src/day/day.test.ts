@@ -164,6 +164,11 @@ test("a tour is over after its last event and its last leg, and one without even
   expect(isTourOver(tourOf([]), march(20))).toBe(false);
 });
 
+test("a promoter is not told that the tour is over after their own last day", () => {
+  const theirs = tourOf([show("show", "3 20:00 Seoul")]);
+  expect(isTourOver({ ...theirs, tour: { ...theirs.tour, role: "promoter" } }, march(6))).toBe(false);
+});
+
 test("a tour is indexed again only when its records or its reader change", () => {
   const copy = aCopy({ events: [pickup("van", "5 07:30 Seoul", null, { connectedUserIds: [ME] })] });
   expect(itineraryOf({ ...copy, unseenChanges: 1 }, ME)).toBe(itineraryOf(copy, ME));

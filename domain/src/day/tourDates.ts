@@ -1,6 +1,7 @@
 import type { Scope } from "./day";
 import type { Itinerary } from "./itinerary";
 import { compareLegs } from "./order";
+import { may } from "../access/permissions";
 
 /** The dates that have something on them, in order. */
 export function busyDates({ listed, ending, isMine }: Itinerary, scope: Scope): string[] {
@@ -8,10 +9,10 @@ export function busyDates({ listed, ending, isMine }: Itinerary, scope: Scope): 
   return [...new Set(days.map(([date]) => date))].sort();
 }
 
-/** Whether the tour's last event and last leg both lie before today. */
-export function isTourOver({ listed, ending, legs }: Itinerary, today: string): boolean {
+/** Whether the tour's last event and last leg both lie before today. A promoter has only a part, and cannot tell. */
+export function isTourOver({ tour, listed, ending, legs }: Itinerary, today: string): boolean {
   const dates = [...listed.keys(), ...ending.keys(), ...legs.map((leg) => leg.endDate)];
-  return listed.size > 0 && dates.every((date) => date < today);
+  return may(tour.role, "seeEverything") && listed.size > 0 && dates.every((date) => date < today);
 }
 
 /** The cities of a date in the order of travel: one, or two on the day of a move. */

@@ -36,3 +36,11 @@ test.each(DAYS)("a spreadsheet's row %s", (_name, date, people) => {
   const [{ after }] = compare(review, tour, partiesOn).verdicts;
   expect(new Set(after.connectedUserIds)).toEqual(new Set(people));
 });
+
+test("a copy of a day that is over leaves out whoever was replaced since, and keeps its guests", () => {
+  for (const now of ["2027-03-06", "2027-03-08"]) {
+    const options = { partiesOn: partiesByDay(tour, Date.parse(now)) };
+    const { connectedUserIds } = copyEventTo("2027-03-08", tour.events[0], tour, options).fields;
+    expect(connectedUserIds).toEqual([guest.userId, THEO]);
+  }
+});

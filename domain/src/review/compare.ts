@@ -72,7 +72,7 @@ function lackingIn(events: TourEvent[], verdicts: Verdict[]): TourEvent[] {
 /** Sets a draft beside the tour that it is added to. Without one, all of it is new. */
 export function compare(
   review: Review,
-  tour: KnownTour = NO_TOUR,
+  tour: KnownTour & Partial<Pick<TourCopy, "changes" | "earlierChanges">> = NO_TOUR,
   partiesOn: PartiesOn = () => tour.parties,
 ): Comparison {
   const newParties = review.newParties.map((party) => ({
@@ -81,7 +81,8 @@ export function compare(
     userIds: [],
   }));
   const roster = { members: tour.members, parties: [...tour.parties, ...newParties] };
-  const matches = matchEvents(review.events, tour.events);
+  const { changes = [], earlierChanges = [] } = tour;
+  const matches = matchEvents(review.events, tour.events, [...changes, ...earlierChanges]);
   const legs = new Map<string, LegVerdict>(
     tour.legs.map((leg) => [leg.id, { before: leg, after: leg, drafted: null }]),
   );

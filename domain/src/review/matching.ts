@@ -1,7 +1,9 @@
 import { groupedBy } from "./grouped";
+import { dayBefore } from "../changes/movedAway";
 import { startDateOf } from "../editor/retime";
 import { airportCodeIn } from "../places/airportCode";
 import { searchKey } from "../places/searchKey";
+import type { ChangeEntry } from "../schemas/change";
 import type { EventFields, TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import type { DraftEvent } from "../schemas/import";
@@ -70,7 +72,11 @@ function likeness(pair: Pair): number {
 }
 
 /** For each row that is an event of the tour, that event. The surest pairs are taken first, and each only once. */
-export function matchEvents(draftEvents: DraftEvent[], tourEvents: TourEvent[]): Map<string, TourEvent> {
+export function matchEvents(
+  draftEvents: DraftEvent[],
+  tourEvents: TourEvent[],
+  entries: ChangeEntry[],
+): Map<string, TourEvent> {
   const matches = new Map<string, TourEvent>();
   if (tourEvents.length === 0) return matches;
   const taken = new Set<string>();
@@ -111,6 +117,15 @@ export function matchEvents(draftEvents: DraftEvent[], tourEvents: TourEvent[]):
     (pair) => startTogether(pair) && haveOneName(pair) && pair.row.of.date !== pair.event.of.date,
   );
   pairUp(({ of }) => of.date, arePlainlyOne);
+
+  // An older sheet still has an event on the day that it was moved from.
+  const moves = groupedBy(entries.filter(dayBefore), ({ eventId }) => eventId);
+  const wasOnThatDay = ({ row, event }: Pair) =>
+    (moves.get(event.of.id) ?? []).some((entry) => dayBefore(entry) === row.of.date);
+  pairUp(
+    ({ of }) => "source" in of || moves.has(of.id),
+    (pair) => Boolean(pair.row.of.row) && arePlainlyOne(pair) && wasOnThatDay(pair),
+  );
 
   // Looser likenesses count only in a sheet that has most of what the tour has of that type, on the days it spans.
   // A list of interviews renames no dinner, and next week's sheet moves nothing out of this week.

@@ -4,7 +4,8 @@ import { expect, test } from "vitest";
 import { exportRows } from "./exportRows";
 import { ROUTING, scheduleOf } from "./testing/sampleSheets";
 import { BAND, EMPTY_TOUR, MINA, reviewOf, saved, THEO } from "./testing/sheetReview";
-import { endAfter } from "../editor/retime";
+import { eventEntries } from "../changes/entries";
+import { endAfter, movedByDays } from "../editor/retime";
 import { withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
 import { EVENT_FIELD_NAMES } from "../events/fields";
@@ -58,6 +59,21 @@ test("a show that moves to another day or city is the same show, and its old add
     "leg London",
     "leg Lyon",
   ]);
+});
+
+test("an older sheet does not double an event that was moved to a day beyond it", () => {
+  const sheet = scheduleOf(17);
+  const tour = saved(sheet);
+  const save = {
+    editId: uuid(90),
+    changedAt: "2027-03-01T00:00:00.000Z",
+    author: { userId: MINA, name: "Mina" },
+  };
+  tour.events.forEach((event, at) => {
+    const moved = { ...event, ...movedByDays(event, 5) };
+    const later = { ...tour, events: tour.events.with(at, moved), changes: eventEntries(event, moved, save) };
+    expect(news(sheet, later)).toEqual([expect.stringMatching(`^changed ${event.title} date`)]);
+  });
 });
 
 test("another party's sheet, another list and another week change nothing that the tour has", () => {

@@ -8,6 +8,7 @@ import { catchUpInBackground, getRunningApp } from "./runningApp";
 import { SIGN_IN_CODE } from "../../../dev/memoryBackend/accounts";
 import { createMemoryServer } from "../../../dev/memoryBackend/memoryBackend";
 import { Unreachable } from "../../api/unreachable";
+import { edit, planPickup } from "../../testing/plannedPickup";
 import { runWhileClosed } from "../device/backgroundTask";
 import { deviceFileStore } from "../device/fileStore";
 import { newId } from "../device/newId";
@@ -65,7 +66,6 @@ jest.mock("../device/sha256", () => ({
 
 const runningSyncs = () => [...mockPhone.syncs].filter(({ aborted }) => !aborted).length;
 const runTask = () => defineTask.mock.lastCall[1]({});
-const edit = (set) => ({ editId: newId(), set });
 
 function pdf(text) {
   const bytes = Uint8Array.from(`%PDF-1.4\n% ${text}\n%%EOF\n`, (letter) => letter.charCodeAt(0));
@@ -80,30 +80,14 @@ async function inAnotherLaunch(act) {
   return Promise.resolve(act(store)).finally(stop);
 }
 
-const [tourId, legId, pickupId] = [newId(), newId(), newId()];
+let manager, tourId, pickupId;
 const movePickup = (time) =>
   manager.events.edit(tourId, pickupId, edit({ startLocal: `2027-03-05T${time}` }));
 const pickupIn = (store) => store.getState().copies[tourId].events[0];
-let manager;
 
 beforeAll(async () => {
   AppState.currentState = "background";
-  const { token } = await mockServer({}).auth.signInWithCode({
-    email: "marcus@example.com",
-    code: SIGN_IN_CODE,
-  });
-  manager = mockServer({ token });
-  await manager.tours.create({ id: tourId, name: "Spring", defaultTimezone: "Asia/Seoul" });
-  await manager.legs.edit(
-    tourId,
-    legId,
-    edit({ city: "Seoul", countryCode: "KR", startDate: "2027-03-04", endDate: "2027-03-06" }),
-  );
-  await manager.events.edit(
-    tourId,
-    pickupId,
-    edit({ legId, type: "pickup", title: "Van", startLocal: "2027-03-05T08:00" }),
-  );
+  ({ manager, tourId, pickupId } = await planPickup(mockServer, "Van"));
   const inviteCode = await manager.invites.create(tourId, { role: "editor" });
 
   await inAnotherLaunch(async (store) => {

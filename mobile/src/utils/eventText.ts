@@ -12,6 +12,10 @@ export type Wording = { t: TFunction; format: Format };
 export const joined = (parts: (string | false | null | undefined)[], by = " · ") =>
   parts.filter(Boolean).join(by);
 
+/** "16:00 KST → Seoul Arena" */
+export const withDestination = (text: string, destination: string | null): string =>
+  joined([text, destination], " → ");
+
 /** "+1" or "−1" for a time on another date than the one that it is shown under. */
 export function dayMark(local: string, shownUnder: string): string {
   const days = daysBetween(shownUnder, dateOf(local));

@@ -7,6 +7,7 @@ import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 import type { TFunction } from "i18next";
 
+import { countryName } from "./cityText";
 import type { Format } from "./format";
 import { fields } from "../i18n/en/fields";
 
@@ -58,6 +59,8 @@ export function fieldValue(
     case "endTimezone":
     case "defaultTimezone":
       return text.replaceAll("_", " ");
+    case "countryCode":
+      return countryName(text, format.locale);
     case "type":
       return t(`common.types.${eventTypeSchema.safeParse(text).data ?? "other"}`);
     case "cancelled":

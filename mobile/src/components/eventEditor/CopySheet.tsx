@@ -14,7 +14,7 @@ import { useConfirm } from "../../hooks/ui/useFeedback";
 import { useFirstFew } from "../../hooks/ui/useFirstFew";
 import { useTask } from "../../hooks/ui/useTask";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { joined, timeText } from "../../utils/eventText";
+import { joined, timeText, withDestination } from "../../utils/eventText";
 import { overlapText } from "../../utils/moveText";
 import { MonthCalendar } from "../calendar/MonthCalendar";
 import { WARNINGS_AT_FIRST } from "../offers/OfferList";
@@ -122,18 +122,18 @@ export function CopySheet({ title, tour, date, events, onCopied, onClose }: Prop
             destinationName,
           } = copy.fields;
           const isTicked = wanted.includes(copy);
+          const when = startLocal ? timeText(startLocal, timezone, date) : t("editor.untimed");
           return (
             <ChoiceRow
               key={index}
               role="checkbox"
               leading={<Disc {...EVENT_LOOKS[type]} />}
               title={name}
-              sub={joined([
-                startLocal ? timeText(startLocal, timezone, date) : t("editor.untimed"),
+              sub={
                 copy.isThereAlready
-                  ? t("editor.copy.thereAlready")
-                  : joined([locationName, destinationName && `→ ${destinationName}`], " "),
-              ])}
+                  ? joined([when, t("editor.copy.thereAlready")])
+                  : withDestination(joined([when, locationName]), destinationName)
+              }
               checked={isTicked}
               onPress={() => state.tick(index, !isTicked)}
             />
