@@ -40,13 +40,11 @@ export function CountryQuestion({ typed, likely, onAnswer }: Props): ReactElemen
     <>
       <Matches
         matches={[
-          ...suggested
-            .slice(0, MOST_SUGGESTED)
-            .map((option) => ({
-              ...option,
-              icon: "call-outline" as const,
-              onPress: () => onAnswer(option.value),
-            })),
+          ...suggested.slice(0, MOST_SUGGESTED).map((option) => ({
+            ...option,
+            icon: "call-outline" as const,
+            onPress: () => onAnswer(option.value),
+          })),
           {
             title: t(suggested.length > 0 ? "contacts.phone.otherCountry" : "contacts.phone.chooseCountry"),
             sub: null,
