@@ -13,6 +13,11 @@ import { ensureWebBuild } from "./lib/webBuild.js";
 
 const CACHED = ["--cache", "--cache-strategy=content"];
 
+/** secretlint's time grows with the square of its files, so each of these gets a run without those before it. */
+const SECRET_SCANS = ["domain/**", "server/**", "mobile/src/components/**", "mobile/**", "**"].map(
+  (files, index, all) => [files, ...all.slice(0, index).map((earlier) => `!${earlier}`)],
+);
+
 /** The slowest first. `tsc` keeps a cache by itself. */
 const CHECKS = [
   [
@@ -37,7 +42,7 @@ const CHECKS = [
   // With its cache, knip can call an export unused that is imported.
   ["knip/bin/knip.js"],
   ["prettier/bin/prettier.cjs", "--check", ".", ...CACHED],
-  ["secretlint/bin/secretlint.js", "--secretlintignore=.gitignore", "**/*"],
+  ...SECRET_SCANS.map((files) => ["secretlint/bin/secretlint.js", "--secretlintignore=.gitignore", ...files]),
 ];
 
 /** Besides UTC: both sides of the Pacific, the furthest ahead, one that skips midnight, one that moves by half an hour. */
