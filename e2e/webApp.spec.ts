@@ -35,6 +35,7 @@ const isReleaseWaiting = (page: Page) =>
 test("the app starts with no network, and a new release waits until nothing typed can be lost", async ({
   people,
 }) => {
+  test.slow();
   const webFolder = scratchFolder();
   await cp(process.env.E2E_WEB_FOLDER!, webFolder, { recursive: true });
   const server = await serve(webFolder);
@@ -56,8 +57,11 @@ test("the app starts with no network, and a new release waits until nothing type
   expect(await isReleaseWaiting(page)).toBe(true);
   await expect(page.getByTestId("sign-in-email")).toHaveValue("mina@exam");
 
-  await page.reload();
-  await expect(page.locator("body.next").getByTestId("sign-in-email")).toBeVisible();
+  // A launch that still meets the closed tab's lock leaves it to the next, and a busy worker hands over within 30 s.
+  await expect(async () => {
+    await page.reload();
+    await expect(page.locator("body.next").getByTestId("sign-in-email")).toBeVisible({ timeout: 40_000 });
+  }).toPass();
   await server.close();
 });
 

@@ -34,7 +34,10 @@ async function keepAppOffline(): Promise<void> {
   worker.addEventListener("waiting", async () => {
     const { held = [] } = await navigator.locks.query();
     if (touched || held.filter(({ name }) => name === OPEN_TAB_LOCK).length > 1) return;
-    worker.addEventListener("controlling", () => location.reload());
+    worker.addEventListener("controlling", () => {
+      // The browser hands over only when the old worker is idle, and the person may have begun to type by then.
+      if (!touched) location.reload();
+    });
     worker.messageSkipWaiting();
   });
   await worker.register();
