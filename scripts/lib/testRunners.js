@@ -87,6 +87,9 @@ export function playwright(args) {
       succeeds("@playwright/test/cli.js", ["test", ...args, "--reporter=dot,json"], {
         env: { PLAYWRIGHT_JSON_OUTPUT_FILE: report },
       }),
-    ({ stats }) => ({ passed: stats.expected, failed: stats.unexpected, skipped: stats.skipped }),
+    ({ stats: { expected = 0, flaky = 0, unexpected, skipped } }) => {
+      if (flaky > 0) console.log(`Passed only at the second try: ${flaky}. See test-results/ for the first.`);
+      return { passed: expected + flaky, failed: unexpected, skipped };
+    },
   );
 }
