@@ -2,7 +2,7 @@ import { LIMITS } from "@lobbycall/domain/limits";
 import { totalSizeOf } from "@lobbycall/domain/tours/size";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
-import { readdirSync, readFileSync } from "node:fs";
+import { readFileSync } from "node:fs";
 import path from "node:path";
 import { expect, test } from "vitest";
 
@@ -46,9 +46,8 @@ test("whatever is written, a tour's size is that of its events and documents, an
   }
 
   const counted = await sizeOfTour(t);
-  const migration = readdirSync(MIGRATIONS_FOLDER).find((name) => name.includes("sizes"));
   await server.ctx.db.$client.query(
-    readFileSync(path.join(MIGRATIONS_FOLDER, migration), "utf8").split("breakpoint").at(-1),
+    readFileSync(path.join(MIGRATIONS_FOLDER, "0001_second.sql"), "utf8").split("breakpoint").at(-1),
   );
   expect((await sizeOfTour(t)) / counted).toBeCloseTo(1, 1);
 });
