@@ -14,7 +14,8 @@ const midnights = new Map<string, number>();
 
 /** At a fixed offset every day has 24 hours, whatever the device's clocks do that night. */
 function midnightOf(date: string): number {
-  const midnight = midnights.get(date) ?? fromZonedTime(date, "+00:00").getTime();
+  // Without a time, date-fns-tz takes the last "-05" of 2027-09-05 for an offset, and goes through the device's zone.
+  const midnight = midnights.get(date) ?? fromZonedTime(`${date}T00:00`, "+00:00").getTime();
   midnights.set(date, midnight);
   return midnight;
 }
