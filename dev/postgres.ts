@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { chownSync } from "node:fs";
 import { Client } from "pg";
 
-import { freePort, requireProgram, scratchFolder, startProgram } from "./processes";
+import { reservePort } from "./ports";
+import { requireProgram, scratchFolder, startProgram } from "./processes";
 
 /** PostgreSQL refuses to run as root. */
 function unprivilegedUser(): { uid: number; gid: number } | undefined {
@@ -15,7 +16,7 @@ function unprivilegedUser(): { uid: number; gid: number } | undefined {
 /** A throwaway PostgreSQL server on loopback. */
 export async function startPostgres() {
   const folder = scratchFolder();
-  const port = await freePort();
+  const port = await reservePort();
   const user = unprivilegedUser();
   if (user) chownSync(folder, user.uid, user.gid);
   const options = { ...user, cwd: folder, killSignal: "SIGQUIT" } as const;

@@ -3,7 +3,8 @@ import { randomUUID } from "node:crypto";
 import { writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { freePort, requireProgram, scratchFolder, startProgram } from "./processes";
+import { reservePort } from "./ports";
+import { requireProgram, scratchFolder, startProgram } from "./processes";
 
 const BUCKET = "lobbycall";
 
@@ -31,9 +32,10 @@ export async function startS3() {
     "s3.localSocket": path.join(folder, "s3.sock"),
     "s3.port.iceberg": 0,
   };
+  // Each part also opens a socket in /tmp that is named after its gRPC port.
   for (const part of ["master", "volume", "filer", "s3"]) {
-    flags[`${part}.port`] = await freePort();
-    flags[`${part}.port.grpc`] = await freePort();
+    flags[`${part}.port`] = await reservePort();
+    flags[`${part}.port.grpc`] = await reservePort();
   }
 
   const endpoint = `http://127.0.0.1:${flags["s3.port"]}`;

@@ -5,7 +5,8 @@ import path from "node:path";
 
 import { createApi, type Person, signUp } from "./api";
 import { startInbox } from "./inbox";
-import { freePort, scratchFolder, startProgram } from "./processes";
+import { reservePort } from "./ports";
+import { scratchFolder, startProgram } from "./processes";
 import { inRoot, ROOT } from "../scripts/lib/paths.js";
 import { type Environment, SETTING_NAMES } from "../server/platform/settings";
 import { createTestDatabase } from "../server/testing/databases";
@@ -34,12 +35,12 @@ export async function preparedDataFolder(): Promise<string> {
 
 /** The real server in a process of its own: a free loopback port, an empty database and an inbox for its mail. */
 export async function startServerProcess({ settings, webFolder = "", command, cwd = ROOT }: Options = {}) {
-  const inbox = await startInbox();
+  const inbox = await startInbox({ port: await reservePort() });
   const env = {
     ...process.env,
     ...NO_SETTINGS,
     AWS_EC2_METADATA_DISABLED: "true",
-    PORT: String(await freePort()),
+    PORT: String(await reservePort()),
     DATA_DIR: settings?.DATA_DIR ?? (await preparedDataFolder()),
     SMTP_URL: inbox.url,
     ADMIN_TOKEN: randomUUID(),

@@ -17,8 +17,8 @@ import { tours } from "../../server/tour/tables";
 import { writeUnsigned } from "../../server/tour/writing/writeTour";
 import { type Account, createApi } from "../api";
 import { callsOnTour } from "../enterTour";
+import { reservePort } from "../ports";
 import { startPostgres } from "../postgres";
-import { freePort } from "../processes";
 import { startReleasedServer } from "../releasedServer";
 import { preparedDataFolder } from "../serverProcess";
 
@@ -54,7 +54,7 @@ export type Crowd = Awaited<ReturnType<typeof serveCrowd>>;
 /** The released server with its heap capped, a tour of which a tenth are promoters, and someone else's small tour. */
 export async function serveCrowd({ members, onPostgres }: { members: number; onPostgres: boolean }) {
   const postgres = onPostgres ? await startPostgres() : null;
-  const [dataDir, port] = [await preparedDataFolder(), await freePort()];
+  const [dataDir, port] = [await preparedDataFolder(), await reservePort()];
   const { db, close } = await openDatabase(
     { databaseUrl: postgres?.url ?? null, dataDir },
     createLog("silent"),

@@ -2,7 +2,8 @@ import { expect } from "@playwright/test";
 import { existsSync } from "node:fs";
 import { mkdir, writeFile } from "node:fs/promises";
 
-import { freePort, requireProgram, scratchFolder, startProgram } from "../../dev/processes";
+import { reservePort } from "../../dev/ports";
+import { requireProgram, scratchFolder, startProgram } from "../../dev/processes";
 import { inRoot } from "../../scripts/lib/paths.js";
 
 /** WebDriver's name for the id of an element. */
@@ -28,10 +29,11 @@ export const eventually = (step: () => Promise<unknown>) =>
   expect(step).toPass({ timeout: 90_000, intervals: [200, 500] });
 
 async function startScreen() {
-  // Only its number is used: a free port makes a display that no other run has.
-  const number = await freePort();
+  // Only its number is used: a reserved port makes a display that no other run has.
+  const number = await reservePort();
   const screen = await startProgram(
-    [requireProgram("Xvfb"), `:${number}`, "-screen", "0", "800x1000x24", "-nolisten", "tcp"],
+    // Without -noreset it starts over whenever its last client leaves, and drops one that connects meanwhile.
+    [requireProgram("Xvfb"), `:${number}`, "-screen", "0", "800x1000x24", "-nolisten", "tcp", "-noreset"],
     async () => existsSync(`/tmp/.X11-unix/X${number}`),
     { killSignal: "SIGTERM" },
   );
@@ -41,7 +43,7 @@ async function startScreen() {
 /** WebKitGTK's small browser on a screen in memory, driven over WebDriver. Elements are given as XPath. */
 export async function startWebKit() {
   const screen = await startScreen();
-  const port = await freePort();
+  const port = await reservePort();
 
   async function ask(method: string, path: string, body?: object) {
     const request = { method, body: JSON.stringify(body), signal: AbortSignal.timeout(90_000) };

@@ -37,9 +37,13 @@ export async function preparedFolder(): Promise<string> {
   // In a process of its own, so that a browser test need not load the server.
   const child = childEntry("./emptyDatabase.child", import.meta.url);
   execFileSync(process.execPath, ["--liftoff-only", ...child.execArgv, child.path, draft]);
-  // Another test file may have been quicker.
-  if (existsSync(folder)) rmSync(draft, { recursive: true });
-  else renameSync(draft, folder);
+  try {
+    renameSync(draft, folder);
+  } catch (error) {
+    // Another worker may have been quicker.
+    if (!existsSync(folder)) throw error;
+    rmSync(draft, { recursive: true });
+  }
   return folder;
 }
 

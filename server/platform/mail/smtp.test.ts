@@ -5,6 +5,7 @@ import { afterAll, expect, onTestFinished, test, vi } from "vitest";
 
 import { createSmtpMailer } from "./smtp";
 import { startInbox } from "../../../dev/inbox";
+import { reservePort } from "../../../dev/ports";
 import { codeMail } from "../../features/account/codeMail";
 import { inviteMail } from "../../features/crew/inviteMail";
 
@@ -44,7 +45,7 @@ test("names in an invite stay text, and add no header, recipient or markup", asy
 });
 
 test("a mail server that is down is a clear refusal, and the operator is told why", async () => {
-  const stopped = await startInbox();
+  const stopped = await startInbox({ port: await reservePort() });
   await stopped.close();
   const onFailure = vi.fn();
   const sending = createSmtpMailer({ url: stopped.url, from, onFailure }).send(aCodeMail());
