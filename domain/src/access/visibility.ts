@@ -76,8 +76,11 @@ export function isOfPresentDocument(
 /** To a promoter, being connected to an event is its being added. Of a deleted one they keep the title and day. */
 export function asToldToPromoter(entry: ChangeEntry): ChangeEntry {
   if (entry.field === "event") return { ...entry, alsoReplaced: null };
-  if (entry.field !== "connectedUserIds") return entry;
-  return { ...entry, field: "event", oldValue: null, newValue: entry.eventTitle, alsoReplaced: null };
+  if (entry.field === "connectedUserIds")
+    return { ...entry, field: "event", oldValue: null, newValue: entry.eventTitle, alsoReplaced: null };
+  // The save's legs and parties tell of the rest of the tour.
+  const { legs, parties, ...ofEvent } = entry.alsoReplaced ?? {};
+  return legs ? { ...entry, alsoReplaced: Object.keys(ofEvent).length > 0 ? ofEvent : null } : entry;
 }
 
 /** A member without what the viewer may not know of them. */

@@ -94,11 +94,18 @@ function stageDeletion<K extends EditedKind>(space: Workspace, { kind, id }: Tar
   space.counts[kind]--;
 }
 
-function* removing<K extends EditedKind>(space: Workspace, target: Target<K>): Paced {
+function* removing<K extends EditedKind>(
+  space: Workspace,
+  target: Target<K>,
+  refusedIds: Set<string>,
+): Paced {
   checkDeletion(attemptOn(space, target));
   const current = find(space, target);
   if (!current) return;
   const going = [...EDITING[target.kind].contentsOf(space, current.record), target];
+  // An undo that could not move an event out of a new leg must not delete it with the leg.
+  if (space.terms.ifUnchanged && going.some(({ id }) => refusedIds.has(id)))
+    throw new Refusal("changed_since");
   if (space.terms.ifUnchanged) requireUnchanged(space, going, isUnread);
   else if (space.terms.ageMs) requireUnchanged(space, going, isMadeAfter);
   yield* EDITING[target.kind].spreading?.(space, current.record, null) ?? [];
@@ -121,28 +128,34 @@ function restore<K extends EditedKind>(space: Workspace, step: StepTo<"restore",
   stageRestored(space, deletedId, kept, EDITING[kind].readmit(space, record, kept));
 }
 
-function* stagingStep(space: Workspace, step: BatchStep): Paced<Conflict[]> {
+function* stagingStep(space: Workspace, step: BatchStep, refusedIds: Set<string>): Paced<Conflict[]> {
   yield;
   if (step.action === "refuse") throw step.refusal;
   if (step.action === "save") return yield* saving(space, step);
-  if (step.action === "delete") yield* removing(space, step);
+  if (step.action === "delete") yield* removing(space, step, refusedIds);
   else restore(space, step);
   return [];
 }
 
 /** Stages one edit, and returns its conflicts. If it throws a refusal, nothing of it is staged. */
-export function decidingStep(space: Workspace, step: BatchStep): Paced<Conflict[]> {
-  return stagingWithinSize(space, stagingStep(space, step));
+export function decidingStep(
+  space: Workspace,
+  step: BatchStep,
+  refusedIds = new Set<string>(),
+): Paced<Conflict[]> {
+  return stagingWithinSize(space, stagingStep(space, step, refusedIds));
 }
 
 /** Stages the edits in order. A refusal stages nothing, and does not stop the edits after it. */
 export function* decidingBatch(space: Workspace, steps: BatchStep[]): Paced<EditResult[]> {
   const results: EditResult[] = [];
+  const refusedIds = new Set<string>();
   for (const step of steps) {
     try {
-      results.push({ id: step.id, conflicts: yield* decidingStep(space, step) });
+      results.push({ id: step.id, conflicts: yield* decidingStep(space, step, refusedIds) });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
+      refusedIds.add(step.id);
       results.push({ id: step.id, error: { code: error.code, message: error.message, field: error.field } });
     }
   }

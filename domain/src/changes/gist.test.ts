@@ -33,19 +33,19 @@ function saved(change) {
 }
 
 test.each([
-  ["moved", 45 * MINUTE, (event) => moveByTime(event, 45 * MINUTE)],
-  ["moved", DAY, (event) => moveToAnotherDay(event, 1)],
-  ["moved", null, (event, index) => moveByTime(event, (index + 1) * MINUTE)],
+  ["moved", 45 * MINUTE, (event) => moveByTime(event, 45 * MINUTE).set],
+  ["moved", DAY, (event) => moveToAnotherDay(event, 1).set],
+  ["moved", null, (event, index) => moveByTime(event, (index + 1) * MINUTE).set],
   ["cancelled", null, () => ({ cancelled: true })],
   ["people", null, () => ({ connectedUserIds: [ME, COLLEAGUE] })],
   ["confirmed", null, () => ({ unconfirmedFields: ["address"] })],
-  ["changed", null, (event, index) => (index === 0 ? { cancelled: true } : moveByTime(event, MINUTE))],
+  ["changed", null, (event, index) => (index === 0 ? { cancelled: true } : moveByTime(event, MINUTE).set)],
 ])("a save of many events is told as %s, with the shift %s", (kind, shift, change) => {
   expect(saved(change)).toMatchObject({ kind, shift, count: 4 });
 });
 
 test("a card lists the events that name me, then everyone's, then other people's", () => {
-  expect(saved((event) => moveByTime(event, 45 * MINUTE)).titles).toEqual([
+  expect(saved((event) => moveByTime(event, 45 * MINUTE).set).titles).toEqual([
     ["my van"],
     ["doors", "show"],
     ["load-in"],

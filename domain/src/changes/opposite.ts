@@ -1,29 +1,27 @@
 import { textOf, valuesOf } from "./entries";
 import { byEvent, type FeedItem, isRemoval } from "./feed";
+import { type Deletion, type LegOrPartyRevision, legsAndPartiesBack } from "./legsAndParties";
 import { chosenFlags, followThrough, withAutomaticFlags } from "../edits/eventRules";
 import { isSame } from "../edits/merge";
 import { EDITED_FIELDS } from "../events/fields";
 import { LIMITS } from "../limits";
-import type { EventRevision, LegRevision } from "../offers/plannedSave";
+import type { EventRevision } from "../offers/plannedSave";
 import type { ChangeEntry } from "../schemas/change";
 import type { EventFields, TourEvent } from "../schemas/event";
-import type { Leg } from "../schemas/leg";
-import type { Party } from "../schemas/party";
 import type { TourCopy } from "../schemas/tourRead";
-import { DAY, daysBetween } from "../time/dates";
-
-type PartyRevision = { kind: "party"; id: string; before: Party; after: Party };
+import { DAY } from "../time/dates";
 
 /** What takes back a save that is known only by its entries. */
 export type Opposite = {
-  revisions: (LegRevision | PartyRevision | EventRevision)[];
-  /** The ids of the events that it added. */
-  toDelete: string[];
+  revisions: (LegOrPartyRevision | EventRevision)[];
+  /** Of what it added. A leg comes after its events. */
+  deletions: Deletion[];
   /** The entries of the events that it deleted. */
   toRestore: ChangeEntry[];
   /** How many of its events go back, and how many have changed since and so stay as they are. */
   count: number;
   skipped: number;
+  legsAndParties: { count: number; skipped: number };
 };
 
 const editedFieldOf = ({ field }: ChangeEntry) => EDITED_FIELDS.find((name) => name === field);
@@ -46,27 +44,12 @@ function asBefore(event: TourEvent, entries: ChangeEntry[]): EventFields {
   const set: Partial<EventFields> = { unconfirmedFields: chosenFlags(event.unconfirmedFields, [event]) };
   for (const entry of entries) {
     const field = editedFieldOf(entry);
-    const { startDate, endDate, userIdsByParty, ...followers } = entry.alsoReplaced ?? {};
+    const { legs, parties, ...followers } = entry.alsoReplaced ?? {};
     if (field) Object.assign(set, followers, valuesOf(entry.oldValue, field));
   }
   // An entry of release 1.0 has no `alsoReplaced`, so the date and the pin follow as in any edit.
   const fields = followThrough(event, set);
   return { ...fields, unconfirmedFields: withAutomaticFlags(fields.unconfirmedFields, fields) };
-}
-
-/** If the leg moved with this event, and has not moved since. */
-function legMovedBack(leg: Leg | undefined, entries: ChangeEntry[], days: number): LegRevision | undefined {
-  const { startDate, endDate } =
-    entries.find(({ alsoReplaced }) => alsoReplaced?.startDate)?.alsoReplaced ?? {};
-  if (!leg || !startDate || !endDate || daysBetween(leg.startDate, startDate) !== days) return undefined;
-  return { kind: "leg", id: leg.id, before: leg, after: { ...leg, startDate, endDate } };
-}
-
-function partiesPutBack(parties: Party[], { alsoReplaced }: ChangeEntry): PartyRevision[] {
-  return parties.flatMap((party) => {
-    const userIds = alsoReplaced?.userIdsByParty?.[party.id];
-    return userIds ? { kind: "party", id: party.id, before: party, after: { ...party, userIds } } : [];
-  });
 }
 
 /** `entries` must hold every entry that is newer than the save. */
@@ -92,32 +75,33 @@ export function oppositeOf(
 
   const items = byEvent(save);
   const events: EventRevision[] = [];
-  const movedLegs = new Map<string, LegRevision>();
-  const regrouped: PartyRevision[] = [];
-  const toDelete: string[] = [];
+  const deletions: Deletion[] = [];
   const toRestore: ChangeEntry[] = [];
   for (const { head, entries: ofEvent } of items.filter(({ head }) => !closed.has(head.eventId))) {
     const event = byId.get(head.eventId ?? "");
     if (isRemoval(head) && isRestorable(head, cursor)) toRestore.push(head);
-    if (event && head.field === "event" && !edited.has(event.id)) toDelete.push(event.id);
+    if (event && head.field === "event" && !edited.has(event.id))
+      deletions.push({ kind: "event", id: event.id, delete: true });
     if (!event || !ofEvent.every((entry) => stillHolds(entry, event))) continue;
 
     const after = asBefore(event, ofEvent);
-    events.push({ kind: "event", id: event.id, before: event, after });
-    const leg = legMovedBack(
-      legs.find(({ id }) => id === event.legId),
-      ofEvent,
-      daysBetween(event.date, after.date),
-    );
-    if (leg) movedLegs.set(leg.id, leg);
-    regrouped.push(...partiesPutBack(parties, head));
+    if (legs.some(({ id }) => id === after.legId))
+      events.push({ kind: "event", id: event.id, before: event, after });
   }
-  const count = events.length + toDelete.length + toRestore.length;
+
+  const rest = legsAndPartiesBack(save.entries, { legs, parties }, () => {
+    const left = new Map<string, EventFields>(byId);
+    for (const { id, after } of events) left.set(id, after);
+    for (const { id } of deletions) left.delete(id);
+    return [...left.values()];
+  });
+  const count = events.length + deletions.length + toRestore.length;
   return {
-    revisions: [...movedLegs.values(), ...regrouped, ...events],
-    toDelete,
+    revisions: [...rest.revisions, ...events],
+    deletions: [...deletions, ...rest.deletions],
     toRestore,
     count,
     skipped: items.length - count,
+    legsAndParties: { count: rest.revisions.length + rest.deletions.length, skipped: rest.skipped },
   };
 }

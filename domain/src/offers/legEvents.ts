@@ -15,7 +15,7 @@ export function eventsWithLeg({ copy, leg }: PlannedSave): { days: number; propo
     proposals: events.map((event) => ({
       id: event.id,
       event,
-      set: moveToAnotherDay(event, days),
+      ...moveToAnotherDay(event, days),
       isTickedAtFirst,
     })),
   };

@@ -22,9 +22,9 @@ function remedyFor(transfer: Transfer, formerWait: number | undefined, editedIds
   const { event } = movesRide ? from : to;
   const isEdited = editedIds.has(event.id);
   const lack = (isEdited && !movesRide ? 0 : (formerWait ?? 0)) - waitOf(transfer);
-  const set = moveByTime(event, movesRide ? -lack : lack);
+  const move = moveByTime(event, movesRide ? -lack : lack);
   // A time that was just typed stands, unless its author chooses otherwise.
-  return { id: event.id, event, set, isTickedAtFirst: !isEdited && !isFlight(event) };
+  return { id: event.id, event, ...move, isTickedAtFirst: !isEdited && !isFlight(event) };
 }
 
 /**

@@ -224,3 +224,49 @@ test("a leg that moves takes its events along, so its open stay covers no gap, a
   ]);
   expect(eventsWithLeg(moving(4, 8))).toBeNull();
 });
+
+describe("an offer says where a change of the clocks gives an event another time than was meant:", () => {
+  const night = (event, start, end?) => ({
+    ...event,
+    date: "2027-10-30",
+    startLocal: `2027-10-31T${start}`,
+    endLocal: end ? `2027-10-31T${end}` : null,
+  });
+  const detours = (proposals) =>
+    proposals.flatMap(({ event, detours }) =>
+      detours.map(
+        ({ field, meant, given }) => `${event.title} ${field} ${meant.slice(11)} ${given.slice(11)}`,
+      ),
+    );
+
+  test("to the later events, and to the event's own end", () => {
+    const events = [
+      night(call("load-out", "5 ? Berlin"), "00:30", "02:10"),
+      night(ground("bus", "5 ? Berlin"), "02:30"),
+      night(call("border", "5 ? Berlin"), "04:00"),
+    ];
+    const { end, later } = restOfDay(saving(events, "load-out", { startLocal: "2027-10-31T01:30" }));
+    expect(detours([...end, ...later])).toEqual([
+      "load-out endLocal 02:10 03:00",
+      "bus startLocal 02:30 03:00",
+    ]);
+  });
+
+  test("to a journey that would be missed", () => {
+    const events = [
+      night(ground("train", "5 ? Berlin"), "00:10", "01:30"),
+      night(pickup("van", "5 ? Berlin"), "02:00"),
+    ];
+    const remedies = remediesOf(saving(events, "train", { endLocal: "2027-10-31T02:45" }));
+    expect(detours(remedies)).toEqual(["van startLocal 02:15 03:00"]);
+  });
+
+  test("to a leg's event, whose time the new night skips", () => {
+    const before = aLeg({ startDate: march(20), endDate: march(20) });
+    const leg = { id: before.id, before, after: { ...before, startDate: march(27), endDate: march(27) } };
+    const copy = aCopy({ events: [ground("bus", "21 02:30 Berlin", null, { date: march(20) })] });
+    expect(detours(eventsWithLeg({ copy, events: [], leg }).proposals)).toEqual([
+      "bus startLocal 02:30 03:30",
+    ]);
+  });
+});

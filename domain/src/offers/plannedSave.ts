@@ -1,5 +1,6 @@
 import { eventEditBetween } from "../edits/editBetween";
 import { previewEvent } from "../edits/preview";
+import type { Detour } from "../moves/move";
 import type { EventFields, TourEvent } from "../schemas/event";
 import type { LegFields } from "../schemas/leg";
 import type { TourCopy } from "../schemas/tourRead";
@@ -22,6 +23,7 @@ export type Proposal = {
   id: string;
   event: EventFields;
   set: Partial<EventFields>;
+  detours?: Detour[];
   isTickedAtFirst: boolean;
 };
 

@@ -78,14 +78,17 @@ export function restOfDay({ copy, events: [revision], isSelection }: PlannedSave
     travellers.sharedBy(timed.event, after).length > 0;
   const propose = ({ event }: Timed, shift: number, isTickedAtFirst: boolean): Proposal => {
     // Before a flight rebooked for the next morning, a 05:00 lobby call is on that day and not on the night before.
-    const set = moveByTime(event, shift, days > 0 ? days : undefined);
-    return { id: event.id, event, set, isTickedAtFirst };
+    const move = moveByTime(event, shift, days > 0 ? days : undefined);
+    return { id: event.id, event, ...move, isTickedAtFirst };
   };
-  const { endLocal } = moveByTime(before, shifts.startLocal);
+  const {
+    set: { endLocal },
+    detours,
+  } = moveByTime(before, shifts.startLocal);
   const keepsOldEnd = endLocal !== null && after.endLocal === before.endLocal && !isStay(moved.event);
   return {
     shift: isWholeDays ? Math.round(shifts[follows] / DAY) * DAY : shifts[follows],
-    end: keepsOldEnd ? [{ id, event: after, set: { endLocal }, isTickedAtFirst: true }] : [],
+    end: keepsOldEnd ? [{ id, event: after, set: { endLocal }, detours, isTickedAtFirst: true }] : [],
     later: later.map((timed) => propose(timed, shifts[follows], goesAlong(timed))),
     earlier: earlier.map((timed) => propose(timed, shifts.startLocal, takesLeadUp)),
   };

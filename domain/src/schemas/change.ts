@@ -3,13 +3,17 @@ import * as z from "zod";
 import { type EventFields, eventSchema } from "./event";
 import { date, id, idInput, instant, instantInput, omissible } from "./fields";
 import type { LegFields } from "./leg";
+import type { PartyFields } from "./party";
 import type { EditedField } from "../events/fields";
 import { LIMITS } from "../limits";
 
 export type ChangedField = EditedField | "event" | "document" | "flightStatus" | "erased";
 
+/** The fields that a save changed of a leg or a party. `before` is null for one that it added. */
+export type RecordChange<Fields> = { id: string; before: Partial<Fields> | null; after: Partial<Fields> };
+
 type OldValues = Partial<
-  EventFields & Pick<LegFields, "startDate" | "endDate"> & { userIdsByParty: Record<string, string[]> }
+  EventFields & { legs: RecordChange<LegFields>[]; parties: RecordChange<PartyFields>[] }
 >;
 
 export const changeEntrySchema = z.object({
@@ -24,7 +28,7 @@ export const changeEntrySchema = z.object({
   newValue: z.string().nullable(),
   /**
    * The old values of what follows this field without an entry, such as an address's pin. An undo needs them.
-   * For a removal: when the event was, and whose.
+   * For a removal: when the event was, and whose. A save's first entry also has its `legs` and `parties`.
    */
   alsoReplaced: (z.record(z.string(), z.unknown()) as z.ZodType<OldValues>).nullable(),
   /** Null when the operator's flight data made the change, or the author's account is gone. */

@@ -17,7 +17,7 @@ import { undoFromFeed } from "./undoFromFeed";
 
 const { onTour } = setUpCrew();
 
-const later = (event) => moveByTime(event, 45 * MINUTE);
+const later = (event) => moveByTime(event, 45 * MINUTE).set;
 
 async function nightOnTour() {
   const scene = await onTour({ title: "Van", address: "31 Sowol-ro", lat: 37.5563, lng: 126.9775 });
@@ -62,9 +62,9 @@ function plan({ legs, events }) {
 
 const CHANGES = [
   later,
-  (event) => moveByTime(event, 6 * HOUR),
-  (event) => moveByTime(event, -2 * HOUR),
-  (event) => moveToAnotherDay(event, 2),
+  (event) => moveByTime(event, 6 * HOUR).set,
+  (event) => moveByTime(event, -2 * HOUR).set,
+  (event) => moveToAnotherDay(event, 2).set,
   confirmAll,
   () => ({ cancelled: true }),
   () => ({ address: "1 Stadium Way", lat: null, lng: null, notes: "Side door" }),
@@ -170,6 +170,74 @@ test("an undo from the feed puts back a party with the events that followed it",
   await app.refresh();
   const read = await tour.read();
   expect([plan(read), read.parties]).toEqual([plan(original), original.parties]);
+});
+
+/** What a spreadsheet saves: a party, a new leg and a longer, renamed one, with a new event and one that changes legs. */
+async function afterASheet() {
+  const scene = await nightOnTour();
+  const { app, tour, mina, eventOn, copyOn } = scene;
+  const original = await tour.read();
+  const [partyId, legId, showId] = [app.newId(), app.newId(), app.newId()];
+  const [seoul] = copyOn(app).legs;
+  const busan = { ...seoul, city: "Busan", startDate: "2027-03-20", endDate: "2027-03-21" };
+  const inBusan = { ...eventOn(app), legId, date: "2027-03-20", startLocal: "2027-03-20T09:00" };
+  const show = { ...inBusan, title: "Gig", partyIds: [partyId], connectedUserIds: [mina.id] };
+  await app.save(tour.id, [
+    { kind: "party", id: partyId, before: null, after: { name: "Horns", userIds: [mina.id] } },
+    { kind: "leg", id: seoul.id, before: seoul, after: { ...seoul, city: "Goyang", endDate: "2027-03-19" } },
+    { kind: "leg", id: legId, before: null, after: busan },
+    ...reviseEach([eventOn(app)], () => inBusan),
+    { kind: "event", id: showId, before: null, after: show },
+  ]);
+  await app.refresh();
+  return { ...scene, original, partyId, legId };
+}
+const outline = ({ legs, parties, events }) =>
+  [...legs, ...parties, ...events].map((one) => one.city ?? one.name ?? one.title).sort();
+
+test("an undo from the feed takes back the legs and parties that the save added or changed", async () => {
+  const { app, tour, original, oppositeOfCard } = await afterASheet();
+  await app.undo(oppositeOfCard().undo).then(app.refresh);
+  const read = await tour.read();
+  expect([plan(read), read.parties, app.state().outbox]).toEqual([plan(original), [], []]);
+});
+
+test("an undo from the feed keeps a leg or party that has been used or edited since", async () => {
+  const { app, tour, legId, addOn, copyOn, oppositeOfCard } = await afterASheet();
+  const [party] = copyOn(app).parties;
+  await app.save(tour.id, [
+    { kind: "party", id: party.id, before: party, after: { ...party, name: "Brass" } },
+  ]);
+  await addOn(app, { title: "Radio", legId, date: "2027-03-21", startLocal: "2027-03-21T10:00" });
+  await addOn(app, { title: "TV", date: "2027-03-19", startLocal: "2027-03-19T10:00" });
+  await app.refresh();
+  expect(oppositeOfCard(2)).toMatchObject({ count: 2, legsAndParties: { count: 0, skipped: 3 } });
+  await app.undo(oppositeOfCard(2).undo).then(app.refresh);
+  expect(outline(await tour.read()).join()).toBe("Brass,Bus,Busan,Call,Goyang,Hotel,Radio,Show,TV,Van");
+});
+
+test("an undo deletes no event along with its new leg, if its old leg has gone meanwhile", async () => {
+  const { app, tour, oppositeOfCard } = await afterASheet();
+  const { undo } = oppositeOfCard();
+  await tour.owner.delete(`${tour.path}/legs/${tour.legId}`);
+  await app.refresh();
+  expect(oppositeOfCard(1)).toMatchObject({ count: 1, skipped: 1 });
+  await app.undo(undo).then(app.refresh);
+  expect(outline(await tour.read())).toEqual(["Busan", "Van"]);
+});
+
+test("a promoter gets nothing of the legs and parties that an entry keeps for an undo", async () => {
+  const { app, tour, pickup, eventOn, copyOn } = await onTour();
+  const promoter = await tour.join("promoter");
+  await tour.edit(tour.owner, pickup.id, { connectedUserIds: [promoter.id] }).then(app.refresh);
+  await app.save(tour.id, [
+    { kind: "party", id: app.newId(), before: null, after: { name: "Guest stars", userIds: [] } },
+    { kind: "leg", id: app.newId(), before: null, after: { ...copyOn(app).legs[0], city: "Daegu" } },
+    ...reviseEach([eventOn(app)], later),
+  ]);
+  await app.refresh();
+  expect(JSON.stringify((await tour.read()).changes)).toMatch(/Daegu.*Guest stars/);
+  expect(JSON.stringify(await tour.read(promoter))).not.toMatch(/Daegu|Guest stars/);
 });
 
 test("erasing an address erases the pin that was kept for an undo, and closes that undo", async () => {

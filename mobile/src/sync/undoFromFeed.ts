@@ -15,10 +15,9 @@ export function restorationOf(
 
 export function undoFromFeed(
   { tourId, changedAt }: ChangeEntry,
-  { revisions, toRestore, toDelete }: Opposite,
+  { revisions, toRestore, deletions }: Opposite,
   newId: () => string,
 ): Undo {
   const restorations = toRestore.map((removal) => restorationOf(removal, newId()));
-  const deletions = toDelete.map((id): Revision => ({ kind: "event", id, delete: true }));
   return { tourId, cursor: changedAt, revisions: [...revisions, ...restorations, ...deletions] };
 }

@@ -11,13 +11,12 @@ import { useFormat } from "../../hooks/app/useFormat";
 import { useUndoToast } from "../../hooks/changes/useUndoToast";
 import { useCopies } from "../../hooks/eventEditor/useCopies";
 import { useConfirm } from "../../hooks/ui/useFeedback";
-import { useFirstFew } from "../../hooks/ui/useFirstFew";
 import { useTask } from "../../hooks/ui/useTask";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import { joined, timeText, withDestination } from "../../utils/eventText";
 import { overlapText } from "../../utils/moveText";
 import { MonthCalendar } from "../calendar/MonthCalendar";
-import { WARNINGS_AT_FIRST } from "../offers/OfferList";
+import { Warnings } from "../offers/Warnings";
 import { Button } from "../ui/Button";
 import { ChoiceRow } from "../ui/ChoiceRow";
 import { Disc } from "../ui/Disc";
@@ -47,7 +46,7 @@ export function CopySheet({ title, tour, date, events, onCopied, onClose }: Prop
   const state = useCopies(events, date, tour);
   const { target, setTarget, keepDetails, setKeepDetails, copies, wanted } = state;
   const count = wanted.length;
-  const [missed, moreMissed] = useFirstFew(state.missed, WARNINGS_AT_FIRST);
+  const missed = state.missed.map((one) => ({ key: one.key, text: overlapText({ t, format }, one) }));
   const task = useTask(async (to: string) => {
     const undo = await actions.save(tour.tour.id, state.revisions);
     sayDone(t("editor.copy.done", { count, day: format.day(to) }), undo);
@@ -106,10 +105,7 @@ export function CopySheet({ title, tour, date, events, onCopied, onClose }: Prop
         <Note tone="changed" text={t("editor.copy.noLeg")} />
       )}
       {wanted.some(({ lostTime }) => lostTime) && <Note tone="changed" text={t("editor.copy.lostTime")} />}
-      {missed.map((one) => (
-        <Note key={one.key} tone="changed" icon="warning" text={overlapText({ t, format }, one)} />
-      ))}
-      {moreMissed}
+      <Warnings warnings={missed} />
       <Group>
         {copies.map((copy, index) => {
           const {

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { Warnings } from "./Warnings";
 import { useMe } from "../../hooks/account/useMe";
 import { useFormat } from "../../hooks/app/useFormat";
 import type { OffersState } from "../../hooks/offers/useOffers";
@@ -17,11 +18,9 @@ import { ChoiceRow } from "../ui/ChoiceRow";
 import { Disc } from "../ui/Disc";
 import { Group } from "../ui/Group";
 import { Row } from "../ui/Layout";
-import { Note } from "../ui/Note";
 import { Text } from "../ui/Text";
 
 const ROWS_AT_FIRST = 30;
-export const WARNINGS_AT_FIRST = 3;
 /** Fewer are ticked as quickly one by one. */
 const MANY_ROWS = 4;
 
@@ -48,7 +47,11 @@ function OfferRows({
       <Group>
         {shown.map((row) => {
           const event = itinerary.byId.get(row.id);
-          const note = joined([row.note, event && travellersText({ t, format }, itinerary, event)]);
+          const note = joined([
+            !!row.detours?.length && t("offers.detour.note"),
+            row.note,
+            event && travellersText({ t, format }, itinerary, event),
+          ]);
           return (
             <ChoiceRow
               key={keyOfRow(row)}
@@ -84,13 +87,10 @@ function OfferRows({
 type Props = { state: OffersState; isFirstAsked?: boolean };
 
 export function OfferList({ state, isFirstAsked = false }: Props): ReactElement {
-  const [warnings, more] = useFirstFew(state.warnings, WARNINGS_AT_FIRST);
   return (
     <>
-      {warnings.map(({ key, text, isMended }) => (
-        <Note key={key} tone={isMended ? "neutral" : "changed"} icon="warning" text={text} />
-      ))}
-      {more}
+      <Warnings warnings={state.detours} />
+      <Warnings warnings={state.warnings} />
       {state.offers.map((offer, index) => (
         <OfferRows key={offer.question} offer={offer} state={state} isAsked={isFirstAsked && index === 0} />
       ))}

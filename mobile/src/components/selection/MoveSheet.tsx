@@ -9,9 +9,10 @@ import { useFormat } from "../../hooks/app/useFormat";
 import { MOST_MINUTES, useMoveChoice, WAYS } from "../../hooks/selection/useMoveChoice";
 import { useFirstFew } from "../../hooks/ui/useFirstFew";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { moveText } from "../../utils/moveText";
+import { detourWarnings, moveText } from "../../utils/moveText";
 import { MonthCalendar } from "../calendar/MonthCalendar";
 import { OldAndNew } from "../changes/OldAndNew";
+import { Warnings } from "../offers/Warnings";
 import { Disc } from "../ui/Disc";
 import { PickerField, TextField } from "../ui/Field";
 import { Group } from "../ui/Group";
@@ -26,10 +27,7 @@ const ROWS_AT_FIRST = 20;
 
 type ChoiceProps = Pick<SelectionProps, "copy" | "events"> & { choice: ReturnType<typeof useMoveChoice> };
 
-function MinutesChoice({
-  events,
-  choice: { typed, setTyped, minutes, goesFurther },
-}: ChoiceProps): ReactElement {
+function MinutesChoice({ events, choice: { typed, setTyped, minutes } }: ChoiceProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const untimed = events.filter(({ startLocal }) => !startLocal).length;
@@ -54,7 +52,6 @@ function MinutesChoice({
         onChangeText={setTyped}
       />
       {untimed > 0 && <Note text={t("selection.move.untimed", { count: untimed })} />}
-      {goesFurther && <Note tone="changed" text={t("selection.move.repeatedHour")} />}
     </>
   );
 }
@@ -104,6 +101,7 @@ export function MoveSheet(selection: SelectionProps): ReactElement {
         <>
           <Segmented label={t("selection.move.way")} options={ways} value={way} onChange={setWay} />
           <Choice {...selection} choice={choice} />
+          <Warnings warnings={detourWarnings(t, choice.moves)} />
           {leavesLeg && <Note tone="changed" text={t("selection.move.outsideLeg")} />}
         </>
       }

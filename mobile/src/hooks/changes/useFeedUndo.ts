@@ -31,12 +31,17 @@ export function useFeedUndo({ item, copy }: SaveProps, history: ChangeEntry[]) {
 
   const task = useTask(async () => {
     if (!opposite) return;
-    const { count, skipped, toRestore } = opposite;
+    const { count, skipped, toRestore, legsAndParties } = opposite;
     // A stray tap while scrolling must not move everyone's day.
     const isMeant = await confirm({
       title: t("changes.undo.title"),
       text: joined(
-        [t("changes.undo.text", { count }), skipped > 0 && t("changes.undo.skipped", { count: skipped })],
+        [
+          t("changes.undo.text", { count }),
+          skipped > 0 && t("changes.undo.skipped", { count: skipped }),
+          legsAndParties.count > 0 && t("changes.undo.legsAndParties", { count: legsAndParties.count }),
+          legsAndParties.skipped > 0 && t("changes.undo.stillNeeded", { count: legsAndParties.skipped }),
+        ],
         " ",
       ),
       confirm: t("changes.undo.action"),

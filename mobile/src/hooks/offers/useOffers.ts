@@ -3,7 +3,7 @@ import { type PlannedSave, withProposals } from "@lobbycall/domain/offers/planne
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { overlapText } from "../../utils/moveText";
+import { detourWarnings, overlapText } from "../../utils/moveText";
 import { keyOfRow, type OfferRow, offersFor } from "../../utils/offers";
 import { useAppStore } from "../app/useAppStore";
 import { useFormat } from "../app/useFormat";
@@ -34,7 +34,7 @@ export function useOffers(save: PlannedSave) {
         text: t("offers.unlessMoved", { warning: overlapText({ t, format }, one) }),
       })),
     ];
-    return { ticked: new Set(ticked), chosen, warnings };
+    return { ticked: new Set(ticked), chosen, warnings, detours: detourWarnings(t, ticked) };
   }, [save, offers, ticks, t, format]);
 
   const tick = (rows: OfferRow[], isTicked: boolean) =>

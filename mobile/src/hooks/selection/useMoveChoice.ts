@@ -1,5 +1,5 @@
 import { reviseEach } from "@lobbycall/domain/editor/manyEvents";
-import { meetsRepeatedHour, moveByTime, moveToAnotherDay } from "@lobbycall/domain/moves/move";
+import { moveByTime, moveToAnotherDay } from "@lobbycall/domain/moves/move";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { DAY, daysBetween, MINUTE } from "@lobbycall/domain/time/dates";
 import { useMemo, useState } from "react";
@@ -21,16 +21,17 @@ export function useMoveChoice(events: TourEvent[]) {
   const minutes = readMinutes(typed);
   const shift = minutes && (way === "earlier" ? -minutes : minutes) * MINUTE;
 
-  const revisions = useMemo(() => {
-    if (way === "day")
-      return date ? reviseEach(events, (event) => moveToAnotherDay(event, daysBetween(firstDate, date))) : [];
-    const timed = events.filter(({ startLocal }) => startLocal);
-    return shift ? reviseEach(timed, (event) => moveByTime(event, shift)) : [];
+  const moves = useMemo(() => {
+    const moveOf = (event: TourEvent) =>
+      way === "day"
+        ? date && moveToAnotherDay(event, daysBetween(firstDate, date))
+        : shift && event.startLocal && moveByTime(event, shift);
+    return events.flatMap((event) => {
+      const move = moveOf(event);
+      return move ? { id: event.id, event, ...move } : [];
+    });
   }, [events, way, shift, date, firstDate]);
-  const goesFurther = useMemo(
-    () => shift !== null && events.some((event) => meetsRepeatedHour(event, shift)),
-    [events, shift],
-  );
+  const revisions = useMemo(() => moves.flatMap(({ event, set }) => reviseEach([event], () => set)), [moves]);
 
-  return { way, setWay, typed, setTyped, minutes, date, setDate, firstDate, revisions, goesFurther };
+  return { way, setWay, typed, setTyped, minutes, date, setDate, firstDate, moves, revisions };
 }

@@ -11,6 +11,13 @@ export const offers = {
   leavesFirst: "“{{journey}}” leaves at {{start}}, before “{{previous}}” arrives at {{arrival}}.",
   leavesBeforeStart: "“{{journey}}” leaves at {{start}}, before “{{previous}}” at {{arrival}}.",
   unlessMoved: "Otherwise {{warning}}",
+  detour: {
+    repeated: "The clocks go back that night, and nothing can be planned for the second {{time}}.",
+    skipped: "The clocks go forward that night, and skip {{time}}.",
+    startLocal: "“{{title}}” will start at {{time}} instead.",
+    endLocal: "“{{title}}” will end at {{time}} instead.",
+    note: "Clock change",
+  },
   samePlace_one: "Update the other event here?",
   samePlace_other: "Update the {{count}} other events here?",
   removed: "removed",

@@ -33,8 +33,6 @@ export const selection = {
     firstDayTo: "Move the first day to",
     untimed_one: "One has no time yet, and stays as it is.",
     untimed_other: "{{count}} have no time yet, and stay as they are.",
-    repeatedHour:
-      "The clocks go back that night. A time in the repeated hour moves further, to that hour’s edge. Check the new times.",
     outsideLeg: "That is outside their leg’s dates. They keep their leg, places and time zone.",
   },
   cancel: {

@@ -13,6 +13,13 @@ export const offers: Korean<typeof english> = {
   leavesFirst: "‘{{journey}}’ 출발({{start}})이 ‘{{previous}}’ 도착({{arrival}})보다 빨라요.",
   leavesBeforeStart: "‘{{journey}}’ 출발({{start}})이 ‘{{previous}}’ 출발({{arrival}})보다 빨라요.",
   unlessMoved: "함께 옮기지 않으면 {{warning}}",
+  detour: {
+    repeated: "서머타임이 끝나는 밤이라 두 번째 {{time}}에는 일정을 잡을 수 없어요.",
+    skipped: "서머타임이 시작되는 밤이라 {{time}}에는 일정을 잡을 수 없어요.",
+    startLocal: "‘{{title}}’ 일정은 대신 {{time}}에 시작해요.",
+    endLocal: "‘{{title}}’ 일정은 대신 {{time}}에 끝나요.",
+    note: "서머타임 반영",
+  },
   samePlace_other: "이 장소의 다른 일정 {{count}}개도 바꿀까요?",
   removed: "지움",
   endOf: "{{title}} 종료",

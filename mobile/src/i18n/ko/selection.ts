@@ -34,8 +34,6 @@ export const selection: Korean<typeof english> = {
     to: "옮길 날짜",
     firstDayTo: "첫날을 옮길 날짜",
     untimed_other: "시간이 정해지지 않은 {{count}}개는 그대로 둬요.",
-    repeatedHour:
-      "그날 밤 서머타임이 끝나요. 반복되는 한 시간에 걸리는 일정은 그 시간 밖으로 더 옮겨지니 새 시간을 확인해 주세요.",
     outsideLeg: "그 도시에 머무는 기간을 벗어나요. 도시, 장소, 시간대는 그대로예요.",
   },
   cancel: {
