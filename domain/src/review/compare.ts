@@ -2,6 +2,7 @@ import { plannedLeg } from "./corrections";
 import { areAdjacent, covering } from "./days";
 import { matchEvents } from "./matching";
 import { attendanceOf, mergeRow } from "./merging";
+import { formerDaysIn } from "../changes/movedAway";
 import { compareEvents, compareLegs } from "../day/order";
 import { isWithinLeg, type PlannedLeg } from "../editor/plan";
 import { isSamePlace } from "../editor/samePlace";
@@ -82,7 +83,9 @@ export function compare(
   }));
   const roster = { members: tour.members, parties: [...tour.parties, ...newParties] };
   const { changes = [], earlierChanges = [] } = tour;
-  const matches = matchEvents(review.events, tour.events, [...changes, ...earlierChanges]);
+  // The device's own entries add what was moved since the file was read.
+  const formerDays = [...(review.formerDays ?? []), ...formerDaysIn([...changes, ...earlierChanges])];
+  const matches = matchEvents(review.events, tour.events, formerDays);
   const legs = new Map<string, LegVerdict>(
     tour.legs.map((leg) => [leg.id, { before: leg, after: leg, drafted: null }]),
   );

@@ -1,12 +1,10 @@
 import { groupedBy } from "./grouped";
-import { dayBefore } from "../changes/movedAway";
 import { startDateOf } from "../editor/retime";
 import { airportCodeIn } from "../places/airportCode";
 import { searchKey } from "../places/searchKey";
-import type { ChangeEntry } from "../schemas/change";
 import type { EventFields, TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
-import type { DraftEvent } from "../schemas/import";
+import type { DraftEvent, FormerDay } from "../schemas/import";
 import { DAY } from "../time/dates";
 
 /** What tells one event from another, in a form that ignores spelling. */
@@ -28,6 +26,7 @@ const share = ({ row, event }: Pair, mark: "title" | "flight" | "from" | "to") =
 const startTogether = ({ row, event }: Pair) => row.of.startLocal === event.of.startLocal;
 const haveOneType = ({ row, event }: Pair) => row.of.type === event.of.type;
 const haveOneName = (pair: Pair) => share(pair, pair.row.flight && pair.event.flight ? "flight" : "title");
+const takeOneRoute = (pair: Pair) => haveOneType(pair) && share(pair, "from") && share(pair, "to");
 const shareAParty = ({ row, event }: Pair) => row.of.partyIds.some((id) => event.of.partyIds.includes(id));
 
 /** A day has one show and one hotel, whatever each file calls them. */
@@ -75,7 +74,7 @@ function likeness(pair: Pair): number {
 export function matchEvents(
   draftEvents: DraftEvent[],
   tourEvents: TourEvent[],
-  entries: ChangeEntry[],
+  formerDays: FormerDay[],
 ): Map<string, TourEvent> {
   const matches = new Map<string, TourEvent>();
   if (tourEvents.length === 0) return matches;
@@ -119,12 +118,12 @@ export function matchEvents(
   pairUp(({ of }) => of.date, arePlainlyOne);
 
   // An older sheet still has an event on the day that it was moved from.
-  const moves = groupedBy(entries.filter(dayBefore), ({ eventId }) => eventId);
+  const moves = groupedBy(formerDays, ({ eventId }) => eventId);
   const wasOnThatDay = ({ row, event }: Pair) =>
-    (moves.get(event.of.id) ?? []).some((entry) => dayBefore(entry) === row.of.date);
+    (moves.get(event.of.id) ?? []).some(({ date }) => date === row.of.date);
   pairUp(
     ({ of }) => "source" in of || moves.has(of.id),
-    (pair) => Boolean(pair.row.of.row) && arePlainlyOne(pair) && wasOnThatDay(pair),
+    (pair) => Boolean(pair.row.of.row) && wasOnThatDay(pair) && (arePlainlyOne(pair) || takeOneRoute(pair)),
   );
 
   // Looser likenesses count only in a sheet that has most of what the tour has of that type, on the days it spans.

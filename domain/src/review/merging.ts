@@ -6,6 +6,7 @@ import { isSame, pick } from "../edits/merge";
 import { TIME_FIELDS } from "../edits/units";
 import { EVENT_FIELD_NAMES, type EventField } from "../events/fields";
 import { END_FIELDS } from "../handoff/place";
+import { landingAt } from "../moves/move";
 import {
   type Attendance,
   crewIdsOf,
@@ -23,6 +24,7 @@ import { readFlightNumber } from "../schemas/flight";
 import type { DraftEvent } from "../schemas/import";
 import type { Party } from "../schemas/party";
 import { dateOf, daysBetween } from "../time/dates";
+import { endZone, startInstant } from "../time/eventTimes";
 
 // What a row of a file makes of the event that it matches.
 
@@ -94,6 +96,9 @@ function timesOf(row: DraftEvent, event: EventFields, takesZones: boolean): Time
     length !== null && !row.endLocal && times.startLocal !== oldStart && event.type !== "hotel_checkin";
   if (takesEndAlong || timeProblem(times)?.code === "end_before_start")
     times.endLocal = endAfter(times, length ?? 0);
+  // When the clocks go back, 45 minutes from 02:30 end at 02:15, which would be read as the one before.
+  if (timeProblem(times)?.code === "end_before_start")
+    times.endLocal = landingAt((startInstant(times) ?? 0) + (length ?? 0), endZone(times)).given;
   return times;
 }
 

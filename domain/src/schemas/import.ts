@@ -5,7 +5,7 @@ import type { RefusalCode } from "../refusal";
 import { extractedFieldSchema, extractedSchema } from "./document";
 import { doubtSchema } from "./doubt";
 import { eventFieldsInput, eventSchema } from "./event";
-import { id, idInput, instant, requiredLine } from "./fields";
+import { date, id, idInput, instant, requiredLine } from "./fields";
 import { legFieldsInput, legSchema } from "./leg";
 
 /** The line of the file that an item was read from. */
@@ -59,6 +59,10 @@ export const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
+/** One of the draft's days, and an event of the tour that was moved away from it. */
+const formerDaySchema = z.object({ eventId: id, date });
+export type FormerDay = z.infer<typeof formerDaySchema>;
+
 /** A draft under review, with what its reviewer has decided. The device keeps it until it is saved. */
 export const reviewSchema = draftSchema.extend({
   fileName: z.string(),
@@ -67,6 +71,7 @@ export const reviewSchema = draftSchema.extend({
   /** The events of that tour which the reviewer wants gone. */
   removedIds: z.array(id),
   newParties: z.array(z.object({ id, name: z.string() })),
+  formerDays: z.array(formerDaySchema).optional(),
 });
 export type Review = z.infer<typeof reviewSchema>;
 

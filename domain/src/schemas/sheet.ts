@@ -80,7 +80,10 @@ const layoutSchema = z.object({
 });
 export type SheetLayout = z.infer<typeof layoutSchema>;
 
-export const sheetDraftSchema = draftSchema.extend({ layout: layoutSchema });
+export const sheetDraftSchema = draftSchema.extend({
+  layout: layoutSchema,
+  formerDays: reviewSchema.shape.formerDays,
+});
 export type SheetDraft = z.infer<typeof sheetDraftSchema>;
 
 export const sheetReviewSchema = reviewSchema.extend({ layout: layoutSchema });

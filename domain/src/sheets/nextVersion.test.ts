@@ -76,6 +76,15 @@ test("an older sheet does not double an event that was moved to a day beyond it"
   });
 });
 
+test("an older sheet does not double a flight that was rebooked for another day under another number", () => {
+  const sheet = "Date|Flight|From|To|Departs\n2027-04-02|BA982|LHR|BER|08:45";
+  const tour = saved(sheet);
+  const [flight] = tour.events;
+  const rebooked = { ...movedByDays(flight, 1), flightNumber: "BA990" };
+  const changes = eventEntries(flight, rebooked, { editId: "", changedAt: "", author: null });
+  expect(news(sheet, { ...tour, events: [rebooked], changes })).toEqual([expect.stringMatching(/^changed/)]);
+});
+
 test("another party's sheet, another list and another week change nothing that the tour has", () => {
   const tour = saved(scheduleOf(17));
   const head = "Date|Time|Event|City|Place|Party";
@@ -231,4 +240,11 @@ test("with one time edited it changes that event's times, and a copied row is on
       `new ${first[3]}`,
     ]);
   });
+});
+
+test("a new start just before the clocks go back leaves no end before it", () => {
+  const head = "Date|Start|End|Event|City";
+  const tour = saved(`${head}\n2027-10-31|01:00|01:45|Load-out|Berlin`);
+  const [{ after }] = compare(reviewOf(`${head}\n2027-10-31|02:30||Load-out|Berlin`, tour), tour).verdicts;
+  expect([after.startLocal, after.endLocal]).toEqual(["2027-10-31T02:30", "2027-10-31T03:00"]);
 });

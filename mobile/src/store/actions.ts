@@ -41,7 +41,7 @@ export type EditActions = {
   newId(): string;
   /**
    * Resolves once the edits are stored on the device, as one batch, to what takes them back: null if they changed
-   * nothing, or too much for a batch. Rejects with `StorageFull`, or with a `Refusal` past a batch's limits.
+   * nothing. Rejects with `StorageFull` or, unless it `maySplit`, with a `Refusal` past a batch's limits.
    */
   save(tourId: string, revisions: Revision[], terms?: Omit<SaveTerms, "ifUnchanged">): Promise<Undo | null>;
   undo(undo: Undo): Promise<void>;

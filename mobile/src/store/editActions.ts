@@ -1,5 +1,4 @@
 import { afterSeeing } from "@lobbycall/domain/changes/seen";
-import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 
@@ -39,8 +38,7 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
     const saved = laidOver(before, changes);
     const copyAfter = (back: Revision[]) => laidOver(saved, changesOf(back, {}, tourId, saved));
     const revisions = revisionsBack(copyAfter, before, device.newId);
-    const fits = revisions.length > 0 && revisions.length <= LIMITS.editsPerBatch;
-    return fits ? { tourId, cursor: before.cursor, revisions } : null;
+    return revisions.length > 0 ? { tourId, cursor: before.cursor, revisions } : null;
   }
 
   const save: EditActions["save"] = async (tourId, revisions, terms = {}) => {
@@ -59,7 +57,7 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
     acknowledge,
     async undo({ tourId, cursor, revisions }) {
       const copy = getState().copies[tourId];
-      const terms = { ifUnchanged: true, reason: copy && formerReason(revisions, copy) };
+      const terms = { ifUnchanged: true, maySplit: true, reason: copy && formerReason(revisions, copy) };
       await enqueue(tourId, changesOf(revisions, terms, tourId, copy), cursor);
     },
     async markSeen(tourId, changedAt, eventIds) {

@@ -143,6 +143,40 @@ test("a large batch is stored in pieces that fit a phone's rows, and one past th
   expect([...stored.keys()].filter((key) => key.includes("outbox"))).toEqual([]);
 });
 
+test("a save that needs several batches is stored whole or not at all, outlasts a break between them, and has one Undo", async () => {
+  const { app, tour, copyOn } = await offlineDay();
+  const leg = { kind: "leg", id: app.newId(), before: null, after: copyOn(app).legs[0] };
+  const adding = (length, notes) =>
+    Array.from({ length }, () => ({
+      ...leg,
+      kind: "event",
+      id: app.newId(),
+      after: anEvent({ legId: leg.id, notes }),
+    }));
+  const save = (...args) => app.save(tour.id, [leg, ...adding(...args)], { maySplit: true });
+  const counts = ({ legs, events }) => [legs.length, events.length];
+
+  app.phone.room = 100_000;
+  await expect(save(2001, null)).rejects.toMatchObject({ code: "device_full" });
+  await expect(save(300, "가".repeat(10_000))).rejects.toMatchObject({ code: "device_full" });
+  expect([...app.phone.stored.keys()].filter((key) => key.includes("outbox"))).toEqual([]);
+
+  app.phone.room = Infinity;
+  const undo = await save(2001, null);
+  let sent = 0;
+  app.moveTo((request, send) => (isEdit(request) && ++sent > 1 ? noSignal(request, send) : send()));
+  await app.refresh();
+  const again = await app.relaunch();
+  expect([counts(await tour.read()), counts(copyOn(again))]).toEqual([
+    [2, 4],
+    [2, 2004],
+  ]);
+  await reconnect(again);
+  expect(counts(await tour.read())).toEqual([2, 2004]);
+  await again.undo(undo).then(again.refresh);
+  expect([counts(await tour.read()), again.state().outbox]).toEqual([[1, 3], []]);
+}, 120_000);
+
 test("deletes that a server without batches cannot take are kept under Not saved", async () => {
   const { app, tour, day, copyOn } = await offlineDay();
   await app.save(

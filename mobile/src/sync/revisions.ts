@@ -24,7 +24,16 @@ export type Revision =
   | Restoration
   | { kind: "tour"; before: TourFields; after: TourFields };
 
-export type SaveTerms = { reason?: string | null; tellPromoters?: boolean; ifUnchanged?: boolean };
+export type SaveTerms = {
+  reason?: string | null;
+  tellPromoters?: boolean;
+  ifUnchanged?: boolean;
+  /** More than a batch holds then goes in several, and the crew may see one before the next. */
+  maySplit?: boolean;
+};
+
+/** Leaves room for the batch's reason and its other keys. */
+const BYTES_FOR_EDITS = LIMITS.batchBytes - 4096;
 
 function editOf(revision: Revision, tourId: string, copy?: TourCopy): SingleEdit | undefined {
   if (revision.kind === "tour") {
@@ -47,16 +56,32 @@ function editOf(revision: Revision, tourId: string, copy?: TourCopy): SingleEdit
   return { kind, id, subject: subjectOf(after), isNew: !before, ...editBetween(before, after) };
 }
 
-function batchOf(
-  edits: SingleEdit[],
-  { tellPromoters = false, ifUnchanged = false, ...terms }: SaveTerms,
-): Change {
+/** As many as a batch holds in each. The first is the short one, since a save begins with its legs, which make no card. */
+function splitIntoBatches(edits: SingleEdit[]): SingleEdit[][] {
+  const encoder = new TextEncoder();
+  const batches: SingleEdit[][] = [];
+  let room = 0;
+  for (const edit of [...edits].reverse()) {
+    const bytes = encoder.encode(`${JSON.stringify(edit)},`).length;
+    if (bytes > room || batches[0]?.length === LIMITS.editsPerBatch) {
+      batches.unshift([]);
+      room = BYTES_FOR_EDITS;
+    }
+    batches[0]?.push(edit);
+    room -= bytes;
+  }
+  return batches.map((batch) => batch.reverse());
+}
+
+function batchesOf(
+  all: SingleEdit[],
+  { tellPromoters = false, ifUnchanged = false, maySplit = false, ...terms }: SaveTerms,
+): Change[] {
   const { reason = null } = parseOrRefuse(termsInput.pick({ reason: true }), terms);
-  const batch = { kind: "batch", edits, reason, tellPromoters, ifUnchanged } as const;
-  if (edits.length > LIMITS.editsPerBatch) throw new Refusal("too_many_edits");
-  if (new TextEncoder().encode(JSON.stringify(batch)).length > LIMITS.batchBytes)
-    throw new Refusal("too_large");
-  return batch;
+  const batches = splitIntoBatches(all);
+  if (batches.length > 1 && !maySplit)
+    throw new Refusal(all.length > LIMITS.editsPerBatch ? "too_many_edits" : "too_large");
+  return batches.map((edits) => ({ kind: "batch", edits, reason, tellPromoters, ifUnchanged }));
 }
 
 /**
@@ -75,7 +100,7 @@ export function changesOf(
   const ofRecords = edits.filter(({ kind }) => kind !== "tour");
   const hasMoreToSay = terms.reason || terms.ifUnchanged || ofRecords.some(restoredBy);
   if (ofRecords.length <= (hasMoreToSay ? 0 : 1)) return edits;
-  return [...edits.filter(({ kind }) => kind === "tour"), batchOf(ofRecords, terms)];
+  return [...edits.filter(({ kind }) => kind === "tour"), ...batchesOf(ofRecords, terms)];
 }
 
 /** The revision that gives a record one side of a conflict, unless the record has gone. */

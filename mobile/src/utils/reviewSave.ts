@@ -1,4 +1,3 @@
-import { LIMITS } from "@lobbycall/domain/limits";
 import type { Comparison } from "@lobbycall/domain/review/compare";
 import type { Review } from "@lobbycall/domain/schemas/import";
 import type { TFunction } from "i18next";
@@ -19,18 +18,15 @@ export function countsText(t: TFunction, comparison: Comparison, review: Review)
   return joined(counts.map(([state, count]) => count > 0 && t(`imports.review.counts.${state}`, { count })));
 }
 
-/**
- * What a review saves: one batch, unless it is more than a batch holds. Then the legs and parties, of which the
- * crew are not told, go ahead in the first.
- */
-export function batchesOf(comparison: Comparison, review: Review, newId: () => string): Revision[][] {
+/** What a review saves. */
+export function revisionsOf(comparison: Comparison, review: Review, newId: () => string): Revision[] {
   // The draft's own ids are not used, since one import can be added to two tours.
   const newLegs = comparison.legs.filter(({ before }) => !before);
   const legIds = new Map(newLegs.map(({ after }) => [after.id, newId()]));
   const legIdOf = (id: string) => legIds.get(id) ?? id;
   const isUsed = (partyId: string) =>
     comparison.verdicts.some(({ after }) => after.partyIds.includes(partyId));
-  const revisions = [
+  return [
     ...review.newParties
       .filter(({ id }) => isUsed(id))
       .map(({ id, name }): Revision => ({ kind: "party", id, before: null, after: { name, userIds: [] } })),
@@ -47,7 +43,4 @@ export function batchesOf(comparison: Comparison, review: Review, newId: () => s
       })),
     ...removedIn(comparison, review).map(({ id }): Revision => ({ kind: "event", id, delete: true })),
   ];
-  const batches = [];
-  while (revisions.length > 0) batches.unshift(revisions.splice(-LIMITS.editsPerBatch));
-  return batches;
 }

@@ -1,3 +1,5 @@
+import { compare } from "@lobbycall/domain/review/compare";
+import { beginReview } from "@lobbycall/domain/review/corrections";
 import { pasted, ROUTING } from "@lobbycall/domain/sheets/testing/sampleSheets";
 import { expect, test } from "vitest";
 
@@ -27,6 +29,23 @@ test("a free planner's rows become a draft, read as they chose, and nothing is s
     timezone: "Europe/London",
   });
   expect((await tour.read()).cursor).toBe(cursor);
+});
+
+test("an older sheet doubles no event that was moved, on a device that holds no entry of it", async () => {
+  const tour = await planTour(server);
+  for (const title of ["Radio", "Press"]) {
+    const { id } = await tour.addEvent({ title, type: "call_time", startLocal: "2027-03-05T10:00" });
+    for (const day of [12, 19]) await ok(tour.edit(tour.owner, id, { startLocal: `2027-03-${day}T10:00` }));
+    if (title === "Radio") continue;
+    await tour.owner.delete(`${tour.path}/events/${id}`);
+    await ok(tour.owner.post(`${tour.path}/events/${id}/restore`));
+  }
+  const rows = ["Radio", "Press", "Dinner"].map((title, at) => `2027-03-05,1${at}:00,${title},Seoul`);
+  const form = formOf(["Date,Time,Event,City", ...rows].join("\n"));
+  const { draft } = await ok(tour.owner.post(`${tour.path}/sheet`, form));
+  const copy = { ...(await tour.read()), changes: [], earlierChanges: [] };
+  const { verdicts } = compare(beginReview(draft, "old.csv", tour.id), copy);
+  expect(verdicts.map(({ state }) => state)).toEqual(["changed", "changed", "new"]);
 });
 
 test("a file that cannot be a spreadsheet is refused before it is read", async () => {
