@@ -2,14 +2,15 @@ import { concernIn, heldEntries, listOf, withOwnIds } from "./concern";
 import { isRemoval, isUnseen } from "./feed";
 import { byPresentEvent, type NetChange, netChanges } from "./net";
 import { promoterIdsOf } from "../crew/nobody";
-import { itineraryOf } from "../day/itinerary";
 import { compareEvents, compareText } from "../day/order";
 import { EMPTY_DETAILS } from "../events/fields";
+import { onceEach } from "../onceEach";
 import { except } from "../parties/roster";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 import type { TourCopy } from "../schemas/tourRead";
+import { indexById } from "../tours/indexById";
 import { isUrgent, isWithinADay } from "../tours/urgency";
 
 /** Someone whom these entries concern, and who has not seen them. */
@@ -18,8 +19,11 @@ export type Unreached = { member: Member; missed: ChangeEntry[] };
 /** Of the `concerned` people, who is `left`. Those who are only invited can see nothing yet, and do not count. */
 export type Chase = { concerned: number; left: Unreached[] };
 
-const byName = (a: Unreached, b: Unreached) =>
-  compareText(a.member.displayName ?? "", b.member.displayName ?? "");
+const activeByName = onceEach((members: Member[]) =>
+  members
+    .filter(({ status }) => status === "active")
+    .sort((a, b) => compareText(a.displayName ?? "", b.displayName ?? "")),
+);
 
 /** A promoter who comes or goes changes nobody else's day. */
 function whomToReach(entry: ChangeEntry, copy: TourCopy): (member: Member) => boolean {
@@ -35,17 +39,17 @@ function whomToReach(entry: ChangeEntry, copy: TourCopy): (member: Member) => bo
 /** For a planner's copy. The author does not count, and `userId`, who is reading about it, has seen it. */
 export function chaseOf(entries: ChangeEntry[], copy: TourCopy, userId: string): Chase {
   const audiences = entries.map((entry) => whomToReach(entry, copy));
-  const concerned = copy.members.flatMap((member) => {
+  const chase: Chase = { concerned: 0, left: [] };
+  for (const member of activeByName(copy.members)) {
     const theirs = entries.filter(
       ({ changedBy }, index) => changedBy !== member.userId && audiences[index]?.(member),
     );
-    if (member.status !== "active" || theirs.length === 0) return [];
-    return { member, missed: theirs.filter((entry) => member.userId !== userId && isUnseen(entry, member)) };
-  });
-  return {
-    concerned: concerned.length,
-    left: concerned.filter(({ missed }) => missed.length > 0).sort(byName),
-  };
+    if (theirs.length === 0) continue;
+    chase.concerned++;
+    const missed = theirs.filter((entry) => member.userId !== userId && isUnseen(entry, member));
+    if (missed.length > 0) chase.left.push({ member, missed });
+  }
+  return chase;
 }
 
 /** What its removal entry tells of a deleted event. That of release 1.0 has only the day. */
@@ -68,7 +72,7 @@ function withEarlierTimes(event: TourEvent, entries: ChangeEntry[]): TourEvent[]
 
 /** Who has yet to hear that their next 24 hours have changed. Whoever's event comes first is first. */
 export function urgentlyUnreached(copy: TourCopy, userId: string, now: number): Unreached[] {
-  const { byId } = itineraryOf(copy, userId);
+  const byId = indexById(copy.events);
   const entries = heldEntries(copy).filter(
     (entry) => entry.field === "event" || entry.field === "connectedUserIds" || isUrgent(entry),
   );
@@ -93,10 +97,24 @@ export function urgentlyUnreached(copy: TourCopy, userId: string, now: number): 
     return wasOn !== isOn;
   }
 
-  const left = new Map<Member, ChangeEntry[]>();
-  for (const event of imminent.sort(compareEvents))
-    for (const { member, missed } of chaseOf(event.entries, copy, userId).left)
-      if (netChanges(missed).some((change) => matters(change, member)))
-        left.set(member, [...(left.get(member) ?? []), ...missed]);
-  return [...left].map(([member, missed]) => ({ member, missed }));
+  // Of hundreds of people, nearly all have missed the same entries.
+  const sums = new Map<string, NetChange[]>();
+  function sumOf(missed: ChangeEntry[]): NetChange[] {
+    const key = missed.map(({ id }) => id).join();
+    const sum = sums.get(key) ?? netChanges(missed);
+    sums.set(key, sum);
+    return sum;
+  }
+
+  const left = new Map<Member, Unreached>();
+  for (const event of imminent.sort(compareEvents)) {
+    for (const unreached of chaseOf(event.entries, copy, userId).left) {
+      const { member, missed } = unreached;
+      if (!sumOf(missed).some((change) => matters(change, member))) continue;
+      const known = left.get(member);
+      if (known) known.missed.push(...missed);
+      else left.set(member, unreached);
+    }
+  }
+  return [...left.values()];
 }

@@ -2,9 +2,11 @@ import { isUnseen } from "./feed";
 import { may } from "../access/permissions";
 import { FIELDS_HIDDEN_FROM_PROMOTERS } from "../access/visibility";
 import { promoterIdsOf } from "../crew/nobody";
+import { onceEach } from "../onceEach";
 import type { ChangeEntry } from "../schemas/change";
 import type { Member } from "../schemas/member";
 import type { TourCopy } from "../schemas/tourRead";
+import { indexById } from "../tours/indexById";
 
 type Person = Pick<Member, "userId" | "role">;
 type Audience = (person: Person) => boolean;
@@ -34,8 +36,6 @@ export function withOwnIds(members: Member[]): (userIds: string[]) => string[] {
 
 function workOut(copy: TourCopy): Concern {
   const { events, members, documents } = copy;
-  const present = new Map(events.map(({ id, connectedUserIds }) => [id, connectedUserIds]));
-  const files = new Map(documents.map((document) => [document.id, document]));
   const toOwnIds = withOwnIds(members);
   const promoters = new Set(promoterIdsOf(members));
   const earlier = new Map<string | null, { until: string; people: string[] }[]>();
@@ -54,12 +54,12 @@ function workOut(copy: TourCopy): Concern {
   function whomItConcerns(entry: ChangeEntry): Audience {
     const { eventId, documentId, field, changedAt } = entry;
     const versions = earlier.get(eventId) ?? [];
-    const now = present.get(eventId ?? "");
+    const now = indexById(events).get(eventId ?? "")?.connectedUserIds;
     const after = versions.find(({ until }) => until > changedAt)?.people ?? now;
     const before = peopleBefore(entry) ?? versions.find(({ until }) => until === changedAt)?.people;
     const isOn = whoIsOn(after ?? before ?? []);
     const wasOn = before ? whoIsOn(before) : isOn;
-    const file = files.get(documentId ?? "");
+    const file = documentId ? indexById(documents).get(documentId) : undefined;
 
     function mayRead(promoter: Person): boolean {
       if (!now) return field === "event" && entry.newValue === null;
@@ -75,13 +75,7 @@ function workOut(copy: TourCopy): Concern {
   return { whoIsOn, whomItConcerns };
 }
 
-const workedOut = new WeakMap<TourCopy, Concern>();
-
-export function concernIn(copy: TourCopy): Concern {
-  const concern = workedOut.get(copy) ?? workOut(copy);
-  workedOut.set(copy, concern);
-  return concern;
-}
+export const concernIn = onceEach(workOut);
 
 /** A promoter is sent no entries but their own. */
 export function concernsMe(entry: ChangeEntry, copy: TourCopy, userId: string): boolean {

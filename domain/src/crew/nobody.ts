@@ -35,8 +35,7 @@ export function withoutPerson(before: string[], userId: string, promoterIds: str
 /** The events that are in nobody's day. That includes one whose travellers have all left the tour. */
 export function whichAreNobodys(members: Person[]): (event: Pick<TourEvent, "connectedUserIds">) => boolean {
   const roles = new Map(members.map(({ userId, role }) => [userId, role]));
-  return ({ connectedUserIds }) => {
-    const travellers = connectedUserIds.filter((id) => roles.get(id) !== "promoter");
-    return travellers.length > 0 && !travellers.some((id) => roles.has(id));
-  };
+  const isTraveller = (id: string) => roles.get(id) !== "promoter";
+  const isCrew = (id: string) => roles.has(id) && isTraveller(id);
+  return ({ connectedUserIds }) => connectedUserIds.some(isTraveller) && !connectedUserIds.some(isCrew);
 }

@@ -58,7 +58,7 @@ test("a search finds a document by words of its name, its holder and its event, 
   const [filed] = shelfWith(
     [named("탑승권.pdf", { eventId: flight.id, forUserId: ME })],
     [flight],
-  ).byId.values();
+  ).byEvent.get(flight.id);
   expect(["marcus ke 017", "탑승", "marcus voucher"].map((typed) => matchesSearch(filed, typed))).toEqual([
     true,
     true,

@@ -1,11 +1,14 @@
 import { hotelOf } from "../day/hotel";
 import type { Itinerary } from "../day/itinerary";
 import { compareEvents, compareText } from "../day/order";
+import { onceEach } from "../onceEach";
 import { searchKey } from "../places/searchKey";
+import { groupedBy } from "../review/grouped";
 import { documentKindSchema, type TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 import { dateOf, shiftDate } from "../time/dates";
+import { indexById } from "../tours/indexById";
 
 export type Filed = {
   document: TourDocument;
@@ -19,12 +22,16 @@ export type Filed = {
   isMine: boolean;
 };
 
-/** A tour's documents as one person looks through them. Each list has mine first, and the dates are in order. */
+/** Works out only what it is asked for, since a screen shows a few documents of thousands. */
+type Lookup<Found> = { get(key: string): Found | undefined };
+
+/** A tour's documents as one person looks through them. Each list has mine first. */
 export type Shelf = {
   itinerary: Itinerary;
-  byId: Map<string, Filed>;
-  byDate: Map<string, Filed[]>;
-  byEvent: Map<string, Filed[]>;
+  documents: TourDocument[];
+  byId: Lookup<Filed>;
+  byDate: Lookup<Filed[]>;
+  byEvent: Lookup<Filed[]>;
 };
 
 const DAYS_AHEAD = 3;
@@ -32,8 +39,8 @@ const DAYS_AHEAD = 3;
 const closeness = ({ document, isForMe, isMine }: Filed) =>
   !isMine ? 3 : document.formerFlightNumber ? 2 : isForMe ? 0 : 1;
 /** The passes of one flight make a set, and so do the vouchers of one stay. */
-const setOf = ({ eventId, kind, formerFlightNumber }: TourDocument) =>
-  [eventId, kind, formerFlightNumber].join();
+const areOfOneSet = (a: TourDocument, b: TourDocument) =>
+  a.kind !== "other" && a.kind === b.kind && a.formerFlightNumber === b.formerFlightNumber;
 const kindOrder = ({ document }: Filed) => documentKindSchema.options.indexOf(document.kind);
 
 function compareFiled(a: Filed, b: Filed): number {
@@ -46,52 +53,54 @@ function compareFiled(a: Filed, b: Filed): number {
   );
 }
 
-function grouped(all: Filed[], keyOf: (filed: Filed) => string | null): Map<string, Filed[]> {
-  const groups = new Map<string, Filed[]>();
-  for (const filed of all) {
-    const key = keyOf(filed);
-    if (key !== null && !groups.get(key)?.push(filed)) groups.set(key, [filed]);
-  }
-  for (const group of groups.values()) group.sort(compareFiled);
-  return new Map([...groups].sort(([a], [b]) => compareText(a, b)));
-}
+const groupByDate = onceEach((documents: TourDocument[]) => groupedBy(documents, ({ date }) => date));
+const groupByEvent = onceEach((documents: TourDocument[]) => groupedBy(documents, ({ eventId }) => eventId));
 
 function index(itinerary: Itinerary, documents: TourDocument[]): Shelf {
+  const { userId } = itinerary;
   const members = new Map(itinerary.members.map((member) => [member.userId, member]));
-  const held = documents.filter(({ forUserId, eventId, kind }) => forUserId && eventId && kind !== "other");
-  const heldSets = new Set(held.map(setOf));
-  const mySets = new Set(held.filter(({ forUserId }) => forUserId === itinerary.userId).map(setOf));
-  const all = documents.map((document): Filed => {
-    const event = itinerary.byId.get(document.eventId ?? "") ?? null;
-    const isForMe = document.forUserId === itinerary.userId;
-    const isUnheld = document.forUserId === null;
-    const isOfMyEvent = itinerary.isMine(event ?? { connectedUserIds: document.formerTravellerIds });
+
+  const file = onceEach((document: TourDocument): Filed => {
+    const { eventId, forUserId } = document;
+    const event = itinerary.byId.get(eventId ?? "") ?? null;
+    const alongside = forUserId === null && eventId !== null ? groupByEvent(documents).get(eventId) : null;
+    const held = alongside?.filter((other) => other.forUserId && areOfOneSet(other, document)) ?? [];
+    const isForAnyOfUs =
+      forUserId === null && itinerary.isMine(event ?? { connectedUserIds: document.formerTravellerIds });
     return {
       document,
       event,
-      holder: members.get(document.forUserId ?? "") ?? null,
-      isForMe,
-      isLeftOpen: isUnheld && heldSets.has(setOf(document)),
-      isMine: isForMe || (isUnheld && isOfMyEvent && !mySets.has(setOf(document))),
+      holder: members.get(forUserId ?? "") ?? null,
+      isForMe: forUserId === userId,
+      isLeftOpen: held.length > 0,
+      isMine: forUserId === userId || (isForAnyOfUs && !held.some((other) => other.forUserId === userId)),
     };
   });
+  const fileInOrder = onceEach((group: TourDocument[]) => group.map(file).sort(compareFiled));
+  const one = (document?: TourDocument) => document && file(document);
+  const all = (group?: TourDocument[]) => group && fileInOrder(group);
+
   return {
     itinerary,
-    byId: new Map(all.map((filed) => [filed.document.id, filed])),
-    byDate: grouped(all, ({ document }) => document.date),
-    byEvent: grouped(all, ({ document }) => document.eventId),
+    documents,
+    byId: { get: (id) => one(indexById(documents).get(id)) },
+    byDate: { get: (date) => all(groupByDate(documents).get(date)) },
+    byEvent: { get: (eventId) => all(groupByEvent(documents).get(eventId)) },
   };
 }
 
-const indexed = new WeakMap<TourDocument[], Shelf>();
+const shelvesOf = onceEach((itinerary: Itinerary) =>
+  onceEach((documents: TourDocument[]) => index(itinerary, documents)),
+);
 
 /** Gives the same object for as long as the tour's records stay the same. */
-export function shelfOf(itinerary: Itinerary, documents: TourDocument[]): Shelf {
-  const known = indexed.get(documents);
-  if (known?.itinerary === itinerary) return known;
-  const shelf = index(itinerary, documents);
-  indexed.set(documents, shelf);
-  return shelf;
+export const shelfOf = (itinerary: Itinerary, documents: TourDocument[]): Shelf =>
+  shelvesOf(itinerary)(documents);
+
+/** Each date of these documents, in order, with all that the shelf has for it. */
+export function daysOf(shelf: Shelf, documents = shelf.documents): [string, Filed[]][] {
+  const dates = [...new Set(documents.map(({ date }) => date))].sort();
+  return dates.map((date) => [date, shelf.byDate.get(date) ?? []]);
 }
 
 export function myDocumentsOf(shelf: Shelf, eventId: string): Filed[] {
@@ -114,13 +123,20 @@ export function matchesSearch({ document, holder, event }: Filed, typed: string)
 }
 
 /** My documents for today and the two days after it, with those of a stay or a journey that is not over yet. */
-export function myNextDays({ byDate, itinerary }: Shelf, today: string): Filed[] {
+export function myNextDays(shelf: Shelf, today: string): Filed[] {
+  const { itinerary, documents } = shelf;
   const last = shiftDate(today, DAYS_AHEAD - 1);
   const tonight = hotelOf(itinerary, today)?.stay;
   const overlaps = (from: string, to: string) => from <= last && (to > from ? to : from) >= today;
-  const isNeeded = ({ document, event }: Filed) =>
-    overlaps(document.date, document.date) ||
-    (event !== null &&
-      (event === tonight || overlaps(event.date, dateOf(event.endLocal ?? event.startLocal ?? event.date))));
-  return [...byDate.values()].flat().filter((filed) => filed.isMine && isNeeded(filed));
+  function isNeeded({ date, eventId }: TourDocument): boolean {
+    if (overlaps(date, date)) return true;
+    const event = itinerary.byId.get(eventId ?? "");
+    if (!event) return false;
+    return (
+      event === tonight || overlaps(event.date, dateOf(event.endLocal ?? event.startLocal ?? event.date))
+    );
+  }
+  return daysOf(shelf, documents.filter(isNeeded))
+    .flatMap(([, day]) => day)
+    .filter(({ document, isMine }) => isMine && isNeeded(document));
 }

@@ -32,11 +32,11 @@ export function vacanciesOf(
   now: number,
 ): { userId: string; count: number }[] {
   const known = new Set([NOBODY_ID, ...members.map(({ userId }) => userId)]);
+  const isGone = (id: string) => !known.has(id);
   const counts = new Map<string, number>();
   for (const event of events) {
-    const gone = event.connectedUserIds.filter((id) => !known.has(id));
-    if (gone.length === 0 || isOver(event, legs, now)) continue;
-    for (const id of gone) counts.set(id, (counts.get(id) ?? 0) + 1);
+    if (!event.connectedUserIds.some(isGone) || isOver(event, legs, now)) continue;
+    for (const id of event.connectedUserIds.filter(isGone)) counts.set(id, (counts.get(id) ?? 0) + 1);
   }
   return [...counts].map(([userId, count]) => ({ userId, count })).sort((a, b) => b.count - a.count);
 }

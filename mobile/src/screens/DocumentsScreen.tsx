@@ -32,7 +32,7 @@ export function DocumentsScreen({ navigation }: TabProps<"Documents">): ReactEle
   const hasOtherTours = useAppState((state) => state.tours.length > 1);
   const [typed, setTyped] = useState<string | null>(null);
   const search = useDeferredValue(typed?.trim() ?? "");
-  const count = shelf?.byId.size ?? 0;
+  const count = shelf?.documents.length ?? 0;
   const upload =
     tour && shelf && mayUploadTo(shelf.itinerary)
       ? () => navigation.navigate("Upload", { tourId: tour.id })

@@ -1,5 +1,5 @@
 import { citiesOf } from "@lobbycall/domain/day/tourDates";
-import { type Filed, matchesSearch, myNextDays, type Shelf } from "@lobbycall/domain/documents/shelf";
+import { daysOf, type Filed, matchesSearch, myNextDays, type Shelf } from "@lobbycall/domain/documents/shelf";
 import { FlashList } from "@shopify/flash-list";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
@@ -38,7 +38,7 @@ function itemsOf(days: [string, Filed[]][], search: string): Item[] {
 
 /** The days that have passed lie above the place where the list opens. */
 function listOf(shelf: Shelf, today: string, search: string): { items: Item[]; start: number } {
-  const days = [...shelf.byDate];
+  const days = daysOf(shelf);
   const past = itemsOf(
     days.filter(([date]) => date < today),
     search,
