@@ -1,8 +1,11 @@
 import { isStay, type Itinerary } from "./itinerary";
 import { compareEvents, compareText } from "./order";
+import { isCancelled, lateTimes } from "../flights/status";
+import { expectedDay } from "../journey/delays";
 import { isJourney, type TourEvent } from "../schemas/event";
+import { shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
-import { toInstant } from "../time/zones";
+import { toInstant, toLocal } from "../time/zones";
 
 export type Scope = "mine" | "everyone";
 
@@ -35,16 +38,34 @@ function rowOf(kind: DayRow["kind"], event: TourEvent): DayRow[] {
 function journeysSpanning({ ending }: Itinerary, date: string): TourEvent[] {
   return [...ending]
     .flatMap(([endDate, events]) => (endDate > date ? events : []))
-    .filter((event) => event.date < date && isJourney(event.type) && !event.cancelled);
+    .filter((event) => event.date < date && isJourney(event.type) && !isCancelled(event));
+}
+
+/** The flights that a delay has brought here from the days before, at their estimates. */
+function rowsDelayedTo({ listed }: Itinerary, date: string): DayRow[] {
+  return [-1, -2]
+    .flatMap((days) => listed.get(shiftDate(date, days)) ?? [])
+    .flatMap((event) => (event.flightStatus && lateTimes(event)) ?? [])
+    .filter((late) => expectedDay(late) === date)
+    .map(({ event, start: at }) => ({
+      kind: "start",
+      event,
+      local: toLocal(at, event.timezone),
+      zone: event.timezone,
+      at,
+    }));
 }
 
 export function dayOf(itinerary: Itinerary, date: string, scope: Scope = "everyone"): Day {
   const listed = itinerary.listed.get(date) ?? [];
-  const ending = itinerary.ending.get(date) ?? [];
-  const spanning = journeysSpanning(itinerary, date);
-  const all = [...listed, ...ending, ...spanning];
+  const delayed = rowsDelayedTo(itinerary, date);
+  const hasLeftBefore = (event: TourEvent) => !delayed.some((row) => row.event === event);
+  const ending = (itinerary.ending.get(date) ?? []).filter(hasLeftBefore);
+  const spanning = journeysSpanning(itinerary, date).filter(hasLeftBefore);
+  const all = [...listed, ...ending, ...spanning, ...delayed.map(({ event }) => event)];
   const isShown = (event: TourEvent) => scope === "everyone" || itinerary.isMine(event);
   const rows = [
+    ...delayed,
     ...listed.flatMap((event) => rowOf("start", event)),
     ...ending.flatMap((event) => rowOf(isStay(event) ? "checkOut" : "arrival", event)),
   ];

@@ -1,6 +1,6 @@
 import type { Itinerary } from "./itinerary";
 import type { Timed } from "./order";
-import { isLateWayIn, whichAreOutOfReach } from "./outOfReach";
+import { firstNightOf, isLateWayIn, whichAreOutOfReach } from "./outOfReach";
 import { hasLeft, isCancelled, lastKnownStart } from "../flights/status";
 import { expectedDay, isFlight } from "../journey/delays";
 import { isJourney, type TourEvent } from "../schemas/event";
@@ -52,13 +52,21 @@ function overrides({ userId }: Itinerary, stay: TourEvent, other: TourEvent): bo
   return isAlongside && stay.connectedUserIds.includes(userId) && !other.connectedUserIds.includes(userId);
 }
 
+/** Whether a room was only for the wait, on the night that I should have reached a stay. */
+function wasOnTheWay(itinerary: Itinerary, room: TourEvent, stay: TourEvent, flown: Timed[]): boolean {
+  const away = firstNightOf(room) <= stay.date && flown.find((flight) => leadsAway(itinerary, room, flight));
+  return !!away && endZone(away.event) === stay.timezone;
+}
+
 function bedOf(itinerary: Itinerary, date: string, flown: Timed[]): TourEvent | undefined {
-  const isOutOfReach = whichAreOutOfReach(itinerary, date);
+  const isOutOfReach = whichAreOutOfReach(itinerary, date, flown);
   const latestFirst = itinerary.myStays.filter((stay) => stay.date <= date && !isOutOfReach(stay)).reverse();
   const booked = latestFirst.filter((stay, index) => {
     if (stay.endLocal !== null) return date < dateOf(stay.endLocal);
     if (date > stay.date && date > (legOf(itinerary, stay)?.endDate ?? "")) return false;
-    return latestFirst.slice(0, index).every((later) => overrides(itinerary, stay, later));
+    return latestFirst
+      .slice(0, index)
+      .every((later) => overrides(itinerary, stay, later) || wasOnTheWay(itinerary, later, stay, flown));
   });
   const inReach = booked.filter((stay) => !isFlownFrom(itinerary, stay, flown));
   return inReach.find((stay) => !inReach.some((other) => overrides(itinerary, other, stay)));

@@ -1,16 +1,17 @@
 import type { Itinerary } from "./itinerary";
-import type { Timed } from "./order";
+import { inTimeOrder, type Timed } from "./order";
 import { isCancelled, lastKnownStart } from "../flights/status";
 import {
   expectedDay,
   isFlight,
   isPlannedAround,
   isSamePlace,
+  nightOf,
   reachesFarEnd,
   startsOrEndsAt,
 } from "../journey/delays";
 import type { TourEvent } from "../schemas/event";
-import { daysBetween, shiftDate } from "../time/dates";
+import { daysBetween } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 
 /** A flight can land this many dates after it leaves, and be replaced by one as much earlier. */
@@ -35,6 +36,9 @@ function liesBeyond(stay: TourEvent, flight: TourEvent): boolean {
   return stay.timezone === flight.timezone ? days >= 0 && !isPlannedAround(stay, flight) : days >= -1;
 }
 
+/** A check-in at 00:30 is for the night that began the day before. */
+export const firstNightOf = (stay: TourEvent) => nightOf(lastKnownStart(stay), stay.timezone);
+
 /**
  * Whether a flight first brings me to a room that has waited since an earlier day, as after a rebooking.
  * Within one zone, only the ride that meets it tells.
@@ -42,7 +46,8 @@ function liesBeyond(stay: TourEvent, flight: TourEvent): boolean {
 export function isLateWayIn({ myJourneys, myStays }: Itinerary, stay: TourEvent, flight: TourEvent): boolean {
   if (flight.date <= stay.date || endZone(flight) !== stay.timezone) return false;
   if (daysBetween(stay.date, flight.date) > MOST_DAYS_APART) return false;
-  if (myStays.some(({ date }) => stay.date < date && date <= flight.date)) return false;
+  const between = myStays.filter(({ date }) => stay.date < date && date <= flight.date);
+  if (between.some((other) => stay.date < firstNightOf(other))) return false;
   const since = myJourneys
     .map(({ event }) => event)
     .filter((event) => (event.endLocal ?? event.date) >= stay.date && !isCancelled(event));
@@ -56,10 +61,27 @@ export function isLateWayIn({ myJourneys, myStays }: Itinerary, stay: TourEvent,
   );
 }
 
-/** The stays at the far end of a flight that is cancelled or leaves after this night, if nothing else takes me there. */
-export function whichAreOutOfReach(itinerary: Itinerary, night: string): (stay: TourEvent) => boolean {
+/** One that leaves and lands in the small hours, or lands back across the date line, still gets me to that night's bed. */
+function isOfNight(journey: Timed, night: string): boolean {
+  const { event, start, end } = journey;
+  if (event.date <= night) return expectedDay(journey) <= night;
+  if (daysBetween(night, event.date) > 1) return false;
+  return nightOf(start, event.timezone) <= night && nightOf(end ?? start, endZone(event)) <= night;
+}
+
+/**
+ * The stays at the far end of a flight that is cancelled or leaves after this night, if nothing else takes me there.
+ * A flight among `flown` has left, though across the date line it is the day before again.
+ */
+export function whichAreOutOfReach(
+  itinerary: Itinerary,
+  night: string,
+  flown: Timed[],
+): (stay: TourEvent) => boolean {
   const { myJourneys, myUntimedJourneys, myCancelledEvents } = itinerary;
-  const isMade = (journey: Timed) => journey.event.date <= night && expectedDay(journey) <= night;
+  const isMade = (journey: Timed) => isOfNight(journey, night) || flown.includes(journey);
+  const wasForThisNight = (flight: TourEvent) =>
+    flight.date <= night || inTimeOrder([flight]).some((planned) => isOfNight(planned, night));
   const missed = [
     ...myJourneys
       .filter((journey) => journey.event.flightStatus && (isCancelled(journey.event) || !isMade(journey)))
@@ -67,14 +89,14 @@ export function whichAreOutOfReach(itinerary: Itinerary, night: string): (stay: 
     ...myUntimedJourneys.filter(isCancelled),
     ...myCancelledEvents,
   ]
-    .filter((event) => isFlight(event) && event.date <= night)
+    .filter((event) => isFlight(event) && wasForThisNight(event))
     .filter((flight) => {
       const untimed = myUntimedJourneys.map((event) => ({ event, start: lastKnownStart(event), end: null }));
       return ![...myJourneys, ...untimed].some((journey) => standsIn(journey, flight) && isMade(journey));
     });
-  const next = myJourneys.find(({ event }) => event.date > night && isFlight(event))?.event;
-  // One that lands in the small hours, or back across the date line, still gets me to this night's bed.
-  const landsTooLate = next !== undefined && (next.endLocal ?? "") >= `${shiftDate(night, 1)}T06:00`;
+  const next = myJourneys.find(({ event }) => event.date > night && isFlight(event) && !isCancelled(event));
+  const isTooLate = next !== undefined && !isMade(next);
   return (stay) =>
-    missed.some((flight) => liesBeyond(stay, flight)) || (landsTooLate && isLateWayIn(itinerary, stay, next));
+    missed.some((flight) => liesBeyond(stay, flight)) ||
+    (isTooLate && isLateWayIn(itinerary, stay, next.event));
 }

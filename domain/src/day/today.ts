@@ -1,7 +1,7 @@
 import type { Itinerary } from "./itinerary";
 import type { Timed } from "./order";
 import { isCancelled, isWaiting } from "../flights/status";
-import { expectedDay, mayBeJourney } from "../journey/delays";
+import { expectedDay, isMissed, mayBeJourney } from "../journey/delays";
 import { dateOf, MINUTE, shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 import { offsetMinutes, toLocal } from "../time/zones";
@@ -17,8 +17,9 @@ export function myZone({ myTimed, tour }: Itinerary, now: number): string {
   const reach = (at: number, zone: string) => {
     if (at <= now && at >= latest.at) latest = { at, zone };
   };
-  for (const { event, start, end, behind } of myTimed) {
-    if (behind && (isCancelled(behind.event) || !mayBeJourney(event))) continue;
+  for (const timed of myTimed) {
+    if (isMissed(timed)) continue;
+    const { event, start, end } = timed;
     reach(start, event.timezone);
     if (end !== null && mayBeJourney(event) && !isCancelled(event)) reach(end, endZone(event));
   }
@@ -48,7 +49,7 @@ function lastDateOfTravel(itinerary: Itinerary, now: number): string | null {
 }
 
 function begunDateOfNextEvent({ myTimed }: Itinerary, now: number): string | null {
-  const next = myTimed.find(({ start }) => start > now);
+  const next = myTimed.find(({ start, behind }) => start > now && !behind);
   return next && dateIn(now, next.event.timezone) >= expectedDay(next) ? expectedDay(next) : null;
 }
 

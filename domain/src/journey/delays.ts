@@ -4,14 +4,16 @@ import { airportCodeIn } from "../places/airportCode";
 import { isJourney, type TourEvent } from "../schemas/event";
 import { dateOf, DAY, HOUR, shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
-import { toLocal } from "../time/zones";
+import { offsetMinutes, toLocal } from "../time/zones";
 
 /** What starts this soon after a journey was to arrive is taken to depend on it. */
 export const MEETS_WITHIN = 6 * HOUR;
 const REBOOKED_WITHIN = 2 * DAY;
 const SMALL_HOURS = 6 * HOUR;
+/** Nobody overlooks an event that was given a zone this many minutes off. */
+const FAR_CLOCKS = 180;
 
-/** `behind` is the late or cancelled flight that keeps me from being there at the planned time. */
+/** `behind` is the flight that keeps me from being there at the planned time: late, moved or cancelled. */
 export type Expected = Timed & { behind?: Timed };
 
 export const isFlight = (event: TourEvent) => event.type === "journey_flight";
@@ -19,9 +21,12 @@ export const isFlight = (event: TourEvent) => event.type === "journey_flight";
 /** A type that only a later version knows could be a ferry, so the card does not pass it over. */
 export const mayBeJourney = ({ type }: TourEvent) => isJourney(type) || type === "other";
 
+/** The date of an instant, but in the small hours the one before. */
+export const nightOf = (instant: number, zone: string) => dateOf(toLocal(instant - SMALL_HOURS, zone));
+
 /** The day that an event is listed under, unless a delay has moved it past that day's night. */
 export function expectedDay({ event, start }: Timed): string {
-  const day = dateOf(toLocal(start - SMALL_HOURS, event.timezone));
+  const day = nightOf(start, event.timezone);
   return day > event.date ? day : event.date;
 }
 
@@ -31,6 +36,9 @@ export function isSamePlace(a: string | null, b: string | null): boolean {
 
 export const startsOrEndsAt = (event: TourEvent, place: string | null) =>
   isSamePlace(place, event.locationName) || isSamePlace(place, event.destinationName);
+
+const meets = (event: TourEvent, flight: TourEvent) =>
+  isSamePlace(event.locationName, flight.destinationName);
 
 /** Whether a planner saved the event when the flight's delay or cancellation was already known. */
 export const isPlannedAround = (event: TourEvent, flight: TourEvent) =>
@@ -81,25 +89,71 @@ export function notRebooked(mine: TourEvent[]): TourEvent[] {
 
 export const arrivalOf = ({ start, end }: Timed) => end ?? start;
 
+/** Whether its time comes while my flight has yet to bring me there. */
+export const isMissed = ({ start, behind }: Expected) =>
+  behind !== undefined && (isCancelled(behind.event) || start < arrivalOf(behind));
+
 /** A train can take the place of a cancelled flight. */
 export function reachesFarEnd(event: TourEvent, flight: TourEvent): boolean {
   return isJourney(event.type) && endZone(event) !== event.timezone && endZone(event) === endZone(flight);
 }
 
 /**
+ * What was left at a flight's far end when the flight moved, among my events since I came to the zone `cameTo`.
+ * Between near zones the zone alone is no proof, since the ride to the airport may have been given the next leg's.
+ */
+function leftAtFarEnd({ event: flight, start }: Timed, since: Timed[], cameTo?: string): TourEvent[] {
+  const [here, there] = [flight.timezone, endZone(flight)];
+  const isFar = Math.abs(offsetMinutes(start, here) - offsetMinutes(start, there)) >= FAR_CLOCKS;
+  let isStranded = isFar && cameTo === here;
+  return since
+    .flatMap((timed) => (start - timed.start <= REBOOKED_WITHIN ? timed.event : []))
+    .filter((event) => {
+      isStranded ||=
+        event.timezone === here ? isFar || isCancelled(event) : cameTo !== there && meets(event, flight);
+      return isStranded && event.timezone === there;
+    });
+}
+
+/** For each event that lies where a flight to another zone has yet to bring me, that flight. */
+function flightsThatComeFirst(planned: Timed[]): Map<TourEvent, Timed> {
+  const flights = new Map<TourEvent, Timed>();
+  let last: Timed | undefined;
+  let since: Timed[] = [];
+  for (const timed of planned) {
+    const { event, start } = timed;
+    const cameTo = last && endZone(last.event);
+    if (endZone(event) !== event.timezone && !isCancelled(event)) {
+      last = expectedTimes(timed);
+      for (const left of isFlight(event) ? leftAtFarEnd(timed, since, cameTo) : []) flights.set(left, last);
+      since = [];
+    } else if (last && isFlight(last.event) && start < arrivalOf(last) && event.timezone === cameTo) {
+      flights.set(event, last);
+    } else since.push(timed);
+  }
+  return flights;
+}
+
+/**
  * One person's events, given in their planned order, at the times that they count from: a delayed flight
- * from its estimate, and a journey at its far end from no sooner than its landing. `mine` has their stays too.
+ * from its estimate, and a journey at any flight's far end from no sooner than the landing.
+ * `mine` has their stays too.
  */
 export function withDelays(planned: Timed[], cancelledFlights: TourEvent[], mine: TourEvent[]): Expected[] {
+  const comesFirst = flightsThatComeFirst(planned);
   let late: Timed | undefined;
   let cancelled: Timed | undefined;
 
   function expectOf(timed: Timed): Expected {
     const { event, start, end } = timed;
     if (isCancelled(event) || hasLeft(event)) return timed;
-    if (late && start < arrivalOf(late) && !isOnThisSide(event, late.event, mine)) {
-      const wait = mayBeJourney(event) ? arrivalOf(late) - start : 0;
-      return { event, start: start + wait, end: end === null ? null : end + wait, behind: late };
+    const isDelayed = late && start < arrivalOf(late) && !isOnThisSide(event, late.event, mine);
+    const behind = isDelayed ? late : !isFlight(event) && comesFirst.get(event);
+    if (behind) {
+      // A mistyped arrival must not take the countdown from the rides of the day after.
+      const waits = isDelayed || start < behind.start || meets(event, behind.event);
+      const wait = waits && mayBeJourney(event) ? arrivalOf(behind) - start : 0;
+      return { event, start: start + wait, end: end === null ? null : end + wait, behind };
     }
     if (!cancelled || isFlight(event) || isOnThisSide(event, cancelled.event, mine)) return timed;
     return start <= arrivalOf(cancelled) + MEETS_WITHIN ? { ...timed, behind: cancelled } : timed;
@@ -114,5 +168,5 @@ export function withDelays(planned: Timed[], cancelledFlights: TourEvent[], mine
       else if (cancelled && reachesFarEnd(timed.event, cancelled.event)) cancelled = undefined;
       return expected;
     })
-    .sort((a, b) => a.start - b.start);
+    .sort((a, b) => a.start - b.start || Number(!!a.behind) - Number(!!b.behind));
 }

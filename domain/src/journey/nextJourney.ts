@@ -1,6 +1,6 @@
 import { cancelledWithinADay } from "./cancellations";
-import { type Expected, isSamePlace, mayBeJourney } from "./delays";
-import { canBeFollowed, isCall, isCutOff, type Step } from "./steps";
+import { type Expected, isMissed, isSamePlace, mayBeJourney } from "./delays";
+import { canBeFollowed, isCall, type Step } from "./steps";
 import type { Itinerary } from "../day/itinerary";
 import { compareText, type Timed } from "../day/order";
 import { LATE_GRACE, todayOf } from "../day/today";
@@ -56,7 +56,7 @@ function givesWayAt({ event, start }: Timed, following: Timed | undefined): numb
 function isUnderWay(journey: Expected, now: number): boolean {
   const { event, start, end } = journey;
   const until = end === null ? start + UNDER_WAY_WITHOUT_END : end + UNDER_WAY_PAST_END;
-  return now < until && !isWaiting(event) && !hasLanded(event) && !isCutOff(journey);
+  return now < until && !isWaiting(event) && !hasLanded(event) && !isMissed(journey);
 }
 
 /** Those still to come, and one that I may be late for. */

@@ -14,7 +14,10 @@ import { travellersText } from "../partyText";
 /** An entry's time and, where it lasts, its end. */
 export function momentsOf({ kind, event, time }: SheetEntry): { local: string; zone: string }[] {
   if (typeof time === "string" || (kind === "checkOut" && endsOnDateAlone(event))) return [];
-  const local = kind === "start" && !isStay(event) && event.endLocal;
+  // On the day that a flight is delayed to, it is listed at its estimate.
+  const lateEnd = time.local !== event.startLocal && lateTimes(event)?.end;
+  const end = lateEnd ? toLocal(lateEnd, endZone(event)) : event.endLocal;
+  const local = kind === "start" && !isStay(event) && end;
   return local ? [time, { local, zone: endZone(event) }] : [time];
 }
 
