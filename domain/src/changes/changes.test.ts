@@ -80,6 +80,11 @@ describe("an event's marks", () => {
     ]);
   });
 
+  it("go on warning of an earlier time once I have seen it, though its last move was to a later one", () => {
+    const entries = [moved("06:30", "07:00", at(4, "13:00")), moved("08:00", "06:30", at(4))];
+    expect(marks(entries, at(4, "13:00"), at(4, "14:00"))).toEqual({ startLocal: "2027-03-05T08:00" });
+  });
+
   it("do not call a time back once my waiting edit has moved it again", () => {
     const entries = [moved("17:00", "08:00", at(4, "13:00")), moved("08:00", "17:00", at(4))];
     expect(marksOf(pickup, entries, reader(at(4, "13:00")), Date.parse(at(4, "14:00")))).toEqual({

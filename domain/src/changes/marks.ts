@@ -36,19 +36,23 @@ export function marksOf(
   now: number,
 ): { marks: Marks; undone: Marks } {
   const entries = newestFirst.filter(({ eventId, field }) => eventId === event.id && field !== "erased");
+  // After 08:00, 06:30 and 07:00, "30 min later" would make someone late who only ever knew 08:00.
+  const wasLater = ({ field, oldValue }: ChangeEntry) =>
+    field === "startLocal" && (oldValue ?? "") > (event.startLocal ?? "");
   const marks: Marks = {};
   const undone: Marks = {};
   for (const field of new Set(entries.map((entry) => entry.field))) {
     const steps = entries.filter((entry) => entry.field === field);
     const known = steps.findIndex((entry) => !isUnseen(entry, reader));
     const [unseen] = netChanges(known < 0 ? steps : steps.slice(0, known));
-    const [late] = netChanges(steps.slice(0, 2).filter((entry) => isShortNotice(entry, event, now)));
+    const recent = steps.filter((entry) => isShortNotice(entry, event, now));
+    const [late] = netChanges(recent.slice(0, 2));
     const change = unseen ?? late;
     // My own edit has no entry until it reaches the server.
     const isMovedOn = (field === "startLocal" || field === "date") && event[field] !== change?.newValue;
     if (change?.isBack && isMovedOn) marks[field] = change.newValue;
     else if (change?.isBack) undone[field] = change.lastOther;
-    else if (change) marks[field] = unseen ? unseen.oldValue : change.lastOther;
+    else if (change) marks[field] = (unseen ?? recent.find(wasLater) ?? recent[0] ?? change).oldValue;
   }
   return { marks, undone };
 }

@@ -1,4 +1,5 @@
 import type { ChangedField, ChangeEntry } from "../schemas/change";
+import type { TourEvent } from "../schemas/event";
 
 type Step = Pick<ChangeEntry, "field" | "oldValue" | "newValue" | "changedAt">;
 
@@ -28,6 +29,24 @@ export function netChanges(entries: Step[]): NetChange[] {
     replacedAt.set(field, madeAt);
   }
   return [...net.values()];
+}
+
+/** A flight's status goes without an entry when its event becomes another flight, so the last entry may be of the old one. */
+export function isOfFormerFlight({ field, newValue }: NetChange, present: TourEvent | undefined): boolean {
+  return (
+    field === "flightStatus" &&
+    JSON.parse(newValue ?? "{}").status !== (present?.flightStatus?.status ?? "unknown")
+  );
+}
+
+/** For the entries of one event, newest first: the saves that a later one took back, whose reasons would mislead. */
+export function savesTakenBack(entries: Step[]): Set<string> {
+  const undone = netChanges(entries).flatMap(({ field, newValue, isBack }) =>
+    isBack || field === "cancelled"
+      ? entries.filter((entry) => entry.field === field && entry.newValue !== newValue)
+      : [],
+  );
+  return new Set(undone.map(({ changedAt }) => changedAt));
 }
 
 /** Entries, newest first, by their event. One that was deleted and restored is the same event under its new id. */

@@ -42,7 +42,9 @@ export function eventEditBetween(before: EventFields | null, after: EventFields)
     // So do people whom the author kept, or they would follow the parties.
     if (set.partyIds) set.connectedUserIds = after.connectedUserIds;
   }
-  return withBase(before, set, [TIME_FIELDS, ...UNITS_BESIDE_TIMES]);
+  // The server has to know which flight the times were typed for, in case it has been rebooked since.
+  const times = before?.flightNumber ? [...TIME_FIELDS, "flightNumber" as const] : TIME_FIELDS;
+  return withBase(before, set, [times, ...UNITS_BESIDE_TIMES]);
 }
 
 export function legEditBetween(before: LegFields | null, after: LegFields): Difference<LegFields> {

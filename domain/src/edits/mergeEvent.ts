@@ -13,12 +13,24 @@ function isOnAnotherDay(a: EventFields, b: EventFields): boolean {
   return a.date !== b.date && !startsOnSameDate;
 }
 
+const isRebooked = (before: EventFields, after: EventFields) =>
+  before.flightNumber !== null &&
+  after.flightNumber !== null &&
+  before.flightNumber !== after.flightNumber &&
+  before.startLocal !== after.startLocal;
+
 /** One person's start and another's end both stand, unless the mix is something that neither meant. */
 function mergeTimes(set: Changes, contest: Contest<EventFields>): Merged {
   const units = touchedUnits(TIME_UNITS, set);
   const mixed = mergeUnits(units, contest);
   if (units.length === 0) return mixed;
-  const { current, seen, proposed } = contest;
+  const { current, seen, proposed, stamps, stamp } = contest;
+  const rebooks = isRebooked(seen, proposed);
+  if (rebooks !== isRebooked(seen, current)) {
+    // Times that were typed for the old flight are wrong for the new one, whichever edit was made last.
+    const latest = Math.max(stamp.madeAt, ...TIME_FIELDS.map((field) => stamps[field]?.madeAt ?? 0));
+    return mergeUnits([TIME_FIELDS], { ...contest, stamp: { ...stamp, madeAt: rebooks ? latest : 0 } });
+  }
   const wasMoved = isOnAnotherDay(seen, proposed) || isOnAnotherDay(seen, current);
   return wasMoved || timeProblem(mixed.fields) ? mergeUnits([TIME_FIELDS], contest) : mixed;
 }

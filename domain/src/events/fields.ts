@@ -123,6 +123,7 @@ export const EVENT_FIELDS = {
     ...DETAIL,
     empty: null,
     mergesWith: null,
+    urgent: true,
     onlyFor: ["journey_flight"],
     label: { en: "Flight", ko: "편명" },
   },

@@ -5,7 +5,7 @@ import { unsettledUntil } from "../flights/status";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import { DAY } from "../time/dates";
-import { startInstant } from "../time/eventTimes";
+import { endInstant, startInstant } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
 
 type FieldChange = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
@@ -21,14 +21,20 @@ export const URGENT_FIELDS: ChangedField[] = [
 /** What a change means for one person. `gained`: they were put on the event; `lost`: taken off it. */
 export type Urgency = "added" | "removed" | "gained" | "lost" | "changed";
 
-/** Whether an entry is about an event's time, place or status. A first word that a flight is as planned is no news. */
+/**
+ * Whether an entry is about an event's time, place, flight or status.
+ * A flight's first number is no news, nor is a first word that it is as planned.
+ */
 export function isUrgent({ field, oldValue, newValue }: FieldChange): boolean {
-  const isAsPlanned =
-    field === "flightStatus" && oldValue === null && JSON.parse(newValue ?? "{}").status === "scheduled";
+  const isOnTime = field === "flightStatus" && JSON.parse(newValue ?? "{}").status === "scheduled";
+  const isAsPlanned = oldValue === null && (field === "flightNumber" || isOnTime);
   return URGENT_FIELDS.includes(field) && !isAsPlanned;
 }
 
-/** An event without a time may be at any hour of its day, and a delayed or cancelled flight is still to come. */
+/**
+ * An event without a time may be at any hour of its day, and a delayed or cancelled flight is still to come.
+ * So is a stay until its check-out or, without one, through its first night.
+ */
 export function isWithinADay(event: TourEvent, now: number): boolean {
   const start = startInstant(event);
   const earliest = start ?? toInstant(`${event.date}T00:00`, event.timezone);
@@ -37,6 +43,7 @@ export function isWithinADay(event: TourEvent, now: number): boolean {
     start ?? earliest + DAY,
     estimate ? Date.parse(estimate) : 0,
     unsettledUntil(event),
+    event.type === "hotel_checkin" ? (endInstant(event) ?? earliest + DAY) : 0,
   );
   return earliest <= now + DAY && now <= latest;
 }

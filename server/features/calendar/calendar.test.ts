@@ -70,6 +70,25 @@ test("an event has the right instant at both ends, its address and a lasting id,
   expect(Number(second.sequence)).toBeGreaterThan(Number(first.sequence));
 });
 
+test("each report on a flight makes a new version of it, and a delay moves it to its estimate", async () => {
+  const t = await planTour(server);
+  const { id } = await t.addEvent({ type: "journey_flight", title: "To Jeju", endLocal: "2027-03-05T09:00" });
+  const link = await linkOf(t.owner);
+  const versions = await link.events();
+  for (const [status, estDeparture] of [["delayed", "2027-03-05T03:00:00Z"], ["cancelled"], ["unknown"]]) {
+    server.clock.advance(1000);
+    await ok(t.owner.put(`${t.path}/flights`, { eventId: id, status, estDeparture }));
+    const [version] = await link.events();
+    expect(Number(version.sequence)).toBeGreaterThan(Number(versions.at(-1).sequence));
+    versions.push(version);
+  }
+  expect(versions.slice(1)).toMatchObject([
+    { summary: "To Jeju (Delayed)", dtstart: "2027-03-05T03:00:00Z", dtend: "2027-03-05T04:00:00Z" },
+    { summary: "To Jeju (Cancelled)", dtstart: "2027-03-04T23:00:00Z" },
+    { summary: "To Jeju", dtstart: "2027-03-04T23:00:00Z" },
+  ]);
+});
+
 test("cancelled and unconfirmed events say so in my language, and one without a time fills its day", async () => {
   const t = await planTour(server);
   await ok(t.owner.patch("/me", { locale: "ko" }));

@@ -1,6 +1,6 @@
 import { EVENT_FIELDS, type EventField } from "@lobbycall/domain/events/fields";
 import { CANCELLED_LABELS, FLIGHT_STATE_LABELS } from "@lobbycall/domain/events/labels";
-import { isCancelled, shownStatus } from "@lobbycall/domain/flights/status";
+import { isCancelled, lateTimes, shownStatus } from "@lobbycall/domain/flights/status";
 import { type End, placeOf } from "@lobbycall/domain/handoff/place";
 import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
 import type { Locale } from "@lobbycall/domain/schemas/user";
@@ -10,7 +10,8 @@ import { toLocal, zoneLabel } from "@lobbycall/domain/time/zones";
 import ical, { foldLines, ICalEvent, type ICalEventData, ICalEventStatus } from "ical-generator";
 import { setImmediate } from "node:timers/promises";
 
-export type Appointment = { event: TourEvent; tourName: string };
+/** `changedAt` also moves with a flight's status, which is no edit. */
+export type Appointment = { event: TourEvent; changedAt: string; tourName: string };
 
 const WORDS = {
   en: { name: "Lobbycall", unconfirmed: "Unconfirmed" },
@@ -32,7 +33,7 @@ const joined = (parts: unknown[], by: string) => parts.filter(Boolean).join(by);
 
 /** In UTC, so that the calendar's own zone rules, which may be old, have no say. */
 function spanOf(event: TourEvent): Pick<ICalEventData, "start" | "end" | "allDay"> {
-  const [start, end] = [startInstant(event), endInstant(event)];
+  const { start, end } = lateTimes(event) ?? { start: startInstant(event), end: endInstant(event) };
   if (start !== null)
     return { start: new Date(start), end: end !== null && end > start ? new Date(end) : null };
   const lastDay = event.endLocal && event.endLocal > event.date ? dateOf(event.endLocal) : event.date;
@@ -69,20 +70,21 @@ function detailsOf(event: TourEvent, locale: Locale): unknown[] {
 }
 
 /** The title repeats the status, since many calendars do not show that of a subscribed event. */
-function entryOf({ event, tourName }: Appointment, locale: Locale): ICalEventData {
+function entryOf({ event, changedAt, tourName }: Appointment, locale: Locale): ICalEventData {
   const { unconfirmed } = WORDS[locale];
   // An empty address is always flagged, and casts no doubt on the event.
   const doubts = event.unconfirmedFields
     .filter((flag) => flag === "startLocal" || (flag !== "notes" && event[flag] !== null))
     .map((flag) => EVENT_FIELDS[flag].label[locale])
     .join(", ");
-  const isOff = event.cancelled || isCancelled(event);
+  const isOff = isCancelled(event);
   const going = doubts ? ICalEventStatus.TENTATIVE : ICalEventStatus.CONFIRMED;
-  const remark = isOff ? CANCELLED_LABELS[locale].cancelled : doubts && unconfirmed;
+  const delay = shownStatus(event)?.status === "delayed" && FLIGHT_STATE_LABELS[locale].delayed;
+  const remark = isOff ? CANCELLED_LABELS[locale].cancelled : joined([delay, doubts && unconfirmed], ", ");
   return {
     id: `${event.id}@${event.tourId}`,
-    stamp: new Date(event.updatedAt),
-    sequence: Math.floor((Date.parse(event.updatedAt) - FIRST_VERSION_AT) / 1000),
+    stamp: new Date(changedAt),
+    sequence: Math.floor((Date.parse(changedAt) - FIRST_VERSION_AT) / 1000),
     ...spanOf(event),
     summary: remark ? `${event.title} (${remark})` : event.title,
     status: isOff ? ICalEventStatus.CANCELLED : going,

@@ -14,6 +14,7 @@ import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { selectAccess } from "../../tour/access";
 import { findStampedEvents } from "../../tour/events/queries";
+import { events } from "../../tour/events/tables";
 import { listPeople } from "../../tour/members/queries";
 import { memberships } from "../../tour/members/tables";
 import { tours } from "../../tour/tables";
@@ -53,9 +54,20 @@ export async function listAppointments(db: Db, userId: string): Promise<Appointm
     eq(tours.status, "active"),
   )) {
     const isMine = whichAreMine(userId, await listPeople(db, { tourId: tour.id }));
-    const events = (await findStampedEvents(db, tour.id)).map(({ record }) => record);
-    const mine = events.filter((event) => maySeeEvent(viewer, event) && isMine(event));
-    byTour.push(mine.map((event) => ({ event, tourName: tour.name })));
+    const all = (await findStampedEvents(db, tour.id)).map(({ record }) => record);
+    const mine = all.filter((event) => maySeeEvent(viewer, event) && isMine(event));
+    const rows = await db
+      .select({ id: events.id, changedAt: events.changedAt })
+      .from(events)
+      .where(eq(events.tourId, tour.id));
+    const versions = new Map(rows.map(({ id, changedAt }) => [id, changedAt]));
+    byTour.push(
+      mine.map((event) => ({
+        event,
+        changedAt: versions.get(event.id) ?? event.updatedAt,
+        tourName: tour.name,
+      })),
+    );
   }
   return byTour.flat();
 }

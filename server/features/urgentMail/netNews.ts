@@ -1,7 +1,14 @@
 import { whichAreMine } from "@lobbycall/domain/access/visibility";
 import { isErased } from "@lobbycall/domain/changes/erasing";
-import { byPresentEvent, netChanges } from "@lobbycall/domain/changes/net";
+import {
+  byPresentEvent,
+  isOfFormerFlight,
+  type NetChange,
+  netChanges,
+  savesTakenBack,
+} from "@lobbycall/domain/changes/net";
 import { compareText } from "@lobbycall/domain/day/order";
+import { shownStatus } from "@lobbycall/domain/flights/status";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { isUrgent, URGENT_FIELDS } from "@lobbycall/domain/tours/urgency";
 import { and, desc, eq, gte, inArray, or } from "drizzle-orm";
@@ -36,6 +43,16 @@ function authorsOf(saves: { changedAt: string; changedByName: string | null }[])
   return [...new Set(inOrder.flatMap(({ changedByName }) => changedByName ?? []))];
 }
 
+/** A mail that left out a cancellation or a delay, as being no news, would read as if the event went ahead on time. */
+function withTrouble(details: NetChange[], event: TourEvent): NetChange[] {
+  const flight = shownStatus(event);
+  if (!event.cancelled && flight?.status !== "cancelled" && flight?.status !== "delayed") return details;
+  const field = event.cancelled ? "cancelled" : "flightStatus";
+  if (details.some((detail) => detail.field === field)) return details;
+  const newValue = JSON.stringify(event.cancelled || flight);
+  return [...details, { field, oldValue: null, newValue, isBack: false, awayMs: 0, lastOther: null }];
+}
+
 /** Null if it all comes to nothing. */
 function netChangeOf({ notices, entries, present, isTheirs, tourName }: Story): UrgentChange | null {
   const told = notices.flatMap(({ news, changedAt, disclosure }) =>
@@ -44,13 +61,13 @@ function netChangeOf({ notices, entries, present, isTheirs, tourName }: Story): 
   const [first, last] = [notices[0]?.news, told.at(-1)];
   if (!first || !last) return null;
   const { urgency, event, disclosure } = last;
-  const reason = told.findLast((news) => news.reason)?.reason;
+  const takenBack = savesTakenBack(entries);
+  const reason = told.findLast((news) => news.reason && !takenBack.has(news.changedAt))?.reason;
   const change = { urgency, event, disclosure, tourName, reason, details: [], authors: authorsOf(told) };
   if (disclosure !== "all") return change;
 
-  // A flight's status goes without an entry when its event becomes another flight.
   const net = netChanges(entries.filter(isUrgent))
-    .filter(({ field }) => field !== "flightStatus" || present?.flightStatus)
+    .filter((one) => !isOfFormerFlight(one, present))
     .sort((a, b) => URGENT_FIELDS.indexOf(a.field) - URGENT_FIELDS.indexOf(b.field));
   const asLastKnown = {
     ...event,
@@ -66,10 +83,13 @@ function netChangeOf({ notices, entries, present, isTheirs, tourName }: Story): 
   const details = net.filter((one) => (one.isBack ? one.awayMs > MAIL_AFTER_MS : !isErased(one)));
   const wasTheirs = first.urgency !== "added" && first.urgency !== "gained";
 
-  if (!isTheirs) return wasTheirs || hasStood ? { ...whole, urgency: present ? "lost" : "removed" } : null;
-  if (!wasTheirs) return { ...whole, urgency: first.urgency };
-  if (details.length > 0 || entries.some(isErased)) return { ...whole, urgency: "changed", details };
-  return hasStood ? { ...whole, urgency: first.urgency === "removed" ? "added" : "gained" } : null;
+  if (!present || !isTheirs)
+    return wasTheirs || hasStood ? { ...whole, urgency: present ? "lost" : "removed" } : null;
+  const theirs = { ...whole, details: withTrouble([], present) };
+  if (!wasTheirs) return { ...theirs, urgency: first.urgency };
+  if (details.length > 0 || entries.some(isErased))
+    return { ...whole, urgency: "changed", details: withTrouble(details, present) };
+  return hasStood ? { ...theirs, urgency: first.urgency === "removed" ? "added" : "gained" } : null;
 }
 
 /**

@@ -128,7 +128,7 @@ test("a check-out without a time is mailed as its date", async () => {
   const t = await theNightBefore(server);
   await t.change({ type: "hotel_checkin", endLocal: "2027-03-07T23:59" });
   const [mail] = await t.mailsAfter(10);
-  expect(mail.text).toContain("End: – → Sun 7 Mar\n");
+  expect(mail.text).toContain("Check-out: – → Sun 7 Mar\n");
 });
 
 test.each([

@@ -1,7 +1,7 @@
 import type { FlightNews } from "@lobbycall/domain/changes/entries";
 import type { NetChange } from "@lobbycall/domain/changes/net";
 import type { ChangedField } from "@lobbycall/domain/schemas/change";
-import type { Flag } from "@lobbycall/domain/schemas/event";
+import { type Flag, isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 import { toInstant, toLocal, zoneLabel } from "@lobbycall/domain/time/zones";
@@ -11,14 +11,15 @@ import { URGENT_WORDS, type Words } from "./urgentWords";
 import { mailTemplate } from "../../platform/mail/template";
 import type { UrgentNews } from "../../tour/changes/tables";
 
-export type UrgentChange = Pick<UrgentNews, "urgency" | "event" | "reason"> & {
+type Brief = UrgentNews["event"] & Partial<TourEvent>;
+export type UrgentChange = Pick<UrgentNews, "urgency" | "reason"> & {
+  event: Brief;
   tourName: string;
   disclosure: Disclosure;
   details: NetChange[];
   authors: string[];
 };
 type Facts = { changes: UrgentChange[]; hasMore: boolean; publicUrl: string };
-type Brief = UrgentNews["event"];
 
 const dayText = (words: Words, date: string) => words.day.format(new Date(date));
 
@@ -43,14 +44,32 @@ function valueText(words: Words, field: ChangedField, value: string | null, even
   if (isTime(field)) return timeText(words, value, event);
   if (field !== "flightStatus") return value.replaceAll("\n", ", ");
   const { status, estDeparture }: FlightNews = JSON.parse(value);
-  const departure = estDeparture && timeText(words, toLocal(Date.parse(estDeparture), event.timezone), event);
+  const departure =
+    status !== "cancelled" &&
+    estDeparture &&
+    timeText(words, toLocal(Date.parse(estDeparture), event.timezone), event);
   return words.flightStates[status] + (departure ? ` (${departure})` : "");
 }
 
+function labelOf(
+  words: Words,
+  field: ChangedField,
+  { type, timezone, endLocal, endTimezone }: Brief,
+): string {
+  if (field === "flightStatus") return words.fields[field] + words.checkWithAirline;
+  if (field === "endLocal" && type === "hotel_checkin") return words.checkOut;
+  if (field !== "endLocal" || !type || !isJourney(type)) return words.fields[field];
+  return endLocal && endTimezone && endTimezone !== timezone
+    ? `${words.arrives} (${zoneLabel(toInstant(endLocal, endTimezone), endTimezone)})`
+    : words.arrives;
+}
+
 function detailText(words: Words, { field, oldValue, newValue, isBack }: NetChange, event: Brief): string {
-  const label = words.fields[field] + (field === "flightStatus" ? words.checkWithAirline : "");
+  const label = labelOf(words, field, event);
   const text = (value: string | null) => valueText(words, field, value, event);
   if (isBack) return `${label}: ${words.backTo(text(newValue))}`;
+  if (oldValue === null && (field === "cancelled" || field === "flightStatus"))
+    return `${label}: ${text(newValue)}`;
   const hasTimes = isTime(field) && ![oldValue, newValue].some((value) => lacksTime(field, value, event));
   if (hasTimes && oldValue && newValue && dateOf(oldValue) !== dateOf(newValue))
     return `${label}: ${dayAndTime(words, oldValue)} → ${dayAndTime(words, newValue)}`;
@@ -82,9 +101,8 @@ function paragraph(words: Words, change: UrgentChange): string {
   return [
     `${titleOf(words, change)} · ${tourName}`,
     ...facts[disclosure],
-    ...(urgency === "changed"
-      ? details.map((detail) => detailText(words, detail, event))
-      : [words.urgencies[urgency]]),
+    ...(urgency === "changed" ? [] : [words.urgencies[urgency]]),
+    ...details.map((detail) => detailText(words, detail, event)),
     ...(reason && disclosure !== "nothing" ? [words.because(reason)] : []),
     ...(authors.length > 0 ? [words.by(authors.join(", "))] : []),
   ].join("\n");

@@ -16,6 +16,8 @@ export type Words = {
   flightStates: Record<FlightState, string>;
   cancelled: string;
   goingAhead: string;
+  arrives: string;
+  checkOut: string;
   checkWithAirline: string;
   unconfirmed: string;
   backTo(value: string): string;
@@ -45,6 +47,8 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     fields: entryLabels("en"),
     flightStates: FLIGHT_STATE_LABELS.en,
     ...CANCELLED_LABELS.en,
+    arrives: "Arrives",
+    checkOut: "Check-out",
     checkWithAirline: " (check with the airline)",
     unconfirmed: "unconfirmed",
     backTo: (value) => `back to ${value}`,
@@ -75,6 +79,8 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     fields: entryLabels("ko"),
     flightStates: FLIGHT_STATE_LABELS.ko,
     ...CANCELLED_LABELS.ko,
+    arrives: "도착",
+    checkOut: "체크아웃",
     checkWithAirline: "(항공사에 확인해 주세요)",
     unconfirmed: "미확정",
     backTo: (value) => `원래대로 ${value}`,
