@@ -72,17 +72,46 @@ test("the compass gives distance, bearing and directions, and says when there is
     .toEqual(["https://www.google.com/maps/dir/?api=1&destination=37.5573%2C126.9368"]);
 });
 
-test("a share begun on another device can be turned off, and a denied permission is explained", async ({
+test("with no signal, Crew says that another device's share goes on, and keeps the others' last positions", async ({
   people,
 }) => {
-  const { sora, tour, positions } = await crew(people);
-  await sora.api.put(`${tour.path}/location`, { lat: 37.5, lng: 127, accuracyM: 8, expiresAt: null });
-  const page = await people.signIn(sora, { path: "/crew", permissions: [] });
+  const { mina, sora, tour, positions } = await crew(people);
+  for (const { api } of [mina, sora])
+    await api.put(`${tour.path}/location`, { lat: 37.5, lng: 127, accuracyM: 8, expiresAt: null });
+  const page = await people.signIn(sora, inSeoul);
+  const findMina = page.getByRole("button", { name: "Find Mina" });
   await expect(toggle(page)).toBeChecked();
-  await toggle(page).click();
-  await expect.poll(positions).toEqual([]);
+  await expect(page.frameLocator("iframe").getByTitle("Mina")).toBeVisible();
 
+  await page.context().setOffline(true);
+  await toggle(page).click();
+  await expect.soft(toggle(page)).toContainText("Your other device goes on sharing");
+  await toggle(page).click();
+  await expect(page.getByText("No connection")).toBeVisible();
+  await expect.soft(findMina).toBeVisible();
+
+  await page.context().setOffline(false);
+  await expect(toggle(page)).toContainText("Nobody can see where you are");
+  await expect(page.getByText("1 sharing")).toBeVisible({ timeout: 5000 });
+  expect(await positions()).toMatchObject([{ userId: mina.id }]);
+  await expect(page.getByText("No connection")).toBeHidden();
+});
+
+test("a denied permission is explained, and after the session has ended Crew does not blame the signal", async ({
+  people,
+  allowProblem,
+}) => {
+  allowProblem(/401/);
+  const { mina } = await crew(people);
+  const page = await people.signIn(mina, { path: "/crew", permissions: [] });
   await toggle(page).click();
   await expect(page.getByText("This page needs your location")).toBeVisible();
   await expect(toggle(page)).not.toBeChecked();
+
+  await mina.api.delete("/auth/sessions");
+  await page.reload();
+  await page.getByRole("button", { name: "Open the saved itinerary" }).click();
+  await page.getByTestId("tab-crew").click();
+  await expect(page.getByText("Open invites")).toBeVisible();
+  await expect(page.getByText("No connection")).toBeHidden();
 });

@@ -3,7 +3,7 @@ import { pick } from "../edits/merge";
 import { Refusal } from "../refusal";
 import { type MemberDetails, memberDetailsInput } from "../schemas/member";
 
-const DETAILS = memberDetailsInput.keyof().options;
+export const MEMBER_DETAILS = memberDetailsInput.keyof().options;
 
 export function mayEditDetails(viewer: Viewer, userId: string): boolean {
   return userId === viewer.userId || may(viewer.role, "plan");
@@ -14,12 +14,12 @@ export function requireMayEditDetails(viewer: Viewer, userId: string): void {
 }
 
 export function detailsOf(member: MemberDetails): MemberDetails {
-  return pick(member, DETAILS);
+  return pick(member, MEMBER_DETAILS);
 }
 
 /** Null if nothing changed. */
 export function changedDetails(before: MemberDetails, after: MemberDetails): Partial<MemberDetails> | null {
-  const changed = DETAILS.filter((detail) => after[detail] !== before[detail]);
+  const changed = MEMBER_DETAILS.filter((detail) => after[detail] !== before[detail]);
   return changed.length > 0 ? pick(after, changed) : null;
 }
 

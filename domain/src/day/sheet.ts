@@ -2,10 +2,11 @@ import { dayOf, type DayRow } from "./day";
 import { hotelOf } from "./hotel";
 import { isStay, type Itinerary, itineraryOf, itineraryOfParty } from "./itinerary";
 import { compareText } from "./order";
-import { collectPlaces, isOnePlace, type SheetPlace, type Stop } from "./sheetPlaces";
+import { collectPlaces, type SheetPlace, type Stop } from "./sheetPlaces";
 import { citiesOf } from "./tourDates";
+import { createVenueFilter, isAtVenue } from "./venueCopy";
 import { may } from "../access/permissions";
-import { type End, placeOf } from "../handoff/place";
+import type { End } from "../handoff/place";
 import { isFlight } from "../journey/delays";
 import { crewIdsOf } from "../parties/roster";
 import { isJourney, type TourEvent } from "../schemas/event";
@@ -15,7 +16,7 @@ import { shiftDate } from "../time/dates";
 /** `whose` is "everyone", "mine" or a party's id. */
 export type SheetChoice = { whose: string; isForVenue: boolean };
 
-/** The title is empty where it would give a hotel away. */
+/** The title is empty where it would tell the venue too much. */
 export type SheetEntry = Pick<DayRow, "kind" | "event"> & {
   time: Pick<DayRow, "local" | "zone"> | "underWay" | "untimed";
   from: Stop | null;
@@ -43,26 +44,6 @@ function sleepersAmong(itinerary: Itinerary, userIds: string[]): Itinerary[] {
   return [...oneOfEach.values()].map((id) => itineraryOf({ ...itinerary, events: [...events] }, id));
 }
 
-/** Null for a stay or a flight. */
-function asToldToVenue({ events, members }: Itinerary): (event: TourEvent) => TourEvent | null {
-  const digitsOf = (phone: string | null) => phone?.replace(/\D/g, "").slice(-8);
-  const crewPhones = new Set(
-    members.flatMap(({ role, phone }) => (role !== "promoter" && digitsOf(phone)) || []),
-  );
-  const hotels = events
-    .filter(isStay)
-    .flatMap((stay) => (stay.locationName ?? stay.title).split(",")[0] || []);
-  return (event) => {
-    if (isStay(event) || isFlight(event)) return null;
-    const namesHotel = hotels.some((name) => event.title.toLowerCase().includes(name.toLowerCase()));
-    const contact = crewPhones.has(digitsOf(event.contactPhone) ?? "") && {
-      contactName: null,
-      contactPhone: null,
-    };
-    return { ...event, ...contact, notes: null, title: namesHotel ? "" : event.title };
-  };
-}
-
 export function daySheetsOf(
   itinerary: Itinerary,
   dates: string[],
@@ -76,7 +57,7 @@ export function daySheetsOf(
     ? [userId]
     : [...crewIdsOf(members)].filter((id) => party?.userIds.includes(id) ?? true);
   const sleepers = isForVenue ? [] : sleepersAmong(itinerary, peopleIds);
-  const asTold = isForVenue ? asToldToVenue(itinerary) : (event: TourEvent) => event;
+  const asTold = isForVenue ? createVenueFilter(itinerary) : (event: TourEvent) => event;
   const reachable = members
     .filter(({ phone }) => phone && !isForVenue)
     .sort((a, b) => compareText(a.displayName ?? "", b.displayName ?? ""));
@@ -97,7 +78,7 @@ export function daySheetsOf(
         .flatMap((sleeper) => hotelOf(sleeper, night) ?? [])
         .flatMap(({ stay, isCheckOutDay }) => (isCheckOutDay ? [] : stay));
     const places = collectPlaces({
-      venue: shows,
+      venue: shows.flatMap((show) => asTold(show, shows) ?? []),
       hotel: bedsOn(date),
       lastHotel: bedsOn(shiftDate(date, -1)),
     });
@@ -105,11 +86,10 @@ export function daySheetsOf(
     function stopAt(event: TourEvent, end: End): Stop | null {
       if (end === "destination" && !isJourney(event.type)) return null;
       // Any other place may be a hotel that was never entered as a stay.
-      const isVenue = (show: TourEvent) => isOnePlace(placeOf(show, "start"), placeOf(event, end));
-      return !isForVenue || shows.some(isVenue) ? places.visit(event, end) : null;
+      return !isForVenue || isAtVenue(event, end, shows) ? places.visit(event, end) : null;
     }
     const entries = rows.flatMap((row) => {
-      const event = asTold(row.event);
+      const event = asTold(row.event, shows);
       return event ? { ...row, event, from: stopAt(event, "start"), to: stopAt(event, "destination") } : [];
     });
     return {

@@ -1,3 +1,4 @@
+import { MEMBER_DETAILS } from "../crew/details";
 import { LEG_FIELDS } from "../edits/editLeg";
 import { PARTY_FIELDS } from "../edits/editParty";
 import { isSame } from "../edits/merge";
@@ -8,7 +9,7 @@ import type { Kind, RecordOf } from "../tours/kinds";
 /** What is compared of each kind after a restore. */
 const COMPARED: { [K in Kind]: readonly (keyof RecordOf<K> & string)[] } = {
   legs: LEG_FIELDS.filter((field) => field !== "sortIndex"),
-  members: ["role", "job", "phone", "ticketName"],
+  members: ["role", ...MEMBER_DETAILS],
   parties: PARTY_FIELDS,
   events: [...EVENT_FIELD_NAMES, "flightStatus"],
   documents: ["sha256", "date", "eventId", "forUserId"],

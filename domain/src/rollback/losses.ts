@@ -1,10 +1,12 @@
 import { differingFields, valueIn } from "./fields";
 import { type Pair, pairsOf, recordsById, type Rollback, rollbackOnReturn } from "./rollback";
 import { may } from "../access/permissions";
+import { memberAsSeenBy } from "../access/visibility";
 import { promoterIdsOf, settlePeople } from "../crew/nobody";
+import { TOUR_FIELDS } from "../edits/editTour";
 import { pick } from "../edits/merge";
 import { LEG_DATES, TIME_FIELDS, UNITS_BESIDE_TIMES } from "../edits/units";
-import type { Member } from "../schemas/member";
+import type { Member, Role } from "../schemas/member";
 import type { TourCopy } from "../schemas/tourRead";
 import { ALL_KINDS, type EditedKind, type Kind, type RecordOf } from "../tours/kinds";
 
@@ -75,12 +77,26 @@ export function lossesOf(rollback: Rollback, copy?: TourCopy): Loss[] {
 }
 
 export function lostTourFields({ tour }: Rollback, copy?: TourCopy) {
-  return (["name", "defaultTimezone"] as const).filter((field) => copy && copy.tour[field] !== tour[field]);
+  return TOUR_FIELDS.filter((field) => copy && copy.tour[field] !== tour[field]);
+}
+
+/** A detail that one of the two roles hides would count as lost, and may not be this person's to keep. */
+function asBothRolesSee(rollback: Rollback, role: Role): Rollback {
+  const { tour, pairs } = rollback;
+  if (role === tour.role) return rollback;
+  const seenAs = (one: Role, member: Member) => memberAsSeenBy({ userId: "", role: one }, member);
+  const seen = (member: Member | null) => member && seenAs(role, seenAs(tour.role, member));
+  const members = pairs.members.map(({ id, held, restored }) => ({
+    id,
+    held: seen(held),
+    restored: seen(restored),
+  }));
+  return { ...rollback, pairs: { ...pairs, members } };
 }
 
 /** Without what has been put right or erased, or is no longer this person's to see. Null if nothing is left. */
 export function rollbackAfter(known: Rollback, copy: TourCopy): Rollback | null {
-  const rollback = rollbackOnReturn(known, copy);
+  const rollback = asBothRolesSee(rollbackOnReturn(known, copy), copy.tour.role);
   if (may(rollback.tour.role, "seeEverything") && !may(copy.tour.role, "seeEverything")) return null;
   const left = new Set<string | null>(lossesOf(rollback, copy).map(({ id }) => id));
   for (const { field, eventId, changedAt } of [...copy.changes, ...copy.earlierChanges])

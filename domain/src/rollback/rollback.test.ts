@@ -3,6 +3,7 @@ import { expect, test } from "vitest";
 
 import { lossesOf, mendedRecord, rollbackAfter, stateOf } from "./losses";
 import { rollbackBetween } from "./rollback";
+import { memberAsSeenBy } from "../access/visibility";
 import { NOBODY_ID } from "../crew/nobody";
 import { aDocument, aMember, anEvent } from "../testing/records";
 import { listsOf } from "../tours/kinds";
@@ -111,4 +112,36 @@ test("a promoter who is an editor again is not offered to delete all that they c
   const copy = copyOf(BEFORE, { events: [call, anEvent({ id: "flight", updatedAt: BEFORE })] }, "editor");
   const rollback = rollbackBetween(copyOf(LATER, { events: [moved] }, "promoter"), copy, BACKUP);
   expect(inBrief(lossesOf(rollback, copy))).toEqual(["call changed"]);
+});
+
+test("a crew's details that one of someone's two roles hides are neither listed as lost nor kept", () => {
+  const tom = aMember({
+    userId: "tom",
+    phone: "+82 10 5555 0101",
+    ticketName: "REID/THOMAS",
+    invitedAt: BEFORE,
+  });
+  const seenAs = (role, cursor, details) =>
+    copyOf(
+      cursor,
+      { members: [memberAsSeenBy({ userId: "me", role }, { ...tom, role: "member", ...details })] },
+      role,
+    );
+  for (const [held, restored] of [
+    ["editor", "member"],
+    ["member", "editor"],
+    ["promoter", "member"],
+  ]) {
+    const copy = seenAs(restored, BEFORE);
+    expect.soft(rollbackAfter(rollbackBetween(seenAs(held, LATER), copy, BACKUP), copy), held).toBeNull();
+  }
+
+  const withJob = rollbackBetween(
+    seenAs("editor", LATER, { job: "Drums" }),
+    seenAs("editor", BEFORE),
+    BACKUP,
+  );
+  const demoted = seenAs("member", AFTER_RESTORE);
+  expect(lossesOf(rollbackAfter(withJob, demoted), demoted)).toMatchObject([{ fields: ["job"] }]);
+  expect(JSON.stringify(rollbackAfter(withJob, demoted))).not.toContain("REID");
 });

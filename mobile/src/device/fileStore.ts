@@ -38,6 +38,10 @@ export const deviceFileStore: FileStore = {
     deleteIfThere(fileNamed(name));
   },
 
+  async removeShared() {
+    deleteIfThere(sharedFolder());
+  },
+
   async clear() {
     [savedFolder(), sharedFolder(), ...pickedFolders()].forEach(deleteIfThere);
   },

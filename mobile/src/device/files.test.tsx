@@ -89,6 +89,13 @@ test("a file is shared under its own name, and clearing takes that copy and the 
   expect([shared.exists, picked.exists]).toEqual([false, false]);
 });
 
+test("the copy that was last shared goes when a tour does, since it may be that tour's", async () => {
+  const app = createSeededStore({ me: { user: { id: OWNER_ID } }, copies: [], now: Date.now });
+  await shareFile("Day sheet.pdf", "application/pdf", pdfSaying("Hotel Maru"));
+  await createSavedFiles({ app, fileStore, sha256 }).wipe(aCopy().tour.id);
+  expect(new File(shareAsync.mock.lastCall[0]).exists).toBe(false);
+});
+
 test("a photo that the picker calls a JPEG is checked by its bytes", async () => {
   const { uri } = cached("ImagePicker", "copy.jpg", HEIC);
   launchImageLibraryAsync.mockResolvedValue({

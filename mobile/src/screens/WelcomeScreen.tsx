@@ -12,6 +12,7 @@ import { apple } from "../device/apple";
 import { isWebPage } from "../device/build";
 import { usePrivacyPolicy } from "../hooks/account/usePrivacyPolicy";
 import { useServerUrl } from "../hooks/account/useServerUrl";
+import { useAppState } from "../hooks/app/useAppState";
 import type { ScreenProps } from "../types/navigation";
 import { serverName } from "../utils/serverAddress";
 
@@ -19,6 +20,8 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
   const { t } = useTranslation();
   const name = serverName(useServerUrl());
   const openPolicy = usePrivacyPolicy();
+  // The field offers the address of a session that has ended, but not once its account is deleted.
+  const lastUserId = useAppState(({ me }) => me?.user.id);
   const chooseServer = () => navigation.navigate("Server");
   return (
     <Screen header={<WelcomeHeader />}>
@@ -27,7 +30,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<"Welcome">): ReactElem
       <PendingInviteNote />
       {name ? (
         <>
-          <EmailSignIn />
+          <EmailSignIn key={lastUserId} />
           {apple && <AppleSignIn apple={apple} />}
           {!isWebPage && (
             <Button

@@ -171,3 +171,32 @@ test("signing out warns of an unsent edit, and cancelling keeps it", async () =>
   await press("Sign out anyway");
   await see("Email me a code");
 });
+
+test("signing out warns when this device may hold the only copy of a tour that a restore took", async () => {
+  const restore = { backupAt: "2000-01-01T00:00:00.000Z", restoredAt: "2100-01-01T00:00:00.000Z" };
+  const { store, signIn, open } = await aPhone({
+    amend: () => ({ server: { info: async () => ({ restore }) } }),
+  });
+  await signIn();
+  const tourId = await store.actions.createTour({ name: "Spring", defaultTimezone: "UTC" });
+  await store.getState().backend.tours.delete(tourId);
+  await store.actions.refresh();
+  open("lobbycall://settings");
+  await press("Sign out");
+  await see(/This device may hold the only copy/);
+  await see("Sign out anyway");
+});
+
+test("once a device learns that its account was deleted, the welcome screen does not offer that address", async () => {
+  let onUnauthorized;
+  const { store, signIn, open } = await aPhone({
+    amend: (_, options) => void (onUnauthorized = options.token ? options.onUnauthorized : onUnauthorized),
+  });
+  await signIn();
+  onUnauthorized("unauthorized");
+  open();
+  expect(await screen.findByLabelText("Email address")).toHaveDisplayValue("mina@example.com");
+  await act(async () => onUnauthorized("account_deleted"));
+  expect(store.getState().session).toBe("signedOut");
+  expect(screen.getByLabelText("Email address")).toHaveDisplayValue("");
+});

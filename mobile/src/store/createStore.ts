@@ -13,7 +13,11 @@ export function storeOver(core: Core, session: SessionKeeper): Omit<AppStore, "s
     getInitialState,
     subscribe,
     now: device.now,
-    catchUp: () => session.load().then(() => session.open.sync?.refresh()),
+    catchUp: () =>
+      session
+        .load()
+        .then(() => session.open.sync?.refresh())
+        .then(session.followUpEndedSessions),
     onWipe: listeners.wipe.add,
     onChanges: listeners.changes.add,
     reviews: createKeptReviews(core, session),
@@ -36,7 +40,7 @@ export function createStore(device: Device): AppStore {
   const { open } = session;
   function reconnect(): void {
     void open.sync?.refresh();
-    session.followUpEndedSessions();
+    void session.followUpEndedSessions();
   }
   return {
     ...storeOver(core, session),

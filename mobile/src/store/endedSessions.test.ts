@@ -123,3 +123,19 @@ test("a session that the keychain kept through a reinstall is ended, and one tha
   await expectWiped(reinstalled);
   expect(await outcome(session.get("/me"))).toBe("401 unauthorized");
 });
+
+test("catching up, as the background task does, delivers a sign-out and learns of a deletion with no other cue", async () => {
+  const [mina, joon] = [await server.signIn(), await server.signIn("Joon")];
+  const [signedOut, lost] = [await appOf(mina), await appOf(joon)];
+  const session = sessionOf(signedOut);
+  signedOut.moveTo(noSignal);
+  await signedOut.signOut();
+  signedOut.phone.network = working;
+  await signedOut.store.catchUp();
+  expect.soft(await outcome(session.get("/me"))).toBe("401 unauthorized");
+
+  await expire(lost);
+  await ok(joon.delete("/me"));
+  await lost.store.catchUp();
+  expect(await lost.phone.secret.read()).toBeNull();
+});

@@ -23,6 +23,17 @@ function passAnHour() {
   return time;
 }
 
+/** The server itself would announce it only after a restart. */
+async function reconnectAfterRestore(app, backupAt) {
+  const info = {
+    ...(await ok(server.anonymous.get("/server"))),
+    restore: { backupAt, restoredAt: passAnHour() },
+  };
+  app.moveTo((request, send) =>
+    request.url.endsWith("/server") ? answering(200, info)(request, send) : send(),
+  );
+}
+
 /** The phone of an owner whose account and tour a restore took, with a saved ticket and an unsent edit. */
 async function afterLosingAccount() {
   const backupAt = passAnHour();
@@ -43,14 +54,7 @@ async function afterLosingAccount() {
   const { db } = server.ctx;
   await db.delete(tours).where(eq(tours.id, tour.id));
   await db.delete(users).where(eq(users.id, tour.owner.id));
-  // The server itself would announce it only after a restart.
-  const info = {
-    ...(await ok(server.anonymous.get("/server"))),
-    restore: { backupAt, restoredAt: passAnHour() },
-  };
-  app.moveTo((request, send) =>
-    request.url.endsWith("/server") ? answering(200, info)(request, send) : send(),
-  );
+  await reconnectAfterRestore(app, backupAt);
   await app.until(({ session }) => session === "expired");
   const savedTicket = async () => (await files.keepUp(), (await files.readSaved(ticket.id))?.bytes);
   return { tour, app, savedTicket };
@@ -91,4 +95,23 @@ test("someone else who signs in on that phone gets none of it", async () => {
   await signIn(app, await server.signIn());
   expect([app.state().rollbacks, await savedTicket()]).toEqual([{}, undefined]);
   expect([...app.phone.stored.values()].join()).not.toContain("Earlier van");
+});
+
+test("someone who is removed again after a restore, and whose phone was away all along, keeps nothing of the tour", async () => {
+  const { tour } = await onTour();
+  const theo = await server.signIn("Theo");
+  const { inviteCode } = await ok(
+    tour.owner.post(`${tour.path}/invites`, { role: "member", email: theo.email }),
+  );
+  await ok(theo.post("/invites/accept", { inviteCode }));
+  const backupAt = passAnHour();
+  await tour.addEvent({ title: "Van to the new hotel" });
+  const app = await appOf(theo);
+  app.moveTo(noSignal);
+
+  await ok(tour.owner.delete(`${tour.path}/members/${theo.id}`));
+  await reconnectAfterRestore(app, backupAt);
+  await app.refresh();
+  expect([...app.phone.stored.values()].join()).not.toContain("Van to the new hotel");
+  expect(app.state().preferences.lostTours).toMatchObject([{ id: tour.id }]);
 });

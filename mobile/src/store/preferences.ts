@@ -30,9 +30,15 @@ export const preferencesSchema = z.object({
   viewerPages: z.record(z.string(), z.number()).catch({}),
   /** The pages of which I said "This is mine", by `versionKey`. */
   myPages: z.record(z.string(), z.number()).catch({}),
-  /** `isInDoubt`: a request to change it went unanswered, so the server may hold another. */
   locationShare: z
-    .object({ tourId: z.string(), expiresAt: z.string().nullable(), isInDoubt: z.boolean().optional() })
+    .object({
+      tourId: z.string(),
+      expiresAt: z.string().nullable(),
+      /** A request to change it went unanswered, so the server may hold another. */
+      isInDoubt: z.boolean().optional(),
+      /** It was turned off here, but another device sends its positions. */
+      isOfOtherDevice: z.boolean().optional(),
+    })
     .nullable()
     .catch(null),
 });

@@ -4,6 +4,7 @@ import { defineTask } from "expo-task-manager";
 import { AppState } from "react-native";
 
 import { createDeviceStore } from "./deviceStore";
+import { startSharing, stopSharing } from "./location/sharing";
 import { catchUpInBackground, getRunningApp } from "./runningApp";
 import { SIGN_IN_CODE } from "../../../dev/memoryBackend/accounts";
 import { createMemoryServer } from "../../../dev/memoryBackend/memoryBackend";
@@ -178,4 +179,13 @@ test("the task never runs a sync beside the open app's, whichever began first, a
   ]);
   closeApp();
   expect(runningSyncs()).toBe(0);
+});
+
+test("the task tells the server of a share that was turned off with no signal before the app was closed", async () => {
+  const { store } = getRunningApp();
+  await startSharing(store, tourId, null, { lat: 37.5, lng: 127, accuracyM: 10 });
+  stopSharing(store, tourId);
+  expect(await manager.locations.list(tourId)).toHaveLength(1);
+  await runTask();
+  expect(await manager.locations.list(tourId)).toEqual([]);
 });

@@ -2,7 +2,9 @@ import { MINUTE } from "@lobbycall/domain/time/dates";
 
 import { createDeviceStore } from "./deviceStore";
 import { createSavedFiles, type SavedFiles } from "./files/savedFiles";
+import { settleShare } from "./location/sharing";
 import { createNotifications } from "./notifications";
+import { logged } from "../device/errorLog";
 import { deviceFileStore } from "../device/fileStore";
 import { sha256 } from "../device/sha256";
 import { notifier } from "../services/notifier";
@@ -51,11 +53,12 @@ function finishDownloads({ getState, subscribe }: SavedFiles): Promise<void> {
   });
 }
 
-/** Sends the queue, reads the tours, notifies, and refreshes the saved files. Resolves to whether the server answered. */
+/** Sends what waits, reads the tours, notifies, and refreshes the saved files. Resolves to whether the server answered. */
 export async function catchUpInBackground(): Promise<boolean> {
   const { store, savedFiles, notifications, hold } = getRunningApp();
   async function catchUp(): Promise<void> {
     await store.catchUp();
+    await settleShare(store).catch(logged("settling a share"));
     await notifications.finish();
     await savedFiles.keepUp();
     await finishDownloads(savedFiles);

@@ -124,13 +124,13 @@ export function createSessionKeeper(core: Core) {
   }
 
   /** What needs a server though no sync runs: the sign-outs, and whether an ended session's account is gone. */
-  function followUpEndedSessions(): void {
-    void sendSignOuts();
+  async function followUpEndedSessions(): Promise<void> {
     const { session, connection } = getState();
-    if (session !== "expired" || !latestToken) return;
-    backendFor({ ...connection, token: latestToken })
-      .me.read()
-      .catch(logged("asking after the account"));
+    const token = session === "expired" && latestToken;
+    const asking = token ? backendFor({ ...connection, token }).me.read() : undefined;
+    await Promise.all([sendSignOuts(), asking?.catch(logged("asking after the account"))]);
+    // The answer may have started a wipe.
+    await oneAtATime(() => {});
   }
 
   const forgetStored = (signOut?: Connection) =>

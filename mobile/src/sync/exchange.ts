@@ -56,7 +56,9 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
     const restore = gone.length > 0 && (await unlessAbandoned(backend.server.info())).restore;
     if (!restore) return;
     const wasLost = (time = "") => restore.backupAt < time && time < restore.restoredAt;
+    const departures = await unlessAbandoned(backend.members.listDepartures());
     for (const copy of gone) {
+      if (departures.some(({ tourId }) => tourId === copy.tour.id)) continue;
       const me = copy.members.find((member) => member.userId === replica.userId);
       // Whoever took a mailed invite keeps its time, which can be from before the backup.
       if (wasLost(me?.invitedAt) || (me?.formerIds.length && wasLost(copy.cursor)))

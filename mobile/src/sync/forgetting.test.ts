@@ -63,3 +63,23 @@ test("erasing costs nobody a text of theirs that lost to the erased value", asyn
     { conflict: { yours: "Side door", theirs: "Bring passports" } },
   ]);
 });
+
+test("someone who becomes a promoter keeps only what they typed of the events that are not theirs", async () => {
+  const { tour, pickup, mina, app, editOn } = await onTour({ address: "12 Toegye-ro" });
+  const makeHer = (role) => ok(tour.owner.patch(`${tour.path}/members/${mina.id}`, { role }));
+  app.moveTo(noSignal);
+  await ok(tour.edit(tour.owner, pickup.id, { notes: "Room 1204" }));
+  server.clock.advance(MINUTE);
+  await editOn(app, { notes: "Side door" });
+  await reconnect(app);
+  app.moveTo(noSignal);
+  await editOn(app, { address: "Gate 3" });
+  await makeHer("member");
+  await reconnect(app);
+  expect(app.state()).toMatchObject({ conflicts: [{}], refused: [{ reason: "forbidden" }] });
+
+  await makeHer("promoter");
+  await app.refresh();
+  expect(storedOn(app)).not.toMatch(/Toegye|Room 1204|Hotel to arena/);
+  expect(app.state().refused).toMatchObject([{ change: { set: { address: "Gate 3" } } }]);
+});

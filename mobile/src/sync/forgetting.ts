@@ -1,3 +1,4 @@
+import { may } from "@lobbycall/domain/access/permissions";
 import { ERASED_TEXT, erasedFieldsOf, isDisputeOver } from "@lobbycall/domain/changes/erasing";
 import { isSame } from "@lobbycall/domain/edits/merge";
 import type { EventField } from "@lobbycall/domain/events/fields";
@@ -5,6 +6,7 @@ import type { Conflict } from "@lobbycall/domain/schemas/edit";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 
+import { findRecord } from "./editedKinds";
 import { editsIn, type OutboxItem, restoredBy, type SingleEdit, withEdits } from "./outboxItems";
 import { keepIfEqual } from "./records";
 
@@ -52,7 +54,7 @@ function conflictWithout({ fields, present, isGone }: Erased, conflict: Conflict
   return { ...conflict, theirFields, theirs: theirFields[conflict.field] ?? null };
 }
 
-/** Clears the items of what a planner has erased, and of the events that a promoter has lost. */
+/** Clears the items of what a planner has erased, and of the records that a promoter may not see. */
 export function afterReading(items: OutboxItem[], copy: TourCopy): { put: OutboxItem[]; drop: OutboxItem[] } {
   const ofTour = items.filter(({ tourId }) => tourId === copy.tour.id);
   const typed = ofTour
@@ -60,16 +62,19 @@ export function afterReading(items: OutboxItem[], copy: TourCopy): { put: Outbox
     .flatMap((edit) => ("set" in edit ? Object.values(edit.set) : []));
   const erasures = [...copy.changes, ...copy.earlierChanges].filter(({ field }) => field === "erased");
   const erasedIds = new Set(erasures.map(({ eventId }) => eventId));
+  const isHidden = ({ kind, id }: SingleEdit) =>
+    !may(copy.tour.role, "seeEverything") && kind !== "tour" && !findRecord(copy, kind, id);
 
   function clear(item: OutboxItem): OutboxItem | null {
     const erased = (id: string) => erasedSince(item, id, copy, typed);
-    const isLost = (id: string) =>
-      item.status === "refused" && (item.reasons[id] ?? item.reason) === "not_found";
+    const isLost = (edit: SingleEdit) =>
+      item.status === "refused" && ((item.reasons[edit.id] ?? item.reason) === "not_found" || isHidden(edit));
     const edits = editsIn(item.change).map((edit) => {
-      if (isLost(edit.id)) return onlyTyped(edit);
+      if (isLost(edit)) return onlyTyped(edit);
       return erasedIds.has(edit.id) ? editWithout(erased(edit.id), edit) : edit;
     });
     if (item.status !== "conflict") return withEdits(item, edits);
+    if (isHidden(item.change)) return null;
     const conflict = conflictWithout(erased(item.change.id), item.conflict);
     return conflict && { ...withEdits(item, edits), conflict };
   }

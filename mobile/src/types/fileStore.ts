@@ -11,6 +11,8 @@ export type FileStore = {
   /** Writes all of the file or none of it. */
   write(name: string, bytes: Bytes): Promise<void>;
   remove(name: string): Promise<void>;
+  /** Takes the copy that a phone makes of a file to share it. */
+  removeShared?(): Promise<void>;
   /** Also takes the copies that picking and sharing leave behind. */
   clear(): Promise<void>;
 };

@@ -1,7 +1,7 @@
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { ShareScope } from "@lobbycall/domain/schemas/location";
 import type { Me, ProfileInput, Session, User } from "@lobbycall/domain/schemas/user";
-import { and, eq, ne } from "drizzle-orm";
+import { and, eq, isNull, ne } from "drizzle-orm";
 
 import { announceName, seenMarksOf, withdrawFromTours } from "./acrossTours";
 import { appleRevocation } from "./appleTokens";
@@ -45,6 +45,9 @@ export function signOutOthers({ db }: Context, { sessionId, userId }: Caller): P
   return db.transaction(async (tx) => {
     await lockAccount(tx, userId);
     await endSessions(tx, and(eq(sessions.userId, userId), ne(sessions.id, sessionId)));
+    await tx
+      .delete(locationShares)
+      .where(and(eq(locationShares.userId, userId), isNull(locationShares.sessionId)));
     // A lost phone's calendar would go on reading it.
     await tx.delete(calendarLinks).where(eq(calendarLinks.userId, userId));
   });

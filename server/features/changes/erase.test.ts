@@ -116,3 +116,14 @@ test("erasing leaves another event's conflict for its author's repeat, and refus
     "404 not_found",
   ]);
 });
+
+test("a deleted account leaves its address, phone, job and ticket name in no table", async () => {
+  const t = await afterSlip("notes");
+  const details = { job: "Pyrotechnics", phone: "+44 7700 900123", ticketName: "LANG/THEODORE" };
+  await ok(t.theo.patch(`${t.path}/members/${t.theo.id}`, details));
+  await ok(t.theo.post("/me/calendar"));
+  const holders = () => Promise.all([t.theo.email, ...Object.values(details)].map(tablesHolding));
+  expect(await holders()).not.toContainEqual([]);
+  await ok(t.theo.delete("/me"));
+  expect(await holders()).toEqual([[], [], [], []]);
+});

@@ -30,9 +30,9 @@ async function stillTheirs({ tx, tour, viewer }: MemberWrite, results: EditResul
 }
 
 /** Release 1.0 kept an edit's conflicts apart from its record's id. */
-const conflictsIn = ({ conflicts, results }: Receipt) => [
+const conflictsIn = ({ conflicts, results }: Receipt, id: string) => [
   ...conflicts,
-  ...results.flatMap((result) => ("conflicts" in result ? result.conflicts : [])),
+  ...results.flatMap((result) => ("conflicts" in result && result.id === id ? result.conflicts : [])),
 ];
 
 export async function saveBatch(write: MemberWrite, request: LateChecked<Batch>): Promise<EditResult[]> {
@@ -57,7 +57,7 @@ export async function saveRecord(write: MemberWrite, kind: EditedKind, id: strin
   const space = await loadWorkspace(write, terms, [step]);
   const first = await findReceipt(write, step.editId);
   if (first) checkSaving(space, step, true);
-  const conflicts = first ? conflictsIn(first) : await runGivingWay(decidingStep(space, step));
+  const conflicts = first ? conflictsIn(first, id) : await runGivingWay(decidingStep(space, step));
   await storeWorkspace(write, space);
   if (!first) write.remember(terms.editId, { results: [{ id, conflicts }] });
   return { record: space.records[kind].get(id)?.record, conflicts };

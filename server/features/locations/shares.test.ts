@@ -63,6 +63,16 @@ test("signing out my other devices ends their sessions and their share, and noth
   expect(await countsSeenOn(laptop)).toEqual([0, 0]);
 });
 
+test("signing out my other devices also ends a share that release 1.0 stored, whose device is not known", async () => {
+  const { phone, tablet, countsSeenOn } = await sharing();
+  await server.ctx.db
+    .update(locationShares)
+    .set({ sessionId: null })
+    .where(eq(locationShares.userId, phone.id));
+  await ok(tablet.delete("/auth/sessions"));
+  expect(await countsSeenOn(tablet)).toEqual([0, 0]);
+});
+
 test.each([
   ["ends", "", 0],
   ["with onlyThisDevice spares", "?onlyThisDevice=true", 1],

@@ -115,3 +115,16 @@ test("a repeated batch does not show a promoter the values of an event that they
   await t.takeOff();
   expect(await send()).not.toContain("Toegye");
 });
+
+test("an editId that a promoter uses again on another event shows nothing of the first", async () => {
+  const t = await withPromoter();
+  await t.connect();
+  const show = await t.addEvent({ connectedUserIds: [t.pia.id] });
+  const send = async ({ id }) =>
+    JSON.stringify(
+      await ok(t.edit(t.pia, id, { address: "Gate 3" }, { editId: "once", base: { address: null } })),
+    );
+  expect(await send(t.pickup)).toContain("Toegye");
+  await t.takeOff();
+  expect(await send(show)).not.toContain("Toegye");
+});

@@ -49,9 +49,7 @@ export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
       <SectionTitle title={t("crew.invite.open")} />
       {open.length === 0 ? (
         <Note text={errorText(t, error)}>
-          {error !== "offline" && (
-            <Button kind="outline" size="small" label={t("common.retry")} onPress={retry} />
-          )}
+          {retry && <Button kind="outline" size="small" label={t("common.retry")} onPress={retry} />}
         </Note>
       ) : (
         <Group>

@@ -10,6 +10,7 @@ import { useBackend } from "../app/useBackend";
 export function useOpenInvites({ tour, members }: TourCopy) {
   const { invites } = useBackend();
   const isOnline = useAppState((state) => state.online);
+  const whyOffline = useAppState(({ session }) => (session === "expired" ? "unauthorized" : "offline"));
   const mayInvite = may(tour.role, "invite");
   const {
     data = [],
@@ -24,5 +25,9 @@ export function useOpenInvites({ tour, members }: TourCopy) {
   // The copy hears at once that someone has joined or was removed, and their invite goes with that.
   const waiting = new Set(members.filter(({ status }) => status === "invited").map(({ email }) => email));
   const open = data.filter(({ email }) => email === null || waiting.has(email));
-  return { open, error: mayInvite && !isOnline ? "offline" : error, retry: () => refetch() };
+  return {
+    open,
+    error: mayInvite && !isOnline ? whyOffline : error,
+    retry: isOnline ? () => refetch() : null,
+  };
 }

@@ -2,17 +2,15 @@ import { useIsFocused } from "@react-navigation/native";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 
 import { useIsForeground } from "../app/useIsForeground";
-import { usePreference } from "../app/usePreference";
 
 const ASK_EVERY_MS = 10_000;
 
-/** Asks again and again while this screen is looked at, and at once when my own share changes. */
-export function useLiveQuery<Answer>(key: string[], ask: () => Promise<Answer>) {
-  const [myShare] = usePreference("locationShare");
+/** Asks again and again while this screen is looked at. */
+export function useLiveQuery<Answer>(key: unknown[], ask: () => Promise<Answer>) {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const { data, isFetched, isSuccess, isPlaceholderData, refetch } = useQuery({
-    queryKey: [...key, myShare],
+    queryKey: key,
     queryFn: ask,
     enabled: isFocused && isForeground,
     refetchInterval: ASK_EVERY_MS,

@@ -1,6 +1,7 @@
 import { isRunning, SHARE_HOURS, type ShareHours } from "@lobbycall/domain/location/share";
 import { HOUR } from "@lobbycall/domain/time/dates";
-import { useRef, useState } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { useLiveQuery } from "./useLiveQuery";
 import { logged } from "../../device/errorLog";
@@ -16,7 +17,7 @@ export function useLocationShare(tourId: string) {
   const store = useAppStore();
   const now = useNow();
   const [stored] = usePreference("locationShare");
-  const held = useLiveQuery(["my share"], () => readHeldShare(store));
+  const held = useLiveQuery(["my share", stored], () => readHeldShare(store));
   const known = stored ?? (held.status === "asking" ? null : held.latest);
   const share = known && isRunning(known, now) ? known : null;
   const isOn = share?.tourId === tourId;
@@ -42,12 +43,25 @@ export function useLocationShare(tourId: string) {
     await startSharing(store, tourId, length, position).finally(() => isCalledOff.current && stop());
   });
 
+  const queries = useQueryClient();
+  const clearError = useEffectEvent(start.clearError);
+  useEffect(
+    () =>
+      store.subscribe(({ online, preferences }, before) => {
+        if (online && !before.online) clearError();
+        if (preferences.locationShare !== before.preferences.locationShare)
+          void queries.invalidateQueries({ queryKey: ["positions"] });
+      }),
+    [store, queries],
+  );
+
+  const unsent = stored?.isOfOtherDevice ? ("otherDevice" as const) : ("unsent" as const);
   return {
     share,
     isOn,
     isFromHere: share !== null && share === stored,
     /** With no share: how sure it is that the server has none either. */
-    certainty: isTurnedOff(stored) ? ("unsent" as const) : held.status,
+    certainty: isTurnedOff(stored) ? unsent : held.status,
     hours: isOn && !start.busy ? (runningHours ?? null) : chosenHours,
     problem,
     busy: start.busy,
@@ -55,6 +69,7 @@ export function useLocationShare(tourId: string) {
     start: () => start.run(chosenHours),
     stop() {
       start.clearError();
+      setProblem(null);
       stop();
     },
     chooseHours(length: ShareHours) {

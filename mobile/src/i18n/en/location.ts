@@ -5,6 +5,7 @@ export const location = {
     asking: "Off on this device.",
     failed: "Off on this device. Your other devices can’t be checked right now.",
     unsent: "Stopped here. The crew may still see your last position until you have signal.",
+    otherDevice: "Not off yet. Your other device goes on sharing until this one has signal.",
   },
   sharingWith: "Sharing with {{tour}}",
   anotherTour: "another tour",

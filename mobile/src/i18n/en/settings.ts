@@ -21,8 +21,9 @@ export const settings = {
   unsentWarning_other:
     "{{count}} edits have not been sent. Signing out deletes them, and the crew will never see them.",
   signOutAnyway: "Sign out anyway",
-  signOutOffline:
-    "The server is told when this app next has signal. Until then, the crew may see a position that you shared.",
+  rollbackWarning:
+    "The list of what the server lost in a restore goes too. This device may hold the only copy.",
+  signOutOffline: "The crew may still see your last position until this app has signal again.",
   calendarLink: {
     title: "Calendar link",
     hint: "Your events in your own calendar",

@@ -8,6 +8,7 @@ export const location: Korean<typeof english> = {
     asking: "이 기기에서는 꺼져 있어요.",
     failed: "이 기기에서는 꺼져 있어요. 다른 기기는 지금 확인할 수 없어요.",
     unsent: "이 기기에서는 껐어요. 인터넷이 연결될 때까지 크루에게 마지막 위치가 보일 수 있어요.",
+    otherDevice: "아직 꺼지지 않았어요. 이 기기가 인터넷에 연결될 때까지 다른 기기에서 계속 공유돼요.",
   },
   sharingWith: "{{tour}} 크루와 공유 중",
   anotherTour: "다른 투어",

@@ -17,8 +17,8 @@ export const settings: Korean<typeof english> = {
   unsentWarning_other:
     "아직 보내지 못한 수정이 {{count}}건 있어요. 로그아웃하면 지워져서 크루에게 전달되지 않아요.",
   signOutAnyway: "그래도 로그아웃",
-  signOutOffline:
-    "서버에는 이 앱이 인터넷에 다시 연결될 때 알려요. 그때까지는 공유한 위치가 크루에게 보일 수 있어요.",
+  rollbackWarning: "서버 복원으로 사라진 변경 사항 목록도 지워져요. 이 기기에만 남아 있는 내용일 수 있어요.",
+  signOutOffline: "이 앱이 인터넷에 다시 연결될 때까지 크루에게 마지막 위치가 보일 수 있어요.",
   calendarLink: {
     title: "캘린더 링크",
     hint: "평소 쓰는 캘린더에서 내 일정 보기",

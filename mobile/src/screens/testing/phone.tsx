@@ -22,12 +22,12 @@ const never = () => () => {};
 export const press = async (name) => userEvent.press((await screen.findAllByRole("button", { name })).at(-1));
 
 /** The whole app on a phone that can reach two in-memory servers. `amend` replaces parts of their backends. */
-export async function aPhone({ defaultServerUrl = OURS, amend = (_backend) => ({}) } = {}) {
+export async function aPhone({ defaultServerUrl = OURS, amend = (_backend, _options) => ({}) } = {}) {
   const servers = { [OURS]: createMemoryServer(Date.now), [THEIRS]: createMemoryServer(Date.now) };
   const silence = { server: { info: () => Promise.reject(new Unreachable()) } };
   function createBackend(options) {
     const backend = servers[options.serverUrl]?.(options);
-    return backend ? { ...backend, ...amend(backend) } : silence;
+    return backend ? { ...backend, ...amend(backend, options) } : silence;
   }
   const store = createStore({
     createBackend,

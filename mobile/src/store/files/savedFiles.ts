@@ -120,7 +120,7 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
       ([id, entry]) => !tourId || (entry.tourId === tourId && !isOnlyCopy(app.getState(), files[id])),
     );
     await forget(going.map(([id]) => id));
-    if (!tourId) await fileStore.clear();
+    await (tourId ? fileStore.removeShared?.() : fileStore.clear());
   }
 
   function cancel({ id, tourId, sha256 }: TourDocument): void {

@@ -14,6 +14,7 @@ beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
 const OTHER_TOUR_ID = "another tour";
+const TABLETS = { tourId: TOUR_ID, expiresAt: null };
 
 /** A phone, and a server that holds one share behind a network that can fail in either direction. */
 function setUp() {
@@ -31,7 +32,10 @@ function setUp() {
       if (server.network !== "working") throw new Unreachable();
     }),
     move: served((tourId) => server.share?.tourId === tourId || Promise.reject(new Refusal("not_found"))),
-    stop: served((tourId) => server.share?.tourId === tourId && (server.share = null)),
+    stop: served((tourId, { onlyThisDevice }) => {
+      if (server.share?.tourId === tourId && !(onlyThisDevice && server.share === TABLETS))
+        server.share = null;
+    }),
   };
   const app = createSeededStore({
     me: { user: { id: OWNER_ID } },
@@ -100,6 +104,27 @@ it("a first start whose reply was lost is taken back", async () => {
   await expect(startSharing(app, TOUR_ID, null, here)).rejects.toThrow(Unreachable);
   await vi.advanceTimersByTimeAsync(0);
   expect([server.share, stored(), tracker.isOn]).toEqual([null, null, false]);
+});
+
+it("an off that arrives late does not end the share that another device began after it", async () => {
+  const { app, server, stored } = await sharing(8);
+  server.network = "down";
+  stopSharing(app, TOUR_ID);
+  await vi.advanceTimersByTimeAsync(MINUTE);
+  Object.assign(server, { share: TABLETS, network: "working" });
+  await vi.advanceTimersByTimeAsync(MINUTE);
+  expect([server.share, stored()]).toEqual([TABLETS, null]);
+});
+
+it("another device's share outlasts a start whose request was lost, and ends with Stop", async () => {
+  const { app, server } = setUp();
+  Object.assign(server, { share: TABLETS, network: "losing starts" });
+  await expect(startSharing(app, TOUR_ID, 8, here)).rejects.toThrow(Unreachable);
+  await vi.advanceTimersByTimeAsync(MINUTE);
+  expect(server.share).toBe(TABLETS);
+  stopSharing(app, TOUR_ID);
+  await vi.advanceTimersByTimeAsync(0);
+  expect(server.share).toBeNull();
 });
 
 it.each([

@@ -7,6 +7,7 @@ import { logError, logged } from "../../device/errorLog";
 import type { Tracker, TrackingNotice } from "../../types/tracker";
 import type { AppStore } from "../appStore";
 import type { Preferences } from "../preferences";
+import type { AppState } from "../state";
 
 type Share = NonNullable<Preferences["locationShare"]>;
 
@@ -18,6 +19,8 @@ const LONG_AGO = new Date(0).toISOString();
 
 const isGone = (error: unknown) => error instanceof Refusal && error.status === 404;
 const storedShare = (app: AppStore) => app.getState().preferences.locationShare;
+const shareIn = ({ session, preferences }: AppState) =>
+  session === "signedIn" ? preferences.locationShare : null;
 const storeShare = (app: AppStore, share: Share | null) => app.actions.setPreference("locationShare", share);
 
 /** An answer is about the share of when it was asked for, and must not undo a later one. */
@@ -53,7 +56,7 @@ export async function startSharing(
 
 /** Stops this device's share at once, offline too. If it has none, another device's with that tour. */
 export function stopSharing(app: AppStore, tourId: string): void {
-  storeShare(app, { tourId, ...storedShare(app), expiresAt: LONG_AGO });
+  storeShare(app, { ...(storedShare(app) ?? { tourId, isOfOtherDevice: true }), expiresAt: LONG_AGO });
 }
 
 /** The account's share, as the server holds it. If that is not this device's, this device's is over. */
@@ -67,9 +70,9 @@ export async function readHeldShare(app: AppStore): Promise<LocationShare | null
 }
 
 /** Asks the server about a share that is in doubt, and tells it of one that has ended. */
-async function settleShare(app: AppStore): Promise<void> {
+export async function settleShare(app: AppStore): Promise<void> {
   const { locations } = app.getState().backend;
-  const share = storedShare(app);
+  const share = shareIn(app.getState());
   if (!share || (!share.isInDoubt && isRunning(share, app.now()))) return;
   if (share.isInDoubt) {
     // A server that cannot say leaves it to the next position to find out.
@@ -81,7 +84,7 @@ async function settleShare(app: AppStore): Promise<void> {
     );
   } else {
     await locations
-      .stop(share.tourId, { onlyThisDevice: !isTurnedOff(share) })
+      .stop(share.tourId, { onlyThisDevice: !share.isOfOtherDevice })
       .catch((error) => isGone(error) || Promise.reject(error));
     replaceShare(app, share, null);
   }
@@ -95,8 +98,7 @@ export function followSharing(app: AppStore, tracker: Tracker, notice: () => Tra
   let sentAt = -Infinity;
   let turn = Promise.resolve();
 
-  const currentShare = ({ session, preferences } = app.getState()) =>
-    session === "signedIn" ? preferences.locationShare : null;
+  const currentShare = () => shareIn(app.getState());
 
   async function send(position: Position): Promise<void> {
     const share = currentShare();
@@ -135,8 +137,7 @@ export function followSharing(app: AppStore, tracker: Tracker, notice: () => Tra
   const timer = setInterval(check, CHECK_EVERY_MS);
   const stops = [
     app.subscribe(
-      (state, before) =>
-        (currentShare(state) !== currentShare(before) || state.online !== before.online) && check(),
+      (state, before) => (shareIn(state) !== shareIn(before) || state.online !== before.online) && check(),
     ),
     app.onWipe((tourId) => currentShare()?.tourId === tourId && storeShare(app, null)),
     () => clearInterval(timer),

@@ -1,3 +1,4 @@
+import { itineraryOf } from "@lobbycall/domain/day/itinerary";
 import {
   at,
   call,
@@ -54,9 +55,12 @@ const tour = tourOf(
   },
 );
 
-function printed(order = {}) {
+function printed(order = {}, more = []) {
   const usual = { dates: [march(5)], whose: "everyone", isForVenue: false, asOf: at("4 23:10 Seoul") };
-  return printableDays(wording, tour, { ...usual, ...order }).body;
+  return printableDays(wording, itineraryOf({ ...tour, events: [...tour.events, ...more] }, ME), {
+    ...usual,
+    ...order,
+  }).body;
 }
 const timesIn = (whole, parts) => parts.map((part) => whole.split(part).length - 1);
 
@@ -82,6 +86,60 @@ test("the venue's sheet gives away no hotel, flight, note or crew phone, whereve
   const sheet = printed({ isForVenue: true });
   expect(sheet).not.toMatch(/Maru|Yanghwa|양화로|Crew Inn|Early flight|4471|0101/);
   expect(timesIn(sheet, ["14:00", hall.address, "+82 2 5555 0199"])).toEqual([1, 1, 1]);
+});
+
+const ride = (title, fields) => pickup(title, "5 23:00 Seoul", null, fields);
+
+test.each([
+  [
+    "a crew phone as a show's contact",
+    /0101/,
+    show("Late show", "5 22:00 Seoul", null, { ...hall, contactPhone: "+821055550101" }),
+  ],
+  ["a crew phone in a title", /0101/, ride("Runner, ring 010-5555-0101")],
+  ["a hotel's name without the word hotel", /Maru/, ride("Back to the Maru")],
+  ["a hotel as the carrier", /Maru/, ride("Van", { carrier: "Hotel Maru shuttle" })],
+  [
+    "a hotel as the contact",
+    /Maru|0177/,
+    ride("Van", { contactName: "Hotel Maru desk", contactPhone: "+82 2 5555 0177" }),
+  ],
+  [
+    "where a ride goes, in its suggested title",
+    /Shilla/,
+    ride("Pickup to The Shilla", { ...hall, destinationName: "The Shilla" }),
+  ],
+  ["the same in Korean", /신라/, ride("신라스테이행 픽업", { ...hall, destinationName: "신라스테이" })],
+  [
+    "a hotel that was never entered as a stay",
+    /Lotte/,
+    call("Lobby call, Lotte Hotel", "5 13:00 Seoul", null, { locationName: "Lotte Hotel" }),
+  ],
+  [
+    "a flight's number in a title",
+    /KE/,
+    ride("Van for KE 17"),
+    flight("Out", "6 09:00 Seoul", null, { flightNumber: "KE017" }),
+  ],
+])("the venue's sheet leaves out %s", (_, secret, ...events) => {
+  expect(printed({}, events)).toMatch(secret);
+  expect(printed({ isForVenue: true }, events)).not.toMatch(secret);
+});
+
+test("the venue's sheet keeps a title that names the venue, or only shares a word with a hotel", () => {
+  const titles = [
+    "Van to Olympic Hall",
+    "Crew dinner",
+    "Marujo interview",
+    "Meet in the green room",
+    "Seoul press",
+  ];
+  const events = [
+    ride(titles[0], { ...hotel, destinationName: hall.locationName }),
+    ...titles.slice(1).map((title) => call(title, "5 16:00 Seoul", null, { locationName: "Green room" })),
+    stay("Check-in", "7 15:00 Seoul", null, { locationName: "Hotel Seoul" }),
+  ];
+  expect(timesIn(printed({ isForVenue: true }, events), titles)).toEqual([1, 1, 1, 1, 1]);
 });
 
 test("each day of a run has its page, and a day off still names the hotels", () => {
