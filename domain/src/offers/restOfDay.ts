@@ -6,7 +6,7 @@ import { shiftsBetween } from "../editor/retime";
 import { isFlight, MEETS_WITHIN } from "../journey/delays";
 import { leadUpTo, LONGEST_WAIT } from "../moves/leadUp";
 import { moveByTime } from "../moves/move";
-import { isJourney } from "../schemas/event";
+import { isJourney, type TourEvent } from "../schemas/event";
 import { DAY, daysBetween, timeOf } from "../time/dates";
 
 type RestOfDay = {
@@ -36,7 +36,10 @@ function heldByFlights(moved: Timed, later: Timed[], inOrder: Timed[], traveller
 }
 
 /** What else could move, when a save gives one event a new start. Each keeps its distance from that event. */
-export function restOfDay({ copy, events: [revision], isSelection }: PlannedSave): RestOfDay | null {
+export function restOfDay(
+  { copy, events: [revision], isSelection }: PlannedSave,
+  now: number,
+): RestOfDay | null {
   const present = copy.events.find(({ id }) => id === revision?.id);
   if (!revision?.before || !present || isSelection) return null;
   const { id, before, after } = revision;
@@ -45,7 +48,10 @@ export function restOfDay({ copy, events: [revision], isSelection }: PlannedSave
   if (shifts.startLocal === 0 || before.timezone !== after.timezone) return null;
 
   const isNear = (date: string) => Math.abs(daysBetween(before.date, date)) <= 3;
-  const others = copy.events.filter((event) => event !== present && !event.cancelled && isNear(event.date));
+  // What was cancelled in one save with it is booked again with it.
+  const isOn = ({ cancelled, updatedAt }: TourEvent) =>
+    !cancelled || (present.cancelled && updatedAt === present.updatedAt);
+  const others = copy.events.filter((event) => event !== present && isOn(event) && isNear(event.date));
   const inOrder = inTimeOrder([{ ...present, ...before }, ...others]);
   const moved = inOrder.find(({ event }) => event.id === id);
   if (!moved) return null;
@@ -62,24 +68,29 @@ export function restOfDay({ copy, events: [revision], isSelection }: PlannedSave
   );
   const earlier = leadUpTo(moved, inOrder, travellers);
   const days = daysBetween(before.date, after.date);
-  // Whoever sets off at the old time can sit out a delay, but misses an earlier journey, or comes on the wrong day.
-  const takesLeadUp =
-    (travels && shifts.startLocal < 0) || (days !== 0 && Math.abs(shifts.startLocal) > LONGEST_WAIT);
+  const isLong = Math.abs(shifts.startLocal) > LONGEST_WAIT;
+  // Whoever sets off at the old time misses an earlier journey. A long wait is only for those who are there already.
+  const haveSetOff =
+    days === 0 && earlier.some(({ event, start }) => start <= now && event.date === after.date);
+  const takesLeadUp = (travels && shifts.startLocal < 0) || (isLong && !haveSetOff);
   if (later.length === 0 && !(earlier.length > 0 && (takesLeadUp || isFlight(moved.event)))) return null;
 
   // What follows a journey waits for its arrival, which a rebooking may move further than its departure.
   const follows = travels && shifts.endLocal !== 0 ? "endLocal" : "startLocal";
   const isWholeDays = days !== 0 && timeOf(before[follows] ?? "") === timeOf(after[follows] ?? "");
   const held = heldByFlights(moved, later, inOrder, travellers);
-  const goesAlong = (timed: Timed) =>
-    !isFlight(timed.event) &&
-    !isStay(timed.event) &&
-    !held.has(timed) &&
-    travellers.sharedBy(timed.event, after).length > 0;
+  function goesAlong(timed: Timed): boolean {
+    if (isFlight(timed.event) || isStay(timed.event) || held.has(timed)) return false;
+    const shared = travellers.sharedBy(timed.event, after).length;
+    // The others may wait an hour for a party, but their dinner does not go to dawn because its flight was rebooked.
+    return shared > 0 && !(travels && isLong && shared < travellers.of(timed.event).length);
+  }
   const propose = ({ event }: Timed, shift: number, isTickedAtFirst: boolean): Proposal => {
     // Before a flight rebooked for the next morning, a 05:00 lobby call is on that day and not on the night before.
-    const move = moveByTime(event, shift, days > 0 ? days : undefined);
-    return { id: event.id, event, ...move, isTickedAtFirst };
+    const toItsDay = isLong && shift > 0 ? Math.max(days, daysBetween(event.date, after.date)) : days;
+    const move = moveByTime(event, shift, toItsDay > 0 ? toItsDay : undefined);
+    const set = event.cancelled ? { ...move.set, cancelled: false } : move.set;
+    return { id: event.id, event, ...move, set, isTickedAtFirst };
   };
   const {
     set: { endLocal },

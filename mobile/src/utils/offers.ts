@@ -1,6 +1,7 @@
 import { pinText } from "@lobbycall/domain/editor/pastedPin";
 import { addressLine } from "@lobbycall/domain/handoff/place";
 import { backOn } from "@lobbycall/domain/offers/backOn";
+import { extraNights } from "@lobbycall/domain/offers/extraNights";
 import { eventsWithLeg } from "@lobbycall/domain/offers/legEvents";
 import { remediesOf } from "@lobbycall/domain/offers/missedJourneys";
 import { type PlaceFix, placeFixes } from "@lobbycall/domain/offers/placeFixes";
@@ -9,7 +10,7 @@ import { restOfDay } from "@lobbycall/domain/offers/restOfDay";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 
-import { dayAndTime, type Wording } from "./eventText";
+import { dayAndTime, joined, type Wording } from "./eventText";
 import { fieldLabel } from "./fieldText";
 import { moveText } from "./moveText";
 
@@ -25,12 +26,13 @@ function movingRows(proposals: Proposal[], { t, format }: Wording): OfferRow[] {
     const moved = { ...event, ...set };
     const end = moveText(format, event, moved, "endLocal");
     if (!set.date) return { ...proposal, ...end, title: t("offers.endOf", { title: event.title }) };
-    const note =
+    const checkOut =
       event.type === "hotel_checkin" && moved.endLocal && moved.endLocal !== event.endLocal
         ? t("offers.checkOut", {
             when: endsOnDateAlone(moved) ? format.day(dateOf(moved.endLocal)) : end.after,
           })
         : undefined;
+    const note = joined([set.cancelled === false && t("changes.reinstated"), checkOut]) || undefined;
     return { ...proposal, ...moveText(format, event, moved), title: event.title, note };
   });
 }
@@ -51,9 +53,9 @@ function offerBackOn(save: PlannedSave, wording: Wording): Offer[] {
   return [{ question: wording.t("offers.backOn", { count: rows.length }), rows }];
 }
 
-function offerRestOfDay(save: PlannedSave, wording: Wording): Offer[] {
+function offerRestOfDay(save: PlannedSave, wording: Wording, now: number): Offer[] {
   const { t, format } = wording;
-  const rest = restOfDay(save);
+  const rest = restOfDay(save, now);
   if (!rest) return [];
   const { shift, end, later, earlier } = rest;
   const leadUp = (proposals: Proposal[]) => ({
@@ -63,6 +65,16 @@ function offerRestOfDay(save: PlannedSave, wording: Wording): Offer[] {
   if (later.length === 0) return [leadUp([...earlier, ...end])];
   const question = t(shift < 0 ? "offers.laterSooner" : "offers.later", { length: format.duration(shift) });
   return [{ question, rows: movingRows([...end, ...later], wording) }, leadUp(earlier)];
+}
+
+function offerExtraNights(save: PlannedSave, { t, format }: Wording): Offer[] {
+  const rows = extraNights(save).map((proposal) => {
+    const { event, set } = proposal;
+    const dayOf = (endLocal?: string | null) => format.day(dateOf(endLocal ?? event.date));
+    const title = t("today.row.checkOut", { title: event.locationName ?? event.title });
+    return { ...proposal, title, before: dayOf(event.endLocal), after: dayOf(set.endLocal) };
+  });
+  return [{ question: t("offers.extraNights"), rows }];
 }
 
 function offerLegEvents(save: PlannedSave, wording: Wording): Offer[] {
@@ -100,7 +112,14 @@ function offerPlaceFixes(save: PlannedSave, wording: Wording, now: number): Offe
 }
 
 /** All that a save can be followed by. They share one sheet, in this order, so that declining is always one tap. */
-const OFFERS = [offerBackOn, offerRestOfDay, offerLegEvents, offerMissedJourneys, offerPlaceFixes];
+const OFFERS = [
+  offerBackOn,
+  offerRestOfDay,
+  offerExtraNights,
+  offerLegEvents,
+  offerMissedJourneys,
+  offerPlaceFixes,
+];
 
 export const keyOfRow = ({ id, set }: Proposal) => `${id} ${Object.keys(set).join()}`;
 

@@ -4,6 +4,7 @@ export const offers = {
   later: "Move later events by {{length}} too?",
   laterSooner: "Move later events {{length}} earlier too?",
   leadUp: "Move what leads up to it too?",
+  extraNights: "Stay on at the hotel until then?",
   legLater: "Move this leg’s events by {{length}} too?",
   legSooner: "Move this leg’s events {{length}} earlier too?",
   legText: "They keep their times. Flights and rooms still have to be rebooked.",

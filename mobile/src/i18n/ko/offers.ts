@@ -6,6 +6,7 @@ export const offers: Korean<typeof english> = {
   later: "이후 일정도 {{length}} 늦출까요?",
   laterSooner: "이후 일정도 {{length}} 앞당길까요?",
   leadUp: "앞선 집합과 이동도 옮길까요?",
+  extraNights: "그때까지 숙박을 연장할까요?",
   legLater: "이 도시의 일정도 {{length}} 늦출까요?",
   legSooner: "이 도시의 일정도 {{length}} 앞당길까요?",
   legText: "시간은 그대로예요. 항공편과 숙소 예약은 따로 바꿔 주세요.",
