@@ -47,7 +47,7 @@ test("three taps let a manager ring someone who has missed a moved call, and the
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))
     .toBe(
-      "Asia 2027 · Changes\n\nCrew call\nStart 08:15 → 07:45 (30 min earlier)\n" +
+      "Asia 2027 · Changes\n\nCrew call · Ana, Ben, Cleo +2\nStart 08:15 → 07:45 (30 min earlier)\n" +
         "Now: Fri 5 Mar 07:45 KST · Hotel Maru Seoul\n\nReason: The truck is early",
     );
   await page.getByRole("button", { name: "Close" }).click();

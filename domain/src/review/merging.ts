@@ -5,6 +5,7 @@ import { chosenFlags, followThrough, timeProblem, withAutomaticFlags } from "../
 import { isSame, pick } from "../edits/merge";
 import { TIME_FIELDS } from "../edits/units";
 import { EVENT_FIELD_NAMES, type EventField } from "../events/fields";
+import { isCancelled } from "../flights/status";
 import { END_FIELDS } from "../handoff/place";
 import { landingAt } from "../moves/move";
 import {
@@ -19,7 +20,7 @@ import {
 import { airportCodeIn } from "../places/airportCode";
 import { searchKey } from "../places/searchKey";
 import type { Reason } from "../schemas/doubt";
-import type { EventFields, Flag } from "../schemas/event";
+import type { EventFields, Flag, TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import type { DraftEvent } from "../schemas/import";
 import type { Party } from "../schemas/party";
@@ -146,7 +147,7 @@ function flagsOf(row: DraftEvent, before: EventFields, after: EventFields): Flag
 }
 
 /** An empty cell erases nothing, and what the reader only inferred overwrites nothing. */
-export function mergeRow(row: DraftEvent, event: EventFields, legId: string, roster: DayRoster): EventFields {
+export function mergeRow(row: DraftEvent, event: TourEvent, legId: string, roster: DayRoster): EventFields {
   const before = pick(event, EVENT_FIELD_NAMES);
   const details = detailsOf(row, before);
   const isRerouted =
@@ -157,6 +158,8 @@ export function mergeRow(row: DraftEvent, event: EventFields, legId: string, ros
   const isRebooked = before.flightNumber && details.flightNumber && !row.cancelled;
   const after = {
     ...followThrough(before, details),
+    // An export also says so of a flight that only its airline has cancelled.
+    ...(row.cancelled && isCancelled(event) && { cancelled: before.cancelled }),
     ...(isRebooked && { cancelled: false }),
     ...timesOf(row, before, takesZones),
     ...attendanceOf(row, before, roster),

@@ -41,7 +41,7 @@ export const documentSchema = z.object({
   forUserId: id.nullable(),
   /** The people of the deleted event that it was attached to. With no holder, it stays theirs. */
   formerTravellerIds: z.array(id),
-  /** The number that a ticket's flight had before it was rebooked. */
+  /** The number that a ticket's flight had before it was rebooked, with its date if only the day changed. */
   formerFlightNumber: z.string().nullable(),
   extracted: extractedSchema.nullable(),
   uploadedBy: id.nullable(),

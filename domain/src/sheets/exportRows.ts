@@ -4,6 +4,7 @@ import { shiftLocal, startDateOf } from "../editor/retime";
 import { chosenFlags, isListedNightBefore } from "../edits/eventRules";
 import { EVENT_FIELDS } from "../events/fields";
 import { CANCELLED_LABELS } from "../events/labels";
+import { isCancelled } from "../flights/status";
 import { travellersOf } from "../parties/roster";
 import { findCountry } from "../places/countries";
 import type { KnownTour } from "../review/compare";
@@ -71,7 +72,7 @@ export function exportRows(tour: KnownTour, locale: Locale): string[][] {
       region: leg && findCountry(leg.countryCode)?.[locale],
       partyIds: parties.map(({ name }) => name).join(", "),
       connectedUserIds: others.flatMap((id) => names.get(id) ?? []).join(", "),
-      cancelled: event.cancelled ? CANCELLED_LABELS[locale].cancelled : null,
+      cancelled: isCancelled(event) ? CANCELLED_LABELS[locale].cancelled : null,
       unconfirmedFields: chosenFlags(event.unconfirmedFields, [event])
         .map((flag) => EVENT_FIELDS[flag].label[locale])
         .join(", "),

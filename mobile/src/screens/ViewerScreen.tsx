@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { isOffline } from "../../api/transfer";
 import { DocumentGone } from "../components/documents/DocumentGone";
+import { formerFlightText } from "../components/documents/documentText";
 import { SaveButton } from "../components/documents/SaveButton";
 import { ViewerEventLink } from "../components/documents/ViewerEventLink";
 import { ViewerHeader } from "../components/documents/ViewerHeader";
@@ -15,6 +16,7 @@ import { Button } from "../components/ui/Button";
 import { Column } from "../components/ui/Layout";
 import { Note } from "../components/ui/Note";
 import { Screen } from "../components/ui/Screen";
+import { useFormat } from "../hooks/app/useFormat";
 import { useDocumentContent } from "../hooks/documents/useDocumentContent";
 import { useSaveState } from "../hooks/documents/useSaveState";
 import { useShelf } from "../hooks/documents/useShelf";
@@ -44,6 +46,7 @@ type Props = { itinerary: Itinerary; filed: Filed; isRoomy: boolean };
 
 function Viewer({ itinerary, filed, isRoomy }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { document, event } = filed;
   const state = useSaveState(document);
   const still = useStill(itinerary, filed);
@@ -53,7 +56,7 @@ function Viewer({ itinerary, filed, isRoomy }: Props): ReactElement {
   // Reading the file and starting pdf.js would hold up the frame that shows the still, so they follow it.
   const startViewer = () => requestAnimationFrame(() => setTimeout(() => setStillSettled(true)));
 
-  const flight = document.formerFlightNumber;
+  const flight = document.formerFlightNumber && formerFlightText(t, format, document.formerFlightNumber);
   const remarks = [
     sha256 && sha256 !== document.sha256 && (
       <Note key="outdated" tone="changed" text={t("documents.viewer.outdated")} />

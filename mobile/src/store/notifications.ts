@@ -15,12 +15,13 @@ export function createNotifications(store: AppStore, notifier: Notifier | null) 
 
   const feed = (raise: (notice: Notice) => unknown) =>
     store.onChanges((tourId, entries) => {
-      const { copies, preferences } = store.getState();
+      const { copies, preferences, me } = store.getState();
       const copy = copies[tourId];
-      if (!copy) return;
+      if (!copy || !me) return;
       const locale = preferences.locale ?? deviceLocale();
       const { t } = createTranslator(locale);
-      for (const notice of noticesOf(groupIntoFeed(entries), { t, format: createFormat(t, locale), copy }))
+      const wording = { t, format: createFormat(t, locale), copy };
+      for (const notice of noticesOf(groupIntoFeed(entries), wording, me.user.id))
         raising = raising.then(() => raise(notice)).catch(logged("raising a notification"));
     });
 

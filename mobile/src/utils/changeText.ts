@@ -5,14 +5,14 @@ import { type FeedItem, isUpload } from "@lobbycall/domain/changes/feed";
 import { shiftBetween, zonesAround } from "@lobbycall/domain/changes/shifts";
 import { promoterIdsOf } from "@lobbycall/domain/crew/nobody";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
-import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
 import { flightStateSchema } from "@lobbycall/domain/schemas/flight";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
-import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
+import { endsOnDateAlone, endZone } from "@lobbycall/domain/time/eventTimes";
 
 import type { Tone } from "../theme";
 import { changedLines } from "./changedLines";
-import { dayMark, estimateText, joined, timeText } from "./eventText";
+import { dayMark, estimateText, joined, timeText, zoneAt } from "./eventText";
 import { fieldLabel, fieldValue, namesOf, type Wording } from "./fieldText";
 
 type OldAndNewText = { before?: string; after: string };
@@ -41,6 +41,19 @@ function timeLine(entry: ChangeEntry, item: FeedItem, event: TourEvent | undefin
   const after = joined([timeOf(to), dayMark(to, entry.eventDate)], " ");
   const times = dateOf(from) === dateOf(to) && { before: timeOf(from), after, isTime: true };
   return { ...times, shift: shift === 0 ? undefined : wording.format.shift(shift) };
+}
+
+/** An arrival is read under its start, and so has to name its zone where that is another. */
+function asEndLine(
+  line: ChangeLine,
+  entry: ChangeEntry,
+  event: TourEvent | undefined,
+  { t }: Wording,
+): ChangeLine {
+  const { eventType: type, newValue } = entry;
+  if (!type || !(isJourney(type) || type === "hotel_checkin")) return line;
+  const zone = newValue && event && endZone(event) !== event.timezone && zoneAt(newValue, endZone(event));
+  return { ...line, label: t(`event.ends.${type}`), after: joined([line.after, zone], " ") };
 }
 
 function peopleLines({ oldValue, newValue }: ChangeEntry, wording: Wording): ChangeLine[] {
@@ -110,11 +123,9 @@ function linesOf(
     after: text(newValue),
   };
   if (field === "notes" && oldValue && newValue) return [{ ...line, ...changedLines(oldValue, newValue) }];
-  return [
-    field === "startLocal" || field === "endLocal"
-      ? { ...line, ...timeLine(entry, item, event, wording) }
-      : line,
-  ];
+  if (field !== "startLocal" && field !== "endLocal") return [line];
+  const time = { ...line, ...timeLine(entry, item, event, wording) };
+  return [field === "endLocal" ? asEndLine(time, entry, event, wording) : time];
 }
 
 function describeDocuments({ head, entries }: FeedItem, { t }: Wording): SaveText {

@@ -1,29 +1,59 @@
 import { byEvent, type FeedItem } from "@lobbycall/domain/changes/feed";
-import { gistOf } from "@lobbycall/domain/changes/gist";
+import { gistOf, mineFirst } from "@lobbycall/domain/changes/gist";
+import { itineraryOf } from "@lobbycall/domain/day/itinerary";
+import { isCancelled } from "@lobbycall/domain/flights/status";
 
 import { daysText, describeSave, lineText } from "./changeText";
+import { joined } from "./eventText";
 import type { Wording } from "./fieldText";
 import { gistText } from "./gistText";
+import { standingText, whoseText } from "./standingText";
 import type { Notice } from "../types/notifier";
 
-function summaryOf(item: FeedItem, wording: Wording) {
+/** On a locked phone, "5 events changed" alone does not tell when to be in the lobby. */
+function summaryOfMany(item: FeedItem, wording: Wording, userId: string) {
+  const { t, format, copy } = wording;
+  const itinerary = itineraryOf(copy, userId);
+  const { named, everyone } = mineFirst(item, itinerary);
+  const mine = [...named, ...everyone];
+  const first = mine
+    .flatMap(({ head }) => itinerary.byId.get(head.eventId ?? "") ?? [])
+    .find((event) => itinerary.isMine(event) && !isCancelled(event) && event.type !== "hotel_checkin");
+  const facts = first
+    ? [`${first.title}: ${standingText(first, wording)}`]
+    : [mine.length === 0 && t("changes.others"), daysText(item, format)];
+  return {
+    title: copy.tour.name,
+    parts: [gistText(wording, gistOf(item, itinerary.byId)), ...facts],
+    eventId: null,
+  };
+}
+
+function summaryOfOne(item: FeedItem, wording: Wording) {
   const { format, copy } = wording;
-  const { eventId, eventDate } = item.head;
-  if (byEvent(item).length > 1) {
-    const gist = gistOf(item, new Map(copy.events.map((event) => [event.id, event])));
-    return { title: copy.tour.name, parts: [gistText(wording, gist), daysText(item, format)], eventId: null };
-  }
-  const event = copy.events.find(({ id }) => id === eventId);
+  const { eventId, eventDate, field } = item.head;
+  const event = field === "document" ? undefined : copy.events.find(({ id }) => id === eventId);
   const { title, tag, lines } = describeSave(item, event, wording);
-  return { title, parts: [format.day(eventDate), tag?.label, ...lines.map(lineText)], eventId };
+  const isStillOff = event && isCancelled(event) && field !== "cancelled" && field !== "flightStatus";
+  return {
+    title: joined([title, whoseText(event, wording)]),
+    parts: [
+      format.day(eventDate),
+      isStillOff && standingText(event, wording),
+      tag?.label,
+      ...lines.map(lineText),
+    ],
+    eventId,
+  };
 }
 
 /** One notice a save, however many events it changed. Oldest first. */
-export function noticesOf(items: FeedItem[], wording: Wording): Notice[] {
+export function noticesOf(items: FeedItem[], wording: Wording, userId: string): Notice[] {
   return [...items].reverse().map((item) => {
     const { tourId, changedAt, changedByName, reason } = item.head;
-    const { title, parts, eventId } = summaryOf(item, wording);
-    const body = [...parts, reason, changedByName].filter(Boolean).join(" · ");
+    const { title, parts, eventId } =
+      byEvent(item).length > 1 ? summaryOfMany(item, wording, userId) : summaryOfOne(item, wording);
+    const body = joined([...parts, reason, changedByName]);
     return { id: `${tourId}/${changedAt}`, title, body, target: { tourId, eventId } };
   });
 }

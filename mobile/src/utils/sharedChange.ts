@@ -1,27 +1,40 @@
-import { byEvent, type FeedItem } from "@lobbycall/domain/changes/feed";
+import { byEvent, type FeedItem, groupIntoFeed } from "@lobbycall/domain/changes/feed";
+import { byPresentEvent, isOfFormerFlight, netChanges, savesTakenBack } from "@lobbycall/domain/changes/net";
 import { compareEvents } from "@lobbycall/domain/day/order";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 
 import { daysText, describeSave, lineText } from "./changeText";
-import { dayAndTime, joined, originText } from "./eventText";
+import { joined } from "./eventText";
 import type { Wording } from "./fieldText";
+import { standingText, whoseText } from "./standingText";
 
 /** More would not be read in a chat. */
 const MOST_EVENTS = 20;
 
-/** The change may since have been changed again, so the last word is on the event as it stands. */
-function standingText(event: TourEvent | undefined, { t, format }: Wording): string {
-  if (!event || event.cancelled) return t(event ? "changes.cancelled" : "changes.removed");
-  const { startLocal, timezone, date } = event;
-  const when = startLocal ? dayAndTime(format, startLocal, timezone) : format.day(date);
-  const isInDoubt = event.unconfirmedFields.some((flag) => ["date", "startLocal", "timezone"].includes(flag));
-  return joined([isInDoubt ? `${when} (${t("common.unconfirmed")})` : when, originText(event)]);
+/** What several saves come to, as one item for each event, and those of their reasons that still hold. */
+function netOf(saves: FeedItem[], byId: Map<string, TourEvent>): { changed: FeedItem[]; reasons: string[] } {
+  const stories = [...byPresentEvent(saves.flatMap(({ entries }) => entries))];
+  const changed = stories.flatMap(([eventId, entries]) => {
+    const net = netChanges(entries)
+      .filter((change) => !isOfFormerFlight(change, byId.get(eventId)))
+      .flatMap(({ field, oldValue, isBack, lastOther }) => {
+        const last = entries.find((entry) => entry.field === field);
+        const asOneSave = { eventId, changedAt: "", changedBy: null };
+        return last ? { ...last, ...asOneSave, oldValue: isBack ? lastOther : oldValue } : [];
+      });
+    return groupIntoFeed(net).flatMap(byEvent);
+  });
+  const reasons = stories.flatMap(([, entries]) => {
+    const takenBack = savesTakenBack(entries);
+    return entries.flatMap(({ reason, changedAt }) => (reason && !takenBack.has(changedAt) ? reason : []));
+  });
+  return { changed, reasons: [...new Set(reasons.reverse())] };
 }
 
-function paragraphsOf(save: FeedItem, wording: Wording): string[] {
-  const { t, format, copy } = wording;
-  const byId = new Map(copy.events.map((event) => [event.id, event]));
-  const items = byEvent(save).map((item) => {
+/** A change may since have been changed again, so the last word is on each event as it stands. */
+function paragraphsOf(changed: FeedItem[], byId: Map<string, TourEvent>, wording: Wording): string[] {
+  const { t, format } = wording;
+  const items = changed.map((item) => {
     const event = byId.get(item.head.eventId ?? "");
     return {
       item,
@@ -37,16 +50,27 @@ function paragraphsOf(save: FeedItem, wording: Wording): string[] {
       ? daysText(item, format)
       : t("changes.chase.standing", { facts: standingText(event, wording) });
     const details = item.head.field === "event" ? [] : lines.map(lineText);
-    return [joined([title, tag?.label]), ...details, standing].join("\n");
+    return [
+      joined([title, !isToldByTag && whoseText(event, wording), tag?.label]),
+      ...details,
+      standing,
+    ].join("\n");
   });
-  const { reason } = save.head;
-  if (items.length > MOST_EVENTS)
-    paragraphs.push(t("changes.chase.more", { count: items.length - MOST_EVENTS }));
-  return reason ? [...paragraphs, t("changes.reason", { reason })] : paragraphs;
+  const more = items.length - MOST_EVENTS;
+  return more > 0 ? [...paragraphs, t("changes.chase.more", { count: more })] : paragraphs;
 }
 
 /** Saves, which come newest first, as plain text for a group chat. */
 export function sharedChangeText(saves: FeedItem[], wording: Wording): string {
-  const paragraphs = [...saves].reverse().flatMap((save) => paragraphsOf(save, wording));
-  return [joined([wording.copy.tour.name, wording.t("changes.title")]), ...paragraphs].join("\n\n");
+  const { t, copy } = wording;
+  const byId = new Map(copy.events.map((event) => [event.id, event]));
+  const { changed, reasons } =
+    saves.length > 1
+      ? netOf(saves, byId)
+      : { changed: saves.flatMap(byEvent), reasons: saves.flatMap(({ head }) => head.reason ?? []) };
+  return [
+    joined([copy.tour.name, t("changes.title")]),
+    ...paragraphsOf(changed, byId, wording),
+    ...reasons.map((reason) => t("changes.reason", { reason })),
+  ].join("\n\n");
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { formerFlightText } from "./documentText";
 import { MoreDocuments } from "./MoreDocuments";
 import { SaveDayButton } from "./SaveDayButton";
 import { SaveMark } from "./SaveMark";
@@ -46,6 +47,7 @@ export function DayDocuments({ tourId, date }: Props): ReactElement | null {
 
 function DocumentChip({ document }: { document: TourDocument }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const openDocument = useOpenDocument();
   const state = useSaveState(document);
   return (
@@ -61,7 +63,9 @@ function DocumentChip({ document }: { document: TourDocument }): ReactElement {
         </Text>
         {!!document.formerFlightNumber && (
           <Text font="caption" color="changed">
-            {t("documents.rebooked.for", { flight: document.formerFlightNumber })}
+            {t("documents.rebooked.for", {
+              flight: formerFlightText(t, format, document.formerFlightNumber),
+            })}
           </Text>
         )}
         <SaveMark bare state={state} />

@@ -5,8 +5,10 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { formerFlightText } from "./documentText";
 import { useActions } from "../../hooks/app/useActions";
 import { useBackend } from "../../hooks/app/useBackend";
+import { useFormat } from "../../hooks/app/useFormat";
 import { useShelf } from "../../hooks/documents/useShelf";
 import { useConfirm } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
@@ -20,13 +22,16 @@ type Props = { event: TourEvent };
 /** Asks a planner what becomes of the passes of a flight that was rebooked, until one of them has answered. */
 export function FormerPasses({ event }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const backend = useBackend();
   const { refresh } = useActions();
   const shelf = useShelf(event.tourId);
   const passes = shelf && mayNow(shelf.itinerary.tour, "plan") ? formerPassesOf(shelf, event.id) : [];
-  const flight = [...new Set(passes.map((pass) => pass.formerFlightNumber))].join(", ");
+  const flight = [...new Set(passes.flatMap((pass) => pass.formerFlightNumber ?? []))]
+    .map((mark) => formerFlightText(t, format, mark))
+    .join(", ");
   const words = { count: passes.length, flight, present: event.flightNumber ?? event.title };
 
   const settle = useTask(async (change: (id: string) => Promise<unknown>) => {

@@ -6,8 +6,10 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { formerFlightText } from "./documentText";
 import { MoreDocuments } from "./MoreDocuments";
 import { SAVE_LOOKS } from "./SaveMark";
+import { useFormat } from "../../hooks/app/useFormat";
 import { useOpenDocument } from "../../hooks/documents/useOpenDocument";
 import { useSaveState } from "../../hooks/documents/useSaveState";
 import { useMyDocuments } from "../../hooks/documents/useShelf";
@@ -25,11 +27,13 @@ type Props = { event: TourEvent };
 /** My documents of a journey or a stay, each one tap away. */
 export function TicketChips({ event }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const format = useFormat();
   const mine = useMyDocuments(event);
   if (mine.length === 0) return null;
 
   function labelOf({ document: { kind, fileName, formerFlightNumber }, isLeftOpen }: Filed): string {
-    if (formerFlightNumber) return t("documents.rebooked.for", { flight: formerFlightNumber });
+    if (formerFlightNumber)
+      return t("documents.rebooked.for", { flight: formerFlightText(t, format, formerFlightNumber) });
     if (isLeftOpen) return splitFileName(fileName).stem;
     const isOnlyOne =
       mine.filter(({ document }) => document.kind === kind && !document.formerFlightNumber).length === 1;

@@ -1,3 +1,4 @@
+import { readFormerFlight } from "@lobbycall/domain/documents/rebooking";
 import type { Filed } from "@lobbycall/domain/documents/shelf";
 import { startDateOf } from "@lobbycall/domain/editor/retime";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
@@ -14,6 +15,12 @@ function startText({ startLocal, timezone }: TourEvent, shownUnder?: string): st
 export const whenText = (format: Format, event: TourEvent) =>
   joined([format.day(startDateOf(event)), startText(event)]);
 
+/** "BR177", or "KE11 on 5 Mar". */
+export function formerFlightText(t: TFunction, format: Format, mark: string): string {
+  const { flight, date } = readFormerFlight(mark);
+  return date ? t("documents.rebooked.dated", { flight, day: format.monthDay(date) }) : flight;
+}
+
 export function typeText(t: TFunction, mimeType: string): string {
   return mimeType.startsWith("image/") ? t("documents.image") : "PDF";
 }
@@ -29,7 +36,8 @@ export function summaryOf(
   const what =
     document.kind === "other" ? typeText(t, document.mimeType) : t(`documents.kinds.${document.kind}`);
   return joined([
-    document.formerFlightNumber && t("documents.rebooked.for", { flight: document.formerFlightNumber }),
+    document.formerFlightNumber &&
+      t("documents.rebooked.for", { flight: formerFlightText(t, format, document.formerFlightNumber) }),
     document.forUserId ? whose : what,
     (event && startText(event, document.date)) ?? format.bytes(document.sizeBytes),
   ]);

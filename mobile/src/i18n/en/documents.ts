@@ -87,6 +87,7 @@ export const documents = {
     back: "Back to your page",
   },
   rebooked: {
+    dated: "{{flight}} on {{day}}",
     for: "For {{flight}}",
     open: "Open ticket for {{flight}}",
     warning: "This ticket is for {{flight}}. The flight has changed since.",

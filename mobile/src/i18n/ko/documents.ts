@@ -87,6 +87,7 @@ export const documents: Korean<typeof english> = {
     back: "내 페이지로 가기",
   },
   rebooked: {
+    dated: "{{day}} {{flight}}",
     for: "{{flight}}편 티켓",
     open: "{{flight}}편 티켓 열기",
     warning: "{{flight}}편 티켓이에요. 그 뒤로 항공편이 바뀌었어요.",
