@@ -3,7 +3,7 @@ import * as z from "zod";
 
 import type { Http } from "./http";
 import { path } from "./path";
-import { type Transfer, watchTransfer } from "./transfer";
+import { type TransferOptions, watchTransfer } from "./transfer";
 import { type PickedFile, sendFile } from "./upload";
 
 const oneDocument = z.object({ document: documentSchema }).transform(({ document }) => document);
@@ -14,7 +14,7 @@ export const documentsApi = (http: Http) => ({
     tourId: string,
     fields: DocumentDetails & { uploadId: string },
     file: PickedFile,
-    transfer?: Transfer,
+    transfer?: TransferOptions,
   ) =>
     sendFile(
       http,
@@ -22,12 +22,12 @@ export const documentsApi = (http: Http) => ({
       { method: "POST", url: path`/tours/${tourId}/documents`, fields, file },
       transfer,
     ),
-  replace: (id: string, file: PickedFile, transfer?: Transfer) =>
+  replace: (id: string, file: PickedFile, transfer?: TransferOptions) =>
     sendFile(http, oneDocument, { method: "PUT", url: path`/documents/${id}/file`, file }, transfer),
   update: (id: string, data: DocumentPatch) =>
     http.json(oneDocument, { method: "PATCH", url: path`/documents/${id}`, data }),
   delete: (id: string) => http.empty({ method: "DELETE", url: path`/documents/${id}` }),
-  download: (id: string, what: "file" | "preview", transfer: Transfer = {}) =>
+  download: (id: string, what: "file" | "preview", transfer: TransferOptions = {}) =>
     watchTransfer("onDownloadProgress", transfer, (config) =>
       http.bytes({ ...config, url: path`/documents/${id}/${what}` }),
     ),

@@ -4,7 +4,7 @@ import { serverInfoSchema } from "@lobbycall/domain/schemas/user";
 import axios, { type AxiosAdapter, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from "axios";
 import * as z from "zod";
 
-import { type Transfer, watchTransfer } from "./transfer";
+import { type TransferOptions, watchTransfer } from "./transfer";
 import { Unreachable } from "./unreachable";
 import { Unreadable } from "./unreadable";
 import { logError } from "../src/device/errorLog";
@@ -28,7 +28,7 @@ export type Http = {
     onServerTime?: (time: number) => void,
   ): Promise<T>;
   /** For an answer that can be megabytes. It may take any time, as long as it keeps arriving. */
-  longJson<T>(schema: z.ZodType<T>, request: AxiosRequestConfig, transfer?: Transfer): Promise<T>;
+  longJson<T>(schema: z.ZodType<T>, request: AxiosRequestConfig, transfer?: TransferOptions): Promise<T>;
   empty(request: AxiosRequestConfig): Promise<void>;
   bytes(request: AxiosRequestConfig): Promise<Uint8Array<ArrayBuffer>>;
 };

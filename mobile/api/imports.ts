@@ -4,7 +4,7 @@ import * as z from "zod";
 
 import type { Http } from "./http";
 import { path } from "./path";
-import type { Transfer } from "./transfer";
+import type { TransferOptions } from "./transfer";
 import { type PickedFile, sendFile } from "./upload";
 
 /** The server answers only when it has read the ticket, or has written every event of the tour. */
@@ -17,7 +17,7 @@ const oneDraft = z.object({ draft: sheetDraftSchema }).transform(({ draft }) => 
 export const importsApi = (http: Http) => ({
   /** Those not yet saved or discarded, newest first, without their drafts. */
   listOpen: () => http.json(jobs, { url: "/imports" }),
-  start: (file: PickedFile, transfer?: Transfer) =>
+  start: (file: PickedFile, transfer?: TransferOptions) =>
     sendFile(http, oneJob, { method: "POST", url: "/imports", file }, transfer),
   read: (id: string) => http.json(oneJob, { url: path`/imports/${id}` }),
   retry: (id: string) => http.json(oneJob, { method: "POST", url: path`/imports/${id}/retry`, data: {} }),
@@ -28,7 +28,7 @@ export const importsApi = (http: Http) => ({
     tourId: string,
     file: PickedFile,
     { sheet, columns, dateOrder }: SheetChoices,
-    transfer?: Transfer,
+    transfer?: TransferOptions,
   ) {
     const fields = { sheet: sheet?.toString(), columns: columns?.join(), dateOrder };
     return sendFile(

@@ -2,7 +2,7 @@ import type { AxiosProgressEvent, AxiosRequestConfig } from "axios";
 
 import { Unreachable } from "./unreachable";
 
-export type Transfer = {
+export type TransferOptions = {
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
   /** How long the first byte may take. */
@@ -16,7 +16,7 @@ export const isOffline = (failure: unknown) => failure instanceof Unreachable &&
 /** A large file or tour on a slow line may take any time, so a transfer fails only once nothing has moved for a while. */
 export async function watchTransfer<T>(
   direction: "onUploadProgress" | "onDownloadProgress",
-  { signal, onProgress, beginsWithinMs = STALL_MS }: Transfer,
+  { signal, onProgress, beginsWithinMs = STALL_MS }: TransferOptions,
   request: (config: AxiosRequestConfig) => Promise<T>,
 ): Promise<T> {
   const controller = new AbortController();

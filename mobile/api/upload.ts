@@ -2,7 +2,7 @@ import type { ByteSource } from "@lobbycall/domain/documents/fileType";
 import type * as z from "zod";
 
 import type { Http } from "./http";
-import { type Transfer, watchTransfer } from "./transfer";
+import { type TransferOptions, watchTransfer } from "./transfer";
 
 /** `part` is what this platform's FormData takes, so that the file is sent from where it lies. */
 export type PickedFile = ByteSource & {
@@ -27,7 +27,7 @@ export function sendFile<T>(
   http: Http,
   answer: z.ZodType<T>,
   { fields, file, ...request }: Upload,
-  transfer: Transfer = {},
+  transfer: TransferOptions = {},
 ): Promise<T> {
   const data = new FormData();
   for (const [name, value] of Object.entries({ ...fields, fileName: file.name })) {

@@ -4,6 +4,7 @@ import { maySeeEvent } from "../access/visibility";
 import { NOBODY_ID, promoterIdsOf } from "../crew/nobody";
 import { overAt } from "../day/over";
 import { formerFlightAfter } from "../documents/rebooking";
+import { isWithinLeg } from "../editor/plan";
 import { peopleById, withPresentPeople } from "../edits/connections";
 import { editEvent } from "../edits/editEvent";
 import { Refusal } from "../refusal";
@@ -34,7 +35,7 @@ function legForRestored(space: Workspace, { legId, date }: TourEvent): string {
   const leg = { ...kept.record, id: space.newId() };
   const successor = space.records.legs
     .values()
-    .find(({ record }) => record.city === leg.city && record.startDate <= date && date <= record.endDate);
+    .find(({ record }) => record.city === leg.city && isWithinLeg(date, record));
   if (successor) return successor.record.id;
   requireRoom("legs", space.counts.legs);
   stageRestored(space, id, kept, leg);

@@ -93,12 +93,12 @@ export function withPartyPeople(
     stamp: stampOf(space.arrival, edit),
   });
 
-  // What differs from the parties alone is an exception, unless the author took that person's parties for others.
+  // The author's exceptions are where their list differs from the parties, apart from people who moved unknown to them.
   const plain = withParties(seen, wanted, roster).connectedUserIds;
   const meant = set.connectedUserIds ?? plain;
   const moved = movedUnseen(space, partyIds, edit);
   const haveLeft = except(moved, peopleIn(partyIds, parties));
-  // Nor is a list that names nobody of a party that is being added: it only adds to that party.
+  // An added party of which the list names nobody is put on whole.
   const unlisted = except(wanted, seen.partyIds)
     .map((id) => peopleIn([id], roster.parties))
     .flatMap((people) => ([...people, ...haveLeft].some((id) => meant.includes(id)) ? [] : people));

@@ -21,7 +21,10 @@ export type Concern = {
 export const listOf = (value: string | null): string[] => JSON.parse(value ?? "[]");
 
 /** Every entry that a device has, newest first. */
-export const heldEntries = (copy: TourCopy): ChangeEntry[] => [...copy.changes, ...copy.earlierChanges];
+export const heldEntries = (copy: Pick<TourCopy, "changes" | "earlierChanges">): ChangeEntry[] => [
+  ...copy.changes,
+  ...copy.earlierChanges,
+];
 
 /** The people that an entry replaced, or that its event had when it was deleted. */
 function peopleBefore({ field, oldValue, alsoReplaced }: ChangeEntry): string[] | undefined {

@@ -1,3 +1,4 @@
+import { heldEntries } from "./concern";
 import { LIMITS } from "../limits";
 import { isRemoval } from "./feed";
 import { TIME_AND_PLACE_FIELDS } from "./marks";
@@ -45,7 +46,7 @@ export function cancellationOf(
   copy: Pick<TourCopy, "changes" | "earlierChanges">,
   eventId: string,
 ): ChangeEntry | undefined {
-  const ofEvent = [...copy.changes, ...copy.earlierChanges].filter((entry) => entry.eventId === eventId);
+  const ofEvent = heldEntries(copy).filter((entry) => entry.eventId === eventId);
   const formerId = ofEvent.find(({ restoredFrom }) => restoredFrom)?.restoredFrom;
   if (formerId && !ofEvent.some(({ field }) => field === "cancelled")) return cancellationOf(copy, formerId);
   return standingCancellations(ofEvent.sort(byNewest))[0];

@@ -16,7 +16,7 @@ import type { Conflict } from "../schemas/edit";
 import type { TourEvent } from "../schemas/event";
 import type { Role } from "../schemas/member";
 
-const ERASABLE_FIELDS = fieldsWhere("erasable", true);
+const ERASABLE_FIELDS = fieldsWhere("isFreeText", true);
 
 /** `reason` stands for the reasons given for an event's changes. Without `field`, everything of a deleted event. */
 export const erasureInput = z.object({ field: z.enum([...ERASABLE_FIELDS, "reason"]).optional() });
@@ -71,7 +71,7 @@ function eraseValues<Entry extends Values>({ fields, present }: Erasure, entry: 
   return { ...entry, oldValue: null, newValue: isPresent ? entry.newValue : null };
 }
 
-/** No change leads from nothing to nothing. */
+/** Only erasing leaves an entry with neither value. */
 export const isErased = ({ oldValue, newValue }: Values) => oldValue === null && newValue === null;
 
 /** The entry stays, with who made it and when, so that no badge or seen mark shifts. */

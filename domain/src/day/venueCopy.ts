@@ -13,7 +13,7 @@ import { readFlightNumber } from "../schemas/flight";
 
 /** A place is judged by `isAtVenue` instead, so that a show in a hotel's ballroom keeps its address. */
 const CHECKED_UNITS = UNITS_BESIDE_TIMES.filter(
-  ([first]) => EVENT_FIELDS[first].erasable && EVENT_FIELDS[first].urgent !== "place",
+  ([first]) => EVENT_FIELDS[first].isFreeText && EVENT_FIELDS[first].urgent !== "place",
 );
 
 const HOTEL_WORD = /h[oô]tel|호텔|ホテル/i;

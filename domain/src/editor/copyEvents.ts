@@ -1,11 +1,12 @@
 import { inLegOrder, isWithinLeg, type PlannedTour } from "./plan";
 import { endAfter, lengthOf, movedByDays } from "./retime";
 import { followingTitle } from "./suggestedTitle";
+import { promoterIdsOf } from "../crew/nobody";
 import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, fieldsWhere } from "../events/fields";
 import type { PartiesOn } from "../parties/handovers";
-import { peopleIn, regroup } from "../parties/roster";
+import { except, peopleIn, regroup } from "../parties/roster";
 import type { EventFields } from "../schemas/event";
 import type { Locale } from "../schemas/user";
 import { daysBetween } from "../time/dates";
@@ -59,9 +60,8 @@ export function copyEventTo(
     copy.connectedUserIds = regroup(copy, moved, { parties: partiesOn(date), members });
   }
   if (other) {
-    const promoters = members.filter(({ role }) => role === "promoter").map(({ userId }) => userId);
     copy.legId = other.id;
-    copy.connectedUserIds = copy.connectedUserIds.filter((id) => !promoters.includes(id));
+    copy.connectedUserIds = except(copy.connectedUserIds, promoterIdsOf(members));
     if (!keepDetails) Object.assign(copy, LEFT_IN_LAST_CITY);
     // A journey that keeps its airports, or its places in two zones, keeps their zones.
     const hasOwnZones = copy.type === "journey_flight" || endZone(copy) !== copy.timezone;

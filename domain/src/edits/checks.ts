@@ -28,7 +28,7 @@ const REQUIRE_MAY_EDIT: Record<EditAttempt["kind"], (role: Role, isNew: boolean,
     events: requireMayEditEvent,
   };
 
-/** A promoter is told of no deletion, and gets as far as a 403 for an unused id only by plainly adding a record. */
+/** To a promoter, a hidden, deleted or unused id is a 404 alike. Only an attempt to add a record goes on, to its 403. */
 function requireTarget(kind: EditedKind, { role, presence, fields, isLegDeleted }: EditAttempt): void {
   const { addedBy, ifDeleted } = KINDS[kind].edits;
   if (!may(role, "seeEverything")) {

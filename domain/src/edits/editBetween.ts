@@ -39,7 +39,7 @@ export function eventEditBetween(before: EventFields | null, after: EventFields)
       (flag) => set[flag] && !before[flag] && after.unconfirmedFields.includes(flag),
     );
     if (keepsFlag) set.unconfirmedFields = after.unconfirmedFields;
-    // So do people whom the author kept, or they would follow the parties.
+    // New parties are sent with the people, or the server would take off those whom the author kept.
     if (set.partyIds) set.connectedUserIds = after.connectedUserIds;
   }
   // The server has to know which flight the times were typed for, in case it has been rebooked since.

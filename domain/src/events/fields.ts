@@ -24,8 +24,8 @@ type FieldRules<Value> = {
   urgent: "time" | "place" | boolean;
   /** Whether a copy of the event keeps it. In another leg, a copy also takes that leg and its zone. */
   copied: "always" | "inSameCity" | "never";
-  /** Whether it is free text, of which a planner can erase the earlier values. */
-  erasable: boolean;
+  /** Free text is searched in the plan, checked before it goes on a venue's sheet, and can be erased from the history. */
+  isFreeText: boolean;
   /** The types of event whose form has it, or null for all. */
   onlyFor: EventType[] | null;
   /** Its short name, in the app and in mail. */
@@ -44,25 +44,25 @@ const DETAIL = {
   editedBy: "promotersToo",
   urgent: false,
   copied: "inSameCity",
-  erasable: true,
+  isFreeText: true,
   onlyFor: null,
 } as const;
-const TIME = { ...DETAIL, urgent: "time", copied: "always", erasable: false } as const;
+const TIME = { ...DETAIL, urgent: "time", copied: "always", isFreeText: false } as const;
 const PLACE = { ...DETAIL, urgent: "place" } as const;
 const DESTINATION = { ...PLACE, onlyFor: JOURNEYS } as const;
-const PLANNED = { ...DETAIL, editedBy: "planners", copied: "always", erasable: false } as const;
+const PLANNED = { ...DETAIL, editedBy: "planners", copied: "always", isFreeText: false } as const;
 
 const PIN = {
   ...PLACE,
   entry: "pin",
-  erasable: false,
+  isFreeText: false,
   toldBy: "address",
   label: { en: "Pin", ko: "지도 핀" },
 } as const;
 const DESTINATION_PIN = {
   ...DESTINATION,
   entry: "destinationPin",
-  erasable: false,
+  isFreeText: false,
   toldBy: "destinationAddress",
   label: { en: "To pin", ko: "도착지 핀" },
 } as const;
@@ -160,14 +160,14 @@ export const EVENT_FIELDS = {
     empty: [],
     mergesWith: null,
     copied: "always",
-    erasable: false,
+    isFreeText: false,
     label: { en: "Unconfirmed", ko: "미확정" },
   },
   title: {
     ...PLANNED,
     empty: REQUIRED,
     mergesWith: null,
-    erasable: true,
+    isFreeText: true,
     label: { en: "Title", ko: "제목" },
   },
   type: { ...PLANNED, empty: REQUIRED, mergesWith: null, label: { en: "Type", ko: "종류" } },

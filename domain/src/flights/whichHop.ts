@@ -8,7 +8,7 @@ import { toLocal } from "../time/zones";
 /** A departure that is reported this little before a hop's time is that hop's, and not the late one's before it. */
 const PUSHES_BACK = 20 * MINUTE;
 
-function isOver(event: TourEvent, now: number): boolean {
+function hasFlown(event: TourEvent, now: number): boolean {
   const [start, end] = [startInstant(event), endInstant(event)];
   const length = start !== null && end !== null ? end - start : HOUR;
   return hasLeft(event) || (!isWaiting(event) && lastKnownStart(event) + length <= now);
@@ -37,7 +37,9 @@ export function isOfAnotherHop(
     return nextStart <= latestStart || (isTooEarly && isSameDay);
   }
   if (estDeparture) return status === "delayed" ? nextStart < at : nextStart <= at;
-  if (nextStart < Infinity && isOver(event, at)) return true;
+  if (nextStart < Infinity && hasFlown(event, at)) return true;
   // A delay of unknown length is the next hop's. A cancellation is that of all that have yet to fly.
-  return status === "delayed" && hops.some((hop) => (startInstant(hop) ?? start) < start && !isOver(hop, at));
+  return (
+    status === "delayed" && hops.some((hop) => (startInstant(hop) ?? start) < start && !hasFlown(hop, at))
+  );
 }

@@ -3,7 +3,7 @@ import { describe, expect, it } from "vitest";
 
 import { queriedSchemes } from "./apps";
 import { notePieces } from "./noteLinks";
-import { offersFor } from "./offers";
+import { appOffersFor } from "./offers";
 import { addressLine, placeOf, placeText } from "./place";
 import { anEvent } from "../testing/records";
 
@@ -26,7 +26,7 @@ const ids = (offers) => offers.map(({ app }) => app.id);
 /** Every app's link, over enough countries for a page to offer them all. */
 function links(fields, platform, purposes = ["maps", "taxi"]) {
   const offers = ["KR", "US"].flatMap((country) =>
-    purposes.flatMap((purpose) => offersFor(place({ ...fields, country }), purpose, device(platform))),
+    purposes.flatMap((purpose) => appOffersFor(place({ ...fields, country }), purpose, device(platform))),
   );
   return Object.fromEntries(offers.map(({ app, link }) => [app.id, link]));
 }
@@ -160,15 +160,15 @@ describe("each app's link", () => {
 describe("the apps offered", () => {
   it("are ordered for the country", () => {
     const iPhone = device("ios", ["nmap", "uber", "kakaot"]);
-    expect(ids(offersFor(place({ country: "KR" }), "maps", iPhone))).toEqual(["naver", "apple", "google"]);
-    expect(ids(offersFor(place({ country: "KR" }), "taxi", iPhone))).toEqual(["kakaot", "uber"]);
-    expect(ids(offersFor(place({}), "maps", iPhone))).toEqual(["apple", "google", "naver"]);
-    expect(ids(offersFor(place({}), "taxi", iPhone))).toEqual(["uber", "kakaot"]);
+    expect(ids(appOffersFor(place({ country: "KR" }), "maps", iPhone))).toEqual(["naver", "apple", "google"]);
+    expect(ids(appOffersFor(place({ country: "KR" }), "taxi", iPhone))).toEqual(["kakaot", "uber"]);
+    expect(ids(appOffersFor(place({}), "maps", iPhone))).toEqual(["apple", "google", "naver"]);
+    expect(ids(appOffersFor(place({}), "taxi", iPhone))).toEqual(["uber", "kakaot"]);
   });
 
   it("hold no taxi on a phone without one, or on the web where none serves the country", () => {
-    expect(offersFor(place({}), "taxi", device("android", []))).toEqual([]);
-    expect(offersFor(place({ country: "SG" }), "taxi", device("web"))).toEqual([]);
+    expect(appOffersFor(place({}), "taxi", device("android", []))).toEqual([]);
+    expect(appOffersFor(place({ country: "SG" }), "taxi", device("web"))).toEqual([]);
   });
 
   it("search for a place without an address by its name and city, unless it has no name yet", () => {
@@ -181,7 +181,7 @@ describe("the apps offered", () => {
 
   it("get the local address in their own country, and never both addresses", () => {
     const osaka = place({ country: "JP", localAddress: "月影\n西心斎橋1-3" });
-    const sent = offersFor(osaka, "maps", device("android", ["kakaomap"])).map(({ link }) =>
+    const sent = appOffersFor(osaka, "maps", device("android", ["kakaomap"])).map(({ link }) =>
       decodeURIComponent(link),
     );
     expect(sent).toEqual([
@@ -193,13 +193,13 @@ describe("the apps offered", () => {
 
   it("get a pin in Shanghai only if they can be told that it is from GPS", () => {
     const shanghai = place({ country: "CN", localAddress: "L", pin: { lat: 31.2, lng: 121.4 } });
-    expect(offersFor(shanghai, "maps", device("ios", ["baidumap"])).map(({ link }) => link)).toEqual([
+    expect(appOffersFor(shanghai, "maps", device("ios", ["baidumap"])).map(({ link }) => link)).toEqual([
       "https://uri.amap.com/marker?position=121.4,31.2&name=N&coordinate=wgs84&callnative=1",
       "baidumap://map/marker?location=31.2,121.4&title=N&content=L&coord_type=wgs84&src=ios.com.example.lobbycall",
       "https://maps.apple.com/?q=L",
       "https://www.google.com/maps/search/?api=1&query=L",
     ]);
-    expect(ids(offersFor(shanghai, "directions", device("web")))).toEqual(["amap", "baidu"]);
+    expect(ids(appOffersFor(shanghai, "directions", device("web")))).toEqual(["amap", "baidu"]);
   });
 });
 

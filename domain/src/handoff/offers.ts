@@ -1,10 +1,10 @@
 import { type AppKind, HANDOFF_APPS, type HandoffApp, type Platform } from "./apps";
 import { type Place, placeText, type Script } from "./place";
 
-export type Device = { platform: Platform; appId: string; installedSchemes: string[] };
+export type HandoffDevice = { platform: Platform; appId: string; installedSchemes: string[] };
 /** Directions are asked of a maps app, in place of a marker. */
 export type Purpose = AppKind | "directions";
-export type Offer = { app: HandoffApp; link: string; script: Script };
+export type AppOffer = { app: HandoffApp; link: string; script: Script };
 
 /** Also encodes the marks that `encodeURIComponent` lets through: brackets end a `geo:` label. */
 function encode(text: string): string {
@@ -23,7 +23,7 @@ function serves(app: HandoffApp, country: string | null): boolean {
   return !app.countries || app.countries.includes(country ?? "");
 }
 
-function offerOf(app: HandoffApp, place: Place, purpose: Purpose, device: Device): Offer | null {
+function offerOf(app: HandoffApp, place: Place, purpose: Purpose, device: HandoffDevice): AppOffer | null {
   const links = app[device.platform] ?? {};
   const script = serves(app, place.country) ? "local" : "usual";
   // Directions lead to a person, whose name no map can find.
@@ -41,7 +41,11 @@ function offerOf(app: HandoffApp, place: Place, purpose: Purpose, device: Device
 }
 
 /** A page cannot tell what is installed, so there the country decides. */
-function canOpen(app: HandoffApp, country: string | null, { platform, installedSchemes }: Device): boolean {
+function canOpen(
+  app: HandoffApp,
+  country: string | null,
+  { platform, installedSchemes }: HandoffDevice,
+): boolean {
   return platform === "web" || !app.scheme ? serves(app, country) : installedSchemes.includes(app.scheme);
 }
 
@@ -56,7 +60,7 @@ export function kindFor(purpose: Purpose): AppKind {
 }
 
 /** The apps that this device can hand the place to, best for its country first, each with its link. */
-export function offersFor(place: Place, purpose: Purpose, device: Device): Offer[] {
+export function appOffersFor(place: Place, purpose: Purpose, device: HandoffDevice): AppOffer[] {
   const { country } = place;
   return HANDOFF_APPS.filter((app) => app.kind === kindFor(purpose) && canOpen(app, country, device))
     .sort((a, b) => rank(a, country, device.platform) - rank(b, country, device.platform))

@@ -2,6 +2,7 @@ import { differingFields, valueIn } from "./fields";
 import { type Pair, pairsOf, recordsById, type Rollback, rollbackOnReturn } from "./rollback";
 import { may } from "../access/permissions";
 import { memberAsSeenBy } from "../access/visibility";
+import { heldEntries } from "../changes/concern";
 import { promoterIdsOf, settlePeople } from "../crew/nobody";
 import { TOUR_FIELDS } from "../edits/editTour";
 import { pick } from "../edits/merge";
@@ -52,7 +53,7 @@ function lossesOfKind<K extends Kind>(
 
   function mayBeNewer(present: RecordOf<K>, restored: RecordOf<K> | null): boolean {
     if ("updatedAt" in present) return present.updatedAt > backupAt;
-    // Legs and parties have no time of their own, so any save before the device's first read could have been theirs.
+    // Legs and parties have no `updatedAt`, so any save between the restore and this device's first read counts.
     return !restored || (cursor ?? "") > backupAt || differingFields(kind, present, restored).length > 0;
   }
 
@@ -99,14 +100,14 @@ export function rollbackAfter(known: Rollback, copy: TourCopy): Rollback | null 
   const rollback = asBothRolesSee(rollbackOnReturn(known, copy), copy.tour.role);
   if (may(rollback.tour.role, "seeEverything") && !may(copy.tour.role, "seeEverything")) return null;
   const left = new Set<string | null>(lossesOf(rollback, copy).map(({ id }) => id));
-  for (const { field, eventId, changedAt } of [...copy.changes, ...copy.earlierChanges])
+  for (const { field, eventId, changedAt } of heldEntries(copy))
     if (field === "erased" && changedAt > rollback.backupAt) left.delete(eventId);
   if (left.size + lostTourFields(rollback, copy).length === 0) return null;
   const pairs = pairsOf((kind) => rollback.pairs[kind].filter(({ id }) => left.has(id)));
   return { ...rollback, pairs };
 }
 
-/** Whoever joined after the backup is no member now. Their invite takes their place, or the new account of their address. */
+/** Someone who joined after the backup is missing, so they are replaced by their invite or their new account. */
 function presentPeople(
   ids: string[],
   { pairs, backupAt }: Rollback,

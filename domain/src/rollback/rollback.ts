@@ -2,6 +2,7 @@ import * as z from "zod";
 
 import { differingFields } from "./fields";
 import { may } from "../access/permissions";
+import { heldEntries } from "../changes/concern";
 import { documentSchema } from "../schemas/document";
 import { eventSchema, type TourEvent } from "../schemas/event";
 import { id, instant } from "../schemas/fields";
@@ -45,7 +46,7 @@ export function pairsOf(list: <K extends Kind>(kind: K) => Pair<K>[]): Pairs {
   return Object.fromEntries(ALL_KINDS.map((kind) => [kind, list(kind)])) as Pairs;
 }
 
-/** A save is dated when it arrives, so one that was waiting while the backup was made is a little older than that. */
+/** A save that had to wait for the backup is missing from it, though dated a little before it. */
 export function mayBeLost(savedAt: string, backupAt: string): boolean {
   return Date.parse(savedAt) > Date.parse(backupAt) - MINUTE;
 }
@@ -82,7 +83,7 @@ export function rollbackBetween(
   backupAt: string,
   earlier?: Rollback,
 ): Rollback {
-  const entries = [...(restored?.changes ?? []), ...(restored?.earlierChanges ?? [])];
+  const entries = restored ? heldEntries(restored) : [];
   const since = entries.filter(({ changedAt }) => changedAt > backupAt);
   const toldOf = new Set(since.map(({ documentId, eventId }) => documentId ?? eventId));
 

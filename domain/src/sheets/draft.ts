@@ -1,6 +1,6 @@
 import { remembering } from "./cells";
 import { contactOf, statusOf } from "./details";
-import type { SheetEntry } from "./entries";
+import type { RowEntry } from "./entries";
 import type { Who } from "./names";
 import type { TourTowns } from "./towns";
 import type { EventField } from "../events/fields";
@@ -23,7 +23,7 @@ const zoneNamed = remembering((text) =>
 );
 
 /** The rules follow one party from town to town. A row's own zone, or its own city on a day of several, outranks them. */
-function asWritten({ entry, start, leg }: Located, own: SheetEntry, hasSeveralCities: boolean): Located {
+function asWritten({ entry, start, leg }: Located, own: RowEntry, hasSeveralCities: boolean): Located {
   const { cells, isCityGuessed, eventId } = own.row;
   const named = cells.city && !isCityGuessed ? (eventId ? own.town : entry.town) : null;
   const zoneIn = (text = "") => (eventId && findZone(text)) || zoneNamed(text);
@@ -55,7 +55,7 @@ function asWritten({ entry, start, leg }: Located, own: SheetEntry, hasSeveralCi
   return { entry: { ...entry, doubts, start: clock, destination: arrival || entry.destination }, start, leg };
 }
 
-function locateAll(entries: SheetEntry[], towns: TourTowns): Located[] {
+function locateAll(entries: RowEntry[], towns: TourTowns): Located[] {
   const cities = new Map<string, Set<string | undefined>>();
   for (const { date, row } of entries)
     cities.set(date, (cities.get(date) ?? new Set<string | undefined>()).add(row.cells.city));
@@ -75,7 +75,7 @@ function locateAll(entries: SheetEntry[], towns: TourTowns): Located[] {
 }
 
 /** Adds what a sheet can say and a printed itinerary does not. */
-function withDetails(event: DraftEvent, entry: SheetEntry, who: Who, countryCode: string | null): DraftEvent {
+function withDetails(event: DraftEvent, entry: RowEntry, who: Who, countryCode: string | null): DraftEvent {
   const { row, isMain } = entry;
   const { cells, eventId } = row;
   const status = statusOf(row);
@@ -147,7 +147,7 @@ function withJoinedLegs({ legs, events }: Pick<Draft, "legs" | "events">): Pick<
 type Means = { towns: TourTowns; readNames: (text: string) => Who; newId: () => string };
 
 export function draftOfEntries(
-  entries: SheetEntry[],
+  entries: RowEntry[],
   { towns, readNames, newId }: Means,
 ): Pick<Draft, "legs" | "events"> {
   const located = locateAll(entries, towns);

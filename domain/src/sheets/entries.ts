@@ -13,7 +13,7 @@ import { groupedBy } from "../review/grouped";
 import type { ColumnRole } from "../schemas/sheet";
 
 /** `who` is the names of those on it, as they are written. */
-export type SheetEntry = Entry & SheetItem & { row: SheetRow; who: string };
+export type RowEntry = Entry & SheetItem & { row: SheetRow; who: string };
 
 const SAYS_WHAT: ColumnRole[] = [
   "title",
@@ -43,7 +43,7 @@ function inTimeOrder(rows: SheetRow[]): SheetRow[] {
 }
 
 /** In a row a day, a curfew at 00:30 follows the show, whichever column it has. */
-function inItsNight(item: Item, { row: { timed }, date }: SheetEntry): Item {
+function inItsNight(item: Item, { row: { timed }, date }: RowEntry): Item {
   const { start, title, doubts } = item;
   if (
     timed.length === 0 ||
@@ -60,8 +60,8 @@ function inItsNight(item: Item, { row: { timed }, date }: SheetEntry): Item {
 }
 
 /** Settles 4:30 and 01:30 by the party's other times that day. A flight leaves on the date that is written. */
-function withSettledClocks(entries: SheetEntry[], is24Hours: boolean): SheetEntry[] {
-  const settled = new Map<SheetEntry, SheetEntry>();
+function withSettledClocks(entries: RowEntry[], is24Hours: boolean): RowEntry[] {
+  const settled = new Map<RowEntry, RowEntry>();
   const open = entries.filter(({ row }) => !row.eventId);
   for (const run of groupedBy(open, (entry) =>
     entry.type === "journey_flight" ? entry : entry.date + entry.who,
@@ -82,8 +82,8 @@ function withSettledClocks(entries: SheetEntry[], is24Hours: boolean): SheetEntr
 }
 
 /** A flight list has a row for each passenger, and a row may be pasted twice. */
-function withoutRepeats(entries: SheetEntry[]): SheetEntry[] {
-  const keyOf = (entry: SheetEntry) => {
+function withoutRepeats(entries: RowEntry[]): RowEntry[] {
+  const keyOf = (entry: RowEntry) => {
     const { row, date, start, title, flightNumber, who } = entry;
     const isPassengers = flightNumber && who && !statusOf(row).cancelled;
     return row.eventId
@@ -135,7 +135,7 @@ export function findSheetEntries(written: SheetRow[], columns: Column[], towns: 
         const stated = towns.townOf(row, date);
         const venue = row.timed.length > 0 ? toPlace(cells.locationName, cells.address) : null;
         const heading = { venue, hotel: toPlace(cells.hotel, cells.hotelAddress) };
-        return items.map((item): SheetEntry => {
+        return items.map((item): RowEntry => {
           const isMain = item.isMain || item === main;
           const ownTown =
             (!cells.city || row.isCityGuessed) && !item.destination && (item.place ?? venue)?.town;

@@ -2,7 +2,7 @@ import { remembering } from "./cells";
 import { columnLabel, isLabel } from "./labels";
 import { findDateMentions } from "../imports/language/dateMentions";
 import { typeOf } from "../imports/language/eventTypes";
-import { type Role, roleOf } from "../imports/language/labels";
+import { type LabelRole, roleOf } from "../imports/language/labels";
 import { findTimes } from "../imports/language/times";
 import { type ColumnRole, columnRoleSchema } from "../schemas/sheet";
 
@@ -30,7 +30,7 @@ const PATTERNS = columnRoleSchema.options.flatMap((role) =>
   OWN_HEADINGS[role] ? { role, pattern: new RegExp(`^(?:${OWN_HEADINGS[role]})$`) } : [],
 );
 
-const AS_COLUMN: Record<Role, ColumnRole> = {
+const AS_COLUMN: Record<LabelRole, ColumnRole> = {
   date: "date",
   time: "startLocal",
   end: "endLocal",

@@ -4,7 +4,7 @@ import { readActivity } from "../imports/itinerary/activity";
 import type { Item } from "../imports/itinerary/entry";
 import { findWhere } from "../imports/language/addresses";
 import { findFlightNumber, findFlightRoute, flightPlace } from "../imports/language/flights";
-import { ARROW, findRoute, groundPlace, type Place } from "../imports/language/routes";
+import { ARROW, findRoute, groundPlace, type WrittenPlace } from "../imports/language/routes";
 import { hasHangul } from "../imports/language/text";
 import type { EventType } from "../schemas/event";
 
@@ -22,14 +22,14 @@ const flightRouteIn = remembering(findFlightRoute);
 const placesInTitle = remembering((title): Ends => readActivity(title, false));
 
 /** A name and an address are kept as they are written. "Lido (TBC)" is Lido, in doubt. */
-export function toPlace(written = "", writtenAddress = ""): Place | null {
+export function toPlace(written = "", writtenAddress = ""): WrittenPlace | null {
   const [name, address] = [withoutTba(written) || null, withoutTba(writtenAddress) || null];
   if (!name && !address) return null;
   const town = address ? townIn(address) : name?.includes(",") ? townIn(name) : null;
   return { name, address, town, doubt: name && name !== written ? "tentative" : null };
 }
 
-function toEnd(type: EventType, inKorean: boolean, name?: string, address?: string): Place | null {
+function toEnd(type: EventType, inKorean: boolean, name?: string, address?: string): WrittenPlace | null {
   const place = toPlace(name, address);
   if (!place?.name) return place;
   if (type !== "journey_flight") return { ...place, town: place.town ?? stopNamed(place.name)?.town ?? null };

@@ -3,7 +3,7 @@ import { dateInput } from "@lobbycall/domain/schemas/fields";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { SheetChoices } from "../components/daySheet/SheetChoices";
+import { DaySheetChoices } from "../components/daySheet/DaySheetChoices";
 import { SheetPreview } from "../components/daySheet/SheetPreview";
 import { MissingTour } from "../components/MissingTour";
 import { Button } from "../components/ui/Button";
@@ -69,7 +69,7 @@ function DaySheets({ itinerary, date }: { itinerary: Itinerary; date: string }):
 
   return (
     <Screen header={<NavHeader title={t("daySheet.title")} />} footer={footer}>
-      <SheetChoices
+      <DaySheetChoices
         itinerary={itinerary}
         choice={choice}
         onChange={(changed) => setChosen({ ...choice, ...changed })}

@@ -20,7 +20,7 @@ export function createKeptReviews({ device, listeners }: Core, { open }: Session
       await texts.remove(keys);
       await texts.sweep();
     }).catch(logged("removing a review"));
-  // Not awaited, since a tour is wiped in a turn of its own.
+  // Not awaited, so that wiping a tour does not wait for the storage.
   listeners.wipe.add((tourId) => void (tourId && remove((key) => key === `sheet/${tourId}`)));
 
   return {

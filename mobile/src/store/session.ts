@@ -152,7 +152,7 @@ export function createSessionKeeper(core: Core) {
     return wiped.finally(() => sendSignOuts(signOut));
   }
 
-  /** Every sign-in stores a language, and deleting the app takes that along with the itinerary. */
+  /** iOS keeps a deleted app's keychain. A session with no language and no account stored beside it is left over. */
   async function isNewInstall(): Promise<boolean> {
     if (!device.secret.outlivesApp || getState().preferences.locale) return false;
     return !(await holdsAccounts(core).catch(logged("looking for accounts", true)));
@@ -163,7 +163,7 @@ export function createSessionKeeper(core: Core) {
     oneAtATime(async () => {
       await preferences.loadDevices().catch(logged("reading the preferences"));
       const { session: stored } = await readSecrets(core);
-      // By address, since saved files outlast an account that a restore took.
+      // Compared by address: after a restore, the same person can have a new id, and keeps their saved files.
       if (open.replica && getState().me?.user.email !== stored?.me.user.email)
         await core.listeners.wipe.tell(null);
       if (stored && !(await isNewInstall())) return enter(stored);

@@ -4,7 +4,7 @@ import type { Conflict } from "@lobbycall/domain/schemas/edit";
 
 import { noticesAfter } from "./conflictNotices";
 import { editsIn, itemsThatAre, type OutboxItem, type SingleEdit, withEdits } from "./outboxItems";
-import { afterRefusal, type Step } from "./outboxRules";
+import { afterRefusal, type OutboxStep } from "./outboxRules";
 
 type Refused = { edit: SingleEdit; reason: RefusalCode };
 
@@ -18,7 +18,7 @@ function asDecided(edit: SingleEdit, conflicts: Conflict[]): SingleEdit {
 const isAsWanted = ({ edit, reason }: Refused) => reason === ("delete" in edit ? "not_found" : "not_deleted");
 
 /** The refused edits of a batch are set aside together, as one item. */
-function afterRefusingPart(items: OutboxItem[], item: OutboxItem, refused: Refused[]): Required<Step> {
+function afterRefusingPart(items: OutboxItem[], item: OutboxItem, refused: Refused[]): Required<OutboxStep> {
   const toTell = refused.filter((one) => !isAsWanted(one));
   const [first] = [...toTell, ...refused];
   if (!first) return { put: [], drop: [] };
@@ -33,7 +33,7 @@ function afterRefusingPart(items: OutboxItem[], item: OutboxItem, refused: Refus
   return { put: put.flatMap((one) => (one.id === part.id ? told(one) : one)), drop };
 }
 
-export function afterAnswer(items: OutboxItem[], item: OutboxItem, results: EditResult[]): Step {
+export function afterAnswer(items: OutboxItem[], item: OutboxItem, results: EditResult[]): OutboxStep {
   const edits = editsIn(item.change);
   const known = itemsThatAre("conflict", items);
   const taken: SingleEdit[] = [];

@@ -60,7 +60,7 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
     for (const copy of gone) {
       if (departures.some(({ tourId }) => tourId === copy.tour.id)) continue;
       const me = copy.members.find((member) => member.userId === replica.userId);
-      // Whoever took a mailed invite keeps its time, which can be from before the backup.
+      // For a mailed invite, `invitedAt` is when it was sent: the person may have joined after the backup.
       if (wasLost(me?.invitedAt) || (me?.formerIds.length && wasLost(copy.cursor)))
         await rollbacks.keep(getState().copies[copy.tour.id] ?? copy, null, restore.backupAt);
     }

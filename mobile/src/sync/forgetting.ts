@@ -1,4 +1,5 @@
 import { may } from "@lobbycall/domain/access/permissions";
+import { heldEntries } from "@lobbycall/domain/changes/concern";
 import { ERASED_TEXT, erasedFieldsOf, isDisputeOver } from "@lobbycall/domain/changes/erasing";
 import { isSame } from "@lobbycall/domain/edits/merge";
 import type { EventField } from "@lobbycall/domain/events/fields";
@@ -27,7 +28,7 @@ type Erased = { fields: EventField[]; present?: TourEvent; isGone(value: unknown
 
 /** What was erased of an event after an item's author last read the tour. */
 function erasedSince({ cursor }: OutboxItem, eventId: string, copy: TourCopy, typed: unknown[]): Erased {
-  const entries = [...copy.changes, ...copy.earlierChanges].filter((entry) => entry.eventId === eventId);
+  const entries = heldEntries(copy).filter((entry) => entry.eventId === eventId);
   const fields = entries.filter(({ changedAt }) => changedAt > (cursor ?? "")).flatMap(erasedFieldsOf);
   const present = copy.events.find(({ id }) => id === eventId);
   const known = [...Object.values(present ?? {}), ...entries.map(({ oldValue }) => oldValue), ...typed];
@@ -60,7 +61,7 @@ export function afterReading(items: OutboxItem[], copy: TourCopy): { put: Outbox
   const typed = ofTour
     .flatMap(({ change }) => editsIn(change))
     .flatMap((edit) => ("set" in edit ? Object.values(edit.set) : []));
-  const erasures = [...copy.changes, ...copy.earlierChanges].filter(({ field }) => field === "erased");
+  const erasures = heldEntries(copy).filter(({ field }) => field === "erased");
   const erasedIds = new Set(erasures.map(({ eventId }) => eventId));
   const isHidden = ({ kind, id }: SingleEdit) =>
     !may(copy.tour.role, "seeEverything") && kind !== "tour" && !findRecord(copy, kind, id);

@@ -2,7 +2,7 @@ import { watchClock } from "./clockSteps";
 import { inPieces } from "./inPieces";
 import { outboxFormat } from "./outboxFormat";
 import { type Change, isLaidOver, itemsThatAre, type OutboxItem } from "./outboxItems";
-import { afterDiscarding, afterMaking, type Step, stepped } from "./outboxRules";
+import { afterDiscarding, afterMaking, type OutboxStep, stepped } from "./outboxRules";
 import { idOf, keepIfEqual } from "./records";
 import { type ClockReading, madeAtByServer, readingFormat } from "./serverClock";
 import { StorageFull } from "./storageFull";
@@ -16,27 +16,28 @@ export type Outbox = ReturnType<typeof createOutbox>;
 export function createOutbox({ storage, device, getState, update, inTurn }: Account) {
   const folder = inPieces(folderOf(storage, "outbox"), folderOf(storage, "outboxPieces"), device.newId);
   const lookAtClock = watchClock(device);
-  /** The items since whose making the clock has been watched without a gap. */
+  /** The ids of the items for which no setting of the clock can have gone unnoticed. */
   const watched = new Set<string>();
   let lastReading: ClockReading | undefined;
   const store = (items: OutboxItem[] = []) =>
     folder.write(items.map((item) => [item.id, outboxFormat.encode(item)]));
   const forget = (items: OutboxItem[] = []) => folder.remove(items.map(idOf));
 
-  function show(step: Step): void {
+  function show(step: OutboxStep): void {
     update({ outbox: stepped(getState().outbox, step) });
     device.tabs.announce();
   }
 
   /** Goes on when the storage is full: the stored item is still "waiting", and sending it again does no harm. */
-  async function take(step: Step): Promise<void> {
+  async function take(step: OutboxStep): Promise<void> {
     if (!step.put?.length && !step.drop?.length) return;
     await store(step.put).catch(logged("storing an edit"));
     await forget(step.drop).catch(logged("forgetting an edit"));
     show(step);
   }
 
-  const change = (decide: (items: OutboxItem[]) => Step) => inTurn(() => take(decide(getState().outbox)));
+  const change = (decide: (items: OutboxItem[]) => OutboxStep) =>
+    inTurn(() => take(decide(getState().outbox)));
 
   /** Keeps the age of the waiting items, if the clock was set. */
   async function followClock(): Promise<void> {
@@ -136,7 +137,7 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
       }),
 
     /** Records the server's answer to an item, unless it was discarded, or another tab sent it too and was quicker. */
-    settle: (item: OutboxItem, decide: (items: OutboxItem[]) => Step) =>
+    settle: (item: OutboxItem, decide: (items: OutboxItem[]) => OutboxStep) =>
       inTurn(async () => {
         const stored = outboxFormat.decode((await folder.read([item.id]))[0]);
         if (stored?.status === "waiting") return take(decide(getState().outbox));

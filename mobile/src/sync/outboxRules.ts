@@ -17,7 +17,7 @@ import {
 import { idOf } from "./records";
 
 /** One step of the outbox: the items to store, in place of any with their ids, and the items to forget. */
-export type Step = { put?: OutboxItem[]; drop?: OutboxItem[] };
+export type OutboxStep = { put?: OutboxItem[]; drop?: OutboxItem[] };
 
 const itemsAfter = (items: OutboxItem[], { id }: OutboxItem) =>
   items.slice(items.findIndex((item) => item.id === id) + 1);
@@ -28,7 +28,7 @@ const alikeAfter = (items: OutboxItem[], item: OutboxItem) =>
 
 type Made = Pick<OutboxItem, "id" | "tourId" | "madeAt" | "lastContact" | "cursor"> & { change: Change };
 
-export function afterMaking(items: OutboxItem[], made: Made[]): Step {
+export function afterMaking(items: OutboxItem[], made: Made[]): OutboxStep {
   const first = (items.at(-1)?.order ?? 0) + 1;
   return {
     put: made.map((item, index) => ({ status: "waiting", ...item, order: first + index })),
@@ -44,7 +44,7 @@ function settingAside(
   reason: RefusalCode,
   isWorthTelling: (item: OutboxItem) => boolean,
   cause?: OutboxItem,
-): Required<Step> {
+): Required<OutboxStep> {
   return {
     put: items.filter(isWorthTelling).map((item) => ({
       ...item,
@@ -59,7 +59,11 @@ function settingAside(
 }
 
 /** Sets an item aside, and with it those that are lost without it. Nobody need hear of deleting what is not there. */
-export function afterRefusal(items: OutboxItem[], item: OutboxItem, reason: RefusalCode): Required<Step> {
+export function afterRefusal(
+  items: OutboxItem[],
+  item: OutboxItem,
+  reason: RefusalCode,
+): Required<OutboxStep> {
   const { lost, left } = lostWithout(item, waitingAfter(items, item));
   const refused = [item, ...lost];
   const edits = refused.flatMap(({ change }) => editsIn(change));
@@ -73,12 +77,12 @@ export function afterRefusal(items: OutboxItem[], item: OutboxItem, reason: Refu
 }
 
 /** Sets aside an item that the server keeps failing on, with all that builds on it, so that the rest can leave. */
-export function afterFailing(items: OutboxItem[], item: OutboxItem): Step {
+export function afterFailing(items: OutboxItem[], item: OutboxItem): OutboxStep {
   return settingAside([item, ...dependantsOf(item, waitingAfter(items, item))], "internal", isEdit, item);
 }
 
 /** Those that were set aside together wait again, with their ids and places, so each still takes effect once. */
-export function afterRetrying(items: OutboxItem[], itemId: string): Step {
+export function afterRetrying(items: OutboxItem[], itemId: string): OutboxStep {
   const failed = itemsThatAre("refused", items).filter(mayRetry);
   const causeId = failed.find(({ id }) => id === itemId)?.setAsideWith ?? itemId;
   const together = failed.filter(({ id, setAsideWith }) => (setAsideWith ?? id) === causeId);
@@ -91,7 +95,7 @@ export function afterRetrying(items: OutboxItem[], itemId: string): Step {
 }
 
 /** Their author has read of these. Only a refused text stays, under Not saved. */
-export function afterTelling(items: OutboxItem[], itemIds: string[]): Step {
+export function afterTelling(items: OutboxItem[], itemIds: string[]): OutboxStep {
   const told = items.filter(({ id }) => itemIds.includes(id));
   const kept = itemsThatAre("refused", told).filter(holdsText);
   return {
@@ -109,7 +113,7 @@ export function discardedWith(items: OutboxItem[], itemId: string): OutboxItem[]
   return [item, ...lostWithout(item, alikeAfter(items, item)).lost];
 }
 
-export function afterDiscarding(items: OutboxItem[], itemId: string): Step {
+export function afterDiscarding(items: OutboxItem[], itemId: string): OutboxStep {
   const going = discardedWith(items, itemId);
   const [first] = going;
   if (!first) return {};
@@ -127,7 +131,7 @@ export function afterDiscarding(items: OutboxItem[], itemId: string): Step {
 }
 
 /** All of a lost tour goes, except what the person typed and the server never took. */
-export function afterLosingTour(items: OutboxItem[], tourId: string): Step {
+export function afterLosingTour(items: OutboxItem[], tourId: string): OutboxStep {
   const ofTour = items.filter((item) => item.tourId === tourId);
   const unsaved = ofTour.filter(({ status }) => status === "waiting" || status === "refused");
   const { put, drop } = settingAside(unsaved, "not_found", holdsText);
@@ -137,7 +141,7 @@ export function afterLosingTour(items: OutboxItem[], tourId: string): Step {
   };
 }
 
-export function stepped(items: OutboxItem[], { put = [], drop = [] }: Step): OutboxItem[] {
+export function stepped(items: OutboxItem[], { put = [], drop = [] }: OutboxStep): OutboxItem[] {
   const replaced = new Set([...put, ...drop].map(({ id }) => id));
   return [...items.filter(({ id }) => !replaced.has(id)), ...put].sort(
     (a, b) => a.order - b.order || a.madeAt - b.madeAt || (a.id < b.id ? -1 : 1),

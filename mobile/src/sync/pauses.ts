@@ -1,7 +1,7 @@
 export const SHORTEST_PAUSE_MS = 1000;
 export const LONGEST_PAUSE_MS = 15_000;
 
-/** Grows slowly, since most outages are a lift or a tunnel. The chance keeps a whole crew from returning at once. */
+/** Grows slowly, since most outages are a lift or a tunnel. The random part spreads a whole crew's retries. */
 export function pauseAfter(failures: number): number {
   return Math.min(SHORTEST_PAUSE_MS * 1.1 ** failures, LONGEST_PAUSE_MS) * (0.6 + 0.4 * Math.random());
 }

@@ -13,7 +13,7 @@ import { endsOnDateAlone, endZone } from "@lobbycall/domain/time/eventTimes";
 import type { Tone } from "../theme";
 import { changedLines } from "./changedLines";
 import { dayMark, estimateText, joined, timeText, zoneAt } from "./eventText";
-import { fieldLabel, fieldValue, namesOf, type Wording } from "./fieldText";
+import { fieldLabel, fieldValue, namesOf, type TourWording } from "./fieldText";
 
 type OldAndNewText = { before?: string; after: string };
 export type ChangeLine = OldAndNewText & {
@@ -31,7 +31,7 @@ export function lineText({ label, before, after, shift }: ChangeLine): string {
 
 const without = (list: string[], others: string[]) => list.filter((element) => !others.includes(element));
 
-function timeLine(entry: ChangeEntry, item: FeedItem, event: TourEvent | undefined, wording: Wording) {
+function timeLine(entry: ChangeEntry, item: FeedItem, event: TourEvent | undefined, wording: TourWording) {
   const { oldValue: from, newValue: to } = entry;
   if (from === null || to === null) return {};
   const lacksTime = (endLocal: string) => endsOnDateAlone({ type: entry.eventType, endLocal });
@@ -48,7 +48,7 @@ function asEndLine(
   line: ChangeLine,
   entry: ChangeEntry,
   event: TourEvent | undefined,
-  { t }: Wording,
+  { t }: TourWording,
 ): ChangeLine {
   const { eventType: type, newValue } = entry;
   if (!type || !(isJourney(type) || type === "hotel_checkin")) return line;
@@ -56,7 +56,7 @@ function asEndLine(
   return { ...line, label: t(`event.ends.${type}`), after: joined([line.after, zone], " ") };
 }
 
-function peopleLines({ oldValue, newValue }: ChangeEntry, wording: Wording): ChangeLine[] {
+function peopleLines({ oldValue, newValue }: ChangeEntry, wording: TourWording): ChangeLine[] {
   const { t, copy } = wording;
   const toOwnIds = withOwnIds(copy.members);
   const [before, after] = [toOwnIds(listOf(oldValue)), toOwnIds(listOf(newValue))];
@@ -77,7 +77,7 @@ function peopleLines({ oldValue, newValue }: ChangeEntry, wording: Wording): Cha
   ].filter((line) => line.after);
 }
 
-function flagLines({ oldValue, newValue }: ChangeEntry, { t }: Wording): ChangeLine[] {
+function flagLines({ oldValue, newValue }: ChangeEntry, { t }: TourWording): ChangeLine[] {
   const [before, after] = [listOf(oldValue), listOf(newValue)];
   const state = (flags: string[], flag: string) =>
     t(flags.includes(flag) ? "common.unconfirmed" : "changes.confirmed");
@@ -88,7 +88,7 @@ function flagLines({ oldValue, newValue }: ChangeEntry, { t }: Wording): ChangeL
   }));
 }
 
-export function flightText(json: string, event: TourEvent | undefined, { t, format }: Wording): string {
+export function flightText(json: string, event: TourEvent | undefined, { t, format }: TourWording): string {
   const { status, estDeparture } = JSON.parse(json) as FlightNews;
   const estimate = estDeparture && event && estimateText(format, estDeparture, event);
   return [t(`event.flight.states.${flightStateSchema.safeParse(status).data ?? "unknown"}`), estimate]
@@ -96,7 +96,7 @@ export function flightText(json: string, event: TourEvent | undefined, { t, form
     .join(" ");
 }
 
-function erasureLine({ newValue }: ChangeEntry, { t }: Wording): ChangeLine {
+function erasureLine({ newValue }: ChangeEntry, { t }: TourWording): ChangeLine {
   const after = t(newValue === "event" ? "changes.erase.allDone" : "changes.erase.done");
   return { label: fieldLabel(t, newValue ?? ""), after };
 }
@@ -105,7 +105,7 @@ function linesOf(
   entry: ChangeEntry,
   item: FeedItem,
   event: TourEvent | undefined,
-  wording: Wording,
+  wording: TourWording,
 ): ChangeLine[] {
   const { field, oldValue, newValue } = entry;
   if (field === "erased") return [erasureLine(entry, wording)];
@@ -128,7 +128,7 @@ function linesOf(
   return [field === "endLocal" ? asEndLine(time, entry, event, wording) : time];
 }
 
-function describeDocuments({ head, entries }: FeedItem, { t }: Wording): SaveText {
+function describeDocuments({ head, entries }: FeedItem, { t }: TourWording): SaveText {
   const title = head.newValue ?? head.oldValue ?? "";
   if (head.newValue === null)
     return { title, tag: { label: t("changes.removed"), tone: "danger" }, lines: [] };
@@ -142,12 +142,12 @@ function describeDocuments({ head, entries }: FeedItem, { t }: Wording): SaveTex
   };
 }
 
-export function authorOf(t: Wording["t"], { changedByName, field }: ChangeEntry): string {
+export function authorOf(t: TourWording["t"], { changedByName, field }: ChangeEntry): string {
   return changedByName ?? t(field === "flightStatus" ? "changes.flightData" : "common.someone");
 }
 
 /** What some entries are about: "Crew call and 2 more". */
-export function subjectText(t: Wording["t"], entries: ChangeEntry[]): string {
+export function subjectText(t: TourWording["t"], entries: ChangeEntry[]): string {
   const names = new Map(
     entries.map(({ documentId, eventId, eventTitle, newValue, oldValue }) =>
       documentId ? [documentId, newValue ?? oldValue] : [eventId, eventTitle],
@@ -158,14 +158,14 @@ export function subjectText(t: Wording["t"], entries: ChangeEntry[]): string {
 }
 
 /** The day, or the span of days, of all that a save changed. */
-export function daysText({ head, entries }: FeedItem, format: Wording["format"]): string {
+export function daysText({ head, entries }: FeedItem, format: TourWording["format"]): string {
   const [first = head.eventDate, ...later] = [...new Set(entries.map((entry) => entry.eventDate))].sort();
   const last = later.at(-1);
   return last ? format.range(first, last) : format.day(first);
 }
 
 /** A save of one event, or of documents, in plain words. */
-export function describeSave(item: FeedItem, event: TourEvent | undefined, wording: Wording): SaveText {
+export function describeSave(item: FeedItem, event: TourEvent | undefined, wording: TourWording): SaveText {
   const { t } = wording;
   const { field, eventTitle, newValue } = item.head;
   if (field === "document") return describeDocuments(item, wording);

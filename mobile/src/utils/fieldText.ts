@@ -12,8 +12,8 @@ import type { Format } from "./format";
 import { fields } from "../i18n/en/fields";
 
 /** What it takes to put a tour's stored values into words. */
-export type Wording<Copy = TourCopy> = { t: TFunction; format: Format; copy: Copy };
-export type ValueWording = Wording<Pick<TourCopy, "legs" | "parties" | "members">>;
+export type TourWording<Copy = TourCopy> = { t: TFunction; format: Format; copy: Copy };
+export type ValueWording = TourWording<Pick<TourCopy, "legs" | "parties" | "members">>;
 
 type FieldName = keyof typeof fields;
 

@@ -5,13 +5,13 @@ import { isCancelled } from "@lobbycall/domain/flights/status";
 
 import { daysText, describeSave, lineText } from "./changeText";
 import { joined } from "./eventText";
-import type { Wording } from "./fieldText";
+import type { TourWording } from "./fieldText";
 import { gistText } from "./gistText";
 import { standingText, whoseText } from "./standingText";
 import type { Notice } from "../types/notifier";
 
 /** On a locked phone, "5 events changed" alone does not tell when to be in the lobby. */
-function summaryOfMany(item: FeedItem, wording: Wording, userId: string) {
+function summaryOfMany(item: FeedItem, wording: TourWording, userId: string) {
   const { t, format, copy } = wording;
   const itinerary = itineraryOf(copy, userId);
   const { named, everyone } = mineFirst(item, itinerary);
@@ -29,7 +29,7 @@ function summaryOfMany(item: FeedItem, wording: Wording, userId: string) {
   };
 }
 
-function summaryOfOne(item: FeedItem, wording: Wording) {
+function summaryOfOne(item: FeedItem, wording: TourWording) {
   const { format, copy } = wording;
   const { eventId, eventDate, field } = item.head;
   const event = field === "document" ? undefined : copy.events.find(({ id }) => id === eventId);
@@ -48,7 +48,7 @@ function summaryOfOne(item: FeedItem, wording: Wording) {
 }
 
 /** One notice a save, however many events it changed. Oldest first. */
-export function noticesOf(items: FeedItem[], wording: Wording, userId: string): Notice[] {
+export function noticesOf(items: FeedItem[], wording: TourWording, userId: string): Notice[] {
   return [...items].reverse().map((item) => {
     const { tourId, changedAt, changedByName, reason } = item.head;
     const { title, parts, eventId } =

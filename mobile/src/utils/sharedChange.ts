@@ -5,7 +5,7 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 
 import { daysText, describeSave, lineText } from "./changeText";
 import { joined } from "./eventText";
-import type { Wording } from "./fieldText";
+import type { TourWording } from "./fieldText";
 import { standingText, whoseText } from "./standingText";
 
 /** More would not be read in a chat. */
@@ -32,7 +32,7 @@ function netOf(saves: FeedItem[], byId: Map<string, TourEvent>): { changed: Feed
 }
 
 /** A change may since have been changed again, so the last word is on each event as it stands. */
-function paragraphsOf(changed: FeedItem[], byId: Map<string, TourEvent>, wording: Wording): string[] {
+function paragraphsOf(changed: FeedItem[], byId: Map<string, TourEvent>, wording: TourWording): string[] {
   const { t, format } = wording;
   const items = changed.map((item) => {
     const event = byId.get(item.head.eventId ?? "");
@@ -61,7 +61,7 @@ function paragraphsOf(changed: FeedItem[], byId: Map<string, TourEvent>, wording
 }
 
 /** Saves, which come newest first, as plain text for a group chat. */
-export function sharedChangeText(saves: FeedItem[], wording: Wording): string {
+export function sharedChangeText(saves: FeedItem[], wording: TourWording): string {
   const { t, copy } = wording;
   const byId = new Map(copy.events.map((event) => [event.id, event]));
   const { changed, reasons } =

@@ -3,10 +3,10 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { toLocal } from "@lobbycall/domain/time/zones";
 
 import { dayAndTime, joined, originText } from "./eventText";
-import type { Wording } from "./fieldText";
+import type { TourWording } from "./fieldText";
 import { travellersText } from "./partyText";
 
-function whenText(event: TourEvent, { t, format }: Wording): string {
+function whenText(event: TourEvent, { t, format }: TourWording): string {
   const { startLocal, timezone, date } = event;
   const late = lateTimes(event);
   if (late)
@@ -18,7 +18,7 @@ function whenText(event: TourEvent, { t, format }: Wording): string {
 }
 
 /** When and where an event is as things stand, or that it is off. */
-export function standingText(event: TourEvent | undefined, wording: Wording): string {
+export function standingText(event: TourEvent | undefined, wording: TourWording): string {
   const { t } = wording;
   if (!event) return t("changes.removed");
   if (isCancelled(event)) return t(event.cancelled ? "changes.cancelled" : "event.flight.states.cancelled");
@@ -26,6 +26,6 @@ export function standingText(event: TourEvent | undefined, wording: Wording): st
 }
 
 /** Each party has a "Lobby call", so a text that both of them read has to say whose it is. Empty for everyone's. */
-export function whoseText(event: TourEvent | undefined, wording: Wording): string {
+export function whoseText(event: TourEvent | undefined, wording: TourWording): string {
   return event ? travellersText(wording, { ...wording.copy, userId: null }, event) : "";
 }

@@ -18,7 +18,7 @@ const WORDS = {
   ko: { name: "로비콜", unconfirmed: "미확정" },
 };
 
-/** A wish, which most calendars take as the shortest pause between two reads. */
+/** How often a calendar is asked to read the link. Most do so less often. */
 const READ_EVERY_SECONDS = 15 * 60;
 
 /** A calendar knows a new version by its higher number, which must fit 32 bits: the seconds since this day. */

@@ -13,7 +13,7 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { isUrgent, URGENT_FIELDS } from "@lobbycall/domain/tours/urgency";
 import { and, desc, eq, gte, inArray, or } from "drizzle-orm";
 
-import type { Disclosure, Notice } from "./promoterNotices";
+import type { Disclosure, UrgentNotice } from "./promoterNotices";
 import type { UrgentChange } from "./urgentMail";
 import type { Db } from "../../platform/db/db";
 import type { Access } from "../../tour/access";
@@ -24,10 +24,10 @@ import { stampedEvents } from "../../tour/events/queries";
 import { listPeople } from "../../tour/members/queries";
 
 /** `disclosure` is null for a notice that a promoter is not to hear of. */
-export type JudgedNotice = Notice & { disclosure: Disclosure | null };
+export type JudgedNotice = UrgentNotice & { disclosure: Disclosure | null };
 
 /** The notices of one event, and what they come to. */
-export type NetNews = { notices: Notice[]; change: UrgentChange };
+export type NetNews = { notices: UrgentNotice[]; change: UrgentChange };
 
 /** One event since the reader last knew of it. `notices` are oldest first, and `entries` newest first. */
 type Story = {

@@ -7,7 +7,7 @@ import { readChanges } from "../../tour/changes/queries";
 import type { urgentNotices } from "../../tour/changes/tables";
 import { findEvent } from "../../tour/events/queries";
 
-export type Notice = typeof urgentNotices.$inferSelect;
+export type UrgentNotice = typeof urgentNotices.$inferSelect;
 
 /** How much of its event a mail may tell: all, its title and day, or nothing but that there was one. */
 export type Disclosure = "all" | "title" | "nothing";
@@ -19,8 +19,8 @@ export type Disclosure = "all" | "title" | "nothing";
 export async function disclosureToPromoter(
   db: Db,
   { tour, viewer }: Access,
-  notice: Notice,
-  unseen: Notice[],
+  notice: UrgentNotice,
+  unseen: UrgentNotice[],
 ): Promise<Disclosure | null> {
   const { eventId, news } = notice;
   const event = await findEvent(db, tour.id, eventId);

@@ -6,7 +6,7 @@ import { and, eq, inArray, lte } from "drizzle-orm";
 import pLimit from "p-limit";
 
 import { type JudgedNotice, type NetNews, readNetNews } from "./netNews";
-import { disclosureToPromoter, type Notice } from "./promoterNotices";
+import { disclosureToPromoter, type UrgentNotice } from "./promoterNotices";
 import { urgentMail } from "./urgentMail";
 import { users } from "../../identity/tables";
 import type { UserRow } from "../../identity/users";
@@ -29,7 +29,7 @@ const ANSWER_WITHIN_MS = MINUTE;
 const SENDING_MS = 10 * MINUTE;
 
 /** Those of a person's notices that are of this tour, and still news to them. */
-async function judgeNotices(db: Db, access: Access, notices: Notice[]): Promise<JudgedNotice[]> {
+async function judgeNotices(db: Db, access: Access, notices: UrgentNotice[]): Promise<JudgedNotice[]> {
   const { tour, viewer } = access;
   if (tour.status === "archived") return [];
   const unseen = notices.filter(
@@ -44,7 +44,7 @@ async function judgeNotices(db: Db, access: Access, notices: Notice[]): Promise<
   return judged;
 }
 
-async function readWaiting(db: Db, user: UserRow): Promise<{ notices: Notice[]; news: NetNews[] }> {
+async function readWaiting(db: Db, user: UserRow): Promise<{ notices: UrgentNotice[]; news: NetNews[] }> {
   const notices = await db
     .select()
     .from(urgentNotices)

@@ -84,7 +84,7 @@ export async function storeWorkspace(write: TourWrite, space: LoadedWorkspace): 
     space.documentRows.filter(({ id }) => changedIds.has(id)),
     documents,
   );
-  // Its tickets can gain more than an event had, and deleting it must work in a full tour too.
+  // A deleted event's tickets keep its people, and can grow by more than it frees. That must work in a full tour.
   write.acceptGrowth();
   await write.put("documents", documents);
   const kept = space.restorables

@@ -41,7 +41,7 @@ export const memberships = pgTable(
     concernedAt: instant().notNull(),
     /** A copy older than this cannot be mended by a delta. */
     resetAt: instant().notNull(),
-    /** When they last moved between crew and promoter. An edit made before that meant them as the other. */
+    /** When they last moved between crew and promoter. An edit made before then meant them in their former role. */
     switchedAt: instant(),
     /** For the status `removed`: it was their own choice. */
     hasLeft: boolean().notNull().default(false),

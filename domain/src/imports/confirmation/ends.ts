@@ -4,13 +4,13 @@ import { isAddress } from "../language/addresses";
 import { findTown } from "../language/findTown";
 import { airportCodesIn, CARRIER, findFlightNumber, flightPlace } from "../language/flights";
 import { roleOf } from "../language/labels";
-import { ARROW, DASH, type Place } from "../language/routes";
+import { ARROW, DASH, type WrittenPlace } from "../language/routes";
 import { hasHangul, hasWords, tidy } from "../language/text";
 import { isSameTown, toTown, WELL_KNOWN } from "../language/towns";
 import { AIRPORT_WORDS, anyOf, STATION_WORDS } from "../language/vocabulary";
 import { overlapOf } from "../layout/header";
 
-type Mention = { place: Place; piece: Piece };
+type Mention = { place: WrittenPlace; piece: Piece };
 type Ends = [Mention, Mention];
 
 const LABEL =
@@ -27,7 +27,7 @@ const LINK = new RegExp(
   `\\t|${ARROW.source}|(?<=\\([A-Z]{3}\\)) (?=.*\\([A-Z]{3}\\))|(?<=^[A-Z]{3}) (?=[A-Z]{3}$)| TO `,
 );
 
-function stationPlace(name: string, isLabelled: boolean): Place | null {
+function stationPlace(name: string, isLabelled: boolean): WrittenPlace | null {
   const found = findTown(name.replace(/역(?![가-힣])/, " 역"));
   const isStation = STATION_WORDS.test(name) || AIRPORT_WORDS.test(name);
   const isLikely =
@@ -89,7 +89,7 @@ export function findEnds(
   segments: Segment[],
   rows: Piece[][],
   isFlight: boolean,
-): (Near<[Place, Place]> | null)[] {
+): (Near<[WrittenPlace, WrittenPlace]> | null)[] {
   const known = new Map<number, Mention[]>();
   const on = (row: number) => {
     const mentions =
@@ -115,7 +115,7 @@ export function findEnds(
   });
 
   /** "Paris" over "Charles de Gaulle" is that airport. */
-  const exactly = ({ place, piece }: Mention): Place => {
+  const exactly = ({ place, piece }: Mention): WrittenPlace => {
     const around = [1, 2, -1, 3]
       .flatMap((offset) => on(piece.row + offset))
       .filter((other) => overlapOf(other.piece, piece) > 0);

@@ -4,7 +4,7 @@ import { findTown } from "../language/findTown";
 import { roleOf, splitAtColon } from "../language/labels";
 import { isName } from "../language/names";
 import { regionsNamed } from "../language/regions";
-import type { Place } from "../language/routes";
+import type { WrittenPlace } from "../language/routes";
 import { opensWithDate } from "../language/sentences";
 import { hasWords, tidy } from "../language/text";
 import { doubted } from "../language/towns";
@@ -63,7 +63,7 @@ function joinAddress(texts: string[]): string | null {
 }
 
 /** A voucher also gives the agency's address, or the guest's. The hotel's is the one that follows its name. */
-export function findHotel(lines: Line[]): Place {
+export function findHotel(lines: Line[]): WrittenPlace {
   const spots = lines.flatMap(({ cells }, row) => cells.map((cell) => ({ cell, row })));
   const nameOf = (text: string) =>
     isAddress(text) ? (readListing(text, { isPlace: true }).place?.name ?? "") : tidy(text);

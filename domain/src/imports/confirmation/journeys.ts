@@ -1,6 +1,6 @@
 import { findEnds } from "./ends";
 import type { Piece } from "./pieces";
-import { findNear, pairTimes, type Segment, type Stamp } from "./segments";
+import { findNear, pairTimes, type Segment, type PrintedTime } from "./segments";
 import { daysBetween } from "../../time/dates";
 import { doubtsWhere } from "../doubts";
 import { journeyTitle } from "../itinerary/bookings";
@@ -38,7 +38,7 @@ function datesAt(rows: Piece[][], { first, last }: Segment, offset: number): Fou
   return leaves ? [leaves, ...(arrives ? [arrives] : [])] : null;
 }
 
-const doubtOf = (stamp: Stamp | null, isOn24HourClock: boolean) =>
+const doubtOf = (stamp: PrintedTime | null, isOn24HourClock: boolean) =>
   stamp &&
   (isDoubtful(stamp.piece.line, stamp.written)
     ? "hard_to_read"

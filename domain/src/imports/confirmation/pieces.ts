@@ -9,19 +9,19 @@ import { type Cell, type Line, textOf } from "../layout/lines";
 import { isAside } from "../layout/rows";
 
 /** Which end of a journey a label names. `other`: its value is about something else, such as boarding. */
-export type End = "from" | "to" | "other" | null;
+export type LabelledEnd = "from" | "to" | "other" | null;
 
 /** One cell of a confirmation. `words` is its text without dates and times, and `end` what its label says of it. */
 export type Piece = Cell & {
   row: number;
   line: Line;
   words: string;
-  end: End;
+  end: LabelledEnd;
   dates: FoundDate[];
-  times: (FoundTime & { kind: End })[];
+  times: (FoundTime & { kind: LabelledEnd })[];
 };
 
-const ENDS: [End, RegExp][] = [
+const ENDS: [LabelledEnd, RegExp][] = [
   [
     "other",
     anyOf(
@@ -41,17 +41,17 @@ const ENDS: [End, RegExp][] = [
 const LONGEST_LABEL = 45;
 const FARTHEST_HEADER = 14;
 
-const endOf = (label: string): End => ENDS.find(([, words]) => words.test(label))?.[0] ?? null;
+const endOf = (label: string): LabelledEnd => ENDS.find(([, words]) => words.test(label))?.[0] ?? null;
 const isLabel = ({ text }: Cell) => !/\d/.test(text) && text.length < LONGEST_LABEL;
 
 /** A label names one end. "Departure / Arrival" and "London to Paris" name none. */
-function labelEnd(label: string): End {
+function labelEnd(label: string): LabelledEnd {
   const isBoth = ENDS.slice(2).every(([, words]) => words.test(label)) || /\w to \w/i.test(label);
   return endOf(label) === "other" || !isBoth ? endOf(label) : null;
 }
 
 /** What the label to a cell's left says, or else the one right above it, or the heading of its column. */
-function endOfCell(lines: Line[], row: number, column: number): End {
+function endOfCell(lines: Line[], row: number, column: number): LabelledEnd {
   const cells = lines[row]?.cells ?? [];
   const [left, cell] = [cells[column - 1], cells[column]];
   const beside = left && isLabel(left) && !/:./.test(left.text) ? labelEnd(left.text) : null;
@@ -94,7 +94,7 @@ export function toPieces(lines: Line[], today: string): Piece[][] {
         : (labelEnd(/^[^:\t]*(?=:)|^(?:from|to|dep\w*|arr\w*)\b/i.exec(words)?.[0] ?? "") ??
           endOfCell(lines, row, column));
       // "Departs 08:45, boarding 08:05", or "14:30 출발".
-      const kindOf = (span: Span): End => {
+      const kindOf = (span: Span): LabelledEnd => {
         const before = words.slice(0, span.start).split("\t").findLast(hasWords) ?? "";
         const after = /^\s*(?:출발|도착)/.exec(words.slice(span.end))?.[0] ?? "";
         return isRemark ? "other" : (labelEnd(after) ?? labelEnd(before) ?? end);

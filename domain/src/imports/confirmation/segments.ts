@@ -1,10 +1,10 @@
-import type { End, Piece } from "./pieces";
+import type { LabelledEnd, Piece } from "./pieces";
 import type { Clock } from "../language/times";
 
-export type Stamp = { clock: Clock; piece: Piece; written: string; kind: End };
+export type PrintedTime = { clock: Clock; piece: Piece; written: string; kind: LabelledEnd };
 
 /** A departure and its arrival. `first` and `last` are the rows that they stand on. */
-export type Segment = { leaves: Stamp; arrives: Stamp | null; first: number; last: number };
+export type Segment = { leaves: PrintedTime; arrives: PrintedTime | null; first: number; last: number };
 
 /** How many rows from its times a journey's other facts may stand. */
 const REACH = 8;
@@ -12,7 +12,7 @@ const REACH = 8;
 /** Confirmations differ in every way but one: the times come in pairs, the departure first. */
 export function pairTimes(rows: Piece[][], flightCount: number): Segment[] {
   const stamps = rows.flat().flatMap((piece) =>
-    piece.times.flatMap(({ from, until, kind, start, end }): Stamp[] => {
+    piece.times.flatMap(({ from, until, kind, start, end }): PrintedTime[] => {
       const own = { piece, written: piece.text.slice(start, end) };
       return until
         ? [

@@ -4,7 +4,7 @@ import { matchesIn } from "../../matchesIn";
 import { findWhere } from "../language/addresses";
 import { isActivity, typeOf } from "../language/eventTypes";
 import { hasPlaceWord, isName, openingPlace } from "../language/names";
-import { findRoute, groundPlace, type Place } from "../language/routes";
+import { findRoute, groundPlace, type WrittenPlace } from "../language/routes";
 import { blankedOut, segmentsOf, tidy } from "../language/text";
 import { AIRPORT_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
 
@@ -40,7 +40,7 @@ function titleOf(text: string): { title: string; notes: string[] } {
 }
 
 /** "Depart Lido for Heathrow". An address on the line is that of where the ride goes. */
-function readRide(text: string, where: Place | null): Pick<Activity, "place" | "destination"> {
+function readRide(text: string, where: WrittenPlace | null): Pick<Activity, "place" | "destination"> {
   const [route] = segmentsOf(text)
     .filter(typeOf)
     .flatMap((segment) => findRoute(segment) ?? []);

@@ -6,7 +6,7 @@ import { findWhere } from "../language/addresses";
 import type { FoundDate } from "../language/calendar";
 import { typeOf } from "../language/eventTypes";
 import { CARRIER, findFlightNumber, findFlightRoute, flightPlace } from "../language/flights";
-import { findRoute, groundPlace, type Place } from "../language/routes";
+import { findRoute, groundPlace, type WrittenPlace } from "../language/routes";
 import { hasHangul, hasWords, segmentsOf, tidy, without } from "../language/text";
 import { type Clock, findTimes } from "../language/times";
 import { ARRIVAL_WORDS } from "../language/vocabulary";
@@ -17,7 +17,7 @@ import type { Row } from "../layout/rows";
 const RESERVATION_LINE = /\b([A-Z]{3})([A-Z]{3})\W+[A-Z]{2}\d+\s+(\d\d)(\d\d)\s+(\d\d)(\d\d)/;
 const NOT_TRAVEL_TIME = /(?:boarding|check[ -]?in|duration|gate closes?|탑승|수속|소요)[\s:]*$/i;
 
-export function journeyTitle(vehicle: string, ...ends: (Place | null)[]): string {
+export function journeyTitle(vehicle: string, ...ends: (WrittenPlace | null)[]): string {
   return tidy(`${vehicle} ${ends.map((end) => end?.town?.name ?? end?.name ?? "").join(" → ")}`);
 }
 
@@ -91,7 +91,7 @@ type CheckOut = { label: string; day: Pick<FoundDate, "date" | "doubt"> | undefi
 /** A stay's end needs a time of day. None is made up, so without one the last day goes into the notes. */
 export function aStay(
   source: string,
-  place: Place,
+  place: WrittenPlace,
   start: Clock | null,
   { label, day, clock }: CheckOut,
 ): Item {

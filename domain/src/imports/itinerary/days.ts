@@ -1,6 +1,6 @@
 import { mergePlaces } from "./entry";
 import { type Listing, readListing } from "./listing";
-import type { Sheet } from "./sheets";
+import type { PrintedSheet } from "./sheets";
 import { townNamed } from "../language/findTown";
 import { hasPlaceWord } from "../language/names";
 import { citiesNamed } from "../language/placeNames";
@@ -19,7 +19,7 @@ import { HOTEL_WORDS } from "../language/vocabulary";
 import type { Row } from "../layout/rows";
 
 /** A sheet whose town, venue and hotel have been read from its head, in the light of the other sheets. */
-export type DaySheet = Sheet & {
+export type PlacedSheet = PrintedSheet & {
   listing: Listing;
   /** Whether it is one of a list of dates, as on a poster. */
   isListed: boolean;
@@ -33,7 +33,7 @@ const isMost = <Value>(values: Value[], holds: (value: Value) => unknown) =>
   values.filter(holds).length >= Math.max(2, values.length * 0.6);
 
 /** Names that come with most of the towns: the artist's, or the support's. */
-function recurringNames(sheets: Sheet[]): Set<string> {
+function recurringNames(sheets: PrintedSheet[]): Set<string> {
   const listings = sheets.map(({ head }) => readListing(head.join("\n"))).filter(({ found }) => found);
   const towns = new Map<string, Set<unknown>>();
   for (const { names, found } of listings)
@@ -59,7 +59,7 @@ function goalOf(heading: string, hasSchedule: boolean): Town | null {
   return isRoute ? townNamed(parts.at(-1) ?? "") : null;
 }
 
-function readHead(sheet: Sheet, recurring: Set<string>): DaySheet {
+function readHead(sheet: PrintedSheet, recurring: Set<string>): PlacedSheet {
   // Over a schedule, "Lido" and then "Hotel Amano" are two places. In a list, a hotel may be the venue.
   const hotelAt =
     sheet.items.length > 0 ? sheet.head.findIndex((line, index) => index > 0 && HOTEL_WORDS.test(line)) : -1;
@@ -91,7 +91,7 @@ function readHead(sheet: Sheet, recurring: Set<string>): DaySheet {
 }
 
 /** In a list that writes "Leeds Brudenell" and "York Barbican", the Frome of "Frome Cheese & Grain, UK" is a town too. */
-function followList(day: DaySheet, leadsName: boolean, isTownFirst: boolean): void {
+function followList(day: PlacedSheet, leadsName: boolean, isTownFirst: boolean): void {
   const { town, venue, listing } = day;
   const named = (name: string | null) => (name ? { name, address: null, town: null } : null);
   const { found, names } = listing;
@@ -114,7 +114,7 @@ function followList(day: DaySheet, leadsName: boolean, isTownFirst: boolean): vo
 }
 
 /** "Exeter – Phoenix" names two towns. The venue is the one that stands where the list has its venues. */
-function swapTownAndVenue(day: DaySheet): void {
+function swapTownAndVenue(day: PlacedSheet): void {
   const { found, names } = day.listing;
   const [name = "", another] = names;
   const isTown = (citiesNamed(name)[0]?.population ?? 0) >= WELL_KNOWN / 2;
@@ -122,7 +122,7 @@ function swapTownAndVenue(day: DaySheet): void {
   Object.assign(day, { town: townNamed(name), venue: { name: found.town.name, address: null, town: null } });
 }
 
-function readList(days: DaySheet[]): void {
+function readList(days: PlacedSheet[]): void {
   const list = days.filter((day) => day.days.length > 0 && day.items.length === 0 && (day.town ?? day.venue));
   const placed = list.filter(({ town, listing }) => town ?? listing.found?.stands === "beforeName");
   const unplaced = days.filter(
@@ -143,7 +143,7 @@ function readList(days: DaySheet[]): void {
   });
 }
 
-function inherit(day: DaySheet, heading: DaySheet, town: Town | null): void {
+function inherit(day: PlacedSheet, heading: PlacedSheet, town: Town | null): void {
   if (day.town && day.town.doubt !== "from_a_name" && heading.town && !isSameTown(day.town, heading.town))
     return;
   if (!day.town || day.town.doubt === "from_a_name") day.town = town ?? day.town;
@@ -155,12 +155,12 @@ function inherit(day: DaySheet, heading: DaySheet, town: Town | null): void {
 }
 
 /** "Berlin, 12–14 Oct" holds for those days, and "Venue: Lido" above a date holds for that date. */
-function applyHeadings(days: DaySheet[]): void {
+function applyHeadings(days: PlacedSheet[]): void {
   days.forEach((heading, index) => {
     const [first, next] = [heading.days[0]?.date, days[index + 1]];
     const { runsUntil } = heading;
     if (first && runsUntil) {
-      const isWithin = ({ days: [day] }: DaySheet) => day && day.date >= first && day.date <= runsUntil;
+      const isWithin = ({ days: [day] }: PlacedSheet) => day && day.date >= first && day.date <= runsUntil;
       const within = days.slice(index + 1).filter(isWithin);
       heading.isHeading = heading.days.length === 1 || days.slice(index + 1, index + 3).some(isWithin);
       for (const day of within) if (heading.town || !day.town) inherit(day, heading, heading.town);
@@ -173,7 +173,7 @@ function applyHeadings(days: DaySheet[]): void {
 }
 
 /** "Date: 5 March 8pm, 6 March 6pm" with one "Venue: …" names the venue and the town of both. */
-function shareVenues(days: DaySheet[]): void {
+function shareVenues(days: PlacedSheet[]): void {
   const isDateLine = (row?: Row) => row !== undefined && !row.inTable && row.fields[0]?.role === "date";
   const pairs = days.flatMap((day, index) => {
     const later = days[index + 1];
@@ -189,7 +189,7 @@ function shareVenues(days: DaySheet[]): void {
   }
 }
 
-export function readDays(sheets: Sheet[]): DaySheet[] {
+export function readDays(sheets: PrintedSheet[]): PlacedSheet[] {
   const recurring = recurringNames(sheets);
   const days = sheets.map((sheet) => readHead(sheet, recurring));
   applyHeadings(days);

@@ -1,5 +1,5 @@
 import { inClockOrder, writes24Hours } from "./clockOrder";
-import { type DaySheet, readDays } from "./days";
+import { type PlacedSheet, readDays } from "./days";
 import { anItem, type Entry, type Item } from "./entry";
 import { withLandings } from "./landings";
 import { withAnyTown } from "./lastResort";
@@ -15,7 +15,7 @@ import type { Row } from "../layout/rows";
 const TOUR_WORDS = /\b(?:tour\w*|dates|venue)\b|투어/i;
 
 /** A line's own town counts for a show, and for whatever has no surer heading above it. */
-function townOf(item: Item, day: DaySheet): Town | null {
+function townOf(item: Item, day: PlacedSheet): Town | null {
   const own = item.town ?? (item.destination ? null : item.place?.town) ?? null;
   if (!own || !day.town) return own ?? day.town;
   const isSurer =
@@ -25,7 +25,7 @@ function townOf(item: Item, day: DaySheet): Town | null {
     : day.town;
 }
 
-function entriesOf(day: DaySheet, items: Item[]): Entry[] {
+function entriesOf(day: PlacedSheet, items: Item[]): Entry[] {
   const misread = (text?: string | null) =>
     text && day.rows.some((row) => row.source.includes(text) && isDoubtful(row, text)) && "hard_to_read";
   // In a skewed photo, one time without words means that the others may stand beside the wrong ones.
@@ -59,7 +59,7 @@ function entriesOf(day: DaySheet, items: Item[]): Entry[] {
 }
 
 /** The first arrival at a hotel is its check-in. A hotel that a day only names is a stay from that day on. */
-function withStay(found: Entry[], day: DaySheet, lastStay: Entry | undefined): Entry[] {
+function withStay(found: Entry[], day: PlacedSheet, lastStay: Entry | undefined): Entry[] {
   const [{ hotel }, last] = [day, found.at(-1)];
   if (!last || found.some(({ type }) => type === "hotel_checkin")) return found;
   const guessed = doubtsWhere({ type: "by_default" });

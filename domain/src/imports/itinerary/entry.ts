@@ -1,6 +1,6 @@
 import type { Doubt } from "../../schemas/doubt";
 import type { EventType } from "../../schemas/event";
-import type { Place } from "../language/routes";
+import type { WrittenPlace } from "../language/routes";
 import type { Clock } from "../language/times";
 import type { Town } from "../language/towns";
 
@@ -14,8 +14,8 @@ export type Item = {
   endDate: string | null;
   /** Null: wherever the tour is at that point. */
   town: Town | null;
-  place: Place | null;
-  destination: Place | null;
+  place: WrittenPlace | null;
+  destination: WrittenPlace | null;
   flightNumber: string | null;
   carrier: string | null;
   notes: string[];
@@ -28,7 +28,7 @@ export type Entry = Item & {
   type: EventType;
   date: string;
   /** The places that its day's heading names. */
-  heading?: { venue: Place | null; hotel: Place | null };
+  heading?: { venue: WrittenPlace | null; hotel: WrittenPlace | null };
 };
 
 export function anItem(source: string, known: Partial<Item>): Item {
@@ -54,7 +54,7 @@ export const clockAt = (time?: string | null): Clock | null =>
   time ? { time, eitherHalf: false, addedDays: 0 } : null;
 
 /** One place from two lines that each give a part of it. */
-export function mergePlaces(first: Place | null, second: Place | null): Place | null {
+export function mergePlaces(first: WrittenPlace | null, second: WrittenPlace | null): WrittenPlace | null {
   if (!first || !second) return first ?? second;
   return {
     ...(first.name ? first : second),

@@ -1,11 +1,11 @@
 import { RIDE_WORDS } from "../language/eventTypes";
-import type { Role } from "../language/labels";
+import type { LabelRole } from "../language/labels";
 import type { Field, Row } from "../layout/rows";
 
-export const fieldsFor = (row: Row, ...roles: (Role | null)[]): Field[] =>
+export const fieldsFor = (row: Row, ...roles: (LabelRole | null)[]): Field[] =>
   row.fields.filter(({ role }) => roles.includes(role));
 
-export const textFor = (row: Row, ...roles: (Role | null)[]): string =>
+export const textFor = (row: Row, ...roles: (LabelRole | null)[]): string =>
   fieldsFor(row, ...roles)
     .map(({ text }) => text)
     .join("\t")

@@ -3,13 +3,13 @@ import { daysBetween } from "../../time/dates";
 import { doubtsWhere } from "../doubts";
 import { DEPARTURE_WORDS } from "../language/eventTypes";
 import { findFlightNumber, flightPlace } from "../language/flights";
-import type { Place } from "../language/routes";
+import type { WrittenPlace } from "../language/routes";
 import { hasHangul } from "../language/text";
 import { doubted } from "../language/towns";
 import { AIRPORT_WORDS } from "../language/vocabulary";
 
 /** "인천 출발" is a flight between "인천공항 집결" and "간사이공항 도착". Its number may stand on the line above. */
-function asTakeOff(ride: Entry, before: Entry | undefined, destination: Place): Entry {
+function asTakeOff(ride: Entry, before: Entry | undefined, destination: WrittenPlace): Entry {
   const place = flightPlace(ride.place?.name ?? "", hasHangul(ride.title));
   const isAtAirport = AIRPORT_WORDS.test(`${before?.title} ${ride.title}`);
   if (!place?.town || !isAtAirport || place.town.name === destination.town?.name) return ride;

@@ -4,7 +4,7 @@ import { isActivity } from "../language/eventTypes";
 import { hasPlaceWord, isName, openingPlace } from "../language/names";
 import { citiesNamed } from "../language/placeNames";
 import { type Region, regionsNamed } from "../language/regions";
-import type { Place } from "../language/routes";
+import type { WrittenPlace } from "../language/routes";
 import { blankedOut, hasHangul, hasWords, SEPARATOR, spanOf, tidy } from "../language/text";
 import type { TownFind } from "../language/towns";
 import { FESTIVAL_WORDS, HEADING_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
@@ -16,7 +16,7 @@ export type Listing = {
   found: TownFind | null;
   /** What a text without a town says instead: "Kilbi Festival, Switzerland". */
   region: Region | null;
-  place: Place | null;
+  place: WrittenPlace | null;
   /** Whether more than its position marks the place as one: an "at", an address, or a word such as Hall. */
   isPlainPlace: boolean;
   isTownFirst: boolean;

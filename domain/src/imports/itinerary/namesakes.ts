@@ -1,7 +1,7 @@
 import type { Entry } from "./entry";
 import { distanceM } from "../../location/bearing";
 import type { City } from "../../places/cities";
-import type { Place } from "../language/routes";
+import type { WrittenPlace } from "../language/routes";
 import { RIVAL_SHARE, toTown, type Town, WELL_KNOWN } from "../language/towns";
 
 /** A city counts up to this many times as large if the whole tour is in its country, and more so in its zone. */
@@ -90,7 +90,7 @@ export function settleNamesakes(entries: Entry[]): Entry[] {
     };
   }
 
-  const settlePlace = (place: Place | null) => place && { ...place, town: settle(place.town) };
+  const settlePlace = (place: WrittenPlace | null) => place && { ...place, town: settle(place.town) };
   return entries.map(({ heading, ...entry }) => ({
     ...entry,
     town: settle(entry.town, entry.type !== "show" || entry.doubts.every(({ field }) => field !== "type")),

@@ -4,7 +4,7 @@ import { monthOfHeading } from "../language/dateMentions";
 import { typeOf } from "../language/eventTypes";
 import { findTown } from "../language/findTown";
 import { findFlightNumber } from "../language/flights";
-import type { Role } from "../language/labels";
+import type { LabelRole } from "../language/labels";
 import { hasPlaceWord, isName } from "../language/names";
 import { opensWithDate } from "../language/sentences";
 import { hasWords, without } from "../language/text";
@@ -17,7 +17,7 @@ const LINES_BETWEEN = 3;
 const OPENING_WORD =
   /^[-•*\s]*(?:(?<from>dep(?:art(?:s|ure|ing)?)?\b|출발)|(?<to>arr(?:iv(?:es?|al|ing))?\b|도착))\.?/i;
 
-const has = (row: Row, ...roles: Role[]) => fieldsFor(row, ...roles).length > 0;
+const has = (row: Row, ...roles: LabelRole[]) => fieldsFor(row, ...roles).length > 0;
 const wholeText = (row: Row) => row.fields.map(({ text }) => text).join("\t");
 const timesOf = (row: Row) => findTimes(wholeText(row), row.military);
 const isPlain = (row: Row) =>
@@ -81,7 +81,7 @@ function withTravelRole(row: Row): Row {
 
 /** Whether `row` holds a detail, such as an arrival or a check-out, that the booking in `head` still lacks. */
 function completes(head: Row, row: Row): boolean {
-  const lacks = (role: Role) =>
+  const lacks = (role: LabelRole) =>
     has(row, role) &&
     (!has(head, role) || (findTimes(textFor(head, role)).length === 0 && timesOf(row).length > 0));
   const isJourney =

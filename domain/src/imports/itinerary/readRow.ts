@@ -10,7 +10,7 @@ import { doubtsWhere } from "../doubts";
 import { findWhere } from "../language/addresses";
 import { typeOf } from "../language/eventTypes";
 import { townNamed } from "../language/findTown";
-import { findRoute, groundPlace, type Place } from "../language/routes";
+import { findRoute, groundPlace, type WrittenPlace } from "../language/routes";
 import { hasTime, sentencesOf } from "../language/sentences";
 import { hasWords, tidy, without } from "../language/text";
 import { findTimes } from "../language/times";
@@ -19,17 +19,17 @@ import { NO_SHOW, TENTATIVE, UNDECIDED } from "../language/vocabulary";
 import { isDoubtful } from "../layout/lines";
 import type { Field, Row } from "../layout/rows";
 
-export type Day = { date: string; doubt: Reason | null };
+export type WrittenDay = { date: string; doubt: Reason | null };
 
 /** All that one row says, before the rows around it are considered. */
 export type RowFacts = {
-  days: Day[];
+  days: WrittenDay[];
   /** The last day of "12–14 Oct". */
   runsUntil: string | null;
   /** What stands under the labels City, Venue and Hotel. */
   town: Town | null;
-  venue: Place | null;
-  hotel: Place | null;
+  venue: WrittenPlace | null;
+  hotel: WrittenPlace | null;
   /** The words that belong to no time. */
   words: string;
   items: Item[];
@@ -38,7 +38,7 @@ export type RowFacts = {
 /** A longer span of dates describes the tour, not a run of shows. */
 const LONGEST_RUN_DAYS = 7;
 
-function daysOf(row: Row): Day[] {
+function daysOf(row: Row): WrittenDay[] {
   return datesOf(row).flatMap(({ date, doubt, endsRange }, index, all) => {
     const length = endsRange ? daysBetween(all[index - 1]?.date ?? date, date) : 1;
     return Array.from({ length: length < LONGEST_RUN_DAYS ? length : 0 }, (_, day) => ({
@@ -125,7 +125,7 @@ function toItem(clause: Clause, row: Row, isDated: boolean): Item {
 }
 
 /** "Lido, Cuvrystraße 7, Berlin" under a label, perhaps with its address under another. */
-function labelledPlace(text: string, address: string, isPlace: boolean): Place | null {
+function labelledPlace(text: string, address: string, isPlace: boolean): WrittenPlace | null {
   if (NO_SHOW.test(text) || !(text || address)) return null;
   const { place, found } = readListing(text, { isPlace });
   const town =
@@ -137,7 +137,7 @@ function labelledPlace(text: string, address: string, isPlace: boolean): Place |
 }
 
 /** A row's own columns say where its events are: "Location: Seoul → Busan", or a note that is a hotel's name. */
-function withRowPlace(item: Item, row: Row, venue: Place | null): Item {
+function withRowPlace(item: Item, row: Row, venue: WrittenPlace | null): Item {
   const route = item.type === "journey_ground" && !item.destination ? findRoute(textFor(row, "place")) : null;
   if (route) return { ...item, place: groundPlace(route.from), destination: groundPlace(route.to) };
   if (item.place && item.destination) return item;

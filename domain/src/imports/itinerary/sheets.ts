@@ -12,7 +12,7 @@ import { CANCELLED, HEADING_WORDS, NO_SHOW } from "../language/vocabulary";
 import type { Row } from "../layout/rows";
 
 /** What a file says about one day in one place, gathered from a date's line and the lines under it. */
-export type Sheet = Omit<RowFacts, "words"> & {
+export type PrintedSheet = Omit<RowFacts, "words"> & {
   /** The words of the date's line and of the lines between it and the schedule: "Lido", "Berlin, Germany". */
   head: string[];
   /** Times that stand in the head with no word for what happens, as in "5 March, 8pm, Lido". */
@@ -30,7 +30,7 @@ const LONGEST_HEAD = 7;
 const MOST_SKIPPED = 2;
 const PROGRAMME_WORDS = /\b(?:hotel|breakfast|overnight|guided|transfer|free time)\b/i;
 
-const blankSheet = (): Sheet => ({
+const blankSheet = (): PrintedSheet => ({
   days: [],
   runsUntil: null,
   town: null,
@@ -45,9 +45,9 @@ const blankSheet = (): Sheet => ({
   rows: [],
 });
 
-const datesIn = ({ days }: Pick<Sheet, "days">) => days.map(({ date }) => date).join();
-const headOf = (sheet: Sheet) => readListing(sheet.head.join("\n"));
-const hasTown = (sheet: Sheet) =>
+const datesIn = ({ days }: Pick<PrintedSheet, "days">) => days.map(({ date }) => date).join();
+const headOf = (sheet: PrintedSheet) => readListing(sheet.head.join("\n"));
+const hasTown = (sheet: PrintedSheet) =>
   Boolean(sheet.town ?? sheet.venue?.town ?? headOf(sheet).found?.stands === "apart");
 const isLoose = (row: Row, facts: RowFacts) =>
   facts.days.length + facts.items.length === 0 && row.fields.every(({ role }) => !role);
@@ -65,7 +65,7 @@ function isTownHeading(words: string): boolean {
 }
 
 /** Whether a line with no date, time or label says more about the date above it. */
-function extendsHead(sheet: Sheet, row: Row, isOneLineList: boolean): boolean {
+function extendsHead(sheet: PrintedSheet, row: Row, isOneLineList: boolean): boolean {
   const { source } = row;
   if (row.isProse || sheet.items.length > 0 || monthOfHeading(source) || sheet.head.length >= LONGEST_HEAD)
     return false;
@@ -91,8 +91,8 @@ function extendsHead(sheet: Sheet, row: Row, isOneLineList: boolean): boolean {
 function opensSheet(
   facts: RowFacts,
   row: Row,
-  sheet: Sheet,
-  above: Sheet | undefined,
+  sheet: PrintedSheet,
+  above: PrintedSheet | undefined,
   isDateNext: boolean,
 ): boolean {
   const isElsewhere = facts.town && sheet.town && !isSameTown(facts.town, sheet.town);
@@ -117,7 +117,7 @@ function opensSheet(
   return Boolean(isElsewhere || isNextTown || (facts.items.length === 0 && isNextVenue));
 }
 
-function addTo(sheet: Sheet, facts: RowFacts, row: Row, isScheduleNext: boolean): void {
+function addTo(sheet: PrintedSheet, facts: RowFacts, row: Row, isScheduleNext: boolean): void {
   if (sheet.days.length === 0) Object.assign(sheet, { days: facts.days, runsUntil: facts.runsUntil });
   if (row.isProse) return void sheet.told.push(...facts.items);
   const isBare =
@@ -142,7 +142,7 @@ function addTo(sheet: Sheet, facts: RowFacts, row: Row, isScheduleNext: boolean)
 }
 
 /** Groups rows by day: a date governs the rows under it. What stands above a date makes a sheet without days. */
-export function toSheets(all: Row[]): Sheet[] {
+export function toSheets(all: Row[]): PrintedSheet[] {
   const rows = all.filter(({ isAside }) => !isAside).map((row) => ({ row, facts: readRow(row) }));
   const marks = rows.filter(({ row, facts }) => !row.isProse && facts.days.length + facts.items.length > 0);
   let sheet = blankSheet();

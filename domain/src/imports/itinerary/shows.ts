@@ -1,4 +1,4 @@
-import type { DaySheet } from "./days";
+import type { PlacedSheet } from "./days";
 import { anItem, type Item } from "./entry";
 import { doubtsWhere } from "../doubts";
 import { typeOf } from "../language/eventTypes";
@@ -11,7 +11,7 @@ export type FileKind = { speaksOfShows: boolean; hasSchedules: boolean };
 const DOORS = /^doors?\b/i;
 
 /** The event that a date with a place or a town is by itself, as on a poster. Null if the line is not understood. */
-function headline(day: DaySheet, { speaksOfShows, hasSchedules }: FileKind): Item | null {
+function headline(day: PlacedSheet, { speaksOfShows, hasSchedules }: FileKind): Item | null {
   const { listing, town, venue, isListed } = day;
   const source = day.rows.map((row) => row.source).join("\n");
   // "Night Ferry @ Lido" is a band, and no journey.
@@ -87,7 +87,7 @@ function withActs(items: Item[]): Item[] {
 }
 
 /** A day's events: its schedule, or what its running text tells, or else the show that its head announces. */
-export function itemsOf(day: DaySheet, kind: FileKind): Item[] {
+export function itemsOf(day: PlacedSheet, kind: FileKind): Item[] {
   if (day.isCancelled || (day.isHeading && day.items.length === 0)) return [];
   const show = headline(day, kind);
   const timed = day.bareTimes.map((item) =>

@@ -1,7 +1,7 @@
 import type { Entry } from "./entry";
 import type { Located } from "./whereabouts";
 import type { Reason } from "../../schemas/doubt";
-import type { Place } from "../language/routes";
+import type { WrittenPlace } from "../language/routes";
 import { isSameTown, type Town } from "../language/towns";
 
 const THE_VENUE = /^(?:the )?(?:venue|theat(?:re|er)|공연장)$/i;
@@ -12,11 +12,12 @@ const AT_VENUE =
 
 type Usual = NonNullable<Entry["heading"]>;
 
-const inferred = (place: Place | null | undefined, doubt: Reason) => (place ? { ...place, doubt } : null);
+const inferred = (place: WrittenPlace | null | undefined, doubt: Reason) =>
+  place ? { ...place, doubt } : null;
 
 /** "Soundcheck" is at the venue, "Lobby call" at the hotel, and "Van from hotel to venue" goes between them. */
 function withPlaces(entry: Entry, { venue, hotel }: Usual): Entry {
-  const named = (place: Place | null) => {
+  const named = (place: WrittenPlace | null) => {
     const usual = THE_VENUE.test(place?.name ?? "")
       ? venue
       : THE_HOTEL.test(place?.name ?? "")
@@ -38,7 +39,7 @@ export function withUsualPlaces(located: Located[]): Located[] {
       entry.type === "hotel_checkin" && entry.start ? [[entry.date, index]] : [],
     ),
   );
-  let slept: { hotel: Place | null; town: Town } | undefined;
+  let slept: { hotel: WrittenPlace | null; town: Town } | undefined;
   return located.map((own, index) => {
     const {
       start,
@@ -47,7 +48,7 @@ export function withUsualPlaces(located: Located[]): Located[] {
     // A town that our table lacks has since been lent a zone, so only its name can be compared.
     const isStart = (other: Town | null) =>
       other && (other.timezone ? isSameTown(other, start) : other.name === (start.name ?? other.name));
-    const isHere = (place: Place | null | undefined) =>
+    const isHere = (place: WrittenPlace | null | undefined) =>
       place && (!town || [town, place.town].some(isStart)) ? place : null;
     const isBeforeCheckIn = index < (checkIns.get(date) ?? 0);
     const lastNight = isSameTown(slept?.town, start)

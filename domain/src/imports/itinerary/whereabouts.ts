@@ -1,4 +1,5 @@
 import type { Entry } from "./entry";
+import { groupedBy } from "../../review/grouped";
 import { DEPARTURE_WORDS } from "../language/eventTypes";
 import { regionsNamed } from "../language/regions";
 import { doubted, isSameTown, type Town, UNKNOWN_TOWN } from "../language/towns";
@@ -129,8 +130,7 @@ function returnHome(located: Located[]): void {
 
 /** Follows the tour from town to town. The entries must be in the order of their dates. */
 export function locate(entries: Entry[]): Located[] {
-  const days = new Map<string, Entry[]>();
-  for (const entry of entries) days.set(entry.date, [...(days.get(entry.date) ?? []), entry]);
+  const days = groupedBy(entries, ({ date }) => date);
   const located: Located[] = [];
   for (const day of days.values()) {
     const last = located.at(-1);

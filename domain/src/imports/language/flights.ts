@@ -1,5 +1,5 @@
 import { findTown } from "./findTown";
-import { ARROW, findRoute, type Place, type Route } from "./routes";
+import { ARROW, findRoute, type WrittenPlace, type Route } from "./routes";
 import { hasHangul, segmentsOf, tidy } from "./text";
 import { toTown, type Town, WELL_KNOWN } from "./towns";
 import { AIRPORT_WORDS } from "./vocabulary";
@@ -101,7 +101,7 @@ function townServed(name: string): Town | null {
 }
 
 /** One end of a flight. A city with several airports gives its zone, but no airport is chosen for it. */
-export function flightPlace(text: string, inKorean: boolean): Place | null {
+export function flightPlace(text: string, inKorean: boolean): WrittenPlace | null {
   const name = tidy(tidy(text.replace(TRAVEL_WORDS, "")).replace(/^(?:in|at) |;.*| (?:on|with|via) .*/g, ""));
   if (!name) return null;
   const town = townServed(name);

@@ -24,17 +24,17 @@ const LABELS = {
     "no|cap|capacity|tel|phone|email|contacts?|promoter|tickets?|admission|fee|price|duration|distance|boarding(time)?|wifi|weather|번호|연락처|담당자?|문의|주최|주관|인원|소요시간|탑승(시간|시각)",
 };
 
-export type Role = keyof typeof LABELS;
+export type LabelRole = keyof typeof LABELS;
 
 const PATTERNS = Object.entries(LABELS).map(
-  ([role, words]) => [role as Role, new RegExp(`^(?:${words})$`)] as const,
+  ([role, words]) => [role as LabelRole, new RegExp(`^(?:${words})$`)] as const,
 );
 
 /** A label without its case, spacing, bullet or number in a list. */
 const labelKey = (label: string): string =>
   label.toLowerCase().replace(/^(\d+|[가나다라마])[.)] |[^\p{L}\p{N}]/gu, "");
 
-export function roleOf(label: string): Role | null {
+export function roleOf(label: string): LabelRole | null {
   const key = labelKey(label);
   return PATTERNS.find(([, pattern]) => pattern.test(key))?.[0] ?? null;
 }

@@ -7,7 +7,7 @@ import { AIRPORT_WORDS, STATION_WORDS } from "./vocabulary";
 import type { Reason } from "../../schemas/doubt";
 
 /** `doubt` is that of its name. */
-export type Place = {
+export type WrittenPlace = {
   name: string | null;
   address: string | null;
   localAddress?: string | null;
@@ -49,7 +49,7 @@ export function findRoute(text: string): Route | null {
 }
 
 /** One end of a ride. It has a town if it is one, or a town's station: "Galleria Mall" and "Incheon Airport" have none. */
-export function groundPlace(text: string): Place | null {
+export function groundPlace(text: string): WrittenPlace | null {
   const name = openingPlace(text);
   if (!name) return null;
   const words = text.slice(Math.max(0, text.indexOf(name))).replace(/역(?![가-힣])/, " 역");

@@ -3,7 +3,7 @@ import type { Labelled, Statement } from "./statements";
 import { findDates, type FoundDate } from "../language/calendar";
 import { findDateMentions } from "../language/dateMentions";
 import { typeOf } from "../language/eventTypes";
-import type { Role } from "../language/labels";
+import type { LabelRole } from "../language/labels";
 import { hasDate, isProse, opensWithDate, opensWithTime } from "../language/sentences";
 import { blankedOut, hasWords, without } from "../language/text";
 import { findTimes, writesMilitaryTime } from "../language/times";
@@ -28,7 +28,7 @@ const TIMESTAMP = /\d:\d\d:(?!00)\d\d/;
 const MAIL_HEAD = /^(?:from|to|date|sent|(?:보낸 ?)?날짜) ?:/i;
 const MAIL_SUBJECT = /^(?:subject|제목) ?:/i;
 const MAIL_HEAD_LINES = 5;
-const DATELESS_ROLES: (Role | null)[] = ["notes", "address", "venue", "hotel", "other"];
+const DATELESS_ROLES: (LabelRole | null)[] = ["notes", "address", "venue", "hotel", "other"];
 const BEFORE_ANOTHER_DATE =
   /\b(?:by|was|since|originally|(?:rescheduled|moved|postponed) from|instead of|replaces|sale)\W*$/i;
 

@@ -7,11 +7,11 @@ import { splitListedDays, unfoldGrids } from "./severalDays";
 import { readTable } from "./table";
 import { joinWraps } from "./wraps";
 import { typeOf } from "../language/eventTypes";
-import { type Role, roleOf, splitAtColon } from "../language/labels";
+import { type LabelRole, roleOf, splitAtColon } from "../language/labels";
 import { hasTime, opensWithTime } from "../language/sentences";
 
 /** A value with its column's heading or its "Label:", if it has one. */
-export type Labelled = { label: string; role: Role | null; text: string };
+export type Labelled = { label: string; role: LabelRole | null; text: string };
 
 /** A line, or a table's row. The rules from here on need no positions, so any rows of cells can be read. */
 export type Statement = Pick<Line, "scanned" | "doubtfulWords" | "isUnclear"> & {

@@ -3,14 +3,14 @@ import { type Cell, heightOf, type Line, middleOf, textOf } from "./lines";
 import { spreadOverRows } from "./mergedCells";
 import { joinWrappedCells, type Placed, WRAP_PITCH } from "./wrappedCells";
 import { BARE_DAY, DOTTED_PAIR, findDateMentions } from "../language/dateMentions";
-import { opensWithLabel, type Role, roleOf } from "../language/labels";
+import { opensWithLabel, type LabelRole, roleOf } from "../language/labels";
 import { findTimes } from "../language/times";
 import { UNDECIDED } from "../language/vocabulary";
 
 /** `values` has a text for each column, and is null for a line that only stands among the table's rows. */
 export type TableLine = { line: Line; values: string[] | null };
 
-const MERGED_ROLES: (Role | null)[] = ["date", "city", "region", "venue", "place", "hotel"];
+const MERGED_ROLES: (LabelRole | null)[] = ["date", "city", "region", "venue", "place", "hotel"];
 
 const hasDate = (text: string) => findDateMentions(text, [DOTTED_PAIR, BARE_DAY]).length > 0;
 const middle = ({ line }: Placed) => middleOf(line);
@@ -41,7 +41,7 @@ function placeInColumns(header: Line, lines: Line[]): Placed[] {
   });
 }
 
-function isRow({ line, values }: Placed, roles: (Role | null)[]): boolean {
+function isRow({ line, values }: Placed, roles: (LabelRole | null)[]): boolean {
   if (line.cells.length < 2 || opensWithLabel(textOf(line))) return false;
   return values.some((value, index) => {
     const role = roles[index];

@@ -8,7 +8,7 @@ import { findStays } from "../confirmation/stays";
 import type { Entry } from "../itinerary/entry";
 import { datesOf } from "../itinerary/fields";
 import { findFlightNumber, findFlightRoute } from "../language/flights";
-import type { Place } from "../language/routes";
+import type { WrittenPlace } from "../language/routes";
 import { hasWords } from "../language/text";
 import { findTimes } from "../language/times";
 import { type Line, textOf } from "../layout/lines";
@@ -52,7 +52,7 @@ function journeyFields(pages: Line[][], around: string, wanted?: string | null):
   const journey = journeys.find(({ flightNumber }) => flightNumber === wanted) ?? journeys[0];
   const sources = rows.filter(({ isAside }) => !isAside).map(({ source }) => source.replaceAll("  ", "\t"));
   const route = sources.map(findFlightRoute).find(Boolean);
-  const nameOf = (place?: Place | null) => airportCodeIn(place?.name ?? null) ?? place?.name;
+  const nameOf = (place?: WrittenPlace | null) => airportCodeIn(place?.name ?? null) ?? place?.name;
   const [date] = rows.flatMap(datesOf);
   const timeTexts = [
     ...values(LABELS.departure),

@@ -3,14 +3,14 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { PageFinder } from "../../hooks/documents/useMyPage";
-import type { Position } from "../../hooks/documents/useViewerFrame";
+import type { ViewerPosition } from "../../hooks/documents/useViewerFrame";
 import { sizes } from "../../theme";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
-type Props = { finder: PageFinder; position: Position; onGoTo: (page: number) => void };
+type Props = { finder: PageFinder; position: ViewerPosition; onGoTo: (page: number) => void };
 
 /** Says whether the page on show is mine, and lets me say so. */
 export function MyPageBar({ finder, position: { page, pageCount }, onGoTo }: Props): ReactElement | null {

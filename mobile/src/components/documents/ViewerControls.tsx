@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
 import type { ToViewer } from "../../../frames/viewer/messages";
-import type { Position } from "../../hooks/documents/useViewerFrame";
+import type { ViewerPosition } from "../../hooks/documents/useViewerFrame";
 import { sizes } from "../../theme";
 import type { IconName } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
@@ -15,7 +15,7 @@ const ZOOM_STEP = 1.6;
 type Props = {
   testID: string;
   /** Null while no page can be seen. */
-  position: Position | null;
+  position: ViewerPosition | null;
   /** Null until the viewer has taken over. */
   send: ((message: ToViewer) => void) | null;
   onSearch: (() => void) | null;

@@ -1,5 +1,5 @@
 import type { AppKind } from "@lobbycall/domain/handoff/apps";
-import type { Offer } from "@lobbycall/domain/handoff/offers";
+import type { AppOffer } from "@lobbycall/domain/handoff/offers";
 import type { Place } from "@lobbycall/domain/handoff/place";
 import { Fragment, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -20,10 +20,10 @@ import { Tag, UnconfirmedTag } from "../ui/Tag";
 
 type Props = {
   place: Place;
-  groups: { kind: AppKind; offers: Offer[] }[];
-  failed?: Offer;
-  isRemembered: (offer: Offer) => boolean;
-  onChoose: (offer: Offer) => void;
+  groups: { kind: AppKind; offers: AppOffer[] }[];
+  failed?: AppOffer;
+  isRemembered: (offer: AppOffer) => boolean;
+  onChoose: (offer: AppOffer) => void;
   onShowDriver?: () => void;
   onClose: () => void;
 };

@@ -8,7 +8,7 @@ import type { Content } from "../../store/files/copies";
 import { showInViewer } from "../../utils/viewerPage";
 
 type Stage = "drawing" | "drawn" | "locked" | "wrongPassword" | "damaged";
-export type Position = { page: number; pageCount: number };
+export type ViewerPosition = { page: number; pageCount: number };
 
 /** The talk with the viewer page about one file. */
 export function useViewerFrame(name: string, content: Content | null, finder: PageFinder, pageCount = 1) {
@@ -16,7 +16,7 @@ export function useViewerFrame(name: string, content: Content | null, finder: Pa
   /** Where a page that the system has ended starts again. */
   const shownPage = useRef(finder.start);
   const [stage, setStage] = useState<Stage>("drawing");
-  const [position, setPosition] = useState<Position>({ page: finder.start ?? 1, pageCount });
+  const [position, setPosition] = useState<ViewerPosition>({ page: finder.start ?? 1, pageCount });
   const [hits, setHits] = useState<Hits | null>(null);
   const send = (message: ToViewer) => port.current?.send(message);
 

@@ -1,5 +1,5 @@
 import { type Platform as Target, queriedSchemes } from "@lobbycall/domain/handoff/apps";
-import type { Device } from "@lobbycall/domain/handoff/offers";
+import type { HandoffDevice } from "@lobbycall/domain/handoff/offers";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { Platform } from "react-native";
@@ -16,7 +16,7 @@ async function findInstalled(): Promise<string[]> {
 }
 
 /** This device, with the apps that it has. It asks again on coming back, perhaps from installing one. */
-export function useDevice(): Device {
+export function useDevice(): HandoffDevice {
   const { data = [], refetch } = useQuery({
     queryKey: ["installed apps"],
     queryFn: findInstalled,

@@ -1,4 +1,4 @@
-import { kindFor, type Offer, offersFor, type Purpose } from "@lobbycall/domain/handoff/offers";
+import { kindFor, type AppOffer, appOffersFor, type Purpose } from "@lobbycall/domain/handoff/offers";
 import { type Place, placeText, type Script } from "@lobbycall/domain/handoff/place";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -30,10 +30,10 @@ export function useHandoff(place: Place, onShowDriver?: () => void): Handoff {
   const say = useToast();
   const device = useDevice();
   const remembered = { maps: usePreference("mapsApps"), taxi: usePreference("taxiApps") };
-  const [asking, setAsking] = useState<{ purpose: Purpose; failed?: Offer } | null>(null);
+  const [asking, setAsking] = useState<{ purpose: Purpose; failed?: AppOffer } | null>(null);
   const country = place.country ?? "";
-  const offers = (purpose: Purpose) => offersFor(place, purpose, device);
-  const isRemembered = ({ app }: Offer) => remembered[app.kind][0][country] === app.id;
+  const offers = (purpose: Purpose) => appOffersFor(place, purpose, device);
+  const isRemembered = ({ app }: AppOffer) => remembered[app.kind][0][country] === app.id;
   const hasAddress = Boolean(place.address ?? place.localAddress);
 
   function report(text: string | null) {
@@ -49,7 +49,7 @@ export function useHandoff(place: Place, onShowDriver?: () => void): Handoff {
     else say(t("common.copyFailed"), { failed: true });
   }
 
-  async function handTo(offer: Offer, purpose: Purpose) {
+  async function handTo(offer: AppOffer, purpose: Purpose) {
     // A taxi app can open and ignore the destination, and we cannot tell when it does.
     if (offer.app.kind === "taxi")
       await copy(offer.script, t(hasAddress ? "handoff.copiedForTaxi" : "handoff.copiedName"));

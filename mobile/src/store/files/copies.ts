@@ -4,7 +4,7 @@ import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { isNameTag } from "./nameTags";
 import { namesOf, type OfflineFile, previewName, shownName, wholeCopies } from "./offlineFile";
 import type { Backend } from "../../../api/backend";
-import type { Transfer } from "../../../api/transfer";
+import type { TransferOptions } from "../../../api/transfer";
 import { Unreachable } from "../../../api/unreachable";
 import { logged } from "../../device/errorLog";
 import { StorageFull } from "../../sync/storageFull";
@@ -33,7 +33,7 @@ export function createFileCopies(fileStore: FileStore, sha256: Digest, backend: 
 
   async function fetch(
     document: TourDocument,
-    transfer: Transfer,
+    transfer: TransferOptions,
     part = shownPart(document),
   ): Promise<Content> {
     const content = await verified(
@@ -69,7 +69,7 @@ export function createFileCopies(fileStore: FileStore, sha256: Digest, backend: 
       return bytes && verified(bytes, file, shownPart(file));
     },
 
-    async save(document: TourDocument, localUri: string, transfer: Transfer): Promise<OfflineFile[]> {
+    async save(document: TourDocument, localUri: string, transfer: TransferOptions): Promise<OfflineFile[]> {
       const parts = [{ name: localUri, ...(await fetch(document, transfer, "file")) }];
       if (needsPreview(document.mimeType)) {
         parts.push({ name: previewName(localUri), ...(await fetch(document, { signal: transfer.signal })) });

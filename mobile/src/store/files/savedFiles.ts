@@ -2,7 +2,7 @@ import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
-import type { Transfer } from "../../../api/transfer";
+import type { TransferOptions } from "../../../api/transfer";
 import { Unreachable } from "../../../api/unreachable";
 import type { Bytes, FileStore } from "../../types/fileStore";
 import type { AppStore } from "../appStore";
@@ -176,7 +176,7 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
     },
 
     /** Fetches a document to look at, without saving it. */
-    async fetch(document: TourDocument, transfer: Transfer = {}): Promise<Content> {
+    async fetch(document: TourDocument, transfer: TransferOptions = {}): Promise<Content> {
       if (!canDownload(app.getState())) throw new Unreachable();
       return copies.fetch(document, transfer);
     },

@@ -23,7 +23,7 @@ const shareIn = ({ session, preferences }: AppState) =>
   session === "signedIn" ? preferences.locationShare : null;
 const storeShare = (app: AppStore, share: Share | null) => app.actions.setPreference("locationShare", share);
 
-/** An answer is about the share of when it was asked for, and must not undo a later one. */
+/** Does nothing if the share has changed while the server was being `asked` about it. */
 function replaceShare(app: AppStore, asked: Share, next: Share | null): void {
   if (storedShare(app) === asked) storeShare(app, next);
 }
@@ -75,7 +75,7 @@ export async function settleShare(app: AppStore): Promise<void> {
   const share = shareIn(app.getState());
   if (!share || (!share.isInDoubt && isRunning(share, app.now()))) return;
   if (share.isInDoubt) {
-    // A server that cannot say leaves it to the next position to find out.
+    // A server of release 1.0 lacks this route. If it holds no such share, it refuses the next position.
     const held = await locations.readMine().catch((error) => (isGone(error) ? share : Promise.reject(error)));
     replaceShare(
       app,

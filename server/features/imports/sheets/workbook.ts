@@ -71,7 +71,7 @@ function partOf(bytes: Buffer, path: string): string {
   return part ? strFromU8(part) : "";
 }
 
-/** What stands in each element of this name, with its attributes in front. None of those asked for can hold its like. */
+/** What stands in each element of this name, with its attributes in front. Only for elements that do not nest. */
 function elementsIn(xml: string, name: string): string[] {
   const [, ...elements] = xml.split(new RegExp(`<(?:\\w+:)?${name}(?=[\\s/>])`));
   const end = new RegExp(`</(?:\\w+:)?${name}>`);

@@ -18,7 +18,7 @@ const MOST_DAYS = 31;
 
 type Props = { itinerary: Itinerary; choice: DaysChoice; onChange: (changed: Partial<DaysChoice>) => void };
 
-export function SheetChoices({ itinerary: { tour, parties }, choice, onChange }: Props): ReactElement {
+export function DaySheetChoices({ itinerary: { tour, parties }, choice, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [wasTooLong, setTooLong] = useState(false);
   const { first, last, whose, isForVenue } = choice;
