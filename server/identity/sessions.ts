@@ -7,10 +7,11 @@ import { randomBytes } from "node:crypto";
 import { sha256 } from "./hash";
 import { endedSessions, sessions, users } from "./tables";
 import type { Context } from "../platform/context";
-import { inOverlappingBatches } from "../platform/db/batches";
+import { sharedLookUp } from "../platform/db/batches";
 import { toIso } from "../platform/db/columns";
 import type { Db } from "../platform/db/db";
-import { given, prepared } from "../platform/db/prepared";
+import { preparedList, selectJson } from "../platform/db/json";
+import { given } from "../platform/db/prepared";
 
 /** A session's last use is written down this rarely, so that reading a tour costs no write. */
 const USE_NOTED_EVERY_MS = HOUR;
@@ -51,17 +52,18 @@ export async function refusalOfToken(db: Db, token: string): Promise<Refusal> {
   return new Refusal(ended?.userId === null ? "account_deleted" : "unauthorized");
 }
 
-const sessionsByToken = prepared("sessions_by_token", (db) =>
-  db
-    .select({
-      tokenHash: sessions.tokenHash,
+const sessionsByToken = preparedList("sessions_by_token", (db) =>
+  selectJson(db, {
+    tokenHash: sessions.tokenHash,
+    lastUsedAt: sessions.lastUsedAt,
+    caller: {
       userId: sessions.userId,
       sessionId: sessions.id,
-      lastUsedAt: sessions.lastUsedAt,
       email: users.email,
       displayName: users.displayName,
       locale: users.locale,
-    })
+    },
+  })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(sql`${sessions.tokenHash} = any(${given("tokenHashes")})`),
@@ -71,16 +73,16 @@ export type FindCaller = (token: string) => Promise<Caller | null>;
 
 /** Requests of the same moment share one look-up. Nothing is cached, so signing out takes effect on every server at once. */
 export function createCallerFinder({ db, now }: Context): FindCaller {
-  const lookUp = inOverlappingBatches(async (tokenHashes: string[]) => {
+  const lookUp = sharedLookUp(async (tokenHashes: string[]) => {
     const rows = await sessionsByToken(db, { tokenHashes });
-    const byHash = new Map(rows.map(({ tokenHash, ...session }) => [tokenHash, session]));
+    const byHash = new Map(rows.map((row) => [row.tokenHash, row]));
     return tokenHashes.map((hash) => byHash.get(hash));
   });
 
   return async (token) => {
     const found = await lookUp(sha256(token));
     if (!found) return null;
-    const { lastUsedAt, ...caller } = found;
+    const { lastUsedAt, caller } = found;
     const idleMs = now() - Date.parse(lastUsedAt);
     if (idleMs >= SESSION_IDLE_MS) return null;
     if (idleMs >= USE_NOTED_EVERY_MS) {

@@ -3,21 +3,19 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 
 // One thread serves every tour, so work on a list that may be long is done a little at a time.
 
-const LONGEST_TURN_MS = 10;
+/** Another tour's save needs a turn for each of its statements, and so waits about ten times this. */
+const LONGEST_TURN_MS = 3;
 
-export function slicesOf<T>(items: T[], length = 250): T[][] {
+export function slicesOf<T>(items: T[], length = 100): T[][] {
   const count = Math.ceil(items.length / length);
   return Array.from({ length: count }, (_, index) => items.slice(index * length, (index + 1) * length));
 }
 
 /** The result lets other requests go on, whenever it is called after a long enough turn. */
-function startTurn(): () => Promise<void> {
+function startTurn(): () => Promise<unknown> | undefined {
   let began = performance.now();
-  return async () => {
-    if (performance.now() - began <= LONGEST_TURN_MS) return;
-    await nextTurn();
-    began = performance.now();
-  };
+  const beginNext = () => (began = performance.now());
+  return () => (performance.now() - began > LONGEST_TURN_MS ? nextTurn().then(beginNext) : undefined);
 }
 
 /** Works on one item after another, and lets other requests go on in between. */

@@ -1,18 +1,25 @@
 import { may, type Viewer } from "@lobbycall/domain/access/permissions";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 
 import { type MembershipRow, memberships } from "./members/tables";
 import { type TourRow, tours } from "./tables";
 import type { Db } from "../platform/db/db";
+import { asJson } from "../platform/db/json";
 import { given, prepared } from "../platform/db/prepared";
 
 /** A tour, and one active member's place in it. */
 export type Access = { tour: TourRow; viewer: Viewer & MembershipRow };
 
+/** As much of it as tells a member's cursor, and the badge of one of the crew. */
+export type BriefAccess = {
+  tour: TourRow;
+  viewer: Viewer & Pick<MembershipRow, "concernedAt" | "knownEntries">;
+};
+
 export const selectAccess = (db: Db, ...conditions: SQL[]) =>
   db
-    .select({ tour: tours, viewer: memberships })
+    .select({ tour: asJson(getTableColumns(tours)), viewer: asJson(getTableColumns(memberships)) })
     .from(tours)
     .innerJoin(memberships, eq(memberships.tourId, tours.id))
     .where(and(eq(memberships.status, "active"), ...conditions));
@@ -46,6 +53,6 @@ export async function lockAccess(tx: Db, userId: string, tourId: string): Promis
 }
 
 /** A promoter's cursor stands still while only other people's events change. */
-export function cursorOf({ tour, viewer }: Access): string {
+export function cursorOf({ tour, viewer }: BriefAccess): string {
   return may(viewer.role, "seeEverything") ? tour.cursor : viewer.concernedAt;
 }

@@ -100,12 +100,14 @@ test("a crew that reads the tour at one moment shares one text of it, and each g
   const t = await planTour(server);
   const crew = [t.owner, await t.join("editor"), await t.join("member")];
   await t.addEvent({ notes: "로비 집합 🚌 ".repeat(200) });
+  // The record of its calls keeps the text from being collected, should one request end before the next begins.
+  vi.spyOn(FinalizationRegistry.prototype, "register");
   const stringify = vi.spyOn(JSON, "stringify");
   const answers = await Promise.all(
     crew.map((person) => person.send("GET", t.path, undefined, { "accept-encoding": "br, gzip" })),
   );
-  const texts = stringify.mock.calls.filter(([value]) => value?.[0]?.legId).length;
-  stringify.mockRestore();
+  const texts = stringify.mock.calls.filter(([value]) => value?.legId).length;
+  vi.restoreAllMocks();
 
   expect(texts).toBe(1);
   const reads = answers.map(({ bytes }) => JSON.parse(String(gunzipSync(bytes))));

@@ -5,7 +5,6 @@ import type { FastifyReply } from "fastify";
 import * as z from "zod";
 
 import { type Hold, holdForNews } from "./hold";
-import { createUpToDateCheck } from "./upToDate";
 import type { Routes } from "../../platform/http/routes";
 import { sendJson } from "../../platform/http/sharedJson";
 import { tourParams } from "../../tour/params";
@@ -23,9 +22,7 @@ const readQuery = z.object({
 });
 
 export const readingRoutes: Routes<ContextWithWaker> = async (app, ctx) => {
-  const { db, waker } = ctx;
   const readTour = createTourReader(ctx);
-  const ifUpToDate = createUpToDateCheck(db);
   const holds = new Set<Hold>();
   let isStopping = false;
 
@@ -52,6 +49,8 @@ export const readingRoutes: Routes<ContextWithWaker> = async (app, ctx) => {
     "/tours/:tourId",
     {
       compress: false,
+      // No browser can open this as a page, for lack of the token, and a page's headers are as long as a delta.
+      helmet: false,
       schema: {
         summary: "Read a tour, or what changed in it",
         params: tourParams,
@@ -60,12 +59,9 @@ export const readingRoutes: Routes<ContextWithWaker> = async (app, ctx) => {
       },
     },
     async ({ caller, params: { tourId }, query: { since, wait } }, reply) => {
-      async function read(earlier?: Answer): Promise<Answer> {
-        const known =
-          wait > 0 && !earlier && since && (await ifUpToDate({ tourId, userId: caller.userId, since }));
-        return known || readTour(tourId, { caller, since, earlier, response: reply.raw });
-      }
-      const answer = wait > 0 && !isStopping ? held(reply, holdForNews(waker, tourId, read), wait) : read();
+      const read = (earlier?: Answer) => readTour(tourId, { caller, since, earlier, response: reply.raw });
+      const answer =
+        wait > 0 && !isStopping ? held(reply, holdForNews(ctx.waker, tourId, read), wait) : read();
       const { body } = await answer;
       // Past the response schema: the queries select by it, and checking each record would take as long as they do.
       return sendJson(reply, body);

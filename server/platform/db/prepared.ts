@@ -2,17 +2,18 @@ import { type Column, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { alias, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 
 import type { Db } from "./db";
-import { mapGivingWay, slicesOf } from "../longLists";
+import { mapGivingWay } from "../longLists";
 
-const ROWS_PER_INSERT = 500;
+const CHARACTERS_PER_INSERT = 500_000;
 
-type Values = Record<string, unknown>;
+export type Values = Record<string, unknown>;
 type Statement<Result> = { execute(values: Values): Promise<Result> };
+export type Preparable<Result> = { prepare(name: string): Statement<Result> };
 
 /** A query that is built and planned once for each connection, and not on every request. */
 export function prepared<Result>(
   name: string,
-  build: (db: Db) => { prepare(name: string): Statement<Result> },
+  build: (db: Db) => Preparable<Result>,
 ): (db: Db, values: Values) => Promise<Result> {
   const statements = new WeakMap<Db, Statement<Result>>();
   return (db, values) => {
@@ -33,32 +34,35 @@ export function givenRow<Key extends string>(columns: Record<Key, Column>): Reco
   ) as Record<Key, SQL>;
 }
 
-/**
- * Inserts any number of rows in sets, by a prepared statement that is given a list of values for each column.
- * With `primaryKey`, a row replaces the one that has its key.
- */
+/** Inserts the rows of a JSON list. */
+export function insertJson(db: Db, table: PgTable, rows: SQL) {
+  const columns = Object.entries(getTableColumns(table)).map(
+    ([key, column]) => `"${key}" ${column.getSQLType()}`,
+  );
+  return db
+    .insert(table)
+    .select(sql`select * from json_to_recordset(${rows}) as given(${sql.raw(columns.join())})`);
+}
+
+/** Inserts any number of rows, in sets. With `primaryKey`, a row replaces the one that has its key. */
 export function preparedInsert<Table extends PgTable>(
   name: string,
   table: Table,
   primaryKey?: PgColumn[],
 ): (db: Db, rows: Table["$inferSelect"][]) => Promise<void> {
-  const columns = Object.entries<Column>(getTableColumns(table));
-  const lists = columns.map(([key, column]) => sql`${given(key)}::${sql.raw(column.getSQLType())}[]`);
   const statement = prepared<unknown>(name, (db) => {
-    const insert = db.insert<PgTable>(table).select(sql`select * from unnest(${sql.join(lists, sql`, `)})`);
+    const insert = insertJson(db, table, given("rows"));
     const set = getTableColumns(alias<PgTable, string>(table, "excluded"));
     return primaryKey ? insert.onConflictDoUpdate({ target: primaryKey, set }) : insert;
   });
 
-  function insertSet(db: Db, rows: Values[]): Promise<unknown> {
-    const values = columns.map(([key, column]) => [
-      key,
-      rows.map((row) => (row[key] === null ? null : column.mapToDriverValue(row[key]))),
-    ]);
-    return statement(db, Object.fromEntries(values));
-  }
-
-  return async (db, rows: Values[]) => {
-    await mapGivingWay(slicesOf(rows, ROWS_PER_INSERT), (slice) => insertSet(db, slice));
+  return async (db, rows) => {
+    let unsent = "";
+    await mapGivingWay(rows, async (row, index) => {
+      unsent += (unsent && ",") + JSON.stringify(row);
+      if (unsent.length < CHARACTERS_PER_INSERT && index < rows.length - 1) return;
+      await statement(db, { rows: `[${unsent}]` });
+      unsent = "";
+    });
   };
 }

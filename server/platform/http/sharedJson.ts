@@ -6,7 +6,7 @@ import { promisify } from "node:util";
 import { constants, crc32, deflateRaw, deflateRawSync } from "node:zlib";
 import pLimit from "p-limit";
 
-import { mapGivingWay, slicesOf } from "../longLists";
+import { mapGivingWay } from "../longLists";
 
 /** Less than this fits in one packet either way. */
 const GZIP_FROM_BYTES = 1000;
@@ -22,8 +22,8 @@ export type JsonBody = { opening: JsonPart; ending: JsonPart };
 
 const sizeOf = (pieces: Buffer[]) => pieces.reduce((size, piece) => size + piece.length, 0);
 
-function slicesIn(value: unknown): Iterable<unknown[]> | AsyncIterable<unknown[]> | null {
-  if (Array.isArray(value)) return slicesOf(value);
+function slicesIn(value: unknown): unknown[][] | AsyncIterable<unknown[]> | null {
+  if (Array.isArray(value)) return value.length > 1 ? [value] : null;
   return Symbol.asyncIterator in Object(value) ? (value as AsyncIterable<unknown[]>) : null;
 }
 
@@ -36,12 +36,14 @@ async function writePart(start: string, fields: object, end: string): Promise<Js
     if (!slices) continue;
     let comma = "";
     for await (const slice of slices) {
-      text += comma + JSON.stringify(slice).slice(1, -1);
-      comma = ",";
-      if (text.length < CHARACTERS_PER_PIECE) continue;
-      pieces.push(Buffer.from(text));
-      text = "";
-      await nextTurn();
+      for (const record of slice) {
+        text += comma + JSON.stringify(record);
+        comma = ",";
+        if (text.length < CHARACTERS_PER_PIECE) continue;
+        pieces.push(Buffer.from(text));
+        text = "";
+        await nextTurn();
+      }
     }
     text += "]";
   }
@@ -49,7 +51,7 @@ async function writePart(start: string, fields: object, end: string): Promise<Js
   return { pieces, bytes: sizeOf(pieces) };
 }
 
-// Each needs at least one field, and none that is undefined. A list may come in slices, of which none is empty.
+// Each needs at least one field, and none that is undefined. A list may come in slices.
 export const writeOpening = (fields: object) => writePart("{", fields, ",");
 export const writeEnding = (fields: object) => writePart("", fields, "}");
 
@@ -60,7 +62,14 @@ const LAST_BLOCK = deflateRawSync("");
 /** Leaves two of Node's four threads to files. */
 const onAnotherThread = pLimit(2);
 
+/** A block that is not compressed: its type, its length, and that length's complement (RFC 1951). */
+function stored(piece: Buffer): Buffer {
+  return Buffer.concat([Buffer.from([0, piece.length, 0, ~piece.length, 0xff]), piece]);
+}
+
 function deflate(piece: Buffer): Buffer | Promise<Buffer> {
+  // Such as a reader's own badge: it would hardly shrink, and starting zlib takes 256 kB.
+  if (piece.length <= 0xff) return stored(piece);
   if (piece.length < SHORT_BYTES) return deflateRawSync(piece, FLUSHED);
   return onAnotherThread(() => promisify(deflateRaw)(piece, FLUSHED));
 }

@@ -11,7 +11,7 @@ import type { Settings } from "../settings";
 /** The build names such a file by its content, so it never changes. */
 const HASHED_NAME = /[0-9a-f]{32}/;
 
-/** Serves the web build in `folder`, and puts the security headers on every answer, the API's too. */
+/** Serves the web build in `folder`, and puts the security headers on the API's answers too. */
 export async function serveWeb(
   app: FastifyInstance,
   folder: string,

@@ -8,10 +8,10 @@ import type { BatchTerms } from "@lobbycall/domain/schemas/batch";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { randomUUID } from "node:crypto";
 
-import { deletedAmong, documentsOfEvents, restorablesAmong, takenAmong, unattachedAmong } from "./queries";
+import { deletedAmong, eventsWithDocuments, restorablesAmong, takenAmong, unattachedAmong } from "./queries";
 import type { Db } from "../../platform/db/db";
 import type { DocumentRow } from "../documents/tables";
-import { countEvents, stampedEvents, stampedEventsInLegs, stampedEventsOfParties } from "../events/queries";
+import { countEvents, eventIdsInLegs, eventIdsOfParties } from "../events/queries";
 import { allStampedLegs, stampedLegs } from "../legs/queries";
 import { listPeople } from "../members/queries";
 import { allStampedParties } from "../parties/queries";
@@ -55,11 +55,13 @@ export async function loadWorkspace(
   // A leg's events go with it, and decide whether a promoter may know of it.
   const openedLegs = ofLegs.filter(({ action }) => action === "delete" || !may(viewer.role, "seeEverything"));
 
-  const events = [
-    ...(await find(stampedEvents, [...idsOf(ofEvents), ...restoredIds])),
-    ...(await find(stampedEventsInLegs, idsOf(openedLegs))),
-    ...(await find(stampedEventsOfParties, idsOf(ofParties))),
-  ];
+  const eventIds = new Set([
+    ...idsOf(ofEvents),
+    ...restoredIds,
+    ...(await find(eventIdsInLegs, idsOf(openedLegs))),
+    ...(await find(eventIdsOfParties, idsOf(ofParties))),
+  ]);
+  const { events, attached } = await eventsWithDocuments(tx, { tourId, ids: [...eventIds] });
   const needsParties =
     ofParties.length + partyIds.length + restoredIds.length > 0 ||
     events.some(({ record }) => record.partyIds.length > 0);
@@ -78,12 +80,8 @@ export async function loadWorkspace(
   const maybeDeleted = [...unknownIds, ...unknownLegIds, ...unknownPartyIds, ...restoredIds];
 
   const restorables = await find(restorablesAmong, [...restoredIds, ...unknownPartyIds]);
-  const eventIds = events.map(({ record }) => record.id);
   const detachedIds = restorables.flatMap(({ documentIds }) => documentIds);
-  const documentRows = [
-    ...(await find(documentsOfEvents, eventIds)),
-    ...(await find(unattachedAmong, detachedIds)),
-  ];
+  const documentRows = [...attached, ...(await find(unattachedAmong, detachedIds))];
   const needsPeople =
     needsParties || steps.some((step) => step.action !== "save" || step.fields.includes("connectedUserIds"));
 

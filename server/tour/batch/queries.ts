@@ -1,9 +1,13 @@
-import { and, isNull, ne, or, sql } from "drizzle-orm";
+import { and, getTableColumns, isNull, ne, or, sql } from "drizzle-orm";
 
 import { users } from "../../identity/tables";
+import type { Db } from "../../platform/db/db";
+import { asList, preparedList, selectJson } from "../../platform/db/json";
 import { given, prepared } from "../../platform/db/prepared";
+import { mapGivingWay, slicesOf } from "../../platform/longLists";
 import { alsoInTour, areRecords, inTour, isAnyOf } from "../conditions";
 import { documents } from "../documents/tables";
+import { selectStampedSlice } from "../events/queries";
 import { STORED_KINDS, type StoredKind } from "../kinds";
 import { restorables, tombstones } from "../tables";
 
@@ -37,12 +41,23 @@ export const restorablesAmong = prepared("restorables_among", (db) =>
     .where(and(inTour(restorables), or(isAnyOf(restorables.id, IDS), ne(restorables.kind, "events")))),
 );
 
-export const documentsOfEvents = prepared("documents_of_events", (db) =>
-  db
-    .select()
+const sliceWithDocuments = preparedList("event_slice_with_documents", (db) => {
+  const attached = selectJson(db, getTableColumns(documents))
     .from(documents)
-    .where(and(inTour(documents), isAnyOf(documents.eventId, IDS))),
-);
+    .where(and(inTour(documents), isAnyOf(documents.eventId, IDS)));
+  const lists = { events: asList(selectStampedSlice(db)), attached: asList(attached) };
+  return selectJson(db, lists).from(sql`(select) once`);
+});
+
+export async function eventsWithDocuments(db: Db, { tourId, ids }: { tourId: string; ids: string[] }) {
+  const slices = (
+    await mapGivingWay(slicesOf(ids), (slice) => sliceWithDocuments(db, { tourId, ids: slice }))
+  ).flat();
+  return {
+    events: slices.flatMap(({ events }) => events),
+    attached: slices.flatMap(({ attached }) => attached),
+  };
+}
 
 export const unattachedAmong = prepared("unattached_among", (db) =>
   db

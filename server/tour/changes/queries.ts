@@ -33,8 +33,9 @@ import {
 import { changes } from "./tables";
 import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
+import { preparedList, selectJson } from "../../platform/db/json";
 import { given, prepared } from "../../platform/db/prepared";
-import { alsoInTour, inTour, THE_BEGINNING } from "../conditions";
+import { alsoInTour, changedSince, inTour, THE_BEGINNING } from "../conditions";
 import { documents } from "../documents/tables";
 import { eventConnections } from "../events/tables";
 
@@ -116,15 +117,14 @@ function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined,
       .where(isAsked(db))
       .orderBy(desc(changes.changedAt));
   const entries = (db: Db, condition?: SQL) =>
-    db
-      .select({ ...ENTRY_COLUMNS, reason })
+    selectJson(db, { ...ENTRY_COLUMNS, reason })
       .from(changes)
       .where(and(isAsked(db), condition))
       .orderBy(desc(changes.changedAt), asc(changes.position));
 
   return {
     newest: prepared(`${name}_newest`, (db) => times(db).limit(1)),
-    page: prepared(`${name}_page`, (db) => {
+    page: preparedList(`${name}_page`, (db) => {
       // The page runs on to the end of the save that fills it.
       const lastSave = times(db)
         .limit(1)
@@ -133,13 +133,15 @@ function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined,
         ENTRIES_AT_ONCE,
       );
     }),
-    restOfSave: prepared(`${name}_rest_of_save`, (db) =>
+    restOfSave: preparedList(`${name}_rest_of_save`, (db) =>
       entries(db, eq(changes.changedAt, given("savedAt")))
         .limit(ENTRIES_AT_ONCE)
         .offset(sql.placeholder("known")),
     ),
-    marking: prepared(`${name}_marking`, (db) => entries(db, isStillMarking).limit(LIMITS.changesPerPage)),
-    cancelling: prepared(`${name}_cancelling`, (db) => entries(db, isAboutCancelling)),
+    marking: preparedList(`${name}_marking`, (db) =>
+      entries(db, isStillMarking).limit(LIMITS.changesPerPage),
+    ),
+    cancelling: preparedList(`${name}_cancelling`, (db) => entries(db, isAboutCancelling)),
     byOthers: prepared(`${name}_by_others`, (db) =>
       db
         .select({ count: count() })
@@ -178,6 +180,13 @@ function queriesFor({ promoterId, eventId, since }: Scope & ChangesQuery) {
   if (promoterId && since && !eventId) return PROMOTER.news;
   return (promoterId ? PROMOTER : CREW)[eventId ? "event" : "tour"];
 }
+
+/** The crew's, oldest first as in the index, so that the first few cost no more after a large save. */
+export const selectEntriesSince = (db: Db) =>
+  selectJson(db, ENTRY_COLUMNS)
+    .from(changes)
+    .where(changedSince(changes))
+    .orderBy(changes.changedAt, changes.position);
 
 /** The newest page of the entries made after `since` and before `before`. */
 export async function readChanges(db: Db, asked: Scope & ChangesQuery): Promise<ChangesPage> {

@@ -8,16 +8,15 @@ import { and, eq } from "drizzle-orm";
 import { type DocumentRow, documents } from "./tables";
 import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
-import { prepared } from "../../platform/db/prepared";
+import { selectJson } from "../../platform/db/json";
 import { type Access, requireAccess } from "../access";
 import { changedSince } from "../conditions";
 import { findEvent } from "../events/queries";
 
 export const DOCUMENT_COLUMNS = recordColumns(documents, documentSchema);
 
-export const documentsSince = prepared("documents_since", (db) =>
-  db.select(DOCUMENT_COLUMNS).from(documents).where(changedSince(documents)),
-);
+export const selectDocumentsSince = (db: Db) =>
+  selectJson(db, DOCUMENT_COLUMNS).from(documents).where(changedSince(documents));
 
 /** To someone who may not see it, a document does not exist. */
 export async function requireDocument(

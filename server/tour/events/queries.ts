@@ -5,6 +5,7 @@ import { and, type AnyColumn, count, eq, type SQL, sql } from "drizzle-orm";
 import { eventConnections, events } from "./tables";
 import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
+import { preparedList, selectJson } from "../../platform/db/json";
 import { given, prepared } from "../../platform/db/prepared";
 import { mapGivingWay, slicesOf } from "../../platform/longLists";
 import { alsoInTour, areRecords, changedSince, inTour, isAnyOf } from "../conditions";
@@ -14,7 +15,6 @@ const EVENT_COLUMNS = recordColumns(events, eventSchema);
 type Values = { tourId: string } & Record<string, unknown>;
 type Condition = (db: Db) => SQL | undefined;
 
-const selectStamped = (db: Db) => db.select({ record: EVENT_COLUMNS, stamps: events.stamps }).from(events);
 const selectIds = (db: Db, condition?: SQL) => db.select({ id: events.id }).from(events).where(condition);
 const idsOf = (rows: { id: string }[]) => rows.map(({ id }) => id);
 
@@ -31,11 +31,15 @@ function prepareIds(name: string, condition: Condition) {
   return (db: Db, values: Values) => query(db, values).then(idsOf);
 }
 
-const eventSlice = prepared("event_slice", (db) =>
-  db.select(EVENT_COLUMNS).from(events).where(areRecords(events)).orderBy(AS_ASKED),
-);
-const stampedSlice = prepared("stamped_event_slice", (db) =>
-  selectStamped(db).where(areRecords(events)).orderBy(AS_ASKED),
+export const selectStampedSlice = (db: Db) =>
+  selectJson(db, { record: EVENT_COLUMNS, stamps: events.stamps })
+    .from(events)
+    .where(areRecords(events))
+    .orderBy(AS_ASKED);
+
+const stampedSlice = preparedList("stamped_event_slice", selectStampedSlice);
+const eventSlice = preparedList("event_slice", (db) =>
+  selectJson(db, EVENT_COLUMNS).from(events).where(areRecords(events)).orderBy(AS_ASKED),
 );
 
 export async function* readEventSlices(
@@ -53,27 +57,9 @@ export async function stampedEvents(
   return (await mapGivingWay(slicesOf(ids), (slice) => stampedSlice(db, { tourId, ids: slice }))).flat();
 }
 
-function prepareStamped(name: string, condition: Condition) {
-  const findIds = prepareIds(name, condition);
-  return async (db: Db, values: Values) => stampedEvents(db, { ...values, ids: await findIds(db, values) });
-}
-
-export const FEW_EVENTS = 50;
-
-const firstEventsSince = prepared("first_events_since", (db) =>
-  db
-    .select(EVENT_COLUMNS)
-    .from(events)
-    .where(changedSince(events))
-    .orderBy(events.changedAt)
-    .limit(FEW_EVENTS + 1),
-);
-
-/** Null if they are many. Nearly every delta has few, and so takes one query in place of two. */
-export async function fewEventsSince(db: Db, values: Values): Promise<TourEvent[] | null> {
-  const found = await firstEventsSince(db, values);
-  return found.length > FEW_EVENTS ? null : found;
-}
+/** In the order of its index, so that the first few cost no more in a large tour. */
+export const selectEventsSince = (db: Db) =>
+  selectJson(db, EVENT_COLUMNS).from(events).where(changedSince(events)).orderBy(events.changedAt);
 
 export const eventIdsSince = prepareIds("event_ids_since", () => changedSince(events));
 export const connectedEventIds = prepareIds("connected_event_ids", areConnected);
@@ -88,8 +74,12 @@ export const connectedEventIdsSince = prepareIds("connected_event_ids_since", (d
   return and(changedSince(events), sql`${connection} is not null`);
 });
 
-export const stampedEventsInLegs = prepareStamped("event_ids_in_legs", areInLegs);
-export const stampedEventsOfParties = prepareStamped("event_ids_of_parties", areOfParties);
+export const eventIdsInLegs = prepareIds("event_ids_in_legs", areInLegs);
+export const eventIdsOfParties = prepareIds("event_ids_of_parties", areOfParties);
+
+export async function stampedEventsOfParties(db: Db, values: Values): Promise<Stamped<TourEvent>[]> {
+  return stampedEvents(db, { ...values, ids: await eventIdsOfParties(db, values) });
+}
 
 export async function findStampedEvents(
   db: Db,

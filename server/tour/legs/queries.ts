@@ -4,13 +4,12 @@ import { areRecords, changedSince, inTour } from "../conditions";
 import { legs } from "./tables";
 import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
+import { selectJson } from "../../platform/db/json";
 import { prepared } from "../../platform/db/prepared";
 
 export const LEG_COLUMNS = recordColumns(legs, legSchema);
 
-export const legsSince = prepared("legs_since", (db) =>
-  db.select(LEG_COLUMNS).from(legs).where(changedSince(legs)),
-);
+export const selectLegsSince = (db: Db) => selectJson(db, LEG_COLUMNS).from(legs).where(changedSince(legs));
 
 const selectStamped = (db: Db) => db.select({ record: LEG_COLUMNS, stamps: legs.stamps }).from(legs);
 

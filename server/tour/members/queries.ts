@@ -4,6 +4,7 @@ import { and, eq, gt, ne, or, sql } from "drizzle-orm";
 import { memberships } from "./tables";
 import { users } from "../../identity/tables";
 import type { Db } from "../../platform/db/db";
+import { preparedList, selectJson } from "../../platform/db/json";
 import { given, prepared } from "../../platform/db/prepared";
 import { inTour } from "../conditions";
 
@@ -14,24 +15,23 @@ const details = { job: memberships.job, phone: memberships.phone, ticketName: me
 const email = sql<string | null>`coalesce(${users.email}, ${memberships.invitedEmail})`;
 
 const selectMembers = (db: Db) =>
-  db
-    .select({
-      record: {
-        tourId,
-        userId,
-        role,
-        status,
-        displayName: users.displayName,
-        email,
-        ...details,
-        invitedAt,
-        seenAt,
-        seenEvents: memberships.seenEvents,
-        formerIds,
-      },
-      changedAt,
-      seenChangedAt,
-    })
+  selectJson(db, {
+    record: {
+      tourId,
+      userId,
+      role,
+      status,
+      displayName: users.displayName,
+      email,
+      ...details,
+      invitedAt,
+      seenAt,
+      seenEvents: memberships.seenEvents,
+      formerIds,
+    },
+    changedAt,
+    seenChangedAt,
+  })
     .from(memberships)
     .leftJoin(users, eq(users.id, userId));
 
@@ -40,11 +40,12 @@ const isPresent = ne(status, "removed");
 export const isMembership = (tour: string, user: string) => and(eq(tourId, tour), eq(userId, user));
 
 /** Removed members too. */
-export const membersSince = prepared("members_since", (db) =>
+export const selectMembersSince = (db: Db) =>
   selectMembers(db).where(
     and(inTour(memberships), or(gt(changedAt, given("since")), gt(seenChangedAt, given("since")))),
-  ),
-);
+  );
+
+export const membersSince = preparedList("members_since", selectMembersSince);
 
 /** Everyone who is or was in the tour, in brief. */
 export const listPeople = prepared("list_people", (db) =>
@@ -57,12 +58,12 @@ export const listPeople = prepared("list_people", (db) =>
 /** Someone invited or active. */
 export async function findMember(db: Db, tour: string, user: string): Promise<Member | undefined> {
   const [found] = await selectMembers(db).where(and(isMembership(tour, user), isPresent));
-  return found?.record;
+  return found?.json.record;
 }
 
 export async function findMemberByEmail(db: Db, tour: string, address: string): Promise<Member | undefined> {
   const [found] = await selectMembers(db).where(and(eq(tourId, tour), eq(email, address), isPresent));
-  return found?.record;
+  return found?.json.record;
 }
 
 export async function promoterIds(db: Db, tour: string): Promise<string[]> {

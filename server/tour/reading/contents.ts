@@ -7,14 +7,13 @@ import { listsOf } from "@lobbycall/domain/tours/kinds";
 import { and } from "drizzle-orm";
 
 import { hasChanged, type News } from "./news";
-import { countBadge } from "./promoterBadges";
 import { mayViewHaveChanged, readPromoterView } from "./promoterView";
 import { toTour } from "./tourAsSeen";
 import type { Db } from "../../platform/db/db";
 import { prepared } from "../../platform/db/prepared";
-import { type Access, cursorOf } from "../access";
+import { type Access, type BriefAccess, cursorOf } from "../access";
 import { readChanges, readEarlierChanges } from "../changes/queries";
-import { countUnseen } from "../changes/unseen";
+import { countUnseenByCrew, countUnseenByPromoter } from "../changes/unseen";
 import { changedSince, THE_BEGINNING } from "../conditions";
 import { DOCUMENT_COLUMNS } from "../documents/queries";
 import { documents } from "../documents/tables";
@@ -29,15 +28,11 @@ import { partiesSince } from "../parties/queries";
 import type { Part } from "../tables";
 
 /** A tour's read before it is turned into text. The events and `shared` are the same for many readers. */
-export type Contents = {
-  eventIds: string[];
-  fewEvents?: News["fewEvents"];
-  /** The entries after the cursor exceed a page. */
-  more: boolean;
-} & (
-  | { shared: News["lists"]; own: Omit<TourRead, "events" | keyof News["lists"]> }
-  | { shared: null; own: Omit<TourRead, "events"> }
-);
+export type Contents = Pick<News, "eventIds" | "events" | "more"> &
+  (
+    | { shared: News["lists"]; own: Omit<TourRead, "events" | keyof News["lists"]> }
+    | { shared: null; own: Omit<TourRead, "events"> }
+  );
 
 const connectedDocumentsSince = prepared("connected_documents_since", (db) =>
   db
@@ -46,7 +41,7 @@ const connectedDocumentsSince = prepared("connected_documents_since", (db) =>
     .where(and(changedSince(documents), isConnected(db, documents.eventId))),
 );
 
-export function emptyContents(cursor: string, unseenChanges: number): Contents {
+function emptyContents(cursor: string, unseenChanges: number): Contents {
   const { events: _, ...lists } = listsOf(() => []);
   const entries = { changes: [], earlierChanges: [], unseenChanges };
   const own = { cursor, full: false, tour: null, ...lists, ...entries, removed: [] };
@@ -54,8 +49,8 @@ export function emptyContents(cursor: string, unseenChanges: number): Contents {
 }
 
 export function hasNews({ eventIds, shared, own }: Contents): boolean {
-  const lists = [eventIds, ...Object.values({ ...shared, ...own })].filter(Array.isArray);
-  return own.full || own.tour !== null || lists.some((list) => list.length > 0);
+  const fields = [eventIds, ...Object.values(shared ?? {}), ...Object.values(own)];
+  return own.full || own.tour !== null || fields.some((field) => Array.isArray(field) && field.length > 0);
 }
 
 // Below, `since` is null for a full read.
@@ -73,14 +68,9 @@ function newMembers(viewer: Viewer, rows: MemberRow[], since: string | null): Me
   return newRecords(dated, since);
 }
 
-export async function crewContents(
-  db: Db,
-  access: Access,
-  since: string | null,
-  news: News,
-): Promise<Contents> {
+export function crewContents(access: BriefAccess, since: string | null, news: News): Contents {
   const { tour, viewer } = access;
-  const { lists, eventIds, fewEvents, deletedIds, more } = news;
+  const { lists, eventIds, events, removed, more } = news;
   const members = newMembers(viewer, news.members, since);
   const goneIds = members.filter(({ status }) => status === "removed").map(({ userId }) => userId);
   const own = {
@@ -88,10 +78,10 @@ export async function crewContents(
     full: since === null,
     tour: hasChanged(tour, "tour", since) ? toTour(access) : null,
     members: visibleMembers(viewer, members, []),
-    unseenChanges: await countUnseen(db, access),
-    removed: since === null ? [] : [...deletedIds, ...goneIds],
+    unseenChanges: countUnseenByCrew(access),
+    removed: since === null ? [] : [...removed.map(({ id }) => id), ...goneIds],
   };
-  return { eventIds, fewEvents, shared: lists, own, more };
+  return { eventIds, events, shared: lists, own, more };
 }
 
 async function partiesOfPromoter(
@@ -107,8 +97,8 @@ async function partiesOfPromoter(
 export async function promoterContents(db: Db, access: Access, since: string | null): Promise<Contents> {
   const { tour, viewer } = access;
   const cursor = cursorOf(access);
-  if (since !== null && since >= cursor)
-    return emptyContents(cursor, await countBadge(db, access, since, { changes: [], more: false }));
+  const unseenChanges = await countUnseenByPromoter(db, access);
+  if (since !== null && since >= cursor) return emptyContents(cursor, unseenChanges);
 
   const scope = { tourId: tour.id, userId: viewer.userId, promoterId: viewer.userId };
   const values = { ...scope, since: since ?? THE_BEGINNING };
@@ -129,7 +119,7 @@ export async function promoterContents(db: Db, access: Access, since: string | n
     documents: has("documents") ? await connectedDocumentsSince(db, values) : [],
     changes,
     earlierChanges: since ? [] : await readEarlierChanges(db, scope, changes, cursor),
-    unseenChanges: await countBadge(db, access, since, { changes, more }),
+    unseenChanges,
     removed: [],
   };
   const eventIds = await (since ? connectedEventIdsSince : connectedEventIds)(db, values);

@@ -11,14 +11,15 @@ import { writes } from "../tables";
 export const CURSORS_KEPT_MS = 30 * DAY;
 
 /** Of a cursor that this database has not issued, there is no telling what changed after it. */
-export type CursorStanding = { isIssued: boolean; wentBackTo?: string };
+type CursorStanding = { isIssued: boolean; wentBackTo?: string };
 
-const issuedCursor = prepared("issued_cursor", (db) =>
+export const selectIssuedCursor = (db: Db) =>
   db
     .select({ tourId: writes.tourId })
     .from(writes)
-    .where(and(inTour(writes), eq(writes.cursor, given("since")))),
-);
+    .where(and(inTour(writes), eq(writes.cursor, given("since"))));
+
+const issuedCursor = prepared("issued_cursor", selectIssuedCursor);
 
 export async function judgeCursor(
   db: Db,

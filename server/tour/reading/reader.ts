@@ -1,33 +1,25 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { sql } from "drizzle-orm";
-import type { ServerResponse } from "node:http";
 
-import { type Answer, writeAnswer } from "./answers";
+import { type Answer, type Question, withinRoom, writeAnswer } from "./answers";
 import { type Contents, crewContents, promoterContents } from "./contents";
-import { type CursorStanding, judgeCursor } from "./cursors";
-import { type News, readNews } from "./news";
-import type { Caller } from "../../identity/sessions";
+import { judgeCursor } from "./cursors";
+import { readNews, SHORT_LIST } from "./news";
+import { createShortReader } from "./shortAnswers";
 import { sessions } from "../../identity/tables";
 import type { Context } from "../../platform/context";
 import { inBatches } from "../../platform/db/batches";
 import type { Db } from "../../platform/db/db";
 import { given, prepared } from "../../platform/db/prepared";
-import { buildInTurn, hasRoom, holdUntilSent, isLarge } from "../../platform/http/inFlight";
+import { buildInTurn, hasRoom } from "../../platform/http/inFlight";
 import { mapGivingWay } from "../../platform/longLists";
+import { oncePerKey } from "../../platform/oncePerKey";
 import { type Access, accessOfMany, cursorOf } from "../access";
-import { FEW_EVENTS } from "../events/queries";
+import type { TourRow } from "../tables";
 
 /** An answer of a larger tour, if it is full or has more than a few events, waits for its turn to be built. */
 const SMALL_TOUR_BYTES = 256 * 1024;
-
-export type Question = {
-  caller: Caller;
-  since?: string;
-  /** The answer without news that a held request has waited on. The caller's session may have ended meanwhile. */
-  earlier?: Answer;
-  response: ServerResponse;
-};
 
 /** In place of an answer that has to wait. Its memory counts against the tour's owner. */
 type Postponed = { ownerId: string };
@@ -40,53 +32,37 @@ const liveSessions = prepared("live_sessions", (db) =>
     .where(sql`${sessions.id} = any(${given("ids")})`),
 );
 
-function cached<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value): Value {
-  const value = cache.get(key) ?? make();
-  cache.set(key, value);
-  return value;
-}
-
 /** Reads one moment of one tour for any number of members. Those at the same cursor share their look-ups. */
-function readerOf({ db, now, hasTurn }: Moment) {
-  const news = new Map<string | null, Promise<News>>();
-  const ofPromoters = new Map<string, Promise<Contents>>();
-  const standings = new Map<string, Promise<CursorStanding>>();
+function readerOf({ db, now, hasTurn }: Moment, tour: TourRow) {
+  const newsSince = oncePerKey((since: string | null) => readNews(db, tour, since));
+  const ofPromoter = oncePerKey((access: Access) =>
+    oncePerKey((since: string | null) => promoterContents(db, access, since)),
+  );
+  const standingOf = oncePerKey((since: string) => judgeCursor(db, tour.id, since, now));
 
   async function contentsOf(access: Access, since: string | null): Promise<Contents> {
-    const { tour, viewer } = access;
-    if (may(viewer.role, "seeEverything"))
-      return crewContents(db, access, since, await cached(news, since, () => readNews(db, tour, since)));
-    return cached(ofPromoters, `${viewer.userId} ${since}`, () => promoterContents(db, access, since));
+    if (!may(access.viewer.role, "seeEverything")) return ofPromoter(access)(since);
+    return crewContents(access, since, await newsSince(since));
   }
 
   async function read(access: Access, since: string | null, wentBackTo?: string): Promise<Answer | null> {
-    const { tour } = access;
     const mayBeLong = tour.sizeBytes < SMALL_TOUR_BYTES || (hasTurn && hasRoom(tour.ownerId));
     if (since === null && !mayBeLong) return null;
     const contents = await contentsOf(access, since);
     if (contents.more && since !== null) return read(access, null);
-    if (contents.eventIds.length > FEW_EVENTS && !mayBeLong) return null;
+    if (contents.eventIds.length > SHORT_LIST && !mayBeLong) return null;
     return writeAnswer(db, tour, since, contents, wentBackTo);
   }
 
   async function catchUp(access: Access, { since, earlier }: Question): Promise<Answer | null> {
     if (earlier?.cursor === cursorOf(access)) return earlier;
     if (!since || since === cursorOf(access)) return read(access, since ?? null);
-    const { isIssued, wentBackTo } = await cached(standings, since, () =>
-      judgeCursor(db, access.tour.id, since, now),
-    );
+    const { isIssued, wentBackTo } = await standingOf(since);
     return read(access, isIssued && since >= access.viewer.resetAt ? since : null, wentBackTo);
   }
 
-  return async (access: Access, question: Question): Promise<Answer | Postponed> => {
-    const { ownerId } = access.tour;
-    const hadRoom = hasRoom(ownerId);
-    const answer = await catchUp(access, question);
-    const parts = answer ? Object.values(answer.body) : [];
-    if (!answer || (!hadRoom && parts.some(isLarge))) return { ownerId };
-    holdUntilSent(question.response, ownerId, parts);
-    return answer;
-  };
+  return async (access: Access, question: Question): Promise<Answer | Postponed> =>
+    (await withinRoom(tour, question.response, () => catchUp(access, question))) ?? { ownerId: tour.ownerId };
 }
 
 async function answerAll(moment: Moment, tourId: string, questions: Question[]) {
@@ -96,11 +72,11 @@ async function answerAll(moment: Moment, tourId: string, questions: Question[]) 
   const ids = questions.filter(({ earlier }) => earlier).map(({ caller }) => caller.sessionId);
   const live = new Set(ids.length > 0 ? (await liveSessions(db, { ids })).map(({ id }) => id) : []);
 
-  const read = readerOf(moment);
+  const read = granted[0] && readerOf(moment, granted[0].tour);
   return mapGivingWay(questions, async (question) => {
     const access = accessByUser.get(question.caller.userId);
     if (question.earlier && !live.has(question.caller.sessionId)) return new Refusal("unauthorized");
-    return access ? read(access, question) : new Refusal("not_found");
+    return access && read ? read(access, question) : new Refusal("not_found");
   });
 }
 
@@ -115,13 +91,15 @@ export function createTourReader({
   const answerTogether = (tourId: string, questions: Question[], hasTurn = false) =>
     db.snapshot((snapshot) => answerAll({ db: snapshot, now: now(), hasTurn }, tourId, questions));
 
+  const askIfShort = createShortReader(db);
   const askAtOnce = inBatches<Question, Answer | Postponed>(answerTogether);
   const askInTurn = inBatches<Question & Postponed, Answer | Postponed>((tourId, questions) =>
     buildInTurn(questions[0]?.ownerId ?? tourId, () => answerTogether(tourId, questions, true)),
   );
 
   return async (tourId, question) => {
-    let answer = await askAtOnce(tourId, question);
+    const short = question.since ? await askIfShort(tourId, question) : null;
+    let answer = short ?? (await askAtOnce(tourId, question));
     while ("ownerId" in answer) answer = await askInTurn(tourId, { ...question, ...answer });
     return answer;
   };

@@ -4,14 +4,14 @@ import { asc, eq } from "drizzle-orm";
 
 import type { Db } from "../../platform/db/db";
 import { given, prepared } from "../../platform/db/prepared";
-import { type Access, cursorOf, selectAccess } from "../access";
+import { type Access, type BriefAccess, cursorOf, selectAccess } from "../access";
 import { memberships } from "../members/tables";
 import { tours } from "../tables";
 import { readPromoterView } from "./promoterView";
 
 type Summary = Pick<Tour, "startDate" | "endDate" | "memberCount">;
 
-export function toTour({ tour, viewer }: Access, summary?: Summary): Tour {
+export function toTour({ tour, viewer }: BriefAccess, summary?: Summary): Tour {
   return tourSchema.parse({ ...tour, ...summary, role: viewer.role });
 }
 

@@ -1,13 +1,14 @@
 import { and, eq, getTableColumns, or, sql } from "drizzle-orm";
 
-import { given, givenRow, prepared } from "../../platform/db/prepared";
+import { given, givenRow, insertJson, prepared } from "../../platform/db/prepared";
+import { changes } from "../changes/tables";
 import { memberships } from "../members/tables";
 import { tours, writes } from "../tables";
 import { wakeReaders } from "../waker";
 
 /**
- * Issues a write's cursor, notes whom it concerns, moves the tour on and wakes its readers.
- * It is one statement, since every save waits for all four.
+ * Issues a write's cursor, adds its entries, notes whom it concerns, moves the tour on and wakes its readers.
+ * It is one statement, since every save waits for all five.
  */
 export const publish = prepared("publish_write", (db) => {
   const cursor = given("cursor");
@@ -16,6 +17,7 @@ export const publish = prepared("publish_write", (db) => {
   const isPromoterIn = (ids: string) => sql`(${role} = 'promoter' and ${userId} = any(${given(ids)}))`;
 
   const issued = db.insert(writes).values(givenRow(getTableColumns(writes)));
+  const logged = insertJson(db, changes, given("entries"));
   const told = db
     .update(memberships)
     .set({
@@ -25,7 +27,7 @@ export const publish = prepared("publish_write", (db) => {
     })
     .where(and(eq(memberships.tourId, given("tourId")), or(isAuthor, isPromoterIn("concerned"))));
   return db
-    .with(db.$with("issued").as(issued), db.$with("told").as(told))
+    .with(db.$with("issued").as(issued), db.$with("logged").as(logged), db.$with("told").as(told))
     .update(tours)
     .set({
       cursor,

@@ -19,6 +19,9 @@ import { type Part, tombstones, type TourRow, tours, type writes } from "../tabl
 
 export type Receipt = Pick<typeof writes.$inferSelect, "conflicts" | "results">;
 
+/** These go along with `publish`, and only the rest take statements of their own. */
+const FIRST_ENTRIES = 20;
+
 const insertEntries = preparedInsert("insert_entries", changes);
 const insertTombstones = preparedInsert("insert_tombstones", tombstones);
 
@@ -167,7 +170,7 @@ export class TourWrite {
       position,
       tellPromoters,
     }));
-    await insertEntries(tx, entries);
+    await insertEntries(tx, entries.slice(FIRST_ENTRIES));
     const changedParts = Object.fromEntries([...this.#parts].map((part) => [part, cursor]));
     await publish(tx, {
       editId: null,
@@ -178,6 +181,7 @@ export class TourWrite {
       userId: this.save.author?.userId ?? null,
       cursor,
       partsChangedAt: { ...tour.partsChangedAt, ...changedParts },
+      entries: JSON.stringify(entries.slice(0, FIRST_ENTRIES)),
       newEntries: entries.length,
       entryCount: this.entryCount,
       sizeBytes: Math.max(tour.sizeBytes + this.#growth, 0),

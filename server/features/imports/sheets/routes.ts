@@ -43,7 +43,7 @@ async function checkSheetFile({ sizeBytes, read }: ByteSource): Promise<SheetTas
 async function readTour(db: Db, caller: Caller, tourId: string, use: "sheet" | "export"): Promise<KnownTour> {
   const access = await requireAccess(db, caller.userId, tourId);
   const contents = may(access.viewer.role, "seeEverything")
-    ? await crewContents(db, access, null, await readNews(db, access.tour, null))
+    ? crewContents(access, null, await readNews(db, access.tour, null))
     : await promoterContents(db, access, null);
   const { legs, parties } = contents.shared === null ? contents.own : contents.shared;
   const events = [];
