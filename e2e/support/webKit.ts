@@ -14,7 +14,7 @@ const PICTURES = inRoot("screens/webkit");
 const FIND_SHOWN = `
   const found = document.evaluate(arguments[0], document, null, XPathResult.ORDERED_NODE_SNAPSHOT_TYPE);
   const all = Array.from({ length: found.snapshotLength }, (_, index) => found.snapshotItem(index));
-  return all.findLast((each) => each.getClientRects().length > 0) ?? null;`;
+  return all.findLast((each) => each.checkVisibility()) ?? null;`;
 
 /** A tap on a sheet that is still sliding in would land beside its button. */
 const IS_STILL = `

@@ -52,6 +52,32 @@
       #root:empty {
         background: url(/generated/icons/logo.svg) center / 96px no-repeat;
       }
+      .screen {
+        display: flex;
+        flex-direction: column;
+        position: absolute;
+        inset: 0;
+        contain: strict;
+      }
+      .covered {
+        content-visibility: hidden;
+      }
+      @supports not (content-visibility: hidden) {
+        .covered {
+          display: none;
+        }
+      }
+      .glyph {
+        display: inline-block;
+        position: relative;
+        flex: none;
+        width: 1em;
+        height: 1em;
+        font: 1em/1 ionicons;
+        letter-spacing: 0;
+        -webkit-user-select: none;
+        user-select: none;
+      }
       textarea {
         field-sizing: content;
       }
@@ -70,5 +96,10 @@
     <div id="root"></div>
     <!-- Down here, the font does not hold up the first paint. -->
     <link rel="stylesheet" href="/generated/fonts/pretendard.css" />
+    <script>
+      // These letters arrive while the app's script does. Otherwise the first screen is laid out again for them.
+      // If they fail, the system's font takes their place.
+      document.fonts.load("1em Pretendard", "Today 05:40 · → ’").catch(() => {});
+    </script>
   </body>
 </html>

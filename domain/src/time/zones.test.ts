@@ -1,4 +1,6 @@
 import fc from "fast-check";
+import packed from "moment-timezone/data/packed/latest.json" with { type: "json" };
+import moment from "moment-timezone/moment-timezone.js";
 import { describe, expect, test } from "vitest";
 
 import { daysBetween, HOUR, MINUTE, shiftDate } from "./dates";
@@ -97,6 +99,18 @@ describe("the list of zones", () => {
       "Asia/Calcutta",
     ]);
     expect(["", "Seoul", "KST", "constructor", "__proto__"].map(findZone)).toEqual(Array(5).fill(null));
+  });
+
+  test("knows every name that the library does with all its data loaded, and gives it the same rules", () => {
+    const summer = Date.parse("2027-07-01T00:00Z");
+    const names = [
+      ...packed.zones.map((zone) => zone.split("|")[0]),
+      ...packed.links.map((link) => link.split("|")[1]),
+    ];
+    const ours = names.map((name) => [findZone(name), 0 - offsetMinutes(summer, name)]);
+    moment.tz.load(packed);
+    expect([...names].sort()).toEqual(moment.tz.names());
+    expect(ours).toEqual(names.map((name) => [name, 0 + moment.tz.zone(name).utcOffset(summer)]));
   });
 
   test("counts offsets east of Greenwich as positive", () => {

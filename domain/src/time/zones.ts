@@ -1,5 +1,6 @@
-import moment from "moment-timezone";
 import places from "moment-timezone/data/meta/latest.json" with { type: "json" };
+import packed from "moment-timezone/data/packed/latest.json" with { type: "json" };
+import moment from "moment-timezone/moment-timezone.js";
 
 import { DAY, MINUTE } from "./dates";
 
@@ -9,21 +10,40 @@ import { DAY, MINUTE } from "./dates";
 const ZONES: Record<string, { countries: string[] }> = places.zones;
 const COUNTRIES: Record<string, { zones: string[] }> = places.countries;
 
+const keyOf = (name: string) => name.toLowerCase().replaceAll("/", "_");
+
+/** Rules are packed as "Asia/Seoul|LMT KST…", and a link as "Asia/Seoul|ROK". */
+const PACKED = new Map<string, { name: string; rules: string }>();
+for (const zone of packed.zones) {
+  const name = zone.slice(0, zone.indexOf("|"));
+  PACKED.set(keyOf(name), { name, rules: zone.slice(name.length) });
+}
+for (const link of packed.links) {
+  const [target = "", name = ""] = link.split("|");
+  const rules = PACKED.get(keyOf(target))?.rules;
+  if (rules) PACKED.set(keyOf(name), { name, rules });
+}
+
 const knownRules = new Map<string, moment.MomentZone>();
 
-function rulesOf(zone: string): moment.MomentZone {
-  const rules = knownRules.get(zone) ?? moment.tz.zone(zone);
+/** The library gets each zone when it is first needed, since reading all 600 would hold up a launch. */
+function loadRules(zone: string): moment.MomentZone {
+  const found = PACKED.get(keyOf(zone));
+  if (found) moment.tz.add(found.name + found.rules);
+  const rules = found && moment.tz.zone(found.name);
   if (!rules) throw new RangeError(`Unknown time zone: ${zone}`);
   knownRules.set(zone, rules);
   return rules;
 }
+
+const rulesOf = (zone: string) => knownRules.get(zone) ?? loadRules(zone);
 
 const readWallClock = (local: string) => Date.parse(`${local}:00Z`);
 const writeWallClock = (wallClock: number) => new Date(wallClock).toISOString().slice(0, 16);
 
 /** The zone's name as it is properly spelled, or null if there is no such zone. */
 export function findZone(name: string): string | null {
-  return moment.tz.zone(name.trim())?.name ?? null;
+  return PACKED.get(keyOf(name.trim()))?.name ?? null;
 }
 
 /** East of Greenwich is positive. */

@@ -12,9 +12,10 @@ z.config({ jitless: true });
 addEventListener("error", ({ error }) => logError("uncaught", error));
 addEventListener("unhandledrejection", ({ reason }) => logError("uncaught", reason));
 
-// The fonts arrive while the stored tour is read. Otherwise the first screen is laid out again for each of them.
-Ionicons.loadFont().catch(logged("loading the icons"));
-document.fonts.load("1em Pretendard", "Today 05:40 · → ’").catch(logged("loading the font"));
+// The icons arrive while the stored tour is read. Otherwise the first screen is laid out again for them.
+const icons = new FontFace("ionicons", `url("${Ionicons.font.ionicons}")`, { display: "block" });
+document.fonts.add(icons);
+icons.load().catch(logged("loading the icons"));
 
 // Browsers offer a service worker only on https and localhost, and may refuse one; the app then needs the network to start.
 if (!__DEV__ && "serviceWorker" in navigator) keepAppOffline().catch(logged("keeping the app offline"));

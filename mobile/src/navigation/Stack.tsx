@@ -5,6 +5,7 @@ import { enableScreens } from "react-native-screens";
 import { LaterScreen } from "./LaterScreen";
 import { withErrorBoundary } from "./ScreenErrorBoundary";
 import { isWebPage } from "../device/build";
+import { Coverable, COVERING } from "../device/Coverable";
 import { DriverScreen } from "../screens/DriverScreen";
 import { EventScreen } from "../screens/EventScreen";
 import { ViewerScreen } from "../screens/ViewerScreen";
@@ -15,11 +16,13 @@ if (isWebPage) enableScreens();
 
 export const Stack = createNativeStackNavigator<StackRoutes>();
 
-const OPTIONS = { headerShown: false };
+const OPTIONS = { headerShown: false, ...COVERING };
+
+const layOutScreen = (screen: { children: ReactNode }) => <Coverable>{withErrorBoundary(screen)}</Coverable>;
 
 export function ScreenStack({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={OPTIONS} screenLayout={withErrorBoundary}>
+    <Stack.Navigator screenOptions={OPTIONS} screenLayout={layOutScreen}>
       {children}
     </Stack.Navigator>
   );

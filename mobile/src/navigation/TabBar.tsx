@@ -1,10 +1,11 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import { LinearGradient } from "expo-linear-gradient";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { Icon } from "../components/ui/Icon";
+import { memoPressable } from "../components/ui/memoPressable";
 import { useTabBarOffset } from "../components/ui/Screen";
 import { Text } from "../components/ui/Text";
 import { Touchable } from "../components/ui/Touchable";
@@ -20,42 +21,46 @@ const ICONS = {
   Settings: "settings",
 } as const;
 
-export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
+type TabProps = { name: keyof TabRoutes; isOpen: boolean; onPress: () => void };
+
+// The navigator draws its bar again at every step, even one within a screen, such as turning the day.
+const Tab = memoPressable(function Tab({ name, isOpen, onPress }: TabProps): ReactElement {
   const { t } = useTranslation();
+  const color = isOpen ? "primary" : "muted";
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isOpen}
+      testID={`tab-${name.toLowerCase()}`}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      <Icon name={isOpen ? ICONS[name] : `${ICONS[name]}-outline`} size={23} color={color} />
+      <Text font={isOpen ? "tag" : "caption"} color={color} numberOfLines={1} allowFontScaling={false}>
+        {t(`common.tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+});
+
+const Fade = memo(function Fade(): ReactElement {
   const { clear, ground } = usePalette();
+  return <LinearGradient colors={[clear, ground]} locations={[0, 0.3]} style={StyleSheet.absoluteFill} />;
+});
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement {
   const offset = useTabBarOffset();
   return (
     <View role="navigation" style={[styles.dock, { paddingBottom: offset }]}>
-      <LinearGradient colors={[clear, ground]} locations={[0, 0.3]} style={StyleSheet.absoluteFill} />
+      <Fade />
       <View role="tablist" style={styles.bar}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
-          const isOpen = index === state.index;
-          const color = isOpen ? "primary" : "muted";
           const open = () => {
             const press = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
             if (!press.defaultPrevented) navigation.navigate(name);
           };
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={isOpen}
-              testID={`tab-${name.toLowerCase()}`}
-              onPress={open}
-              style={styles.tab}
-            >
-              <Icon name={isOpen ? ICONS[name] : `${ICONS[name]}-outline`} size={23} color={color} />
-              <Text
-                font={isOpen ? "tag" : "caption"}
-                color={color}
-                numberOfLines={1}
-                allowFontScaling={false}
-              >
-                {t(`common.tabs.${name}`)}
-              </Text>
-            </Touchable>
-          );
+          return <Tab key={name} name={name} isOpen={index === state.index} onPress={open} />;
         })}
       </View>
     </View>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
 
 type Props = ViewProps & { gap?: number; grow?: boolean };
 type RowProps = Props & {
@@ -7,6 +7,12 @@ type RowProps = Props & {
   spread?: boolean;
   align?: "center" | "top" | "baseline" | "stretch";
 };
+
+const gapStyles: Record<number, ViewStyle> = {};
+
+/** In a browser a sheet's style becomes a class once, while a plain object is converted at every render. */
+const gapsOf = (gap: number) =>
+  (gapStyles[gap] ??= StyleSheet.create({ gaps: { rowGap: gap, columnGap: gap } }).gaps);
 
 export function Row({
   gap = 8,
@@ -18,13 +24,11 @@ export function Row({
   ...props
 }: RowProps): ReactElement {
   const options = [grow && styles.grow, wrap && styles.wrap, spread && styles.spread];
-  return (
-    <View style={[styles.row, styles[align], { rowGap: gap, columnGap: gap }, options, style]} {...props} />
-  );
+  return <View style={[styles.row, styles[align], gapsOf(gap), options, style]} {...props} />;
 }
 
 export function Column({ gap = 0, grow, style, ...props }: Props): ReactElement {
-  return <View style={[{ gap }, grow && styles.grow, style]} {...props} />;
+  return <View style={[gap > 0 && gapsOf(gap), grow && styles.grow, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({
