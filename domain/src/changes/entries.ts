@@ -28,8 +28,13 @@ type About = Pick<TourEvent, "id" | "tourId" | "title" | "date" | "type">;
 type Values = Pick<ChangeEntry, "field" | "oldValue" | "newValue">;
 
 /** A pin's entry is about two fields. */
+const PIN_FIELDS = {
+  pin: fieldsWhere("entry", "pin"),
+  destinationPin: fieldsWhere("entry", "destinationPin"),
+};
+
 function fieldsBehind(entry: EditedField): EventField[] {
-  return entry === "pin" || entry === "destinationPin" ? fieldsWhere("entry", entry) : [entry];
+  return entry === "pin" || entry === "destinationPin" ? PIN_FIELDS[entry] : [entry];
 }
 
 export function textOf(event: EventFields, entry: EditedField): string | null {
@@ -59,6 +64,7 @@ export function changedFields(before: EventFields, after: EventFields): EditedFi
   const differs = (field: EventField) =>
     !(field === "endTimezone" && keepsEndZone) && !isSame(valueIn(before, field), valueIn(after, field));
   const writesEntry = (field: EventField) => {
+    if (before[field] === after[field]) return false;
     // Without a start to tell of the new day, the date has to.
     const toldBy = field === "date" && after.startLocal === null ? null : EVENT_FIELDS[field].toldBy;
     return differs(field) && !(toldBy && differs(toldBy));

@@ -67,11 +67,16 @@ export function zonesOfDay(date: string, { legs, events }: Pick<PlannedTour, "le
   return [...new Set(zones)];
 }
 
+/** Whether it is a journey on that date, which leads into another zone. */
+export function crossesZonesOn(date: string, event: EventFields): boolean {
+  if (!isJourney(event.type) || event.cancelled || endZone(event) === event.timezone) return false;
+  return [event.date, event.startLocal, event.endLocal].some((day) => day?.startsWith(date));
+}
+
 /** The timed journeys of a date that lead into another zone, the earliest first. */
 function crossingsOn(date: string, events: EventFields[]) {
   return events
-    .filter((event) => isJourney(event.type) && !event.cancelled && endZone(event) !== event.timezone)
-    .filter((event) => [event.date, event.startLocal, event.endLocal].some((day) => day?.startsWith(date)))
+    .filter((event) => crossesZonesOn(date, event))
     .flatMap((event) => {
       const start = startInstant(event);
       if (start === null) return [];

@@ -78,6 +78,15 @@ function withKeys(item: Visit): Keyed<Visit> {
   };
 }
 
+function mergeVisits(first: Visit, second: Visit): Visit {
+  const [nearer, farther] = first.daysAway <= second.daysAway ? [first, second] : [second, first];
+  return {
+    ...nearer,
+    localAddress: nearer.localAddress ?? farther.localAddress,
+    pin: nearer.pin ?? farther.pin,
+  };
+}
+
 /** Each of the tour's places once, nearest to `date` first. */
 export function placesUsed(
   date: string,
@@ -97,18 +106,20 @@ export function placesUsed(
     const lastDate = event.endLocal ? dateOf(event.endLocal) : (stayEnd ?? event.date);
     const daysAway = Math.max(0, daysUntil(event.date), -daysUntil(lastDate));
     for (const end of ENDS) {
-      const { name, address, ...more } = enteredAt(end, event);
+      const fields = END_FIELDS[end];
+      const name = event[fields.name];
       if (name === null) continue;
-      const timezone = end === "start" ? event.timezone : endZone(event);
-      const visit = { name, address, ...more, timezone, daysAway };
-      const key = `${name}\n${address}`;
-      const known = visits.get(key) ?? visit;
-      const [nearer, farther] = known.daysAway <= daysAway ? [known, visit] : [visit, known];
-      visits.set(key, {
-        ...nearer,
-        localAddress: nearer.localAddress ?? farther.localAddress,
-        pin: nearer.pin ?? farther.pin,
-      });
+      const visit = {
+        name,
+        address: event[fields.address],
+        localAddress: event[fields.localAddress],
+        pin: pinAt(end, event),
+        timezone: end === "start" ? event.timezone : endZone(event),
+        daysAway,
+      };
+      const key = `${name}\n${visit.address}`;
+      const known = visits.get(key);
+      visits.set(key, known ? mergeVisits(known, visit) : visit);
     }
   }
   const addressed = new Set([...visits.values()].filter(({ address }) => address).map(({ name }) => name));

@@ -1,5 +1,5 @@
 import type { EventFormValues, FormAction, FormContext } from "./formValues";
-import { isWithinLeg, legsAround, type PlannedLeg, zonesAt, zonesOfDay } from "./plan";
+import { crossesZonesOn, isWithinLeg, legsAround, type PlannedLeg, zonesAt, zonesOfDay } from "./plan";
 import { startDateOf } from "./retime";
 import { isSamePlace } from "./samePlace";
 import { promoterIdsOf } from "../crew/nobody";
@@ -66,7 +66,8 @@ function zonesOfTour(values: EventFormValues, { opened, isNew, tour }: FormConte
     people.length === 0 || others.length === 0 || others.some((id) => people.includes(id));
   const events = tour.events
     .filter(
-      (event) => isJourney(event.type) && !isItself(event) && event.flightStatus?.status !== "cancelled",
+      (event) =>
+        crossesZonesOn(date, event) && !isItself(event) && event.flightStatus?.status !== "cancelled",
     )
     .filter((event) => sharesPeople(travellersOf(event)));
   const zones = zonesAt(values, { legs: tour.legs, events });

@@ -35,7 +35,8 @@ export function previewEvent(
   current: TourEvent | null,
   queued: Queued<EventEdit>,
 ): TourEvent | null {
-  const legTimezone = copy.legs.find((leg) => leg.id === queued.edit.set.legId)?.timezone;
+  const { legId } = queued.edit.set;
+  const legTimezone = legId && copy.legs.find((leg) => leg.id === legId)?.timezone;
   const edit = { ...queued.edit, promoterIds: promoterIdsOf(copy.members ?? []) };
   return unlessRefused(() => editEvent({ ...unopposed(copy, current, queued), edit, legTimezone }), current);
 }

@@ -27,11 +27,20 @@ function remedyFor(transfer: Transfer, formerWait: number | undefined, editedIds
   return { id: event.id, event, ...move, isTickedAtFirst: !isEdited && !isFlight(event) };
 }
 
+/** The offers and the warnings both ask, and an answer takes three passes over the tour. */
+const known = new WeakMap<PlannedSave, MissedJourney[]>();
+
 /**
  * The journeys that a save leaves starting before their people have arrived. That includes the van which was to meet
  * a flight, when the flight is put back so far that it has not even left by then.
  */
 export function missedJourneys(save: PlannedSave): MissedJourney[] {
+  const missed = known.get(save) ?? findMissed(save);
+  known.set(save, missed);
+  return missed;
+}
+
+function findMissed(save: PlannedSave): MissedJourney[] {
   const edited = save.events.filter(
     ({ before, after }) =>
       isJourney(after.type) && DECIDING_FIELDS.some((field) => !isSame(before?.[field], after[field])),
@@ -71,7 +80,7 @@ export function missedJourneys(save: PlannedSave): MissedJourney[] {
 
 /** One for each event. Where a bus waits for two flights, it is the longer wait. */
 export function remediesOf(save: PlannedSave): Proposal[] {
-  const worstLast = missedJourneys(save).sort((a, b) => waitOf(b) - waitOf(a));
+  const worstLast = [...missedJourneys(save)].sort((a, b) => waitOf(b) - waitOf(a));
   const remedies = [...new Map(worstLast.map(({ remedy }) => [remedy.id, remedy])).values()];
   return save.isSelection ? remedies.map((remedy) => ({ ...remedy, isTickedAtFirst: false })) : remedies;
 }

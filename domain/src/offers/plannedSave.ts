@@ -33,6 +33,7 @@ export function revisionOf(event: TourEvent, set: Partial<EventFields>): EventRe
 
 /** Each event stays one revision, however many proposals change it. */
 export function withProposals(save: PlannedSave, accepted: Proposal[]): PlannedSave {
+  if (accepted.length === 0) return save;
   const revisions = new Map(save.events.map((revision) => [revision.id, revision]));
   for (const { id, event, set } of accepted) {
     const { before, after } = revisions.get(id) ?? { before: event, after: event };

@@ -21,7 +21,7 @@ const SEARCHED = [
 /** Kept from one typed letter to the next, and through a save of any other event. */
 const knownKeys = new WeakMap<TourEvent, string>();
 
-function keyOf(event: TourEvent): string {
+export function searchKeyOf(event: TourEvent): string {
   const key = knownKeys.get(event) ?? searchKey(SEARCHED.map((field) => event[field]).join(" "));
   knownKeys.set(event, key);
   return key;
@@ -37,7 +37,7 @@ export function whichAreFound(tour: Itinerary, typed: string, party?: Party): (e
     ...tour.parties.map(({ id, name }) => [id, searchKey(name)] as const),
   ]);
   return (event) => {
-    const keys = [keyOf(event), ...[event.legId, ...event.partyIds].map((id) => names.get(id))];
+    const keys = [searchKeyOf(event), ...[event.legId, ...event.partyIds].map((id) => names.get(id))];
     return words.every((word) => keys.some((key) => key?.includes(word))) && isOfParty(event);
   };
 }
