@@ -1,5 +1,5 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 
 import { NotEditable } from "../components/form/NotEditable";
 import { MissingTour } from "../components/MissingTour";
@@ -9,7 +9,8 @@ import type { ScreenProps } from "../types/navigation";
 
 export function SelectionScreen({ route }: ScreenProps<"Selection">): ReactElement {
   const { tourId, date, legId } = route.params;
-  const copy = useTourCopy(tourId);
+  // Its own save closes it, and must not wait for it to be drawn again.
+  const copy = useDeferredValue(useTourCopy(tourId));
   if (!copy) return <MissingTour tourId={tourId} />;
   if (!mayNow(copy.tour, "plan")) return <NotEditable tour={copy.tour} />;
   return <EventSelection copy={copy} date={date} legId={legId} />;

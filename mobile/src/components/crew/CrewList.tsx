@@ -14,6 +14,9 @@ import { Column } from "../ui/Layout";
 import { useBottomClearance } from "../ui/Screen";
 import { SectionTitle } from "../ui/SectionTitle";
 
+/** About what a phone shows under the cards above them. */
+const FIRST_ROWS = 8;
+
 type Props = {
   copy: TourCopy;
   /** These scroll with the members, of whom there may be 500. */
@@ -37,7 +40,7 @@ export function CrewList({ copy, above, below }: Props): ReactElement {
         tabIndex={0}
         data={members}
         keyExtractor={({ userId }) => userId}
-        initialNumToRender={14}
+        initialNumToRender={FIRST_ROWS}
         windowSize={5}
         contentContainerStyle={[styles.content, { paddingBottom }]}
         ListHeaderComponent={
@@ -53,7 +56,7 @@ export function CrewList({ copy, above, below }: Props): ReactElement {
           <View
             style={[styles.row, index === 0 && styles.first, index === members.length - 1 && styles.last]}
           >
-            <MemberRow copy={copy} member={item} where={whereabouts.of(item)} onOpen={setOpenedId} />
+            <MemberRow tour={copy.tour} member={item} where={whereabouts.of(item)} onOpen={setOpenedId} />
           </View>
         )}
         ListFooterComponent={<Column gap={sizes.cardGap}>{below}</Column>}

@@ -2,10 +2,11 @@ import { may } from "@lobbycall/domain/access/permissions";
 import type { Member } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../hooks/account/useMe";
+import { useAppState } from "../../hooks/app/useAppState";
 import { useFormat } from "../../hooks/app/useFormat";
 import { PhoneButton } from "../contacts/PhoneButtons";
 import { Avatar } from "../ui/Avatar";
@@ -15,14 +16,21 @@ import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 
 type Props = {
-  copy: TourCopy;
+  tour: TourCopy["tour"];
   member: Member;
   /** Null unless they share their location. */
   where: { text: string; findButton?: ReactElement } | null;
   onOpen: (userId: string) => void;
 };
 
-export function MemberRow({ copy: { tour, events }, member, where, onOpen }: Props): ReactElement {
+function ConnectedEvents({ tourId, userId }: Pick<Member, "tourId" | "userId">): ReactElement {
+  const { t } = useTranslation();
+  const events = useAppState(({ copies }) => copies[tourId]?.events) ?? [];
+  const count = events.filter((event) => event.connectedUserIds.includes(userId)).length;
+  return <Text font="sub">{t("crew.connectedEvents", { count })}</Text>;
+}
+
+export const MemberRow = memo(function MemberRow({ tour, member, where, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const name = useFormat().person(member);
@@ -36,7 +44,6 @@ export function MemberRow({ copy: { tour, events }, member, where, onOpen }: Pro
     if (member.status === "invited") return <Text font="sub">{t("crew.invited")}</Text>;
     if (where) return <Text font="sub">{where.text}</Text>;
     const showsCount = member.role === "promoter" && (isMe || may(tour.role, "seeEverything"));
-    const connected = showsCount && events.filter((event) => event.connectedUserIds.includes(userId));
     return (
       <>
         {!job && !!member.displayName && !!member.email && (
@@ -44,7 +51,7 @@ export function MemberRow({ copy: { tour, events }, member, where, onOpen }: Pro
             {member.email}
           </Text>
         )}
-        {connected && <Text font="sub">{t("crew.connectedEvents", { count: connected.length })}</Text>}
+        {showsCount && <ConnectedEvents tourId={tour.id} userId={userId} />}
       </>
     );
   }
@@ -82,4 +89,4 @@ export function MemberRow({ copy: { tour, events }, member, where, onOpen }: Pro
       onPress={isMe || canCall || may(tour.role, "plan") ? open : undefined}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import { contactsUsed } from "@lobbycall/domain/editor/contactsUsed";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { itemsStartingWith } from "@lobbycall/domain/places/searchKey";
-import { type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { deviceCountry } from "../../device/locale";
@@ -19,7 +19,7 @@ const MOST_SUGGESTIONS = 4;
 type Props = { form: EventFormState };
 
 /** Folded to one row until the event has a contact. */
-export function ContactSection({ form }: Props): ReactElement {
+export const ContactSection = memo(function ContactSection({ form }: Props): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState((form.values.contactName ?? form.values.contactPhone) !== null);
   if (isOpen) return <ContactFields form={form} />;
@@ -34,7 +34,7 @@ export function ContactSection({ form }: Props): ReactElement {
       />
     </Group>
   );
-}
+});
 
 function ContactFields({ form }: Props): ReactElement {
   const { t } = useTranslation();

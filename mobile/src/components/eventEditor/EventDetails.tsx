@@ -1,5 +1,5 @@
 import { LIMITS } from "@lobbycall/domain/limits";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -18,9 +18,9 @@ const OTHER_FLAGS = ["title", "date", "timezone", "endTimezone", "notes"] as con
 
 type Props = { form: EventFormState };
 
-export function TitleSection({ form }: Props): ReactElement {
+export const TitleSection = memo(function TitleSection({ form }: Props): ReactElement {
   const { t } = useTranslation();
-  const title = { label: t("fields.title"), value: form.values.title, unconfirmed: form.isFlagged("title") };
+  const title = { label: t("fields.title"), unconfirmed: form.isFlagged("title") };
   return (
     <Group>
       {form.mayEdit("title") ? (
@@ -29,10 +29,11 @@ export function TitleSection({ form }: Props): ReactElement {
           form={form}
           name="title"
           max={LIMITS.title}
+          untypedText={form.values.title}
           selectTextOnFocus={form.getValues("title") === null}
         />
       ) : (
-        <PickerField {...title} />
+        <PickerField {...title} value={form.values.title} />
       )}
       {form.shows("flightNumber") && (
         <EventTextField
@@ -47,9 +48,9 @@ export function TitleSection({ form }: Props): ReactElement {
       )}
     </Group>
   );
-}
+});
 
-export function DetailsSection({ form }: Props): ReactElement {
+export const DetailsSection = memo(function DetailsSection({ form }: Props): ReactElement {
   const { t } = useTranslation();
   const placeholder = t("editor.optional");
   return (
@@ -87,6 +88,6 @@ export function DetailsSection({ form }: Props): ReactElement {
       </Group>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({ flags: { paddingTop: 9, paddingHorizontal: 14 } });

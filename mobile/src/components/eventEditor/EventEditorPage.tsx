@@ -4,7 +4,7 @@ import { legFor } from "@lobbycall/domain/editor/plan";
 import { type EventFields, eventTypeSchema } from "@lobbycall/domain/schemas/event";
 import { dateInput } from "@lobbycall/domain/schemas/fields";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { EventEditor } from "./EventEditor";
 import { useOpened } from "../../hooks/form/useOpened";
@@ -30,7 +30,7 @@ function eventToEdit(
 type Props = { copy: TourCopy; target: EditorTarget; onLeave?: () => void };
 
 /** The editor, or why there is none. */
-export function EventEditorPage({ copy, target, onLeave }: Props): ReactElement {
+export const EventEditorPage = memo(function EventEditorPage({ copy, target, onLeave }: Props): ReactElement {
   const { tour } = copy;
   const { eventId, date } = target;
   const today = useToday(tour.id);
@@ -45,4 +45,4 @@ export function EventEditorPage({ copy, target, onLeave }: Props): ReactElement 
       <NoLegs tourId={tour.id} date={date} />
     </Screen>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type { PlannedTour } from "@lobbycall/domain/editor/plan";
+import { pick } from "@lobbycall/domain/edits/merge";
 import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
 import type { ReactElement } from "react";
@@ -76,7 +77,7 @@ export function EventForm(props: Props): ReactElement {
   return (
     <FormScreen
       {...frame}
-      form={{ isDirty: form.isDirty, handleSubmit }}
+      form={{ ...form, handleSubmit }}
       aboveSubmit={
         reason &&
         form.isDirty && <ReasonField reason={reason} events={[form.values]} members={tour.members} />
@@ -85,12 +86,17 @@ export function EventForm(props: Props): ReactElement {
     >
       <Note tone="changed" text={news} />
       {initial.cancelled && <Note icon="close-circle" text={t("changes.cancellation.note")} />}
-      {form.mayEdit("type") && <TypePills form={form} />}
+      {form.mayEdit("type") && <TypePills {...pick(form, ["control", "act", "drawRestLater"])} />}
       <TitleSection form={form} />
       {/* A flight's airports come first, because they set the zones of its times. */}
       {form.values.type === "journey_flight" ? [where, when] : [when, where]}
       <DrawnLater>
-        {hasCrew && form.mayEdit("connectedUserIds") && <PeopleSection form={form} />}
+        {hasCrew && form.mayEdit("connectedUserIds") && (
+          <PeopleSection
+            {...pick(form, ["tour", "change"])}
+            {...pick(form.values, ["date", "partyIds", "connectedUserIds"])}
+          />
+        )}
         <ContactSection form={form} />
         <DetailsSection form={form} />
         {children}

@@ -1,6 +1,7 @@
 import { compareText } from "@lobbycall/domain/day/order";
 import { travellerGroups } from "@lobbycall/domain/editor/usedBefore";
-import { type ReactElement, useMemo } from "react";
+import type { EventFields } from "@lobbycall/domain/schemas/event";
+import { memo, type ReactElement, useMemo } from "react";
 
 import { PeopleField } from "./PeopleField";
 import { TravellersField } from "./TravellersField";
@@ -10,25 +11,26 @@ import { Group } from "../ui/Group";
 
 const MOST_GROUPS = 4;
 
-type Props = { form: EventFormState };
+type Props = Pick<EventFormState, "tour" | "change"> &
+  Pick<EventFields, "date" | "partyIds" | "connectedUserIds">;
 
 /** Two rows over the one list of connected members: for crew it means "travels", for a promoter "may see". */
-export function PeopleSection({ form }: Props): ReactElement {
+export const PeopleSection = memo(function PeopleSection(props: Props): ReactElement {
   const format = useFormat();
-  const { tour, change } = form;
+  const { tour, change, date, connectedUserIds } = props;
   const groups = useMemo(() => travellerGroups(tour).slice(0, MOST_GROUPS), [tour]);
   const members = [...tour.members].sort((a, b) => compareText(format.person(a), format.person(b)));
   const promoters = members.filter(({ role }) => role === "promoter");
   const isPromoter = (id: string) => promoters.some(({ userId }) => userId === id);
-  const connected = form.values.connectedUserIds.filter(isPromoter);
-  const travellers = form.values.connectedUserIds.filter((id) => !isPromoter(id));
+  const connected = connectedUserIds.filter(isPromoter);
+  const travellers = connectedUserIds.filter((id) => !isPromoter(id));
   return (
     <Group>
       <TravellersField
         members={tour.members}
         parties={tour.parties ?? []}
-        date={form.values.date}
-        value={{ partyIds: form.values.partyIds, connectedUserIds: travellers }}
+        date={date}
+        value={{ partyIds: props.partyIds, connectedUserIds: travellers }}
         groups={groups}
         onChange={({ partyIds, connectedUserIds: ids }) =>
           change({ partyIds, connectedUserIds: [...ids, ...connected] })
@@ -42,4 +44,4 @@ export function PeopleSection({ form }: Props): ReactElement {
       />
     </Group>
   );
-}
+});

@@ -16,8 +16,8 @@ import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
 import { useTypedText } from "../../hooks/eventEditor/useTypedText";
 import { usePlaceSearch } from "../../hooks/form/usePlaceSearch";
 import { useHandoff } from "../../hooks/handoff/useHandoff";
+import { FormTextField } from "../form/FormTextField";
 import { Button } from "../ui/Button";
-import { TextField } from "../ui/Field";
 import { Row } from "../ui/Layout";
 
 type Props = { form: EventFormState; end: End; label: string };
@@ -32,11 +32,11 @@ export function PinField({ form, end, label }: Props): ReactElement {
   const { search } = usePlaceSearch(hasUncheckedPin(form.values, end));
   const far = pinInQuestion(end, form.values, { ...form, measureFarPin: search?.measureFarPin });
 
-  const { input, isFocused } = useTypedText(form, END_INPUTS[end].pinText, pin ? pinText(pin) : "", {
-    type: (text) => typePin(end, text),
+  const { input, text, isFocused } = useTypedText(form, END_INPUTS[end].pinText, pin ? pinText(pin) : "", {
+    type: (typed) => typePin(end, typed),
     leave: leavePin(end),
   });
-  const reading = input.value.trim() ? readPastedPin(input.value, place.country) : null;
+  const reading = text.trim() ? readPastedPin(text, place.country) : null;
   const failure = reading && "problem" in reading ? reading : null;
   const isUnfinished = isFocused && !form.isSubmitted && failure?.problem === "unreadable_pin";
 
@@ -69,7 +69,13 @@ export function PinField({ form, end, label }: Props): ReactElement {
 
   return (
     <>
-      <TextField {...input} label={label} placeholder={t("editor.pin.example")} error={error()} hint={hint()}>
+      <FormTextField
+        {...input}
+        label={label}
+        placeholder={t("editor.pin.example")}
+        error={error()}
+        hint={hint()}
+      >
         {actions.length > 0 && (
           <Row wrap gap={6}>
             {actions.map((action) => (
@@ -77,7 +83,7 @@ export function PinField({ form, end, label }: Props): ReactElement {
             ))}
           </Row>
         )}
-      </TextField>
+      </FormTextField>
       {handoff.sheet}
     </>
   );

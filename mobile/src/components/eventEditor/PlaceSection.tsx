@@ -2,7 +2,7 @@ import { typeAddress, typeName } from "@lobbycall/domain/editor/placeActions";
 import { type End, END_FIELDS } from "@lobbycall/domain/handoff/place";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { EventTextField } from "./EventTextField";
@@ -19,7 +19,7 @@ import { Pill } from "../ui/Pill";
 
 type Props = { form: EventFormState; end: End; suggestions: PlaceSuggestions };
 
-export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
+export const PlaceSection = memo(function PlaceSection({ form, end, suggestions }: Props): ReactElement {
   const { t } = useTranslation();
   const fields = END_FIELDS[end];
   const words = t(`editor.where.${form.shows("destinationName") ? end : "only"}`, { returnObjects: true });
@@ -95,4 +95,4 @@ export function PlaceSection({ form, end, suggestions }: Props): ReactElement {
       <PinField form={form} end={end} label={words.pin} />
     </Group>
   );
-}
+});

@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { FlagBox } from "./FlagBox";
 import type { EventFormState } from "../../hooks/eventEditor/useEventForm";
 import { useTimeField } from "../../hooks/eventEditor/useTimeField";
+import { FormTextField } from "../form/FormTextField";
 import { Button } from "../ui/Button";
-import { TextField } from "../ui/Field";
 import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
 
@@ -25,7 +25,7 @@ export function TimeField({ form, end, label }: Props): ReactElement {
     </Row>
   );
   return (
-    <TextField
+    <FormTextField
       {...input}
       label={label}
       placeholder={t(end === "start" ? "editor.time.example" : "editor.optional")}
@@ -42,6 +42,6 @@ export function TimeField({ form, end, label }: Props): ReactElement {
       ) : (
         buttons
       )}
-    </TextField>
+    </FormTextField>
   );
 }

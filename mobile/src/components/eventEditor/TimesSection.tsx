@@ -5,7 +5,7 @@ import { pickDate, pickEndDate } from "@lobbycall/domain/editor/timeActions";
 import { leavesFromAirport, pickZone, zonesInQuestion } from "@lobbycall/domain/editor/zoneActions";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import { endZone } from "@lobbycall/domain/time/eventTimes";
-import { type ReactElement, useMemo } from "react";
+import { memo, type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -32,7 +32,7 @@ const WORDING = {
 
 type Props = { form: EventFormState };
 
-export function TimesSection({ form }: Props): ReactElement {
+export const TimesSection = memo(function TimesSection({ form }: Props): ReactElement {
   const { t } = useTranslation();
   const zoneText = useZoneText();
   const { tour, values, act } = form;
@@ -106,7 +106,7 @@ export function TimesSection({ form }: Props): ReactElement {
       </Row>
     </Group>
   );
-}
+});
 
 const styles = StyleSheet.create({
   date: { flexGrow: 2, flexBasis: 128, minWidth: 128 },

@@ -1,6 +1,7 @@
 import { chooseType } from "@lobbycall/domain/editor/zoneActions";
 import { eventTypeSchema } from "@lobbycall/domain/schemas/event";
-import { type KeyboardEvent, type ReactElement, useEffect, useRef } from "react";
+import { type KeyboardEvent, memo, type ReactElement, useEffect, useRef } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, type View } from "react-native";
 
@@ -15,17 +16,18 @@ const TYPES = eventTypeSchema.options;
 /** Up and Down scroll, and must not change the type of an event that has just opened. */
 const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
-type Props = { form: EventFormState };
+type Props = Pick<EventFormState, "control" | "act" | "drawRestLater">;
 
 /**
  * All six are in sight, since a show would otherwise hide past the edge of a phone.
  * For a keyboard they are one stop, where the arrows choose. At a desk the form starts here.
  */
-export function TypePills({ form }: Props): ReactElement {
+export const TypePills = memo(function TypePills({ control, act, drawRestLater }: Props): ReactElement {
   const { t } = useTranslation();
   const chosen = useRef<View>(null);
   const takesFocus = useRef(useIsWide() && isWebPage);
-  const index = TYPES.findIndex((type) => type === form.values.type);
+  const chosenType = useWatch({ control, name: "type", exact: true });
+  const index = TYPES.findIndex((type) => type === chosenType);
   useEffect(() => {
     if (takesFocus.current) chosen.current?.focus();
   }, [index]);
@@ -36,7 +38,7 @@ export function TypePills({ form }: Props): ReactElement {
     if (!type || event.altKey || event.metaKey) return;
     event.preventDefault();
     takesFocus.current = true;
-    form.act(chooseType(type));
+    act(chooseType(type));
   }
 
   return (
@@ -55,12 +57,12 @@ export function TypePills({ form }: Props): ReactElement {
           icon={EVENT_LOOKS[type].icon}
           label={t(`common.types.${type}`)}
           selected={place === index}
-          onPress={() => form.act(chooseType(type))}
+          onPress={() => drawRestLater(() => act(chooseType(type)))}
           style={styles.pill}
         />
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ pill: { flexGrow: 1, minWidth: "31.8%", paddingHorizontal: 4 } });

@@ -1,9 +1,11 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
+import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { type Guard, LeaveGuard } from "./LeaveGuard";
 import { isWebPage } from "../../device/build";
-import { useLeaveGuard } from "../../hooks/form/useLeaveGuard";
+import type { EditorForm } from "../../hooks/form/useEditorForm";
 import { useSaveKeys } from "../../hooks/form/useSaveKeys";
 import { useBackButton } from "../../hooks/ui/useBackButton";
 import { useConfirm, useWithoutActionToast } from "../../hooks/ui/useFeedback";
@@ -43,8 +45,10 @@ export type FormFrame<Fields> = {
   children?: ReactNode;
 };
 
-type Props<Fields> = FormFrame<Fields> & {
-  form: { isDirty: boolean; handleSubmit: (onValid: (fields: Fields) => unknown) => () => Promise<unknown> };
+type Props<Values extends FieldValues, Fields> = FormFrame<Fields> & {
+  form: Pick<EditorForm<Values, Fields>, "control" | "isDirty"> & {
+    handleSubmit: (onValid: (fields: Fields) => unknown) => () => Promise<unknown>;
+  };
   /** For a form whose screen goes on to show what was made. */
   staysAfterSubmit?: boolean;
   /** Stays in view with the button, on the line of the summary if it fits. */
@@ -52,23 +56,23 @@ type Props<Fields> = FormFrame<Fields> & {
 };
 
 /** What every editor has around its fields: saving, removing, and a question before typed text is lost. */
-export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
+export function FormScreen<Values extends FieldValues, Fields>(props: Props<Values, Fields>): ReactElement {
   const { heading, submitLabel, onSubmit, onLeave, removal, another, form, summary, lead, children } = props;
   const { t } = useTranslation();
   const confirm = useConfirm();
   const goBack = useGoBack();
-  const release = useLeaveGuard(form.isDirty);
+  const guard = useRef<Guard>(null);
   useWithoutActionToast();
   useBackButton(onLeave && cancel);
   const task = useTask((work: () => Promise<unknown>) => work());
 
   function leave(way = onLeave ?? goBack) {
-    release();
+    guard.current?.release();
     way();
   }
   async function cancel() {
     if (
-      !form.isDirty ||
+      !guard.current?.hasUnsaved ||
       (await confirm({ ...t("common.unsaved", { returnObjects: true }), destructive: true }))
     )
       leave();
@@ -84,7 +88,7 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
   }
 
   function submit(way: (fields: Fields) => unknown) {
-    if (form.isDirty || !props.isFollowUp) void task.run(form.handleSubmit(way));
+    if (guard.current?.hasUnsaved || !props.isFollowUp) void task.run(form.handleSubmit(way));
     else if (way === save) leave();
   }
   useSaveKeys((withShift) => submit(withShift && another ? another.onSubmit : save));
@@ -118,6 +122,7 @@ export function FormScreen<Fields>(props: Props<Fields>): ReactElement {
   );
   return (
     <Screen header={<NavHeader title={heading} leave="cancel" onLeave={cancel} />} footer={footer}>
+      <LeaveGuard ref={guard} form={form} />
       {lead}
       {children}
       {removal && (

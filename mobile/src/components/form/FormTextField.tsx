@@ -6,27 +6,31 @@ import type { EditorForm } from "../../hooks/form/useEditorForm";
 import { errorText } from "../../utils/errorText";
 import { TextField } from "../ui/Field";
 
-export type FormTextFieldProps<Values extends FieldValues, Fields> = ComponentProps<typeof TextField> & {
+type InputProps = Omit<ComponentProps<typeof TextField>, "value">;
+
+export type FormTextFieldProps<Values extends FieldValues, Fields> = InputProps & {
   form: EditorForm<Values, Fields>;
   name: Path<Values>;
-  max: number;
+  /** For a field whose text can be too long. */
+  max?: number;
+  /** Shown while the field holds null. */
+  untypedText?: string;
 };
 
+/** A key draws only this field. */
 export function FormTextField<Values extends FieldValues, Fields>(
   props: FormTextFieldProps<Values, Fields>,
 ): ReactElement {
-  const { form, name, max, ...input } = props;
+  const { form, name, max, untypedText = "", onChangeText, ...input } = props;
   const { t } = useTranslation();
-  const {
-    field: { ref, value },
-    fieldState,
-  } = useController({ control: form.control, name });
-  const code = fieldState.error?.message;
+  const { ref, value } = useController({ control: form.control, name }).field;
+  const type = onChangeText ?? ((text: string) => form.change({ [name]: text } as Partial<Values>));
+  const code = form.problems[name];
   return (
     <TextField
       ref={ref}
-      value={value ?? ""}
-      onChangeText={(text) => form.change({ [name]: text } as Partial<Values>)}
+      value={value ?? untypedText}
+      onChangeText={(text) => form.drawRestLater(() => type(text))}
       error={code && (code === "too_long" ? t("errors.atMost", { max }) : errorText(t, code))}
       autoComplete="off"
       {...input}

@@ -1,9 +1,12 @@
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useMemo, useState } from "react";
 
 import { ChoiceRow } from "../ui/ChoiceRow";
 import { TextField } from "../ui/Field";
 import { Group } from "../ui/Group";
+import { memoPressable } from "../ui/memoPressable";
 import { Sheet } from "../ui/Sheet";
+
+const OptionRow = memoPressable(ChoiceRow);
 
 type Option = { value: string; title: string; sub?: string };
 
@@ -28,7 +31,8 @@ export function SearchSheet({
   onClose,
 }: Props): ReactElement {
   const [text, setText] = useState("");
-  const options = find(text.trim());
+  const searched = useDeferredValue(text.trim());
+  const options = useMemo(() => find(searched), [find, searched]);
 
   function pick(option?: Option) {
     if (!option) return;
@@ -46,14 +50,14 @@ export function SearchSheet({
         enterKeyHint="search"
         label={searchLabel}
         value={text}
-        error={text.trim() && options?.length === 0 ? noMatch : null}
+        error={searched && options?.length === 0 ? noMatch : null}
         onChangeText={setText}
-        onSubmitEditing={() => pick(options?.[0])}
+        onSubmitEditing={() => pick(find(text.trim())?.[0])}
       />
       {!!options?.length && (
         <Group role="radiogroup" aria-label={title}>
           {options.map((option) => (
-            <ChoiceRow
+            <OptionRow
               key={option.value}
               role="radio"
               title={option.title}

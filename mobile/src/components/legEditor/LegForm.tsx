@@ -2,7 +2,6 @@ import { LIMITS } from "@lobbycall/domain/limits";
 import { searchCountries } from "@lobbycall/domain/places/countries";
 import type { LegFields } from "@lobbycall/domain/schemas/leg";
 import { type ReactElement, useState } from "react";
-import { useFormState } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/app/useFormat";
@@ -26,10 +25,10 @@ export function LegForm({ initial, today, hasEvents, children, ...frame }: Props
   const { t } = useTranslation();
   const { locale } = useFormat();
   const { form, cities, typeCity, pickCity, pickCountry, pickZone } = useLegForm(initial);
-  const { errors } = useFormState({ control: form.control });
+  const { problems } = form;
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   const { city, countryCode, timezone, startDate, endDate } = form.values;
-  const dateError = errors.startDate ?? errors.endDate;
+  const dateProblem = problems.startDate ?? problems.endDate;
 
   const matches = cities.map((match) => ({
     title: cityName(match, city),
@@ -62,7 +61,7 @@ export function LegForm({ initial, today, hasEvents, children, ...frame }: Props
           label={t("fields.countryCode")}
           value={countryName(countryCode, locale)}
           placeholder={t("editor.leg.followsCity")}
-          error={errors.countryCode && t("errors.unknown_country")}
+          error={problems.countryCode && t("errors.unknown_country")}
           onPress={() => setIsChoosingCountry(true)}
         />
         <ZoneField
@@ -77,7 +76,7 @@ export function LegForm({ initial, today, hasEvents, children, ...frame }: Props
         startDate={startDate}
         endDate={endDate}
         today={today}
-        error={dateError && errorText(t, dateError.message)}
+        error={dateProblem && errorText(t, dateProblem)}
         onChange={form.change}
       />
       {children}

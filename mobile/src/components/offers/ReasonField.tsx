@@ -5,6 +5,7 @@ import type { Member } from "@lobbycall/domain/schemas/member";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
+import { useStore } from "zustand";
 
 import { useMe } from "../../hooks/account/useMe";
 import type { ReasonState } from "../../hooks/offers/useReason";
@@ -24,8 +25,9 @@ type Props = {
 export function ReasonField({ reason, events, members, startsOpen }: Props): ReactElement {
   const { t } = useTranslation();
   const myId = useMe().user.id;
+  const { text, tellPromoters } = useStore(reason.store);
   const [wasOpened, setOpened] = useState(false);
-  if (!startsOpen && !wasOpened && reason.text === "") {
+  if (!startsOpen && !wasOpened && text === "") {
     return (
       <Button
         kind="link"
@@ -47,24 +49,22 @@ export function ReasonField({ reason, events, members, startsOpen }: Props): Rea
       <TextField
         label={t("offers.reason.label")}
         placeholder={t("offers.reason.example")}
-        value={reason.text}
+        value={text}
         error={
-          reason.text.trim().length > LIMITS.reason
-            ? t("offers.reason.tooLong", { most: LIMITS.reason })
-            : null
+          text.trim().length > LIMITS.reason ? t("offers.reason.tooLong", { most: LIMITS.reason }) : null
         }
         autoFocus={wasOpened}
         returnKeyType="done"
         onFocus={() => setOpened(true)}
-        onChangeText={reason.setText}
+        onChangeText={(typed) => reason.store.setState({ text: typed })}
       />
       {hasPromoter && (
         <ChoiceRow
           role="checkbox"
           title={t("offers.reason.tellPromoters")}
           sub={t("offers.reason.tellPromotersHint")}
-          checked={reason.tellPromoters}
-          onPress={() => reason.setTellPromoters(!reason.tellPromoters)}
+          checked={tellPromoters}
+          onPress={() => reason.store.setState({ tellPromoters: !tellPromoters })}
         />
       )}
     </Group>

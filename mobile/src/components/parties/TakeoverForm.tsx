@@ -1,7 +1,7 @@
 import type { Takeover } from "@lobbycall/domain/parties/takeover";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { PersonChoice } from "./PersonChoice";
@@ -25,7 +25,7 @@ import { SectionTitle } from "../ui/SectionTitle";
 type Props = { copy: TourCopy; way: Takeover["way"]; userId: string };
 
 /** First the other person, then the day and what it comes to. */
-export function TakeoverForm({ copy, way, userId }: Props): ReactElement {
+export const TakeoverForm = memo(function TakeoverForm({ copy, way, userId }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const goBack = useGoBack();
@@ -105,4 +105,4 @@ export function TakeoverForm({ copy, way, userId }: Props): ReactElement {
       />
     </Screen>
   );
-}
+});

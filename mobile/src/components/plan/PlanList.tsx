@@ -19,8 +19,8 @@ import { CardSlice } from "../ui/CardSlice";
 import { Column } from "../ui/Layout";
 import { useBottomClearance } from "../ui/Screen";
 
-/** About what a laptop shows without scrolling. */
-const FIRST_ROWS = 16;
+/** About what each shows without scrolling. */
+const FIRST_ROWS = { laptop: 16, phone: 8 };
 
 const opensCard = (row?: PlanRow) => !row || row.kind === "leg" || (row.kind === "day" && !row.leg);
 
@@ -84,7 +84,7 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
       ref={list}
       {...opening}
       data={rows}
-      initialNumToRender={FIRST_ROWS}
+      initialNumToRender={isWide ? FIRST_ROWS.laptop : FIRST_ROWS.phone}
       windowSize={7}
       renderItem={({ item, index }) => (
         <CardSlice isFirst={opensCard(item)} isLast={opensCard(rows[index + 1])}>

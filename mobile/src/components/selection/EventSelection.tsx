@@ -3,7 +3,7 @@ import { compareEvents } from "@lobbycall/domain/day/order";
 import { citiesOf } from "@lobbycall/domain/day/tourDates";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { memo, type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet } from "react-native";
 
@@ -25,7 +25,7 @@ import { Text } from "../ui/Text";
 /** The events of a day, of a leg or, with neither, of the whole tour. */
 type Props = { copy: TourCopy; date?: string; legId?: string };
 
-export function EventSelection({ copy, date, legId }: Props): ReactElement {
+export const EventSelection = memo(function EventSelection({ copy, date, legId }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   useWithoutActionToast();
@@ -124,7 +124,7 @@ export function EventSelection({ copy, date, legId }: Props): ReactElement {
       />
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bar: { minHeight: 30, alignContent: "center", paddingLeft: 20, paddingRight: sizes.margin - 6 },

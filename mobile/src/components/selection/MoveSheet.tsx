@@ -4,26 +4,20 @@ import { MINUTE } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { MovedRows } from "./MovedRows";
 import { SaveSheet, type SelectionProps } from "./SaveSheet";
 import { useFormat } from "../../hooks/app/useFormat";
 import { MOST_MINUTES, useMoveChoice, WAYS } from "../../hooks/selection/useMoveChoice";
-import { useFirstFew } from "../../hooks/ui/useFirstFew";
-import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { detourWarnings, moveText } from "../../utils/moveText";
+import { detourWarnings } from "../../utils/moveText";
 import { MonthCalendar } from "../calendar/MonthCalendar";
-import { OldAndNew } from "../changes/OldAndNew";
 import { Warnings } from "../offers/Warnings";
-import { Disc } from "../ui/Disc";
 import { PickerField, TextField } from "../ui/Field";
-import { Group } from "../ui/Group";
 import { Row } from "../ui/Layout";
-import { ListRow } from "../ui/ListRow";
 import { Note } from "../ui/Note";
 import { Pill } from "../ui/Pill";
 import { Segmented } from "../ui/Segmented";
 
 const USUAL_MINUTES = [15, 30, 45, 60, 120];
-const ROWS_AT_FIRST = 20;
 
 type ChoiceProps = Pick<SelectionProps, "copy" | "events"> & { choice: ReturnType<typeof useMoveChoice> };
 
@@ -83,10 +77,8 @@ function DayChoice({
 
 export function MoveSheet(selection: SelectionProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const choice = useMoveChoice(selection.events);
   const { way, setWay, revisions } = choice;
-  const [shown, more] = useFirstFew(revisions, ROWS_AT_FIRST);
   const Choice = way === "day" ? DayChoice : MinutesChoice;
   const leavesLeg = revisions.some(({ after }) => isOutsideItsLeg(after, selection.copy.legs));
   const ways = WAYS.map((value) => ({ value, label: t(`selection.move.${value}`) }));
@@ -97,6 +89,7 @@ export function MoveSheet(selection: SelectionProps): ReactElement {
       title={t("selection.move.title", { count: selection.events.length })}
       saveLabel={t("selection.move.title", { count: revisions.length || selection.events.length })}
       revisions={revisions}
+      isBehind={choice.isBehind}
       controls={
         <>
           <Segmented label={t("selection.move.way")} options={ways} value={way} onChange={setWay} />
@@ -106,19 +99,7 @@ export function MoveSheet(selection: SelectionProps): ReactElement {
         </>
       }
     >
-      {shown.length > 0 && (
-        <Group>
-          {shown.map(({ id, before, after }) => (
-            <ListRow
-              key={id}
-              leading={<Disc {...EVENT_LOOKS[after.type]} />}
-              title={after.title}
-              sub={<OldAndNew font="label" {...moveText(format, before ?? after, after)} />}
-            />
-          ))}
-        </Group>
-      )}
-      {more}
+      <MovedRows revisions={revisions} />
     </SaveSheet>
   );
 }

@@ -1,7 +1,7 @@
 import type { EventRevision } from "@lobbycall/domain/offers/plannedSave";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { type ReactElement, type ReactNode, useMemo } from "react";
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOffers } from "../../hooks/offers/useOffers";
@@ -27,6 +27,8 @@ type Props = SelectionProps & {
   title: string;
   sub?: string;
   revisions: EventRevision[];
+  /** The revisions do not yet follow the last key, so a tap on Save waits for those that do. */
+  isBehind?: boolean;
   saveLabel: string;
   /** Bad news, for which the crew will want a reason. */
   destructive?: boolean;
@@ -47,6 +49,13 @@ export function SaveSheet(props: Props): ReactElement {
     useMemo(() => ({ copy, events: revisions, isSelection: true }), [copy, revisions]),
   );
   const task = useTask(() => saveNow(offers.chosen, reason.terms).then(props.onSaved));
+  const isSaveDue = useRef(false);
+  const save = () => (props.isBehind ? (isSaveDue.current = true) : task.run());
+  useEffect(() => {
+    if (!isSaveDue.current || props.isBehind) return;
+    isSaveDue.current = false;
+    if (revisions.length > 0) void task.run();
+  });
 
   async function close() {
     const question = { ...t("common.unsaved", { returnObjects: true }), destructive: true };
@@ -62,7 +71,7 @@ export function SaveSheet(props: Props): ReactElement {
         size="large"
         label={saveLabel}
         disabled={revisions.length === 0}
-        onPress={task.run}
+        onPress={save}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -54,12 +54,12 @@ export function SelectionActions({ copy, events }: Props): ReactElement {
   const confirm = useConfirm();
   const deleteEvents = useDeleteEvents(copy.tour.id);
   const [opened, setOpened] = useState<(Props & { action: SheetAction }) | null>(null);
-  const [isDone, setDone] = useState(false);
-  const leave = useEffectEvent(useGoBack());
-  // The sheet goes first, or it would take the leaving for a wish to discard its reason.
-  useEffect(() => {
-    if (isDone) leave();
-  }, [isDone]);
+  const goBack = useGoBack();
+  function leave() {
+    // The sheet goes too, or it would take the leaving for a wish to discard its reason.
+    setOpened(null);
+    goBack();
+  }
 
   const deletion = useTask(async () => {
     const title = t("selection.delete.title", { count: events.length });
@@ -73,7 +73,7 @@ export function SelectionActions({ copy, events }: Props): ReactElement {
     )
       return;
     await deleteEvents(events.map(({ id }) => id));
-    setDone(true);
+    leave();
   });
 
   const areAllCancelled = events.length > 0 && events.every(({ cancelled }) => cancelled);
@@ -103,9 +103,7 @@ export function SelectionActions({ copy, events }: Props): ReactElement {
           />
         ))}
       </Row>
-      {opened && !isDone && (
-        <ActionSheet {...opened} onSaved={() => setDone(true)} onClose={() => setOpened(null)} />
-      )}
+      {opened && <ActionSheet {...opened} onSaved={leave} onClose={() => setOpened(null)} />}
     </>
   );
 }

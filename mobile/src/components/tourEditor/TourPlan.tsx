@@ -1,16 +1,16 @@
 import { may, mayNow } from "@lobbycall/domain/access/permissions";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { TourFieldsGroup } from "./TourFieldsGroup";
 import { TourMenu, useTourFate } from "./TourMenu";
 import { useActions } from "../../hooks/app/useActions";
-import { useLeaveGuard } from "../../hooks/form/useLeaveGuard";
 import { useToday } from "../../hooks/today/useToday";
 import { useTourDetails } from "../../hooks/tourEditor/useTourDetails";
 import type { StackNavigation } from "../../types/navigation";
+import { type Guard, LeaveGuard } from "../form/LeaveGuard";
 import { type Editing, PlanList } from "../plan/PlanList";
 import { SheetButtons } from "../sheets/SheetButtons";
 import { SyncBanner } from "../sync/SyncBanner";
@@ -24,14 +24,15 @@ import { Text } from "../ui/Text";
 
 type Props = Editing & { copy: TourCopy };
 
-export function TourPlan({ copy, ...editing }: Props): ReactElement {
+export const TourPlan = memo(function TourPlan({ copy, ...editing }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<StackNavigation>();
   const actions = useActions();
   const { tour } = copy;
   const today = useToday(tour.id);
   const { form, save } = useTourDetails(tour);
-  const fate = useTourFate(tour, useLeaveGuard(form.isDirty));
+  const guard = useRef<Guard>(null);
+  const fate = useTourFate(tour, () => guard.current?.release());
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const isEditable = mayNow(tour, "editTour");
 
@@ -70,6 +71,7 @@ export function TourPlan({ copy, ...editing }: Props): ReactElement {
   );
   return (
     <Screen fixed header={header}>
+      <LeaveGuard ref={guard} form={form} />
       <PlanList {...editing} copy={copy} today={today}>
         {isEditable ? (
           <TourFieldsGroup form={form} date={tour.startDate ?? today} />
@@ -119,4 +121,4 @@ export function TourPlan({ copy, ...editing }: Props): ReactElement {
       {isMenuOpen && <TourMenu tour={tour} onChoose={fate.run} onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
-}
+});

@@ -16,7 +16,7 @@ import type { PlannedTour, PlannedLeg } from "@lobbycall/domain/editor/plan";
 import { ENDS } from "@lobbycall/domain/handoff/place";
 import type { EventFields, Flag } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import type { Resolver } from "react-hook-form";
 
 import { logError } from "../../device/errorLog";
@@ -67,20 +67,29 @@ export function useEventForm(
   };
   const form = useEditorForm(openForm(context), resolver, { checksWhileTyping: true });
 
-  const values = completeValues(form.values, context);
-  const { data: fields } = schema.safeParse(values);
-  const hidden: string[] = hiddenFields(values, opened);
-  const flags = [...values.unconfirmedFields, ...automaticFlags(values)];
-  return {
-    ...form,
-    ...context,
-    values,
-    leg: legs.find((leg) => leg.id === values.legId),
-    changeCount: fields ? changedFields(opened, fields).length : null,
-    act: (action) => form.change(applyAction(form.getValues(), action, context)),
-    shows: (field) => !hidden.includes(field),
-    mayEdit: (field) => mayEditField(role, field),
-    isFlagged: (flag) => flags.includes(flag),
-    toggleFlag: (flag) => form.change({ unconfirmedFields: toggled(values.unconfirmedFields, flag) }),
-  };
+  const { change, getValues } = form;
+  const act = useCallback(
+    (action: FormAction) => change(applyAction(getValues(), action, context)),
+    [change, getValues, context],
+  );
+
+  // The sections are memoised on it, so that neither a save nor someone else's edit draws them again.
+  return useMemo(() => {
+    const values = completeValues(form.values, context);
+    const { data: fields } = form.isDirty ? schema.safeParse(values) : { data: context.opened };
+    const hidden: string[] = hiddenFields(values, context.opened);
+    const flags = [...values.unconfirmedFields, ...automaticFlags(values)];
+    return {
+      ...form,
+      ...context,
+      values,
+      leg: context.tour.legs.find((leg) => leg.id === values.legId),
+      changeCount: fields ? changedFields(context.opened, fields).length : null,
+      act,
+      shows: (field) => !hidden.includes(field),
+      mayEdit: (field) => mayEditField(context.role, field),
+      isFlagged: (flag) => flags.includes(flag),
+      toggleFlag: (flag) => form.change({ unconfirmedFields: toggled(values.unconfirmedFields, flag) }),
+    };
+  }, [form, context, schema, act]);
 }

@@ -1,19 +1,23 @@
+import { completeValues } from "@lobbycall/domain/editor/eventForm";
+import type { EventFormValues } from "@lobbycall/domain/editor/formValues";
 import { leaveName, pickPlace } from "@lobbycall/domain/editor/placeActions";
 import { legsAround } from "@lobbycall/domain/editor/plan";
-import { type KnownPlace, placesUsed, suggestPlaces } from "@lobbycall/domain/editor/usedBefore";
+import { type KnownPlace, placesUsed } from "@lobbycall/domain/editor/usedBefore";
 import { type End, END_FIELDS } from "@lobbycall/domain/handoff/place";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
-import type { Airport } from "@lobbycall/domain/places/airports";
+import type { Keyed } from "@lobbycall/domain/places/searchKey";
 import { isJourney } from "@lobbycall/domain/schemas/event";
-import { useMemo, useState } from "react";
+import { startTransition, useMemo, useState } from "react";
 
 import type { EventFormState } from "./useEventForm";
+import { nameAt, placeMatches, type PlaceSources } from "../../utils/placeMatches";
 import { usePlaceSearch } from "../form/usePlaceSearch";
+import { usePrepared } from "../ui/usePrepared";
 
-const MOST_SUGGESTIONS = 6;
+/** The tour's places that are searched at the first key. The rest join them once they have their keys. */
+const NEAREST_PLACES = 200;
 /** TBA, TBC and TBD are airports too, but nobody who types them means those. */
 const BARE_CODE = /^(?!tb[acd])[a-z]{3}$/i;
-const OTHER_END = { start: "destination", destination: "start" } as const;
 
 export type PlaceSuggestions = {
   /** The end whose name is being typed, and so has its matches listed. */
@@ -36,14 +40,75 @@ function once<T>(compute: () => T): () => T {
   return () => (known ??= compute());
 }
 
+const makeKeys = ({ keys }: Keyed<unknown>) => keys;
+
+function suggestionsFor(
+  form: EventFormState,
+  sources: PlaceSources,
+  onFilled: () => void,
+): Omit<PlaceSuggestions, "typingAt" | "setTypingAt"> {
+  const { search, legAirports } = sources;
+  const latestValues = () => completeValues(form.getValues(), form);
+  const isFlight = () => form.getValues("type") === "journey_flight";
+  const isAirfield = ({ name }: KnownPlace) =>
+    search?.findAirport(airportCodeIn(name) ?? "")?.isScheduled === false;
+
+  function fill(end: End, place: KnownPlace) {
+    const { timezone } = (isFlight() && search?.findAirport(airportCodeIn(place.name) ?? "")) || place;
+    form.act(pickPlace(end, { ...place, timezone }));
+    onFilled();
+  }
+
+  function typedCode(end: End, values: EventFormValues): string | null {
+    const name = nameAt(end, values);
+    const isTyped = values.type === "journey_flight" && name !== form.opened[END_FIELDS[end].name];
+    return isTyped && BARE_CODE.test(name.trim()) ? name.trim().toUpperCase() : null;
+  }
+
+  function finish(end: End, values = latestValues(), code = typedCode(end, values)) {
+    const place = code && placeMatches(end, values, sources).find(({ name }) => airportCodeIn(name) === code);
+    if (place && !isAirfield(place)) fill(end, place);
+    else if (search && values.places[end].awaitsLookup) {
+      const zone = isJourney(values.type)
+        ? search.zoneOfPlace(nameAt(end, values), form.tour.legs, { onTourOnly: !isFlight() })
+        : null;
+      form.act(leaveName(end, zone));
+    }
+  }
+
+  return {
+    at: (end) => placeMatches(end, form.values, sources),
+    fill,
+    finish,
+    leave(end) {
+      const values = latestValues();
+      const code = typedCode(end, values);
+      const isMeant =
+        code !== null &&
+        (nameAt(end, values).trim() === code ||
+          legAirports.flat().some((airport) => airport.code === code) ||
+          placeMatches(end, values, sources).length === 1);
+      finish(end, values, isMeant ? code : null);
+    },
+    doubtAt(end) {
+      const code = typedCode(end, form.values);
+      if (!code || !search) return null;
+      const airport = search.findAirport(code);
+      return airport?.isScheduled ? null : { code, why: airport ? "airfield" : "unknownAirport" };
+    },
+    isAirfield,
+  };
+}
+
 export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
-  const { tour, values, opened, locale } = form;
-  const { type, date, legId } = values;
+  const { tour, locale } = form;
+  const { type, date, legId } = form.values;
   const isFlight = type === "journey_flight";
   const [typingAt, setTypingAt] = useState<End | null>(null);
   const { search } = usePlaceSearch(isFlight || (isJourney(type) && typingAt !== null));
   // It takes a pass over the whole tour, which an edit of the time never needs.
-  const findUsed = useMemo(() => once(() => placesUsed(date, tour)), [date, tour]);
+  const findAllUsed = useMemo(() => once(() => placesUsed(date, tour)), [date, tour]);
+  const haveKeys = usePrepared(typingAt && findAllUsed(), makeKeys);
   const legAirports = useMemo(() => {
     const { previous, leg, next } = legsAround(legId, tour.legs);
     return [previous, leg, next].map(
@@ -51,85 +116,12 @@ export function usePlaceSuggestions(form: EventFormState): PlaceSuggestions {
     );
   }, [isFlight, legId, tour.legs, search]);
 
-  const nameAt = (end: End) => values[END_FIELDS[end].name] ?? "";
-  const asPlaces = (airports: Airport[]) =>
-    search ? airports.map((airport) => ({ ...search.airportPlace(airport, locale), pin: null })) : [];
-
-  function at(end: End): KnownPlace[] {
-    const typed = nameAt(end);
-    const used = findUsed();
-    const known = suggestPlaces(
-      isFlight ? used.filter(({ item }) => typed || airportCodeIn(item.name)) : used,
-      typed,
-      MOST_SUGGESTIONS,
-    );
-    const nearby = (end === "start" ? legAirports.slice(0, 2) : legAirports.slice(1)).flat();
-    const airports = asPlaces(
-      typed && isJourney(type) ? (search?.searchAirports(typed, isFlight ? 4 : 2) ?? []) : nearby,
-    );
-    // An airport used before has the terminal's address and pin that someone gave it then.
-    const all = airports.map((airport) => {
-      const before = known.find(({ name }) => name.endsWith(`(${airportCodeIn(airport.name)})`));
-      const isPlain = before?.address === airport.address;
-      const localAddress = before?.localAddress ?? (isPlain ? airport.localAddress : null);
-      return before ? { ...before, localAddress } : airport;
-    });
-    const isHere = (place: KnownPlace) => place.timezone === values.timezone;
-    const others = known
-      .filter(
-        (place) =>
-          !all.some(({ name }) => name === place.name) && (typed || isJourney(type) || isHere(place)),
-      )
-      .sort((a, b) => Number(isHere(b)) - Number(isHere(a)));
-    return (isFlight ? [...all, ...others] : [...others, ...all])
-      .filter(({ name }) => name !== nameAt(OTHER_END[end]))
-      .slice(0, MOST_SUGGESTIONS);
-  }
-
-  const isAirfield = ({ name }: KnownPlace) =>
-    search?.findAirport(airportCodeIn(name) ?? "")?.isScheduled === false;
-
-  function fill(end: End, place: KnownPlace) {
-    const { timezone } = (isFlight && search?.findAirport(airportCodeIn(place.name) ?? "")) || place;
-    form.act(pickPlace(end, { ...place, timezone }));
-    setTypingAt(null);
-  }
-
-  function typedCode(end: End): string | null {
-    const name = nameAt(end);
-    return isFlight && name !== opened[END_FIELDS[end].name] && BARE_CODE.test(name.trim())
-      ? name.trim().toUpperCase()
-      : null;
-  }
-
-  function finish(end: End, code = typedCode(end)) {
-    const place = code && at(end).find(({ name }) => airportCodeIn(name) === code);
-    if (place && !isAirfield(place)) fill(end, place);
-    else if (search && values.places[end].awaitsLookup) {
-      const zone = isJourney(type)
-        ? search.zoneOfPlace(nameAt(end), tour.legs, { onTourOnly: !isFlight })
-        : null;
-      form.act(leaveName(end, zone));
-    }
-  }
-
-  return {
-    typingAt,
-    setTypingAt,
-    at,
-    fill,
-    finish,
-    leave(end) {
-      const code = typedCode(end);
-      const isOnRoute = legAirports.flat().some((airport) => airport.code === code);
-      finish(end, nameAt(end).trim() === code || isOnRoute || at(end).length === 1 ? code : null);
-    },
-    doubtAt(end) {
-      const code = typedCode(end);
-      if (!code || !search) return null;
-      const airport = search.findAirport(code);
-      return airport?.isScheduled ? null : { code, why: airport ? "airfield" : "unknownAirport" };
-    },
-    isAirfield,
-  };
+  return useMemo(() => {
+    const findUsed = () => (haveKeys ? findAllUsed() : findAllUsed().slice(0, NEAREST_PLACES));
+    return {
+      ...suggestionsFor(form, { findUsed, legAirports, search, locale }, () => setTypingAt(null)),
+      typingAt,
+      setTypingAt: (end) => startTransition(() => setTypingAt(end)),
+    };
+  }, [form, findAllUsed, haveKeys, legAirports, search, locale, typingAt]);
 }

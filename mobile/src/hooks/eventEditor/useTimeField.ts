@@ -43,11 +43,12 @@ export function useTimeField(form: EventFormState, end: End) {
   const { local: field, timeText: name } = END_INPUTS[end];
   const local = values[field];
   const zone = zoneAtEnd(end, values);
+  const problem = form.problems[name];
   const isStart = end === "start";
   const isOnlyDate = !isStart && hasOnlyCheckOutDate(values);
 
-  const { input, isFocused, problem } = useTypedText(form, name, local && !isOnlyDate ? timeOf(local) : "", {
-    type: (text) => typeTime(end, text),
+  const { input, text, isFocused } = useTypedText(form, name, local && !isOnlyDate ? timeOf(local) : "", {
+    type: (typed) => typeTime(end, typed),
     leave: leaveTime(end),
   });
 
@@ -71,8 +72,8 @@ export function useTimeField(form: EventFormState, end: End) {
   function wrong(): Remark {
     if (problem === "zone_needed") return zoneQuestion();
     if (problem === "date_mismatch") return { error: t("editor.time.whichDay"), offers: offersOfDay };
-    const reading = readTypedTime(input.value);
-    if ("problem" in reading && input.value.trim()) {
+    const reading = readTypedTime(text);
+    if ("problem" in reading && text.trim()) {
       return isFocused && reading.problem === "unreadable_time" && !form.isSubmitted
         ? {}
         : { error: t(`editor.time.${reading.problem}`) };
@@ -115,7 +116,7 @@ export function useTimeField(form: EventFormState, end: End) {
     };
   }
 
-  const isUnfinished = isFocused && !form.isSubmitted && input.value.length < WHOLE_TIME_LENGTH;
+  const isUnfinished = isFocused && !form.isSubmitted && text.length < WHOLE_TIME_LENGTH;
   let remark: Remark = {};
   if (problem && !isUnfinished) remark = wrong();
   else if (local && !problem) remark = meaning(local);

@@ -1,14 +1,14 @@
-import type { FormAction, TypedField } from "@lobbycall/domain/editor/formValues";
+import type { EventFormValues, FormAction, TypedField } from "@lobbycall/domain/editor/formValues";
+import type { EventFields } from "@lobbycall/domain/schemas/event";
 import { useState } from "react";
-import { type RefCallBack, useController } from "react-hook-form";
-import type { TextInputProps } from "react-native";
 
 import type { EventFormState } from "./useEventForm";
+import type { FormTextFieldProps } from "../../components/form/FormTextField";
 
 type TypedText = {
-  input: Omit<TextInputProps, "style"> & { ref: RefCallBack; value: string };
+  input: Omit<FormTextFieldProps<EventFormValues, EventFields>, "label">;
+  text: string;
   isFocused: boolean;
-  problem: string | undefined;
 };
 
 /** An input whose text is read into other fields at each keystroke, and shows `tidyText` once it is left. */
@@ -18,27 +18,24 @@ export function useTypedText(
   tidyText: string,
   actions: { type: (text: string) => FormAction; leave: FormAction },
 ): TypedText {
-  const {
-    field: { ref, value },
-    fieldState,
-  } = useController({ control: form.control, name });
+  const typed = form.values[name];
   const [isFocused, setIsFocused] = useState(false);
   return {
     input: {
-      ref,
-      value: value ?? tidyText,
+      form,
+      name,
+      untypedText: tidyText,
       onChangeText: (text) => form.act(actions.type(text)),
       onFocus: () => setIsFocused(true),
       onBlur() {
         form.act(actions.leave);
         setIsFocused(false);
       },
-      selectTextOnFocus: value === null && tidyText !== "",
+      selectTextOnFocus: typed === null && tidyText !== "",
       autoCorrect: false,
       autoCapitalize: "none",
-      autoComplete: "off",
     },
+    text: typed ?? tidyText,
     isFocused,
-    problem: fieldState.error?.message,
   };
 }

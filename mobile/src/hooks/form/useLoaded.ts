@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 
 import { logError } from "../../device/errorLog";
 
@@ -10,7 +10,7 @@ export function useLoaded<Module>(load: () => Promise<Module>, isNeeded = true):
   useEffect(() => {
     if (!isNeeded) return;
     load().then(
-      (loaded) => setState({ loaded, failed: false }),
+      (loaded) => startTransition(() => setState({ loaded, failed: false })),
       (error: unknown) => {
         logError("loading a part of the app", error);
         setState({ loaded: null, failed: true });

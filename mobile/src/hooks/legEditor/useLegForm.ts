@@ -3,7 +3,7 @@ import { legProblem } from "@lobbycall/domain/edits/editLeg";
 import type { City } from "@lobbycall/domain/places/cities";
 import { type LegFields, legFieldsInput } from "@lobbycall/domain/schemas/leg";
 import { countriesOfZone, zonesOfCountry } from "@lobbycall/domain/time/zones";
-import { useEffect, useEffectEvent, useState } from "react";
+import { startTransition, useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { cityName } from "../../utils/cityText";
@@ -25,16 +25,19 @@ export function useLegForm(initial: LegFields) {
   /** What the person last chose, which stands whenever the text names no city. */
   const [chosen, setChosen] = useState<Region>(initial);
 
-  const suggest = useEffectEvent((cities: City[]) => {
+  function followCity(text: string) {
+    const cities = search?.findCities(text) ?? [];
     const isChosen = (city: City) =>
       city.countryCode === chosen.countryCode && city.timezone === chosen.timezone;
     const { countryCode, timezone } = cities.find(isChosen) ?? cities[0] ?? chosen;
-    form.change({ countryCode, timezone });
-  });
-  // An effect, because the first city is often typed before the data has loaded.
+    form.change({ city: text, countryCode, timezone });
+  }
+  // The first city is often typed before the data has loaded.
+  const catchUp = useEffectEvent(() => followCity(form.getValues("city")));
+  const canFollow = search !== null && typed !== null;
   useEffect(() => {
-    if (search && typed !== null) suggest(search.findCities(typed));
-  }, [search, typed]);
+    if (canFollow) catchUp();
+  }, [canFollow]);
 
   function choose({ countryCode, timezone }: Region) {
     form.change({ countryCode, timezone });
@@ -47,8 +50,8 @@ export function useLegForm(initial: LegFields) {
     form,
     cities: search && typed ? search.searchCities(typed, MOST_CITIES) : [],
     typeCity(city: string) {
-      form.change({ city });
-      setTyped(city);
+      followCity(city);
+      startTransition(() => setTyped(city));
     },
     pickCity(city: City) {
       form.change({ city: cityName(city, form.values.city) });

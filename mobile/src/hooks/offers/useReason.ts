@@ -1,13 +1,22 @@
 import { useState } from "react";
+import { createStore } from "zustand";
 
 import type { SaveTerms } from "../../sync/revisions";
 
-export type ReasonState = ReturnType<typeof useReason>;
+export type ReasonState = ReturnType<typeof createReason>;
 
-/** Why a save is made, while its author types it. */
-export function useReason() {
-  const [text, setText] = useState("");
-  const [tellPromoters, setTellPromoters] = useState(false);
-  const terms: SaveTerms = { reason: text.trim() || null, tellPromoters };
-  return { text, setText, tellPromoters, setTellPromoters, terms };
+function createReason() {
+  const store = createStore(() => ({ text: "", tellPromoters: false }));
+  return {
+    store,
+    get terms(): SaveTerms {
+      const { text, tellPromoters } = store.getState();
+      return { reason: text.trim() || null, tellPromoters };
+    },
+  };
+}
+
+/** Why a save is made, while its author types it. Only its field is drawn for a key. */
+export function useReason(): ReasonState {
+  return useState(createReason)[0];
 }

@@ -50,5 +50,7 @@ export function useEditorPane({ tour, events }: TourCopy, first?: EditorTarget) 
     [confirm, first, hasUnsaved, isWide, navigation, openId, t, tour.id],
   );
 
-  return { target, opening, edit, close: () => show(undefined), setHasUnsaved };
+  const close = useCallback(() => show(undefined), []);
+
+  return { target, opening, edit, close, setHasUnsaved };
 }

@@ -2,7 +2,7 @@ import { mayNow } from "@lobbycall/domain/access/permissions";
 import { itineraryOf } from "@lobbycall/domain/day/itinerary";
 import { shelfOf } from "@lobbycall/domain/documents/shelf";
 import { inLegOrder, legFor } from "@lobbycall/domain/editor/plan";
-import { whichAreFound } from "@lobbycall/domain/planning/findEvents";
+import { searchKeyOf, whichAreFound } from "@lobbycall/domain/planning/findEvents";
 import { rowsByDay, rowsByLeg } from "@lobbycall/domain/planning/planRows";
 import { toDoOf } from "@lobbycall/domain/planning/toDo";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -11,6 +11,7 @@ import { useCallback, useMemo, useState } from "react";
 import type { EditorTarget } from "./useEditorPane";
 import { useMe } from "../account/useMe";
 import { useNow } from "../app/useNow";
+import { usePrepared } from "../ui/usePrepared";
 
 type Filter = { view: "days" | "toDo"; search: string; partyId: string | null; showsLater: boolean };
 
@@ -44,7 +45,8 @@ export function usePlanRows(copy: TourCopy, today: string, editing?: EditorTarge
   const mayPlan = mayNow(copy.tour, "plan");
   const { openId, ...legChoice } = useOpenLeg(copy, today, editing);
   const [filter, setFilter] = useState(WHOLE_PLAN);
-  const search = filter.search.trim();
+  const canSearch = usePrepared(filter.search ? copy.events : null, searchKeyOf);
+  const search = canSearch ? filter.search.trim() : "";
   const party = copy.parties.find(({ id }) => id === filter.partyId);
   const toDo = useMemo(() => (mayPlan ? toDoOf(shelf, today, now) : null), [mayPlan, shelf, today, now]);
   const shownToDo = filter.view === "toDo" ? toDo : null;

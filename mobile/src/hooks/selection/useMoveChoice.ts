@@ -2,7 +2,7 @@ import { reviseEach } from "@lobbycall/domain/editor/manyEvents";
 import { moveByTime, moveToAnotherDay } from "@lobbycall/domain/moves/move";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { DAY, daysBetween, MINUTE } from "@lobbycall/domain/time/dates";
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 
 export const WAYS = ["later", "earlier", "day"] as const;
 export const MOST_MINUTES = DAY / MINUTE;
@@ -19,7 +19,9 @@ export function useMoveChoice(events: TourEvent[]) {
   const [date, setDate] = useState<string | null>(null);
   const firstDate = events[0]?.date ?? "";
   const minutes = readMinutes(typed);
-  const shift = minutes && (way === "earlier" ? -minutes : minutes) * MINUTE;
+  const planned = useDeferredValue(minutes);
+  const isBehind = planned !== minutes;
+  const shift = planned && (way === "earlier" ? -planned : planned) * MINUTE;
 
   const moves = useMemo(() => {
     const moveOf = (event: TourEvent) =>
@@ -33,5 +35,5 @@ export function useMoveChoice(events: TourEvent[]) {
   }, [events, way, shift, date, firstDate]);
   const revisions = useMemo(() => moves.flatMap(({ event, set }) => reviseEach([event], () => set)), [moves]);
 
-  return { way, setWay, typed, setTyped, minutes, date, setDate, firstDate, moves, revisions };
+  return { way, setWay, typed, setTyped, minutes, date, setDate, firstDate, moves, revisions, isBehind };
 }

@@ -1,9 +1,10 @@
 import { TOUR_FIELDS } from "@lobbycall/domain/edits/editTour";
 import { pick } from "@lobbycall/domain/edits/merge";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
-import { useEffect, useRef } from "react";
+import { useLayoutEffect, useRef } from "react";
 
 import { useTourForm } from "../../components/tourEditor/TourFieldsGroup";
+import { keepIfSame } from "../../sync/records";
 import { useActions } from "../app/useActions";
 import { useTask } from "../ui/useTask";
 
@@ -15,8 +16,8 @@ export function useTourDetails(tour: Tour) {
   const { isDirty, reset } = form;
   const { name, defaultTimezone } = tour;
 
-  useEffect(() => {
-    if (isDirty) return;
+  useLayoutEffect(() => {
+    if (isDirty || keepIfSame(seen.current, { name, defaultTimezone }) === seen.current) return;
     seen.current = { name, defaultTimezone };
     reset(seen.current);
   }, [defaultTimezone, isDirty, name, reset]);
@@ -24,6 +25,7 @@ export function useTourDetails(tour: Tour) {
   const save = useTask(() =>
     form.handleSubmit(async (after) => {
       await actions.save(tour.id, [{ kind: "tour", before: seen.current, after }]);
+      seen.current = after;
       reset(after);
     })(),
   );
