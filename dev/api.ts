@@ -27,7 +27,8 @@ export function createApi(serverUrl: string, token?: string) {
           ...(isJson && { "content-type": "application/json" }),
         },
         body: body instanceof FormData ? body : JSON.stringify(body),
-        signal: AbortSignal.timeout(60_000),
+        // Longer than the server lets the reading of a document take.
+        signal: AbortSignal.timeout(180_000),
       });
       const text = await response.text();
       if (!response.ok) throw new ApiError(response.status, `${name} ${path}: ${response.status} ${text}`);

@@ -8,8 +8,8 @@ import { setTimeout as sleep } from "node:timers/promises";
 import { findProgram } from "../scripts/lib/programs.js";
 import { OperatorError } from "../server/platform/operatorError";
 
-const READY_WITHIN_MS = 120_000;
-const KEPT_OUTPUT = 200_000;
+const READY_WITHIN_MS = 240_000;
+const KEPT_OUTPUT = 2_000_000;
 
 /** What must not outlive this process. The newest goes first, so that a program ends before its folder does. */
 const cleanUps: (() => unknown)[] = [];
@@ -62,7 +62,7 @@ async function launch(
 
   const deadline = Date.now() + READY_WITHIN_MS;
   while (!(await isReady().catch(() => false))) {
-    if (child.exitCode !== null || Date.now() > deadline)
+    if ((child.exitCode ?? child.signalCode) !== null || Date.now() > deadline)
       throw new Error(`${command} did not start:\n${output}`);
     await sleep(50);
   }

@@ -34,7 +34,8 @@ test("at any hour of any season the demo is a valid tour, with a pickup within t
 test("the demo has a login for each role, news for each, and a boarding pass whose barcode scans", async () => {
   const server = await startServerProcess();
   onTestFinished(server.close);
-  const { tour, logins } = await enterDemo(server, Date.now());
+  // At this hour the van that is moved crosses midnight.
+  const { tour, logins } = await enterDemo(server, Date.parse("2037-01-09T22:50+09:00"));
 
   const seen = await Promise.all(
     ["owner", "editor", "member", "promoter"].map((role) => tour.read(logins[role])),

@@ -4,15 +4,20 @@ import { pipeline } from "node:stream";
 
 const PACKET_BYTES = 1400;
 
-/** A relay to a port on loopback. Each packet on the way back is passed on once `carry` has resolved. */
-export async function startLink(port: string, carry: (bytes: number) => unknown) {
+/**
+ * A relay to a port on loopback. Each packet on the way back is passed on once `carry` has resolved, which is told
+ * its size and how much its connection has carried before it.
+ */
+export async function startLink(port: string, carry: (bytes: number, before: number) => unknown) {
   const sockets = new Set<Socket>();
 
   async function* inPackets(chunks: AsyncIterable<Buffer>) {
+    let before = 0;
     for await (const chunk of chunks) {
       for (let start = 0; start < chunk.length; start += PACKET_BYTES) {
         const packet = chunk.subarray(start, start + PACKET_BYTES);
-        await carry(packet.length);
+        await carry(packet.length, before);
+        before += packet.length;
         yield packet;
       }
     }

@@ -25,6 +25,8 @@ const seconds = (ms: number) => `${(ms / 1000).toFixed(1)} s`;
 
 /** 400 kbit/s. */
 const BYTES_PER_MS = 50;
+/** Random text, which gzip shortens only to this many bytes. */
+const NOTE_BYTES = 7500;
 
 export const slowLink: Fault = {
   name: "slow-link",
@@ -34,14 +36,18 @@ export const slowLink: Fault = {
     const mina = await server.signUp("Mina");
     const [current, large] = [await smallTour(mina), await smallTour(mina)];
     const van = await current.saveOne();
-    // Random text, which gzip shortens only by a quarter.
     const events = Array.from({ length: quick ? 60 : 475 }, () => ({
-      notes: randomBytes(7500).toString("base64"),
+      notes: randomBytes(NOTE_BYTES).toString("base64"),
     }));
     await addEvents(large, events, 500);
 
-    let [freeAt, carried] = [0, 0];
-    const link = await startLink(new URL(server.url).port, (bytes) => {
+    // The large tour's end waits for the work on the current one, however long a busy machine takes over that.
+    const nearTheEnd = (events.length - 1) * NOTE_BYTES;
+    let letEnd = () => {};
+    const mayEnd = new Promise<void>((resolve) => (letEnd = resolve));
+    let [freeAt, carried, largeReads] = [0, 0, 0];
+    const link = await startLink(new URL(server.url).port, async (bytes, before) => {
+      if (before <= nearTheEnd && nearTheEnd < before + bytes) await mayEnd.then(() => largeReads++);
       carried += bytes;
       freeAt = Math.max(freeAt, Date.now()) + bytes / BYTES_PER_MS;
       return sleep(freeAt - Date.now());
@@ -63,11 +69,13 @@ export const slowLink: Fault = {
       await phone.until("sent its edit", ({ queue }) => queue.length === 0);
     });
     assert.ok(!phone.state().copies[large.id], "The current tour waited for the other.");
+    letEnd();
     await phone.until(
       "got the large tour",
       ({ copies }) => copies[large.id]?.events.length === events.length,
     );
     const loadMs = Date.now() - started;
+    assert.equal(largeReads, 1, "The current tour waited until the other's read was given up.");
 
     phone.stop();
     link.close();

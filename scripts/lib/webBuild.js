@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { existsSync, statSync } from "node:fs";
-import { mkdir, readdir, rename, rm } from "node:fs/promises";
+import { mkdir, readdir, rename, rm, utimes } from "node:fs/promises";
 import path from "node:path";
 
 import { runExpo, STAND_INS } from "./expo.js";
@@ -29,7 +29,11 @@ export async function ensureWebBuild(kind) {
   const env = STAND_INS[kind];
   const sources = SOURCES.flatMap((source) => listFiles(inRoot(source), NOT_SOURCE));
   const folder = path.join(BUILDS, `${kind}-${fingerprint(sources, env)}`);
-  if (existsSync(folder)) return folder;
+  if (existsSync(folder)) {
+    // Or a build of the other kind would take it for an old one, and remove it while it is served.
+    await utimes(folder, new Date(), new Date());
+    return folder;
+  }
 
   await mkdir(BUILDS, { recursive: true });
   await removeOldBuilds();

@@ -17,8 +17,10 @@ export const OWNER_ID = uuid(3);
 
 const CREATED = "2027-01-01T00:00:00.000Z";
 
-let lastId = 1000;
-const nextId = () => uuid(++lastId);
+let lastId = 1_000_000;
+
+/** The count runs on through all the files of a worker, so it starts above any number that a test gives to `uuid`. */
+export const nextId = () => uuid(++lastId);
 
 export function anEvent(fields: Partial<TourEvent> = {}): TourEvent {
   const event: TourEvent = {

@@ -11,6 +11,7 @@ import { pickup } from "../../testing/travelDay";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn(), printToFileAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
+jest.useFakeTimers({ now: Date.parse("2027-03-01T00:00Z") });
 
 const { Navigator, Screen } = createNativeStackNavigator();
 const tap = async (name) => userEvent.press(await screen.findByRole("button", { name }));

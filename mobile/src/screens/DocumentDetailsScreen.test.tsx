@@ -5,6 +5,8 @@ import { screen } from "@testing-library/react-native";
 import { DocumentDetailsScreen } from "./DocumentDetailsScreen";
 import { renderScreens } from "../../testing/renderScreens";
 
+jest.useFakeTimers();
+
 const Stack = createNativeStackNavigator();
 const Reading = () => null;
 const member = aMember({ role: "member" });

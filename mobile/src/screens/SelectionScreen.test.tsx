@@ -6,6 +6,8 @@ import { SelectionScreen } from "./SelectionScreen";
 import { TourEditorScreen } from "./TourEditorScreen";
 import { renderScreens } from "../../testing/renderScreens";
 
+jest.useFakeTimers();
+
 const press = async (name, role: "button" | "radio" = "button") =>
   userEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 

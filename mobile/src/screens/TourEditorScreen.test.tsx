@@ -5,6 +5,8 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { TourEditorScreen } from "./TourEditorScreen";
 import { renderScreens } from "../../testing/renderScreens";
 
+jest.useFakeTimers();
+
 const Stack = createNativeStackNavigator();
 
 test("the plan can be searched, and lists under To do only what is unconfirmed", async () => {

@@ -79,7 +79,7 @@ beforeEach(async () => {
           members: [aMember({ userId: OWNER_ID, ticketName: "KIM MINJUN" })],
         }),
       ],
-      now: Date.now,
+      now: () => Date.parse("2027-01-09T12:00Z"),
       backend: { documents: { download } },
     },
   );

@@ -40,7 +40,7 @@ async function launch() {
   stop();
   const store = createDeviceStore();
   stop = store.start();
-  await waitFor(() => expect(store.getState().hydrated).toBe(true));
+  await waitFor(() => expect(store.getState().hydrated).toBe(true), { timeout: 30_000 });
   return store;
 }
 

@@ -1,5 +1,5 @@
 import { aCopy, anEvent, OWNER_ID, TOUR_ID } from "@lobbycall/domain/testing/records";
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 
 import { createSeededStore } from "./seededStore";
 import { setUpCrew } from "../sync/testing/crew";
@@ -96,7 +96,7 @@ test("a tour that is deleted while I watch it goes at once", async () => {
   const { app, tour } = await onTour();
   await tour.owner.delete(tour.path);
   await app.until(({ tours }) => tours.length === 0);
-  await vi.waitFor(() => expect(ofUsers(app).join()).not.toContain(tour.id));
+  await expect.poll(() => ofUsers(app).join()).not.toContain(tour.id);
 });
 
 test("a tour that I create or join is on the device and current when the action resolves", async () => {
@@ -134,7 +134,7 @@ test("a language chosen while signed out or offline reaches the server, and from
   expect(await localeOnServer()).toBe("ko");
   const again = await app.relaunch();
   again.moveTo(working);
-  await vi.waitFor(async () => expect(await localeOnServer()).toBe("en"), 10_000);
+  await expect.poll(localeOnServer).toBe("en");
 });
 
 test("deleting the account wipes the device", async () => {

@@ -79,7 +79,7 @@ test.each([
   app.requests.length = 0;
   breakRequests(app, isChosen, network);
   await editOn(app, { notes: "Side door" });
-  await expect.poll(() => app.requests.filter(isChosen).length, { timeout: 20_000 }).toBeGreaterThan(15);
+  await expect.poll(() => app.requests.filter(isChosen).length).toBeGreaterThan(15);
   expect(app.state()).toMatchObject({ online: false, queue: [{}], refused: [] });
   app.moveTo(working);
   await app.refresh();

@@ -39,7 +39,7 @@ test("a change shows by itself, and listeners hear of other people's saves alone
 
 test("only a visible app holds a request, and it catches up on coming back", async () => {
   const { app, tour, pickup, eventOn } = await onTour();
-  await vi.waitFor(() => expect(heldBy(app)).toEqual([tour.path]));
+  await expect.poll(() => heldBy(app)).toEqual([tour.path]);
   app.setVisible(false);
   await tour.edit(tour.owner, pickup.id, { notes: "Side door" });
   expect([heldBy(app), eventOn(app).notes]).toEqual([[], null]);
@@ -90,7 +90,7 @@ test("a promoter loses an event the moment that it is disconnected, from the sto
   expect(copyOn(app).events).toHaveLength(1);
   await tour.edit(tour.owner, pickup.id, { connectedUserIds: [] });
   await app.until(() => copyOn(app).events.length === 0);
-  await vi.waitFor(() => expect([...app.phone.stored.values()].join()).not.toContain(pickup.title));
+  await expect.poll(() => [...app.phone.stored.values()].join()).not.toContain(pickup.title);
 });
 
 test("changes can be marked seen offline, and the mark follows to my other devices", async () => {

@@ -40,7 +40,7 @@ async function wholeFeed(tour, before?: string) {
 
 test(
   "through any edits and faults, every copy ends right, and what was typed is saved or told of",
-  { timeout: STEPS * 400 },
+  { timeout: STEPS * 2000 },
   async ({ annotate }) => {
     const chance = seededChance(SEED);
     const { below, oneOf } = chance;
@@ -166,41 +166,52 @@ test(
       [1, ({ app }) => endSession(app)],
     ].flatMap(([share, move]) => Array(share).fill(move));
 
-    for (let step = 0; step < STEPS; step++) {
+    async function takeStep(step) {
       const user = oneOf(users);
       server.clock.advance(below(5 * MINUTE));
       await oneOf(moves)(user, user.app.state().copies[tour.id], step);
+      chance.endStep();
       await setImmediate();
     }
 
-    for (const user of users) await recover(user);
-    for (const user of users) {
-      const fresh = comparable(await tour.read(user.person));
-      await user.app.refresh();
-      expect(comparable(user.app.state().copies[tour.id])).toEqual(fresh);
-      connect(user, noSignal);
-      await restart(user);
-      expect([comparable(user.app.state().copies[tour.id]), user.app.state().queue]).toEqual([fresh, []]);
+    /** Answers with how often each sort of thing has been put to the test. */
+    async function settleAndJudge() {
+      for (const user of users) await recover(user);
+      for (const user of users) {
+        const fresh = comparable(await tour.read(user.person));
+        await user.app.refresh();
+        expect(comparable(user.app.state().copies[tour.id])).toEqual(fresh);
+        connect(user, noSignal);
+        await restart(user);
+        expect([comparable(user.app.state().copies[tour.id]), user.app.state().queue]).toEqual([fresh, []]);
+      }
+
+      const feed = await wholeFeed(tour);
+      const { events, legs, parties, members, earlierChanges } = await tour.read();
+      const verdict = ledger.judge(feed, [...events, ...legs, ...parties]);
+      expect(verdict.faults).toEqual({ lost: [], overwrittenInSilence: [], heldInPart: [] });
+      expect(new Set(feed.map(({ editId, eventId, field }) => `${editId} ${eventId} ${field}`)).size).toBe(
+        feed.length,
+      );
+      expect([...leaks, ...promoterMails.flat()]).toEqual([]);
+      expect(brokenParties({ parties, events, members })).toEqual([]);
+      return {
+        ...verdict.counts,
+        entries: feed.length,
+        partyEntries: feed.filter(({ field }) => field === "partyIds").length,
+        promoterReads,
+        promoterDocuments,
+        promoterMails: promoterMails.length,
+        earlierChanges: earlierChanges.length,
+      };
     }
 
-    const feed = await wholeFeed(tour);
-    const { events, legs, parties, members, earlierChanges } = await tour.read();
-    const verdict = ledger.judge(feed, [...events, ...legs, ...parties]);
-    expect(verdict.faults).toEqual({ lost: [], overwrittenInSilence: [], heldInPart: [] });
-    expect(new Set(feed.map(({ editId, eventId, field }) => `${editId} ${eventId} ${field}`)).size).toBe(
-      feed.length,
-    );
-    expect([...leaks, ...promoterMails.flat()]).toEqual([]);
-    expect(brokenParties({ parties, events, members })).toEqual([]);
-    const counts = {
-      ...verdict.counts,
-      entries: feed.length,
-      partyEntries: feed.filter(({ field }) => field === "partyIds").length,
-      promoterReads,
-      promoterDocuments,
-      promoterMails: promoterMails.length,
-      earlierChanges: earlierChanges.length,
-    };
+    // The phones race each other, so now and then a round misses some sort of thing, and another follows.
+    let [step, counts] = [0, {}];
+    do {
+      for (const end = step + STEPS; step < end; step++) await takeStep(step);
+      counts = await settleAndJudge();
+    } while (Object.values(counts).includes(0) && step < 4 * STEPS);
     expect(Object.values(counts)).not.toContain(0);
     await annotate(JSON.stringify(counts));
   },

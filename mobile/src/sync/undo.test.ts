@@ -122,7 +122,6 @@ test.each(["the toast", "the feed's card"])(
       expect([plan(await tour.read()), app.state().outbox]).toEqual([original, []]);
     }
   },
-  60_000,
 );
 
 test("an undo from the feed skips what has changed since, and the server what changes while it waits offline", async () => {

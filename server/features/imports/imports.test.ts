@@ -4,7 +4,7 @@ import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
 import { eq } from "drizzle-orm";
 import { existsSync } from "node:fs";
 import { join } from "node:path";
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 
 import { importAnalysis, importUpkeep } from "./analysis";
 import { analysed, jobOf, premiumUser, sendImport } from "./testing/imports";
@@ -18,7 +18,6 @@ import { planTour } from "../../testing/tours";
 import { importJobs } from "../../tour/imports/tables";
 import { uploaded } from "../documents/testing/uploads";
 
-vi.setConfig({ testTimeout: 90_000 });
 const server = setUpServer();
 const europe = await pdfOf(EUROPE);
 
@@ -106,7 +105,7 @@ test("an import that is discarded while it is being read stays discarded", async
   const { job } = await ok(sendImport(mina, europe));
   const reading = server.runJobs(importAnalysis);
   const rows = () => server.ctx.db.select().from(importJobs).where(eq(importJobs.id, job.id));
-  await expect.poll(async () => (await rows())[0].run, { timeout: 10_000 }).toBe(1);
+  await expect.poll(async () => (await rows())[0].run).toBe(1);
   await ok(mina.delete(`/imports/${job.id}`));
   await reading;
   expect(await jobOf(mina, job)).toMatchObject({ status: "discarded", draft: null });

@@ -20,6 +20,8 @@ const server = setUpServer();
 const ROLES = ["editor", "member", "promoter", "promoter"];
 const SEED = Number(process.env.SEED ?? 1);
 const STEPS = Number(process.env.STEPS ?? 100);
+/** Ids are random, and with them what a throw picks, so the last sort of write may find its chance only later. */
+const SPARE_STEPS = 500;
 
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id ?? record.userId, record]));
 
@@ -103,13 +105,15 @@ function possibleWrites({ owner, path, invite }, people, whole, dice) {
 
 test("after any write, every role's old copy plus the answer equals a fresh read of what they may see", async () => {
   const t = await planTour(server);
-  const people = await Promise.all(ROLES.map((role) => t.join(role)));
+  const people = [];
+  for (const role of ROLES) people.push(await t.join(role));
   const copies = new Map();
   const throws = fc.noBias(fc.array(fc.nat(), { minLength: 12, maxLength: 12 }));
   let whole = await t.read();
   const untested = new Set(Object.keys(possibleWrites(t, people, whole, [])));
 
-  for (const [step, dice] of fc.sample(throws, { seed: SEED, numRuns: STEPS }).entries()) {
+  for (const [step, dice] of fc.sample(throws, { seed: SEED, numRuns: STEPS + SPARE_STEPS }).entries()) {
+    if (step >= STEPS && untested.size === 0) break;
     const writes = possibleWrites(t, people, whole, dice);
     // Every other step tries a sort of write that has yet to change the tour, so that none goes untested.
     const sorts = step % 2 === 0 && untested.size > 0 ? [...untested] : Object.keys(writes);

@@ -69,16 +69,16 @@ test.each([
 });
 
 test("a mail that was received counts as sent, though no answer comes, unless it is refused", async () => {
-  async function send(answer) {
+  async function send(answer, answerWithinMs) {
     const slow = await startInbox({ onMail: answer });
     onTestFinished(slow.close);
-    const sending = createSmtpMailer({ url: slow.url, from }).send(aCodeMail(), { answerWithinMs: 2000 });
+    const sending = createSmtpMailer({ url: slow.url, from }).send(aCodeMail(), { answerWithinMs });
     return sending.then(
-      () => `sent ${slow.mails.length}`,
+      () => slow.take(to).then(() => `sent ${slow.mails.length}`),
       ({ code }) => code,
     );
   }
   const never = () => new Promise(() => {});
-  const outcomes = [send(never), send(() => Promise.reject(new Error("Spam")))];
+  const outcomes = [send(never, 50), send(() => Promise.reject(new Error("Spam")), 60_000)];
   expect(await Promise.all(outcomes)).toEqual(["sent 1", "mail_unavailable"]);
 });

@@ -91,5 +91,4 @@ test.skipIf(!findProgram("weed"))(
     expect(await outcome(other.owner.get(`/documents/${kept.id}/file`))).toBe("503 storage_unavailable");
     expect((await other.read()).documents).toEqual([kept]);
   },
-  120_000,
 );

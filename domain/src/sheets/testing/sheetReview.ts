@@ -1,7 +1,7 @@
 import { compare, type KnownTour } from "../../review/compare";
 import { beginReview } from "../../review/corrections";
 import type { SheetChoices } from "../../schemas/sheet";
-import { aLeg, aMember, anEvent, TOUR_ID, uuid } from "../../testing/records";
+import { aLeg, aMember, anEvent, nextId, TOUR_ID, uuid } from "../../testing/records";
 import { readSheet } from "../readSheet";
 
 export const [MINA, THEO, BAND, CREW] = [uuid(21), uuid(22), uuid(31), uuid(32)];
@@ -20,12 +20,11 @@ export const EMPTY_TOUR: KnownTour = {
 };
 
 type Sheet = string | string[][];
-let ids = 1000;
 
 /** A sheet may be typed as lines, with | between its cells. */
 export function reviewOf(sheet: Sheet, tour = EMPTY_TOUR, choices: SheetChoices = {}) {
   const rows = typeof sheet === "string" ? sheet.split("\n").map((line) => line.split("|")) : sheet;
-  const occasion = { today: "2027-01-09", fileName: "tour.csv", newId: () => uuid(ids++) };
+  const occasion = { today: "2027-01-09", fileName: "tour.csv", newId: nextId };
   return beginReview(readSheet(rows, tour, choices, occasion), "tour.csv", TOUR_ID);
 }
 

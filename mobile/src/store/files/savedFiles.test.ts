@@ -151,7 +151,7 @@ test.each([
   await scene.files.save([scene.ticket]);
   expect(await scene.files.copies()).toHaveLength(1);
   await happen(scene).then(scene.app.refresh);
-  await expect.poll(scene.files.fileStore.list, { timeout: 10_000 }).toEqual([]);
+  await expect.poll(scene.files.fileStore.list).toEqual([]);
 });
 
 test("saved files outlast a session that expired, and never pass to another user", async () => {
@@ -196,7 +196,7 @@ test("a save goes on after the app was closed during it", async () => {
 });
 
 test("updating goes on after one update was stopped, and meanwhile the old copy has its own name", async () => {
-  const { tour, ticket, files } = await withTicket({ fileName: "옛날 34A.pdf" });
+  const { tour, app, ticket, files } = await withTicket({ fileName: "옛날 34A.pdf" });
   const replace = async (seat) =>
     (
       await ok(
@@ -204,8 +204,9 @@ test("updating goes on after one update was stopped, and meanwhile the old copy 
       )
     ).document;
   await files.save([ticket]);
-  const stopped = await replace("12C");
-  files.cancel(stopped);
+  app.moveTo(noSignal);
+  files.cancel(await replace("12C"));
+  app.moveTo(working);
   await files.catchUp();
   const meanwhile = await files.readSaved(ticket.id);
 

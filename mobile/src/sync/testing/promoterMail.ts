@@ -7,13 +7,20 @@ const textsIn = (value: unknown): string[] => JSON.stringify(value).match(/text 
 /** Sends the mail that is due. For each that goes to a promoter, gives the texts in it that are of no event of theirs. */
 export async function mailPromoters(server, tour, people): Promise<string[][]> {
   const first = server.mails.length;
+  // A phone's edit that is under way may take an event from a promoter just after their mail has left.
+  const { events: before } = await tour.read();
   await server.runJobs(urgentMailJob);
   const leaks = [];
   for (const mail of server.mails.slice(first)) {
-    const read = await tour.read(people.find(({ email }) => email === mail.to));
+    const person = people.find(({ email }) => email === mail.to);
+    const read = await tour.read(person);
     if (read.tour.role !== "promoter") continue;
-    const histories = read.events.map(({ id }) => ok(tour.owner.get(`${tour.path}/changes?eventId=${id}`)));
-    const theirs = textsIn([read, await Promise.all(histories)]);
+    const events = [
+      ...read.events,
+      ...before.filter(({ connectedUserIds }) => connectedUserIds.includes(person.id)),
+    ];
+    const histories = events.map(({ id }) => ok(tour.owner.get(`${tour.path}/changes?eventId=${id}`)));
+    const theirs = textsIn([read, events, await Promise.all(histories)]);
     leaks.push(textsIn(mail).filter((text) => !theirs.includes(text)));
   }
   return leaks;

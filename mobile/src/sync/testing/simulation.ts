@@ -9,15 +9,26 @@ import { randomUUID } from "node:crypto";
 import { aTicket, PICKUP } from "../../../../server/testing/tours";
 import type { Revision } from "../revisions";
 
+const DRAWS_PER_STEP = 100;
+
 export function seededChance(seed: number) {
   let batch: number[] = [];
   let batches = 0;
   function below(limit: number) {
     if (batch.length === 0)
-      batch = fc.sample(fc.nat(), { seed: seed * 1000 + batches++, numRuns: 5000, unbiased: true });
+      batch = fc.sample(fc.nat(), {
+        seed: seed * 1000 + batches++,
+        numRuns: 50 * DRAWS_PER_STEP,
+        unbiased: true,
+      });
     return batch.pop() % limit;
   }
-  return { below, oneOf: <T>(list: readonly T[]): T => list[below(list.length)] };
+  return {
+    below,
+    oneOf: <T>(list: readonly T[]): T => list[below(list.length)],
+    /** How much a step draws depends on what its phone has heard by then, which must not change the steps after it. */
+    endStep: () => void (batch.length -= batch.length % DRAWS_PER_STEP),
+  };
 }
 
 export type Chance = ReturnType<typeof seededChance>;
