@@ -52,6 +52,15 @@ export function chaseOf(entries: ChangeEntry[], copy: TourCopy, userId: string):
   return chase;
 }
 
+/** Those whom these entries concern, and whom neither the app nor its mail can reach, since they have not joined. */
+export function onlyInvited(entries: ChangeEntry[], copy: TourCopy): Unreached[] {
+  const audiences = entries.map((entry) => whomToReach(entry, copy));
+  return copy.members
+    .filter(({ status }) => status === "invited")
+    .map((member) => ({ member, missed: entries.filter((_entry, index) => audiences[index]?.(member)) }))
+    .filter(({ missed }) => missed.length > 0);
+}
+
 /** What its removal entry tells of a deleted event. That of release 1.0 has only the day. */
 function asRemoved(id: string, entries: ChangeEntry[], timezone: string): TourEvent | undefined {
   const removal = entries.find(isRemoval);

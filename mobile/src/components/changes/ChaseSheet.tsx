@@ -1,4 +1,4 @@
-import type { Unreached } from "@lobbycall/domain/changes/chase";
+import { onlyInvited, type Unreached } from "@lobbycall/domain/changes/chase";
 import type { FeedItem } from "@lobbycall/domain/changes/feed";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
@@ -28,9 +28,10 @@ export function ChaseSheet({ title, saves, left, copy, onClose }: Props): ReactE
   const { t } = useTranslation();
   const format = useFormat();
   const share = useShareText();
-  const [shown, more] = useFirstFew(left, PEOPLE_AT_FIRST);
+  const entries = saves.flatMap((save) => save.entries);
+  const [shown, more] = useFirstFew([...left, ...onlyInvited(entries, copy)], PEOPLE_AT_FIRST);
   // It starts with the same event as the line on Today, and as the row of anyone who missed it all.
-  const subject = subjectText(t, [...(left[0]?.missed ?? []), ...saves.flatMap(({ entries }) => entries)]);
+  const subject = subjectText(t, [...(left[0]?.missed ?? []), ...entries]);
   const footer = (
     <Button
       icon="share-outline"
@@ -40,7 +41,7 @@ export function ChaseSheet({ title, saves, left, copy, onClose }: Props): ReactE
   );
   return (
     <Sheet title={title} sub={subject} footer={footer} onClose={onClose}>
-      {left.length === 0 ? (
+      {shown.length === 0 ? (
         <Note tone="saved" text={t("changes.chase.nobodyLeft")} />
       ) : (
         <>
@@ -49,7 +50,7 @@ export function ChaseSheet({ title, saves, left, copy, onClose }: Props): ReactE
           </Text>
           <Group>
             {shown.map(({ member, missed }) => {
-              const { userId, job, phone } = member;
+              const { userId, job, phone, status } = member;
               const name = format.person(member);
               const theirs = subjectText(t, missed);
               return (
@@ -58,7 +59,12 @@ export function ChaseSheet({ title, saves, left, copy, onClose }: Props): ReactE
                   testID="not-seen-row"
                   leading={<Avatar name={name} />}
                   title={name}
-                  sub={joined([job, theirs !== subject && theirs, !phone && t("changes.chase.noPhone")])}
+                  sub={joined([
+                    status === "invited" && t("crew.invited"),
+                    job,
+                    theirs !== subject && theirs,
+                    !phone && t("changes.chase.noPhone"),
+                  ])}
                   actions={
                     phone !== null && (
                       <>
