@@ -71,12 +71,15 @@ test("one party's flight is rebooked for the next morning, across the date line"
     await sheet
       .getByRole("checkbox", { name: t("today.row.checkOut", { title: room.locationName }) })
       .click();
+    const save = button(page, t("offers.saveEvents", { count: 5 }));
+    await expect(save).toBeEnabled();
     await shot(page, "stranded-offers");
-    await button(page, t("offers.saveEvents", { count: 5 })).click();
+    await save.click();
   });
   expect(taps).toBe(5);
-  await expectSaved(tour, { id: room.id, endLocal: "2027-03-06T11:00" });
+  await expectSaved(tour, { id: room.id, endLocal: "2027-03-06T05:50" });
   await expectSaved(tour, { id: dinner.id, startLocal: dinner.startLocal });
+  await expect(page.getByTestId("chase-line")).toContainText(tour.say("Lobby call", "로비 집합"));
   await shot(page, "stranded-manager");
   await page.getByTestId("chase-line").click();
   const invited = page.getByTestId("not-seen-row").last();

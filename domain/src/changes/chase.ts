@@ -2,7 +2,7 @@ import { concernIn, heldEntries, listOf, withOwnIds } from "./concern";
 import { isRemoval, isUnseen } from "./feed";
 import { byPresentEvent, type NetChange, netChanges } from "./net";
 import { promoterIdsOf } from "../crew/nobody";
-import { compareEvents, compareText } from "../day/order";
+import { compareText } from "../day/order";
 import { EMPTY_DETAILS } from "../events/fields";
 import { onceEach } from "../onceEach";
 import { except } from "../parties/roster";
@@ -11,7 +11,7 @@ import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 import type { TourCopy } from "../schemas/tourRead";
 import { indexById } from "../tours/indexById";
-import { isUrgent, isWithinADay } from "../tours/urgency";
+import { compareByUrgency, isUrgent, isWithinADay } from "../tours/urgency";
 
 /** Someone whom these entries concern, and who has not seen them. */
 export type Unreached = { member: Member; missed: ChangeEntry[] };
@@ -116,7 +116,7 @@ export function urgentlyUnreached(copy: TourCopy, userId: string, now: number): 
   }
 
   const left = new Map<Member, Unreached>();
-  for (const event of imminent.sort(compareEvents)) {
+  for (const event of imminent.sort(compareByUrgency)) {
     for (const unreached of chaseOf(event.entries, copy, userId).left) {
       const { member, missed } = unreached;
       if (!sumOf(missed).some((change) => matters(change, member))) continue;

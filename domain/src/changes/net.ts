@@ -1,3 +1,4 @@
+import { isCancelled } from "../flights/status";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 
@@ -32,11 +33,22 @@ export function netChanges(entries: Step[]): NetChange[] {
 }
 
 /** A flight's status goes without an entry when its event becomes another flight, so the last entry may be of the old one. */
-export function isOfFormerFlight({ field, newValue }: NetChange, present: TourEvent | undefined): boolean {
+export function isOfFormerFlight(
+  { field, newValue }: Pick<Step, "field" | "newValue">,
+  present: TourEvent | undefined,
+): boolean {
   return (
     field === "flightStatus" &&
     JSON.parse(newValue ?? "{}").status !== (present?.flightStatus?.status ?? "unknown")
   );
+}
+
+/** Whether an entry gives a start or a status that its event no longer has. */
+export function isOutdated(entry: Step, present: TourEvent): boolean {
+  const { field, newValue } = entry;
+  if (field === "cancelled") return newValue !== String(present.cancelled);
+  if (field === "startLocal" || field === "date") return newValue !== present[field] || isCancelled(present);
+  return isOfFormerFlight(entry, present);
 }
 
 /** For the entries of one event, newest first: the saves that a later one took back, whose reasons would mislead. */

@@ -16,7 +16,7 @@ export function readFormerFlight(mark: string): { flight: string; date?: string 
   return { flight, date };
 }
 
-function datedMark(event: EventFields): string | null {
+export function datedMark(event: EventFields): string | null {
   const flight = flightOf(event);
   return flight && `${flight.flightNumber} ${flight.date}`;
 }

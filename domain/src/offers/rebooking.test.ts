@@ -55,15 +55,17 @@ test("what was cancelled together with a flight comes back with it", () => {
   expect(rows.map(({ set }) => set.cancelled)).toEqual([false, false]);
 });
 
-test("a flight that is put off until the next day offers its people's hotel another night", () => {
+test("a flight that is put off until the next day offers its people's hotel another night, until they set off", () => {
   const events = [
     stay("last week's", "1 15:00 Seoul", "3 11:00 Seoul"),
     stay("ours", "3 15:00 Seoul", "5 11:00 Seoul", OURS),
     stay("theirs", "3 15:00 Seoul", "5 11:00 Seoul", { connectedUserIds: [COLLEAGUE] }),
+    call("lobby", "5 20:10 Seoul", null, OURS),
     flight("flight", "5 23:50 Seoul", null, OURS),
   ];
-  expect(extraNights(rebooking(events, "6 09:30 Seoul"))).toMatchObject([
+  expect(extraNights(rebooking(events, "6 23:50 Seoul"))).toMatchObject([
     { event: { title: "ours" }, set: { endLocal: "2027-03-06T11:00" }, isTickedAtFirst: false },
   ]);
+  expect(extraNights(rebooking(events, "6 09:30 Seoul"))[0].set).toEqual({ endLocal: "2027-03-06T05:50" });
   expect(extraNights(rebooking(events, "6 00:40 Seoul"))).toEqual([]);
 });

@@ -1,5 +1,6 @@
 import { may, type Viewer } from "../access/permissions";
 import { maySeeEvent, whichAreMine } from "../access/visibility";
+import { compareEvents } from "../day/order";
 import { entryNamesOf, fieldsWhere } from "../events/fields";
 import { unsettledUntil } from "../flights/status";
 import type { ChangedField, ChangeEntry } from "../schemas/change";
@@ -46,6 +47,13 @@ export function isWithinADay(event: TourEvent, now: number): boolean {
     event.type === "hotel_checkin" ? (endInstant(event) ?? earliest + DAY) : 0,
   );
   return earliest <= now + DAY && now <= latest;
+}
+
+type Pressing = Pick<TourEvent, "id" | "date" | "startLocal" | "timezone"> & Partial<Pick<TourEvent, "type">>;
+
+/** The soonest first. A stay may have begun days ago, and comes after what can be missed. */
+export function compareByUrgency(a: Pressing, b: Pressing): number {
+  return Number(a.type === "hotel_checkin") - Number(b.type === "hotel_checkin") || compareEvents(a, b);
 }
 
 /** Whether the event lies in the next 24 hours, before or after the change. */

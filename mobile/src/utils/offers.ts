@@ -10,7 +10,7 @@ import { restOfDay } from "@lobbycall/domain/offers/restOfDay";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 
-import { dayAndTime, joined, type Wording } from "./eventText";
+import { dayAndTime, joined, momentText, type Wording } from "./eventText";
 import { fieldLabel } from "./fieldText";
 import { moveText } from "./moveText";
 
@@ -70,9 +70,14 @@ function offerRestOfDay(save: PlannedSave, wording: Wording, now: number): Offer
 function offerExtraNights(save: PlannedSave, { t, format }: Wording): Offer[] {
   const rows = extraNights(save).map((proposal) => {
     const { event, set } = proposal;
-    const dayOf = (endLocal?: string | null) => format.day(dateOf(endLocal ?? event.date));
+    const before = format.day(dateOf(event.endLocal ?? event.date));
     const title = t("today.row.checkOut", { title: event.locationName ?? event.title });
-    return { ...proposal, title, before: dayOf(event.endLocal), after: dayOf(set.endLocal) };
+    return {
+      ...proposal,
+      title,
+      before,
+      after: set.endLocal ? momentText(format, set.endLocal, "") : before,
+    };
   });
   return [{ question: t("offers.extraNights"), rows }];
 }

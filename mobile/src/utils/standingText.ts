@@ -1,3 +1,5 @@
+import type { FeedItem } from "@lobbycall/domain/changes/feed";
+import { isOutdated } from "@lobbycall/domain/changes/net";
 import { isCancelled, isWaiting, lateTimes } from "@lobbycall/domain/flights/status";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { toLocal } from "@lobbycall/domain/time/zones";
@@ -23,6 +25,17 @@ export function standingText(event: TourEvent | undefined, wording: TourWording)
   if (!event) return t("changes.removed");
   if (isCancelled(event)) return t(event.cancelled ? "changes.cancelled" : "event.flight.states.cancelled");
   return joined([whenText(event, wording), originText(event)]);
+}
+
+/** For a save of one event. Null while its time and status still hold. */
+export function sinceThenText(
+  { entries }: FeedItem,
+  event: TourEvent | undefined,
+  wording: TourWording,
+): string | null {
+  return event && entries.some((entry) => isOutdated(entry, event))
+    ? wording.t("changes.chase.standing", { facts: standingText(event, wording) })
+    : null;
 }
 
 /** Each party has a "Lobby call", so a text that both of them read has to say whose it is. Empty for everyone's. */

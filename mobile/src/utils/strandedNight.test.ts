@@ -18,6 +18,7 @@ import { createTranslator } from "../i18n";
 import { createFormat } from "./format";
 import { noticesOf } from "./notices";
 import { sharedChangeText } from "./sharedChange";
+import { sinceThenText } from "./standingText";
 
 const party = { id: uuid(40), name: "B party", userIds: [ME] };
 const B_PARTY = { partyIds: [party.id], connectedUserIds: [ME] };
@@ -50,6 +51,7 @@ function wordsFor(saves, locale = "en") {
   const feed = groupIntoFeed(copy.changes);
   return {
     shared: sharedChangeText(feed, wording).split("\n\n").slice(1),
+    sinceThen: feed.map((item) => sinceThenText(item, events.get(item.head.eventId), wording)).reverse(),
     noticeTo: (userId) => noticesOf(feed, wording, userId).at(-1),
   };
 }
@@ -91,6 +93,17 @@ test("a message about a whole night tells each event once, says whose it is, and
     ["Show · Back on", "Now: Sat 6 Mar 20:00 PST"],
     ["Reason: Engine fault"],
   ]);
+});
+
+test("a card of the feed that a later change has outdated says how its event stands", () => {
+  const [first, second] = [on6th(lobby, "06:00"), on6th(lobby, "05:40")];
+  const saves = [
+    [null, [lobby, first]],
+    [null, [first, second]],
+  ];
+  expect(wordsFor(saves).sinceThen).toEqual(["Now: Sat 6 Mar 05:40 KST · Hotel Maru", null]);
+  const off = [null, [second, { ...second, cancelled: true }]];
+  expect(wordsFor([...saves, off]).sinceThen).toEqual(["Now: Cancelled", "Now: Cancelled", null]);
 });
 
 test("the notification of a rebooking gives my first event, and another party's is not taken for mine", () => {

@@ -1,7 +1,7 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { seenUpTo } from "@lobbycall/domain/changes/seen";
-import { compareEvents } from "@lobbycall/domain/day/order";
 import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
+import { compareByUrgency } from "@lobbycall/domain/tours/urgency";
 import { and, eq, inArray, lte } from "drizzle-orm";
 import pLimit from "p-limit";
 
@@ -68,7 +68,7 @@ async function mailPerson({ db, mailer, settings, now }: Context, user: UserRow)
 
   const changes = news
     .map(({ change }) => change)
-    .sort((a, b) => compareEvents({ id: "", ...a.event }, { id: "", ...b.event }));
+    .sort((a, b) => compareByUrgency({ id: "", ...a.event }, { id: "", ...b.event }));
   const hasMore = toTell.some((notice) => notice.news.hasMore);
   const { publicUrl } = settings;
   const mail = urgentMail({ to: user.email, locale: user.locale, changes, hasMore, publicUrl });

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 
 import { ChangeLines } from "./ChangeLines";
 import { OldAndNew } from "./OldAndNew";
+import { SinceThen } from "./SinceThen";
 import { useFormat } from "../../hooks/app/useFormat";
 import { type SaveProps, useSaveText } from "../../hooks/changes/useSaveText";
 import { useEvent } from "../../hooks/event/useEvent";
@@ -58,6 +59,7 @@ export function BatchEvent({ item, copy, gist, showsDay }: Props): ReactElement 
         <Icon name="chevron-forward" size={16} color="muted" />
       </Row>
       {!isTold && !newStart && lines.length > 0 && <ChangeLines lines={lines} />}
+      <SinceThen item={item} copy={copy} />
     </Touchable>
   );
 }

@@ -3,6 +3,7 @@ import type { FeedItem } from "@lobbycall/domain/changes/feed";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { useFormat } from "../../hooks/app/useFormat";
 import { useFirstFew } from "../../hooks/ui/useFirstFew";
@@ -48,35 +49,38 @@ export function ChaseSheet({ title, saves, left, copy, onClose }: Props): ReactE
           <Text font="label" color="body">
             {t("changes.chase.left")}
           </Text>
-          <Group>
-            {shown.map(({ member, missed }) => {
-              const { userId, job, phone, status } = member;
-              const name = format.person(member);
-              const theirs = subjectText(t, missed);
-              return (
-                <ListRow
-                  key={userId}
-                  testID="not-seen-row"
-                  leading={<Avatar name={name} />}
-                  title={name}
-                  sub={joined([
-                    status === "invited" && t("crew.invited"),
-                    job,
-                    theirs !== subject && theirs,
-                    !phone && t("changes.chase.noPhone"),
-                  ])}
-                  actions={
-                    phone !== null && (
-                      <>
-                        <PhoneButton action="message" variant="icon" name={name} phone={phone} />
-                        <PhoneButton action="call" variant="icon" name={name} phone={phone} />
-                      </>
-                    )
-                  }
-                />
-              );
-            })}
-          </Group>
+          {/* Without any phone the list has no button, and a keyboard could not scroll it. */}
+          <View tabIndex={0}>
+            <Group>
+              {shown.map(({ member, missed }) => {
+                const { userId, job, phone, status } = member;
+                const name = format.person(member);
+                const theirs = subjectText(t, missed);
+                return (
+                  <ListRow
+                    key={userId}
+                    testID="not-seen-row"
+                    leading={<Avatar name={name} />}
+                    title={name}
+                    sub={joined([
+                      status === "invited" && t("crew.invited"),
+                      job,
+                      theirs !== subject && theirs,
+                      !phone && t("changes.chase.noPhone"),
+                    ])}
+                    actions={
+                      phone !== null && (
+                        <>
+                          <PhoneButton action="message" variant="icon" name={name} phone={phone} />
+                          <PhoneButton action="call" variant="icon" name={name} phone={phone} />
+                        </>
+                      )
+                    }
+                  />
+                );
+              })}
+            </Group>
+          </View>
           {more}
         </>
       )}

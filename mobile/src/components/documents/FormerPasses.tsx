@@ -1,4 +1,5 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
+import { datedMark, readFormerFlight } from "@lobbycall/domain/documents/rebooking";
 import { formerPassesOf } from "@lobbycall/domain/documents/shelf";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { useNavigation } from "@react-navigation/native";
@@ -29,10 +30,14 @@ export function FormerPasses({ event }: Props): ReactElement | null {
   const { refresh } = useActions();
   const shelf = useShelf(event.tourId);
   const passes = shelf && mayNow(shelf.itinerary.tour, "plan") ? formerPassesOf(shelf, event.id) : [];
-  const flight = [...new Set(passes.flatMap((pass) => pass.formerFlightNumber ?? []))]
-    .map((mark) => formerFlightText(t, format, mark))
-    .join(", ");
-  const words = { count: passes.length, flight, present: event.flightNumber ?? event.title };
+  const marks = [...new Set(passes.flatMap((pass) => pass.formerFlightNumber ?? []))];
+  const textOf = (mark: string) => formerFlightText(t, format, mark);
+  const present = marks.some((mark) => readFormerFlight(mark).date) ? datedMark(event) : event.flightNumber;
+  const words = {
+    count: passes.length,
+    flight: marks.map(textOf).join(", "),
+    present: textOf(present ?? event.title),
+  };
 
   const settle = useTask(async (change: (id: string) => Promise<unknown>) => {
     try {
