@@ -1,20 +1,16 @@
 import { type Itinerary, itineraryOf } from "./itinerary";
 import { compareText } from "./order";
+import { type Route, routeAt } from "./route";
 import { LATE_GRACE } from "./today";
 import { lastKnownStart, unsettledUntil } from "../flights/status";
 import type { Tour } from "../schemas/tour";
 import type { TourCopy } from "../schemas/tourRead";
-import { dateOf, DAY } from "../time/dates";
-import { toLocal } from "../time/zones";
 
 /** A flight that has left me stranded counts as happening now. Infinity if nothing is to come. */
-function nearestEventAt({ events, isMine, myJourneys }: Itinerary, now: number): number {
-  const earliestDate = dateOf(toLocal(now - 2 * DAY, "UTC"));
-  const planned = events
-    .filter(
-      (event) => (event.date >= earliestDate || event.flightStatus) && !event.cancelled && isMine(event),
-    )
-    .map((event) => Math.max(lastKnownStart(event), Math.min(now, unsettledUntil(event))));
+function nearestEventAt({ myEvents, myJourneys }: Route, now: number): number {
+  const planned = myEvents.map((event) =>
+    Math.max(lastKnownStart(event), Math.min(now, unsettledUntil(event))),
+  );
   return [...planned, ...myJourneys.map((journey) => journey.start)]
     .filter((at) => now < at + LATE_GRACE)
     .reduce((nearest, at) => Math.min(nearest, at), Infinity);
@@ -38,7 +34,7 @@ export function activeItineraries(copies: MyTours["copies"], userId: string): It
 
 function nearestTourId({ copies, userId }: MyTours, now: number): string | undefined {
   return activeItineraries(copies, userId)
-    .map((itinerary) => ({ id: itinerary.tour.id, at: nearestEventAt(itinerary, now) }))
+    .map((itinerary) => ({ id: itinerary.tour.id, at: nearestEventAt(routeAt(itinerary, now), now) }))
     .filter(({ at }) => at < Infinity)
     .sort((a, b) => a.at - b.at || compareText(a.id, b.id))[0]?.id;
 }

@@ -173,5 +173,5 @@ test("a tour is indexed again only when its records or its reader change", () =>
   const copy = aCopy({ events: [pickup("van", "5 07:30 Seoul", null, { connectedUserIds: [ME] })] });
   expect(itineraryOf({ ...copy, unseenChanges: 1 }, ME)).toBe(itineraryOf(copy, ME));
   expect(itineraryOf({ ...copy, legs: [] }, ME).legs).toEqual([]);
-  expect(itineraryOf(copy, COLLEAGUE).myJourneys).toEqual([]);
+  expect(copy.events.filter(itineraryOf(copy, COLLEAGUE).isMine)).toEqual([]);
 });

@@ -1,5 +1,5 @@
-import type { Itinerary } from "./itinerary";
 import { inTimeOrder, type Timed } from "./order";
+import type { Route } from "./route";
 import { isCancelled, lastKnownStart } from "../flights/status";
 import {
   expectedDay,
@@ -43,7 +43,7 @@ export const firstNightOf = (stay: TourEvent) => nightOf(lastKnownStart(stay), s
  * Whether a flight first brings me to a room that has waited since an earlier day, as after a rebooking.
  * Within one zone, only the ride that meets it tells.
  */
-export function isLateWayIn({ myJourneys, myStays }: Itinerary, stay: TourEvent, flight: TourEvent): boolean {
+export function isLateWayIn({ myJourneys, myStays }: Route, stay: TourEvent, flight: TourEvent): boolean {
   if (flight.date <= stay.date || endZone(flight) !== stay.timezone) return false;
   if (daysBetween(stay.date, flight.date) > MOST_DAYS_APART) return false;
   const between = myStays.filter(({ date }) => stay.date < date && date <= flight.date);
@@ -74,11 +74,11 @@ function isOfNight(journey: Timed, night: string): boolean {
  * A flight among `flown` has left, though across the date line it is the day before again.
  */
 export function whichAreOutOfReach(
-  itinerary: Itinerary,
+  route: Route,
   night: string,
   flown: Timed[],
 ): (stay: TourEvent) => boolean {
-  const { myJourneys, myUntimedJourneys, myCancelledEvents } = itinerary;
+  const { myJourneys, myUntimedJourneys, myCancelledEvents } = route;
   const isMade = (journey: Timed) => isOfNight(journey, night) || flown.includes(journey);
   const wasForThisNight = (flight: TourEvent) =>
     flight.date <= night || inTimeOrder([flight]).some((planned) => isOfNight(planned, night));
@@ -97,6 +97,5 @@ export function whichAreOutOfReach(
   const next = myJourneys.find(({ event }) => event.date > night && isFlight(event) && !isCancelled(event));
   const isTooLate = next !== undefined && !isMade(next);
   return (stay) =>
-    missed.some((flight) => liesBeyond(stay, flight)) ||
-    (isTooLate && isLateWayIn(itinerary, stay, next.event));
+    missed.some((flight) => liesBeyond(stay, flight)) || (isTooLate && isLateWayIn(route, stay, next.event));
 }

@@ -1,13 +1,12 @@
+import { bedsOn } from "./beds";
 import { dayOf, type DayRow } from "./day";
-import { hotelOf } from "./hotel";
-import { isStay, type Itinerary, itineraryOf, itineraryOfParty } from "./itinerary";
+import { type Itinerary, itineraryOfParty } from "./itinerary";
 import { compareText } from "./order";
 import { collectPlaces, type SheetPlace, type Stop } from "./sheetPlaces";
 import { citiesOf } from "./tourDates";
 import { createVenueFilter, isAtVenue } from "./venueCopy";
 import { may } from "../access/permissions";
 import type { End } from "../handoff/place";
-import { isFlight } from "../journey/delays";
 import { crewIdsOf } from "../parties/roster";
 import { isJourney, type TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
@@ -36,14 +35,6 @@ export type DaySheet = {
 /** More would push the schedule off the page. */
 const MOST_PHONES = 30;
 
-/** An itinerary for each group of people who have the same hotels and flights. */
-function sleepersAmong(itinerary: Itinerary, userIds: string[]): Itinerary[] {
-  const events = itinerary.events.filter((event) => isStay(event) || isFlight(event));
-  const routeOf = (id: string) => events.map((event) => Number(event.connectedUserIds.includes(id))).join("");
-  const oneOfEach = new Map(userIds.map((id) => [routeOf(id), id]));
-  return [...oneOfEach.values()].map((id) => itineraryOf({ ...itinerary, events: [...events] }, id));
-}
-
 export function daySheetsOf(
   itinerary: Itinerary,
   dates: string[],
@@ -56,7 +47,8 @@ export function daySheetsOf(
   const peopleIds = isOnlyMine
     ? [userId]
     : [...crewIdsOf(members)].filter((id) => party?.userIds.includes(id) ?? true);
-  const sleepers = isForVenue ? [] : sleepersAmong(itinerary, peopleIds);
+  const nights = isForVenue ? [] : [...new Set(dates.flatMap((date) => [shiftDate(date, -1), date]))];
+  const beds = new Map(nights.map((night) => [night, bedsOn(itinerary, night, peopleIds)]));
   const asTold = isForVenue ? createVenueFilter(itinerary) : (event: TourEvent) => event;
   const reachable = members
     .filter(({ phone }) => phone && !isForVenue)
@@ -73,14 +65,10 @@ export function daySheetsOf(
     ];
     const legIds = new Set(rows.map(({ event }) => event.legId));
     const shows = itinerary.events.filter(({ type, legId }) => type === "show" && legIds.has(legId));
-    const bedsOn = (night: string) =>
-      sleepers
-        .flatMap((sleeper) => hotelOf(sleeper, night) ?? [])
-        .flatMap(({ stay, isCheckOutDay }) => (isCheckOutDay ? [] : stay));
     const places = collectPlaces({
       venue: shows.flatMap((show) => asTold(show, shows) ?? []),
-      hotel: bedsOn(date),
-      lastHotel: bedsOn(shiftDate(date, -1)),
+      hotel: beds.get(date) ?? [],
+      lastHotel: beds.get(shiftDate(date, -1)) ?? [],
     });
 
     function stopAt(event: TourEvent, end: End): Stop | null {

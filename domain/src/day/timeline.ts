@@ -1,5 +1,6 @@
 import type { Day, DayRow } from "./day";
 import { isStay, type Itinerary } from "./itinerary";
+import { type Route, routeOn } from "./route";
 import { expectedTimes, hasLanded, hasLeft, isCancelled } from "../flights/status";
 import { isJourney } from "../schemas/event";
 import { dateOf } from "../time/dates";
@@ -16,7 +17,7 @@ export type TimelineItem =
   | { kind: "clockChange"; minutes: number; row: DayRow };
 
 /** A show or a journey is not over before its end, and a delayed one is over that much later. */
-function overAt({ myJourneys }: Itinerary, { event, at }: DayRow): number {
+function overAt({ myJourneys }: Route, { event, at }: DayRow): number {
   const start = startInstant(event);
   if (isStay(event) || start === null) return at;
   if (hasLanded(event)) return -Infinity;
@@ -46,7 +47,7 @@ export function timelineOf(itinerary: Itinerary, day: Day, today: string, now: n
   for (const row of day.rows) {
     if (row === coming[0]) items.push({ kind: "now" });
     if (row === firstAfterMidnight) items.push({ kind: "afterMidnight", date: dateOf(row.local) });
-    const state = overAt(itinerary, row) <= now ? "past" : "coming";
+    const state = overAt(routeOn(itinerary, day.date), row) <= now ? "past" : "coming";
     items.push({ kind: "row", row, state: row === next ? "next" : state });
     const minutes = clockChangeAfter(itinerary, day.date, row);
     if (minutes !== 0) items.push({ kind: "clockChange", minutes, row });

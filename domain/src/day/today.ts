@@ -1,5 +1,6 @@
 import type { Itinerary } from "./itinerary";
 import type { Timed } from "./order";
+import { type Route, routeAt } from "./route";
 import { isCancelled, isWaiting } from "../flights/status";
 import { expectedDay, isMissed, mayBeJourney } from "../journey/delays";
 import { dateOf, MINUTE, shiftDate } from "../time/dates";
@@ -12,7 +13,8 @@ export const LATE_GRACE = 30 * MINUTE;
 const dateIn = (instant: number, zone: string) => dateOf(toLocal(instant, zone));
 
 /** Where the itinerary says I am. The phone's own zone is often still that of the last city. */
-export function myZone({ myTimed, tour }: Itinerary, now: number): string {
+export function myZone(itinerary: Itinerary, now: number): string {
+  const { myTimed, tour } = routeAt(itinerary, now);
   let latest = { at: -Infinity, zone: myTimed[0]?.event.timezone ?? tour.defaultTimezone };
   const reach = (at: number, zone: string) => {
     if (at <= now && at >= latest.at) latest = { at, zone };
@@ -27,7 +29,7 @@ export function myZone({ myTimed, tour }: Itinerary, now: number): string {
 }
 
 /** The journey that I am on, if it has an end. */
-function travelAt({ myJourneys }: Itinerary, now: number): Timed | undefined {
+function travelAt({ myJourneys }: Route, now: number): Timed | undefined {
   return myJourneys
     .filter(({ event, start, end }) => start <= now && now < (end ?? start) && !isCancelled(event))
     .at(-1);
@@ -36,24 +38,24 @@ function travelAt({ myJourneys }: Itinerary, now: number): Timed | undefined {
 /** Where I am and, on a journey to where the clocks differ, where I arrive. */
 export function myClockZones(itinerary: Itinerary, now: number): string[] {
   const zone = myZone(itinerary, now);
-  const journey = travelAt(itinerary, now)?.event;
+  const journey = travelAt(routeAt(itinerary, now), now)?.event;
   const ahead = journey && !isWaiting(journey) ? endZone(journey) : zone;
   return offsetMinutes(now, ahead) === offsetMinutes(now, zone) ? [zone] : [zone, ahead];
 }
 
-function lastDateOfTravel(itinerary: Itinerary, now: number): string | null {
-  const journey = travelAt(itinerary, now);
+function lastDateOfTravel(route: Route, now: number): string | null {
+  const journey = travelAt(route, now);
   if (!journey?.end) return null;
   const [departure, arrival] = [expectedDay(journey), dateIn(journey.end, endZone(journey.event))];
   return arrival > departure ? arrival : departure;
 }
 
-function begunDateOfNextEvent({ myTimed }: Itinerary, now: number): string | null {
+function begunDateOfNextEvent({ myTimed }: Route, now: number): string | null {
   const next = myTimed.find(({ start, behind }) => start > now && !behind);
   return next && dateIn(now, next.event.timezone) >= expectedDay(next) ? expectedDay(next) : null;
 }
 
-function isStillGoing({ myTimed }: Itinerary, date: string, zone: string, now: number): boolean {
+function isStillGoing({ myTimed }: Route, date: string, zone: string, now: number): boolean {
   return myTimed.some(
     (timed) =>
       timed.event.date <= date &&
@@ -65,12 +67,13 @@ function isStillGoing({ myTimed }: Itinerary, date: string, zone: string, now: n
 
 /** The date that a touring party would call today: it waits for a landing and for the night's bus call. */
 export function todayOf(itinerary: Itinerary, now: number): string {
+  const route = routeAt(itinerary, now);
   const zone = myZone(itinerary, now);
-  const lastDate = lastDateOfTravel(itinerary, now);
+  const lastDate = lastDateOfTravel(route, now);
   let date = dateIn(now, zone);
-  if (lastDate === null) date = begunDateOfNextEvent(itinerary, now) ?? date;
+  if (lastDate === null) date = begunDateOfNextEvent(route, now) ?? date;
   else if (date > lastDate) date = lastDate;
 
   const yesterday = shiftDate(date, -1);
-  return isStillGoing(itinerary, yesterday, zone, now) ? yesterday : date;
+  return isStillGoing(route, yesterday, zone, now) ? yesterday : date;
 }

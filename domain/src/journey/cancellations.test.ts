@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 
 import { journeyCardOf } from "./nextJourney";
 import { isCutOff } from "./steps";
+import { flightBefore } from "../day/route";
 import { at, call, flight, ground, pickup, show, tourOf } from "../day/testing/tours";
 
 const cancelled = { cancelled: true };
@@ -26,5 +27,6 @@ test("the van that was to meet a flight that a planner cancelled has no countdow
   ];
   const card = journeyCardOf(tourOf(events), at("5 09:00 Berlin"));
   expect([card.cancelled, card.cancelledEvents, isCutOff(card.next)]).toEqual([[], [events[0]], true]);
-  expect(tourOf([...events, ground("train", "5 10:30 Berlin", "5 15:45 London")]).behind.size).toBe(0);
+  const byTrain = tourOf([...events, ground("train", "5 10:30 Berlin", "5 15:45 London")]);
+  expect(byTrain.events.filter((event) => flightBefore(byTrain, event))).toEqual([]);
 });

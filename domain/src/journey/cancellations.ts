@@ -1,5 +1,6 @@
 import { isFlight } from "./delays";
-import { isStay, type Itinerary } from "../day/itinerary";
+import { isStay } from "../day/itinerary";
+import type { Route } from "../day/route";
 import { LATE_GRACE } from "../day/today";
 import { lastKnownStart, unsettledUntil } from "../flights/status";
 import type { EventType, TourEvent } from "../schemas/event";
@@ -17,7 +18,7 @@ function concernsUntil(event: TourEvent): number {
 }
 
 /** My cancelled events from a day before their start until they would have been over, the biggest news first. */
-export function cancelledWithinADay({ myCancelledEvents }: Itinerary, now: number): TourEvent[] {
+export function cancelledWithinADay({ myCancelledEvents }: Route, now: number): TourEvent[] {
   return myCancelledEvents
     .filter(
       ({ startLocal, date, timezone }) => toInstant(startLocal ?? `${date}T00:00`, timezone) <= now + DAY,

@@ -3,6 +3,7 @@ import { type Expected, isMissed, isSamePlace, mayBeJourney } from "./delays";
 import { canBeFollowed, isCall, type Step } from "./steps";
 import type { Itinerary } from "../day/itinerary";
 import { compareText, type Timed } from "../day/order";
+import { routeAt } from "../day/route";
 import { LATE_GRACE, todayOf } from "../day/today";
 import { hasLanded, hasLeft, isCancelled, isWaiting, unsettledUntil } from "../flights/status";
 import type { TourEvent } from "../schemas/event";
@@ -103,8 +104,9 @@ function rideToFollow([ride]: Expected[], next: Step | null, now: number): TourE
 
 export function journeyCardOf(itinerary: Itinerary, now: number): JourneyCard {
   const today = todayOf(itinerary, now);
-  const mine = itinerary.myTimed.filter(({ event }) => !isCancelled(event));
-  const untimed = itinerary.myUntimedJourneys.filter(
+  const route = routeAt(itinerary, now);
+  const mine = route.myTimed.filter(({ event }) => !isCancelled(event));
+  const untimed = route.myUntimedJourneys.filter(
     (event) => event.date >= today && !isCancelled(event) && !hasLeft(event),
   );
   const journeys = comingJourneys(mine, now);
@@ -123,8 +125,8 @@ export function journeyCardOf(itinerary: Itinerary, now: number): JourneyCard {
     untimed.find((event) => event.date > date),
   );
   return {
-    cancelled: itinerary.myCancelledFlights.filter((event) => now < unsettledUntil(event)),
-    cancelledEvents: cancelledWithinADay(itinerary, now),
+    cancelled: route.myCancelledFlights.filter((event) => now < unsettledUntil(event)),
+    cancelledEvents: cancelledWithinADay(route, now),
     underWay,
     toFollow: rideToFollow(underWay, next, now),
     waiting: gone.filter(({ event }) => now < unsettledUntil(event)),

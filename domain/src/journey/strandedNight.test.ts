@@ -3,6 +3,7 @@ import { describe, expect, test } from "vitest";
 import { journeyCardOf } from "./nextJourney";
 import { dayOf } from "../day/day";
 import { hotelOf } from "../day/hotel";
+import { flightBefore } from "../day/route";
 import { at, call, flight, march, pickup, reported, show, stay, tourOf } from "../day/testing/tours";
 import { myZone, todayOf } from "../day/today";
 import { aLeg, uuid } from "../testing/records";
@@ -66,7 +67,7 @@ test("what the rest of the tour does at the far end is marked, and does not take
     pickup("their bus", "5 20:30 LA"),
     flight("flight", "6 14:30 Seoul", "6 08:30 LA"),
   ]);
-  expect(tour.events.map(({ id }) => tour.behind.has(id))).toEqual([false, true, true, false]);
+  expect(tour.events.map((event) => !!flightBefore(tour, event))).toEqual([false, true, true, false]);
   expect(seenAt(tour, at("6 13:00 Seoul"))).toEqual({ today: march(6), zone: "Asia/Seoul", lead: "flight" });
 });
 
@@ -75,7 +76,8 @@ test.each([
   ["I have been there since, by a way that nobody entered", "LA", [show("show", "4 20:00 LA")]],
 ])("nothing is marked as beyond a flight if %s", (_, there, earlier) => {
   const events = [pickup("van", `5 14:00 ${there}`), flight("flight", "6 14:30 Seoul", `6 16:30 ${there}`)];
-  expect(tourOf([...earlier, ...events]).behind.size).toBe(0);
+  const whole = tourOf([...earlier, ...events]);
+  expect(whole.events.filter((event) => flightBefore(whole, event))).toEqual([]);
 });
 
 test("when the flight just after midnight is cancelled, tonight's hotel beyond it is not mine", () => {
