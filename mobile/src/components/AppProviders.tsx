@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 
 import { deviceLocale } from "../device/locale";
 import { setPageLanguage } from "../device/page";
+import { FormatProvider } from "../hooks/app/useFormat";
 import { FeedbackProvider } from "../hooks/ui/useFeedback";
 import { createTranslator } from "../i18n";
 import type { AppStore } from "../store/appStore";
@@ -39,10 +40,12 @@ export function AppProviders({ store, children }: Props): ReactElement {
     <StoreContext value={store}>
       <I18nextProvider i18n={heir}>
         <QueryClientProvider client={queries}>
-          <FeedbackProvider>
-            {children}
-            <FeedbackOutlet />
-          </FeedbackProvider>
+          <FormatProvider>
+            <FeedbackProvider>
+              {children}
+              <FeedbackOutlet />
+            </FeedbackProvider>
+          </FormatProvider>
         </QueryClientProvider>
       </I18nextProvider>
     </StoreContext>

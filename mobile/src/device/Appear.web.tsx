@@ -1,23 +1,19 @@
-import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
+import { type ReactElement, useLayoutEffect, useRef } from "react";
+import { View } from "react-native";
 
 import type { AppearProps } from "./Appear";
 
-/** CSS does this in a browser, which spares the launch its largest library. */
-export function Appear({ from, style, ...props }: AppearProps): ReactElement {
-  const moves = !matchMedia("(prefers-reduced-motion: reduce)").matches;
-  return <View style={[style, moves && styles[from]]} {...props} />;
-}
+const STARTS = { below: "translateY(24px)", left: "translateX(-24px)", right: "translateX(24px)" };
 
-function entrance(transform: string): ViewStyle {
-  return {
-    animationDuration: "160ms",
-    animationKeyframes: [{ from: { opacity: 0.4, transform } }],
-  } as ViewStyle;
+/** A browser does this by itself, which spares the launch its largest library. */
+export function Appear({ from, page, ...props }: AppearProps): ReactElement {
+  const view = useRef<View & HTMLElement>(null);
+  useLayoutEffect(() => {
+    if (!from || matchMedia("(prefers-reduced-motion: reduce)").matches) return;
+    view.current?.animate(
+      { opacity: [0.4, 1], transform: [STARTS[from], "none"] },
+      { duration: 160, easing: "ease" },
+    );
+  }, [from, page]);
+  return <View ref={view} {...props} />;
 }
-
-const styles = StyleSheet.create({
-  below: entrance("translateY(24px)"),
-  left: entrance("translateX(-24px)"),
-  right: entrance("translateX(24px)"),
-});

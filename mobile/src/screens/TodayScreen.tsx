@@ -1,5 +1,5 @@
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -22,7 +22,7 @@ import { Screen } from "../components/ui/Screen";
 import { isWebPage } from "../device/build";
 import { useItinerary } from "../hooks/today/useItinerary";
 import { usePinnedSchedule } from "../hooks/today/usePinnedSchedule";
-import { useTourDay } from "../hooks/today/useTourDay";
+import { type TourDay, useTourDay } from "../hooks/today/useTourDay";
 import { useCurrentTour } from "../hooks/tours/useCurrentTour";
 import { useIsWide } from "../hooks/ui/useIsWide";
 import { sizes } from "../theme";
@@ -51,10 +51,13 @@ export function TodayScreen(): ReactElement {
 }
 
 function OnTour({ itinerary }: { itinerary: Itinerary }): ReactElement {
+  return <ShownDay {...useTourDay(itinerary)} />;
+}
+
+const ShownDay = memo(function ShownDay(tourDay: TourDay): ReactElement {
   const { t } = useTranslation();
+  const { itinerary, day, today, now, showDate } = tourDay;
   const { tour } = itinerary;
-  const tourDay = useTourDay(itinerary);
-  const { day, today, now, showDate } = tourDay;
   const { isPinned, measureAbove, scrollProps } = usePinnedSchedule(day.date);
   // A tour without events has no card to stand beside its day.
   const isSplit = useIsWide() && itinerary.events.length > 0;
@@ -89,7 +92,7 @@ function OnTour({ itinerary }: { itinerary: Itinerary }): ReactElement {
       </View>
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   cards: { flex: 2, alignSelf: "flex-start" },

@@ -57,6 +57,7 @@ export function shownTravellers(
   members: Member[],
   isPast: boolean,
 ): string[] {
+  if (connectedUserIds.length === 0) return [];
   const all = except(connectedUserIds, promoterIdsOf(members));
   if (isPast || all.length === 0) return all;
   const crew = crewIdsOf(members);

@@ -1,6 +1,6 @@
 import { byEvent } from "@lobbycall/domain/changes/feed";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { BatchCard } from "./BatchCard";
@@ -22,10 +22,10 @@ import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
-export function ChangeCard(props: CardProps): ReactElement {
+export const ChangeCard = memo(function ChangeCard(props: CardProps): ReactElement {
   const events = byEvent(props.item);
   return events.length > 1 ? <BatchCard {...props} events={events} /> : <SingleCard {...props} />;
-}
+});
 
 function SingleCard(props: CardProps): ReactElement {
   const { item, copy } = props;

@@ -1,15 +1,18 @@
+import { heldEntries } from "@lobbycall/domain/changes/concern";
 import { type Marks, marksOf, PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
 import { shiftBetween } from "@lobbycall/domain/changes/shifts";
+import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useShallow } from "zustand/react/shallow";
 
+import { useAppState } from "../../hooks/app/useAppState";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useNow } from "../../hooks/app/useNow";
 import { useFeedReader } from "../../hooks/changes/useFeedReader";
-import { useHeldChanges } from "../../hooks/changes/useHeldChanges";
 import { joined, timeText } from "../../utils/eventText";
 import type { Format } from "../../utils/format";
 import { Tag } from "../ui/Tag";
@@ -45,15 +48,20 @@ function backLabel(
 }
 
 /** Renders its tags side by side into a wrapping row. */
-export function ChangeTags({ event, variant }: Props): ReactElement {
+export function ChangeTags(props: Props): ReactElement | null {
+  const { id, tourId, cancelled } = props.event;
+  const entries = useAppState(
+    useShallow(({ copies: { [tourId]: copy } }) =>
+      copy ? heldEntries(copy).filter(({ eventId }) => eventId === id) : [],
+    ),
+  );
+  return cancelled || entries.length > 0 ? <Tags {...props} entries={entries} /> : null;
+}
+
+function Tags({ event, variant, entries }: Props & { entries: ChangeEntry[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { marks, undone } = marksOf(
-    event,
-    useHeldChanges(event.tourId),
-    useFeedReader(event.tourId),
-    useNow(),
-  );
+  const { marks, undone } = marksOf(event, entries, useFeedReader(event.tourId), useNow());
   const large = variant === "card";
   if (event.cancelled)
     return <Tag label={t("changes.cancelled")} icon="close-circle" tone="danger" large={large} />;

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +12,7 @@ type Props = { tourId: string };
 
 const MOST_SHOWN = 99;
 
-export function ChangesButton({ tourId }: Props): ReactElement {
+export const ChangesButton = memo(function ChangesButton({ tourId }: Props): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { count, isMine } = useUnseen(tourId);
@@ -32,7 +32,7 @@ export function ChangesButton({ tourId }: Props): ReactElement {
       )}
     </IconButton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

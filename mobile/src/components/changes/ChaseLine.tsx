@@ -3,7 +3,7 @@ import { type Unreached, urgentlyUnreached } from "@lobbycall/domain/changes/cha
 import { heldEntries } from "@lobbycall/domain/changes/concern";
 import { groupIntoFeed } from "@lobbycall/domain/changes/feed";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -23,7 +23,7 @@ const SMALL_CREW = 8;
 type Props = { tourId: string; now: number };
 
 /** A planner's one line on Today, for as long as someone has not seen an urgent change. */
-export function ChaseLine({ tourId, now }: Props): ReactElement | null {
+export const ChaseLine = memo(function ChaseLine({ tourId, now }: Props): ReactElement | null {
   const myId = useMe().user.id;
   const copy = useTourCopy(tourId);
   const left = useMemo(() => {
@@ -31,7 +31,7 @@ export function ChaseLine({ tourId, now }: Props): ReactElement | null {
     return isWanted ? urgentlyUnreached(copy, myId, now) : [];
   }, [copy, myId, now]);
   return copy && left.length > 0 ? <Line key={tourId} copy={copy} left={left} /> : null;
-}
+});
 
 function Line({ copy, left }: { copy: TourCopy; left: Unreached[] }): ReactElement {
   const { t } = useTranslation();

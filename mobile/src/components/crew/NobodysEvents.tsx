@@ -1,4 +1,3 @@
-import { mayNow } from "@lobbycall/domain/access/permissions";
 import { firstOpenDate } from "@lobbycall/domain/changes/earlier";
 import { whichAreNobodys } from "@lobbycall/domain/crew/nobody";
 import { compareEvents } from "@lobbycall/domain/day/order";
@@ -6,8 +5,8 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAppState } from "../../hooks/app/useAppState";
 import { useFormat } from "../../hooks/app/useFormat";
+import { useCopyToCheck } from "../../hooks/today/useCopyToCheck";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
 
@@ -18,9 +17,7 @@ export function NobodysEvents({ tourId }: { tourId: string }): ReactElement | nu
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const copy = useAppState(({ copies: { [tourId]: held } }) =>
-    held && mayNow(held.tour, "plan") ? held : null,
-  );
+  const copy = useCopyToCheck(tourId);
   const events = useMemo(() => {
     if (!copy) return [];
     const from = firstOpenDate(copy.cursor);

@@ -3,7 +3,7 @@ import { isRemoval } from "@lobbycall/domain/changes/feed";
 import { isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CancelButton, CancelledNote } from "./Cancellation";
@@ -31,7 +31,9 @@ import { DrawnLater } from "../ui/DrawnLater";
 import { NavHeader } from "../ui/Header";
 import { Screen } from "../ui/Screen";
 
-function EventDetails({ event, copy }: { event: TourEvent; copy: TourCopy }): ReactElement {
+type DetailsProps = { event: TourEvent; copy: TourCopy };
+
+const EventDetails = memo(function EventDetails({ event, copy }: DetailsProps): ReactElement {
   const { t } = useTranslation();
   const city = copy.legs.find(({ id }) => id === event.legId)?.city;
   const hasDestination =
@@ -64,7 +66,7 @@ function EventDetails({ event, copy }: { event: TourEvent; copy: TourCopy }): Re
       {!event.cancelled && <CancelButton event={event} copy={copy} />}
     </>
   );
-}
+});
 
 type Props = { copy: TourCopy; eventId: string };
 

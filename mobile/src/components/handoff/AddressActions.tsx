@@ -1,7 +1,7 @@
 import { canBeHandedOver, type End, placeText } from "@lobbycall/domain/handoff/place";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions } from "react-native";
 
@@ -22,7 +22,11 @@ type Props = {
 /** On a narrower phone, the driver's screen is reached from the chooser or the event's page. */
 const ROOM_FOR_FOUR = 385;
 
-export function AddressActions({ event, end, variant }: Props): ReactElement | null {
+export const AddressActions = memo(function AddressActions({
+  event,
+  end,
+  variant,
+}: Props): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { width } = useWindowDimensions();
@@ -80,7 +84,7 @@ export function AddressActions({ event, end, variant }: Props): ReactElement | n
       {handoff.sheet}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   half: { minWidth: "48%" },

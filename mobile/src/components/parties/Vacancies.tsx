@@ -1,12 +1,11 @@
-import { mayNow } from "@lobbycall/domain/access/permissions";
 import { vacanciesOf } from "@lobbycall/domain/parties/takeover";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAppState } from "../../hooks/app/useAppState";
 import { useNow } from "../../hooks/app/useNow";
 import { useFormerName } from "../../hooks/crew/useFormerName";
+import { useCopyToCheck } from "../../hooks/today/useCopyToCheck";
 import { useFeedback } from "../../hooks/ui/useFeedback";
 import { Button } from "../ui/Button";
 import { Note } from "../ui/Note";
@@ -37,9 +36,7 @@ function Vacancy({ tourId, userId, count }: Props): ReactElement {
 /** Tells a planner of those who have left coming events behind, until someone or nobody has taken their place. */
 export function Vacancies({ tourId }: { tourId: string }): ReactNode {
   const now = useNow();
-  const copy = useAppState(({ copies: { [tourId]: held } }) =>
-    held && mayNow(held.tour, "plan") ? held : null,
-  );
+  const copy = useCopyToCheck(tourId);
   const vacancies = useMemo(() => (copy ? vacanciesOf(copy, now) : []), [copy, now]);
   return vacancies
     .slice(0, AT_A_TIME)

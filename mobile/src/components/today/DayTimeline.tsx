@@ -9,8 +9,10 @@ import { useTranslation } from "react-i18next";
 
 import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
 import { TimelineRow } from "./TimelineRow";
+import { useFormat } from "../../hooks/app/useFormat";
 import type { TourDay } from "../../hooks/today/useTourDay";
 import { joined, timeText, zoneText } from "../../utils/eventText";
+import { travellersText } from "../../utils/partyText";
 import { Card } from "../ui/Card";
 import { SectionTitle } from "../ui/SectionTitle";
 
@@ -18,8 +20,7 @@ const NO_TIME = "– : –";
 
 export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactElement {
   const { t } = useTranslation();
-  const { tour, parties, members, userId } = itinerary;
-  const crew = { tour, parties, members, userId };
+  const format = useFormat();
 
   const withoutTimes = (events: TourEvent[], title: string, caption: string) =>
     events.length > 0 && (
@@ -29,7 +30,7 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
           {events.map((event) => (
             <TimelineRow
               key={event.id}
-              {...crew}
+              travellers={travellersText({ t, format }, itinerary, event)}
               kind="start"
               event={event}
               time={NO_TIME}
@@ -70,7 +71,7 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
     return (
       <TimelineRow
         key={row.event.id}
-        {...crew}
+        travellers={travellersText({ t, format }, itinerary, row.event, item.state === "past")}
         kind={row.kind}
         event={row.event}
         state={item.state}

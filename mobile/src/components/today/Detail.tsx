@@ -6,7 +6,7 @@ import { StyleSheet } from "react-native";
 
 import type { Color, Font } from "../../theme";
 import { addressUnderName } from "../../utils/eventText";
-import { Doubted } from "../event/Doubted";
+import { Doubted, isDoubted } from "../event/Doubted";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
@@ -22,22 +22,32 @@ type Props = {
 };
 
 /** A line about an event, followed by its tag when it is in doubt. Without text, it names what is unconfirmed. */
-export function Detail({ event, fields, text, font = "sub", color, children }: Props): ReactElement | null {
-  const { t } = useTranslation();
-  const doubts = fields.filter((field) => event.unconfirmedFields.includes(field));
-  const words = text || doubts.map((field) => t(`fields.${field}`)).join(", ");
-  if (words === "" && !children) return null;
+export function Detail({ children, font = "sub", ...line }: Props): ReactElement | null {
+  const { event, fields, text, color } = line;
+  const plain = text ? (
+    <Text font={font} color={color}>
+      {text}
+    </Text>
+  ) : null;
+  const words = isDoubted(event, fields) ? <DoubtedWords {...line} font={font} /> : plain;
+  if (!children) return words;
   return (
     <Row wrap gap={2} style={styles.detail}>
-      {words !== "" && (
-        <Doubted event={event} flags={fields} gap={2} style={styles.detail}>
-          <Text font={font} color={color}>
-            {words}
-          </Text>
-        </Doubted>
-      )}
+      {words}
       {children}
     </Row>
+  );
+}
+
+function DoubtedWords({ event, fields, text, font, color }: Props): ReactElement {
+  const { t } = useTranslation();
+  const doubts = fields.filter((field) => event.unconfirmedFields.includes(field));
+  return (
+    <Doubted event={event} flags={fields} gap={2} style={styles.detail}>
+      <Text font={font} color={color}>
+        {text || doubts.map((field) => t(`fields.${field}`)).join(", ")}
+      </Text>
+    </Doubted>
   );
 }
 

@@ -1,7 +1,7 @@
-import { hotelOf } from "@lobbycall/domain/day/hotel";
+import { type Hotel, hotelOf } from "@lobbycall/domain/day/hotel";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Detail, EndAddress } from "./Detail";
@@ -19,13 +19,16 @@ import { SectionTitle } from "../ui/SectionTitle";
 import { Touchable } from "../ui/Touchable";
 
 export function HotelCard({ itinerary, day: { date }, today, now }: TourDay): ReactElement | null {
+  const hotel = hotelOf(itinerary, date, date === today ? now : undefined);
+  return hotel && <ShownHotel {...hotel} date={date} />;
+}
+
+type Props = Hotel & { date: string };
+
+const ShownHotel = memo(function ShownHotel({ stay, isCheckOutDay, date }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const openEvent = useOpenEvent();
-  const hotel = hotelOf(itinerary, date, date === today ? now : undefined);
-  if (!hotel) return null;
-
-  const { stay, isCheckOutDay } = hotel;
   const leaving = stay.endLocal?.startsWith(date) ? "today.hotel.leaving" : "today.hotel.untilLeaving";
   const checkOut =
     stay.endLocal &&
@@ -60,4 +63,4 @@ export function HotelCard({ itinerary, day: { date }, today, now }: TourDay): Re
       </Card>
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { DayRow } from "@lobbycall/domain/day/day";
-import { isStay, type Itinerary } from "@lobbycall/domain/day/itinerary";
+import { isStay } from "@lobbycall/domain/day/itinerary";
 import { type Flag, isJourney } from "@lobbycall/domain/schemas/event";
 import { timeOf } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
@@ -9,7 +9,6 @@ import { StyleSheet } from "react-native";
 import { BehindFlightTag } from "./BehindFlightTag";
 import { Detail } from "./Detail";
 import { JourneyEnds } from "./JourneyEnds";
-import { useFormat } from "../../hooks/app/useFormat";
 import type { Color } from "../../theme";
 import { rowTitle } from "../../utils/dayText";
 import {
@@ -20,7 +19,6 @@ import {
   joined,
   originText,
 } from "../../utils/eventText";
-import { travellersText } from "../../utils/partyText";
 import { ChangeTags } from "../changes/ChangeTags";
 import { TicketSavedTag } from "../documents/TicketSavedTag";
 import { isDoubted } from "../event/Doubted";
@@ -32,14 +30,12 @@ import { Text } from "../ui/Text";
 /** These have no line of their own for a tag to follow. */
 const OTHER_FIELDS: Flag[] = ["date", "timezone", "endLocal", "endTimezone", "notes"];
 
-export type RowSubject = Pick<DayRow, "kind" | "event"> &
-  Pick<Itinerary, "tour" | "parties" | "members" | "userId">;
+export type RowSubject = Pick<DayRow, "kind" | "event">;
 
-type Props = RowSubject & { color: Color; isPast: boolean };
+type Props = RowSubject & { color: Color; travellers: string };
 
-export function RowDetails({ color, isPast, ...row }: Props): ReactElement {
+export function RowDetails({ color, travellers, ...row }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { event } = row;
   const { startLocal, endLocal, date, type } = event;
   const ends = isJourney(type) && startLocal && endLocal ? { startLocal, endLocal } : null;
@@ -52,7 +48,6 @@ export function RowDetails({ color, isPast, ...row }: Props): ReactElement {
   const isPlaceDoubted = isDoubted(event, ["locationName", "address"]);
   const place = joined([origin, !isPlaceDoubted && until]);
   const carrier = carrierText(event);
-  const travellers = travellersText({ t, format }, row, event, isPast);
   return (
     <Column gap={2}>
       <Detail event={event} fields={["title"]} text={rowTitle(t, row)} font="h4" color={color} />
@@ -70,7 +65,7 @@ export function RowDetails({ color, isPast, ...row }: Props): ReactElement {
           text={destination && `→ ${destination}`}
         />
         {!!until && isPlaceDoubted && <Text font="sub">{until}</Text>}
-        <FlightStatusTag event={event} />
+        {event.flightStatus && <FlightStatusTag event={event} />}
         <BehindFlightTag event={event} />
         <ChangeTags event={event} variant="row" />
         <TicketSavedTag event={event} />

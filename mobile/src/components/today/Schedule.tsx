@@ -1,7 +1,7 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { DayActions } from "./DayActions";
 import { DaySwipe } from "./DaySwipe";
@@ -52,7 +52,7 @@ export function Schedule(tourDay: TourDay): ReactElement {
           )}
           {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} />}
           <MovedEvents {...tourDay} />
-          <RemovedEvents {...tourDay} />
+          <RemovedEvents key={day.date} {...tourDay} />
           <HotelCard {...tourDay} itinerary={tourDay.followed} />
           {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}
         </DayPage>
@@ -65,9 +65,8 @@ export function Schedule(tourDay: TourDay): ReactElement {
 function DayPage({ date, children }: { date: string; children: ReactNode }): ReactElement {
   const [shown, setShown] = useState<{ date: string; from?: "left" | "right" }>({ date });
   if (shown.date !== date) setShown({ date, from: date > shown.date ? "right" : "left" });
-  if (!shown.from) return <View style={styles.page}>{children}</View>;
   return (
-    <Appear key={date} from={shown.from} style={styles.page}>
+    <Appear page={date} from={shown.from} style={styles.page}>
       {children}
     </Appear>
   );

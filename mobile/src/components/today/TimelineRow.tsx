@@ -14,6 +14,7 @@ import { Touchable } from "../ui/Touchable";
 type Props = RowSubject & {
   time: string;
   caption: string;
+  travellers: string;
   state?: RowState;
   railAbove?: boolean;
   railBelow?: boolean;
@@ -23,6 +24,7 @@ type Props = RowSubject & {
 export const TimelineRow = memo(function TimelineRow({
   time,
   caption,
+  travellers,
   state,
   railAbove,
   railBelow,
@@ -62,7 +64,7 @@ export const TimelineRow = memo(function TimelineRow({
         {cancelled ? (
           <CancelledDetails {...row} />
         ) : (
-          <RowDetails {...row} color={color} isPast={state === "past"} />
+          <RowDetails {...row} color={color} travellers={travellers} />
         )}
       </View>
     </Touchable>

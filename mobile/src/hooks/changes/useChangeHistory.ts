@@ -2,7 +2,7 @@ import { LIMITS } from "@lobbycall/domain/limits";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useInfiniteQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 
 import { useBackend } from "../app/useBackend";
 
@@ -13,7 +13,7 @@ export type ChangeHistory = {
   loadOlder: () => void;
 };
 
-/** The entries on the device, followed by older pages from the server. One event's are fetched at once. */
+/** The entries on the device, followed by older pages from the server. One event's are fetched once its page shows. */
 export function useChangeHistory(
   { tour, changes, earlierChanges }: TourCopy,
   eventId?: string,
@@ -21,12 +21,13 @@ export function useChangeHistory(
   const backend = useBackend();
   const oldestHeld = changes.length >= LIMITS.changesPerPage ? changes.at(-1)?.changedAt : undefined;
   const lastErasure = changes.find(({ field }) => field === "erased");
+  const isHeldBack = useDeferredValue(false, eventId !== undefined);
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = useInfiniteQuery({
     queryKey: ["changes", tour.id, tour.role, eventId, oldestHeld, lastErasure?.id],
     queryFn: ({ pageParam }) => backend.changes.list(tour.id, { before: pageParam, eventId }),
     initialPageParam: oldestHeld,
     getNextPageParam: (page) => (page.more ? page.changes.at(-1)?.changedAt : undefined),
-    enabled: oldestHeld !== undefined && eventId !== undefined,
+    enabled: oldestHeld !== undefined && eventId !== undefined && !isHeldBack,
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -43,7 +44,7 @@ export function useChangeHistory(
   const idle = isError ? "failed" : "available";
   return {
     entries,
-    older: !hasOlder ? "none" : isFetching ? "loading" : idle,
+    older: !hasOlder ? "none" : isFetching || isHeldBack ? "loading" : idle,
     loadOlder: () => void fetchNextPage({ cancelRefetch: false }),
   };
 }

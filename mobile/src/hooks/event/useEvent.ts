@@ -1,9 +1,8 @@
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
-import { useMemo } from "react";
+import { indexById } from "@lobbycall/domain/tours/indexById";
 
 import { useAppState } from "../app/useAppState";
 
 export function useEvent(tourId: string, eventId: string | null | undefined): TourEvent | undefined {
-  const events = useAppState((state) => state.copies[tourId]?.events);
-  return useMemo(() => events?.find((event) => event.id === eventId), [events, eventId]);
+  return useAppState(({ copies: { [tourId]: copy } }) => copy && indexById(copy.events).get(eventId ?? ""));
 }

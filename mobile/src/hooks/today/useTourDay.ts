@@ -1,12 +1,10 @@
 import { type Day, dayOf, type Scope } from "@lobbycall/domain/day/day";
 import { type Itinerary, itineraryOfParty } from "@lobbycall/domain/day/itinerary";
 import { todayOf } from "@lobbycall/domain/day/today";
-import { dateInput } from "@lobbycall/domain/schemas/fields";
 import type { Party } from "@lobbycall/domain/schemas/party";
-import { useNavigation, useRoute } from "@react-navigation/native";
-import { useEffect, useMemo, useRef } from "react";
+import { useCallback, useEffect, useMemo, useRef } from "react";
 
-import type { TabProps } from "../../types/navigation";
+import { useChosenDate } from "./useChosenDate";
 import { useActions } from "../app/useActions";
 import { useNow } from "../app/useNow";
 import { usePreference } from "../app/usePreference";
@@ -24,10 +22,9 @@ export type TourDay = {
   showDate: (date: string) => void;
 };
 
-/** The day that Today shows. A chosen date lives in the route, and without one the screen follows today. */
+/** The day that Today shows. Until a date is chosen, the screen follows today. */
 export function useTourDay(itinerary: Itinerary): TourDay {
-  const navigation = useNavigation<TabProps<"Today">["navigation"]>();
-  const chosen = dateInput.safeParse(useRoute<TabProps<"Today">["route"]>().params?.date).data;
+  const [chosen, choose] = useChosenDate();
   const [whose, setScope] = usePreference("scope");
   const party = itinerary.parties.find(({ id }) => id === whose);
   const scope = party || whose === "mine" ? "mine" : "everyone";
@@ -43,14 +40,14 @@ export function useTourDay(itinerary: Itinerary): TourDay {
   // Whoever looked at tomorrow before going to sleep must not be left on that date for the rest of the tour.
   const lastToday = useRef(today);
   useEffect(() => {
-    if (lastToday.current !== today && chosen && chosen <= today) navigation.setParams({ date: undefined });
+    if (lastToday.current !== today && chosen && chosen <= today) choose();
     lastToday.current = today;
-  }, [today, chosen, navigation]);
+  }, [today, chosen, choose]);
 
   const tourId = itinerary.tour.id;
   const { setPreference } = useActions();
   useEffect(() => void setPreference("lastOpenedTourId", tourId), [tourId, setPreference]);
 
-  const showDate = (next: string) => navigation.setParams({ date: next === today ? undefined : next });
+  const showDate = useCallback((next: string) => choose(next === today ? undefined : next), [choose, today]);
   return { itinerary, now, today, day, party, followed, scope, setScope, showDate };
 }
