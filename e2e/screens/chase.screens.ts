@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { AT_DAWN, callOfFive } from "../support/movedCall";
 import { expect, test } from "../support/screens";
 import { SHOW_DAY } from "../support/worldTour";
@@ -30,4 +32,29 @@ test("a moved call, on a crew member's phone and on the manager's", async ({ peo
   await shot(page, "chase-moved-away");
   await page.getByTestId("changes-badge").click();
   await shot(page, "chase-mine-first");
+
+  const edits = [
+    [5, "15:45", "16:45"],
+    [8, "18:45"],
+    [9, "19:45", "21:45"],
+    [10, "22:00"],
+  ].map(([index, start, end]) => ({
+    kind: "event",
+    id: events[index].id,
+    set: { startLocal: `${SHOW_DAY}T${start}`, endLocal: end && `${SHOW_DAY}T${end}` },
+  }));
+  await tour.manager.api.post(`${tour.path}/edits`, { editId: randomUUID(), edits });
+  await tour.editEvent(events[2].id, { address: say("Dock 4, Stadium Way", "경기장로 4번 하역장") });
+  await tour.manager.api.delete(`${tour.path}/events/${events[12].id}`);
+  await manager.goto("/");
+  await manager.getByTestId("chase-line").click();
+  const bensRow = manager.getByTestId("not-seen-row").filter({ hasText: "Ben" });
+  await expect(bensRow).toBeVisible();
+  const ben = await people.signIn(tour.five[1], { now: AT_DAWN });
+  await expect(ben.getByTestId("other-changes")).toContainText("21:15 → 22:00");
+  const gotIt = ben.getByRole("button", { name: t("changes.gotIt") });
+  await gotIt.evaluate((element) => element.scrollIntoView({ block: "center" }));
+  await shot(ben, "chase-other-changes");
+  await gotIt.click();
+  await expect(bensRow).toBeHidden();
 });

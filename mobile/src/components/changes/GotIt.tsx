@@ -1,13 +1,16 @@
-import { isUnseen, sightingOf } from "@lobbycall/domain/changes/feed";
+import { newsOfCard } from "@lobbycall/domain/changes/cardNews";
+import { sightingOf } from "@lobbycall/domain/changes/feed";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { OtherChange } from "./OtherChange";
 import { Reason } from "./Reason";
 import { useActions } from "../../hooks/app/useActions";
+import { useNow } from "../../hooks/app/useNow";
 import { useFeedReader } from "../../hooks/changes/useFeedReader";
-import { useHeldChanges } from "../../hooks/changes/useHeldChanges";
+import { useTourCopy } from "../../hooks/tours/useTourCopy";
 import { colors } from "../../theme";
 import { authorOf } from "../../utils/changeText";
 import { Button } from "../ui/Button";
@@ -16,14 +19,15 @@ import { Text } from "../ui/Text";
 
 type Props = { tourId: string; events: TourEvent[] };
 
-/** The foot of a card on which something has changed. One tap tells the planners that it was read. */
+/** The foot of the card, with what else has changed for me. One tap tells the planners that all of it was read. */
 export function GotIt({ tourId, events }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { markSeen } = useActions();
   const reader = useFeedReader(tourId);
-  const unseen = useHeldChanges(tourId).filter(
-    (entry) => isUnseen(entry, reader) && events.some(({ id }) => id === entry.eventId),
-  );
+  const copy = useTourCopy(tourId);
+  const now = useNow();
+  if (!copy) return null;
+  const { entries: unseen, others } = newsOfCard(events, copy, reader, now);
   const sighting = sightingOf(unseen, reader);
   if (!sighting) return null;
 
@@ -38,7 +42,18 @@ export function GotIt({ tourId, events }: Props): ReactElement | null {
         </Text>
         <Reason reason={reason} lines={2} />
       </Column>
+      {others.length > 0 && (
+        <Column gap={4} style={styles.others} testID="other-changes">
+          <Text font="caption" color="changed">
+            {t("changes.otherChanges")}
+          </Text>
+          {others.map((item) => (
+            <OtherChange key={item.head.eventId} item={item} copy={copy} now={now} />
+          ))}
+        </Column>
+      )}
       <Button
+        grow={others.length > 0}
         kind="outline"
         size="small"
         icon="checkmark"
@@ -51,5 +66,6 @@ export function GotIt({ tourId, events }: Props): ReactElement | null {
 
 const styles = StyleSheet.create({
   foot: { paddingVertical: 8, paddingLeft: 16, paddingRight: 12, backgroundColor: colors.changedTint },
+  others: { width: "100%" },
   words: { flexGrow: 1, flexBasis: 136, maxWidth: "100%" },
 });

@@ -12,6 +12,7 @@ export const changes = {
     text: "Choose Everyone to see other people’s changes.",
   },
   changedBy: "Changed by {{names}}",
+  otherChanges: "Your other events",
   gotIt: "Got it",
   everyoneElse: "Everyone else",
   readAll: "Read it all",

@@ -12,6 +12,7 @@ export const changes: Korean<typeof english> = {
   scope: "볼 변경 사항",
   emptyMine: { title: "내 일정은 바뀌지 않았어요", text: "다른 사람의 변경 사항은 ‘전체’에서 볼 수 있어요." },
   changedBy: "변경: {{names}}",
+  otherChanges: "그 밖에 바뀐 내 일정",
   gotIt: "확인했어요",
   everyoneElse: "나머지 모두",
   readAll: "전체 읽기",
