@@ -72,4 +72,13 @@ test("a routing and a schedule become a tour in under 15 taps, whose export chan
   await page.reload();
   await button(page, "Done").click();
   expect((await tour.read()).cursor).toBe(cursor);
+
+  await page.route("**/edits", (route) => route.abort());
+  await page.goto(`/tour/${tour.id}`);
+  await button(page, "Add from a spreadsheet").click();
+  const rows = "Date,Time,Event,City\n2027-04-24,06:10,Yoga call,Lisbon\n2027-04-24,06:20,Radio call,Lisbon";
+  await pickFile(page, "Choose a file", "more.csv", Buffer.from(rows));
+  await button(page, "Save to tour").click(READ);
+  await button(page, "Export .xlsx").click();
+  await expect(page.getByText("Some of your edits haven’t been sent yet")).toBeVisible();
 });

@@ -3,6 +3,7 @@ import { areAdjacent, covering } from "./days";
 import { matchEvents } from "./matching";
 import { attendanceOf, mergeRow } from "./merging";
 import { formerDaysIn } from "../changes/movedAway";
+import { NOBODY_ID } from "../crew/nobody";
 import { compareEvents, compareLegs } from "../day/order";
 import { isWithinLeg, type PlannedLeg } from "../editor/plan";
 import { isSamePlace } from "../editor/samePlace";
@@ -118,6 +119,9 @@ export function compare(
     const after = before
       ? mergeRow(row, before, legId, thatDay)
       : { ...pick(row, EVENT_FIELD_NAMES), ...attendanceOf(row, EMPTY_DETAILS, thatDay), legId };
+    // The flight of someone who has yet to join must not become everyone's next journey.
+    if (!before && row.row?.unknownNames.length && after.connectedUserIds.length === 0)
+      after.connectedUserIds = [NOBODY_ID];
     const leg = legs.get(legId);
     const isNewThere = after.date !== before?.date || legId !== before.legId;
     if (leg?.before && isNewThere) leg.after = covering(leg.after, after.date);

@@ -5,13 +5,14 @@ import { exportRows } from "./exportRows";
 import { ROUTING, scheduleOf } from "./testing/sampleSheets";
 import { BAND, EMPTY_TOUR, MINA, reviewOf, saved, THEO } from "./testing/sheetReview";
 import { eventEntries } from "../changes/entries";
+import { NOBODY_ID } from "../crew/nobody";
 import { endAfter, movedByDays } from "../editor/retime";
 import { withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
 import { EVENT_FIELD_NAMES } from "../events/fields";
 import { checksOf } from "../review/checks";
 import { compare } from "../review/compare";
-import { withEvent } from "../review/corrections";
+import { withEvent, withNameMeaning } from "../review/corrections";
 import { eventTypeSchema } from "../schemas/event";
 import { aLeg, anEvent, uuid } from "../testing/records";
 
@@ -247,4 +248,14 @@ test("a new start just before the clocks go back leaves no end before it", () =>
   const tour = saved(`${head}\n2027-10-31|01:00|01:45|Load-out|Berlin`);
   const [{ after }] = compare(reviewOf(`${head}\n2027-10-31|02:30||Load-out|Berlin`, tour), tour).verdicts;
   expect([after.startLocal, after.endLocal]).toEqual(["2027-10-31T02:30", "2027-10-31T03:00"]);
+});
+
+test("the flight of someone who has yet to join is nobody's, and theirs in the next version", () => {
+  const sheet = "Date|Flight|From|To|Departs|Name\n2027-04-02|BA982|LHR|BER|08:45|Theo";
+  const early = { ...EMPTY_TOUR, members: EMPTY_TOUR.members.slice(0, 1), parties: [] };
+  const tour = saved(sheet, early);
+  expect(tour.events[0].connectedUserIds).toEqual([NOBODY_ID]);
+  expect(saved(sheet, { ...tour, members: EMPTY_TOUR.members }).events[0].connectedUserIds).toEqual([THEO]);
+  const ignoring = withNameMeaning(reviewOf(sheet, early), "Theo", null);
+  expect(compare(ignoring, early).verdicts[0].after.connectedUserIds).toEqual([]);
 });

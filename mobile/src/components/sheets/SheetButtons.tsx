@@ -9,6 +9,7 @@ import { useTranslation } from "react-i18next";
 
 import { shareFile } from "../../device/shareFile";
 import { useActions } from "../../hooks/app/useActions";
+import { useAppStore } from "../../hooks/app/useAppStore";
 import { useBackend } from "../../hooks/app/useBackend";
 import { useToast } from "../../hooks/ui/useFeedback";
 import { useTask } from "../../hooks/ui/useTask";
@@ -26,10 +27,13 @@ export function SheetButtons({ copy: { tour, events } }: Props): ReactElement | 
   const backend = useBackend();
   const toast = useToast();
   const { refresh } = useActions();
+  const store = useAppStore();
   const exporting = useTask(async () => {
     try {
       // The server writes the file, so it must have this device's edits first.
       await refresh();
+      if (store.getState().queue.some(({ tourId }) => tourId === tour.id))
+        return toast(t("imports.sheet.exportWaits"), { failed: true });
       await shareFile(
         fileNamedAfter(tour.name, "xlsx"),
         XLSX_TYPE,

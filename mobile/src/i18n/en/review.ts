@@ -95,7 +95,8 @@ export const review = {
     outside: "This date is outside its leg: {{city}}, {{dates}}.",
     extend: "Extend {{city}}",
     moveTo: "Move to {{city}}",
-    unknownName: "No party or member of this tour has this name. An event with nobody on it is everyone’s.",
+    unknownName:
+      "No party or member of this tour has this name. A new event that names no one else has nobody on it. If you ignore the name, it is everyone’s.",
     newParty: "Make it a party",
     means: "It means {{name}}",
     ignoreName: "Ignore this name",

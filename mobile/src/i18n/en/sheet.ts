@@ -31,5 +31,6 @@ export const sheet = {
   },
   discard: { title: "Discard this draft?", text: "The tour stays as it is.", confirm: "Discard" },
   export: "Export .xlsx",
+  exportWaits: "Some of your edits haven’t been sent yet. Export again once they have.",
   exportFailed: "The spreadsheet couldn’t be made. Try again.",
 };

@@ -57,7 +57,7 @@ export const review: Korean<typeof english> = {
     extend: "{{city}} 기간 늘리기",
     moveTo: "{{city}} 일정으로 옮기기",
     unknownName:
-      "이 투어에는 이런 이름의 팀이나 멤버가 없어요. 인원을 정하지 않은 일정은 모두의 일정이 돼요.",
+      "이 투어에는 이런 이름의 팀이나 멤버가 없어요. 다른 인원이 없는 새 일정은 인원 없이 저장되고, 이름을 무시하면 모두의 일정이 돼요.",
     newParty: "새 팀으로 만들기",
     means: "기존 팀에 연결: {{name}}",
     ignoreName: "이 이름은 무시하기",

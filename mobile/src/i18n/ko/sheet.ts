@@ -28,5 +28,6 @@ export const sheet: Korean<typeof english> = {
   reread: { title: "시트를 다시 읽을까요?", text: "검토하면서 고친 내용은 사라져요.", confirm: "다시 읽기" },
   discard: { title: "초안을 삭제할까요?", text: "투어는 그대로 남아요.", confirm: "초안 삭제" },
   export: "엑셀로 내보내기",
+  exportWaits: "아직 전송되지 않은 수정이 있어요. 전송된 뒤에 다시 내보내 주세요.",
   exportFailed: "엑셀 파일을 만들지 못했어요. 다시 시도해 주세요.",
 };
