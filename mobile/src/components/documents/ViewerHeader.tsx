@@ -42,9 +42,9 @@ export function ViewerHeader({ document, state, content }: Props): ReactElement 
         <Text font="h4" color="white" heading={1} numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALING}>
           {document.fileName}
         </Text>
-        <Row gap={4}>
+        <Row gap={4} style={styles.status}>
           <Icon name={SAVE_LOOKS[status].icon} size={13} color={color} />
-          <Text font="caption" color={color} maxFontSizeMultiplier={TIGHT_SCALING}>
+          <Text font="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={TIGHT_SCALING}>
             {ownLabels[status] ?? state.label}
           </Text>
         </Row>
@@ -70,4 +70,5 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: 8, paddingBottom: 6 },
   close: { marginRight: sizes.touch / 2 },
   words: { alignItems: "center" },
+  status: { maxWidth: "100%" },
 });

@@ -3,8 +3,9 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { colors, column, radii, shadows, sizes } from "../../theme";
+import { colors, column, radii, shadows, sizes, TIGHT_SCALING } from "../../theme";
 import { Button } from "../ui/Button";
+import { IconButton } from "../ui/IconButton";
 import { Row } from "../ui/Layout";
 import { Tag } from "../ui/Tag";
 import { Text } from "../ui/Text";
@@ -23,21 +24,28 @@ type Props = {
 /** The frame keeps clear of the notch and the home bar, so the screens within need not. */
 const NO_INSETS = { top: 0, bottom: 0, left: 0, right: 0 };
 
-/** On a phone lower than this, the whole guide would leave no room for the ticket. */
+/** Under this height, counted at the usual size of text, the whole guide would leave no room for what it shows. */
 const ROOMY_HEIGHT = 700;
 
 /** The guide around the real screens. */
 export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
-  const isBrief = useWindowDimensions().height < ROOMY_HEIGHT && step === "ticket";
+  const { height, fontScale } = useWindowDimensions();
+  const isBrief = height < ROOMY_HEIGHT * Math.max(1, fontScale);
   const index = STEPS.indexOf(step);
   const [previous, next] = [STEPS[index - 1], STEPS[index + 1]];
   const words = t(`practice.steps.${step}`, { returnObjects: true });
+  const back = next
+    ? previous &&
+      ({ icon: "chevron-back", label: t("common.back"), onPress: () => onStep(previous) } as const)
+    : ({ icon: "refresh", label: t("practice.replay"), onPress: onReplay } as const);
   return (
     <View style={[styles.frame, { paddingTop: top }]}>
-      <Row role="banner" spread wrap style={styles.bar}>
-        <Tag large tone="primary" icon="school" label={t("practice.label")} />
+      <Row role="banner" spread style={styles.bar}>
+        <View style={styles.label}>
+          <Tag large lines={1} tone="primary" icon="school" label={t("practice.label")} />
+        </View>
         <Button
           testID="practice-skip"
           kind="link"
@@ -48,7 +56,10 @@ export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Pro
         />
       </Row>
       <SafeAreaInsetsContext value={NO_INSETS}>{children}</SafeAreaInsetsContext>
-      <View role="complementary" style={[styles.guide, { paddingBottom: Math.max(bottom, 12) }]}>
+      <View
+        role="complementary"
+        style={[styles.guide, isBrief && styles.low, { paddingBottom: Math.max(bottom, 12) }]}
+      >
         <ScrollView
           tabIndex={0}
           aria-live="polite"
@@ -61,8 +72,8 @@ export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Pro
               ))}
             </Row>
           )}
-          {!isBrief && (
-            <Text font="sub" color="primary">
+          {!(isBrief && step === "ticket") && (
+            <Text font="sub" color="primary" maxFontSizeMultiplier={TIGHT_SCALING}>
               {t("practice.step", { number: index + 1, total: STEPS.length })}
             </Text>
           )}
@@ -72,16 +83,14 @@ export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Pro
           <Text font={isBrief ? "sub" : "body"}>{words.text}</Text>
         </ScrollView>
         <Row wrap style={styles.buttons}>
-          {previous && next && (
-            <Button
-              kind="outline"
-              icon="chevron-back"
-              label={t("common.back")}
-              onPress={() => onStep(previous)}
-            />
-          )}
-          {!next && <Button kind="outline" icon="refresh" label={t("practice.replay")} onPress={onReplay} />}
-          <Button grow kind="primary" label={words.next} onPress={next ? () => onStep(next) : onLeave} />
+          {back && (isBrief ? <IconButton {...back} /> : <Button kind="outline" {...back} />)}
+          <Button
+            grow
+            kind="primary"
+            label={isBrief && next ? t("practice.next") : words.next}
+            aria-label={words.next}
+            onPress={next ? () => onStep(next) : onLeave}
+          />
         </Row>
       </View>
     </View>
@@ -91,6 +100,7 @@ export function PracticeFrame({ step, onStep, onReplay, onLeave, children }: Pro
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: colors.ground },
   bar: { ...column, paddingTop: 4, paddingLeft: sizes.margin, paddingRight: 8 },
+  label: { flexShrink: 1 },
   guide: {
     ...column,
     maxHeight: "45%",
@@ -101,6 +111,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  low: { maxHeight: "32%" },
   content: { gap: 6, paddingTop: 20, paddingBottom: 4, paddingHorizontal: 20 },
   brief: { gap: 2, paddingTop: 12, paddingBottom: 0 },
   stretch: { flex: 1, height: 6, borderRadius: radii.pill, backgroundColor: colors.sky },

@@ -6,15 +6,15 @@ import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
 import { colors, radii, type Tone, tones } from "../../theme";
 
-type Props = { label: string; tone?: Tone; icon?: IconName; large?: boolean };
+type Props = { label: string; tone?: Tone; icon?: IconName; large?: boolean; lines?: number };
 
-export function Tag({ label, tone = "neutral", icon, large }: Props): ReactElement {
+export function Tag({ label, tone = "neutral", icon, large, lines }: Props): ReactElement {
   const { color, tint } = tones[tone];
   const options = [large && styles.large, tone === "unconfirmed" && styles.dashed];
   return (
     <View style={[styles.tag, options, { backgroundColor: colors[tint] }]}>
       {icon && <Icon name={icon} size={13} color={color} />}
-      <Text font={large ? "label" : "tag"} color={color}>
+      <Text font={large ? "label" : "tag"} color={color} numberOfLines={lines}>
         {label}
       </Text>
     </View>

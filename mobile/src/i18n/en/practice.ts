@@ -6,6 +6,7 @@ export const practice = {
   },
   label: "Practice · sample tour",
   skip: "Skip",
+  next: "Next",
   replay: "Replay",
   step: "Step {{number}} of {{total}}",
   steps: {

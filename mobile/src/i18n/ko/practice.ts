@@ -9,6 +9,7 @@ export const practice: Korean<typeof english> = {
   },
   label: "연습 · 샘플 투어",
   skip: "건너뛰기",
+  next: "다음",
   replay: "다시 하기",
   step: "{{total}}단계 중 {{number}}단계",
   steps: {
