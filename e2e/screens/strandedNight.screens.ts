@@ -97,5 +97,10 @@ test("one party's flight is rebooked for the next morning, across the date line"
   await hotel.evaluate((element) => element.scrollIntoView({ block: "center" }));
   await shot(phone, "stranded-hotel");
   await phone.getByTestId("changes-badge").click();
+  const report = phone.getByTestId("change-card").nth(1);
+  await expect(report).toHaveText(
+    /B party.*Cancelled.*Now: Sat 6 Mar 09:30|B팀.*결항.*현재: 3월 6일 \(토\) 09:30/,
+  );
+  await report.scrollIntoViewIfNeeded();
   await shot(phone, "stranded-feed");
 });

@@ -1,10 +1,11 @@
 import { eventsAfter, type PlannedSave, type Proposal } from "./plannedSave";
-import { travellersAmong } from "../crew/travellers";
+import { type Travellers, travellersAmong } from "../crew/travellers";
 import { isSame } from "../edits/merge";
 import { TIME_FIELDS } from "../edits/units";
 import { expectedTimes } from "../flights/status";
 import { isFlight, MEETS_WITHIN } from "../journey/delays";
 import { journeysOf, overlapsOf, type Transfer, transfersOf, waitOf } from "../journey/overlaps";
+import { LONGEST_WAIT } from "../moves/leadUp";
 import { moveByTime } from "../moves/move";
 import { isJourney } from "../schemas/event";
 
@@ -16,15 +17,21 @@ type MissedJourney = Transfer & { key: string; remedy: Proposal };
 const keyOf = ({ from, to }: Transfer) => [from.event.id, to.event.id].sort().join();
 
 /** Gives the transfer back the wait that it had. A flight cannot be moved by us, so the ride to it leaves sooner. */
-function remedyFor(transfer: Transfer, formerWait: number | undefined, editedIds: Set<string>): Proposal {
+function remedyFor(
+  transfer: Transfer,
+  formerWait: number | undefined,
+  editedIds: Set<string>,
+  travellers: Travellers,
+): Proposal {
   const { from, to } = transfer;
   const movesRide = isFlight(to.event) && !isFlight(from.event) && formerWait !== undefined;
   const { event } = movesRide ? from : to;
   const isEdited = editedIds.has(event.id);
   const lack = (isEdited && !movesRide ? 0 : (formerWait ?? 0)) - waitOf(transfer);
   const move = moveByTime(event, movesRide ? -lack : lack);
+  const holdsOthersUp = lack > LONGEST_WAIT && transfer.userIds.length < travellers.of(event).length;
   // A time that was just typed stands, unless its author chooses otherwise.
-  return { id: event.id, event, ...move, isTickedAtFirst: !isEdited && !isFlight(event) };
+  return { id: event.id, event, ...move, isTickedAtFirst: !isEdited && !isFlight(event) && !holdsOthersUp };
 }
 
 /** The offers and the warnings both ask, and an answer takes three passes over the tour. */
@@ -74,7 +81,7 @@ function findMissed(save: PlannedSave): MissedJourney[] {
   return [...missed].map(([key, transfer]) => ({
     ...transfer,
     key,
-    remedy: remedyFor(transfer, formerWaits.get(key), editedIds),
+    remedy: remedyFor(transfer, formerWaits.get(key), editedIds, travellers),
   }));
 }
 

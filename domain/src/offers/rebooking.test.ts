@@ -1,6 +1,7 @@
 import { expect, test } from "vitest";
 
 import { extraNights } from "./extraNights";
+import { remediesOf } from "./missedJourneys";
 import { revisionOf } from "./plannedSave";
 import { restOfDay } from "./restOfDay";
 import { at, call, COLLEAGUE, flight, ME, pickup, stay, tourOf } from "../day/testing/tours";
@@ -30,6 +31,7 @@ test("one party's rebooking does not move everyone's evening or bus unasked", ()
   ];
   const save = rebooking(events, "6 14:30 Seoul", "6 08:30 LA");
   expect(told(restOfDay(save, at("5 23:10 Seoul")).later)).toEqual(["☑ our van 6 09:40", "☐ dinner 6 11:40"]);
+  expect(told(remediesOf(save)).sort()).toEqual(["☐ bus 6 08:30", "☑ our van 6 09:40"]);
 });
 
 test.each([

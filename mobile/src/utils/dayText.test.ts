@@ -135,3 +135,11 @@ test("a row names its parties with their exceptions, and someone who has left on
     "Former member",
   ]);
 });
+
+test("a flight that is delayed overnight is on the next day too, with its expected times", () => {
+  const tour = tourOf([reported(flight("To LA", "5 23:50 Seoul", "5 17:50 LA"), "delayed", "6 09:30 Seoul")]);
+  expect([5, 6].map((day) => dayText(english, tour, march(day)).split("\n").slice(3, 5))).toEqual([
+    ["23:50 KST – 17:50 PST · To LA", "Delayed to 09:30 KST +1"],
+    ["09:30 KST – 03:30 PST · To LA", "Delayed to 09:30 KST"],
+  ]);
+});

@@ -28,7 +28,7 @@ export function dayText(wording: Wording, itinerary: Itinerary, date: string, wh
     const when = typeof time === "string" ? t(`today.row.${time}`) : times.join(" – ");
     const lines = [
       joined([when, rowTitle(t, entry), carrierText(event)]),
-      newsText(t, event),
+      newsText(t, event, date),
       from && stopText(from),
       to && `→ ${stopText(to)}`,
       travellersText(wording, { ...itinerary, userId: null }, event),

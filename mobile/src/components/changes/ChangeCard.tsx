@@ -7,6 +7,7 @@ import { BatchCard } from "./BatchCard";
 import { CardFoot, type CardProps } from "./CardFoot";
 import { ChangeLines } from "./ChangeLines";
 import { Reason } from "./Reason";
+import { SinceThen } from "./SinceThen";
 import { useActions } from "../../hooks/app/useActions";
 import { useFormat } from "../../hooks/app/useFormat";
 import { useSaveText } from "../../hooks/changes/useSaveText";
@@ -14,6 +15,7 @@ import { colors, radii } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
 import type { StackNavigation } from "../../types/navigation";
 import { daysText } from "../../utils/changeText";
+import { joined } from "../../utils/eventText";
 import { Card } from "../ui/Card";
 import { Disc } from "../ui/Disc";
 import { Icon } from "../ui/Icon";
@@ -32,7 +34,7 @@ function SingleCard(props: CardProps): ReactElement {
   const format = useFormat();
   const navigation = useNavigation<StackNavigation>();
   const { chooseTour } = useActions();
-  const { title, tag, lines, byline } = useSaveText({ item, copy });
+  const { title, tag, lines, parties, byline } = useSaveText({ item, copy });
   const { tourId, eventId, documentId, eventType, field } = item.head;
 
   function open() {
@@ -59,7 +61,7 @@ function SingleCard(props: CardProps): ReactElement {
               {tag && <Tag {...tag} />}
             </Row>
             <Text font="sub" color="body">
-              {daysText(item, format)}
+              {joined([daysText(item, format), parties])}
             </Text>
             <Text font="caption">{byline}</Text>
           </Column>
@@ -71,6 +73,7 @@ function SingleCard(props: CardProps): ReactElement {
             <ChangeLines lines={lines} />
           </View>
         )}
+        <SinceThen item={item} copy={copy} />
       </Touchable>
       <CardFoot {...props} />
     </Card>

@@ -76,6 +76,7 @@ function Tags({ event, variant, entries }: Props & { entries: ChangeEntry[] }): 
   const labels = [
     "cancelled" in marks ? t("changes.reinstated") : null,
     start,
+    marks.flightNumber ? t("changes.marks.was", { value: marks.flightNumber }) : null,
     hasPlace(marks) ? t("changes.marks.place") : null,
   ].filter((label) => label !== null);
   const isAdded = "event" in marks;

@@ -1,4 +1,5 @@
 import type { RowState } from "@lobbycall/domain/day/timeline";
+import { isCancelled } from "@lobbycall/domain/flights/status";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -32,8 +33,8 @@ export const TimelineRow = memo(function TimelineRow({
 }: Props): ReactElement {
   const openEvent = useOpenEvent();
   const { icon, tone } = EVENT_LOOKS[row.event.type];
-  const { cancelled } = row.event;
-  const isFaded = cancelled || state === "past";
+  const isOff = isCancelled(row.event);
+  const isFaded = isOff || state === "past";
   const color = isFaded ? "muted" : "ink";
   return (
     <Touchable
@@ -46,7 +47,7 @@ export const TimelineRow = memo(function TimelineRow({
           font="h3"
           maxFontSizeMultiplier={TIGHT_SCALING}
           color={color}
-          struck={cancelled}
+          struck={isOff}
           style={styles.time}
         >
           {time}
@@ -61,7 +62,7 @@ export const TimelineRow = memo(function TimelineRow({
         <View style={[styles.below, railBelow && styles.rail]} />
       </View>
       <View style={styles.details}>
-        {cancelled ? (
+        {row.event.cancelled ? (
           <CancelledDetails {...row} />
         ) : (
           <RowDetails {...row} color={color} travellers={travellers} />

@@ -4,6 +4,7 @@ import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useTranslation } from "react-i18next";
 
 import { authorOf, describeSave } from "../../utils/changeText";
+import { partiesText } from "../../utils/partyText";
 import { useMe } from "../account/useMe";
 import { useFormat } from "../app/useFormat";
 import { useNow } from "../app/useNow";
@@ -23,6 +24,7 @@ export function useSaveText({ item, copy }: SaveProps) {
 
   return {
     ...describeSave(item, event, { t, format, copy }),
+    parties: event && head.field !== "document" ? partiesText({ t, format }, copy, event) : "",
     author,
     byline: `${head.changedBy === myId ? t("common.you") : author} · ${format.moment(head.changedAt, now)}`,
   };

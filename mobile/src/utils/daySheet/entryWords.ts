@@ -21,14 +21,14 @@ export function momentsOf({ kind, event, time }: SheetEntry): { local: string; z
   return local ? [time, { local, zone: endZone(event) }] : [time];
 }
 
-export function newsText(t: TFunction, event: TourEvent): string {
+export function newsText(t: TFunction, event: TourEvent, shownUnder: string): string {
   if (event.cancelled) return t("daySheet.paper.cancelled");
   if (isCancelled(event)) return t("event.flight.states.cancelled");
   if (isWaiting(event)) return t("event.flight.states.delayed");
   const late = lateTimes(event);
   if (!late) return "";
   return t("event.flight.delayedTo", {
-    time: timeText(toLocal(late.start, event.timezone), event.timezone, event.date),
+    time: timeText(toLocal(late.start, event.timezone), event.timezone, shownUnder),
   });
 }
 

@@ -80,7 +80,7 @@ export function pageWordsOf(
       when: whenText(entry),
       title: joined([rowTitle(t, entry) || t(`common.types.${event.type}`), carrierText(event)]),
       isCancelled: isCancelled(event),
-      news: newsText(t, event),
+      news: newsText(t, event, date),
       doubts: doubtsText(t, event),
       where: joined([stopText(from), to && `→\u00a0${stopText(to)}`], " "),
       who: travellersText(wording, { ...itinerary, userId: null }, event),
