@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { hotelOf } from "./hotel";
-import { at, flight, ground, march, ME, pickup, reported, stay, tourOf } from "./testing/tours";
+import { at, flight, ground, march, ME, pickup, reported, show, stay, tourOf } from "./testing/tours";
 import { todayOf } from "./today";
 import { aLeg, uuid } from "../testing/records";
 
@@ -103,6 +103,20 @@ describe("on the day of a move", () => {
       expect(moments.map((when) => hotel(events, when))).toEqual(["leaving Osaka", "Far", "Far", "Far"]);
     },
   );
+
+  test("within one zone and with no ride, a moved flight is the way to a hotel in the town of the show that follows", () => {
+    const nights = (address, ...more) => {
+      const moved = flight("flight", "6 08:00 Osaka", "6 10:00 Osaka");
+      const room = stay("Room", "5 18:00 Osaka", null, { ...NEXT_LEG, address });
+      const events = [checkedOut, room, moved, show("show", "6 20:00 Osaka", null, NEXT_LEG), ...more];
+      return ["5 22:00 Osaka", "6 23:00 Osaka"].map((when) => hotel(events, when));
+    };
+    const inTown = `1 Harbour Road, ${legs[1].city}`;
+    expect(nights(inTown)).toEqual(["leaving Osaka", "Room"]);
+    expect(nights("By the airport, Osaka")).toEqual(["Room", null]);
+    expect(nights(inTown, ground("train", "5 13:00 Osaka"))).toEqual(["Room", null]);
+    expect(nights(inTown, show("first night", "5 20:00 Osaka", null, NEXT_LEG))).toEqual(["Room", null]);
+  });
 
   test.each([
     ["in the small hours", "6 02:00 Taipei", "5 15:00 Taipei"],

@@ -10,6 +10,7 @@ import {
   reachesFarEnd,
   startsOrEndsAt,
 } from "../journey/delays";
+import { searchKey } from "../places/searchKey";
 import type { TourEvent } from "../schemas/event";
 import { daysBetween } from "../time/dates";
 import { endZone } from "../time/eventTimes";
@@ -39,11 +40,21 @@ function liesBeyond(stay: TourEvent, flight: TourEvent): boolean {
 /** A check-in at 00:30 is for the night that began the day before. */
 export const firstNightOf = (stay: TourEvent) => nightOf(lastKnownStart(stay), stay.timezone);
 
+/** Whether a hotel is in its leg's town, and my first show there follows the flight. Nobody flies out before the show. */
+function isInTownOfNextShow({ legs, myTimed }: Route, stay: TourEvent, flight: TourEvent): boolean {
+  const town = searchKey(legs.find(({ id }) => id === stay.legId)?.city ?? "");
+  const isInTown = ({ locationName, address }: TourEvent) =>
+    [locationName, address].some((text) => text && town && searchKey(text).includes(town));
+  const show = myTimed.find(({ event }) => event.type === "show" && event.legId === stay.legId);
+  return !!show && show.start > lastKnownStart(flight) && isInTown(stay) && !isInTown(flight);
+}
+
 /**
  * Whether a flight first brings me to a room that has waited since an earlier day, as after a rebooking.
- * Within one zone, only the ride that meets it tells.
+ * Within one zone, only the ride that meets it tells, or the show that follows it.
  */
-export function isLateWayIn({ myJourneys, myStays }: Route, stay: TourEvent, flight: TourEvent): boolean {
+export function isLateWayIn(route: Route, stay: TourEvent, flight: TourEvent): boolean {
+  const { myJourneys, myStays } = route;
   if (flight.date <= stay.date || endZone(flight) !== stay.timezone) return false;
   if (daysBetween(stay.date, flight.date) > MOST_DAYS_APART) return false;
   const between = myStays.filter(({ date }) => stay.date < date && date <= flight.date);
@@ -54,11 +65,10 @@ export function isLateWayIn({ myJourneys, myStays }: Route, stay: TourEvent, fli
   if (since.find(isFlight) !== flight) return false;
   const before = since.slice(0, since.indexOf(flight));
   if (flight.timezone !== stay.timezone) return before.every(({ timezone }) => timezone !== stay.timezone);
+  if (before.some((event) => startsOrEndsAt(event, stay.locationName))) return false;
   const ride = since[before.length + 1];
-  return (
-    isSamePlace(stay.locationName, ride?.destinationName ?? null) &&
-    !before.some((event) => startsOrEndsAt(event, stay.locationName))
-  );
+  if (isSamePlace(stay.locationName, ride?.destinationName ?? null)) return true;
+  return before.every(({ type }) => type !== "journey_ground") && isInTownOfNextShow(route, stay, flight);
 }
 
 /** One that leaves and lands in the small hours, or lands back across the date line, still gets me to that night's bed. */

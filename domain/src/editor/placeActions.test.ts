@@ -196,6 +196,33 @@ describe("a start's zone", () => {
     expect(asked("start", answered.act(pickDate(show.date), moveToLeg(legs[0])))).toEqual([SEOUL, PACIFIC]);
   });
 
+  test("is asked for when a new event is filed in a city that its people's flight has yet to reach", () => {
+    const on = (day) => ({
+      ...ke17,
+      date: `2027-03-0${day}`,
+      startLocal: `2027-03-0${day}T14:30`,
+      endLocal: `2027-03-0${day}T08:30`,
+    });
+    const reported = (status, estDeparture = null) => ({ ...on(6), flightStatus: { status, estDeparture } });
+    const askedWith = (...events) =>
+      asked(
+        "start",
+        aForm(blankEvent("pickup", losAngeles, "2027-03-06"), { legs, events }).act(
+          enterTime("start", "2100"),
+        ),
+      );
+    const cancelled = { ...on(6), cancelled: true };
+    for (const flight of [cancelled, reported("cancelled"), reported("delayed", "2027-03-06T14:00Z"), on(7)])
+      expect(askedWith(flight)).toEqual([SEOUL, PACIFIC]);
+    for (const flights of [
+      [on(6)],
+      [cancelled, on(6)],
+      [on(5), on(7)],
+      [reported("delayed", "2027-03-06T06:00Z")],
+    ])
+      expect(askedWith(...flights)).toEqual([]);
+  });
+
   test("is asked for when a new event starts after the day's flight has left", () => {
     const form = aForm(blankEvent("show", aLeg(), "2027-03-05"), { legs, events: [ke17] });
     expect(asked("start", form.act(enterTime("start", "2000")))).toEqual([PACIFIC, SEOUL]);

@@ -1,4 +1,5 @@
 import type { EventFormValues, FormAction, FormContext } from "./formValues";
+import { zonesHeldBackIn } from "./heldBack";
 import { crossesZonesOn, isWithinLeg, legsAround, type PlannedLeg, zonesAt, zonesOfDay } from "./plan";
 import { startDateOf } from "./retime";
 import { isSamePlace } from "./samePlace";
@@ -64,18 +65,17 @@ function zonesOfTour(values: EventFormValues, { opened, isNew, tour }: FormConte
   const people = travellersOf(values);
   const sharesPeople = (others: string[]) =>
     people.length === 0 || others.length === 0 || others.some((id) => people.includes(id));
-  const events = tour.events
-    .filter(
-      (event) =>
-        crossesZonesOn(date, event) && !isItself(event) && event.flightStatus?.status !== "cancelled",
-    )
-    .filter((event) => sharesPeople(travellersOf(event)));
+  const isTheirs = (event: EventFields) => !isItself(event) && sharesPeople(travellersOf(event));
+  const events = tour.events.filter(
+    (event) => crossesZonesOn(date, event) && event.flightStatus?.status !== "cancelled" && isTheirs(event),
+  );
   const zones = zonesAt(values, { legs: tour.legs, events });
   // A show in Malmö is not in doubt because the party landed in Copenhagen.
   const hasLegsZone = tour.legs.some((leg) => leg.id === values.legId && leg.timezone === timezone);
   const noonIn = (zone: string) => toInstant(`${date}T12:00`, zone);
   const fits = (zone: string) => zone === timezone || (hasLegsZone && noonIn(zone) === noonIn(timezone));
-  return zones.some(fits) ? [] : zones;
+  if (!zones.some(fits)) return zones;
+  return isNew ? zonesHeldBackIn(values, tour.events, { isTheirs, isItsZone: fits }) : [];
 }
 
 function startZones(values: EventFormValues, context: FormContext): string[] {
