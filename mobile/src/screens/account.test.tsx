@@ -179,6 +179,7 @@ test("signing out warns when this device may hold the only copy of a tour that a
   });
   await signIn();
   const tourId = await store.actions.createTour({ name: "Spring", defaultTimezone: "UTC" });
+  await jest.advanceTimersByTimeAsync(0);
   await store.getState().backend.tours.delete(tourId);
   await store.actions.refresh();
   open("lobbycall://settings");

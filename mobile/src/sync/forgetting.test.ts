@@ -83,3 +83,17 @@ test("someone who becomes a promoter keeps only what they typed of the events th
   expect(storedOn(app)).not.toMatch(/Toegye|Room 1204|Hotel to arena/);
   expect(app.state().refused).toMatchObject([{ change: { set: { address: "Gate 3" } } }]);
 });
+
+test("a text that lost a conflict stays under Not saved when its event is not its author's to see any more", async () => {
+  const { tour, pickup, mina, app, editOn } = await onTour();
+  app.moveTo(noSignal);
+  await editOn(app, { notes: "Side door", carrier: "Kim Bus" });
+  server.clock.advance(MINUTE);
+  await ok(tour.edit(tour.owner, pickup.id, { notes: "Room 1204" }));
+  await reconnect(app);
+
+  await ok(tour.owner.patch(`${tour.path}/members/${mina.id}`, { role: "promoter" }));
+  await app.refresh();
+  expect(storedOn(app)).not.toContain("Room 1204");
+  expect(app.state().refused.map(({ change }) => change.set)).toEqual([{ notes: "Side door" }]);
+});

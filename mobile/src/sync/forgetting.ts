@@ -8,7 +8,14 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 
 import { findRecord } from "./editedKinds";
-import { editsIn, type OutboxItem, restoredBy, type SingleEdit, withEdits } from "./outboxItems";
+import {
+  type ConflictNotice,
+  editsIn,
+  type OutboxItem,
+  restoredBy,
+  type SingleEdit,
+  withEdits,
+} from "./outboxItems";
 import { keepIfEqual } from "./records";
 
 // Beside what its author typed, an edit holds what they saw. That must go when it is not theirs to see any more.
@@ -55,6 +62,16 @@ function conflictWithout({ fields, present, isGone }: Erased, conflict: Conflict
   return { ...conflict, theirFields, theirs: theirFields[conflict.field] ?? null };
 }
 
+/** What stays of a notice whose record is hidden: its author's value if that lost, under Not saved. */
+function lostTextOf({ conflict, isRestSaved, change, ...item }: ConflictNotice): OutboxItem | null {
+  if (conflict.kept === "yours") return null;
+  const set = Object.fromEntries(
+    Object.entries(change.set).filter(([field]) => field in conflict.yourFields),
+  );
+  const refusal = { reason: "not_found", reasons: {}, isUntold: false, setAsideWith: null } as const;
+  return { ...item, ...refusal, status: "refused", change: onlyTyped({ ...change, set }) };
+}
+
 /** Clears the items of what a planner has erased, and of the records that a promoter may not see. */
 export function afterReading(items: OutboxItem[], copy: TourCopy): { put: OutboxItem[]; drop: OutboxItem[] } {
   const ofTour = items.filter(({ tourId }) => tourId === copy.tour.id);
@@ -75,7 +92,7 @@ export function afterReading(items: OutboxItem[], copy: TourCopy): { put: Outbox
       return erasedIds.has(edit.id) ? editWithout(erased(edit.id), edit) : edit;
     });
     if (item.status !== "conflict") return withEdits(item, edits);
-    if (isHidden(item.change)) return null;
+    if (isHidden(item.change)) return lostTextOf(item);
     const conflict = conflictWithout(erased(item.change.id), item.conflict);
     return conflict && { ...withEdits(item, edits), conflict };
   }
