@@ -24,6 +24,7 @@ import {
 } from "../day/testing/tours";
 import { shelfOf } from "../documents/shelf";
 import { blankEventAfter } from "../editor/nextEvent";
+import { fieldsWhere } from "../events/fields";
 import { aDocument, aLeg, aMember, LEG_ID, TOUR_ID, uuid } from "../testing/records";
 
 const PLACED = { address: "1 Stadium Way" };
@@ -92,6 +93,14 @@ describe("To do", () => {
     const listed = (files) => toDoOf(shelfOf(itinerary, files), march(5), at("5 06:00 Seoul")).coming.length;
     expect([listed(documents), listed(documents.slice(0, 1))]).toEqual([0, 1]);
   });
+});
+
+test("a search looks through every field of free text", () => {
+  const missed = fieldsWhere("isFreeText", true).filter((field) => {
+    const event = call("Call", "5 15:00 Seoul", null, { [field]: "5555 0101" });
+    return !whichAreFound(tourOf([event]), "0101")(event);
+  });
+  expect(missed).toEqual([]);
 });
 
 test("a search finds each word in an event's texts, city or party, however it is typed", () => {

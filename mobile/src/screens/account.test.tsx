@@ -1,11 +1,12 @@
 import { inviteAppLink } from "@lobbycall/domain/crew/inviteLink";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { isAvailableAsync, signInAsync } from "expo-apple-authentication";
 import { Platform } from "react-native";
 
 import { aPhone, OURS, press, THEIRS } from "./testing/phone";
 import { SIGN_IN_CODE } from "../../../dev/memoryBackend/accounts";
 import { Unreachable } from "../../api/unreachable";
+import { tracker } from "../device/tracker";
 
 let mockBilling = null;
 
@@ -200,4 +201,16 @@ test("once a device learns that its account was deleted, the welcome screen does
   await act(async () => onUnauthorized("account_deleted"));
   expect(store.getState().session).toBe("signedOut");
   expect(screen.getByLabelText("Email address")).toHaveDisplayValue("");
+});
+
+test("an archived tour's switch says why it shares nothing, without asking for the position", async () => {
+  const locate = jest.spyOn(tracker, "locate").mockResolvedValue({ lat: 37.5, lng: 127, accuracyM: 10 });
+  const { store, signIn, open } = await aPhone();
+  await signIn();
+  const tourId = await store.actions.createTour({ name: "Spring", defaultTimezone: "UTC" });
+  await store.actions.setTourStatus(tourId, "archived");
+  open("lobbycall://crew");
+  await userEvent.press(await screen.findByRole("switch", { name: /Share my location/ }));
+  expect(locate).not.toHaveBeenCalled();
+  await see(/This tour is archived, so no location/);
 });

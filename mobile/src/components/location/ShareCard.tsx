@@ -51,6 +51,7 @@ export function ShareCard({ tourId }: Props): ReactElement {
         <Segmented label={t("location.howLong")} options={options} value={hours} onChange={chooseHours} />
         {isOn && !isFromHere && <Note text={t("location.fromOtherDevice")} />}
         {isOn && isFromHere && isWeb && <Note text={t("location.whilePageOpen")} />}
+        {problem === "archived" && <Note text={t("location.archived")} />}
         {problem === "denied" && (
           <Note tone="changed" text={t(isWeb ? "location.deniedInBrowser" : "location.denied")}>
             {openSystemSettings && (

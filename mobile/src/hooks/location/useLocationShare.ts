@@ -26,7 +26,7 @@ export function useLocationShare(tourId: string) {
   const runningHours = SHARE_HOURS.find(
     (length) => length && share && !isRunning(share, store.now() + length * HOUR),
   );
-  const [problem, setProblem] = useState<"denied" | "noPosition" | null>(null);
+  const [problem, setProblem] = useState<"archived" | "denied" | "noPosition" | null>(null);
   const isCalledOff = useRef(false);
 
   function stop(): void {
@@ -37,6 +37,7 @@ export function useLocationShare(tourId: string) {
   const start = useTask(async (length: ShareHours) => {
     isCalledOff.current = false;
     setProblem(null);
+    if (store.getState().copies[tourId]?.tour.status === "archived") return setProblem("archived");
     const position = await tracker.locate().catch(logged("finding the position"));
     if (!position) return setProblem(position === null ? "denied" : "noPosition");
     if (isCalledOff.current) return;

@@ -22,6 +22,7 @@ export const location = {
     "Lobbycall needs your location to show it to the crew. Allow it while using the app, then turn this on again.",
   deniedInBrowser:
     "This page needs your location to show it to the crew. Allow it in the browser’s site settings, beside the address bar, then turn this on again.",
+  archived: "This tour is archived, so no location is shared with it.",
   noPosition: "This device can’t tell where it is. Check that its location services are on.",
   notice: { title: "Sharing your location", body: "The crew can see where you are. Turn it off under Crew." },
   map: "Map of the crew",
