@@ -59,7 +59,7 @@ export function valuesOf(text: string | null, entry: EditedField): Partial<Event
 export function changedFields(before: EventFields, after: EventFields): EditedField[] {
   const valueIn = (event: EventFields, field: EventField) =>
     field === "unconfirmedFields" ? chosenFlags(event[field], [before, after]) : event[field];
-  // An arrival that had the departure's zone keeps it by naming it.
+  // A null `endTimezone` meant the departure's zone, so writing that zone out is no change.
   const keepsEndZone = before.endTimezone === null && after.endTimezone === before.timezone;
   const differs = (field: EventField) =>
     !(field === "endTimezone" && keepsEndZone) && !isSame(valueIn(before, field), valueIn(after, field));

@@ -5,7 +5,7 @@ import {
   expectedDay,
   isFlight,
   isPlannedAround,
-  isSamePlace,
+  isSameStop,
   nightOf,
   reachesFarEnd,
   startsOrEndsAt,
@@ -21,7 +21,7 @@ const MOST_DAYS_APART = 2;
 /** Whether a journey takes me where a flight did not: another flight, or a train or bus in its place. */
 function standsIn({ event, start }: Timed, flight: TourEvent): boolean {
   if (isCancelled(event) || daysBetween(event.date, flight.date) > MOST_DAYS_APART) return false;
-  if (reachesFarEnd(event, flight) || isSamePlace(event.destinationName, flight.destinationName)) return true;
+  if (reachesFarEnd(event, flight) || isSameStop(event.destinationName, flight.destinationName)) return true;
   if (isFlight(event)) return start >= lastKnownStart(flight);
   const isTransfer = [flight.locationName, flight.destinationName].some((port) =>
     startsOrEndsAt(event, port),
@@ -67,7 +67,7 @@ export function isLateWayIn(route: Route, stay: TourEvent, flight: TourEvent): b
   if (flight.timezone !== stay.timezone) return before.every(({ timezone }) => timezone !== stay.timezone);
   if (before.some((event) => startsOrEndsAt(event, stay.locationName))) return false;
   const ride = since[before.length + 1];
-  if (isSamePlace(stay.locationName, ride?.destinationName ?? null)) return true;
+  if (isSameStop(stay.locationName, ride?.destinationName ?? null)) return true;
   return before.every(({ type }) => type !== "journey_ground") && isInTownOfNextShow(route, stay, flight);
 }
 

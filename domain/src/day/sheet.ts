@@ -13,7 +13,7 @@ import type { Member } from "../schemas/member";
 import { shiftDate } from "../time/dates";
 
 /** `whose` is "everyone", "mine" or a party's id. */
-export type SheetChoice = { whose: string; isForVenue: boolean };
+export type DaySheetChoice = { whose: string; isForVenue: boolean };
 
 /** The title is empty where it would tell the venue too much. */
 export type SheetEntry = Pick<DayRow, "kind" | "event"> & {
@@ -38,7 +38,7 @@ const MOST_PHONES = 30;
 export function daySheetsOf(
   itinerary: Itinerary,
   dates: string[],
-  { whose, isForVenue }: SheetChoice,
+  { whose, isForVenue }: DaySheetChoice,
 ): DaySheet[] {
   const { members, userId, tour } = itinerary;
   const party = itinerary.parties.find(({ id }) => id === whose);

@@ -17,7 +17,7 @@ export type TimelineItem =
   | { kind: "clockChange"; minutes: number; row: DayRow };
 
 /** A show or a journey is not over before its end, and a delayed one is over that much later. */
-function overAt({ myJourneys }: Route, { event, at }: DayRow): number {
+function rowEndsAt({ myJourneys }: Route, { event, at }: DayRow): number {
   const start = startInstant(event);
   if (isStay(event) || start === null) return at;
   if (hasLanded(event)) return -Infinity;
@@ -47,7 +47,7 @@ export function timelineOf(itinerary: Itinerary, day: Day, today: string, now: n
   for (const row of day.rows) {
     if (row === coming[0]) items.push({ kind: "now" });
     if (row === firstAfterMidnight) items.push({ kind: "afterMidnight", date: dateOf(row.local) });
-    const state = overAt(routeOn(itinerary, day.date), row) <= now ? "past" : "coming";
+    const state = rowEndsAt(routeOn(itinerary, day.date), row) <= now ? "past" : "coming";
     items.push({ kind: "row", row, state: row === next ? "next" : state });
     const minutes = clockChangeAfter(itinerary, day.date, row);
     if (minutes !== 0) items.push({ kind: "clockChange", minutes, row });

@@ -1,9 +1,9 @@
 import { chosenFlags, withAutomaticFlags } from "../edits/eventRules";
-import type { Doubt, Reason } from "../schemas/doubt";
+import type { Doubt, DoubtReason } from "../schemas/doubt";
 import { flagSchema } from "../schemas/event";
 import type { DraftEvent } from "../schemas/import";
 
-type Conditions = Partial<Record<Doubt["field"], Reason | "" | false | null>>;
+type Conditions = Partial<Record<Doubt["field"], DoubtReason | "" | false | null>>;
 
 /** `{ date: hasNoYear && "no_year" }` is a doubt of the date if that holds. */
 export function doubtsWhere(conditions: Conditions): Doubt[] {

@@ -8,7 +8,7 @@ import { DAY } from "../time/dates";
 import { endInstant } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
 
-/** Of a cancelled day the news is the show, and not the lobby call that happens to come first. The last leads. */
+/** Of a cancelled day the news is the show, and not the lobby call that happens to come first. Biggest news last. */
 const HEADLINES: EventType[] = ["hotel_checkin", "show", "journey_flight"];
 
 /** Without a flight or a bed, someone is stranded long after the time that was planned. */

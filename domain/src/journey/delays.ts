@@ -30,15 +30,14 @@ export function expectedDay({ event, start }: Timed): string {
   return day > event.date ? day : event.date;
 }
 
-export function isSamePlace(a: string | null, b: string | null): boolean {
+export function isSameStop(a: string | null, b: string | null): boolean {
   return a !== null && (airportCodeIn(a) ?? a) === (airportCodeIn(b) ?? b);
 }
 
 export const startsOrEndsAt = (event: TourEvent, place: string | null) =>
-  isSamePlace(place, event.locationName) || isSamePlace(place, event.destinationName);
+  isSameStop(place, event.locationName) || isSameStop(place, event.destinationName);
 
-const meets = (event: TourEvent, flight: TourEvent) =>
-  isSamePlace(event.locationName, flight.destinationName);
+const meets = (event: TourEvent, flight: TourEvent) => isSameStop(event.locationName, flight.destinationName);
 
 /** Whether a planner saved the event when the flight's delay or cancellation was already known. */
 export const isPlannedAround = (event: TourEvent, flight: TourEvent) =>
@@ -50,7 +49,7 @@ export const isPlannedAround = (event: TourEvent, flight: TourEvent) =>
  */
 function isOnThisSide(event: TourEvent, flight: TourEvent, mine: TourEvent[]): boolean {
   if (endZone(flight) !== flight.timezone) return event.timezone === flight.timezone;
-  if (isFlight(event)) return isSamePlace(event.locationName, flight.locationName);
+  if (isFlight(event)) return isSameStop(event.locationName, flight.locationName);
   if (startsOrEndsAt(event, flight.locationName)) return true;
   const there = mine.filter((other) => !isFlight(other) && startsOrEndsAt(other, event.locationName));
   const since = shiftDate(flight.date, -1);
@@ -81,8 +80,8 @@ export function notRebooked(mine: TourEvent[]): TourEvent[] {
     isFlight(other) &&
     !isCancelled(other) &&
     other.updatedAt > (cancelled.flightStatus?.fetchedAt ?? "") &&
-    isSamePlace(other.locationName, cancelled.locationName) &&
-    isSamePlace(other.destinationName, cancelled.destinationName) &&
+    isSameStop(other.locationName, cancelled.locationName) &&
+    isSameStop(other.destinationName, cancelled.destinationName) &&
     Math.abs(lastKnownStart(other) - lastKnownStart(cancelled)) <= REBOOKED_WITHIN;
   return mine.filter((event) => isCancelled(event) && !mine.some((other) => replaces(other, event)));
 }

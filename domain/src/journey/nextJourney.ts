@@ -1,5 +1,5 @@
 import { cancelledWithinADay } from "./cancellations";
-import { type Expected, isMissed, isSamePlace, mayBeJourney } from "./delays";
+import { type Expected, isMissed, isSameStop, mayBeJourney } from "./delays";
 import { canBeFollowed, isCall, type Step } from "./steps";
 import type { Itinerary } from "../day/itinerary";
 import { compareText, type Timed } from "../day/order";
@@ -97,7 +97,7 @@ function earlierOf(timed: Expected | undefined, untimed: TourEvent | undefined):
 /** None if the lead starts where the ride goes, since its own address actions lead there. */
 function rideToFollow([ride]: Expected[], next: Step | null, now: number): TourEvent | null {
   if (!ride || !canBeFollowed(ride.event) || now >= (ride.end ?? ride.start + RIDE_WITHOUT_END)) return null;
-  return next?.event.address && isSamePlace(next.event.locationName, ride.event.destinationName)
+  return next?.event.address && isSameStop(next.event.locationName, ride.event.destinationName)
     ? null
     : ride.event;
 }

@@ -1,22 +1,11 @@
 import type { Itinerary } from "../day/itinerary";
+import { fieldsWhere } from "../events/fields";
 import { whichAreOfParty } from "../parties/roster";
 import { searchKey } from "../places/searchKey";
 import type { TourEvent } from "../schemas/event";
 import type { Party } from "../schemas/party";
 
-const SEARCHED = [
-  "title",
-  "locationName",
-  "address",
-  "localAddress",
-  "destinationName",
-  "destinationAddress",
-  "destinationLocalAddress",
-  "carrier",
-  "flightNumber",
-  "contactName",
-  "notes",
-] as const;
+const SEARCHED = fieldsWhere("isFreeText", true);
 
 /** Kept from one typed letter to the next, and through a save of any other event. */
 const knownKeys = new WeakMap<TourEvent, string>();

@@ -19,7 +19,7 @@ import {
 } from "../parties/roster";
 import { airportCodeIn } from "../places/airportCode";
 import { searchKey } from "../places/searchKey";
-import type { Reason } from "../schemas/doubt";
+import type { DoubtReason } from "../schemas/doubt";
 import type { EventFields, Flag, TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import type { DraftEvent } from "../schemas/import";
@@ -40,7 +40,7 @@ const MERGED_APART: EventField[] = [
   "unconfirmedFields",
 ];
 
-const isDoubted = ({ doubts }: DraftEvent, field: string, ...reasons: Reason[]) =>
+const isDoubted = ({ doubts }: DraftEvent, field: string, ...reasons: DoubtReason[]) =>
   doubts.some((doubt) => doubt.field === field && (reasons.length === 0 || reasons.includes(doubt.reason)));
 
 /** Whether the row merely writes the event's value in another way, as "ICN" does "Incheon (ICN) Terminal 2". */

@@ -44,7 +44,7 @@ const reasonSchema = unknownAs(
     "other", // a draft of another version, which gave no reason or one that is unknown here
   ]),
 );
-export type Reason = z.infer<typeof reasonSchema>;
+export type DoubtReason = z.infer<typeof reasonSchema>;
 
 /** A saved event has no flag for its city, type or phone, so these are doubted only in a draft. */
 export const doubtSchema = z.object({

@@ -2,7 +2,7 @@ import { findDateMentions } from "../imports/language/dateMentions";
 import { hasWords, tidy, without } from "../imports/language/text";
 import { findTimes, type FoundTime } from "../imports/language/times";
 import { TENTATIVE, UNDECIDED } from "../imports/language/vocabulary";
-import type { Reason } from "../schemas/doubt";
+import type { DoubtReason } from "../schemas/doubt";
 import { cleanText } from "../schemas/fields";
 import { DAY, MINUTE, shiftDate, timeOf } from "../time/dates";
 
@@ -53,7 +53,7 @@ export const fullDatesIn = remembering((text) =>
 );
 
 /** `remark` is what else the cell says. */
-type TimeCell = { times: FoundTime[]; doubt: Reason | null; remark: string };
+type TimeCell = { times: FoundTime[]; doubt: DoubtReason | null; remark: string };
 
 /** A cell that is known to hold a time, so that "1930" and "8" are times too. */
 export const readTimeCell = remembering((written): TimeCell => {

@@ -5,7 +5,7 @@ import type { Parts } from "./headings";
 import { findDateMentions, monthOfHeading } from "../imports/language/dateMentions";
 import { findTown } from "../imports/language/findTown";
 import { ASIDE_WORDS, CANCELLED } from "../imports/language/vocabulary";
-import type { Reason } from "../schemas/doubt";
+import type { DoubtReason } from "../schemas/doubt";
 import { idInput } from "../schemas/fields";
 import type { ColumnRole } from "../schemas/sheet";
 import { daysBetween, shiftDate } from "../time/dates";
@@ -18,7 +18,7 @@ export type SheetRow = {
   timed: { heading: string; text: string }[];
   source: string;
   /** Several for "5–7 March". None if the row has no date that can be read. */
-  days: { date: string; doubt: Reason | null }[];
+  days: { date: string; doubt: DoubtReason | null }[];
   /** A time in the date's own cell. */
   timeOfDate: string;
   endDate: string | null;

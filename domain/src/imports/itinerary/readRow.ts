@@ -4,7 +4,7 @@ import { type Clause, splitClauses } from "./clauses";
 import { anItem, type Item, mergePlaces } from "./entry";
 import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 import { readListing } from "./listing";
-import type { Reason } from "../../schemas/doubt";
+import type { DoubtReason } from "../../schemas/doubt";
 import { daysBetween, shiftDate } from "../../time/dates";
 import { doubtsWhere } from "../doubts";
 import { findWhere } from "../language/addresses";
@@ -19,7 +19,7 @@ import { NO_SHOW, TENTATIVE, UNDECIDED } from "../language/vocabulary";
 import { isDoubtful } from "../layout/lines";
 import type { Field, Row } from "../layout/rows";
 
-export type WrittenDay = { date: string; doubt: Reason | null };
+export type WrittenDay = { date: string; doubt: DoubtReason | null };
 
 /** All that one row says, before the rows around it are considered. */
 export type RowFacts = {

@@ -1,6 +1,6 @@
 import type { Entry } from "./entry";
 import type { Located } from "./whereabouts";
-import type { Reason } from "../../schemas/doubt";
+import type { DoubtReason } from "../../schemas/doubt";
 import type { WrittenPlace } from "../language/routes";
 import { isSameTown, type Town } from "../language/towns";
 
@@ -12,7 +12,7 @@ const AT_VENUE =
 
 type Usual = NonNullable<Entry["heading"]>;
 
-const inferred = (place: WrittenPlace | null | undefined, doubt: Reason) =>
+const inferred = (place: WrittenPlace | null | undefined, doubt: DoubtReason) =>
   place ? { ...place, doubt } : null;
 
 /** "Soundcheck" is at the venue, "Lobby call" at the hotel, and "Van from hotel to venue" goes between them. */

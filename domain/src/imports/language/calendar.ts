@@ -10,11 +10,11 @@ import {
 } from "./dateMentions";
 import { hasHangul, type Span } from "./text";
 import { matchesIn } from "../../matchesIn";
-import type { Reason } from "../../schemas/doubt";
+import type { DoubtReason } from "../../schemas/doubt";
 import { dateInput } from "../../schemas/fields";
 import { daysBetween } from "../../time/dates";
 
-export type FoundDate = Span & { date: string; doubt: Reason | null; endsRange: boolean };
+export type FoundDate = Span & { date: string; doubt: DoubtReason | null; endsRange: boolean };
 
 type Mention = DateMention & { headingMonth?: number };
 type Dated = { date: string | null; agrees: boolean | null };

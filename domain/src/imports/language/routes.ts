@@ -4,7 +4,7 @@ import { openingPlace } from "./names";
 import { tidy } from "./text";
 import { toTown, type Town } from "./towns";
 import { AIRPORT_WORDS, STATION_WORDS } from "./vocabulary";
-import type { Reason } from "../../schemas/doubt";
+import type { DoubtReason } from "../../schemas/doubt";
 
 /** `doubt` is that of its name. */
 export type WrittenPlace = {
@@ -12,7 +12,7 @@ export type WrittenPlace = {
   address: string | null;
   localAddress?: string | null;
   town: Town | null;
-  doubt?: Reason | null;
+  doubt?: DoubtReason | null;
 };
 /** The words from each end's name on. Either may be empty. */
 export type Route = { from: string; to: string };

@@ -1,14 +1,14 @@
 import type { Region } from "./regions";
 import type { Span } from "./text";
 import type { City } from "../../places/cities";
-import type { Reason } from "../../schemas/doubt";
+import type { DoubtReason } from "../../schemas/doubt";
 
 /** Whatever is null is for the reviewer to say. */
 export type Town = {
   name: string | null;
   countryCode: string | null;
   timezone: string | null;
-  doubt: Reason | null;
+  doubt: DoubtReason | null;
   /** Every city that the words may mean, the chosen one first. */
   namesakes: City[];
 };
@@ -37,7 +37,7 @@ export const WELL_KNOWN = 100_000;
 export const RIVAL_SHARE = 0.1;
 
 /** The first of these cities, by its Korean name if that is how it was `written`. */
-export function toTown(namesakes: City[], written: string, doubt: Reason | null = null): Town {
+export function toTown(namesakes: City[], written: string, doubt: DoubtReason | null = null): Town {
   const [city] = namesakes;
   if (!city) return { ...UNKNOWN_TOWN, name: written };
   const hasRival = namesakes.some(
@@ -65,7 +65,7 @@ export function isSameTown(a: Town | null | undefined, b: Town | null | undefine
 }
 
 /** Whether the event is there at all matters more than which town of that name is meant, which the tour may settle. */
-export function doubted(town: Town | null, reason: Reason): Town | null {
+export function doubted(town: Town | null, reason: DoubtReason): Town | null {
   const isAboutName = town?.doubt === "small_town" || town?.doubt === "several_cities";
   return town && { ...town, doubt: isAboutName ? reason : (town.doubt ?? reason) };
 }

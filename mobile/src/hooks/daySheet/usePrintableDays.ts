@@ -1,5 +1,5 @@
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
-import type { SheetChoice } from "@lobbycall/domain/day/sheet";
+import type { DaySheetChoice } from "@lobbycall/domain/day/sheet";
 import { daysBetween, shiftDate } from "@lobbycall/domain/time/dates";
 import { useFocusEffect } from "@react-navigation/native";
 import { useCallback } from "react";
@@ -11,7 +11,7 @@ import { printableDays } from "../../utils/daySheet/printable";
 import { useAppStore } from "../app/useAppStore";
 import { useFormat } from "../app/useFormat";
 
-export type DaysChoice = SheetChoice & { first: string; last: string };
+export type DaysChoice = DaySheetChoice & { first: string; last: string };
 
 /** Makes the day sheets when asked. While the screen is in front, they are also what the browser's Print prints. */
 export function usePrintableDays(

@@ -1,4 +1,4 @@
-import type { Reason } from "@lobbycall/domain/schemas/doubt";
+import type { DoubtReason } from "@lobbycall/domain/schemas/doubt";
 
 const reasons = {
   no_year: "The file gives no year.",
@@ -31,7 +31,7 @@ const reasons = {
   no_time_to_travel: "There isn’t time to get here from the event before.",
   place_in_other_city: "This address is in another city than its event.",
   other: "This couldn’t be read for certain.",
-} satisfies Record<Reason, string>;
+} satisfies Record<DoubtReason, string>;
 
 export const review = {
   title: "Review",

@@ -1,5 +1,5 @@
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
-import { daySheetsOf, type SheetChoice } from "@lobbycall/domain/day/sheet";
+import { daySheetsOf, type DaySheetChoice } from "@lobbycall/domain/day/sheet";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import { toLocal } from "@lobbycall/domain/time/zones";
 import type { TFunction } from "i18next";
@@ -65,7 +65,7 @@ function page(t: TFunction, words: PageWords, subject: string, asOf: string): Ma
 }
 
 /** `asOf` is when the device last heard from the server, which is all that the paper can vouch for. */
-export type SheetOrder = SheetChoice & { dates: string[]; asOf: number };
+export type SheetOrder = DaySheetChoice & { dates: string[]; asOf: number };
 
 /** The day sheets of some dates, a page each. */
 export function printableDays(

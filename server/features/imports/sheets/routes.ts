@@ -52,7 +52,7 @@ async function readTour(db: Db, caller: Caller, tourId: string, use: "sheet" | "
   return { legs, parties, events, members: contents.own.members };
 }
 
-/** They are free, unlike the imports whose reader they share. */
+/** These need no Premium, though they use the imports' reader. */
 export const sheetRoutes: Routes = async (app, { db, storage, log, now }) => {
   const inTurn = pLimit(AT_ONCE);
 
