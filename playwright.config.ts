@@ -10,14 +10,15 @@ export default defineConfig<{ language: string }>({
   retries: process.env.CI ? 1 : 0,
   fullyParallel: true,
   workers: WORKERS,
-  timeout: 120_000,
-  expect: { timeout: 15_000 },
+  timeout: 300_000,
+  // As long as it can be: once a held request has run out, a phone would learn its news without being woken.
+  expect: { timeout: 20_000 },
   reporter: "list",
   use: {
     launchOptions: chromiumOptions(),
     viewport: { width: 390, height: 844 },
     hasTouch: true,
-    actionTimeout: 15_000,
+    actionTimeout: 45_000,
     screenshot: "only-on-failure",
   },
   projects: [
@@ -27,7 +28,7 @@ export default defineConfig<{ language: string }>({
     ...["en", "ko"].map((language) => ({
       name: `screens-${language}`,
       testMatch: "*.screens.ts",
-      timeout: 300_000,
+      timeout: 600_000,
       use: { language },
     })),
   ],

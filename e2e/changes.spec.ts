@@ -1,12 +1,12 @@
-import { enterPacificTour } from "./support/pacificTour";
+import { COMING_YEAR, enterPacificTour } from "./support/pacificTour";
 import { expect, test } from "./support/test";
 
 const now = "2027-03-05T06:48+09:00";
 
-async function tourWithCrew(people) {
+async function tourWithCrew(people, year = 2027) {
   const [mina, joon] = [await people.create("Mina Park"), await people.create("Joon Lee")];
-  const tour = await enterPacificTour(mina);
-  const show = await tour.inLosAngeles("show", "Night Ferry live", "2027-03-05T21:00");
+  const tour = await enterPacificTour(mina, "en", year);
+  const show = await tour.inLosAngeles("show", "Night Ferry live", `${year}-03-05T21:00`);
   await tour.addMember(joon, "member");
   return { mina, joon, tour, show };
 }
@@ -56,8 +56,8 @@ test("a moved pickup shows on an open phone at once, and a removed event leaves 
 test("a moved pickup stays marked behind a full page of newer changes, and the feed goes on past that page", async ({
   people,
 }) => {
-  const { joon, tour, show } = await tourWithCrew(people);
-  await tour.editEvent(tour.pickup.id, { startLocal: "2027-03-05T07:00" });
+  const { joon, tour, show } = await tourWithCrew(people, COMING_YEAR);
+  await tour.editEvent(tour.pickup.id, { startLocal: `${tour.pickup.date}T07:00` });
   for (let save = 0; save < 42; save++) {
     const text = `Take ${save}`;
     await tour.editEvent(show.id, {
@@ -68,7 +68,7 @@ test("a moved pickup stays marked behind a full page of newer changes, and the f
       notes: text,
     });
   }
-  const page = await people.signIn(joon, { now });
+  const page = await people.signIn(joon, { now: `${tour.pickup.date}T06:48+09:00` });
   await expect(page.getByTestId("next-journey")).toContainText("was 07:30");
   await page.getByTestId("changes-badge").click();
   await expect(page.getByText("211 new since you last looked")).toBeVisible();

@@ -127,13 +127,16 @@ test("a planner is asked before a pass goes astray, and a double tap uploads", a
   await expect(documentRow(page, "Mina Park.pdf")).toContainText("For KE017");
   await documentRow(page, "Mina Park.pdf").getByRole("button", { name: "Save offline:" }).click();
   await button(page, "No, thanks").click();
-  // The upload is slow enough for a second tap to arrive during it, and the new pass cannot be fetched.
+  // The upload lasts until the second tap has arrived, and the new pass cannot be fetched.
+  let finishUpload = () => {};
+  const tappedTwice = new Promise<void>((resolve) => (finishUpload = resolve));
   await page.route("**/documents/*/file", (route) =>
-    route.request().method() === "GET" ? route.abort() : void setTimeout(() => route.continue(), 600),
+    route.request().method() === "GET" ? route.abort() : tappedTwice.then(() => route.continue()),
   );
   await button(page, "Replace").click();
   await chooseFiles(page, "Choose files", { "KE011 Mina Park.pdf": fresh });
   await button(page, "Upload 1 file").dblclick({ delay: 80 });
+  finishUpload();
   await button(page, "Keep").click();
   await expect(page.getByText(/for KE017/i)).toHaveCount(0);
   expect(await holders()).toEqual({ "KE011 Mina Park.pdf": mina.id, "scan 3.pdf": dana.id });

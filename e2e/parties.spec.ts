@@ -1,11 +1,11 @@
 import { dayRow } from "./support/offline";
+import { COMING_YEAR } from "./support/pacificTour";
 import { button, picker } from "./support/planning";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
 import { enterWorldTour } from "./support/worldTour";
 
-/** The server judges by its own clock which events are over. */
-const SHOW_DAY = `${new Date().getFullYear() + 1}-03-05`;
+const SHOW_DAY = `${COMING_YEAR}-03-05`;
 const now = `${SHOW_DAY}T07:00+09:00`;
 
 test("a replacement gets all the events of someone who left within six taps, and one of the crew is replaced with no signal", async ({

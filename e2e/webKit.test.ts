@@ -28,21 +28,25 @@ const byId = (id: string, text = "") => `//*[@data-testid="${id}"][contains(., "
 const text = (words: string) => `//*[contains(text(), "${words}")]`;
 const button = (name: string) => `//*[@role="button"][@aria-label="${name}" or .//text()="${name}"]`;
 
-/** WebDriver cannot set the clock, so the tour is wherever the evening is still ahead. */
-function findDaytime() {
+/** WebDriver cannot set the clock, so the tour is wherever it is late morning. None of these has summer time. */
+function findMorning() {
   const places = [
-    { city: "Seoul", countryCode: "KR", timezone: "Asia/Seoul" },
-    { city: "London", countryCode: "GB", timezone: "Europe/London" },
-    { city: "Los Angeles", countryCode: "US", timezone: "America/Los_Angeles" },
+    { city: "Brisbane", countryCode: "AU", timezone: "Australia/Brisbane" },
+    { city: "Bangkok", countryCode: "TH", timezone: "Asia/Bangkok" },
+    { city: "Dubai", countryCode: "AE", timezone: "Asia/Dubai" },
+    { city: "Abidjan", countryCode: "CI", timezone: "Africa/Abidjan" },
+    { city: "São Paulo", countryCode: "BR", timezone: "America/Sao_Paulo" },
+    { city: "Mexico City", countryCode: "MX", timezone: "America/Mexico_City" },
+    { city: "Honolulu", countryCode: "US", timezone: "Pacific/Honolulu" },
   ].map((place) => [place, ...toLocal(Date.now(), place.timezone).split("T")] as const);
-  return places.find(([, , time]) => time >= "06:00" && time < "17:00")!;
+  return places.find(([, , time]) => time >= "09:00" && time <= "13:00")!;
 }
 
 test("in WebKit, someone signs in, edits their day, opens its papers, and comes back with no server", async ({
   server,
   webKit: { open, run, see, seeInFrame, shot, tap, type },
 }) => {
-  const [place, date] = findDaytime();
+  const [place, date] = findMorning();
   const mina = await server.signUp("Mina Park", { premium: true });
   const tour = await enterTour(mina, { defaultTimezone: place.timezone });
   const leg = await tour.addLeg({ ...place, startDate: date, endDate: date });

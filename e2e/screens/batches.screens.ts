@@ -53,9 +53,12 @@ test("a batch in the feed, a delete that came too late, and restoring", async ({
   await theo.api.post(`${tour.path}/edits`, { editId: "slip", reason, edits });
   await findSignal();
 
-  // The second tap of a double tap must not answer the second notice.
+  // The second tap of a double tap must not answer the second notice. The app's time stands still between the two.
   const keepTheirs = button(page, t("sync.conflict.keep.theirs"));
+  await keepTheirs.click({ trial: true });
+  await page.clock.pauseAt("2027-03-04T06:40+09:00");
   await keepTheirs.dblclick({ delay: 80 });
+  await page.clock.resume();
   await expect(page.getByText(t("sync.conflict.more", { count: 1 }))).toHaveCount(0);
   await expect(page.getByTestId("conflict-yours")).toContainText(mine);
   await keepTheirs.click();
@@ -121,7 +124,7 @@ test("a batch that waits, and its conflicts and refusals together", async ({ peo
   await tour.removeEvent(day[1].id);
   await page.unrouteAll();
   const take = button(page, t("sync.conflict.takeTime", { time: "08:45" }));
-  await expect(take).toBeVisible({ timeout: 20_000 });
+  await expect(take).toBeVisible();
   await expect(page.getByRole("dialog")).toContainText(t("errors.event_deleted"));
   await shot(page, "batch-outcome");
   await take.click();

@@ -34,7 +34,7 @@ test("offline", async ({ people, shot, t, language }) => {
   await tour.removeEvent(show.id);
   await page.unrouteAll();
   const keepTime = button(page, t("sync.conflict.keepTime", { time: "08:15" }));
-  await expect(keepTime).toBeVisible({ timeout: 20_000 });
+  await expect(keepTime).toBeVisible();
   await shot(page, "conflict-time");
   await keepTime.click();
   await expect(page.getByTestId("conflict-yours")).toContainText(text);

@@ -18,7 +18,6 @@ test("a restored backup: what went back, and sending it again", async ({
   t,
   allowProblem,
 }) => {
-  test.setTimeout(240_000);
   // A server that is stopping answers 503.
   allowProblem(/ERR_|40[14]|status of 503/);
   const { tour, owner: mina, show } = await plannedTour(people);

@@ -21,7 +21,7 @@ test("other versions and bad edits", async ({ people, shot, t }) => {
   replaced = { timezone: 9 };
   await editFromToday(page, t, show.title, { [notes]: "#4711" });
   await editFromToday(page, t, pickup.title, { [notes]: "Side door" });
-  await expect(syncBanner(page)).toContainText(t("sync.needsUpdate"), { timeout: 20_000 });
+  await expect(syncBanner(page)).toContainText(t("sync.needsUpdate"));
   await shot(page, "needs-update-today");
   await syncBanner(page).click();
   await expect(button(page, t("sync.outbox.retry"))).toBeVisible();

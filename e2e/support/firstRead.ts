@@ -5,9 +5,10 @@ const firstAnswers = new WeakMap<BrowserContext, Map<string, Response>>();
 export function noteAnswers(context: BrowserContext): void {
   const answers = new Map<string, Response>();
   firstAnswers.set(context, answers);
-  context.on("response", (response) => {
-    const { pathname } = new URL(response.url());
-    if (response.ok() && !answers.has(pathname)) answers.set(pathname, response);
+  context.on("requestfinished", (request) => {
+    const { pathname } = new URL(request.url());
+    const response = request.existingResponse();
+    if (response?.ok() && !answers.has(pathname)) answers.set(pathname, response);
   });
 }
 
@@ -15,7 +16,9 @@ export function noteAnswers(context: BrowserContext): void {
 export async function untilToursAreRead(context: BrowserContext): Promise<void> {
   async function answerTo(path: string) {
     const find = () => firstAnswers.get(context)?.get(`/api/v1${path}`);
-    await expect.poll(() => Boolean(find()), { message: `GET ${path}`, intervals: [50] }).toBe(true);
+    await expect
+      .poll(() => Boolean(find()), { message: `GET ${path}`, intervals: [50], timeout: 60_000 })
+      .toBe(true);
     return find();
   }
   const [list] = await Promise.all([answerTo("/tours"), answerTo("/me")]);

@@ -2,14 +2,12 @@ import type { Locale } from "@lobbycall/domain/schemas/user";
 import type { BrowserContext, Page } from "@playwright/test";
 import { createRequire } from "node:module";
 
-// The app's files are CommonJS to Playwright, which finds no named exports in them.
-const require = createRequire(import.meta.url);
-const { createTranslator } = require("../../mobile/src/i18n");
-const { ko } = require("../../mobile/src/i18n/ko");
+/** The app's texts, as globalSetup.ts has bundled them. */
+const loadWording = () => createRequire(import.meta.url)(process.env.E2E_WORDING!);
 
 export type Translate = (key: string, values?: Record<string, unknown>) => string;
 
-export const translator = (language: Locale): Translate => createTranslator(language).t;
+export const translator = (language: Locale): Translate => loadWording().createTranslator(language).t;
 
 /** Codes such as KST and KE17 read the same in every language, and so do addresses and file names. */
 function latinWords(text: string): string[] {
@@ -25,7 +23,7 @@ const usersWords = new WeakMap<BrowserContext, Set<string>>();
 
 /** Notes the words that the server sends this phone: people wrote those, so they are no part of the interface. */
 export function collectUsersWords(context: BrowserContext): void {
-  const words = new Set(textsIn(ko).flatMap(latinWords));
+  const words = new Set(textsIn(loadWording().ko).flatMap(latinWords));
   usersWords.set(context, words);
   context.on("response", async (response) => {
     if (!response.ok() || !response.headers()["content-type"]?.startsWith("application/json")) return;

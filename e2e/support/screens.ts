@@ -33,7 +33,11 @@ export { expect };
 async function takePicture(page: Page, path: string): Promise<void> {
   await page.evaluate(async () => {
     // Lists measure themselves in one frame, and draw in the next.
-    for (let frame = 0; frame < 3; frame++) await new Promise(requestAnimationFrame);
+    for (let frame = 0; frame < 3; frame++) {
+      // React draws what is in `DrawnLater` in task after task, and one of the lowest priority comes after them all.
+      await scheduler.postTask(() => {}, { priority: "background" });
+      await new Promise(requestAnimationFrame);
+    }
     await document.fonts.ready;
   });
   await page.screenshot({ path, animations: "disabled" });

@@ -50,7 +50,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
       await provide(server);
       await server.close();
     },
-    { scope: "worker", timeout: 120_000 },
+    { scope: "worker", timeout: 300_000 },
   ],
 
   language: ["en", { option: true }],

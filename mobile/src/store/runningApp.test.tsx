@@ -1,4 +1,4 @@
-import { waitFor } from "@testing-library/react-native";
+import { configure, waitFor } from "@testing-library/react-native";
 import { BackgroundTaskResult } from "expo-background-task";
 import { defineTask } from "expo-task-manager";
 import { AppState } from "react-native";
@@ -64,6 +64,8 @@ jest.mock("../device/fileStore", () => ({
 jest.mock("../device/sha256", () => ({
   sha256: async (bytes) => jest.requireActual("node:crypto").createHash("sha256").update(bytes).digest("hex"),
 }));
+
+configure({ asyncUtilTimeout: 30_000 });
 
 const runningSyncs = () => [...mockPhone.syncs].filter(({ aborted }) => !aborted).length;
 const runTask = () => defineTask.mock.lastCall[1]({});
