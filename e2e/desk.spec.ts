@@ -76,6 +76,7 @@ test("typed text outlasts another row, a search and a resized window", async ({ 
 
   await page.setViewportSize(PHONE);
   await expect(planRow(page, "Hotel check-in")).toBeHidden();
+  await expect(page.getByRole("main")).toHaveCount(1);
   await expect(notes).toHaveValue("Gate 3");
   await button(page, "Save changes").click();
   await expectSaved(tour, { id: show.id, notes: "Gate 3" });
@@ -86,6 +87,7 @@ test("typed text outlasts another row, a search and a resized window", async ({ 
   await page.setViewportSize(LAPTOP);
   await expect(planRow(page, "Opening night")).toBeVisible();
   await expect(notes).toBeFocused();
+  await expect(page.getByRole("main")).toHaveCount(1);
   await planRow(page, "Opening night").click();
   await button(page, "Keep editing").click();
   await expect(notes).toHaveValue("Late check-out");

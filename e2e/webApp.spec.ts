@@ -97,6 +97,30 @@ test("a maintenance page that answers during an install is not kept in the app's
   await server.close();
 });
 
+test("a page with no service worker opens a screen whose script went with the last release", async ({
+  people,
+  allowProblem,
+}) => {
+  allowProblem(/laterScreens-last|404/);
+  const { page, pickup } = await morningOnTour(people);
+  const ofLastRelease = async (route) => {
+    const response = await route.fetch({ url: route.request().url().replace("last-", "") });
+    await route.fulfill({
+      response,
+      body: (await response.text()).replace(/web\/(index|laterScreens)-/g, "$&last-"),
+    });
+  };
+  await page.route(page.url(), ofLastRelease, { times: 1 });
+  await page.route("**/index-last-*.js", ofLastRelease);
+  const refusal = page.waitForResponse("**/laterScreens-last-*.js");
+  await page.reload();
+  expect((await refusal).status()).toBe(404);
+  await expect(dayRow(page, pickup.title)).toBeVisible();
+
+  await page.getByTestId("tab-crew").click();
+  await expect(page.getByTestId("member-row").first()).toBeVisible();
+});
+
 test("Today shows without the other screens' script, and a screen that lacks it can be tried again", async ({
   people,
   t,

@@ -4,13 +4,22 @@ import { useStore } from "zustand";
 
 import { AppProviders } from "./src/components/AppProviders";
 import { SchemeProvider } from "./src/components/SchemeProvider";
+import { logged } from "./src/device/errorLog";
+import { rememberFontSlices } from "./src/device/page";
 import { RunningFilesProvider } from "./src/hooks/documents/useSavedFiles";
 import { AppNavigation } from "./src/navigation/AppNavigation";
 import { getRunningApp } from "./src/store/runningApp";
 
+/** What can wait until the first screen shows: the sync, the saving of files and the notifications. */
+function Upkeep(): null {
+  useEffect(() => getRunningApp().hold(), []);
+  useEffect(() => void rememberFontSlices().catch(logged("noting the font's slices")), []);
+  return null;
+}
+
 export function App(): ReactElement | null {
-  const { store, savedFiles, hold } = getRunningApp();
-  useEffect(() => hold(), [hold]);
+  const { store, savedFiles } = getRunningApp();
+  useEffect(() => void Promise.all([store.load(), savedFiles.load()]), [store, savedFiles]);
   const scheme = useStore(store, (state) => state.preferences.scheme);
   // The splash stays until something is drawn, so the first thing seen is the itinerary.
   if (!useStore(store, (state) => state.hydrated)) return null;
@@ -20,7 +29,9 @@ export function App(): ReactElement | null {
       <SchemeProvider choice={scheme}>
         <AppProviders store={store}>
           <RunningFilesProvider savedFiles={savedFiles}>
-            <AppNavigation />
+            <AppNavigation>
+              <Upkeep />
+            </AppNavigation>
           </RunningFilesProvider>
         </AppProviders>
       </SchemeProvider>

@@ -97,9 +97,14 @@
     <!-- Down here, the font does not hold up the first paint. -->
     <link rel="stylesheet" href="/generated/fonts/pretendard.css" />
     <script>
-      // These letters arrive while the app's script does. Otherwise the first screen is laid out again for them.
-      // If they fail, the system's font takes their place.
-      document.fonts.load("1em Pretendard", "Today 05:40 · → ’").catch(() => {});
+      // The usual letters, and those of the last launch, arrive while the app's script does. Otherwise the first screen
+      // is drawn in the system's font and laid out again. That font also stands in for a slice that fails.
+      const slices = [...document.fonts];
+      const lastNeeded = localStorage.getItem("lobbycall.fontSlices")?.split(",") ?? [];
+      Promise.allSettled([
+        document.fonts.load("1em Pretendard", "Today 05:40 · → ’"),
+        ...lastNeeded.map((index) => slices[index]?.load()),
+      ]);
     </script>
   </body>
 </html>

@@ -42,16 +42,16 @@ export function editInput<Shape extends z.ZodRawShape>(
   fields: z.ZodObject<Shape>,
   defaultsBeside: Record<string, keyof Shape> = {},
 ) {
-  const neverEmpty = Object.entries(fields.shape).flatMap(([key, field]) =>
-    z.safeParse(field, null).success ? [] : key,
-  );
+  let neverEmpty: string[] | undefined;
+  const findNeverEmpty = () =>
+    Object.entries(fields.shape).flatMap(([key, field]) => (z.safeParse(field, null).success ? [] : key));
   const takesDefault = (key: string, sent: object) =>
     Object.entries(defaultsBeside).some(([field, beside]) => field === key && beside in sent);
   return termsInput.extend({
     set: z.preprocess(dropBlanks(takesDefault), fields.partial()),
     base: z
       .preprocess(
-        dropBlanks((key) => neverEmpty.includes(key)),
+        dropBlanks((key) => (neverEmpty ??= findNeverEmpty()).includes(key)),
         fields.partial(),
       )
       .nullish(),

@@ -31,6 +31,7 @@ function emptyValueOf(schema: Schema): unknown {
 
 function unwrapped(schema: Schema): Schema {
   if (schema instanceof z.ZodPipe) return unwrapped(schema.in);
+  if (schema instanceof z.ZodLazy) return unwrapped(schema.unwrap());
   const isWrapper =
     schema instanceof z.ZodNullable || schema instanceof z.ZodOptional || schema instanceof z.ZodDefault;
   return isWrapper ? unwrapped(schema.unwrap()) : schema;

@@ -5,3 +5,6 @@ export function holdPage(): (() => void) | undefined {
 
 /** Tells a browser's screen reader which language the page is in. Phones have no page. */
 export function setPageLanguage(_locale: string): void {}
+
+/** A phone has the whole font in the app. */
+export async function rememberFontSlices(): Promise<void> {}

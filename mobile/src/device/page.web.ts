@@ -1,3 +1,5 @@
+import { fonts } from "../theme";
+
 export function holdPage(): () => void {
   const ask = (event: Event) => event.preventDefault();
   addEventListener("beforeunload", ask);
@@ -6,4 +8,11 @@ export function holdPage(): () => void {
 
 export function setPageLanguage(locale: string): void {
   document.documentElement.lang = locale;
+}
+
+/** Notes which of the font's slices this screen needs, for index.html to load early at the next launch. */
+export async function rememberFontSlices(): Promise<void> {
+  const needed = await document.fonts.load(`1em ${fonts.body.fontFamily}`, document.body.innerText);
+  const all = [...document.fonts];
+  localStorage.setItem("lobbycall.fontSlices", needed.map((slice) => all.indexOf(slice)).join());
 }

@@ -4,13 +4,13 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, startTransition, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LaterScreen, LaterScreensFetcher } from "./LaterScreen";
 import { linking } from "./linking";
 import { accountScreens, ScreenStack, Stack, tourScreens } from "./Stack";
-import { Tabs } from "./Tabs";
+import { Tabs, TodayAlone } from "./Tabs";
 import { useStage } from "./useStage";
 import { ConflictSheet } from "../components/sync/ConflictSheet";
 import { LostTourNotice } from "../components/tours/LostTourNotice";
@@ -19,16 +19,27 @@ import { useNotificationTaps } from "../hooks/changes/useNotificationTaps";
 import { useSharingUpkeep } from "../hooks/location/useSharingUpkeep";
 import { useFeedback } from "../hooks/ui/useFeedback";
 import { JoinScreen } from "../screens/JoinScreen";
-import { PracticeScreen } from "../screens/PracticeScreen";
 import { WelcomeScreen } from "../screens/WelcomeScreen";
 import { palettes } from "../theme/palettes";
 import { useScheme } from "../theme/scheme";
-import type { StackRoutes } from "../types/navigation";
+import type { ScreenProps, StackRoutes } from "../types/navigation";
 
 const THEMES = {
   light: { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palettes.light.ground } },
   dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: palettes.dark.ground } },
 };
+
+/** The practice is one of the later screens and shows others of them, so it is handed its stack. */
+function Practice(props: ScreenProps<"Practice">): ReactElement {
+  return (
+    <LaterScreen {...props}>
+      <ScreenStack>
+        <Stack.Screen name="Tabs" component={TodayAlone} />
+        {tourScreens}
+      </ScreenStack>
+    </LaterScreen>
+  );
+}
 
 /** What a user is told of whichever screen is open. */
 function Notices(): ReactElement {
@@ -41,7 +52,8 @@ function Notices(): ReactElement {
   );
 }
 
-export function AppNavigation(): ReactElement {
+/** Its children are mounted once the first screen is drawn. */
+export function AppNavigation({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const stage = useStage(navigation);
@@ -55,7 +67,7 @@ export function AppNavigation(): ReactElement {
       theme={THEMES[scheme]}
       linking={linking}
       documentTitle={{ formatter: () => t("common.appName") }}
-      onReady={() => setReady(true)}
+      onReady={() => startTransition(() => setReady(true))}
       // A question belongs to the screen that asked it, which the browser's Back can leave.
       onStateChange={() => feedback.getState().question?.answer(false)}
     >
@@ -63,7 +75,7 @@ export function AppNavigation(): ReactElement {
         {stage === "tours" && <Stack.Screen name="Tabs" component={Tabs} />}
         {stage === "tours" && tourScreens}
         {stage === "tours" && accountScreens}
-        {stage === "tours" && <Stack.Screen name="Practice" getComponent={() => PracticeScreen} />}
+        {stage === "tours" && <Stack.Screen name="Practice" component={Practice} />}
         <Stack.Group navigationKey={stage}>
           {stage === "signIn" && <Stack.Screen name="Welcome" getComponent={() => WelcomeScreen} />}
           {stage === "signIn" && <Stack.Screen name="Code" component={LaterScreen} />}
@@ -74,6 +86,7 @@ export function AppNavigation(): ReactElement {
       </ScreenStack>
       {stage === "tours" && isReady && <Notices />}
       {isReady && <LaterScreensFetcher />}
+      {isReady && children}
     </NavigationContainer>
   );
 }

@@ -1,12 +1,15 @@
-import { type ComponentType, createElement, type ReactElement } from "react";
+import { type ComponentType, createElement, type ReactElement, type ReactNode } from "react";
 
 import type { LaterScreens } from "./laterScreens";
 import { useLaterScreens } from "./useLaterScreens";
 import { Loading } from "../components/ui/EmptyState";
 
 /** Shows its route's screen, which in a browser is in a second script. */
-export function LaterScreen(props: { route: { name: keyof LaterScreens } }): ReactElement {
-  const { screens, failed } = useLaterScreens();
+export function LaterScreen(props: {
+  route: { name: keyof LaterScreens };
+  children?: ReactNode;
+}): ReactElement {
+  const { screens, failed } = useLaterScreens({ isAwaited: true });
   if (screens) return createElement(screens[props.route.name]() as ComponentType<object>, props);
   // The error boundary offers to try again, which asks for the script anew.
   if (failed) throw new Error("The screen's script did not load.");
@@ -15,6 +18,6 @@ export function LaterScreen(props: { route: { name: keyof LaterScreens } }): Rea
 
 /** Fetches that script before any tap needs it, while there may still be a signal. */
 export function LaterScreensFetcher(): null {
-  useLaterScreens();
+  useLaterScreens({ isAwaited: false });
   return null;
 }

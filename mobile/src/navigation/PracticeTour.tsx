@@ -4,23 +4,21 @@ import {
   useNavigationContainerRef,
   useTheme,
 } from "@react-navigation/native";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 
-import { ScreenStack, Stack, tourScreens } from "./Stack";
-import { TodayAlone } from "./Tabs";
 import { PracticeFrame, type Step } from "../components/practice/PracticeFrame";
 import { SavedFilesProvider } from "../hooks/documents/useSavedFiles";
 import { useSampleTour } from "../hooks/practice/useSampleTour";
 import { StoreContext } from "../store/StoreContext";
 import type { StackRoutes } from "../types/navigation";
 
-type Props = { onReplay: () => void; onLeave: () => void };
+type Props = { onReplay: () => void; onLeave: () => void; children: ReactNode };
 
 /** The guide follows the user, who may tap the screens themselves in place of Next. */
 const STEP_OF_SCREEN: Record<string, Step> = { Today: "pickup", Changes: "change", Viewer: "ticket" };
 
 /** The real screens, in a navigator of their own, over the sample tour. */
-export function PracticeTour({ onReplay, onLeave }: Props): ReactElement {
+export function PracticeTour({ onReplay, onLeave, children }: Props): ReactElement {
   const { store, fileStore, ticket } = useSampleTour();
   const navigation = useNavigationContainerRef<StackRoutes>();
   const theme = useTheme();
@@ -45,10 +43,7 @@ export function PracticeTour({ onReplay, onLeave }: Props): ReactElement {
               documentTitle={{ enabled: false }}
               onStateChange={follow}
             >
-              <ScreenStack>
-                <Stack.Screen name="Tabs" component={TodayAlone} />
-                {tourScreens}
-              </ScreenStack>
+              {children}
             </NavigationContainer>
           </NavigationIndependentTree>
         </SavedFilesProvider>

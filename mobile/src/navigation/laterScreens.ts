@@ -17,6 +17,7 @@ import { MemberEditorScreen } from "../screens/MemberEditorScreen";
 import { OutboxScreen } from "../screens/OutboxScreen";
 import { PartyEditorScreen } from "../screens/PartyEditorScreen";
 import { PaywallScreen } from "../screens/PaywallScreen";
+import { PracticeScreen } from "../screens/PracticeScreen";
 import { ProfileScreen } from "../screens/ProfileScreen";
 import { SelectionScreen } from "../screens/SelectionScreen";
 import { ServerScreen } from "../screens/ServerScreen";
@@ -59,6 +60,7 @@ export const laterScreens = {
   Outbox: () => OutboxScreen,
   Code: () => CodeScreen,
   Profile: () => ProfileScreen,
+  Practice: () => PracticeScreen,
   Server: () => ServerScreen,
 };
 

@@ -1,4 +1,4 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { Linking } from "react-native";
 
 import type { StackRoutes } from "../types/navigation";
@@ -8,6 +8,8 @@ export const linking: LinkingOptions<StackRoutes> = {
   prefixes: ["lobbycall://"],
   // The default drops the link if the system takes over 150 ms to name it, as on a slow phone that is starting.
   getInitialURL: () => Linking.getInitialURL(),
+  // A plain launch names no screen, and need not wait for every screen's pattern to be compiled.
+  getStateFromPath: (path, config) => (path === "/" ? undefined : getStateFromPath(path, config)),
   config: {
     initialRouteName: "Tabs",
     screens: {

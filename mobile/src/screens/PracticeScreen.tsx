@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { type PropsWithChildren, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button } from "../components/ui/Button";
@@ -9,13 +9,21 @@ import { useGoBack } from "../hooks/ui/useGoBack";
 import { PracticeTour } from "../navigation/PracticeTour";
 import type { ScreenProps } from "../types/navigation";
 
-export function PracticeScreen({ route }: ScreenProps<"Practice">): ReactElement {
+export function PracticeScreen({
+  route,
+  children,
+}: PropsWithChildren<ScreenProps<"Practice">>): ReactElement {
   const { t } = useTranslation();
   const leave = useGoBack();
   // Someone new is asked first. Each run starts from a fresh sample.
   const [run, setRun] = useState(route.params?.from === "onboarding" ? 0 : 1);
   const start = () => setRun(run + 1);
-  if (run > 0) return <PracticeTour key={run} onReplay={start} onLeave={leave} />;
+  if (run > 0)
+    return (
+      <PracticeTour key={run} onReplay={start} onLeave={leave}>
+        {children}
+      </PracticeTour>
+    );
 
   return (
     <Screen header={<TabHeader title={t("common.appName")} />}>

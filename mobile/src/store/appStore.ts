@@ -15,6 +15,8 @@ export type AppStore = Omit<StoreApi<AppState>, "setState"> & {
   actions: Actions;
   reviews: KeptReviews;
   now(): number;
+  /** Opens what the device has stored, and asks the server nothing. */
+  load(): Promise<void>;
   /** Opens what the device has stored, and keeps it in step with the server until the result is called. */
   start(): () => void;
   /** For a store that was started, if only this instant: resolves once it is in step, or has failed to get there. */

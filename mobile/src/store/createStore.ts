@@ -13,6 +13,7 @@ export function storeOver(core: Core, session: SessionKeeper): Omit<AppStore, "s
     getInitialState,
     subscribe,
     now: device.now,
+    load: session.load,
     catchUp: () =>
       session
         .load()

@@ -35,16 +35,15 @@ export function createPreferenceKeeper(core: Core, getAccount: () => Holder | nu
     return changed;
   }
 
-  const load = (holder: Holder, names: readonly Name[]) =>
-    holder.inTurn(async () => {
-      const texts = await folderIn(holder).read([...names]);
-      const values = names.map((name, index) => [
-        name,
-        preferencesSchema.shape[name].parse(format.decode(texts[index])),
-      ]);
-      if (holder === ofDevice || holder === getAccount())
-        show(Object.assign(Object.fromEntries(values), ...unstored));
-    });
+  async function load(holder: Holder, names: readonly Name[]): Promise<void> {
+    const texts = await folderIn(holder).read([...names]);
+    const values = names.map((name, index) => [
+      name,
+      preferencesSchema.shape[name].parse(format.decode(texts[index])),
+    ]);
+    if (holder === ofDevice || holder === getAccount())
+      show(Object.assign(Object.fromEntries(values), ...unstored));
+  }
 
   /** With a full storage, the choice lasts until the app restarts. */
   function store(holder: Holder, choice: Partial<Preferences>): void {
@@ -56,7 +55,8 @@ export function createPreferenceKeeper(core: Core, getAccount: () => Holder | nu
   }
 
   return {
-    loadDevices: () => load(ofDevice, DEVICE_PREFERENCES),
+    loadDevices: () => core.inTurn(() => load(ofDevice, DEVICE_PREFERENCES)),
+    /** Call it in a turn. */
     loadUsers: (account: Holder) => load(account, USER_PREFERENCES),
 
     set<N extends Name>(name: N, value: Preferences[N]): void {

@@ -89,21 +89,21 @@ export function createSessionKeeper(core: Core) {
 
   async function enter({ serverUrl, token, me, endedToken }: StoredSession): Promise<void> {
     const owner = { serverUrl, userId: me.user.id };
-    const toursThatAre = (status: string) =>
-      getState().listed?.filter((tour) => tour.status === status) ?? [];
     const isOpen = open.replica?.userId === owner.userId && open.replica.serverUrl === serverUrl;
     if (!isOpen) showSignedOut();
     latestToken = token ?? endedToken;
     const replica = (open.replica ??= openReplica(core, owner));
 
-    const loadTours = () => replica.copies.loadList().then(() => replica.copies.load(toursThatAre("active")));
-    // Whatever part cannot be read, the others still open.
-    await Promise.all([
-      preferences.loadUsers(replica).catch(logged("reading the preferences")),
-      replica.outbox.load().catch(logged("reading the outbox")),
-      replica.rollbacks.load().catch(logged("reading the rollbacks")),
-      isOpen || loadTours().catch(logged("reading the stored tours")),
-    ]);
+    // In one turn the parts are read side by side. Whichever cannot be read, the others still open.
+    async function loadParts(): Promise<void> {
+      await Promise.all([
+        isOpen || replica.copies.loadActive().catch(logged("reading the stored tours")),
+        preferences.loadUsers(replica).catch(logged("reading the preferences")),
+        replica.outbox.load().catch(logged("reading the outbox")),
+        replica.rollbacks.load().catch(logged("reading the rollbacks")),
+      ]);
+    }
+    await replica.inTurn(loadParts).then(replica.outbox.followClock).catch(logged("reading the account"));
     if (!isOpen || token !== getState().connection.token) {
       stopSync();
       const session = token ? "signedIn" : "expired";
@@ -120,7 +120,7 @@ export function createSessionKeeper(core: Core) {
     open.sync?.wake();
     const connect = (signal: AbortSignal) => backendFor({ serverUrl, token }, signal);
     if (token && isRunning) open.sync ??= startSync(replica, { connect, acceptMe });
-    if (!isOpen) await replica.copies.load(toursThatAre("archived"));
+    if (!isOpen) await replica.copies.loadArchived();
   }
 
   /** What needs a server though no sync runs: the sign-outs, and whether an ended session's account is gone. */

@@ -62,6 +62,10 @@ export function createCopies(account: Account, outbox: Outbox, rollbacks: Rollba
     if (cached && isWanted(id) && !getState().confirmed[id]) update(holding(cached));
   }
 
+  async function loadThoseThatAre(status: Tour["status"]): Promise<void> {
+    await Promise.all((getState().listed ?? []).filter((tour) => tour.status === status).map(load));
+  }
+
   /** Wipes every tour that is not on the list. */
   async function setList(tours: Tour[]): Promise<void> {
     const before = getState();
@@ -86,8 +90,12 @@ export function createCopies(account: Account, outbox: Outbox, rollbacks: Rollba
   }
 
   return {
-    loadList: () => inTurn(async () => update({ listed: await cache.loadList() })),
-    load: (tours: Tour[]) => inTurn(async () => void (await Promise.all(tours.map(load)))),
+    /** The list, and the tours that a launch can open on. Call it in a turn. */
+    async loadActive(): Promise<void> {
+      update({ listed: await cache.loadList() });
+      await loadThoseThatAre("active");
+    },
+    loadArchived: () => inTurn(() => loadThoseThatAre("archived")),
     setList,
     drop: (tourId: string) => setList((getState().listed ?? []).filter(({ id }) => id !== tourId)),
     keep,

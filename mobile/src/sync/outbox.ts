@@ -71,25 +71,24 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
     followClock,
     followServerTime,
 
-    /** Takes up what is stored: on launch, and after another tab has written. */
-    load: () =>
-      inTurn(async () => {
-        const keys = [...(await folder.keys())];
-        const decoded = (await folder.read(keys)).map(outboxFormat.decode);
-        const unreadable = keys.filter((_, index) => !decoded[index]);
-        const known = new Map(getState().outbox.map((item) => [item.id, item]));
-        const stored = decoded.flatMap((item) => item ?? []);
-        // What another tab has finished with is not in this tab's copy until it has read the tour too.
-        const finished = [...known.values()]
-          .filter(isLaidOver)
-          .map((item): OutboxItem => ({ ...item, status: "sent" }));
-        update({
-          outbox: stepped(finished, { put: stored.map((item) => keepIfEqual(known.get(item.id), item)) }),
-          unreadableEdits: keepIfEqual(getState().unreadableEdits, unreadable),
-        });
-        lastReading = readingFormat.decode((await storage.read(["clocks"]))[0]) ?? lastReading;
-        await folder.sweep();
-      }).then(followClock),
+    /** Takes up what is stored: on launch, and after another tab has written. Call it in a turn, and then `followClock`. */
+    async load(): Promise<void> {
+      const keys = [...(await folder.keys())];
+      const decoded = (await folder.read(keys)).map(outboxFormat.decode);
+      const unreadable = keys.filter((_, index) => !decoded[index]);
+      const known = new Map(getState().outbox.map((item) => [item.id, item]));
+      const stored = decoded.flatMap((item) => item ?? []);
+      // What another tab has finished with is not in this tab's copy until it has read the tour too.
+      const finished = [...known.values()]
+        .filter(isLaidOver)
+        .map((item): OutboxItem => ({ ...item, status: "sent" }));
+      update({
+        outbox: stepped(finished, { put: stored.map((item) => keepIfEqual(known.get(item.id), item)) }),
+        unreadableEdits: keepIfEqual(getState().unreadableEdits, unreadable),
+      });
+      lastReading = readingFormat.decode((await storage.read(["clocks"]))[0]) ?? lastReading;
+      await folder.sweep();
+    },
 
     async add(tourId: string, changes: Change[], cursor: string | null): Promise<void> {
       const madeAt = device.now();

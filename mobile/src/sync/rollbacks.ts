@@ -1,6 +1,7 @@
 import { rollbackAfter } from "@lobbycall/domain/rollback/losses";
 import { type Rollback, rollbackBetween, rollbackSchema } from "@lobbycall/domain/rollback/rollback";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import * as z from "zod";
 
 import { inPieces } from "./inPieces";
 import { keepIfEqual } from "./records";
@@ -10,7 +11,11 @@ import type { Account } from "../store/account";
 
 export type Rollbacks = ReturnType<typeof createRollbacks>;
 
-const format = storedFormat("rollback", rollbackSchema);
+/** Few devices ever hold one, so a launch does not build its schema. */
+const format = storedFormat(
+  "rollback",
+  z.lazy(() => rollbackSchema),
+);
 
 /** Keeps what restored backups took from the user's tours, until it is put right or they have dismissed it. */
 export function createRollbacks({ storage: ofAccount, device, getState, update, inTurn }: Account) {
@@ -37,14 +42,14 @@ export function createRollbacks({ storage: ofAccount, device, getState, update, 
   }
 
   return {
-    load: () =>
-      inTurn(async () => {
-        const stored = (await storage.read([...(await storage.keys())])).flatMap(
-          (text) => format.decode(text) ?? [],
-        );
-        const byTour = Object.fromEntries(stored.map((rollback) => [rollback.tour.id, rollback]));
-        update({ rollbacks: keepIfEqual(getState().rollbacks, byTour) });
-      }),
+    /** Call it in a turn. */
+    async load(): Promise<void> {
+      const stored = (await storage.read([...(await storage.keys())])).flatMap(
+        (text) => format.decode(text) ?? [],
+      );
+      const byTour = Object.fromEntries(stored.map((rollback) => [rollback.tour.id, rollback]));
+      update({ rollbacks: keepIfEqual(getState().rollbacks, byTour) });
+    },
 
     /** Call it before the copy that was held is replaced or wiped. */
     keep: (held: TourCopy, restored: TourCopy | null, backupAt: string) =>

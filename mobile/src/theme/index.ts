@@ -24,7 +24,10 @@ export const tones = {
 } as const satisfies Record<string, { color: Color; tint: Color }>;
 export type Tone = keyof typeof tones;
 
-const fontFamily = Platform.select({ web: "Pretendard, system-ui, sans-serif", default: "Pretendard" });
+const fontFamily = Platform.select({
+  web: "Pretendard, PretendardRare, system-ui, sans-serif",
+  default: "Pretendard",
+});
 
 function font(fontSize: number, lineHeight: number, fontWeight: TextStyle["fontWeight"], letterSpacing = 0) {
   return { fontFamily, fontSize, lineHeight, fontWeight, letterSpacing };

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import Svg, { Circle, G, Path, Rect, Text } from "react-native-svg";
 
+import { Circle, G, Path, Rect, Svg, Text } from "../../device/svg";
 import { fonts } from "../../theme";
 import { usePalette } from "../../theme/scheme";
 

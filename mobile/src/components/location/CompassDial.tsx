@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import Svg, { Circle, G, Line, Path, Text } from "react-native-svg";
 
+import { Circle, G, Line, Path, Svg, Text } from "../../device/svg";
 import { fonts } from "../../theme";
 import { usePalette } from "../../theme/scheme";
 

@@ -10,7 +10,7 @@ import { useIsWide } from "../../hooks/ui/useIsWide";
 import { colors, radii, sizes, twoColumns } from "../../theme";
 import { EventEditorPage } from "../eventEditor/EventEditorPage";
 import { TourPlan } from "../tourEditor/TourPlan";
-import { IsSidePane } from "../ui/Screen";
+import { IsPane } from "../ui/Screen";
 
 /** `first` is for the editor's own screen, which opens with it and goes back once it is done. */
 type Props = { copy: TourCopy; first?: EditorTarget };
@@ -29,17 +29,17 @@ export function PlanAndEditor({ copy, first }: Props): ReactElement {
   const goesBack = target === first && !isPlanUnsaved;
 
   return (
-    <View style={[styles.panes, isSplit && twoColumns]}>
-      {hasShownPlan && (
-        <View style={showsPlan ? styles.pane : styles.hidden}>
-          <UnsavedListener value={setIsPlanUnsaved}>
-            <TourPlan copy={copy} editing={target} onEdit={edit} />
-          </UnsavedListener>
-        </View>
-      )}
-      {(isSplit || target) && (
-        <View style={[styles.pane, isSplit && styles.beside]}>
-          <IsSidePane value={isSplit}>
+    <View role="main" style={[styles.panes, isSplit && twoColumns]}>
+      <IsPane value>
+        {hasShownPlan && (
+          <View style={showsPlan ? styles.pane : styles.hidden}>
+            <UnsavedListener value={setIsPlanUnsaved}>
+              <TourPlan copy={copy} editing={target} onEdit={edit} />
+            </UnsavedListener>
+          </View>
+        )}
+        {(isSplit || target) && (
+          <View style={[styles.pane, isSplit && styles.beside]}>
             <UnsavedListener value={setHasUnsaved}>
               {target ? (
                 <EventEditorPage
@@ -52,9 +52,9 @@ export function PlanAndEditor({ copy, first }: Props): ReactElement {
                 <IdleEditor />
               )}
             </UnsavedListener>
-          </IsSidePane>
-        </View>
-      )}
+          </View>
+        )}
+      </IsPane>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import Svg, { Circle, Path, Rect } from "react-native-svg";
 
+import { Circle, Path, Rect, Svg } from "../../device/svg";
 import { usePalette } from "../../theme/scheme";
 
 /** A cup of coffee in the sun. */

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import Svg, { Circle, G, Path, Rect } from "react-native-svg";
 
+import { Circle, G, Path, Rect, Svg } from "../../device/svg";
 import { usePalette } from "../../theme/scheme";
 
 export function BusPicture(): ReactElement {

@@ -1,5 +1,7 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
+
+import { stylesBy } from "./stylesBy";
 
 type Props = ViewProps & { gap?: number; grow?: boolean };
 type RowProps = Props & {
@@ -8,11 +10,7 @@ type RowProps = Props & {
   align?: "center" | "top" | "baseline" | "stretch";
 };
 
-const gapStyles: Record<number, ViewStyle> = {};
-
-/** In a browser a sheet's style becomes a class once, while a plain object is converted at every render. */
-const gapsOf = (gap: number) =>
-  (gapStyles[gap] ??= StyleSheet.create({ gaps: { rowGap: gap, columnGap: gap } }).gaps);
+const gapsOf = stylesBy((gap: number) => ({ rowGap: gap, columnGap: gap }));
 
 export function Row({
   gap = 8,

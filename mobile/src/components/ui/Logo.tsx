@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import Svg, { G, Path, Rect } from "react-native-svg";
 
+import { G, Path, Rect, Svg } from "../../device/svg";
 import { usePalette } from "../../theme/scheme";
 
 export function Logo({ size }: { size: number }): ReactElement {

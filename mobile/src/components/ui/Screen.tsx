@@ -1,23 +1,16 @@
 import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { createContext, type ReactElement, type ReactNode, type Ref, useContext, useState } from "react";
-import {
-  KeyboardAvoidingView,
-  type Role,
-  ScrollView,
-  type ScrollViewProps,
-  StyleSheet,
-  View,
-} from "react-native";
+import { createContext, type ReactElement, type ReactNode, type Ref, useContext } from "react";
+import { KeyboardAvoidingView, ScrollView, type ScrollViewProps, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { colors, column, sizes, twoColumns } from "../../theme";
 
 const FOOTER_PADDING = 12;
 
-/** True around a screen that stands beside the page's main one. */
-export const IsSidePane = createContext(false);
+/** True around screens that are the panes of one page, which then is the `main` landmark in their place. */
+export const IsPane = createContext(false);
 
 type Props = {
   /** Stays above the scrolling content: a header, and any banner. */
@@ -62,8 +55,7 @@ export function Screen({
 }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   const clearance = useBottomClearance();
-  // On the web each role is another element, so a change of role would mount the whole form anew.
-  const [role] = useState<Role>(useContext(IsSidePane) ? "complementary" : "main");
+  const role = useContext(IsPane) ? undefined : "main";
   const paddingBottom = (footer ? sizes.margin : clearance) + (floating ? sizes.touch + 8 : 0);
   const homeBar = Math.max(bottom - FOOTER_PADDING, 0);
   const insets = { paddingTop: top + 6, paddingLeft: left, paddingRight: right };

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from "react";
-import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from "react-native";
+import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 
+import { stylesBy } from "./stylesBy";
 import { type Color, colors, type Font, fonts } from "../../theme";
 import { textShadeOf } from "../../theme/palettes";
 
@@ -33,7 +34,7 @@ export const Text = memo(function Text({
       style={[
         styles.text,
         styles[font],
-        inks[textShadeOf(color ?? USUAL_COLORS[font] ?? "ink")],
+        inkOf(color ?? USUAL_COLORS[font] ?? "ink"),
         align && styles[align],
         struck && styles.struck,
         style,
@@ -44,9 +45,7 @@ export const Text = memo(function Text({
   );
 });
 
-const inks: Record<string, TextStyle> = StyleSheet.create(
-  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
-);
+const inkOf = stylesBy((color: Color) => ({ color: colors[textShadeOf(color)] }));
 
 const styles = StyleSheet.create({
   ...fonts,

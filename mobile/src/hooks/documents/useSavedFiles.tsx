@@ -4,6 +4,7 @@ import {
   type ReactElement,
   type ReactNode,
   useContext,
+  useDeferredValue,
   useEffect,
   useMemo,
   useState,
@@ -48,11 +49,12 @@ export function RunningFilesProvider({ savedFiles: running, children }: RunningP
 
   // A plain-http page has no service worker, and could not fetch the viewer once the signal is gone.
   const hasFiles = useStore(savedFiles, ({ files }) => Object.keys(files).length > 0);
+  const needsViewer = useDeferredValue(hasFiles, false);
   useEffect(() => {
-    if (!hasFiles) return;
+    if (!needsViewer) return;
     void loadViewerPage();
     return keepPagePictures(app, savedFiles, readPdf);
-  }, [hasFiles, app, savedFiles, readPdf]);
+  }, [needsViewer, app, savedFiles, readPdf]);
 
   return (
     <SavedFilesContext value={savedFiles}>

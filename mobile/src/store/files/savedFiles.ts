@@ -141,6 +141,7 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
 
   return {
     ...store,
+    load,
     save,
     cancel,
     wipe,
