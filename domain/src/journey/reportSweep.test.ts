@@ -117,4 +117,4 @@ test("whenever reports arrive, the card and the hotel are right in every minute 
     numRuns: 15,
     endOnFailure: true,
   });
-}, 60_000);
+});

@@ -175,7 +175,7 @@ test("a save that needs several batches is stored whole or not at all, outlasts 
   expect(counts(await tour.read())).toEqual([2, 2004]);
   await again.undo(undo).then(again.refresh);
   expect([counts(await tour.read()), again.state().outbox]).toEqual([[1, 3], []]);
-}, 120_000);
+});
 
 test("deletes that a server without batches cannot take are kept under Not saved", async () => {
   const { app, tour, day, copyOn } = await offlineDay();

@@ -37,7 +37,11 @@ test("a short delta takes two statements whatever has changed, and finding no ne
     changes: changes.slice(0, 4),
     removed: [spare.id],
   });
-  const names = query.mock.calls.map(([{ name }]) => name).filter((name) => name !== "sessions_by_token");
+  // The job queue looks for work every few seconds.
+  const names = query.mock.calls
+    .filter(([statement]) => !String(statement).includes("pgboss"))
+    .map(([{ name }]) => name)
+    .filter((name) => name !== "sessions_by_token");
   expect(names).toEqual(["tours_with_viewers", "list_beginnings", "tours_with_viewers"]);
 });
 
