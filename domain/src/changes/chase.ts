@@ -98,31 +98,28 @@ export function urgentlyUnreached(copy: TourCopy, userId: string, now: number): 
     return { ...timing, entries: ofEvent.filter(isNews) };
   });
 
-  function matters({ field, oldValue, newValue, isBack }: NetChange, member: Member): boolean {
-    if (field !== "connectedUserIds") return !isBack;
-    const [wasOn, isOn] = [oldValue, newValue].map((people) =>
-      concernIn(copy).whoIsOn(listOf(people))(member),
-    );
-    return wasOn !== isOn;
+  function whomItMattersTo({ field, oldValue, newValue, isBack }: NetChange): (member: Member) => boolean {
+    if (field !== "connectedUserIds") return () => !isBack;
+    const { whoIsOn } = concernIn(copy);
+    const [wasOn, isOn] = [whoIsOn(listOf(oldValue)), whoIsOn(listOf(newValue))];
+    return (member) => wasOn(member) !== isOn(member);
   }
 
   // Of hundreds of people, nearly all have missed the same entries.
-  const sums = new Map<string, NetChange[]>();
-  function sumOf(missed: ChangeEntry[]): NetChange[] {
+  const known = new Map<string, ((member: Member) => boolean)[]>();
+  function matters({ member, missed }: Unreached): boolean {
     const key = missed.map(({ id }) => id).join();
-    const sum = sums.get(key) ?? netChanges(missed);
-    sums.set(key, sum);
-    return sum;
+    const audiences = known.get(key) ?? netChanges(missed).map(whomItMattersTo);
+    known.set(key, audiences);
+    return audiences.some((includes) => includes(member));
   }
 
   const left = new Map<Member, Unreached>();
   for (const event of imminent.sort(compareByUrgency)) {
-    for (const unreached of chaseOf(event.entries, copy, userId).left) {
-      const { member, missed } = unreached;
-      if (!sumOf(missed).some((change) => matters(change, member))) continue;
-      const known = left.get(member);
-      if (known) known.missed.push(...missed);
-      else left.set(member, unreached);
+    for (const unreached of chaseOf(event.entries, copy, userId).left.filter(matters)) {
+      const earlier = left.get(unreached.member);
+      if (earlier) earlier.missed.push(...unreached.missed);
+      else left.set(unreached.member, unreached);
     }
   }
   return [...left.values()];

@@ -52,6 +52,7 @@ export function removedFrom(
   const removals = entries
     .filter((entry) => isRemoval(entry) && entry.eventDate === date && !restored.has(entry.eventId ?? ""))
     .sort((a, b) => compareText(a.alsoReplaced?.startLocal ?? "", b.alsoReplaced?.startLocal ?? ""));
+  if (removals.length === 0) return [];
   const toOwnIds = withOwnIds(members);
   // A promoter's entry, or one of release 1.0, names no people and so counts as everyone's.
   const wasMine = ({ alsoReplaced }: ChangeEntry) =>

@@ -19,8 +19,10 @@ export function travellersAmong(members: Pick<Member, "userId" | "role">[]): Tra
     return named.length === 0 ? crew : named.filter((id) => roles.has(id));
   }
   function sharedBy(a: Connected, b: Connected): string[] {
-    const others = new Set(of(b));
-    return of(a).filter((id) => others.has(id));
+    const [these, those] = [of(a), of(b)];
+    if (those === crew) return these;
+    const others = new Set(those);
+    return these.filter((id) => others.has(id));
   }
   return { of, sharedBy };
 }

@@ -35,10 +35,12 @@ function rowOf(kind: DayRow["kind"], event: TourEvent): DayRow[] {
   return local === null ? [] : [{ kind, event, local, zone, at: toInstant(local, zone) }];
 }
 
-function journeysSpanning({ ending }: Itinerary, date: string): TourEvent[] {
-  return [...ending]
-    .flatMap(([endDate, events]) => (endDate > date ? events : []))
-    .filter((event) => event.date < date && isJourney(event.type) && !isCancelled(event));
+function journeysSpanning({ farReaching }: Itinerary, date: string): TourEvent[] {
+  const dayAfter = shiftDate(date, 1);
+  return farReaching.filter(
+    (event) =>
+      event.date < date && (event.endLocal ?? "") >= dayAfter && isJourney(event.type) && !isCancelled(event),
+  );
 }
 
 /** The flights that a delay has brought here from the days before, at their estimates. */

@@ -62,13 +62,13 @@ export function inNameOrder(parties: Party[]): Party[] {
 
 /** A party's day: its own events, everyone's, those that all its people are on, and those that name one of them. */
 export function whichAreOfParty(party: Party, roster: Roster): (event: Partial<Attendance>) => boolean {
-  const promoterIds = promoterIdsOf(roster.members);
+  const promoters = new Set(promoterIdsOf(roster.members));
   const crew = crewIdsOf(roster.members);
   const people = party.userIds.filter((id) => crew.has(id));
   return ({ partyIds = [], connectedUserIds = [] }) => {
-    const travellers = except(connectedUserIds, promoterIds);
-    if (partyIds.includes(party.id) || travellers.length === 0) return true;
-    const present = people.filter((id) => travellers.includes(id));
+    const travellers = new Set(connectedUserIds.filter((id) => !promoters.has(id)));
+    if (partyIds.includes(party.id) || travellers.size === 0) return true;
+    const present = people.filter((id) => travellers.has(id));
     if (present.length === 0) return false;
     return present.length === people.length || except(present, peopleIn(partyIds, roster.parties)).length > 0;
   };

@@ -47,7 +47,7 @@ export function toDoOf(
   now: number,
 ): { coming: ToDo[]; later: ToDo[]; lastDate: string } {
   const { itinerary } = shelf;
-  const { events, legs, members } = itinerary;
+  const { events, farReaching, legs, members } = itinerary;
   const isNobodys = whichAreNobodys(members);
   const travellers = travellersAmong(members);
   const overlaps = new Map(overlapsOf(itinerary).map((transfer) => [transfer.to.event.id, transfer]));
@@ -64,13 +64,24 @@ export function toDoOf(
     return gaps.filter((gap) => gap !== null);
   }
 
-  // No zone is two days ahead of another, so later events need no look at the clock.
-  const surelyAhead = shiftDate(today, 2);
-  const ahead = events
-    .filter((event) => !isCancelled(event) && (event.date > surelyAhead || !isOver(event, legs, now)))
-    .sort(compareEvents);
-  const lastDate = shiftDate(ahead.find(({ date }) => date >= today)?.date ?? today, DAYS_AHEAD - 1);
-  const all = ahead.map((event) => ({ event, gaps: gapsOf(event) })).filter(({ gaps }) => gaps.length > 0);
+  // No zone is two days from another, so events further off need no look at the clock.
+  const [surelyOver, surelyAhead] = [shiftDate(today, -3), shiftDate(today, 2)];
+  const mayLast = new Set(farReaching);
+  function isAhead(event: TourEvent): boolean {
+    if (event.date > surelyAhead) return true;
+    return (event.date >= surelyOver || mayLast.has(event)) && !isOver(event, legs, now);
+  }
+
+  const all: ToDo[] = [];
+  let nextDate: string | undefined;
+  for (const event of events) {
+    if (isCancelled(event) || !isAhead(event)) continue;
+    if (event.date >= today && (!nextDate || event.date < nextDate)) nextDate = event.date;
+    const gaps = gapsOf(event);
+    if (gaps.length > 0) all.push({ event, gaps });
+  }
+  all.sort((a, b) => compareEvents(a.event, b.event));
+  const lastDate = shiftDate(nextDate ?? today, DAYS_AHEAD - 1);
   return {
     coming: all.filter(({ event }) => event.date <= lastDate),
     later: all.filter(({ event }) => event.date > lastDate),

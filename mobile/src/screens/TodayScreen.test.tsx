@@ -1,7 +1,7 @@
 import { aCopy, anEvent } from "@lobbycall/domain/testing/records";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
-import { act, screen, userEvent } from "@testing-library/react-native";
-import { AppState, Share } from "react-native";
+import { act, fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { AppState, ScrollView, Share } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
 
@@ -57,6 +57,16 @@ it("turns the day on a swipe, and not on a slip of the thumb", async () => {
   expect(chosenDay()).toHaveTextContent(/Today, Fri 5 Mar/);
   await swipeSchedule(-150);
   expect(screen.getByTestId("day-row")).toHaveTextContent(/20:00.*Night Ferry live.*Unconfirmed/);
+});
+
+it("goes on to draw the rows of a long day that lie below the screen", async () => {
+  const calls = Array.from({ length: 8 }, (_, hour) => anEvent({ startLocal: `2027-03-06T1${hour}:00` }));
+  const card = await openToday(undefined, "en", [...events, ...calls]);
+  const ofHeight = (height) => ({ nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+  fireEvent(card, "layout", ofHeight(500));
+  fireEvent(screen.UNSAFE_getByType(ScrollView), "layout", ofHeight(700));
+  await swipeSchedule(-150);
+  expect(screen.getAllByTestId("day-row")).toHaveLength(9);
 });
 
 it("is on today again after days in the background, though it was left on another day", async () => {

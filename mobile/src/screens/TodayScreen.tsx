@@ -58,7 +58,7 @@ const ShownDay = memo(function ShownDay(tourDay: TourDay): ReactElement {
   const { t } = useTranslation();
   const { itinerary, day, today, now, showDate } = tourDay;
   const { tour } = itinerary;
-  const { isPinned, measureAbove, scrollProps } = usePinnedSchedule(day.date);
+  const { isPinned, measureAbove, heightInView, scrollProps } = usePinnedSchedule(day.date);
   // A tour without events has no card to stand beside its day.
   const isSplit = useIsWide() && itinerary.events.length > 0;
   return (
@@ -88,7 +88,7 @@ const ShownDay = memo(function ShownDay(tourDay: TourDay): ReactElement {
         <DayDocuments tourId={tour.id} date={day.date} />
       </Column>
       <View style={isSplit ? styles.dayBeside : styles.day}>
-        <Schedule {...tourDay} />
+        <Schedule {...tourDay} heightInView={isSplit ? () => Infinity : heightInView} />
       </View>
     </Screen>
   );

@@ -62,8 +62,10 @@ const EventDetails = memo(function EventDetails({ event, copy }: DetailsProps): 
       )}
       <ContactCard event={event} />
       <EventFacts event={event} copy={copy} />
-      <EventDocuments event={event} />
-      {!event.cancelled && <CancelButton event={event} copy={copy} />}
+      <DrawnLater>
+        <EventDocuments event={event} />
+        {!event.cancelled && <CancelButton event={event} copy={copy} />}
+      </DrawnLater>
     </>
   );
 });

@@ -5,14 +5,14 @@ import type { RowSubject } from "./RowDetails";
 import { rowTitle } from "../../utils/dayText";
 import { ChangeTags } from "../changes/ChangeTags";
 import { WhyCancelled } from "../changes/WhyCancelled";
-import { Column, Row } from "../ui/Layout";
+import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
 /** Names no place, since nobody is to go there. */
 export function CancelledDetails({ kind, event }: RowSubject): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column gap={2}>
+    <>
       <Row wrap gap={6}>
         <Text font="h4" struck>
           {rowTitle(t, { kind, event })}
@@ -20,6 +20,6 @@ export function CancelledDetails({ kind, event }: RowSubject): ReactElement {
         <ChangeTags event={event} variant="row" />
       </Row>
       <WhyCancelled event={event} />
-    </Column>
+    </>
   );
 }

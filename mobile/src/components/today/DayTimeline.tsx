@@ -4,11 +4,12 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { timeOf } from "@lobbycall/domain/time/dates";
 import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 
 import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
-import { TimelineRow } from "./TimelineRow";
+import { LEAST_ROW_HEIGHT, TimelineRow } from "./TimelineRow";
 import { useFormat } from "../../hooks/app/useFormat";
 import type { TourDay } from "../../hooks/today/useTourDay";
 import { joined, timeText, zoneText } from "../../utils/eventText";
@@ -18,7 +19,9 @@ import { SectionTitle } from "../ui/SectionTitle";
 
 const NO_TIME = "– : –";
 
-export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactElement {
+export type TimelineProps = TourDay & { heightInView: () => number };
+
+export function DayTimeline({ itinerary, day, today, now, heightInView }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -42,7 +45,13 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
     );
 
   const items = timelineOf(itinerary, day, today, now);
-  const timeline = items.map((item, index) => {
+  // A day that was just turned to starts with the rows that can be seen.
+  const isJustTurned = useDeferredValue(day.date) !== day.date;
+  const unseen = isJustTurned
+    ? day.rows.slice(Math.max(1, Math.ceil(heightInView() / LEAST_ROW_HEIGHT)))
+    : [];
+  const end = items.findIndex((item) => item.kind === "row" && item.row === unseen[0]);
+  const timeline = (end < 0 ? items : items.slice(0, end)).map((item, index) => {
     if (item.kind === "now") {
       return (
         <NowLine
@@ -86,7 +95,12 @@ export function DayTimeline({ itinerary, day, today, now }: TourDay): ReactEleme
   return (
     <>
       {withoutTimes(day.underWay, t("today.row.underWay"), t("today.row.allDay"))}
-      {timeline.length > 0 && <Card flush>{timeline}</Card>}
+      {timeline.length > 0 && (
+        <Card flush>
+          {timeline}
+          {unseen.length > 0 && <View style={{ height: unseen.length * LEAST_ROW_HEIGHT }} />}
+        </Card>
+      )}
       {withoutTimes(day.untimed, t("today.row.untimed"), t("today.row.noTime"))}
     </>
   );

@@ -24,7 +24,7 @@ import { TicketSavedTag } from "../documents/TicketSavedTag";
 import { isDoubted } from "../event/Doubted";
 import { FlightStatusTag } from "../event/FlightStatusTag";
 import { Icon } from "../ui/Icon";
-import { Column, Row } from "../ui/Layout";
+import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
 /** These have no line of their own for a tag to follow. */
@@ -49,7 +49,7 @@ export function RowDetails({ color, travellers, ...row }: Props): ReactElement {
   const place = joined([origin, !isPlaceDoubted && until]);
   const carrier = carrierText(event);
   return (
-    <Column gap={2}>
+    <>
       <Detail event={event} fields={["title"]} text={rowTitle(t, row)} font="h4" color={color} />
       <Detail event={event} fields={startLocal ? ["startLocal", ...OTHER_FIELDS] : OTHER_FIELDS} />
       <Row wrap gap={2} style={styles.facts}>
@@ -77,7 +77,7 @@ export function RowDetails({ color, travellers, ...row }: Props): ReactElement {
         </Row>
       )}
       {ends && <JourneyEnds event={event} color={color} {...ends} />}
-    </Column>
+    </>
   );
 }
 

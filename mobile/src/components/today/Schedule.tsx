@@ -5,13 +5,12 @@ import { StyleSheet } from "react-native";
 
 import { DayActions } from "./DayActions";
 import { DaySwipe } from "./DaySwipe";
-import { DayTimeline } from "./DayTimeline";
+import { DayTimeline, type TimelineProps } from "./DayTimeline";
 import { EmptyDay } from "./EmptyDay";
 import { HotelCard } from "./HotelCard";
 import { ScopeSwitch } from "./ScopeSwitch";
 import { Appear } from "../../device/Appear";
 import { useFormat } from "../../hooks/app/useFormat";
-import type { TourDay } from "../../hooks/today/useTourDay";
 import { sizes } from "../../theme";
 import { MovedEvents } from "../changes/MovedEvents";
 import { RemovedEvents } from "../changes/RemovedEvents";
@@ -22,7 +21,7 @@ import { DrawnLater } from "../ui/DrawnLater";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
-export function Schedule(tourDay: TourDay): ReactElement {
+export function Schedule({ heightInView, ...tourDay }: TimelineProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { itinerary, day, today, showDate } = tourDay;
@@ -50,7 +49,7 @@ export function Schedule(tourDay: TourDay): ReactElement {
               <ScopeSwitch {...tourDay} />
             </Row>
           )}
-          {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} />}
+          {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} heightInView={heightInView} />}
           <MovedEvents {...tourDay} />
           <RemovedEvents key={day.date} {...tourDay} />
           <HotelCard {...tourDay} itinerary={tourDay.followed} />

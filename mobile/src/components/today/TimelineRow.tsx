@@ -12,6 +12,8 @@ import { Disc } from "../ui/Disc";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
+export const LEAST_ROW_HEIGHT = 60;
+
 type Props = RowSubject & {
   time: string;
   caption: string;
@@ -73,7 +75,7 @@ export const TimelineRow = memo(function TimelineRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: 10, minHeight: 60, paddingLeft: 14, paddingRight: 12 },
+  row: { flexDirection: "row", gap: 10, minHeight: LEAST_ROW_HEIGHT, paddingLeft: 14, paddingRight: 12 },
   next: { backgroundColor: colors.wash },
   when: { minWidth: 56, paddingVertical: 11 },
   time: { fontVariant: ["tabular-nums"], letterSpacing: -0.7, lineHeight: 22 },
@@ -81,5 +83,5 @@ const styles = StyleSheet.create({
   above: { width: 2, height: 13 },
   below: { width: 2, flexGrow: 1 },
   rail: { backgroundColor: colors.border },
-  details: { flex: 1, paddingVertical: 11 },
+  details: { flex: 1, gap: 2, paddingVertical: 11 },
 });

@@ -8,6 +8,7 @@ export function usePinnedSchedule(date: string) {
   const ref = useRef<ScrollView>(null);
   const headingTop = useRef(Infinity);
   const scrolled = useRef(0);
+  const viewHeight = useRef(Infinity);
   const [isPinned, setPinned] = useState(false);
 
   useEffect(() => {
@@ -24,5 +25,17 @@ export function usePinnedSchedule(date: string) {
     headingTop.current = layout.y + layout.height;
   }
 
-  return { isPinned, measureAbove, scrollProps: { ref, onScroll, scrollEventThrottle: 32 } };
+  const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
+    void (viewHeight.current = nativeEvent.layout.height);
+
+  /** How far the schedule reaches into the view. Until that is measured, all of it may. */
+  const heightInView = () =>
+    headingTop.current === Infinity ? Infinity : viewHeight.current + scrolled.current - headingTop.current;
+
+  return {
+    isPinned,
+    measureAbove,
+    heightInView,
+    scrollProps: { ref, onScroll, onLayout, scrollEventThrottle: 32 },
+  };
 }
