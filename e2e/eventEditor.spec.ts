@@ -233,3 +233,14 @@ test("an event is copied to another day, and deleted after a question", async ({
   await expect(button(page, /^Opening night/)).toHaveCount(1);
   await expect.poll(async () => (await tour.read()).events.map(({ id }) => id)).not.toContain(show.id);
 });
+
+test("Cancel asks about a text that was pasted an instant before", async ({ people }) => {
+  const { show, open } = await plannedTour(people);
+  const page = await open(`/edit-event/${show.id}`);
+  await textbox(page, "Notes").focus();
+  await button(page, "Cancel").evaluate(async (cancel: HTMLElement) => {
+    await document.execCommand("insertText", false, "Load in at dock 4");
+    cancel.click();
+  });
+  await expect(page.getByRole("dialog").getByRole("button", { name: /^Discard/ })).toBeVisible();
+});

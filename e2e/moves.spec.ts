@@ -2,7 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { waitUntilInstalled } from "./support/app";
 import { dayRow, syncBanner } from "./support/offline";
-import { button, textbox } from "./support/planning";
+import { button, expectSaved, plannedTour, textbox } from "./support/planning";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
 import { enterWorldTour, SHOW_DAY } from "./support/worldTour";
@@ -106,4 +106,17 @@ test("an afternoon slips and a day is cancelled in six taps each, online and off
   const card = minas.getByTestId("change-card").filter({ hasText: "8 events 45 min later" }).first();
   await expect(card).toContainText(/The truck is late.*Meet and greet.*Van to the hotel.*22:45.*Soundcheck/);
   await expect(card).not.toContainText(/Night bus|Undo/);
+});
+
+test("a tap on Move in the instant after a key moves by all that was typed", async ({ people }) => {
+  const { tour, show, open } = await plannedTour(people);
+  const page = await open();
+  for (const name of ["Select events", "Select all", "Move"]) await button(page, name).tap();
+  await textbox(page, "Minutes").fill("4");
+  await expect(page.getByRole("dialog")).toContainText("20:04");
+  await button(page, "Move 2 events").evaluate(async (move: HTMLElement) => {
+    await document.execCommand("insertText", false, "5");
+    move.click();
+  });
+  await expectSaved(tour, { id: show.id, startLocal: "2027-03-04T20:45" });
 });

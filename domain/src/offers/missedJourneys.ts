@@ -7,6 +7,7 @@ import { isFlight, MEETS_WITHIN } from "../journey/delays";
 import { journeysOf, overlapsOf, type Transfer, transfersOf, waitOf } from "../journey/overlaps";
 import { LONGEST_WAIT } from "../moves/leadUp";
 import { moveByTime } from "../moves/move";
+import { onceEach } from "../onceEach";
 import { isJourney } from "../schemas/event";
 
 const DECIDING_FIELDS = [...TIME_FIELDS, "type", "connectedUserIds", "cancelled"] as const;
@@ -34,18 +35,11 @@ function remedyFor(
   return { id: event.id, event, ...move, isTickedAtFirst: !isEdited && !isFlight(event) && !holdsOthersUp };
 }
 
-/** The offers and the warnings both ask, and an answer takes three passes over the tour. */
-const known = new WeakMap<PlannedSave, MissedJourney[]>();
-
 /**
  * The journeys that a save leaves starting before their people have arrived. That includes the van which was to meet
  * a flight, when the flight is put back so far that it has not even left by then.
  */
-export function missedJourneys(save: PlannedSave): MissedJourney[] {
-  const missed = known.get(save) ?? findMissed(save);
-  known.set(save, missed);
-  return missed;
-}
+export const missedJourneys = onceEach(findMissed);
 
 function findMissed(save: PlannedSave): MissedJourney[] {
   const edited = save.events.filter(

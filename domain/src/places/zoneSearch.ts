@@ -2,13 +2,10 @@ import { type City, findCities, searchCities } from "./cities";
 import { findCountry } from "./countries";
 import { itemsStartingWith, type Keyed, keysFromEachWord, searchKey } from "./searchKey";
 import { zonePlaceName } from "./zonePlaceName";
-import { countriesOfZone, zoneLabel, zoneNames, zonesOfCountry } from "../time/zones";
+import { countriesOfZone, zoneNames, zonesCalled, zonesOfCountry } from "../time/zones";
 
 /** `city` is the one that was searched for or, failing that, the one that the zone is named after. */
 type ZoneMatch = { timezone: string; city: City | null };
-
-/** KST, MSK, WIB or UTC+4. Only such a text is worth unpacking every zone's rules for. */
-const ZONE_LABEL = /^(?:[A-Z]{2,3}T|MSK|WIB|WITA|UTC.*)$/;
 
 let byName: Keyed<string>[] | undefined;
 
@@ -25,8 +22,7 @@ export function searchZones(text: string, instant: number, limit: number): ZoneM
   byName ??= zoneNames().map((zone) => ({ item: zone, keys: keysFromEachWord(zone) }));
   const withCity = (timezone: string) => ({ timezone, city: cityOfZone(timezone) });
   const matches = [
-    ...(ZONE_LABEL.test(label) ? zoneNames() : [])
-      .filter((zone) => zoneLabel(instant, zone) === label)
+    ...zonesCalled(label, instant)
       .map(withCity)
       .sort((a, b) => (b.city?.population ?? 0) - (a.city?.population ?? 0)),
     ...searchCities(text, limit).map((city) => ({ timezone: city.timezone, city })),

@@ -15,6 +15,7 @@ import {
   toLocal,
   zoneLabel,
   zoneNames,
+  zonesCalled,
   zonesOfCountry,
 } from "./zones";
 import { onEveryDevice } from "../day/testing/tours";
@@ -129,4 +130,12 @@ describe("the list of zones", () => {
     ]);
     expect(countriesOfZone("Asia/Tokyo")[0]).toBe("JP");
   });
+});
+
+test.each(["2027-01-15", "2027-07-15"])("every zone is found by what it is called on %s", (date) => {
+  const instant = Date.parse(date);
+  for (const label of new Set(zoneNames().map((zone) => zoneLabel(instant, zone))))
+    expect(zonesCalled(label, instant)).toEqual(
+      zoneNames().filter((zone) => zoneLabel(instant, zone) === label),
+    );
 });

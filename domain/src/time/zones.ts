@@ -89,6 +89,17 @@ export function zoneNames(): string[] {
   return [...Object.keys(ZONES), "UTC"].sort();
 }
 
+/** Those whose `zoneLabel` this is. Only a zone that has ever had the abbreviation is worth unpacking. */
+export function zonesCalled(label: string, instant: number): string[] {
+  const abbreviation = label.replace(
+    /^UTC([+−])(\d+):?/,
+    (_, sign, hours: string) => (sign === "+" ? "+" : "-") + hours.padStart(2, "0"),
+  );
+  const hasHadIt = (zone: string) =>
+    PACKED.get(keyOf(zone))?.rules.split("|", 2)[1]?.split(" ").includes(abbreviation);
+  return zoneNames().filter((zone) => hasHadIt(zone) && zoneLabel(instant, zone) === label);
+}
+
 export function countryCodes(): string[] {
   return Object.keys(COUNTRIES);
 }

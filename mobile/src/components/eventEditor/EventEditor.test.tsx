@@ -40,7 +40,7 @@ function openEditor(params, { events = [], locale = "en" } = {}) {
     },
   );
   return async (label = params.eventId ? "Save changes" : "Save event") => {
-    await press(label);
+    if (label) await press(label);
     const saved = store.getState().copies[TOUR_ID].events;
     const isAdded = (event) => !events.some(({ id }) => id === event.id);
     return saved.find(isAdded) ?? saved.find(({ id }) => id === params.eventId);
@@ -136,5 +136,25 @@ test("a show moved to another city asks for its zone", async () => {
     legId: losAngeles.id,
     startLocal: "2027-03-07T20:00",
     timezone: PACIFIC,
+  });
+});
+
+test("Save takes the last keys, and reads an airport's code in them, before the form has been drawn with them", async () => {
+  const save = edit({ ...ke17, startLocal: "2027-03-05T14:30" });
+  await type("Title", "Outbound");
+  const [time, airport] = [
+    screen.getByLabelText("Departure time"),
+    screen.getAllByPlaceholderText("Airport or code")[0],
+  ];
+  const button = screen.getByText("Save changes");
+  // Nothing is drawn until the end of one `act`.
+  await act(async () => {
+    fireEvent.changeText(time, "1545");
+    fireEvent.changeText(airport, "icn");
+    fireEvent.press(button);
+  });
+  expect(await save(null)).toMatchObject({
+    startLocal: "2027-03-05T15:45",
+    locationName: expect.stringContaining("(ICN)"),
   });
 });

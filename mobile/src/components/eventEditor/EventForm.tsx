@@ -86,7 +86,9 @@ export function EventForm(props: Props): ReactElement {
     >
       <Note tone="changed" text={news} />
       {initial.cancelled && <Note icon="close-circle" text={t("changes.cancellation.note")} />}
-      {form.mayEdit("type") && <TypePills {...pick(form, ["control", "act", "drawRestLater"])} />}
+      {form.mayEdit("type") && (
+        <TypePills {...pick(form, ["control", "act", "drawRestLater"])} drawnType={form.values.type} />
+      )}
       <TitleSection form={form} />
       {/* A flight's airports come first, because they set the zones of its times. */}
       {form.values.type === "journey_flight" ? [where, when] : [when, where]}

@@ -1,5 +1,5 @@
 import { chooseType } from "@lobbycall/domain/editor/zoneActions";
-import { eventTypeSchema } from "@lobbycall/domain/schemas/event";
+import { type EventFields, eventTypeSchema } from "@lobbycall/domain/schemas/event";
 import { type KeyboardEvent, memo, type ReactElement, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -16,13 +16,18 @@ const TYPES = eventTypeSchema.options;
 /** Up and Down scroll, and must not change the type of an event that has just opened. */
 const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
-type Props = Pick<EventFormState, "control" | "act" | "drawRestLater">;
+type Props = Pick<EventFormState, "control" | "act" | "drawRestLater"> & { drawnType: EventFields["type"] };
 
 /**
  * All six are in sight, since a show would otherwise hide past the edge of a phone.
  * For a keyboard they are one stop, where the arrows choose. At a desk the form starts here.
  */
-export const TypePills = memo(function TypePills({ control, act, drawRestLater }: Props): ReactElement {
+export const TypePills = memo(function TypePills({
+  control,
+  act,
+  drawRestLater,
+  drawnType,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const chosen = useRef<View>(null);
   const takesFocus = useRef(useIsWide() && isWebPage);
@@ -46,6 +51,7 @@ export const TypePills = memo(function TypePills({ control, act, drawRestLater }
       wrap
       gap={6}
       role="radiogroup"
+      testID={chosenType === drawnType ? undefined : "ahead-of-form"}
       aria-label={t("fields.type")}
       {...(isWebPage && ({ onKeyDown } as object))}
     >

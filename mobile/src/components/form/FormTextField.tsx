@@ -25,10 +25,12 @@ export function FormTextField<Values extends FieldValues, Fields>(
   const { t } = useTranslation();
   const { ref, value } = useController({ control: form.control, name }).field;
   const type = onChangeText ?? ((text: string) => form.change({ [name]: text } as Partial<Values>));
+  const isAhead = (value ?? untypedText) !== (form.values[name] ?? untypedText);
   const code = form.problems[name];
   return (
     <TextField
       ref={ref}
+      testID={isAhead ? "ahead-of-form" : undefined}
       value={value ?? untypedText}
       onChangeText={(text) => form.drawRestLater(() => type(text))}
       error={code && (code === "too_long" ? t("errors.atMost", { max }) : errorText(t, code))}

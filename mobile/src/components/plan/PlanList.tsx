@@ -20,7 +20,9 @@ import { Column } from "../ui/Layout";
 import { useBottomClearance } from "../ui/Screen";
 
 /** About what each shows without scrolling. */
-const FIRST_ROWS = { laptop: 16, phone: 8 };
+const FIRST_ROWS = { laptop: 16, phone: 9 };
+/** A key has to wait for the rows that are being drawn. */
+const ROWS_BETWEEN_KEYS = 4;
 
 const opensCard = (row?: PlanRow) => !row || row.kind === "leg" || (row.kind === "day" && !row.leg);
 
@@ -43,10 +45,11 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
 
   // On a phone, the keyboard would cover all that a search finds.
   const list = useRef<FlatList<PlanRow>>(null);
-  const opening = useOpeningLeg(list, rows, today);
+  const { stop: stopOpening, ...opening } = useOpeningLeg(list, rows, today);
   const filtersTop = useRef(0);
   const isWide = useIsWide();
   function liftFilters() {
+    stopOpening();
     if (!isWide) list.current?.scrollToOffset({ offset: filtersTop.current, animated: false });
   }
 
@@ -83,8 +86,10 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
     <FlatList
       ref={list}
       {...opening}
+      onScrollBeginDrag={stopOpening}
       data={rows}
       initialNumToRender={isWide ? FIRST_ROWS.laptop : FIRST_ROWS.phone}
+      maxToRenderPerBatch={plan.lists === "found" ? ROWS_BETWEEN_KEYS : undefined}
       windowSize={7}
       renderItem={({ item, index }) => (
         <CardSlice isFirst={opensCard(item)} isLast={opensCard(rows[index + 1])}>

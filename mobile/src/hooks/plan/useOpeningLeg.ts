@@ -8,14 +8,14 @@ const LEGS_IN_SIGHT = 4;
 const MEASURING_MS = 50;
 const MOST_TRIES = 40;
 
-type Handlers = Pick<FlatListProps<PlanRow>, "onLayout" | "onScrollToIndexFailed" | "onScrollBeginDrag">;
+type Handlers = Pick<FlatListProps<PlanRow>, "onLayout" | "onScrollToIndexFailed">;
 
-/** Opens the plan of a tour that is well under way at today's leg. */
+/** Opens the plan of a tour that is well under way at today's leg, unless it is stopped on the way. */
 export function useOpeningLeg(
   list: RefObject<FlatList<PlanRow> | null>,
   rows: PlanRow[],
   today: string,
-): Handlers {
+): Handlers & { stop: () => void } {
   const index = rows.findIndex((row) => row.kind === "leg" && row.isOpen && row.leg.endDate >= today);
   const isDue = useRef(true);
   const tries = useRef(0);
@@ -35,6 +35,6 @@ export function useOpeningLeg(
       isDue.current = ++tries.current < MOST_TRIES;
       setTimeout(scroll, MEASURING_MS);
     },
-    onScrollBeginDrag: () => (isDue.current = false),
+    stop: () => (isDue.current = false),
   };
 }
