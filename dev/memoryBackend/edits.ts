@@ -1,6 +1,6 @@
 import { checkSaving, decidingBatch, decidingStep } from "@lobbycall/domain/batch/decideBatch";
 import { runAtOnce } from "@lobbycall/domain/batch/paced";
-import { savingStep, stepsOf } from "@lobbycall/domain/batch/steps";
+import { readingSteps, savingStep } from "@lobbycall/domain/batch/steps";
 import { checkBatch, checkEdit } from "@lobbycall/domain/edits/checks";
 import { editTour } from "@lobbycall/domain/edits/editTour";
 import { type Batch, batchInput } from "@lobbycall/domain/schemas/batch";
@@ -71,7 +71,7 @@ function saveBatch(caller: Caller, tourId: string, sent: Batch) {
   const { results } = decideOnce({ tour, viewer }, sent.editId, check, () => {
     const batch = parseOrRefuse(batchInput, sent);
     const space = openWorkspace(caller, tourId, batch);
-    const outcome = { results: runAtOnce(decidingBatch(space, stepsOf(batch))) };
+    const outcome = { results: runAtOnce(decidingBatch(space, runAtOnce(readingSteps(batch)))) };
     storeWorkspace(tour, space);
     return outcome;
   });

@@ -19,12 +19,18 @@ export const LIMITS = {
   partiesPerTour: 50,
   documentsPerTour: 5_000,
   tourBytes: 32 * 1024 * 1024,
+  /** A tour together with the entries of one save, which a read brings along. */
+  tourWithSaveBytes: 40 * 1024 * 1024,
+  /** What one save changes in legs and parties. It is enough to add or move every leg. */
+  legAndPartyChangeBytes: 256 * 1024,
   fileBytes: 20 * 1024 * 1024,
   importPages: 50,
   importPixels: 120_000_000,
   sheetRows: 2_000,
   sheetUnpackedBytes: 100 * 1024 * 1024,
   changesPerPage: 200,
+  charactersPerPage: 1_000_000,
+  earlierCancellations: 2_000,
   waitSeconds: 25,
   freeTours: 3,
 } as const;

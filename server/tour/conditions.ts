@@ -16,8 +16,12 @@ export const inTour = (table: { tourId: AnyColumn }): SQL => eq(table.tourId, gi
 export const alsoInTour = (table: { tourId: AnyColumn }): SQL =>
   sql`${table.tourId}::text = ${given("tourId")}`;
 
-export const changedSince = (table: { tourId: AnyColumn; changedAt: AnyColumn }) =>
-  and(inTour(table), gt(table.changedAt, given("since")));
+/** A tour and one of its cursors: those that the query is given, or those of an outer query's row. */
+export type After = Record<"tourId" | "cursor", AnyColumn | SQL>;
+export const AFTER_GIVEN: After = { tourId: given("tourId"), cursor: given("since") };
+
+export const changedSince = (table: { tourId: AnyColumn; changedAt: AnyColumn }, after = AFTER_GIVEN) =>
+  and(eq(table.tourId, after.tourId), gt(table.changedAt, after.cursor));
 
 /** The ids travel as one value, where `inArray` would send a parameter for each of thousands. */
 export const isAnyOf = (column: AnyColumn, ids: string[] | SQL): SQL =>

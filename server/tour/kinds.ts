@@ -1,6 +1,7 @@
 import type { Kind, RecordOf } from "@lobbycall/domain/tours/kinds";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
+import type { After } from "./conditions";
 import { selectDocumentsSince } from "./documents/queries";
 import { documents } from "./documents/tables";
 import { selectEventsSince } from "./events/queries";
@@ -21,8 +22,7 @@ export type StoredKind<K extends Kind = Kind> = {
   table: PgTable & { tourId: PgColumn; changedAt: PgColumn };
   /** The record's id first. */
   primaryKey: [PgColumn, ...PgColumn[]];
-  /** For a prepared query that is given `tourId` and `since`. */
-  selectSince(db: Db): JsonSelect<Changed<K>>;
+  selectSince(db: Db, after?: After): JsonSelect<Changed<K>>;
 };
 
 /** Where the server keeps each kind of record. Every write and the crew's every read go through this. */

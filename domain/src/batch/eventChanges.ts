@@ -4,8 +4,11 @@ import type { Workspace } from "./workspace";
 import { type EntryDraft, eventEntries, removalEntry } from "../changes/entries";
 import { type Difference, legEditBetween, partyEditBetween } from "../edits/editBetween";
 import { pick, type Stamped } from "../edits/merge";
+import { LIMITS } from "../limits";
+import { Refusal } from "../refusal";
 import type { RecordChange } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
+import { bytesAsJson } from "../tours/size";
 
 export type StagedEventChange = { before: TourEvent | null; after: TourEvent | null; entries: EntryDraft[] };
 
@@ -21,28 +24,67 @@ function changesTo<Fields, Stored extends Fields>(
   });
 }
 
+const refusalAsTooLarge = () =>
+  new Refusal("too_large", {
+    message: "This batch would write too much history for one save. Send it in parts.",
+  });
+
+/** Nobody edited it: it changed with its party. */
+const merelyFollows = ({ before, after }: StagedEventChange) => before?.updatedAt === after?.updatedAt;
+
+/**
+ * A read never splits a save, so its entries have to fit beside the tour. Deleting always works, and so does changing
+ * a party: its soonest events get the entries that there is room for.
+ */
+function* fillingInEntries(
+  changes: StagedEventChange[],
+  sizeBytes: number,
+  entriesOf: (change: StagedEventChange) => EntryDraft[],
+): Paced {
+  let room = LIMITS.tourWithSaveBytes - Math.min(sizeBytes, LIMITS.tourBytes);
+  function* filling(change: StagedEventChange): Paced {
+    change.entries = entriesOf(change);
+    room -= bytesAsJson(change.entries);
+    yield;
+  }
+
+  const meant = changes.filter((change) => !merelyFollows(change));
+  const onlyDeletes = meant.every(({ after }) => !after);
+  for (const change of meant) {
+    yield* filling(change);
+    if (room < 0 && !onlyDeletes) throw refusalAsTooLarge();
+  }
+  const followers = changes
+    .filter(merelyFollows)
+    .map((change) => ({ change, day: Date.parse(change.after?.date ?? "") }));
+  for (const { change } of followers.sort((a, b) => a.day - b.day)) if (room > 0) yield* filling(change);
+}
+
 /** What a batch does to each event in the end. A value that it sets and then replaces is in no entry. */
 export function* listingEventChanges({
   records,
   restorables,
   arrival,
   terms,
+  sizeBytes,
 }: Workspace): Paced<StagedEventChange[]> {
   const save = { ...terms, ...arrival };
   const deletedIds = new Map(restorables.changes().map(({ id, after }) => [after?.restoredAs, id]));
 
-  function entriesBetween(before: TourEvent | null, after: TourEvent | null): EntryDraft[] {
+  function entriesOf({ before, after }: StagedEventChange): EntryDraft[] {
     if (!after) return before ? [removalEntry(before, save)] : [];
     const restoredFrom = deletedIds.get(after.id) ?? null;
     return eventEntries(before, after, save).map((entry) => ({ ...entry, restoredFrom }));
   }
 
+  yield;
   const changes: StagedEventChange[] = [];
   for (const change of records.events.changes()) {
     const [before, after] = [change.before?.record ?? null, change.after?.record ?? null];
-    if (before !== after) changes.push({ before, after, entries: entriesBetween(before, after) });
+    if (before !== after) changes.push({ before, after, entries: [] });
     yield;
   }
+  yield* fillingInEntries(changes, sizeBytes, entriesOf);
 
   // Legs and parties write no entries, so the save's first keeps what an undo must know of them.
   const [first] = changes.find(({ entries }) => entries.length > 0)?.entries ?? [];
@@ -50,5 +92,6 @@ export function* listingEventChanges({
   const parties = changesTo(records.parties, partyEditBetween);
   if (first && legs.length + parties.length > 0)
     first.alsoReplaced = { ...first.alsoReplaced, legs, parties };
+  if (first && bytesAsJson(first.alsoReplaced) > LIMITS.legAndPartyChangeBytes) throw refusalAsTooLarge();
   return changes;
 }

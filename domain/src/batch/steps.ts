@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import type { Paced } from "./paced";
 import { Refusal } from "../refusal";
 import type { Batch } from "../schemas/batch";
 import { termsInput } from "../schemas/edit";
@@ -52,15 +53,24 @@ const sentEditSchema = z.looseObject({
 /** An id that is no UUID still names its result. */
 const sentIdSchema = z.object({ id: requiredLine(100) }).catch({ id: "" });
 
-export function stepsOf({ edits, ...terms }: Batch): BatchStep[] {
-  return edits.map((sent): BatchStep => {
-    const { data, error } = sentEditSchema.safeParse(sent);
-    if (error) return { action: "refuse", ...sentIdSchema.parse(sent), refusal: refusalOf(error) };
-    const { id } = data;
-    const kind = EDITED_KINDS.find((one) => KINDS[one].edits.name === data.kind);
-    if (!kind) return { action: "refuse", id, refusal: new Refusal("invalid", { field: "kind" }) };
-    if (data.delete) return { action: "delete", kind, id };
-    if (data.restore) return { action: "restore", kind, id, deletedId: data.restore };
-    return savingStep(kind, id, { ...data, ...terms, ageMs: terms.ageMs, cursor: terms.cursor });
-  });
+function stepOf(sent: unknown, terms: object): BatchStep {
+  const { data, error } = sentEditSchema.safeParse(sent);
+  if (error) return { action: "refuse", ...sentIdSchema.parse(sent), refusal: refusalOf(error) };
+  const { id } = data;
+  const kind = EDITED_KINDS.find((one) => KINDS[one].edits.name === data.kind);
+  if (!kind) return { action: "refuse", id, refusal: new Refusal("invalid", { field: "kind" }) };
+  if (data.delete) return { action: "delete", kind, id };
+  if (data.restore) return { action: "restore", kind, id, deletedId: data.restore };
+  return savingStep(kind, id, Object.assign(data, terms));
+}
+
+export function* readingSteps({ edits, ...sentTerms }: Batch): Paced<BatchStep[]> {
+  // An edit has no age or cursor of its own, also where its batch has none.
+  const terms = { ageMs: undefined, cursor: undefined, ...sentTerms };
+  const steps = [];
+  for (const sent of edits) {
+    steps.push(stepOf(sent, terms));
+    yield;
+  }
+  return steps;
 }

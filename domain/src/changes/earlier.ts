@@ -2,6 +2,7 @@ import { heldEntries } from "./concern";
 import { LIMITS } from "../limits";
 import { isRemoval } from "./feed";
 import { TIME_AND_PLACE_FIELDS } from "./marks";
+import { firstEntries } from "./page";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourCopy } from "../schemas/tourRead";
 import { dateOf, shiftDate } from "../time/dates";
@@ -26,16 +27,18 @@ const isMarking = (entry: ChangeEntry) =>
 
 /**
  * Of the entries behind the newest page, those that a device still needs: a moved pickup must keep its
- * "was 08:00" although the manager went on to upload 200 tickets, and a cancelled show its reason for good.
+ * "was 08:00" although the manager went on to upload 200 tickets, and a cancelled show its reason.
  * Newest first, in and out.
  */
 export function stillMarking(behindThePage: ChangeEntry[], cursor: string): ChangeEntry[] {
   const from = firstOpenDate(cursor);
   const marking = behindThePage
     // From an erasure, a device that was away learns what to clear from its outbox.
-    .filter((entry) => (entry.eventDate >= from && isMarking(entry)) || entry.field === "erased")
-    .slice(0, LIMITS.changesPerPage);
-  return [...marking, ...standingCancellations(behindThePage)].sort(byNewest);
+    .filter((entry) => (entry.eventDate >= from && isMarking(entry)) || entry.field === "erased");
+  return [
+    ...firstEntries(marking, LIMITS.changesPerPage),
+    ...firstEntries(standingCancellations(behindThePage), LIMITS.earlierCancellations),
+  ].sort(byNewest);
 }
 
 /**

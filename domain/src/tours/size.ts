@@ -16,9 +16,11 @@ const UNMEASURED = {
 
 const utf8 = new TextEncoder();
 
-/** What a record adds to its tour's size: its bytes as JSON. */
+export const bytesAsJson = (value: unknown): number => utf8.encode(JSON.stringify(value)).length;
+
+/** What a record adds to its tour's size. */
 export function sizeOf(record?: Measured | null): number {
-  return record ? utf8.encode(JSON.stringify({ ...record, ...UNMEASURED })).length : 0;
+  return record ? bytesAsJson({ ...record, ...UNMEASURED }) : 0;
 }
 
 export function totalSizeOf(records: (Measured | null | undefined)[]): number {

@@ -1,6 +1,6 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { checkSaving, decidingBatch, decidingStep } from "@lobbycall/domain/batch/decideBatch";
-import { outlineOf, savingStep, stepsOf } from "@lobbycall/domain/batch/steps";
+import { outlineOf, readingSteps, savingStep } from "@lobbycall/domain/batch/steps";
 import { checkBatch } from "@lobbycall/domain/edits/checks";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { Batch, BatchTerms, EditResult } from "@lobbycall/domain/schemas/batch";
@@ -41,7 +41,7 @@ export async function saveBatch(write: MemberWrite, request: LateChecked<Batch>)
   checkBatch(write.viewer.role, write.tour.status);
 
   const batch = validBody(request);
-  const steps = stepsOf(batch);
+  const steps = await runGivingWay(readingSteps(batch));
   const space = await loadWorkspace(write, batch, steps);
   const results = await runGivingWay(decidingBatch(space, steps));
   await storeWorkspace(write, space);

@@ -2,7 +2,7 @@ import { LIMITS } from "@lobbycall/domain/limits";
 import { randomUUID } from "node:crypto";
 import { expect, onTestFinished, test, vi } from "vitest";
 
-import { ok } from "../../testing/client";
+import { ok, outcome } from "../../testing/client";
 import { idsOf, planParties } from "../../testing/parties";
 import { setUpServer } from "../../testing/testServer";
 import { PICKUP, planTour } from "../../testing/tours";
@@ -12,9 +12,13 @@ const server = setUpServer();
 const save = async (t, edits) =>
   (await ok(t.owner.post(`${t.path}/edits`, { editId: randomUUID(), edits }))).results;
 
+function lowerLimits(limits) {
+  for (const [name, value] of Object.entries(limits)) vi.spyOn(LIMITS, name, "get").mockReturnValue(value);
+  onTestFinished(() => void vi.restoreAllMocks());
+}
+
 test("once a batch's parties have reached too many events, their further edits are refused and leave no trace", async () => {
-  const limit = vi.spyOn(LIMITS, "partyEventsPerBatch", "get").mockReturnValue(5 as never);
-  onTestFinished(() => limit.mockRestore());
+  lowerLimits({ partyEventsPerBatch: 5 });
   const { a, ana, cleo, dae, whoIsIn, whoIsOn, ...t } = await planParties(server);
   const [event] = [await t.addEvent({ partyIds: idsOf(a) }), await t.addEvent({ partyIds: idsOf(a) })];
   const results = await save(t, [
@@ -43,4 +47,51 @@ test("a page of the feed holds each entry of a long save once and in order, and 
   const later = await t.addEvent();
   for (const path of [`${t.path}/changes`, `${t.path}?since=${cursor}`])
     expect((await ok(t.owner.get(path))).changes.map(({ eventId }) => eventId)).toEqual([later.id, ...ids]);
+});
+
+test("a batch whose entries do not fit beside the tour is refused whole, but its parts and any deletion work", async () => {
+  const t = await planTour(server);
+  for (let count = 0; count < 6; count++) await t.addEvent({ notes: "a".repeat(1000) });
+  const before = await t.read();
+  lowerLimits({ tourWithSaveBytes: 20_000 });
+  const edits = before.events.map(({ id }) => ({ kind: "event", id, set: { notes: "b".repeat(1000) } }));
+  expect(await outcome(t.owner.post(`${t.path}/edits`, { editId: "all", edits }))).toBe("413 too_large");
+  expect((await t.read()).cursor).toBe(before.cursor);
+
+  for (const part of [edits.slice(0, 3), edits.slice(3)]) await save(t, part);
+  lowerLimits({ tourWithSaveBytes: 1 });
+  await ok(t.owner.delete(`${t.path}/legs/${t.legId}`));
+  expect((await t.read()).changes).toHaveLength(18);
+});
+
+test("a party always takes its events along, and where room is short only the soonest get entries", async () => {
+  const { a, cleo, whoIsOn, ...t } = await planParties(server);
+  const events = [];
+  for (const day of ["07", "05", "06"])
+    events.push(await t.addEvent({ partyIds: idsOf(a), startLocal: `2027-03-${day}T08:00` }));
+  const { cursor } = await t.read();
+  lowerLimits({ tourBytes: 1000, tourWithSaveBytes: 1100 });
+  await save(t, [{ kind: "party", id: a.id, set: { userIds: idsOf(cleo) } }]);
+  expect(await Promise.all(events.map((event) => whoIsOn(event)))).toEqual(["cleo", "cleo", "cleo"]);
+  expect((await t.read(t.owner, cursor)).changes).toMatchObject([
+    { eventId: events[1].id, alsoReplaced: { parties: [{ id: a.id }] } },
+  ]);
+});
+
+test("long entries fill a page sooner, the pages still hold each once, and a new time behind them is kept", async () => {
+  const t = await planTour(server);
+  const { id } = await t.addEvent();
+  await ok(t.edit(t.owner, id, { startLocal: "2027-03-05T06:30" }));
+  for (const letter of "abcde") await ok(t.edit(t.owner, id, { notes: letter.repeat(1000), title: letter }));
+  const { changes: all } = await ok(t.owner.get(`${t.path}/changes`));
+  lowerLimits({ charactersPerPage: 4000 });
+
+  expect(await t.read()).toMatchObject({
+    changes: all.slice(0, 4),
+    earlierChanges: [{ field: "startLocal" }],
+  });
+  const pages = [await ok(t.owner.get(`${t.path}/changes`))];
+  while (pages.at(-1).more)
+    pages.push(await ok(t.owner.get(`${t.path}/changes?before=${pages.at(-1).changes.at(-1).changedAt}`)));
+  expect(pages.flatMap(({ changes }) => changes)).toEqual(all);
 });

@@ -6,7 +6,7 @@ import { spanOf } from "@lobbycall/domain/tours/summary";
 
 import type { LoadedWorkspace } from "./loadWorkspace";
 import { preparedInsert } from "../../platform/db/prepared";
-import { runGivingWay } from "../../platform/longLists";
+import { mapGivingWay, runGivingWay } from "../../platform/longLists";
 import { noticeIfUrgent } from "../changes/urgentNotices";
 import { resizeByDocuments } from "../documents/store";
 import { removeEvents, storeEvents } from "../events/store";
@@ -87,10 +87,14 @@ export async function storeWorkspace(write: TourWrite, space: LoadedWorkspace): 
   // A deleted event's tickets keep its people, and can grow by more than it frees. That must work in a full tour.
   write.acceptGrowth();
   await write.put("documents", documents);
-  const kept = space.restorables
-    .changes()
-    .flatMap(({ id, after }) => (after ? { ...after, id, tourId: write.tour.id } : []));
-  await putRestorables(write.tx, kept);
+  const kept = await mapGivingWay(
+    space.restorables.changes(),
+    ({ id, after }) => after && { ...after, id, tourId: write.tour.id },
+  );
+  await putRestorables(
+    write.tx,
+    kept.filter((row) => row !== null),
+  );
 
   const changes = await runGivingWay(listingEventChanges(space));
   for (const { entries } of changes) write.log(entries);

@@ -1,7 +1,7 @@
-import { asToldToPromoter, FIELDS_HIDDEN_FROM_PROMOTERS } from "@lobbycall/domain/access/visibility";
+import { asToldToPromoter } from "@lobbycall/domain/access/visibility";
 import { firstOpenDate, stillMarking } from "@lobbycall/domain/changes/earlier";
 import { TIME_AND_PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
-import type { SeenMarks } from "@lobbycall/domain/changes/seen";
+import { fillsPage, newestPage } from "@lobbycall/domain/changes/page";
 import { LIMITS } from "@lobbycall/domain/limits";
 import {
   type ChangeEntry,
@@ -11,33 +11,28 @@ import {
 } from "@lobbycall/domain/schemas/change";
 import {
   and,
-  type AnyColumn,
   asc,
-  count,
   desc,
   eq,
-  exists,
   gt,
   gte,
   inArray,
   isNotNull,
   isNull,
-  not,
   lt,
-  notInArray,
   or,
+  type Placeholder,
   type SQL,
   sql,
 } from "drizzle-orm";
 
+import { isOfPromotersEvents, isSeenByPromoter } from "./seenByPromoter";
 import { changes } from "./tables";
 import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { preparedList, selectJson } from "../../platform/db/json";
 import { given, prepared } from "../../platform/db/prepared";
-import { alsoInTour, changedSince, inTour, THE_BEGINNING } from "../conditions";
-import { documents } from "../documents/tables";
-import { eventConnections } from "../events/tables";
+import { type After, alsoInTour, changedSince, inTour, THE_BEGINNING } from "../conditions";
 
 const ENTRY_COLUMNS = recordColumns(changes, changeEntrySchema);
 
@@ -48,42 +43,6 @@ const ENTRIES_AT_ONCE = 1000;
 type Scope = { tourId: string; promoterId?: string };
 
 const isOfEvent = and(eq(changes.eventId, given("eventId")), alsoInTour(changes));
-
-const isPromotersConnection = and(inTour(eventConnections), eq(eventConnections.userId, given("promoterId")));
-
-function isOfPromotersEvents(db: Db): SQL | undefined {
-  const theirEvents = db
-    .select({ id: eventConnections.eventId })
-    .from(eventConnections)
-    .where(isPromotersConnection);
-  return and(sql`${changes.eventId} = any(array${theirEvents})`, alsoInTour(changes));
-}
-
-/** `maySeeEntry` and `isOfPresentDocument` as a condition, since a page has to be full after them and not before. */
-function isSeenByPromoter(db: Db): SQL | undefined {
-  const { eventId, connectedAt } = eventConnections;
-  const connectedSince = db
-    .select({ connectedAt })
-    .from(eventConnections)
-    .where(and(isPromotersConnection, eq(eventId, changes.eventId)));
-  const names = (people: AnyColumn) => sql`(strpos(${people}, ${given("promoterId")}::text) > 0)`;
-  const connectsThem = and(
-    eq(changes.field, "connectedUserIds"),
-    names(changes.newValue),
-    not(names(changes.oldValue)),
-  );
-  const attachedDocument = db
-    .select({ id: documents.id })
-    .from(documents)
-    .where(and(eq(documents.id, changes.documentId), eq(documents.eventId, changes.eventId)));
-  return and(
-    or(
-      and(gt(changes.changedAt, connectedSince), notInArray(changes.field, FIELDS_HIDDEN_FROM_PROMOTERS)),
-      and(eq(changes.changedAt, connectedSince), or(eq(changes.field, "event"), connectsThem)),
-    ),
-    or(isNull(changes.documentId), exists(attachedDocument)),
-  );
-}
 
 const marksOpenEvent = and(
   gte(changes.eventDate, given("openFrom")),
@@ -100,27 +59,30 @@ const isStillMarking = or(marksOpenEvent, eq(changes.field, "erased"));
 /** Written out, since a partial index serves no condition that has a parameter. */
 const isAboutCancelling = sql`${changes.field} = 'cancelled'`;
 
-const isPastEventMark = sql`${changes.changedAt} >
-  coalesce((${given("seenEvents")}::jsonb ->> ${changes.eventId}::text)::timestamptz, ${THE_BEGINNING})`;
-
 const ANY_REASON = sql<string | null>`${changes.reason}`;
 const REASON_FOR_PROMOTER = sql<string | null>`
   case when ${changes.tellPromoters} or ${changes.changedBy} = ${given("promoterId")} then ${changes.reason} end`;
 
 function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined, reason = ANY_REASON) {
-  const isNew = (db: Db) => and(isInFeed(db), gt(changes.changedAt, given("since")));
-  const isAsked = (db: Db) => and(isNew(db), lt(changes.changedAt, given("before")));
+  const isAsked = (db: Db) =>
+    and(isInFeed(db), gt(changes.changedAt, given("since")), lt(changes.changedAt, given("before")));
   const times = (db: Db) =>
     db
       .select({ changedAt: changes.changedAt })
       .from(changes)
       .where(isAsked(db))
       .orderBy(desc(changes.changedAt));
-  const entries = (db: Db, condition?: SQL) =>
-    selectJson(db, { ...ENTRY_COLUMNS, reason })
+  // Chosen first, so that no entry is written as JSON only to be left out.
+  function entries(db: Db, condition: SQL | undefined, most: number, skipped: Placeholder | number = 0) {
+    const chosen = db
+      .select()
       .from(changes)
       .where(and(isAsked(db), condition))
-      .orderBy(desc(changes.changedAt), asc(changes.position));
+      .orderBy(desc(changes.changedAt), asc(changes.position))
+      .limit(most)
+      .offset(skipped);
+    return selectJson(db, { ...ENTRY_COLUMNS, reason }).from(sql`${chosen} ${changes}`);
+  }
 
   return {
     newest: prepared(`${name}_newest`, (db) => times(db).limit(1)),
@@ -129,26 +91,18 @@ function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined,
       const lastSave = times(db)
         .limit(1)
         .offset(LIMITS.changesPerPage - 1);
-      return entries(db, gte(changes.changedAt, sql`coalesce(${lastSave}, ${THE_BEGINNING})`)).limit(
+      return entries(
+        db,
+        gte(changes.changedAt, sql`coalesce(${lastSave}, ${THE_BEGINNING})`),
         ENTRIES_AT_ONCE,
       );
     }),
     restOfSave: preparedList(`${name}_rest_of_save`, (db) =>
-      entries(db, eq(changes.changedAt, given("savedAt")))
-        .limit(ENTRIES_AT_ONCE)
-        .offset(sql.placeholder("known")),
+      entries(db, eq(changes.changedAt, given("savedAt")), ENTRIES_AT_ONCE, sql.placeholder("known")),
     ),
-    marking: preparedList(`${name}_marking`, (db) =>
-      entries(db, isStillMarking).limit(LIMITS.changesPerPage),
-    ),
-    cancelling: preparedList(`${name}_cancelling`, (db) => entries(db, isAboutCancelling)),
-    byOthers: prepared(`${name}_by_others`, (db) =>
-      db
-        .select({ count: count() })
-        .from(changes)
-        .where(
-          and(isNew(db), sql`${changes.changedBy} is distinct from ${given("userId")}`, isPastEventMark),
-        ),
+    marking: preparedList(`${name}_marking`, (db) => entries(db, isStillMarking, LIMITS.changesPerPage)),
+    cancelling: preparedList(`${name}_cancelling`, (db) =>
+      entries(db, isAboutCancelling, LIMITS.earlierCancellations),
     ),
   };
 }
@@ -182,10 +136,10 @@ function queriesFor({ promoterId, eventId, since }: Scope & ChangesQuery) {
 }
 
 /** The crew's, oldest first as in the index, so that the first few cost no more after a large save. */
-export const selectEntriesSince = (db: Db) =>
+export const selectEntriesSince = (db: Db, after?: After) =>
   selectJson(db, ENTRY_COLUMNS)
     .from(changes)
-    .where(changedSince(changes))
+    .where(changedSince(changes, after))
     .orderBy(changes.changedAt, changes.position);
 
 /** The newest page of the entries made after `since` and before `before`. */
@@ -197,8 +151,8 @@ export async function readChanges(db: Db, asked: Scope & ChangesQuery): Promise<
   const saveBegins = stored.findIndex(({ changedAt }) => changedAt === savedAt);
   for (let full = ENTRIES_AT_ONCE; stored.length === full; full += ENTRIES_AT_ONCE)
     stored.push(...(await restOfSave(db, { ...values, savedAt, known: full - saveBegins })));
-  const entries = asked.promoterId ? stored.map(asToldToPromoter) : stored;
-  if (entries.length < LIMITS.changesPerPage) return { changes: entries, more: false };
+  const entries = newestPage(asked.promoterId ? stored.map(asToldToPromoter) : stored);
+  if (!fillsPage(entries)) return { changes: entries, more: false };
   const older = await newest(db, { ...values, before: entries.at(-1)?.changedAt });
   return { changes: entries, more: older.length > 0 };
 }
@@ -210,20 +164,9 @@ export async function readEarlierChanges(
   page: ChangeEntry[],
   cursor: string,
 ): Promise<ChangeEntry[]> {
-  if (page.length < LIMITS.changesPerPage) return [];
+  if (!fillsPage(page)) return [];
   const range = { since: THE_BEGINNING, before: page.at(-1)?.changedAt, openFrom: firstOpenDate(cursor) };
   const { marking, cancelling } = queriesFor(scope);
   const values = { ...scope, ...range };
   return stillMarking([...(await marking(db, values)), ...(await cancelling(db, values))], cursor);
-}
-
-/** The entries past these seen marks that someone other than `userId` made. */
-export async function countByOthers(
-  db: Db,
-  asked: Scope & { userId: string },
-  { seenAt, seenEvents }: SeenMarks,
-): Promise<number> {
-  const values = { ...asked, since: seenAt ?? THE_BEGINNING, seenEvents: JSON.stringify(seenEvents) };
-  const [entries] = await queriesFor(asked).byOthers(db, values);
-  return entries?.count ?? 0;
 }

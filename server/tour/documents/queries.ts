@@ -10,13 +10,13 @@ import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { selectJson } from "../../platform/db/json";
 import { type Access, requireAccess } from "../access";
-import { changedSince } from "../conditions";
+import { type After, changedSince } from "../conditions";
 import { findEvent } from "../events/queries";
 
 export const DOCUMENT_COLUMNS = recordColumns(documents, documentSchema);
 
-export const selectDocumentsSince = (db: Db) =>
-  selectJson(db, DOCUMENT_COLUMNS).from(documents).where(changedSince(documents));
+export const selectDocumentsSince = (db: Db, after?: After) =>
+  selectJson(db, DOCUMENT_COLUMNS).from(documents).where(changedSince(documents, after));
 
 /** To someone who may not see it, a document does not exist. */
 export async function requireDocument(

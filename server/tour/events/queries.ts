@@ -8,7 +8,7 @@ import type { Db } from "../../platform/db/db";
 import { preparedList, selectJson } from "../../platform/db/json";
 import { given, prepared } from "../../platform/db/prepared";
 import { mapGivingWay, slicesOf } from "../../platform/longLists";
-import { alsoInTour, areRecords, changedSince, inTour, isAnyOf } from "../conditions";
+import { type After, alsoInTour, areRecords, changedSince, inTour, isAnyOf } from "../conditions";
 
 const EVENT_COLUMNS = recordColumns(events, eventSchema);
 
@@ -58,8 +58,8 @@ export async function stampedEvents(
 }
 
 /** In the order of its index, so that the first few cost no more in a large tour. */
-export const selectEventsSince = (db: Db) =>
-  selectJson(db, EVENT_COLUMNS).from(events).where(changedSince(events)).orderBy(events.changedAt);
+export const selectEventsSince = (db: Db, after?: After) =>
+  selectJson(db, EVENT_COLUMNS).from(events).where(changedSince(events, after)).orderBy(events.changedAt);
 
 export const eventIdsSince = prepareIds("event_ids_since", () => changedSince(events));
 export const connectedEventIds = prepareIds("connected_event_ids", areConnected);

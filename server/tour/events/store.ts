@@ -9,6 +9,8 @@ import { isAnyOf } from "../conditions";
 import { promoterIds } from "../members/queries";
 import type { TourWrite } from "../writing/tourWrite";
 
+const CONNECTIONS_AT_ONCE = 5_000;
+
 type EventVersion = { before: TourEvent | null; after: TourEvent; stamps: Stamps };
 type Connection = { userId: string; eventId: string };
 
@@ -30,20 +32,21 @@ async function storeSlice(write: TourWrite, versions: EventVersion[]): Promise<v
   await write.resize(versions);
   await write.put("events", rows);
 
-  const added = versions.flatMap(({ before, after }) => connectionsOnlyIn(after, before));
-  const dropped = versions.flatMap(({ before, after }) => connectionsOnlyIn(before, after));
-  await storeConnections(write, added, dropped);
-
-  const haveOtherPeople = new Set([...added, ...dropped].map(({ eventId }) => eventId));
-  for (const { before, after } of versions) {
+  const added: Connection[] = [];
+  const dropped: Connection[] = [];
+  await mapGivingWay(versions, ({ before, after }) => {
+    const [coming, going] = [connectionsOnlyIn(after, before), connectionsOnlyIn(before, after)];
+    added.push(...coming);
+    dropped.push(...going);
     // Its people, parties and leg decide which of those its promoters may see.
     const pointsElsewhere = before?.legId !== after.legId || !isSame(before.partyIds, after.partyIds);
-    if (haveOtherPeople.has(after.id) || pointsElsewhere) {
+    if (coming.length + going.length > 0 || pointsElsewhere) {
       write.resetPromoters([...(before?.connectedUserIds ?? []), ...after.connectedUserIds]);
     } else {
       write.tellPromoters(after.connectedUserIds);
     }
-  }
+  });
+  await storeConnections(write, added, dropped);
 }
 
 function asRows(connections: Connection[]) {
@@ -57,16 +60,16 @@ async function storeConnections(
   dropped: Connection[],
 ): Promise<void> {
   const { tourId, userId, eventId } = eventConnections;
-  if (added.length > 0) {
-    await tx
+  await mapGivingWay(slicesOf(added, CONNECTIONS_AT_ONCE), (slice) =>
+    tx
       .insert(eventConnections)
-      .select(sql`select ${tour.id}::uuid, *, ${cursor}::timestamptz from ${asRows(added)}`)
-      .onConflictDoNothing();
-  }
-  if (dropped.length > 0) {
-    const isDropped = sql`(${userId}, ${eventId}) in (select * from ${asRows(dropped)})`;
-    await tx.delete(eventConnections).where(and(eq(tourId, tour.id), isDropped));
-  }
+      .select(sql`select ${tour.id}::uuid, *, ${cursor}::timestamptz from ${asRows(slice)}`)
+      .onConflictDoNothing(),
+  );
+  await mapGivingWay(slicesOf(dropped, CONNECTIONS_AT_ONCE), (slice) => {
+    const isDropped = sql`(${userId}, ${eventId}) in (select * from ${asRows(slice)})`;
+    return tx.delete(eventConnections).where(and(eq(tourId, tour.id), isDropped));
+  });
 }
 
 export async function removeEvents(write: TourWrite, removed: TourEvent[]): Promise<void> {
@@ -77,10 +80,13 @@ export async function removeEvents(write: TourWrite, removed: TourEvent[]): Prom
   await write.delete("events", ids);
   // The crew's rows are never read again, and can be hundreds for each event.
   const { tourId, userId, eventId } = eventConnections;
-  const promoters = await tx
-    .update(eventConnections)
-    .set({ connectedAt: write.cursor })
-    .where(and(eq(tourId, tour.id), isAnyOf(userId, await promoterIds(tx, tour.id)), isAnyOf(eventId, ids)))
-    .returning({ userId });
+  const marked = tx.$with("marked").as(
+    tx
+      .update(eventConnections)
+      .set({ connectedAt: write.cursor })
+      .where(and(eq(tourId, tour.id), isAnyOf(userId, await promoterIds(tx, tour.id)), isAnyOf(eventId, ids)))
+      .returning({ userId }),
+  );
+  const promoters = await tx.with(marked).selectDistinct().from(marked);
   write.resetPromoters(promoters.map((promoter) => promoter.userId));
 }

@@ -1,6 +1,6 @@
 import { legSchema } from "@lobbycall/domain/schemas/leg";
 
-import { areRecords, changedSince, inTour } from "../conditions";
+import { type After, areRecords, changedSince, inTour } from "../conditions";
 import { legs } from "./tables";
 import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
@@ -9,7 +9,8 @@ import { prepared } from "../../platform/db/prepared";
 
 export const LEG_COLUMNS = recordColumns(legs, legSchema);
 
-export const selectLegsSince = (db: Db) => selectJson(db, LEG_COLUMNS).from(legs).where(changedSince(legs));
+export const selectLegsSince = (db: Db, after?: After) =>
+  selectJson(db, LEG_COLUMNS).from(legs).where(changedSince(legs, after));
 
 const selectStamped = (db: Db) => db.select({ record: LEG_COLUMNS, stamps: legs.stamps }).from(legs);
 

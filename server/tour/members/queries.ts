@@ -5,8 +5,8 @@ import { memberships } from "./tables";
 import { users } from "../../identity/tables";
 import type { Db } from "../../platform/db/db";
 import { preparedList, selectJson } from "../../platform/db/json";
-import { given, prepared } from "../../platform/db/prepared";
-import { inTour } from "../conditions";
+import { prepared } from "../../platform/db/prepared";
+import { AFTER_GIVEN, inTour } from "../conditions";
 
 export type MemberRow = { record: Member; changedAt: string; seenChangedAt: string };
 
@@ -40,9 +40,9 @@ const isPresent = ne(status, "removed");
 export const isMembership = (tour: string, user: string) => and(eq(tourId, tour), eq(userId, user));
 
 /** Removed members too. */
-export const selectMembersSince = (db: Db) =>
+export const selectMembersSince = (db: Db, after = AFTER_GIVEN) =>
   selectMembers(db).where(
-    and(inTour(memberships), or(gt(changedAt, given("since")), gt(seenChangedAt, given("since")))),
+    and(eq(tourId, after.tourId), or(gt(changedAt, after.cursor), gt(seenChangedAt, after.cursor))),
   );
 
 export const membersSince = preparedList("members_since", selectMembersSince);

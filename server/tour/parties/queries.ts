@@ -5,12 +5,12 @@ import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { preparedList, selectJson } from "../../platform/db/json";
 import { prepared } from "../../platform/db/prepared";
-import { changedSince, inTour } from "../conditions";
+import { type After, changedSince, inTour } from "../conditions";
 
 const PARTY_COLUMNS = recordColumns(parties, partySchema);
 
-export const selectPartiesSince = (db: Db) =>
-  selectJson(db, PARTY_COLUMNS).from(parties).where(changedSince(parties));
+export const selectPartiesSince = (db: Db, after?: After) =>
+  selectJson(db, PARTY_COLUMNS).from(parties).where(changedSince(parties, after));
 
 export const partiesSince = preparedList("parties_since", selectPartiesSince);
 

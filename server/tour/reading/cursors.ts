@@ -13,13 +13,12 @@ export const CURSORS_KEPT_MS = 30 * DAY;
 /** Of a cursor that this database has not issued, there is no telling what changed after it. */
 type CursorStanding = { isIssued: boolean; wentBackTo?: string };
 
-export const selectIssuedCursor = (db: Db) =>
+const issuedCursor = prepared("issued_cursor", (db) =>
   db
     .select({ tourId: writes.tourId })
     .from(writes)
-    .where(and(inTour(writes), eq(writes.cursor, given("since"))));
-
-const issuedCursor = prepared("issued_cursor", selectIssuedCursor);
+    .where(and(inTour(writes), eq(writes.cursor, given("since")))),
+);
 
 export async function judgeCursor(
   db: Db,

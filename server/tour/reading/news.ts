@@ -1,24 +1,24 @@
 import { byNewest } from "@lobbycall/domain/changes/earlier";
+import { LIMITS } from "@lobbycall/domain/limits";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { ALL_KINDS, type Kind } from "@lobbycall/domain/tours/kinds";
-import { and, eq, exists, type SQL, sql } from "drizzle-orm";
+import { and, eq, type SQL, sql } from "drizzle-orm";
 
-import { selectIssuedCursor } from "./cursors";
 import type { Db } from "../../platform/db/db";
 import { asList, type JsonSelect, preparedList, selectJson } from "../../platform/db/json";
 import { given } from "../../platform/db/prepared";
 import { readChanges, readEarlierChanges, selectEntriesSince } from "../changes/queries";
-import { changedSince, THE_BEGINNING } from "../conditions";
+import { type After, changedSince, inTour, THE_BEGINNING } from "../conditions";
 import { eventIdsSince } from "../events/queries";
 import { type Changed, STORED_KINDS } from "../kinds";
-import { type Part, tombstones, type TourRow, tours } from "../tables";
+import { type Part, tombstones, type TourRow, tours, writes } from "../tables";
 
 /** News is short while none of its lists is longer. */
 export const SHORT_LIST = 50;
 
-/** What changed in a tour after a cursor. `more` says that its entries exceed a page. */
+/** What changed in a tour after a cursor. `more` says that it is too much for a delta. */
 export type News = {
   /** These, and the events, look the same to the whole crew. */
   lists: Pick<TourRead, Exclude<Kind, "members" | "events"> | "changes" | "earlierChanges">;
@@ -32,10 +32,10 @@ export type News = {
 
 type Lists = { [K in Kind]: Changed<K>[] } & { changes: ChangeEntry[]; removed: News["removed"] };
 
-const selectTombstonesSince = (db: Db) =>
-  selectJson(db, { id: tombstones.id }).from(tombstones).where(changedSince(tombstones));
+const selectTombstonesSince = (db: Db, after?: After) =>
+  selectJson(db, { id: tombstones.id }).from(tombstones).where(changedSince(tombstones, after));
 
-const SELECTS: { part: keyof Lists; select(db: Db): JsonSelect<unknown> }[] = [
+const SELECTS: { part: keyof Lists; select(db: Db, after?: After): JsonSelect<unknown> }[] = [
   ...ALL_KINDS.map((part) => ({ part, select: STORED_KINDS[part].selectSince })),
   { part: "changes", select: selectEntriesSince },
   { part: "removed", select: selectTombstonesSince },
@@ -60,18 +60,26 @@ export async function readNews(db: Db, tour: TourRow, since: string | null): Pro
   const eventIds = has("events") ? await eventIdsSince(db, values) : [];
   const { changes, more } = has("changes") ? await readChanges(db, values) : { changes: [], more: false };
   const earlierChanges = since ? [] : await readEarlierChanges(db, values, changes, tour.cursor);
-  return { lists: { ...lists, changes, earlierChanges }, eventIds, members, removed, more };
+  return {
+    lists: { ...lists, changes, earlierChanges },
+    eventIds,
+    members,
+    removed,
+    more: more || removed.length > LIMITS.eventsPerTour,
+  };
 }
 
+/** The lists go by the write that issued `since`. Given its value instead, PostgreSQL would plan them anew each time. */
 const listBeginnings = preparedList("list_beginnings", (db) => {
   const lists = SELECTS.map(({ part, select }) => [
     part,
-    sql`case when ${part} = any(${given("parts")}) then ${asList(select(db), SHORT_LIST + 1)} else '[]' end`,
+    sql`case when ${part} = any((select ${given("parts")}::text[])::text[])
+      then ${asList(select(db, writes), SHORT_LIST + 1)} else '[]' end`,
   ]);
-  const isAsKnown = and(eq(tours.id, given("tourId")), eq(tours.cursor, given("cursor")));
   return selectJson<{ [P in keyof Lists]: SQL<Lists[P]> }>(db, Object.fromEntries(lists))
-    .from(tours)
-    .where(and(isAsKnown, exists(selectIssuedCursor(db))));
+    .from(writes)
+    .innerJoin(tours, eq(tours.id, writes.tourId))
+    .where(and(inTour(writes), eq(writes.cursor, given("since")), eq(tours.cursor, given("cursor"))));
 });
 
 const EMPTY_LISTS: Lists = Object.fromEntries(SELECTS.map(({ part }): unknown[] => [part, []]));

@@ -1,4 +1,4 @@
-import { LIMITS } from "@lobbycall/domain/limits";
+import { fillsPage } from "@lobbycall/domain/changes/page";
 import type { ChangeEntry } from "@lobbycall/domain/schemas/change";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useInfiniteQuery } from "@tanstack/react-query";
@@ -19,7 +19,7 @@ export function useChangeHistory(
   eventId?: string,
 ): ChangeHistory {
   const backend = useBackend();
-  const oldestHeld = changes.length >= LIMITS.changesPerPage ? changes.at(-1)?.changedAt : undefined;
+  const oldestHeld = useMemo(() => (fillsPage(changes) ? changes.at(-1)?.changedAt : undefined), [changes]);
   const lastErasure = changes.find(({ field }) => field === "erased");
   const isHeldBack = useDeferredValue(false, eventId !== undefined);
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = useInfiniteQuery({
