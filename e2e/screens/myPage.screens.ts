@@ -1,6 +1,6 @@
 import { button, chooseFiles, passesFor, passFor } from "../support/documents";
 import { enterPacificTour } from "../support/pacificTour";
-import { expect, test } from "../support/screens";
+import { doubleText, expect, test } from "../support/screens";
 
 test("a party's tickets", async ({ people, shot, t, language }) => {
   const [mina, minjun, jiwoo] = await Promise.all(
@@ -59,5 +59,10 @@ test("a party's tickets", async ({ people, shot, t, language }) => {
   await tap("practice.steps.change.next");
   await expect(button(page, t("documents.viewer.zoomIn"))).toBeEnabled();
   await shot(page, "practice-ticket-small");
-  expect((await page.frameLocator("iframe").locator("img").boundingBox())?.width).toBeGreaterThan(180);
+  const ticketWidth = async () => (await page.frameLocator("iframe").locator("img").boundingBox())?.width;
+  const usualWidth = await ticketWidth();
+  expect(usualWidth).toBeGreaterThan(180);
+  await page.evaluateHandle(doubleText);
+  await expect.poll(ticketWidth).toBeLessThan(usualWidth);
+  expect(await ticketWidth()).toBeGreaterThan(160);
 });

@@ -70,7 +70,7 @@ async function takeOtherSizes(page: Page, picture: (variant: string) => Promise<
 }
 
 /** Does what a phone's text size setting does, with the limits that the app sets there. */
-function doubleText(): () => void {
+export function doubleText(): () => void {
   const mostScaling: Record<string, number> = { "54px": 1.3, "36px": 1.4, "28px": 1.5 };
   const unscaled = '[data-testid^="tab-"], [data-testid="changes-badge"], [aria-hidden="true"] *, .glyph';
   const texts = [...document.querySelectorAll<HTMLElement>("body *")]
