@@ -11,6 +11,8 @@ import type { Flag, TourEvent } from "../schemas/event";
 import { shiftDate } from "../time/dates";
 
 const DAYS_AHEAD = 14;
+/** Across the date line, and with one of them listed under the night before, the same moment has dates this far apart. */
+const MOST_DAYS_APART = 3;
 
 /** Something about an event that a planner has yet to settle. */
 export type Gap =
@@ -37,20 +39,26 @@ function ticketGap({ byEvent }: Shelf, flight: TourEvent, travellerIds: string[]
   return userIds.length > 0 && !hasPartyFile ? { kind: "tickets", userIds, unnamedFiles } : null;
 }
 
-/**
- * The events that are neither over nor cancelled and have a gap, in order, each with its gravest gap first.
- * `coming` spans two weeks from today or, before the tour and in a break, from its next event.
- */
-export function toDoOf(
-  shelf: Shelf,
-  today: string,
-  now: number,
-): { coming: ToDo[]; later: ToDo[]; lastDate: string } {
-  const { itinerary } = shelf;
-  const { events, farReaching, legs, members } = itinerary;
+/** Those of these events that have a gap, in order. */
+function withGaps(shelf: Shelf, some: TourEvent[]): ToDo[] {
+  const { listed, farReaching, members } = shelf.itinerary;
+  const dates = [...new Set(some.map(({ date }) => date))].sort();
+  const [first, last] = [dates[0], dates.at(-1)];
+  if (!first || !last) return [];
+  const [from, to] = [shiftDate(first, -MOST_DAYS_APART), shiftDate(last, MOST_DAYS_APART)];
+  const events = [
+    ...farReaching.filter(
+      ({ date, endLocal, flightStatus }) => date < from && (flightStatus || (endLocal ?? "") >= from),
+    ),
+    ...[...listed.keys()]
+      .filter((date) => from <= date && date <= to)
+      .flatMap((date) => listed.get(date) ?? []),
+  ];
+  const overlaps = new Map(
+    overlapsOf({ events, members }).map((transfer) => [transfer.to.event.id, transfer]),
+  );
   const isNobodys = whichAreNobodys(members);
   const travellers = travellersAmong(members);
-  const overlaps = new Map(overlapsOf(itinerary).map((transfer) => [transfer.to.event.id, transfer]));
 
   function gapsOf(event: TourEvent): Gap[] {
     const transfer = overlaps.get(event.id);
@@ -64,27 +72,38 @@ export function toDoOf(
     return gaps.filter((gap) => gap !== null);
   }
 
-  // No zone is two days from another, so events further off need no look at the clock.
-  const [surelyOver, surelyAhead] = [shiftDate(today, -3), shiftDate(today, 2)];
-  const mayLast = new Set(farReaching);
-  function isAhead(event: TourEvent): boolean {
-    if (event.date > surelyAhead) return true;
-    return (event.date >= surelyOver || mayLast.has(event)) && !isOver(event, legs, now);
-  }
+  return some
+    .map((event) => ({ event, gaps: gapsOf(event) }))
+    .filter(({ gaps }) => gaps.length > 0)
+    .sort((a, b) => compareEvents(a.event, b.event));
+}
 
-  const all: ToDo[] = [];
-  let nextDate: string | undefined;
-  for (const event of events) {
-    if (isCancelled(event) || !isAhead(event)) continue;
-    if (event.date >= today && (!nextDate || event.date < nextDate)) nextDate = event.date;
-    const gaps = gapsOf(event);
-    if (gaps.length > 0) all.push({ event, gaps });
-  }
-  all.sort((a, b) => compareEvents(a.event, b.event));
+/**
+ * The events that are neither over nor cancelled and have a gap, in order, each with its gravest gap first.
+ * `coming` spans two weeks from today or, before the tour and in a break, from its next event.
+ * `later` is the rest of the tour, and is worked out only if it is read.
+ */
+export function toDoOf(
+  shelf: Shelf,
+  today: string,
+  now: number,
+): { coming: ToDo[]; readonly later: ToDo[]; lastDate: string } {
+  const { listed, farReaching, legs } = shelf.itinerary;
+  const [surelyOver, surelyAhead] = [shiftDate(today, -MOST_DAYS_APART), shiftDate(today, MOST_DAYS_APART)];
+  const isAhead = (event: TourEvent) =>
+    !isCancelled(event) && (event.date > surelyAhead || !isOver(event, legs, now));
+  const aheadOn = (date: string) => listed.get(date)?.filter(isAhead) ?? [];
+
+  const dates = [...listed.keys()].filter((date) => date >= surelyOver).sort();
+  const nextDate = dates.find((date) => date >= today && aheadOn(date).length > 0);
   const lastDate = shiftDate(nextDate ?? today, DAYS_AHEAD - 1);
+  const stillGoing = farReaching.filter((event) => event.date < surelyOver && isAhead(event));
+  let later: ToDo[] | undefined;
   return {
-    coming: all.filter(({ event }) => event.date <= lastDate),
-    later: all.filter(({ event }) => event.date > lastDate),
+    coming: withGaps(shelf, [...stillGoing, ...dates.filter((date) => date <= lastDate).flatMap(aheadOn)]),
+    get later() {
+      return (later ??= withGaps(shelf, dates.filter((date) => date > lastDate).flatMap(aheadOn)));
+    },
     lastDate,
   };
 }

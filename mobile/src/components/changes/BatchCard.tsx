@@ -21,7 +21,7 @@ import type { IconName } from "../ui/Icon";
 import { Column, Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
-const MOST_OF_MINE = 8;
+export const MOST_OF_MINE = 8;
 /** Shown when none is mine, to say what the save was about. */
 const EXAMPLES = 2;
 

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { MOST_OF_MINE } from "./BatchCard";
 import { ChangeCard } from "./ChangeCard";
 import { OlderChanges } from "./OlderChanges";
 import { type FeedRow, useFeed } from "../../hooks/changes/useFeed";
@@ -15,6 +16,17 @@ import { Text } from "../ui/Text";
 
 /** About what a phone shows without scrolling. */
 const CARDS_A_SCREEN = 4;
+/** In a save of many events, this many lines are about as tall as a card. */
+const LINES_A_CARD = 4;
+
+function countInView(rows: FeedRow[]): number {
+  let filled = 0;
+  const last = rows.findIndex(({ myEventCount }) => {
+    filled += 1 + (myEventCount > 1 ? Math.min(myEventCount, MOST_OF_MINE) / LINES_A_CARD : 0);
+    return filled >= CARDS_A_SCREEN;
+  });
+  return last < 0 ? CARDS_A_SCREEN : last + 1;
+}
 
 function Rule({ label, isNew }: { label: string; isNew?: boolean }): ReactElement {
   const line = <View style={[styles.line, isNew && styles.newLine]} />;
@@ -57,7 +69,7 @@ export function Feed({ copy }: { copy: TourCopy }): ReactElement {
       <FlatList
         key={scope}
         data={rows}
-        initialNumToRender={CARDS_A_SCREEN}
+        initialNumToRender={countInView(rows)}
         maxToRenderPerBatch={CARDS_A_SCREEN}
         keyExtractor={({ item }) => item.head.id}
         contentContainerStyle={[styles.list, { paddingBottom }]}

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { HtmlFrame } from "../../device/HtmlFrame";
-import { colors, radii } from "../../theme";
+import { colors, radii, sizes } from "../../theme";
 import { type Printable, wholePage } from "../../types/printable";
 
 const PIXELS_A_POINT = 4 / 3;
@@ -14,9 +14,11 @@ type Props = { printable: Printable };
 /** The pages as they will be printed, scaled down to the screen's width. */
 export function SheetPreview({ printable }: Props): ReactElement {
   const { t } = useTranslation();
-  const [shownWidth, setShownWidth] = useState(0);
+  // The page starts to load with the screen, and again only if that is laid out narrower.
+  const usualWidth = Math.min(useWindowDimensions().width, sizes.column) - 2 * sizes.margin;
+  const [shownWidth, setShownWidth] = useState(usualWidth);
   const { width, height, margin } = printable;
-  const scale = shownWidth / (width * PIXELS_A_POINT);
+  const scale = Math.round(shownWidth) / (width * PIXELS_A_POINT);
   // With `zoom`, WebKit would keep small text at its least readable size, and so break the lines elsewhere.
   const head = `<meta name="viewport" content="width=device-width, initial-scale=1"><style>
     html { scrollbar-width: none; background: white }

@@ -1,5 +1,5 @@
 import { concernsMe } from "@lobbycall/domain/changes/concern";
-import { type FeedItem, groupIntoFeed, isUnseen, sightingOf } from "@lobbycall/domain/changes/feed";
+import { byEvent, type FeedItem, groupIntoFeed, isUnseen, sightingOf } from "@lobbycall/domain/changes/feed";
 import { itineraryOf } from "@lobbycall/domain/day/itinerary";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useEffect, useMemo, useState } from "react";
@@ -9,7 +9,7 @@ import { useFeedReader } from "./useFeedReader";
 import { useMarkSeen } from "./useMarkSeen";
 
 const SECTIONS = ["newForMe", "newForOthers", "seen"] as const;
-export type FeedRow = { item: FeedItem; isMine: boolean; section: (typeof SECTIONS)[number] };
+export type FeedRow = { item: FeedItem; myEventCount: number; section: (typeof SECTIONS)[number] };
 
 /** A tour's feed. What it shows counts as seen, while what was new on opening keeps its place at the top. */
 export function useFeed(copy: TourCopy) {
@@ -30,7 +30,7 @@ export function useFeed(copy: TourCopy) {
     const section = item.unseen ? "newForOthers" : "seen";
     return {
       item,
-      isMine: own.length > 0,
+      myEventCount: byEvent({ ...item, entries: own }).length,
       section: own.some((entry) => isUnseen(entry, onOpening.reader)) ? "newForMe" : section,
     };
   });
@@ -58,7 +58,7 @@ export function useFeed(copy: TourCopy) {
   const newShown = shown.filter((entry) => isUnseen(entry, onOpening.reader)).length;
   return {
     rows: SECTIONS.flatMap((section) =>
-      rows.filter((row) => row.section === section && (row.isMine || scope === "everyone")),
+      rows.filter((row) => row.section === section && (row.myEventCount > 0 || scope === "everyone")),
     ),
     newCount: scope === "mine" ? newShown : Math.max(newShown, onOpening.unseen),
     hasOthers:
