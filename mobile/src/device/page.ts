@@ -8,3 +8,6 @@ export function setPageLanguage(_locale: string): void {}
 
 /** A phone has the whole font in the app. */
 export async function rememberFontSlices(): Promise<void> {}
+
+/** Whether every part of the app opens with no signal. */
+export const isWholeAppOnDevice = (): boolean => true;

@@ -16,3 +16,6 @@ export async function rememberFontSlices(): Promise<void> {
   const all = [...document.fonts];
   localStorage.setItem("lobbycall.fontSlices", needed.map((slice) => all.indexOf(slice)).join());
 }
+
+/** A plain-http page has no service worker. */
+export const isWholeAppOnDevice = (): boolean => Boolean(navigator.serviceWorker?.controller);

@@ -14,6 +14,7 @@ import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
 import { HtmlFrame } from "../../device/HtmlFrame";
+import { isWholeAppOnDevice } from "../../device/page";
 import { sha256 } from "../../device/sha256";
 import { type FilesState, needsSaving, statusOf } from "../../store/files/filesState";
 import { keepPagePictures } from "../../store/files/pagePictures";
@@ -47,12 +48,12 @@ export function RunningFilesProvider({ savedFiles: running, children }: RunningP
   const savedFiles = useMemo(() => ({ ...running, readPdf }), [running, readPdf]);
   const unseen = useStore(frame);
 
-  // A plain-http page has no service worker, and could not fetch the viewer once the signal is gone.
   const hasFiles = useStore(savedFiles, ({ files }) => Object.keys(files).length > 0);
   const needsViewer = useDeferredValue(hasFiles, false);
   useEffect(() => {
     if (!needsViewer) return;
-    void loadViewerPage();
+    // Its megabytes would hold up the first taps, so it is read ahead only where losing the signal would lose it.
+    if (!isWholeAppOnDevice()) void loadViewerPage();
     return keepPagePictures(app, savedFiles, readPdf);
   }, [needsViewer, app, savedFiles, readPdf]);
 
