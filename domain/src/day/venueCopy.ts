@@ -4,7 +4,7 @@ import { pick } from "../edits/merge";
 import { UNITS_BESIDE_TIMES } from "../edits/units";
 import { EMPTY_DETAILS, EVENT_FIELDS } from "../events/fields";
 import { flightOf } from "../flights/hop";
-import { type End, ENDS, placeOf } from "../handoff/place";
+import { type End, placeOf } from "../handoff/place";
 import { isFlight } from "../journey/delays";
 import { readPhone } from "../phones/phone";
 import { wordsOf } from "../places/searchKey";
@@ -16,8 +16,8 @@ const CHECKED_UNITS = UNITS_BESIDE_TIMES.filter(
   ([first]) => EVENT_FIELDS[first].isFreeText && EVENT_FIELDS[first].urgent !== "place",
 );
 
-const HOTEL_WORD = /h[oô]tel|호텔|ホテル/i;
-const FILLER_WORDS = wordsOf("the hotel 호텔");
+const FILLER_WORDS = wordsOf("the and hotel check in band crew 호텔 숙소 체크인 밴드 크루");
+const SHORTEST_TELLING_WORD = 3;
 const LIKE_FLIGHT_NUMBER = /\b[A-Z\d]{2,3}[ -]?\d{1,4}\b/gi;
 
 /** A number's end is the same with its country's code and without. */
@@ -36,8 +36,9 @@ function hasPhrase(words: string[], phrase: string[]): boolean {
 }
 
 /**
- * Returns what the venue of these shows is told of an event: nothing of a stay or a flight, and of the others no text
- * that names a hotel, a flight, a crew phone or where a ride goes.
+ * Returns what the venue of these shows is told of an event. Of a stay or a flight it is told nothing, and of a ride or
+ * an event elsewhere nothing that was typed, since any word may be a hotel's nickname. What happens at the venue keeps
+ * its texts, unless they name a hotel, a flight or a crew phone.
  */
 export function createVenueFilter({ events, legs, members }: Itinerary) {
   const stays = events.filter(isStay);
@@ -50,7 +51,10 @@ export function createVenueFilter({ events, legs, members }: Itinerary) {
     return telling.length > 0 ? telling : words;
   }
 
-  const hotels = stays.map((stay) => phraseOf(stay.locationName ?? stay.title));
+  const hotels = stays.map(({ legId, locationName, title }) => ({
+    legId,
+    phrase: phraseOf(locationName ?? title),
+  }));
   const flights = new Set(events.flatMap((event) => flightOf(event)?.flightNumber ?? []));
   const phones = [
     ...members.map(({ role, phone }) => (role === "promoter" ? null : phone)),
@@ -59,10 +63,14 @@ export function createVenueFilter({ events, legs, members }: Itinerary) {
 
   return (event: TourEvent, shows: TourEvent[]): TourEvent | null => {
     if (isStay(event) || isFlight(event)) return null;
-    const ownPlaces = ENDS.filter((end) => !isAtVenue(event, end, shows))
-      .flatMap((end) => placeOf(event, end).name ?? [])
-      .filter((name) => isJourney(event.type) || HOTEL_WORD.test(name));
-    const phrases = [...hotels, ...ownPlaces.map(phraseOf)];
+    const isThere = event.type === "show" || (!isJourney(event.type) && isAtVenue(event, "start", shows));
+    const venueWords = shows.flatMap(({ locationName }) => wordsOf(locationName ?? ""));
+    // In its own city, "Hyatt" is enough to give away the Grand Hyatt.
+    const hotelWords = hotels
+      .flatMap(({ legId, phrase }) => (legId === event.legId ? phrase : []))
+      .filter((word) => word.length >= SHORTEST_TELLING_WORD)
+      .filter((word) => !commonWords.has(word) && !venueWords.includes(word));
+    const phrases = [...hotels.map(({ phrase }) => phrase), ...hotelWords.map((word) => [word])];
 
     function tellsTooMuch(text: unknown): boolean {
       if (typeof text !== "string") return false;
@@ -73,7 +81,9 @@ export function createVenueFilter({ events, legs, members }: Itinerary) {
         (text.match(LIKE_FLIGHT_NUMBER) ?? []).some((number) => flights.has(readFlightNumber(number) ?? ""))
       );
     }
-    const hidden = CHECKED_UNITS.filter((unit) => unit.some((field) => tellsTooMuch(event[field])));
+    const hidden = CHECKED_UNITS.filter(
+      (unit) => !isThere || unit.some((field) => tellsTooMuch(event[field])),
+    );
     return { ...event, ...pick({ ...event, ...EMPTY_DETAILS, title: "" }, hidden.flat()), notes: null };
   };
 }

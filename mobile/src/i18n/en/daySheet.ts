@@ -2,7 +2,8 @@ export const daySheet = {
   title: "Day sheet",
   preview: "Preview of the day sheet",
   forVenue: "For the venue",
-  forVenueText: "Without hotels, flights, notes or crew phones",
+  forVenueText:
+    "Without hotels, flights, notes or crew phones. What is not at the venue shows only its type and time.",
   tooLong: "Up to {{days}} days print at once, so the last day was moved. Print the rest afterwards.",
   print: "Print",
   printOrSave: "Print or save as PDF",

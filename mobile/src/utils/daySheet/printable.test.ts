@@ -89,6 +89,7 @@ test("the venue's sheet gives away no hotel, flight, note or crew phone, whereve
 });
 
 const ride = (title, fields) => pickup(title, "5 23:00 Seoul", null, fields);
+const atVenue = (title) => call(title, "5 22:00 Seoul", null, hall);
 
 test.each([
   [
@@ -96,8 +97,16 @@ test.each([
     /0101/,
     show("Late show", "5 22:00 Seoul", null, { ...hall, contactPhone: "+821055550101" }),
   ],
-  ["a crew phone in a title", /0101/, ride("Runner, ring 010-5555-0101")],
-  ["a hotel's name without the word hotel", /Maru/, ride("Back to the Maru")],
+  ["a crew phone in a title", /0101/, atVenue("Runner, ring 010-5555-0101")],
+  ["a hotel's name without the word hotel", /Maru/, atVenue("Back to the Maru")],
+  ["a hotel's nickname in a ride's title", /Palace/, ride("Van to the Palace", hall)],
+  ["the same in a call that has no place", /Palace/, call("Palace lobby", "5 13:00 Seoul")],
+  [
+    "part of a hotel's name, also at the venue",
+    /Hyatt/,
+    atVenue("Bags to Hyatt"),
+    stay("Check-in", "5 15:00 Seoul", null, { locationName: "Grand Hyatt" }),
+  ],
   ["a hotel as the carrier", /Maru/, ride("Van", { carrier: "Hotel Maru shuttle" })],
   [
     "a hotel as the contact",
@@ -118,7 +127,7 @@ test.each([
   [
     "a flight's number in a title",
     /KE/,
-    ride("Van for KE 17"),
+    atVenue("Bags for KE 17"),
     flight("Out", "6 09:00 Seoul", null, { flightNumber: "KE017" }),
   ],
 ])("the venue's sheet leaves out %s", (_, secret, ...events) => {
@@ -126,20 +135,17 @@ test.each([
   expect(printed({ isForVenue: true }, events)).not.toMatch(secret);
 });
 
-test("the venue's sheet keeps a title that names the venue, or only shares a word with a hotel", () => {
-  const titles = [
-    "Van to Olympic Hall",
-    "Crew dinner",
-    "Marujo interview",
-    "Meet in the green room",
-    "Seoul press",
-  ];
+test("the venue's sheet keeps the titles of what happens there, and gives other events only a type and a time", () => {
+  const titles = ["Crew dinner", "Marujo interview", "Meet in the hall", "Seoul press", "Line check"];
   const events = [
-    ride(titles[0], { ...hotel, destinationName: hall.locationName }),
-    ...titles.slice(1).map((title) => call(title, "5 16:00 Seoul", null, { locationName: "Green room" })),
-    stay("Check-in", "7 15:00 Seoul", null, { locationName: "Hotel Seoul" }),
+    ...titles.map(atVenue),
+    ...["Hotel Seoul", "City Hall Inn", null].map((locationName) =>
+      stay("Check-in", "7 15:00 Seoul", null, { locationName }),
+    ),
+    ride("Secret", { ...hall, carrier: "Secret", contactName: "Secret", destinationName: "Secret" }),
   ];
-  expect(timesIn(printed({ isForVenue: true }, events), titles)).toEqual([1, 1, 1, 1, 1]);
+  const sheet = printed({ isForVenue: true }, events);
+  expect(timesIn(sheet, [...titles, "23:00", "Secret"])).toEqual([1, 1, 1, 1, 1, 1, 0]);
 });
 
 test("each day of a run has its page, and a day off still names the hotels", () => {
