@@ -2,15 +2,16 @@ import { pinText } from "@lobbycall/domain/editor/pastedPin";
 import { addressLine } from "@lobbycall/domain/handoff/place";
 import { backOn } from "@lobbycall/domain/offers/backOn";
 import { extraNights } from "@lobbycall/domain/offers/extraNights";
-import { eventsWithLeg } from "@lobbycall/domain/offers/legEvents";
+import { eventsInLegZone, eventsWithLeg } from "@lobbycall/domain/offers/legEvents";
 import { remediesOf } from "@lobbycall/domain/offers/missedJourneys";
 import { type PlaceFix, placeFixes } from "@lobbycall/domain/offers/placeFixes";
 import type { PlannedSave, Proposal } from "@lobbycall/domain/offers/plannedSave";
 import { restOfDay } from "@lobbycall/domain/offers/restOfDay";
+import type { EventFields } from "@lobbycall/domain/schemas/event";
 import { dateOf } from "@lobbycall/domain/time/dates";
-import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
+import { endsOnDateAlone, endZone } from "@lobbycall/domain/time/eventTimes";
 
-import { dayAndTime, joined, momentText, type Wording } from "./eventText";
+import { dayAndTime, joined, momentText, type Wording, zoneAt } from "./eventText";
 import { fieldLabel } from "./fieldText";
 import { moveText } from "./moveText";
 
@@ -91,6 +92,26 @@ function offerLegEvents(save: PlannedSave, wording: Wording): Offer[] {
   return [{ question, text: t("offers.legText"), rows: movingRows(move.proposals, wording) }];
 }
 
+function offerLegZone(save: PlannedSave, wording: Wording): Offer[] {
+  const { t, format } = wording;
+  const zonesOf = (event: EventFields) =>
+    [...new Set([event.timezone, endZone(event)])]
+      .map((zone) => zoneAt(event.startLocal ?? `${event.date}T12:00`, zone))
+      .join("–");
+  const rows = eventsInLegZone(save).map((proposal) => {
+    const { event, set } = proposal;
+    const note = event.startLocal ? momentText(format, event.startLocal, "") : format.day(event.date);
+    return {
+      ...proposal,
+      title: event.title,
+      before: zonesOf(event),
+      after: zonesOf({ ...event, ...set }),
+      note,
+    };
+  });
+  return [{ question: t("offers.legZone"), text: t("offers.legZoneText"), rows }];
+}
+
 function offerMissedJourneys(save: PlannedSave, wording: Wording): Offer[] {
   return [{ question: wording.t("offers.missed"), rows: movingRows(remediesOf(save), wording) }];
 }
@@ -122,6 +143,7 @@ const OFFERS = [
   offerRestOfDay,
   offerExtraNights,
   offerLegEvents,
+  offerLegZone,
   offerMissedJourneys,
   offerPlaceFixes,
 ];

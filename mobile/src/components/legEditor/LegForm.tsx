@@ -68,7 +68,7 @@ export function LegForm({ initial, today, hasEvents, children, ...frame }: Props
           label={t("fields.timezone")}
           zone={timezone}
           local={`${startDate}T12:00`}
-          hint={hasEvents && timezone !== initial.timezone ? t("editor.leg.eventsKeepZone") : null}
+          hint={hasEvents && timezone !== initial.timezone ? t("editor.leg.eventsMayFollow") : null}
           onPick={pickZone}
         />
       </Group>

@@ -90,7 +90,7 @@ export const editor = {
     followsCity: "Follows from the city",
     searchCountry: "Search by name or code",
     noCountry: "No country matches that.",
-    eventsKeepZone: "Events already in this leg keep their own time zones.",
+    eventsMayFollow: "When you save, choose which events take this zone too.",
     events_one: "{{count}} event",
     events_other: "{{count}} events",
     noEvents: "no events yet",

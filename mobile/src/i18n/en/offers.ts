@@ -8,6 +8,8 @@ export const offers = {
   legLater: "Move this leg’s events by {{length}} too?",
   legSooner: "Move this leg’s events {{length}} earlier too?",
   legText: "They keep their times. Flights and rooms still have to be rebooked.",
+  legZone: "Give its events the new time zone too?",
+  legZoneText: "Their times on the clock stay the same. Flights keep their airports’ zones.",
   missed: "Move a journey, so that everyone makes it?",
   leavesFirst: "“{{journey}}” leaves at {{start}}, before “{{previous}}” arrives at {{arrival}}.",
   leavesBeforeStart: "“{{journey}}” leaves at {{start}}, before “{{previous}}” at {{arrival}}.",

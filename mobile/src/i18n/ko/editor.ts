@@ -92,7 +92,7 @@ export const editor: Korean<typeof english> = {
     followsCity: "도시를 넣으면 채워져요",
     searchCountry: "이름이나 코드로 검색",
     noCountry: "맞는 국가가 없어요.",
-    eventsKeepZone: "이미 넣은 일정의 시간대는 바뀌지 않아요.",
+    eventsMayFollow: "저장할 때 시간대를 같이 바꿀 일정을 고를 수 있어요.",
     events_other: "일정 {{count}}개",
     noEvents: "아직 일정 없음",
     add: {

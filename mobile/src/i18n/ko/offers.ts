@@ -10,6 +10,8 @@ export const offers: Korean<typeof english> = {
   legLater: "이 도시의 일정도 {{length}} 늦출까요?",
   legSooner: "이 도시의 일정도 {{length}} 앞당길까요?",
   legText: "시간은 그대로예요. 항공편과 숙소 예약은 따로 바꿔 주세요.",
+  legZone: "이 도시의 일정도 시간대를 바꿀까요?",
+  legZoneText: "입력한 시각은 그대로예요. 항공편은 공항의 시간대를 유지해요.",
   missed: "놓치지 않게 이동 시간을 옮길까요?",
   leavesFirst: "‘{{journey}}’ 출발({{start}})이 ‘{{previous}}’ 도착({{arrival}})보다 빨라요.",
   leavesBeforeStart: "‘{{journey}}’ 출발({{start}})이 ‘{{previous}}’ 출발({{arrival}})보다 빨라요.",
