@@ -1,32 +1,20 @@
 import { withOwnIds } from "./concern";
 import { isRemoval } from "./feed";
-import { byPresentEvent } from "./net";
 import type { Scope } from "../day/day";
 import type { Itinerary } from "../day/itinerary";
 import { compareEvents, compareText } from "../day/order";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
-import type { FormerDay } from "../schemas/import";
 import { dateOf } from "../time/dates";
 
-type Moving = Pick<
-  ChangeEntry,
-  "eventId" | "restoredFrom" | "field" | "oldValue" | "newValue" | "alsoReplaced"
->;
+type Moving = Pick<ChangeEntry, "field" | "oldValue" | "newValue" | "alsoReplaced">;
 
 /** The day from which an entry moved its event, if it did. */
-function dayBefore({ field, oldValue, newValue, alsoReplaced }: Moving): string | null {
+export function dayBefore({ field, oldValue, newValue, alsoReplaced }: Moving): string | null {
   if (field !== "startLocal") return field === "date" ? oldValue : null;
   // An entry of release 1.0 has only the two starts, and a night bus is not listed under the day of its start.
   const isOtherDay = oldValue && newValue && dateOf(oldValue) !== dateOf(newValue);
   return alsoReplaced?.date ?? (isOtherDay ? dateOf(oldValue) : null);
-}
-
-/** The days that events were moved from, also before they were deleted and restored. */
-export function formerDaysIn(newestFirst: Moving[]): FormerDay[] {
-  return [...byPresentEvent(newestFirst)].flatMap(([eventId, entries]) =>
-    [...new Set(entries.map(dayBefore))].flatMap((date) => (date ? { eventId, date } : [])),
-  );
 }
 
 /** The events that were on a day and are now on another, in order. */

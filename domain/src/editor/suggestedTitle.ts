@@ -1,9 +1,10 @@
+import { isSamePlace } from "./samePlace";
 import { airportCodeIn } from "../places/airportCode";
 import { type EventFields, type EventType, isJourney } from "../schemas/event";
 import { cleanLine } from "../schemas/fields";
 import type { Locale } from "../schemas/user";
 
-type Titled = Pick<EventFields, "type" | "destinationName" | "flightNumber">;
+type Titled = Pick<EventFields, "type" | "locationName" | "destinationName" | "flightNumber">;
 type Words = Record<EventType, string> & { to: (what: string, place: string) => string };
 
 /** Saved titles are recognised by these words, so one that is reworded here stops following its event. */
@@ -40,6 +41,20 @@ function suggestedTitle(event: Titled, words: Words): string {
   return namesPlace ? words.to(what, place) : what;
 }
 
+/** A file's reader calls a show or a stay after its place, and a flight "BA983 Berlin → London". */
+function followingReadTitle(before: EventFields, after: Titled, locale: Locale): string | null {
+  const { title, flightNumber } = before;
+  const suggest = () => suggestedTitle(after, WORDS[/[가-힣]/.test(title) ? "ko" : locale]);
+  if (title === before.locationName) return cleanLine(after.locationName ?? "") || suggest();
+  const namesFlight = title === flightNumber || (title.startsWith(`${flightNumber} `) && title.includes("→"));
+  if (!namesFlight) return null;
+  const isSameFlight =
+    flightNumber === after.flightNumber &&
+    isSamePlace(before.locationName, after.locationName) &&
+    isSamePlace(before.destinationName, after.destinationName);
+  return isSameFlight ? title : suggest();
+}
+
 /**
  * The title that `after` suggests, or null if `before` has one that a person wrote. It stays in the language that
  * it was suggested in, so that a colleague who edits the notes in Korean does not rename the event.
@@ -48,5 +63,5 @@ export function followingTitle(before: EventFields, after: Titled, locale: Local
   const words = [WORDS[locale], ...Object.values(WORDS)].find(
     (language) => before.title === "" || before.title === suggestedTitle(before, language),
   );
-  return words ? suggestedTitle(after, words) : null;
+  return words ? suggestedTitle(after, words) : followingReadTitle(before, after, locale);
 }

@@ -1,6 +1,9 @@
 import type { Comparison, LegVerdict, Verdict } from "./compare";
+import { endsWithOldAddress } from "./merging";
 import { isWithinLeg } from "../editor/plan";
 import { timeProblem } from "../edits/eventRules";
+import type { EventField } from "../events/fields";
+import { type End, END_FIELDS } from "../handoff/place";
 import type { RefusalCode } from "../refusal";
 import type { Doubt } from "../schemas/doubt";
 import type { DraftLeg } from "../schemas/import";
@@ -11,6 +14,9 @@ type Question =
   | { kind: "leg"; leg: DraftLeg }
   | { kind: "outside"; leg: DraftLeg }
   | { kind: "name"; name: string }
+  | { kind: "revert"; field: EventField }
+  | { kind: "deleted" }
+  | { kind: "oldAddress"; end: End }
   | { kind: "problem"; code: RefusalCode };
 
 /** One question for the reviewer, with all the events that its answer settles. `blocks`: it must be answered. */
@@ -47,7 +53,21 @@ export function checksOf({ verdicts, legs }: Comparison): Check[] {
       if (!known) checks.set(key, { ...question, key, blocks, about: [verdict] });
       else if (known.about.at(-1) !== verdict) known.about.push(verdict);
     }
-    const { row, after, state } = verdict;
+    const { row, before, after, state, reverts, wasDeleted } = verdict;
+    // Only the planner knows whether the file is behind or the plan has changed back. The answer may settle the rest.
+    if (reverts[0]) {
+      const values = reverts.map((field) => [field, before?.[field], after[field]]);
+      ask({ kind: "revert", field: reverts[0] }, values.join(), true);
+      continue;
+    }
+    if (wasDeleted) {
+      ask({ kind: "deleted" }, "", true);
+      continue;
+    }
+    for (const end of before && state === "changed" ? endsWithOldAddress(row, before, after) : []) {
+      const { name, address } = END_FIELDS[end];
+      ask({ kind: "oldAddress", end }, [end, after[name], after[address]].join());
+    }
     const leg = legsById.get(after.legId)?.drafted;
     const asksLeg = leg && (leg.unconfirmed || isUnnamed(leg));
     if (asksLeg) ask({ kind: "leg", leg }, leg.id, isUnnamed(leg));

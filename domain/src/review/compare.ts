@@ -1,8 +1,9 @@
 import { plannedLeg } from "./corrections";
 import { areAdjacent, covering } from "./days";
-import { matchEvents } from "./matching";
+import { formerValuesIn, indexPast, revertsOf, withoutSay } from "./formerValues";
+import { groupedBy } from "./grouped";
+import { continuesStay, matchEvents, placeKey } from "./matching";
 import { attendanceOf, mergeRow } from "./merging";
-import { formerDaysIn } from "../changes/movedAway";
 import { NOBODY_ID } from "../crew/nobody";
 import { compareEvents, compareLegs } from "../day/order";
 import { isWithinLeg, type PlannedLeg } from "../editor/plan";
@@ -11,6 +12,7 @@ import { isSame, pick } from "../edits/merge";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, type EventField } from "../events/fields";
 import { doubtsOf } from "../imports/doubts";
 import type { PartiesOn } from "../parties/handovers";
+import { except } from "../parties/roster";
 import { searchKey } from "../places/searchKey";
 import type { Doubt } from "../schemas/doubt";
 import type { EventFields, TourEvent } from "../schemas/event";
@@ -27,6 +29,10 @@ export type Verdict = {
   before: TourEvent | null;
   after: EventFields;
   changed: EventField[];
+  /** The changes that put back what the event once was, until the reviewer has decided on them. */
+  reverts: EventField[];
+  /** A new event that the tour once had. */
+  wasDeleted: boolean;
   /** Those of the row's doubts that bear on what is saved. */
   doubts: Doubt[];
 };
@@ -71,6 +77,19 @@ function lackingIn(events: TourEvent[], verdicts: Verdict[]): TourEvent[] {
     .sort((a, b) => rank(a) - rank(b) || compareEvents(a, b));
 }
 
+/** For a flight that lists its passengers: those whom the file has instead on another from that airport that day. */
+function findOnOtherFlights(rows: DraftEvent[]): (row: DraftEvent) => string[] {
+  const keyOf = ({ date, locationName }: DraftEvent) => date + placeKey(locationName);
+  const listsPassengers = ({ type, locationName, connectedUserIds, row }: DraftEvent) =>
+    type === "journey_flight" && locationName && connectedUserIds.length && row?.stated.includes("partyIds");
+  const departures = groupedBy(rows.filter(listsPassengers), keyOf);
+  return (row) => {
+    const others = (listsPassengers(row) && departures.get(keyOf(row))) || [];
+    const flying = others.flatMap(({ cancelled, connectedUserIds }) => (cancelled ? [] : connectedUserIds));
+    return row.row?.isExact ? [] : except(flying, [NOBODY_ID, ...row.connectedUserIds]);
+  };
+}
+
 /** Sets a draft beside the tour that it is added to. Without one, all of it is new. */
 export function compare(
   review: Review,
@@ -84,9 +103,16 @@ export function compare(
   }));
   const roster = { members: tour.members, parties: [...tour.parties, ...newParties] };
   const { changes = [], earlierChanges = [] } = tour;
-  // The device's own entries add what was moved since the file was read.
-  const formerDays = [...(review.formerDays ?? []), ...formerDaysIn([...changes, ...earlierChanges])];
-  const matches = matchEvents(review.events, tour.events, formerDays);
+  // The device's own entries add what was changed since the file was read.
+  const past = indexPast([
+    ...(review.formerValues ?? []),
+    ...formerValuesIn([...changes, ...earlierChanges]),
+  ]);
+  const matches = matchEvents(review.events, tour, past);
+  const presentIds = new Set(tour.events.map(({ id }) => id));
+  const wasDeleted = ({ date, title, eventId }: DraftEvent) =>
+    eventId !== null &&
+    past.idsOnceOn(date).some((id) => !presentIds.has(id) && past.once(id, "title", title));
   const legs = new Map<string, LegVerdict>(
     tour.legs.map((leg) => [leg.id, { before: leg, after: leg, drafted: null }]),
   );
@@ -112,23 +138,31 @@ export function compare(
     return known?.id ?? row.legId;
   }
 
-  const verdicts = [...review.events].sort(compareEvents).map((row): Verdict => {
+  const rows = [...review.events].sort(compareEvents);
+  const onOtherFlights = findOnOtherFlights(rows);
+  const verdicts = rows.map((row): Verdict => {
     const before = matches.get(row.id) ?? null;
-    const legId = legIdOf(row, before);
-    const thatDay = { ...roster, travelling: partiesOn(row.date) };
+    const declined = [...(row.declined ?? [])];
+    if (before && continuesStay(row, before, rows[0]?.date)) declined.push("date");
+    const said = before ? withoutSay(row, before, declined) : row;
+    const legId = legIdOf(said, before);
+    const thatDay = { ...roster, travelling: partiesOn(said.date) };
     const after = before
-      ? mergeRow(row, before, legId, thatDay)
+      ? mergeRow(said, before, legId, thatDay)
       : { ...pick(row, EVENT_FIELD_NAMES), ...attendanceOf(row, EMPTY_DETAILS, thatDay), legId };
     // The flight of someone who has yet to join must not become everyone's next journey.
     if (!before && row.row?.unknownNames.length && after.connectedUserIds.length === 0)
       after.connectedUserIds = [NOBODY_ID];
+    if (before) after.connectedUserIds = except(after.connectedUserIds, onOtherFlights(said));
     const leg = legs.get(legId);
     const isNewThere = after.date !== before?.date || legId !== before.legId;
     if (leg?.before && isNewThere) leg.after = covering(leg.after, after.date);
-    if (!before) return { state: "new", row, before, after, changed: [], doubts: doubtsOf(row) };
+    const verdict = { row, before, after, wasDeleted: !before && wasDeleted(row) };
+    if (!before) return { ...verdict, state: "new", changed: [], reverts: [], doubts: doubtsOf(row) };
     const changed = EVENT_FIELD_NAMES.filter((field) => !isSame(before[field], after[field]));
     const doubts = doubtsOf(row).filter((doubt) => bearsOn(changed, row, doubt));
-    return { state: changed.length > 0 ? "changed" : "same", row, before, after, changed, doubts };
+    const reverts = revertsOf({ ...said, legId }, before.id, changed, past);
+    return { ...verdict, state: changed.length > 0 ? "changed" : "same", changed, reverts, doubts };
   });
 
   return {

@@ -1,6 +1,7 @@
 import { isSame, pick } from "../edits/merge";
-import { TIME_FIELDS } from "../edits/units";
-import { EVENT_FIELD_NAMES, type EventField } from "../events/fields";
+import { TIME_FIELDS, unitOf } from "../edits/units";
+import { EMPTY_DETAILS, EVENT_FIELD_NAMES, type EventField } from "../events/fields";
+import { type End, END_FIELDS } from "../handoff/place";
 import { withChecks } from "../imports/checkDraft";
 import { doubtsOf, withDoubts } from "../imports/doubts";
 import type { Doubt } from "../schemas/doubt";
@@ -107,6 +108,45 @@ export function withMatch<D extends Draft>(draft: D, id: string, eventId: string
   return { ...draft, events: draft.events.map((event) => (event.id === id ? { ...event, eventId } : event)) };
 }
 
+function withEachJudged<D extends Draft, Judged extends { row: DraftEvent }>(
+  draft: D,
+  verdicts: Judged[],
+  change: (event: DraftEvent, verdict: Judged) => Partial<DraftEvent>,
+): D {
+  const byId = new Map(verdicts.map((verdict) => [verdict.row.id, verdict]));
+  const events = draft.events.map((event) => {
+    const verdict = byId.get(event.id);
+    return verdict ? { ...event, ...change(event, verdict) } : event;
+  });
+  return { ...draft, events };
+}
+
+/** Says whether these rows may put back what their events once were. */
+export function withReverts<D extends Draft>(
+  draft: D,
+  verdicts: { row: DraftEvent; reverts: EventField[] }[],
+  areWanted: boolean,
+): D {
+  const list = areWanted ? "accepted" : "declined";
+  return withEachJudged(draft, verdicts, (event, { reverts }) => ({
+    [list]: [...(event[list] ?? []), ...reverts],
+  }));
+}
+
+/** Says whether the address and pin of a renamed place still hold. */
+export function withOldAddress<D extends Draft>(
+  draft: D,
+  verdicts: { row: DraftEvent; after: EventFields }[],
+  end: End,
+  holds: boolean,
+): D {
+  const unit = unitOf(END_FIELDS[end].address);
+  return withEachJudged(draft, verdicts, ({ corrected = [] }, { after }) => ({
+    ...pick(holds ? after : EMPTY_DETAILS, unit),
+    corrected: [...corrected, ...unit],
+  }));
+}
+
 /** Says whom a name in the file means: a party, or (with null) no one in particular. */
 export function withNameMeaning<D extends Draft>(draft: D, name: string, partyId: string | null): D {
   const events = draft.events.map((event): DraftEvent => {
@@ -120,8 +160,9 @@ export function withNameMeaning<D extends Draft>(draft: D, name: string, partyId
 }
 
 /** A leg takes its events along. */
-export function withoutItem<D extends Draft>(draft: D, id: string): D {
-  const legs = draft.legs.filter((leg) => leg.id !== id);
-  const events = draft.events.filter((event) => event.id !== id && event.legId !== id);
+export function withoutItem<D extends Draft>(draft: D, ...ids: string[]): D {
+  const gone = new Set(ids);
+  const legs = draft.legs.filter((leg) => !gone.has(leg.id));
+  const events = draft.events.filter((event) => !gone.has(event.id) && !gone.has(event.legId));
   return withChecks({ ...draft, legs, events }, draft);
 }

@@ -1,11 +1,14 @@
+import type { Past } from "./formerValues";
 import { groupedBy } from "./grouped";
 import { startDateOf } from "../editor/retime";
+import { isSame } from "../edits/merge";
 import { airportCodeIn } from "../places/airportCode";
 import { searchKey } from "../places/searchKey";
 import type { EventFields, TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
-import type { DraftEvent, FormerDay } from "../schemas/import";
-import { DAY } from "../time/dates";
+import type { DraftEvent } from "../schemas/import";
+import type { TourCopy } from "../schemas/tourRead";
+import { dateOf, DAY } from "../time/dates";
 
 /** What tells one event from another, in a form that ignores spelling. */
 type Marks<E extends EventFields> = { of: E; title: string; flight: string | null; from: string; to: string };
@@ -13,7 +16,7 @@ type Pair = { row: Marks<DraftEvent>; event: Marks<TourEvent> };
 
 const SIDE_SHOW = /support|open(?:er|ing act)|오프닝|게스트/i;
 
-const placeKey = (name: string | null) => airportCodeIn(name) ?? searchKey(name ?? "");
+export const placeKey = (name: string | null) => airportCodeIn(name) ?? searchKey(name ?? "");
 
 function marksOf<E extends EventFields>(of: E): Marks<E> {
   const flight = of.flightNumber && (readFlightNumber(of.flightNumber) ?? of.flightNumber);
@@ -50,6 +53,24 @@ function arePlainlyOne(pair: Pair): boolean {
   );
 }
 
+/** Nobody flies one route twice in a day. */
+const isRebooking = (pair: Pair) =>
+  pair.row.of.type === "journey_flight" &&
+  takeOneRoute(pair) &&
+  pair.row.of.connectedUserIds.length > 0 &&
+  isSame(pair.row.of.connectedUserIds, pair.event.of.connectedUserIds);
+
+/** A routing names its hotel on every night, so one that begins in the middle of a stay seems to check in. */
+export function continuesStay(row: DraftEvent, event: EventFields, firstDay?: string): boolean {
+  return (
+    row.date === firstDay &&
+    event.date < firstDay &&
+    [row, event].every(({ type }) => type === "hotel_checkin") &&
+    row.row?.stated.includes("title") === false &&
+    row.endLocal === null
+  );
+}
+
 /** A call that was renamed, or a flight that was rebooked. */
 const mayBeOne = (pair: Pair) =>
   areOfASingleKind(pair) ||
@@ -73,8 +94,8 @@ function likeness(pair: Pair): number {
 /** For each row that is an event of the tour, that event. The surest pairs are taken first, and each only once. */
 export function matchEvents(
   draftEvents: DraftEvent[],
-  tourEvents: TourEvent[],
-  formerDays: FormerDay[],
+  { events: tourEvents, legs }: Pick<TourCopy, "events" | "legs">,
+  past: Past,
 ): Map<string, TourEvent> {
   const matches = new Map<string, TourEvent>();
   if (tourEvents.length === 0) return matches;
@@ -84,19 +105,28 @@ export function matchEvents(
   const openRows = () => rows.filter(({ of }) => !matches.has(of.id));
   const openEvents = () => events.filter(({ of }) => !taken.has(of.id));
 
-  // The crew's own sheet says nothing of the band's lobby call.
+  // The crew's own sheet says nothing of the band's lobby call. An unknown name at the very time may be a party's old one.
   const namedParties = new Set(draftEvents.flatMap(({ partyIds }) => partyIds));
   const isOfOthers = ({ row: { of: row }, event: { of: event } }: Pair) =>
     row.eventId !== event.id &&
-    row.partyIds.length + (row.row?.unknownNames.length ?? 0) > 0 &&
+    (row.partyIds.length > 0 || (!!row.row?.unknownNames.length && row.startLocal !== event.startLocal)) &&
     event.partyIds.length > 0 &&
-    !event.partyIds.some((id) => namedParties.has(id));
+    !event.partyIds.some((id) => namedParties.has(id)) &&
+    !past.once(event.id, "partyIds", JSON.stringify(row.partyIds));
 
-  type KeyOf = (marks: Marks<DraftEvent | TourEvent>) => unknown;
-  function pairUp(keyOf: KeyOf, fits: (pair: Pair) => boolean): void {
+  type Fits = (pair: Pair) => boolean;
+  function pairUp(keyOf: (marks: Marks<DraftEvent | TourEvent>) => unknown, fits: Fits): void {
     const candidates = groupedBy(openEvents(), keyOf);
+    pairAmong((row) => candidates.get(keyOf(row)) ?? [], fits);
+  }
+
+  function pairAmong(candidatesOf: (row: Pair["row"]) => Pair["event"][], fits: Fits): void {
     const pairs = openRows()
-      .flatMap((row) => (candidates.get(keyOf(row)) ?? []).map((event) => ({ row, event })).filter(fits))
+      .flatMap((row) =>
+        candidatesOf(row)
+          .map((event) => ({ row, event }))
+          .filter(fits),
+      )
       .filter((pair) => !isOfOthers(pair))
       .map((pair) => ({ row: pair.row.of, event: pair.event.of, score: likeness(pair) }));
     for (const { row, event } of pairs.sort((a, b) => b.score - a.score)) {
@@ -117,21 +147,32 @@ export function matchEvents(
   );
   pairUp(({ of }) => of.date, arePlainlyOne);
 
-  // An older sheet still has an event on the day that it was moved from.
-  const moves = groupedBy(formerDays, ({ eventId }) => eventId);
-  const wasOnThatDay = ({ row, event }: Pair) =>
-    (moves.get(event.of.id) ?? []).some(({ date }) => date === row.of.date);
-  pairUp(
-    ({ of }) => "source" in of || moves.has(of.id),
-    (pair) => Boolean(pair.row.of.row) && wasOnThatDay(pair) && (arePlainlyOne(pair) || takeOneRoute(pair)),
+  // An older file still has an event on the day that it was moved from, or under its old name.
+  const byId = new Map(events.map((event) => [event.of.id, event]));
+  const hadItsName = ({ row: { of: row }, event: { of: event } }: Pair) =>
+    past.once(event.id, "title", row.title) || past.once(event.id, "flightNumber", row.flightNumber);
+  pairAmong(
+    ({ of }) => past.idsOnceOn(of.date).flatMap((id) => byId.get(id) ?? []),
+    (pair) =>
+      hadItsName(pair) ||
+      arePlainlyOne(pair) ||
+      (takeOneRoute(pair) && pair.row.of.date !== pair.event.of.date),
   );
+  pairUp(({ of }) => of.date, isRebooking);
 
-  // Looser likenesses count only in a sheet that has most of what the tour has of that type, on the days it spans.
-  // A list of interviews renames no dinner, and next week's sheet moves nothing out of this week.
   const dates = draftEvents
     .filter(({ row }) => row)
     .map(({ date }) => date)
     .sort();
+  const lastsUntil = ({ endLocal, legId }: TourEvent, night: string) =>
+    endLocal ? dateOf(endLocal) > night : legs.some(({ id, endDate }) => id === legId && endDate >= night);
+  pairUp(
+    ({ of, from }) => (of.type === "hotel_checkin" ? from : of),
+    ({ row, event }) => continuesStay(row.of, event.of, dates[0]) && lastsUntil(event.of, row.of.date),
+  );
+
+  // Looser likenesses count only in a sheet that has most of what the tour has of that type, on the days it spans.
+  // A list of interviews renames no dinner, and next week's sheet moves nothing out of this week.
   const isSpanned = ({ date }: TourEvent) => date >= (dates[0] ?? date) && date <= (dates.at(-1) ?? "");
   const covered = [...groupedBy(tourEvents.filter(isSpanned), ({ type }) => type)]
     .filter(([, some]) => 2 * some.filter(({ id }) => taken.has(id)).length >= some.length)

@@ -1,12 +1,13 @@
 import { NOBODY_ID } from "../crew/nobody";
 import { endAfter, lengthOf, movedByDays, type Times } from "../editor/retime";
 import { isSamePlace } from "../editor/samePlace";
+import { followingTitle } from "../editor/suggestedTitle";
 import { chosenFlags, followThrough, timeProblem, withAutomaticFlags } from "../edits/eventRules";
 import { isSame, pick } from "../edits/merge";
 import { TIME_FIELDS } from "../edits/units";
 import { EVENT_FIELD_NAMES, type EventField } from "../events/fields";
 import { isCancelled } from "../flights/status";
-import { END_FIELDS } from "../handoff/place";
+import { type End, END_FIELDS, ENDS } from "../handoff/place";
 import { landingAt } from "../moves/move";
 import {
   type Attendance,
@@ -58,12 +59,10 @@ function detailsOf(row: DraftEvent, event: EventFields): Partial<EventFields> {
   const news = (row.row?.stated ?? []).filter(
     (field) => row[field] !== null && !saysTheSame(field, row, event),
   );
-  // An airport brings its address, and a show that is called after its venue takes the new one's name.
+  // An airport brings its address.
   for (const { name, address, localAddress } of Object.values(END_FIELDS))
     if (news.includes(name) && row[address] && row[address] !== event[address])
       news.push(address, ...(row.row?.isExact ? [] : [localAddress]));
-  if (news.includes("locationName") && [row, event].every((own) => own.title === own.locationName))
-    news.push("title");
   return pick(
     row,
     [...news, ...(row.corrected ?? [])].filter((field) => !MERGED_APART.includes(field)),
@@ -81,11 +80,29 @@ function isReadingOf(row: DraftEvent, field: "startLocal" | "endLocal", saved: s
   return isDoubted(row, field, "by_default") && dateOf(written) === dateOf(saved);
 }
 
+/** Such a stay got longer or shorter, where one on quite other nights has moved. */
+const sharesANight = (a: Times, b: Times) =>
+  a.date < dateOf(b.endLocal ?? "") && b.date <= dateOf(a.endLocal ?? "");
+
+/** An export has each zone in a cell of its own, which whoever types another airport leaves as it was. */
+function withAirportZones(row: DraftEvent, event: EventFields): DraftEvent {
+  const zones = row.row?.airportZones;
+  if (!zones || row.corrected?.includes("timezone")) return row;
+  function zoneAt(end: End, written: string, saved: string): string {
+    const { name } = END_FIELDS[end];
+    return (written === saved && row[name] !== event[name] && zones?.[end]) || written;
+  }
+  const timezone = zoneAt("start", row.timezone, event.timezone);
+  const endTimezone = zoneAt("destination", endZone(row), endZone(event));
+  return timezone === row.timezone && endTimezone === endZone(row) ? row : { ...row, timezone, endTimezone };
+}
+
 function timesOf(row: DraftEvent, event: EventFields, takesZones: boolean): Times {
   if (row.corrected?.includes("startLocal")) return pick(row, TIME_FIELDS);
   const keepsDay = row.startLocal !== null && row.startLocal === event.startLocal && !row.row?.isExact;
   const times = movedByDays(pick(event, TIME_FIELDS), keepsDay ? 0 : daysBetween(event.date, row.date));
   const oldStart = times.startLocal;
+  if (event.type === "hotel_checkin" && sharesANight(times, event)) times.endLocal = event.endLocal;
   for (const field of ["startLocal", "endLocal"] as const)
     if (row[field] && !isReadingOf(row, field, times[field])) times[field] = row[field];
   if (takesZones || row.row?.stated.includes("timezone")) times.timezone = row.timezone;
@@ -131,17 +148,32 @@ export function attendanceOf(row: DraftEvent, event: Attendance, roster: DayRost
   return { partyIds, connectedUserIds: regroup(grouped, { coming, going: [] }, roster) };
 }
 
+/** The ends that have become another place, and still have the address or pin of the one before. */
+export function endsWithOldAddress(row: DraftEvent, before: EventFields, after: EventFields): End[] {
+  return ENDS.filter((end) => {
+    const { name, address, localAddress, lat } = END_FIELDS[end];
+    const isSettled = row.corrected?.some((field) => field === address || field === "unconfirmedFields");
+    const isOld = [address, localAddress, lat].some(
+      (field) => after[field] && after[field] === before[field],
+    );
+    return (
+      isOld &&
+      !isSettled &&
+      before[name] &&
+      before[name] !== after[name] &&
+      !isSamePlace(before[name], after[name])
+    );
+  });
+}
+
 /** A new value is as sure as its row. An address is not, once the place's name has changed over it. */
 function flagsOf(row: DraftEvent, before: EventFields, after: EventFields): Flag[] {
   const isChanged = (flag: Flag) => after[flag] !== before[flag];
   const isRows = (flag: Flag) => isChanged(flag) || row.corrected?.includes("unconfirmedFields");
-  const stale = Object.values(END_FIELDS)
-    .filter(({ name, address }) => before[name] && isChanged(name) && after[address] && !isRows(address))
-    .filter(({ name }) => !isSamePlace(before[name], after[name]));
   const flags = [
     ...chosenFlags(before.unconfirmedFields, [before]).filter((flag) => !isRows(flag)),
     ...chosenFlags(row.unconfirmedFields, [row]).filter(isRows),
-    ...stale.map(({ address }) => address),
+    ...endsWithOldAddress(row, before, after).map((end) => END_FIELDS[end].address),
   ];
   return withAutomaticFlags(flags, after);
 }
@@ -161,9 +193,11 @@ export function mergeRow(row: DraftEvent, event: TourEvent, legId: string, roste
     // An export also says so of a flight that only its airline has cancelled.
     ...(row.cancelled && isCancelled(event) && { cancelled: before.cancelled }),
     ...(isRebooked && { cancelled: false }),
-    ...timesOf(row, before, takesZones),
+    ...timesOf(withAirportZones(row, before), before, takesZones),
     ...attendanceOf(row, before, roster),
     legId,
   };
-  return { ...after, unconfirmedFields: flagsOf(row, before, after) };
+  const isTitled = details.title ?? (row.row?.stated.includes("title") && !row.row.isExact);
+  const title = (!isTitled && followingTitle(before, after, "en")) || after.title;
+  return { ...after, title, unconfirmedFields: flagsOf(row, before, after) };
 }

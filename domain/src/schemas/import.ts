@@ -5,7 +5,7 @@ import type { RefusalCode } from "../refusal";
 import { extractedFieldSchema, extractedSchema } from "./document";
 import { doubtSchema } from "./doubt";
 import { eventFieldsInput, eventSchema } from "./event";
-import { date, id, idInput, instant, requiredLine } from "./fields";
+import { id, idInput, instant, requiredLine } from "./fields";
 import { legFieldsInput, legSchema } from "./leg";
 
 /** The line of the file that an item was read from. */
@@ -43,10 +43,17 @@ const draftEventSchema = eventSchema
         isExact: z.boolean(),
         /** Those on it who are neither a party nor a member of the tour. */
         unknownNames: z.array(z.string()),
+        /** The zones of an exported flight's airports, whatever its own cells say. */
+        airportZones: z
+          .object({ start: z.string().nullable(), destination: z.string().nullable() })
+          .optional(),
       })
       .optional(),
     /** The fields that the reviewer has set by hand. */
     corrected: fieldNames.optional(),
+    /** The fields in which it repeats what its event once was, and which the reviewer wants back, or not. */
+    accepted: fieldNames.optional(),
+    declined: fieldNames.optional(),
   });
 export type DraftEvent = z.infer<typeof draftEventSchema>;
 
@@ -59,9 +66,9 @@ export const draftSchema = z.object({
 });
 export type Draft = z.infer<typeof draftSchema>;
 
-/** One of the draft's days, and an event of the tour that was moved away from it. */
-const formerDaySchema = z.object({ eventId: id, date });
-export type FormerDay = z.infer<typeof formerDaySchema>;
+/** A value that an event of the tour once had, as text. The event may have been deleted since. */
+const formerValueSchema = z.object({ eventId: id, field: z.string(), value: z.string() });
+export type FormerValue = z.infer<typeof formerValueSchema>;
 
 /** A draft under review, with what its reviewer has decided. The device keeps it until it is saved. */
 export const reviewSchema = draftSchema.extend({
@@ -71,7 +78,7 @@ export const reviewSchema = draftSchema.extend({
   /** The events of that tour which the reviewer wants gone. */
   removedIds: z.array(id),
   newParties: z.array(z.object({ id, name: z.string() })),
-  formerDays: z.array(formerDaySchema).optional(),
+  formerValues: z.array(formerValueSchema).optional(),
 });
 export type Review = z.infer<typeof reviewSchema>;
 

@@ -82,7 +82,7 @@ export type SheetLayout = z.infer<typeof layoutSchema>;
 
 export const sheetDraftSchema = draftSchema.extend({
   layout: layoutSchema,
-  formerDays: reviewSchema.shape.formerDays,
+  formerValues: reviewSchema.shape.formerValues,
 });
 export type SheetDraft = z.infer<typeof sheetDraftSchema>;
 

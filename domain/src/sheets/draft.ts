@@ -2,6 +2,7 @@ import { remembering } from "./cells";
 import { contactOf, statusOf } from "./details";
 import type { RowEntry } from "./entries";
 import type { Who } from "./names";
+import { airportZonesIn } from "./places";
 import type { TourTowns } from "./towns";
 import type { EventField } from "../events/fields";
 import { withDoubts } from "../imports/doubts";
@@ -117,6 +118,7 @@ function withDetails(event: DraftEvent, entry: RowEntry, who: Who, countryCode: 
       stated: stated.filter((field) => !isBorrowed(field)),
       isExact: eventId !== null,
       unknownNames: who.unknownNames,
+      ...(eventId && event.type === "journey_flight" && { airportZones: airportZonesIn(cells) }),
     },
   };
   return withDoubts(detailed, [...event.doubts, ...status.doubts, ...phoneDoubts]);

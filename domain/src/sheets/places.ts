@@ -50,6 +50,14 @@ export function exactPlaces(cells: Cells): Ends {
   };
 }
 
+export function airportZonesIn({ locationName = "", destinationName = "" }: Cells) {
+  function zoneOf(name: string): string | null {
+    const town = airportInEnglish(name)?.town;
+    return town && !town.doubt ? town.timezone : null;
+  }
+  return { start: zoneOf(locationName), destination: zoneOf(destinationName) };
+}
+
 /** From their own columns, or else from "ICN → LAX" in one cell, or else from the title. */
 export function placesOf(type: EventType, cells: Cells): Ends {
   const title = cells.title ?? "";

@@ -1,3 +1,4 @@
+import { END_FIELDS } from "@lobbycall/domain/handoff/place";
 import { zonePlaceName } from "@lobbycall/domain/places/zonePlaceName";
 import type { Check } from "@lobbycall/domain/review/checks";
 import type { Comparison } from "@lobbycall/domain/review/compare";
@@ -7,13 +8,22 @@ import { endZone } from "@lobbycall/domain/time/eventTimes";
 import { countryName } from "./cityText";
 import { errorText } from "./errorText";
 import { joined, timeText, type Wording, zoneAt } from "./eventText";
-import { fieldLabel, fieldValue } from "./fieldText";
+import { fieldLabel, fieldValue, type ValueWording } from "./fieldText";
+
+/** Names the people, parties and legs that the tour will have. */
+export function wordingOf(wording: Wording, comparison: Comparison): ValueWording {
+  return {
+    ...wording,
+    copy: { ...comparison, legs: comparison.legs.map((leg) => ({ tourId: "", ...leg.after })) },
+  };
+}
 
 /** What a check is about, the value that would be saved, and why that is in doubt. */
 export function checkText(wording: Wording, check: Check, comparison: Comparison) {
   const { t, format } = wording;
-  const [{ after, row }] = check.about;
+  const [{ before, after, row }] = check.about;
   const withZone = (place: string, zone: string) => `${place} (${zoneAt(`${after.date}T12:00`, zone)})`;
+  const ofTour = wordingOf(wording, comparison);
 
   function valueOf({ field }: Doubt): string {
     if (field === "date") return format.fullDate(after.date);
@@ -26,7 +36,7 @@ export function checkText(wording: Wording, check: Check, comparison: Comparison
     const value = after[field];
     if (value && (field === "startLocal" || field === "endLocal"))
       return timeText(value, field === "endLocal" ? endZone(after) : after.timezone, after.date);
-    return fieldValue({ ...wording, copy: { ...comparison, legs: [] } }, field, value);
+    return fieldValue(ofTour, field, value);
   }
 
   switch (check.kind) {
@@ -56,6 +66,30 @@ export function checkText(wording: Wording, check: Check, comparison: Comparison
     }
     case "name":
       return { label: t("fields.partyIds"), value: check.name, why: t("imports.review.check.unknownName") };
+    case "revert": {
+      const { field } = check;
+      return {
+        label: fieldLabel(t, field),
+        value: fieldValue(ofTour, field, before?.[field] ?? null, after.type),
+        why: t("imports.review.check.revert", { value: fieldValue(ofTour, field, after[field], after.type) }),
+      };
+    }
+    case "deleted": {
+      const count = check.about.length;
+      return {
+        label: t("fields.event"),
+        value: count === 1 ? after.title : t("imports.review.events", { count }),
+        why: t("imports.review.check.deleted", { count }),
+      };
+    }
+    case "oldAddress": {
+      const { name, address, localAddress } = END_FIELDS[check.end];
+      return {
+        label: fieldLabel(t, address),
+        value: after[address] ?? after[localAddress] ?? t("fields.pin"),
+        why: t("imports.review.check.oldAddress", { before: before?.[name], after: after[name] }),
+      };
+    }
     case "problem":
       return { label: t("fields.event"), value: after.title, why: errorText(t, check.code) };
   }

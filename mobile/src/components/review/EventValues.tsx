@@ -6,6 +6,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/app/useFormat";
+import { wordingOf } from "../../utils/checkText";
 import { joined, timeText, type Wording, zoneAt } from "../../utils/eventText";
 import { fieldLabel, fieldValue } from "../../utils/fieldText";
 import { travellersText } from "../../utils/partyText";
@@ -72,11 +73,7 @@ export function EventValues({ verdict: { after, row }, comparison }: Props): Rea
 /** Each value that saving changes, as old → new. */
 export function ChangedValues({ verdict: { before, after, changed }, comparison }: Props): ReactElement {
   const { t } = useTranslation();
-  const wording = {
-    t,
-    format: useFormat(),
-    copy: { ...comparison, legs: comparison.legs.map((leg) => ({ tourId: "", ...leg.after })) },
-  };
+  const wording = wordingOf({ t, format: useFormat() }, comparison);
   const isToldByOther = (field: string) =>
     (field === "date" && changed.includes("startLocal") && before?.startLocal) ||
     (field === "connectedUserIds" && changed.includes("partyIds")) ||

@@ -9,6 +9,9 @@ import {
   withConfirmed,
   withEach,
   withNameMeaning,
+  withOldAddress,
+  withoutItem,
+  withReverts,
 } from "@lobbycall/domain/review/corrections";
 import {
   otherOrder,
@@ -29,7 +32,10 @@ import { useFormat } from "../app/useFormat";
 type Answer = { label: string; run: () => void };
 
 /** The ways to settle a check for all its events at once, the likeliest first. */
-export function useAnswers({ change, open, comparison }: OpenReview, check: Check): [Answer, ...Answer[]] {
+export function useAnswers(
+  { change, open, comparison, checks }: OpenReview,
+  check: Check,
+): [Answer, ...Answer[]] {
   const { t } = useTranslation();
   const format = useFormat();
   const { newId } = useActions();
@@ -118,6 +124,32 @@ export function useAnswers({ change, open, comparison }: OpenReview, check: Chec
         answer(t("imports.review.check.ignoreName"), (draft) => withNameMeaning(draft, name, null)),
       ];
     }
+    case "revert": {
+      const all = checks.flatMap((other) => (other.kind === "revert" ? other.about : []));
+      const keepAll = answer(t("imports.review.check.keepAllTours", { count: all.length }), (draft) =>
+        withReverts(draft, all, false),
+      );
+      return [
+        answer(t("imports.review.check.keepTours"), (draft) => withReverts(draft, about, false)),
+        answer(t("imports.review.check.takeFiles"), (draft) => withReverts(draft, about, true)),
+        ...(all.length > about.length ? [keepAll] : []),
+      ];
+    }
+    case "deleted":
+      return [
+        answer(t("imports.review.check.leaveOut"), (draft) => withoutItem(draft, ...ids)),
+        answer(t("imports.review.check.addAgain"), (draft) =>
+          withEach(draft, ids, (row) => ({ ...row, eventId: null })),
+        ),
+      ];
+    case "oldAddress":
+      return [
+        answer(t("imports.review.check.clearAddress"), (draft) =>
+          withOldAddress(draft, about, check.end, false),
+        ),
+        right((draft) => withOldAddress(draft, about, check.end, true)),
+        edit,
+      ];
     case "problem":
       return [edit];
   }

@@ -10,7 +10,7 @@ import type { FastifyReply } from "fastify";
 import pLimit from "p-limit";
 import * as z from "zod";
 
-import { readFormerDays } from "./formerDays";
+import { readFormerValues } from "./formerValues";
 import { type Allowance, spend } from "../../../identity/allowances";
 import type { Caller } from "../../../identity/sessions";
 import { toIso } from "../../../platform/db/columns";
@@ -103,7 +103,7 @@ export const sheetRoutes: Routes = async (app, { db, storage, log, now }) => {
           tour: { legs, parties, members },
         }));
       });
-      return { draft: { ...draft, formerDays: await readFormerDays(db, tour.id, draft) } };
+      return { draft: { ...draft, formerValues: await readFormerValues(db, tour.id, draft) } };
     },
   );
 

@@ -48,6 +48,39 @@ test("an older sheet doubles no event that was moved, on a device that holds no 
   expect(verdicts.map(({ state }) => state)).toEqual(["changed", "changed", "new"]);
 });
 
+test("an older sheet asks before it undoes an edit or a deletion of which the device holds no entry", async () => {
+  const tour = await planTour(server);
+  const [ana, bo] = [await tour.join("member"), await tour.join("member")];
+  const edits = [
+    { address: "39 Main St" },
+    { startLocal: "2027-03-05T15:00" },
+    { connectedUserIds: [ana.id] },
+    null,
+  ];
+  const rows = [];
+  for (const [at, set] of edits.entries()) {
+    const [title, time] = [`Interview ${at}`, `1${at}:00`];
+    const first = {
+      address: "3 Main St",
+      startLocal: `2027-03-05T${time}`,
+      connectedUserIds: [ana.id, bo.id],
+    };
+    const { id } = await tour.addEvent({ ...first, title, type: "call_time" });
+    await (set ? ok(tour.edit(tour.owner, id, set)) : tour.owner.delete(`${tour.path}/events/${id}`));
+    rows.push(`2027-03-05,${time},${title},Seoul,3 Main St,${bo.email} & ${ana.email}`);
+  }
+  const form = formOf(["Date,Time,Event,City,Address,People", ...rows].join("\n"));
+  const { draft } = await ok(tour.owner.post(`${tour.path}/sheet`, form));
+  const copy = { ...(await tour.read()), changes: [], earlierChanges: [] };
+  const { verdicts } = compare(beginReview(draft, "old.csv", tour.id), copy);
+  expect(verdicts.map(({ reverts, wasDeleted }) => wasDeleted || reverts)).toEqual([
+    ["address"],
+    ["startLocal"],
+    ["connectedUserIds"],
+    true,
+  ]);
+});
+
 test("a file that cannot be a spreadsheet is refused before it is read", async () => {
   const tour = await planTour(server);
   const send = (...args) => outcome(tour.owner.post(`${tour.path}/sheet`, formOf(...args)));
