@@ -35,7 +35,7 @@ type Listed = Pick<TourEvent, "id" | "date" | "startLocal" | "timezone">;
 
 const knownPlaces = new WeakMap<Listed, number>();
 
-function placeInDay(event: Listed): number {
+export function placeInDay(event: Listed): number {
   const place = knownPlaces.get(event) ?? startInstant(event) ?? Number.MAX_SAFE_INTEGER;
   knownPlaces.set(event, place);
   return place;

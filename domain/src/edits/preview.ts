@@ -1,4 +1,5 @@
 import { promoterIdsOf } from "../crew/nobody";
+import { onceEach } from "../onceEach";
 import { Refusal } from "../refusal";
 import { editEvent } from "./editEvent";
 import { editLeg } from "./editLeg";
@@ -30,6 +31,8 @@ function unlessRefused<T>(decide: () => { record: T }, current: T | null): T | n
   }
 }
 
+const promotersAmong = onceEach(promoterIdsOf);
+
 export function previewEvent(
   copy: TourWithLegs & { members?: Member[] },
   current: TourEvent | null,
@@ -37,7 +40,7 @@ export function previewEvent(
 ): TourEvent | null {
   const { legId } = queued.edit.set;
   const legTimezone = legId && copy.legs.find((leg) => leg.id === legId)?.timezone;
-  const edit = { ...queued.edit, promoterIds: promoterIdsOf(copy.members ?? []) };
+  const edit = { ...queued.edit, promoterIds: promotersAmong(copy.members ?? []) };
   return unlessRefused(() => editEvent({ ...unopposed(copy, current, queued), edit, legTimezone }), current);
 }
 

@@ -1,4 +1,4 @@
-import { eventsAfter, type PlannedSave, type Proposal } from "./plannedSave";
+import { eventsAfter, narrowed, type PlannedSave, type Proposal } from "./plannedSave";
 import { type Travellers, travellersAmong } from "../crew/travellers";
 import { isSame } from "../edits/merge";
 import { TIME_FIELDS } from "../edits/units";
@@ -9,6 +9,7 @@ import { LONGEST_WAIT } from "../moves/leadUp";
 import { moveByTime } from "../moves/move";
 import { onceEach } from "../onceEach";
 import { isJourney } from "../schemas/event";
+import { dateOf, shiftDate } from "../time/dates";
 
 const DECIDING_FIELDS = [...TIME_FIELDS, "type", "connectedUserIds", "cancelled"] as const;
 
@@ -35,6 +36,19 @@ function remedyFor(
   return { id: event.id, event, ...move, isTickedAtFirst: !isEdited && !isFlight(event) && !holdsOthersUp };
 }
 
+/** Zones, a night and a delay together do not bring two journeys this many days apart to meet. */
+const DAYS_IN_REACH = 14;
+
+function withJourneysNear(save: PlannedSave): PlannedSave {
+  const versions = [...narrowed(save).copy.events, ...save.events.map(({ after }) => after)];
+  const dates = versions.flatMap(({ date, endLocal }) => [date, dateOf(endLocal ?? date)]).sort();
+  const [from, to] = [
+    shiftDate(dates[0] ?? "", -DAYS_IN_REACH),
+    shiftDate(dates.at(-1) ?? "", DAYS_IN_REACH),
+  ];
+  return narrowed(save, ({ date, endLocal }) => date <= to && (endLocal ?? date) >= from);
+}
+
 /**
  * The journeys that a save leaves starting before their people have arrived. That includes the van which was to meet
  * a flight, when the flight is put back so far that it has not even left by then.
@@ -50,10 +64,11 @@ function findMissed(save: PlannedSave): MissedJourney[] {
   const editedIds = new Set(edited.map(({ id }) => id));
   const isTouched = ({ from, to }: Transfer) => editedIds.has(from.event.id) || editedIds.has(to.event.id);
 
-  const tour = { members: save.copy.members, events: eventsAfter(save) };
+  const near = withJourneysNear(save);
+  const tour = { members: save.copy.members, events: eventsAfter(near) };
   const travellers = travellersAmong(tour.members);
   const journeys = new Map(journeysOf(tour).map((timed) => [timed.event.id, expectedTimes(timed)]));
-  const sound = transfersOf(save.copy, MEETS_WITHIN).filter((one) => waitOf(one) >= 0);
+  const sound = transfersOf(near.copy, MEETS_WITHIN).filter((one) => waitOf(one) >= 0);
   const former = sound.filter(isTouched);
   // A van that goes to another day with its show was not the way to a journey that its people still get to.
   const wasByChance = ({ from, to, userIds }: Transfer) =>

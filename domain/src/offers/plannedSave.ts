@@ -42,6 +42,13 @@ export function withProposals(save: PlannedSave, accepted: Proposal[]): PlannedS
   return { ...save, events: [...revisions.values()] };
 }
 
+/** The same save on a tour of only its own events, and those others that matter. */
+export function narrowed(save: PlannedSave, matters?: (event: TourEvent) => boolean): PlannedSave {
+  const ids = new Set(save.events.map(({ id }) => id));
+  const events = save.copy.events.filter((event) => ids.has(event.id) || matters?.(event));
+  return { ...save, copy: { ...save.copy, events } };
+}
+
 export function eventsAfter({ copy, events }: PlannedSave): TourEvent[] {
   const byId = new Map(copy.events.map((event) => [event.id, event]));
   for (const { id, before, after } of events) {

@@ -1,4 +1,4 @@
-import { crewIdsOf, except } from "./roster";
+import { crewIdsOf } from "./roster";
 import { NOBODY_ID, promoterIdsOf } from "../crew/nobody";
 import type { TourEvent } from "../schemas/event";
 import type { TourCopy } from "../schemas/tourRead";
@@ -13,16 +13,17 @@ export type UnnamedSet = {
 /** The sets of crew that events name one by one, the most used first. */
 export function unnamedSets({ events, members }: Pick<TourCopy, "events" | "members">): UnnamedSet[] {
   const crew = crewIdsOf(members);
-  const noTravellers = [NOBODY_ID, ...promoterIdsOf(members)];
+  const known = new Set([NOBODY_ID, ...crew, ...promoterIdsOf(members)]);
   const sets = new Map<string, UnnamedSet>();
   for (const event of events) {
     const { partyIds, connectedUserIds } = event;
-    const userIds = partyIds.length > 0 ? [] : connectedUserIds.filter((id) => crew.has(id)).sort();
+    if (partyIds.length > 0 || connectedUserIds.length === 0) continue;
+    const userIds = connectedUserIds.filter((id) => crew.has(id)).sort();
     if (userIds.length === 0) continue;
     const key = userIds.join();
     const set = sets.get(key) ?? {
       userIds,
-      vacantIds: except(connectedUserIds, [...userIds, ...noTravellers]),
+      vacantIds: connectedUserIds.filter((id) => !known.has(id)),
       events: [],
     };
     set.vacantIds = set.vacantIds.filter((id) => connectedUserIds.includes(id));

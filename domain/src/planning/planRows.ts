@@ -1,6 +1,7 @@
 import type { Gap } from "./toDo";
 import { compareEvents } from "../day/order";
 import { inLegOrder } from "../editor/plan";
+import { groupedBy } from "../review/grouped";
 import type { TourEvent } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
 import type { TourCopy } from "../schemas/tourRead";
@@ -22,15 +23,14 @@ export type PlanRow = { key: string } & (
 
 /** Events under their days, in order. `alsoDates` get a heading even if they have no event. */
 export function rowsByDay(items: Listed[], leg?: Leg, alsoDates: string[] = []): PlanRow[] {
-  const days = new Map<string, PlanRow[]>(
-    [...alsoDates, ...items.map(({ event }) => event.date)].sort().map((date) => [date, []]),
-  );
-  for (const item of [...items].sort((a, b) => compareEvents(a.event, b.event)))
-    days.get(item.event.date)?.push({ kind: "event", key: item.event.id, ...item });
-  return [...days].flatMap(([date, rows]) => [
-    { kind: "day", key: date, date, leg, isEmpty: rows.length === 0 },
-    ...rows,
-  ]);
+  const byDate = groupedBy(items, ({ event }) => event.date);
+  const rows: PlanRow[] = [];
+  for (const date of [...new Set([...alsoDates, ...byDate.keys()])].sort()) {
+    const ofDay = byDate.get(date)?.sort((a, b) => compareEvents(a.event, b.event)) ?? [];
+    rows.push({ kind: "day", key: date, date, leg, isEmpty: ofDay.length === 0 });
+    for (const { event, gaps } of ofDay) rows.push({ kind: "event", key: event.id, event, gaps });
+  }
+  return rows;
 }
 
 function datesOf({ startDate, endDate }: Leg): string[] {

@@ -17,12 +17,20 @@ import { partyNames } from "../../utils/partyText";
 import { Button } from "../ui/Button";
 import { Disc } from "../ui/Disc";
 import { Group } from "../ui/Group";
+import type { IconName } from "../ui/Icon";
 import { ListRow } from "../ui/ListRow";
+import { memoPressable } from "../ui/memoPressable";
 import { Note } from "../ui/Note";
 import { SectionTitle } from "../ui/SectionTitle";
 import { Sheet } from "../ui/Sheet";
 
 const INVITES_AT_A_TIME = 10;
+
+type RowProps = { icon: IconName; title: string; sub: string; onPress: () => void };
+
+const InviteRow = memoPressable(function InviteRow({ icon, ...row }: RowProps): ReactElement {
+  return <ListRow testID="open-invite" leading={<Disc tone="neutral" icon={icon} />} {...row} />;
+});
 
 export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
   const { t } = useTranslation();
@@ -54,10 +62,9 @@ export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
       ) : (
         <Group>
           {open.slice(0, shown).map((invite) => (
-            <ListRow
+            <InviteRow
               key={invite.id}
-              testID="open-invite"
-              leading={<Disc tone="neutral" icon={invite.email ? "mail" : "link"} />}
+              icon={invite.email ? "mail" : "link"}
               {...wordsOf(invite)}
               onPress={() => setChosenId(invite.id)}
             />

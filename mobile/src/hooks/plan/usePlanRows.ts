@@ -2,7 +2,7 @@ import { mayNow } from "@lobbycall/domain/access/permissions";
 import { itineraryOf } from "@lobbycall/domain/day/itinerary";
 import { shelfOf } from "@lobbycall/domain/documents/shelf";
 import { inLegOrder, legFor } from "@lobbycall/domain/editor/plan";
-import { searchKeyOf, whichAreFound } from "@lobbycall/domain/planning/findEvents";
+import { prepareForSearch, whichAreFound } from "@lobbycall/domain/planning/findEvents";
 import { rowsByDay, rowsByLeg } from "@lobbycall/domain/planning/planRows";
 import { toDoOf } from "@lobbycall/domain/planning/toDo";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -45,7 +45,7 @@ export function usePlanRows(copy: TourCopy, today: string, editing?: EditorTarge
   const mayPlan = mayNow(copy.tour, "plan");
   const { openId, ...legChoice } = useOpenLeg(copy, today, editing);
   const [filter, setFilter] = useState(WHOLE_PLAN);
-  const canSearch = usePrepared(filter.search ? copy.events : null, searchKeyOf);
+  const canSearch = usePrepared(filter.search ? copy.events : null, prepareForSearch);
   const search = canSearch ? filter.search.trim() : "";
   const party = copy.parties.find(({ id }) => id === filter.partyId);
   const toDo = useMemo(() => (mayPlan ? toDoOf(shelf, today, now) : null), [mayPlan, shelf, today, now]);
