@@ -108,7 +108,7 @@ program
       throw new OperatorError(
         "The time must be in the past and have its zone, as in 2027-03-05T04:00:00+09:00.",
       );
-    await changeDatabase((tx) => announceRestore(tx, backupAt));
+    await changeDatabase((tx) => announceRestore(tx, backupAt, Date.now()));
     console.log(`Phones will be told that the server went back to ${backupAt}.\n${WHEN_TO_END_SESSIONS}`);
   });
 

@@ -53,7 +53,7 @@ export function accountResources(caller: Caller): Pick<Backend, "server" | "auth
         appleSignIn: false,
         tileUrl: null,
         privacyUrl: null,
-        restore: null,
+        restores: [],
       }),
     },
     auth: {

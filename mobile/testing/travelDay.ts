@@ -48,7 +48,7 @@ const draft = { name: "Autumn", legs: asRead(copy.legs[0]), events: asRead(picku
 
 /** A server that holds one travel day, and an import that waits for review. */
 export const createBackend = () => ({
-  server: { info: async () => ({ appleSignIn: false, tileUrl: null }) },
+  server: { info: async () => ({ appleSignIn: false, tileUrl: null, restores: [] }) },
   auth: { requestCode: async () => {}, signInWithCode: async () => ({ token: "the-token", user }) },
   me: { read: async () => ({ user, entitlement }), readCalendarLink: async () => ({ createdAt: null }) },
   tours: {

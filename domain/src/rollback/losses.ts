@@ -1,12 +1,10 @@
-import { differingFields, valueIn } from "./fields";
+import { differingFields, valueIn, withFieldsOf } from "./fields";
 import { type Pair, pairsOf, recordsById, type Rollback, rollbackOnReturn } from "./rollback";
 import { may } from "../access/permissions";
 import { memberAsSeenBy } from "../access/visibility";
 import { heldEntries } from "../changes/concern";
 import { promoterIdsOf, settlePeople } from "../crew/nobody";
 import { TOUR_FIELDS } from "../edits/editTour";
-import { pick } from "../edits/merge";
-import { LEG_DATES, TIME_FIELDS, UNITS_BESIDE_TIMES } from "../edits/units";
 import type { Member, Role } from "../schemas/member";
 import type { TourCopy } from "../schemas/tourRead";
 import { ALL_KINDS, type EditedKind, type Kind, type RecordOf } from "../tours/kinds";
@@ -123,25 +121,14 @@ function presentPeople(
   });
 }
 
-const UNITS: (readonly string[])[] = [TIME_FIELDS, ...UNITS_BESIDE_TIMES, LEG_DATES];
-
-/** The record that puts a loss right, or null if that takes deleting it. A time goes back whole, as does a place. */
+/** The record that puts a loss right, or null if that takes deleting it. */
 export function mendedRecord(
   { held, present, fields }: Loss<EditedKind>,
   rollback: Rollback,
   copy: TourCopy,
 ): RecordOf<EditedKind> | null {
   if (!held) return null;
-  const whole = fields.flatMap((field) => UNITS.find((unit) => unit.includes(field)) ?? field);
-  const mended = present
-    ? {
-        ...present,
-        ...pick(
-          held,
-          whole.filter((field): field is keyof typeof held => field in held),
-        ),
-      }
-    : held;
+  const mended = present ? withFieldsOf<RecordOf<EditedKind>>(present, held, fields) : held;
   const peopleIn = (field: string) =>
     presentPeople(
       valueIn(mended, field) as string[],

@@ -90,6 +90,50 @@ test("the list outlasts a second restore, and goes once it is put right, erased,
   expect(rollbackAfter(rollback, copyOf(AFTER_RESTORE, { events: [call] }, "promoter"))).toBeNull();
 });
 
+const at = (time, updatedAt) => ({ ...call, startLocal: `2027-03-05T${time}`, updatedAt });
+const OLDER_BACKUP = "2027-03-01T00:30:00.000Z";
+const oldest = at("09:00", "2027-03-01T00:00:00.000Z");
+const show = anEvent({ id: "show", updatedAt: BEFORE });
+const backups = {
+  older: [OLDER_BACKUP, copyOf(oldest.updatedAt, { events: [oldest] })],
+  newer: [BACKUP, copyOf(BEFORE, { events: [call, show] })],
+  "one without the tour": [OLDER_BACKUP, null],
+};
+
+test.each([
+  ["older", "newer", ["call changed"]],
+  ["newer", "older", ["call changed", "show missing"]],
+  ["newer", "one without the tour", ["call missing", "show missing"]],
+])(
+  "after restoring the %s backup and then the %s, the list has the latest time still",
+  (one, other, lost) => {
+    const [[firstAt, once], [secondAt, twice]] = [backups[one], backups[other]];
+    const earlier = rollbackBetween(copyOf(LATER, { events: [moved, show] }), once, firstAt);
+    const [present, ...others] = once.events;
+    const noted = { ...present, notes: "Side door", updatedAt: AFTER_RESTORE };
+    const between = copyOf(AFTER_RESTORE, { events: [noted, ...others] });
+
+    const losses = lossesOf(rollbackBetween(between, twice, secondAt, earlier), twice ?? undefined);
+    expect(inBrief(losses)).toEqual(lost);
+    expect(losses.find(({ id }) => id === "call").held).toMatchObject({
+      startLocal: moved.startLocal,
+      notes: "Side door",
+    });
+  },
+);
+
+test("a device that knew only the older backup is not offered to undo what the newer one brings", () => {
+  const entryOf = ({ id, updatedAt }) => ({ eventId: id, documentId: null, changedAt: updatedAt });
+  const van = anEvent({ id: "van", updatedAt: LATER });
+  const held = copyOf(LATER, { events: [oldest, van], changes: [van, oldest].map(entryOf) });
+  const copy = copyOf(BEFORE, {
+    events: [call, show],
+    parties: [{ id: "band", name: "Band", userIds: [] }],
+    changes: [call, show, oldest].map(entryOf),
+  });
+  expect(inBrief(lossesOf(rollbackBetween(held, copy, BACKUP), copy))).toEqual(["van missing"]);
+});
+
 test("a document that is uploaded again, and someone who is invited again, leave the list", () => {
   const copyAt = (at) =>
     copyOf(at, {

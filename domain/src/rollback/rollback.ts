@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { differingFields } from "./fields";
+import { differingFields, withFieldsOf } from "./fields";
 import { may } from "../access/permissions";
 import { heldEntries } from "../changes/concern";
 import { documentSchema } from "../schemas/document";
@@ -11,6 +11,7 @@ import { memberSchema } from "../schemas/member";
 import { partySchema } from "../schemas/party";
 import { tourSchema } from "../schemas/tour";
 import type { TourCopy } from "../schemas/tourRead";
+import type { ServerInfo } from "../schemas/user";
 import { MINUTE } from "../time/dates";
 import { ALL_KINDS, keyOf, type Kind, listsOf, type RecordOf } from "../tours/kinds";
 
@@ -51,55 +52,91 @@ export function mayBeLost(savedAt: string, backupAt: string): boolean {
   return Date.parse(savedAt) > Date.parse(backupAt) - MINUTE;
 }
 
-/** `toldOf` has the events and documents that the restored server's feed tells of after the backup's time. */
-type Restored = { backupAt: string; toldOf: Set<string | null> };
+/** The restore that took what happened at this time, if one did. */
+export function restoreThatTook({ restores }: Pick<ServerInfo, "restores">, time: string) {
+  return restores.find(({ backupAt, restoredAt }) => backupAt < time && time < restoredAt);
+}
+
+type Held = Pick<TourCopy, "tour" | "changes" | Kind>;
+
+/**
+ * How far the device had followed the history that was restored. That is to the backup's time, unless an older backup
+ * was restored first: then the restored feed has entries that the device's page skips.
+ */
+function followedUpTo(held: Held, restored: TourCopy | null, backupAt: string): string {
+  if (!restored || !may(held.tour.role, "seeEverything")) return backupAt;
+  const known = new Set(held.changes.map(({ changedAt }) => changedAt));
+  const saves = restored.changes.map(({ changedAt }) => changedAt).filter((at) => at <= backupAt);
+  const lastShared = saves.find((at) => known.has(at));
+  return lastShared && lastShared !== saves[0] ? lastShared : backupAt;
+}
+
+/** `toldOf` has the events and documents that the restored server's feed tells of after `knownUpTo`. */
+type Restored = { backupAt: string; knownUpTo: string; toldOf: Set<string | null> };
 
 const newsOf = ({ updatedAt, flightStatus }: TourEvent) => [updatedAt, flightStatus?.fetchedAt ?? updatedAt];
 
+/** Legs and parties have no time to go by. */
+const unlessBackupIsAhead = ({ restored }: Pair, { backupAt, knownUpTo }: Restored) =>
+  !restored || knownUpTo === backupAt;
+
 /** Whether a difference comes of the restore. A device that was away also gets what people have done since. */
 const IS_LOSS: { [K in Kind]: (pair: Pair<K>, restored: Restored) => boolean } = {
-  legs: () => true,
-  parties: () => true,
-  members: ({ held, restored }, { backupAt }) =>
+  legs: unlessBackupIsAhead,
+  parties: unlessBackupIsAhead,
+  members: ({ held, restored }, { backupAt, knownUpTo }) =>
     held
       ? restored !== null || mayBeLost(held.invitedAt, backupAt) || held.formerIds.length > 0
-      : restored?.status === "active" && restored.invitedAt <= backupAt,
-  events({ id, held, restored }, { backupAt, toldOf }) {
-    if (!held) return restored !== null && restored.updatedAt <= backupAt;
-    const isUntouched = restored ? restored.updatedAt <= backupAt && !toldOf.has(id) : false;
+      : restored?.status === "active" && restored.invitedAt <= knownUpTo,
+  events({ id, held, restored }, { backupAt, knownUpTo, toldOf }) {
+    if (!held) return restored !== null && restored.updatedAt <= knownUpTo;
+    const isUntouched = restored ? restored.updatedAt <= knownUpTo && !toldOf.has(id) : false;
     return (
       isUntouched ||
       ((restored !== null || !toldOf.has(id)) && newsOf(held).some((at) => mayBeLost(at, backupAt)))
     );
   },
-  documents: ({ id, restored }, { backupAt, toldOf }) =>
-    !toldOf.has(id) && (restored?.createdAt ?? "") <= backupAt,
+  documents: ({ id, restored }, { knownUpTo, toldOf }) =>
+    !toldOf.has(id) && (restored?.createdAt ?? "") <= knownUpTo,
 };
+
+/** What an earlier restore took of a record, with whatever was done to it since. */
+function asIfNotRestored<K extends Kind>(kind: K, { held, restored }: Pair<K>, present: RecordOf<K> | null) {
+  if (!restored) return present ?? held;
+  return held && present && withFieldsOf(held, present, differingFields(kind, present, restored));
+}
 
 /** `restored` is null if the tour is gone from the list, and then all of it is kept. What an `earlier` restore took stays listed. */
 export function rollbackBetween(
-  held: Pick<TourCopy, "tour" | Kind>,
+  held: Held,
   restored: TourCopy | null,
   backupAt: string,
   earlier?: Rollback,
 ): Rollback {
+  const knownUpTo = followedUpTo(held, restored, backupAt);
   const entries = restored ? heldEntries(restored) : [];
-  const since = entries.filter(({ changedAt }) => changedAt > backupAt);
+  const since = entries.filter(({ changedAt }) => changedAt > knownUpTo);
   const toldOf = new Set(since.map(({ documentId, eventId }) => documentId ?? eventId));
 
   function lostPairs<K extends Kind>(kind: K): Pair<K>[] {
-    const [before, after] = [recordsById(held, kind), recordsById(restored, kind)];
+    const before = new Map<string, RecordOf<K> | null>(recordsById(held, kind));
+    const after = recordsById(restored, kind);
+    const listed: Pair<K>[] = earlier?.pairs[kind] ?? [];
+    const listedIds = new Set(listed.map(({ id }) => id));
+    for (const pair of listed) before.set(pair.id, asIfNotRestored(kind, pair, before.get(pair.id) ?? null));
+
+    const differs = ({ held, restored }: Pair<K>) =>
+      held && restored ? differingFields(kind, held, restored).length > 0 : held !== restored;
+    const staysListed = ({ id, restored }: Pair<K>) => listedIds.has(id) && (restored || !toldOf.has(id));
     // What a promoter's device lacked had not been deleted: it was never theirs to see.
     const mayBeBack =
       may(held.tour.role, "seeEverything") || held.tour.role === restored?.tour.role ? after.keys() : [];
-    const found = [...new Set([...before.keys(), ...mayBeBack])]
+    return [...new Set([...before.keys(), ...mayBeBack])]
       .map((id) => ({ id, held: before.get(id) ?? null, restored: after.get(id) ?? null }))
+      .filter(differs)
       .filter(
-        (pair) => !pair.held || !pair.restored || differingFields(kind, pair.held, pair.restored).length > 0,
-      )
-      .filter((pair) => !restored || IS_LOSS[kind](pair, { backupAt, toldOf }));
-    const all: Pair<K>[] = [...(earlier?.pairs[kind] ?? []), ...found];
-    return [...new Map(all.map((pair) => [pair.id, pair])).values()];
+        (pair) => !restored || staysListed(pair) || IS_LOSS[kind](pair, { backupAt, knownUpTo, toldOf }),
+      );
   }
 
   return { backupAt, tour: held.tour, cursor: restored?.cursor ?? null, pairs: pairsOf(lostPairs) };
@@ -113,7 +150,7 @@ export function rollbackOnReturn(rollback: Rollback, copy: TourCopy): Rollback {
     const ofKind: Pair<K>[] = pairs[kind];
     return ofKind.flatMap(({ held }) => (held ? [held] : []));
   }
-  return rollbackBetween({ tour, ...listsOf(heldOf) }, copy, backupAt);
+  return rollbackBetween({ tour, changes: [], ...listsOf(heldOf) }, copy, backupAt);
 }
 
 export function recordsById<K extends Kind>(

@@ -60,8 +60,8 @@ export const serverInfoSchema = z.object({
   appleSignIn: z.boolean(),
   tileUrl: z.string().nullable(),
   privacyUrl: z.string().nullable(),
-  /** The last time that it went back to a backup. What was saved between the two instants is lost. */
-  restore: z.object({ backupAt: instant, restoredAt: instant }).nullable(),
+  /** Each time that it went back to a backup, the last first. What was saved between the two instants is lost. */
+  restores: z.array(z.object({ backupAt: instant, restoredAt: instant })),
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 

@@ -83,7 +83,10 @@ describe("Sign in with Apple", () => {
       signInWithApple.mockImplementation(() =>
         auth.signInWithCode({ email: "a@example.com", code: SIGN_IN_CODE }),
       );
-      return { server: { info: async () => ({ appleSignIn }) }, auth: { ...auth, signInWithApple } };
+      return {
+        server: { info: async () => ({ appleSignIn, restores: [] }) },
+        auth: { ...auth, signInWithApple },
+      };
     };
     (await aPhone({ amend })).open();
     await see("Email me a code");
@@ -176,7 +179,7 @@ test("signing out warns of an unsent edit, and cancelling keeps it", async () =>
 test("signing out warns when this device may hold the only copy of a tour that a restore took", async () => {
   const restore = { backupAt: "2000-01-01T00:00:00.000Z", restoredAt: "2100-01-01T00:00:00.000Z" };
   const { store, signIn, open } = await aPhone({
-    amend: () => ({ server: { info: async () => ({ restore }) } }),
+    amend: () => ({ server: { info: async () => ({ restores: [restore] }) } }),
   });
   await signIn();
   const tourId = await store.actions.createTour({ name: "Spring", defaultTimezone: "UTC" });

@@ -27,7 +27,7 @@ function passAnHour() {
 async function reconnectAfterRestore(app, backupAt) {
   const info = {
     ...(await ok(server.anonymous.get("/server"))),
-    restore: { backupAt, restoredAt: passAnHour() },
+    restores: [{ backupAt, restoredAt: passAnHour() }],
   };
   app.moveTo((request, send) =>
     request.url.endsWith("/server") ? answering(200, info)(request, send) : send(),

@@ -1,4 +1,4 @@
-import type { User } from "@lobbycall/domain/schemas/user";
+import { restoreThatTook } from "@lobbycall/domain/rollback/rollback";
 
 import type { Owner } from "./account";
 import type { Core } from "./core";
@@ -8,12 +8,6 @@ import type { Replica } from "../sync/exchange";
 // An account that is newer than a restored backup is gone from the server, and signing in makes another.
 // The device may then hold the only copy of that person's tours.
 
-type Restore = { backupAt: string; restoredAt: string };
-
-export function wasLostIn({ backupAt, restoredAt }: Restore, { createdAt }: User): boolean {
-  return backupAt < createdAt && createdAt < restoredAt;
-}
-
 /** The account that this device holds, if a restore took it. */
 export async function findLostAccount(
   core: Core,
@@ -22,8 +16,8 @@ export async function findLostAccount(
   const { session } = await readSecrets(core);
   if (session?.serverUrl !== connection.serverUrl) return null;
   const { user } = session.me;
-  const { restore } = await backend.server.info();
-  if (!restore || !wasLostIn(restore, user)) return null;
+  const restore = restoreThatTook(await backend.server.info(), user.createdAt);
+  if (!restore) return null;
   return { serverUrl: session.serverUrl, userId: user.id, email: user.email, backupAt: restore.backupAt };
 }
 

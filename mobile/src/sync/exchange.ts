@@ -1,6 +1,7 @@
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { withGapsFilled } from "@lobbycall/domain/rollback/earlierApp";
+import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import type { Locale, Me } from "@lobbycall/domain/schemas/user";
 
 import { afterAnswer } from "./afterAnswer";
@@ -8,9 +9,10 @@ import { applyRead } from "./applyRead";
 import type { Copies } from "./copies";
 import { deliver } from "./deliver";
 import type { Outbox } from "./outbox";
-import { awaitsRead, type OutboxItem } from "./outboxItems";
+import { awaitsRead, editsIn, itemsThatAre, type OutboxItem } from "./outboxItems";
 import { afterFailing, afterRefusal } from "./outboxRules";
 import { idOf, withOrWithout } from "./records";
+import { createRestoreChecks } from "./restores";
 import type { Rollbacks } from "./rollbacks";
 import type { ClockReading } from "./serverClock";
 import type { Backend } from "../../api/backend";
@@ -34,11 +36,19 @@ function isOutage(error: unknown): boolean {
 export function createExchange(replica: Replica, backend: Backend, signal: AbortSignal) {
   const { copies, rollbacks, outbox, device, getState, update } = replica;
   const beingRead = new Set<string>();
+  /** The items that were answered with no outage since, and so with no restore. */
+  const justSent = new Set<string>();
 
   const unlessAbandoned = <T>(request: Promise<T>) =>
-    request.finally(() => {
-      if (signal.aborted) throw new Unreachable();
-    });
+    request
+      .catch((error: unknown) => {
+        if (isOutage(error)) justSent.clear();
+        throw error;
+      })
+      .finally(() => {
+        if (signal.aborted) throw new Unreachable();
+      });
+  const restores = createRestoreChecks(replica, backend, unlessAbandoned);
 
   /** Notes whether the answer about a tour or the account could be read, and resolves to it if so. */
   async function ifReadable<T>(about: string, request: Promise<T>): Promise<T | undefined> {
@@ -51,39 +61,42 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
     return answer;
   }
 
-  /** A tour that was made or joined after a restored backup is gone from the list, though nobody took it away. */
-  async function keepIfLostInRestore(gone: TourCopy[]): Promise<void> {
-    const restore = gone.length > 0 && (await unlessAbandoned(backend.server.info())).restore;
-    if (!restore) return;
-    const wasLost = (time = "") => restore.backupAt < time && time < restore.restoredAt;
-    const departures = await unlessAbandoned(backend.members.listDepartures());
-    for (const copy of gone) {
-      if (departures.some(({ tourId }) => tourId === copy.tour.id)) continue;
-      const me = copy.members.find((member) => member.userId === replica.userId);
-      // For a mailed invite, `invitedAt` is when it was sent: the person may have joined after the backup.
-      if (wasLost(me?.invitedAt) || (me?.formerIds.length && wasLost(copy.cursor)))
-        await rollbacks.keep(getState().copies[copy.tour.id] ?? copy, null, restore.backupAt);
-    }
+  /** Asks from the cursor first, since only that tells whether the tour went back. */
+  async function readInFull(tourId: string, since?: string): Promise<TourRead> {
+    const answer = await backend.tours.read(tourId, { since });
+    return answer.full ? answer : backend.tours.read(tourId, {});
   }
 
   /** With `until`, the server holds the request until there is news or that signal aborts. Resolves to whether there was. */
   async function read(tourId: string, until?: AbortSignal): Promise<boolean> {
+    const sentEarlier = itemsThatAre("sent", getState().outbox).filter(
+      (item) => item.tourId === tourId && !justSent.has(item.id) && editsIn(item.change).length > 0,
+    );
+    if (sentEarlier.length > 0) await restores.queueAgainIfLost(sentEarlier);
+
     const copy = getState().confirmed[tourId];
-    const since = getState().needFullRead.includes(tourId) ? undefined : copy?.cursor;
+    const since = copy?.cursor;
+    const isOfEarlierApp = getState().needFullRead.includes(tourId);
     const finished = getState().outbox.filter((item) => awaitsRead(item) && item.tourId === tourId);
     const options = until ? { since, wait: LIMITS.waitSeconds, signal: until } : { since };
     beingRead.add(tourId);
     try {
-      const answer = await ifReadable(tourId, backend.tours.read(tourId, options));
+      const asking = isOfEarlierApp ? readInFull(tourId, since) : backend.tours.read(tourId, options);
+      const answer = await ifReadable(tourId, asking);
       if (!answer) return false;
       const newCopy = applyRead(copy, answer);
-      if (copy && answer.wentBackTo) await rollbacks.keep(copy, newCopy, answer.wentBackTo);
+      if (copy && answer.wentBackTo)
+        await rollbacks.keep(
+          isOfEarlierApp ? withGapsFilled(copy, newCopy) : copy,
+          newCopy,
+          answer.wentBackTo,
+        );
       await copies.keep(newCopy, finished);
       await rollbacks.follow(newCopy);
       return answer.cursor !== since;
     } catch (error) {
       if (!(error instanceof Refusal) || error.code !== "not_found") throw error;
-      await keepIfLostInRestore(copy ? [copy] : []);
+      await restores.keepIfLost(copy ? [copy] : []);
       await copies.drop(tourId);
       await outbox.change(() => ({ drop: finished }));
       return true;
@@ -110,7 +123,7 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
       const gone = Object.values(getState().confirmed).filter(
         ({ tour }) => !tours.some(({ id }) => id === tour.id),
       );
-      await keepIfLostInRestore(gone);
+      await restores.keepIfLost(gone);
       const { confirmed, needFullRead, unreadableAnswers } = getState();
       // Storing again a copy that is being read could put it over the newer one.
       const inDoubt = [...needFullRead, ...unreadableAnswers, ...beingRead];
@@ -131,6 +144,7 @@ export function createExchange(replica: Replica, backend: Backend, signal: Abort
       const item = getState().outbox.find(({ id }) => id === queued.id) ?? queued;
       try {
         const results = await unlessAbandoned(deliver(backend, item, device.now));
+        justSent.add(item.id);
         await outbox.settle(item, (items) => afterAnswer(items, item, results));
       } catch (error) {
         if (isOutage(error)) throw error;

@@ -50,7 +50,7 @@ export async function restore(
     await database.db.transaction((tx) => loadRows(tx.$client, path.join(folder, TABLES)));
     await migrateTables(database);
     await database.db.transaction(async (tx) => {
-      await announceRestore(tx, manifest.takenAt);
+      await announceRestore(tx, manifest.takenAt, Date.now());
       if (endSessions) await endAllSessions(tx);
     });
     return manifest.takenAt;

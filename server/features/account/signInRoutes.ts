@@ -27,7 +27,7 @@ export const signInRoutes: Routes = async (app, ctx) => {
   const { apple, tileUrl, privacyUrl } = ctx.settings;
   const findAppleUser = apple && appleSignIn(ctx, apple);
   // A database is restored while no server uses it, and this route has to answer when it is down.
-  const [lastRestore = null] = await listRestores(ctx.db);
+  const restores = await listRestores(ctx.db);
   const config = { access: "public" } as const;
   const limitByNetwork = (allowance: Allowance) => (request: FastifyRequest) =>
     spend(ctx.db, allowance, normalizeIP(request.ip), ctx.now());
@@ -41,7 +41,7 @@ export const signInRoutes: Routes = async (app, ctx) => {
       appleSignIn: apple !== null,
       tileUrl,
       privacyUrl,
-      restore: lastRestore,
+      restores,
     }),
   );
 

@@ -12,6 +12,7 @@ import type { UserRow } from "../../identity/users";
 import type { Context } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
+import { listRestores } from "../../platform/db/restores";
 import { selectAccess } from "../../tour/access";
 import { findStampedEvents } from "../../tour/events/queries";
 import { events } from "../../tour/events/tables";
@@ -47,6 +48,9 @@ export async function findOwner(db: Db, token: string): Promise<UserRow> {
 
 /** A person's events of all their active tours, by the roles that they have at this moment. */
 export async function listAppointments(db: Db, userId: string): Promise<Appointment[]> {
+  const restoredAt = (await listRestores(db))[0]?.restoredAt ?? "";
+  // A calendar ignores a version that is older than the one it has, so a restore counts as a change to every event.
+  const orRestore = (changedAt: string) => (changedAt > restoredAt ? changedAt : restoredAt);
   const byTour: Appointment[][] = [];
   for (const { tour, viewer } of await selectAccess(
     db,
@@ -64,7 +68,7 @@ export async function listAppointments(db: Db, userId: string): Promise<Appointm
     byTour.push(
       mine.map((event) => ({
         event,
-        changedAt: versions.get(event.id) ?? event.updatedAt,
+        changedAt: orRestore(versions.get(event.id) ?? event.updatedAt),
         tourName: tour.name,
       })),
     );

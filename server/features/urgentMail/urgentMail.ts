@@ -19,7 +19,7 @@ export type UrgentChange = Pick<UrgentNews, "urgency" | "reason"> & {
   details: NetChange[];
   authors: string[];
 };
-type Facts = { changes: UrgentChange[]; hasMore: boolean; publicUrl: string };
+type Facts = { changes: UrgentChange[]; hasMore: boolean; isFromBackup: boolean; publicUrl: string };
 
 const dayText = (words: Words, date: string) => words.day.format(new Date(date));
 
@@ -110,10 +110,11 @@ function paragraph(words: Words, change: UrgentChange): string {
 
 const worded =
   (words: Words) =>
-  ({ changes, hasMore, publicUrl }: Facts) => ({
+  ({ changes, hasMore, isFromBackup, publicUrl }: Facts) => ({
     subject: words.subject(changes[0] ? titleOf(words, changes[0]) : "", changes.length - 1),
     paragraphs: [
       words.opening,
+      ...(isFromBackup ? [words.wentBack] : []),
       ...(hasMore ? [words.notAll] : []),
       ...changes.map((change) => paragraph(words, change)),
       ...words.closing(publicUrl),

@@ -14,6 +14,7 @@ import type { Context, Job } from "../../platform/context";
 import { toIso } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { loggable } from "../../platform/db/failures";
+import { listRestores } from "../../platform/db/restores";
 import { type Access, selectAccess } from "../../tour/access";
 import { urgentNotices } from "../../tour/changes/tables";
 import { isAnyOf } from "../../tour/conditions";
@@ -70,8 +71,10 @@ async function mailPerson({ db, mailer, settings, now }: Context, user: UserRow)
     .map(({ change }) => change)
     .sort((a, b) => compareByUrgency({ id: "", ...a.event }, { id: "", ...b.event }));
   const hasMore = toTell.some((notice) => notice.news.hasMore);
+  const restoredAt = (await listRestores(db))[0]?.restoredAt ?? "";
+  const isFromBackup = toTell.some(({ changedAt }) => changedAt < restoredAt);
   const { publicUrl } = settings;
-  const mail = urgentMail({ to: user.email, locale: user.locale, changes, hasMore, publicUrl });
+  const mail = urgentMail({ to: user.email, locale: user.locale, changes, hasMore, isFromBackup, publicUrl });
   const areToTell = isAnyOf(urgentNotices.id, [...idsToTell]);
   const { rowCount: claimed } = await db
     .update(urgentNotices)

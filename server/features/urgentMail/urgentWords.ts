@@ -9,6 +9,7 @@ export type Words = {
   subject(title: string, others: number): string;
   opening: string;
   notAll: string;
+  wentBack: string;
   /** In place of the title of an event that the reader may not see, or that was erased. */
   unnamed: string;
   urgencies: Record<Exclude<Urgency, "changed">, string>;
@@ -37,6 +38,8 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     subject: (title, others) => `Schedule change: ${title}${others > 0 ? ` and ${others} more` : ""}`,
     opening: "Your next 24 hours have changed.",
     notAll: "More has changed than fits in this mail. These come soonest; open Lobbycall for the rest.",
+    wentBack:
+      "The server has since been restored from a backup, so later changes may be missing here. If you heard otherwise, check with your tour manager.",
     unnamed: "One of your events",
     urgencies: {
       added: "Added to your schedule.",
@@ -69,6 +72,8 @@ export const URGENT_WORDS: Record<Locale, Words> = {
     subject: (title, others) => `일정 변경: ${title}${others > 0 ? ` 외 ${others}건` : ""}`,
     opening: "24시간 안에 있는 내 일정이 바뀌었어요.",
     notAll: "바뀐 일정이 많아 가까운 일정만 담았어요. 나머지는 로비콜에서 확인해 주세요.",
+    wentBack:
+      "그 뒤에 서버가 백업에서 복원돼서, 더 나중에 바뀐 내용은 빠져 있을 수 있어요. 다르게 안내받았다면 투어 매니저에게 확인해 주세요.",
     unnamed: "내 일정 하나",
     urgencies: {
       added: "일정이 추가됐어요.",

@@ -1,4 +1,5 @@
 import { inviteAppLink } from "@lobbycall/domain/crew/inviteLink";
+import { restoreThatTook } from "@lobbycall/domain/rollback/rollback";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,7 +9,6 @@ import { useServerUrl } from "../../hooks/account/useServerUrl";
 import { useActions } from "../../hooks/app/useActions";
 import { useAppState } from "../../hooks/app/useAppState";
 import { usePreference } from "../../hooks/app/usePreference";
-import { wasLostIn } from "../../store/lostAccount";
 import { Button } from "../ui/Button";
 import { Row } from "../ui/Layout";
 import { Note } from "../ui/Note";
@@ -43,8 +43,10 @@ export function ExpiredSessionNote(): ReactElement | null {
   const { browseSaved } = useActions();
   const isExpired = useAppState((state) => state.session === "expired");
   const hasSaved = useAppState((state) => state.tours.length > 0);
-  const restore = useServerInfo()?.restore;
-  const isAccountGone = useAppState(({ me }) => !!me && !!restore && wasLostIn(restore, me.user));
+  const server = useServerInfo();
+  const isAccountGone = useAppState(
+    ({ me }) => !!(me && server && restoreThatTook(server, me.user.createdAt)),
+  );
   if (!isExpired) return null;
   return (
     <Note tone="unconfirmed" text={t(isAccountGone ? "rollback.accountGone" : "account.welcome.expired")}>
