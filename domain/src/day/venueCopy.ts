@@ -84,6 +84,10 @@ export function createVenueFilter({ events, legs, members }: Itinerary) {
     const hidden = CHECKED_UNITS.filter(
       (unit) => !isThere || unit.some((field) => tellsTooMuch(event[field])),
     );
-    return { ...event, ...pick({ ...event, ...EMPTY_DETAILS, title: "" }, hidden.flat()), notes: null };
+    const unconfirmedFields = event.unconfirmedFields.filter(
+      (flag) => isThere || EVENT_FIELDS[flag].urgent === "time",
+    );
+    const blanks = pick({ ...event, ...EMPTY_DETAILS, title: "" }, hidden.flat());
+    return { ...event, ...blanks, unconfirmedFields, notes: null };
   };
 }

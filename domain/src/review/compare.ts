@@ -1,8 +1,9 @@
+import { findKeptAddresses, findOnOtherFlights } from "./acrossRows";
 import { plannedLeg } from "./corrections";
 import { areAdjacent, covering } from "./days";
 import { formerValuesIn, indexPast, revertsOf, withoutSay } from "./formerValues";
-import { groupedBy } from "./grouped";
-import { continuesStay, matchEvents, placeKey } from "./matching";
+import { continuesStay } from "./likeness";
+import { matchEvents } from "./matching";
 import { attendanceOf, mergeRow } from "./merging";
 import { NOBODY_ID } from "../crew/nobody";
 import { compareEvents, compareLegs } from "../day/order";
@@ -77,19 +78,6 @@ function lackingIn(events: TourEvent[], verdicts: Verdict[]): TourEvent[] {
     .sort((a, b) => rank(a) - rank(b) || compareEvents(a, b));
 }
 
-/** For a flight that lists its passengers: those whom the file has instead on another from that airport that day. */
-function findOnOtherFlights(rows: DraftEvent[]): (row: DraftEvent) => string[] {
-  const keyOf = ({ date, locationName }: DraftEvent) => date + placeKey(locationName);
-  const listsPassengers = ({ type, locationName, connectedUserIds, row }: DraftEvent) =>
-    type === "journey_flight" && locationName && connectedUserIds.length && row?.stated.includes("partyIds");
-  const departures = groupedBy(rows.filter(listsPassengers), keyOf);
-  return (row) => {
-    const others = (listsPassengers(row) && departures.get(keyOf(row))) || [];
-    const flying = others.flatMap(({ cancelled, connectedUserIds }) => (cancelled ? [] : connectedUserIds));
-    return row.row?.isExact ? [] : except(flying, [NOBODY_ID, ...row.connectedUserIds]);
-  };
-}
-
 /** Sets a draft beside the tour that it is added to. Without one, all of it is new. */
 export function compare(
   review: Review,
@@ -104,15 +92,9 @@ export function compare(
   const roster = { members: tour.members, parties: [...tour.parties, ...newParties] };
   const { changes = [], earlierChanges = [] } = tour;
   // The device's own entries add what was changed since the file was read.
-  const past = indexPast([
-    ...(review.formerValues ?? []),
-    ...formerValuesIn([...changes, ...earlierChanges]),
-  ]);
+  const recent = formerValuesIn([...changes, ...earlierChanges]);
+  const past = indexPast([...(review.formerValues ?? []), ...recent], tour.events);
   const matches = matchEvents(review.events, tour, past);
-  const presentIds = new Set(tour.events.map(({ id }) => id));
-  const wasDeleted = ({ date, title, eventId }: DraftEvent) =>
-    eventId !== null &&
-    past.idsOnceOn(date).some((id) => !presentIds.has(id) && past.once(id, "title", title));
   const legs = new Map<string, LegVerdict>(
     tour.legs.map((leg) => [leg.id, { before: leg, after: leg, drafted: null }]),
   );
@@ -139,6 +121,7 @@ export function compare(
   }
 
   const rows = [...review.events].sort(compareEvents);
+  const withKeptAddresses = findKeptAddresses(rows, matches);
   const onOtherFlights = findOnOtherFlights(rows);
   const verdicts = rows.map((row): Verdict => {
     const before = matches.get(row.id) ?? null;
@@ -149,7 +132,11 @@ export function compare(
     const thatDay = { ...roster, travelling: partiesOn(said.date) };
     const after = before
       ? mergeRow(said, before, legId, thatDay)
-      : { ...pick(row, EVENT_FIELD_NAMES), ...attendanceOf(row, EMPTY_DETAILS, thatDay), legId };
+      : withKeptAddresses({
+          ...pick(row, EVENT_FIELD_NAMES),
+          ...attendanceOf(row, EMPTY_DETAILS, thatDay),
+          legId,
+        });
     // The flight of someone who has yet to join must not become everyone's next journey.
     if (!before && row.row?.unknownNames.length && after.connectedUserIds.length === 0)
       after.connectedUserIds = [NOBODY_ID];
@@ -157,7 +144,7 @@ export function compare(
     const leg = legs.get(legId);
     const isNewThere = after.date !== before?.date || legId !== before.legId;
     if (leg?.before && isNewThere) leg.after = covering(leg.after, after.date);
-    const verdict = { row, before, after, wasDeleted: !before && wasDeleted(row) };
+    const verdict = { row, before, after, wasDeleted: !before && past.wasDeleted(row) };
     if (!before) return { ...verdict, state: "new", changed: [], reverts: [], doubts: doubtsOf(row) };
     const changed = EVENT_FIELD_NAMES.filter((field) => !isSame(before[field], after[field]));
     const doubts = doubtsOf(row).filter((doubt) => bearsOn(changed, row, doubt));

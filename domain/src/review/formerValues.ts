@@ -55,21 +55,21 @@ export function formerValuesIn(newestFirst: Entry[]): FormerValue[] {
 
 export type Past = ReturnType<typeof indexPast>;
 
-export function indexPast(values: FormerValue[]) {
+export function indexPast(values: FormerValue[], present: { id: string }[]) {
+  const presentIds = new Set(present.map(({ id }) => id));
   const byEvent = groupedBy(values, ({ eventId }) => eventId);
   const byDay = groupedBy(
     values.filter(({ field }) => field === "date"),
     ({ value }) => value,
   );
-  return {
-    once(eventId: string, field: EventField, text: string | null): boolean {
-      const value = text && inOneOrder(field, text);
-      return (
-        byEvent.get(eventId)?.some((former) => former.field === field && former.value === value) ?? false
-      );
-    },
-    idsOnceOn: (date: string) => [...new Set(byDay.get(date)?.map(({ eventId }) => eventId))],
-  };
+  function once(eventId: string, field: EventField, text: string | null): boolean {
+    const value = text && inOneOrder(field, text);
+    return byEvent.get(eventId)?.some((former) => former.field === field && former.value === value) ?? false;
+  }
+  const idsOnceOn = (date: string) => [...new Set(byDay.get(date)?.map(({ eventId }) => eventId))];
+  const wasDeleted = ({ date, title, eventId }: DraftEvent) =>
+    eventId !== null && idsOnceOn(date).some((id) => !presentIds.has(id) && once(id, "title", title));
+  return { once, idsOnceOn, wasDeleted };
 }
 
 /** Those of the changed fields that the row would put back to what they once were. */

@@ -1,12 +1,14 @@
+import fc from "fast-check";
 import { expect, test } from "vitest";
 
 import { checksOf } from "./checks";
 import { compare } from "./compare";
-import { withMatch, withOldAddress, withReverts } from "./corrections";
+import { withMatch, withOldAddress, withoutItem, withReverts } from "./corrections";
 import { eventEntries, removalEntry } from "../changes/entries";
 import { movedByDays } from "../editor/retime";
 import { exportRows } from "../sheets/exportRows";
 import { CREW, MINA, reviewOf, saved, THEO } from "../sheets/testing/sheetReview";
+import { nextId } from "../testing/records";
 
 const SHEET = `Date|Time|Event|City|Place|Address|To|Flight|Party|Notes|Status
 2027-03-15|13:00|Check-in|Berlin|Michelberger|Warschauer Str. 3|||||
@@ -93,4 +95,69 @@ test("another place without an address asks whether the old address and pin stil
     { locationName: "Nhow", address: null, localAddress: null, lat: null, lng: null },
   ]);
   expect([kept, cleared].flatMap(asked)).toEqual([]);
+});
+
+test.each([
+  ["hotel", STAY, { ...RIGHT_DOOR, title: "Nhow", locationName: "Nhow" }],
+  ["flight", FLIGHT, { flightNumber: "BA991", startLocal: "2027-03-16T15:00" }],
+])("the row of a deleted %s is not taken for the one that was entered in its place", (_, event, set) => {
+  const events = PLANNED.events.map((other) =>
+    other === event ? { ...event, ...set, id: nextId() } : other,
+  );
+  const tour = { ...PLANNED, events, changes: [removalEntry(event, SAVE)] };
+  expect(blocking(reviewOf(SHEET, tour), tour)).toMatchObject([{ kind: "deleted" }]);
+});
+
+test("a new row with a hotel's old address gets the corrected one that the planner keeps", () => {
+  const tour = edited(STAY, RIGHT_DOOR);
+  const review = reviewOf(`${SHEET}\n2027-03-15|23:00|Interview|Berlin|Michelberger|Warschauer Str. 3`, tour);
+  const { verdicts } = compare(withReverts(review, blocking(review, tour)[0].about, false), tour);
+  expect(verdicts.find(({ state }) => state === "new").after).toMatchObject(RIGHT_DOOR);
+});
+
+const EDITS = {
+  retime: ({ date }) => ({ startLocal: `${date}T16:10` }),
+  move: (event) => movedByDays(event, 1),
+  rename: () => ({ title: "Renamed" }),
+  relocate: () => ({ ...RIGHT_DOOR, locationName: "Astra" }),
+  cancel: () => ({ cancelled: true }),
+  annotate: () => ({ notes: "Side door" }),
+  regroup: () => ({ partyIds: [CREW], connectedUserIds: [THEO] }),
+};
+
+function afterStep(tour, [name, index]) {
+  const event = tour.events[index % tour.events.length];
+  const others = tour.events.filter((other) => other !== event);
+  if (name === "delete")
+    return { ...tour, events: others, changes: [removalEntry(event, SAVE), ...tour.changes] };
+  if (name === "copy")
+    return { ...tour, events: [...tour.events, { ...movedByDays(event, 7), id: nextId() }] };
+  const after = { ...event, ...EDITS[name](event) };
+  return {
+    ...tour,
+    events: [after, ...others],
+    changes: [...eventEntries(event, after, SAVE), ...tour.changes],
+  };
+}
+
+test("after any edits by hand, the same sheet or export changes nothing once the tour's side is kept", () => {
+  const sheet = `${SHEET}\n2027-03-16|14:00|Load-in|London|Koko||||Band\n2027-03-16|20:00|Show|London|Koko`;
+  const planned = saved(sheet);
+  const step = fc.tuple(fc.constantFrom(...Object.keys(EDITS), "delete", "copy"), fc.nat(5));
+  const file = fc.constantFrom("sheet", "export");
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 5 }), file, (steps, kind) => {
+      const tour = steps.reduce(afterStep, { ...planned, changes: [] });
+      const review = reviewOf(kind === "sheet" ? sheet : exportRows(planned, "en"), tour);
+      const answered = blocking(review, tour).reduce(
+        (draft, { kind, about }) =>
+          kind === "deleted"
+            ? withoutItem(draft, ...about.map(({ row }) => row.id))
+            : withReverts(draft, about, false),
+        review,
+      );
+      expect(changesOf(answered, tour)).toEqual([]);
+    }),
+    { seed: 14, numRuns: 200 },
+  );
 });

@@ -1,95 +1,25 @@
 import type { Past } from "./formerValues";
 import { groupedBy } from "./grouped";
+import {
+  arePlainlyOne,
+  continuesStay,
+  haveOneName,
+  isRebooking,
+  likeness,
+  type Marks,
+  marksOf,
+  mayBeOne,
+  type Pair,
+  share,
+  SIDE_SHOW,
+  startTogether,
+  takeOneRoute,
+} from "./likeness";
 import { startDateOf } from "../editor/retime";
-import { isSame } from "../edits/merge";
-import { airportCodeIn } from "../places/airportCode";
-import { searchKey } from "../places/searchKey";
-import type { EventFields, TourEvent } from "../schemas/event";
-import { readFlightNumber } from "../schemas/flight";
+import type { TourEvent } from "../schemas/event";
 import type { DraftEvent } from "../schemas/import";
 import type { TourCopy } from "../schemas/tourRead";
-import { dateOf, DAY } from "../time/dates";
-
-/** What tells one event from another, in a form that ignores spelling. */
-type Marks<E extends EventFields> = { of: E; title: string; flight: string | null; from: string; to: string };
-type Pair = { row: Marks<DraftEvent>; event: Marks<TourEvent> };
-
-const SIDE_SHOW = /support|open(?:er|ing act)|오프닝|게스트/i;
-
-export const placeKey = (name: string | null) => airportCodeIn(name) ?? searchKey(name ?? "");
-
-function marksOf<E extends EventFields>(of: E): Marks<E> {
-  const flight = of.flightNumber && (readFlightNumber(of.flightNumber) ?? of.flightNumber);
-  const title = searchKey(of.title) || of.title;
-  return { of, title, flight, from: placeKey(of.locationName), to: placeKey(of.destinationName) };
-}
-
-const share = ({ row, event }: Pair, mark: "title" | "flight" | "from" | "to") =>
-  Boolean(row[mark]) && row[mark] === event[mark];
-const startTogether = ({ row, event }: Pair) => row.of.startLocal === event.of.startLocal;
-const haveOneType = ({ row, event }: Pair) => row.of.type === event.of.type;
-const haveOneName = (pair: Pair) => share(pair, pair.row.flight && pair.event.flight ? "flight" : "title");
-const takeOneRoute = (pair: Pair) => haveOneType(pair) && share(pair, "from") && share(pair, "to");
-const shareAParty = ({ row, event }: Pair) => row.of.partyIds.some((id) => event.of.partyIds.includes(id));
-
-/** A day has one show and one hotel, whatever each file calls them. */
-const areOfASingleKind = (pair: Pair) =>
-  haveOneType(pair) &&
-  ["show", "hotel_checkin"].includes(pair.row.of.type) &&
-  SIDE_SHOW.test(pair.row.of.title) === SIDE_SHOW.test(pair.event.of.title);
-
-function arePlainlyOne(pair: Pair): boolean {
-  const [row, event] = [pair.row.of, pair.event.of];
-  if (haveOneName(pair)) return true;
-  if (areOfASingleKind(pair))
-    return (
-      startTogether(pair) ||
-      !row.startLocal ||
-      !event.startLocal ||
-      row.row?.stated.includes("title") === false
-    );
-  return (
-    haveOneType(pair) && startTogether(pair) && share(pair, "to") && !(pair.row.flight && pair.event.flight)
-  );
-}
-
-/** Nobody flies one route twice in a day. */
-const isRebooking = (pair: Pair) =>
-  pair.row.of.type === "journey_flight" &&
-  takeOneRoute(pair) &&
-  pair.row.of.connectedUserIds.length > 0 &&
-  isSame(pair.row.of.connectedUserIds, pair.event.of.connectedUserIds);
-
-/** A routing names its hotel on every night, so one that begins in the middle of a stay seems to check in. */
-export function continuesStay(row: DraftEvent, event: EventFields, firstDay?: string): boolean {
-  return (
-    row.date === firstDay &&
-    event.date < firstDay &&
-    [row, event].every(({ type }) => type === "hotel_checkin") &&
-    row.row?.stated.includes("title") === false &&
-    row.endLocal === null
-  );
-}
-
-/** A call that was renamed, or a flight that was rebooked. */
-const mayBeOne = (pair: Pair) =>
-  areOfASingleKind(pair) ||
-  (haveOneType(pair) &&
-    pair.row.from === pair.event.from &&
-    (share(pair, "to") || (pair.row.of.startLocal !== null && startTogether(pair))));
-
-function likeness(pair: Pair): number {
-  const [a, b] = [pair.row.of.startLocal, pair.event.of.startLocal];
-  const apart = a && b ? Math.min(1, Math.abs(Date.parse(`${a}Z`) - Date.parse(`${b}Z`)) / DAY) : 1;
-  const signs = [
-    haveOneName(pair),
-    shareAParty(pair),
-    startTogether(pair),
-    share(pair, "from"),
-    share(pair, "to"),
-  ];
-  return signs.reduce((sum, sign) => 2 * sum + Number(sign), 0) - apart;
-}
+import { dateOf } from "../time/dates";
 
 /** For each row that is an event of the tour, that event. The surest pairs are taken first, and each only once. */
 export function matchEvents(
@@ -114,6 +44,17 @@ export function matchEvents(
     !event.partyIds.some((id) => namedParties.has(id)) &&
     !past.once(event.id, "partyIds", JSON.stringify(row.partyIds));
 
+  const hadItsName = ({ row: { of: row }, event: { of: event } }: Pair) =>
+    past.once(event.id, "title", row.title) || past.once(event.id, "flightNumber", row.flightNumber);
+
+  // What was entered in place of a deleted hotel or flight is not that row's event.
+  const isReplacement = (pair: Pair) =>
+    pair.row.of.eventId !== pair.event.of.id &&
+    !haveOneName(pair) &&
+    !hadItsName(pair) &&
+    (pair.row.flight !== pair.event.flight || !share(pair, "from")) &&
+    past.wasDeleted(pair.row.of);
+
   type Fits = (pair: Pair) => boolean;
   function pairUp(keyOf: (marks: Marks<DraftEvent | TourEvent>) => unknown, fits: Fits): void {
     const candidates = groupedBy(openEvents(), keyOf);
@@ -127,7 +68,7 @@ export function matchEvents(
           .map((event) => ({ row, event }))
           .filter(fits),
       )
-      .filter((pair) => !isOfOthers(pair))
+      .filter((pair) => !isOfOthers(pair) && !isReplacement(pair))
       .map((pair) => ({ row: pair.row.of, event: pair.event.of, score: likeness(pair) }));
     for (const { row, event } of pairs.sort((a, b) => b.score - a.score)) {
       if (matches.has(row.id) || taken.has(event.id)) continue;
@@ -149,8 +90,6 @@ export function matchEvents(
 
   // An older file still has an event on the day that it was moved from, or under its old name.
   const byId = new Map(events.map((event) => [event.of.id, event]));
-  const hadItsName = ({ row: { of: row }, event: { of: event } }: Pair) =>
-    past.once(event.id, "title", row.title) || past.once(event.id, "flightNumber", row.flightNumber);
   pairAmong(
     ({ of }) => past.idsOnceOn(of.date).flatMap((id) => byId.get(id) ?? []),
     (pair) =>

@@ -102,7 +102,7 @@ export const review = {
     ignoreName: "Ignore this name",
     revert: "This was changed in the tour, and the file has what it was before: {{value}}",
     keepTours: "Keep the tour’s",
-    keepAllTours: "Keep the tour’s in all {{count}} events",
+    keepAllTours: "Keep the tour’s everywhere ({{count}} events)",
     takeFiles: "Go back to the file’s",
     deleted_one: "This was deleted from the tour, and the file still has it.",
     deleted_other: "These were deleted from the tour, and the file still has them.",

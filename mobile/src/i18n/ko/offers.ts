@@ -32,7 +32,7 @@ export const offers: Korean<typeof english> = {
   saveEvents_other: "일정 {{count}}개 저장",
   saveEventOnly: "내가 고친 것만 저장",
   saveLeg_other: "도시와 일정 {{count}}개 저장",
-  saveLegOnly: "도시 날짜만 저장",
+  saveLegOnly: "도시만 저장",
   reason: {
     add: "사유 적기",
     label: "사유 (선택)",

@@ -142,10 +142,16 @@ test("the venue's sheet keeps the titles of what happens there, and gives other 
     ...["Hotel Seoul", "City Hall Inn", null].map((locationName) =>
       stay("Check-in", "7 15:00 Seoul", null, { locationName }),
     ),
-    ride("Secret", { ...hall, carrier: "Secret", contactName: "Secret", destinationName: "Secret" }),
+    ride("Secret", {
+      ...hall,
+      carrier: "Secret",
+      contactName: "Secret",
+      destinationName: "Secret",
+      unconfirmedFields: ["carrier"],
+    }),
   ];
   const sheet = printed({ isForVenue: true }, events);
-  expect(timesIn(sheet, [...titles, "23:00", "Secret"])).toEqual([1, 1, 1, 1, 1, 1, 0]);
+  expect(timesIn(sheet, [...titles, "23:00", "Secret", "Carrier"])).toEqual([1, 1, 1, 1, 1, 1, 0, 0]);
 });
 
 test("each day of a run has its page, and a day off still names the hotels", () => {
