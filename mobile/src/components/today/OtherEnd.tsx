@@ -1,6 +1,6 @@
 import { canBeHandedOver, type End, placeOf } from "@lobbycall/domain/handoff/place";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -16,7 +16,7 @@ import { Touchable } from "../ui/Touchable";
 type Props = { event: TourEvent; end: End };
 
 /** The end of a journey that is not in front: its name, which unfolds to its address and actions. */
-export function OtherEnd({ event, end }: Props): ReactElement | null {
+export const OtherEnd = memo(function OtherEnd({ event, end }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const place = placeOf(event, end);
@@ -64,7 +64,7 @@ export function OtherEnd({ event, end }: Props): ReactElement | null {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   plain: { marginTop: 8 },

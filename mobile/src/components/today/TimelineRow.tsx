@@ -1,5 +1,6 @@
 import type { RowState } from "@lobbycall/domain/day/timeline";
 import { isCancelled } from "@lobbycall/domain/flights/status";
+import type { EventType } from "@lobbycall/domain/schemas/event";
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -34,7 +35,6 @@ export const TimelineRow = memo(function TimelineRow({
   ...row
 }: Props): ReactElement {
   const openEvent = useOpenEvent();
-  const { icon, tone } = EVENT_LOOKS[row.event.type];
   const isOff = isCancelled(row.event);
   const isFaded = isOff || state === "past";
   const color = isFaded ? "muted" : "ink";
@@ -58,11 +58,7 @@ export const TimelineRow = memo(function TimelineRow({
           {caption}
         </Text>
       </View>
-      <View style={styles.track}>
-        <View style={[styles.above, railAbove && styles.rail]} />
-        <Disc icon={icon} tone={isFaded ? "neutral" : tone} />
-        <View style={[styles.below, railBelow && styles.rail]} />
-      </View>
+      <Track type={row.event.type} isFaded={isFaded} railAbove={railAbove} railBelow={railBelow} />
       <View style={styles.details}>
         {row.event.cancelled ? (
           <CancelledDetails {...row} />
@@ -71,6 +67,19 @@ export const TimelineRow = memo(function TimelineRow({
         )}
       </View>
     </Touchable>
+  );
+});
+
+type TrackProps = Pick<Props, "railAbove" | "railBelow"> & { type: EventType; isFaded: boolean };
+
+const Track = memo(function Track({ type, isFaded, railAbove, railBelow }: TrackProps): ReactElement {
+  const { icon, tone } = EVENT_LOOKS[type];
+  return (
+    <View style={styles.track}>
+      <View style={[styles.above, railAbove && styles.rail]} />
+      <Disc icon={icon} tone={isFaded ? "neutral" : tone} />
+      <View style={[styles.below, railBelow && styles.rail]} />
+    </View>
   );
 });
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -21,10 +21,10 @@ export function Tag({ label, tone = "neutral", icon, large, lines }: Props): Rea
   );
 }
 
-export function UnconfirmedTag({ large }: Pick<Props, "large">): ReactElement {
+export const UnconfirmedTag = memo(function UnconfirmedTag({ large }: Pick<Props, "large">): ReactElement {
   const { t } = useTranslation();
   return <Tag label={t("common.unconfirmed")} tone="unconfirmed" large={large} />;
-}
+});
 
 const styles = StyleSheet.create({
   tag: {
