@@ -2,9 +2,11 @@ import type { Paced } from "./paced";
 import type { Staged } from "./staged";
 import type { Workspace } from "./workspace";
 import { type EntryDraft, eventEntries, removalEntry } from "../changes/entries";
+import { compareEvents } from "../day/order";
 import { type Difference, legEditBetween, partyEditBetween } from "../edits/editBetween";
 import { pick, type Stamped } from "../edits/merge";
 import { LIMITS } from "../limits";
+import { except } from "../parties/roster";
 import { Refusal } from "../refusal";
 import type { RecordChange } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
@@ -30,11 +32,20 @@ const refusalAsTooLarge = () =>
   });
 
 /** Nobody edited it: it changed with its party. */
-const merelyFollows = ({ before, after }: StagedEventChange) => before?.updatedAt === after?.updatedAt;
+type Follower = StagedEventChange & Record<"before" | "after", TourEvent>;
+
+const merelyFollows = (change: StagedEventChange): change is Follower =>
+  change.before?.updatedAt === change.after?.updatedAt;
+
+const comingsAndGoings = ({ before, after }: Follower) => [
+  ...except(after.connectedUserIds, before.connectedUserIds).map((id) => `${id} comes`),
+  ...except(before.connectedUserIds, after.connectedUserIds).map((id) => `${id} goes`),
+];
 
 /**
  * A read never splits a save, so its entries have to fit beside the tour. Deleting always works, and so does changing
- * a party: its soonest events get the entries that there is room for.
+ * a party: its soonest events get the entries that there is room for. So that nobody goes untold, the first event
+ * that a person gains, and the first that they lose, get theirs in any case.
  */
 function* fillingInEntries(
   changes: StagedEventChange[],
@@ -42,22 +53,26 @@ function* fillingInEntries(
   entriesOf: (change: StagedEventChange) => EntryDraft[],
 ): Paced {
   let room = LIMITS.tourWithSaveBytes - Math.min(sizeBytes, LIMITS.tourBytes);
-  function* filling(change: StagedEventChange): Paced {
+  function fill(change: StagedEventChange): void {
     change.entries = entriesOf(change);
     room -= bytesAsJson(change.entries);
-    yield;
   }
 
   const meant = changes.filter((change) => !merelyFollows(change));
   const onlyDeletes = meant.every(({ after }) => !after);
   for (const change of meant) {
-    yield* filling(change);
+    fill(change);
     if (room < 0 && !onlyDeletes) throw refusalAsTooLarge();
+    yield;
   }
-  const followers = changes
-    .filter(merelyFollows)
-    .map((change) => ({ change, day: Date.parse(change.after?.date ?? "") }));
-  for (const { change } of followers.sort((a, b) => a.day - b.day)) if (room > 0) yield* filling(change);
+
+  const told = new Set<string>();
+  for (const change of changes.filter(merelyFollows).sort((a, b) => compareEvents(a.after, b.after))) {
+    const untold = comingsAndGoings(change).filter((news) => !told.has(news));
+    for (const news of untold) told.add(news);
+    if (room > 0 || untold.length > 0) fill(change);
+    yield;
+  }
 }
 
 /** What a batch does to each event in the end. A value that it sets and then replaces is in no entry. */

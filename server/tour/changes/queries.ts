@@ -20,11 +20,13 @@ import {
   isNotNull,
   isNull,
   lt,
+  max,
   or,
   type Placeholder,
   type SQL,
   sql,
 } from "drizzle-orm";
+import { alias } from "drizzle-orm/pg-core";
 
 import { isOfPromotersEvents, isSeenByPromoter } from "./seenByPromoter";
 import { changes } from "./tables";
@@ -58,6 +60,17 @@ const isStillMarking = or(marksOpenEvent, eq(changes.field, "erased"));
 
 /** Written out, since a partial index serves no condition that has a parameter. */
 const isAboutCancelling = sql`${changes.field} = 'cancelled'`;
+
+/** No later entry behind the page took it back. Without this, those that were taken back would use up the limit. */
+function isStandingCancellation(db: Db): SQL | undefined {
+  const other = alias(changes, "other");
+  const isOfSameEvent = and(eq(other.eventId, changes.eventId), alsoInTour(other));
+  const lastWord = db
+    .select({ at: max(other.changedAt) })
+    .from(other)
+    .where(and(isOfSameEvent, eq(other.field, changes.field), lt(other.changedAt, given("before"))));
+  return and(isAboutCancelling, eq(changes.newValue, "true"), eq(changes.changedAt, lastWord));
+}
 
 const ANY_REASON = sql<string | null>`${changes.reason}`;
 const REASON_FOR_PROMOTER = sql<string | null>`
@@ -102,7 +115,7 @@ function prepareFeedQueries(name: string, isInFeed: (db: Db) => SQL | undefined,
     ),
     marking: preparedList(`${name}_marking`, (db) => entries(db, isStillMarking, LIMITS.changesPerPage)),
     cancelling: preparedList(`${name}_cancelling`, (db) =>
-      entries(db, isAboutCancelling, LIMITS.earlierCancellations),
+      entries(db, isStandingCancellation(db), LIMITS.earlierCancellations),
     ),
   };
 }
@@ -135,6 +148,9 @@ function queriesFor({ promoterId, eventId, since }: Scope & ChangesQuery) {
   return (promoterId ? PROMOTER : CREW)[eventId ? "event" : "tour"];
 }
 
+const asToldIn = ({ promoterId }: Scope, entries: ChangeEntry[]) =>
+  promoterId ? entries.map(asToldToPromoter) : entries;
+
 /** The crew's, oldest first as in the index, so that the first few cost no more after a large save. */
 export const selectEntriesSince = (db: Db, after?: After) =>
   selectJson(db, ENTRY_COLUMNS)
@@ -151,7 +167,7 @@ export async function readChanges(db: Db, asked: Scope & ChangesQuery): Promise<
   const saveBegins = stored.findIndex(({ changedAt }) => changedAt === savedAt);
   for (let full = ENTRIES_AT_ONCE; stored.length === full; full += ENTRIES_AT_ONCE)
     stored.push(...(await restOfSave(db, { ...values, savedAt, known: full - saveBegins })));
-  const entries = newestPage(asked.promoterId ? stored.map(asToldToPromoter) : stored);
+  const entries = newestPage(asToldIn(asked, stored));
   if (!fillsPage(entries)) return { changes: entries, more: false };
   const older = await newest(db, { ...values, before: entries.at(-1)?.changedAt });
   return { changes: entries, more: older.length > 0 };
@@ -168,5 +184,6 @@ export async function readEarlierChanges(
   const range = { since: THE_BEGINNING, before: page.at(-1)?.changedAt, openFrom: firstOpenDate(cursor) };
   const { marking, cancelling } = queriesFor(scope);
   const values = { ...scope, ...range };
-  return stillMarking([...(await marking(db, values)), ...(await cancelling(db, values))], cursor);
+  const stored = [...(await marking(db, values)), ...(await cancelling(db, values))];
+  return stillMarking(asToldIn(scope, stored), cursor);
 }

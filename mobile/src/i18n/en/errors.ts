@@ -71,7 +71,7 @@ export const errors = {
   event_deleted: "The event has been deleted.",
   party_deleted: "The party has been deleted.",
   leg_deleted: "The leg has been deleted.",
-  too_large: "That is too large to send.",
+  too_large: "That is too much to save at once. Try it in smaller parts.",
   too_large_for_proxy:
     "The server isn’t set up to take something this large. Send a smaller one, or ask whoever runs it to raise its proxy’s limit.",
   storage_full:

@@ -73,7 +73,7 @@ export const errors: Korean<typeof english> = {
   event_deleted: "이미 삭제된 일정이에요.",
   party_deleted: "이미 삭제된 팀이에요.",
   leg_deleted: "이미 삭제된 도시예요.",
-  too_large: "용량이 너무 커서 보낼 수 없어요.",
+  too_large: "한 번에 저장하기에는 너무 많아요. 나눠서 저장해 주세요.",
   too_large_for_proxy:
     "서버에 설정된 전송 용량을 넘었어요. 용량을 줄이거나 서버 관리자에게 프록시 한도를 늘려 달라고 요청해 주세요.",
   storage_full:
