@@ -1,3 +1,4 @@
+import helmet from "@fastify/helmet";
 import { randomUUID } from "node:crypto";
 import { gunzipSync } from "node:zlib";
 import { expect, test, vi } from "vitest";
@@ -6,7 +7,10 @@ import { ok, outcome } from "../testing/client";
 import { setUpServer } from "../testing/testServer";
 import { anEdit, PICKUP, planTour } from "../testing/tours";
 
-const server = setUpServer({ settings: { adminToken: null, editsPerMinute: 10 } });
+const server = setUpServer({
+  settings: { adminToken: null, editsPerMinute: 10 },
+  plugins: [(app) => app.register(helmet)],
+});
 const AS_JSON = { "content-type": "application/json" };
 
 test("health answers without a session", async () => {
@@ -56,14 +60,18 @@ test("a fault of the server's own says nothing of its cause", async () => {
   expect([status, body]).toEqual([500, { error: { code: "internal", message: "The server failed." } }]);
 });
 
-test("a large answer is compressed, and no answer may be cached", async () => {
+test("a large answer is compressed, keeps the security headers, and may not be cached", async () => {
   const t = await planTour(server);
   await t.addEvent({ notes: "Bring passports. ".repeat(500) });
   const { headers, rawPayload } = await server.app.inject({
     url: `/api/v1${t.path}`,
     headers: { authorization: `Bearer ${t.owner.token}`, "accept-encoding": "gzip" },
   });
-  expect(headers["cache-control"]).toBe("no-store");
+  expect(headers).toMatchObject({
+    "cache-control": "no-store",
+    "x-content-type-options": "nosniff",
+    "strict-transport-security": expect.stringContaining("max-age"),
+  });
   expect(JSON.parse(gunzipSync(rawPayload))).toEqual(await t.read());
 });
 

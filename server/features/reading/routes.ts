@@ -49,8 +49,8 @@ export const readingRoutes: Routes<ContextWithWaker> = async (app, ctx) => {
     "/tours/:tourId",
     {
       compress: false,
-      // No browser can open this as a page, for lack of the token, and a page's headers are as long as a delta.
-      helmet: false,
+      // No browser can open this as a page, for lack of the token, and the policy is half as long as a delta.
+      helmet: { contentSecurityPolicy: false },
       schema: {
         summary: "Read a tour, or what changed in it",
         params: tourParams,
