@@ -189,3 +189,10 @@ test("a crew's details that one of someone's two roles hides are neither listed 
   expect(lossesOf(rollbackAfter(withJob, demoted), demoted)).toMatchObject([{ fields: ["job"] }]);
   expect(JSON.stringify(rollbackAfter(withJob, demoted))).not.toContain("REID");
 });
+
+test("a tour's name that one restore took is still listed after the next, unless it was renamed in between", () => {
+  const named = (name) => ({ ...copyOf(BEFORE, {}), tour: { role: "owner", name } });
+  const earlier = rollbackBetween(named("Spring Tour"), named("Draft"), BACKUP);
+  const listedAfter = (name) => rollbackBetween(named(name), named("Draft"), BACKUP, earlier).tour.name;
+  expect(["Draft", "Summer Tour"].map(listedAfter)).toEqual(["Spring Tour", "Summer Tour"]);
+});

@@ -3,6 +3,7 @@ import * as z from "zod";
 import { differingFields, withFieldsOf } from "./fields";
 import { may } from "../access/permissions";
 import { heldEntries } from "../changes/concern";
+import { TOUR_FIELDS } from "../edits/editTour";
 import { documentSchema } from "../schemas/document";
 import { eventSchema, type TourEvent } from "../schemas/event";
 import { id, instant } from "../schemas/fields";
@@ -139,7 +140,9 @@ export function rollbackBetween(
       );
   }
 
-  return { backupAt, tour: held.tour, cursor: restored?.cursor ?? null, pairs: pairsOf(lostPairs) };
+  const unchanged = TOUR_FIELDS.filter((field) => held.tour[field] === restored?.tour[field]);
+  const tour = withFieldsOf(held.tour, earlier?.tour ?? held.tour, unchanged);
+  return { backupAt, tour, cursor: restored?.cursor ?? null, pairs: pairsOf(lostPairs) };
 }
 
 /** Once a tour that was missing is there again, all that was held of it is compared with how it is. */

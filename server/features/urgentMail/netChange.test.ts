@@ -1,3 +1,4 @@
+import { Refusal } from "@lobbycall/domain/refusal";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import { expect, test, vi } from "vitest";
 
@@ -92,4 +93,14 @@ test("opening one event settles its mail, and no other's", async () => {
   const { event } = await t.change(at("07:30"));
   await ok(t.joon.put(`${t.path}/changes/seen`, { changedAt: event.updatedAt, eventId: event.id }));
   expect((await t.mailsAfter(10)).map(({ subject }) => subject)).toEqual(["Schedule change: Van"]);
+});
+
+test("a mail to an address that does not exist is tried once", async () => {
+  const t = await theNightBefore(server);
+  await t.change(at("07:00"));
+  const send = vi.spyOn(server.ctx.mailer, "send").mockRejectedValue(new Refusal("invalid_email"));
+  for (const minutes of [10, 1, 20]) await t.mailsAfter(minutes);
+  const tries = send.mock.calls.filter(([{ to }]) => to === t.joon.email);
+  send.mockRestore();
+  expect(tries).toHaveLength(1);
 });

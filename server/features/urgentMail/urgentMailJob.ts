@@ -1,5 +1,6 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { seenUpTo } from "@lobbycall/domain/changes/seen";
+import { Refusal } from "@lobbycall/domain/refusal";
 import { DAY, MINUTE } from "@lobbycall/domain/time/dates";
 import { compareByUrgency } from "@lobbycall/domain/tours/urgency";
 import { and, eq, inArray, lte } from "drizzle-orm";
@@ -84,13 +85,14 @@ async function mailPerson({ db, mailer, settings, now }: Context, user: UserRow)
   try {
     await mailer.send(mail, { answerWithinMs: ANSWER_WITHIN_MS });
   } catch (error) {
-    await db.update(urgentNotices).set({ dueAt: firstDue.dueAt }).where(areToTell);
+    if (error instanceof Refusal && error.code === "invalid_email") await forget([...idsToTell]);
+    else await db.update(urgentNotices).set({ dueAt: firstDue.dueAt }).where(areToTell);
     throw error;
   }
   await forget([...idsToTell]);
 }
 
-/** A mail that certainly failed is tried again a minute later. One that may have arrived is not. */
+/** A mail that certainly failed is tried again a minute later. One that may have arrived, or has no such address, is not. */
 export const urgentMailJob: Job = {
   name: "urgent-mail",
   cron: "* * * * *",
