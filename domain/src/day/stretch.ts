@@ -3,7 +3,7 @@ import { isCancelled } from "../flights/status";
 import { mayBeJourney } from "../journey/delays";
 import { onceEach } from "../onceEach";
 import type { TourEvent } from "../schemas/event";
-import { shiftDate } from "../time/dates";
+import { dateOf, shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 
 /** The card names two journeys, however long the break before them, and the first day may be over where I am. */
@@ -12,6 +12,7 @@ const JOURNEY_DAYS = 3;
 const MARGIN_DAYS = 5;
 
 const datesIn = onceEach((listed: Itinerary["listed"]) => [...listed.keys()].sort());
+const showsAmong = onceEach((events: TourEvent[]) => events.filter(({ type }) => type === "show"));
 
 const isSureJourney = (event: TourEvent) => mayBeJourney(event) && !!event.startLocal && !isCancelled(event);
 const changesZone = (event: TourEvent) => isSureJourney(event) && endZone(event) !== event.timezone;
@@ -28,12 +29,21 @@ function firstStillGoing({ farReaching, legs, isMine }: Itinerary, date: string)
   return first;
 }
 
-/** A flight that is reported as cancelled is news at once, however far ahead it lies. */
+/** A flight that is reported as cancelled is news at once, however far ahead it lies. A delayed one has its call at its estimate. */
 function lastReported({ farReaching, isMine }: Itinerary, date: string): string {
   let last = date;
-  for (const event of farReaching)
-    if (event.flightStatus && event.date > last && isMine(event)) last = event.date;
+  for (const event of farReaching) {
+    if (!event.flightStatus) continue;
+    for (const day of [event.date, dateOf(event.flightStatus.estDeparture ?? event.date)])
+      if (day > last && isMine(event)) last = day;
+  }
   return last;
+}
+
+/** The first show in a town tells whether a flight leads to its hotel or away, and can be weeks from both. */
+function showsInTownsOf({ events, isMine }: Itinerary, stays: TourEvent[]): TourEvent[] {
+  const legIds = new Set(stays.map(({ legId }) => legId));
+  return showsAmong(events).filter((show) => legIds.has(show.legId) && isMine(show));
 }
 
 /** Those of my events that bear on where I am, where I sleep and what comes next, on these days. */
@@ -53,8 +63,9 @@ export function stretchOf(itinerary: Itinerary, from: string, to: string): TourE
   const last = shiftDate(lastReported(itinerary, lastJourneyDayIn(later) ?? to), MARGIN_DAYS);
 
   const cameToZoneOn = earlier.find((date) => date < first && mineOn(date).some(changesZone));
-  return [
+  const near = [
     ...mineOn(cameToZoneOn).filter(changesZone),
     ...dates.filter((date) => first <= date && date <= last).flatMap((date) => mineOn(date)),
   ];
+  return [...new Set([...near, ...showsInTownsOf(itinerary, near.filter(isStay))])];
 }
