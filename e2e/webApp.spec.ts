@@ -99,9 +99,10 @@ test("a maintenance page that answers during an install is not kept in the app's
 
 test("a page with no service worker opens a screen whose script went with the last release", async ({
   people,
+  t,
   allowProblem,
 }) => {
-  allowProblem(/laterScreens-last|404/);
+  allowProblem(/laterScreens-last|404|script did not load/);
   const { page, pickup } = await morningOnTour(people);
   const ofLastRelease = async (route) => {
     const response = await route.fetch({ url: route.request().url().replace("last-", "") });
@@ -119,6 +120,11 @@ test("a page with no service worker opens a screen whose script went with the la
 
   await page.getByTestId("tab-crew").click();
   await expect(page.getByTestId("member-row").first()).toBeVisible();
+
+  // Behind a proxy that keeps the earlier page, it does not reload without end.
+  await page.route(page.url(), ofLastRelease);
+  await page.reload();
+  await expect(page.getByRole("button", { name: t("common.retry") })).toBeVisible();
 });
 
 test("Today shows without the other screens' script, and a screen that lacks it can be tried again", async ({

@@ -5,7 +5,7 @@ import { useStore } from "zustand";
 import { AppProviders } from "./src/components/AppProviders";
 import { SchemeProvider } from "./src/components/SchemeProvider";
 import { logged } from "./src/device/errorLog";
-import { rememberFontSlices } from "./src/device/page";
+import { forgetFontSlices, rememberFontSlices } from "./src/device/page";
 import { RunningFilesProvider } from "./src/hooks/documents/useSavedFiles";
 import { AppNavigation } from "./src/navigation/AppNavigation";
 import { getRunningApp } from "./src/store/runningApp";
@@ -20,6 +20,7 @@ function Upkeep(): null {
 export function App(): ReactElement | null {
   const { store, savedFiles } = getRunningApp();
   useEffect(() => void Promise.all([store.load(), savedFiles.load()]), [store, savedFiles]);
+  useEffect(() => store.onWipe(forgetFontSlices), [store]);
   const scheme = useStore(store, (state) => state.preferences.scheme);
   // The splash stays until something is drawn, so the first thing seen is the itinerary.
   if (!useStore(store, (state) => state.hydrated)) return null;

@@ -10,7 +10,8 @@
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#f7f9fb" />
     <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#0c111b" />
     <title>Lobbycall</title>
-    <link rel="icon" type="image/svg+xml" href="/generated/icons/logo.svg" />
+    <!-- Neither this nor the splash is an SVG, for which a browser sets up a whole page during the launch. -->
+    <link rel="icon" type="image/png" href="/generated/icons/tab.png" />
     <link rel="apple-touch-icon" href="/generated/icons/touch.png" />
     <link rel="manifest" href="/manifest.webmanifest" />
     <script>
@@ -50,7 +51,12 @@
         display: flex;
       }
       #root:empty {
-        background: url(/generated/icons/logo.svg) center / 96px no-repeat;
+        background: url(/generated/icons/splash.png) center / 96px no-repeat;
+      }
+      .screens {
+        position: relative;
+        flex: 1;
+        z-index: 0;
       }
       .screen {
         display: flex;
@@ -58,9 +64,11 @@
         position: absolute;
         inset: 0;
         contain: strict;
+        background: var(--ground);
       }
       .covered {
         content-visibility: hidden;
+        z-index: -1;
       }
       @supports not (content-visibility: hidden) {
         .covered {

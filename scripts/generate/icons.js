@@ -1,6 +1,6 @@
 // Every icon and the splash picture, drawn from the one logo.
 import { Buffer } from "node:buffer";
-import { mkdir, readFile, writeFile } from "node:fs/promises";
+import { mkdir, readFile } from "node:fs/promises";
 import path from "node:path";
 import sharp from "sharp";
 
@@ -31,5 +31,6 @@ await Promise.all([
   draw(square, 180).toFile(path.join(WEB, "touch.png")),
   draw(logo, 192).toFile(path.join(WEB, "192.png")),
   draw(logo, 512).toFile(path.join(WEB, "512.png")),
-  writeFile(path.join(WEB, "logo.svg"), logo),
+  draw(logo, 64).toFile(path.join(WEB, "tab.png")),
+  draw(logo, 288).toFile(path.join(WEB, "splash.png")),
 ]);

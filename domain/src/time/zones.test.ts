@@ -19,6 +19,7 @@ import {
   zonesOfCountry,
 } from "./zones";
 import { onEveryDevice } from "../day/testing/tours";
+import { dateInput } from "../schemas/fields";
 
 onEveryDevice(() => {
   test.each([
@@ -102,16 +103,25 @@ describe("the list of zones", () => {
     expect(["", "Seoul", "KST", "constructor", "__proto__"].map(findZone)).toEqual(Array(5).fill(null));
   });
 
-  test("knows every name that the library does with all its data loaded, and gives it the same rules", () => {
-    const summer = Date.parse("2027-07-01T00:00Z");
-    const names = [
-      ...packed.zones.map((zone) => zone.split("|")[0]),
-      ...packed.links.map((link) => link.split("|")[1]),
-    ];
-    const ours = names.map((name) => [findZone(name), 0 - offsetMinutes(summer, name)]);
-    moment.tz.load(packed);
-    expect([...names].sort()).toEqual(moment.tz.names());
-    expect(ours).toEqual(names.map((name) => [name, 0 + moment.tz.zone(name).utcOffset(summer)]));
+  test("has the library's every name, with its rules in every year that a date can be in", () => {
+    const years = Array.from({ length: 9000 }, (_, index) => 1000 + index).filter(
+      (year) => dateInput.safeParse(`${year}-01-01`).success,
+    );
+    const [first, last] = [Date.UTC(years[0], 0, -30), Date.UTC(years.at(-1), 12, 30)];
+    const whole = new Map(packed.zones.map((text) => [text.split("|")[0], new moment.tz.Zone(text)]));
+    for (const [target, name] of packed.links.map((link) => link.split("|")))
+      whole.set(name, whole.get(target));
+
+    const wrong = [...whole].filter(([name, rules]) => {
+      const changes = rules.untils.filter((instant) => first < instant && instant < last);
+      const instants = [first, last, ...changes, ...changes.map((instant) => instant - 1)];
+      const isSameAt = (instant) =>
+        offsetMinutes(instant, name) === -rules.utcOffset(instant) &&
+        (/^[+-]/.test(rules.abbr(instant)) || zoneLabel(instant, name) === rules.abbr(instant));
+      return findZone(name.toUpperCase()) !== name || !instants.every(isSameAt);
+    });
+    expect(whole.size).toBeGreaterThan(590);
+    expect(wrong.map(([name]) => name)).toEqual([]);
   });
 
   test("counts offsets east of Greenwich as positive", () => {

@@ -1,35 +1,44 @@
-import places from "moment-timezone/data/meta/latest.json" with { type: "json" };
-import packed from "moment-timezone/data/packed/latest.json" with { type: "json" };
 import moment from "moment-timezone/moment-timezone.js";
 
 import { DAY, MINUTE } from "./dates";
+import { ZONE_NAMES } from "../places/generated/zoneNames";
+import { ZONE_RULES } from "../places/generated/zoneRules";
 
 // The rules are bundled, and never asked of the device, so that an old phone and the server agree.
-// The smaller builds of this data are silently an hour off outside their years, which the schemas accept.
-
-const ZONES: Record<string, { countries: string[] }> = places.zones;
-const COUNTRIES: Record<string, { zones: string[] }> = places.countries;
+// The library's own smaller builds are silently an hour off in years that the schemas accept.
 
 const keyOf = (name: string) => name.toLowerCase().replaceAll("/", "_");
 
-/** Rules are packed as "Asia/Seoul|LMT KST…", and a link as "Asia/Seoul|ROK". */
-const PACKED = new Map<string, { name: string; rules: string }>();
-for (const zone of packed.zones) {
-  const name = zone.slice(0, zone.indexOf("|"));
-  PACKED.set(keyOf(name), { name, rules: zone.slice(name.length) });
+const ROWS = new Map<string, string>();
+for (const row of ZONE_NAMES.trimEnd().split("\n")) ROWS.set(keyOf(row.slice(0, row.indexOf("\t"))), row);
+const PACKED_RULES = ZONE_RULES.split("\n");
+
+/** Only a real place's zone has countries, under its present name. Its rules begin with their abbreviations. */
+function readRow(row: string) {
+  const [name = "", population, countries, rulesAt] = row.split("\t");
+  return {
+    name,
+    population: Number(population),
+    countries: countries ? countries.split(",") : [],
+    rules: PACKED_RULES[Number(rulesAt)] ?? "",
+  };
 }
-for (const link of packed.links) {
-  const [target = "", name = ""] = link.split("|");
-  const rules = PACKED.get(keyOf(target))?.rules;
-  if (rules) PACKED.set(keyOf(name), { name, rules });
+
+function zoneNamed(name: string) {
+  const row = ROWS.get(keyOf(name));
+  return row ? readRow(row) : null;
 }
+
+let places: ReturnType<typeof readRow>[] | undefined;
+const zonesOfPlaces = () =>
+  (places ??= [...ROWS.values()].map(readRow).filter(({ countries }) => countries.length > 0));
 
 const knownRules = new Map<string, moment.MomentZone>();
 
 /** The library gets each zone when it is first needed, since reading all 600 would hold up a launch. */
 function loadRules(zone: string): moment.MomentZone {
-  const found = PACKED.get(keyOf(zone));
-  if (found) moment.tz.add(found.name + found.rules);
+  const found = zoneNamed(zone);
+  if (found) moment.tz.add(`${found.name}|${found.rules}`);
   const rules = found && moment.tz.zone(found.name);
   if (!rules) throw new RangeError(`Unknown time zone: ${zone}`);
   knownRules.set(zone, rules);
@@ -43,7 +52,7 @@ const writeWallClock = (wallClock: number) => new Date(wallClock).toISOString().
 
 /** The zone's name as it is properly spelled, or null if there is no such zone. */
 export function findZone(name: string): string | null {
-  return PACKED.get(keyOf(name.trim()))?.name ?? null;
+  return zoneNamed(name.trim())?.name ?? null;
 }
 
 /** East of Greenwich is positive. */
@@ -86,7 +95,7 @@ export function clockQuirk(local: string, zone: string): ClockQuirk | null {
 
 /** The zones worth offering: those of real places, and UTC. `findZone` knows their old names too. */
 export function zoneNames(): string[] {
-  return [...Object.keys(ZONES), "UTC"].sort();
+  return [...zonesOfPlaces().map(({ name }) => name), "UTC"].sort();
 }
 
 /** Those whose `zoneLabel` this is. Only a zone that has ever had the abbreviation is worth unpacking. */
@@ -96,22 +105,23 @@ export function zonesCalled(label: string, instant: number): string[] {
     (_, sign, hours: string) => (sign === "+" ? "+" : "-") + hours.padStart(2, "0"),
   );
   const hasHadIt = (zone: string) =>
-    PACKED.get(keyOf(zone))?.rules.split("|", 2)[1]?.split(" ").includes(abbreviation);
+    zoneNamed(zone)?.rules.split("|", 1)[0]?.split(" ").includes(abbreviation);
   return zoneNames().filter((zone) => hasHadIt(zone) && zoneLabel(instant, zone) === label);
 }
 
 export function countryCodes(): string[] {
-  return Object.keys(COUNTRIES);
+  return [...new Set(zonesOfPlaces().flatMap(({ countries }) => countries))].sort();
 }
 
 /** The zone's own country comes first. */
 export function countriesOfZone(zone: string): string[] {
-  return ZONES[zone]?.countries ?? [];
+  return zoneNamed(zone)?.countries ?? [];
 }
 
 /** The zones named after a place in the country, the most populous first. */
 export function zonesOfCountry(code: string): string[] {
-  return (COUNTRIES[code]?.zones ?? [])
-    .filter((zone) => countriesOfZone(zone)[0] === code)
-    .sort((a, b) => rulesOf(b).population - rulesOf(a).population);
+  return zonesOfPlaces()
+    .filter(({ countries }) => countries[0] === code)
+    .sort((a, b) => b.population - a.population)
+    .map(({ name }) => name);
 }

@@ -8,6 +8,7 @@ export function setPageLanguage(_locale: string): void {}
 
 /** A phone has the whole font in the app. */
 export async function rememberFontSlices(): Promise<void> {}
+export function forgetFontSlices(): void {}
 
 /** Whether every part of the app opens with no signal. */
 export const isWholeAppOnDevice = (): boolean => true;

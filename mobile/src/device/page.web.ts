@@ -1,5 +1,7 @@
 import { fonts } from "../theme";
 
+const FONT_SLICES = "lobbycall.fontSlices";
+
 export function holdPage(): () => void {
   const ask = (event: Event) => event.preventDefault();
   addEventListener("beforeunload", ask);
@@ -14,8 +16,11 @@ export function setPageLanguage(locale: string): void {
 export async function rememberFontSlices(): Promise<void> {
   const needed = await document.fonts.load(`1em ${fonts.body.fontFamily}`, document.body.innerText);
   const all = [...document.fonts];
-  localStorage.setItem("lobbycall.fontSlices", needed.map((slice) => all.indexOf(slice)).join());
+  localStorage.setItem(FONT_SLICES, needed.map((slice) => all.indexOf(slice)).join());
 }
+
+/** They hint at the letters in a tour's names. */
+export const forgetFontSlices = (): void => localStorage.removeItem(FONT_SLICES);
 
 /** A plain-http page has no service worker. */
 export const isWholeAppOnDevice = (): boolean => Boolean(navigator.serviceWorker?.controller);

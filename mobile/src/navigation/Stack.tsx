@@ -1,28 +1,20 @@
-import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement, ReactNode } from "react";
-import { enableScreens } from "react-native-screens";
 
 import { LaterScreen } from "./LaterScreen";
 import { withErrorBoundary } from "./ScreenErrorBoundary";
-import { isWebPage } from "../device/build";
-import { Coverable, COVERING } from "../device/Coverable";
+import { createStack } from "../device/navigators";
 import { DriverScreen } from "../screens/DriverScreen";
 import { EventScreen } from "../screens/EventScreen";
 import { ViewerScreen } from "../screens/ViewerScreen";
 import type { StackRoutes } from "../types/navigation";
 
-// As on phones, so that a tab that is not shown is out of the keyboard's way.
-if (isWebPage) enableScreens();
+export const Stack = createStack<StackRoutes>();
 
-export const Stack = createNativeStackNavigator<StackRoutes>();
-
-const OPTIONS = { headerShown: false, ...COVERING };
-
-const layOutScreen = (screen: { children: ReactNode }) => <Coverable>{withErrorBoundary(screen)}</Coverable>;
+const OPTIONS = { headerShown: false };
 
 export function ScreenStack({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Stack.Navigator screenOptions={OPTIONS} screenLayout={layOutScreen}>
+    <Stack.Navigator screenOptions={OPTIONS} screenLayout={withErrorBoundary}>
       {children}
     </Stack.Navigator>
   );

@@ -10,22 +10,25 @@ const load = async () => (arrived = (await import("./laterScreens")).laterScreen
 // After a first visit that lost its signal, the next spell of it may be the only one before a tap.
 addEventListener("online", () => void load().catch(logged("loading a part of the app")));
 
-/** Whether the server now has another release's page, which names other scripts. A service worker answers with ours. */
-async function isReplaced(): Promise<boolean> {
-  const scriptsOf = (page: Document) =>
-    [...page.querySelectorAll("script[defer][src^='/_expo/']")].map((tag) => tag.getAttribute("src")).join();
-  const served = scriptsOf(new DOMParser().parseFromString(await (await fetch("/")).text(), "text/html"));
-  return served !== "" && served !== scriptsOf(document);
-}
+const RELOADED_FOR = "lobbycall.reloadedFor";
+
+const scriptsOf = (page: Document) =>
+  [...page.querySelectorAll("script[defer][src^='/_expo/']")].map((tag) => tag.getAttribute("src")).join();
 
 /** A server has only its own release's scripts, so a page from an earlier one starts anew, on the same screen. */
 const loadOrStartAnew = () =>
   load().catch(async (error: unknown) => {
-    if (!(await isReplaced())) throw error;
+    // A service worker answers with this page's own.
+    const served = scriptsOf(new DOMParser().parseFromString(await (await fetch("/")).text(), "text/html"));
+    // A proxy may keep handing out the earlier page, so each release gets one reload.
+    const isWorthIt = !["", scriptsOf(document), sessionStorage.getItem(RELOADED_FOR)].includes(served);
+    // On a weak signal, they may have gone back and begun to type by now.
+    if (!isWorthIt || document.activeElement?.matches("input, textarea")) throw error;
+    sessionStorage.setItem(RELOADED_FOR, served);
     return new Promise<never>(() => location.reload());
   });
 
-/** `isAwaited`: someone has opened one of them, and so is typing nothing that a reload could lose. */
+/** `isAwaited`: someone has opened one of them, which is worth a reload. */
 export function useLaterScreens({ isAwaited }: { isAwaited: boolean }): {
   screens: LaterScreens | null;
   failed: boolean;

@@ -1,4 +1,3 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
 import { useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { createContext, type ReactElement, type ReactNode, type Ref, useContext } from "react";
@@ -11,6 +10,9 @@ const FOOTER_PADDING = 12;
 
 /** True around screens that are the panes of one page, which then is the `main` landmark in their place. */
 export const IsPane = createContext(false);
+
+/** True around the screens over which the tab bar floats. */
+export const IsUnderTabs = createContext(false);
 
 type Props = {
   /** Stays above the scrolling content: a header, and any banner. */
@@ -34,7 +36,7 @@ export function useTabBarOffset(): number {
 
 /** The room that scrolling content leaves for the tab bar and the home bar. */
 export function useBottomClearance(): number {
-  const isUnderTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const isUnderTabs = useContext(IsUnderTabs);
   return useTabBarOffset() + sizes.margin + (isUnderTabs ? sizes.tabBar : 0);
 }
 

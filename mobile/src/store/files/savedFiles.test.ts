@@ -51,6 +51,16 @@ test("a saved file opens after a restart with no signal, and one that was only o
   await expect(later.fetch(voucher)).rejects.toMatchObject({ code: "offline" });
 });
 
+test("the files go with their account even before the upkeep has started", async () => {
+  const { app, ticket } = await withTicket();
+  const fileStore = memoryFileStore();
+  await createSavedFiles({ app: app.store, fileStore, sha256 }).save([ticket]);
+  expect(await fileStore.list()).not.toEqual([]);
+
+  await app.store.actions.signOut();
+  expect(await fileStore.list()).toEqual([]);
+});
+
 test("saving shows its progress, and says Saved only at the end", async () => {
   const { ticket, files } = await withTicket({ bytes: pdfOfSize(1_000_000) });
   const seen = [];

@@ -139,6 +139,9 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
     await Promise.all([forgetting, save(due)]);
   }
 
+  // Not only while started: the first screen can learn that the account is gone before the upkeep begins.
+  app.onWipe(wipe);
+
   return {
     ...store,
     load,
@@ -192,7 +195,7 @@ export function createSavedFiles({ app, fileStore, sha256 }: Options) {
           void keepUp();
         }, UPKEEP_DELAY_MS);
       };
-      const stops = [app.subscribe(schedule), app.onWipe(wipe), () => clearTimeout(timer)];
+      const stops = [app.subscribe(schedule), () => clearTimeout(timer)];
       void load();
       schedule();
       return () => stops.forEach((stop) => stop());
