@@ -1,4 +1,4 @@
-import { grantInput } from "@lobbycall/domain/schemas/user";
+import { grantInput } from "@lobbycall/domain/inputs/user";
 
 import { grantPlan } from "../server/identity/entitlements";
 import { noContent, type Routes } from "../server/platform/http/routes";

@@ -1,10 +1,14 @@
-import type { DocumentDetails, TourDocument } from "@lobbycall/domain/schemas/document";
-import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
+import type { DocumentDetails } from "@lobbycall/domain/inputs/document";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
+import type { LegFields } from "@lobbycall/domain/inputs/leg";
+import type { TourFields } from "@lobbycall/domain/inputs/tour";
+import type { TourDocument } from "@lobbycall/domain/schemas/document";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import type { ImportJob } from "@lobbycall/domain/schemas/import";
-import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
+import type { Leg } from "@lobbycall/domain/schemas/leg";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
 import type { Party } from "@lobbycall/domain/schemas/party";
-import type { Tour, TourFields } from "@lobbycall/domain/schemas/tour";
+import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { randomUUID } from "node:crypto";
 import { setTimeout as sleep } from "node:timers/promises";

@@ -1,6 +1,6 @@
 #!/usr/bin/env node
+import { instantInput } from "@lobbycall/domain/inputs/fields";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { instantInput } from "@lobbycall/domain/schemas/fields";
 import { Command } from "commander";
 import path from "node:path";
 import { fileURLToPath } from "node:url";

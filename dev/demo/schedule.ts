@@ -1,5 +1,6 @@
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import { airportPlace, findAirport } from "@lobbycall/domain/places/airports";
-import type { EventFields, EventType } from "@lobbycall/domain/schemas/event";
+import type { EventType } from "@lobbycall/domain/schemas/event";
 import { dateOf, HOUR, MINUTE, shiftDate } from "@lobbycall/domain/time/dates";
 import { toInstant, toLocal } from "@lobbycall/domain/time/zones";
 

@@ -1,4 +1,4 @@
-import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
 import { eq } from "drizzle-orm";
 import assert from "node:assert/strict";

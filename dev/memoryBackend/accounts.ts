@@ -1,13 +1,8 @@
+import { codeRequestInput, emailSessionInput, profileInput } from "@lobbycall/domain/inputs/user";
 import { entitlementOf, NO_HOLDINGS } from "@lobbycall/domain/plans/grants";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import {
-  codeRequestInput,
-  emailSessionInput,
-  type Me,
-  profileInput,
-  type User,
-} from "@lobbycall/domain/schemas/user";
+import type { Me, User } from "@lobbycall/domain/schemas/user";
 
 import { removeMember } from "./crew";
 import { endShare } from "./locations";

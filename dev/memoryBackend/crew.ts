@@ -3,10 +3,11 @@ import { losesConnections, memberAsSeenBy } from "@lobbycall/domain/access/visib
 import { requireMayEditDetails } from "@lobbycall/domain/crew/details";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
 import { promoterIdsOf, withoutPerson } from "@lobbycall/domain/crew/nobody";
+import { memberDetailsInput } from "@lobbycall/domain/inputs/member";
 import { joinParties, leaveParties, type Newcomer, passParties } from "@lobbycall/domain/parties/crewChanges";
 import { followMoves } from "@lobbycall/domain/parties/moves";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { type Member, memberDetailsInput, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
+import { type Member, memberSchema, type Role } from "@lobbycall/domain/schemas/member";
 import { nextCursor } from "@lobbycall/domain/tours/cursor";
 
 import { claimTourSlot } from "./tours";

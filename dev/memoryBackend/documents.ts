@@ -9,8 +9,9 @@ import {
 } from "@lobbycall/domain/documents/details";
 import { cleanFileName } from "@lobbycall/domain/documents/fileName";
 import { checkFile, needsPreview } from "@lobbycall/domain/documents/fileType";
+import { documentPatchInput } from "@lobbycall/domain/inputs/document";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { AS_UPLOADED, documentPatchInput, type TourDocument } from "@lobbycall/domain/schemas/document";
+import { AS_UPLOADED, type TourDocument } from "@lobbycall/domain/schemas/document";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { sha256 } from "@noble/hashes/sha2";
 import { bytesToHex } from "@noble/hashes/utils";

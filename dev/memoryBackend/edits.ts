@@ -3,10 +3,10 @@ import { runAtOnce } from "@lobbycall/domain/batch/paced";
 import { readingSteps, savingStep } from "@lobbycall/domain/batch/steps";
 import { checkBatch, checkEdit } from "@lobbycall/domain/edits/checks";
 import { editTour } from "@lobbycall/domain/edits/editTour";
+import { type DeletionTerms, type Edit, termsInput } from "@lobbycall/domain/inputs/edit";
+import { type TourEdit, tourEditInput } from "@lobbycall/domain/inputs/tour";
 import { type Batch, batchInput } from "@lobbycall/domain/schemas/batch";
-import { type DeletionTerms, type Edit, termsInput } from "@lobbycall/domain/schemas/edit";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { type TourEdit, tourEditInput } from "@lobbycall/domain/schemas/tour";
 import type { EditedKind } from "@lobbycall/domain/tours/kinds";
 
 import { copyFor } from "./reading";

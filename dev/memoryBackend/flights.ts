@@ -8,8 +8,8 @@ import {
   statusEntries,
   statusFrom,
 } from "@lobbycall/domain/flights/reports";
+import { flightInput, tourReportInput } from "@lobbycall/domain/inputs/flight";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { flightInput, tourReportInput } from "@lobbycall/domain/schemas/flight";
 
 import { copyFor } from "./reading";
 import { accessTo, beginWrite, type Caller, found, log, nowIn, recordsOf } from "./world";

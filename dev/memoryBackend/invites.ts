@@ -9,15 +9,10 @@ import {
   requireMayJoinParties,
   requireRoomInCrew,
 } from "@lobbycall/domain/crew/invites";
+import { acceptInviteInput, inviteInput } from "@lobbycall/domain/inputs/member";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import {
-  acceptInviteInput,
-  INVITE_CODE_ALPHABET,
-  INVITE_CODE_LENGTH,
-  inviteInput,
-  type Role,
-} from "@lobbycall/domain/schemas/member";
+import { INVITE_CODE_ALPHABET, INVITE_CODE_LENGTH, type Role } from "@lobbycall/domain/schemas/member";
 import { customAlphabet } from "nanoid";
 
 import { connectToParties, dropInvitesOf, passConnections, removeMember, setRole } from "./crew";

@@ -2,12 +2,12 @@ import { requirePermission } from "@lobbycall/domain/access/permissions";
 import { newestPage } from "@lobbycall/domain/changes/page";
 import { afterSeeing } from "@lobbycall/domain/changes/seen";
 import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
+import { changesQueryInput, sightingInput } from "@lobbycall/domain/inputs/change";
+import { newTourInput } from "@lobbycall/domain/inputs/tour";
 import { countedTours, requireTourSlot } from "@lobbycall/domain/plans/entitlement";
 import { entitlementOf } from "@lobbycall/domain/plans/grants";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { changesQueryInput, sightingInput } from "@lobbycall/domain/schemas/change";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { newTourInput } from "@lobbycall/domain/schemas/tour";
 
 import { saveTour } from "./edits";
 import { eraseHistory } from "./erase";

@@ -1,4 +1,5 @@
-import type { EventFields, EventType } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
+import type { EventType } from "@lobbycall/domain/schemas/event";
 import assert from "node:assert/strict";
 import { hash } from "node:crypto";
 

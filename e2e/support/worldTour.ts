@@ -1,4 +1,5 @@
-import type { EventFields, EventType } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
+import type { EventType } from "@lobbycall/domain/schemas/event";
 import type { Locale } from "@lobbycall/domain/schemas/user";
 import { randomUUID } from "node:crypto";
 

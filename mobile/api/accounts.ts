@@ -1,11 +1,10 @@
+import type { AppleSessionInput, ProfileInput } from "@lobbycall/domain/inputs/user";
 import type { ShareScope } from "@lobbycall/domain/schemas/location";
 import {
-  type AppleSessionInput,
   calendarLinkSchema,
   calendarStateSchema,
   type Locale,
   meSchema,
-  type ProfileInput,
   serverInfoSchema,
   sessionSchema,
 } from "@lobbycall/domain/schemas/user";

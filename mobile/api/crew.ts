@@ -1,3 +1,4 @@
+import type { InviteInput, MemberDetails } from "@lobbycall/domain/inputs/member";
 import {
   locationShareSchema,
   myShareSchema,
@@ -8,10 +9,8 @@ import {
 import {
   departuresSchema,
   formerMembersSchema,
-  type InviteInput,
   inviteSchema,
   joinedSchema,
-  type MemberDetails,
   memberSchema,
   type Role,
 } from "@lobbycall/domain/schemas/member";

@@ -1,4 +1,5 @@
-import { type DocumentDetails, type DocumentPatch, documentSchema } from "@lobbycall/domain/schemas/document";
+import type { DocumentDetails, DocumentPatch } from "@lobbycall/domain/inputs/document";
+import { documentSchema } from "@lobbycall/domain/schemas/document";
 import * as z from "zod";
 
 import type { Http } from "./http";

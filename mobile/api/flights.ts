@@ -1,5 +1,6 @@
 import type { Flight } from "@lobbycall/domain/flights/hop";
-import { flightStatusSchema, type TourReport } from "@lobbycall/domain/schemas/flight";
+import type { TourReport } from "@lobbycall/domain/inputs/flight";
+import { flightStatusSchema } from "@lobbycall/domain/schemas/flight";
 import * as z from "zod";
 
 import type { Http } from "./http";

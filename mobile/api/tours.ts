@@ -1,17 +1,17 @@
 import type { ErasureInput } from "@lobbycall/domain/changes/erasing";
+import type { ChangesQuery } from "@lobbycall/domain/inputs/change";
+import type { DeletionTerms } from "@lobbycall/domain/inputs/edit";
+import type { EventEdit } from "@lobbycall/domain/inputs/event";
+import type { LegEdit } from "@lobbycall/domain/inputs/leg";
+import type { PartyEdit } from "@lobbycall/domain/inputs/party";
+import type { NewTourFields, TourEdit } from "@lobbycall/domain/inputs/tour";
 import { type Batch, batchAnswerSchema } from "@lobbycall/domain/schemas/batch";
-import { changesPageSchema, type ChangesQuery } from "@lobbycall/domain/schemas/change";
-import { conflictSchema, type DeletionTerms } from "@lobbycall/domain/schemas/edit";
-import { type EventEdit, eventSchema } from "@lobbycall/domain/schemas/event";
-import { type LegEdit, legSchema } from "@lobbycall/domain/schemas/leg";
-import { type PartyEdit, partySchema } from "@lobbycall/domain/schemas/party";
-import {
-  listedTourSchema,
-  type NewTourFields,
-  type TourEdit,
-  tourSchema,
-  type TourStatus,
-} from "@lobbycall/domain/schemas/tour";
+import { changesPageSchema } from "@lobbycall/domain/schemas/change";
+import { conflictSchema } from "@lobbycall/domain/schemas/edit";
+import { eventSchema } from "@lobbycall/domain/schemas/event";
+import { legSchema } from "@lobbycall/domain/schemas/leg";
+import { partySchema } from "@lobbycall/domain/schemas/party";
+import { listedTourSchema, tourSchema, type TourStatus } from "@lobbycall/domain/schemas/tour";
 import { tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
 import * as z from "zod";
 

@@ -13,15 +13,19 @@ const folder = inRoot("mobile/public/generated/fonts");
 rmSync(folder, { recursive: true, force: true });
 mkdirSync(folder, { recursive: true });
 
-/** The slices run from the rarest letters to the commonest. From this one on, they hold nearly all that the app says. */
-const FIRST_COMMON_SLICE = 71;
+/**
+ * For each size and weight, Chromium prepares every slice of a family that it reaches. The 92 slices run from the
+ * rarest letters to the commonest: the last has the Latin ones, and the 20 before it nearly all else that the app says.
+ * @param {number} slice
+ */
+function familyOf(slice) {
+  if (slice === 91) return "PretendardLatin";
+  return slice < 71 ? "PretendardRare" : "Pretendard";
+}
 let slices = 0;
 
 const css = readFileSync(source, "utf8")
-  // For each size and weight Chromium prepares every slice of a family, so the rare ones are a family of their own.
-  .replaceAll("'Pretendard Variable'", () =>
-    slices++ < FIRST_COMMON_SLICE ? "PretendardRare" : "Pretendard",
-  )
+  .replaceAll("'Pretendard Variable'", () => familyOf(slices++))
   .replace(/url\((.+?)\)/g, (_, slice) => {
     const bytes = readFileSync(new URL(slice, source));
     const name = `pretendard.${createHash("md5").update(bytes).digest("hex")}.woff2`;

@@ -1,5 +1,6 @@
+import type { Grant } from "@lobbycall/domain/inputs/user";
 import { applyGrant, entitlementOf, NO_HOLDINGS } from "@lobbycall/domain/plans/grants";
-import type { Entitlement, Grant } from "@lobbycall/domain/schemas/user";
+import type { Entitlement } from "@lobbycall/domain/schemas/user";
 import { eq } from "drizzle-orm";
 
 import { entitlements } from "./tables";

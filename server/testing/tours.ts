@@ -1,6 +1,9 @@
-import type { DocumentDetails, TourDocument } from "@lobbycall/domain/schemas/document";
-import type { EventFields, TourEvent } from "@lobbycall/domain/schemas/event";
-import type { Leg, LegFields } from "@lobbycall/domain/schemas/leg";
+import type { DocumentDetails } from "@lobbycall/domain/inputs/document";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
+import type { LegFields } from "@lobbycall/domain/inputs/leg";
+import type { TourDocument } from "@lobbycall/domain/schemas/document";
+import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import type { Leg } from "@lobbycall/domain/schemas/leg";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
 import type { Party } from "@lobbycall/domain/schemas/party";
 import type { TourRead } from "@lobbycall/domain/schemas/tourRead";

@@ -1,6 +1,7 @@
 import { firstStamps, stampOf } from "@lobbycall/domain/edits/merge";
+import type { NewTourFields } from "@lobbycall/domain/inputs/tour";
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { NewTourFields, Tour } from "@lobbycall/domain/schemas/tour";
+import type { Tour } from "@lobbycall/domain/schemas/tour";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 

@@ -1,4 +1,4 @@
-import { idInput } from "@lobbycall/domain/schemas/fields";
+import { idInput } from "@lobbycall/domain/inputs/fields";
 import * as z from "zod";
 
 export const tourParams = z.object({ tourId: idInput });

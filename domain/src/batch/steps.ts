@@ -1,11 +1,12 @@
 import * as z from "zod";
 
 import type { Paced } from "./paced";
+import { termsInput } from "../inputs/edit";
+import { idInput, omissible, requiredLine } from "../inputs/fields";
+import { partyIdsInput } from "../inputs/party";
 import { Refusal } from "../refusal";
 import type { Batch } from "../schemas/batch";
-import { termsInput } from "../schemas/edit";
-import { idInput, omissible, parseOrRefuse, refusalOf, requiredLine } from "../schemas/fields";
-import { partyIdsInput } from "../schemas/party";
+import { parseOrRefuse, refusalOf } from "../schemas/fields";
 import { EDITED_KINDS, type EditedKind, KINDS } from "../tours/kinds";
 
 /** As much of an edit as the checks before its validation need. Whatever is malformed reads as absent. */
@@ -39,7 +40,7 @@ export function savingStep(
   id: string,
   sent: unknown,
 ): Extract<BatchStep, { action: "save" }> {
-  const validated = () => parseOrRefuse<unknown>(KINDS[kind].edits.input, sent);
+  const validated = () => parseOrRefuse<unknown>(KINDS[kind].edits.input(), sent);
   return { action: "save", kind, id, validated, ...outlineOf(sent) };
 }
 

@@ -48,7 +48,7 @@ export type Workspace = {
   newId(): string;
 };
 
-export type EditOf<K extends EditedKind> = z.output<(typeof KINDS)[K]["edits"]["input"]>;
+export type EditOf<K extends EditedKind> = z.output<ReturnType<(typeof KINDS)[K]["edits"]["input"]>>;
 
 /** All that differs between the kinds that are changed by edits. */
 export type Editing<K extends EditedKind> = {

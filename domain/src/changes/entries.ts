@@ -7,9 +7,10 @@ import {
   type EventField,
   fieldsWhere,
 } from "../events/fields";
+import type { EventFields } from "../inputs/event";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourDocument } from "../schemas/document";
-import type { EventFields, TourEvent } from "../schemas/event";
+import type { TourEvent } from "../schemas/event";
 import type { FlightStatus } from "../schemas/flight";
 
 /** An entry before it is stored, which gives it its id. */

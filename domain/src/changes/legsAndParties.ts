@@ -1,8 +1,8 @@
 import { isWithinLeg } from "../editor/plan";
 import { isSame } from "../edits/merge";
+import type { EventFields } from "../inputs/event";
 import type { LegRevision } from "../offers/plannedSave";
 import type { ChangeEntry, RecordChange } from "../schemas/change";
-import type { EventFields } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
 import type { Party } from "../schemas/party";
 import type { TourCopy } from "../schemas/tourRead";

@@ -4,10 +4,11 @@ import { type Deletion, type LegOrPartyRevision, legsAndPartiesBack } from "./le
 import { chosenFlags, followThrough, withAutomaticFlags } from "../edits/eventRules";
 import { isSame } from "../edits/merge";
 import { EDITED_FIELDS } from "../events/fields";
+import type { EventFields } from "../inputs/event";
 import { LIMITS } from "../limits";
 import type { EventRevision } from "../offers/plannedSave";
 import type { ChangeEntry } from "../schemas/change";
-import type { EventFields, TourEvent } from "../schemas/event";
+import type { TourEvent } from "../schemas/event";
 import type { TourCopy } from "../schemas/tourRead";
 import { DAY } from "../time/dates";
 

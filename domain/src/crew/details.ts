@@ -1,7 +1,7 @@
 import { may, type Viewer } from "../access/permissions";
 import { pick } from "../edits/merge";
+import { type MemberDetails, memberDetailsInput } from "../inputs/member";
 import { Refusal } from "../refusal";
-import { type MemberDetails, memberDetailsInput } from "../schemas/member";
 
 export const MEMBER_DETAILS = memberDetailsInput.keyof().options;
 

@@ -1,5 +1,6 @@
 import { lengthOf } from "../editor/retime";
-import { type EventFields, isJourney } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
+import { isJourney } from "../schemas/event";
 import { dateOf, HOUR } from "../time/dates";
 
 /** A day can be both, or neither. */

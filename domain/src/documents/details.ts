@@ -9,16 +9,12 @@ import {
 import { maySeeEvent } from "../access/visibility";
 import type { Itinerary } from "../day/itinerary";
 import { compareEvents } from "../day/order";
+import { type DocumentDetails, type DocumentPatch, documentDetailsInput } from "../inputs/document";
+import { requiredLine } from "../inputs/fields";
 import { LIMITS } from "../limits";
 import { Refusal } from "../refusal";
-import {
-  type DocumentDetails,
-  type DocumentPatch,
-  documentDetailsInput,
-  type TourDocument,
-} from "../schemas/document";
+import type { TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";
-import { requiredLine } from "../schemas/fields";
 import type { Member } from "../schemas/member";
 import type { TourStatus } from "../schemas/tour";
 

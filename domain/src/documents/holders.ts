@@ -5,7 +5,7 @@ import type { Shelf } from "./shelf";
 import { maySeeEvent } from "../access/visibility";
 import { travellersAmong } from "../crew/travellers";
 import type { Itinerary } from "../day/itinerary";
-import type { DocumentDetails } from "../schemas/document";
+import type { DocumentDetails } from "../inputs/document";
 import type { Member } from "../schemas/member";
 
 type Links = Pick<DocumentDetails, "eventId" | "forUserId">;

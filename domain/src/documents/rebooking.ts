@@ -1,7 +1,7 @@
 import { shiftsBetween } from "../editor/retime";
 import { flightOf } from "../flights/hop";
+import type { EventFields } from "../inputs/event";
 import type { TourDocument } from "../schemas/document";
-import type { EventFields } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import { HOUR } from "../time/dates";
 

@@ -1,6 +1,6 @@
+import type { EventFields } from "../inputs/event";
 import { callLink } from "../phones/phone";
 import { type Keyed, keysFromEachWord } from "../places/searchKey";
-import type { EventFields } from "../schemas/event";
 import { daysBetween } from "../time/dates";
 
 type Contact = Pick<EventFields, "contactName" | "contactPhone">;

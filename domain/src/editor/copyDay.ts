@@ -6,8 +6,8 @@ import { enteredAt, type EnteredPlace, withPlace } from "./usedBefore";
 import { travellersAmong } from "../crew/travellers";
 import { isSame } from "../edits/merge";
 import { type End, ENDS } from "../handoff/place";
+import type { EventFields } from "../inputs/event";
 import { searchKey } from "../places/searchKey";
-import type { EventFields } from "../schemas/event";
 import { cleanLine, cleanText } from "../schemas/fields";
 import { daysBetween, shiftDate } from "../time/dates";
 

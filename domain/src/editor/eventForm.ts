@@ -20,7 +20,8 @@ import { chosenFlags, timeProblem, withAutomaticFlags } from "../edits/eventRule
 import { isSame, pick } from "../edits/merge";
 import { TIME_FIELDS, unitOf } from "../edits/units";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES, EVENT_FIELDS, type OptionalField } from "../events/fields";
-import { type EventFields, eventFieldsInput, eventSchema, type EventType, type Flag } from "../schemas/event";
+import { type EventFields, eventFieldsInput } from "../inputs/event";
+import { eventSchema, type EventType, type Flag } from "../schemas/event";
 import { endsOnDateAlone, endZone } from "../time/eventTimes";
 
 /** The form's values as they would be saved: with the suggested title, and without the fields of other types. */

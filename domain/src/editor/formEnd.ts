@@ -1,7 +1,7 @@
 import type { EventFormValues, FormContext } from "./formValues";
 import { endAfter, lengthOf, retypedEnd, shiftLocal, startDateOf } from "./retime";
 import { mayBelongToNightBefore } from "../edits/eventRules";
-import type { EventFields } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
 import { dateOf, daysBetween, shiftDate } from "../time/dates";
 import { END_OF_DAY, endsOnDateAlone } from "../time/eventTimes";
 

@@ -2,8 +2,8 @@ import type { Pin } from "./pastedPin";
 import type { PlannedTour } from "./plan";
 import type { EventField } from "../events/fields";
 import type { End } from "../handoff/place";
+import type { EventFields } from "../inputs/event";
 import type { measureFarPin } from "../places/farPin";
-import type { EventFields } from "../schemas/event";
 import type { Role } from "../schemas/member";
 import type { Locale } from "../schemas/user";
 

@@ -1,6 +1,7 @@
 import type { PlannedTour } from "./plan";
 import { compareText } from "../day/order";
-import { type EventFields, isJourney } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
+import { isJourney } from "../schemas/event";
 import { dateOf, daysBetween, shiftDate } from "../time/dates";
 import { endZone, startInstant } from "../time/eventTimes";
 import { toInstant } from "../time/zones";

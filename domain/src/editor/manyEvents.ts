@@ -2,9 +2,10 @@ import { changedFields } from "../changes/entries";
 import { promoterIdsOf, settlePeople } from "../crew/nobody";
 import { withAutomaticFlags } from "../edits/eventRules";
 import { isSame } from "../edits/merge";
+import type { EventFields } from "../inputs/event";
 import { type EventRevision, revisionOf } from "../offers/plannedSave";
 import { crewIdsOf, except, peopleIn, withParties } from "../parties/roster";
-import type { EventFields, TourEvent } from "../schemas/event";
+import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 import type { Party } from "../schemas/party";
 

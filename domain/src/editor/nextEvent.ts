@@ -1,6 +1,7 @@
 import { isWithinLeg, type PlannedLeg } from "./plan";
 import { EMPTY_DETAILS } from "../events/fields";
-import { type EventFields, isJourney } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
+import { isJourney } from "../schemas/event";
 import { dateOf } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 

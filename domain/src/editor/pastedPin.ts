@@ -1,5 +1,5 @@
 import { readLink } from "./linkPin";
-import { latitudeInput, longitudeInput } from "../schemas/fields";
+import { latitudeInput, longitudeInput } from "../inputs/fields";
 
 export type Pin = { lat: number; lng: number };
 type PinTextProblem =

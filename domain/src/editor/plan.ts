@@ -1,6 +1,7 @@
 import { compareLegs } from "../day/order";
-import { type EventFields, isJourney, type TourEvent } from "../schemas/event";
-import type { LegFields } from "../schemas/leg";
+import type { EventFields } from "../inputs/event";
+import type { LegFields } from "../inputs/leg";
+import { isJourney, type TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 import type { Party } from "../schemas/party";
 import { dateOf, shiftDate } from "../time/dates";

@@ -1,6 +1,6 @@
 import { isListedNightBefore } from "../edits/eventRules";
 import type { TIME_FIELDS } from "../edits/units";
-import type { EventFields } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
 import { dateOf, DAY, HOUR, shiftDate, timeOf } from "../time/dates";
 import { endInstant, endZone, startInstant } from "../time/eventTimes";
 import { toInstant, toLocal } from "../time/zones";

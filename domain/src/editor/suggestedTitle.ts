@@ -1,6 +1,7 @@
 import { isSamePlace } from "./samePlace";
+import type { EventFields } from "../inputs/event";
 import { airportCodeIn } from "../places/airportCode";
-import { type EventFields, type EventType, isJourney } from "../schemas/event";
+import { type EventType, isJourney } from "../schemas/event";
 import { cleanLine } from "../schemas/fields";
 import type { Locale } from "../schemas/user";
 

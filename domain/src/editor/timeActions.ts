@@ -2,7 +2,7 @@ import { END_INPUTS, type EventFormValues, type FormAction } from "./formValues"
 import { acrossMidnight, fitsItsDay, movedByDays, retypedStart, shiftLocal, startDateOf } from "./retime";
 import { readTypedTime } from "./typedTime";
 import type { End } from "../handoff/place";
-import type { EventFields } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
 import { dateOf, daysBetween, shiftDate, timeOf } from "../time/dates";
 import { END_OF_DAY } from "../time/eventTimes";
 

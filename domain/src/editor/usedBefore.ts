@@ -2,8 +2,9 @@ import type { Pin } from "./pastedPin";
 import type { PlannedTour } from "./plan";
 import { chosenFlags, withAutomaticFlags } from "../edits/eventRules";
 import { type End, END_FIELDS, ENDS } from "../handoff/place";
+import type { EventFields } from "../inputs/event";
 import { itemsStartingWith, type Keyed, keysFromEachWord } from "../places/searchKey";
-import type { EventFields, Flag } from "../schemas/event";
+import type { Flag } from "../schemas/event";
 import { dateOf, daysBetween } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 

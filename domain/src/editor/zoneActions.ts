@@ -5,8 +5,9 @@ import { startDateOf } from "./retime";
 import { isSamePlace } from "./samePlace";
 import { promoterIdsOf } from "../crew/nobody";
 import type { End } from "../handoff/place";
+import type { EventFields } from "../inputs/event";
 import { airportCodeIn } from "../places/airportCode";
-import { type EventFields, type EventType, isJourney } from "../schemas/event";
+import { type EventType, isJourney } from "../schemas/event";
 import { endZone } from "../time/eventTimes";
 import { toInstant } from "../time/zones";
 

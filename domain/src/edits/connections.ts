@@ -1,9 +1,9 @@
 import { losesConnections } from "../access/visibility";
 import { NOBODY_ID, promoterIdsOf } from "../crew/nobody";
+import type { EventEdit } from "../inputs/event";
+import type { PartyEdit } from "../inputs/party";
 import { Refusal } from "../refusal";
-import type { EventEdit } from "../schemas/event";
 import type { Member } from "../schemas/member";
-import type { PartyEdit } from "../schemas/party";
 
 export type KnownPerson = Pick<Member, "userId" | "role" | "status"> & {
   /** These stood for the person while they were only invited. */

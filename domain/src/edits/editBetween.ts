@@ -5,10 +5,10 @@ import { AUTOMATIC_FLAGS, followThrough } from "./eventRules";
 import { isSame, pick, touchedUnits } from "./merge";
 import { LEG_DATES, TIME_FIELDS, UNITS_BESIDE_TIMES } from "./units";
 import { EVENT_FIELD_NAMES } from "../events/fields";
-import type { EventFields } from "../schemas/event";
-import type { LegFields } from "../schemas/leg";
-import type { PartyFields } from "../schemas/party";
-import type { TourFields } from "../schemas/tour";
+import type { EventFields } from "../inputs/event";
+import type { LegFields } from "../inputs/leg";
+import type { PartyFields } from "../inputs/party";
+import type { TourFields } from "../inputs/tour";
 
 /** The `set` and `base` of an edit. An empty `set` means that nothing changed. */
 export type Difference<Fields> = { set: Partial<Fields>; base: Partial<Fields> };

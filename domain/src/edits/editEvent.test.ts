@@ -7,7 +7,7 @@ import { editEvent, requireMayEditEvent } from "./editEvent";
 import { timeProblem, withAutomaticFlags } from "./eventRules";
 import { pick } from "./merge";
 import { EVENT_FIELD_NAMES } from "../events/fields";
-import { eventFieldsInput } from "../schemas/event";
+import { eventFieldsInput } from "../inputs/event";
 import { anEvent, LEG_ID, TOUR_ID, uuid } from "../testing/records";
 
 const NOW = Date.parse("2027-03-04T12:00:00Z");

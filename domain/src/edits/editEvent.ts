@@ -18,7 +18,8 @@ import { type Decision, type EditRequest, required } from "./request";
 import { ID_LISTS, TIME_UNITS } from "./units";
 import { EMPTY_DETAILS, EVENT_FIELD_NAMES } from "../events/fields";
 import { hopKeyOf } from "../flights/hop";
-import type { EventFields, TourEvent } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
+import type { TourEvent } from "../schemas/event";
 import type { Role } from "../schemas/member";
 import { dateOf } from "../time/dates";
 

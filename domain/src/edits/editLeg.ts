@@ -2,7 +2,8 @@ import { Refusal } from "../refusal";
 import { firstStamps, mergeUnits, withChanges, type Stamped, stampOf, touchedUnits } from "./merge";
 import { type Decision, type EditRequest, required } from "./request";
 import { LEG_DATES } from "./units";
-import { type Leg, type LegFields, legFieldsInput } from "../schemas/leg";
+import { type LegFields, legFieldsInput } from "../inputs/leg";
+import type { Leg } from "../schemas/leg";
 
 export const LEG_FIELDS = legFieldsInput.keyof().options;
 

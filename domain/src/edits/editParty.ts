@@ -1,7 +1,8 @@
 import { firstStamps, isSame, mergeList, mergeUnits, type Stamped, stampOf, touchedUnits } from "./merge";
 import { type Decision, type EditRequest, required } from "./request";
+import { type PartyFields, partyFieldsInput } from "../inputs/party";
 import { withMembers } from "../parties/moves";
-import { type Party, type PartyFields, partyFieldsInput } from "../schemas/party";
+import type { Party } from "../schemas/party";
 
 export const PARTY_FIELDS = partyFieldsInput.keyof().options;
 

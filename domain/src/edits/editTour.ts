@@ -1,6 +1,6 @@
 import { mergeUnits, withChanges, pick, type Stamped, stampOf, touchedUnits } from "./merge";
 import type { Decision, EditRequest } from "./request";
-import { type TourFields, tourFieldsInput } from "../schemas/tour";
+import { type TourFields, tourFieldsInput } from "../inputs/tour";
 
 export const TOUR_FIELDS = tourFieldsInput.keyof().options;
 

@@ -3,7 +3,8 @@ import { withChanges, pick } from "./merge";
 import { ADDRESS_UNITS, type TIME_FIELDS } from "./units";
 import { EMPTY_DETAILS } from "../events/fields";
 import { END_FIELDS } from "../handoff/place";
-import { type EventFields, type Flag, flagSchema } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
+import { type Flag, flagSchema } from "../schemas/event";
 import { dateOf, shiftDate, timeOf } from "../time/dates";
 import { clockQuirk, toInstant } from "../time/zones";
 

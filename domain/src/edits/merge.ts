@@ -1,4 +1,5 @@
-import type { Conflict, Edit, FieldValue } from "../schemas/edit";
+import type { Edit } from "../inputs/edit";
+import type { Conflict, FieldValue } from "../schemas/edit";
 
 /** When a field's last edit was made, and by whom. */
 export type Stamp = {

@@ -1,8 +1,9 @@
 import { AUTOMATIC_FLAGS, chosenFlags, timeProblem, withAutomaticFlags } from "./eventRules";
 import { type Contest, mergeList, mergeUnits, type Stamps, touchedUnits } from "./merge";
 import { ID_LISTS, TIME_FIELDS, TIME_UNITS, UNITS_BESIDE_TIMES } from "./units";
+import type { EventFields } from "../inputs/event";
 import type { Conflict } from "../schemas/edit";
-import type { EventFields, Flag } from "../schemas/event";
+import type { Flag } from "../schemas/event";
 import { dateOf } from "../time/dates";
 
 type Changes = Partial<EventFields>;

@@ -4,10 +4,13 @@ import { Refusal } from "../refusal";
 import { editEvent } from "./editEvent";
 import { editLeg } from "./editLeg";
 import { editParty } from "./editParty";
-import type { EventEdit, TourEvent } from "../schemas/event";
-import type { Leg, LegEdit } from "../schemas/leg";
+import type { EventEdit } from "../inputs/event";
+import type { LegEdit } from "../inputs/leg";
+import type { PartyEdit } from "../inputs/party";
+import type { TourEvent } from "../schemas/event";
+import type { Leg } from "../schemas/leg";
 import type { Member } from "../schemas/member";
-import type { Party, PartyEdit } from "../schemas/party";
+import type { Party } from "../schemas/party";
 import type { Tour } from "../schemas/tour";
 
 // A queued edit shows at once, decided by the server's own rules on the assumption that it wins.

@@ -1,6 +1,7 @@
 import { Refusal } from "../refusal";
 import type { Arrival, Stamped } from "./merge";
-import type { Conflict, Edit } from "../schemas/edit";
+import type { Edit } from "../inputs/edit";
+import type { Conflict } from "../schemas/edit";
 
 export type EditRequest<Fields> = Arrival & { edit: Edit<Fields> };
 

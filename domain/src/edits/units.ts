@@ -1,5 +1,5 @@
 import { EVENT_FIELDS, type EventField, fieldsWhere } from "../events/fields";
-import type { EventFields } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
 
 type ListField = { [Field in EventField]: EventFields[Field] extends unknown[] ? Field : never }[EventField];
 

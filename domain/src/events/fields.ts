@@ -1,10 +1,5 @@
-import {
-  type EventFields,
-  eventFieldsInput,
-  type EventType,
-  eventTypeSchema,
-  isJourney,
-} from "../schemas/event";
+import type { EventFields } from "../inputs/event";
+import { eventSchema, type EventType, eventTypeSchema, isJourney } from "../schemas/event";
 
 export type EventField = keyof EventFields;
 
@@ -188,7 +183,9 @@ type FieldWhere<Column extends keyof Rules, Value> = {
 }[EventField];
 
 /** In the order of the API, in which an edit lists them. */
-export const EVENT_FIELD_NAMES = eventFieldsInput.keyof().options;
+export const EVENT_FIELD_NAMES = eventSchema
+  .keyof()
+  .options.filter((field): field is EventField => field in EVENT_FIELDS);
 
 const IN_READING_ORDER = Object.keys(EVENT_FIELDS) as EventField[];
 

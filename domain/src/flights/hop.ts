@@ -1,4 +1,5 @@
-import type { EventFields, TourEvent } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
+import type { TourEvent } from "../schemas/event";
 import { type FlightStatus, readFlightNumber } from "../schemas/flight";
 import { dateOf } from "../time/dates";
 import { startInstant } from "../time/eventTimes";

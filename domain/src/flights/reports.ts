@@ -2,10 +2,11 @@ import { flightKeyOf, flightOf, hopKeyOf, keyOfFlight } from "./hop";
 import { isDelayBeforePlan, isWaiting, meansLeft, shownStatus } from "./status";
 import { isOfAnotherHop } from "./whichHop";
 import { type EntryDraft, flightEntries, type FlightNews, type Save } from "../changes/entries";
+import { flightInput, type TourReport } from "../inputs/flight";
 import { Refusal } from "../refusal";
 import type { TourEvent } from "../schemas/event";
 import { parseOrRefuse } from "../schemas/fields";
-import { flightInput, type FlightStatus, type TourReport } from "../schemas/flight";
+import type { FlightStatus } from "../schemas/flight";
 import { dateOf } from "../time/dates";
 import { startInstant } from "../time/eventTimes";
 

@@ -1,6 +1,6 @@
+import type { EventFields } from "../inputs/event";
 import type { Point } from "../location/bearing";
 import { airportCodeIn } from "../places/airportCode";
-import type { EventFields } from "../schemas/event";
 import { cleanText } from "../schemas/fields";
 import type { Leg } from "../schemas/leg";
 import { endZone } from "../time/eventTimes";

@@ -2,9 +2,9 @@ import * as z from "zod";
 
 import { LIMITS } from "../limits";
 import { doubtsWhere } from "./doubts";
+import { dateInput } from "../inputs/fields";
 import { searchKey } from "../places/searchKey";
 import { eventTypeSchema } from "../schemas/event";
-import { dateInput } from "../schemas/fields";
 import { readFlightNumber } from "../schemas/flight";
 import type { Draft } from "../schemas/import";
 import { toLegsAndEvents } from "./itinerary/draft";

@@ -1,6 +1,6 @@
 import { isWithinLeg, type PlannedLeg } from "../editor/plan";
 import { fitsItsDay, lengthOf, movedByDays, shiftLocal, type Times } from "../editor/retime";
-import type { EventFields } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
 import { dateOf, DAY, MINUTE, shiftDate } from "../time/dates";
 import { endZone, startInstant } from "../time/eventTimes";
 import { toInstant, toLocal } from "../time/zones";

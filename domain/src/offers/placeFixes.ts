@@ -7,9 +7,9 @@ import { followingTitle } from "../editor/suggestedTitle";
 import { enteredAt, type EnteredPlace, withPlace } from "../editor/usedBefore";
 import { eventEditBetween } from "../edits/editBetween";
 import { type End, END_FIELDS, ENDS, isSamePin } from "../handoff/place";
+import type { EventFields } from "../inputs/event";
 import { cityOfEnd, type EndCity, isSameCity } from "../places/endCity";
 import { searchKey } from "../places/searchKey";
-import type { EventFields } from "../schemas/event";
 import type { TourCopy } from "../schemas/tourRead";
 
 /** What an edit did to the place at one end of its event. */

@@ -1,8 +1,9 @@
 import { eventEditBetween } from "../edits/editBetween";
 import { previewEvent } from "../edits/preview";
+import type { EventFields } from "../inputs/event";
+import type { LegFields } from "../inputs/leg";
 import type { Detour } from "../moves/move";
-import type { EventFields, TourEvent } from "../schemas/event";
-import type { LegFields } from "../schemas/leg";
+import type { TourEvent } from "../schemas/event";
 import type { TourCopy } from "../schemas/tourRead";
 
 /** `before` is what the author saw, or null for a new record. */

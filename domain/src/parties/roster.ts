@@ -1,5 +1,5 @@
 import { promoterIdsOf, settlePeople } from "../crew/nobody";
-import type { EventFields } from "../schemas/event";
+import type { EventFields } from "../inputs/event";
 import type { Member } from "../schemas/member";
 import type { Party } from "../schemas/party";
 

@@ -4,7 +4,8 @@ import { expect, test } from "vitest";
 
 import { callLink, messageLink } from "./phone";
 import { readInCountries, suggestCountries } from "./withCountry";
-import { phoneInput, refusalOf } from "../schemas/fields";
+import { phoneInput } from "../inputs/fields";
+import { refusalOf } from "../schemas/fields";
 
 const dial = (typed) => callLink(phoneInput.parse(typed));
 

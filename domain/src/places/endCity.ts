@@ -1,8 +1,9 @@
 import { searchKey } from "./searchKey";
 import { legsAround, type PlannedLeg, type PlannedTour } from "../editor/plan";
 import { type End, END_FIELDS } from "../handoff/place";
-import { type EventFields, isJourney } from "../schemas/event";
-import type { LegFields } from "../schemas/leg";
+import type { EventFields } from "../inputs/event";
+import type { LegFields } from "../inputs/leg";
+import { isJourney } from "../schemas/event";
 import { endZone } from "../time/eventTimes";
 
 /** If it is sure, there is one leg. */

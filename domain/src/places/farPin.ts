@@ -1,8 +1,8 @@
 import { findCities } from "./cities";
 import { ZONE_AREAS } from "./generated/zoneAreas";
 import { lazyTable, listIn } from "./table";
+import type { LegFields } from "../inputs/leg";
 import { distanceM, type Point } from "../location/bearing";
-import type { LegFields } from "../schemas/leg";
 
 /** `city` is null where only the time zone is known. */
 export type FarPin = { km: number; city: string | null };

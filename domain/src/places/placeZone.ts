@@ -2,7 +2,7 @@ import { airportCodeIn } from "./airportCode";
 import { findAirport } from "./airports";
 import { findCities } from "./cities";
 import { searchKey } from "./searchKey";
-import type { LegFields } from "../schemas/leg";
+import type { LegFields } from "../inputs/leg";
 
 /** London is the one in England, but Portland could be either. */
 const CLEARLY_LARGER = 15;

@@ -1,5 +1,6 @@
 import { currentPlan } from "./entitlement";
-import type { Entitlement, Grant } from "../schemas/user";
+import type { Grant } from "../inputs/user";
+import type { Entitlement } from "../schemas/user";
 
 /** What someone holds. The two are kept apart, so that no purchase, restore or expiry can lower a legacy plan. */
 export type Holdings = {

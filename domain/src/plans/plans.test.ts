@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 
 import { countedTours, hasTourSlot, mayUseAi, requireAi, requireTourSlot } from "./entitlement";
 import { applyGrant, entitlementOf, NO_HOLDINGS } from "./grants";
-import type { Grant } from "../schemas/user";
+import type { Grant } from "../inputs/user";
 
 const NOW = Date.parse("2027-03-01T00:00:00Z");
 const NEXT_MONTH = "2027-04-01T00:00:00.000Z";

@@ -4,8 +4,9 @@ import { NOBODY_ID } from "../crew/nobody";
 import { isSamePlace } from "../editor/samePlace";
 import { enteredAt, withPlace } from "../editor/usedBefore";
 import { type End, END_FIELDS, ENDS } from "../handoff/place";
+import type { EventFields } from "../inputs/event";
 import { except } from "../parties/roster";
-import type { EventFields, TourEvent } from "../schemas/event";
+import type { TourEvent } from "../schemas/event";
 import type { DraftEvent } from "../schemas/import";
 
 // What the other rows of a file mean for one of them.

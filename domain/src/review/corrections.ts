@@ -4,10 +4,10 @@ import { EMPTY_DETAILS, EVENT_FIELD_NAMES, type EventField } from "../events/fie
 import { type End, END_FIELDS } from "../handoff/place";
 import { withChecks } from "../imports/checkDraft";
 import { doubtsOf, withDoubts } from "../imports/doubts";
+import type { EventFields } from "../inputs/event";
+import type { LegFields } from "../inputs/leg";
 import type { Doubt } from "../schemas/doubt";
-import type { EventFields } from "../schemas/event";
 import type { Draft, DraftEvent, DraftLeg, Review } from "../schemas/import";
-import type { LegFields } from "../schemas/leg";
 import { HOUR, timeOf } from "../time/dates";
 import { toInstant, toLocal } from "../time/zones";
 

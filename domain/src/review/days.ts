@@ -1,8 +1,8 @@
 import { confirm, withEach } from "./corrections";
 import { groupedBy } from "./grouped";
 import { movedByDays } from "../editor/retime";
+import type { LegFields } from "../inputs/leg";
 import type { Draft, DraftEvent, DraftLeg } from "../schemas/import";
-import type { LegFields } from "../schemas/leg";
 import { daysBetween, shiftDate } from "../time/dates";
 
 // Corrections that are made once for many events: a day's date, a day's city, a leg.

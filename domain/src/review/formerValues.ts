@@ -5,8 +5,8 @@ import { byPresentEvent } from "../changes/net";
 import { pick } from "../edits/merge";
 import { ID_LISTS, TIME_FIELDS, unitOf } from "../edits/units";
 import { type EventField, fieldsWhere } from "../events/fields";
+import type { EventFields } from "../inputs/event";
 import type { ChangeEntry } from "../schemas/change";
-import type { EventFields } from "../schemas/event";
 import type { DraftEvent, FormerValue } from "../schemas/import";
 
 // A file is often older than the tour. What its events once were tells a stale cell from a new value.

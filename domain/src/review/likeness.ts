@@ -1,7 +1,8 @@
 import { isSame } from "../edits/merge";
+import type { EventFields } from "../inputs/event";
 import { airportCodeIn } from "../places/airportCode";
 import { searchKey } from "../places/searchKey";
-import type { EventFields, TourEvent } from "../schemas/event";
+import type { TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import type { DraftEvent } from "../schemas/import";
 import { DAY } from "../time/dates";

@@ -8,6 +8,7 @@ import { TIME_FIELDS } from "../edits/units";
 import { EVENT_FIELD_NAMES, type EventField } from "../events/fields";
 import { isCancelled } from "../flights/status";
 import { type End, END_FIELDS, ENDS } from "../handoff/place";
+import type { EventFields } from "../inputs/event";
 import { landingAt } from "../moves/move";
 import {
   type Attendance,
@@ -21,7 +22,7 @@ import {
 import { airportCodeIn } from "../places/airportCode";
 import { searchKey } from "../places/searchKey";
 import type { DoubtReason } from "../schemas/doubt";
-import type { EventFields, Flag, TourEvent } from "../schemas/event";
+import type { Flag, TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import type { DraftEvent } from "../schemas/import";
 import type { Party } from "../schemas/party";

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
-import { conflictSchema, termsInput } from "./edit";
+import { conflictSchema } from "./edit";
+import { termsInput } from "../inputs/edit";
 import { LIMITS } from "../limits";
 
 export const batchInput = termsInput

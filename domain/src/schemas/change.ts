@@ -1,11 +1,11 @@
 import * as z from "zod";
 
-import { type EventFields, eventSchema } from "./event";
-import { date, id, idInput, instant, instantInput, omissible } from "./fields";
-import type { LegFields } from "./leg";
-import type { PartyFields } from "./party";
+import { eventSchema } from "./event";
+import { date, id, instant } from "./fields";
 import type { EditedField } from "../events/fields";
-import { LIMITS } from "../limits";
+import type { EventFields } from "../inputs/event";
+import type { LegFields } from "../inputs/leg";
+import type { PartyFields } from "../inputs/party";
 
 export type ChangedField = EditedField | "event" | "document" | "flightStatus" | "erased";
 
@@ -48,26 +48,8 @@ export const changeEntrySchema = z.object({
 });
 export type ChangeEntry = z.infer<typeof changeEntrySchema>;
 
-export const changesQueryInput = z.object({
-  since: omissible(instantInput),
-  before: omissible(instantInput),
-  eventId: omissible(idInput),
-});
-export type ChangesQuery = z.infer<typeof changesQueryInput>;
-
 /** The entries up to `changedAt` were seen: all of them, or those of these events. */
 export type Sighting = { changedAt: string; eventIds?: string[] };
-
-export const sightingInput = z
-  .object({
-    changedAt: instantInput,
-    eventId: omissible(idInput),
-    eventIds: omissible(z.array(idInput).max(LIMITS.editsPerBatch)),
-  })
-  .transform(({ changedAt, eventId, eventIds }): Sighting => ({
-    changedAt,
-    eventIds: eventId ? [eventId, ...(eventIds ?? [])] : eventIds,
-  }));
 
 export const changesPageSchema = z.object({ changes: z.array(changeEntrySchema), more: z.boolean() });
 export type ChangesPage = z.infer<typeof changesPageSchema>;

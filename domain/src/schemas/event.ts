@@ -1,28 +1,8 @@
 import * as z from "zod";
 
-import { LIMITS } from "../limits";
-import { type Edit, editInput } from "./edit";
-import {
-  blankAs,
-  date,
-  dateInput,
-  id,
-  idInput,
-  instant,
-  latitudeInput,
-  localTime,
-  localTimeInput,
-  longitudeInput,
-  optional,
-  optionalLine,
-  optionalText,
-  phoneInput,
-  requiredLine,
-  zoneInput,
-} from "./fields";
+import { date, id, instant, localTime } from "./fields";
 import { flightStatusSchema } from "./flight";
 import { unknownAs } from "./otherVersions";
-import { partyIdsInput } from "./party";
 
 export const eventTypeSchema = z.enum([
   "pickup",
@@ -103,38 +83,3 @@ export const eventSchema = z.object({
   updatedAt: instant,
 });
 export type TourEvent = z.infer<typeof eventSchema>;
-
-export const eventFieldsInput = z.object({
-  legId: idInput,
-  type: eventTypeSchema as z.ZodType<EventType, EventType>,
-  title: requiredLine(LIMITS.title),
-  date: dateInput,
-  startLocal: optional(localTimeInput),
-  timezone: zoneInput,
-  endLocal: optional(localTimeInput),
-  endTimezone: optional(zoneInput),
-  locationName: optionalLine(LIMITS.place),
-  address: optionalText(LIMITS.address),
-  localAddress: optionalText(LIMITS.address),
-  lat: blankAs(null, latitudeInput.nullable()),
-  lng: blankAs(null, longitudeInput.nullable()),
-  destinationName: optionalLine(LIMITS.place),
-  destinationAddress: optionalText(LIMITS.address),
-  destinationLocalAddress: optionalText(LIMITS.address),
-  destinationLat: blankAs(null, latitudeInput.nullable()),
-  destinationLng: blankAs(null, longitudeInput.nullable()),
-  carrier: optionalLine(LIMITS.place),
-  flightNumber: optional(requiredLine(LIMITS.name).toUpperCase()),
-  contactName: optionalLine(LIMITS.name),
-  contactPhone: optional(phoneInput),
-  notes: optionalText(LIMITS.notes),
-  unconfirmedFields: blankAs([], z.array(flagSchema).max(100)),
-  connectedUserIds: blankAs([], z.array(idInput).max(2 * LIMITS.membersPerTour)),
-  partyIds: partyIdsInput,
-  cancelled: blankAs(false, z.boolean()),
-});
-/** The part of an event that people edit. */
-export type EventFields = z.infer<typeof eventFieldsInput>;
-
-export const eventEditInput = editInput(eventFieldsInput, { date: "startLocal", timezone: "legId" });
-export type EventEdit = Edit<EventFields>;

@@ -1,11 +1,12 @@
 import { expect, it } from "vitest";
 
-import { eventEditInput } from "./event";
-import { emailInput, parseOrRefuse } from "./fields";
+import { parseOrRefuse } from "./fields";
 import { readFlightNumber } from "./flight";
 import { readInviteCode } from "./member";
-import { tourFieldsInput } from "./tour";
-import { profileInput } from "./user";
+import { eventEditInput } from "../inputs/event";
+import { emailInput } from "../inputs/fields";
+import { tourFieldsInput } from "../inputs/tour";
+import { profileInput } from "../inputs/user";
 
 const read = (set) => parseOrRefuse(eventEditInput, { editId: "e", set }).set;
 

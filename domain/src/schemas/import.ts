@@ -4,9 +4,12 @@ import { LIMITS } from "../limits";
 import type { RefusalCode } from "../refusal";
 import { extractedFieldSchema, extractedSchema } from "./document";
 import { doubtSchema } from "./doubt";
-import { eventFieldsInput, eventSchema } from "./event";
-import { id, idInput, instant, requiredLine } from "./fields";
-import { legFieldsInput, legSchema } from "./leg";
+import { eventSchema } from "./event";
+import { id, instant } from "./fields";
+import { legSchema } from "./leg";
+import { eventFieldsInput } from "../inputs/event";
+import { idInput, requiredLine } from "../inputs/fields";
+import { legFieldsInput } from "../inputs/leg";
 
 /** The line of the file that an item was read from. */
 const source = z.string();

@@ -1,8 +1,6 @@
 import * as z from "zod";
 
-import { LIMITS } from "../limits";
-import { type Edit, editInput } from "./edit";
-import { countryInput, date, dateInput, id, requiredLine, zoneInput } from "./fields";
+import { date, id } from "./fields";
 
 export const legSchema = z.object({
   id,
@@ -16,16 +14,3 @@ export const legSchema = z.object({
   sortIndex: z.number(),
 });
 export type Leg = z.infer<typeof legSchema>;
-
-export const legFieldsInput = z.object({
-  city: requiredLine(LIMITS.place),
-  countryCode: countryInput,
-  startDate: dateInput,
-  endDate: dateInput,
-  timezone: zoneInput,
-  sortIndex: z.int32(),
-});
-export type LegFields = z.infer<typeof legFieldsInput>;
-
-export const legEditInput = editInput(legFieldsInput, { timezone: "city", sortIndex: "city" });
-export type LegEdit = Edit<LegFields>;

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
-import { id, instant, instantInput, latitudeInput, longitudeInput, omissible, optional } from "./fields";
+import { id, instant } from "./fields";
+import { instantInput, latitudeInput, longitudeInput, omissible, optional } from "../inputs/fields";
 
 export const locationShareSchema = z.object({
   userId: id,

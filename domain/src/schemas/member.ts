@@ -1,9 +1,7 @@
 import * as z from "zod";
 
-import { LIMITS } from "../limits";
-import { emailInput, id, instant, optional, optionalLine, phoneInput } from "./fields";
+import { id, instant } from "./fields";
 import { unknownAs } from "./otherVersions";
-import { partyIdsInput } from "./party";
 
 export const roleSchema = unknownAs("member", z.enum(["owner", "editor", "member", "promoter"]));
 export type Role = z.infer<typeof roleSchema>;
@@ -32,23 +30,7 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
-/** What a member, or a planner, says of them on one tour. */
-export const memberDetailsInput = z.object({
-  job: optionalLine(LIMITS.name),
-  phone: optional(phoneInput),
-  ticketName: optionalLine(LIMITS.name),
-});
-export type MemberDetails = z.infer<typeof memberDetailsInput>;
-
-export const NO_MEMBER_DETAILS: MemberDetails = { job: null, phone: null, ticketName: null };
-
-export const memberChangeInput = memberDetailsInput
-  .extend({ role: roleSchema })
-  .partial()
-  .refine((change) => Object.keys(change).length > 0, { error: "required", path: ["role"] });
-export type MemberChange = z.infer<typeof memberChangeInput>;
-
-const invitedRoleSchema = unknownAs("member", roleSchema.exclude(["owner"]));
+export const invitedRoleSchema = unknownAs("member", roleSchema.exclude(["owner"]));
 export type InvitedRole = z.infer<typeof invitedRoleSchema>;
 
 export const inviteSchema = z.object({
@@ -75,13 +57,6 @@ export const formerMembersSchema = z.object({
   formerMembers: z.array(memberSchema.pick({ userId: true, displayName: true })),
 });
 
-export const inviteInput = z.object({
-  role: invitedRoleSchema,
-  email: optional(emailInput).optional(),
-  partyIds: partyIdsInput.optional(),
-});
-export type InviteInput = z.infer<typeof inviteInput>;
-
 export const INVITE_CODE_LENGTH = 8;
 /** No 0, O, 1, I or L, which people misread. */
 export const INVITE_CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
@@ -94,7 +69,3 @@ export function readInviteCode(text: string): string {
     .replace(/[^\p{L}\p{N}]/gu, "")
     .toUpperCase();
 }
-
-export const acceptInviteInput = z.object({
-  inviteCode: z.string().max(2000, "too_long").overwrite(readInviteCode).min(1, "required"),
-});

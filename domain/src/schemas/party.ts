@@ -1,8 +1,6 @@
 import * as z from "zod";
 
-import { LIMITS } from "../limits";
-import { type Edit, editInput } from "./edit";
-import { blankAs, id, idInput, requiredLine } from "./fields";
+import { id } from "./fields";
 
 export const partySchema = z.object({
   id,
@@ -12,14 +10,3 @@ export const partySchema = z.object({
   userIds: z.array(id),
 });
 export type Party = z.infer<typeof partySchema>;
-
-export const partyFieldsInput = z.object({
-  name: requiredLine(LIMITS.name),
-  userIds: blankAs([], z.array(idInput).max(2 * LIMITS.membersPerTour)),
-});
-export type PartyFields = z.infer<typeof partyFieldsInput>;
-
-export const partyEditInput = editInput(partyFieldsInput);
-export type PartyEdit = Edit<PartyFields>;
-
-export const partyIdsInput = blankAs([], z.array(idInput).max(LIMITS.partiesPerTour, "too_many_parties"));

@@ -1,8 +1,9 @@
 import * as z from "zod";
 
-import { date, omissible } from "./fields";
+import { date } from "./fields";
 import { draftSchema, reviewSchema } from "./import";
 import { unknownAs } from "./otherVersions";
+import { omissible } from "../inputs/fields";
 
 /** What a column of a spreadsheet holds. Most are named after the field of an event that they fill. */
 export const columnRoleSchema = unknownAs(

@@ -1,8 +1,6 @@
 import * as z from "zod";
 
-import { LIMITS } from "../limits";
-import { type Edit, editInput } from "./edit";
-import { date, id, idInput, instant, omissible, requiredLine, zoneInput } from "./fields";
+import { date, id, instant } from "./fields";
 import { roleSchema } from "./member";
 import { unknownAs } from "./otherVersions";
 
@@ -26,13 +24,3 @@ export type Tour = z.infer<typeof tourSchema>;
 
 export const listedTourSchema = tourSchema.extend({ cursor: instant });
 export type ListedTour = z.infer<typeof listedTourSchema>;
-
-export const tourFieldsInput = z.object({ name: requiredLine(LIMITS.name), defaultTimezone: zoneInput });
-export type TourFields = z.infer<typeof tourFieldsInput>;
-
-/** With an `id` of the sender's making, a repeat after a lost answer makes no second tour. */
-export const newTourInput = tourFieldsInput.extend({ id: omissible(idInput) });
-export type NewTourFields = z.infer<typeof newTourInput>;
-
-export const tourEditInput = editInput(tourFieldsInput);
-export type TourEdit = Edit<TourFields>;

@@ -1,17 +1,6 @@
 import * as z from "zod";
 
-import { LIMITS } from "../limits";
-import {
-  emailInput,
-  id,
-  instant,
-  instantInput,
-  omissible,
-  optional,
-  optionalLine,
-  requiredLine,
-} from "./fields";
-import { readInviteCode } from "./member";
+import { id, instant } from "./fields";
 import { unknownAs } from "./otherVersions";
 
 export const localeSchema = unknownAs("en", z.enum(["en", "ko"]));
@@ -30,8 +19,8 @@ export const userSchema = z.object({
 export type User = z.infer<typeof userSchema>;
 
 /** The app offers a later plan everything, and the server refuses what it lacks. */
-const planSchema = unknownAs("premium", z.enum(["free", "premium", "legacy_paid"]));
-const periodSchema = z.enum(["monthly", "yearly"]);
+export const planSchema = unknownAs("premium", z.enum(["free", "premium", "legacy_paid"]));
+export const periodSchema = z.enum(["monthly", "yearly"]);
 export type Period = z.infer<typeof periodSchema>;
 
 export const entitlementSchema = z.object({
@@ -65,41 +54,4 @@ export const serverInfoSchema = z.object({
 });
 export type ServerInfo = z.infer<typeof serverInfoSchema>;
 
-export const codeRequestInput = z.object({ email: emailInput, locale: omissible(localeSchema) });
-
 export const TRIES_PER_CODE = 5;
-
-/** Makes an account on a server that is for invited people only. It is not used up. */
-const heldInviteInput = omissible(z.string().max(2000).overwrite(readInviteCode));
-
-export const emailSessionInput = z.object({
-  inviteCode: heldInviteInput,
-  email: emailInput,
-  code: z
-    .string()
-    .max(40)
-    .overwrite((code) => code.normalize("NFKC").replace(/[\s-]/g, "")),
-});
-
-export const appleSessionInput = z.object({
-  identityToken: z.string().max(8000),
-  inviteCode: heldInviteInput,
-  nonce: z.string().min(16).max(200),
-  authorizationCode: omissible(z.string().max(1000)),
-  displayName: optionalLine(LIMITS.name).optional(),
-  locale: omissible(localeSchema),
-});
-export type AppleSessionInput = z.input<typeof appleSessionInput>;
-
-export const profileInput = z
-  .object({ displayName: requiredLine(LIMITS.name), locale: localeSchema, urgentMailOn: z.boolean() })
-  .partial();
-export type ProfileInput = z.infer<typeof profileInput>;
-
-export const grantInput = z.object({
-  plan: planSchema,
-  period: optional(periodSchema).optional(),
-  expiresAt: optional(instantInput).optional(),
-  ai: omissible(z.boolean()),
-});
-export type Grant = z.infer<typeof grantInput>;

@@ -4,11 +4,11 @@ import { EVENT_FIELDS } from "../events/fields";
 import { doubtsWhere } from "../imports/doubts";
 import { cut, tidy } from "../imports/language/text";
 import { CANCELLED, TENTATIVE, UNDECIDED } from "../imports/language/vocabulary";
+import { phoneInput } from "../inputs/fields";
 import { LIMITS } from "../limits";
 import { suggestCountries } from "../phones/withCountry";
 import type { Doubt } from "../schemas/doubt";
 import { flagSchema } from "../schemas/event";
-import { phoneInput } from "../schemas/fields";
 
 const GOING_AHEAD = /^(?:going ahead|confirmed|확정|(?:예정대로|정상) 진행)$/i;
 const ON_HOLD =

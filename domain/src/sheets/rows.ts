@@ -5,8 +5,8 @@ import type { Parts } from "./headings";
 import { findDateMentions, monthOfHeading } from "../imports/language/dateMentions";
 import { findTown } from "../imports/language/findTown";
 import { ASIDE_WORDS, CANCELLED } from "../imports/language/vocabulary";
+import { idInput } from "../inputs/fields";
 import type { DoubtReason } from "../schemas/doubt";
-import { idInput } from "../schemas/fields";
 import type { ColumnRole } from "../schemas/sheet";
 import { daysBetween, shiftDate } from "../time/dates";
 

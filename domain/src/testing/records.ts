@@ -1,10 +1,11 @@
 import { withAutomaticFlags } from "../edits/eventRules";
 import { EMPTY_DETAILS } from "../events/fields";
+import { NO_MEMBER_DETAILS } from "../inputs/member";
 import type { ChangeEntry } from "../schemas/change";
 import { AS_UPLOADED, type TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
-import { type Member, NO_MEMBER_DETAILS } from "../schemas/member";
+import type { Member } from "../schemas/member";
 import type { Tour } from "../schemas/tour";
 import type { TourCopy } from "../schemas/tourRead";
 

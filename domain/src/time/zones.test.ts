@@ -19,7 +19,7 @@ import {
   zonesOfCountry,
 } from "./zones";
 import { onEveryDevice } from "../day/testing/tours";
-import { dateInput } from "../schemas/fields";
+import { dateInput } from "../inputs/fields";
 
 onEveryDevice(() => {
   test.each([

@@ -1,10 +1,10 @@
 import type * as z from "zod";
 
+import { eventEditInput } from "../inputs/event";
+import { legEditInput } from "../inputs/leg";
+import { partyEditInput } from "../inputs/party";
 import { LIMITS } from "../limits";
 import { Refusal, type RefusalCode } from "../refusal";
-import { eventEditInput } from "../schemas/event";
-import { legEditInput } from "../schemas/leg";
-import { partyEditInput } from "../schemas/party";
 import type { TourCopy } from "../schemas/tourRead";
 
 /** A kind of record, by the name of its list. A list that is added to a tour's read needs a row in `KINDS`. */
@@ -26,7 +26,8 @@ type KindRules<T> = {
   edits: {
     /** What an edit calls the kind. */
     name: string;
-    input: z.ZodType;
+    /** A function, so that a launch does not build it. */
+    input: () => z.ZodType;
     /** The field without which no record can be added. */
     addedBy: keyof T;
     ifDeleted: RefusalCode;
@@ -39,20 +40,20 @@ export const KINDS = {
     key: "id",
     limit: LIMITS.legsPerTour,
     ifFull: "too_many_legs",
-    edits: { name: "leg", input: legEditInput, addedBy: "city", ifDeleted: "leg_deleted" },
+    edits: { name: "leg", input: () => legEditInput, addedBy: "city", ifDeleted: "leg_deleted" },
   },
   members: { key: "userId", limit: LIMITS.membersPerTour, ifFull: "too_many_members", edits: null },
   parties: {
     key: "id",
     limit: LIMITS.partiesPerTour,
     ifFull: "too_many_parties",
-    edits: { name: "party", input: partyEditInput, addedBy: "name", ifDeleted: "party_deleted" },
+    edits: { name: "party", input: () => partyEditInput, addedBy: "name", ifDeleted: "party_deleted" },
   },
   events: {
     key: "id",
     limit: LIMITS.eventsPerTour,
     ifFull: "too_many_events",
-    edits: { name: "event", input: eventEditInput, addedBy: "legId", ifDeleted: "event_deleted" },
+    edits: { name: "event", input: () => eventEditInput, addedBy: "legId", ifDeleted: "event_deleted" },
   },
   documents: { key: "id", limit: LIMITS.documentsPerTour, ifFull: "too_many_documents", edits: null },
 } as const satisfies { [K in Kind]: KindRules<RecordOf<K>> };

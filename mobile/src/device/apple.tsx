@@ -1,5 +1,5 @@
+import type { AppleSessionInput } from "@lobbycall/domain/inputs/user";
 import { LIMITS } from "@lobbycall/domain/limits";
-import type { AppleSessionInput } from "@lobbycall/domain/schemas/user";
 import {
   AppleAuthenticationButton,
   AppleAuthenticationButtonStyle,

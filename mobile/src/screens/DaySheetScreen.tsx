@@ -1,5 +1,5 @@
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
-import { dateInput } from "@lobbycall/domain/schemas/fields";
+import { dateInput } from "@lobbycall/domain/inputs/fields";
 import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -2,7 +2,7 @@ import { mayChangeDocument, mayNow } from "@lobbycall/domain/access/permissions"
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { hasDetails, patchDocument } from "@lobbycall/domain/documents/details";
 import type { Filed } from "@lobbycall/domain/documents/shelf";
-import type { DocumentDetails } from "@lobbycall/domain/schemas/document";
+import type { DocumentDetails } from "@lobbycall/domain/inputs/document";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,7 +1,7 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
 import { blankLeg } from "@lobbycall/domain/editor/plan";
-import { dateInput } from "@lobbycall/domain/schemas/fields";
-import type { LegFields } from "@lobbycall/domain/schemas/leg";
+import { dateInput } from "@lobbycall/domain/inputs/fields";
+import type { LegFields } from "@lobbycall/domain/inputs/leg";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 

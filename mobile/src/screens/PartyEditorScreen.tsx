@@ -1,6 +1,6 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
+import type { PartyFields } from "@lobbycall/domain/inputs/party";
 import { crewIdsOf } from "@lobbycall/domain/parties/roster";
-import type { PartyFields } from "@lobbycall/domain/schemas/party";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 

@@ -1,5 +1,5 @@
 import { mayUploadTo } from "@lobbycall/domain/documents/details";
-import { dateInput } from "@lobbycall/domain/schemas/fields";
+import { dateInput } from "@lobbycall/domain/inputs/fields";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,6 +1,8 @@
+import type { NewTourFields } from "@lobbycall/domain/inputs/tour";
+import type { AppleSessionInput, ProfileInput } from "@lobbycall/domain/inputs/user";
 import type { Joined } from "@lobbycall/domain/schemas/member";
-import type { NewTourFields, TourStatus } from "@lobbycall/domain/schemas/tour";
-import type { AppleSessionInput, Locale, ProfileInput } from "@lobbycall/domain/schemas/user";
+import type { TourStatus } from "@lobbycall/domain/schemas/tour";
+import type { Locale } from "@lobbycall/domain/schemas/user";
 
 import type { Preferences } from "./preferences";
 import type { EmailCode } from "../../api/accounts";

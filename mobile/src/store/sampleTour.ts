@@ -1,8 +1,8 @@
 import { eventEntries } from "@lobbycall/domain/changes/entries";
 import { EMPTY_DETAILS } from "@lobbycall/domain/events/fields";
+import { NO_MEMBER_DETAILS } from "@lobbycall/domain/inputs/member";
 import { AS_UPLOADED, type TourDocument } from "@lobbycall/domain/schemas/document";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
-import { NO_MEMBER_DETAILS } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { User } from "@lobbycall/domain/schemas/user";
 import { dateOf } from "@lobbycall/domain/time/dates";

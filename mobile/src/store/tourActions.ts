@@ -1,6 +1,7 @@
 import { tourEditBetween } from "@lobbycall/domain/edits/editBetween";
+import { tourFieldsInput } from "@lobbycall/domain/inputs/tour";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { type Tour, tourFieldsInput } from "@lobbycall/domain/schemas/tour";
+import type { Tour } from "@lobbycall/domain/schemas/tour";
 
 import type { TourActions } from "./actions";
 import type { Core } from "./core";

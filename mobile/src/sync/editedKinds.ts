@@ -5,9 +5,9 @@ import {
   partyEditBetween,
 } from "@lobbycall/domain/edits/editBetween";
 import { previewEvent, previewLeg, previewParty } from "@lobbycall/domain/edits/preview";
+import type { Edit } from "@lobbycall/domain/inputs/edit";
 import { followParties } from "@lobbycall/domain/parties/moves";
 import { except } from "@lobbycall/domain/parties/roster";
-import type { Edit } from "@lobbycall/domain/schemas/edit";
 import { eventSchema } from "@lobbycall/domain/schemas/event";
 import { date } from "@lobbycall/domain/schemas/fields";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -25,7 +25,9 @@ export type Subject = z.infer<typeof subjectSchema>;
 
 /** What edits call a kind, such as "leg". */
 export type KindName<K extends EditedKind = EditedKind> = (typeof KINDS)[K]["edits"]["name"];
-export type FieldsOf<K extends EditedKind> = Required<z.infer<(typeof KINDS)[K]["edits"]["input"]>["set"]>;
+export type FieldsOf<K extends EditedKind> = Required<
+  z.infer<ReturnType<(typeof KINDS)[K]["edits"]["input"]>>["set"]
+>;
 
 type Queued<Fields> = { id: string; edit: Edit<Fields>; userId: string; madeAt: number };
 

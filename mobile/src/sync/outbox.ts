@@ -74,7 +74,7 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
     /** Takes up what is stored: on launch, and after another tab has written. Call it in a turn, and then `followClock`. */
     async load(): Promise<void> {
       const keys = [...(await folder.keys())];
-      const decoded = (await folder.read(keys)).map(outboxFormat.decode);
+      const decoded = (await folder.read(keys)).map((text) => outboxFormat.decode(text));
       const unreadable = keys.filter((_, index) => !decoded[index]);
       const known = new Map(getState().outbox.map((item) => [item.id, item]));
       const stored = decoded.flatMap((item) => item ?? []);

@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { outboxItemSchema } from "./outboxItems";
+import { outboxItemSchema } from "./outboxSchemas";
 import { storedFormat } from "./stored";
 
 const DELETED_KINDS: Record<string, string> = { deleteEvent: "event", deleteLeg: "leg" };

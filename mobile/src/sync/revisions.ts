@@ -1,9 +1,9 @@
 import { tourEditBetween } from "@lobbycall/domain/edits/editBetween";
+import { termsInput } from "@lobbycall/domain/inputs/edit";
+import type { TourFields } from "@lobbycall/domain/inputs/tour";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { termsInput } from "@lobbycall/domain/schemas/edit";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import type { TourFields } from "@lobbycall/domain/schemas/tour";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { EditedKind } from "@lobbycall/domain/tours/kinds";
 

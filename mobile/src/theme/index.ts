@@ -25,7 +25,7 @@ export const tones = {
 export type Tone = keyof typeof tones;
 
 const fontFamily = Platform.select({
-  web: "Pretendard, PretendardRare, system-ui, sans-serif",
+  web: "PretendardLatin, Pretendard, PretendardRare, system-ui, sans-serif",
   default: "Pretendard",
 });
 

@@ -1,5 +1,6 @@
 import { pinText } from "@lobbycall/domain/editor/pastedPin";
 import { addressLine } from "@lobbycall/domain/handoff/place";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import { backOn } from "@lobbycall/domain/offers/backOn";
 import { extraNights } from "@lobbycall/domain/offers/extraNights";
 import { eventsInLegZone, eventsWithLeg } from "@lobbycall/domain/offers/legEvents";
@@ -7,7 +8,6 @@ import { remediesOf } from "@lobbycall/domain/offers/missedJourneys";
 import { type PlaceFix, placeFixes } from "@lobbycall/domain/offers/placeFixes";
 import type { PlannedSave, Proposal } from "@lobbycall/domain/offers/plannedSave";
 import { restOfDay } from "@lobbycall/domain/offers/restOfDay";
-import type { EventFields } from "@lobbycall/domain/schemas/event";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import { endsOnDateAlone, endZone } from "@lobbycall/domain/time/eventTimes";
 

@@ -1,6 +1,7 @@
+import type { ProfileInput } from "@lobbycall/domain/inputs/user";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { ShareScope } from "@lobbycall/domain/schemas/location";
-import type { Me, ProfileInput, Session, User } from "@lobbycall/domain/schemas/user";
+import type { Me, Session, User } from "@lobbycall/domain/schemas/user";
 import { and, eq, isNull, ne } from "drizzle-orm";
 
 import { announceName, seenMarksOf, withdrawFromTours } from "./acrossTours";

@@ -1,6 +1,6 @@
+import { emailInput } from "@lobbycall/domain/inputs/fields";
+import type { AppleSessionInput } from "@lobbycall/domain/inputs/user";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { emailInput } from "@lobbycall/domain/schemas/fields";
-import type { AppleSessionInput } from "@lobbycall/domain/schemas/user";
 import { eq } from "drizzle-orm";
 import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from "jose";
 import * as z from "zod";

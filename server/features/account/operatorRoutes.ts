@@ -1,5 +1,5 @@
+import { emailInput, idInput, omissible } from "@lobbycall/domain/inputs/fields";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { emailInput, idInput, omissible } from "@lobbycall/domain/schemas/fields";
 import { userSchema } from "@lobbycall/domain/schemas/user";
 import { count, desc, eq, sql, sum } from "drizzle-orm";
 import * as z from "zod";

@@ -1,4 +1,5 @@
-import { meSchema, profileInput } from "@lobbycall/domain/schemas/user";
+import { profileInput } from "@lobbycall/domain/inputs/user";
+import { meSchema } from "@lobbycall/domain/schemas/user";
 
 import { deleteAccount, readMe, updateProfile } from "./account";
 import { operatorRoutes } from "./operatorRoutes";

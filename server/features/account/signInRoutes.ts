@@ -1,13 +1,8 @@
 import { normalizeIP } from "@fastify/rate-limit";
+import { appleSessionInput, codeRequestInput, emailSessionInput } from "@lobbycall/domain/inputs/user";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { shareScopeInput } from "@lobbycall/domain/schemas/location";
-import {
-  appleSessionInput,
-  codeRequestInput,
-  emailSessionInput,
-  serverInfoSchema,
-  sessionSchema,
-} from "@lobbycall/domain/schemas/user";
+import { serverInfoSchema, sessionSchema } from "@lobbycall/domain/schemas/user";
 import { MINUTE } from "@lobbycall/domain/time/dates";
 import type { FastifyRequest } from "fastify";
 

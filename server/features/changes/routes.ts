@@ -1,6 +1,7 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { erasureInput } from "@lobbycall/domain/changes/erasing";
-import { changesPageSchema, changesQueryInput, sightingInput } from "@lobbycall/domain/schemas/change";
+import { changesQueryInput, sightingInput } from "@lobbycall/domain/inputs/change";
+import { changesPageSchema } from "@lobbycall/domain/schemas/change";
 
 import { eraseHistory } from "./erase";
 import { markSeen } from "./seen";

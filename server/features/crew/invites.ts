@@ -6,6 +6,7 @@ import {
   requireMayJoinParties,
   requireRoomInCrew,
 } from "@lobbycall/domain/crew/invites";
+import type { InviteInput } from "@lobbycall/domain/inputs/member";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { Refusal } from "@lobbycall/domain/refusal";
 import {
@@ -13,7 +14,6 @@ import {
   INVITE_CODE_ALPHABET,
   INVITE_CODE_LENGTH,
   type InvitedRole,
-  type InviteInput,
 } from "@lobbycall/domain/schemas/member";
 import { DAY } from "@lobbycall/domain/time/dates";
 import { and, desc, eq, gt, isNull, lte } from "drizzle-orm";

@@ -2,8 +2,9 @@ import { requirePermission } from "@lobbycall/domain/access/permissions";
 import { memberAsSeenBy } from "@lobbycall/domain/access/visibility";
 import { requireMayEditDetails } from "@lobbycall/domain/crew/details";
 import { requireMayRemove, requireRoleFits, ROLE_AFTER_HANDING_OVER } from "@lobbycall/domain/crew/members";
+import type { MemberChange } from "@lobbycall/domain/inputs/member";
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { Member, MemberChange, Role } from "@lobbycall/domain/schemas/member";
+import type { Member, Role } from "@lobbycall/domain/schemas/member";
 import { and, eq } from "drizzle-orm";
 
 import { revokeLinksOf } from "./invites";

@@ -1,12 +1,10 @@
-import { idInput } from "@lobbycall/domain/schemas/fields";
+import { idInput } from "@lobbycall/domain/inputs/fields";
+import { acceptInviteInput, inviteInput, memberChangeInput } from "@lobbycall/domain/inputs/member";
 import {
-  acceptInviteInput,
   departuresSchema,
   formerMembersSchema,
-  inviteInput,
   inviteSchema,
   joinedSchema,
-  memberChangeInput,
   memberSchema,
 } from "@lobbycall/domain/schemas/member";
 import * as z from "zod";

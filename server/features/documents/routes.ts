@@ -2,8 +2,10 @@ import multipart from "@fastify/multipart";
 import { requireMayUpload, uploadInput } from "@lobbycall/domain/documents/details";
 import { exportedFileName } from "@lobbycall/domain/documents/fileName";
 import { FILE_TYPES, needsPreview } from "@lobbycall/domain/documents/fileType";
-import { documentPatchInput, documentSchema } from "@lobbycall/domain/schemas/document";
-import { idInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { documentPatchInput } from "@lobbycall/domain/inputs/document";
+import { idInput } from "@lobbycall/domain/inputs/fields";
+import { documentSchema } from "@lobbycall/domain/schemas/document";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import type { FastifyReply } from "fastify";
 import * as z from "zod";
 

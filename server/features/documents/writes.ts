@@ -5,7 +5,8 @@ import {
   requireValidLinks,
   withFile,
 } from "@lobbycall/domain/documents/details";
-import { AS_UPLOADED, type DocumentDetails, type DocumentPatch } from "@lobbycall/domain/schemas/document";
+import type { DocumentDetails, DocumentPatch } from "@lobbycall/domain/inputs/document";
+import { AS_UPLOADED } from "@lobbycall/domain/schemas/document";
 import { eq } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";

@@ -1,10 +1,6 @@
-import { idInput, optional } from "@lobbycall/domain/schemas/fields";
-import {
-  flightInput,
-  flightStatusSchema,
-  operatorReportInput,
-  tourReportInput,
-} from "@lobbycall/domain/schemas/flight";
+import { idInput, optional } from "@lobbycall/domain/inputs/fields";
+import { flightInput, operatorReportInput, tourReportInput } from "@lobbycall/domain/inputs/flight";
+import { flightStatusSchema } from "@lobbycall/domain/schemas/flight";
 import * as z from "zod";
 
 import { readStatus, reportForAll, reportForTour } from "./status";

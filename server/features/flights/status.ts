@@ -11,13 +11,9 @@ import {
   statusFrom,
   type StoredReport,
 } from "@lobbycall/domain/flights/reports";
+import { flightInput, type OperatorReport, type TourReport } from "@lobbycall/domain/inputs/flight";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
-import {
-  flightInput,
-  type FlightStatus,
-  type OperatorReport,
-  type TourReport,
-} from "@lobbycall/domain/schemas/flight";
+import type { FlightStatus } from "@lobbycall/domain/schemas/flight";
 import { eq } from "drizzle-orm";
 import { isDeepStrictEqual } from "node:util";
 

@@ -1,7 +1,7 @@
 import multipart from "@fastify/multipart";
+import { idInput } from "@lobbycall/domain/inputs/fields";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { requireAi } from "@lobbycall/domain/plans/entitlement";
-import { idInput } from "@lobbycall/domain/schemas/fields";
 import { fileReadingSchema, importJobSchema, reviewedDraftInput } from "@lobbycall/domain/schemas/import";
 import { HOUR } from "@lobbycall/domain/time/dates";
 import type { FastifyRequest } from "fastify";

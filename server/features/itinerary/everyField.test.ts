@@ -1,5 +1,5 @@
 import { entryNameOf, EVENT_FIELD_NAMES, EVENT_FIELDS } from "@lobbycall/domain/events/fields";
-import { eventFieldsInput } from "@lobbycall/domain/schemas/event";
+import { eventFieldsInput } from "@lobbycall/domain/inputs/event";
 import { expect, test } from "vitest";
 
 import { ok } from "../../testing/client";

@@ -1,6 +1,7 @@
+import { deletionInput } from "@lobbycall/domain/inputs/edit";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { batchAnswerSchema, batchInput } from "@lobbycall/domain/schemas/batch";
-import { conflictSchema, deletionInput } from "@lobbycall/domain/schemas/edit";
+import { conflictSchema } from "@lobbycall/domain/schemas/edit";
 import { eventSchema } from "@lobbycall/domain/schemas/event";
 import { legSchema } from "@lobbycall/domain/schemas/leg";
 import { partySchema } from "@lobbycall/domain/schemas/party";

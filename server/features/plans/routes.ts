@@ -1,6 +1,7 @@
+import { emailInput } from "@lobbycall/domain/inputs/fields";
+import { grantInput } from "@lobbycall/domain/inputs/user";
 import { Refusal } from "@lobbycall/domain/refusal";
-import { emailInput } from "@lobbycall/domain/schemas/fields";
-import { entitlementSchema, grantInput } from "@lobbycall/domain/schemas/user";
+import { entitlementSchema } from "@lobbycall/domain/schemas/user";
 import { eq } from "drizzle-orm";
 import * as z from "zod";
 

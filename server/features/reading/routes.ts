@@ -1,5 +1,5 @@
+import { instantInput, omissible } from "@lobbycall/domain/inputs/fields";
 import { LIMITS } from "@lobbycall/domain/limits";
-import { instantInput, omissible } from "@lobbycall/domain/schemas/fields";
 import { tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
 import type { FastifyReply } from "fastify";
 import * as z from "zod";

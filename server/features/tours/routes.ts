@@ -1,12 +1,7 @@
 import { requirePermission } from "@lobbycall/domain/access/permissions";
+import { newTourInput, tourEditInput } from "@lobbycall/domain/inputs/tour";
 import { conflictSchema } from "@lobbycall/domain/schemas/edit";
-import {
-  listedTourSchema,
-  newTourInput,
-  tourEditInput,
-  tourSchema,
-  tourStatusSchema,
-} from "@lobbycall/domain/schemas/tour";
+import { listedTourSchema, tourSchema, tourStatusSchema } from "@lobbycall/domain/schemas/tour";
 import * as z from "zod";
 
 import { saveTour, setTourStatus } from "./saveTour";

@@ -2,8 +2,9 @@ import { requirePermission } from "@lobbycall/domain/access/permissions";
 import { outlineOf } from "@lobbycall/domain/batch/steps";
 import { checkEdit } from "@lobbycall/domain/edits/checks";
 import { editTour } from "@lobbycall/domain/edits/editTour";
+import type { TourEdit } from "@lobbycall/domain/inputs/tour";
 import type { Conflict } from "@lobbycall/domain/schemas/edit";
-import type { Tour, TourEdit, TourStatus } from "@lobbycall/domain/schemas/tour";
+import type { Tour, TourStatus } from "@lobbycall/domain/schemas/tour";
 import { eq } from "drizzle-orm";
 
 import { type LateChecked, validBody } from "../../platform/http/validation";

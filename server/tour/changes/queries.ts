@@ -2,13 +2,9 @@ import { asToldToPromoter } from "@lobbycall/domain/access/visibility";
 import { firstOpenDate, stillMarking } from "@lobbycall/domain/changes/earlier";
 import { TIME_AND_PLACE_FIELDS } from "@lobbycall/domain/changes/marks";
 import { fillsPage, newestPage } from "@lobbycall/domain/changes/page";
+import type { ChangesQuery } from "@lobbycall/domain/inputs/change";
 import { LIMITS } from "@lobbycall/domain/limits";
-import {
-  type ChangeEntry,
-  changeEntrySchema,
-  type ChangesPage,
-  type ChangesQuery,
-} from "@lobbycall/domain/schemas/change";
+import { type ChangeEntry, changeEntrySchema, type ChangesPage } from "@lobbycall/domain/schemas/change";
 import {
   and,
   asc,

@@ -2,7 +2,8 @@ import { may, type Viewer } from "@lobbycall/domain/access/permissions";
 import { losesConnections } from "@lobbycall/domain/access/visibility";
 import type { SeenMarks } from "@lobbycall/domain/changes/seen";
 import { changedDetails } from "@lobbycall/domain/crew/details";
-import { type MemberDetails, NO_MEMBER_DETAILS, type Role } from "@lobbycall/domain/schemas/member";
+import { type MemberDetails, NO_MEMBER_DETAILS } from "@lobbycall/domain/inputs/member";
+import type { Role } from "@lobbycall/domain/schemas/member";
 import { countMembers } from "@lobbycall/domain/tours/summary";
 import { and, eq, isNull } from "drizzle-orm";
 

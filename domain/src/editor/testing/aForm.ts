@@ -1,5 +1,5 @@
 import type { End } from "../../handoff/place";
-import type { EventFields } from "../../schemas/event";
+import type { EventFields } from "../../inputs/event";
 import { aLeg } from "../../testing/records";
 import { applyAction, completeValues, eventFormSchema, openForm } from "../eventForm";
 import type { EventFormValues, FormAction, FormContext } from "../formValues";

@@ -9,9 +9,9 @@ import {
   ORDERS,
 } from "./dateMentions";
 import { hasHangul, type Span } from "./text";
+import { dateInput } from "../../inputs/fields";
 import { matchesIn } from "../../matchesIn";
 import type { DoubtReason } from "../../schemas/doubt";
-import { dateInput } from "../../schemas/fields";
 import { daysBetween } from "../../time/dates";
 
 export type FoundDate = Span & { date: string; doubt: DoubtReason | null; endsRange: boolean };

@@ -2,7 +2,7 @@ import { expect, test } from "vitest";
 
 import { readFiledTicket } from "./holdersPages";
 import { patchDocument } from "../../documents/details";
-import { documentPatchInput } from "../../schemas/document";
+import { documentPatchInput } from "../../inputs/document";
 import { aDocument, aMember, uuid } from "../../testing/records";
 import { typedPage } from "../testing/typed";
 

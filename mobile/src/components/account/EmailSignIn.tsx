@@ -1,4 +1,5 @@
-import { emailInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { emailInput } from "@lobbycall/domain/inputs/fields";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,4 +1,4 @@
-import type { LegFields } from "@lobbycall/domain/schemas/leg";
+import type { LegFields } from "@lobbycall/domain/inputs/leg";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";

@@ -1,5 +1,6 @@
+import { phoneInput } from "@lobbycall/domain/inputs/fields";
 import { LIMITS } from "@lobbycall/domain/limits";
-import { phoneInput, refusalOf } from "@lobbycall/domain/schemas/fields";
+import { refusalOf } from "@lobbycall/domain/schemas/fields";
 import { type ReactElement, useState } from "react";
 import type { FieldValues, Path } from "react-hook-form";
 import { useTranslation } from "react-i18next";

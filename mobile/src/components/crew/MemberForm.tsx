@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { may } from "@lobbycall/domain/access/permissions";
 import { changedDetails, detailsOf } from "@lobbycall/domain/crew/details";
+import { type MemberDetails, memberDetailsInput } from "@lobbycall/domain/inputs/member";
 import { LIMITS } from "@lobbycall/domain/limits";
-import { type Member, type MemberDetails, memberDetailsInput } from "@lobbycall/domain/schemas/member";
+import type { Member } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";

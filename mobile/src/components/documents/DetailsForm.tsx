@@ -1,7 +1,8 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { attachableEvents, promotersOf } from "@lobbycall/domain/documents/details";
-import { type DocumentDetails, documentKindSchema } from "@lobbycall/domain/schemas/document";
+import type { DocumentDetails } from "@lobbycall/domain/inputs/document";
+import { documentKindSchema } from "@lobbycall/domain/schemas/document";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 

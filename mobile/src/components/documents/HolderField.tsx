@@ -2,7 +2,7 @@ import { mayNow } from "@lobbycall/domain/access/permissions";
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { compareText } from "@lobbycall/domain/day/order";
 import { placesAround, suggestTicketName, unreachedHolder } from "@lobbycall/domain/documents/holders";
-import type { DocumentDetails } from "@lobbycall/domain/schemas/document";
+import type { DocumentDetails } from "@lobbycall/domain/inputs/document";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,6 +1,6 @@
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { travellersFor } from "@lobbycall/domain/documents/holders";
-import type { DocumentDetails } from "@lobbycall/domain/schemas/document";
+import type { DocumentDetails } from "@lobbycall/domain/inputs/document";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,7 +1,7 @@
 import { mayChangeDocument } from "@lobbycall/domain/access/permissions";
 import { formerPassesOf, type Shelf } from "@lobbycall/domain/documents/shelf";
 import { suggestKind } from "@lobbycall/domain/documents/suggestions";
-import type { DocumentDetails } from "@lobbycall/domain/schemas/document";
+import type { DocumentDetails } from "@lobbycall/domain/inputs/document";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,6 +1,6 @@
 import { dayKindsOf } from "@lobbycall/domain/day/dayKinds";
 import { isWithinLeg } from "@lobbycall/domain/editor/plan";
-import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,8 +1,8 @@
 import { may } from "@lobbycall/domain/access/permissions";
 import { changedFields } from "@lobbycall/domain/changes/entries";
 import { blankEventAfter } from "@lobbycall/domain/editor/nextEvent";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import { Refusal } from "@lobbycall/domain/refusal";
-import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";

@@ -1,8 +1,9 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
 import { blankEvent } from "@lobbycall/domain/editor/eventForm";
 import { legFor } from "@lobbycall/domain/editor/plan";
-import { type EventFields, eventTypeSchema } from "@lobbycall/domain/schemas/event";
-import { dateInput } from "@lobbycall/domain/schemas/fields";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
+import { dateInput } from "@lobbycall/domain/inputs/fields";
+import { eventTypeSchema } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { memo, type ReactElement } from "react";
 

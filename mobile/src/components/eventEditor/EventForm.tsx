@@ -1,6 +1,6 @@
 import type { PlannedTour } from "@lobbycall/domain/editor/plan";
 import { pick } from "@lobbycall/domain/edits/merge";
-import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,6 @@
 import type { EventFormValues } from "@lobbycall/domain/editor/formValues";
-import type { EventFields, Flag } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
+import type { Flag } from "@lobbycall/domain/schemas/event";
 import type { ReactElement } from "react";
 
 import { FlagBox } from "./FlagBox";

@@ -1,6 +1,6 @@
 import { compareText } from "@lobbycall/domain/day/order";
 import { travellerGroups } from "@lobbycall/domain/editor/usedBefore";
-import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import { memo, type ReactElement, useMemo } from "react";
 
 import { PeopleField } from "./PeopleField";

@@ -1,5 +1,6 @@
 import { chooseType } from "@lobbycall/domain/editor/zoneActions";
-import { type EventFields, eventTypeSchema } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
+import { eventTypeSchema } from "@lobbycall/domain/schemas/event";
 import { type KeyboardEvent, memo, type ReactElement, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";

@@ -1,11 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { extractedInput } from "@lobbycall/domain/inputs/document";
 import { LIMITS } from "@lobbycall/domain/limits";
-import {
-  type Extracted,
-  extractedFieldSchema,
-  extractedInput,
-  type TourDocument,
-} from "@lobbycall/domain/schemas/document";
+import { type Extracted, extractedFieldSchema, type TourDocument } from "@lobbycall/domain/schemas/document";
 import type { FileReading } from "@lobbycall/domain/schemas/import";
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";

@@ -1,5 +1,5 @@
 import { blankLeg } from "@lobbycall/domain/editor/plan";
-import type { LegFields } from "@lobbycall/domain/schemas/leg";
+import type { LegFields } from "@lobbycall/domain/inputs/leg";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";

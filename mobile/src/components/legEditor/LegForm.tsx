@@ -1,6 +1,6 @@
+import type { LegFields } from "@lobbycall/domain/inputs/leg";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { searchCountries } from "@lobbycall/domain/places/countries";
-import type { LegFields } from "@lobbycall/domain/schemas/leg";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,6 +1,6 @@
 import { promoterIdsOf } from "@lobbycall/domain/crew/nobody";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import { LIMITS } from "@lobbycall/domain/limits";
-import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { Member } from "@lobbycall/domain/schemas/member";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
+import type { PartyFields } from "@lobbycall/domain/inputs/party";
 import { LIMITS } from "@lobbycall/domain/limits";
-import type { PartyFields } from "@lobbycall/domain/schemas/party";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { type ReactElement, useCallback } from "react";
 import { useTranslation } from "react-i18next";

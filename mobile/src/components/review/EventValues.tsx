@@ -1,6 +1,6 @@
 import { fieldsWhere } from "@lobbycall/domain/events/fields";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import type { Comparison, Verdict } from "@lobbycall/domain/review/compare";
-import type { EventFields } from "@lobbycall/domain/schemas/event";
 import { endZone } from "@lobbycall/domain/time/eventTimes";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";

@@ -1,5 +1,5 @@
+import type { LegFields } from "@lobbycall/domain/inputs/leg";
 import type { LegVerdict } from "@lobbycall/domain/review/compare";
-import type { LegFields } from "@lobbycall/domain/schemas/leg";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 

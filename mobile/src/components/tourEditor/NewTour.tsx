@@ -1,4 +1,4 @@
-import type { TourFields } from "@lobbycall/domain/schemas/tour";
+import type { TourFields } from "@lobbycall/domain/inputs/tour";
 import { findZone } from "@lobbycall/domain/time/zones";
 import { getCalendars } from "expo-localization";
 import { type ReactElement, useState } from "react";

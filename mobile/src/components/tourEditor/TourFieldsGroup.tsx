@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { type TourFields, tourFieldsInput } from "@lobbycall/domain/inputs/tour";
 import { LIMITS } from "@lobbycall/domain/limits";
-import { type TourFields, tourFieldsInput } from "@lobbycall/domain/schemas/tour";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 

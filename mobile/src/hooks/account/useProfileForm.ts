@@ -1,6 +1,6 @@
+import { profileInput } from "@lobbycall/domain/inputs/user";
 import { LIMITS } from "@lobbycall/domain/limits";
 import { cleanLine, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { profileInput } from "@lobbycall/domain/schemas/user";
 import { useState } from "react";
 import { useTranslation } from "react-i18next";
 

@@ -1,4 +1,5 @@
-import type { Invite, InviteInput, Member, MemberDetails, Role } from "@lobbycall/domain/schemas/member";
+import type { InviteInput, MemberDetails } from "@lobbycall/domain/inputs/member";
+import type { Invite, Member, Role } from "@lobbycall/domain/schemas/member";
 import { useQueryClient } from "@tanstack/react-query";
 
 import { useActions } from "../app/useActions";

@@ -1,4 +1,5 @@
-import { emailInput, parseOrRefuse } from "@lobbycall/domain/schemas/fields";
+import { emailInput } from "@lobbycall/domain/inputs/fields";
+import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useState } from "react";

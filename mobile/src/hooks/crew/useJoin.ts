@@ -1,6 +1,7 @@
+import { acceptInviteInput } from "@lobbycall/domain/inputs/member";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
-import { acceptInviteInput, INVITE_CODE_LENGTH, readInviteCode } from "@lobbycall/domain/schemas/member";
+import { INVITE_CODE_LENGTH, readInviteCode } from "@lobbycall/domain/schemas/member";
 import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 

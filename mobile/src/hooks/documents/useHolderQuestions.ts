@@ -1,6 +1,7 @@
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { placesAround, suggestHolder, unreachedHolder } from "@lobbycall/domain/documents/holders";
-import type { DocumentDetails, TourDocument } from "@lobbycall/domain/schemas/document";
+import type { DocumentDetails } from "@lobbycall/domain/inputs/document";
+import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../app/useFormat";

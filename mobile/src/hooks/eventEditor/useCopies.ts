@@ -1,8 +1,8 @@
 import { copyDay, swapsOf, type TypedPlace } from "@lobbycall/domain/editor/copyDay";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import { missedJourneys } from "@lobbycall/domain/offers/missedJourneys";
 import type { EventRevision } from "@lobbycall/domain/offers/plannedSave";
 import { partiesByDay } from "@lobbycall/domain/parties/handovers";
-import type { EventFields } from "@lobbycall/domain/schemas/event";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { daysBetween } from "@lobbycall/domain/time/dates";
 import { useMemo, useState } from "react";

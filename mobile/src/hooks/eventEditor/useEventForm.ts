@@ -14,7 +14,8 @@ import type { EventFormValues, FormAction, FormContext } from "@lobbycall/domain
 import { hasUncheckedPin } from "@lobbycall/domain/editor/pinQuestion";
 import type { PlannedTour, PlannedLeg } from "@lobbycall/domain/editor/plan";
 import { ENDS } from "@lobbycall/domain/handoff/place";
-import type { EventFields, Flag } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
+import type { Flag } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
 import { useCallback, useMemo, useState } from "react";
 import type { Resolver } from "react-hook-form";

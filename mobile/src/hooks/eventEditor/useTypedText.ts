@@ -1,5 +1,5 @@
 import type { EventFormValues, FormAction, TypedField } from "@lobbycall/domain/editor/formValues";
-import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import { useState } from "react";
 
 import type { EventFormState } from "./useEventForm";

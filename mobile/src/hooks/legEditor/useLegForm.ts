@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { legProblem } from "@lobbycall/domain/edits/editLeg";
+import { type LegFields, legFieldsInput } from "@lobbycall/domain/inputs/leg";
 import type { City } from "@lobbycall/domain/places/cities";
-import { type LegFields, legFieldsInput } from "@lobbycall/domain/schemas/leg";
 import { countriesOfZone, zonesOfCountry } from "@lobbycall/domain/time/zones";
 import { startTransition, useEffect, useEffectEvent, useState } from "react";
 import { Keyboard } from "react-native";

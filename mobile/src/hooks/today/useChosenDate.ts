@@ -1,4 +1,4 @@
-import { dateInput } from "@lobbycall/domain/schemas/fields";
+import { dateInput } from "@lobbycall/domain/inputs/fields";
 import { useNavigation, useRoute } from "@react-navigation/native";
 import { useCallback, useEffect, useState } from "react";
 

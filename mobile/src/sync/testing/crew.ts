@@ -1,4 +1,4 @@
-import type { EventFields } from "@lobbycall/domain/schemas/event";
+import type { EventFields } from "@lobbycall/domain/inputs/event";
 import type { TourCopy, TourRead } from "@lobbycall/domain/schemas/tourRead";
 import { anEvent } from "@lobbycall/domain/testing/records";
 import { keyOf, listsOf } from "@lobbycall/domain/tours/kinds";
