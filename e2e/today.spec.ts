@@ -120,6 +120,29 @@ test("days turn by pill, swipe and calendar, and Back and reload keep the chosen
   await expect(chosenDay(page)).toContainText("Today, Fri 5 Mar");
 });
 
+test("rows below the screen follow an edit, and a day that is being copied stays the same past midnight", async ({
+  people,
+}) => {
+  const mina = await people.create("Mina");
+  const tour = await enterTour(mina);
+  const legId = (await tour.addLeg(SEOUL)).id;
+  const call = (hour: number) =>
+    tour.addEvent({ legId, type: "call_time", title: "Interview", startLocal: `2027-03-04T${hour}:00` });
+  for (let hour = 10; hour < 22; hour++) await call(hour);
+  const last = await call(22);
+  await tour.addEvent({ legId, type: "pickup", title: "Hotel pickup", startLocal: "2027-03-05T07:30" });
+  const page = await people.signIn(mina, { now: "2027-03-04T23:50+09:00", path: "/" });
+  await expect(rowsOf(page)).toHaveCount(13);
+
+  await tour.editEvent(last.id, { startLocal: "2027-03-04T22:15" });
+  await expect(rowsOf(page).last()).toContainText("22:15");
+
+  await page.getByRole("button", { name: "Copy to another day" }).click();
+  await page.clock.fastForward("15:00");
+  await expect(rowsOf(page)).toHaveText([/Hotel pickup/]);
+  await expect(page.getByRole("dialog")).toContainText("Copy Thu 4 Mar");
+});
+
 test("Mine hides a colleague's journey, also from the shared day, and outlasts a restart", async ({
   people,
 }) => {

@@ -48,10 +48,11 @@ export function newsOfCard(onCard: TourEvent[], copy: TourCopy, me: FeedReader, 
   const unseen = heldEntries(copy).filter((entry) => isUnseen(entry, me));
   if (unseen.length === 0) return { entries: [], others: [] };
   const mine = new Set(unseen.filter((entry) => concernsMe(entry, copy, me.userId)));
+  const onlyMe = copy.members.filter(({ userId }) => userId === me.userId);
   // A promoter's copy cannot tell what planners see, and has only their few events.
   const urgent = new Set(
     may(copy.tour.role, "seeEverything") && mine.size > 0
-      ? urgentlyUnreached(copy, "", now).find(({ member }) => member.userId === me.userId)?.missed
+      ? urgentlyUnreached(copy, "", now, onlyMe)[0]?.missed
       : mine,
   );
   const byId = indexById(copy.events);

@@ -37,10 +37,15 @@ function whomToReach(entry: ChangeEntry, copy: TourCopy): (member: Member) => bo
 }
 
 /** For a planner's copy. The author does not count, and `userId`, who is reading about it, has seen it. */
-export function chaseOf(entries: ChangeEntry[], copy: TourCopy, userId: string): Chase {
+export function chaseOf(
+  entries: ChangeEntry[],
+  copy: TourCopy,
+  userId: string,
+  among = activeByName(copy.members),
+): Chase {
   const audiences = entries.map((entry) => whomToReach(entry, copy));
   const chase: Chase = { concerned: 0, left: [] };
-  for (const member of activeByName(copy.members)) {
+  for (const member of among) {
     const theirs = entries.filter(
       ({ changedBy }, index) => changedBy !== member.userId && audiences[index]?.(member),
     );
@@ -80,7 +85,12 @@ function withEarlierTimes(event: TourEvent, entries: ChangeEntry[]): TourEvent[]
 }
 
 /** Who has yet to hear that their next 24 hours have changed. Whoever's event comes first is first. */
-export function urgentlyUnreached(copy: TourCopy, userId: string, now: number): Unreached[] {
+export function urgentlyUnreached(
+  copy: TourCopy,
+  userId: string,
+  now: number,
+  among?: Member[],
+): Unreached[] {
   const byId = indexById(copy.events);
   const entries = heldEntries(copy).filter(
     (entry) => entry.field === "event" || entry.field === "connectedUserIds" || isUrgent(entry),
@@ -116,7 +126,7 @@ export function urgentlyUnreached(copy: TourCopy, userId: string, now: number): 
 
   const left = new Map<Member, Unreached>();
   for (const event of imminent.sort(compareByUrgency)) {
-    for (const unreached of chaseOf(event.entries, copy, userId).left.filter(matters)) {
+    for (const unreached of chaseOf(event.entries, copy, userId, among).left.filter(matters)) {
       const earlier = left.get(unreached.member);
       if (earlier) earlier.missed.push(...unreached.missed);
       else left.set(unreached.member, unreached);

@@ -10,7 +10,8 @@ function countToFill(entries: ChangeEntry[], most: number = LIMITS.changesPerPag
 }
 
 /** Only behind a full page can there be older entries. */
-export const fillsPage = (entries: ChangeEntry[]): boolean => countToFill(entries) > 0;
+export const fillsPage = (entries: ChangeEntry[]): boolean =>
+  entries.length >= LIMITS.changesPerPage || countToFill(entries) > 0;
 
 /** The first `most`, or fewer if those are longer than a page. */
 export function firstEntries(entries: ChangeEntry[], most: number): ChangeEntry[] {

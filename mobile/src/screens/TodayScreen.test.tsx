@@ -67,6 +67,7 @@ it("goes on to draw the rows of a long day that lie below the screen", async () 
   fireEvent(screen.UNSAFE_getByType(ScrollView), "layout", ofHeight(700));
   await swipeSchedule(-150);
   expect(screen.getAllByTestId("day-row")).toHaveLength(9);
+  expect(screen.getByRole("button", { name: "Day sheet" })).toBeOnTheScreen();
 });
 
 it("is on today again after days in the background, though it was left on another day", async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useEffect, useState } from "react";
+import { memo, type ReactElement, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Banner } from "./Banner";
@@ -55,11 +55,11 @@ function ConnectionBanner({ tourId }: Props): ReactElement | null {
 }
 
 /** Goes in a screen's header, under the title. */
-export function SyncBanner({ tourId }: Props): ReactElement {
+export const SyncBanner = memo(function SyncBanner({ tourId }: Props): ReactElement {
   return (
     <>
       <ConnectionBanner tourId={tourId} />
       <RollbackBanner tourId={tourId} />
     </>
   );
-}
+});

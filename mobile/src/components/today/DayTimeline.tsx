@@ -4,10 +4,11 @@ import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { timeOf } from "@lobbycall/domain/time/dates";
 import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { BelowView } from "./BelowView";
 import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
 import { LEAST_ROW_HEIGHT, TimelineRow } from "./TimelineRow";
 import { useFormat } from "../../hooks/app/useFormat";
@@ -18,10 +19,12 @@ import { Card } from "../ui/Card";
 import { SectionTitle } from "../ui/SectionTitle";
 
 const NO_TIME = "– : –";
+const ROOM_FOR_ROW = <View style={{ height: LEAST_ROW_HEIGHT }} />;
 
-export type TimelineProps = TourDay & { heightInView: () => number };
+/** The timed rows after the first `rowsToDraw` wait. */
+type Props = TourDay & { rowsToDraw: number };
 
-export function DayTimeline({ itinerary, day, today, now, heightInView }: TimelineProps): ReactElement {
+export function DayTimeline({ itinerary, day, today, now, rowsToDraw }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
 
@@ -45,13 +48,8 @@ export function DayTimeline({ itinerary, day, today, now, heightInView }: Timeli
     );
 
   const items = timelineOf(itinerary, day, today, now);
-  // A day that was just turned to starts with the rows that can be seen.
-  const isJustTurned = useDeferredValue(day.date) !== day.date;
-  const unseen = isJustTurned
-    ? day.rows.slice(Math.max(1, Math.ceil(heightInView() / LEAST_ROW_HEIGHT)))
-    : [];
-  const end = items.findIndex((item) => item.kind === "row" && item.row === unseen[0]);
-  const timeline = (end < 0 ? items : items.slice(0, end)).map((item, index) => {
+  const unseen = day.rows.slice(rowsToDraw);
+  const timeline = items.map((item, index) => {
     if (item.kind === "now") {
       return (
         <NowLine
@@ -78,29 +76,25 @@ export function DayTimeline({ itinerary, day, today, now, heightInView }: Timeli
     }
     const hasTime = row.kind !== "checkOut" || !endsOnDateAlone(row.event);
     return (
-      <TimelineRow
-        key={row.event.id}
-        travellers={travellersText({ t, format }, itinerary, row.event, item.state === "past")}
-        kind={row.kind}
-        event={row.event}
-        state={item.state}
-        time={hasTime ? timeOf(row.local) : NO_TIME}
-        caption={hasTime ? zoneText(row.local, row.zone, day.date) : t("today.row.noTime")}
-        railAbove={row !== day.rows[0]}
-        railBelow={row !== day.rows.at(-1)}
-      />
+      <BelowView key={row.event.id} waits={unseen.includes(row)} standIn={ROOM_FOR_ROW}>
+        <TimelineRow
+          travellers={travellersText({ t, format }, itinerary, row.event, item.state === "past")}
+          kind={row.kind}
+          event={row.event}
+          state={item.state}
+          time={hasTime ? timeOf(row.local) : NO_TIME}
+          caption={hasTime ? zoneText(row.local, row.zone, day.date) : t("today.row.noTime")}
+          railAbove={row !== day.rows[0]}
+          railBelow={row !== day.rows.at(-1)}
+        />
+      </BelowView>
     );
   });
 
   return (
     <>
       {withoutTimes(day.underWay, t("today.row.underWay"), t("today.row.allDay"))}
-      {timeline.length > 0 && (
-        <Card flush>
-          {timeline}
-          {unseen.length > 0 && <View style={{ height: unseen.length * LEAST_ROW_HEIGHT }} />}
-        </Card>
-      )}
+      {timeline.length > 0 && <Card flush>{timeline}</Card>}
       {withoutTimes(day.untimed, t("today.row.untimed"), t("today.row.noTime"))}
     </>
   );

@@ -1,16 +1,19 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
-import { type ReactElement, type ReactNode, useState } from "react";
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
+import { BelowView } from "./BelowView";
 import { DayActions } from "./DayActions";
 import { DaySwipe } from "./DaySwipe";
-import { DayTimeline, type TimelineProps } from "./DayTimeline";
+import { DayTimeline } from "./DayTimeline";
 import { EmptyDay } from "./EmptyDay";
 import { HotelCard } from "./HotelCard";
 import { ScopeSwitch } from "./ScopeSwitch";
+import { LEAST_ROW_HEIGHT } from "./TimelineRow";
 import { Appear } from "../../device/Appear";
 import { useFormat } from "../../hooks/app/useFormat";
+import type { TourDay } from "../../hooks/today/useTourDay";
 import { sizes } from "../../theme";
 import { MovedEvents } from "../changes/MovedEvents";
 import { RemovedEvents } from "../changes/RemovedEvents";
@@ -21,10 +24,15 @@ import { DrawnLater } from "../ui/DrawnLater";
 import { Row } from "../ui/Layout";
 import { Text } from "../ui/Text";
 
-export function Schedule({ heightInView, ...tourDay }: TimelineProps): ReactElement {
+type Props = TourDay & { heightInView: () => number };
+
+export function Schedule({ heightInView, ...tourDay }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { itinerary, day, today, showDate } = tourDay;
+  // A day that was just turned to or changed starts with the rows that can be seen.
+  const isNew = useDeferredValue(day) !== day;
+  const rowsToDraw = isNew ? Math.max(1, Math.floor(heightInView() / LEAST_ROW_HEIGHT)) : Infinity;
 
   return (
     <DaySwipe date={day.date} onTurn={showDate} style={styles.page}>
@@ -49,11 +57,13 @@ export function Schedule({ heightInView, ...tourDay }: TimelineProps): ReactElem
               <ScopeSwitch {...tourDay} />
             </Row>
           )}
-          {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} heightInView={heightInView} />}
-          <MovedEvents {...tourDay} />
-          <RemovedEvents key={day.date} {...tourDay} />
-          <HotelCard {...tourDay} itinerary={tourDay.followed} />
-          {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}
+          {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} rowsToDraw={rowsToDraw} />}
+          <BelowView waits={rowsToDraw < day.rows.length}>
+            <MovedEvents {...tourDay} />
+            <RemovedEvents key={day.date} {...tourDay} />
+            <HotelCard {...tourDay} itinerary={tourDay.followed} />
+            {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}
+          </BelowView>
         </DayPage>
       </DrawnLater>
     </DaySwipe>
