@@ -1,6 +1,7 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
 import { datedMark, readFormerFlight } from "@lobbycall/domain/documents/rebooking";
 import { formerPassesOf } from "@lobbycall/domain/documents/shelf";
+import type { TourDocument } from "@lobbycall/domain/schemas/document";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
@@ -22,14 +23,18 @@ type Props = { event: TourEvent };
 
 /** Asks a planner what becomes of the passes of a flight that was rebooked, until one of them has answered. */
 export function FormerPasses({ event }: Props): ReactElement | null {
+  const shelf = useShelf(event.tourId);
+  const passes = shelf && mayNow(shelf.itinerary.tour, "plan") ? formerPassesOf(shelf, event.id) : [];
+  return passes.length > 0 ? <Question event={event} passes={passes} /> : null;
+}
+
+function Question({ event, passes }: Props & { passes: TourDocument[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const backend = useBackend();
   const { refresh } = useActions();
-  const shelf = useShelf(event.tourId);
-  const passes = shelf && mayNow(shelf.itinerary.tour, "plan") ? formerPassesOf(shelf, event.id) : [];
   const marks = [...new Set(passes.flatMap((pass) => pass.formerFlightNumber ?? []))];
   const textOf = (mark: string) => formerFlightText(t, format, mark);
   const present = marks.some((mark) => readFormerFlight(mark).date) ? datedMark(event) : event.flightNumber;
@@ -46,7 +51,6 @@ export function FormerPasses({ event }: Props): ReactElement | null {
       await refresh();
     }
   });
-  if (passes.length === 0) return null;
 
   const replace = () =>
     navigation.navigate("Upload", { tourId: event.tourId, eventId: event.id, replace: "passes" });

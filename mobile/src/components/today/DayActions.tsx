@@ -19,7 +19,8 @@ export function DayActions({ itinerary, day, party, scope, showDate }: TourDay):
   const format = useFormat();
   const navigation = useNavigation();
   const shareText = useShareText();
-  const [isCopying, setCopying] = useState(false);
+  // Midnight can turn the day while the sheet is open.
+  const [dateToCopy, setDateToCopy] = useState<string | null>(null);
   const { tour, listed } = itinerary;
   const whose = party?.id ?? scope;
   const share = () => shareText(dayText({ t, format }, itinerary, day.date, whose));
@@ -34,16 +35,16 @@ export function DayActions({ itinerary, day, party, scope, showDate }: TourDay):
           {...LOOK}
           icon="duplicate-outline"
           label={t("today.copyDay")}
-          onPress={() => setCopying(true)}
+          onPress={() => setDateToCopy(day.date)}
         />
       )}
-      {isCopying && (
+      {dateToCopy !== null && (
         <CopyDaySheet
           visible
           tourId={tour.id}
-          date={day.date}
+          date={dateToCopy}
           onCopied={showDate}
-          onClose={() => setCopying(false)}
+          onClose={() => setDateToCopy(null)}
         />
       )}
     </Row>
