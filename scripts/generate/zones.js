@@ -1,14 +1,16 @@
 // Cuts moment-timezone's rules, which run for centuries either way, down to the years that a date can be in.
-import moment from "moment-timezone/moment-timezone-utils.js";
 import { createRequire } from "node:module";
 
+import { inRoot } from "../lib/paths.js";
 import { unique, writeTable } from "../lib/placeTables.js";
 
-const readJson = createRequire(import.meta.url);
+/** The rules are packed by the same copy of the library that will unpack them. */
+const fromDomain = createRequire(inRoot("domain/package.json"));
+const moment = fromDomain("moment-timezone/moment-timezone-utils.js");
 /** @type {{ zones: string[], links: string[] }} */
-const packed = readJson("moment-timezone/data/packed/latest.json");
+const packed = fromDomain("moment-timezone/data/packed/latest.json");
 /** @type {{ zones: Record<string, { countries: string[] }> }} */
-const places = readJson("moment-timezone/data/meta/latest.json");
+const places = fromDomain("moment-timezone/data/meta/latest.json");
 
 /** One more either way than the schemas accept, which domain/src/time/zones.test.ts holds them to. */
 const [FIRST_YEAR, LAST_YEAR] = [1969, 2100];
