@@ -1,8 +1,7 @@
 import { airportPlaceName } from "./airportCode";
 import { findCities, searchCities } from "./cities";
 import { findCountry } from "./countries";
-import { AIRPORTS } from "./generated/airports";
-import { AIRPORTS_INDEX } from "./generated/airportsIndex";
+import { largeTables } from "./largeTables";
 import { searchKey } from "./searchKey";
 import { indexedTable } from "./table";
 import type { Locale } from "../schemas/user";
@@ -24,8 +23,7 @@ type AirportPlace = { name: string; address: string; localAddress: string | null
 
 /** Hubs first. */
 const airports = indexedTable(
-  AIRPORTS,
-  AIRPORTS_INDEX,
+  largeTables.airports,
   ([
     code = "",
     name = "",

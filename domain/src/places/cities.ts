@@ -1,6 +1,5 @@
 import { findCountry } from "./countries";
-import { CITIES } from "./generated/cities";
-import { CITIES_INDEX } from "./generated/citiesIndex";
+import { largeTables } from "./largeTables";
 import { searchKey } from "./searchKey";
 import { indexedTable, listIn } from "./table";
 import type { Point } from "../location/bearing";
@@ -21,8 +20,7 @@ const KOREAN_CITY_SUFFIX = /(특별자치시|특별시|광역시|시)$/;
 
 /** Largest first. */
 const cities = indexedTable(
-  CITIES,
-  CITIES_INDEX,
+  largeTables.cities,
   ([name = "", state, countryCode = "", timezone = "", thousands, korean = "", lat, lng]): City => ({
     name,
     koreanNames: listIn(korean),

@@ -34,18 +34,18 @@ function firstLineFrom(index: string, wanted: string): number {
 
 /** Parsing a large table would freeze a phone, so its sorted index is searched as text, and only the rows found are read. */
 export function indexedTable<Row>(
-  table: string,
-  index: string,
+  table: { rows: string; index: string },
   readRow: (cells: string[]) => Row,
 ): IndexedTable<Row> {
   const rows = new Map<number, Row>();
   function rowAt(start: number): Row {
-    const row = rows.get(start) ?? readRow(lineAt(table, start).split("\t"));
+    const row = rows.get(start) ?? readRow(lineAt(table.rows, start).split("\t"));
     rows.set(start, row);
     return row;
   }
 
   function rowsOfLines(kinds: KeyKind[], beginning: string, limit?: number): Row[] {
+    const { index } = table;
     const starts = new Set<number>();
     for (const kind of kinds) {
       const wanted = KEY_MARKS[kind] + beginning;

@@ -46,6 +46,8 @@ export type EditActions = {
    * nothing. Rejects with `StorageFull` or, unless it `maySplit`, with a `Refusal` past a batch's limits.
    */
   save(tourId: string, revisions: Revision[], terms?: Omit<SaveTerms, "ifUnchanged">): Promise<Undo | null>;
+  /** Does ahead of time what saving this very revision of an event takes. It changes nothing. */
+  prepareSave(tourId: string, revision: Revision): void;
   undo(undo: Undo): Promise<void>;
   /** Marks the entries up to `changedAt` as seen: all of them, or those of these events. */
   markSeen(tourId: string, changedAt: string, eventIds?: string[]): Promise<void>;

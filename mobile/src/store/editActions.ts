@@ -1,6 +1,7 @@
 import { afterSeeing } from "@lobbycall/domain/changes/seen";
 import { Refusal } from "@lobbycall/domain/refusal";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
+import { indexById } from "@lobbycall/domain/tours/indexById";
 
 import type { EditActions } from "./actions";
 import type { Core } from "./core";
@@ -24,17 +25,15 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
     open.sync?.wake();
   }
 
+  function laidOver(copy: TourCopy, changes: Change[]): TourCopy {
+    const made = { id: "", tourId: copy.tour.id, order: 0, madeAt: device.now(), cursor: copy.cursor };
+    const items = changes.map((change): OutboxItem => ({ status: "waiting", ...made, change }));
+    return open.replica ? overlaid(copy, items, open.replica.userId) : copy;
+  }
+
   function undoOf(tourId: string, changes: Change[]): Undo | null {
     const before = getState().copies[tourId];
-    if (!before || !open.replica) return null;
-    const made = { id: "", tourId, order: 0, madeAt: device.now(), cursor: before.cursor };
-    const { userId } = open.replica;
-    const laidOver = (copy: TourCopy, some: Change[]) =>
-      overlaid(
-        copy,
-        some.map((change): OutboxItem => ({ status: "waiting", ...made, change })),
-        userId,
-      );
+    if (!before) return null;
     const saved = laidOver(before, changes);
     const copyAfter = (back: Revision[]) => laidOver(saved, changesOf(back, {}, tourId, saved));
     const revisions = revisionsBack(copyAfter, before, device.newId);
@@ -54,6 +53,11 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
   return {
     newId: device.newId,
     save,
+    prepareSave(tourId, revision) {
+      const copy = getState().copies[tourId];
+      const event = copy && revision.kind === "event" && indexById(copy.events).get(revision.id);
+      if (event) laidOver({ ...copy, events: [event] }, changesOf([revision], {}, tourId, copy));
+    },
     acknowledge,
     async undo({ tourId, cursor, revisions }) {
       const copy = getState().copies[tourId];

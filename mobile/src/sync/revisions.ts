@@ -2,6 +2,7 @@ import { tourEditBetween } from "@lobbycall/domain/edits/editBetween";
 import { termsInput } from "@lobbycall/domain/inputs/edit";
 import type { TourFields } from "@lobbycall/domain/inputs/tour";
 import { LIMITS } from "@lobbycall/domain/limits";
+import { onceEach } from "@lobbycall/domain/onceEach";
 import { Refusal } from "@lobbycall/domain/refusal";
 import { parseOrRefuse } from "@lobbycall/domain/schemas/fields";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -35,6 +36,12 @@ export type SaveTerms = {
 /** Leaves room for the batch's reason and its other keys. */
 const BYTES_FOR_EDITS = LIMITS.batchBytes - 4096;
 
+/** A revision keeps its edit, and the edit its preview, so both can be worked out before the save. */
+const editOfRecord = onceEach(({ kind, id, before, after }: RecordRevisions[EditedKind]): SingleEdit => {
+  const { subjectOf, editBetween } = rulesOf(kind);
+  return { kind, id, subject: subjectOf(after), isNew: !before, ...editBetween(before, after) };
+});
+
 function editOf(revision: Revision, tourId: string, copy?: TourCopy): SingleEdit | undefined {
   if (revision.kind === "tour") {
     const { kind, before, after } = revision;
@@ -52,8 +59,7 @@ function editOf(revision: Revision, tourId: string, copy?: TourCopy): SingleEdit
     const set = fields ? editBetween(null, fields).set : {};
     return { kind, id, subject, isNew: true, restore, set, base: {} };
   }
-  const { before, after } = revision;
-  return { kind, id, subject: subjectOf(after), isNew: !before, ...editBetween(before, after) };
+  return editOfRecord(revision);
 }
 
 /** As many as a batch holds in each. The first is the short one, since a save begins with its legs, which make no card. */

@@ -14,10 +14,16 @@ const MOST_FOUND = 20;
 
 const loadNumberingPlans = () => import("@lobbycall/domain/phones/withCountry");
 
-type Props = { typed: string; likely: string[]; onAnswer: (phone: string) => void };
+type Props = {
+  typed: string;
+  /** With the digits that `typed` can still lack. */
+  latestTyped: () => string;
+  likely: string[];
+  onAnswer: (phone: string) => void;
+};
 
 /** The countries that a number may be from, each with the number as it would then be dialled. */
-export function CountryQuestion({ typed, likely, onAnswer }: Props): ReactElement | null {
+export function CountryQuestion({ typed, latestTyped, likely, onAnswer }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { locale } = useFormat();
   const { loaded: plans, failed } = useLoaded(loadNumberingPlans);
@@ -25,6 +31,7 @@ export function CountryQuestion({ typed, likely, onAnswer }: Props): ReactElemen
   if (!plans) return failed ? <Text font="sub">{t("contacts.phone.typeCode")}</Text> : null;
 
   const optionOf = ({ countryCode, phone }: { countryCode: string; phone: string }) => ({
+    countryCode,
     value: phone,
     title: countryName(countryCode, locale),
     sub: phone,
@@ -35,6 +42,12 @@ export function CountryQuestion({ typed, likely, onAnswer }: Props): ReactElemen
     const codes = searchCountries(text, MOST_FOUND).map(({ code }) => code);
     return plans.readInCountries(typed, codes).map(optionOf);
   };
+  const answerWith = (countryCode: string) => {
+    const reading = plans
+      .suggestCountries(latestTyped(), likely)
+      .find((one) => one.countryCode === countryCode);
+    if (reading) onAnswer(reading.phone);
+  };
 
   return (
     <>
@@ -43,7 +56,7 @@ export function CountryQuestion({ typed, likely, onAnswer }: Props): ReactElemen
           ...suggested.slice(0, MOST_SUGGESTED).map((option) => ({
             ...option,
             icon: "call-outline" as const,
-            onPress: () => onAnswer(option.value),
+            onPress: () => answerWith(option.countryCode),
           })),
           {
             title: t(suggested.length > 0 ? "contacts.phone.otherCountry" : "contacts.phone.chooseCountry"),

@@ -44,6 +44,7 @@ export function PhoneField<Values extends FieldValues, Fields>(props: Props<Valu
       {needsCountry && (
         <CountryQuestion
           typed={typed}
+          latestTyped={() => form.getValues(name) ?? ""}
           likely={[...new Set(countries)].filter((code) => code !== undefined)}
           onAnswer={change}
         />

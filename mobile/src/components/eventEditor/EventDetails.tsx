@@ -30,7 +30,6 @@ export const TitleSection = memo(function TitleSection({ form }: Props): ReactEl
           name="title"
           max={LIMITS.title}
           untypedText={form.values.title}
-          selectTextOnFocus={form.getValues("title") === null}
         />
       ) : (
         <PickerField {...title} value={form.values.title} />

@@ -54,9 +54,8 @@ export function EventForm(props: Props): ReactElement {
   const hasCrew = tour.members.length > 0;
   const count = form.changeCount;
 
-  const handleSubmit = (onValid: (fields: EventFields) => unknown) => () => {
-    suggestions.finish("start");
-    suggestions.finish("destination");
+  const handleSubmit = (onValid: (fields: EventFields) => unknown) => async () => {
+    await suggestions.finishBoth();
     return form.handleSubmit(onValid)();
   };
 

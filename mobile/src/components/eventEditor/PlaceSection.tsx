@@ -48,7 +48,7 @@ export const PlaceSection = memo(function PlaceSection({ form, end, suggestions 
     <PillRow>
       {matches.map(({ title, icon, onPress }, index) => (
         <Pill
-          key={index}
+          key={`${index} ${title}`}
           icon={icon}
           label={airportCodeIn(title) ?? title}
           aria-label={title}

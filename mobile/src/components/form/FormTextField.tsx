@@ -13,7 +13,7 @@ export type FormTextFieldProps<Values extends FieldValues, Fields> = InputProps 
   name: Path<Values>;
   /** For a field whose text can be too long. */
   max?: number;
-  /** Shown while the field holds null. */
+  /** Shown while the field holds null, and replaced by the first key. */
   untypedText?: string;
 };
 
@@ -32,6 +32,8 @@ export function FormTextField<Values extends FieldValues, Fields>(
       ref={ref}
       testID={isAhead ? "ahead-of-form" : undefined}
       value={value ?? untypedText}
+      // Android selects at each layout for as long as this is set, so it has to end with the first key.
+      selectTextOnFocus={value === null && untypedText !== ""}
       onChangeText={(text) => form.drawRestLater(() => type(text))}
       error={code && (code === "too_long" ? t("errors.atMost", { max }) : errorText(t, code))}
       autoComplete="off"

@@ -15,7 +15,8 @@ export function Matches({ matches }: Props): ReactElement {
   return (
     <View style={styles.list}>
       {matches.map(({ title, sub, icon, onPress }, index) => (
-        <Touchable key={index} onPress={onPress} style={styles.match}>
+        // The list can change under a finger, and the press must not pass to another match.
+        <Touchable key={`${index} ${title} ${sub}`} onPress={onPress} style={styles.match}>
           <Icon name={icon} size={18} color="primary" />
           <Column grow>
             <Text font="label">{title}</Text>

@@ -2,7 +2,7 @@ import { dayKindsOf } from "@lobbycall/domain/day/dayKinds";
 import type { PlanRow } from "@lobbycall/domain/planning/planRows";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, type ReactNode, useCallback, useMemo, useRef } from "react";
+import { type ReactElement, type ReactNode, useCallback, useMemo, useRef, useState } from "react";
 import { FlatList, StyleSheet } from "react-native";
 
 import { LegActions, LegHeading } from "./LegRows";
@@ -23,6 +23,8 @@ import { useBottomClearance } from "../ui/Screen";
 const FIRST_ROWS = { laptop: 16, phone: 9 };
 /** A key has to wait for the rows that are being drawn. */
 const ROWS_BETWEEN_KEYS = 4;
+/** How many screens of rows are drawn. Each key of a search replaces them all at once. */
+const SCREENS = { atSearch: 2, scrolling: 7 };
 
 const opensCard = (row?: PlanRow) => !row || row.kind === "leg" || (row.kind === "day" && !row.leg);
 
@@ -48,8 +50,10 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
   const { stop: stopOpening, ...opening } = useOpeningLeg(list, rows, today);
   const filtersTop = useRef(0);
   const isWide = useIsWide();
+  const [isAtSearch, setIsAtSearch] = useState(false);
   function liftFilters() {
     stopOpening();
+    setIsAtSearch(true);
     if (!isWide) list.current?.scrollToOffset({ offset: filtersTop.current, animated: false });
   }
 
@@ -90,7 +94,10 @@ export function PlanList({ copy, today, editing, onEdit, children }: Props): Rea
       data={rows}
       initialNumToRender={isWide ? FIRST_ROWS.laptop : FIRST_ROWS.phone}
       maxToRenderPerBatch={plan.lists === "found" ? ROWS_BETWEEN_KEYS : undefined}
-      windowSize={7}
+      windowSize={isAtSearch ? SCREENS.atSearch : SCREENS.scrolling}
+      onScroll={({ nativeEvent }) => {
+        if (nativeEvent.contentOffset.y > filtersTop.current + sizes.cardGap) setIsAtSearch(false);
+      }}
       renderItem={({ item, index }) => (
         <CardSlice isFirst={opensCard(item)} isLast={opensCard(rows[index + 1])}>
           {contentOf(item)}

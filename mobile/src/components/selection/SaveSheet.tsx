@@ -49,12 +49,15 @@ export function SaveSheet(props: Props): ReactElement {
     useMemo(() => ({ copy, events: revisions, isSelection: true }), [copy, revisions]),
   );
   const task = useTask(() => saveNow(offers.chosen, reason.terms).then(props.onSaved));
-  const isSaveDue = useRef(false);
-  const save = () => (props.isBehind ? (isSaveDue.current = true) : task.run());
+  const remarks = [...offers.warnings.map(({ key }) => key), ...[...offers.ticked].map(({ id }) => id)];
+  const seenAtTap = useRef<string[] | null>(null);
+  const save = () => (props.isBehind ? (seenAtTap.current = remarks) : task.run());
   useEffect(() => {
-    if (!isSaveDue.current || props.isBehind) return;
-    isSaveDue.current = false;
-    if (revisions.length > 0) void task.run();
+    const seen = seenAtTap.current;
+    if (!seen || props.isBehind) return;
+    seenAtTap.current = null;
+    // A warning or an offer that came with the last key has to be read first.
+    if (revisions.length > 0 && remarks.every((remark) => seen.includes(remark))) void task.run();
   });
 
   async function close() {
@@ -70,7 +73,7 @@ export function SaveSheet(props: Props): ReactElement {
         kind={destructive ? "danger" : "primary"}
         size="large"
         label={saveLabel}
-        disabled={revisions.length === 0}
+        disabled={revisions.length === 0 && !props.isBehind}
         onPress={save}
       />
     </>

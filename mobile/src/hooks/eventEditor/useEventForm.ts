@@ -20,11 +20,10 @@ import type { Role } from "@lobbycall/domain/schemas/member";
 import { useCallback, useMemo, useState } from "react";
 import type { Resolver } from "react-hook-form";
 
-import { logError } from "../../device/errorLog";
 import { toggled } from "../../utils/toggled";
 import { useFormat } from "../app/useFormat";
 import { type EditorForm, useEditorForm } from "../form/useEditorForm";
-import { loadPlaces } from "../form/usePlaceSearch";
+import { waitForPlaces } from "../form/usePlaceSearch";
 
 export type EventFormState = EditorForm<EventFormValues, EventFields> &
   FormContext & {
@@ -61,8 +60,7 @@ export function useEventForm(
   const resolver: EventResolver = async (values, ...rest) => {
     // Save waits for the cities, so that a quick tap does not keep a pin that would have been asked about.
     const needsCities = ENDS.some((end) => hasUncheckedPin(values, end));
-    const places =
-      needsCities && (await loadPlaces().catch((error: unknown) => logError("checking a pin", error)));
+    const places = needsCities && (await waitForPlaces());
     const rules = places ? eventFormSchema({ ...context, measureFarPin: places.measureFarPin }) : schema;
     return (zodResolver(rules) as EventResolver)(completeValues(values, context), ...rest);
   };

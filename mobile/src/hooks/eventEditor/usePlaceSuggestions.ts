@@ -3,7 +3,7 @@ import type { EventFormValues } from "@lobbycall/domain/editor/formValues";
 import { leaveName, pickPlace } from "@lobbycall/domain/editor/placeActions";
 import { legsAround } from "@lobbycall/domain/editor/plan";
 import { type KnownPlace, placesUsed } from "@lobbycall/domain/editor/usedBefore";
-import { type End, END_FIELDS } from "@lobbycall/domain/handoff/place";
+import { type End, END_FIELDS, ENDS } from "@lobbycall/domain/handoff/place";
 import { airportCodeIn } from "@lobbycall/domain/places/airportCode";
 import type { Keyed } from "@lobbycall/domain/places/searchKey";
 import { isJourney } from "@lobbycall/domain/schemas/event";
@@ -11,7 +11,7 @@ import { startTransition, useMemo, useState } from "react";
 
 import type { EventFormState } from "./useEventForm";
 import { nameAt, placeMatches, type PlaceSources } from "../../utils/placeMatches";
-import { usePlaceSearch } from "../form/usePlaceSearch";
+import { usePlaceSearch, waitForPlaces } from "../form/usePlaceSearch";
 import { usePrepared } from "../ui/usePrepared";
 
 /** The tour's places that are searched at the first key. The rest join them once they have their keys. */
@@ -27,6 +27,8 @@ export type PlaceSuggestions = {
   fill: (end: End, place: KnownPlace) => void;
   /** For someone who taps no match: a flight's bare `ICN` is taken as that airport, and a city gives its zone. */
   finish: (end: End) => void;
+  /** The same at both ends before a save, which waits for the places if it has to. */
+  finishBoth: () => Promise<void>;
   /** The same when the focus leaves, but "los" may then be on its way to a tap on Los Angeles, and not the code of Lagos. */
   leave: (end: End) => void;
   /** Why a typed code fills nothing by itself. */
@@ -80,6 +82,12 @@ function suggestionsFor(
     at: (end) => placeMatches(end, form.values, sources),
     fill,
     finish,
+    async finishBoth() {
+      const { type, places } = form.getValues();
+      const needsPlaces = isJourney(type) && ENDS.some((end) => places[end].awaitsLookup);
+      const loaded = { ...sources, search: search ?? (needsPlaces ? await waitForPlaces() : null) };
+      for (const end of ENDS) suggestionsFor(form, loaded, onFilled).finish(end);
+    },
     leave(end) {
       const values = latestValues();
       const code = typedCode(end, values);

@@ -31,7 +31,6 @@ export function useTypedText(
         form.act(actions.leave);
         setIsFocused(false);
       },
-      selectTextOnFocus: typed === null && tidyText !== "",
       autoCorrect: false,
       autoCapitalize: "none",
     },

@@ -40,6 +40,7 @@ function connect<Values extends FieldValues, Fields>(
   const { control, getValues, handleSubmit, reset } = form;
   let latest = first;
   let checking = Promise.resolve(true);
+  let isKey = false;
   let mayLag = false;
 
   const listen = () =>
@@ -64,14 +65,17 @@ function connect<Values extends FieldValues, Fields>(
     handleSubmit,
     reset,
     change(changes) {
+      // A blur or a tap is drawn whole, even while the last key is being checked.
+      mayLag = isKey;
       const values = getValues();
       for (const [name, value] of Object.entries(changes))
         if (value !== values[name]) form.setValue(name as Path<Values>, value, { shouldDirty: true });
       if (checksWhileTyping || latest.isSubmitted) checking = form.trigger();
     },
     drawRestLater(makeChanges) {
-      mayLag = true;
+      isKey = true;
       makeChanges();
+      isKey = false;
       // What the check finds is drawn together with the values that it is about.
       void checking.finally(() => (mayLag = false));
     },

@@ -1,8 +1,16 @@
 import type * as PlaceSearch from "@lobbycall/domain/places/search";
 
 import { useLoaded } from "./useLoaded";
+import { logged } from "../../device/errorLog";
 
-export const loadPlaces = () => import("@lobbycall/domain/places/search");
+async function loadPlaces(): Promise<typeof PlaceSearch> {
+  const places = await import("@lobbycall/domain/places/search");
+  await places.loadTables();
+  return places;
+}
+
+/** For a Save that is quicker than the places, and must give the same result as a slow one. */
+export const waitForPlaces = async () => (await loadPlaces().catch(logged("loading the places"))) ?? null;
 
 /** Airports, cities and zones, loaded on demand. Until they are there, a form takes places as plain text. */
 export function usePlaceSearch(isNeeded = true): { search: typeof PlaceSearch | null; failed: boolean } {

@@ -3,12 +3,12 @@ import { legProblem } from "@lobbycall/domain/edits/editLeg";
 import { type LegFields, legFieldsInput } from "@lobbycall/domain/inputs/leg";
 import type { City } from "@lobbycall/domain/places/cities";
 import { countriesOfZone, zonesOfCountry } from "@lobbycall/domain/time/zones";
-import { startTransition, useEffect, useEffectEvent, useState } from "react";
+import { startTransition, useEffect, useEffectEvent, useRef, useState } from "react";
 import { Keyboard } from "react-native";
 
 import { cityName } from "../../utils/cityText";
 import { useEditorForm } from "../form/useEditorForm";
-import { usePlaceSearch } from "../form/usePlaceSearch";
+import { usePlaceSearch, waitForPlaces } from "../form/usePlaceSearch";
 
 const MOST_CITIES = 3;
 
@@ -25,21 +25,29 @@ export function useLegForm(initial: LegFields) {
   /** What the person last chose, which stands whenever the text names no city. */
   const [chosen, setChosen] = useState<Region>(initial);
 
-  function followCity(text: string) {
-    const cities = search?.findCities(text) ?? [];
+  /** The first city is often typed, and can even be saved, before the data has loaded. */
+  const awaitsLookup = useRef(false);
+
+  function followCity(text: string, places = search) {
+    awaitsLookup.current = places === null;
+    const cities = places?.findCities(text) ?? [];
     const isChosen = (city: City) =>
       city.countryCode === chosen.countryCode && city.timezone === chosen.timezone;
     const { countryCode, timezone } = cities.find(isChosen) ?? cities[0] ?? chosen;
     form.change({ city: text, countryCode, timezone });
   }
-  // The first city is often typed before the data has loaded.
   const catchUp = useEffectEvent(() => followCity(form.getValues("city")));
-  const canFollow = search !== null && typed !== null;
   useEffect(() => {
-    if (canFollow) catchUp();
-  }, [canFollow]);
+    if (search && awaitsLookup.current) catchUp();
+  }, [search]);
+  const handleSubmit = (onValid: (fields: LegFields) => unknown) => async () => {
+    const places = awaitsLookup.current && (await waitForPlaces());
+    if (places && awaitsLookup.current) followCity(form.getValues("city"), places);
+    return form.handleSubmit(onValid)();
+  };
 
   function choose({ countryCode, timezone }: Region) {
+    awaitsLookup.current = false;
     form.change({ countryCode, timezone });
     setChosen({ countryCode, timezone });
     setTyped(null);
@@ -48,6 +56,7 @@ export function useLegForm(initial: LegFields) {
   const { countryCode, timezone } = form.values;
   return {
     form,
+    handleSubmit,
     cities: search && typed ? search.searchCities(typed, MOST_CITIES) : [],
     typeCity(city: string) {
       followCity(city);

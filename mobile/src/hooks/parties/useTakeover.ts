@@ -1,9 +1,10 @@
 import { planTakeover, type Takeover } from "@lobbycall/domain/parties/takeover";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useCrewByName } from "./useCrewByName";
+import type { Revision } from "../../sync/revisions";
 import { joined } from "../../utils/eventText";
 import { useActions } from "../app/useActions";
 import { useFormat } from "../app/useFormat";
@@ -11,6 +12,7 @@ import { useNow } from "../app/useNow";
 import { useUndoToast } from "../changes/useUndoToast";
 import { useFormerName } from "../crew/useFormerName";
 import { useToday } from "../today/useToday";
+import { usePrepared } from "../ui/usePrepared";
 
 /** `userId` is the one to be replaced, or the one who is to get another's schedule. */
 export function useTakeover(copy: TourCopy, way: Takeover["way"], userId: string) {
@@ -39,6 +41,9 @@ export function useTakeover(copy: TourCopy, way: Takeover["way"], userId: string
       way === "same" && otherId ? { fromId: otherId, toId: userId } : { fromId: userId, toId: otherId };
     return planTakeover(copy, { way, date, ...people }, { now, today });
   }, [copy, way, userId, otherId, date, now, today]);
+  // While the outcome is being read, since there may be hundreds of events.
+  const prepare = useCallback((one: Revision) => actions.prepareSave(tour.id, one), [actions, tour.id]);
+  usePrepared(plan && plan.revisions, prepare);
 
   const concerned = { name: way === "replace" && other ? otherName : name };
   const changes = [

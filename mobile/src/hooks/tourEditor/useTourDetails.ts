@@ -4,7 +4,6 @@ import type { Tour } from "@lobbycall/domain/schemas/tour";
 import { useLayoutEffect, useRef } from "react";
 
 import { useTourForm } from "../../components/tourEditor/TourFieldsGroup";
-import { keepIfSame } from "../../sync/records";
 import { useActions } from "../app/useActions";
 import { useTask } from "../ui/useTask";
 
@@ -13,14 +12,16 @@ export function useTourDetails(tour: Tour) {
   const actions = useActions();
   const seen = useRef(pick(tour, TOUR_FIELDS));
   const form = useTourForm(pick(tour, TOUR_FIELDS));
-  const { isDirty, reset } = form;
+  const { isDirty, getValues, reset } = form;
   const { name, defaultTimezone } = tour;
 
   useLayoutEffect(() => {
-    if (isDirty || keepIfSame(seen.current, { name, defaultTimezone }) === seen.current) return;
+    const isSeen = (fields: typeof seen.current) =>
+      TOUR_FIELDS.every((key) => fields[key] === seen.current[key]);
+    if (isDirty || !isSeen(getValues()) || isSeen({ name, defaultTimezone })) return;
     seen.current = { name, defaultTimezone };
     reset(seen.current);
-  }, [defaultTimezone, isDirty, name, reset]);
+  }, [defaultTimezone, getValues, isDirty, name, reset]);
 
   const save = useTask(() =>
     form.handleSubmit(async (after) => {

@@ -5,12 +5,12 @@ const TURN_MS = 8;
 
 /**
  * Calls `prepare`, which keeps what it works out, on each of a long list in short turns, so that no key has to wait.
- * It starts once there are items, and is true from when it has been through them.
+ * It goes through each new list, and is true from when it has been through one.
  */
 export function usePrepared<Item>(items: Item[] | null, prepare: (item: Item) => unknown): boolean {
   const [isPrepared, setIsPrepared] = useState(false);
   useEffect(() => {
-    if (!items || isPrepared) return;
+    if (!items) return;
     const left = items.values();
     let timer: ReturnType<typeof setTimeout> | undefined;
     function takeTurn(): void {
@@ -23,6 +23,6 @@ export function usePrepared<Item>(items: Item[] | null, prepare: (item: Item) =>
     }
     takeTurn();
     return () => clearTimeout(timer);
-  }, [items, prepare, isPrepared]);
+  }, [items, prepare]);
   return isPrepared;
 }

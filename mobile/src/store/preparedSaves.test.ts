@@ -1,0 +1,38 @@
+import { aCopy, aLeg, anEvent, OWNER_ID, TOUR_ID, uuid } from "@lobbycall/domain/testing/records";
+import fc from "fast-check";
+import { expect, test, vi } from "vitest";
+
+import { createSeededStore } from "./seededStore";
+
+vi.mock("../device/newId", () => ({ newId: () => crypto.randomUUID() }));
+
+const events = [31, 32, 33].map((number) => anEvent({ id: uuid(number) }));
+const aRevision = fc
+  .tuple(fc.constantFrom(...events), fc.constantFrom("title", "notes", "address"), fc.constantFrom("A", "B"))
+  .map(([before, field, text]) => ({
+    kind: "event",
+    id: before.id,
+    before,
+    after: { ...before, [field]: text },
+  }));
+const someRevisions = fc.uniqueArray(aRevision, { selector: ({ id }) => id });
+
+async function save(revisions, meanwhile, { isPrepared }) {
+  const copies = [aCopy({ legs: [aLeg()], events })];
+  const { actions, getState } = createSeededStore({ me: { user: { id: OWNER_ID } }, copies, now: () => 0 });
+  const untouched = getState();
+  if (isPrepared) for (const revision of revisions) actions.prepareSave(TOUR_ID, revision);
+  expect(getState()).toBe(untouched);
+  await actions.save(TOUR_ID, meanwhile);
+  const undo = await actions.save(TOUR_ID, revisions);
+  return { undo, copies: getState().copies, sent: getState().outbox.map(({ change }) => change) };
+}
+
+test("a prepared save shows, sends and undoes the same as any other, whatever is saved in between", () =>
+  fc.assert(
+    fc.asyncProperty(someRevisions, someRevisions, async (revisions, meanwhile) => {
+      const plain = await save(structuredClone(revisions), structuredClone(meanwhile), { isPrepared: false });
+      expect(await save(revisions, meanwhile, { isPrepared: true })).toEqual(plain);
+    }),
+    { seed: 1, numRuns: 50 },
+  ));
