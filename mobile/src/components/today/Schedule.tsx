@@ -12,6 +12,7 @@ import { HotelCard } from "./HotelCard";
 import { ScopeSwitch } from "./ScopeSwitch";
 import { LEAST_ROW_HEIGHT } from "./TimelineRow";
 import { Appear } from "../../device/Appear";
+import { useAppState } from "../../hooks/app/useAppState";
 import { useFormat } from "../../hooks/app/useFormat";
 import type { TourDay } from "../../hooks/today/useTourDay";
 import { sizes } from "../../theme";
@@ -30,8 +31,10 @@ export function Schedule({ heightInView, ...tourDay }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { itinerary, day, today, showDate } = tourDay;
-  // A day that was just turned to or changed starts with the rows that can be seen.
-  const isNew = useDeferredValue(day) !== day;
+  // A day that I have just turned to or edited starts with the rows that can be seen. Others' changes come whole.
+  const drawn = useDeferredValue(day);
+  const isSaving = useAppState(({ queue }) => queue.length > 0);
+  const isNew = drawn.date !== day.date || (isSaving && drawn !== day);
   const rowsToDraw = isNew ? Math.max(1, Math.floor(heightInView() / LEAST_ROW_HEIGHT)) : Infinity;
 
   return (
