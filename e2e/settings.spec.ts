@@ -1,4 +1,5 @@
 import { enterTour } from "../dev/enterTour";
+import manifest from "../package.json" with { type: "json" };
 import { answer, tap } from "./support/account";
 import { expect, test } from "./support/test";
 
@@ -7,6 +8,7 @@ test("a new name reaches the crew, and signing out asks first", async ({ people 
   const tour = await enterTour(mina);
   const page = await people.signIn(mina);
   await page.getByTestId("tab-settings").click();
+  await expect(page.getByText(`Lobbycall ${manifest.version}`)).toBeVisible();
   await tap(page, mina.email);
   await page.getByRole("textbox", { name: "Your name" }).fill("  Mina   Park ");
   await tap(page, "Save");

@@ -1,6 +1,7 @@
 const { getDefaultConfig } = require("expo/metro-config");
 const path = require("node:path");
 
+const { version } = require("../package.json");
 const { resolveWithStandIns } = require("./plugins/standIns");
 
 const config = getDefaultConfig(__dirname);
@@ -15,11 +16,12 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Metro writes these settings into the code that it caches, and would not notice a change.
-config.cacheVersion = JSON.stringify(
+// Metro writes the app's version and these settings into the code that it caches, and would not notice a change.
+config.cacheVersion = JSON.stringify([
+  version,
   Object.entries(process.env)
     .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
     .sort(),
-);
+]);
 
 module.exports = config;
