@@ -1,8 +1,8 @@
+import { once } from "node:events";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
-import { setTimeout as sleep } from "node:timers/promises";
+import { Worker } from "node:worker_threads";
 
 import type { Crowd } from "./crowd";
-import { createWire, timed } from "../wire";
 
 // Linux keeps each process's CPU time and peak of memory, so neither depends on how busy the machine is.
 
@@ -48,19 +48,20 @@ export async function measureCost({ server, processIds }: Crowd, work: () => Pro
   };
 }
 
-/** The longest that a read of another tour takes during the work, in milliseconds. */
+/**
+ * The longest that a read of another tour takes during the work, in milliseconds. It is timed on a thread of its own,
+ * since this one is as busy making the work as the server is doing it.
+ */
 export async function timeBystander(
   { server, bystander }: Crowd,
   work: () => Promise<unknown>,
 ): Promise<number> {
-  const wire = createWire(server.url);
-  const read = () => wire.send(bystander.owner, bystander.path);
-  let isDone = false;
-  let longest = 0;
-  async function keepReading(): Promise<void> {
-    for (; !isDone; await sleep(50)) longest = Math.max(longest, await timed(read));
-  }
-  await Promise.all([keepReading(), work().finally(() => (isDone = true))]);
-  wire.close();
+  const workerData = { url: `${server.url}/api/v1${bystander.path}`, token: bystander.owner.token };
+  const reader = new Worker(new URL("./bystander.js", import.meta.url), { workerData });
+  await once(reader, "message");
+  const [[longest]] = await Promise.all([
+    once(reader, "message"),
+    work().finally(() => reader.postMessage("stop")),
+  ]);
   return Math.round(longest);
 }
