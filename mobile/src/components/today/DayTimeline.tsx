@@ -6,7 +6,7 @@ import { endsOnDateAlone } from "@lobbycall/domain/time/eventTimes";
 import { toLocal } from "@lobbycall/domain/time/zones";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { BelowView } from "./BelowView";
 import { ClockBand, MidnightBand, NowLine } from "./TimelineMarks";
@@ -19,7 +19,6 @@ import { Card } from "../ui/Card";
 import { SectionTitle } from "../ui/SectionTitle";
 
 const NO_TIME = "– : –";
-const ROOM_FOR_ROW = <View style={{ height: LEAST_ROW_HEIGHT }} />;
 
 /** The timed rows after the first `rowsToDraw` wait. */
 type Props = TourDay & { rowsToDraw: number };
@@ -76,7 +75,7 @@ export function DayTimeline({ itinerary, day, today, now, rowsToDraw }: Props): 
     }
     const hasTime = row.kind !== "checkOut" || !endsOnDateAlone(row.event);
     return (
-      <BelowView key={row.event.id} waits={unseen.includes(row)} standIn={ROOM_FOR_ROW}>
+      <BelowView key={row.event.id} waits={unseen.includes(row)} style={styles.row}>
         <TimelineRow
           travellers={travellersText({ t, format }, itinerary, row.event, item.state === "past")}
           kind={row.kind}
@@ -99,3 +98,5 @@ export function DayTimeline({ itinerary, day, today, now, rowsToDraw }: Props): 
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { minHeight: LEAST_ROW_HEIGHT } });

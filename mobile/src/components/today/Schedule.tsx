@@ -61,7 +61,7 @@ export function Schedule({ heightInView, ...tourDay }: Props): ReactElement {
             </Row>
           )}
           {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} rowsToDraw={rowsToDraw} />}
-          <BelowView waits={rowsToDraw < day.rows.length}>
+          <BelowView waits={rowsToDraw < day.rows.length} style={styles.underRows}>
             <MovedEvents {...tourDay} />
             <RemovedEvents key={day.date} {...tourDay} />
             <HotelCard {...tourDay} itinerary={tourDay.followed} />
@@ -86,5 +86,6 @@ function DayPage({ date, children }: { date: string; children: ReactNode }): Rea
 
 const styles = StyleSheet.create({
   page: { flexGrow: 1, gap: sizes.cardGap },
+  underRows: { gap: sizes.cardGap },
   heading: { minHeight: sizes.touch, alignContent: "center", paddingLeft: 4, marginBottom: -4 },
 });

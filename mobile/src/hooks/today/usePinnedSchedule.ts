@@ -25,8 +25,9 @@ export function usePinnedSchedule(date: string) {
     headingTop.current = layout.y + layout.height;
   }
 
+  // Some browsers give a covered screen no height, and measure it again only after it has been drawn.
   const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
-    void (viewHeight.current = nativeEvent.layout.height);
+    void (viewHeight.current = nativeEvent.layout.height || Infinity);
 
   /** How far the schedule reaches into the view. Until that is measured, all of it may. */
   const heightInView = () =>
