@@ -33,7 +33,8 @@ import { Screen } from "../ui/Screen";
 
 type DetailsProps = { event: TourEvent; copy: TourCopy };
 
-const EventDetails = memo(function EventDetails({ event, copy }: DetailsProps): ReactElement {
+/** Today also lays this out unseen, so nothing in it may count as having been read. */
+export const EventDetails = memo(function EventDetails({ event, copy }: DetailsProps): ReactElement {
   const { t } = useTranslation();
   const city = copy.legs.find(({ id }) => id === event.legId)?.city;
   const hasDestination =
