@@ -50,12 +50,25 @@ export function narrowed(save: PlannedSave, matters?: (event: TourEvent) => bool
   return { ...save, copy: { ...save.copy, events } };
 }
 
+const previews = new WeakMap<EventRevision, { sources: unknown[]; event: TourEvent | null }>();
+
+/** Worked out once, for a save's warnings and for the words that tell of it. */
+function eventAfter(revision: EventRevision, current: TourEvent | null, { tour, legs, members }: TourCopy) {
+  const sources = [current, tour, legs, members];
+  const known = previews.get(revision);
+  if (known?.sources.every((source, index) => source === sources[index])) return known.event;
+  const { id, before, after } = revision;
+  const edit = { editId: "", ...eventEditBetween(before, after) };
+  const event = previewEvent({ tour, legs, members }, current, { id, edit, userId: "", madeAt: 0 });
+  previews.set(revision, { sources, event });
+  return event;
+}
+
 export function eventsAfter({ copy, events }: PlannedSave): TourEvent[] {
   const byId = new Map(copy.events.map((event) => [event.id, event]));
-  for (const { id, before, after } of events) {
-    const edit = { editId: "", ...eventEditBetween(before, after) };
-    const event = previewEvent(copy, byId.get(id) ?? null, { id, edit, userId: "", madeAt: 0 });
-    if (event) byId.set(id, event);
+  for (const revision of events) {
+    const event = eventAfter(revision, byId.get(revision.id) ?? null, copy);
+    if (event) byId.set(revision.id, event);
   }
   return [...byId.values()];
 }

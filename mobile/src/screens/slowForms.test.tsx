@@ -21,6 +21,12 @@ jest.mock("react", () => {
   return { ...React, startTransition, useDeferredValue };
 });
 jest.mock("../hooks/ui/useGoBack", () => ({ useGoBack: () => () => {} }));
+const mockLoadTables = jest.fn();
+jest.mock("@lobbycall/domain/places/largeTables", () => ({
+  ...jest.requireActual("@lobbycall/domain/places/largeTables"),
+  loadTables: () => mockLoadTables(),
+}));
+afterEach(() => void mockLoadTables.mockReset());
 jest.useFakeTimers();
 afterEach(() => void mockPutOff.splice(0));
 
@@ -86,6 +92,38 @@ test("Save gives a leg its new city's zone before the form has got its cities", 
   await type("City", "Lisbon");
   await press("Save changes");
   expect(tour().legs[0]).toMatchObject({ city: "Lisbon", countryCode: "PT", timezone: "Europe/Lisbon" });
+});
+
+describe("a Save that waits for the places", () => {
+  async function saveLisbon() {
+    let arrive;
+    mockLoadTables.mockReturnValue(new Promise((resolve) => (arrive = resolve)));
+    const opened = await open("LegEditor", LegEditorScreen, { legId: aLeg().id });
+    await type("City", "Lisbon");
+    await press("Save changes");
+    expect(opened.store.getState().outbox).toEqual([]);
+    return { ...opened, letPlacesArrive: () => act(async () => arrive()) };
+  }
+
+  test("saves once, however often it is tapped", async () => {
+    const { store, letPlacesArrive } = await saveLisbon();
+    await press("Save changes");
+    await letPlacesArrive();
+    expect(store.getState().outbox).toHaveLength(1);
+  });
+
+  test("saves what the form shows if they never come", async () => {
+    const { tour } = await saveLisbon();
+    await act(() => jest.advanceTimersByTimeAsync(8000));
+    expect(tour().legs[0]).toMatchObject({ city: "Lisbon", timezone: aLeg().timezone });
+  });
+
+  test("saves nothing once the form has been discarded", async () => {
+    const { store, letPlacesArrive } = await saveLisbon();
+    screen.unmount();
+    await letPlacesArrive();
+    expect(store.getState().outbox).toEqual([]);
+  });
 });
 
 test("a country that is tapped just after the last digit keeps that digit", async () => {

@@ -1,3 +1,4 @@
+import { eventsAfter } from "@lobbycall/domain/offers/plannedSave";
 import { aCopy, aLeg, anEvent, OWNER_ID, TOUR_ID, uuid } from "@lobbycall/domain/testing/records";
 import fc from "fast-check";
 import { expect, test, vi } from "vitest";
@@ -33,6 +34,18 @@ test("a prepared save shows, sends and undoes the same as any other, whatever is
     fc.asyncProperty(someRevisions, someRevisions, async (revisions, meanwhile) => {
       const plain = await save(structuredClone(revisions), structuredClone(meanwhile), { isPrepared: false });
       expect(await save(revisions, meanwhile, { isPrepared: true })).toEqual(plain);
+    }),
+    { seed: 1, numRuns: 50 },
+  ));
+
+test("a save that was previewed before the tour changed is previewed like a new one", () =>
+  fc.assert(
+    fc.property(someRevisions, someRevisions, (revisions, meanwhile) => {
+      const first = aCopy({ legs: [aLeg()], events });
+      eventsAfter({ copy: first, events: revisions });
+      const copy = { ...first, events: eventsAfter({ copy: first, events: meanwhile }) };
+      const fresh = eventsAfter({ copy, events: structuredClone(revisions) });
+      expect(eventsAfter({ copy, events: revisions })).toEqual(fresh);
     }),
     { seed: 1, numRuns: 50 },
   ));

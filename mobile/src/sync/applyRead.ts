@@ -34,7 +34,7 @@ export function applyRead(copy: TourCopy | undefined, read: TourRead): TourCopy 
     const changes = new Map<string, RecordOf<K> | null>();
     for (const id of read.full ? known.map(key) : read.removed) changes.set(id, null);
     for (const record of read[kind]) changes.set(key(record), record);
-    return withRecords(known, changes, key);
+    return withRecords(known, changes, key, keepIfEqual);
   }
 
   return keepIfSame(copy, {

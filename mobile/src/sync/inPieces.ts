@@ -29,24 +29,31 @@ export function inPieces(heads: DeviceStorage, pieces: DeviceStorage, newKey: ()
     return texts.includes(null) ? null : texts.join("");
   }
 
+  /** For keys that hold nothing yet, and so have no pieces to look for. */
+  async function writeNew(entries: [string, string][]): Promise<void> {
+    const short: [string, string][] = [];
+    for (const [key, text] of entries) {
+      const isLong = text.length > CHARACTERS_PER_PIECE;
+      const cut = isLong ? sliced(text).map((piece): [string, string] => [newKey(), piece]) : [];
+      if (isLong) await pieces.write(cut);
+      short.push([key, isLong ? HEAD + cut.map(([pieceKey]) => pieceKey).join() : text]);
+    }
+    await heads.write(short);
+  }
+
   return {
     keys: heads.keys,
+    writeNew,
     read: async (keys: string[]) => Promise.all((await heads.read(keys)).map(joined)),
 
     async write(entries: [string, string][]): Promise<void> {
       const replaced = await piecesOf(entries.map(([key]) => key));
-      const short: [string, string][] = [];
-      for (const [key, text] of entries) {
-        const isLong = text.length > CHARACTERS_PER_PIECE;
-        const cut = isLong ? sliced(text).map((piece): [string, string] => [newKey(), piece]) : [];
-        if (isLong) await pieces.write(cut);
-        short.push([key, isLong ? HEAD + cut.map(([pieceKey]) => pieceKey).join() : text]);
-      }
-      await heads.write(short);
+      await writeNew(entries);
       if (replaced.length > 0) await pieces.remove(replaced);
     },
 
     async remove(keys: readonly string[]): Promise<void> {
+      if (keys.length === 0) return;
       const named = await piecesOf(keys);
       await heads.remove(keys);
       if (named.length > 0) await pieces.remove(named);

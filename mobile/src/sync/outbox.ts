@@ -19,8 +19,8 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
   /** The ids of the items for which no setting of the clock can have gone unnoticed. */
   const watched = new Set<string>();
   let lastReading: ClockReading | undefined;
-  const store = (items: OutboxItem[] = []) =>
-    folder.write(items.map((item) => [item.id, outboxFormat.encode(item)]));
+  const store = (items: OutboxItem[] = [], write = folder.write) =>
+    write(items.map((item) => [item.id, outboxFormat.encode(item)]));
   const forget = (items: OutboxItem[] = []) => folder.remove(items.map(idOf));
 
   function show(step: OutboxStep): void {
@@ -107,7 +107,7 @@ export function createOutbox({ storage, device, getState, update, inTurn }: Acco
       await inTurn(async () => {
         const step = afterMaking(getState().outbox, made);
         try {
-          await store(step.put);
+          await store(step.put, folder.writeNew);
           await forget(step.drop);
         } catch (cause) {
           await forget(step.put).then(folder.sweep).catch(logged("forgetting an edit"));

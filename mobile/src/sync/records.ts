@@ -19,7 +19,12 @@ export function keepIfSame<T extends object>(known: T | undefined, next: T): T {
  * The list with some records replaced, added, or (for null) removed.
  * The last record fills a gap, so that the rest stay in their places and in their stored pieces.
  */
-export function withRecords<T>(list: T[], changes: Map<string, T | null>, idOf: (record: T) => string): T[] {
+export function withRecords<T>(
+  list: T[],
+  changes: Map<string, T | null>,
+  idOf: (record: T) => string,
+  choose = (_known: T, next: T) => next,
+): T[] {
   if (changes.size === 0) return list;
   const left = new Map(changes);
   const next = [...list];
@@ -28,7 +33,7 @@ export function withRecords<T>(list: T[], changes: Map<string, T | null>, idOf: 
     const record = left.get(idOf(known));
     if (record === undefined) continue;
     left.delete(idOf(known));
-    if (record) next[index] = keepIfEqual(known, record);
+    if (record) next[index] = choose(known, record);
     else next.copyWithin(index, -1).pop();
   }
   for (const added of left.values()) if (added) next.push(added);

@@ -3,7 +3,7 @@ import { type Unreached, urgentlyUnreached } from "@lobbycall/domain/changes/cha
 import { heldEntries } from "@lobbycall/domain/changes/concern";
 import { groupIntoFeed } from "@lobbycall/domain/changes/feed";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { memo, type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useDeferredValue, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 
@@ -25,7 +25,10 @@ type Props = { tourId: string; now: number };
 /** A planner's one line on Today, for as long as someone has not seen an urgent change. */
 export const ChaseLine = memo(function ChaseLine({ tourId, now }: Props): ReactElement | null {
   const myId = useMe().user.id;
-  const copy = useTourCopy(tourId);
+  const latest = useTourCopy(tourId);
+  const deferred = useDeferredValue(latest);
+  // Nobody can have missed my edit before the server has entered it, so a save need not wait for this line.
+  const copy = deferred?.changes === latest?.changes ? deferred : latest;
   const left = useMemo(() => {
     const isWanted = copy && mayNow(copy.tour, "seeWhoHasSeen") && copy.tour.memberCount > SMALL_CREW;
     return isWanted ? urgentlyUnreached(copy, myId, now) : [];
@@ -33,7 +36,7 @@ export const ChaseLine = memo(function ChaseLine({ tourId, now }: Props): ReactE
   return copy && left.length > 0 ? <Line key={tourId} copy={copy} left={left} /> : null;
 });
 
-function Line({ copy, left }: { copy: TourCopy; left: Unreached[] }): ReactElement {
+const Line = memo(function Line({ copy, left }: { copy: TourCopy; left: Unreached[] }): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   const title = t("changes.chase.line", { count: left.length });
@@ -65,7 +68,7 @@ function Line({ copy, left }: { copy: TourCopy; left: Unreached[] }): ReactEleme
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

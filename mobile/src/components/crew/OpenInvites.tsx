@@ -1,7 +1,7 @@
 import type { Invite } from "@lobbycall/domain/schemas/member";
 import type { Tour } from "@lobbycall/domain/schemas/tour";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { InviteCard } from "./InviteCard";
@@ -40,16 +40,33 @@ export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
   const [shown, setShown] = useState(INVITES_AT_A_TIME);
   const [chosenId, setChosenId] = useState<string | null>(null);
   const chosen = open.find(({ id }) => id === chosenId);
-  const wordsOf = ({ email, role, partyIds, expiresAt }: Invite) => ({
-    title: email ?? t("crew.invite.link"),
-    sub: t("crew.invite.until", {
-      role: joined([
-        t(`common.roles.${role}`),
-        partyNames(copy.parties.filter(({ id }) => partyIds.includes(id))),
-      ]),
-      date: format.moment(expiresAt, now),
+  const wordsOf = useCallback(
+    ({ email, role, partyIds, expiresAt }: Invite) => ({
+      title: email ?? t("crew.invite.link"),
+      sub: t("crew.invite.until", {
+        role: joined([
+          t(`common.roles.${role}`),
+          partyNames(copy.parties.filter(({ id }) => partyIds.includes(id))),
+        ]),
+        date: format.moment(expiresAt, now),
+      }),
     }),
-  });
+    [t, format, now, copy.parties],
+  );
+  const rows = useMemo(
+    () =>
+      open
+        .slice(0, shown)
+        .map((invite) => (
+          <InviteRow
+            key={invite.id}
+            icon={invite.email ? "mail" : "link"}
+            {...wordsOf(invite)}
+            onPress={() => setChosenId(invite.id)}
+          />
+        )),
+    [open, shown, wordsOf],
+  );
 
   if (open.length === 0 && !error) return null;
   return (
@@ -60,16 +77,7 @@ export function OpenInvites({ copy }: { copy: TourCopy }): ReactElement | null {
           {retry && <Button kind="outline" size="small" label={t("common.retry")} onPress={retry} />}
         </Note>
       ) : (
-        <Group>
-          {open.slice(0, shown).map((invite) => (
-            <InviteRow
-              key={invite.id}
-              icon={invite.email ? "mail" : "link"}
-              {...wordsOf(invite)}
-              onPress={() => setChosenId(invite.id)}
-            />
-          ))}
-        </Group>
+        <Group>{rows}</Group>
       )}
       {open.length > shown && (
         <Button

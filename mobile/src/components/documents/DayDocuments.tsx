@@ -1,6 +1,6 @@
 import { splitFileName } from "@lobbycall/domain/documents/fileName";
 import type { TourDocument } from "@lobbycall/domain/schemas/document";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -45,7 +45,7 @@ export function DayDocuments({ tourId, date }: Props): ReactElement | null {
   );
 }
 
-function DocumentChip({ document }: { document: TourDocument }): ReactElement {
+const DocumentChip = memo(function DocumentChip({ document }: { document: TourDocument }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const openDocument = useOpenDocument();
@@ -72,7 +72,7 @@ function DocumentChip({ document }: { document: TourDocument }): ReactElement {
       </Column>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -sizes.margin },

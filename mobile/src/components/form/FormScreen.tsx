@@ -11,7 +11,7 @@ import { useBackButton } from "../../hooks/ui/useBackButton";
 import { useConfirm, useWithoutActionToast } from "../../hooks/ui/useFeedback";
 import { useGoBack } from "../../hooks/ui/useGoBack";
 import { useIsWide } from "../../hooks/ui/useIsWide";
-import { useTask } from "../../hooks/ui/useTask";
+import { useQuickTask } from "../../hooks/ui/useTask";
 import { Button } from "../ui/Button";
 import { NavHeader } from "../ui/Header";
 import { Row } from "../ui/Layout";
@@ -64,7 +64,7 @@ export function FormScreen<Values extends FieldValues, Fields>(props: Props<Valu
   const guard = useRef<Guard>(null);
   useWithoutActionToast();
   useBackButton(onLeave && cancel);
-  const task = useTask((work: () => Promise<unknown>) => work());
+  const task = useQuickTask((work: () => Promise<unknown>) => work());
 
   function leave(way = onLeave ?? goBack) {
     guard.current?.release();
@@ -88,7 +88,9 @@ export function FormScreen<Values extends FieldValues, Fields>(props: Props<Valu
   }
 
   function submit(way: (fields: Fields) => unknown) {
-    if (guard.current?.hasUnsaved || !props.isFollowUp) void task.run(form.handleSubmit(way));
+    // A save can wait for the places, and the form can be discarded meanwhile.
+    const ifStillOpen = (fields: Fields) => guard.current && way(fields);
+    if (guard.current?.hasUnsaved || !props.isFollowUp) void task.run(form.handleSubmit(ifStillOpen));
     else if (way === save) leave();
   }
   useSaveKeys((withShift) => submit(withShift && another ? another.onSubmit : save));

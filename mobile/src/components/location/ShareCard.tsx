@@ -1,6 +1,6 @@
 import { SHARE_HOURS } from "@lobbycall/domain/location/share";
 import { HOUR } from "@lobbycall/domain/time/dates";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 
@@ -17,7 +17,7 @@ import { SwitchRow } from "../ui/SwitchRow";
 
 type Props = { tourId: string };
 
-export function ShareCard({ tourId }: Props): ReactElement {
+export const ShareCard = memo(function ShareCard({ tourId }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { share, isOn, isFromHere, certainty, hours, problem, busy, error, start, stop, chooseHours } =
@@ -68,6 +68,6 @@ export function ShareCard({ tourId }: Props): ReactElement {
       </Column>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ rest: { paddingHorizontal: 14, paddingTop: 2, paddingBottom: 14 } });

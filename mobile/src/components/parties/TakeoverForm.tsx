@@ -8,7 +8,7 @@ import { PersonChoice } from "./PersonChoice";
 import { TicketsToReissue } from "./TicketsToReissue";
 import { useTakeover } from "../../hooks/parties/useTakeover";
 import { useGoBack } from "../../hooks/ui/useGoBack";
-import { useTask } from "../../hooks/ui/useTask";
+import { useQuickTask } from "../../hooks/ui/useTask";
 import { joined } from "../../utils/eventText";
 import { partyNames } from "../../utils/partyText";
 import { DateField } from "../calendar/DateField";
@@ -30,7 +30,7 @@ export const TakeoverForm = memo(function TakeoverForm({ copy, way, userId }: Pr
   const navigation = useNavigation();
   const goBack = useGoBack();
   const { plan, setOtherId, ...takeover } = useTakeover(copy, way, userId);
-  const save = useTask(() => takeover.save().then(goBack));
+  const save = useQuickTask(() => takeover.save().then(goBack));
   const header = (
     <NavHeader title={t(`parties.takeover.${way}.heading`, { name: takeover.name })} leave="cancel" />
   );

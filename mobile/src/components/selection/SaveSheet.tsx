@@ -8,7 +8,7 @@ import { useOffers } from "../../hooks/offers/useOffers";
 import { useReason } from "../../hooks/offers/useReason";
 import { useUndoableSave } from "../../hooks/offers/useUndoableSave";
 import { useConfirm } from "../../hooks/ui/useFeedback";
-import { useTask } from "../../hooks/ui/useTask";
+import { useQuickTask } from "../../hooks/ui/useTask";
 import { OfferList } from "../offers/OfferList";
 import { ReasonField } from "../offers/ReasonField";
 import { Button } from "../ui/Button";
@@ -48,7 +48,7 @@ export function SaveSheet(props: Props): ReactElement {
   const offers = useOffers(
     useMemo(() => ({ copy, events: revisions, isSelection: true }), [copy, revisions]),
   );
-  const task = useTask(() => saveNow(offers.chosen, reason.terms).then(props.onSaved));
+  const task = useQuickTask(() => saveNow(offers.chosen, reason.terms).then(props.onSaved));
   const remarks = [...offers.warnings.map(({ key }) => key), ...[...offers.ticked].map(({ id }) => id)];
   const seenAtTap = useRef<string[] | null>(null);
   const save = () => (props.isBehind ? (seenAtTap.current = remarks) : task.run());

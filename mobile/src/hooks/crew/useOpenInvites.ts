@@ -2,6 +2,7 @@ import { may } from "@lobbycall/domain/access/permissions";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { useIsFocused } from "@react-navigation/native";
 import { useQuery } from "@tanstack/react-query";
+import { useMemo } from "react";
 
 import { useAppState } from "../app/useAppState";
 import { useBackend } from "../app/useBackend";
@@ -12,19 +13,17 @@ export function useOpenInvites({ tour, members }: TourCopy) {
   const isOnline = useAppState((state) => state.online);
   const whyOffline = useAppState(({ session }) => (session === "expired" ? "unauthorized" : "offline"));
   const mayInvite = may(tour.role, "invite");
-  const {
-    data = [],
-    error,
-    refetch,
-  } = useQuery({
+  const { data, error, refetch } = useQuery({
     queryKey: ["invites", tour.id, tour.role],
     queryFn: () => invites.list(tour.id),
     enabled: useIsFocused() && isOnline && mayInvite,
     staleTime: 0,
   });
   // The copy hears at once that someone has joined or was removed, and their invite goes with that.
-  const waiting = new Set(members.filter(({ status }) => status === "invited").map(({ email }) => email));
-  const open = data.filter(({ email }) => email === null || waiting.has(email));
+  const open = useMemo(() => {
+    const waiting = new Set(members.filter(({ status }) => status === "invited").map(({ email }) => email));
+    return (data ?? []).filter(({ email }) => email === null || waiting.has(email));
+  }, [data, members]);
   return {
     open,
     error: mayInvite && !isOnline ? whyOffline : error,

@@ -1,13 +1,19 @@
+import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { todayOf } from "@lobbycall/domain/day/today";
+import { onceEach } from "@lobbycall/domain/onceEach";
 import { format } from "date-fns/format";
 import { useMemo } from "react";
 
-import { useItinerary } from "./useItinerary";
+import { itineraryIn } from "./useItinerary";
+import { useAppState } from "../app/useAppState";
 import { useNow } from "../app/useNow";
 
 /** Today's date where the tour has me or, without a tour, where the device is. */
 export function useToday(tourId?: string | null): string {
-  const itinerary = useItinerary(tourId);
   const now = useNow();
-  return useMemo(() => (itinerary ? todayOf(itinerary, now) : format(now, "yyyy-MM-dd")), [itinerary, now]);
+  const todayIn = useMemo(() => onceEach((one: Itinerary) => ({ date: todayOf(one, now) })), [now]);
+  return useAppState((state) => {
+    const itinerary = itineraryIn(state, tourId);
+    return itinerary ? todayIn(itinerary).date : format(now, "yyyy-MM-dd");
+  });
 }

@@ -13,17 +13,17 @@ type Task<Args extends unknown[]> = {
   clearError: () => void;
 };
 
-/** The state of something that a tap starts and that can fail. */
-export function useTask<Args extends unknown[]>(work: (...args: Args) => Promise<unknown>): Task<Args> {
+type Work<Args extends unknown[]> = (...args: Args) => Promise<unknown>;
+
+/** For a task that shows no progress, such as a save to the device: its start draws nothing. */
+export function useQuickTask<Args extends unknown[]>(work: Work<Args>): Omit<Task<Args>, "busy"> {
   const { t } = useTranslation();
   const isRunning = useRef(false);
-  const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<{ cause: unknown } | null>(null);
 
   async function run(...args: Args): Promise<boolean> {
     if (isRunning.current) return false;
     isRunning.current = true;
-    setBusy(true);
     setFailure(null);
     try {
       await work(...args);
@@ -34,9 +34,22 @@ export function useTask<Args extends unknown[]>(work: (...args: Args) => Promise
       return false;
     } finally {
       isRunning.current = false;
-      setBusy(false);
     }
   }
 
-  return { run, busy, error: failure && errorText(t, failure.cause), clearError: () => setFailure(null) };
+  return { run, error: failure && errorText(t, failure.cause), clearError: () => setFailure(null) };
+}
+
+/** The state of something that a tap starts and that can fail. */
+export function useTask<Args extends unknown[]>(work: Work<Args>): Task<Args> {
+  const [busy, setBusy] = useState(false);
+  const task = useQuickTask(async (...args: Args) => {
+    setBusy(true);
+    try {
+      await work(...args);
+    } finally {
+      setBusy(false);
+    }
+  });
+  return { ...task, busy };
 }
