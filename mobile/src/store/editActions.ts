@@ -22,7 +22,7 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
     if (!open.replica) throw new Refusal("unauthorized");
     if (changes.length === 0) return;
     await open.replica.outbox.add(tourId, changes, cursor ?? null);
-    open.sync?.wake();
+    open.sync?.wakeSoon();
   }
 
   function laidOver(copy: TourCopy, changes: Change[]): TourCopy {

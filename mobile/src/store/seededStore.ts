@@ -53,6 +53,11 @@ export function createSeededStore({ me, copies, now, preferences, backend }: See
   const takeAllAsSent = () =>
     core.update({ outbox: core.getState().outbox.map((item) => ({ ...item, status: "sent" })) });
   session.open.replica = openReplica(core, { serverUrl: "", userId: me.user.id });
-  session.open.sync = { wake: takeAllAsSent, refresh: async () => {}, stop: nothing };
+  session.open.sync = {
+    wake: takeAllAsSent,
+    wakeSoon: takeAllAsSent,
+    refresh: async () => {},
+    stop: nothing,
+  };
   return { ...storeOver(core, session), start: never };
 }

@@ -23,6 +23,8 @@ const TRIES_PER_EDIT = 5;
 export type Sync = {
   /** Looks again for something to do. */
   wake(): void;
+  /** The same after an edit, which is drawn before its request is made. */
+  wakeSoon(): void;
   /** Abandons the requests under way, which may hang on a network that has gone, and catches up anew. */
   refresh(): Promise<void>;
   stop(): void;
@@ -161,6 +163,7 @@ export function startSync(replica: Replica, { connect, acceptMe }: SyncHost): Sy
   void run(running.signal);
   return {
     wake,
+    wakeSoon: () => void setTimeout(wake),
     refresh() {
       abandon();
       running = new AbortController();

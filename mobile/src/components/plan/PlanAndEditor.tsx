@@ -1,6 +1,6 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
-import { type ReactElement, useState } from "react";
+import { type ReactElement, useDeferredValue, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IdleEditor } from "./IdleEditor";
@@ -27,6 +27,9 @@ export function PlanAndEditor({ copy, first }: Props): ReactElement {
   if (showsPlan && !hasShownPlan) setHasShownPlan(true);
   const [isPlanUnsaved, setIsPlanUnsaved] = useState(false);
   const goesBack = target === first && !isPlanUnsaved;
+  const deferred = useDeferredValue(copy);
+  // An editor that its own save closes must not be drawn again for it first.
+  const closesOnSave = goesBack && first?.eventId !== undefined;
 
   return (
     <View role="main" style={[styles.panes, isSplit && twoColumns]}>
@@ -44,7 +47,7 @@ export function PlanAndEditor({ copy, first }: Props): ReactElement {
               {target ? (
                 <EventEditorPage
                   key={opening}
-                  copy={copy}
+                  copy={closesOnSave ? deferred : copy}
                   target={target}
                   onLeave={goesBack ? undefined : close}
                 />
