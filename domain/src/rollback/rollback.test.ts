@@ -177,7 +177,7 @@ test("a crew's details that one of someone's two roles hides are neither listed 
     ["promoter", "member"],
   ]) {
     const copy = seenAs(restored, BEFORE);
-    expect.soft(rollbackAfter(rollbackBetween(seenAs(held, LATER), copy, BACKUP), copy), held).toBeNull();
+    expect(rollbackAfter(rollbackBetween(seenAs(held, LATER), copy, BACKUP), copy), held).toBeNull();
   }
 
   const withJob = rollbackBetween(

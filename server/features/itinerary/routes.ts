@@ -70,7 +70,7 @@ export const itineraryRoutes: Routes = async (app, ctx) => {
         schema: {
           summary: saving,
           params: recordParams,
-          body: input,
+          body: input(),
           response: { 200: z.object({ [name]: schema, conflicts: z.array(conflictSchema) }) },
         },
       },
