@@ -20,6 +20,17 @@ test("the app draws Korean in Pretendard, and wraps it between words", async ({ 
   expect(await loaded(), "only the slices that the page uses").toBeLessThan(20);
 });
 
+test("a first visit fetches the Latin letters without waiting for the app's script", async ({
+  page,
+  server,
+}) => {
+  await page.route("**/_expo/**", (route) => route.abort());
+  await page.goto(server.url);
+  const statusOfLatin = () =>
+    page.evaluate(() => [...document.fonts].find((font) => font.family === "PretendardLatin")?.status);
+  await expect.poll(statusOfLatin).toBe("loaded");
+});
+
 /** Stands for a later release: the same build, with a mark on its page. */
 async function publishNextRelease(folder: string) {
   for (const name of ["sw.js", "script-hashes.json"]) await rm(path.join(folder, name));

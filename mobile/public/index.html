@@ -110,7 +110,7 @@
       const slices = [...document.fonts];
       const lastNeeded = localStorage.getItem("lobbycall.fontSlices")?.split(",") ?? [];
       Promise.allSettled([
-        document.fonts.load("1em Pretendard", "Today 05:40 · → ’"),
+        document.fonts.load("1em PretendardLatin, Pretendard", "Today 05:40 · → ’"),
         ...lastNeeded.map((index) => slices[index]?.load()),
       ]);
     </script>

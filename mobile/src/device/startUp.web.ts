@@ -3,12 +3,17 @@ import { Workbox } from "workbox-window";
 import * as z from "zod";
 
 import { logError, logged } from "./errorLog";
+import { storage } from "./storage";
 
 const OPEN_TAB_LOCK = "lobbycall-open-tab";
+
+// Any read opens the database, which the browser then does while the rest of the script runs.
+const opening = storage.read([""]);
 
 // Otherwise zod tries `new Function`, which the content security policy reports.
 z.config({ jitless: true });
 
+opening.catch(logged("opening the storage"));
 addEventListener("error", ({ error }) => logError("uncaught", error));
 addEventListener("unhandledrejection", ({ reason }) => logError("uncaught", reason));
 

@@ -4,7 +4,7 @@ import type { DeviceStorage } from "./deviceTypes";
 
 const table = createStore("lobbycall", "itinerary");
 
-/** Names that are read together lie side by side, so two requests fetch the hundreds of pieces of a large tour. */
+/** Names that are read together lie side by side, so two requests fetch a whole group of a tour's pieces. */
 async function read(names: string[]): Promise<(string | null)[]> {
   if (names.length === 0) return [];
   const sorted = [...names].sort();
@@ -16,9 +16,15 @@ async function read(names: string[]): Promise<(string | null)[]> {
   return names.map((name) => byName.get(name) ?? null);
 }
 
+/** The same text. Chromium stores one that was made from Korean at two bytes a character, until it is parsed anew. */
+const narrowed = ([name, text]: [string, string]): [string, string] => [
+  name,
+  JSON.parse(JSON.stringify(text)),
+];
+
 export const storage: DeviceStorage = {
   keys: () => keys<string>(table),
   read,
-  write: (entries) => setMany(entries, table),
+  write: (entries) => setMany(entries.map(narrowed), table),
   remove: (names) => delMany([...names], table),
 };

@@ -48,6 +48,28 @@ test("no row passes Android's 2 MB, even with the longest events in Korean", asy
   expect(Math.max(...[...stored.values()].map((text) => Buffer.byteLength(text)))).toBeLessThan(2_000_000);
 });
 
+test("a few Korean words leave a piece at one byte a character", async () => {
+  const stored = new Map();
+  const copy = tourOf(3, { title: "로비 집합 🎤" });
+  await createTourCache(memoryStorage(stored), newId).save({ copy, updatedAt: 0 });
+  stored.delete(`${TOUR_ID}/head`);
+  expect([...stored.values()].join()).toMatch(/^[ -~]+$/);
+});
+
+test("a tour of any length comes back in its order, whatever its letters", async () => {
+  const notes = fc.string({
+    unit: fc.constantFrom(...'a\\u"\né가🎤\u2028\ufeff', "\ud83c"),
+    maxLength: 300,
+    size: "max",
+  });
+  const property = fc.asyncProperty(fc.nat(2000), notes, async (length, notes) => {
+    const [storage, cached] = [memoryStorage(), { copy: tourOf(length, { notes }), updatedAt: 0 }];
+    await createTourCache(storage, newId).save(cached);
+    expect(await createTourCache(storage, newId).load(TOUR_ID)).toEqual(cached);
+  });
+  await fc.assert(property, { seed: 1, numRuns: 15 });
+});
+
 test("whichever of two tabs writes, and wherever a write is cut short, the stored tour is one whole copy", async () => {
   const step = fc.record({ tab: fc.nat(1), edited: fc.nat(60), removed: fc.nat(60), writesLeft: fc.nat(8) });
   const property = fc.asyncProperty(fc.array(step, { maxLength: 8 }), async (steps) => {

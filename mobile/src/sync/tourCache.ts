@@ -1,3 +1,4 @@
+import { compareText } from "@lobbycall/domain/day/order";
 import { fitted, vocabularyOf } from "@lobbycall/domain/schemas/otherVersions";
 import { type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
 import { type TourCopy, tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
@@ -11,12 +12,14 @@ import { logged } from "../device/errorLog";
 
 /** Few enough that a piece of the longest possible events stays under Android's 2 MB a row. */
 const RECORDS_PER_PIECE = 32;
+const PIECES_PER_READ = 24;
 
 const LISTS = [...ALL_KINDS, "changes", "earlierChanges"] as const;
 type List = (typeof LISTS)[number];
 
 const pieceSchema = z.object({ list: z.string(), key: z.string(), length: z.number() });
-type Piece = z.infer<typeof pieceSchema> & { records: unknown[] };
+type NamedPiece = z.infer<typeof pieceSchema>;
+type Piece = NamedPiece & { records: unknown[] };
 
 const VOCABULARY = vocabularyOf(tourReadSchema);
 
@@ -49,13 +52,44 @@ function inThisVersion(copy: TourCopy): TourCopy {
   return { ...copy, ...Object.fromEntries(lists) };
 }
 
+function inGroupsOf<T>(size: number, items: readonly T[]): T[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
 function sliced(copy: TourCopy): { list: List; records: unknown[] }[] {
   return LISTS.flatMap((list) =>
-    Array.from({ length: Math.ceil(copy[list].length / RECORDS_PER_PIECE) }, (_, index) => ({
-      list,
-      records: copy[list].slice(index * RECORDS_PER_PIECE, (index + 1) * RECORDS_PER_PIECE),
-    })),
+    inGroupsOf<unknown>(RECORDS_PER_PIECE, copy[list]).map((records) => ({ list, records })),
   );
+}
+
+/** Each group is parsed while the storage fetches the next. Neighbouring keys are the quickest to read together. */
+async function readPieces(folder: DeviceStorage, named: NamedPiece[]): Promise<Piece[]> {
+  const pieces = named.map((piece): Piece => ({ ...piece, records: [] }));
+  async function fill(group: Piece[]): Promise<void> {
+    const texts = await folder.read(group.map(({ key }) => key));
+    for (const [index, piece] of group.entries()) {
+      const text = texts[index];
+      if (text?.length !== piece.length) throw new Error("A piece is missing or cut short.");
+      piece.records = JSON.parse(text);
+    }
+  }
+  const byKey = [...pieces].sort((a, b) => compareText(a.key, b.key));
+  await Promise.all(inGroupsOf(PIECES_PER_READ, byKey).map(fill));
+  return pieces;
+}
+
+const escapeOf = (letter: string) => `\\u${letter.charCodeAt(0).toString(16).padStart(4, "0")}`;
+
+/**
+ * One Korean letter makes an engine hold a whole text at two bytes a character, which doubles what a launch reads.
+ * JSON's own escapes avoid that, unless there would be so many that they take the room back.
+ */
+function textOf(records: unknown[]): string {
+  const plain = JSON.stringify(records);
+  const escaped = plain.replace(/[\u0080-\uffff]/g, escapeOf);
+  return escaped.length < 1.5 * plain.length ? escaped : plain;
 }
 
 /**
@@ -72,14 +106,7 @@ export function createTourCache(storage: DeviceStorage, newKey: () => string) {
     const head = await readHead(folder);
     if (!head) return null;
     const { pieces: named, updatedAt, vocabulary, ...fields } = head;
-    const texts = await folder.read(named.map(({ key }) => key));
-    if (named.some(({ length }, index) => texts[index]?.length !== length))
-      throw new Error("A piece is missing or cut short.");
-
-    const pieces: Piece[] = named.map((piece, index) => ({
-      ...piece,
-      records: JSON.parse(texts[index] ?? ""),
-    }));
+    const pieces = await readPieces(folder, named);
     const lists = LISTS.map((list) => [
       list,
       pieces.flatMap((piece) => (piece.list === list ? piece.records : [])),
@@ -107,7 +134,7 @@ export function createTourCache(storage: DeviceStorage, newKey: () => string) {
     const pieces = sliced(copy).map(({ list, records }): Piece => {
       const known = byFirstRecord.get(records[0]);
       if (known && haveSameElements(known.records, records)) return known;
-      const [key, text] = [newKey(), JSON.stringify(records)];
+      const [key, text] = [newKey(), textOf(records)];
       texts.set(key, text);
       return { list, key, length: text.length, records };
     });
