@@ -10,7 +10,6 @@ import { SyncBanner } from "../components/sync/SyncBanner";
 import { BackToToday } from "../components/today/BackToToday";
 import { DayBar } from "../components/today/DayBar";
 import { DaySwipe } from "../components/today/DaySwipe";
-import { LikelyNext } from "../components/today/LikelyNext";
 import { NextJourneyCard } from "../components/today/NextJourneyCard";
 import { NoTour } from "../components/today/NoTour";
 import { Schedule } from "../components/today/Schedule";
@@ -90,7 +89,6 @@ const ShownDay = memo(function ShownDay(tourDay: TourDay): ReactElement {
       </Column>
       <View style={isSplit ? styles.dayBeside : styles.day}>
         <Schedule {...tourDay} heightInView={isSplit ? () => Infinity : heightInView} />
-        <LikelyNext {...tourDay} />
       </View>
     </Screen>
   );

@@ -33,8 +33,7 @@ import { Screen } from "../ui/Screen";
 
 type DetailsProps = { event: TourEvent; copy: TourCopy };
 
-/** Today also lays this out unseen, so nothing in it may count as having been read. */
-export const EventDetails = memo(function EventDetails({ event, copy }: DetailsProps): ReactElement {
+const EventDetails = memo(function EventDetails({ event, copy }: DetailsProps): ReactElement {
   const { t } = useTranslation();
   const city = copy.legs.find(({ id }) => id === event.legId)?.city;
   const hasDestination =
