@@ -5,7 +5,8 @@ const WEB_LINK = /https:\/\/[^\s<>"]*[^\s<>".,;:!?)\]'’”]/;
 const INTERNATIONAL_NUMBER =
   /\+\d(?:(?:[ .-]| ?\(|\)[ -]?)?\d){6,9}(?:(?:[.-]|(?<!\d{4}) (?=\d\d)| (?=\d{4}))?\d){0,5}/;
 /** With a leading zero, or North American: never a date, a time or a bare booking number. */
-const NATIONAL_NUMBER = /\(?\b0\d{1,4}\)?[ -]\d{3,4}[ -]?\d{3,4}|\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}/;
+const NATIONAL_NUMBER =
+  /\(?\b0\d{1,4}\)?[ -]\d{3,4}[ -]?\d{3,4}|(?:\b1[.-])?\(?\b\d{3}\)?[ .-]\d{3}[.-]\d{4}/;
 const LINK = new RegExp(
   `(${WEB_LINK.source}|(?:${INTERNATIONAL_NUMBER.source}|${NATIONAL_NUMBER.source})(?![\\d]|:\\d))`,
 );
