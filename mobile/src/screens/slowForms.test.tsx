@@ -112,8 +112,23 @@ describe("a Save that waits for the places", () => {
     expect(store.getState().outbox).toHaveLength(1);
   });
 
-  test("saves what the form shows if they never come", async () => {
-    const { tour } = await saveLisbon();
+  test("asks to check a flight's zone if they cannot be loaded", async () => {
+    mockLoadTables.mockReturnValue(new Promise(() => {}));
+    const event = anEvent({ type: "journey_flight", startLocal: "2027-03-04T09:00" });
+    const { store } = await open("EventEditor", EventEditorScreen, { eventId: event.id }, [event]);
+    await type("From", "NRT");
+    await press("Save changes");
+    await act(() => jest.advanceTimersByTimeAsync(8000));
+    expect(store.getState().outbox).toEqual([]);
+    expect(screen.getByText(/Check the time zone/)).toBeOnTheScreen();
+  });
+
+  test("asks to check the zone if they never come, and then saves what the form shows", async () => {
+    const { store, tour } = await saveLisbon();
+    await act(() => jest.advanceTimersByTimeAsync(8000));
+    expect(store.getState().outbox).toEqual([]);
+    expect(screen.getByText(/Check the time zone/)).toBeOnTheScreen();
+    await press("Save changes");
     await act(() => jest.advanceTimersByTimeAsync(8000));
     expect(tour().legs[0]).toMatchObject({ city: "Lisbon", timezone: aLeg().timezone });
   });

@@ -47,6 +47,18 @@ test("only a visible app holds a request, and it catches up on coming back", asy
   await app.until(() => eventOn(app).notes === "Side door");
 });
 
+test("an edit that is stored once the app is hidden leaves without a timer, which Android stops", async () => {
+  const { app, editOn, feed } = await onTour();
+  app.setVisible(false);
+  await app.refresh();
+  const entries = (await feed()).length;
+  const { setTimeout } = globalThis;
+  vi.stubGlobal("setTimeout", (run, ms = MINUTE, ...rest) => setTimeout(run, ms, ...rest));
+  onTestFinished(() => void vi.unstubAllGlobals());
+  await editOn(app, { notes: "Side door" });
+  await expect.poll(feed).toHaveLength(entries + 1);
+});
+
 test("the other tours are read when the list, once a minute, shows a newer cursor", async () => {
   vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
   onTestFinished(() => void vi.useRealTimers());

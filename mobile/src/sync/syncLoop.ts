@@ -163,7 +163,8 @@ export function startSync(replica: Replica, { connect, acceptMe }: SyncHost): Sy
   void run(running.signal);
   return {
     wake,
-    wakeSoon: () => void setTimeout(wake),
+    // Android runs no timer of a hidden app.
+    wakeSoon: () => (device.isVisible() ? void setTimeout(wake) : wake()),
     refresh() {
       abandon();
       running = new AbortController();

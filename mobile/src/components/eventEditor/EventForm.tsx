@@ -14,6 +14,7 @@ import { TimesSection } from "./TimesSection";
 import { TypePills } from "./TypePills";
 import { useEventForm } from "../../hooks/eventEditor/useEventForm";
 import { usePlaceSuggestions } from "../../hooks/eventEditor/usePlaceSuggestions";
+import { useUncheckedZone } from "../../hooks/form/useUncheckedZone";
 import type { ReasonState } from "../../hooks/offers/useReason";
 import { type FormFrame, FormScreen } from "../form/FormScreen";
 import { ReasonField } from "../offers/ReasonField";
@@ -51,12 +52,12 @@ export function EventForm(props: Props): ReactElement {
   const { t } = useTranslation();
   const form = useEventForm(initial, tour, role, isNew);
   const suggestions = usePlaceSuggestions(form);
+  const maySaveUnchecked = useUncheckedZone();
   const hasCrew = tour.members.length > 0;
   const count = form.changeCount;
 
   const handleSubmit = (onValid: (fields: EventFields) => unknown) => async () => {
-    await suggestions.finishBoth();
-    return form.handleSubmit(onValid)();
+    if ((await suggestions.finishBoth()) || maySaveUnchecked()) await form.handleSubmit(onValid)();
   };
 
   const when = (

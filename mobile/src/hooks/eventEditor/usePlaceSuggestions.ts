@@ -27,8 +27,8 @@ export type PlaceSuggestions = {
   fill: (end: End, place: KnownPlace) => void;
   /** For someone who taps no match: a flight's bare `ICN` is taken as that airport, and a city gives its zone. */
   finish: (end: End) => void;
-  /** The same at both ends before a save, which waits for the places if it has to. */
-  finishBoth: () => Promise<void>;
+  /** The same at both ends before a save, which waits for the places if it has to. False if they do not come. */
+  finishBoth: () => Promise<boolean>;
   /** The same when the focus leaves, but "los" may then be on its way to a tap on Los Angeles, and not the code of Lagos. */
   leave: (end: End) => void;
   /** Why a typed code fills nothing by itself. */
@@ -87,6 +87,7 @@ function suggestionsFor(
       const needsPlaces = isJourney(type) && ENDS.some((end) => places[end].awaitsLookup);
       const loaded = { ...sources, search: search ?? (needsPlaces ? await waitForPlaces() : null) };
       for (const end of ENDS) suggestionsFor(form, loaded, onFilled).finish(end);
+      return !needsPlaces || loaded.search !== null;
     },
     leave(end) {
       const values = latestValues();

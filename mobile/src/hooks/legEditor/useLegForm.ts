@@ -9,6 +9,7 @@ import { Keyboard } from "react-native";
 import { cityName } from "../../utils/cityText";
 import { useEditorForm } from "../form/useEditorForm";
 import { usePlaceSearch, waitForPlaces } from "../form/usePlaceSearch";
+import { useUncheckedZone } from "../form/useUncheckedZone";
 
 const MOST_CITIES = 3;
 
@@ -40,10 +41,11 @@ export function useLegForm(initial: LegFields) {
   useEffect(() => {
     if (search && awaitsLookup.current) catchUp();
   }, [search]);
+  const maySaveUnchecked = useUncheckedZone();
   const handleSubmit = (onValid: (fields: LegFields) => unknown) => async () => {
     const places = awaitsLookup.current && (await waitForPlaces());
     if (places && awaitsLookup.current) followCity(form.getValues("city"), places);
-    return form.handleSubmit(onValid)();
+    if (!awaitsLookup.current || maySaveUnchecked()) await form.handleSubmit(onValid)();
   };
 
   function choose({ countryCode, timezone }: Region) {
