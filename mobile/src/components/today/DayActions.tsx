@@ -4,7 +4,6 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../hooks/app/useFormat";
-import { usePrintableDays } from "../../hooks/daySheet/usePrintableDays";
 import type { TourDay } from "../../hooks/today/useTourDay";
 import { useShareText } from "../../hooks/ui/useShareText";
 import { dayText } from "../../utils/dayText";
@@ -25,7 +24,6 @@ export function DayActions({ itinerary, day, party, scope, showDate }: TourDay):
   const whose = party?.id ?? scope;
   const share = () => shareText(dayText({ t, format }, itinerary, day.date, whose));
   const openSheet = () => navigation.navigate("DaySheet", { tourId: tour.id, date: day.date });
-  usePrintableDays(itinerary, { first: day.date, last: day.date, whose, isForVenue: false });
   return (
     <Row wrap>
       <Button {...LOOK} icon="share-outline" label={t("today.share.action")} onPress={share} />

@@ -9,6 +9,7 @@ import { DaySwipe } from "./DaySwipe";
 import { DayTimeline } from "./DayTimeline";
 import { EmptyDay } from "./EmptyDay";
 import { HotelCard } from "./HotelCard";
+import { PrintedDay } from "./PrintedDay";
 import { ScopeSwitch } from "./ScopeSwitch";
 import { LEAST_ROW_HEIGHT } from "./TimelineRow";
 import { Appear } from "../../device/Appear";
@@ -39,6 +40,7 @@ export function Schedule({ heightInView, ...tourDay }: Props): ReactElement {
 
   return (
     <DaySwipe date={day.date} onTurn={showDate} style={styles.page}>
+      {!day.isEmpty && <PrintedDay {...tourDay} />}
       <DrawnLater>
         <Vacancies tourId={itinerary.tour.id} />
         <NobodysEvents tourId={itinerary.tour.id} />
