@@ -51,7 +51,10 @@ test("the plan, on a phone and at a desk", async ({ people, shot, t, language })
   await expect(page.getByText(t("editor.plan.noMatch.title"))).toBeVisible();
   await shot(page, "plan-no-match");
   await button(page, t("editor.plan.showAll")).click();
-  await button(page, t("editor.leg.add.call_time")).click();
+  // The leg's end is drawn once it is scrolled towards.
+  const addCall = button(page, t("editor.leg.add.call_time"));
+  await expect.poll(() => page.mouse.wheel(0, 300).then(() => addCall.count())).toBe(1);
+  await addCall.click();
   await textbox(page, t("editor.when.plain.start")).fill("1800");
   await button(page, t("editor.leg.saveAndNext")).click();
   await expect(textbox(page, t("editor.when.plain.start"))).toHaveValue("");
