@@ -25,6 +25,8 @@ test("documents", async ({ people, shot, t, language }) => {
   await sees("documents.empty.title");
   await shot(page, "documents-empty");
 
+  // Closed meanwhile: an answer that a reload cuts off is lost to the check for English, with its file names.
+  await page.goto("about:blank");
   const pass = await passFor("Mina Park");
   const sheet = await paper("The Larkin Hotel", [{ Guest: "Mina Park", Nights: "3" }]);
   const add = (fileName: string, day: number, more = {}) =>
@@ -48,7 +50,7 @@ test("documents", async ({ people, shot, t, language }) => {
   const visa = await add(say("Work permit.pdf", "취업 허가서.pdf"), 7, { bytes: await lockedPdf("secret") });
   await add(say("Insurance.pdf", "여행자 보험.pdf"), 8);
   await mina.api.patch(`/documents/${ticket.id}`, { extracted: { seat: "34A", bookingReference: "PL7Q2K" } });
-  await page.reload();
+  await page.goto("/documents");
   await expect(documentRow(page, ticket.fileName)).toBeInViewport();
   await shot(page, "documents");
 
