@@ -1,3 +1,5 @@
+import { callLink } from "../phones/phone";
+
 export type NotePiece = { text: string; link?: string };
 
 const WEB_LINK = /https:\/\/[^\s<>"]*[^\s<>".,;:!?)\]'’”]/;
@@ -11,10 +13,7 @@ const LINK = new RegExp(
   `(${WEB_LINK.source}|(?:${INTERNATIONAL_NUMBER.source}|${NATIONAL_NUMBER.source})(?![\\d]|:\\d))`,
 );
 
-function linkOf(text: string): string {
-  // In +44 (0)20…, the zero is dialled only from within the country.
-  return text.startsWith("https:") ? text : `tel:${text.replace("(0)", "").replace(/[^+\d]/g, "")}`;
-}
+const linkOf = (text: string) => (text.startsWith("https:") ? text : callLink(text));
 
 /** Splits notes into plain text and the phone numbers and https links that can be tapped. */
 export function notePieces(notes: string): NotePiece[] {
