@@ -7,7 +7,10 @@ import type { Inbox } from "../../dev/inbox";
 export async function signedInStorage(serverUrl: string, inbox: Inbox, account: Account) {
   const { token } = await signIn(serverUrl, inbox, account);
   const me = await createApi(serverUrl, token).get("/me");
-  const value = JSON.stringify({ version: 2, value: { session: { serverUrl, token, me }, signOuts: [] } });
+  const value = JSON.stringify({
+    version: 1,
+    value: { serverUrl, me, liveToken: token, token: null, signOuts: [] },
+  });
   return {
     cookies: [],
     origins: [{ origin: serverUrl, localStorage: [{ name: "lobbycall.session", value }] }],

@@ -45,11 +45,11 @@ export async function editFromToday(page: Page, t: Translate, title: string, typ
 
 /** Ends the page's session behind its back, as 90 days without use do. */
 export async function endSession(page: Page): Promise<void> {
-  const { serverUrl, token } = await page.evaluate(
-    () => JSON.parse(localStorage["lobbycall.session"]).value.session,
+  const { serverUrl, liveToken } = await page.evaluate(
+    () => JSON.parse(localStorage["lobbycall.session"]).value,
   );
   await fetch(`${serverUrl}/api/v1/auth/session`, {
     method: "DELETE",
-    headers: { authorization: `Bearer ${token}` },
+    headers: { authorization: `Bearer ${liveToken}` },
   });
 }

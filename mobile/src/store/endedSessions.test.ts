@@ -67,7 +67,7 @@ test.each([
       await ok(mina.delete("/auth/sessions"));
       app.moveTo(working);
       await app.until(({ session }) => session === "expired");
-      await soon(async () => expect(await app.phone.secret.read()).toContain('"token":null'));
+      await soon(async () => expect(await app.phone.secret.read()).toContain('"liveToken":null'));
       expect(app.state().queue).toHaveLength(1);
     },
   ],

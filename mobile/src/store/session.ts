@@ -182,7 +182,11 @@ export function createSessionKeeper(core: Core) {
 
     start(): () => void {
       isRunning = true;
-      void load().then(followUpEndedSessions);
+      void load().then(() => {
+        // Stored anew, the session stops a tab that still runs release 1.0.
+        amendStored(getState().connection.token, {});
+        return followUpEndedSessions();
+      });
       return () => {
         isRunning = false;
         stopSync();

@@ -14,35 +14,56 @@ type Secrets = { session: StoredSession | null; signOuts: Connection[] };
 
 const connectionSchema = z.object({ serverUrl: z.string(), token: z.string().nullable() });
 
-/** In version 1 the session was the whole value. */
-const format = storedFormat<Secrets>(
+/**
+ * A browser tab that still runs release 1.0 reads this too. Unless it finds version 1 with `serverUrl`, `me` and
+ * `token`, it wipes the saved files. Given a token, it overwrites the stored tours with copies that lack
+ * cancellations. So `token` is only read, and is written as null.
+ */
+const format = storedFormat(
   "session",
   z.object({
-    session: connectionSchema.extend({ me: meSchema, endedToken: z.string().optional() }).nullable(),
-    signOuts: z.array(connectionSchema),
+    serverUrl: z.string().optional(),
+    me: meSchema.optional(),
+    token: z.string().nullable(),
+    liveToken: z.string().nullish(),
+    endedToken: z.string().optional(),
+    signOuts: z.array(connectionSchema).default([]),
   }),
-  [(session) => ({ session, signOuts: [] })],
 );
 
 /** The keychain is for short texts, so it goes without the seen marks, which each tour's copy holds too. */
 const shortened = (me: Me): Me => ({ ...me, user: { ...me.user, lastChangesSeenAt: {} } });
 
-const encode = ({ session, signOuts }: Secrets) =>
-  session || signOuts.length > 0
-    ? format.encode({ session: session && { ...session, me: shortened(session.me) }, signOuts })
-    : null;
+function encode({ session, signOuts }: Secrets): string | null {
+  if (!session && signOuts.length === 0) return null;
+  const ofSession = session && {
+    serverUrl: session.serverUrl,
+    me: shortened(session.me),
+    liveToken: session.token,
+    endedToken: session.endedToken,
+  };
+  return format.encode({ ...ofSession, token: null, signOuts });
+}
+
+function decode(text: string | null): Secrets | undefined {
+  const stored = format.decode(text);
+  if (!stored) return undefined;
+  const { serverUrl, me, token, liveToken, endedToken, signOuts } = stored;
+  const hasSession = me && serverUrl !== undefined;
+  return { session: hasSession ? { serverUrl, me, token: liveToken ?? token, endedToken } : null, signOuts };
+}
 
 const NONE: Secrets = { session: null, signOuts: [] };
 const readText = ({ device }: Core) => device.secret.read().catch(logged("reading the session", null));
 
-export const readSecrets = async (core: Core) => format.decode(await readText(core)) ?? NONE;
+export const readSecrets = async (core: Core) => decode(await readText(core)) ?? NONE;
 
 /** `change` gets what is stored at that moment, which another tab may have written. */
 export function changeSecrets(core: Core, change: (stored: Secrets) => Partial<Secrets>): Promise<void> {
   const { secret, tabs } = core.device;
   return core.inTurn(async () => {
     const before = await readText(core);
-    const stored = format.decode(before);
+    const stored = decode(before);
     const changes = change(stored ?? NONE);
     // The keychain may have failed just this once. Only signing in or out overwrites what could not be read.
     if (!stored && changes.session === undefined) return;

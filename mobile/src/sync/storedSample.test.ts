@@ -1,18 +1,22 @@
 import { tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 
 import sample from "./testing/device-v1.json";
 import { createHardware, launch, noSignal } from "./testing/phone";
 
 // The sample is what release 1.0 left on a phone. Never edit it: a new format adds its own beside it.
-test("the cache, queue, preferences and session of version 1 still open", async () => {
+async function launchOnSample() {
   const phone = {
     ...createHardware("", () => 0),
     stored: new Map(Object.entries(sample.storage)),
     network: noSignal,
   };
   await phone.secret.write(sample.secret);
-  const state = (await launch(phone)).state();
+  return launch(phone);
+}
+
+test("the cache, queue, preferences and session of version 1 still open", async () => {
+  const state = (await launchOnSample()).state();
 
   expect(state).toMatchObject({
     session: "signedIn",
@@ -43,4 +47,18 @@ test("the cache, queue, preferences and session of version 1 still open", async 
       unseenChanges: 0,
     },
   ]);
+});
+
+test("a tab that still runs release 1.0 finds its own user's session ended, and so keeps the saved files", async () => {
+  const app = await launchOnSample();
+  const { version, value } = JSON.parse(sample.secret);
+  await vi.waitUntil(async () => (await app.phone.secret.read()) !== sample.secret, 10_000);
+  expect(JSON.parse(await app.phone.secret.read())).toMatchObject({
+    version,
+    value: { ...value, token: null },
+  });
+  expect((await app.relaunch()).state()).toMatchObject({
+    session: "signedIn",
+    connection: { token: value.token },
+  });
 });
