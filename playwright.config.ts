@@ -8,6 +8,7 @@ export default defineConfig<{ language: string }>({
   globalSetup: "./e2e/support/globalSetup.ts",
   forbidOnly: Boolean(process.env.CI),
   retries: process.env.CI ? 1 : 0,
+  retryStrategy: "isolated",
   fullyParallel: true,
   workers: WORKERS,
   timeout: 300_000,

@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
+import { untilDrawn } from "./drawing";
 import { findEnglish } from "./language";
 import { test as base, expect } from "./test";
 import { inRoot } from "../../scripts/lib/paths.js";
@@ -31,15 +32,12 @@ export const test = base.extend<{ shot: Shot }>({
 export { expect };
 
 async function takePicture(page: Page, path: string): Promise<void> {
-  await page.evaluate(async () => {
-    // Lists measure themselves in one frame, and draw in the next.
-    for (let frame = 0; frame < 3; frame++) {
-      // React draws what is in `DrawnLater` in task after task, and one of the lowest priority comes after them all.
-      await scheduler.postTask(() => {}, { priority: "background" });
-      await new Promise(requestAnimationFrame);
-    }
-    await document.fonts.ready;
-  });
+  // Lists measure themselves in one frame, and draw in the next.
+  for (let frame = 0; frame < 3; frame++) {
+    await untilDrawn(page);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+  await page.evaluate(() => document.fonts.ready.then(() => {}));
   await page.screenshot({ path, animations: "disabled" });
 }
 

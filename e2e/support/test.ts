@@ -8,6 +8,7 @@ import {
 } from "@playwright/test";
 
 import { signedInStorage } from "./app";
+import { lookOnlyOnceDrawn } from "./drawing";
 import { noteAnswers, untilToursAreRead } from "./firstRead";
 import { watchForProblems } from "./guards";
 import { collectUsersWords, type Translate, translator } from "./language";
@@ -86,8 +87,7 @@ export const test = base.extend<Fixtures, { server: ServerProcess }>({
       if (language === "ko") collectUsersWords(context);
       if (now !== undefined) await context.clock.install({ time: now });
       const page = await context.newPage();
-      // A form follows a key a few frames later. Playwright is quicker than a thumb, and would tap what is about to move.
-      await page.addLocatorHandler(page.getByTestId("ahead-of-form").first(), async () => {});
+      await lookOnlyOnceDrawn(page);
       await page.goto(path);
       return page;
     }

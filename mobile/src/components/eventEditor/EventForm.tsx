@@ -86,9 +86,7 @@ export function EventForm(props: Props): ReactElement {
     >
       <Note tone="changed" text={news} />
       {initial.cancelled && <Note icon="close-circle" text={t("changes.cancellation.note")} />}
-      {form.mayEdit("type") && (
-        <TypePills {...pick(form, ["control", "act", "drawRestLater"])} drawnType={form.values.type} />
-      )}
+      {form.mayEdit("type") && <TypePills {...pick(form, ["control", "act", "drawRestLater"])} />}
       <TitleSection form={form} />
       {/* A flight's airports come first, because they set the zones of its times. */}
       {form.values.type === "journey_flight" ? [where, when] : [when, where]}

@@ -1,5 +1,4 @@
 import { chooseType } from "@lobbycall/domain/editor/zoneActions";
-import type { EventFields } from "@lobbycall/domain/inputs/event";
 import { eventTypeSchema } from "@lobbycall/domain/schemas/event";
 import { type KeyboardEvent, memo, type ReactElement, useEffect, useRef } from "react";
 import { useWatch } from "react-hook-form";
@@ -17,18 +16,13 @@ const TYPES = eventTypeSchema.options;
 /** Up and Down scroll, and must not change the type of an event that has just opened. */
 const ARROW_STEPS: Record<string, number> = { ArrowLeft: -1, ArrowRight: 1 };
 
-type Props = Pick<EventFormState, "control" | "act" | "drawRestLater"> & { drawnType: EventFields["type"] };
+type Props = Pick<EventFormState, "control" | "act" | "drawRestLater">;
 
 /**
  * All six are in sight, since a show would otherwise hide past the edge of a phone.
  * For a keyboard they are one stop, where the arrows choose. At a desk the form starts here.
  */
-export const TypePills = memo(function TypePills({
-  control,
-  act,
-  drawRestLater,
-  drawnType,
-}: Props): ReactElement {
+export const TypePills = memo(function TypePills({ control, act, drawRestLater }: Props): ReactElement {
   const { t } = useTranslation();
   const chosen = useRef<View>(null);
   const takesFocus = useRef(useIsWide() && isWebPage);
@@ -52,7 +46,6 @@ export const TypePills = memo(function TypePills({
       wrap
       gap={6}
       role="radiogroup"
-      testID={chosenType === drawnType ? undefined : "ahead-of-form"}
       aria-label={t("fields.type")}
       {...(isWebPage && ({ onKeyDown } as object))}
     >

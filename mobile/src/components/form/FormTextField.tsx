@@ -25,12 +25,10 @@ export function FormTextField<Values extends FieldValues, Fields>(
   const { t } = useTranslation();
   const { ref, value } = useController({ control: form.control, name }).field;
   const type = onChangeText ?? ((text: string) => form.change({ [name]: text } as Partial<Values>));
-  const isAhead = (value ?? untypedText) !== (form.values[name] ?? untypedText);
   const code = form.problems[name];
   return (
     <TextField
       ref={ref}
-      testID={isAhead ? "ahead-of-form" : undefined}
       value={value ?? untypedText}
       // Android selects at each layout for as long as this is set, so it has to end with the first key.
       selectTextOnFocus={value === null && untypedText !== ""}
