@@ -32,7 +32,7 @@ test("someone to ring", async ({ people, shot, t, language }) => {
     .getByText(new RegExp(`^(${t("contacts.phone.otherCountry")}|${t("contacts.phone.chooseCountry")})$`))
     .click();
   await textbox(page, t("editor.leg.searchCountry")).fill(say("Ger", "독일"));
-  await page.getByRole("radio").click();
+  await page.getByRole("radio", { name: say("Germany", "독일") }).click();
   await expect(textbox(page, t("contacts.phone.label"))).toHaveValue("+49 30 23125010");
   await page.context().setOffline(true);
   await button(page, t("common.save")).click();

@@ -32,7 +32,8 @@ test("a cancelled flight is rebooked for the next day, and a day is copied onto 
   await expectSaved(tour, { id: flight.id, date: SHOW_DAY, cancelled: false });
   await expectSaved(tour, { id: lobbyCall.id, date: SHOW_DAY });
 
-  const movedAway = page.getByText(crewCall.title, { exact: true });
+  const movedTo = t("changes.movedTo", { day: tour.say("Sat 6 Mar", "3월 6일 (토)") });
+  const movedAway = button(page, `${crewCall.title} ${movedTo}`);
   await expect(movedAway).toBeAttached();
   await page.getByRole("radio", { name: t("today.mine") }).click();
   await expect(movedAway).toHaveCount(0);
