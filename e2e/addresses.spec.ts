@@ -1,6 +1,7 @@
 import { catchLinks } from "./support/guards";
 import { enterPacificTour } from "./support/pacificTour";
 import { expect, test } from "./support/test";
+import { expectToast } from "./support/timers";
 
 const phone = { now: "2027-03-05T06:48+09:00", permissions: ["clipboard-read", "clipboard-write"] };
 const clipboard = (page) => page.evaluate(() => navigator.clipboard.readText());
@@ -18,8 +19,7 @@ test("acceptance 12: an address is copied whole, and opens in maps at that desti
   const page = await people.signIn(mina, { ...phone, path: `/tour/${tour.id}/event/${show.id}` });
   const links = await catchLinks(page);
 
-  await button(page, "Copy address").click();
-  await expect(page.getByText("Address copied.")).toBeVisible();
+  await expectToast(page, "Address copied.", () => button(page, "Copy address").click());
   expect(await clipboard(page)).toBe("12 O'Hare St #4, Dock A+B, Austin, TX");
 
   await button(page, "Open in maps").click();
@@ -45,8 +45,9 @@ test("the card hands over in one tap once an app was chosen for that country", a
   const naver = "https://map.naver.com/p/search/112%20Yanghwa-ro%2C%20Mapo-gu%2C%20Seoul";
   await expect.poll(() => links).toEqual([naver, naver]);
 
-  await card.getByTestId("open-taxi").click();
-  await expect(page.getByText("Paste it if the app opens without the destination.")).toBeVisible();
+  await expectToast(page, "Paste it if the app opens without the destination.", () =>
+    card.getByTestId("open-taxi").click(),
+  );
   await expect.poll(() => links.at(-1)).toContain("https://m.uber.com/");
   expect(await clipboard(page)).toBe("112 Yanghwa-ro, Mapo-gu, Seoul");
 

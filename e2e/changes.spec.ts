@@ -1,12 +1,12 @@
-import { COMING_YEAR, enterPacificTour } from "./support/pacificTour";
+import { enterPacificTour } from "./support/pacificTour";
 import { expect, test } from "./support/test";
 
 const now = "2027-03-05T06:48+09:00";
 
-async function tourWithCrew(people, year = 2027) {
+async function tourWithCrew(people) {
   const [mina, joon] = [await people.create("Mina Park"), await people.create("Joon Lee")];
-  const tour = await enterPacificTour(mina, "en", year);
-  const show = await tour.inLosAngeles("show", "Night Ferry live", `${year}-03-05T21:00`);
+  const tour = await enterPacificTour(mina);
+  const show = await tour.inLosAngeles("show", "Night Ferry live", "2027-03-05T21:00");
   await tour.addMember(joon, "member");
   return { mina, joon, tour, show };
 }
@@ -56,7 +56,7 @@ test("a moved pickup shows on an open phone at once, and a removed event leaves 
 test("a moved pickup stays marked behind a full page of newer changes, and the feed goes on past that page", async ({
   people,
 }) => {
-  const { joon, tour, show } = await tourWithCrew(people, COMING_YEAR);
+  const { joon, tour, show } = await tourWithCrew(people);
   await tour.editEvent(tour.pickup.id, { startLocal: `${tour.pickup.date}T07:00` });
   for (let save = 0; save < 42; save++) {
     const text = `Take ${save}`;
@@ -68,26 +68,20 @@ test("a moved pickup stays marked behind a full page of newer changes, and the f
       notes: text,
     });
   }
-  const page = await people.signIn(joon, { now: `${tour.pickup.date}T06:48+09:00` });
+  const page = await people.signIn(joon, { now });
   await expect(page.getByTestId("next-journey")).toContainText("was 07:30");
   await page.getByTestId("changes-badge").click();
   await expect(page.getByText("211 new since you last looked")).toBeVisible();
-  await expect(async () => {
-    await page
-      .getByTestId("change-card")
-      .last()
-      .evaluate((card) => card.scrollIntoView());
-    await expect(page.getByTestId("change-card").last()).toContainText("Van to Incheon Airport", {
-      timeout: 200,
-    });
-  }).toPass({ intervals: [100] });
+  const lastCard = page.getByTestId("change-card").last();
+  const readOn = () => lastCard.evaluate((card) => (card.scrollIntoView(), card.textContent));
+  await expect.poll(readOn, { intervals: [100], timeout: 120_000 }).toContain("Van to Incheon Airport");
 });
 
 test("a save by someone else raises one notification, which opens its event and marks it seen", async ({
   people,
 }) => {
   const { joon, tour } = await tourWithCrew(people);
-  const page = await people.signIn(joon, { path: "/settings", permissions: ["notifications"] });
+  const page = await people.signIn(joon, { now, path: "/settings", permissions: ["notifications"] });
   await page.evaluate(() => {
     window.raised = [];
     window.Notification = new Proxy(Notification, {

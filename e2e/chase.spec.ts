@@ -1,6 +1,6 @@
 import { catchCalls } from "./support/calls";
 import { AT_DAWN, callOfFive } from "./support/movedCall";
-import { dayRow } from "./support/offline";
+import { dayRow, loseSignal } from "./support/offline";
 import { enterPacificTour } from "./support/pacificTour";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
@@ -25,7 +25,7 @@ test("three taps let a manager ring someone who has missed a moved call, and the
   await expect(ana.getByTestId("chase-line")).toBeHidden();
 
   const ben = await people.signIn(five[1], { now: AT_DAWN });
-  await ben.context().setOffline(true);
+  await loseSignal(ben);
   await dayRow(ben, "Crew call").click();
   await expect(ben.getByText("New · Marcus Bell")).toBeVisible();
   await ben.getByRole("button", { name: "Back" }).click();
@@ -94,6 +94,7 @@ test("my changes come first, also from another tour, and Mine marks only what it
 
   await other.addMember(joon, "member");
   await other.editEvent(other.pickup.id, { notes: "Elsewhere" });
+  await expect(page).not.toHaveURL(/changes/);
   await page.reload();
   await page.getByRole("button", { name: "Switch tour" }).click();
   await expect(page.getByRole("radio", { name: /Side project.*1 new/ })).toBeVisible();

@@ -1,4 +1,5 @@
 import { catchCalls } from "./support/calls";
+import { loseSignal } from "./support/offline";
 import { button, expectSaved, textbox } from "./support/planning";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
@@ -31,14 +32,15 @@ test("a promoter enters the driver as numbers are written at home, and the crew 
   const card = page.getByTestId("next-journey");
   await expect(card).toContainText("Black Staria");
   await expect(card).not.toContainText("Tolls");
-  await page.context().setOffline(true);
+  await loseSignal(page);
   const calls = await catchCalls(page);
   const call = card.getByRole("button", { name: "Call Mr Park" });
   await expect(call).toBeInViewport({ ratio: 1 });
   expect(await countTaps(page, () => call.tap())).toBe(1);
+  await expect.poll(calls).toHaveLength(1);
 
   // The driver is wanted most when the van should have left.
   await page.clock.fastForward("01:05:00");
   await call.tap();
-  expect(await calls()).toEqual(["tel:+821023456789", "tel:+821023456789"]);
+  await expect.poll(calls).toEqual(["tel:+821023456789", "tel:+821023456789"]);
 });

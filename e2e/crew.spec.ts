@@ -1,5 +1,6 @@
 import { enterTour } from "../dev/enterTour";
 import { answer, tap } from "./support/account";
+import { serverNow } from "./support/clock";
 import { expect, test } from "./support/test";
 
 test("a member is offered no invite or role controls, an editor can invite, and removal takes the tour", async ({
@@ -21,7 +22,7 @@ test("a member is offered no invite or role controls, an editor can invite, and 
     date: leg.startDate,
     connectedUserIds: [joon.id],
   });
-  const [hers, his] = [await people.signIn(mina), await people.signIn(joon)];
+  const [hers, his] = [await people.signIn(mina, { now: serverNow() }), await people.signIn(joon)];
   await his.getByTestId("tab-crew").click();
   await expect(his.getByTestId("member-row")).toHaveText([/Joon \(you\).*Member/, /Mina.*Owner/]);
   await expect(his.getByTestId("member-row").getByRole("button")).toHaveText([/Joon \(you\)/]);

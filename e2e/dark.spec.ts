@@ -59,6 +59,8 @@ test("Dark in Settings overrules the device, from before the app's script runs, 
   await page.getByRole("button", signOut).click();
   await page.getByRole("dialog").getByRole("button", signOut).click();
   await expect(page.getByTestId("sign-in-email")).toBeVisible();
+  // The session goes last, once the device is wiped.
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain("Mina");
 
   await page.addInitScript(() => {
     const grounds = new Set();

@@ -8,6 +8,7 @@ import { koreanPdf, lockedPdf } from "./support/oddPdfs";
 import { enterPacificTour } from "./support/pacificTour";
 import { scan } from "./support/scanner";
 import { expect, test } from "./support/test";
+import { expectToast } from "./support/timers";
 import { joinPdfs } from "../dev/demo/papers";
 
 const now = "2027-03-05T06:48+09:00";
@@ -115,8 +116,8 @@ test("the viewer draws pages as they come into view, zooms, reopens where I was,
 
   for (const name of ["IMG_0412.jpg", "sideways.jpg"]) {
     await openNext(name);
-    const { width, height } = (await frame.getByAltText(name).boundingBox())!;
-    expect(height / width).toBeCloseTo(2, 1);
+    const box = () => frame.getByAltText(name).boundingBox();
+    await expect.poll(() => box().then((size) => (size ? size.height / size.width : 0))).toBeCloseTo(2, 1);
   }
   const [download] = await Promise.all([page.waitForEvent("download"), button(page, "Share").click()]);
   expect(download.suggestedFilename()).toBe("sideways.jpg");
@@ -196,9 +197,10 @@ test("a document saved on a plain-http page is edited, replaced and deleted, and
 
   await page.getByRole("radio", { name: "Voucher" }).click();
   await button(page, "Save changes").click();
+  await expect(button(page, "Save changes")).toBeHidden();
   await button(page, "Replace the file").click();
-  await chooseFiles(page, "Choose files", { "new.pdf": await passFor("Mina Park", "12C") });
-  await expect(page.getByText("File replaced")).toBeVisible();
+  const files = { "new.pdf": await passFor("Mina Park", "12C") };
+  await expectToast(page, "File replaced", () => chooseFiles(page, "Choose files", files));
   await button(page, "Back").click();
   await expect(page.getByText("Saved on this device")).toBeVisible();
   await expect.poll(() => scan(page)).toContain("012C");

@@ -5,6 +5,7 @@ import type { Account } from "../dev/api";
 import { enterTour, importFile } from "../dev/enterTour";
 import { enterTicket, pickFile } from "./support/imports";
 import { expect, test } from "./support/test";
+import { expectToast } from "./support/timers";
 import { EUROPE, pdfOf } from "../server/features/imports/testing/pdfs";
 
 const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
@@ -45,8 +46,7 @@ test("acceptance 8: a Premium user's PDF becomes a draft, and a tour without the
   await button(page, "Remove Live at Tanner's Hall").click();
   await button(page, "Undo").click();
   await button(page, "Remove Soundcheck").click();
-  await button(page, "Save as tour").click();
-  await expect(page.getByText("Tour saved")).toBeVisible();
+  await expectToast(page, "Tour saved", () => button(page, "Save as tour").click());
 
   const { tour, events } = await onlyTourOf(mina);
   expect(tour.name).toBe("Europe tour, autumn 2027");
@@ -89,8 +89,7 @@ test("a draft waits for its reviewer, asks for a missing city, and keeps its cor
   await page.getByRole("button", { name: "Busan" }).first().click();
   await button(page, "Done").click();
   await expect(page.getByText("20:30 KST · Show")).toBeVisible();
-  await button(page, "Save as tour").click();
-  await expect(page.getByText("Tour saved")).toBeVisible();
+  await expectToast(page, "Tour saved", () => button(page, "Save as tour").click());
   expect((await onlyTourOf(mina)).events).toContainEqual(
     expect.objectContaining({
       title: "Opening night",
@@ -124,13 +123,12 @@ test("an import is added to a tour as one save, without the events that it alrea
   await button(page, "Add to a tour").click();
   await page.getByRole("radio", { name: "Spring Tour" }).click();
   await expect(page.getByText("1 is already in the tour")).toBeVisible();
-  await button(page, "Save to tour").click();
-  await expect(page.getByText("Saved: 2 new")).toBeVisible();
+  await expectToast(page, "Saved: 2 new", () => button(page, "Save to tour").click());
 
   await expect.poll(async () => (await tour.read()).events).toHaveLength(3);
   const { legs, changes } = await tour.read();
   expect([legs.length, new Set(changes.map(({ editId }) => editId)).size]).toEqual([1, 2]);
-  expect(await mina.api.get("/imports")).toEqual({ jobs: [] });
+  await expect.poll(() => mina.api.get("/imports")).toEqual({ jobs: [] });
 });
 
 test("a ticket is read into a form, and kept with its document once reviewed", async ({ people }) => {

@@ -4,6 +4,7 @@ import { enterTour } from "../dev/enterTour";
 import { answer, giveName, tap } from "./support/account";
 import { enterMailedCode } from "./support/app";
 import { expect, test } from "./support/test";
+import { expectToast } from "./support/timers";
 
 async function expectToday(page: Page, tourName: string) {
   await expect(page.getByRole("tab", { name: "Today", selected: true })).toBeVisible();
@@ -21,8 +22,7 @@ test("a link takes a newcomer through sign-in and onboarding to Today, until it 
   await tap(page, /^Invite$/);
   await page.getByRole("radio", { name: "Promoter" }).click();
   await tap(page, "Create invite link");
-  await tap(page, "Copy link");
-  await expect(page.getByText("Link copied")).toBeVisible();
+  await expectToast(page, "Link copied", () => tap(page, "Copy link"));
   const link = await page.evaluate(() => navigator.clipboard.readText());
   expect(link).toBe(`${server.url}/join/${await page.getByTestId("invite-code").innerText()}`);
   await tap(page, "Back");
@@ -76,6 +76,7 @@ test("an invite by e-mail works whatever the capitals, and a second one says tha
   await tap(mina, "Join tour");
   await expectToday(mina, "Spring Tour");
 
+  await expect(field).toHaveValue("");
   await field.fill(address.toLowerCase());
   await field.press("Enter");
   await expect(field).toHaveAccessibleDescription(/already a member/);

@@ -19,5 +19,5 @@ test("creating a tour again after a lost answer makes one tour, with the name as
   await textbox(page, "Tour name").fill("Spring");
   await button(page, "Create tour").click();
   await expect(button(page, "Add a city")).toBeVisible();
-  expect((await marcus.api.get("/tours")).tours).toMatchObject([{ name: "Spring" }]);
+  await expect.poll(() => marcus.api.get("/tours")).toMatchObject({ tours: [{ name: "Spring" }] });
 });

@@ -1,10 +1,12 @@
 import type { Page } from "@playwright/test";
 
 import { waitUntilInstalled } from "./support/app";
-import { dayRow, syncBanner } from "./support/offline";
+import { dayRow, loseSignal, syncBanner } from "./support/offline";
 import { button, expectSaved, plannedTour, textbox } from "./support/planning";
+import { untilOutboxIsEmpty } from "./support/stored";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
+import { expectToast, stopLongTimers } from "./support/timers";
 import { enterWorldTour, SHOW_DAY } from "./support/worldTour";
 
 const now = `${SHOW_DAY}T07:00+09:00`;
@@ -21,9 +23,9 @@ async function slip(page: Page) {
     /Move later events by 45 min too\?.*23:30 → 00:15 \+1/,
   );
   await button(page, "Add a reason").last().tap();
-  await page.keyboard.insertText("The truck is late");
-  await button(page, "Save 8 events").tap();
-  await expect(page.getByText("8 events 45 min later")).toBeVisible();
+  await expect(textbox(page, "Reason (optional)")).toBeFocused();
+  await textbox(page, "Reason (optional)").fill("The truck is late");
+  await expectToast(page, "8 events 45 min later", () => button(page, "Save 8 events").tap());
 }
 
 async function cancelTheDay(page: Page) {
@@ -31,9 +33,10 @@ async function cancelTheDay(page: Page) {
   await button(page, "Select all").tap();
   await button(page, "Cancel").tap();
   await textbox(page, "Reason (optional)").tap();
-  await page.keyboard.insertText("Typhoon");
+  await textbox(page, "Reason (optional)").fill("Typhoon");
   await button(page, "Cancel 13 events").tap();
   await expect(dayRow(page, "Reason: Typhoon")).toHaveCount(13);
+  await expect(page).not.toHaveURL(/select/);
 }
 
 /** Every number of cancelled rows that the page ever shows. */
@@ -63,14 +66,17 @@ test("an afternoon slips and a day is cancelled in six taps each, online and off
   const cancelledRows = await watchCancelledRows(minas);
 
   await test.step("online, undone from the toast and from the feed", async () => {
+    await stopLongTimers(page);
     expect(await countTaps(page, () => cancelTheDay(page))).toBe(5);
     await button(page, "Undo").tap();
     await expect(minas.getByTestId("changes-badge")).toBeVisible();
     await expect(dayRow(page, "Cancelled")).toHaveCount(0);
+    await untilOutboxIsEmpty(page);
 
     expect(await countTaps(page, () => slip(page))).toBe(6);
     await expect.poll(starts).toBe(SLIPPED);
     expect(await countCancelled()).toBe(0);
+    await untilOutboxIsEmpty(page);
     await page.goto(`/tour/${tour.id}/changes`);
     await page
       .getByTestId("change-card")
@@ -79,6 +85,7 @@ test("an afternoon slips and a day is cancelled in six taps each, online and off
       .tap();
     await page.getByRole("dialog").getByRole("button", { name: "Undo" }).tap();
     await expect.poll(starts).toBe(PLANNED);
+    await untilOutboxIsEmpty(page);
   });
 
   await test.step("offline, with a restart before the signal is back", async () => {
@@ -86,7 +93,7 @@ test("an afternoon slips and a day is cancelled in six taps each, online and off
     await expect(dayRow(page, "Soundcheck")).toContainText("15:00");
     await waitUntilInstalled(page);
     await expect(syncBanner(page)).toHaveCount(0);
-    await page.context().setOffline(true);
+    await loseSignal(page);
     expect(await countTaps(page, () => slip(page))).toBe(6);
     await button(page, "Back").tap();
     expect(await countTaps(page, () => cancelTheDay(page))).toBe(5);

@@ -12,6 +12,7 @@ import {
 } from "./support/documents";
 import { enterPacificTour } from "./support/pacificTour";
 import { scan } from "./support/scanner";
+import { untilStored } from "./support/stored";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
 
@@ -66,7 +67,8 @@ test("each of 25 people opens their own page of the party's PDF in one tap, offl
     expect(await countTaps(page, () => page.getByTestId("ticket-chip").click())).toBe(1);
     await page.getByTestId("viewer-drawn").waitFor();
     await expect(page.getByTestId("my-page")).toContainText(`Your page, ${index + 1} of 25`);
-    expect(await scan(page)).toContain(`M1${PARTY[index].toUpperCase().split(" ").reverse().join("/")} `);
+    const onTicket = PARTY[index].toUpperCase().split(" ").reverse().join("/");
+    await expect.poll(() => scan(page)).toContain(`M1${onTicket} `);
     await page.context().setOffline(false);
     await page.goto("/health");
   }
@@ -90,6 +92,7 @@ test("whoever is not found searches the file and says This is mine, which outlas
   await button(page, "This is mine").click();
   await button(page, "Next page").click();
   await expect(bar).toContainText("Back to your page");
+  await untilStored(page, "preferences/myPages");
 
   await page.goto("/today");
   await saveMyTicket(page);

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
-import { COMING_YEAR, enterPacificTour } from "./support/pacificTour";
+import { loseSignal } from "./support/offline";
+import { enterPacificTour } from "./support/pacificTour";
 import { expect, test } from "./support/test";
 
 const now = "2027-03-05T06:48+09:00";
@@ -41,14 +42,14 @@ test("a time that went straight back, a moved event, one line of a note and an i
 
 test("offline, a Removed line behind 200 later changes opens what the device knows", async ({ people }) => {
   const mina = await people.create("Mina");
-  const tour = await enterPacificTour(mina, "en", COMING_YEAR);
+  const tour = await enterPacificTour(mina);
   await tour.removeEvent(tour.pickup.id);
-  const set = { legId: tour.pickup.legId, type: "show", title: "Later", date: `${COMING_YEAR}-03-20` };
+  const set = { legId: tour.pickup.legId, type: "show", title: "Later", date: "2027-03-20" };
   const edits = Array.from({ length: 200 }, () => ({ kind: "event", id: randomUUID(), set }));
   await mina.api.post(`${tour.path}/edits`, { editId: randomUUID(), edits });
 
-  const page = await people.signIn(mina, { now: `${tour.pickup.date}T06:48+09:00` });
-  await page.context().setOffline(true);
+  const page = await people.signIn(mina, { now });
+  await loseSignal(page);
   await page.getByRole("button", { name: `${tour.pickup.title} Removed` }).click();
   await expect(page.getByText("This event was removed from the itinerary.")).toBeVisible();
   await expect(page.getByText("Connect to see older changes.")).toBeVisible();

@@ -1,6 +1,7 @@
 import { enterMailedCode, waitUntilInstalled } from "./support/app";
-import { dayRow, editFromToday, endSession, morningOnTour, syncBanner } from "./support/offline";
+import { dayRow, editFromToday, endSession, loseSignal, morningOnTour, syncBanner } from "./support/offline";
 import { button, expectSaved } from "./support/planning";
+import { untilOutboxIsEmpty } from "./support/stored";
 import { expect, test } from "./support/test";
 
 test("with no network the day reloads with its age, and edits made in two tabs wait and then arrive", async ({
@@ -24,6 +25,7 @@ test("with no network the day reloads with its age, and edits made in two tabs w
   await expect(syncBanner(page)).toContainText("2 edits waiting");
 
   await page.context().setOffline(false);
+  await untilOutboxIsEmpty(page);
   for (const tab of [page, other]) await expect(syncBanner(tab)).toHaveCount(0);
   const moved = (await tour.read()).changes.filter(({ field }) => field === "startLocal");
   expect(moved.map(({ newValue }) => newValue)).toEqual(["2027-03-04T20:30", "2027-03-04T07:30"]);
@@ -35,7 +37,7 @@ test("back online, a lost edit can be taken after all, and a refused one keeps i
 }) => {
   const { tour, pickup, show, page } = await morningOnTour(people, "allow");
   await waitUntilInstalled(page);
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await editFromToday(page, t, show.title, { Notes: "Bring passports" });
   await editFromToday(page, t, pickup.title, { "Start time": "7:30" });
   await page.clock.fastForward("05:00");

@@ -1,17 +1,15 @@
 import { dayRow } from "./support/offline";
-import { COMING_YEAR } from "./support/pacificTour";
 import { button, picker } from "./support/planning";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
-import { enterWorldTour } from "./support/worldTour";
+import { enterWorldTour, SHOW_DAY } from "./support/worldTour";
 
-const SHOW_DAY = `${COMING_YEAR}-03-05`;
 const now = `${SHOW_DAY}T07:00+09:00`;
 
 test("a replacement gets all the events of someone who left within six taps, and one of the crew is replaced with no signal", async ({
   people,
 }) => {
-  const tour = await enterWorldTour(people, "en", SHOW_DAY);
+  const tour = await enterWorldTour(people);
   const [[ana, ben], zoe, yuri] = [tour.crew, await people.create("Zoe"), await people.create("Yuri")];
   for (const newcomer of [zoe, yuri]) await tour.addMember(newcomer, "member");
   const eventsOf = async ({ id }) =>
@@ -39,7 +37,7 @@ test("a replacement gets all the events of someone who left within six taps, and
     await choose("Yuri");
     await button(page, "Replace").tap();
   });
-  await expect(page.getByTestId("party-row")).toHaveCount(2);
+  await expect(page.getByTestId("party-row").filter({ visible: true })).toHaveCount(2);
   await page.context().setOffline(false);
   await expect.poll(() => Promise.all([ben, yuri].map(eventsOf))).toEqual([0, 60]);
   expect([tapsAfterLeaving, tapsFromCrew]).toEqual([3, 5]);

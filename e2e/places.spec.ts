@@ -1,5 +1,6 @@
 import { dayRow } from "./support/offline";
 import { button, textbox } from "./support/planning";
+import { untilOutboxIsEmpty } from "./support/stored";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
 import { enterWorldTour, SHOW_DAY } from "./support/worldTour";
@@ -41,6 +42,7 @@ test("a hotel's address is corrected everywhere in five taps, and a show day goe
   await expect.poll(() => withAddress("121 Harbour Road, Seoul")).toHaveLength(10);
   expect(await withAddress("112 Harbour Road, Seoul")).toMatchObject([{ title: "Bus to the hotel" }]);
 
+  await untilOutboxIsEmpty(page);
   await page.goto("/");
   await expect(dayRow(page, "Soundcheck")).toBeVisible();
   const tapsToCopy = await countTaps(page, async () => {

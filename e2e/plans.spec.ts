@@ -1,6 +1,7 @@
 import { enterTour } from "../dev/enterTour";
 import { tap } from "./support/account";
 import { expect, test } from "./support/test";
+import { expectToast } from "./support/timers";
 
 test("acceptance 2: a fourth tour opens the Paywall, and after archiving one, the editor", async ({
   people,
@@ -47,8 +48,7 @@ test("a purchase gives Premium, a restore brings it back, and neither lowers a l
   await expect(page.getByText("There is no subscription to restore.")).toBeVisible();
 
   await page.getByRole("radio", { name: "Monthly" }).click();
-  await tap(page, "Subscribe for $4.99 a month");
-  await expect(page.getByText("Welcome to Premium.")).toBeVisible();
+  await expectToast(page, "Welcome to Premium.", () => tap(page, "Subscribe for $4.99 a month"));
   await expect(page.getByText("Skip the typing")).toBeVisible();
   expect(await mina.api.get("/me")).toMatchObject({ entitlement: { plan: "premium", period: "monthly" } });
 

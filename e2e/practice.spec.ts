@@ -36,6 +36,7 @@ test("acceptance 11: a skipped practice replays from Settings, and leaves no sam
 
   await button("Skip").click();
   await page.getByTestId("tab-tours").click();
+  await expect(page).toHaveURL(/tours/);
   await page.reload();
   await expect(page.getByText("No tours yet")).toBeVisible();
   expect(aboutATour).toEqual([]);

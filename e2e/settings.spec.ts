@@ -2,6 +2,7 @@ import { enterTour } from "../dev/enterTour";
 import manifest from "../package.json" with { type: "json" };
 import { answer, tap } from "./support/account";
 import { expect, test } from "./support/test";
+import { expectToast } from "./support/timers";
 
 test("a new name reaches the crew, and signing out asks first", async ({ people }) => {
   const mina = await people.create("Mina");
@@ -39,10 +40,9 @@ test("deleting an account lists the tours that would go, and spares one that is 
   await expect(page.getByRole("dialog")).toHaveCount(0);
   await tap(page, "Delete account");
   await expect(page.getByText("1 tour goes with it, for everyone.")).toBeVisible();
-  await tap(page, "Delete for good");
+  await expectToast(page, "Your account is deleted.", () => tap(page, "Delete for good"));
 
   await expect(page.getByTestId("sign-in-email")).toHaveValue("");
-  await expect(page.getByText("Your account is deleted.")).toBeVisible();
   await expect(mina.api.get("/me")).rejects.toMatchObject({ status: 401 });
   expect(await theo.api.get("/tours")).toMatchObject({
     tours: [{ name: "Kept", role: "owner", memberCount: 1 }],

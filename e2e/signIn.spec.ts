@@ -1,6 +1,7 @@
 import { giveName, tap } from "./support/account";
 import { findEnglish, translator } from "./support/language";
 import { expect, test } from "./support/test";
+import { expectToast } from "./support/timers";
 
 test("acceptance 1: a fresh account finds No tours yet and a create button", async ({ people, server }) => {
   const page = await people.visit();
@@ -48,8 +49,7 @@ test("a new code can be asked for after half a minute, also after a reload", asy
   await page.reload();
   await expect(page.getByText(/Send again in 0:\d\d/)).toBeVisible();
   await page.clock.fastForward(30_000);
-  await tap(page, "Send again");
-  await expect(page.getByText("A new code is on its way")).toBeVisible();
+  await expectToast(page, "A new code is on its way", () => tap(page, "Send again"));
   await page.getByTestId("sign-in-code").fill(await server.inbox.takeCode(email));
   await expect(page.getByTestId("tab-today")).toBeVisible();
 });

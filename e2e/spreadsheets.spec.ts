@@ -3,10 +3,13 @@ import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import { enterTour } from "../dev/enterTour";
+import { serverNow } from "./support/clock";
 import { pickFile } from "./support/imports";
 import { button, textbox } from "./support/planning";
+import { untilOutboxIsEmpty, untilStored } from "./support/stored";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
+import { expectToast } from "./support/timers";
 
 const READ = { timeout: 60_000 };
 
@@ -21,7 +24,7 @@ test("a routing and a schedule become a tour in under 15 taps, whose export chan
     editId: randomUUID(),
     set: { name: "Band", userIds: [mina.id] },
   });
-  const page = await people.signIn(mina);
+  const page = await people.signIn(mina, { now: serverNow() });
   await page.goto(`/tour/${tour.id}`);
   const schedule = Buffer.from(
     scheduleOf(204)
@@ -41,8 +44,7 @@ test("a routing and a schedule become a tour in under 15 taps, whose export chan
     await page.getByRole("button", { name: "1 thing to check" }).click(READ);
     await button(page, "Make it a party").click();
     await expect(page.getByText("24 are already in the tour")).toBeVisible();
-    await button(page, "Save to tour").click();
-    await expect(page.getByText("Saved: 180 new")).toBeVisible();
+    await expectToast(page, "Saved: 180 new", () => button(page, "Save to tour").click());
   });
   expect(taps).toBe(8);
 
@@ -62,6 +64,7 @@ test("a routing and a schedule become a tour in under 15 taps, whose export chan
     }),
   );
 
+  await untilOutboxIsEmpty(page);
   const downloading = page.waitForEvent("download", READ);
   await button(page, "Export .xlsx").click();
   const download = await downloading;
@@ -69,8 +72,10 @@ test("a routing and a schedule become a tour in under 15 taps, whose export chan
   await button(page, "Add from a spreadsheet").click();
   await pickFile(page, "Choose a file", "export.xlsx", await readFile(await download.path()));
   await expect(page.getByText("204 are already in the tour")).toBeVisible(READ);
+  await untilStored(page, "reviews/sheet");
   await page.reload();
   await button(page, "Done").click();
+  await expect(page).not.toHaveURL(/spreadsheet/);
   expect((await tour.read()).cursor).toBe(cursor);
 
   await page.route("**/edits", (route) => route.abort());
@@ -79,6 +84,7 @@ test("a routing and a schedule become a tour in under 15 taps, whose export chan
   const rows = "Date,Time,Event,City\n2027-04-24,06:10,Yoga call,Lisbon\n2027-04-24,06:20,Radio call,Lisbon";
   await pickFile(page, "Choose a file", "more.csv", Buffer.from(rows));
   await button(page, "Save to tour").click(READ);
-  await button(page, "Export .xlsx").click();
-  await expect(page.getByText("Some of your edits haven’t been sent yet")).toBeVisible();
+  await expectToast(page, "Some of your edits haven’t been sent yet", () =>
+    button(page, "Export .xlsx").click(),
+  );
 });

@@ -2,7 +2,9 @@ import type { Page } from "@playwright/test";
 
 import { enterTour } from "../dev/enterTour";
 import { enterPacificTour } from "./support/pacificTour";
+import { untilStored } from "./support/stored";
 import { expect, test } from "./support/test";
+import { expectToast } from "./support/timers";
 
 const IN_THE_LOBBY = { now: "2027-03-05T06:48+09:00", path: "/" };
 const SEOUL = { city: "Seoul", countryCode: "KR", startDate: "2027-03-02", endDate: "2027-03-05" };
@@ -46,6 +48,7 @@ test("an open Today keeps up with someone who flies over the date line to Los An
   await tour.inSeoul("call_time", "Lobby call", "2027-03-05T07:10");
   await tour.addMember(joon, "member");
   const page = await people.signIn(joon, { now: "2027-03-02T11:00+09:00", path: "/" });
+  await expect(page.getByTestId("next-journey")).toBeVisible();
 
   const moments: [now: string, card: RegExp, day: string, rows: number][] = [
     ["02T12:00+09:00", /in 3 days.*Friday 5 March.*07:30/, "Tue 2 Mar", 0],
@@ -100,8 +103,10 @@ test("days turn by pill, swipe and calendar, and Back and reload keep the chosen
   const page = await people.signIn(mina, IN_THE_LOBBY);
 
   await page.getByRole("button", { name: "Next day" }).tap();
+  await expect(page).toHaveURL(/2027-03-06/);
   await rowsOf(page).filter({ hasText: "Night Ferry live" }).tap();
   await expect(chosenDay(page)).toBeHidden();
+  await expect(page).toHaveURL(/event/);
   await page.goBack();
   await expect(chosenDay(page)).toContainText("Sat 6 Mar");
   await page.reload();
@@ -160,12 +165,14 @@ test("Mine hides a colleague's journey, also from the shared day, and outlasts a
   await page.getByRole("radio", { name: "Mine" }).click();
   await expect(rowsOf(page)).toHaveCount(3);
 
-  await page.getByRole("button", { name: "Share this day" }).click();
-  await expect(page.getByText("Copied. Paste it into any chat.")).toBeVisible();
+  await expectToast(page, "Copied. Paste it into any chat.", () =>
+    page.getByRole("button", { name: "Share this day" }).click(),
+  );
   const text = await page.evaluate(() => navigator.clipboard.readText());
   expect(text).toContain("14:30 KST – 08:30 PST · KE017 to Los Angeles");
   expect(text).not.toContain("Gear truck");
 
+  await untilStored(page, "preferences/scope");
   await page.reload();
   await expect(page.getByRole("radio", { name: "Mine" })).toBeChecked();
 });

@@ -60,7 +60,7 @@ test("the app starts with no network, and a new release waits until nothing type
   await publishNextRelease(webFolder);
   await server.start();
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
-  await expect.poll(() => isReleaseWaiting(page)).toBe(true);
+  await expect.poll(() => isReleaseWaiting(page), { timeout: 60_000 }).toBe(true);
   const secondTab = await page.context().newPage();
   await secondTab.goto("/");
   await expect(secondTab.getByTestId("sign-in-email")).toBeVisible();

@@ -1,8 +1,16 @@
 import type { Page } from "@playwright/test";
 
-import { dayRow, editFromToday, morningOnTour, syncBanner } from "../support/offline";
+import {
+  AFTER_A_REST,
+  dayRow,
+  editFromToday,
+  loseSignal,
+  morningOnTour,
+  syncBanner,
+} from "../support/offline";
 import { button, expectSaved } from "../support/planning";
 import { expect, test } from "../support/screens";
+import { untilOutboxIsEmpty } from "../support/stored";
 
 const WORDS = {
   en: { reason: "The truck is stuck at the border", notes: "Side door, 25 passes", mine: "Bring passports" },
@@ -25,10 +33,9 @@ test("a batch in the feed, a delete that came too late, and restoring", async ({
   const { tour, pickup, show, page } = await morningOnTour(people);
   const theo = await people.create("Theo Kim");
   await tour.addMember(theo, "editor");
-  const loseSignal = () => page.context().setOffline(true);
   const findSignal = () => page.context().setOffline(false);
 
-  await loseSignal();
+  await loseSignal(page);
   await editFromToday(page, t, pickup.title, {
     [t("fields.notes")]: mine,
     [t("fields.title")]: `${pickup.title}: ${mine}`,
@@ -69,6 +76,7 @@ test("a batch in the feed, a delete that came too late, and restoring", async ({
   await shot(page, "delete-overtaken");
   await deleteAnyway.click();
   await expect.poll(async () => (await tour.read()).changes[0].newValue).toBeNull();
+  await untilOutboxIsEmpty(page);
 
   await page.goto(`/tour/${tour.id}/changes`);
   await expect(page.getByTestId("change-card").filter({ hasText: reason })).toHaveCount(1);
@@ -79,7 +87,7 @@ test("a batch in the feed, a delete that came too late, and restoring", async ({
   await removal.getByRole("button").first().click();
   await expect(button(page, t("changes.restore.button"))).toBeVisible();
   await shot(page, "event-restorable");
-  await loseSignal();
+  await loseSignal(page);
   await button(page, t("changes.restore.button")).click();
   await expect(page.getByText(t("changes.restore.waiting"))).toBeVisible();
   await findSignal();
@@ -124,7 +132,7 @@ test("a batch that waits, and its conflicts and refusals together", async ({ peo
   await tour.removeEvent(day[1].id);
   await page.unrouteAll();
   const take = button(page, t("sync.conflict.takeTime", { time: "08:45" }));
-  await expect(take).toBeVisible();
+  await expect(take).toBeEnabled(AFTER_A_REST);
   await expect(page.getByRole("dialog")).toContainText(t("errors.event_deleted"));
   await shot(page, "batch-outcome");
   await take.click();

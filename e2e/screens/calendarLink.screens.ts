@@ -1,5 +1,7 @@
+import { loseSignal } from "../support/offline";
 import { enterPacificTour } from "../support/pacificTour";
 import { expect, test } from "../support/screens";
+import { expectToast } from "../support/timers";
 
 test("a calendar link is made, shown once, and turned off", async ({ people, shot, t, language }) => {
   const mina = await people.create("Mina");
@@ -8,7 +10,7 @@ test("a calendar link is made, shown once, and turned off", async ({ people, sho
   const press = (name: string) => page.getByRole("button", { name, exact: true }).click();
   const open = () => page.getByRole("button", { name: t("settings.calendarLink.title") }).click();
 
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await open();
   await expect(page.getByRole("alert")).toBeVisible();
   await shot(page, "calendar-link-offline");
@@ -24,7 +26,8 @@ test("a calendar link is made, shown once, and turned off", async ({ people, sho
   await expect(page.getByRole("button", { name: t("settings.calendarLink.make.again") })).toBeVisible();
   await shot(page, "calendar-link-on");
   await press(t("settings.calendarLink.end.action"));
-  await press(t("settings.calendarLink.end.confirm"));
-  await expect(page.getByText(t("settings.calendarLink.end.done"))).toBeVisible();
+  await expectToast(page, t("settings.calendarLink.end.done"), () =>
+    press(t("settings.calendarLink.end.confirm")),
+  );
   expect((await fetch(url)).status).toBe(404);
 });

@@ -36,7 +36,7 @@ test("someone to ring", async ({ people, shot, t, language }) => {
   await expect(textbox(page, t("contacts.phone.label"))).toHaveValue("+49 30 23125010");
   await page.context().setOffline(true);
   await button(page, t("common.save")).click();
-  await expect(page.getByText(t("errors.offline"))).toBeVisible();
+  await expect(page.getByRole("alert")).toContainText(t("errors.offline"));
   await shot(page, "member-editor-offline");
   await page.context().setOffline(false);
   await button(page, t("common.save")).click();

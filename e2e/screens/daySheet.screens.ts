@@ -2,6 +2,7 @@ import { PDFDocument } from "pdf-lib";
 
 import { inRoot } from "../../scripts/lib/paths.js";
 import { button } from "../support/documents";
+import { loseSignal } from "../support/offline";
 import { expect, test } from "../support/screens";
 import { countTaps } from "../support/taps";
 import { enterWorldTour, SHOW_DAY } from "../support/worldTour";
@@ -67,7 +68,7 @@ test("tomorrow's sheet of 20 events prints offline in three taps, on one page of
 
   const page = await people.signIn(manager, { now: "2027-03-04T21:00+09:00", path: "/today" });
   await expect(page.getByTestId("day-row").first()).toBeVisible();
-  await page.context().setOffline(true);
+  await loseSignal(page);
   const printer = await page.evaluateHandle(() => {
     const jobs: string[] = [];
     window.print = () => void jobs.push(document.getElementById("paper").textContent);

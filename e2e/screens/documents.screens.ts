@@ -5,6 +5,7 @@ import { button, chooseFiles, documentRow, passFor, tapDocument, whenDrawn } fro
 import { lockedPdf } from "../support/oddPdfs";
 import { enterPacificTour } from "../support/pacificTour";
 import { expect, test } from "../support/screens";
+import { stopLongTimers } from "../support/timers";
 
 test("documents", async ({ people, shot, t, language }) => {
   const mina = await people.create(language === "ko" ? "박민아" : "Mina Park");
@@ -54,6 +55,7 @@ test("documents", async ({ people, shot, t, language }) => {
   await expect(documentRow(page, ticket.fileName)).toBeInViewport();
   await shot(page, "documents");
 
+  await stopLongTimers(page);
   await page.route(`**/documents/${carnet.id}/file`, () => {});
   await page.route(`**/documents/${plot.id}/file`, (route) => route.abort());
   await page.getByRole("button", { name: t("documents.ready.save") }).click();

@@ -1,3 +1,4 @@
+import { serverNow } from "../support/clock";
 import { enterPacificTour } from "../support/pacificTour";
 import { expect, test } from "../support/screens";
 
@@ -85,6 +86,7 @@ test("location and practice", async ({ people, shot, t, language }) => {
     expiresAt: null,
   });
   const page = await people.signIn(jiwoo, {
+    now: serverNow(),
     path: "/crew",
     permissions: [],
     geolocation: { latitude: 37.5551, longitude: 126.9368 },

@@ -3,6 +3,7 @@ import type { Page } from "@playwright/test";
 import { EUROPE, lockedPdf, pdfOf } from "../../server/features/imports/testing/pdfs";
 import { enterTicket, pickFile } from "../support/imports";
 import { expect, test } from "../support/screens";
+import { stopLongTimers } from "../support/timers";
 
 const READ = { timeout: 60_000 };
 
@@ -31,6 +32,7 @@ test("import", async ({ people, shot, t }) => {
   await page.getByRole("tab", { name: t("common.tabs.Tours") }).click();
   await button("tours.import").click();
   await scene("imports.choose.title", "import-choose");
+  await stopLongTimers(page);
   const release = await hold(page, "**/imports");
   await pick("locked.pdf", await lockedPdf());
   await scene("imports.uploading", "import-uploading");
@@ -50,8 +52,8 @@ test("import", async ({ people, shot, t }) => {
   await scene("imports.review.title", "import-review");
   await button("common.back").click();
   await button("tours.import").click();
-  await pick("rider.pdf", Buffer.from("Still water, please."));
   await expect(page.getByText(t("imports.choose.unfinished"))).toBeVisible();
+  await pick("rider.pdf", Buffer.from("Still water, please."));
   await scene("errors.unsupported_file", "import-unfinished");
 
   await page.getByRole("button", { name: "europe.pdf" }).click();

@@ -1,6 +1,7 @@
 import { dayRow } from "../support/offline";
 import { button, expectSaved, textbox } from "../support/planning";
 import { expect, test } from "../support/screens";
+import { untilOutboxIsEmpty } from "../support/stored";
 import { enterWorldTour, SHOW_DAY } from "../support/worldTour";
 
 test("moving the rest, selecting, cancelling and undoing", async ({ people, shot, t, language }) => {
@@ -82,6 +83,7 @@ test("moving the rest, selecting, cancelling and undoing", async ({ people, shot
     .poll(async () => (await tour.read(dana)).changes[0])
     .toMatchObject({ field: "cancelled", reason: expect.any(String) });
   expect(JSON.stringify(await tour.read(dana))).not.toContain(t("offers.reason.example"));
+  await untilOutboxIsEmpty(page);
   await page.goto("/today");
   await expect(page.getByTestId("card-banner")).toBeVisible();
   await shot(page, "moves-banner");
@@ -90,6 +92,7 @@ test("moving the rest, selecting, cancelling and undoing", async ({ people, shot
   await press("selection.actions.reinstate");
   await press("selection.reinstate.save", { count: 1 });
   await expectSaved(tour, { id: show.id, cancelled: false });
+  await untilOutboxIsEmpty(page);
 
   await page.goto(`${path}/changes`);
   await page

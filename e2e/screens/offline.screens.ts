@@ -1,4 +1,4 @@
-import { editFromToday, endSession, morningOnTour, syncBanner } from "../support/offline";
+import { AFTER_A_REST, editFromToday, endSession, morningOnTour, syncBanner } from "../support/offline";
 import { button } from "../support/planning";
 import { expect, test } from "../support/screens";
 
@@ -34,10 +34,12 @@ test("offline", async ({ people, shot, t, language }) => {
   await tour.removeEvent(show.id);
   await page.unrouteAll();
   const keepTime = button(page, t("sync.conflict.keepTime", { time: "08:15" }));
-  await expect(keepTime).toBeVisible();
+  await expect(keepTime).toBeEnabled(AFTER_A_REST);
   await shot(page, "conflict-time");
   await keepTime.click();
   await expect(page.getByTestId("conflict-yours")).toContainText(text);
+  // Until its buttons answer, the sheet does not close either.
+  await expect(button(page, t("sync.conflict.keep.theirs"))).toBeEnabled();
   await shot(page, "conflict-text");
   await button(page, t("common.close")).click();
   await button(page, t("sync.outbox.discard")).click();

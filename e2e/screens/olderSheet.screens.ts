@@ -1,4 +1,5 @@
 import { enterTour } from "../../dev/enterTour";
+import { serverNow } from "../support/clock";
 import { pickFile } from "../support/imports";
 import { expect, test } from "../support/screens";
 
@@ -32,7 +33,7 @@ test("a routing that is behind the tour, and a leg in the wrong zone", async ({
 ${date},14:00,${loadIn},${seoul},,,,
 ${date},20:00,${show},${seoul},${theatre},,${maru},12 Yanghwa-ro`;
 
-  const page = await people.signIn(mina, { path: `/tour/${tour.id}` });
+  const page = await people.signIn(mina, { now: serverNow(), path: `/tour/${tour.id}` });
   const button = (key: string, values?: Record<string, unknown>) =>
     page.getByRole("button", { name: t(key, values), exact: true });
   await button("imports.sheet.title").click();

@@ -52,7 +52,7 @@ test("parties and replacements", async ({ people, shot, t, language }) => {
   await button(page, t("parties.takeover.replace.action")).click();
   await shot(page, "replace-who");
   await choice("radio", sam.name).click();
-  await expect(page.getByText(pass.fileName)).toBeVisible();
+  await expect(page.getByRole("main").getByText(pass.fileName)).toBeVisible();
   await shot(page, "replace-what");
   await button(page, t("parties.takeover.replace.submit")).first().click();
 

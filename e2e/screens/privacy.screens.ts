@@ -26,7 +26,8 @@ test("invites, roles and erasing", async ({ people, shot, t, allowProblem }) => 
   const correction = { editId: "correction", set: { notes: "Side door" }, reason: "M1235" };
   await owner.api.put(`${tour.path}/events/${van.id}`, correction);
 
-  const his = await people.signIn(theo, { ...MORNING, path: `/join/${inviteCode}` });
+  const his = await people.signIn(theo, MORNING);
+  await his.goto(`/join/${inviteCode}`, { waitUntil: "commit" });
   await expect(his.getByText(t("crew.invite.alreadyOnTour"))).toBeVisible();
 
   const page = await people.signIn(owner, { ...MORNING, path: `/tour/${tour.id}/invite` });

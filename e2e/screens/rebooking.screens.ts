@@ -1,5 +1,6 @@
 import { button, expectSaved, picker } from "../support/planning";
 import { expect, test } from "../support/screens";
+import { untilOutboxIsEmpty } from "../support/stored";
 import { enterWorldTour, SHOW_DAY } from "../support/worldTour";
 
 test("a cancelled flight is rebooked for the next day, and a day is copied onto another", async ({
@@ -31,6 +32,7 @@ test("a cancelled flight is rebooked for the next day, and a day is copied onto 
   await press("offers.saveEvents", { count: 4 });
   await expectSaved(tour, { id: flight.id, date: SHOW_DAY, cancelled: false });
   await expectSaved(tour, { id: lobbyCall.id, date: SHOW_DAY });
+  await untilOutboxIsEmpty(page);
 
   const movedTo = t("changes.movedTo", { day: tour.say("Sat 6 Mar", "3월 6일 (토)") });
   const movedAway = button(page, `${crewCall.title} ${movedTo}`);

@@ -7,9 +7,11 @@ import { scratchFolder } from "../../dev/processes";
 import { runCommand } from "../../dev/releasedServer";
 import { createTestDatabase } from "../../server/testing/databases";
 import { enterMailedCode } from "../support/app";
+import { SERVER_CLOCK } from "../support/clock";
 import { dayRow } from "../support/offline";
 import { button, plannedTour } from "../support/planning";
 import { expect, test } from "../support/screens";
+import { untilStored } from "../support/stored";
 
 test("a restored backup: what went back, and sending it again", async ({
   people,
@@ -35,7 +37,7 @@ test("a restored backup: what went back, and sending it again", async ({
   const morning = { now: "2027-03-04T06:12+09:00", timezoneId: "Asia/Seoul", path: "/today" };
   const [page, crew] = [await people.signIn(mina, morning), await people.signIn(joon, morning)];
   const backup = path.join(scratchFolder(), "tours.tar.gz");
-  await runCommand(["backup", backup], { DATA_DIR: server.dataDir });
+  await runCommand(["backup", backup], { ...SERVER_CLOCK, DATA_DIR: server.dataDir });
 
   await tour.editEvent(pickup.id, { startLocal: "2027-03-04T06:30" });
   await mina.api.delete(`${tour.path}/members/${theo.id}`);
@@ -46,7 +48,6 @@ test("a restored backup: what went back, and sending it again", async ({
     startLocal: "2027-03-04T11:00",
     locationName: "Studio 2",
   });
-  const autumn = await enterTour(mina, { name: "Autumn Tour" });
   const sora = await people.create("Sora Han");
   const clubs = await enterTour(sora, { name: "Club Dates" });
   await clubs.addLeg({ city: "Daegu", countryCode: "KR", startDate: "2027-03-04", endDate: "2027-03-05" });
@@ -59,12 +60,14 @@ test("a restored backup: what went back, and sending it again", async ({
   const newcomer = await people.signIn(sora, { ...morning, path: "/documents" });
   await newcomer.getByRole("button", { name: t("documents.ready.save") }).click();
   await expect(newcomer.getByText(t("documents.status.saved"), { exact: true }).first()).toBeVisible();
+  const autumn = await enterTour(mina, { name: "Autumn Tour" });
   await autumn.addLeg({ city: "Busan", countryCode: "KR", startDate: "2027-10-01", endDate: "2027-10-02" });
-  await Promise.all([page.waitForResponse((response) => response.url().endsWith(autumn.id)), page.reload()]);
+  await page.reload();
+  await untilStored(page, `${autumn.id}/head`);
   for (const phone of [page, crew]) await expect(dayRow(phone, "Radio interview")).toBeVisible();
 
   const { dataDir } = await createTestDatabase(null);
-  await runCommand(["restore", backup], { DATA_DIR: dataDir });
+  await runCommand(["restore", backup], { ...SERVER_CLOCK, DATA_DIR: dataDir });
   await server.stop();
   await rm(server.dataDir, { recursive: true });
   await rename(dataDir, server.dataDir);

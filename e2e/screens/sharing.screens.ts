@@ -1,7 +1,10 @@
 import { enterTour } from "../../dev/enterTour";
 import { tap } from "../support/account";
+import { serverNow } from "../support/clock";
 import { catchLinks } from "../support/guards";
+import { loseSignal } from "../support/offline";
 import { expect, test } from "../support/screens";
+import { expectToast } from "../support/timers";
 
 const LOBBY = { lat: 37.5551, lng: 126.9368, accuracyM: 8, expiresAt: null };
 const inTheLobby = {
@@ -14,7 +17,7 @@ test("the switch, the map and the compass say what is really shared", async ({ p
   const others = [await people.create("Sora Kim"), await people.create("Theo Lang")];
   const [spring, autumn] = [await enterTour(mina), await enterTour(mina, { name: "Autumn 2027" })];
   for (const tour of [spring, autumn]) for (const person of others) await tour.addMember(person, "member");
-  const page = await people.signIn(mina, { ...inTheLobby, now: Date.now() });
+  const page = await people.signIn(mina, { ...inTheLobby, now: serverNow() });
   const asked = page.waitForRequest(/locations$/);
   await page.getByTestId("tab-crew").click();
   const [shown, other] = (await asked).url().includes(spring.path) ? [spring, autumn] : [autumn, spring];
@@ -33,8 +36,8 @@ test("the switch, the map and the compass say what is really shared", async ({ p
   await expect(toggle).not.toBeChecked();
   await shot(page, "sharing-other-tour");
 
-  await others[0].api.put(`${shown.path}/location`, LOBBY);
   const earlier = await marker("Sora Kim").elementHandle();
+  await others[0].api.put(`${shown.path}/location`, LOBBY);
   const moved = page.waitForResponse(/locations$/);
   await tap(page, t("location.stop"));
   await moved;
@@ -48,7 +51,7 @@ test("the switch, the map and the compass say what is really shared", async ({ p
   for (const name of ["Mina Park", "Sora Kim", "Theo Lang"]) await marker(name).click({ trial: true });
   await shot(page, "sharing-lobby");
 
-  await page.context().setOffline(true);
+  await loseSignal(page);
   await page.getByRole("radio", { name: "8" }).click();
   await see(t("errors.offline"));
   await expect(toggle).toBeChecked();
@@ -91,8 +94,9 @@ test("the privacy policy, a lost phone and a code that has had its tries", async
 
   await tap(page, t("settings.otherDevices.action"));
   await shot(page, "settings-other-devices");
-  await tap(page, t("settings.otherDevices.confirm"));
-  await see(t("settings.otherDevices.done"));
+  await expectToast(page, t("settings.otherDevices.done"), () =>
+    tap(page, t("settings.otherDevices.confirm")),
+  );
   await expect(mina.api.get("/me")).rejects.toThrow();
 
   await tap(page, t("settings.signOut"));

@@ -1,4 +1,5 @@
 import { enterTour } from "../../dev/enterTour";
+import { serverNow } from "../support/clock";
 import { pickFile } from "../support/imports";
 import { expect, test } from "../support/screens";
 
@@ -47,7 +48,7 @@ test("a spreadsheet's next version", async ({ people, shot, t, language }) => {
 03/06/2027,7:30,${call},${busan},,,${crew},
 03/06/2027,7 PM,${show},${busan},${theatre},133 Jeonpo-daero,,700`;
 
-  const page = await people.signIn(mina);
+  const page = await people.signIn(mina, { now: serverNow() });
   const button = (key: string, values?: Record<string, unknown>) =>
     page.getByRole("button", { name: t(key, values) });
   const pick = (name: string, bytes: Buffer) => pickFile(page, t("imports.sheet.choose"), name, bytes);

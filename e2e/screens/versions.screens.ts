@@ -1,6 +1,7 @@
-import { dayRow, editFromToday, morningOnTour, syncBanner } from "../support/offline";
+import { AFTER_A_REST, dayRow, editFromToday, morningOnTour, syncBanner } from "../support/offline";
 import { button } from "../support/planning";
 import { expect, test } from "../support/screens";
+import { expectToast } from "../support/timers";
 
 test("other versions and bad edits", async ({ people, shot, t }) => {
   const { tour, pickup, show, page } = await morningOnTour(people);
@@ -21,7 +22,7 @@ test("other versions and bad edits", async ({ people, shot, t }) => {
   replaced = { timezone: 9 };
   await editFromToday(page, t, show.title, { [notes]: "#4711" });
   await editFromToday(page, t, pickup.title, { [notes]: "Side door" });
-  await expect(syncBanner(page)).toContainText(t("sync.needsUpdate"));
+  await expect(syncBanner(page)).toContainText(t("sync.needsUpdate"), AFTER_A_REST);
   await shot(page, "needs-update-today");
   await syncBanner(page).click();
   await expect(button(page, t("sync.outbox.retry"))).toBeVisible();
@@ -29,8 +30,9 @@ test("other versions and bad edits", async ({ people, shot, t }) => {
 
   await page.goto("/settings");
   await page.context().grantPermissions(["clipboard-read", "clipboard-write"]);
-  await page.getByText(t("settings.errors.hint")).click();
-  await expect(page.getByText(t("settings.errors.copied"))).toBeVisible();
+  await expectToast(page, t("settings.errors.copied"), () =>
+    page.getByText(t("settings.errors.hint")).click(),
+  );
   const copied = await page.evaluate(() => navigator.clipboard.readText());
   expect(copied).toContain("invalid_type in events.0.timezone");
   expect(copied).not.toMatch(/Mina|Namsan|Side door|#4711/);

@@ -1,5 +1,6 @@
 import { expect, type Page } from "@playwright/test";
 
+import { storedKeys } from "./stored";
 import { boardingPass, joinPdfs } from "../../dev/demo/papers";
 
 export const passFor = (name: string, seat = "34A") =>
@@ -11,19 +12,10 @@ export const passesFor = async (names: string[]) =>
 
 /** The picture of my page follows a moment after "Saved", and nothing on the screen tells of it. */
 export async function untilPicturesAreKept(page: Page, count = 1): Promise<void> {
-  const countPictures = () =>
-    new Promise<number>((resolve) => {
-      const opening = indexedDB.open("lobbycall-files");
-      opening.onsuccess = () => {
-        const listing = opening.result.transaction("files").objectStore("files").getAllKeys();
-        listing.onsuccess = () =>
-          resolve(listing.result.filter((name) => /\.pdf\..+\.png$/.test(String(name))).length);
-        opening.result.close();
-      };
-    });
-  await expect
-    .poll(() => page.evaluate(countPictures), { intervals: [200], timeout: 30_000 })
-    .toBeGreaterThanOrEqual(count);
+  const countPictures = async () =>
+    (await storedKeys(page, "lobbycall-files", "files")).filter((name) => /\.pdf\..+\.png$/.test(name))
+      .length;
+  await expect.poll(countPictures, { intervals: [200], timeout: 30_000 }).toBeGreaterThanOrEqual(count);
 }
 
 export const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });

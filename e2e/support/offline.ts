@@ -7,6 +7,15 @@ import { expect, type People } from "./test";
 export const syncBanner = (page: Page) => page.getByTestId("sync-banner").filter({ visible: true });
 export const dayRow = (page: Page, title: string) => page.getByTestId("day-row").filter({ hasText: title });
 
+/** Waits for the banner too, which pushes the screen down and would take a button from under a tap. */
+export async function loseSignal(page: Page): Promise<void> {
+  await page.context().setOffline(true);
+  await expect(syncBanner(page)).toBeVisible();
+}
+
+/** After requests that failed, a page can rest for 15 s before it tries again. */
+export const AFTER_A_REST = { timeout: 60_000 };
+
 /** A day with a pickup and a show, on the phone of Mina, an editor, at 06:12. */
 export async function morningOnTour(people: People, serviceWorkers: "allow" | "block" = "block") {
   const { tour, seoul, show } = await plannedTour(people);

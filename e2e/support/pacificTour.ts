@@ -7,25 +7,22 @@ import { enterTour } from "../../dev/enterTour";
 
 const LOS_ANGELES = "America/Los_Angeles";
 
-/** For a test in which the server judges, by its own clock, which events are over. */
-export const COMING_YEAR = new Date().getFullYear() + 1;
-
 /** Friday 5 March 2027: a pickup in Seoul, the flight across the date line, and the van that meets it. */
-export async function enterPacificTour(owner: Account, language: Locale = "en", year = 2027) {
+export async function enterPacificTour(owner: Account, language: Locale = "en") {
   const say = (english: string, korean: string) => (language === "ko" ? korean : english);
   const tour = await enterTour(owner, { name: say("Spring 2027", "2027 봄 투어") });
   const seoul = await tour.addLeg({
     city: say("Seoul", "서울"),
     countryCode: "KR",
-    startDate: `${year}-03-02`,
-    endDate: `${year}-03-05`,
+    startDate: "2027-03-02",
+    endDate: "2027-03-05",
   });
   const losAngeles = await tour.addLeg({
     city: say("Los Angeles", "로스앤젤레스"),
     countryCode: "US",
     timezone: LOS_ANGELES,
-    startDate: `${year}-03-05`,
-    endDate: `${year}-03-08`,
+    startDate: "2027-03-05",
+    endDate: "2027-03-08",
   });
   const addTo =
     (legId: string) =>
@@ -36,7 +33,7 @@ export async function enterPacificTour(owner: Account, language: Locale = "en", 
   const pickup = await inSeoul(
     "pickup",
     say("Van to Incheon Airport", "인천공항행 차량 픽업"),
-    `${year}-03-05T07:30`,
+    "2027-03-05T07:30",
     {
       locationName: say("Hotel Maru, main lobby", "마루 호텔 1층 로비"),
       address: say("112 Yanghwa-ro, Mapo-gu, Seoul", "서울 마포구 양화로 112"),
@@ -45,9 +42,9 @@ export async function enterPacificTour(owner: Account, language: Locale = "en", 
   const flight = await inSeoul(
     "journey_flight",
     say("KE017 to Los Angeles", "KE017 로스앤젤레스행"),
-    `${year}-03-05T14:30`,
+    "2027-03-05T14:30",
     {
-      endLocal: `${year}-03-05T08:30`,
+      endLocal: "2027-03-05T08:30",
       endTimezone: LOS_ANGELES,
       carrier: say("Korean Air", "대한항공"),
       flightNumber: "KE017",
@@ -56,7 +53,7 @@ export async function enterPacificTour(owner: Account, language: Locale = "en", 
       destinationName: "Los Angeles International Airport (LAX)",
     },
   );
-  await inLosAngeles("journey_ground", say("Van to the hotel", "호텔행 차량"), `${year}-03-05T10:00`, {
+  await inLosAngeles("journey_ground", say("Van to the hotel", "호텔행 차량"), "2027-03-05T10:00", {
     locationName: say("Arrivals, pillar B4", "도착층 B4 기둥"),
     address: "380 World Way, Los Angeles, CA",
     destinationName: "The Larkin Hotel",
