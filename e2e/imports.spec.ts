@@ -3,7 +3,7 @@ import type { Page } from "@playwright/test";
 
 import type { Account } from "../dev/api";
 import { enterTour, importFile } from "../dev/enterTour";
-import { enterTicket, pickFile } from "./support/imports";
+import { enterTicket, pickFile, READ } from "./support/imports";
 import { expect, test } from "./support/test";
 import { expectToast } from "./support/timers";
 import { EUROPE, pdfOf } from "../server/features/imports/testing/pdfs";
@@ -42,7 +42,7 @@ test("acceptance 8: a Premium user's PDF becomes a draft, and a tour without the
   await expect(page.getByText("File type not supported")).toBeVisible();
 
   await pickFile(page, "Choose file", "europe.pdf", await pdfOf(EUROPE));
-  await expect(page.getByText("2 legs and 5 events from europe.pdf")).toBeVisible({ timeout: 60_000 });
+  await expect(page.getByText("2 legs and 5 events from europe.pdf")).toBeVisible(READ);
   await button(page, "Remove Live at Tanner's Hall").click();
   await button(page, "Undo").click();
   await button(page, "Remove Soundcheck").click();
@@ -137,7 +137,7 @@ test("a ticket is read into a form, and kept with its document once reviewed", a
   const page = await people.signIn(mina);
   await page.goto(`${path}/details`);
   await button(page, "Read with AI").click();
-  await expect(page.getByRole("textbox", { name: "Flight" })).toHaveValue("KE17", { timeout: 60_000 });
+  await expect(page.getByRole("textbox", { name: "Flight" })).toHaveValue("KE17", READ);
   await page.getByRole("textbox", { name: "Seat" }).fill("2K");
   await button(page, "Keep with document").click();
   await expect(button(page, "Read with AI")).toBeVisible();

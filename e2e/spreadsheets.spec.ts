@@ -4,14 +4,12 @@ import { readFile } from "node:fs/promises";
 
 import { enterTour } from "../dev/enterTour";
 import { serverNow } from "./support/clock";
-import { pickFile } from "./support/imports";
+import { pickFile, READ } from "./support/imports";
 import { button, textbox } from "./support/planning";
 import { untilOutboxIsEmpty, untilStored } from "./support/stored";
 import { countTaps } from "./support/taps";
 import { expect, test } from "./support/test";
 import { expectToast } from "./support/timers";
-
-const READ = { timeout: 60_000 };
 
 test("a routing and a schedule become a tour in under 15 taps, whose export changes nothing", async ({
   people,

@@ -1,11 +1,9 @@
 import type { Page } from "@playwright/test";
 
 import { EUROPE, lockedPdf, pdfOf } from "../../server/features/imports/testing/pdfs";
-import { enterTicket, pickFile } from "../support/imports";
+import { enterTicket, pickFile, READ } from "../support/imports";
 import { expect, test } from "../support/screens";
 import { stopLongTimers } from "../support/timers";
-
-const READ = { timeout: 60_000 };
 
 /** Holds back the next matching POST, so that the screen which waits for it can be seen. */
 async function hold(page: Page, url: string): Promise<() => void> {

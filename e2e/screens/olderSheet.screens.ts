@@ -1,6 +1,6 @@
 import { enterTour } from "../../dev/enterTour";
 import { serverNow } from "../support/clock";
-import { pickFile } from "../support/imports";
+import { pickFile, READ } from "../support/imports";
 import { expect, test } from "../support/screens";
 
 const WORDS = {
@@ -38,7 +38,7 @@ ${date},20:00,${show},${seoul},${theatre},,${maru},12 Yanghwa-ro`;
     page.getByRole("button", { name: t(key, values), exact: true });
   await button("imports.sheet.title").click();
   await pickFile(page, t("imports.sheet.choose"), "v2.csv", Buffer.from(rows));
-  await button("imports.review.saveToTour").click({ timeout: 60_000 });
+  await button("imports.review.saveToTour").click(READ);
   await shot(page, "review-check-deleted");
   await button("imports.review.check.leaveOut").click();
   await shot(page, "review-check-revert");

@@ -1,9 +1,8 @@
 import { enterTour } from "../../dev/enterTour";
 import { serverNow } from "../support/clock";
-import { pickFile } from "../support/imports";
+import { pickFile, READ } from "../support/imports";
 import { expect, test } from "../support/screens";
 
-const READ = { timeout: 60_000 };
 const WORDS = {
   en: [
     "Seoul",

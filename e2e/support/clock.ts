@@ -7,5 +7,5 @@ const settingBack = `const { now } = Date; Date.now = () => now() - ${SET_BACK_M
 
 /** For the environment of the server, and of a command that works on its data. */
 export const SERVER_CLOCK = {
-  NODE_OPTIONS: `--import=data:text/javascript,${encodeURIComponent(settingBack)}`,
+  NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} --import=data:text/javascript,${encodeURIComponent(settingBack)}`,
 };

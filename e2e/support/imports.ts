@@ -4,6 +4,9 @@ import type { Account } from "../../dev/api";
 import { boardingPass } from "../../dev/demo/papers";
 import { enterTour } from "../../dev/enterTour";
 
+/** As long as the app itself waits: the server starts a process for each file, which a busy machine makes slow. */
+export const READ = { timeout: 150_000 };
+
 export async function pickFile(page: Page, button: string, name: string, bytes: Uint8Array): Promise<void> {
   const choosing = page.waitForEvent("filechooser");
   await page.getByRole("button", { name: button }).click();
