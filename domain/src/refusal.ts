@@ -58,6 +58,7 @@ const REFUSALS = {
   invalid_invite: [404, "The invite code is wrong, used, revoked or expired."],
   tour_archived: [409, "The tour is archived."],
   changed_since: [409, "Someone else has changed it since."],
+  held_back: [409, "It was not undone, since a move that goes with it could not be."],
   file_replaced: [409, "The file has been replaced since it was read."],
   not_deleted: [409, "It was not deleted, or has been restored already."],
   not_restorable: [410, `It was deleted over ${LIMITS.restorableDays} days ago, or its details were erased.`],

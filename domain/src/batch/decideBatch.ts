@@ -2,12 +2,14 @@ import { eventEditing } from "./eventEditing";
 import { legEditing } from "./legEditing";
 import type { Paced } from "./paced";
 import { partyEditing } from "./partyEditing";
+import { rebooksFlight } from "./rebooking";
 import type { BatchStep } from "./steps";
+import { keepMoveWhole } from "./undoing";
 import { stagingWithinSize } from "./withinSize";
 import { type Editing, type EditOf, restorableOf, stageRestored, type Workspace } from "./workspace";
 import { may } from "../access/permissions";
 import { checkDeletion, checkEdit, checkRestoring, type Presence } from "../edits/checks";
-import { isMadeAfter, isUnread, type Stamped, stampOf } from "../edits/merge";
+import { isMadeAfter, isUnread, type Stamped, stampOf, stampsOn } from "../edits/merge";
 import { LIMITS } from "../limits";
 import { Refusal } from "../refusal";
 import type { EditResult } from "../schemas/batch";
@@ -52,10 +54,15 @@ function requirePlaceFor(space: Workspace, { kind, id }: Target): void {
   requireRoom(kind, space.counts[kind]);
 }
 
-/** Refuses if someone else's edit of one of these records `counts` against the batch. */
-function requireUnchanged(space: Workspace, targets: Target[], counts: typeof isUnread): void {
+/** Refuses if someone else's edit of one of these records, or only of these `fields`, `counts` against the batch. */
+function requireUnchanged(
+  space: Workspace,
+  targets: Target[],
+  counts: typeof isUnread,
+  fields?: string[],
+): void {
   const stamp = stampOf(space.arrival, space.terms);
-  const stamps = targets.flatMap((target) => Object.values(find(space, target)?.stamps ?? {}));
+  const stamps = targets.flatMap((target) => stampsOn(find(space, target)?.stamps ?? {}, fields));
   if (stamps.some((earlier) => counts(earlier, stamp))) throw new Refusal("changed_since");
 }
 
@@ -75,7 +82,8 @@ function* saving<K extends EditedKind>(space: Workspace, step: StepTo<"save", K>
   const edit = step.validated() as EditOf<K>;
   const current = find(space, step);
   if (!current) requirePlaceFor(space, step);
-  if (space.terms.ifUnchanged) requireUnchanged(space, [step], isUnread);
+  const fields = space.terms.isUndo ? Object.keys({ ...edit.set, ...edit.base }) : undefined;
+  if (space.terms.ifUnchanged) requireUnchanged(space, [step], isUnread, fields);
 
   const { record, stamps, changed, conflicts } = EDITING[kind].decide(space, id, current, edit);
   space.records[kind].set(id, { record: current && !changed ? current.record : record, stamps });
@@ -151,6 +159,10 @@ export function* decidingBatch(space: Workspace, steps: BatchStep[]): Paced<Edit
   const results: EditResult[] = [];
   const refusedIds = new Set<string>();
   for (const step of steps) {
+    if (rebooksFlight(space, step)) space.arrival = { ...space.arrival, rebooksFlight: true };
+    yield;
+  }
+  for (const step of steps) {
     try {
       results.push({ id: step.id, conflicts: yield* decidingStep(space, step, refusedIds) });
     } catch (error) {
@@ -159,5 +171,5 @@ export function* decidingBatch(space: Workspace, steps: BatchStep[]): Paced<Edit
       results.push({ id: step.id, error: { code: error.code, message: error.message, field: error.field } });
     }
   }
-  return results;
+  return space.terms.isUndo ? keepMoveWhole(space, steps, results) : results;
 }

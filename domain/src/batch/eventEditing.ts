@@ -2,11 +2,11 @@ import { catchUpWithParties, rosterIn, withPartyPeople } from "./eventParties";
 import { type Editing, presentIdOf, restorableOf, stageRestored, type Workspace } from "./workspace";
 import { maySeeEvent } from "../access/visibility";
 import { NOBODY_ID, promoterIdsOf } from "../crew/nobody";
-import { overAt } from "../day/over";
 import { formerFlightAfter } from "../documents/rebooking";
 import { isWithinLeg } from "../editor/plan";
 import { peopleById, withPresentPeople } from "../edits/connections";
 import { editEvent } from "../edits/editEvent";
+import { closesAt } from "../parties/moves";
 import { Refusal } from "../refusal";
 import type { TourEvent } from "../schemas/event";
 import { requireRoom } from "../tours/kinds";
@@ -72,11 +72,15 @@ export const eventEditing: Editing<"events"> = {
 
     if (current) bringDocumentsAlong(space, current.record, decision.record);
 
-    // A past event that is moved to a day to come is for its parties as they are today.
-    const mayReturn = current?.record.partyIds.length && decision.changed && !sent.set.connectedUserIds;
-    const wasOverAt = mayReturn ? overAt(current.record, rosterIn(space).legs) : Infinity;
-    if (wasOverAt > arrival.arrivedAt) return decision;
-    return { ...decision, record: catchUpWithParties(space, decision.record, wasOverAt) };
+    // A past event that is moved to a day to come is for its parties as they are today. So is a flight that seemed
+    // to have left, until the news came that it had not.
+    if (!current?.record.partyIds.length || !decision.changed || sent.set.connectedUserIds) return decision;
+    const closedAt = closesAt(
+      { ...current.record, cancelled: false, flightStatus: null },
+      rosterIn(space).legs,
+    );
+    if (closedAt > arrival.arrivedAt) return decision;
+    return { ...decision, record: catchUpWithParties(space, decision.record, closedAt, decision.stamps) };
   },
 
   contentsOf: () => [],

@@ -1,7 +1,7 @@
 import { presentIdOf, restorableOf, type Workspace } from "./workspace";
 import { promoterIdsOf } from "../crew/nobody";
 import { peopleById, type PeopledEdit } from "../edits/connections";
-import { mergeList, type Stamp, type Stamped, stampOf } from "../edits/merge";
+import { mergeList, type Stamp, type Stamped, stampOf, type Stamps } from "../edits/merge";
 import { followMoves, type Moves, whoMoved } from "../parties/moves";
 import { type Attendance, except, peopleIn, withParties } from "../parties/roster";
 import { Refusal } from "../refusal";
@@ -30,7 +30,11 @@ function deletedAmong(space: Workspace, partyIds: string[]): Party[] {
   });
 }
 
-function movesOf(space: Workspace, partyIds: string[], counts: (move: Stamp) => boolean): Moves {
+function movesOf(
+  space: Workspace,
+  partyIds: string[],
+  counts: (move: Stamp, userId: string) => boolean,
+): Moves {
   const moves: Moves = new Map();
   for (const party of partyIds.flatMap((id) => space.records.parties.get(id) ?? [])) {
     const moved = whoMoved(party, counts);
@@ -123,13 +127,23 @@ export function withPartyPeople(
   };
 }
 
-/** An event that has not followed its parties `since` a moment, having been deleted or over, follows them now. */
-export function catchUpWithParties(space: Workspace, event: TourEvent, since: number): TourEvent {
+/**
+ * An event that has not followed its parties `since` a moment, having been deleted or closed, follows them now.
+ * By its `stamps`, someone may have been put on or taken off by hand after their move, and that stands.
+ */
+export function catchUpWithParties(
+  space: Workspace,
+  event: TourEvent,
+  since: number,
+  stamps: Stamps = {},
+): TourEvent {
   if (event.partyIds.length === 0) return event;
   const partyIds = existing(
     space,
     event.partyIds.map((id) => presentIdOf(space, id)),
   );
-  const moves = movesOf(space, partyIds, ({ writtenAt = 0 }) => writtenAt > since);
+  const isNews = ({ writtenAt = 0 }: Stamp, userId: string) =>
+    writtenAt > Math.max(since, stamps[`connectedUserIds:${userId}`]?.writtenAt ?? 0);
+  const moves = movesOf(space, partyIds, isNews);
   return followMoves({ ...event, partyIds }, moves, rosterIn(space), space.arrival.arrivedAt);
 }

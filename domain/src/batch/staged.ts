@@ -46,6 +46,11 @@ export class Staged<T> {
     }
   }
 
+  discard(): void {
+    this.#changed.clear();
+    this.mark();
+  }
+
   /** One for each thing, however often it was set. */
   changes(): StagedChange<T>[] {
     return [...this.#changed].map(([id, after]) => ({ id, before: this.#stored.get(id) ?? null, after }));

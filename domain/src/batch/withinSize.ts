@@ -1,5 +1,5 @@
 import type { Paced } from "./paced";
-import type { Workspace } from "./workspace";
+import { stagedPartsOf, type Workspace } from "./workspace";
 import { Refusal } from "../refusal";
 import { fitsInTour, sizeOf } from "../tours/size";
 
@@ -8,7 +8,7 @@ import { fitsInTour, sizeOf } from "../tours/size";
  * lengthens all of its events, so this takes back what a refused `staging` did.
  */
 export function* stagingWithinSize<T>(space: Workspace, staging: Paced<T>): Paced<T> {
-  const parts = [...Object.values(space.records), space.documents, space.restorables];
+  const parts = stagedPartsOf(space);
   const counts = { ...space.counts };
   for (const part of parts) part.mark();
   try {

@@ -70,6 +70,12 @@ export type Editing<K extends EditedKind> = {
   readmit(space: Workspace, record: RecordOf<K>, kept: Restorable): RecordOf<K>;
 };
 
+export const stagedPartsOf = ({ records, documents, restorables }: Workspace) => [
+  ...Object.values(records),
+  documents,
+  restorables,
+];
+
 export function attachmentsOf(documents: Pick<TourDocument, "id" | "eventId">[]): Workspace["attachments"] {
   const attachments = new Map<string, string[]>();
   for (const { id, eventId } of documents)

@@ -34,7 +34,7 @@ const PIN_FIELDS = {
   destinationPin: fieldsWhere("entry", "destinationPin"),
 };
 
-function fieldsBehind(entry: EditedField): EventField[] {
+export function fieldsBehind(entry: EditedField): EventField[] {
   return entry === "pin" || entry === "destinationPin" ? PIN_FIELDS[entry] : [entry];
 }
 

@@ -1,12 +1,14 @@
-import { textOf, valuesOf } from "./entries";
+import { fieldsBehind, textOf, valuesOf } from "./entries";
 import { byEvent, type FeedItem, isRemoval } from "./feed";
 import { type Deletion, type LegOrPartyRevision, legsAndPartiesBack } from "./legsAndParties";
+import { eventEditBetween } from "../edits/editBetween";
 import { chosenFlags, followThrough, withAutomaticFlags } from "../edits/eventRules";
 import { isSame } from "../edits/merge";
 import { EDITED_FIELDS } from "../events/fields";
 import type { EventFields } from "../inputs/event";
 import { LIMITS } from "../limits";
 import type { EventRevision } from "../offers/plannedSave";
+import { groupedBy } from "../review/grouped";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import type { TourCopy } from "../schemas/tourRead";
@@ -19,9 +21,9 @@ export type Opposite = {
   deletions: Deletion[];
   /** The entries of the events that it deleted. */
   toRestore: ChangeEntry[];
-  /** How many of its events go back, and how many have changed since and so stay as they are. */
+  /** How many of its events go back, and the titles of those that have changed since and so stay as they are. */
   count: number;
-  skipped: number;
+  skipped: string[];
   legsAndParties: { count: number; skipped: number };
 };
 
@@ -53,6 +55,14 @@ function asBefore(event: TourEvent, entries: ChangeEntry[]): EventFields {
   return { ...fields, unconfirmedFields: withAutomaticFlags(fields.unconfirmedFields, fields) };
 }
 
+/** Whether one of these later entries is about a detail that going back to `former` would replace. */
+function isOvertaken(event: TourEvent, former: EventFields, later: ChangeEntry[] = []): boolean {
+  return later
+    .flatMap((entry) => editedFieldOf(entry) ?? [])
+    .flatMap(fieldsBehind)
+    .some((field) => field in eventEditBetween(event, former).base);
+}
+
 /** `entries` must hold every entry that is newer than the save. */
 export function oppositeOf(
   save: FeedItem,
@@ -69,10 +79,12 @@ export function oppositeOf(
     new Set(later.filter(counts).map(({ eventId }) => eventId));
   const edited = eventIdsWhere(editedFieldOf);
   // An erasure blanks old values, which an undo would take for empty ones.
-  const closed = eventIdsWhere(
-    (entry) => entry.field === "erased" || (editedFieldOf(entry) && entry.changedBy !== save.head.changedBy),
-  );
+  const closed = eventIdsWhere(({ field }) => field === "erased");
   for (const { restoredFrom } of later) closed.add(restoredFrom);
+  const byOthers = groupedBy(
+    later.filter(({ changedBy }) => changedBy !== save.head.changedBy),
+    ({ eventId }) => eventId ?? "",
+  );
 
   const items = byEvent(save);
   const events: EventRevision[] = [];
@@ -86,7 +98,7 @@ export function oppositeOf(
     if (!event || !ofEvent.every((entry) => stillHolds(entry, event))) continue;
 
     const after = asBefore(event, ofEvent);
-    if (legs.some(({ id }) => id === after.legId))
+    if (legs.some(({ id }) => id === after.legId) && !isOvertaken(event, after, byOthers.get(event.id)))
       events.push({ kind: "event", id: event.id, before: event, after });
   }
 
@@ -96,13 +108,16 @@ export function oppositeOf(
     for (const { id } of deletions) left.delete(id);
     return [...left.values()];
   });
-  const count = events.length + deletions.length + toRestore.length;
+  const undone = new Set([
+    ...[...events, ...deletions].map(({ id }) => id),
+    ...toRestore.map(({ eventId }) => eventId),
+  ]);
   return {
     revisions: [...rest.revisions, ...events],
     deletions: [...deletions, ...rest.deletions],
     toRestore,
-    count,
-    skipped: items.length - count,
+    count: undone.size,
+    skipped: items.flatMap(({ head }) => (undone.has(head.eventId) ? [] : (head.eventTitle ?? ""))),
     legsAndParties: { count: rest.revisions.length + rest.deletions.length, skipped: rest.skipped },
   };
 }

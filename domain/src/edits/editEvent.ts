@@ -65,12 +65,16 @@ function create({ edit: { set }, legTimezone }: EventRequest, stamp: NewStamp) {
 }
 
 function update(
-  { edit: { set, base } }: EventRequest,
+  { edit: { set, base }, rebooksFlight }: EventRequest,
   { record, stamps }: Stamped<TourEvent>,
   stamp: NewStamp,
 ) {
   const seen = withChanges<EventFields>(record, base);
-  return mergeEvent(set, { current: record, seen, proposed: propose(seen, set), stamps, stamp });
+  return mergeEvent(
+    set,
+    { current: record, seen, proposed: propose(seen, set), stamps, stamp },
+    rebooksFlight,
+  );
 }
 
 /** Decides an edit of an event: the new record, its change entries, and the conflicts to tell its author of. */

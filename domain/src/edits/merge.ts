@@ -13,7 +13,8 @@ export type Stamp = {
 export type NewStamp = Stamp & { readUpTo: number };
 /**
  * By field name, or `field:element` for a list. `created` stands in for fields that nobody has edited since.
- * `added` and `overruled` decide no field: they only witness that someone worked on the record.
+ * `added` and `field:overruled` decide no field: they only witness that someone worked on the record.
+ * `rebooked` is the last edit of an event's times that went with the rebooking of a flight.
  */
 export type Stamps = Record<string, Stamp>;
 export type Stamped<T> = { record: T; stamps: Stamps };
@@ -25,8 +26,8 @@ type Fields<Key extends string> = Record<Key, FieldValue>;
 /** One edit against the present record. `seen` is what its author saw, and `proposed` what they made of it. */
 export type Contest<F> = { current: F; seen: F; proposed: F; stamps: Stamps; stamp: NewStamp };
 
-/** `changedAt` is the tour's cursor after this write. */
-export type Arrival = { author: Author; arrivedAt: number; changedAt: string };
+/** `changedAt` is the tour's cursor after this write, and `rebooksFlight` whether any of its edits does that. */
+export type Arrival = { author: Author; arrivedAt: number; changedAt: string; rebooksFlight?: boolean };
 
 export function stampOf(
   { author, arrivedAt, changedAt }: Arrival,
@@ -44,6 +45,13 @@ export function stampOf(
 /** No edit can precede the record, so none loses to its creation. */
 export function firstStamps({ readUpTo, ...stamp }: NewStamp): Stamps {
   return { created: { ...stamp, madeAt: 0 }, added: stamp };
+}
+
+/** Those of these fields, or else all. */
+export function stampsOn(stamps: Stamps, fields?: string[]): Stamp[] {
+  return Object.entries(stamps).flatMap(([key, stamp]) =>
+    !fields || fields.includes(key.split(":")[0] ?? key) ? stamp : [],
+  );
 }
 
 /** Whether an earlier edit is someone else's, and had not reached the author of the new one. */
@@ -71,7 +79,7 @@ function contend(keys: readonly string[], stamps: Stamps, stamp: NewStamp) {
   const rival = earlier.find(({ sessionId }) => sessionId !== stamp.sessionId);
   const { readUpTo, ...latest } = { ...stamp, madeAt: Math.max(stamp.madeAt, earlier[0]?.madeAt ?? 0) };
   const next: Stamps = { ...stamps, ...Object.fromEntries(keys.map((key) => [key, latest])) };
-  if (rival && isUnread(rival, stamp)) next.overruled = rival;
+  if (rival && isUnread(rival, stamp)) next[`${keys[0]}:overruled`] = rival;
   return { wins: true, rival, stamps: next };
 }
 

@@ -1,10 +1,11 @@
 import { AUTOMATIC_FLAGS, chosenFlags, timeProblem, withAutomaticFlags } from "./eventRules";
-import { type Contest, mergeList, mergeUnits, type Stamps, touchedUnits } from "./merge";
+import { type Contest, isUnread, mergeList, mergeUnits, type Stamps, touchedUnits } from "./merge";
 import { ID_LISTS, TIME_FIELDS, TIME_UNITS, UNITS_BESIDE_TIMES } from "./units";
+import { shiftsBetween } from "../editor/retime";
 import type { EventFields } from "../inputs/event";
 import type { Conflict } from "../schemas/edit";
 import type { Flag } from "../schemas/event";
-import { dateOf } from "../time/dates";
+import { dateOf, HOUR } from "../time/dates";
 
 type Changes = Partial<EventFields>;
 type Merged = { fields: EventFields; stamps: Stamps; conflicts: Conflict[] };
@@ -14,20 +15,29 @@ function isOnAnotherDay(a: EventFields, b: EventFields): boolean {
   return a.date !== b.date && !startsOnSameDate;
 }
 
-const isRebooked = (before: EventFields, after: EventFields) =>
-  before.flightNumber !== null &&
-  after.flightNumber !== null &&
-  before.flightNumber !== after.flightNumber &&
-  before.startLocal !== after.startLocal;
+/** A flight that moves by more than this is another flight, though it has the same number. */
+const LONGEST_RETIMING = 3 * HOUR;
+
+export function isRebooked(before: EventFields, after: EventFields): boolean {
+  if (before.type !== "journey_flight" || before.startLocal === after.startLocal) return false;
+  const hasOtherNumber =
+    !!before.flightNumber && !!after.flightNumber && before.flightNumber !== after.flightNumber;
+  return hasOtherNumber || Math.abs(shiftsBetween(before, after).startLocal) > LONGEST_RETIMING;
+}
+
+/** Whether an edit's author saw the times from before a rebooking: of this flight, or of one that this event moved with. */
+function missedRebooking({ current, seen, stamps: { rebooked }, stamp }: Contest<EventFields>): boolean {
+  const hasMoved = TIME_FIELDS.some((field) => seen[field] !== current[field]);
+  return isRebooked(seen, current) || (hasMoved && !!rebooked && isUnread(rebooked, stamp));
+}
 
 /** One person's start and another's end both stand, unless the mix is something that neither meant. */
-function mergeTimes(set: Changes, contest: Contest<EventFields>): Merged {
+function mergeTimes(set: Changes, contest: Contest<EventFields>, rebooks: boolean): Merged {
   const units = touchedUnits(TIME_UNITS, set);
   const mixed = mergeUnits(units, contest);
   if (units.length === 0) return mixed;
   const { current, seen, proposed, stamps, stamp } = contest;
-  const rebooks = isRebooked(seen, proposed);
-  if (rebooks !== isRebooked(seen, current)) {
+  if (rebooks !== missedRebooking(contest)) {
     // Times that were typed for the old flight are wrong for the new one, whichever edit was made last.
     const latest = Math.max(stamp.madeAt, ...TIME_FIELDS.map((field) => stamps[field]?.madeAt ?? 0));
     return mergeUnits([TIME_FIELDS], { ...contest, stamp: { ...stamp, madeAt: rebooks ? latest : 0 } });
@@ -58,12 +68,15 @@ function mergeFlags(
   return { list: withAutomaticFlags(flags, merged.fields), stamps };
 }
 
-export function mergeEvent(set: Changes, contest: Contest<EventFields>): Merged {
-  const times = mergeTimes(set, contest);
+export function mergeEvent(set: Changes, contest: Contest<EventFields>, goesWithRebooking = false): Merged {
+  const rebooks = goesWithRebooking || isRebooked(contest.seen, contest.proposed);
+  const times = mergeTimes(set, contest, rebooks);
+  const hasWonTimes = times.stamps !== contest.stamps;
+  const { readUpTo, ...rebooked } = contest.stamp;
   const rest = mergeUnits(touchedUnits(UNITS_BESIDE_TIMES, set), {
     ...contest,
     current: times.fields,
-    stamps: times.stamps,
+    stamps: rebooks && hasWonTimes ? { ...times.stamps, rebooked } : times.stamps,
   });
   const flags = mergeFlags(set, contest, rest);
   const fields = { ...rest.fields, unconfirmedFields: flags.list };

@@ -1,6 +1,6 @@
+import { isClosed } from "./moves";
 import { except } from "./roster";
 import { NOBODY_ID, promoterIdsOf } from "../crew/nobody";
-import { isOver } from "../day/over";
 import type { TourEvent } from "../schemas/event";
 import type { Party } from "../schemas/party";
 import type { TourCopy } from "../schemas/tourRead";
@@ -46,7 +46,7 @@ function handoversOf(party: Party, { events, legs, members }: Tour, now: number)
   const own = events.filter(
     ({ partyIds, type }) => partyIds.length === 1 && partyIds[0] === party.id && type !== "hotel_checkin",
   );
-  const coming = own.filter((event) => !isOver(event, legs, now));
+  const coming = own.filter((event) => !isClosed(event, legs, now));
   const past = own.filter(({ date, timezone }) => date < dateOf(toLocal(now, timezone)));
   const stillThere = new Set([...party.userIds, ...coming.flatMap((event) => event.connectedUserIds)]);
   return {

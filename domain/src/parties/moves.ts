@@ -1,7 +1,8 @@
 import { except, peopleIn, regroup, type Roster } from "./roster";
-import { isOver } from "../day/over";
+import { overAt } from "../day/over";
 import { isSame, type Stamp, type Stamped } from "../edits/merge";
-import type { TourEvent } from "../schemas/event";
+import { hasLeft, lastKnownStart, unsettledUntil } from "../flights/status";
+import { isJourney, type TourEvent } from "../schemas/event";
 import type { Leg } from "../schemas/leg";
 import type { Party } from "../schemas/party";
 
@@ -27,20 +28,32 @@ export function withMembers(
 }
 
 /** Those whose last move into or out of a party `counts`. */
-export function whoMoved({ stamps }: Stamped<Party>, counts: (move: Stamp) => boolean): string[] {
-  return Object.entries(stamps).flatMap(([key, move]) =>
-    key.startsWith(MOVED) && counts(move) ? key.slice(MOVED.length) : [],
-  );
+export function whoMoved(
+  { stamps }: Stamped<Party>,
+  counts: (move: Stamp, userId: string) => boolean,
+): string[] {
+  return Object.entries(stamps).flatMap(([key, move]) => {
+    const userId = key.slice(MOVED.length);
+    return key.startsWith(MOVED) && counts(move, userId) ? userId : [];
+  });
 }
 
-/** An event after moves that `tour.parties` already shows. One that is over, or not concerned, is returned as it is. */
+/** From when on nobody gets on an event or off it: once it is over or, if it is a journey, has left. */
+export function closesAt(event: TourEvent, legs: Leg[]): number {
+  if (!isJourney(event.type)) return overAt(event, legs);
+  return hasLeft(event) ? -Infinity : Math.max(lastKnownStart(event), unsettledUntil(event));
+}
+
+export const isClosed = (event: TourEvent, legs: Leg[], now: number) => closesAt(event, legs) <= now;
+
+/** An event after moves that `tour.parties` already shows. One that is closed, or not concerned, is returned as it is. */
 export function followMoves(
   event: TourEvent,
   moves: Moves,
   tour: Roster & { legs: Leg[] },
   now: number,
 ): TourEvent {
-  if (!event.partyIds.some((id) => moves.get(id)?.length) || isOver(event, tour.legs, now)) return event;
+  if (!event.partyIds.some((id) => moves.get(id)?.length) || isClosed(event, tour.legs, now)) return event;
   const change = { coming: [] as string[], going: [] as string[] };
   for (const id of event.partyIds) {
     const moved = moves.get(id) ?? [];

@@ -1,8 +1,8 @@
-import { followParties } from "./moves";
+import { followParties, isClosed } from "./moves";
 import { except } from "./roster";
 import { NOBODY_ID, promoterIdsOf, settlePeople } from "../crew/nobody";
 import { compareText } from "../day/order";
-import { isOver, lastDateOf } from "../day/over";
+import { lastDateOf } from "../day/over";
 import { isSame } from "../edits/merge";
 import type { TourDocument } from "../schemas/document";
 import type { TourEvent } from "../schemas/event";
@@ -17,13 +17,13 @@ export type Takeover = {
   fromId: string;
   /** Null: nobody takes the place. */
   toId: string | null;
-  /** Its first day. Null: at once, and so also for what is under way. */
+  /** Its first day. Null: at once, and so also for a stay or a show that has begun. */
   date: string | null;
 };
 
-/** Those that name a person and are not over. */
+/** Those that name a person and are neither over nor have left. */
 export function comingEventsOf({ events, legs }: Tour, userId: string, now: number): TourEvent[] {
-  return events.filter((event) => event.connectedUserIds.includes(userId) && !isOver(event, legs, now));
+  return events.filter((event) => event.connectedUserIds.includes(userId) && !isClosed(event, legs, now));
 }
 
 /** Those who have left the tour and still have coming events, the one with the most first. */
@@ -35,7 +35,7 @@ export function vacanciesOf(
   const isGone = (id: string) => !known.has(id);
   const counts = new Map<string, number>();
   for (const event of events) {
-    if (!event.connectedUserIds.some(isGone) || isOver(event, legs, now)) continue;
+    if (!event.connectedUserIds.some(isGone) || isClosed(event, legs, now)) continue;
     for (const id of event.connectedUserIds.filter(isGone)) counts.set(id, (counts.get(id) ?? 0) + 1);
   }
   return [...counts].map(([userId, count]) => ({ userId, count })).sort((a, b) => b.count - a.count);
@@ -63,7 +63,7 @@ function personalDocuments(
   const isStillNeeded = (document: TourDocument) => {
     const event = events.get(document.eventId ?? "");
     if (!event) return document.date >= (date ?? today);
-    return !event.cancelled && !isOver(event, tour.legs, now) && event.date >= (date ?? "");
+    return !event.cancelled && !isClosed(event, tour.legs, now) && event.date >= (date ?? "");
   };
   return tour.documents
     .filter((document) => isTheirs(document) && isStillNeeded(document))
@@ -86,7 +86,7 @@ export function planTakeover(tour: Tour, takeover: Takeover, { now, today }: { n
     const isTheirs =
       before.includes(fromId) || (hasLeft && theirParties.some(({ id }) => partyIds.includes(id)));
     const after = afterTakeover(before, takeover, isTheirs);
-    if (isSame(after, before) || isOver(event, tour.legs, now)) return before;
+    if (isSame(after, before) || isClosed(event, tour.legs, now)) return before;
     if (!date || event.date >= date) return settlePeople({ before, after, partyIds }, promoterIds);
     // Each of the two sleeps there on some nights.
     const isSharedStay = event.type === "hotel_checkin" && lastDateOf(event, tour.legs) > date;

@@ -7,6 +7,8 @@ import { LIMITS } from "../limits";
 export const batchInput = termsInput
   .extend({
     ifUnchanged: z.boolean().nullish(),
+    /** Narrows `ifUnchanged` to the fields that each edit names, and takes back a move whole or not at all. */
+    isUndo: z.boolean().nullish(),
     // Each is judged by itself, so that a malformed one is refused alone.
     edits: z
       .array(

@@ -49,6 +49,8 @@ export type EditActions = {
   /** Does ahead of time what saving this very revision of an event takes. It changes nothing. */
   prepareSave(tourId: string, revision: Revision): void;
   undo(undo: Undo): Promise<void>;
+  /** Sends what the server held back of an undo, though that leaves half of a move. */
+  undoRest(itemId: string): Promise<void>;
   /** Marks the entries up to `changedAt` as seen: all of them, or those of these events. */
   markSeen(tourId: string, changedAt: string, eventIds?: string[]): Promise<void>;
   /** Choosing the side that was not kept saves it as a new edit. */

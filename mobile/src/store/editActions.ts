@@ -7,7 +7,7 @@ import type { EditActions } from "./actions";
 import type { Core } from "./core";
 import type { SessionKeeper } from "./session";
 import { logged } from "../device/errorLog";
-import type { Change, OutboxItem } from "../sync/outboxItems";
+import { type Change, heldBackIn, type OutboxItem, withEdits } from "../sync/outboxItems";
 import { afterRetrying, afterTelling } from "../sync/outboxRules";
 import { overlaid } from "../sync/overlay";
 import { changesOf, type Revision, revisionTaking } from "../sync/revisions";
@@ -63,6 +63,11 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
       const copy = getState().copies[tourId];
       const terms = { ifUnchanged: true, maySplit: true, reason: copy && formerReason(revisions, copy) };
       await enqueue(tourId, changesOf(revisions, terms, tourId, copy), cursor);
+    },
+    async undoRest(itemId) {
+      const item = getState().refused.find(({ id }) => id === itemId);
+      if (item?.cursor) await enqueue(item.tourId, [withEdits(item, heldBackIn(item)).change], item.cursor);
+      await acknowledge([itemId]);
     },
     async markSeen(tourId, changedAt, eventIds) {
       const copy = getState().copies[tourId];

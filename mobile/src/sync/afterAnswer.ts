@@ -17,9 +17,12 @@ function asDecided(edit: SingleEdit, conflicts: Conflict[]): SingleEdit {
 /** Nobody need hear of deleting what is not there, or of restoring what is. */
 const isAsWanted = ({ edit, reason }: Refused) => reason === ("delete" in edit ? "not_found" : "not_deleted");
 
+const causesFirst = (a: Refused, b: Refused) =>
+  Number(a.reason === "held_back") - Number(b.reason === "held_back");
+
 /** The refused edits of a batch are set aside together, as one item. */
 function afterRefusingPart(items: OutboxItem[], item: OutboxItem, refused: Refused[]): Required<OutboxStep> {
-  const toTell = refused.filter((one) => !isAsWanted(one));
+  const toTell = refused.filter((one) => !isAsWanted(one)).sort(causesFirst);
   const [first] = [...toTell, ...refused];
   if (!first) return { put: [], drop: [] };
   const editsOf = (some: Refused[]) => some.map(({ edit }) => edit);

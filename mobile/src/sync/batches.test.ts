@@ -76,7 +76,7 @@ test("of a batch, the refused edits are set aside together, each conflict has it
   });
 });
 
-test("an undo that waited offline skips what someone has changed meanwhile, and says so", async () => {
+test("an undo that waited offline while someone moved one of its events takes back the others only if asked", async () => {
   const { app, tour, day, revise, inOrder } = await offlineDay();
   const [early, late] = ["2027-03-05T08:00", "2027-03-05T08:45"];
   const undo = await app.save(tour.id, revise(day, { startLocal: late }));
@@ -86,9 +86,10 @@ test("an undo that waited offline skips what someone has changed meanwhile, and 
   await app.undo(undo);
   await reconnect(app);
 
+  expect(inOrder(await tour.read(), "startLocal")).toEqual([late, late, late]);
+  expect(app.state().refused).toMatchObject([{ isUntold: true, reason: "changed_since" }]);
+  await app.undoRest(app.state().refused[0].id).then(app.refresh);
   expect(inOrder(await tour.read(), "startLocal")).toEqual([early, early, late]);
-  expect(app.state().refused).toMatchObject([{ isUntold: true, reasons: { [day[2].id]: "changed_since" } }]);
-  await app.acknowledge([app.state().refused[0].id]);
   expect(app.state().outbox).toEqual([]);
 });
 

@@ -4,7 +4,7 @@ import { parseAnyVersion } from "@lobbycall/domain/schemas/otherVersions";
 import * as z from "zod";
 
 import { rulesOf } from "./editedKinds";
-import { editsIn, type OutboxItem, restoredBy, type SingleEdit } from "./outboxItems";
+import { editsIn, isUndo, type OutboxItem, restoredBy, type SingleEdit } from "./outboxItems";
 import type { Backend } from "../../api/backend";
 import { Unreadable } from "../../api/unreadable";
 import { logError } from "../device/errorLog";
@@ -25,7 +25,7 @@ async function request(backend: Backend, item: OutboxItem, now: number): Promise
     return backend.changes.markSeen(tourId, change.changedAt, change.eventIds).then(() => []);
   if (change.kind === "batch") {
     const { kind, edits, ...terms } = change;
-    const batch = { editId, ...when, ...terms, edits: edits.map(asSentInBatch) };
+    const batch = { editId, ...when, ...terms, isUndo: isUndo(change), edits: edits.map(asSentInBatch) };
     return (await backend.batches.save(tourId, batch)).results;
   }
   if ("delete" in change)

@@ -50,6 +50,10 @@ export function awaitsRead({ status }: OutboxItem): boolean {
 /** The server did not refuse it but failed on it, so another try may work. */
 export const mayRetry = ({ reason }: ItemThatIs<"refused">) => reason === "internal";
 
+/** The edits of an undo that could have been made, but not without leaving half of a move. */
+export const heldBackIn = ({ change, reasons }: ItemThatIs<"refused">) =>
+  editsIn(change).filter(({ id }) => reasons[id] === "held_back");
+
 /** A server that knows batches refuses their edits one by one, for as long as the tour is there. */
 export const isUnknownToServer = ({ change }: OutboxItem, reason: RefusalCode) =>
   change.kind === "batch" && reason === "not_found";

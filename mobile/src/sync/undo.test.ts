@@ -124,34 +124,34 @@ test.each(["the toast", "the feed's card"])(
   },
 );
 
-test("an undo from the feed skips what has changed since, and the server what changes while it waits offline", async () => {
+test("an undo from the feed skips what has been moved since, and not what has only got a note", async () => {
   const { app, tour, pickup, copyOn, editOn, saveToAll, oppositeOfCard } = await nightOnTour();
   const idOf = (title) => copyOn(app).events.find((event) => event.title === title).id;
   await saveToAll(later);
   await editOn(app, { startLocal: "2027-03-05T09:00" }, pickup.id);
   await app.refresh();
-  await tour.edit(tour.owner, idOf("Show"), { notes: "Curfew lifted" });
+  await tour.edit(tour.owner, idOf("Show"), { endLocal: "2027-03-06T02:00" });
+  await tour.edit(tour.owner, idOf("Call"), { notes: "Bring passports" });
   await app.refresh();
   app.moveTo(noSignal);
   await tour.edit(tour.owner, idOf("Bus"), { notes: "The driver knows" });
 
-  expect(oppositeOfCard(2)).toMatchObject({ count: 2, skipped: 2 });
-  await app.undo(oppositeOfCard(2).undo);
-  expect(oppositeOfCard(2).count).toBe(0);
+  const { count, skipped, undo } = oppositeOfCard(3);
+  expect([count, skipped.toSorted()]).toEqual([2, ["Show", "Van"]]);
+  await app.undo(undo);
+  expect(oppositeOfCard(3).count).toBe(0);
   app.moveTo(working);
   await app.refresh();
   expect(
     plan(await tour.read()).events.map(({ title, startLocal }) => [title, startLocal?.slice(11)]),
   ).toEqual([
-    ["Bus", "02:15"],
+    ["Bus", "01:30"],
     ["Call", "05:30"],
     ["Hotel", undefined],
     ["Show", "00:15"],
     ["Van", "09:00"],
   ]);
-  expect(app.state().refused).toMatchObject([
-    { isUntold: true, reasons: { [idOf("Bus")]: "changed_since" } },
-  ]);
+  expect([copyOn(app).events.filter(({ notes }) => notes).length, app.state().refused]).toEqual([2, []]);
 });
 
 test("an undo from the feed puts back a party with the events that followed it", async () => {
@@ -220,8 +220,9 @@ test("an undo deletes no event along with its new leg, if its old leg has gone m
   const { undo } = oppositeOfCard();
   await tour.owner.delete(`${tour.path}/legs/${tour.legId}`);
   await app.refresh();
-  expect(oppositeOfCard(1)).toMatchObject({ count: 1, skipped: 1 });
+  expect(oppositeOfCard(1)).toMatchObject({ count: 1, skipped: ["Van"] });
   await app.undo(undo).then(app.refresh);
+  await app.undoRest(app.state().refused[0].id).then(app.refresh);
   expect(outline(await tour.read())).toEqual(["Busan", "Van"]);
 });
 

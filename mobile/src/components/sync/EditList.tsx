@@ -60,7 +60,9 @@ export function EditList({ edit: item }: { edit: QueuedEdit | RefusedEdit }): Re
       {shown.map((edit, index) => (
         <Fragment key={index}>
           <EditDetails edit={edit} tourId={item.tourId} />
-          {refused && hasOwnReasons && <WhyNotSaved item={refused} recordId={edit.id} />}
+          {refused && hasOwnReasons && refused.reasons[edit.id] !== "held_back" && (
+            <WhyNotSaved item={refused} recordId={edit.id} />
+          )}
         </Fragment>
       ))}
       {more}

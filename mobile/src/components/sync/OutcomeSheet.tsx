@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConflictSides } from "./ConflictSides";
@@ -7,9 +7,10 @@ import { EditList } from "./EditList";
 import { useActions } from "../../hooks/app/useActions";
 import { useConfirmDiscard } from "../../hooks/sync/useConfirmDiscard";
 import { useTourCopy } from "../../hooks/tours/useTourCopy";
+import { useFeedback } from "../../hooks/ui/useFeedback";
 import { useFirstFew } from "../../hooks/ui/useFirstFew";
 import { useTask } from "../../hooks/ui/useTask";
-import { type ConflictNotice, editsIn, isUndo, type RefusedEdit } from "../../sync/outboxItems";
+import { type ConflictNotice, editsIn, heldBackIn, isUndo, type RefusedEdit } from "../../sync/outboxItems";
 import { idOf } from "../../sync/records";
 import { revisionTaking } from "../../sync/revisions";
 import { choiceLabel, replacedSide, wouldLoseText } from "../../utils/editText";
@@ -46,12 +47,21 @@ function Notice({ notice, disabled }: { notice: ConflictNotice; disabled: boolea
 /** All of one save that did not go as its author meant. */
 export function OutcomeSheet({ notices, refused, disabled }: Props): ReactElement {
   const { t } = useTranslation();
-  const { acknowledge } = useActions();
+  const { acknowledge, undoRest } = useActions();
   const confirmDiscard = useConfirmDiscard();
   const [shown, more] = useFirstFew(notices, 20);
   const count = notices.length + (refused ? editsIn(refused.change).length : 0);
+  const heldBack = refused ? heldBackIn(refused).length : 0;
+  const undoing = useTask(async () => refused && undoRest(refused.id));
   // Notices that are still folded have not been read, and so come next.
   const keep = () => acknowledge([...shown, ...(refused ? [refused] : [])].map(idOf));
+
+  const feedback = useFeedback();
+  const isOfUndo = !!refused && isUndo(refused.change);
+  // The toast may still say that the change was undone.
+  useEffect(() => {
+    if (isOfUndo) feedback.setState({ toast: null });
+  }, [feedback, isOfUndo]);
 
   async function close(): Promise<void> {
     if (disabled) return;
@@ -60,7 +70,7 @@ export function OutcomeSheet({ notices, refused, disabled }: Props): ReactElemen
 
   function title(): string {
     if (!refused || notices.length > 0) return t("sync.outcome.title", { count });
-    if (isUndo(refused.change)) return t("sync.outcome.notUndone", { count });
+    if (isOfUndo) return t("sync.outcome.notUndone", { count });
     return isOvertakenDeletion(refused) ? t("sync.outcome.notDeleted") : t("sync.outcome.title", { count });
   }
 
@@ -68,7 +78,11 @@ export function OutcomeSheet({ notices, refused, disabled }: Props): ReactElemen
     <Sheet
       interrupts
       title={title()}
-      sub={!refused || refused.change.kind === "batch" ? t("sync.outcome.text") : null}
+      sub={
+        !refused || refused.change.kind === "batch"
+          ? t(heldBack > 0 ? "sync.outcome.heldBack" : "sync.outcome.text")
+          : null
+      }
       onClose={close}
       footer={
         <>
@@ -80,6 +94,16 @@ export function OutcomeSheet({ notices, refused, disabled }: Props): ReactElemen
             onPress={keep}
           />
           {refused && <DeleteAnywayButton edit={refused} size="large" disabled={disabled} />}
+          <Note tone="danger" text={undoing.error} />
+          {heldBack > 0 && (
+            <Button
+              kind="outline"
+              size="large"
+              label={t("sync.outcome.undoRest", { count: heldBack })}
+              disabled={disabled}
+              onPress={undoing.run}
+            />
+          )}
         </>
       }
     >

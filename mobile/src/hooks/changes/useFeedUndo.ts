@@ -13,6 +13,8 @@ import { useActions } from "../app/useActions";
 import { useConfirm, useToast } from "../ui/useFeedback";
 import { useTask } from "../ui/useTask";
 
+const TITLES_NAMED = 3;
+
 /** Undoing a save of mine from its card. Null once nothing of it can be taken back. */
 export function useFeedUndo({ item, copy }: SaveProps, history: ChangeEntry[]) {
   const { t } = useTranslation();
@@ -32,13 +34,15 @@ export function useFeedUndo({ item, copy }: SaveProps, history: ChangeEntry[]) {
   const task = useTask(async () => {
     if (!opposite) return;
     const { count, skipped, toRestore, legsAndParties } = opposite;
+    const isPart = skipped.length > 0;
+    const titles = joined([...skipped.slice(0, TITLES_NAMED), skipped.length > TITLES_NAMED && "…"], ", ");
     // A stray tap while scrolling must not move everyone's day.
     const isMeant = await confirm({
-      title: t("changes.undo.title"),
+      title: t(isPart ? "changes.undo.partTitle" : "changes.undo.title"),
       text: joined(
         [
           t("changes.undo.text", { count }),
-          skipped > 0 && t("changes.undo.skipped", { count: skipped }),
+          isPart && t("changes.undo.skipped", { count: skipped.length, titles }),
           legsAndParties.count > 0 && t("changes.undo.legsAndParties", { count: legsAndParties.count }),
           legsAndParties.skipped > 0 && t("changes.undo.stillNeeded", { count: legsAndParties.skipped }),
         ],

@@ -1,9 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { compareEvents } from "@lobbycall/domain/day/order";
-import { isOver } from "@lobbycall/domain/day/over";
 import { isSame } from "@lobbycall/domain/edits/merge";
 import { type PartyFields, partyFieldsInput } from "@lobbycall/domain/inputs/party";
 import { LIMITS } from "@lobbycall/domain/limits";
+import { isClosed } from "@lobbycall/domain/parties/moves";
 import { crewIdsOf } from "@lobbycall/domain/parties/roster";
 import { unnamedSets } from "@lobbycall/domain/parties/unnamedSets";
 import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
@@ -35,7 +35,7 @@ export function usePartyForm(copy: TourCopy, opened: PartyFields, partyId?: stri
   const sets = useMemo(() => unnamedSets({ events, members }), [events, members]);
   const comingCount = useMemo(
     () =>
-      events.filter((event) => event.partyIds.includes(partyId ?? "") && !isOver(event, legs, now)).length,
+      events.filter((event) => event.partyIds.includes(partyId ?? "") && !isClosed(event, legs, now)).length,
     [events, legs, partyId, now],
   );
   const crew = crewIdsOf(members);

@@ -72,10 +72,11 @@ export const changes = {
   undo: {
     action: "Undo",
     title: "Undo this change?",
+    partTitle: "Undo only part of this change?",
     text_one: "The event goes back to how it was. The crew will see that as a new change.",
     text_other: "{{count}} events go back to how they were. The crew will see that as a new change.",
-    skipped_one: "One more has changed since, and stays as it is.",
-    skipped_other: "{{count}} more have changed since, and stay as they are.",
+    skipped_one: "One more has changed since, and stays as it is ({{titles}}).",
+    skipped_other: "{{count}} more have changed since, and stay as they are ({{titles}}).",
     legsAndParties_one: "Its change to a leg or party is undone too.",
     legsAndParties_other: "Its changes to {{count}} legs or parties are undone too.",
     stillNeeded_one: "One leg or party stays, as it is in use or has changed since.",

@@ -58,7 +58,7 @@ export const parties = {
     },
     unreplaced: { tickets: "Tickets to cancel" },
     from: "From",
-    fromNow: "From now on. What is over stays as it was.",
+    fromNow: "From now on. What is over or has left stays as it was.",
     fromLater: "Events before that day stay as they are.",
     nobody: "No replacement",
     nobodyHint: "Only take them off their events and parties",

@@ -69,8 +69,9 @@ export const changes: Korean<typeof english> = {
   undo: {
     action: "되돌리기",
     title: "이 변경을 되돌릴까요?",
+    partTitle: "이 변경의 일부만 되돌릴까요?",
     text_other: "일정 {{count}}개가 변경 전으로 돌아가요. 크루에게는 새 변경 사항으로 보여요.",
-    skipped_other: "그 뒤에 다시 바뀐 {{count}}개는 그대로 둬요.",
+    skipped_other: "그 뒤에 다시 바뀐 {{count}}개({{titles}})는 그대로 둬요.",
     legsAndParties_other: "함께 추가하거나 바꾼 도시·팀 {{count}}개도 되돌려요.",
     stillNeeded_other: "아직 쓰이거나 그 뒤에 바뀐 도시·팀 {{count}}개는 그대로 둬요.",
     keep: "그대로 두기",

@@ -67,6 +67,7 @@ export const errors: Korean<typeof english> = {
   not_found: "삭제되었거나 더 이상 공유되지 않아요.",
   invalid_invite: "초대 코드가 틀렸거나, 이미 사용 또는 만료됐어요. 새 코드를 요청해 주세요.",
   tour_archived: "보관된 투어예요. 수정하려면 보관을 해제해 주세요.",
+  held_back: "일정이 서로 어긋나지 않도록 함께 그대로 두었어요.",
   changed_since: "그사이 다른 사람이 수정해서 그대로 두었어요.",
   not_deleted: "이미 일정에 복원되어 있어요.",
   not_restorable: `삭제한 지 ${LIMITS.restorableDays}일이 지났거나 기록이 지워져서 복원할 수 없어요.`,

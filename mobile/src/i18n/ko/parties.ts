@@ -54,7 +54,7 @@ export const parties: Korean<typeof english> = {
     },
     unreplaced: { tickets: "취소할 티켓" },
     from: "시작일",
-    fromNow: "지금부터 적용돼요. 끝난 일정은 그대로예요.",
+    fromNow: "지금부터 적용돼요. 끝났거나 이미 출발한 일정은 그대로예요.",
     fromLater: "그 전날까지의 일정은 그대로예요.",
     nobody: "대신할 사람 없음",
     nobodyHint: "일정과 팀에서 빼기만 해요",
