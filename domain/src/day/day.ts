@@ -1,11 +1,12 @@
 import { isStay, type Itinerary } from "./itinerary";
 import { compareEvents, compareText } from "./order";
-import { isCancelled, lateTimes } from "../flights/status";
-import { expectedDay } from "../journey/delays";
+import { MORNING_BEGINS } from "./today";
+import { expectedStartLocal, isCancelled, lastKnownStart } from "../flights/status";
+import { expectedDay, isFlight, mayBeJourney } from "../journey/delays";
 import { isJourney, type TourEvent } from "../schemas/event";
-import { shiftDate } from "../time/dates";
+import { dateOf, shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
-import { toInstant, toLocal } from "../time/zones";
+import { toInstant } from "../time/zones";
 
 export type Scope = "mine" | "everyone";
 
@@ -43,31 +44,45 @@ function journeysSpanning({ farReaching }: Itinerary, date: string): TourEvent[]
   );
 }
 
-/** The flights that a delay has brought here from the days before, at their estimates. */
-function rowsDelayedTo({ listed }: Itinerary, date: string): DayRow[] {
-  return [-1, -2]
-    .flatMap((days) => listed.get(shiftDate(date, days)) ?? [])
-    .flatMap((event) => (event.flightStatus && lateTimes(event)) ?? [])
-    .filter((late) => expectedDay(late) === date)
-    .map(({ event, start: at }) => ({
-      kind: "start",
-      event,
-      local: toLocal(at, event.timezone),
-      zone: event.timezone,
-      at,
-    }));
+/** The call for a flight before this can be at any time after midnight. */
+const EARLY_FLIGHTS_END = "09:00";
+
+/**
+ * What is listed under an earlier day but has to be read on this one: the flights that a delay has brought here, at
+ * their estimates, and the calls and journeys of its early morning.
+ */
+function rowsCarriedTo({ listed }: Itinerary, date: string): DayRow[] {
+  const startingFrom = (days: number) =>
+    (listed.get(shiftDate(date, days)) ?? []).flatMap((event) => {
+      const local = (event.type === "call_time" || mayBeJourney(event)) && expectedStartLocal(event);
+      return local && local >= date ? { event, local, at: lastKnownStart(event) } : [];
+    });
+  const carried = [-1, -2].flatMap(startingFrom);
+  if (carried.length === 0) return [];
+
+  const morning = `${date}T${MORNING_BEGINS}`;
+  const fliesEarly = [...carried, ...startingFrom(0)].some(
+    ({ event, local }) => isFlight(event) && morning <= local && local < `${date}T${EARLY_FLIGHTS_END}`,
+  );
+  return carried
+    .filter(
+      ({ event, local, at }) =>
+        expectedDay({ event, start: at, end: null }) === date ||
+        (dateOf(local) === date && (fliesEarly || local >= morning)),
+    )
+    .map((row) => ({ ...row, kind: "start", zone: row.event.timezone }));
 }
 
 export function dayOf(itinerary: Itinerary, date: string, scope: Scope = "everyone"): Day {
   const listed = itinerary.listed.get(date) ?? [];
-  const delayed = rowsDelayedTo(itinerary, date);
-  const hasLeftBefore = (event: TourEvent) => !delayed.some((row) => row.event === event);
+  const carried = rowsCarriedTo(itinerary, date);
+  const hasLeftBefore = (event: TourEvent) => !carried.some((row) => row.event === event);
   const ending = (itinerary.ending.get(date) ?? []).filter(hasLeftBefore);
   const spanning = journeysSpanning(itinerary, date).filter(hasLeftBefore);
-  const all = [...listed, ...ending, ...spanning, ...delayed.map(({ event }) => event)];
+  const all = [...listed, ...ending, ...spanning, ...carried.map(({ event }) => event)];
   const isShown = (event: TourEvent) => scope === "everyone" || itinerary.isMine(event);
   const rows = [
-    ...delayed,
+    ...carried,
     ...listed.flatMap((event) => rowOf("start", event)),
     ...ending.flatMap((event) => rowOf(isStay(event) ? "checkOut" : "arrival", event)),
   ];

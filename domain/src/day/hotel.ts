@@ -12,7 +12,8 @@ import { toInstant } from "../time/zones";
 /** A ride that comes right before a flight, and at most this long before it, goes to the airport. */
 export const RIDE_TO_AIRPORT = 8 * HOUR;
 
-export type Hotel = { stay: TourEvent; isCheckOutDay: boolean };
+/** `isAfterFlight`: it is tonight's, but I have yet to fly there. */
+export type Hotel = { stay: TourEvent; isCheckOutDay: boolean; isAfterFlight: boolean };
 
 type Legs = Pick<Route, "legs">;
 
@@ -139,5 +140,6 @@ export function hotelOf(itinerary: Itinerary, date: string, now?: number): Hotel
     now !== undefined && now < Math.min(endInstant(stay) ?? Infinity, setsOffAt(route, stay, date, tonight));
 
   const stay = others.find(isStillIn) ?? tonight ?? others.find(({ endLocal }) => endLocal?.startsWith(date));
-  return stay ? { stay, isCheckOutDay: stay !== tonight } : null;
+  const isAfterFlight = now !== undefined && stay === tonight && !flownBy(date).every(isGone);
+  return stay ? { stay, isCheckOutDay: stay !== tonight, isAfterFlight } : null;
 }

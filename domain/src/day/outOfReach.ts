@@ -94,7 +94,8 @@ export function whichAreOutOfReach(
     flight.date <= night || inTimeOrder([flight]).some((planned) => isOfNight(planned, night));
   const missed = [
     ...myJourneys
-      .filter((journey) => journey.event.flightStatus && (isCancelled(journey.event) || !isMade(journey)))
+      .filter(({ event, behind }) => event.flightStatus || behind)
+      .filter((journey) => isCancelled(journey.event) || !isMade(journey))
       .map(({ event }) => event),
     ...myUntimedJourneys.filter(isCancelled),
     ...myCancelledEvents,

@@ -2,6 +2,7 @@ import { isStay, type Itinerary } from "./itinerary";
 import { compareEvents, inTimeOrder, type Timed } from "./order";
 import { stretchOf } from "./stretch";
 import { type Expected, isFlight, mayBeJourney, notRebooked, withDelays } from "../journey/delays";
+import { flightsThatComeFirst } from "../journey/farEnd";
 import { onceEach } from "../onceEach";
 import type { TourEvent } from "../schemas/event";
 import { DAY, daysBetween, shiftDate } from "../time/dates";
@@ -34,7 +35,9 @@ function routeThrough(planned: TourEvent[], { tour, legs, userId }: Itinerary): 
   const mine = planned.filter(({ cancelled }) => !cancelled);
   const steps = planned.filter((event) => !isStay(event) && (!event.cancelled || cutsOff(event)));
   const grounded = notRebooked(steps).sort(compareEvents);
-  const myTimed = withDelays(inTimeOrder(steps), grounded, mine).filter(({ event }) => !event.cancelled);
+  const inOrder = inTimeOrder(steps);
+  const expected = withDelays(inOrder, grounded, mine, flightsThatComeFirst(inOrder, mine));
+  const myTimed = expected.filter(({ event }) => !event.cancelled);
   return {
     tour,
     legs,

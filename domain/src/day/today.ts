@@ -1,14 +1,18 @@
 import type { Itinerary } from "./itinerary";
 import type { Timed } from "./order";
 import { type Route, routeAt } from "./route";
+import { isListedNightBefore } from "../edits/eventRules";
 import { isCancelled, isWaiting } from "../flights/status";
 import { expectedDay, isMissed, mayBeJourney } from "../journey/delays";
-import { dateOf, MINUTE, shiftDate } from "../time/dates";
+import { dateOf, MINUTE, shiftDate, timeOf } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 import { offsetMinutes, toLocal } from "../time/zones";
 
 /** Someone who is late still needs the pickup, so an event counts as coming this long after its time. */
 export const LATE_GRACE = 30 * MINUTE;
+
+/** People stay up for a call before this time, and get up for one after it. */
+export const MORNING_BEGINS = "03:00";
 
 const dateIn = (instant: number, zone: string) => dateOf(toLocal(instant, zone));
 
@@ -32,6 +36,7 @@ export function myZone(itinerary: Itinerary, now: number): string {
 function travelAt({ myJourneys }: Route, now: number): Timed | undefined {
   return myJourneys
     .filter(({ event, start, end }) => start <= now && now < (end ?? start) && !isCancelled(event))
+    .filter((journey) => !isMissed(journey))
     .at(-1);
 }
 
@@ -50,9 +55,18 @@ function lastDateOfTravel(route: Route, now: number): string | null {
   return arrival > departure ? arrival : departure;
 }
 
+/** A call or pickup that people get up for begins a new day, though it is listed under the night before. */
+function wakingDayOf(timed: Timed): string {
+  const { type, startLocal } = timed.event;
+  const isCalled = type === "call_time" || type === "pickup";
+  const isInTheMorning =
+    startLocal && isListedNightBefore(timed.event) && timeOf(startLocal) >= MORNING_BEGINS;
+  return isCalled && isInTheMorning ? dateOf(startLocal) : expectedDay(timed);
+}
+
 function begunDateOfNextEvent({ myTimed }: Route, now: number): string | null {
   const next = myTimed.find(({ start, behind }) => start > now && !behind);
-  return next && dateIn(now, next.event.timezone) >= expectedDay(next) ? expectedDay(next) : null;
+  return next && dateIn(now, next.event.timezone) >= wakingDayOf(next) ? wakingDayOf(next) : null;
 }
 
 function isStillGoing({ myTimed }: Route, date: string, zone: string, now: number): boolean {
@@ -60,7 +74,7 @@ function isStillGoing({ myTimed }: Route, date: string, zone: string, now: numbe
     (timed) =>
       timed.event.date <= date &&
       now < timed.start + LATE_GRACE &&
-      expectedDay(timed) === date &&
+      wakingDayOf(timed) === date &&
       offsetMinutes(now, timed.event.timezone) === offsetMinutes(now, zone),
   );
 }

@@ -2,8 +2,8 @@ import { inTimeOrder, type Timed } from "../day/order";
 import type { TourEvent } from "../schemas/event";
 import type { FlightState, FlightStatus } from "../schemas/flight";
 import { HOUR } from "../time/dates";
-import { startInstant } from "../time/eventTimes";
-import { toInstant } from "../time/zones";
+import { endZone, startInstant } from "../time/eventTimes";
+import { toInstant, toLocal } from "../time/zones";
 
 /** A flight leaves little before its time, but can leave many hours after it. */
 export const MOST_EARLY = HOUR;
@@ -67,4 +67,15 @@ export function lateTimes(event: TourEvent): Timed | null {
   const [planned] = inTimeOrder([event]);
   const expected = planned && expectedTimes(planned);
   return planned && expected && expected.start > planned.start ? expected : null;
+}
+
+/** The start that counts, on the event's own clock: that of a late flight is its estimate. */
+export function expectedStartLocal(event: TourEvent): string | null {
+  const late = event.flightStatus && lateTimes(event);
+  return late ? toLocal(late.start, event.timezone) : event.startLocal;
+}
+
+export function expectedEndLocal(event: TourEvent): string | null {
+  const end = event.flightStatus && lateTimes(event)?.end;
+  return end ? toLocal(end, endZone(event)) : event.endLocal;
 }

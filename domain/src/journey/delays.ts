@@ -4,14 +4,12 @@ import { airportCodeIn } from "../places/airportCode";
 import { isJourney, type TourEvent } from "../schemas/event";
 import { dateOf, DAY, HOUR, shiftDate } from "../time/dates";
 import { endZone } from "../time/eventTimes";
-import { offsetMinutes, toLocal } from "../time/zones";
+import { toLocal } from "../time/zones";
 
 /** What starts this soon after a journey was to arrive is taken to depend on it. */
 export const MEETS_WITHIN = 6 * HOUR;
-const REBOOKED_WITHIN = 2 * DAY;
+export const REBOOKED_WITHIN = 2 * DAY;
 const SMALL_HOURS = 6 * HOUR;
-/** Nobody overlooks an event that was given a zone this many minutes off. */
-const FAR_CLOCKS = 180;
 
 /** `behind` is the flight that keeps me from being there at the planned time: late, moved or cancelled. */
 export type Expected = Timed & { behind?: Timed };
@@ -37,7 +35,8 @@ export function isSameStop(a: string | null, b: string | null): boolean {
 export const startsOrEndsAt = (event: TourEvent, place: string | null) =>
   isSameStop(place, event.locationName) || isSameStop(place, event.destinationName);
 
-const meets = (event: TourEvent, flight: TourEvent) => isSameStop(event.locationName, flight.destinationName);
+export const meets = (event: TourEvent, flight: TourEvent) =>
+  isSameStop(event.locationName, flight.destinationName);
 
 /** Whether a planner saved the event when the flight's delay or cancellation was already known. */
 export const isPlannedAround = (event: TourEvent, flight: TourEvent) =>
@@ -89,8 +88,13 @@ export function notRebooked(mine: TourEvent[]): TourEvent[] {
 export const arrivalOf = ({ start, end }: Timed) => end ?? start;
 
 /** Whether its time comes while my flight has yet to bring me there. */
-export const isMissed = ({ start, behind }: Expected) =>
-  behind !== undefined && (isCancelled(behind.event) || start < arrivalOf(behind));
+export function isMissed({ event, start, behind }: Expected): boolean {
+  if (!behind) return false;
+  // A van waits for the landing. A connecting flight does not, so what lies in a third zone stays out of reach.
+  const hasFlown = isFlight(event) && lastKnownStart(event) < behind.start;
+  const liesFurtherOn = new Set([behind.event.timezone, endZone(behind.event), event.timezone]).size === 3;
+  return hasFlown || liesFurtherOn || isCancelled(behind.event) || start < arrivalOf(behind);
+}
 
 /** A train can take the place of a cancelled flight. */
 export function reachesFarEnd(event: TourEvent, flight: TourEvent): boolean {
@@ -98,48 +102,16 @@ export function reachesFarEnd(event: TourEvent, flight: TourEvent): boolean {
 }
 
 /**
- * What was left at a flight's far end when the flight moved, among my events since I came to the zone `cameTo`.
- * Between near zones the zone alone is no proof, since the ride to the airport may have been given the next leg's.
- */
-function leftAtFarEnd({ event: flight, start }: Timed, since: Timed[], cameTo?: string): TourEvent[] {
-  const [here, there] = [flight.timezone, endZone(flight)];
-  const isFar = Math.abs(offsetMinutes(start, here) - offsetMinutes(start, there)) >= FAR_CLOCKS;
-  let isStranded = isFar && cameTo === here;
-  return since
-    .flatMap((timed) => (start - timed.start <= REBOOKED_WITHIN ? timed.event : []))
-    .filter((event) => {
-      isStranded ||=
-        event.timezone === here ? isFar || isCancelled(event) : cameTo !== there && meets(event, flight);
-      return isStranded && event.timezone === there;
-    });
-}
-
-/** For each event that lies where a flight to another zone has yet to bring me, that flight. */
-function flightsThatComeFirst(planned: Timed[]): Map<TourEvent, Timed> {
-  const flights = new Map<TourEvent, Timed>();
-  let last: Timed | undefined;
-  let since: Timed[] = [];
-  for (const timed of planned) {
-    const { event, start } = timed;
-    const cameTo = last && endZone(last.event);
-    if (endZone(event) !== event.timezone && !isCancelled(event)) {
-      last = expectedTimes(timed);
-      for (const left of isFlight(event) ? leftAtFarEnd(timed, since, cameTo) : []) flights.set(left, last);
-      since = [];
-    } else if (last && isFlight(last.event) && start < arrivalOf(last) && event.timezone === cameTo) {
-      flights.set(event, last);
-    } else since.push(timed);
-  }
-  return flights;
-}
-
-/**
  * One person's events, given in their planned order, at the times that they count from: a delayed flight
  * from its estimate, and a journey at any flight's far end from no sooner than the landing.
- * `mine` has their stays too.
+ * `mine` has their stays too, and `comesFirst` the flight that an event has been left ahead of.
  */
-export function withDelays(planned: Timed[], cancelledFlights: TourEvent[], mine: TourEvent[]): Expected[] {
-  const comesFirst = flightsThatComeFirst(planned);
+export function withDelays(
+  planned: Timed[],
+  cancelledFlights: TourEvent[],
+  mine: TourEvent[],
+  comesFirst: Map<TourEvent, Timed>,
+): Expected[] {
   let late: Timed | undefined;
   let cancelled: Timed | undefined;
 
@@ -147,14 +119,17 @@ export function withDelays(planned: Timed[], cancelledFlights: TourEvent[], mine
     const { event, start, end } = timed;
     if (isCancelled(event) || hasLeft(event)) return timed;
     const isDelayed = late && start < arrivalOf(late) && !isOnThisSide(event, late.event, mine);
-    const behind = isDelayed ? late : !isFlight(event) && comesFirst.get(event);
+    const behind = isDelayed ? late : comesFirst.get(event);
     if (behind) {
       // A mistyped arrival must not take the countdown from the rides of the day after.
-      const waits = isDelayed || start < behind.start || meets(event, behind.event);
+      const waits = isDelayed || start < behind.start || (!isFlight(event) && meets(event, behind.event));
       const wait = waits && mayBeJourney(event) ? arrivalOf(behind) - start : 0;
       return { event, start: start + wait, end: end === null ? null : end + wait, behind };
     }
-    if (!cancelled || isFlight(event) || isOnThisSide(event, cancelled.event, mine)) return timed;
+    if (!cancelled || isOnThisSide(event, cancelled.event, mine)) return timed;
+    // Within one zone, a train that nobody entered may still get me to a connecting flight.
+    const connects = meets(event, cancelled.event) && event.timezone !== cancelled.event.timezone;
+    if (isFlight(event) && !connects) return timed;
     return start <= arrivalOf(cancelled) + MEETS_WITHIN ? { ...timed, behind: cancelled } : timed;
   }
 
@@ -163,7 +138,8 @@ export function withDelays(planned: Timed[], cancelledFlights: TourEvent[], mine
       const own = expectedTimes(timed);
       const expected = expectOf(own);
       if (own.start > timed.start) late = expected;
-      if (isFlight(timed.event)) cancelled = cancelledFlights.includes(timed.event) ? timed : undefined;
+      if (isFlight(timed.event) && !expected.behind)
+        cancelled = cancelledFlights.includes(timed.event) ? timed : undefined;
       else if (cancelled && reachesFarEnd(timed.event, cancelled.event)) cancelled = undefined;
       return expected;
     })

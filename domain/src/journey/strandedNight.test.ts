@@ -4,8 +4,10 @@ import { journeyCardOf } from "./nextJourney";
 import { dayOf } from "../day/day";
 import { hotelOf } from "../day/hotel";
 import { flightBefore } from "../day/route";
+import { daySheetsOf } from "../day/sheet";
 import { at, call, flight, march, pickup, reported, show, stay, tourOf } from "../day/testing/tours";
 import { myZone, todayOf } from "../day/today";
+import { expectedStartLocal } from "../flights/status";
 import { aLeg, uuid } from "../testing/records";
 import { MINUTE } from "../time/dates";
 
@@ -112,5 +114,58 @@ describe("the day after a night flight's", () => {
     const short = flight("flight", "5 23:50 LA", "6 01:20 LA");
     for (const event of [planned, short])
       expect(listed(reported(event, "delayed", "6 09:30 LA"), 6)).toEqual(["start 2027-03-06T09:30"]);
+  });
+
+  test("has the estimate as the flight's time on the card, and the plan if there is none", () => {
+    const starts = ["6 09:30 LA", null].map((estimate) =>
+      expectedStartLocal(reported(planned, "delayed", estimate)),
+    );
+    expect(starts).toEqual(["2027-03-06T09:30", planned.startLocal]);
+  });
+});
+
+test("with no room for the wait, the far hotel is the one after my flight until that has left", () => {
+  const tour = tourOf(
+    [
+      stay("room", "3 15:00 Seoul", "5 12:00 Seoul"),
+      stay("far hotel", "5 15:00 LA", null, FAR_LEG),
+      flight("flight", "6 09:30 Seoul", "6 03:30 LA"),
+    ],
+    { legs },
+  );
+  const hotels = ["6 01:00", "6 05:40", "6 09:30"].map((time) =>
+    hotelOf(tour, march(6), at(`${time} Seoul`)),
+  );
+  expect(hotels.map(({ isAfterFlight }) => isAfterFlight)).toEqual([true, true, false]);
+});
+
+describe("what is listed under the night before", () => {
+  const NIGHT = { date: march(5) };
+  const morningOf = (events) =>
+    daySheetsOf(tourOf(events), [march(6)], { whose: "everyone", isForVenue: false })[0].entries.map(
+      ({ kind, event }) => `${kind} ${event.title}`,
+    );
+
+  test("is on the morning's list and sheet too, if it is a call or a journey from 03:00 on", () => {
+    const events = [
+      call("bus call", "6 01:30 Seoul", null, NIGHT),
+      show("club set", "6 03:30 Seoul", null, NIGHT),
+      call("lobby call", "6 05:40 Seoul", null, NIGHT),
+      pickup("van", "6 05:55 Seoul", "6 07:00 Seoul", NIGHT),
+    ];
+    expect(morningOf(events)).toEqual(["start lobby call", "start van"]);
+    expect(dayOf(tourOf(events), march(5)).rows).toHaveLength(4);
+  });
+
+  test("keeps the date at yesterday for a bus call, and not for a call that I get up for", () => {
+    const tour = tourOf(["01:30", "05:40"].map((time) => call("call", `6 ${time} Seoul`, null, NIGHT)));
+    expect(["01:20", "05:30"].map((time) => todayOf(tour, at(`6 ${time} Seoul`)))).toEqual([5, 6].map(march));
+  });
+
+  test("is there from midnight on before an early flight, also one that was delayed until then", () => {
+    const lobby = call("lobby call", "6 02:00 Seoul", null, NIGHT);
+    const delayed = reported(flight("flight", "5 23:50 Seoul"), "delayed", "6 05:00 Seoul");
+    for (const early of [flight("flight", "6 06:00 Seoul"), delayed])
+      expect(morningOf([lobby, early])).toEqual(["start lobby call", "start flight"]);
   });
 });

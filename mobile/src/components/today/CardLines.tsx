@@ -1,4 +1,5 @@
 import type { Timed } from "@lobbycall/domain/day/order";
+import { expectedStartLocal } from "@lobbycall/domain/flights/status";
 import { countdownOf, type Step } from "@lobbycall/domain/journey/steps";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { endZone } from "@lobbycall/domain/time/eventTimes";
@@ -47,7 +48,8 @@ export function ComingLine({ dateInView, zoneInView, children, ...line }: Coming
   const { t } = useTranslation();
   const format = useFormat();
   const { event } = line;
-  const { startLocal, timezone, date } = event;
+  const { timezone, date } = event;
+  const startLocal = expectedStartLocal(event);
   const when = startLocal
     ? joined(
         [

@@ -25,17 +25,23 @@ export function HotelCard({ itinerary, day: { date }, today, now }: TourDay): Re
 
 type Props = Hotel & { date: string };
 
-const ShownHotel = memo(function ShownHotel({ stay, isCheckOutDay, date }: Props): ReactElement {
+const ShownHotel = memo(function ShownHotel({
+  stay,
+  isCheckOutDay,
+  isAfterFlight,
+  date,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const openEvent = useOpenEvent();
   const leaving = stay.endLocal?.startsWith(date) ? "today.hotel.leaving" : "today.hotel.untilLeaving";
+  const staying = isAfterFlight ? "today.hotel.afterFlight" : "today.hotel.tonight";
   const checkOut =
     stay.endLocal &&
     (endsOnDateAlone(stay) ? format.day(dateOf(stay.endLocal)) : momentText(format, stay.endLocal, date));
   return (
     <>
-      <SectionTitle title={t(isCheckOutDay ? leaving : "today.hotel.tonight")} />
+      <SectionTitle title={t(isCheckOutDay ? leaving : staying)} />
       <Card testID="day-hotel" gap={6}>
         <Touchable onPress={() => openEvent(stay)}>
           <Row gap={12}>

@@ -1,3 +1,4 @@
+import { expectedStartLocal } from "@lobbycall/domain/flights/status";
 import { END_FIELDS, placeOf } from "@lobbycall/domain/handoff/place";
 import { countdownOf, endInFront, isCall, type Step } from "@lobbycall/domain/journey/steps";
 import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
@@ -13,7 +14,7 @@ import { useFormat } from "../../hooks/app/useFormat";
 import { useOpenEvent } from "../../hooks/event/useOpenEvent";
 import { colors, radii, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
-import { carrierText, countdownText, joined, zoneText } from "../../utils/eventText";
+import { carrierText, countdownText, joined, momentText, zoneText } from "../../utils/eventText";
 import { ChangeTags } from "../changes/ChangeTags";
 import { TicketChips } from "../documents/TicketChips";
 import { FlightStatusTag } from "../event/FlightStatusTag";
@@ -40,7 +41,7 @@ export function NextJourney({ step, today, now }: Props): ReactElement {
   const end = endInFront(step, now);
   const { name: place } = placeOf(event, end);
   const name = end === "start" ? place : `→ ${place ?? t("event.destination")}`;
-  const date = dateOf(event.startLocal ?? event.date);
+  const date = dateOf(expectedStartLocal(event) ?? event.date);
   const title = joined([event.title, carrierText(event)]);
   return (
     <Column style={styles.journey}>
@@ -90,7 +91,9 @@ export function NextJourney({ step, today, now }: Props): ReactElement {
 
 function Departure({ event }: Step): ReactElement {
   const { t } = useTranslation();
-  const { startLocal, timezone } = event;
+  const format = useFormat();
+  const { startLocal: planned, timezone } = event;
+  const startLocal = expectedStartLocal(event);
   return (
     <Row wrap spread gap={0} style={styles.departure}>
       {startLocal ? (
@@ -99,6 +102,11 @@ function Departure({ event }: Step): ReactElement {
           <Text font="h4" color="muted">
             {zoneText(startLocal, timezone)}
           </Text>
+          {planned !== null && planned !== startLocal && (
+            <Text font="sub" struck>
+              {t("today.card.planned", { time: momentText(format, planned, dateOf(startLocal)) })}
+            </Text>
+          )}
         </Row>
       ) : (
         <Text font="big">{t("today.card.noTimeYet")}</Text>

@@ -1,6 +1,7 @@
 import { activeItineraries } from "@lobbycall/domain/day/currentTour";
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import { isTourOver } from "@lobbycall/domain/day/tourDates";
+import { expectedStartLocal } from "@lobbycall/domain/flights/status";
 import { earlierElsewhere, journeyCardOf } from "@lobbycall/domain/journey/nextJourney";
 import { isCall, isCutOff, type Step } from "@lobbycall/domain/journey/steps";
 import { dateOf } from "@lobbycall/domain/time/dates";
@@ -42,7 +43,7 @@ export const NextJourneyCard = memo(function NextJourneyCard({
   // The van that was to meet a cancelled flight is only a line, so that the banner is what is read.
   const lead = next && !isCutOff(next) ? next : null;
   const following = next && !lead ? [next, ...after] : after;
-  const cardDate = lead ? dateOf(lead.event.startLocal ?? lead.event.date) : today;
+  const cardDate = lead ? dateOf(expectedStartLocal(lead.event) ?? lead.event.date) : today;
   const needTickets = [...waiting, ...(next ? [next] : []), ...after].filter((step) => !isCutOff(step));
   const steps = [...underWay, ...waiting, ...before, ...(next ? [next] : []), ...after];
   const lineOf = (label: string, dateInView: string, step: Step) => (

@@ -1,7 +1,8 @@
 import type { DayRow } from "@lobbycall/domain/day/day";
 import { isStay } from "@lobbycall/domain/day/itinerary";
-import { type Flag, isJourney } from "@lobbycall/domain/schemas/event";
-import { timeOf } from "@lobbycall/domain/time/dates";
+import { expectedEndLocal, expectedStartLocal } from "@lobbycall/domain/flights/status";
+import { type Flag, isJourney, type TourEvent } from "@lobbycall/domain/schemas/event";
+import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -34,14 +35,22 @@ export type RowSubject = Pick<DayRow, "kind" | "event">;
 
 type Props = RowSubject & { color: Color; travellers: string };
 
+function expectedEnds(event: TourEvent) {
+  const [startLocal, endLocal] = [expectedStartLocal(event), expectedEndLocal(event)];
+  return startLocal && endLocal ? { startLocal, endLocal } : null;
+}
+
 export function RowDetails({ color, travellers, ...row }: Props): ReactElement {
   const { t } = useTranslation();
   const { event } = row;
   const { startLocal, endLocal, date, type } = event;
-  const ends = isJourney(type) && startLocal && endLocal ? { startLocal, endLocal } : null;
+  const ends = isJourney(type) ? expectedEnds(event) : null;
   const hasFinish = endLocal !== null && !isJourney(type) && !isStay(event);
   const until =
-    hasFinish && t("today.row.until", { time: joined([timeOf(endLocal), dayMark(endLocal, date)], " ") });
+    hasFinish &&
+    t("today.row.until", {
+      time: joined([timeOf(endLocal), dayMark(endLocal, dateOf(startLocal ?? date))], " "),
+    });
   // The inset has both airports' codes, and their full names would take four lines.
   const [origin, destination] =
     ends && airportsText(event) ? [] : [originText(event), destinationText(event)];

@@ -29,6 +29,7 @@ export const today = {
     elsewhere: "Earlier in {{tour}}:",
     arrives: "arrives {{time}}",
     noTime: "time unconfirmed",
+    planned: "planned {{time}}",
     noTimeYet: "No time yet",
     held: "Before you land ({{time}})",
     heldNoTime: "Before you land",
@@ -56,6 +57,7 @@ export const today = {
   },
   hotel: {
     tonight: "Tonight’s hotel",
+    afterFlight: "Your hotel after you land",
     leaving: "Checking out",
     untilLeaving: "Your hotel until you leave",
     checkOut: "Check-out {{time}}",

@@ -32,6 +32,7 @@ export const today: Korean<typeof english> = {
     elsewhere: "더 이른 이동 ({{tour}}):",
     arrives: "{{time}} 도착",
     noTime: "시간 미확정",
+    planned: "원래 {{time}}",
     noTimeYet: "시간 미정",
     held: "착륙 전 일정 · {{time}} 도착",
     heldNoTime: "착륙 전 일정",
@@ -59,6 +60,7 @@ export const today: Korean<typeof english> = {
   },
   hotel: {
     tonight: "오늘 밤 숙소",
+    afterFlight: "비행 후 묵을 숙소",
     leaving: "체크아웃할 숙소",
     untilLeaving: "출발 전까지 머무는 숙소",
     checkOut: "{{time}} 체크아웃",

@@ -1,7 +1,7 @@
 import { isStay, type Itinerary } from "@lobbycall/domain/day/itinerary";
 import type { SheetEntry } from "@lobbycall/domain/day/sheet";
 import type { SheetPlace, Stop } from "@lobbycall/domain/day/sheetPlaces";
-import { isCancelled, isWaiting, lateTimes } from "@lobbycall/domain/flights/status";
+import { expectedEndLocal, isCancelled, isWaiting, lateTimes } from "@lobbycall/domain/flights/status";
 import { addressLine, type Place } from "@lobbycall/domain/handoff/place";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
 import { endsOnDateAlone, endZone } from "@lobbycall/domain/time/eventTimes";
@@ -15,8 +15,7 @@ import { travellersText } from "../partyText";
 export function momentsOf({ kind, event, time }: SheetEntry): { local: string; zone: string }[] {
   if (typeof time === "string" || (kind === "checkOut" && endsOnDateAlone(event))) return [];
   // On the day that a flight is delayed to, it is listed at its estimate.
-  const lateEnd = time.local !== event.startLocal && lateTimes(event)?.end;
-  const end = lateEnd ? toLocal(lateEnd, endZone(event)) : event.endLocal;
+  const end = time.local === event.startLocal ? event.endLocal : expectedEndLocal(event);
   const local = kind === "start" && !isStay(event) && end;
   return local ? [time, { local, zone: endZone(event) }] : [time];
 }

@@ -1,0 +1,106 @@
+import { describe, expect, test } from "vitest";
+
+import { journeyCardOf } from "./nextJourney";
+import { hotelOf } from "../day/hotel";
+import { flightBefore } from "../day/route";
+import { at, call, flight, ground, pickup, reported, show, stay, tourOf } from "../day/testing/tours";
+import { myZone, todayOf } from "../day/today";
+import { uuid } from "../testing/records";
+import { MINUTE } from "../time/dates";
+
+const between = (from, to) => ({ locationName: `Port (${from})`, destinationName: `Port (${to})` });
+
+function marked(events) {
+  const tour = tourOf(events);
+  return events.filter((event) => flightBefore(tour, event)).map(({ title }) => title);
+}
+
+describe("a connecting flight", () => {
+  const lunch = call("lunch", "5 13:00 Seoul");
+  const first = flight("first", "5 23:50 Seoul", "5 17:50 LA", between("ICN", "LAX"));
+  const rebooked = flight("rebooked", "6 20:30 Seoul", "6 14:30 LA", between("ICN", "LAX"));
+  const onward = flight("onward", "5 20:00 LA", "5 23:30 Honolulu", between("LAX", "HNL"));
+
+  test.each(["LA", "Honolulu"])(
+    "to %s's zone that a rebooking left behind is marked, and takes me nowhere",
+    (zone) => {
+      const events = [
+        lunch,
+        stay("room", "3 15:00 Seoul", "6 18:00 Seoul"),
+        flight("onward", "5 20:00 LA", `5 23:00 ${zone}`, between("LAX", "XYZ")),
+        pickup("far van", `5 23:40 ${zone}`),
+        stay("far hotel", `5 23:55 ${zone}`, `8 11:00 ${zone}`),
+        rebooked,
+      ];
+      const tour = tourOf(events);
+      expect(marked(events)).toEqual(["onward", "far van"]);
+      for (let now = at("5 22:00 Seoul"); now < at("6 18:00 Seoul"); now += 20 * MINUTE) {
+        const { next, underWay } = journeyCardOf(tour, now);
+        const hotel = hotelOf(tour, todayOf(tour, now), now).stay.title;
+        expect([next.event, underWay, myZone(tour, now), hotel]).toEqual([
+          rebooked,
+          [],
+          "Asia/Seoul",
+          "room",
+        ]);
+      }
+      const landed = at("6 16:00 LA");
+      expect(journeyCardOf(tour, landed).underWay.map(({ event }) => event.title)).not.toContain("onward");
+      expect(myZone(tour, landed)).toBe(onward.timezone);
+    },
+  );
+
+  test.each([
+    ["is still in the air", flight("rebooked", "6 09:30 Seoul", "6 03:30 LA", between("ICN", "LAX"))],
+    ["is cancelled", reported(first, "cancelled")],
+  ])("is marked if the flight before it %s", (_, feeder) => {
+    expect([first, feeder].map((one) => marked([lunch, one, onward]))).toEqual([[], ["onward"]]);
+  });
+
+  test.each([
+    ["there and back", "Seoul", []],
+    ["by way of a show", "Osaka", [show("show", "5 20:00 Osaka")]],
+    ["by way of a ferry", "Osaka", [ground("ferry", "5 20:00 Osaka", "6 08:00 Seoul")]],
+  ])("is not seen in the way out of a round trip, %s", (_, zone, rest) => {
+    const out = flight("out", "4 12:00 LA", `5 17:00 ${zone}`, between("LAX", "XYZ"));
+    expect(marked([show("last trip", "1 20:00 Seoul"), out, ...rest, rebooked])).toEqual([]);
+  });
+});
+
+describe("between near zones, with no ride from the arrival airport", () => {
+  const THERE = { legId: uuid(30) };
+  const HALL = { ...THERE, locationName: "Namba Hall" };
+  const lastShow = show("last show", "4 20:00 Seoul");
+  const farEnd = [
+    call("radio", "5 13:00 Osaka", null, THERE),
+    call("soundcheck", "5 15:00 Osaka", null, HALL),
+    show("show", "5 19:00 Osaka", null, HALL),
+    call("press", "7 11:00 Osaka", null, THERE),
+  ];
+  const flightOn = (day) =>
+    flight("flight", `${day} 20:00 Seoul`, `${day} 22:00 Osaka`, between("ICN", "KIX"));
+
+  test("all that a flight has left on an earlier day is marked, and on its own day what is at the venue", () => {
+    expect([6, 5].map((day) => marked([lastShow, ...farEnd, flightOn(day)]))).toEqual([
+      ["radio", "soundcheck", "show"],
+      ["soundcheck", "show"],
+    ]);
+  });
+
+  test("the ride to the airport and its call are never marked, though they have the next leg's zone", () => {
+    const lobby = { ...THERE, locationName: "Hotel Maru" };
+    const events = [
+      pickup("far van", "5 12:00 Osaka", null, { ...THERE, locationName: "Port (KIX)" }),
+      call("lobby call", "6 16:45 Osaka", null, lobby),
+      pickup("van", "6 17:00 Osaka", null, { ...lobby, destinationName: "Port (ICN)" }),
+    ];
+    expect(marked([lastShow, ...events, flightOn(6)])).toEqual(["far van"]);
+  });
+
+  test("a town over the border is not marked, nor a trip whose shows were all given the zone of home", () => {
+    const overTheBorder = show("show", "5 19:00 Osaka", null, { legId: uuid(31) });
+    expect(marked([lastShow, overTheBorder, flightOn(6), farEnd.at(-1)])).toEqual([]);
+    const out = flight("out", "4 09:00 Osaka", "4 11:00 Seoul");
+    expect(marked([out, ...farEnd, flightOn(6)])).toEqual([]);
+  });
+});

@@ -1,0 +1,96 @@
+import { arrivalOf, isFlight, isSameStop, meets, nightOf, REBOOKED_WITHIN, startsOrEndsAt } from "./delays";
+import type { Timed } from "../day/order";
+import { expectedTimes, hasLeft, isCancelled } from "../flights/status";
+import type { TourEvent } from "../schemas/event";
+import { dateOf } from "../time/dates";
+import { endZone } from "../time/eventTimes";
+import { offsetMinutes, toLocal } from "../time/zones";
+
+/** Nobody overlooks an event that was given a zone this many minutes off. */
+const FAR_CLOCKS = 180;
+
+/** The zone that my last journey brought me to, and my events since. */
+type Visit = { zone?: string; since: Timed[] };
+
+const isShow = ({ type }: TourEvent) => type === "show";
+
+/** Whether an event's leg goes on after the landing, and it lies on an earlier day or at that leg's venue. */
+function isInTownAhead(event: TourEvent, flight: Timed, mine: TourEvent[]): boolean {
+  const inTown = mine.filter(({ legId, timezone }) => legId === event.legId && timezone === event.timezone);
+  const landing = toLocal(arrivalOf(flight), event.timezone);
+  return (
+    inTown.some((other) => (other.endLocal ?? other.startLocal ?? other.date) >= landing) &&
+    (dateOf(event.startLocal ?? event.date) < nightOf(flight.start, flight.event.timezone) ||
+      inTown.some((other) => isShow(other) && (other === event || startsOrEndsAt(event, other.locationName))))
+  );
+}
+
+/**
+ * What was left at a flight's far end when the flight moved. Between near zones the zone alone is no proof, since
+ * the ride to the airport, or a whole visit, may have been given the next leg's.
+ */
+function leftAtFarEnd(timed: Timed, { zone, since }: Visit, mine: TourEvent[]): Timed[] {
+  const { event: flight, start } = timed;
+  const [here, there] = [flight.timezone, endZone(flight)];
+  const isFar = Math.abs(offsetMinutes(start, here) - offsetMinutes(start, there)) >= FAR_CLOCKS;
+  const recent = since.filter((other) => start - other.start <= REBOOKED_WITHIN);
+  const rides = recent.flatMap(({ event }) => (startsOrEndsAt(event, flight.locationName) ? event : []));
+  const lastShowHere = since.filter(({ event }) => isShow(event) && event.timezone === here).at(-1);
+  let isStranded = isFar && zone === here;
+  return recent.filter((other) => {
+    const { event } = other;
+    isStranded ||=
+      event.timezone === here ? isFar || isCancelled(event) : zone !== there && meets(event, flight);
+    if (event.timezone !== there || isFlight(event)) return false;
+    if (isFar) return isStranded;
+    if (rides.some((ride) => ride === event || isSameStop(ride.locationName, event.locationName)))
+      return false;
+    return (
+      isStranded || (other.start > (lastShowHere?.start ?? Infinity) && isInTownAhead(event, timed, mine))
+    );
+  });
+}
+
+/** The flight that was to bring me to a connecting one, but lands only after that has left. */
+function lateFlightTo(connection: Timed, planned: Timed[], { zone, since }: Visit): Timed | undefined {
+  const { event, start } = expectedTimes(connection);
+  if (!isFlight(event) || isCancelled(event) || hasLeft(event)) return undefined;
+  const late = planned
+    .filter((other) => start < arrivalOf(other) && other.start - start <= REBOOKED_WITHIN)
+    .find(({ event: one }) => one !== event && isFlight(one) && !isCancelled(one) && meets(event, one));
+  if (!late || late.start <= connection.start) return late;
+
+  // The flight out on a round trip also leaves from where a later one lands.
+  const here = late.event.timezone;
+  const leadsHere = (one: TourEvent) => endZone(one) === here && (isFlight(one) || one.timezone !== here);
+  const isRoundTrip = planned
+    .slice(planned.indexOf(connection), planned.indexOf(late))
+    .some((other) => isShow(other.event) || leadsHere(other.event));
+  const wasHere = zone === here || since.some((other) => other.event.timezone === here);
+  return wasHere && !isRoundTrip ? late : undefined;
+}
+
+/** For each of one person's events that lies where a flight has yet to bring them, that flight. `mine` has their stays too. */
+export function flightsThatComeFirst(planned: Timed[], mine: TourEvent[]): Map<TourEvent, Timed> {
+  const flights = new Map<TourEvent, Timed>();
+  /** By zone, the flight that I have to land with before I can be there. */
+  let ways = new Map<string, Timed>();
+  let visit: Visit = { since: [] };
+  for (const timed of planned) {
+    const { event, start } = timed;
+    const late = lateFlightTo(timed, planned, visit);
+    const way = ways.get(event.timezone);
+    if (late) {
+      flights.set(event, expectedTimes(late));
+      if (endZone(event) !== late.event.timezone) ways.set(endZone(event), expectedTimes(late));
+    } else if (endZone(event) !== event.timezone && !isCancelled(event)) {
+      const own = expectedTimes(timed);
+      for (const left of isFlight(event) ? leftAtFarEnd(timed, visit, mine) : [])
+        flights.set(left.event, own);
+      ways = new Map(isFlight(event) ? [[endZone(event), own]] : []);
+      visit = { zone: endZone(event), since: [] };
+    } else if (way && start < arrivalOf(way)) flights.set(event, way);
+    else visit.since.push(timed);
+  }
+  return flights;
+}
