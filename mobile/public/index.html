@@ -75,9 +75,55 @@
           display: none;
         }
       }
+      /* As React Native's views and texts start out. `:where` lets every style of the app's win over these. */
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        background-color: transparent;
+      }
+      :where(.words) {
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.box),
+      :where(.words) {
+        box-sizing: border-box;
+        margin: 0;
+        padding: 0;
+        border: 0 solid black;
+      }
+      .one-line {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+        overflow-wrap: normal;
+      }
+      .few-lines {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: clip;
+        text-overflow: ellipsis;
+      }
+      .selectable {
+        -webkit-user-select: text;
+        user-select: text;
+      }
+      .button:not([aria-disabled]),
+      [role="link"] {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      .button:active {
+        opacity: 0.55;
+      }
       .glyph {
         display: inline-block;
-        position: relative;
         flex: none;
         width: 1em;
         height: 1em;

@@ -62,7 +62,13 @@ export function CalendarDay({ date, first, last, today, dayKinds, onPick }: Prop
 }
 
 const styles = StyleSheet.create({
-  cell: { alignSelf: "stretch", height: sizes.touch, alignItems: "center", justifyContent: "center" },
+  cell: {
+    position: "relative",
+    alignSelf: "stretch",
+    height: sizes.touch,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   band: { position: "absolute", top: 2, bottom: 2, left: 0, right: 0, backgroundColor: colors.sky },
   opens: { left: "50%" },
   closes: { right: "50%" },

@@ -2,6 +2,7 @@ import type { Itinerary } from "@lobbycall/domain/day/itinerary";
 import type { Filed } from "@lobbycall/domain/documents/shelf";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { MyPageBar } from "./MyPageBar";
 import { PasswordNotice } from "./PasswordNotice";
@@ -62,12 +63,12 @@ export function ViewerPages({
   }
 
   return (
-    <Column grow>
+    <Column grow style={styles.coverable}>
       {isSearching && (
         <ViewerSearch page={position.page} hits={hits} send={send} onClose={() => setSearching(false)} />
       )}
       <MyPageBar finder={finder} position={position} onGoTo={(page) => send({ type: "goTo", page })} />
-      <Column grow>
+      <Column grow style={styles.coverable}>
         {opened && <HtmlFrame html={opened.html} title={fileName} {...frame} />}
         {isCovered && <ViewerStill name={still.name} label={fileName} onSettled={settleStill} />}
       </Column>
@@ -94,3 +95,5 @@ export function ViewerPages({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ coverable: { position: "relative" } });

@@ -2,6 +2,7 @@ import { columnRoleSchema, type SheetReview } from "@lobbycall/domain/schemas/sh
 import { columnLabel } from "@lobbycall/domain/sheets/labels";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { useFormat } from "../../hooks/app/useFormat";
 import type { SheetReading } from "../../hooks/sheets/useSheetReading";
@@ -83,7 +84,7 @@ export function SheetColumns({ reading, draft: { layout, events, fileName } }: P
       )}
       <SectionTitle title={t("imports.sheet.columns")} aside={fileName} />
       {columns.some(({ isGuessed }) => isGuessed) && <Text font="sub">{t("imports.sheet.guessed")}</Text>}
-      <Group pointerEvents={reading.busy ? "none" : "auto"}>
+      <Group style={reading.busy && styles.untouchable}>
         {columns.map(({ heading, examples, role, isGuessed }, at) => (
           <ChoiceField
             key={at}
@@ -100,3 +101,5 @@ export function SheetColumns({ reading, draft: { layout, events, fileName } }: P
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: "none" } });

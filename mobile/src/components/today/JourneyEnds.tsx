@@ -4,8 +4,9 @@ import { dateOf, timeOf } from "@lobbycall/domain/time/dates";
 import { endZone } from "@lobbycall/domain/time/eventTimes";
 import { toInstant } from "@lobbycall/domain/time/zones";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { Box } from "../../device/elements";
 import { useFormat } from "../../hooks/app/useFormat";
 import { type Color, colors, radii, TIGHT_SCALING } from "../../theme";
 import { joined, zoneText } from "../../utils/eventText";
@@ -22,25 +23,25 @@ export function JourneyEnds({ event, startLocal, endLocal, color }: Props): Reac
   const end = zoneText(endLocal, endZone(event), dateOf(startLocal));
   return (
     <Row wrap gap={4} style={styles.inset}>
-      <View>
+      <Box>
         <Text font="h3" color={color}>
           {timeOf(startLocal)}
         </Text>
         <Text font="caption">{joined([airportCodeIn(event.locationName), start])}</Text>
-      </View>
+      </Box>
       <Row gap={2} style={styles.path}>
-        <View style={styles.line} />
+        <Box style={styles.line} />
         <Text font="tag" color="primary" align="center" maxFontSizeMultiplier={TIGHT_SCALING}>
           {format.duration(length).replace(/ (?=\d)/g, "\n")}
         </Text>
-        <View style={styles.line} />
+        <Box style={styles.line} />
       </Row>
-      <View style={styles.arrival}>
+      <Box style={styles.arrival}>
         <Text font="h3" color={color}>
           {timeOf(endLocal)}
         </Text>
         <Text font="caption">{joined([airportCodeIn(event.destinationName), end])}</Text>
-      </View>
+      </Box>
     </Row>
   );
 }

@@ -2,10 +2,11 @@ import type { RowState } from "@lobbycall/domain/day/timeline";
 import { isCancelled } from "@lobbycall/domain/flights/status";
 import type { EventType } from "@lobbycall/domain/schemas/event";
 import { memo, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { CancelledDetails } from "./CancelledDetails";
 import { RowDetails, type RowSubject } from "./RowDetails";
+import { Box } from "../../device/elements";
 import { useOpenEvent } from "../../hooks/event/useOpenEvent";
 import { colors, TIGHT_SCALING } from "../../theme";
 import { EVENT_LOOKS } from "../../theme/eventTypes";
@@ -44,7 +45,7 @@ export const TimelineRow = memo(function TimelineRow({
       onPress={() => openEvent(row.event)}
       style={[styles.row, state === "next" && styles.next]}
     >
-      <View style={styles.when}>
+      <Box style={styles.when}>
         <Text
           font="h3"
           maxFontSizeMultiplier={TIGHT_SCALING}
@@ -57,15 +58,15 @@ export const TimelineRow = memo(function TimelineRow({
         <Text font="caption" maxFontSizeMultiplier={TIGHT_SCALING}>
           {caption}
         </Text>
-      </View>
+      </Box>
       <Track type={row.event.type} isFaded={isFaded} railAbove={railAbove} railBelow={railBelow} />
-      <View style={styles.details}>
+      <Box style={styles.details}>
         {row.event.cancelled ? (
           <CancelledDetails {...row} />
         ) : (
           <RowDetails {...row} color={color} travellers={travellers} />
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 });
@@ -75,11 +76,11 @@ type TrackProps = Pick<Props, "railAbove" | "railBelow"> & { type: EventType; is
 const Track = memo(function Track({ type, isFaded, railAbove, railBelow }: TrackProps): ReactElement {
   const { icon, tone } = EVENT_LOOKS[type];
   return (
-    <View style={styles.track}>
-      <View style={[styles.above, railAbove && styles.rail]} />
+    <Box style={styles.track}>
+      <Box style={[styles.above, railAbove && styles.rail]} />
       <Disc icon={icon} tone={isFaded ? "neutral" : tone} />
-      <View style={[styles.below, railBelow && styles.rail]} />
-    </View>
+      <Box style={[styles.below, railBelow && styles.rail]} />
+    </Box>
   );
 });
 

@@ -18,7 +18,7 @@ export function TodayHeader({ itinerary, day: { date }, today, showDate }: TourD
   const { tour } = itinerary;
   return (
     <Row style={styles.header}>
-      <Row grow role="heading">
+      <Row grow role="heading" aria-level={1}>
         <TourSwitcher large sub={citiesOf(itinerary, date).join(" → ")} onSwitch={() => showDate(today)} />
       </Row>
       {mayNow(tour, "plan") && (

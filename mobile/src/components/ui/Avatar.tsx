@@ -1,20 +1,22 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { squareOf, tintOf } from "./looks";
 import { Text } from "./Text";
-import { colors, radii, type Tone, tones } from "../../theme";
+import { Box } from "../../device/elements";
+import { radii, type Tone, tones } from "../../theme";
 import { initialsOf, toneOfName } from "../../utils/initials";
 
 type BadgeProps = { text: string; tone: Tone; size: number };
 
 function Badge({ text, tone, size }: BadgeProps): ReactElement {
-  const { color, tint } = tones[tone];
+  const { color } = tones[tone];
   return (
-    <View aria-hidden style={[styles.badge, { width: size, height: size, backgroundColor: colors[tint] }]}>
+    <Box aria-hidden style={[styles.badge, squareOf(size), tintOf(tone)]}>
       <Text font={size > 44 ? "h3" : "tag"} color={color} allowFontScaling={false} numberOfLines={1}>
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -26,12 +28,12 @@ const STACKED = 3;
 
 export function AvatarStack({ names }: { names: string[] }): ReactElement {
   return (
-    <View style={styles.stack}>
+    <Box style={styles.stack}>
       {names.slice(0, STACKED).map((name, index) => (
         <Avatar key={index} name={name} size={32} />
       ))}
       {names.length > STACKED && <Badge text={`+${names.length - STACKED}`} tone="neutral" size={32} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,9 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { gapsOf } from "./looks";
+import type { BoxProps } from "../../device/elementProps";
+import { Box } from "../../device/elements";
 import { colors, radii, shadows } from "../../theme";
 
-type Props = ViewProps & {
+type Props = BoxProps & {
   /** The glowing card for what matters now: at most one on a screen. */
   hero?: boolean;
   /** No padding, for rows that reach the edges. */
@@ -11,9 +14,12 @@ type Props = ViewProps & {
   gap?: number;
 };
 
-export function Card({ hero, flush, gap, style, ...props }: Props): ReactElement {
+export function Card({ hero, flush, gap = 0, style, ...props }: Props): ReactElement {
   return (
-    <View style={[styles.card, hero && styles.hero, !flush && styles.padded, { gap }, style]} {...props} />
+    <Box
+      style={[styles.card, hero && styles.hero, !flush && styles.padded, gap > 0 && gapsOf(gap), style]}
+      {...props}
+    />
   );
 }
 

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { Box } from "../../device/elements";
 import { colors, radii, sizes } from "../../theme";
 
 type Props = { isFirst: boolean; isLast: boolean; children: ReactNode };
 
 /** One row of a card in a long list, which draws its rows one by one. */
 export function CardSlice({ isFirst, isLast, children }: Props): ReactElement {
-  return <View style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>{children}</View>;
+  return <Box style={[styles.slice, isFirst && styles.first, isLast && styles.last]}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

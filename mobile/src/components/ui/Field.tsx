@@ -1,12 +1,5 @@
 import { type ReactElement, type ReactNode, type Ref, useId, useState } from "react";
-import {
-  type StyleProp,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  View,
-  type ViewStyle,
-} from "react-native";
+import { type StyleProp, StyleSheet, TextInput, type TextInputProps, type ViewStyle } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
@@ -14,6 +7,7 @@ import { memoPressable } from "./memoPressable";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 import { isWebPage } from "../../device/build";
+import { Box } from "../../device/elements";
 import { colors, fonts, radii } from "../../theme";
 
 type FrameProps = {
@@ -49,7 +43,7 @@ function Frame(
   const { error, hint, unconfirmed, alone, accessory, children, style, control, focused, errorId } = props;
   const focus = alone ? styles.focusedAlone : styles.focused;
   return (
-    <View
+    <Box
       style={[
         alone && styles.alone,
         focused && focus,
@@ -60,7 +54,7 @@ function Frame(
     >
       <Row gap={0}>
         {control}
-        {accessory && <View style={styles.accessory}>{accessory}</View>}
+        {accessory && <Box style={styles.accessory}>{accessory}</Box>}
       </Row>
       {!!(error || hint || children) && (
         <Column gap={6} style={styles.under}>
@@ -73,7 +67,7 @@ function Frame(
           {children}
         </Column>
       )}
-    </View>
+    </Box>
   );
 }
 
@@ -128,7 +122,7 @@ type PickerFieldProps = FrameProps & {
 /** A field whose value is chosen elsewhere, such as in a sheet. */
 export const PickerField = memoPressable(function PickerField(props: PickerFieldProps): ReactElement {
   const { value, placeholder, icon = "chevron-down", trailing, onPress, testID, ...frame } = props;
-  const Target = onPress ? Touchable : View;
+  const Target = onPress ? Touchable : Box;
   const control = (
     <Target {...(onPress && { onPress })} testID={testID} style={styles.picker}>
       <Column grow>
@@ -155,7 +149,8 @@ const styles = StyleSheet.create({
   focusedAlone: { borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.sky}` },
   unconfirmed: { backgroundColor: colors.unconfirmedTint },
   wrong: { borderColor: colors.danger },
-  caption: { paddingTop: 9, paddingHorizontal: 14, pointerEvents: "none" },
+  // It is positioned, so that it lies over the ground that a browser gives an input that it has filled in.
+  caption: { position: "relative", paddingTop: 9, paddingHorizontal: 14, pointerEvents: "none" },
   // The input reaches up under its caption, so the whole row is its target.
   input: {
     ...fonts.value,

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { stylesBy } from "./stylesBy";
+import { gapsOf } from "./looks";
+import type { BoxProps } from "../../device/elementProps";
+import { Box } from "../../device/elements";
 
-type Props = ViewProps & { gap?: number; grow?: boolean };
+type Props = BoxProps & { gap?: number; grow?: boolean };
 type RowProps = Props & {
   wrap?: boolean;
   spread?: boolean;
   align?: "center" | "top" | "baseline" | "stretch";
 };
-
-const gapsOf = stylesBy((gap: number) => ({ rowGap: gap, columnGap: gap }));
 
 export function Row({
   gap = 8,
@@ -22,11 +22,11 @@ export function Row({
   ...props
 }: RowProps): ReactElement {
   const options = [grow && styles.grow, wrap && styles.wrap, spread && styles.spread];
-  return <View style={[styles.row, styles[align], gapsOf(gap), options, style]} {...props} />;
+  return <Box style={[styles.row, styles[align], gapsOf(gap), options, style]} {...props} />;
 }
 
 export function Column({ gap = 0, grow, style, ...props }: Props): ReactElement {
-  return <View style={[gap > 0 && gapsOf(gap), grow && styles.grow, style]} {...props} />;
+  return <Box style={[gap > 0 && gapsOf(gap), grow && styles.grow, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

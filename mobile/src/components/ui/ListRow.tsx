@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
+import { Box } from "../../device/elements";
 import type { Color } from "../../theme";
 
 export type ListRowProps = Omit<TouchableProps, "children"> & {
@@ -58,16 +59,16 @@ export function ListRow(props: ListRowProps): ReactElement {
     </>
   );
   return (
-    <View testID={testID} style={[styles.row, style]}>
+    <Box testID={testID} style={[styles.row, style]}>
       {touchable.onPress ? (
         <Touchable style={styles.target} {...touchable}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.target}>{content}</View>
+        <Box style={styles.target}>{content}</Box>
       )}
-      {actions && <View style={styles.actions}>{actions}</View>}
-    </View>
+      {actions && <Box style={styles.actions}>{actions}</Box>}
+    </Box>
   );
 }
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { Box } from "../../device/elements";
 import { colors, radii, sizes } from "../../theme";
 
 type Props<Value> = {
@@ -17,7 +18,7 @@ type Props<Value> = {
 
 export function Segmented<Value>({ label, options, value, onChange, compact }: Props<Value>): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <Box role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -28,15 +29,15 @@ export function Segmented<Value>({ label, options, value, onChange, compact }: P
             onPress={() => onChange(option.value)}
             style={[styles.option, !compact && styles.grow]}
           >
-            <View style={[styles.thumb, isChosen && styles.chosen]}>
+            <Box style={[styles.thumb, isChosen && styles.chosen]}>
               <Text font="label" color={isChosen ? "primary" : "body"} align="center">
                 {option.label}
               </Text>
-            </View>
+            </Box>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

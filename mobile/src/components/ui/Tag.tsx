@@ -1,23 +1,25 @@
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { Icon, type IconName } from "./Icon";
+import { tintOf } from "./looks";
 import { Text } from "./Text";
+import { Box } from "../../device/elements";
 import { colors, radii, type Tone, tones } from "../../theme";
 
 type Props = { label: string; tone?: Tone; icon?: IconName; large?: boolean; lines?: number };
 
 export function Tag({ label, tone = "neutral", icon, large, lines }: Props): ReactElement {
-  const { color, tint } = tones[tone];
+  const { color } = tones[tone];
   const options = [large && styles.large, tone === "unconfirmed" && styles.dashed];
   return (
-    <View style={[styles.tag, options, { backgroundColor: colors[tint] }]}>
+    <Box style={[styles.tag, options, tintOf(tone)]}>
       {icon && <Icon name={icon} size={13} color={color} />}
       <Text font={large ? "label" : "tag"} color={color} numberOfLines={lines}>
         {label}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,13 @@
 import { memo, type ReactElement } from "react";
-import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { stylesBy } from "./stylesBy";
+import type { WordsProps } from "../../device/elementProps";
+import { Words } from "../../device/elements";
 import { type Color, colors, type Font, fonts } from "../../theme";
 import { textShadeOf } from "../../theme/palettes";
 
-type Props = TextProps & {
+type Props = WordsProps & {
   font?: Font;
   color?: Color;
   align?: "center" | "right";
@@ -28,7 +30,7 @@ export const Text = memo(function Text({
   ...props
 }: Props): ReactElement {
   return (
-    <NativeText
+    <Words
       lineBreakStrategyIOS="hangul-word"
       maxFontSizeMultiplier={MOST_SCALING[font]}
       style={[

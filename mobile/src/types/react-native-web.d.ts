@@ -1,0 +1,5 @@
+declare module "react-native-web" {
+  import type { HTMLAttributes, ReactElement } from "react";
+
+  export function unstable_createElement(tag: string, props: object): ReactElement<HTMLAttributes<Element>>;
+}
