@@ -25,9 +25,8 @@ test("the plan, on a phone and at a desk", async ({ people, shot, t, language })
   await page.setViewportSize(LAPTOP);
   await shot(page, "desk-calendar");
   await button(page, t("common.close")).click();
-  const [card, row] = await Promise.all(
-    ["next-journey", "day-row"].map((id) => page.getByTestId(id).first().boundingBox()),
-  );
+  const card = await page.getByTestId("next-journey").first().boundingBox();
+  const row = await page.getByTestId("day-row").first().boundingBox();
   expect(card.x + card.width).toBeLessThan(row.x);
   await shot(page, "desk-today");
 

@@ -7,6 +7,7 @@ export const untilDrawn = (page: Page): Promise<void> =>
 /**
  * A list or a form follows a key a few frames later. Playwright is quicker than an eye, and would tap a row that is
  * about to go. It runs this handler before each action and each assertion on a locator, since the page is always there.
+ * Use a page's locators one at a time: of two that start the handler together, Playwright lets only one go on.
  */
 export function lookOnlyOnceDrawn(page: Page): Promise<void> {
   // A page that is left meanwhile has nothing more to draw.
