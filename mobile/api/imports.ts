@@ -7,7 +7,7 @@ import { path } from "./path";
 import type { TransferOptions } from "./transfer";
 import { type PickedFile, sendFile } from "./upload";
 
-/** The server answers only when it has read the ticket, or has written every event of the tour. */
+/** The server answers only when it has read the ticket or the spreadsheet, or has written every event of the tour. */
 const LONG_ANSWER_MS = 150_000;
 
 const oneJob = z.object({ job: importJobSchema }).transform(({ job }) => job);
@@ -35,7 +35,7 @@ export const importsApi = (http: Http) => ({
       http,
       oneDraft,
       { method: "POST", url: path`/tours/${tourId}/sheet`, fields, file },
-      transfer,
+      { ...transfer, answersWithinMs: LONG_ANSWER_MS },
     );
   },
   exportSheet: (tourId: string) => http.bytes({ url: path`/tours/${tourId}/sheet`, timeout: LONG_ANSWER_MS }),

@@ -7,6 +7,8 @@ export type TransferOptions = {
   onProgress?: (fraction: number) => void;
   /** How long the first byte may take. */
   beginsWithinMs?: number;
+  /** How long the server may take once it has the whole upload. */
+  answersWithinMs?: number;
 };
 
 const STALL_MS = 30_000;
@@ -16,7 +18,7 @@ export const isOffline = (failure: unknown) => failure instanceof Unreachable &&
 /** A large file or tour on a slow line may take any time, so a transfer fails only once nothing has moved for a while. */
 export async function watchTransfer<T>(
   direction: "onUploadProgress" | "onDownloadProgress",
-  { signal, onProgress, beginsWithinMs = STALL_MS }: TransferOptions,
+  { signal, onProgress, beginsWithinMs = STALL_MS, answersWithinMs = STALL_MS }: TransferOptions,
   request: (config: AxiosRequestConfig) => Promise<T>,
 ): Promise<T> {
   const controller = new AbortController();
@@ -27,7 +29,7 @@ export async function watchTransfer<T>(
   function moved({ progress = 0 }: AxiosProgressEvent): void {
     if (isOver) return;
     clearTimeout(timer);
-    timer = setTimeout(abort, STALL_MS);
+    timer = setTimeout(abort, progress < 1 ? STALL_MS : answersWithinMs);
     onProgress?.(progress);
   }
 
