@@ -8,6 +8,9 @@ import { keys, unique, writeIndexedTable, writeTable } from "../lib/placeTables.
 const { KEY_MARKS, keysFromEachWord, searchKey } = keys;
 
 const SMALLEST_CITY = 15_000;
+/** The import also knows smaller towns, where tours go by road. The app does not carry them. */
+const SMALLEST_TOWN = 1000;
+const ROAD_TOUR_COUNTRIES = ["US", "CA", "AU", "NZ"];
 /** Districts, and places that were abandoned or destroyed. */
 const NOT_CITIES = ["PPLX", "PPLH", "PPLQ", "PPLW"];
 /** GeoNames numbers these states, where people write their letters. */
@@ -98,6 +101,11 @@ const cities = towns
     const korean = koreanNames(names, country);
     return { ...town, name: country === "KR" ? name.replace(/-si$/, "") : name, names, korean };
   });
+const smallTowns = towns
+  .filter(({ population }) => population >= SMALLEST_TOWN && population < SMALLEST_CITY)
+  .filter(({ kind }) => kind !== "PPLC" && !NOT_CITIES.includes(kind))
+  .filter(({ country, zone }) => zone.startsWith("Europe/") || ROAD_TOUR_COUNTRIES.includes(country))
+  .map((town) => ({ ...town, names: [], korean: [] }));
 const airports = await readAirports();
 
 /** @template T @param {T[]} items @param {(item: T) => string} keyOf */
@@ -210,6 +218,7 @@ function countries() {
 }
 
 writeIndexedTable("cities", cities.map(cityRow));
+writeIndexedTable("smallTowns", smallTowns.map(cityRow));
 writeIndexedTable("airports", airports.map(airportRow));
 writeTable("zones", koreanZoneNames());
 writeTable("zoneAreas", zoneAreas());

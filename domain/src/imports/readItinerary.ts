@@ -6,9 +6,11 @@ import { toLegsAndEvents } from "./itinerary/draft";
 import { findEntries } from "./itinerary/entries";
 import { joinParagraphs } from "./itinerary/paragraphs";
 import { cut, hasWords, tidy } from "./language/text";
+import { withCapitals } from "./layout/capitals";
 import { withoutFurniture } from "./layout/furniture";
 import { type Line, textOf } from "./layout/lines";
 import { type Row, toRows } from "./layout/rows";
+import { withPlainDates } from "./layout/shortDates";
 import { type Statement, toStatements } from "./layout/statements";
 
 export type Occasion = {
@@ -62,7 +64,8 @@ export function readStatements(statements: Statement[], { today, fileName, newId
 export function readItinerary(printed: Line[][], occasion: Occasion): Draft {
   const pages = withoutFurniture(printed);
   const bookings = readConfirmation(pages.flat(), occasion.today);
-  if (bookings.length === 0) return readStatements(toStatements(pages), occasion);
+  if (bookings.length === 0)
+    return readStatements(toStatements(withCapitals(withPlainDates(pages))), occasion);
   const read = new Set(bookings.flatMap(({ source }) => source.split("\n")));
   const lines = pages.flat().map((line) => textOf(line).replaceAll("\t", "  "));
   return {

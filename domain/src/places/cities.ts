@@ -18,10 +18,9 @@ export type City = {
 
 const KOREAN_CITY_SUFFIX = /(특별자치시|특별시|광역시|시)$/;
 
-/** Largest first. */
-const cities = indexedTable(
-  largeTables.cities,
-  ([name = "", state, countryCode = "", timezone = "", thousands, korean = "", lat, lng]): City => ({
+export function readCity(cells: string[]): City {
+  const [name = "", state, countryCode = "", timezone = "", thousands, korean = "", lat, lng] = cells;
+  return {
     name,
     koreanNames: listIn(korean),
     state: state || null,
@@ -29,8 +28,11 @@ const cities = indexedTable(
     timezone,
     population: Number(thousands) * 1000,
     centre: { lat: Number(lat), lng: Number(lng) },
-  }),
-);
+  };
+}
+
+/** Largest first. */
+const cities = indexedTable(largeTables.cities, readCity);
 
 function named(text: string): City[] {
   const found = cities.find(["name", "spelling"], text);

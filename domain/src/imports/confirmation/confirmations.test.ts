@@ -105,3 +105,55 @@ test("a day sheet that quotes a booking keeps its calls", () => {
     draftOf("5 March 2027 Berlin\n09:00-11:50 BA982 LHR-BER, booking QX7T2M\n16:00 Soundcheck").events,
   ).toHaveLength(2);
 });
+
+test("a date that heads the next flight is not that of the flight above it", () => {
+  const flight = (day, number, from, to) => `DEPARTURE: ${day} MARCH 2027
+${number}      ${from}            ${to}
+Economy
+            Departing At:  Arriving At:
+            7:59am         10:44am`;
+  const { events } = draftOf(
+    `Reservation QX7K2P\n${flight(12, "UA 339", "BOS", "DEN")}\n${flight(15, "UA 240", "DEN", "SEA")}`,
+  );
+  expect(events.map(({ date }) => date)).toEqual(["2027-03-12", "2027-03-15"]);
+});
+
+test("a town with a terminal or the word Intl is its airport", () => {
+  const { events } = draftOf(
+    "Booking QX7K2P\nFlight LH 755, 12 March 2027\nDeparture: Bengaluru (T2)  03:05\nArrival: Frankfurt Intl  08:30",
+  );
+  expect(events).toMatchObject([
+    { locationName: expect.stringContaining("(BLR)"), destinationName: expect.stringContaining("(FRA)") },
+  ]);
+});
+
+test("a train may leave from a small town", () => {
+  expect(eventsIn("Your train booking\nFriday 12 March 2027\n16:45 Hebden Bridge\n17:33 Leeds")).toEqual([
+    "03-12T16:45 journey_ground Hebden Bridge / Hebden Bridge",
+  ]);
+});
+
+test("a hotel's name may run over two lines, and is never that of the room", () => {
+  expect(
+    eventsIn(`Booking confirmation
+Harbour Lofts Nord -
+adults only
+Address: Hafenstrasse 7, 8005 Zürich
+Check-in: 12 March 2027
+Check-out: 14 March 2027
+Two Bedroom Apartment`),
+  ).toEqual([
+    "03-12 hotel_checkin Zürich / Harbour Lofts Nord - adults only locationName:from_another_line address:from_another_line",
+  ]);
+});
+
+test("a stay may be given as one span of days", () => {
+  const { events } = draftOf(`예약 확정
+숙소명 : 바다 호텔
+주소 : 부산광역시 해운대구 해변로 20
+이용기간 : 2027.03.12(금) ~ 2027.03.14(일)
+체크인 15:00 / 체크아웃 11:00`);
+  expect(events).toMatchObject([
+    { type: "hotel_checkin", startLocal: "2027-03-12T15:00", endLocal: "2027-03-14T11:00" },
+  ]);
+});

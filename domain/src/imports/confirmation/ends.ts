@@ -5,6 +5,7 @@ import { findTown } from "../language/findTown";
 import { airportCodesIn, CARRIER, findFlightNumber, flightPlace } from "../language/flights";
 import { roleOf } from "../language/labels";
 import { ARROW, DASH, type WrittenPlace } from "../language/routes";
+import { smallTown } from "../language/smallTowns";
 import { hasHangul, hasWords, tidy } from "../language/text";
 import { isSameTown, toTown, WELL_KNOWN } from "../language/towns";
 import { AIRPORT_WORDS, anyOf, STATION_WORDS } from "../language/vocabulary";
@@ -27,7 +28,8 @@ const LINK = new RegExp(
   `\\t|${ARROW.source}|(?<=\\([A-Z]{3}\\)) (?=.*\\([A-Z]{3}\\))|(?<=^[A-Z]{3}) (?=[A-Z]{3}$)| TO `,
 );
 
-function stationPlace(name: string, isLabelled: boolean): WrittenPlace | null {
+function stationPlace(name: string, { end, times }: Piece): WrittenPlace | null {
+  const isLabelled = end !== null;
   const found = findTown(name.replace(/역(?![가-힣])/, " 역"));
   const isStation = STATION_WORDS.test(name) || AIRPORT_WORDS.test(name);
   const isLikely =
@@ -36,11 +38,14 @@ function stationPlace(name: string, isLabelled: boolean): WrittenPlace | null {
       isStation ||
       !found.town.doubt ||
       (found.start === 0 && (found.town.namesakes[0]?.population ?? 0) >= WELL_KNOWN));
+  // "16:45 Hebden Bridge"
+  const small =
+    isLabelled || times.length > 0 ? smallTown(name.replace(/ station$/i, ""), "small_town") : null;
   const town = isLikely
     ? found.town.doubt === "unknown_city"
       ? found.town
       : toTown(found.town.namesakes, name)
-    : null;
+    : (small ?? (times.length > 0 && found?.stands === "apart" ? found.town : null));
   return town || isStation || isLabelled ? { name, address: null, town } : null;
 }
 
@@ -62,8 +67,7 @@ function mentionsIn(piece: Piece, isFlight: boolean): Mention[] {
         /^\p{Ll}/u.test(name)
       )
         return [];
-      if (!isFlight)
-        return [stationPlace(name, piece.end !== null)].flatMap((place) => (place ? { place, piece } : []));
+      if (!isFlight) return [stationPlace(name, piece)].flatMap((place) => (place ? { place, piece } : []));
       // In a line of capitals any three letters may be a code, as DOE is in "DOE/JOHN".
       const isShouted =
         !/\p{Ll}|[가-힣]|\([A-Z]{3}\)|^[A-Z]{3}(?: T\d)?$/u.test(name) && airportCodesIn(name).length > 0;

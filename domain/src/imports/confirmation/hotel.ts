@@ -20,9 +20,9 @@ const HOTEL_LABEL =
 const ADDRESS_LABEL = /^[^\p{L}]*(?:(?:hotel |property )?address|(?:호텔 |숙소 )?주소)\W*?(?=$|[\p{L}\d])/iu;
 /** "Your stay at Hotel Amano is confirmed", "Thank you for choosing The Alan!", "The Alan is expecting you". */
 const TOLD =
-  /(?:(?:booking|reservation|stay|staying) (?:at|with)|for choosing) (?:the )?(\p{Lu}.+?)(?= is | has | on | for | from |[,!]|\.(?: |$)|$)|^(\p{Lu}.+) is expecting you/u;
+  /(?:(?:booking|reservation|stay|staying) (?:at|with)|for choosing) (?:the )?(\p{Lu}.+?)(?= is | has | as | on | for | from |[,!]|\.(?: |$)|$)|^(\p{Lu}.+) is expecting you/u;
 const NO_NAME =
-  /voucher|confirm|booking|reserv|receipt|invoice|polic|payment|\bcash\b|address|details|information|check[ -]?(?:in|out)|guest name|\.com|[:@_]|바우처|예약|주소|확인/i;
+  /voucher|confirm|booking|reserv|receipt|invoice|polic|payment|\bcash\b|address|details|information|(?<!self )check[ -]?(?:in|out)|bedroom|(?:^\d+|double|twin|single|deluxe|standard|superior|studio) (?:room|apartment|suite|night)|guest name|\.com|[:@_]|바우처|예약|주소|확인/i;
 const CONTACT = /\b(?:tel|phone|fax|e-?mail|gps)\b|@|^\+?[\d ()-]{9,}$|전화/i;
 const ADDRESS_LINES = 4;
 
@@ -39,11 +39,24 @@ function cellsUnder(lines: Line[], { cell, row }: Spot): Spot[] {
   });
 }
 
+/** A name with the line above it, if that breaks off: "Harbour Lofts Nord -" over "adults only". */
+function wholeName(lines: Line[], { cell, row }: Spot): string {
+  const above = lines
+    .slice(Math.max(0, row - 2), row)
+    .flatMap(({ cells }) => cells)
+    .findLast((other) => overlapOf(other, cell) > 0);
+  const runsOn =
+    above && (/(?:[-–,&]|\b(?:by|of|the|an?))$/.test(above.text) || /^(?:\p{Ll}+|[-–&]) /u.test(cell.text));
+  return runsOn && isName(above.text) && isHotelName(above.text) && !/^(?:dear|hi|hello)\b/i.test(above.text)
+    ? `${above.text} ${cell.text}`
+    : cell.text;
+}
+
 /** An address that runs over several lines, as far as its town and country. */
 function joinAddress(texts: string[]): string | null {
   const isOther = (text: string) =>
     CONTACT.test(text) ||
-    (opensWithDate(text) && !isAddress(text)) ||
+    (opensWithDate(text) && !isAddress(text) && findTown(text)?.stands !== "apart") ||
     splitAtColon(text) !== null ||
     roleOf(text) !== null;
   const all = texts.map(withoutLabel);
@@ -70,7 +83,9 @@ export function findHotel(lines: Line[]): WrittenPlace {
   const addressAt = (spot: Spot) => {
     const { address } = findWhere(spot.cell.text);
     const below = cellsUnder(lines, spot).map(({ cell }) => cell.text);
-    return joinAddress(address ? [spot.cell.text.slice(address.start), ...below] : below);
+    // "The Old Bell, Abbey Row, Malmesbury" has no number to tell its street by.
+    const own = address ? spot.cell.text.slice(address.start) : /^[^,]+, (.+,.+)/.exec(spot.cell.text)?.[1];
+    return joinAddress(own ? [own, ...below] : below);
   };
   const texts = spots.map(({ cell }) => cell.text);
   const stated = [
@@ -85,7 +100,7 @@ export function findHotel(lines: Line[]): WrittenPlace {
           .slice(0, 1)
           .some(({ cell }) => isAddress(cell.text) || ADDRESS_LABEL.test(cell.text)),
     )
-    .map(({ cell }) => nameOf(cell.text))
+    .map((spot) => nameOf(wholeName(lines, spot)))
     .filter(isHotelName);
   const worded = [
     ...overAddress,
@@ -97,7 +112,7 @@ export function findHotel(lines: Line[]): WrittenPlace {
   const own =
     name &&
     spots
-      .filter(({ cell }) => cell.text.includes(name))
+      .filter((spot) => wholeName(lines, spot).includes(name))
       .map(addressAt)
       .find(Boolean);
   const afterName = name

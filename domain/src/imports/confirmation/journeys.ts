@@ -13,6 +13,7 @@ import { isDoubtful, textOf } from "../layout/lines";
 const BY_AIR = /flight|airline|airways|boarding pass|aircraft|layover|economy|항공|편명|탑승권/gi;
 const BY_LAND =
   /\b(?:trains?|rail\w*|bus(?:es)?|(?<!economy\W+)coach|platform|station|hbf)\b|열차|승차|버스/gi;
+const HEADING = /^(?:depart|outbound|outward|inbound|return|가는|오는)/i;
 /** Farther from its times than this many rows, a fact may be another journey's. */
 const PLAINLY_NEAR = 5;
 const LONGEST_JOURNEY_DAYS = 2;
@@ -52,7 +53,15 @@ export function findJourneys(rows: Piece[][]): Entry[] {
   const isFlight = count(BY_AIR) + Math.sign(numbers.size) / 2 > count(BY_LAND);
   const segments = pairTimes(rows, isFlight ? numbers.size : 0);
   const ends = findEnds(segments, rows, isFlight);
-  const dates = findNear(segments, (segment, offset) => datesAt(rows, segment, offset));
+  // Where "Departure: 12 March" heads the first journey, such a row under it heads the next.
+  const isHeading = (row: number) =>
+    HEADING.test(texts[row] ?? "") &&
+    rows[row]?.some(({ dates }) => dates.length > 0) &&
+    rows[row].every(({ times }) => times.length === 0);
+  const hasHeadings = rows.slice(0, segments[0]?.first).some((_, row) => isHeading(row));
+  const dates = findNear(segments, (segment, offset) =>
+    hasHeadings && offset > 0 && isHeading(segment.first + offset) ? null : datesAt(rows, segment, offset),
+  );
   const flights = findNear(segments, ({ first }, offset) =>
     isFlight && flightNumberOn(rows[first + offset]) ? { row: first + offset } : null,
   );

@@ -6,16 +6,19 @@ import { findDates } from "../language/calendar";
 import { findDateMentions } from "../language/dateMentions";
 import { roleOf, splitAtColon } from "../language/labels";
 import { hasDate, hasTime, opensWithDate } from "../language/sentences";
-import { tidy, without } from "../language/text";
+import { hasHangul, tidy, without } from "../language/text";
 import { findTimes } from "../language/times";
 import { joinWrapped, overlapOf } from "../layout/header";
 import { isDoubtful, type Line, textOf } from "../layout/lines";
 
-const CHECK_IN = /check(?:ing)?[ -]?in\b(?: date| time)?|arriv(?:al|e|ing)\b(?: date)?|체크인|입실/i;
+/** "Dates of stay: 12–14 March" gives the check-out too. */
+const CHECK_IN =
+  /check(?:ing)?[ -]?in\b(?: date| time)?|arriv(?:al|e|ing)\b(?: date)?|stay dates|(?:dates|period) of stay|체크인|입실|(?:이용|숙박|투숙) ?(?:기간|일[자정]?)/i;
 const CHECK_OUT = /check(?:ing)?[ -]?out\b(?: date| time)?|depart(?:ure|ing)?\b(?: date)?|체크아웃|퇴실/i;
 const EITHER = new RegExp(`${CHECK_IN.source}|${CHECK_OUT.source}`, "i");
 const STAY_WORDS = /check[ -]?out|\bnights?\b|\brooms?\b|hotel|체크아웃|퇴실|\d박/i;
-const TALLEST_BOX = 6;
+/** In lines of its own. The columns beside it may put as many again between them. */
+const TALLEST_BOX = 5;
 
 type Labelled = { label: string; value: string; row: number };
 
@@ -24,8 +27,9 @@ function valuesOf(lines: Line[], labels: RegExp): Labelled[] {
   return lines.flatMap(({ cells }, row) =>
     cells.flatMap((cell, column) => {
       const under = lines
-        .slice(row + 1, row + TALLEST_BOX)
-        .flatMap((line) => line.cells.find((other) => overlapOf(other, cell) > 0)?.text ?? []);
+        .slice(row + 1, row + 2 * TALLEST_BOX)
+        .flatMap((line) => line.cells.find((other) => overlapOf(other, cell) > 0)?.text ?? [])
+        .slice(0, TALLEST_BOX);
       const stack = [cell.text, ...under].reduce(joinWrapped);
       const label = labels.exec(stack);
       if (!label || label.index >= cell.text.length) return [];
@@ -53,12 +57,15 @@ export function findStays(lines: Line[], today: string, hasJourneys: boolean): E
   const labelled = [...own(CHECK_IN), ...own(CHECK_OUT)].sort((a, b) => a.row - b.row);
   // The file's other dates may settle the order of day and month.
   const dates = findDates([...labelled.map(({ value }) => value), ...texts.filter(hasDate)], today);
-  const facts = labelled.map((fact, index) => ({
-    ...fact,
-    isIn: CHECK_IN.test(fact.label),
-    day: dates[index]?.[0],
-    time: findTimes(without(fact.value, findDateMentions(fact.value)))[0],
-  }));
+  const facts = labelled.flatMap((fact, index) => {
+    const [day, last] = dates[index] ?? [];
+    const [time] = findTimes(without(fact.value, findDateMentions(fact.value)));
+    const own = { ...fact, isIn: CHECK_IN.test(fact.label), day, time };
+    const label = hasHangul(fact.label) ? "체크아웃" : "Check-out";
+    return own.isIn && last?.endsRange
+      ? [own, { ...fact, label, isIn: false, day: last, time: undefined }]
+      : own;
+  });
   const arrivals = facts.filter(
     ({ isIn, day }, index) =>
       isIn && day && facts.findIndex((other) => other.isIn && other.day?.date === day.date) === index,

@@ -3,23 +3,39 @@ import { readListing } from "./listing";
 import { matchesIn } from "../../matchesIn";
 import { findWhere } from "../language/addresses";
 import { isActivity, typeOf } from "../language/eventTypes";
+import { findTown } from "../language/findTown";
 import { hasPlaceWord, isName, openingPlace } from "../language/names";
+import { regionsNamed } from "../language/regions";
 import { findRoute, groundPlace, type WrittenPlace } from "../language/routes";
+import { smallTown } from "../language/smallTowns";
 import { blankedOut, segmentsOf, tidy } from "../language/text";
 import { AIRPORT_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
 
 export type Activity = Pick<Item, "type" | "title" | "town" | "place" | "destination" | "notes">;
 
 const BEFORE_PLACE =
-  /@|\b(?:at|from|into|(?:report|go|move|transit) to|arriv(?:es?|al)(?: back)?(?! at| in| from)|(?<inside>in|on))\b/gi;
+  /@|\b(?:at|from|into|(?:report|go|move|transit|arriv(?:es?|al)) to|(?<sight>tour of|visit(?: to)?)|arriv(?:es?|al)(?: back)?(?! at| in| to| from)|(?<inside>in|on))\b/gi;
+/** "Arrive in Sedbergh" and "Lunch at Mia's in Yakima" name a town, however small. */
+const ARRIVAL_IN = /\b(?:[Aa]rriv\w+(?: back)?|at \p{Lu}[^,.(]*) in (.+)/u;
 const KOREAN_PLACE = /(\S+?)에서|^(\S+(?: \S*터미널| 앞| 로비)?) (?:도착|집합|집결)/;
+
+/** "Carnegie Hall – rehearsal", "Museum of Art", "Band Hall opens", "교토 콘서트홀 공연" */
+function leadingPlace(text: string): string | null {
+  const [, korean = ""] = /^(\S+(?: \S+)?) (?:공연|연주회?|리허설|도착|집[합결])$/.exec(text) ?? [];
+  if (hasPlaceWord(korean) || AIRPORT_WORDS.test(korean)) return korean;
+  const name = text.replace(/ (?:is )?open(?:s|ed)?(?:\. .*)?$/i, "");
+  const noun = name.split(" of ")[0]?.split(" ").at(-1) ?? "";
+  return hasPlaceWord(noun) && isName(name) && name === openingPlace(name) && !typeOf(name) ? name : null;
+}
 
 /** "Dinner at Mia's Table", "Meet in the band room", "Soundcheck – Thalia Hall", "Hotel check-in, The Ramble". */
 function placeIn(text: string, type: Item["type"]): string | null {
   for (const { 0: word, index, groups } of matchesIn(text, BEFORE_PLACE)) {
     const name = openingPlace(text.slice(index + word.length));
     const isOrigin = /from/i.test(word) && type !== "pickup";
-    if (name && !isOrigin && (!groups?.inside || hasPlaceWord(name))) return name;
+    // "Tour of Ryman Auditorium", but not "Tour of Dublin".
+    const isTown = groups?.sight && name && findTown(name)?.stands === "apart";
+    if (name && !isOrigin && !isTown && (!groups?.inside || hasPlaceWord(name))) return name;
   }
   const [first = "", ...others] = segmentsOf(text.replace(/[,(]|: /g, "\t")).map(tidy);
   const isExpected = type === "hotel_checkin" || type === "pickup";
@@ -27,7 +43,7 @@ function placeIn(text: string, type: Item["type"]): string | null {
     (part) =>
       isName(part) && !isActivity(part) && part === openingPlace(part) && (isExpected || hasPlaceWord(part)),
   );
-  return named ?? KOREAN_PLACE.exec(first)?.slice(1).find(Boolean) ?? null;
+  return named ?? leadingPlace(first) ?? KOREAN_PLACE.exec(first)?.slice(1).find(Boolean) ?? null;
 }
 
 /** Of "Crew – Load-in – side door", the part with a touring word is the title, and the others are notes. */
@@ -65,7 +81,7 @@ export function readActivity(words: string, isDated: boolean): Activity {
     !/ (?:at|to|for|in|from) |@|: |^(?:arriv|depart|leav|check)|s hotel$/i.test(part);
   const type = typeOf(
     text
-      .split(/(?=[\t,])/)
+      .split(/(?=[\t,(])/)
       .filter((part) => !isVenue(tidy(part)) || !(found || isDated))
       .join(""),
   );
@@ -80,8 +96,11 @@ export function readActivity(words: string, isDated: boolean): Activity {
   const isStay = !type && /^\s*(?:hotel|호텔|숙소)\t+\S/i.test(text);
   const isListed = !isStay && (type ?? "show") === "show" && (isDated || found?.stands === "apart");
   const listed = isListed ? readListing(words) : null;
-  const name =
+  const written =
     listed && (listed.isPlainPlace || isPlainTown) ? (listed.place?.name ?? null) : placeIn(text, type);
+  // "Dinner at Paducah, KY" names a town and no place.
+  const name = found && words.slice(found.start, found.end).startsWith(`${written}, `) ? null : written;
+  const reached = openingPlace(ARRIVAL_IN.exec(words)?.[1] ?? "");
   return {
     type: isStay ? "hotel_checkin" : type,
     title: (type && listed?.activity) || title,
@@ -91,7 +110,11 @@ export function readActivity(words: string, isDated: boolean): Activity {
       !AIRPORT_WORDS.test(name ?? "") &&
       !/\bto $/i.test(words.slice(0, found.start))
         ? found.town
-        : null,
+        : reached && !hasPlaceWord(reached) && regionsNamed(reached).length === 0
+          ? found?.stands === "inSentence"
+            ? found.town
+            : smallTown(reached, "small_town")
+          : null,
     place: name || where ? { address: null, town: null, ...where, name, doubt: listed?.place?.doubt } : null,
     destination: null,
     notes: notes.filter((note) => !name || !note.startsWith(name)),

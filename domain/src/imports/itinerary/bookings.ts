@@ -5,8 +5,8 @@ import { doubtsWhere } from "../doubts";
 import { findWhere } from "../language/addresses";
 import type { FoundDate } from "../language/calendar";
 import { typeOf } from "../language/eventTypes";
-import { CARRIER, findFlightNumber, findFlightRoute, flightPlace } from "../language/flights";
-import { findRoute, groundPlace, type WrittenPlace } from "../language/routes";
+import { airportCodesIn, CARRIER, findFlightNumber, findFlightRoute, flightPlace } from "../language/flights";
+import { ARROW, findRoute, groundPlace, type WrittenPlace } from "../language/routes";
 import { hasHangul, hasWords, segmentsOf, tidy, without } from "../language/text";
 import { type Clock, findTimes } from "../language/times";
 import { ARRIVAL_WORDS } from "../language/vocabulary";
@@ -55,6 +55,16 @@ export function readJourney(row: Row): Item | null {
   if (/^\W*arriv/i.test(words) && !times.end && !ends.from) return null;
   if (!number && type !== "journey_flight" && !(ends.from && ends.to && times.start)) return null;
 
+  // "GER – Kassel @ K 19" ends in a venue, however much that looks like a flight's number.
+  const isVenueLast =
+    number &&
+    !type &&
+    !labelled &&
+    !ARROW.test(words) &&
+    airportCodesIn(words).length < 2 &&
+    (words.includes("@") || (!times.start && words.endsWith(number.written)));
+  if (isVenueLast) return null;
+
   const flightRoute = labelled ?? findFlightRoute(description);
   const isFlight =
     type === "journey_flight" || Boolean(number && flightRoute && !/train|ktx|열차/i.test(words));
@@ -72,7 +82,7 @@ export function readJourney(row: Row): Item | null {
     title:
       place && destination
         ? journeyTitle(flightNumber ?? (labelled && segmentsOf(words)[0]) ?? "", place, destination)
-        : tidy(words),
+        : tidy(words) || (fieldsFor(row, "from")[0]?.label ?? ""),
     endDate: later.findLast(({ date }) => date !== first?.date)?.date ?? null,
     place,
     destination,

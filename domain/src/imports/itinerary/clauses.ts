@@ -9,6 +9,8 @@ export type Clause = { words: string; written: string; start: Clock | null; end:
 
 /** "Load-in 17:30, set time TBA" */
 const UNTIMED_LAST = /^(.*)[,;/|]([^\d,;/|]+)$/s;
+/** The start of "(asleep by 10:30pm)" or "(the stands open at 9:30am)", but not of "(doors at 7pm)". */
+const IN_REMARK = /\((?:[^)]* by|(?:[^) ]+ ){3,}at) $/i;
 const LAST_PHRASE = /^(.*(?:[\t|·•,;(]|\s[-–—/]\s|\.\s))(.*\p{L}.*)$/su;
 
 /** "Berlin, Lido – doors" is a place, and then the label of the time that follows. */
@@ -33,7 +35,10 @@ function isRemark(before: string): boolean {
  */
 export function splitClauses(text: string, military: boolean): { heading: string; clauses: Clause[] } {
   const times = findTimes(text, military).filter(
-    ({ start }, index) => index === 0 || !opensWithTime(text) || !isRemark(text.slice(0, start)),
+    ({ start }, index) =>
+      index === 0 ||
+      !(opensWithTime(text) || IN_REMARK.test(text.slice(0, start))) ||
+      !isRemark(text.slice(0, start)),
   );
   const [, timed = "", untimed = ""] = UNTIMED_LAST.exec(text) ?? [];
   if (times.length > 0 && typeOf(untimed) && UNDECIDED.test(untimed)) {

@@ -4,12 +4,15 @@ import { doubtsWhere } from "../doubts";
 import { type Clock, otherHalf } from "../language/times";
 
 const EVENING = "17:00";
+const LATE_EVENING = "19:00";
+const OVERLAP_MINUTES = 45;
 /** Without am or pm, an hour before this is taken for the afternoon, unless it opens the day with a journey. */
 const EARLIEST_CALL = "07:00";
 
 /** Times that fall back by more than this may belong to another day, whose date we failed to read. */
 const SETBACK_HOURS = 2;
 
+const minutesOf = (time: string) => 60 * Number(time.slice(0, 2)) + Number(time.slice(3));
 const isSmallHours = (time: string) => mayBelongToNightBefore(`0000-00-00T${time}`);
 
 /** Whether a file's times can be taken as they stand: it has a 19:00 or an 07:30, and never says pm. */
@@ -26,12 +29,14 @@ function settleHalf(item: Item, start: Clock, previous: string | null): Item {
   const opensEarly =
     previous === null &&
     ((item.type ?? "call_time") !== "call_time" || /breakfast|wake|lobby|기상|조식/i.test(item.title));
-  const isAfterMidnight = previous !== null && previous > later && isSmallHours(start.time);
+  const isAfterMidnight = previous !== null && previous >= LATE_EVENING && isSmallHours(start.time);
+  // Two groups' times may overlap: 9:15 after 9:30 is the same morning.
+  const isPast = previous !== null && minutesOf(previous) - minutesOf(start.time) > OVERLAP_MINUTES;
   const isLater =
     item.type === "show"
-      ? start.time < "11:00" || (previous ?? "") > start.time
+      ? start.time < "11:00" || isPast
       : previous
-        ? previous > start.time
+        ? isPast
         : start.time < EARLIEST_CALL && !opensEarly;
   const time = isLater && !isAfterMidnight ? later : start.time;
   const endsLater = item.end?.eitherHalf && item.end.time < time && otherHalf(item.end.time) > time;
@@ -54,6 +59,22 @@ function onTwelveHours(item: Item, start: Clock, previous: string | null): Item 
   return isMidnight ? { ...item, start: { ...start, time: otherHalf(start.time) } } : item;
 }
 
+/** A day that opens with "12:00" and goes on with "5:30 am" has begun at midnight. */
+function withMidnightStart(items: Item[]): Item[] {
+  const [first, ...others] = items;
+  const next = others[0]?.start;
+  if (
+    !first?.start?.time.startsWith("12") ||
+    !next ||
+    next.eitherHalf ||
+    next.time >= EARLIEST_CALL ||
+    others.length < 2
+  )
+    return items;
+  const doubts = [...first.doubts, ...doubtsWhere({ startLocal: "am_or_pm" })];
+  return [{ ...first, start: { ...first.start, time: otherHalf(first.start.time) }, doubts }, ...others];
+}
+
 /**
  * Reads a day's times in their order: 4:30 after lunch is the afternoon, and 01:30 after the show is the next
  * morning. Both are guesses, and are marked so.
@@ -62,7 +83,7 @@ export function inClockOrder(items: Item[], is24Hours: boolean): Item[] {
   let previous: string | null = null;
   let isPastMidnight = false;
   let hasStartedOver = false;
-  return items.map((written, index) => {
+  return (is24Hours ? items : withMidnightStart(items)).map((written, index) => {
     const item = written.start && !is24Hours ? onTwelveHours(written, written.start, previous) : written;
     if (!item.start) return item;
     const { time } = item.start;

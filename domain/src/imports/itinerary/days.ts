@@ -1,20 +1,14 @@
 import { mergePlaces } from "./entry";
+import { textFor } from "./fields";
 import { type Listing, readListing } from "./listing";
 import type { PrintedSheet } from "./sheets";
+import { DEPARTURE_WORDS } from "../language/eventTypes";
 import { townNamed } from "../language/findTown";
-import { hasPlaceWord } from "../language/names";
 import { citiesNamed } from "../language/placeNames";
 import { findRoute, groundPlace } from "../language/routes";
+import { isSmallTown } from "../language/smallTowns";
 import { segmentsOf, tidy } from "../language/text";
-import {
-  doubted,
-  isSameTown,
-  toTown,
-  type Town,
-  UNKNOWN_TOWN,
-  unlistedTown,
-  WELL_KNOWN,
-} from "../language/towns";
+import { doubted, isSameTown, type Town, WELL_KNOWN } from "../language/towns";
 import { HOTEL_WORDS } from "../language/vocabulary";
 import type { Row } from "../layout/rows";
 
@@ -28,9 +22,6 @@ export type PlacedSheet = PrintedSheet & {
 };
 
 const SHORTEST_LIST = 3;
-
-const isMost = <Value>(values: Value[], holds: (value: Value) => unknown) =>
-  values.filter(holds).length >= Math.max(2, values.length * 0.6);
 
 /** Names that come with most of the towns: the artist's, or the support's. */
 function recurringNames(sheets: PrintedSheet[]): Set<string> {
@@ -47,7 +38,11 @@ function recurringNames(sheets: PrintedSheet[]): Set<string> {
 
 /** Where a day ends that is headed "Seoul to Los Angeles", or "Florence – Venice" over a schedule. */
 function goalOf(heading: string, hasSchedule: boolean): Town | null {
-  if (/ to |→/i.test(heading)) return groundPlace(findRoute(heading)?.to ?? "")?.town ?? null;
+  if (/ to |→/i.test(heading)) {
+    const goal = groundPlace(findRoute(heading)?.to ?? "")?.town ?? null;
+    // "Postcards to Hazel" is a band, whichever village is called Hazel.
+    return goal?.doubt === "from_a_name" && goal.namesakes.every(isSmallTown) ? null : goal;
+  }
   const parts = hasSchedule ? segmentsOf(heading.replaceAll("/", "\t")).map(tidy) : [];
   const stops = parts.map((part) => citiesNamed(part)[0]);
   const [first, last] = [stops[0], stops.at(-1)];
@@ -90,59 +85,6 @@ function readHead(sheet: PrintedSheet, recurring: Set<string>): PlacedSheet {
   return { ...sheet, ...own, town, listing, isListed: false, isHeading: false };
 }
 
-/** In a list that writes "Leeds Brudenell" and "York Barbican", the Frome of "Frome Cheese & Grain, UK" is a town too. */
-function followList(day: PlacedSheet, leadsName: boolean, isTownFirst: boolean): void {
-  const { town, venue, listing } = day;
-  const named = (name: string | null) => (name ? { name, address: null, town: null } : null);
-  const { found, names } = listing;
-  if (leadsName && found?.town.doubt === "from_a_name" && found.stands === "beforeName") {
-    day.town = toTown(found.town.namesakes, found.town.name ?? "", found.isFaint ? "small_town" : null);
-    if (found.isFaint && venue?.name)
-      day.venue = { ...venue, name: venue.name.slice(found.end - found.start).trim() };
-  } else if (leadsName && town?.doubt === "unknown_city" && !venue) {
-    const [first = "", ...rest] = town.name?.split(" ") ?? [];
-    const place = named(rest.join(" "));
-    Object.assign(day, {
-      town: unlistedTown(first, town.namesakes),
-      venue: place && { ...place, doubt: "several_names" },
-    });
-  } else if (!leadsName && names.length === 2 && (!town || town.doubt === "from_a_name") && !listing.region) {
-    const [townName = "", venueName = ""] = isTownFirst ? names : [...names].reverse();
-    if (!hasPlaceWord(townName))
-      Object.assign(day, { town: doubted(townNamed(townName), "unknown_city"), venue: named(venueName) });
-  }
-}
-
-/** "Exeter – Phoenix" names two towns. The venue is the one that stands where the list has its venues. */
-function swapTownAndVenue(day: PlacedSheet): void {
-  const { found, names } = day.listing;
-  const [name = "", another] = names;
-  const isTown = (citiesNamed(name)[0]?.population ?? 0) >= WELL_KNOWN / 2;
-  if (found?.stands !== "apart" || another || day.venue?.address || !isTown) return;
-  Object.assign(day, { town: townNamed(name), venue: { name: found.town.name, address: null, town: null } });
-}
-
-function readList(days: PlacedSheet[]): void {
-  const list = days.filter((day) => day.days.length > 0 && day.items.length === 0 && (day.town ?? day.venue));
-  const placed = list.filter(({ town, listing }) => town ?? listing.found?.stands === "beforeName");
-  const unplaced = days.filter(
-    (day) => day.days.length > 0 && day.listing.activity && !list.includes(day) && day.items.length === 0,
-  );
-  if (list.filter(({ town }) => town).length < Math.max(2, (list.length + unplaced.length) / 2)) return;
-  const leadsName = isMost(placed, ({ listing }) => listing.found?.stands === "beforeName");
-  const isTownFirst = isMost(placed, ({ listing }) => listing.isTownFirst);
-  const isTownLast = isMost(placed, ({ listing }) => listing.place && !listing.isTownFirst);
-  list.forEach((day, index) => {
-    const before = list[index - 1];
-    if (day.listing.isTownFirst ? isTownLast : isTownFirst) swapTownAndVenue(day);
-    followList(day, leadsName, isTownFirst);
-    // What comes before the first town, such as the date and title of a post, is not part of the list.
-    day.isListed = Boolean(day.town ?? before?.isListed);
-    if (day.isListed && !day.town && day.venue?.name !== before?.venue?.name)
-      day.town = { ...UNKNOWN_TOWN, timezone: day.listing.region?.timezone ?? null };
-  });
-}
-
 function inherit(day: PlacedSheet, heading: PlacedSheet, town: Town | null): void {
   if (day.town && day.town.doubt !== "from_a_name" && heading.town && !isSameTown(day.town, heading.town))
     return;
@@ -166,6 +108,9 @@ function applyHeadings(days: PlacedSheet[]): void {
       for (const day of within) if (heading.town || !day.town) inherit(day, heading, heading.town);
     } else if (!first && next) {
       const isLabelled = heading.rows.some(({ fields }) => fields[0]?.role);
+      // Over a day that sets off, "Garrett High School" may as well be whose trip it is.
+      if (heading.venue && !isLabelled && next.items.some(({ title }) => DEPARTURE_WORDS.test(title)))
+        heading.venue = { ...heading.venue, doubt: "from_another_line" };
       if (isLabelled || !next.town || next.town.doubt === "from_a_name" || next.items.length > 0)
         inherit(next, heading, heading.town);
     }
@@ -184,8 +129,10 @@ function shareVenues(days: PlacedSheet[]): void {
     for (const [to, from] of [
       [day, later],
       [later, day],
-    ] as const)
+    ] as const) {
+      if (!to.venue) to.rows.push(...from.rows.filter((row) => textFor(row, "venue", "place")));
       Object.assign(to, { town: to.town ?? from.town, venue: to.venue ?? from.venue });
+    }
   }
 }
 
@@ -194,6 +141,5 @@ export function readDays(sheets: PrintedSheet[]): PlacedSheet[] {
   const days = sheets.map((sheet) => readHead(sheet, recurring));
   applyHeadings(days);
   shareVenues(days);
-  readList(days.filter(({ isHeading }) => !isHeading));
   return days;
 }

@@ -3,6 +3,7 @@ import { type PlacedSheet, readDays } from "./days";
 import { anItem, type Entry, type Item } from "./entry";
 import { withLandings } from "./landings";
 import { withAnyTown } from "./lastResort";
+import { readList } from "./listHabits";
 import { toSheets } from "./sheets";
 import { itemsOf } from "./shows";
 import { doubtsWhere } from "../doubts";
@@ -64,7 +65,7 @@ function withStay(found: Entry[], day: PlacedSheet, lastStay: Entry | undefined)
   if (!last || found.some(({ type }) => type === "hotel_checkin")) return found;
   const guessed = doubtsWhere({ type: "by_default" });
   const arrival = found.find(
-    ({ title, place }) => /^(?!.*\bback\b).*\barriv/i.test(title) && HOTEL_WORDS.test(place?.name ?? ""),
+    ({ title, place }) => /^(?!.*\bback\b).*\barriv|도착/i.test(title) && HOTEL_WORDS.test(place?.name ?? ""),
   );
   const name = hotel?.name ?? (/\p{Lu}.* /u.test(arrival?.place?.name ?? "") ? arrival?.place?.name : null);
   // "Holiday Inn Express" is the "Holiday Inn Express & Suites Houston" of the page before.
@@ -122,6 +123,7 @@ function withoutRepeats(entries: Entry[]): Entry[] {
 /** The events that our own rules find, and the rows that gave none. */
 export function findEntries(rows: Row[]): { entries: Entry[]; unread: Row[] } {
   const days = readDays(toSheets(rows));
+  readList(days);
   const is24Hours = writes24Hours(rows.map(({ fields }) => fields.map(({ text }) => text).join("\t")));
   const kind = {
     speaksOfShows: rows.some(({ source }) => TOUR_WORDS.test(source) || typeOf(source) === "show"),

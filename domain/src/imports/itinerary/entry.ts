@@ -2,7 +2,7 @@ import type { Doubt } from "../../schemas/doubt";
 import type { EventType } from "../../schemas/event";
 import type { WrittenPlace } from "../language/routes";
 import type { Clock } from "../language/times";
-import type { Town } from "../language/towns";
+import { isSameTown, type Town } from "../language/towns";
 
 /** What one line says about one event. */
 export type Item = {
@@ -49,6 +49,11 @@ export function anItem(source: string, known: Partial<Item>): Item {
     ...known,
   };
 }
+
+/** Whether it goes to another town. */
+export const isTrip = ({ type, town, place, destination }: Entry): boolean =>
+  type === "journey_flight" ||
+  Boolean(destination && (destination.town ?? (town && place?.town && !isSameTown(town, place.town))));
 
 export const clockAt = (time?: string | null): Clock | null =>
   time ? { time, eitherHalf: false, addedDays: 0 } : null;

@@ -1,13 +1,24 @@
 import type { Entry } from "./entry";
+import { leavingHome } from "./home";
 import { findWhere } from "../language/addresses";
-import { findTown } from "../language/findTown";
-import type { Town } from "../language/towns";
+import { findTown, townAtEdge } from "../language/findTown";
+import { isSameTown, type Town, WELL_KNOWN } from "../language/towns";
 import type { Row } from "../layout/rows";
+
+const TITLE = /^(\D+?) (?:(?:marching|band|choir) )*(?:trip|contest|invitational)\b/i;
 
 const placedIn = (entry: Entry, town: Town): Entry => ({
   ...entry,
   town: { ...town, doubt: "from_another_line" },
 });
+
+/** "Stockton trip", "Waco Marching Contest". A small town's name is as likely a school's. */
+function titleTown(rows: Row[]): { source: string; town: Town } | undefined {
+  return rows.flatMap(({ source }) => {
+    const town = townAtEdge(TITLE.exec(source)?.[1] ?? "", "end")?.town;
+    return town?.namesakes.some(({ population }) => population >= WELL_KNOWN) ? { source, town } : [];
+  })[0];
+}
 
 /**
  * Where no event has a town, the best that there is to go by: one that the file names anywhere, as in directions
@@ -16,7 +27,8 @@ const placedIn = (entry: Entry, town: Town): Entry => ({
 export function withAnyTown(entries: Entry[], rows: Row[]): Entry[] {
   if (entries.some(({ town, place, destination }) => town ?? place?.town ?? destination?.town))
     return entries;
-  const [named] = rows
+  const goal = titleTown(rows);
+  const [named = goal] = rows
     .flatMap(({ source }) => {
       const { found } = findWhere(source);
       const isPlain =
@@ -26,11 +38,11 @@ export function withAnyTown(entries: Entry[], rows: Row[]): Entry[] {
       return isPlain ? { source, ...found } : [];
     })
     .sort((a, b) => b.weight - a.weight);
-  // If that line is about where a ride goes, the town holds from there on.
+  // If that line is about where a ride or the whole trip goes, the town holds from there on.
   const from =
     entries.findIndex(
       ({ destination }) => destination?.name && named?.source.includes(destination.name.replace(/ .*/, "")),
-    ) + 1;
+    ) + 1 || (isSameTown(named?.town, goal?.town) ? leavingHome(entries).count : 0);
   return entries.map((entry, index) => {
     if (named) return index === from ? placedIn(entry, named.town) : entry;
     const found = entry.destination

@@ -11,7 +11,7 @@ test.each([
   ["Berlin, DE – Lido (SOLD OUT) *", "Berlin / Lido"],
   ["D-Berlin, Lido", "Berlin / Lido"],
   ["DE Berlin, Lido", "Berlin / Lido"],
-  ["CH-Lyss, Blue Door", "Lyss / Blue Door city:unknown_city"],
+  ["CH-Lyss, Blue Door", "Lyss / Blue Door"],
   ["Manchester, UK - Night & Day", "Manchester / Night & Day"],
   ["대전시민회관", "대전 / 대전시민회관 city:from_a_name"],
   ["Night Ferry @ Lido, Berlin DE // Tickets", "Berlin / Lido"],

@@ -2,6 +2,7 @@ import type { Entry } from "./entry";
 import { distanceM } from "../../location/bearing";
 import type { City } from "../../places/cities";
 import type { WrittenPlace } from "../language/routes";
+import { isSmallTown } from "../language/smallTowns";
 import { RIVAL_SHARE, toTown, type Town, WELL_KNOWN } from "../language/towns";
 
 /** A city counts up to this many times as large if the whole tour is in its country, and more so in its zone. */
@@ -73,7 +74,11 @@ export function settleNamesakes(entries: Entry[]): Entry[] {
     const [city = largest, ...rivals] = ranked(town, weight);
     const distance = distanceFromTour(city, town);
     const isFar = stops.length >= 3 && distance > FAR_M;
-    const isOnTour = distance < DRIVE_M / 2 || (share(city.countryCode) > 0.1 && !isFar);
+    const isOnTour =
+      distance < DRIVE_M / 2 || (share(city.countryCode) > 0.1 && !isFar && !isSmallTown(city));
+    // Laxford, between two nights in Scotland, is not a village of that name abroad.
+    if (town.doubt === "small_town" && isSmallTown(city) && stops.length > 1 && distance > DRIVE_M)
+      return toTown([], town.name ?? "");
     // The Merton of "Merton College", on a tour that never comes near a town of that name.
     if (town.doubt === "from_a_name" && !isOnTour && city.population < (isFar ? 10 : 1) * WELL_KNOWN)
       return null;

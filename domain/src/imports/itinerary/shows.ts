@@ -1,8 +1,9 @@
 import type { PlacedSheet } from "./days";
 import { anItem, type Item } from "./entry";
 import { doubtsWhere } from "../doubts";
-import { typeOf } from "../language/eventTypes";
-import { isName } from "../language/names";
+import { DEPARTURE_WORDS, typeOf } from "../language/eventTypes";
+import { townAtEdge } from "../language/findTown";
+import { hasPlaceWord, isName } from "../language/names";
 import { FIXTURE, HOTEL_WORDS, NO_SHOW, TENTATIVE, UNDECIDED } from "../language/vocabulary";
 
 /** What the file is as a whole: whether it speaks of shows, and whether most of its days have a schedule. */
@@ -33,15 +34,17 @@ function headline(day: PlacedSheet, { speaksOfShows, hasSchedules }: FileKind): 
   const hasPlace =
     Boolean(venue?.name ?? venue?.address) &&
     (isListed || isLabelled || listing.isPlainPlace || (town && town.doubt !== "from_a_name"));
-  // "6 March, Leeds" is a show among other shows, and a free day among days with schedules.
+  // "6 March, Leeds" or "Leeds – TBA – ask us" is a show among other shows, and a free day among days with schedules.
   const isTownAlone =
     town?.name &&
-    !listing.hasOtherWords &&
+    (!listing.hasOtherWords || (isListed && UNDECIDED.test(source))) &&
     (told ?? (!hasSchedules && day.told.length === 0 && (isListed || speaksOfShows)));
   if (!hasPlace && !isTownAlone) return null;
   // "Radio Interview", "Hotel Amano" or "FB Away", where the venue should be.
   const name = venue?.name ?? "";
-  const isOdd = (typeOf(name) ?? "show") !== "show" || HOTEL_WORDS.test(name) || FIXTURE.test(name);
+  const isHotel =
+    HOTEL_WORDS.test(name) && !/(?:theat(?:er|re)|arena|casino|caf[eé]|ballroom|stadium)$/i.test(name);
+  const isOdd = (typeOf(name) ?? "show") !== "show" || isHotel || FIXTURE.test(name);
   const isSure =
     told ??
     (!isOdd &&
@@ -57,7 +60,13 @@ function headline(day: PlacedSheet, { speaksOfShows, hasSchedules }: FileKind): 
       date: (TENTATIVE.test(source) || (hasPlace && UNDECIDED.test(listing.notes.join()))) && "tentative",
       type: !isSure && "by_default",
       // Pale or coloured print may have been missed altogether.
-      locationName: !hasPlace && day.rows.some(({ scanned }) => scanned) && "hard_to_read",
+      // In "with Night Ferry Corn Hall, Diss" nothing tells where the guest ends and the venue begins.
+      locationName:
+        !hasPlace &&
+        (day.rows.some(({ scanned }) => scanned)
+          ? "hard_to_read"
+          : listing.notes.some((note) => hasPlaceWord(note) || note.split(" ").length > 4) &&
+            "several_names"),
     }),
   });
 }
@@ -72,10 +81,33 @@ const asListed = (item: Item): Item =>
     ? { ...item, type: "show", title: item.place.name }
     : item;
 
+/** "9:45 Hays High School", on a tour's day that has only such lines, is a show there. */
+function withBareVenues(items: Item[]): Item[] {
+  if (!items.every(({ type, title, place }) => !type && title === place?.name)) return items;
+  return items.map((item) => ({
+    ...item,
+    type: "show",
+    town: item.town ?? townAtEdge(item.title, "start")?.town ?? null,
+    doubts: [...item.doubts, ...doubtsWhere({ type: "by_default" })],
+  }));
+}
+
 /** After "Doors", on a day that has no word for its show, "20:45 The Lanterns" is an act. */
-function withActs(items: Item[]): Item[] {
-  const doors = items.findIndex(({ title }) => /^doors?(?: open)?$/i.test(title));
-  if (doors < 0 || items.some(({ type }) => type === "show")) return items;
+function withActs(all: Item[]): Item[] {
+  const doors = all.findIndex(({ title }) => /^doors?(?: open)?$/i.test(title));
+  if (doors < 0 || all.some(({ type }) => type === "show")) return all;
+  // "21:00–22:00 Ghost Train" goes nowhere.
+  const items = all.map((item, index) =>
+    index > doors &&
+    item.type === "journey_ground" &&
+    item.end &&
+    !item.place &&
+    !item.destination &&
+    isName(item.title) &&
+    !DEPARTURE_WORDS.test(item.title)
+      ? { ...item, type: null }
+      : item,
+  );
   const end = items.findIndex(
     ({ type, title }, index) => index > doors && type && !/change ?over/i.test(title),
   );
@@ -93,7 +125,8 @@ export function itemsOf(day: PlacedSheet, kind: FileKind): Item[] {
   const timed = day.bareTimes.map((item) =>
     show ? { ...show, start: item.start, end: item.end, doubts: [...show.doubts, ...item.doubts] } : item,
   );
-  const items = [...timed, ...withActs(day.items.map(asListed))];
+  const written = [...timed, ...withActs(day.items.map(asListed))];
+  const items = kind.speaksOfShows ? withBareVenues(written) : written;
   if (items.length === 0 && day.told.length > 0 && !(show?.place && day.isListed))
     return day.told.filter(({ start }) => start ?? day.isProgramme);
   // "5 March  Lido, Berlin  Doors 7pm"

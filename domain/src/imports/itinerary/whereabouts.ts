@@ -1,16 +1,12 @@
-import type { Entry } from "./entry";
+import { type Entry, isTrip } from "./entry";
+import { leavingHome, returnHome } from "./home";
 import { groupedBy } from "../../review/grouped";
-import { DEPARTURE_WORDS } from "../language/eventTypes";
 import { regionsNamed } from "../language/regions";
-import { doubted, isSameTown, type Town, UNKNOWN_TOWN } from "../language/towns";
-import { HOTEL_WORDS } from "../language/vocabulary";
+import { hasHangul } from "../language/text";
+import { doubted, isSameTown, type Town, UNKNOWN_TOWN, unlistedTown } from "../language/towns";
 
 /** `start` is the town where an entry begins, and `leg` the one that it is filed under: where a journey ends. */
 export type Located = { entry: Entry; start: Town; leg: Town };
-
-const isTrip = ({ type, town, place, destination }: Entry) =>
-  type === "journey_flight" ||
-  Boolean(destination && (destination.town ?? (town && place?.town && !isSameTown(town, place.town))));
 
 /** The town as the file names it elsewhere: an airport's "Incheon" gives way to the day's "Seoul". */
 function arrivalOf({ type, town: stated, place, destination }: Entry): Town | null {
@@ -31,34 +27,6 @@ function beforeTrip(stated: Town | null, trip: Entry, here: Town | null): Town |
   if (stated && !isHeadedByGoal && (origin || arrivalOf(trip) || !here || isSameTown(here, stated)))
     return stated;
   return doubted(origin && origin.timezone !== here?.timezone ? origin : here, "travel_day");
-}
-
-/** "Depart for Lincoln High School" as the tour's first ride: what comes before it is at home, which has no name. */
-function leavingHome(entries: Entry[]): { count: number; isForHeading: boolean } {
-  const count =
-    entries.findIndex(
-      ({ type, title }) => type === "show" || type.startsWith("journey") || HOTEL_WORDS.test(title),
-    ) + 1;
-  const ride = entries[count - 1];
-  if (
-    ride?.type !== "journey_ground" ||
-    isTrip(ride) ||
-    !DEPARTURE_WORDS.test(ride.title) ||
-    HOTEL_WORDS.test(ride.title)
-  )
-    return { count: 0, isForHeading: false };
-  // "Depart Garrett HS", and then "Arrive at Lincoln HS".
-  const next = entries[count];
-  const goal =
-    ride.destination?.name ??
-    (next && /arriv|도착/i.test(next.title) ? (next.place?.name ?? next.title.split(" in ")[1]) : null) ??
-    "";
-  const isVenue =
-    goal !== "" &&
-    [ride.heading?.venue?.name, ride.town?.name, "공연장"].some((name) =>
-      name?.toLowerCase().includes(goal.toLowerCase().split(/[ ,]/)[0] ?? goal),
-    );
-  return { count, isForHeading: Boolean(isVenue) || regionsNamed(goal).length > 0 };
 }
 
 /** How many of a day's entries lead up to a ride that names no town, such as "11:00 Van leaves", if that opens the day. */
@@ -95,37 +63,15 @@ function locateDay(entries: Entry[], wokeIn: Town | null): Located[] {
       ? beforeTrip(stated, nextTrip, here)
       : (stated ?? doubted(here, "from_another_line"));
     const atHome =
-      home && index < home.count && (home.isForHeading ? UNKNOWN_TOWN : doubted(usual, "travel_day"));
+      home &&
+      index < home.count &&
+      (doubted(entries[home.count - 1]?.place?.town ?? null, "travel_day") ??
+        (home.isForHeading ? UNKNOWN_TOWN : doubted(usual, "travel_day")));
     const start = own ?? (index < setsOff ? doubted(wokeIn, "travel_day") : atHome || usual) ?? UNKNOWN_TOWN;
     here = entry === nextTrip ? (arrivalOf(entry) ?? doubted(entry.town, "travel_day") ?? start) : start;
     if (entry === nextTrip) lastTrip = entry;
     return { entry, start, leg: start.name || entry.type === "journey_flight" ? here : start };
   });
-}
-
-/** A trip that began with "Depart" and ends with "Depart" and "Arrive at school" ends where it began. */
-function returnHome(located: Located[]): void {
-  const [home, lastRide] = [
-    located[0]?.start,
-    located.findLastIndex(({ entry }) => entry.type.startsWith("journey")),
-  ];
-  const [ride, ...after] = located.slice(lastRide);
-  const leavings = located.filter(({ entry }) => DEPARTURE_WORDS.test(entry.title));
-  if (
-    !home ||
-    !ride ||
-    isTrip(ride.entry) ||
-    leavings.length < 2 ||
-    !/arriv|return/i.test(after[0]?.entry.title ?? "")
-  )
-    return;
-  if (
-    after.some(
-      ({ entry }) => entry.type !== "call_time" || HOTEL_WORDS.test(entry.title) || entry.place?.town,
-    )
-  )
-    return;
-  for (const own of after) own.start = own.leg = doubted(home, "travel_day") ?? home;
 }
 
 /** Follows the tour from town to town. The entries must be in the order of their dates. */
@@ -143,6 +89,8 @@ export function locate(entries: Entry[]): Located[] {
 
   // Until the reviewer says otherwise, an unknown town keeps the country and clocks of the nearest known one.
   let near = located.flatMap(({ start, leg }) => [start, leg]).find(({ timezone }) => timezone);
+  // A Korean notice that names no town is most likely about Korea.
+  if (!near && entries.some(({ source }) => hasHangul(source))) near = unlistedTown("", regionsNamed("KR"));
   const complete = (town: Town): Town => {
     if (town.timezone) return (near = town);
     return near

@@ -60,9 +60,9 @@ export function findWhere(text: string): Where {
   const townFrom = (end: number) => findTown(blankedOut(text, [{ start: 0, end }]));
   // "170 4th Avenue North Nashville"
   const direction = /^ (?:north|south|east|west)\b/i.exec(text.slice(street.end))?.[0];
-  const own =
-    townFrom(isKorean ? street.start : street.end) ??
-    (direction ? townFrom(street.end + direction.length) : null);
+  const whole = townFrom(isKorean ? street.start : street.end);
+  const isKnown = whole && whole.town.doubt !== "unknown_city";
+  const own = (direction && !isKnown ? townFrom(street.end + direction.length) : null) ?? whole;
   const isOwn = own && own.start - street.end < FARTHEST_TOWN && own.town.doubt !== "from_a_name";
   const last = isOwn ? Math.max(own.end, street.end) : street.end;
   const end = last + (POSTCODE.exec(text.slice(last))?.[0].length ?? 0);

@@ -1,22 +1,11 @@
-import {
-  BARE_DAY,
-  type DateMention,
-  DOTTED_PAIR,
-  findDateMentions,
-  LISTED_DAY,
-  monthOfHeading,
-  type Order,
-  ORDERS,
-} from "./dateMentions";
+import { dateFrom, type Mention, mentionsIn } from "./dateHabits";
+import { type Order, ORDERS } from "./dateMentions";
 import { hasHangul, type Span } from "./text";
-import { dateInput } from "../../inputs/fields";
-import { matchesIn } from "../../matchesIn";
 import type { DoubtReason } from "../../schemas/doubt";
 import { daysBetween } from "../../time/dates";
 
 export type FoundDate = Span & { date: string; doubt: DoubtReason | null; endsRange: boolean };
 
-type Mention = DateMention & { headingMonth?: number };
 type Dated = { date: string | null; agrees: boolean | null };
 
 /** Without a year, a tour is taken to have begun at most this long ago. */
@@ -25,12 +14,9 @@ const LONGEST_SEASON_DAYS = 330;
 const RANGE_LINK = /^\s*(?:[-–—~]|to|until|through|부터)\s*$/i;
 /** A year on its own, unlike a flight's, a house's or a room's number. */
 const STATED_YEAR =
-  /(?<![\w.:/#$€£©]|© |\b(?:[A-Z\d]{2}|[Rr]oom|[Cc]ap\w*[.:]?) (?<!(?:EU|UK|US) ))20(?:0[1-9]|[1-4]\d)(?![\w:]|\.\d|호|석|명)/g;
-
-function dateFrom(year: number, month: number, day: number): string | null {
-  const date = [year, month, day].map((part) => String(part).padStart(2, "0")).join("-");
-  return dateInput.safeParse(date).data ?? null;
-}
+  /(?<![\w.:/#$€£©]|© |\b(?:[A-Z\d]{2}|[Rr]oom|[Cc]ap\w*[.:]?) (?<!(?:EU|UK|US) ))20(?:0[1-9]|[1-4]\d)(?!\w|[.:]\d|호|석|명)/g;
+/** Whoever writes "7:30 PM" or "Austin, TX 78701" more likely puts the month first. */
+const AMERICAN = /\d:\d\d [APap]\.?[Mm]\b|, [A-Z]{2} \d{5}\b/;
 
 /** Reads the dates in turn. A missing year or month is that of the date before, or the next one. */
 function walk(mentions: Mention[], order: Order, firstYear: number): Dated[] {
@@ -81,37 +67,6 @@ function readInOrder(mentions: Mention[], order: Order, titleYears: number[], to
   return { order, dated, isStated, evidence: evidenceFor(dated), scatter: scatterOf(dated) };
 }
 
-/** Dotted pairs are dates if every one of them can be: a single 19.00 or 14.30 makes them all times. */
-function writesDottedDates(texts: string[]): boolean {
-  const pairs = texts.flatMap((text) =>
-    matchesIn(text, DOTTED_PAIR).map(([pair]) => pair.split(".").map(Number)),
-  );
-  const hasOtherDates = texts.some((text) => findDateMentions(text).length > 0);
-  if (hasOtherDates && pairs.every(([, minutes = 0]) => minutes % 15 === 0)) return false;
-  return (
-    pairs.every(([month = 0, day = 0]) => dateFrom(2028, month, day)) ||
-    pairs.every(([day = 0, month = 0]) => dateFrom(2028, month, day))
-  );
-}
-
-function mentionsIn(texts: string[]) {
-  const dotted = writesDottedDates(texts) ? [DOTTED_PAIR] : [];
-  let headingMonth: number | undefined;
-  let isInList = false;
-  return texts.map((text) => {
-    const month = monthOfHeading(text);
-    headingMonth = month ?? headingMonth;
-    const bare = isInList ? [BARE_DAY, LISTED_DAY] : [BARE_DAY];
-    const mentions = findDateMentions(text, headingMonth ? [...dotted, ...bare] : dotted);
-    isInList =
-      month !== undefined || mentions.some(({ read, end }) => !read("dmy").month && end < text.length);
-    return mentions.map((mention) => ({
-      ...mention,
-      headingMonth: mentions.length > 1 ? undefined : headingMonth,
-    }));
-  });
-}
-
 /**
  * The dates in each of a file's texts, with one day and month order for all. A date is doubted if its year is
  * nowhere in the file, if the other order fits as well, or if its weekday contradicts it.
@@ -121,16 +76,22 @@ export function findDates(texts: string[], today: string): FoundDate[][] {
   const titleYears = texts.flatMap((text) => text.match(STATED_YEAR) ?? []).map(Number);
   // Korean has one order only, and no one else writes a two-digit year first.
   const isKorean = texts.filter(hasHangul).length > texts.length / 5;
+  const usual: Order = texts.some((text) => AMERICAN.test(text)) ? "mdy" : "dmy";
   const readings = ORDERS.filter((order) => isKorean || order !== "ymd")
     .map((order) => readInOrder(mentionsByText.flat(), order, titleYears, today))
     .map((reading) => ({ ...reading, evidence: reading.evidence + Number(reading.order === "ymd") }))
-    .sort((a, b) => b.evidence - a.evidence || a.scatter - b.scatter);
+    .sort(
+      (a, b) =>
+        b.evidence - a.evidence ||
+        a.scatter - b.scatter ||
+        Number(b.order === usual) - Number(a.order === usual),
+    );
   const [best, ...rivals] = readings.filter(({ evidence }) => evidence === readings[0]?.evidence);
 
   const [firstDate = today] = datesIn(best?.dated ?? []);
   let count = 0;
   return mentionsByText.map((mentions) =>
-    mentions.flatMap(({ start, end, link, read }, place): FoundDate[] => {
+    mentions.flatMap(({ start, end, link, read, hasStartedOver }, place): FoundDate[] => {
       const index = count++;
       const { date, agrees } = best?.dated[index] ?? {};
       if (!date) return [];
@@ -146,7 +107,15 @@ export function findDates(texts: string[], today: string): FoundDate[][] {
           : lacksYear
             ? "no_year"
             : null;
-      return [{ start, end, date, doubt, endsRange: place > 0 && RANGE_LINK.test(link) }];
+      return [
+        {
+          start,
+          end,
+          date,
+          doubt: hasStartedOver && !agrees ? "unclear_layout" : doubt,
+          endsRange: place > 0 && RANGE_LINK.test(link),
+        },
+      ];
     }),
   );
 }

@@ -52,8 +52,10 @@ const PATTERNS = [
   dayFirst("[ /-]?"),
   raw`${MONTH}[\s-]?${DAY}(?![a-z])${NO_TIME}${LAST_DAY}(?:,? ?${YEAR})?`,
   dayFirst(raw`\t`),
+  // 12.-13.10.2027, 12./13.10.
+  raw`${FREE}(?<day>\d\d?)\.(?<link> ?[-–/&+] ?)(?<lastDay>\d\d?)\.(?<month>\d\d?)\.(?:${YEAR})?(?!\d)`,
   raw`${FREE}${NO_BLOCK}(?<a>\d\d?)(?<mark>[-./]|\. (?=\d\d?\. \d{4}))(?<b>\d\d?)\k<mark>(?:${YEAR}|(?<c>\d\d)(?![\d:]|[-./]\d))`,
-  raw`${FREE}(?<![a-z])(?!24/7)(?<a>\d\d?)/(?<b>\d\d?)(?![\d/:]| ?(?:hours?|hr|pages?)\b)`,
+  raw`${FREE}(?<![a-z])(?!24/7)(?<a>\d\d?)/(?<b>\d\d?)(?![\d/:]| ?(?:hours?|hr|pages?)\b)(?:(?<link>[-–])(?<lastDay>[0-3]?\d)${NO_TIME}(?![/a-z]))?`,
   raw`${FREE}(?<a>\d\d?)\. ?(?<b>\d\d?)(?:\.(?=\s|$)|\.?(?=${BRACKETED_WEEKDAY}| ?${WEEKDAY}))`,
   raw`${FREE}(?<day>\d\d?)(?: ?일?(?=${BRACKETED_WEEKDAY})|(?<=[일)] ?[-–~,] ?\d\d?)일)`,
   raw`(?<=^${WEEKDAY},?\s(?:the )?)${DAY}${NO_TIME}`,
@@ -69,13 +71,22 @@ export const BARE_DAY = new RegExp(
 /** "27 Leeds Stylus" has no punctuation to go by, so it counts only right under its month or another such day. */
 export const LISTED_DAY =
   /^(?<day>[0-3]?\d)(?= (?![AP]M\b|.* (?:St|Street|Road|Rd|Ave|Avenue|Lane|Way|Place|Square|Drive)\b)\p{Lu}\S+ \S)/gu;
+/** "18th Stylus, Leeds" under "17th March Thekla, Bristol", but not "2nd Performance". */
+export const NEXT_ORDINAL =
+  /^(?<day>[0-3]?\d)(?:st|nd|rd|th)(?=[\s,:]+(?!(?:street|ave|avenue|grade|hour|period|performance|floor)\b)\S+\s\S)/gi;
+/** "Leeds Stylus (18)" under "Bristol Thekla (March 17)". */
+export const BRACKETED_DAY = /(?<=\()(?<day>[0-3]?\d)(?:st|nd|rd|th)?(?=\)\W*$)/g;
 
 const WEEKDAY_BEFORE = new RegExp(raw`(${WEEKDAY})[\s,|·–-]*(?:the )?$`, "i");
 const WEEKDAY_AFTER = new RegExp(
   raw`^(?:\s?\( ?(${WEEKDAY}|.요일|[^()\t]{1,3}?) ?\)|[\s,]*(${WEEKDAY}(?<!sun(?= [a-z]))|[${KOREAN_WEEKDAYS}](?:요일|(?![가-힣]))))`,
   "i",
 );
-const MONTH_HEADING = new RegExp(raw`^(?:${MONTH}(?:,? \d{4})?|(?:\d{4}년 ?)?(?<month>\d\d?)월)$`, "i");
+/** "MARCH 2027:", "— March shows —", "3월 일정" */
+const MONTH_HEADING = new RegExp(
+  raw`^[-–—*=#[(<■\s]*(?:(?:\d{4} )?${MONTH}(?:,? \d{4}| ['’]\d\d)?(?: (?:tour )?(?:dates|shows|gigs))?|(?:\d{4}년 ?)?(?<month>\d\d?)월(?: 일정)?)[-–—*=#\])>:\s]*$`,
+  "i",
+);
 
 type Groups = Partial<Record<string, string>>;
 

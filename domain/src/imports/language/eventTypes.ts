@@ -9,7 +9,7 @@ const KOREAN_VEHICLES = "버스, 기차, 열차, 택시, 차량, 신칸센, 복�
 
 export const RIDE_WORDS = anyOf(ON_THE_WAY, KOREAN_VEHICLES);
 export const DEPARTURE_WORDS = anyOf(
-  "depart(ure|ing)?, leav(e|ing), wheels up, (wheels|bus(s?es)?) roll, (go|head) home",
+  "depart(ure|ing)?, leav(e|ing), wheels up, (wheels|bus(s?es)?) roll, (go|head) (for |back )?home",
   "출 발",
 );
 const BOARDING_WORDS = anyOf("(re)?load(ing)?, board(ing)?, check out", "탑승, 체크 아웃");
@@ -19,7 +19,7 @@ const TYPES: [EventType, RegExp][] = [
   [
     "pickup",
     anyOf(
-      "pick up(?!\\s(your\\s)?(uniform|instrument|ticket|lunch|badge|pass|key)), collection",
+      "pick up(?!\\syour\\s|\\s(uniform|instrument|ticket|lunch|badge|pass|key)), collection",
       "픽 업, 배차",
     ),
   ],
@@ -45,14 +45,14 @@ const TYPES: [EventType, RegExp][] = [
   [
     "call_time",
     anyOf(
-      `load (in|out), get (in|out), (sound|line|bed|room) check, rehears(e|al), doors, house opens, curfew, check out,
+      `load (in|out), get (in|out), (sound|line|bed|room) check, rehears(e|al), doors, (house|hall|room) opens, curfew, check out,
        change over, set up, fit up, strike, focus, warm up, run through, m&g, meet(ing)?, greet, breakfast, brunch,
        lunch, dinner, supper, meal, eat, banquet, catering, interview, press, promo, photo( shoot)?, picture, make up,
        report, practice, clinic, workshop, master class, briefing, (un|re)?load(ing)?, board(ing)?, pack, wake up,
        lights out, line up, assemble, gather, change, dress, award, attend, watch, listen, visit, sight seeing, free time,
        (guided|walking|city|campus) tour, registration, inspection, dismiss(al|ed)?, after (show|party), ends`,
       `리 허 설, 사운드 체크, 음향 체크, 입 장, 반 입, 반출, 철 수, 셋 업, 세팅, 설치, 체크 아웃, 퇴실, 하우스 오픈, 객석 오픈,
-       식사, 조식, 중식, 석식, 점심, 회식, 메이크업, 분장, 인터뷰, 기자, 촬영, 연습, 스탠바이, 대기, 종료, 회의, 점검, 관광, 기상`,
+       식사, 조식, 중식, 석식, 점심, 회식, 메이크업, 분장, 인터뷰, 기자, 촬영, 연습, 스탠바이, 대기, 종료, 회의, 점검, 관광, 관람, 견학, 해산, 취침, 기상`,
     ),
   ],
   ["hotel_checkin", anyOf("check in(to)?", "체크 인, 입실, 투숙")],
@@ -62,26 +62,37 @@ const TYPES: [EventType, RegExp][] = [
     anyOf(
       `show( time|case)?, concert, gig, perform(ance|ing(?!\\sarts))?, on stage, (?<=^\\s*)stage(?=\\s*$), stage time, set( time)?, festival, recital,
        matin[eé]e, curtain, headlin(e|er), support, opener, live, evensong, vespers, eucharist, mass(?=\\s(at|in|participation)\\b), worship, sing, we play,
-       parade, contest, compet(e|ition), half time, step off`,
+       parade(?!\\s(block|line|formation|rehears)), contest, compet(e|ition), half time, step off`,
       "공 연(?! 장), 콘서트, 페스티벌, 팬 미팅, 사인회, 쇼케이스, 연주회, 음악회, 축제, 본 무대, 라이브, 회차, 생방송",
     ),
   ],
-  ["journey_ground", anyOf(`${VEHICLES}, ferry, travel`, KOREAN_VEHICLES)],
+  // "Snack on the bus" is no ride.
+  [
+    "journey_ground",
+    anyOf(`(?<!\\b(on|at|to|off)\\s(the\\s)?)(${VEHICLES}), ferry, travel`, KOREAN_VEHICLES),
+  ],
 ];
 
-const NEXT_PHRASE = /[\t\n,;:(@–—]|\. | - | (?:and|&|at|with|for|after|before|then|following) /i;
+const NEXT_PHRASE = /[\t\n,;:(@–—]|\. | - | (?:and|&|at|with|for(?! home)|after|before|then|following) /i;
 const ANY_TYPE_WORD = new RegExp(TYPES.map(([, words]) => words.source).join("|"), "gi");
 const FILLERS =
-  /\b(?:day|night|morning|afternoon|evening|time|hotel|lobby|band|crew|choir|group|full|final|first|second|early|late|home|joint|public|private|free|solo|acoustic|release|record|album|radio|tv|tour|pre|production|tech(?:nical)?|dj|[ap]m)\b/gi;
+  /\b(?:day|night|morning|afternoon|evening|time|hotel|lobby|band|crew|choir|group|full|final|first|second|early|late|home|house(?= show)|joint|public|private|free|solo|acoustic|release|record|album|radio|tv|tour|pre|production|tech(?:nical)?|dj|[ap]m)\b/gi;
 
 /** "Walk to warm-up" and "Head to the buses" stay on the grounds. */
 const SHORT_WALK =
-  /\b(?:walk|head|return|back|leave|depart)s? (?:(?:to|for) (?:the )?(?:bus(?:s?es)?|trailers?|trucks?|field|stands|rooms?)(?= *(?:$|[^\w ]|and\b|to\b|for\b))|(?:(?:to|for) (?:\w+ )?)?warm[ -]?up)/i;
+  /\b(?:walk|head|return|back|leave|depart|travel)s? (?:(?:to|for) (?:the )?(?:bus(?:s?es)?|trailers?|trucks?|stands|bleachers|gym|gate|stage|(?:(?:band|choir|practice|football|baseball) )?(?:field|rooms?))(?= *(?:$|[^\w ]|and\b|to\b|for\b))|(?:(?:to|for) )?(?:\w+ )?warm[ -]?up)/i;
+/** "Tidy up. You may leave when all is stowed" is no departure. */
+const HOUSE_RULE =
+  /(?<=\S )(?:you|they|students|parents|volunteers|everyone|anyone|no one) (?:may|must|should|can(?:not)?)\b[^.]*/gi;
+/** "Check in at the airport", "Check in with your chaperone", "Students check in at the band room" */
+const OTHER_DESK =
+  /airport|flight|in with|(?:band|choir|orchestra|music) (?:room|hall)|school|\b(?:hs|gym)\b|cafeteria|stadium|contest|festival/i;
 /** "High School Band Contest" is no school. */
 const ENDS_IN_EVENT = / (?:concert|contest|competition|recital|performance|banquet)$/i;
 
 /** The first phrase with a touring word decides: "Load bus – concert wear" is no show. */
-export function typeOf(text: string): EventType | null {
+export function typeOf(written: string): EventType | null {
+  const text = written.replace(HOUSE_RULE, "");
   if (SHORT_WALK.test(text)) return "call_time";
   for (const phrase of text.split(NEXT_PHRASE)) {
     const type = TYPES.find(([, words]) => words.test(phrase))?.[0];
@@ -94,8 +105,7 @@ export function typeOf(text: string): EventType | null {
     // "Arrive at the Hilton and check in"
     if (/\barriv/i.test(phrase) && HOTEL_WORDS.test(text) && /check[ -]?in/i.test(text))
       return "hotel_checkin";
-    // "Check in at the airport", "Check in with your chaperone"
-    const isOtherDesk = /airport|flight|in with/i.test(text) && !HOTEL_WORDS.test(text);
+    const isOtherDesk = OTHER_DESK.test(text) && !HOTEL_WORDS.test(text);
     return type === "hotel_checkin" && isOtherDesk ? "call_time" : type;
   }
   return null;

@@ -79,7 +79,16 @@ function airportNamed(name: string, town: Town | null): Airport | null {
   if (!town) return searchAirports(name.replace(/[,(].*| T\d$/, ""), 2).find(hasOwnWord) ?? null;
   const airports = searchAirports(town.name ?? "", 10).filter(({ timezone }) => timezone === town.timezone);
   const isWrittenOut = (airport: Airport) => searchKey(name).includes(searchKey(airport.name));
-  return airports.find(isWrittenOut) ?? airports.find(hasOwnWord) ?? null;
+  // "Frankfurt Intl" is the airport that bears the town's name, and "Bengaluru T1" the only one that the town has.
+  const townKey = searchKey(town.name ?? "");
+  const served = airports.filter(({ city, isScheduled }) => isScheduled && townKey.includes(searchKey(city)));
+  const bearsTownsName = (airport: Airport) =>
+    townKey.includes(searchKey(airport.name.replace(/(?: International)? Airport$/, "")));
+  const meant =
+    AIRPORT_WORDS.test(name) && ownWords.length === 0
+      ? served.find((airport) => served.length === 1 || bearsTownsName(airport))
+      : null;
+  return airports.find(isWrittenOut) ?? airports.find(hasOwnWord) ?? meant ?? null;
 }
 
 function townOfAirport({ city: name, countryCode, timezone, isScheduled }: Airport, inKorean: boolean): Town {

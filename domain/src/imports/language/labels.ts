@@ -21,7 +21,7 @@ const LABELS = {
   checkIn: "checkin(date)?|arrivaldate|(체크인|입실)(일|날짜)?",
   checkOut: "checkout(date)?|(체크아웃|퇴실)(일|날짜)?",
   other:
-    "no|cap|capacity|tel|phone|email|contacts?|promoter|tickets?|admission|fee|price|duration|distance|boarding(time)?|wifi|weather|번호|연락처|담당자?|문의|주최|주관|인원|소요시간|탑승(시간|시각)",
+    "no|cap|capacity|tel|phone|email|contacts?|promoter|tickets?|admission|fee|price|duration|distance|boarding(time)?|wifi|weather|번호|연락처|담당자?|문의|주최|주관|인원|소요시간|관람(시간|등급|연령)|러닝타임|(티켓)?가격|탑승(시간|시각)",
 };
 
 export type LabelRole = keyof typeof LABELS;

@@ -5,8 +5,11 @@ import { HOTEL_WORDS, UNDECIDED, VENUE_WORDS } from "./vocabulary";
 const PARTICLE =
   /^(?:of|the|and|&|\+|at|on|in|upon|d[aeiou]|de[lnrs]|l[ae]s?|am|im|an|van|von|aux?|y|n|[dl]['’].*)$/;
 const ENDS_A_NAME = /^(?:for|to|with|w\/.*|after|before|via|at|on|by|from|in|if|then|until|is|will|or)$/i;
-const ENDS_A_PHRASE = /[\t\n,;(|•!*–—→]|: | [-/+] |- |(?<!\b(?:St|Mt|Ft|Dr|Jr|Ste|Co|\p{Lu}))\. /u;
+const ENDS_A_PHRASE = /[\t\n,;(|•!*–—→]|: | [-/+] |[-/] |(?<!\b(?:St|Mt|Ft|Dr|Jr|Ste|Co|\p{Lu}))\. /u;
 const EVERYDAY_PLACE = /^(?:venue|lobby|lot|door|campus|office|dock)$/i;
+/** The first words of "the world famous Wigmore Hall". */
+const PRAISE =
+  /^(?:the )?(?:(?:world|famous|renowned|historic|beautiful|legendary|iconic|nearby|new)[ -])+(?=\p{Lu})/u;
 const LONGEST_NAME = 10;
 
 const isCapitalised = (word = "") => /^["“'‘]?(?!\p{Ll})[\p{L}\p{N}]|\p{Ll}\p{Lu}/u.test(word);
@@ -26,8 +29,12 @@ export function isName(text: string): boolean {
 
 /** The place that a text begins with: "Mariner HS" of "Mariner HS with the choir", "band room" of "the band room". */
 export function openingPlace(text: string): string | null {
-  const [phrase = ""] = text.trim().split(ENDS_A_PHRASE);
-  const all = tidy(phrase.replace(/^(?:the|our|your) /, "")).split(" ");
+  // A slash ends the name in "Garrett HS/unload", but not in "Exit/In".
+  const [phrase = ""] = text
+    .trim()
+    .replace(/\/[^/]*/g, (rest) => (typeOf(rest) ? `\t${rest}` : rest))
+    .split(ENDS_A_PHRASE);
+  const all = tidy(phrase.replace(PRAISE, "").replace(/^(?:the|our|your|their) /, "")).split(" ");
   const stop = all.findIndex(
     (word, index) =>
       ENDS_A_NAME.test(word) ||
@@ -39,6 +46,9 @@ export function openingPlace(text: string): string | null {
   const following = words.slice(named, named + 3);
   const nouns = following.some((word) => PARTICLE.test(word)) ? following.slice(0, 1) : following;
   const name = words.slice(0, named + nouns.findLastIndex(hasPlaceWord) + 1).join(" ");
-  const isPlace = /\p{L}/u.test(name) && !UNDECIDED.test(name) && (hasPlaceWord(name) || !isActivity(name));
+  const isPlace =
+    /\p{L}/u.test(name) &&
+    !UNDECIDED.test(name) &&
+    (hasPlaceWord(name) || !(isActivity(name) || /warm[ -]?up$/i.test(name)));
   return isPlace ? name : null;
 }

@@ -14,6 +14,7 @@ const BESIDE = /^\.?(?: ?[,(/[]? ?|,? ?\t| [-–] )$/;
 /** Spellings of towns that in an itinerary mean something else. */
 const NO_TOWN = /^(?:tour|sun|mon|mar|march|spring|central|union)$| st$/i;
 export const AFTER_AT = /(?:@|\bat) *$/i;
+const COMPASS = ["North", "South", "East", "West"];
 const NICKNAMES = new Map(
   Object.entries({
     ATL: "Atlanta",
@@ -41,15 +42,28 @@ const FULL_NAMES = new Map(
 
 const knownNames = new Map<string, Pick<Named, "cities" | "regions">>();
 
+/** "Hall", "Date" and "Show" are towns somewhere, but not in an itinerary. */
+export const isEverydayWord = (text: string): boolean =>
+  NO_TOWN.test(text) ||
+  (!/[ -]|^halle$/i.test(text) &&
+    Boolean(typeOf(text) ?? roleOf(text) ?? VENUE_WORDS.exec(text) ?? HOTEL_WORDS.exec(text)));
+
+/** "W. Hollywood" */
+const withCompassPoint = (text: string) =>
+  text.replace(
+    /^[NSEW]\b\.?(?= )/,
+    ([letter = ""]) => COMPASS.find((point) => point.startsWith(letter)) ?? "",
+  );
+
 export function citiesNamed(text: string): City[] {
-  if (NO_TOWN.test(text)) return [];
-  const cities = [NICKNAMES.get(text) ?? text, text.replace(/(?:에서|으로|로|행|(?<=^qu[eé]bec) city)$/i, "")]
+  const cities = [
+    NICKNAMES.get(text) ?? withCompassPoint(text),
+    text.replace(/(?:에서|으로|로|행|(?<=^qu[eé]bec) city)$/i, ""),
+  ]
     .map(searchKey)
     .map((key) => [...new Set([FULL_NAMES.get(key) ?? [], key].flat().flatMap(findCities))])
     .find(({ length }) => length);
-  const isCommonWord = () =>
-    !/[ -]/.test(text) && (typeOf(text) ?? roleOf(text) ?? VENUE_WORDS.exec(text) ?? HOTEL_WORDS.exec(text));
-  return cities && (/^halle$/i.test(text) || !isCommonWord()) ? cities : [];
+  return cities && !isEverydayWord(text) ? cities : [];
 }
 
 export function lookUp(phrase: Phrase): Named {
@@ -75,8 +89,16 @@ export const isPlainRegion = (after: Named[]) =>
     )) &&
   !/^[\t ]*[\t–-]/.test(after[0]?.before.slice(-2) ?? "");
 
-/** The country's letters before a name: "DE Hamburg", "CH-Pratteln". */
-export const regionBefore = (name: Span, regions: Named[]): Named | undefined =>
+/** The NC of "Saxapahaw, NC – Haw River Ballroom" is about the name before it. */
+export const followsComma = ({ before }: Phrase): boolean => /, ?$/.test(before);
+
+/** The country or state in capitals before a name: "DE Hamburg", "CH-Pratteln", "OREGON Portland". */
+export const regionBefore = (name: Phrase, regions: Named[]): Named | undefined =>
   regions.find(
-    (region) => region.end + 1 === name.start && /^[A-Z]{1,3}$/.test(region.text) && opensPart(region),
+    (region) =>
+      region.end + 1 === name.start &&
+      /^[A-Z ]+$/.test(region.text) &&
+      opensPart(region) &&
+      !followsComma(region) &&
+      !name.before.endsWith("\n"),
   );

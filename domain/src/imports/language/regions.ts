@@ -37,13 +37,28 @@ const STATES = {
   "AU Australia/Hobart": "TAS/Tasmania",
 };
 
-/** What lists of dates write for a country: its letters in sport or on cars, its own name, or one of its counties. */
+/** What lists of dates write for a country: its letters in sport or on cars, or its own name. */
 const OTHER_NAMES = `AR/ARG, AT/A/AUT/Österreich, AU/AUS, BE/B/BEL/Belgique/België, BG/BUL, BR/BRA/Brasil, CA/CAN,
   CH/SUI/CHE/SWI/Schweiz/Suisse, CN/CHN, CZ/CZE, DE/D/GER/DEU/Deutschland, DK/DEN/DNK/Danmark, ES/E/ESP/SPA/España,
-  FI/FIN/Suomi, FR/F/FRA, GR/GRE, HR/CRO, HU/HUN, IE/IRE/IRL/ROI/Eire/Republic of Ireland, IT/I/ITA/Italia, JP/JPN,
-  KR/KOR, LU/LUX, MX/MEX, NL/NED/NLD/Nederland, NO/N/NOR/Norge, NZ/NZL, PL/POL/Polska, PT/POR/PRT, RO/ROU, RU/RUS,
+  FI/FIN/Suomi, FR/F/FRA, GR/GRE, HR/CRO, HU/H/HUN, IE/IRE/IRL/ROI/Eire/Republic of Ireland, IT/I/ITA/Italia, JP/JPN,
+  KR/KOR, LU/L/LUX, MX/MEX, NL/NED/NLD/Nederland, NO/N/NOR/Norge, NZ/NZL, PL/POL/Polska, PT/P/POR/PRT, RO/ROU, RS/SRB, RU/RUS,
   SE/S/SWE/Sverige, SI/SLO, SK/SVK, US/United States of America,
-  GB/GBR/ENG/SCO/Cornwall/Cumbria/Devon/Dorset/Essex/Hampshire/Lancashire/Oxfordshire/Suffolk/Sussex/Yorkshire`;
+  GB/GBR/ENG/SCO/SCT/WAL/NI/NIR, UA/UKR, TR/TUR, LV/LAT, LT/LTU, IS/ISL`;
+
+/** A county stands for its country: Kent after Ramsgate is not the city near Seattle. */
+const BRITISH_COUNTIES = `Aberdeenshire, Argyll, Ayrshire, Bedfordshire, Berkshire, Buckinghamshire, Bucks, Cambridgeshire,
+  Carmarthenshire, Ceredigion, Cheshire, Cornwall, Cumbria, Derbyshire, Devon, Dorset, East Sussex, East Yorkshire, Essex,
+  Fife, Gloucestershire, Gwynedd, Hampshire, Hants, Herefordshire, Hertfordshire, Herts, Isle of Wight, Kent, Lancashire,
+  Lancs, Leicestershire, Lincolnshire, Lincs, Merseyside, Middlesex, Monmouthshire, Norfolk, North Wales, North Yorkshire,
+  Northamptonshire, Northants, Northumberland, Nottinghamshire, Oxfordshire, Oxon, Pembrokeshire, Perthshire, Powys,
+  Shropshire, Somerset, South Yorkshire, Staffordshire, Staffs, Suffolk, Surrey, Sussex, Tyne and Wear,
+  Warwickshire, West Midlands, West Sussex, West Yorkshire, Wiltshire, Wilts, Worcestershire, Yorkshire`;
+/** These are written with "Co." or "County" before them. */
+const PREFIXED_COUNTIES = {
+  IE: `Carlow, Cavan, Clare, Cork, Donegal, Dublin, Galway, Kerry, Kildare, Kilkenny, Laois, Leitrim, Limerick, Longford,
+    Louth, Mayo, Meath, Monaghan, Offaly, Roscommon, Sligo, Tipperary, Waterford, Westmeath, Wexford, Wicklow`,
+  GB: "Antrim, Armagh, Derry, Down, Durham, Fermanagh, Tyrone",
+};
 
 const namesIn = (list: string) => list.split(/,\s*/).map((names) => names.split("/"));
 
@@ -64,6 +79,12 @@ for (const [group, list] of Object.entries(STATES)) {
   for (const names of namesIn(list)) addRegions(names, [{ countryCode, state: names[0] ?? null, timezone }]);
 }
 for (const [code = "", ...names] of namesIn(OTHER_NAMES)) addRegions(names, wholeCountry(code));
+addRegions(namesIn(BRITISH_COUNTIES).flat(), wholeCountry("GB"));
+for (const [code, list] of Object.entries(PREFIXED_COUNTIES))
+  addRegions(
+    namesIn(list).flatMap(([name]) => [`Co ${name}`, `County ${name}`]),
+    wholeCountry(code),
+  );
 
 /** All that the words may mean: "Minn." is one state, and "DE" is Delaware or Germany. */
 export function regionsNamed(text: string): Region[] {

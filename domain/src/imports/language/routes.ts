@@ -1,6 +1,8 @@
 import { RIDE_WORDS } from "./eventTypes";
 import { findTown } from "./findTown";
 import { openingPlace } from "./names";
+import { isEverydayWord } from "./placeNames";
+import { smallTown } from "./smallTowns";
 import { tidy } from "./text";
 import { toTown, type Town } from "./towns";
 import { AIRPORT_WORDS, STATION_WORDS } from "./vocabulary";
@@ -64,5 +66,9 @@ export function groundPlace(text: string): WrittenPlace | null {
   if (found?.town.doubt === "small_town" && found.start === 0 && found.end === name.length)
     return { name, address: null, town: { ...found.town, doubt: "from_a_name" } };
   const isTown = found && found.town.doubt !== "from_a_name" && found.town.doubt !== "small_town";
-  return { name, address: null, town: isTown ? found.town : null };
+  return {
+    name,
+    address: null,
+    town: isTown ? found.town : isEverydayWord(name) ? null : smallTown(name, "from_a_name"),
+  };
 }

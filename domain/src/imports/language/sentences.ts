@@ -16,6 +16,12 @@ export const opensWithTime = (text: string): boolean => opensWith(text, findTime
 export const hasDate = (text: string): boolean => findDateMentions(text).length > 0;
 export const hasTime = (text: string): boolean => findTimes(without(text, findDateMentions(text))).length > 0;
 
+/** A text without its dates and times. */
+export function undatedWords(text: string): string {
+  const undated = without(text, findDateMentions(text));
+  return without(undated, findTimes(undated));
+}
+
 /** Running text, as opposed to a heading, a name or a line of a schedule. */
 export function isProse(text: string): boolean {
   if (KOREAN_SENTENCE.test(text)) return true;

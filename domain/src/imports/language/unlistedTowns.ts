@@ -1,6 +1,7 @@
 import { closesPart, opensPart } from "./phrases";
 import { AFTER_AT, isPlainRegion, type Named, regionBefore, regionsAfter } from "./placeNames";
 import { liesIn } from "./regions";
+import { hasWords } from "./text";
 import { type TownFind, unlistedTown, WELL_KNOWN } from "./towns";
 import { FESTIVAL_WORDS, HEADING_WORDS, HOTEL_WORDS, UNDECIDED, VENUE_WORDS } from "./vocabulary";
 
@@ -46,15 +47,16 @@ export function unlistedFind(name: Named, regions: Named[], text: string): TownF
   };
 }
 
-/** "CH-Pratteln" */
+/** "CH-Seewen", or "CH Seewen – Gaswerk" at the start of a line. "MS Connexion" is not in Montserrat. */
 export function prefixedFind(name: Named, regions: Named[]): TownFind | null {
   const prefix = regionBefore(name, regions);
   const countries = prefix?.regions.filter(({ state }) => !state) ?? [];
+  const opensLine = !hasWords(prefix?.before ?? "") && countries[0]?.timezone.startsWith("Europe/");
   if (
     !prefix ||
     prefix.text.length < 2 ||
     countries.length === 0 ||
-    !name.before.endsWith("-") ||
+    !(name.before.endsWith("-") || (opensLine && hasWords(name.after))) ||
     !closesPart(name)
   )
     return null;

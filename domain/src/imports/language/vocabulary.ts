@@ -6,11 +6,11 @@ export function anyOf(english: string, korean: string): RegExp {
 
 export const VENUE_WORDS = anyOf(
   `\\w*halle?, \\w*theat(re|er), th[eé][aâ]tre, teatro, arena, [ck]lub, stadi(um|on), cent(re|er), ballroom, room,
-   auditori(um|o), academy, dome, park, studio, lounge, bar, pub, tavern, saloon, caf[eé], cabaret, brewery, brewing,
+   auditori(um|o), academy, \\w*dome, park, studio, lounge, bar, pub, tavern, saloon, caf[eé], cabaret, brewery, brewing,
    winery, casino, gallery, museum, library, pavilion, opera, house, \\w*haus, bowl, coliseum, garden, forum, palace,
    palais, sala, salle, fairground, field, fieldhouse, church, cathedral, chapel, abbey, minster, basilica, temple,
    \\w*kirche, lutheran, methodist, presbyterian, baptist, episcopal, umc, gym, gymnasium, cafeteria, university,
-   college, school, hs, pac, mall, station, airport`,
+   college, school, h\\.?s, pac, mall, station, airport`,
   "홀(?![가-힣]), 센터, 극장, 회관, 문화관, 체육관, 경기장, 아레나, 돔, 클럽, 공원, 전당, 스타디움, 학교, 교회, 성당, 광장",
 );
 export const HOTEL_WORDS = anyOf(
@@ -52,7 +52,7 @@ export const ASIDE_WORDS = anyOf(
   `issued?, printed, updated?, revised, rev(?=\\W+\\d), created, generated, posted, published, as of, sent(?=:), booked on,
    (booking|confirmation|purchase|ticketing|print) date, date of (booking|change|birth), on sale, pre sale, deadline, due, valid, expir(e|y), cancellation,
    invoice, copyright`,
-  "작성, 발행, 발급, 수정일, 업데이트, 예약일, 예매, 배송, 발송, 티켓 오픈, 마감, 환불, 생년월일",
+  "작성, 발행, 발급, 수정일, 업데이트, 예약일, 예매, (인증|신청|응모|접수|판매) 기간, 배송, 발송, 티켓 오픈, 마감, 환불, 생년월일",
 );
 
 /** Words of a heading over a list, which is no venue however it is set. */
@@ -68,7 +68,7 @@ export const SALES_TALK = new RegExp(
     /\b(?:all[ -]ages|free (?:entry|admission)|(?:new|extra|added) (?:date|show)|just added|notify me)\b|매진/,
     /(?<=^|[\t\n,(|–-] ?)(?:free|info|details|map)!?(?= ?(?:$|[\t\n,)|]))/,
     /[$€£] ?\d[\d.,]*(?: ?(?:adv(?:ance)?|dos|door)\b)?|\b(?:1[4-9]|21) ?\+/,
-    /(?:https?:|www\.)\S+|\b[\w.@-]+\.(?:com|org|net)\b\S*|\(?\b\d{3}[). -]+\d{3}[. -]\d{4}\b|\+\d[\d ()-]{7,}\d/,
+    /(?:https?:|www\.)\S+|\b[\w.@-]+\.(?:com|org|net)\b(?! (?:arena|cent|stadium|theat|amphi|pavilion))\S*|\(?\b\d{3}[). -]+\d{3}[. -]\d{4}\b|\+\d[\d ()-]{7,}\d/,
   ]
     .map(({ source }) => source)
     .join("|"),

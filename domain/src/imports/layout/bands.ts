@@ -135,6 +135,9 @@ function joinStack(stack: Cell[], all: Cell[][]): Cell {
 function unfoldBand(band: Band, all: Cell[][]): Line[] {
   const { dated, lines } = band;
   const texts = lines.map(textOf);
+  // In a picture, a line with a town of its own has lost its date.
+  const towns = dated.scanned ? texts.flatMap((text) => findTown(text)?.town ?? []) : [];
+  if (new Set(towns.flatMap(({ name, doubt }) => (doubt ? [] : name))).size > 1) return lines;
   if (
     texts.filter(hasTime).length > (endsInDash(dated) ? 2 : 1) ||
     texts.some((text) => opensWithLabel(text))

@@ -3,6 +3,7 @@ import type { Labelled, Statement } from "./statements";
 import { findDates, type FoundDate } from "../language/calendar";
 import { findDateMentions } from "../language/dateMentions";
 import { typeOf } from "../language/eventTypes";
+import { findTown } from "../language/findTown";
 import type { LabelRole } from "../language/labels";
 import { hasDate, isProse, opensWithDate, opensWithTime } from "../language/sentences";
 import { blankedOut, hasWords, without } from "../language/text";
@@ -25,6 +26,8 @@ export type Row = Omit<Statement, "fields"> & {
 
 /** Nobody plans to the second. */
 const TIMESTAMP = /\d:\d\d:(?!00)\d\d/;
+/** "Leave for the pool at 9am (…)" is a line of a schedule, however long the remark. */
+const REMARK_AFTER_TIME = /(?<=\d ?[ap]\.?m\.? )\(.*/i;
 const MAIL_HEAD = /^(?:from|to|date|sent|(?:보낸 ?)?날짜) ?:/i;
 const MAIL_SUBJECT = /^(?:subject|제목) ?:/i;
 const MAIL_HEAD_LINES = 5;
@@ -61,8 +64,16 @@ function withOwnDates(text: string, rowText: string): string {
   const mentioned = findDateMentions(text).filter(({ start }) => {
     const before = rowText.slice(0, rowText.indexOf(text) + start);
     const type = opensWithTime(before) && !opensWithDate(rowText) ? typeOf(before) : null;
+    // "5 March – Leeds – 1/2 Moon": the row has had its date and its town.
+    const isInName =
+      /\p{L}.*\p{L}/u.test(before) &&
+      (opensWithDate(before) || /^\d\d? [-–] /.test(before)) &&
+      !/\t|:|→| to /.test(rowText) &&
+      findTown(without(before, findDateMentions(before)))?.stands === "apart";
     return (
-      BEFORE_ANOTHER_DATE.test(before) || (type && type !== "journey_flight" && /\(|\bfor /.test(before))
+      isInName ||
+      BEFORE_ANOTHER_DATE.test(before) ||
+      (type && type !== "journey_flight" && /\(|\bfor /.test(before))
     );
   });
   return blankedOut(text, mentioned);
@@ -83,7 +94,8 @@ export function toRows(statements: Statement[], today: string): Row[] {
       ...statement,
       fields: joinColumns(statement.fields),
       isAside: !statement.inTable && isAside(text, index, sources),
-      isProse: isLoose && isProse(text) && !text.split("\t").some(opensWithTime),
+      isProse:
+        isLoose && isProse(text.replace(REMARK_AFTER_TIME, "")) && !text.split("\t").some(opensWithTime),
     };
     // "Here is the plan for Saturday, 6 March:" heads the times under it.
     const isDated =

@@ -1,9 +1,10 @@
 import { overlapOf } from "./header";
 import { type Cell, type Line, textOf } from "./lines";
 import { findDateMentions } from "../language/dateMentions";
+import { findTown } from "../language/findTown";
 import { findFlightNumber } from "../language/flights";
-import { hasDate, hasTime } from "../language/sentences";
-import { hasWords, without } from "../language/text";
+import { hasDate, hasTime, undatedWords } from "../language/sentences";
+import { hasWords, tidy, without } from "../language/text";
 
 function isDate({ text }: Cell): boolean {
   const dates = findDateMentions(text);
@@ -41,17 +42,24 @@ export function unfoldGrids(lines: Line[]): Line[] {
   return [...lines.slice(0, start), ...lists, ...loose, ...unfoldGrids(below.slice(body.length))];
 }
 
-/** "5일(금) 오후 8시 / 6일(토) 오후 6시" becomes a line for each date. */
+/** "5일(금) 오후 8시 / 6일(토) 오후 6시" or "5 Mar Leeds • 6 Mar York" becomes a line for each date. */
 export function splitListedDays(line: Line): Line[] {
   for (const cell of line.cells) {
     const dates = findDateMentions(cell.text);
     const parts = dates.map(({ start }, index) => cell.text.slice(start, dates[index + 1]?.start));
-    const isSeparated = dates.slice(1).every(({ link }) => /(?:[/,;&|]|and)\s*$/.test(link));
-    if (parts.length < 2 || !parts.every(hasTime) || !isSeparated || findFlightNumber(textOf(line))) continue;
+    const isSeparated = dates.slice(1).every(({ link }) => /(?:[/,;&|•·]|and)\s*$/.test(link));
+    if (parts.length < 2 || !isSeparated || findFlightNumber(textOf(line))) continue;
+    if (!parts.every(hasTime) && !parts.every((part) => findTown(undatedWords(part)))) continue;
+    // A venue after the last time is that of every date.
+    const tail = parts.slice(0, -1).map(undatedWords).some(hasWords)
+      ? ""
+      : tidy(undatedWords(parts.at(-1) ?? ""));
     const lead = cell.text.slice(0, dates[0]?.start);
-    return parts.map((part) => ({
+    return parts.map((part, index) => ({
       ...line,
-      cells: line.cells.map((other) => (other === cell ? { ...cell, text: lead + part } : other)),
+      cells: line.cells.map((other) =>
+        other === cell ? { ...cell, text: lead + part + (index < parts.length - 1 ? tail : "") } : other,
+      ),
     }));
   }
   return [line];

@@ -8,7 +8,8 @@ import { readTable } from "./table";
 import { joinWraps } from "./wraps";
 import { typeOf } from "../language/eventTypes";
 import { type LabelRole, roleOf, splitAtColon } from "../language/labels";
-import { hasTime, opensWithTime } from "../language/sentences";
+import { hasTime, opensWithDate, opensWithTime, undatedWords } from "../language/sentences";
+import { hasWords } from "../language/text";
 
 /** A value with its column's heading or its "Label:", if it has one. */
 export type Labelled = { label: string; role: LabelRole | null; text: string };
@@ -59,6 +60,23 @@ function toStatement(line: Line, above: Line | undefined, columns?: Labelled[]):
   };
 }
 
+/** Under "Dates: 5 March, 8pm", the line "6 March, 6pm" has the same label. */
+function withFurtherDates(statements: Statement[]): Statement[] {
+  let above: Labelled | undefined;
+  return statements.map((statement) => {
+    const [field, another] = statement.fields;
+    const isFurther =
+      above?.role === "date" &&
+      field &&
+      !field.role &&
+      !another &&
+      opensWithDate(field.text) &&
+      !hasWords(undatedWords(field.text));
+    above = isFurther ? { ...field, role: "date" } : statement.fields.at(-1);
+    return isFurther && above ? { ...statement, fields: [above] } : statement;
+  });
+}
+
 /** The lines under one header, or under none, page by page. */
 type Section = { header?: Line; pages: Line[][] };
 
@@ -83,7 +101,7 @@ export function toStatements(pages: Line[][]): Statement[] {
   return sectionsOf(pages).flatMap(({ header, pages: bodies }) => {
     if (!header) {
       const lines = withDatesFirst(bodies.flatMap((body) => joinBands(joinWraps(body))));
-      return lines.map((line, index) => toStatement(line, lines[index - 1]));
+      return withFurtherDates(lines.map((line, index) => toStatement(line, lines[index - 1])));
     }
     return bodies
       .flatMap((body) => readTable(header, body))

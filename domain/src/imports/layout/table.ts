@@ -11,6 +11,7 @@ import { UNDECIDED } from "../language/vocabulary";
 export type TableLine = { line: Line; values: string[] | null };
 
 const MERGED_ROLES: (LabelRole | null)[] = ["date", "city", "region", "venue", "place", "hotel"];
+const DAY_NAME = /^(?:day \d+|제 ?\d+ ?일차?|\d+ ?일차|(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*,?)$/i;
 
 const hasDate = (text: string) => findDateMentions(text, [DOTTED_PAIR, BARE_DAY]).length > 0;
 const middle = ({ line }: Placed) => middleOf(line);
@@ -86,6 +87,21 @@ function fillMerged(lines: Placed[], rows: Placed[], column: number, isDate: boo
   });
 }
 
+/** A date under "Day 2" or "Friday", at the top of their cell, holds from that first line on. Says whether there are such. */
+function liftDates(lines: Placed[], rows: Placed[], column: number): boolean {
+  const filled = lines.filter(({ values }) => values[column]);
+  const isDayName = (placed?: Placed) => DAY_NAME.test(placed?.values[column] ?? "");
+  const opensRows = isDayName(rows[0]) && filled.filter(isDayName).every((placed) => rows.includes(placed));
+  if (!opensRows || !hasDate(filled[1]?.values[column] ?? "")) return false;
+  filled.forEach((upper, index) => {
+    const lower = filled[index + 1];
+    if (!lower || !isDayName(upper) || !hasDate(lower.values[column] ?? "")) return;
+    upper.values[column] += ` ${lower.values[column]}`;
+    lower.values[column] = "";
+  });
+  return true;
+}
+
 /** The row that a wrapped line belongs to: the one that it reaches over the smaller gaps. */
 function rowOfWrap(lines: Placed[], rows: Placed[], index: number, height: number): Placed | undefined {
   const reach = (path: Placed[]) => {
@@ -108,8 +124,11 @@ export function readTable(header: Line, body: Line[]): TableLine[] {
   const placed = joinWrappedCells(placeInColumns(header, body), isInTable);
   const rows = placed.filter((line) => isRow(line, roles));
   const height = rows.map(({ line }) => heightOf(line)).sort((a, b) => a - b)[rows.length >> 1] ?? 1;
+  // Where the dates stand at the top of their cells, so do the towns, even one that happens to look centred.
+  const isTopAligned = liftDates(placed, rows, roles.indexOf("date"));
   roles.forEach((role, column) => {
-    if (MERGED_ROLES.includes(role)) fillMerged(placed, rows, column, role === "date", height);
+    if (MERGED_ROLES.includes(role) && !isTopAligned)
+      fillMerged(placed, rows, column, role === "date", height);
   });
 
   const lines = placed.filter(({ values }) => values.some(Boolean));

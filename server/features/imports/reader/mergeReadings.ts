@@ -40,7 +40,11 @@ export function takeSurer(first: RecognisedWord[], second: RecognisedWord[]): Re
   const winners = second.flatMap((word) => {
     const rivals = first.filter((rival) => overlap(word, rival));
     const { top, bottom } = rivals[0] ?? word;
-    return word.confidence > Math.max(meanConfidence(rivals) + CLEARLY_SURER, SCRAP_CONFIDENCE)
+    // The recogniser is surer of "or" and "ocr" than of the 01 and OCT that are printed in small capitals.
+    const isLookAlike =
+      /^[a-z]{1,3} $/.test(word.text) && rivals.some(({ text }) => /^[A-Z\d]{1,3} $/.test(text));
+    return !isLookAlike &&
+      word.confidence > Math.max(meanConfidence(rivals) + CLEARLY_SURER, SCRAP_CONFIDENCE)
       ? { ...word, top, bottom }
       : [];
   });

@@ -1,5 +1,6 @@
 import { hasDate, hasTime } from "@lobbycall/domain/imports/language/sentences";
 import { type Line, SURE_CONFIDENCE, textOf, toLines } from "@lobbycall/domain/imports/layout/lines";
+import { withPlainDates } from "@lobbycall/domain/imports/layout/shortDates";
 import { PSM } from "tesseract.js";
 
 import { isBlank, straighten } from "./cleaning";
@@ -12,7 +13,7 @@ const ALL_ENGLISH_CONFIDENCE = 91;
 /** More words than this are prose, which the reading by columns gets whole. */
 const SPARSE_WORDS = 300;
 const LEGIBLE_WORDS = 8;
-const SHORTEST_LIST = 4;
+const SHORTEST_LIST = 3;
 
 const LOOK_ALIKES: Record<string, string> = { O: "0", o: "0", I: "1", l: "1", S: "5", "§": "5", $: "5" };
 
@@ -34,11 +35,18 @@ function mendDigits(word: RecognisedWord): RecognisedWord {
 const sure = (words: RecognisedWord[], pattern: RegExp) =>
   words.filter(({ text, confidence }) => confidence >= SURE_CONFIDENCE && pattern.test(text));
 
-/** On a poster the artwork breaks up the lines, so the part with the dates is read again by itself, as one block. */
-async function withListReread(picture: Picture, words: RecognisedWord[]): Promise<RecognisedWord[]> {
-  const listed = toLines(withoutNoise(words)).filter(
-    (line) => hasDate(textOf(line)) && /\p{L}{4}/u.test(textOf(line)),
-  );
+/**
+ * On a poster the artwork breaks up the lines, so the part with the dates is read again by itself, as one block.
+ * Cleaning smears the lines at the edge of a coloured panel, so that part is also read as it was.
+ */
+async function withListReread(
+  picture: Picture,
+  plain: Picture,
+  words: RecognisedWord[],
+): Promise<RecognisedWord[]> {
+  const listed = withPlainDates([toLines(withoutNoise(words))])
+    .flat()
+    .filter((line) => hasDate(textOf(line)) && /\p{L}{4}/u.test(textOf(line)));
   const [first, last] = [listed[0], listed.at(-1)];
   if (!first || !last || listed.length < SHORTEST_LIST) return words;
   const cells = listed.flatMap((line) => line.cells).filter(({ text }) => text.length > 3);
@@ -48,21 +56,19 @@ async function withListReread(picture: Picture, words: RecognisedWord[]): Promis
   ) as [number, number];
   const right = Math.min(picture.width, Math.round(Math.max(...cells.map((cell) => cell.right)) + pitch));
   const bottom = Math.min(picture.height, Math.round(last.bottom + 2 * pitch));
-  const again = await recognise(picture, "eng", PSM.SINGLE_BLOCK, {
-    left,
-    top,
-    width: right - left,
-    height: bottom - top,
-  });
-  return takeSurer(words, again);
+  const list = { left, top, width: right - left, height: bottom - top };
+  let surest = words;
+  for (const version of new Set([picture, plain]))
+    surest = takeSurer(surest, await recognise(version, "eng", PSM.SINGLE_BLOCK, list));
+  return surest;
 }
 
-async function wordsOn(picture: Picture): Promise<RecognisedWord[]> {
+async function wordsOn(picture: Picture, plain: Picture): Promise<RecognisedWord[]> {
   const english = await recognise(picture, "eng", PSM.SPARSE_TEXT);
   if (meanConfidence(english.filter(({ text }) => /\w/.test(text))) > ALL_ENGLISH_CONFIDENCE) return english;
   // Looking for sparse text tears Korean syllables in two, but finds the lone cells that columns miss.
   const inColumns = await recognise(picture, "kor", PSM.SINGLE_COLUMN);
-  if (sure(inColumns, /[가-힣]{2}/).length < 2) return withListReread(picture, english);
+  if (sure(inColumns, /[가-힣]{2}/).length < 2) return withListReread(picture, plain, english);
   const scattered = inColumns.length < SPARSE_WORDS ? await recognise(picture, "kor", PSM.SPARSE_TEXT) : [];
   return mergeReadings(english, fillGaps(withoutNoise(inColumns), scattered));
 }
@@ -77,7 +83,7 @@ export async function readPicture(picture: Picture, onStep: () => void): Promise
     if (isBlank(cleaned)) break;
     for (const version of degrees === 0 ? [cleaned, plain] : [cleaned]) {
       onStep();
-      const words = withoutNoise((await wordsOn(version)).map(mendDigits));
+      const words = withoutNoise((await wordsOn(version, plain)).map(mendDigits));
       const lines = toLines(words);
       const upright = words.filter(({ left, right, top, bottom }) => right - left > bottom - top);
       const merit = sure(upright, /\w{4}|[가-힣]{2}/).length * (lines.some(isDated) ? 2 : 1);

@@ -1,0 +1,68 @@
+import { isActivity } from "../language/eventTypes";
+import { hasPlaceWord, isName } from "../language/names";
+import { hasHangul, hasWords, SEPARATOR, tidy } from "../language/text";
+
+export type Part = { text: string; line: number; kind: "where" | "afterAt" | "aside" | "number" | "plain" };
+
+/** Stands where the town or the address was. */
+export const WHERE = "\0";
+/** "w/ Trees", "+ Night Ferry". The plus of "Sam + Ella's" joins two words of one name. */
+export const GUESTS =
+  /(?:\bw\/|\b(?:with|feat|featuring|supporting|opening for|special guests?|presented by)\b|(?<=^|\s)(?!(?<=(?:^|[^\p{L} ]) ?\p{L}+ )\+ (?!support|guests?\b)\p{L}+(?:['’]s\b|(?= ?(?:$|[^\p{L} ]))))\+ (?=\p{L})).*?(?=[,\t\n@|(]| at | in | [-–—] |$)/giu;
+/** "Concert at the Lido" is two parts. "The Pavilion at Star Lake" is one name. */
+function splitAtPlace(text: string, followsTown: boolean): [string, string] | [string] {
+  const link = /@/.exec(text) ?? /(?:^| )(?:at|AT|At)\b/.exec(text) ?? / in (?=the |\p{Lu})/u.exec(text);
+  if (!link) return [text];
+  const [before, after] = [text.slice(0, link.index), text.slice(link.index + link[0].length)];
+  const lastWords = tidy(before.split(",").at(-1) ?? "");
+  const isOneName =
+    link[0] === " in "
+      ? !isActivity(lastWords)
+      : isName(lastWords) && !isActivity(lastWords) && (followsTown || hasPlaceWord(lastWords));
+  return link[0] !== "@" && isOneName ? [text] : [before, after.replace(/^ ?the /, "")];
+}
+
+/** In brackets, "Sala Apolo" is a place. "Halle", "Pink Room" and "MS & HS Bands" only say more of another. */
+function isOwnPlace(text: string): boolean {
+  const words = text.split(" ");
+  if (hasHangul(text)) return hasPlaceWord(text);
+  const isPartOfOne =
+    /^(?:(?:in|main|small|big|large|upper|lower) |(?:halle?|club|studio|bar|\S+ room)$)/i.test(text);
+  return !isPartOfOne && hasPlaceWord(`${words[0]} ${words.slice(-2).join(" ")}`);
+}
+
+export function partsOf(text: string, line: number): Part[] {
+  const brackets = /\([^()\0]*\)|\[[^[\]\0]*\]/g;
+  const parts = (words: string, kind: Part["kind"]): Part[] =>
+    words.split(/,|: /).map((part, index) => ({
+      text: tidy(part.replace(/(?:^| )(?:in|located)\s*$/, "")),
+      line,
+      kind: kind === "afterAt" && index > 0 ? "plain" : kind,
+    }));
+  const own = text
+    .replace(brackets, "\t")
+    .split(SEPARATOR)
+    .flatMap((segment, place, segments): Part[] => {
+      if (segment.includes(WHERE)) return [{ text: "", line, kind: "where" }];
+      return splitAtPlace(
+        segment,
+        segments.slice(0, place).some((other) => other.includes(WHERE)),
+      ).flatMap((half, index) => {
+        const guests = half.search(GUESTS);
+        const named = parts(guests < 0 ? half : half.slice(0, guests), index > 0 ? "afterAt" : "plain");
+        return guests < 0 ? named : [...named, { text: half.slice(guests).trim(), line, kind: "aside" }];
+      });
+    });
+  const asides = (text.match(brackets) ?? []).map((words): Part => ({
+    text: tidy(words),
+    line,
+    kind: isOwnPlace(tidy(words)) ? "plain" : "aside",
+  }));
+  return [...own, ...asides].flatMap((part): Part[] => {
+    const isNumberedVenue = (part.kind === "afterAt" ? /^\d{3,4}$/ : /^\d{3}$/).test(part.text);
+    if (part.kind === "where" || hasWords(part.text.replaceAll(".", "")) || isNumberedVenue) return [part];
+    return part.kind !== "aside" && /^(?!20\d\d$)\d[\d:]+$/.test(part.text)
+      ? [{ ...part, kind: "number" }]
+      : [];
+  });
+}
