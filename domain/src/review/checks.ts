@@ -14,6 +14,7 @@ type Question =
   | { kind: "leg"; leg: DraftLeg }
   | { kind: "outside"; leg: DraftLeg }
   | { kind: "name"; name: string }
+  | { kind: "absentee"; name: string }
   | { kind: "revert"; field: EventField }
   | { kind: "deleted" }
   | { kind: "oldAddress"; end: End }
@@ -76,6 +77,7 @@ export function checksOf({ verdicts, legs }: Comparison): Check[] {
       ask({ kind: "doubt", doubt }, [doubt.field, doubt.reason, guessOf(doubt, verdict)].join());
     }
     for (const name of row.row?.unknownNames ?? []) ask({ kind: "name", name }, name);
+    for (const name of row.row?.without?.unknownNames ?? []) ask({ kind: "absentee", name }, name);
     if (leg && !isWithinLeg(after.date, leg)) ask({ kind: "outside", leg }, leg.id + after.date, true);
     const problem = state !== "same" && timeProblem(after);
     if (problem) ask({ kind: "problem", code: problem.code }, row.id, true);

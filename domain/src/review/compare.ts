@@ -1,20 +1,19 @@
 import { findKeptAddresses, findOnOtherFlights } from "./acrossRows";
+import { attendanceOf, peopleWithout } from "./attendance";
 import { plannedLeg } from "./corrections";
 import { areAdjacent, covering } from "./days";
 import { formerValuesIn, indexPast, revertsOf, withoutSay } from "./formerValues";
 import { continuesStay } from "./likeness";
 import { matchEvents } from "./matching";
-import { attendanceOf, mergeRow } from "./merging";
-import { NOBODY_ID } from "../crew/nobody";
+import { mergeRow } from "./merging";
 import { compareEvents, compareLegs } from "../day/order";
 import { isWithinLeg, type PlannedLeg } from "../editor/plan";
 import { isSamePlace } from "../editor/samePlace";
 import { isSame, pick } from "../edits/merge";
-import { EMPTY_DETAILS, EVENT_FIELD_NAMES, type EventField } from "../events/fields";
+import { EVENT_FIELD_NAMES, type EventField } from "../events/fields";
 import { doubtsOf } from "../imports/doubts";
 import type { EventFields } from "../inputs/event";
 import type { PartiesOn } from "../parties/handovers";
-import { except } from "../parties/roster";
 import { searchKey } from "../places/searchKey";
 import type { Doubt } from "../schemas/doubt";
 import type { TourEvent } from "../schemas/event";
@@ -135,13 +134,10 @@ export function compare(
       ? mergeRow(said, before, legId, thatDay)
       : withKeptAddresses({
           ...pick(row, EVENT_FIELD_NAMES),
-          ...attendanceOf(row, EMPTY_DETAILS, thatDay),
+          ...attendanceOf(row, null, thatDay),
           legId,
         });
-    // The flight of someone who has yet to join must not become everyone's next journey.
-    if (!before && row.row?.unknownNames.length && after.connectedUserIds.length === 0)
-      after.connectedUserIds = [NOBODY_ID];
-    if (before) after.connectedUserIds = except(after.connectedUserIds, onOtherFlights(said));
+    if (before) after.connectedUserIds = peopleWithout(onOtherFlights(said), after, roster);
     const leg = legs.get(legId);
     const isNewThere = after.date !== before?.date || legId !== before.legId;
     if (leg?.before && isNewThere) leg.after = covering(leg.after, after.date);

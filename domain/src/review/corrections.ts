@@ -6,6 +6,7 @@ import { withChecks } from "../imports/checkDraft";
 import { doubtsOf, withDoubts } from "../imports/doubts";
 import type { EventFields } from "../inputs/event";
 import type { LegFields } from "../inputs/leg";
+import { except } from "../parties/roster";
 import type { Doubt } from "../schemas/doubt";
 import type { Draft, DraftEvent, DraftLeg, Review } from "../schemas/import";
 import { HOUR, timeOf } from "../time/dates";
@@ -75,7 +76,8 @@ export function correct(event: DraftEvent, fields: EventFields, shown: EventFiel
     addressCity: has("address") ? null : event.addressCity,
     corrected: [...new Set([...(event.corrected ?? []), ...taken])],
   };
-  if (event.row && has("partyIds", "connectedUserIds")) edited.row = { ...event.row, unknownNames: [] };
+  if (event.row && has("partyIds", "connectedUserIds"))
+    edited.row = { ...event.row, unknownNames: [], without: undefined };
   return withDoubts(
     edited,
     doubtsOf(edited).filter((doubt) => !isSettled(doubt)),
@@ -147,14 +149,30 @@ export function withOldAddress<D extends Draft>(
   }));
 }
 
-/** Says whom a name in the file means: a party, or (with null) no one in particular. */
-export function withNameMeaning<D extends Draft>(draft: D, name: string, partyId: string | null): D {
+/** Says whom a name in the file means: a party by its id, "everyone", or (with null) no one. */
+export function withNameMeaning<D extends Draft>(draft: D, name: string, meaning: string | null): D {
   const events = draft.events.map((event): DraftEvent => {
     if (!event.row?.unknownNames.includes(name)) return event;
-    const row = { ...event.row, unknownNames: event.row.unknownNames.filter((other) => other !== name) };
-    if (!partyId) return { ...event, row };
-    const partyIds = [...new Set([...event.partyIds, partyId])];
-    return { ...event, partyIds, row: { ...row, stated: [...row.stated, "partyIds"] } };
+    const row = { ...event.row, unknownNames: except(event.row.unknownNames, [name]) };
+    if (!meaning) return { ...event, row };
+    const who =
+      meaning === "everyone"
+        ? { partyIds: [], connectedUserIds: [] }
+        : { partyIds: [...new Set([...event.partyIds, meaning])] };
+    return { ...event, ...who, row: { ...row, stated: [...row.stated, "partyIds"] } };
+  });
+  return { ...draft, events };
+}
+
+/** Passes over a name that the file leaves out of events, and that the tour lacks. */
+export function withoutAbsentee<D extends Draft>(draft: D, name: string): D {
+  const events = draft.events.map((event): DraftEvent => {
+    const { row } = event;
+    if (!row?.without) return event;
+    return {
+      ...event,
+      row: { ...row, without: { ...row.without, unknownNames: except(row.without.unknownNames, [name]) } },
+    };
   });
   return { ...draft, events };
 }

@@ -1,3 +1,4 @@
+import { NOBODY_ID } from "../crew/nobody";
 import { isSame } from "../edits/merge";
 import type { EventFields } from "../inputs/event";
 import { airportCodeIn } from "../places/airportCode";
@@ -63,7 +64,7 @@ export function arePlainlyOne(pair: Pair): boolean {
 export const isRebooking = (pair: Pair) =>
   pair.row.of.type === "journey_flight" &&
   takeOneRoute(pair) &&
-  pair.row.of.connectedUserIds.length > 0 &&
+  [...pair.row.of.partyIds, ...pair.row.of.connectedUserIds].some((id) => id !== NOBODY_ID) &&
   isSame(pair.row.of.connectedUserIds, pair.event.of.connectedUserIds);
 
 /** A routing names its hotel on every night, so one that begins in the middle of a stay seems to check in. */

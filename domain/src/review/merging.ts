@@ -1,38 +1,25 @@
-import { NOBODY_ID } from "../crew/nobody";
+import { attendanceOf, type DayRoster } from "./attendance";
 import { endAfter, lengthOf, movedByDays, type Times } from "../editor/retime";
 import { isSamePlace } from "../editor/samePlace";
 import { followingTitle } from "../editor/suggestedTitle";
 import { chosenFlags, followThrough, timeProblem, withAutomaticFlags } from "../edits/eventRules";
-import { isSame, pick } from "../edits/merge";
+import { pick } from "../edits/merge";
 import { TIME_FIELDS } from "../edits/units";
 import { EVENT_FIELD_NAMES, type EventField } from "../events/fields";
 import { isCancelled } from "../flights/status";
 import { type End, END_FIELDS, ENDS } from "../handoff/place";
 import type { EventFields } from "../inputs/event";
 import { landingAt } from "../moves/move";
-import {
-  type Attendance,
-  crewIdsOf,
-  except,
-  peopleIn,
-  regroup,
-  type Roster,
-  withParties,
-} from "../parties/roster";
 import { airportCodeIn } from "../places/airportCode";
 import { searchKey } from "../places/searchKey";
 import type { DoubtReason } from "../schemas/doubt";
 import type { Flag, TourEvent } from "../schemas/event";
 import { readFlightNumber } from "../schemas/flight";
 import type { DraftEvent } from "../schemas/import";
-import type { Party } from "../schemas/party";
 import { dateOf, daysBetween } from "../time/dates";
 import { endZone, startInstant } from "../time/eventTimes";
 
 // What a row of a file makes of the event that it matches.
-
-/** `travelling` are the parties as they are on the row's day. */
-type DayRoster = Roster & { travelling: Party[] };
 
 const MERGED_APART: EventField[] = [
   ...TIME_FIELDS,
@@ -119,34 +106,6 @@ function timesOf(row: DraftEvent, event: EventFields, takesZones: boolean): Time
   if (timeProblem(times)?.code === "end_before_start")
     times.endLocal = landingAt((startInstant(times) ?? 0) + (length ?? 0), endZone(times)).given;
   return times;
-}
-
-/** A row's parties replace the event's. The people whom it names are added, and take nobody off. */
-export function attendanceOf(row: DraftEvent, event: Attendance, roster: DayRoster): Attendance {
-  const named = row.partyIds.filter((id) => roster.parties.some((party) => party.id === id));
-  const before = pick(event, ["partyIds", "connectedUserIds"]);
-  if (row.corrected?.includes("connectedUserIds")) {
-    const partyIds = row.corrected.includes("partyIds") || named.length > 0 ? named : event.partyIds;
-    return { partyIds, connectedUserIds: row.connectedUserIds };
-  }
-  if (!row.row?.stated.includes("partyIds") && !row.corrected?.includes("partyIds")) return before;
-  const people = except(row.connectedUserIds, [NOBODY_ID, ...peopleIn(named, roster.parties)]);
-  const isEveryones = row.partyIds.length + people.length === 0;
-  if (isEveryones)
-    return {
-      partyIds: [],
-      connectedUserIds: except(event.connectedUserIds, [NOBODY_ID, ...crewIdsOf(roster.members)]),
-    };
-
-  const replaces = named.length > 0 && !row.row?.unknownNames.length;
-  const partyIds = [
-    ...new Set([...event.partyIds.filter((id) => !replaces || named.includes(id)), ...named]),
-  ];
-  const thatDay = { ...roster, parties: roster.travelling };
-  const grouped = isSame(partyIds, event.partyIds) ? before : withParties(before, partyIds, thatDay);
-  const coming = except(people, grouped.connectedUserIds);
-  if (coming.length === 0) return grouped;
-  return { partyIds, connectedUserIds: regroup(grouped, { coming, going: [] }, roster) };
 }
 
 /** The ends that have become another place, and still have the address or pin of the one before. */

@@ -46,6 +46,8 @@ const draftEventSchema = eventSchema
         isExact: z.boolean(),
         /** Those on it who are neither a party nor a member of the tour. */
         unknownNames: z.array(z.string()),
+        /** Those whom it leaves out, and the names among them that the tour lacks. */
+        without: z.object({ userIds: z.array(id), unknownNames: z.array(z.string()) }).optional(),
         /** The zones of an exported flight's airports, whatever its own cells say. */
         airportZones: z
           .object({ start: z.string().nullable(), destination: z.string().nullable() })

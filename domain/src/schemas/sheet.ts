@@ -23,6 +23,7 @@ export const columnRoleSchema = unknownAs(
     "hotelAddress",
     "partyIds",
     "connectedUserIds",
+    "without", // those who stay off an event of their party
     "notes",
     "type",
     "flightNumber",
@@ -43,6 +44,7 @@ export const columnRoleSchema = unknownAs(
     "contactPhone",
     "cancelled",
     "unconfirmedFields",
+    "pins",
     "id",
   ]),
 );

@@ -2,8 +2,10 @@ import { remembering } from "./cells";
 import { contactOf, statusOf } from "./details";
 import type { RowEntry } from "./entries";
 import type { Who } from "./names";
+import { pinsIn } from "./pins";
 import { airportZonesIn } from "./places";
 import type { TourTowns } from "./towns";
+import { NOBODY_ID, settlePeople } from "../crew/nobody";
 import type { EventField } from "../events/fields";
 import { withDoubts } from "../imports/doubts";
 import { draftOfLocated } from "../imports/itinerary/draft";
@@ -13,6 +15,7 @@ import { locate, type Located } from "../imports/itinerary/whereabouts";
 import { zoneOfLetters } from "../imports/language/times";
 import { isSameTown, type Town } from "../imports/language/towns";
 import { LIMITS } from "../limits";
+import { except } from "../parties/roster";
 import { areAdjacent, covering } from "../review/days";
 import type { Doubt } from "../schemas/doubt";
 import type { Draft, DraftEvent, DraftLeg } from "../schemas/import";
@@ -76,9 +79,17 @@ function locateAll(entries: RowEntry[], towns: TourTowns): Located[] {
 }
 
 /** Adds what a sheet can say and a printed itinerary does not. */
-function withDetails(event: DraftEvent, entry: RowEntry, who: Who, countryCode: string | null): DraftEvent {
+function withDetails(
+  event: DraftEvent,
+  entry: RowEntry,
+  readNames: Means["readNames"],
+  countryCode: string | null,
+): DraftEvent {
   const { row, isMain } = entry;
   const { cells, eventId } = row;
+  const [who, without] = [readNames(entry.who), readNames(entry.without)];
+  const absentIds = except(without.connectedUserIds, [NOBODY_ID]);
+  const people = { before: who.connectedUserIds, after: except(who.connectedUserIds, absentIds) };
   const status = statusOf(row);
   const { doubts: phoneDoubts, ...contact } = contactOf(isMain ? row : { ...row, cells: {} }, countryCode);
   const cancelled = entry.isCancelled || status.cancelled;
@@ -98,6 +109,7 @@ function withDetails(event: DraftEvent, entry: RowEntry, who: Who, countryCode: 
     destinationLocalAddress: cells.destinationLocalAddress,
     notes: isMain && cells.notes,
     partyIds: who.isStated,
+    connectedUserIds: without.isStated,
     cancelled: cancelled !== null,
   };
   const stated = [...entry.stated, ...(Object.keys(said) as EventField[]).filter((field) => said[field])];
@@ -108,16 +120,18 @@ function withDetails(event: DraftEvent, entry: RowEntry, who: Who, countryCode: 
       eventId,
       address: whole(cells.address),
       destinationAddress: whole(cells.destinationAddress),
+      ...pinsIn(cells),
     }),
     localAddress: whole(cells.localAddress) ?? event.localAddress,
     destinationLocalAddress: whole(cells.destinationLocalAddress) ?? event.destinationLocalAddress,
     cancelled: cancelled ?? false,
     partyIds: who.partyIds,
-    connectedUserIds: who.connectedUserIds,
+    connectedUserIds: settlePeople(people, []),
     row: {
       stated: stated.filter((field) => !isBorrowed(field)),
       isExact: eventId !== null,
       unknownNames: who.unknownNames,
+      ...(entry.without && { without: { userIds: absentIds, unknownNames: without.unknownNames } }),
       ...(eventId && event.type === "journey_flight" && { airportZones: airportZonesIn(cells) }),
     },
   };
@@ -156,9 +170,7 @@ export function draftOfEntries(
   const { legs, events } = draftOfLocated(located, newId);
   const detailed = events.map((event, at) => {
     const entry = entries[at];
-    return entry
-      ? withDetails(event, entry, readNames(entry.who), located[at]?.start.countryCode ?? null)
-      : event;
+    return entry ? withDetails(event, entry, readNames, located[at]?.start.countryCode ?? null) : event;
   });
   return withJoinedLegs({ legs, events: detailed });
 }

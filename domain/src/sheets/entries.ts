@@ -12,8 +12,8 @@ import type { Entry, Item } from "../imports/itinerary/entry";
 import { groupedBy } from "../review/grouped";
 import type { ColumnRole } from "../schemas/sheet";
 
-/** `who` is the names of those on it, as they are written. */
-export type RowEntry = Entry & SheetItem & { row: SheetRow; who: string };
+/** `who` and `without` are the names of those on it and off it, as they are written. */
+export type RowEntry = Entry & SheetItem & { row: SheetRow; who: string; without: string };
 
 const SAYS_WHAT: ColumnRole[] = [
   "title",
@@ -146,6 +146,7 @@ export function findSheetEntries(written: SheetRow[], columns: Column[], towns: 
             heading,
             isMain,
             who: guests ?? whoIn(row),
+            without: (guests !== "" && cells.without) || "",
             town: ownTown || stated,
             notes: isMain && cells.notes ? [cells.notes, ...item.notes] : item.notes,
             doubts: [

@@ -22,6 +22,7 @@ const OWN_HEADINGS: Partial<Record<ColumnRole, string>> = {
   hotelAddress: "(숙소|호텔)주소",
   partyIds: "(travel|touring)?(part(y|ies)|group)|team|who|대상|조|그룹|파티",
   connectedUserIds: "(passenger|travell?er|guest)s?(names?)?|names|pax|탑승[자객]|참석자|성명",
+  without: "except|excluding|제외",
   contactName: "(venue|local)contact|contactname|driver",
   contactPhone: "(contacts?)?(phone|tel|telephone|mobile)(no|number)?|연락처|전화(번호)?",
   cancelled: "status|cancell?ed|상태|취소(여부)?",

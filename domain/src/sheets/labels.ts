@@ -18,6 +18,8 @@ const OTHER_COLUMNS: Record<Exclude<ColumnRole, EventField>, Label> = {
   arrival: { en: "Arrival time", ko: "도착 시각" },
   endDate: { en: "End date", ko: "종료일" },
   weekday: { en: "Weekday", ko: "요일" },
+  without: { en: "Without", ko: "제외 인원" },
+  pins: { en: "Lobbycall pins", ko: "로비콜 핀" },
   id: { en: "Lobbycall ID", ko: "로비콜 식별자" },
 };
 
@@ -36,6 +38,8 @@ export const TYPE_LABELS: Record<EventType, Label> = {
   call_time: { en: "Call time", ko: "콜타임" },
   other: { en: "Event", ko: "일정" },
 };
+
+export const NOBODY_LABEL: Label = { en: "Nobody", ko: "아무도 없음" };
 
 export const isLabel = (text: string, { en, ko }: Label): boolean =>
   text === ko || text.toLowerCase() === en.toLowerCase();

@@ -1,15 +1,19 @@
-import { remembering } from "./cells";
+import { cleanCell, remembering, withoutTba } from "./cells";
+import { isLabel, NOBODY_LABEL } from "./labels";
+import { NOBODY_ID } from "../crew/nobody";
 import { LIMITS } from "../limits";
 import { crewIdsOf, withParties, type Attendance } from "../parties/roster";
 import { wordsOf } from "../places/searchKey";
 import { groupedBy } from "../review/grouped";
 import type { TourCopy } from "../schemas/tourRead";
 
-/** `isStated` is false where no name was understood, so that nothing is known of who is on the event. */
+/** `isStated` is false where no name was understood: a new event is then nobody's, and a known one keeps its people. */
 export type Who = Attendance & { unknownNames: string[]; isStated: boolean };
 
 const EVERYONE = /^(?:all|all part(?:y|ies)|every(?:one|body)|both|전체|전원|모두|공통)$/i;
 const SEPARATOR = /([\n,;/&+·]| and )/i;
+/** A name in quotes is taken to the letter, as a party that is called "All" has to be. */
+const QUOTED = /(?:^|\n|, )"(.+?)"(?=,|\n|$)/;
 const PARTY_WORDS = /\b(?:party|team|group|mrs?|ms)\b|(?<=\S) ?[팀조]$/gi;
 /** "Smith, Jones & Co" is one name of three parts. */
 const MOST_PARTS = 4;
@@ -37,26 +41,56 @@ export function createNameReader(roster: Pick<TourCopy, "parties" | "members">):
     return found?.every(({ id }) => id === found[0].id) ? found[0] : undefined;
   }
 
-  return remembering((text) => {
+  type Meaning = NonNullable<ReturnType<typeof lookUp>> | { unknown: string } | "everyone";
+
+  function meaningsIn(text: string): Meaning[] {
     // The names stand at the even places, with their separators between them.
     const pieces = text.split(SEPARATOR);
-    const [partyIds, userIds, unknown] = [new Set<string>(), new Set<string>(), new Set<string>()];
-    let isEveryones = false;
+    const meanings: Meaning[] = [];
     for (let at = 0; at < pieces.length; at += 2) {
-      const name = pieces[at]?.trim() ?? "";
+      const name = withoutTba(pieces[at] ?? "").trim();
       if (!name) continue;
       const tries = Array.from({ length: MOST_PARTS }, (_, more) =>
-        at + 2 * more < pieces.length ? lookUp(pieces.slice(at, at + 2 * more + 1).join("")) : undefined,
+        at + 2 * more < pieces.length
+          ? lookUp(withoutTba(pieces.slice(at, at + 2 * more + 1).join("")))
+          : undefined,
       );
       const more = tries.findLastIndex(Boolean);
       const found = tries[more];
-      if (found) (found.isParty ? partyIds : userIds).add(found.id);
-      else if (EVERYONE.test(name)) isEveryones = true;
-      else unknown.add(name.slice(0, LIMITS.name));
+      if (found) meanings.push(found);
+      else if (EVERYONE.test(name)) meanings.push("everyone");
+      else if (!isLabel(name, NOBODY_LABEL)) meanings.push({ unknown: name });
       at += 2 * Math.max(0, more);
     }
-    if (isEveryones) return { partyIds: [], connectedUserIds: [], unknownNames: [], isStated: true };
-    const attendance = withParties({ partyIds: [], connectedUserIds: [...userIds] }, [...partyIds], roster);
-    return { ...attendance, unknownNames: [...unknown], isStated: partyIds.size + userIds.size > 0 };
+    return meanings;
+  }
+
+  return remembering((text) => {
+    const meanings = text
+      .split(QUOTED)
+      .flatMap((part, at) => (at % 2 ? [lookUp(part) ?? { unknown: part }] : meaningsIn(part)));
+    const [partyIds, userIds, unknown] = [new Set<string>(), new Set<string>(), new Set<string>()];
+    for (const meaning of meanings.filter((one) => one !== "everyone"))
+      if ("unknown" in meaning) unknown.add(meaning.unknown.slice(0, LIMITS.name));
+      else (meaning.isParty ? partyIds : userIds).add(meaning.id);
+
+    const unknownNames = [...unknown];
+    if (meanings.includes("everyone"))
+      return { partyIds: [], connectedUserIds: [], unknownNames, isStated: true };
+    const isStated = partyIds.size + userIds.size > 0;
+    const connectedUserIds = isStated || !text ? [...userIds] : [NOBODY_ID];
+    return {
+      ...withParties({ partyIds: [], connectedUserIds }, [...partyIds], roster),
+      unknownNames,
+      isStated,
+    };
   });
+}
+
+const readWithoutCrew = createNameReader({ parties: [], members: [] });
+
+/** A name as it must stand in a cell to be read as itself, also in a tour that lacks it. */
+export function asOneName(name: string): string {
+  const isPlain = readWithoutCrew(cleanCell(name)).unknownNames[0] === name && wordsOf(name).length > 0;
+  return isPlain ? name : `"${name}"`;
 }

@@ -10,6 +10,7 @@ import { endAfter, movedByDays } from "../editor/retime";
 import { withAutomaticFlags } from "../edits/eventRules";
 import { pick } from "../edits/merge";
 import { EVENT_FIELD_NAMES } from "../events/fields";
+import { except } from "../parties/roster";
 import { checksOf } from "../review/checks";
 import { compare } from "../review/compare";
 import { withEvent, withNameMeaning } from "../review/corrections";
@@ -187,14 +188,21 @@ const anyEvent = fc
       {},
       { connectedUserIds: [THEO] },
       { partyIds: [BAND], connectedUserIds: [MINA, THEO] },
+      { connectedUserIds: [NOBODY_ID] },
+    ),
+    pins: fc.constantFrom(
+      {},
+      { lat: 37.5, lng: 127.0000001 },
+      { destinationLat: -1e-7, destinationLng: -70 },
     ),
   })
-  .map(({ start: [day, start], hours, flags, who, ...fields }) => {
+  .map(({ start: [day, start], hours, flags, who, pins, ...fields }) => {
     const event = anEvent({
       ...fields,
       ...who,
       lat: null,
       lng: null,
+      ...pins,
       date: `2027-03-${day}`,
       startLocal: start && `2027-03-${start}`,
     });
@@ -218,16 +226,36 @@ const forAnyExport = (check) =>
     { seed: 23, numRuns: 60 },
   );
 
-test("an export that is read back changes nothing, and brings back whole the events that were deleted", () => {
+test("an export that is read back changes nothing, and makes its events whole in a tour that lacks them", () => {
   forAnyExport((tour, rows) => {
     expect(news(rows, tour)).toEqual([]);
+    function fieldsOf({ eventId, doubts }) {
+      const event = pick(
+        tour.events.find(({ id }) => id === eventId),
+        EVENT_FIELD_NAMES,
+      );
+      // The review doubts a ride that leaves after its flight, wherever it was read from.
+      const doubted = doubts.flatMap(({ field, reason }) => (reason === "after_its_flight" ? field : []));
+      return {
+        ...event,
+        unconfirmedFields: withAutomaticFlags([...event.unconfirmedFields, ...doubted], event),
+      };
+    }
     const { verdicts, legs } = compare(reviewOf(rows, tour), { ...tour, events: [] });
     const withCity = (event) => ({
-      ...pick(event, EVENT_FIELD_NAMES),
+      ...event,
       legId: legs.find(({ after }) => after.id === event.legId).after.city,
     });
-    for (const { row, after } of verdicts)
-      expect(withCity(after)).toEqual(withCity(tour.events.find(({ id }) => id === row.eventId)));
+    for (const { row, after } of verdicts) expect(withCity(after)).toEqual(withCity(fieldsOf(row)));
+
+    // A new tour makes its own legs, and asks about a city that it cannot place.
+    const inNewTour = compare(reviewOf(rows), EMPTY_TOUR).verdicts;
+    const withoutCity = ({ legId, unconfirmedFields, ...fields }) => [
+      fields,
+      except(unconfirmedFields, ["timezone"]),
+    ];
+    expect(inNewTour).toHaveLength(tour.events.length);
+    for (const { row, after } of inNewTour) expect(withoutCity(after)).toEqual(withoutCity(fieldsOf(row)));
   });
 });
 
@@ -256,6 +284,8 @@ test("the flight of someone who has yet to join is nobody's, and theirs in the n
   const tour = saved(sheet, early);
   expect(tour.events[0].connectedUserIds).toEqual([NOBODY_ID]);
   expect(saved(sheet, { ...tour, members: EMPTY_TOUR.members }).events[0].connectedUserIds).toEqual([THEO]);
-  const ignoring = withNameMeaning(reviewOf(sheet, early), "Theo", null);
-  expect(compare(ignoring, early).verdicts[0].after.connectedUserIds).toEqual([]);
+  const peopleIfItMeans = (meaning) =>
+    compare(withNameMeaning(reviewOf(sheet, early), "Theo", meaning), early).verdicts[0].after
+      .connectedUserIds;
+  expect([null, "everyone"].map(peopleIfItMeans)).toEqual([[NOBODY_ID], []]);
 });

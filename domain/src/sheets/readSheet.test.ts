@@ -2,6 +2,7 @@ import { expect, test } from "vitest";
 
 import { scheduleOf } from "./testing/sampleSheets";
 import { BAND, CREW, EMPTY_TOUR, MINA, reviewOf, saved, THEO } from "./testing/sheetReview";
+import { NOBODY_ID } from "../crew/nobody";
 
 /** Each event as "start type title, city / place", and then what is doubted and why. */
 function eventsIn(...args: Parameters<typeof reviewOf>) {
@@ -127,7 +128,7 @@ test("a party's name connects it, and a name that the tour lacks is kept to be a
     [[BAND], [MINA], []],
     [[BAND, CREW], [MINA, THEO], []],
     [[], [], []],
-    [[], [], ["Dancers"]],
+    [[], [NOBODY_ID], ["Dancers"]],
   ]);
 });
 

@@ -1,4 +1,4 @@
-import { cleanCell, withoutTba } from "./cells";
+import { cleanCell } from "./cells";
 import { findColumns } from "./columns";
 import { draftOfEntries } from "./draft";
 import { findSheetEntries } from "./entries";
@@ -34,8 +34,7 @@ export function readSheet(
   if (parts.body.filter((row) => row.filter(Boolean).length > 1).length > LIMITS.sheetRows)
     throw new Refusal("too_many_rows");
 
-  const lookUp = createNameReader(tour);
-  const readNames = (text: string) => lookUp(withoutTba(text));
+  const readNames = createNameReader(tour);
   const columns = findColumns(parts, (cell) => readNames(cell).partyIds.length > 0, choices.columns);
   const isKorean = (parts.headings.length > 0 ? parts.headings : (parts.body[0] ?? [])).some(hasHangul);
   const { rows, openDate } = toSheetRows(parts, columns, {

@@ -49,7 +49,8 @@ function toCells(row: string[], columns: Column[]): Pick<SheetRow, "cells" | "ti
     else if (role === "cancelled" && TICK.test(text) && CANCELLED.test(heading)) cells[role] = heading;
     else cells[role] = cells[role] ? `${cells[role]}\n${text}` : text;
   }
-  return { cells, timed, eventId, source: row.filter((text) => text && text !== id).join(" | ") };
+  const source = row.filter((text) => text && text !== id && text !== cells.pins).join(" | ");
+  return { cells, timed, eventId, source };
 }
 
 /** Whether a column is filled only where its value changes, so that a value plainly governs the rows below it. */

@@ -3,6 +3,7 @@ import { zonePlaceName } from "@lobbycall/domain/places/zonePlaceName";
 import type { Check } from "@lobbycall/domain/review/checks";
 import type { Comparison } from "@lobbycall/domain/review/compare";
 import type { Doubt } from "@lobbycall/domain/schemas/doubt";
+import { columnLabel } from "@lobbycall/domain/sheets/labels";
 import { endZone } from "@lobbycall/domain/time/eventTimes";
 
 import { countryName } from "./cityText";
@@ -66,6 +67,12 @@ export function checkText(wording: Wording, check: Check, comparison: Comparison
     }
     case "name":
       return { label: t("fields.partyIds"), value: check.name, why: t("imports.review.check.unknownName") };
+    case "absentee":
+      return {
+        label: columnLabel("without")[format.locale],
+        value: check.name,
+        why: t("imports.review.check.unknownAbsentee"),
+      };
     case "revert": {
       const { field } = check;
       return {

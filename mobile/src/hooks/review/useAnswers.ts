@@ -10,6 +10,7 @@ import {
   withEach,
   withNameMeaning,
   withOldAddress,
+  withoutAbsentee,
   withoutItem,
   withReverts,
 } from "@lobbycall/domain/review/corrections";
@@ -121,9 +122,15 @@ export function useAnswers(
             withNameMeaning(draft, name, party.id),
           ),
         ),
+        answer(t("imports.review.check.meansEveryone"), (draft) => withNameMeaning(draft, name, "everyone")),
         answer(t("imports.review.check.ignoreName"), (draft) => withNameMeaning(draft, name, null)),
       ];
     }
+    case "absentee":
+      return [
+        answer(t("imports.review.check.ignoreName"), (draft) => withoutAbsentee(draft, check.name)),
+        edit,
+      ];
     case "revert": {
       const all = checks.flatMap((other) => (other.kind === "revert" ? other.about : []));
       const keepAll = answer(t("imports.review.check.keepAllTours", { count: all.length }), (draft) =>

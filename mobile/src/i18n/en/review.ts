@@ -96,9 +96,12 @@ export const review = {
     extend: "Extend {{city}}",
     moveTo: "Move to {{city}}",
     unknownName:
-      "No party or member of this tour has this name. A new event that names no one else has nobody on it. If you ignore the name, it is everyone’s.",
+      "No party or member of this tour has this name. A new event that names no one else has nobody on it.",
+    unknownAbsentee:
+      "No member of this tour has this name, so nobody is left out for it. If they join later, add the sheet again.",
     newParty: "Make it a party",
     means: "It means {{name}}",
+    meansEveryone: "It means everyone",
     ignoreName: "Ignore this name",
     revert: "This was changed in the tour, and the file has what it was before: {{value}}",
     keepTours: "Keep the tour’s",

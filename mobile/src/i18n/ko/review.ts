@@ -57,9 +57,12 @@ export const review: Korean<typeof english> = {
     extend: "{{city}} 기간 늘리기",
     moveTo: "{{city}} 일정으로 옮기기",
     unknownName:
-      "이 투어에는 이런 이름의 팀이나 멤버가 없어요. 다른 인원이 없는 새 일정은 인원 없이 저장되고, 이름을 무시하면 모두의 일정이 돼요.",
+      "이 투어에는 이런 이름의 팀이나 멤버가 없어요. 다른 인원이 없는 새 일정은 인원 없이 저장돼요.",
+    unknownAbsentee:
+      "이 투어에는 이런 이름의 멤버가 없어서 일정에서 뺄 수 없어요. 나중에 합류하면 시트를 다시 추가해 주세요.",
     newParty: "새 팀으로 만들기",
     means: "기존 팀에 연결: {{name}}",
+    meansEveryone: "전체 인원으로 지정",
     ignoreName: "이 이름은 무시하기",
     revert: "투어에서 바뀐 내용인데, 파일에는 바뀌기 전 값이 있어요: {{value}}",
     keepTours: "투어 내용 유지",
