@@ -68,6 +68,9 @@ program
 const WHEN_TO_END_SESSIONS = `Sessions and calendar links that were ended after that time work again. If a phone was lost or an account
 deleted since, or someone else may have had the server or its data, first run: lobbycall end-sessions`;
 
+const ERASED_IS_BACK = `Whatever planners erased from a tour's history after that time can be read again. Tell them to open the app,
+which lists the erasures that their device knew of.`;
+
 const SESSIONS_ENDED =
   "Everyone has to sign in again, and to make a new calendar link. Phones keep their unsent edits.";
 
@@ -83,6 +86,7 @@ program
     console.log(
       `Restored to ${backupAt}. Phones that hold later changes will list them, for planners to send again.`,
     );
+    console.log(ERASED_IS_BACK);
     console.log(options.endSessions ? SESSIONS_ENDED : WHEN_TO_END_SESSIONS);
     console.log("Start the server with: lobbycall serve");
   });
@@ -109,7 +113,9 @@ program
         "The time must be in the past and have its zone, as in 2027-03-05T04:00:00+09:00.",
       );
     await changeDatabase((tx) => announceRestore(tx, backupAt, Date.now()));
-    console.log(`Phones will be told that the server went back to ${backupAt}.\n${WHEN_TO_END_SESSIONS}`);
+    console.log(
+      `Phones will be told that the server went back to ${backupAt}.\n${ERASED_IS_BACK}\n${WHEN_TO_END_SESSIONS}`,
+    );
   });
 
 program

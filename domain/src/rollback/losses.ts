@@ -1,3 +1,4 @@
+import { erasuresToRepeat } from "./erasures";
 import { differingFields, valueIn, withFieldsOf } from "./fields";
 import { type Pair, pairsOf, recordsById, type Rollback, rollbackOnReturn } from "./rollback";
 import { may } from "../access/permissions";
@@ -100,9 +101,10 @@ export function rollbackAfter(known: Rollback, copy: TourCopy): Rollback | null 
   const left = new Set<string | null>(lossesOf(rollback, copy).map(({ id }) => id));
   for (const { field, eventId, changedAt } of heldEntries(copy))
     if (field === "erased" && changedAt > rollback.backupAt) left.delete(eventId);
-  if (left.size + lostTourFields(rollback, copy).length === 0) return null;
+  const erasures = erasuresToRepeat(rollback.erasures, copy);
+  if (left.size + erasures.length + lostTourFields(rollback, copy).length === 0) return null;
   const pairs = pairsOf((kind) => rollback.pairs[kind].filter(({ id }) => left.has(id)));
-  return { ...rollback, pairs };
+  return { ...rollback, pairs, erasures };
 }
 
 /** Someone who joined after the backup is missing, so they are replaced by their invite or their new account. */

@@ -196,3 +196,29 @@ test("a tour's name that one restore took is still listed after the next, unless
   const listedAfter = (name) => rollbackBetween(named(name), named("Draft"), BACKUP, earlier).tour.name;
   expect(["Draft", "Summer Tour"].map(listedAfter)).toEqual(["Spring Tour", "Summer Tour"]);
 });
+
+test("a planner is told of each erasure that a restore took back, until it is made again, and the crew of none", () => {
+  const erasure = (eventId, newValue, changedAt = LATER) => ({
+    field: "erased",
+    eventId,
+    newValue,
+    changedAt,
+  });
+  const older = erasure("call", "title", BEFORE);
+  const van = { field: "event", eventId: "van", oldValue: null, restoredFrom: null, changedAt: LATER };
+  const entries = {
+    changes: [erasure("call", "notes"), erasure("van", "event"), van],
+    earlierChanges: [erasure("deleted", "event"), erasure("call", "notes"), older],
+  };
+  function listedFor(role, madeAgain = []) {
+    const restored = copyOf(BEFORE, { events: [call], changes: [older] }, role);
+    const first = rollbackBetween(copyOf(LATER, { events: [call], ...entries }, role), restored, BACKUP);
+    const second = rollbackBetween(restored, restored, BACKUP, first);
+    const left = rollbackAfter(second, { ...restored, changes: [...madeAgain, older] });
+    return left?.erasures.map(({ eventId, field }) => `${eventId} ${field}`).sort();
+  }
+  const again = [erasure("call", "notes", AFTER_RESTORE), erasure("deleted", "event", AFTER_RESTORE)];
+  expect(listedFor("editor")).toEqual(["call notes", "deleted null"]);
+  expect(listedFor("editor", again.slice(1))).toEqual(["call notes"]);
+  expect([listedFor("editor", again), listedFor("member")]).toEqual([undefined, undefined]);
+});

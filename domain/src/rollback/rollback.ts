@@ -1,5 +1,6 @@
 import * as z from "zod";
 
+import { erasuresAmong, lostErasureSchema } from "./erasures";
 import { differingFields, withFieldsOf } from "./fields";
 import { may } from "../access/permissions";
 import { heldEntries } from "../changes/concern";
@@ -41,6 +42,7 @@ export const rollbackSchema = z.object({
     events: pairsSchema(eventSchema),
     documents: pairsSchema(documentSchema),
   }) satisfies z.ZodType<Pairs> as z.ZodType<Pairs>,
+  erasures: z.array(lostErasureSchema),
 });
 export type Rollback = z.infer<typeof rollbackSchema>;
 
@@ -58,7 +60,7 @@ export function restoreThatTook({ restores }: Pick<ServerInfo, "restores">, time
   return restores.find(({ backupAt, restoredAt }) => backupAt < time && time < restoredAt);
 }
 
-type Held = Pick<TourCopy, "tour" | "changes" | Kind>;
+type Held = Pick<TourCopy, "tour" | "changes" | "earlierChanges" | Kind>;
 
 /**
  * How far the device had followed the history that was restored. That is to the backup's time, unless an older backup
@@ -142,18 +144,23 @@ export function rollbackBetween(
 
   const unchanged = TOUR_FIELDS.filter((field) => held.tour[field] === restored?.tour[field]);
   const tour = withFieldsOf(held.tour, earlier?.tour ?? held.tour, unchanged);
-  return { backupAt, tour, cursor: restored?.cursor ?? null, pairs: pairsOf(lostPairs) };
+  const lostEntries = heldEntries(held).filter(({ changedAt, field }) =>
+    field === "erased" ? mayBeLost(changedAt, backupAt) : changedAt > backupAt,
+  );
+  const erasures = erasuresAmong(lostEntries, earlier?.erasures);
+  return { backupAt, tour, cursor: restored?.cursor ?? null, pairs: pairsOf(lostPairs), erasures };
 }
 
 /** Once a tour that was missing is there again, all that was held of it is compared with how it is. */
 export function rollbackOnReturn(rollback: Rollback, copy: TourCopy): Rollback {
-  const { tour, pairs, backupAt, cursor } = rollback;
+  const { tour, pairs, backupAt, cursor, erasures } = rollback;
   if (cursor) return rollback;
   function heldOf<K extends Kind>(kind: K): RecordOf<K>[] {
     const ofKind: Pair<K>[] = pairs[kind];
     return ofKind.flatMap(({ held }) => (held ? [held] : []));
   }
-  return rollbackBetween({ tour, changes: [], ...listsOf(heldOf) }, copy, backupAt);
+  const held = { tour, changes: [], earlierChanges: [], ...listsOf(heldOf) };
+  return { ...rollbackBetween(held, copy, backupAt), erasures };
 }
 
 export function recordsById<K extends Kind>(

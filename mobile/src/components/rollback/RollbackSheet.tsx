@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 
 import { LossCard } from "./LossCard";
 import { LossesByHand } from "./LossesByHand";
+import { LostErasures } from "./LostErasures";
 import { useActions } from "../../hooks/app/useActions";
 import type { Losses } from "../../hooks/rollback/useLosses";
 import { useSendAgain } from "../../hooks/rollback/useSendAgain";
@@ -21,8 +22,9 @@ export function RollbackSheet({ losses, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { dismissRollback } = useActions();
-  const { rollback, copy, time, toSend, isTourGone } = losses;
-  const sending = useSendAgain(losses, onClose);
+  const { rollback, copy, time, toSend, isTourGone, erasures } = losses;
+  // Erasing again comes after the sending.
+  const sending = useSendAgain(losses, () => erasures.length === 0 && onClose());
   const [shown, more] = useFirstFew(toSend, 20);
   const tour = copy?.tour ?? rollback.tour;
   const maySend = isTourGone ? tour.role === "owner" : mayNow(tour, "plan");
@@ -67,6 +69,7 @@ export function RollbackSheet({ losses, onClose }: Props): ReactElement {
     >
       <Column gap={10}>
         <Note tone="changed" text={advice()} />
+        <LostErasures losses={losses} />
         <LossesByHand losses={losses} title={t(maySend ? "rollback.byHand" : "rollback.other")} />
         {toSend.length > 0 && <SectionTitle title={t("rollback.itinerary")} />}
         {shown.map((loss) => (

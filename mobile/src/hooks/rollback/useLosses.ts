@@ -1,4 +1,5 @@
 import { compareEvents } from "@lobbycall/domain/day/order";
+import { erasuresToRepeat } from "@lobbycall/domain/rollback/erasures";
 import { type Loss, lossesOf, lostTourFields } from "@lobbycall/domain/rollback/losses";
 import type { Rollback } from "@lobbycall/domain/rollback/rollback";
 import { useMemo } from "react";
@@ -33,12 +34,14 @@ export function useLosses(rollback: Rollback) {
       loss.id === user?.id || (loss.kind === "members" && loss.held?.email === user?.email);
     const all = withEventsInOrder(found.filter((loss) => loss.present || !isMe(loss)));
     const tourFields = lostTourFields(rollback, copy);
+    const erasures = erasuresToRepeat(rollback.erasures, copy);
     return {
       isTourGone,
+      erasures,
       tourFields,
       toSend: all.filter(canBeSentAgain),
       byHand: all.filter((loss) => loss.fields.includes("flightStatus") || !canBeSentAgain(loss)),
-      count: all.length + tourFields.length,
+      count: all.length + tourFields.length + erasures.length,
     };
   }, [rollback, copy, user]);
   return { rollback, copy, time, ...lists };

@@ -32,6 +32,13 @@ export const rollback = {
     changed: "Its file or details went back to older ones.",
     share: "Share my copy",
   },
+  erased: {
+    title: "Erased values are back",
+    text: "These were erased after the backup. The crew can read them in the history until you erase them again.",
+    deletedEvent: "A deleted event",
+    wait: "Put this event right first",
+    again: "Erase again",
+  },
   flight: "The flight’s status had been: {{status}}",
   send_one: "Send {{count}} change again",
   send_other: "Send {{count}} changes again",

@@ -35,6 +35,13 @@ export const rollback: Korean<typeof english> = {
     changed: "파일이나 정보가 예전 것으로 돌아갔어요.",
     share: "내 사본 공유",
   },
+  erased: {
+    title: "지운 내용이 되살아났어요",
+    text: "백업한 뒤에 지운 내용이에요. 다시 지우기 전까지는 크루가 변경 기록에서 볼 수 있어요.",
+    deletedEvent: "삭제한 일정",
+    wait: "이 일정을 먼저 바로잡아 주세요",
+    again: "다시 지우기",
+  },
   flight: "복원 전 운항 상태: {{status}}",
   send_other: "변경 {{count}}건 다시 보내기",
   createAgain: "투어 다시 만들기",
