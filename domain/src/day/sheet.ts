@@ -4,7 +4,7 @@ import { type Itinerary, itineraryOfParty } from "./itinerary";
 import { compareText } from "./order";
 import { collectPlaces, type SheetPlace, type Stop } from "./sheetPlaces";
 import { citiesOf } from "./tourDates";
-import { createVenueFilter, isAtVenue } from "./venueCopy";
+import { createVenueFilter, showAt } from "./venueCopy";
 import { may } from "../access/permissions";
 import type { End } from "../handoff/place";
 import { crewIdsOf } from "../parties/roster";
@@ -12,8 +12,8 @@ import { isJourney, type TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
 import { shiftDate } from "../time/dates";
 
-/** `whose` is "everyone", "mine" or a party's id. */
-export type DaySheetChoice = { whose: string; isForVenue: boolean };
+/** `whose` is "everyone", "mine" or a party's id. `ticked` are those of the `tickable` texts that the venue may read. */
+export type DaySheetChoice = { whose: string; isForVenue: boolean; ticked?: string[] };
 
 /** The title is empty where it would tell the venue too much. */
 export type SheetEntry = Pick<DayRow, "kind" | "event"> & {
@@ -30,6 +30,10 @@ export type DaySheet = {
   entries: SheetEntry[];
   /** Those to ring, planners first. */
   crew: Member[];
+  /** That of the party whose day it is, if it may be printed. */
+  partyName: string | null;
+  /** What people typed that the venue reads only once it is ticked, on this day and those before it. */
+  tickable: string[];
 };
 
 /** More would push the schedule off the page. */
@@ -38,7 +42,7 @@ const MOST_PHONES = 30;
 export function daySheetsOf(
   itinerary: Itinerary,
   dates: string[],
-  { whose, isForVenue }: DaySheetChoice,
+  { whose, isForVenue, ticked = [] }: DaySheetChoice,
 ): DaySheet[] {
   const { members, userId, tour } = itinerary;
   const party = itinerary.parties.find(({ id }) => id === whose);
@@ -49,7 +53,9 @@ export function daySheetsOf(
     : [...crewIdsOf(members)].filter((id) => party?.userIds.includes(id) ?? true);
   const nights = isForVenue ? [] : [...new Set(dates.flatMap((date) => [shiftDate(date, -1), date]))];
   const beds = new Map(nights.map((night) => [night, bedsOn(itinerary, night, peopleIds)]));
-  const asTold = isForVenue ? createVenueFilter(itinerary) : (event: TourEvent) => event;
+  const venue = isForVenue ? createVenueFilter(itinerary, ticked) : null;
+  const asTold = venue?.asTold ?? ((event: TourEvent) => event);
+  const partyName = party && (!venue || venue.mayPrintName(party.name)) ? party.name : null;
   const reachable = members
     .filter(({ phone }) => phone && !isForVenue)
     .sort((a, b) => compareText(a.displayName ?? "", b.displayName ?? ""));
@@ -74,7 +80,7 @@ export function daySheetsOf(
     function stopAt(event: TourEvent, end: End): Stop | null {
       if (end === "destination" && !isJourney(event.type)) return null;
       // Any other place may be a hotel that was never entered as a stay.
-      return !isForVenue || isAtVenue(event, end, shows) ? places.visit(event, end) : null;
+      return !isForVenue || showAt(event, end, shows) ? places.visit(event, end) : null;
     }
     const entries = rows.flatMap((row) => {
       const event = asTold(row.event, shows);
@@ -86,6 +92,8 @@ export function daySheetsOf(
       entries,
       places: places.list(),
       crew: crew.slice(0, MOST_PHONES),
+      partyName,
+      tickable: [...(venue?.tickable ?? [])],
     };
   });
 }

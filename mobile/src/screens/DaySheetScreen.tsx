@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { DaySheetChoices } from "../components/daySheet/DaySheetChoices";
 import { SheetPreview } from "../components/daySheet/SheetPreview";
+import { VenueTexts } from "../components/daySheet/VenueTexts";
 import { MissingTour } from "../components/MissingTour";
 import { Button } from "../components/ui/Button";
 import { NavHeader } from "../components/ui/Header";
@@ -73,6 +74,11 @@ function DaySheets({ itinerary, date }: { itinerary: Itinerary; date: string }):
         itinerary={itinerary}
         choice={choice}
         onChange={(changed) => setChosen({ ...choice, ...changed })}
+      />
+      <VenueTexts
+        tickable={printable.tickable}
+        ticked={choice.ticked}
+        onChange={(ticked) => setChosen({ ...choice, ticked })}
       />
       <SheetPreview printable={printable} />
     </Screen>

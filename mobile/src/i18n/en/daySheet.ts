@@ -3,7 +3,8 @@ export const daySheet = {
   preview: "Preview of the day sheet",
   forVenue: "For the venue",
   forVenueText:
-    "Without hotels, flights, notes or crew phones. What is not at the venue shows only its type and time.",
+    "Without stays, flights, notes or crew phones. Rides, and what is not at the venue, show their type, time and people.",
+  tickable: "These are left out too, since they may give a hotel away. Tap those that the venue may read.",
   tooLong: "Up to {{days}} days print at once, so the last day was moved. Print the rest afterwards.",
   print: "Print",
   printOrSave: "Print or save as PDF",

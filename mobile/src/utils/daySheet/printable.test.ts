@@ -51,7 +51,10 @@ const tour = tourOf(
   ],
   {
     members: [aMember({ userId: ME, phone: "+82 10-5555-0101" }), aMember({ userId: COLLEAGUE })],
-    parties: [{ id: "B", name: "B party", userIds: [COLLEAGUE] }],
+    parties: [
+      { id: "B", name: "B party", userIds: [COLLEAGUE] },
+      { id: "P", name: "Palace lot", userIds: [ME] },
+    ],
   },
 );
 
@@ -100,6 +103,21 @@ test.each([
   ["a crew phone in a title", /0101/, atVenue("Runner, ring 010-5555-0101")],
   ["a hotel's name without the word hotel", /Maru/, atVenue("Back to the Maru")],
   ["a hotel's nickname in a ride's title", /Palace/, ride("Van to the Palace", hall)],
+  ["the same at the venue", /Palace/, atVenue("Bags to the Palace")],
+  ["the same in a show's title", /Palace/, show("Show, then Palace", "5 22:00 Seoul", null, hall)],
+  ["a hotel's initials", /GH/, atVenue("Load-out, then GH")],
+  ["a hotel's name in another script", /마루/, atVenue("마루로 짐 이동")],
+  [
+    "a nickname as a contact",
+    /Palace|0177/,
+    { ...atVenue("Runner"), contactName: "Palace desk", contactPhone: "+82 2 5555 0177" },
+  ],
+  [
+    "a nickname for one of the venue's doors",
+    /Palace/,
+    { ...atVenue("Runner"), locationName: "Olympic Hall, Palace shuttle" },
+  ],
+  ["a party's name", /Palace/, { ...atVenue("Runner"), partyIds: ["P"], connectedUserIds: [ME] }],
   ["the same in a call that has no place", /Palace/, call("Palace lobby", "5 13:00 Seoul")],
   [
     "part of a hotel's name, also at the venue",
@@ -135,8 +153,8 @@ test.each([
   expect(printed({ isForVenue: true }, events)).not.toMatch(secret);
 });
 
-test("the venue's sheet keeps the titles of what happens there, and gives other events only a type and a time", () => {
-  const titles = ["Crew dinner", "Marujo interview", "Meet in the hall", "Seoul press", "Line check"];
+test("the venue's sheet keeps the usual titles of what happens there, and gives other events only a type and a time", () => {
+  const titles = ["Crew dinner", "오프닝 팀 사운드체크", "Meet in the hall", "Seoul press", "Line check"];
   const events = [
     ...titles.map(atVenue),
     ...["Hotel Seoul", "City Hall Inn", null].map((locationName) =>
@@ -152,6 +170,15 @@ test("the venue's sheet keeps the titles of what happens there, and gives other 
   ];
   const sheet = printed({ isForVenue: true }, events);
   expect(timesIn(sheet, [...titles, "23:00", "Secret", "Carrier"])).toEqual([1, 1, 1, 1, 1, 1, 0, 0]);
+});
+
+test("the venue's sheet prints another title or a party's name only once it is ticked, and a hotel's name never", () => {
+  const texts = ["Marujo interview", "Palace lot", "Back to the Maru"];
+  const sheet = (ticked) =>
+    printed({ isForVenue: true, whose: "P", ticked }, [texts[0], texts[2]].map(atVenue));
+  expect(timesIn(sheet([]), texts)).toEqual([0, 0, 0]);
+  expect(timesIn(sheet(texts), texts)).toEqual([1, 1, 0]);
+  expect(printed({ isForVenue: true })).toContain("B party");
 });
 
 test("each day of a run has its page, and a day off still names the hotels", () => {

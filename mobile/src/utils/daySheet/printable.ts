@@ -1,5 +1,5 @@
 import type { Itinerary } from "@lobbycall/domain/day/itinerary";
-import { daySheetsOf, type DaySheetChoice } from "@lobbycall/domain/day/sheet";
+import { type DaySheet, type DaySheetChoice, daySheetsOf } from "@lobbycall/domain/day/sheet";
 import { dateOf } from "@lobbycall/domain/time/dates";
 import { toLocal } from "@lobbycall/domain/time/zones";
 import type { TFunction } from "i18next";
@@ -67,14 +67,16 @@ function page(t: TFunction, words: PageWords, subject: string, asOf: string): Ma
 /** `asOf` is when the device last heard from the server, which is all that the paper can vouch for. */
 export type SheetOrder = DaySheetChoice & { dates: string[]; asOf: number };
 
+export type PrintableDays = Printable & Pick<DaySheet, "tickable">;
+
 /** The day sheets of some dates, a page each. */
 export function printableDays(
   wording: Wording,
   itinerary: Itinerary,
   { dates, asOf, ...choice }: SheetOrder,
-): Printable {
+): PrintableDays {
   const { t, format } = wording;
-  const { tour, legs, parties, members, userId } = itinerary;
+  const { tour, legs, members, userId } = itinerary;
   const [first = "", last = first] = [dates[0], dates.at(-1)];
   const leg = legs.find(({ startDate, endDate }) => startDate <= first && first <= endDate);
   const zone = leg?.timezone ?? tour.defaultTimezone;
@@ -82,21 +84,21 @@ export function printableDays(
   const asOfText = t("daySheet.paper.asOf", {
     when: `${format.fullDate(dateOf(local))} ${timeText(local, zone)}`,
   });
+  const sheets = daySheetsOf(itinerary, dates, choice);
   const subject = joined([
     tour.name,
     choice.whose === "mine" && format.person(members.find((member) => member.userId === userId)),
-    parties.find(({ id }) => id === choice.whose)?.name,
+    sheets[0]?.partyName,
     choice.isForVenue && t("daySheet.forVenue"),
   ]);
 
-  const pages = daySheetsOf(itinerary, dates, choice).map((sheet) =>
-    page(t, pageWordsOf(wording, itinerary, sheet), subject, asOfText),
-  );
+  const pages = sheets.map((sheet) => page(t, pageWordsOf(wording, itinerary, sheet), subject, asOfText));
   return {
     ...PAPERS[LETTER_COUNTRIES.includes(leg?.countryCode ?? "") ? "letter" : "a4"],
     margin: MARGIN,
     title: joined([t("daySheet.title"), first, last !== first && `– ${last}`, subject], " "),
     locale: format.locale,
+    tickable: sheets.at(-1)?.tickable ?? [],
     body: `<style>${PAGE_STYLE}</style>${markupOf(pages)}`,
   };
 }
