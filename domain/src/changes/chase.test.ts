@@ -98,6 +98,7 @@ describe("a change concerns", () => {
   it("only the promoter who is put on an event, unless the same save changes more", () => {
     const [alone, withMore] = [withCall([]), withCall([])];
     expect(alone.chase(alone.change({ connectedUserIds: ["pia"] }))).toEqual([1, "pia"]);
+    expect(alone.isNewsFor("ana")).toBe(false);
     expect(withMore.chase(withMore.change({ ...at("07:30"), connectedUserIds: ["pia"] }))[0]).toBe(5);
   });
 

@@ -1,11 +1,9 @@
-import { concernIn, heldEntries, listOf, withOwnIds } from "./concern";
+import { concernIn, heldEntries, listOf } from "./concern";
 import { isRemoval, isUnseen } from "./feed";
 import { byPresentEvent, type NetChange, netChanges } from "./net";
-import { promoterIdsOf } from "../crew/nobody";
 import { compareText } from "../day/order";
 import { EMPTY_DETAILS } from "../events/fields";
 import { onceEach } from "../onceEach";
-import { except } from "../parties/roster";
 import type { ChangeEntry } from "../schemas/change";
 import type { TourEvent } from "../schemas/event";
 import type { Member } from "../schemas/member";
@@ -25,17 +23,6 @@ const activeByName = onceEach((members: Member[]) =>
     .sort((a, b) => compareText(a.displayName ?? "", b.displayName ?? "")),
 );
 
-/** A promoter who comes or goes changes nobody else's day. */
-function whomToReach(entry: ChangeEntry, copy: TourCopy): (member: Member) => boolean {
-  const isConcerned = concernIn(copy).whomItConcerns(entry);
-  if (entry.field !== "connectedUserIds") return isConcerned;
-  const toOwnIds = withOwnIds(copy.members);
-  const [before, after] = [toOwnIds(listOf(entry.oldValue)), toOwnIds(listOf(entry.newValue))];
-  const moved = [...except(before, after), ...except(after, before)];
-  if (except(moved, promoterIdsOf(copy.members)).length > 0) return isConcerned;
-  return (member) => moved.includes(member.userId) && isConcerned(member);
-}
-
 /** For a planner's copy. The author does not count, and `userId`, who is reading about it, has seen it. */
 export function chaseOf(
   entries: ChangeEntry[],
@@ -43,7 +30,7 @@ export function chaseOf(
   userId: string,
   among = activeByName(copy.members),
 ): Chase {
-  const audiences = entries.map((entry) => whomToReach(entry, copy));
+  const audiences = entries.map((entry) => concernIn(copy).whomItConcerns(entry));
   const chase: Chase = { concerned: 0, left: [] };
   for (const member of among) {
     const theirs = entries.filter(
@@ -59,7 +46,7 @@ export function chaseOf(
 
 /** Those whom these entries concern, and whom neither the app nor its mail can reach, since they have not joined. */
 export function onlyInvited(entries: ChangeEntry[], copy: TourCopy): Unreached[] {
-  const audiences = entries.map((entry) => whomToReach(entry, copy));
+  const audiences = entries.map((entry) => concernIn(copy).whomItConcerns(entry));
   return copy.members
     .filter(({ status }) => status === "invited")
     .map((member) => ({ member, missed: entries.filter((_entry, index) => audiences[index]?.(member)) }))

@@ -3,6 +3,7 @@ import { may } from "../access/permissions";
 import { FIELDS_HIDDEN_FROM_PROMOTERS } from "../access/visibility";
 import { promoterIdsOf } from "../crew/nobody";
 import { onceEach } from "../onceEach";
+import { except } from "../parties/roster";
 import type { ChangeEntry } from "../schemas/change";
 import type { Member } from "../schemas/member";
 import type { TourCopy } from "../schemas/tourRead";
@@ -54,6 +55,11 @@ function workOut(copy: TourCopy): Concern {
     return ({ userId, role }) => named.has(userId) || (isEveryones && role !== "promoter");
   }
 
+  function whoMoved({ oldValue, newValue }: ChangeEntry): string[] {
+    const [before, after] = [toOwnIds(listOf(oldValue)), toOwnIds(listOf(newValue))];
+    return [...except(before, after), ...except(after, before)];
+  }
+
   function whomItConcerns(entry: ChangeEntry): Audience {
     const { eventId, documentId, field, changedAt } = entry;
     const versions = earlier.get(eventId) ?? [];
@@ -62,6 +68,9 @@ function workOut(copy: TourCopy): Concern {
     const before = peopleBefore(entry) ?? versions.find(({ until }) => until === changedAt)?.people;
     const isOn = whoIsOn(after ?? before ?? []);
     const wasOn = before ? whoIsOn(before) : isOn;
+    const moved = field === "connectedUserIds" ? whoMoved(entry) : null;
+    // A promoter who comes or goes changes nobody else's day.
+    const onlyFor = moved?.every((id) => promoters.has(id)) ? moved : null;
     const file = documentId ? indexById(documents).get(documentId) : undefined;
 
     function mayRead(promoter: Person): boolean {
@@ -71,6 +80,7 @@ function workOut(copy: TourCopy): Concern {
       return !FIELDS_HIDDEN_FROM_PROMOTERS.includes(field) || !wasOn(promoter);
     }
     return (person) =>
+      (!onlyFor || onlyFor.includes(person.userId)) &&
       (file?.forUserId ? file.forUserId === person.userId : isOn(person) || wasOn(person)) &&
       (person.role !== "promoter" || mayRead(person));
   }

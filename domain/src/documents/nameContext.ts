@@ -25,6 +25,20 @@ export function goesOn(words: Word[], edge: number, step: 1 | -1): boolean {
   return isSetApart && !joinsOn(words, edge + step, step);
 }
 
+const isTitleAfterName = (word?: Word) => word?.gap === " " && TITLES.includes(word.text.toLowerCase());
+
+/** Whether the next line has the rest of a name, as in "KIM/MIN" over "JUN MR". Only the title tells it from an airport. */
+export function goesOnBelow(words: Word[], last: number): boolean {
+  const below = words[last + 1];
+  return below?.gap === "\n" && mayBeName(below) && isTitleAfterName(words[last + 2]);
+}
+
+/** Whether nothing but a title follows a word in its line or column, so that JUN is not the month of "JUN 12". */
+export function endsItsCell(words: Word[], last: number): boolean {
+  const next = words[last + 1];
+  return !next || /[\n\t]/.test(next.gap) || isTitleAfterName(next);
+}
+
 /** What the label before a name, such as "Booked by", makes of the person. */
 export function roleBefore(words: Word[], from: number): keyof typeof ROLES | null {
   const before = words

@@ -56,6 +56,8 @@ test.each([
 
 test.each([
   ["a longer name", "Min Kim", "KIM/MIN JUN"],
+  ["a longer name that is broken over two lines", "Min Kim", "KIM/MIN\nJUN MR"],
+  ["a shorter name over a date", "Minjun Kim", "KIM/MIN\nJUN 12"],
   ["a longer Korean name", "김민준", "김민준호"],
   ["two lines of a list", "Mina Park", "LEE/MINA\nPARK/JISOO"],
   ["a name of one word", "Mina", "CHO/MINA"],
@@ -70,6 +72,13 @@ test.each([
 ])("a page is not called mine for %s", (_, member, written) => {
   expect(pageOf(["", pass(written)], member, "Jiwoo Han")).toBe("unsure 2");
 });
+
+test.each(["KIM/MIN\nJUN MR", "KIM/\nMINJUN"])(
+  "a name that is broken over two lines, as in %j, is found",
+  (written) => {
+    expect(pageOf([pass("KIM/MIN"), pass(written)], "Minjun Kim", "Min Kim")).toBe("found 2");
+  },
+);
 
 test("of several pages, mine is the pass with this flight, and neither the list nor one that I booked", () => {
   const booked = (text) => `${text}\nBooked by Mina Park`;

@@ -1,3 +1,4 @@
+import { may } from "../access/permissions";
 import type { Tour } from "../schemas/tour";
 import { daysBetween } from "../time/dates";
 
@@ -6,11 +7,12 @@ type Progress =
   | { stage: "ahead"; daysToGo: number }
   | { stage: "onTheRoad"; day: number; days: number };
 
+/** A promoter's dates are those of their own legs, and say nothing of the tour's. */
 export function progressOf(
-  { startDate, endDate }: Pick<Tour, "startDate" | "endDate">,
+  { role, startDate, endDate }: Pick<Tour, "role" | "startDate" | "endDate">,
   today: string,
 ): Progress {
-  if (!startDate || !endDate) return { stage: "undated" };
+  if (!startDate || !endDate || !may(role, "seeEverything")) return { stage: "undated" };
   if (today < startDate) return { stage: "ahead", daysToGo: daysBetween(today, startDate) };
   if (today > endDate) return { stage: "over" };
   return {
