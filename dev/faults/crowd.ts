@@ -1,5 +1,6 @@
 import type { EventFields } from "@lobbycall/domain/inputs/event";
 import type { InvitedRole } from "@lobbycall/domain/schemas/member";
+import { slicesOf } from "@lobbycall/domain/slicesOf";
 import { eq } from "drizzle-orm";
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
@@ -10,7 +11,6 @@ import { openSession } from "../../server/identity/sessions";
 import { findOrCreateUser } from "../../server/identity/users";
 import type { Db } from "../../server/platform/db/db";
 import { createLog } from "../../server/platform/log";
-import { slicesOf } from "../../server/platform/longLists";
 import { createTour } from "../../server/tour/lifecycle";
 import { newMembership } from "../../server/tour/members/store";
 import { tours } from "../../server/tour/tables";

@@ -6,11 +6,6 @@ import { setImmediate as nextTurn } from "node:timers/promises";
 /** Another tour's save needs a turn for each of its statements, and so waits about ten times this. */
 const LONGEST_TURN_MS = 3;
 
-export function slicesOf<T>(items: T[], length = 100): T[][] {
-  const count = Math.ceil(items.length / length);
-  return Array.from({ length: count }, (_, index) => items.slice(index * length, (index + 1) * length));
-}
-
 /** The result lets other requests go on, whenever it is called after a long enough turn. */
 function startTurn(): () => Promise<unknown> | undefined {
   let began = performance.now();

@@ -123,6 +123,21 @@ describe("a Save that waits for the places", () => {
     expect(screen.getByText(/Check the time zone/)).toBeOnTheScreen();
   });
 
+  test("says that it is busy, and waits only once for a flight that also has a new pin", async () => {
+    mockLoadTables.mockReturnValue(new Promise(() => {}));
+    const event = anEvent({ type: "journey_flight", startLocal: "2027-03-04T09:00", lat: 37.4, lng: 126.4 });
+    const { tour } = await open("EventEditor", EventEditorScreen, { eventId: event.id }, [event]);
+    await type("To", "NRT");
+    await act(async () => fireEvent.changeText(screen.getByDisplayValue(/^37\.4/), "37.5, 127"));
+    await press("Save changes");
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(screen.getByText(/Looking up the place/)).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(7000));
+    await press("Save changes");
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(tour().events[0]).toMatchObject({ destinationName: "NRT", lat: 37.5 });
+  });
+
   test("asks to check the zone if they never come, and then saves what the form shows", async () => {
     const { store, tour } = await saveLisbon();
     await act(() => jest.advanceTimersByTimeAsync(8000));

@@ -2,6 +2,7 @@ import { compareText } from "@lobbycall/domain/day/order";
 import { fitted, vocabularyOf } from "@lobbycall/domain/schemas/otherVersions";
 import { type Tour, tourSchema } from "@lobbycall/domain/schemas/tour";
 import { type TourCopy, tourReadSchema } from "@lobbycall/domain/schemas/tourRead";
+import { slicesOf } from "@lobbycall/domain/slicesOf";
 import { ALL_KINDS } from "@lobbycall/domain/tours/kinds";
 import * as z from "zod";
 
@@ -52,15 +53,9 @@ function inThisVersion(copy: TourCopy): TourCopy {
   return { ...copy, ...Object.fromEntries(lists) };
 }
 
-function inGroupsOf<T>(size: number, items: readonly T[]): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
-}
-
 function sliced(copy: TourCopy): { list: List; records: unknown[] }[] {
   return LISTS.flatMap((list) =>
-    inGroupsOf<unknown>(RECORDS_PER_PIECE, copy[list]).map((records) => ({ list, records })),
+    slicesOf<unknown>(copy[list], RECORDS_PER_PIECE).map((records) => ({ list, records })),
   );
 }
 
@@ -76,7 +71,7 @@ async function readPieces(folder: DeviceStorage, named: NamedPiece[]): Promise<P
     }
   }
   const byKey = [...pieces].sort((a, b) => compareText(a.key, b.key));
-  await Promise.all(inGroupsOf(PIECES_PER_READ, byKey).map(fill));
+  await Promise.all(slicesOf(byKey, PIECES_PER_READ).map(fill));
   return pieces;
 }
 

@@ -1,10 +1,11 @@
+import { slicesOf } from "@lobbycall/domain/slicesOf";
 import { and, getTableColumns, isNull, ne, or, sql } from "drizzle-orm";
 
 import { users } from "../../identity/tables";
 import type { Db } from "../../platform/db/db";
 import { asList, preparedList, selectJson } from "../../platform/db/json";
 import { given, prepared } from "../../platform/db/prepared";
-import { mapGivingWay, slicesOf } from "../../platform/longLists";
+import { mapGivingWay } from "../../platform/longLists";
 import { alsoInTour, areRecords, inTour, isAnyOf } from "../conditions";
 import { documents } from "../documents/tables";
 import { selectStampedSlice } from "../events/queries";

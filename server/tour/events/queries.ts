@@ -1,5 +1,6 @@
 import type { Stamped } from "@lobbycall/domain/edits/merge";
 import { eventSchema, type TourEvent } from "@lobbycall/domain/schemas/event";
+import { slicesOf } from "@lobbycall/domain/slicesOf";
 import { and, type AnyColumn, count, eq, type SQL, sql } from "drizzle-orm";
 
 import { eventConnections, events } from "./tables";
@@ -7,7 +8,7 @@ import { recordColumns } from "../../platform/db/columns";
 import type { Db } from "../../platform/db/db";
 import { preparedList, selectJson } from "../../platform/db/json";
 import { given, prepared } from "../../platform/db/prepared";
-import { mapGivingWay, slicesOf } from "../../platform/longLists";
+import { mapGivingWay } from "../../platform/longLists";
 import { type After, alsoInTour, areRecords, changedSince, inTour, isAnyOf } from "../conditions";
 
 const EVENT_COLUMNS = recordColumns(events, eventSchema);

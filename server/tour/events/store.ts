@@ -1,10 +1,11 @@
 import { isSame, type Stamps } from "@lobbycall/domain/edits/merge";
 import { flightKeyOf } from "@lobbycall/domain/flights/hop";
 import type { TourEvent } from "@lobbycall/domain/schemas/event";
+import { slicesOf } from "@lobbycall/domain/slicesOf";
 import { and, eq, sql } from "drizzle-orm";
 
 import { eventConnections } from "./tables";
-import { mapGivingWay, slicesOf } from "../../platform/longLists";
+import { mapGivingWay } from "../../platform/longLists";
 import { isAnyOf } from "../conditions";
 import { promoterIds } from "../members/queries";
 import type { TourWrite } from "../writing/tourWrite";

@@ -13,8 +13,8 @@ import { PlaceSection } from "./PlaceSection";
 import { TimesSection } from "./TimesSection";
 import { TypePills } from "./TypePills";
 import { useEventForm } from "../../hooks/eventEditor/useEventForm";
+import { useEventSubmit } from "../../hooks/eventEditor/useEventSubmit";
 import { usePlaceSuggestions } from "../../hooks/eventEditor/usePlaceSuggestions";
-import { useUncheckedZone } from "../../hooks/form/useUncheckedZone";
 import type { ReasonState } from "../../hooks/offers/useReason";
 import { type FormFrame, FormScreen } from "../form/FormScreen";
 import { ReasonField } from "../offers/ReasonField";
@@ -52,13 +52,9 @@ export function EventForm(props: Props): ReactElement {
   const { t } = useTranslation();
   const form = useEventForm(initial, tour, role, isNew);
   const suggestions = usePlaceSuggestions(form);
-  const maySaveUnchecked = useUncheckedZone();
+  const submit = useEventSubmit(form, suggestions);
   const hasCrew = tour.members.length > 0;
   const count = form.changeCount;
-
-  const handleSubmit = (onValid: (fields: EventFields) => unknown) => async () => {
-    if ((await suggestions.finishBoth()) || maySaveUnchecked()) await form.handleSubmit(onValid)();
-  };
 
   const when = (
     <Column key="when" gap={10}>
@@ -77,7 +73,7 @@ export function EventForm(props: Props): ReactElement {
   return (
     <FormScreen
       {...frame}
-      form={{ ...form, handleSubmit }}
+      form={{ ...form, ...submit }}
       aboveSubmit={
         reason &&
         form.isDirty && <ReasonField reason={reason} events={[form.values]} members={tour.members} />
@@ -105,7 +101,8 @@ export function EventForm(props: Props): ReactElement {
             kind="outline"
             icon="copy-outline"
             label={t("editor.copy.event")}
-            onPress={handleSubmit(onCopy)}
+            busy={submit.isWaiting}
+            onPress={submit.handleSubmit(onCopy)}
           />
         )}
       </DrawnLater>

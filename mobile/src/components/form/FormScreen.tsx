@@ -48,6 +48,10 @@ export type FormFrame<Fields> = {
 type Props<Values extends FieldValues, Fields> = FormFrame<Fields> & {
   form: Pick<EditorForm<Values, Fields>, "control" | "isDirty"> & {
     handleSubmit: (onValid: (fields: Fields) => unknown) => () => Promise<unknown>;
+    /** A save is waiting for the places. */
+    isWaiting?: boolean;
+    /** They did not come. */
+    isZoneUnchecked?: boolean;
   };
   /** For a form whose screen goes on to show what was made. */
   staysAfterSubmit?: boolean;
@@ -57,8 +61,9 @@ type Props<Values extends FieldValues, Fields> = FormFrame<Fields> & {
 
 /** What every editor has around its fields: saving, removing, and a question before typed text is lost. */
 export function FormScreen<Values extends FieldValues, Fields>(props: Props<Values, Fields>): ReactElement {
-  const { heading, submitLabel, onSubmit, onLeave, removal, another, form, summary, lead, children } = props;
+  const { heading, submitLabel, onSubmit, onLeave, removal, another, form, lead, children } = props;
   const { t } = useTranslation();
+  const summary = form.isWaiting ? t("editor.lookingUp") : props.summary;
   const confirm = useConfirm();
   const goBack = useGoBack();
   const guard = useRef<Guard>(null);
@@ -98,7 +103,7 @@ export function FormScreen<Values extends FieldValues, Fields>(props: Props<Valu
 
   const footer = (
     <>
-      <Note tone="danger" text={task.error} />
+      <Note tone="danger" text={task.error ?? (form.isZoneUnchecked ? t("editor.zoneUnchecked") : null)} />
       {!!(summary || props.aboveSubmit) && (
         <Row wrap gap={4} style={styles.remarks}>
           {!!summary && (
@@ -111,9 +116,22 @@ export function FormScreen<Values extends FieldValues, Fields>(props: Props<Valu
       )}
       <Row wrap>
         {another && (
-          <Button grow size="large" label={another.label} onPress={() => submit(another.onSubmit)} />
+          <Button
+            grow
+            size="large"
+            label={another.label}
+            disabled={form.isWaiting}
+            onPress={() => submit(another.onSubmit)}
+          />
         )}
-        <Button grow kind="primary" size="large" label={submitLabel} onPress={() => submit(save)} />
+        <Button
+          grow
+          kind="primary"
+          size="large"
+          label={submitLabel}
+          busy={form.isWaiting}
+          onPress={() => submit(save)}
+        />
       </Row>
       {namesKeys && (
         <Text font="caption" align="center">

@@ -24,7 +24,7 @@ type Props = FormFrame<LegFields> & { initial: LegFields; today?: string; hasEve
 export function LegForm({ initial, today, hasEvents, children, ...frame }: Props): ReactElement {
   const { t } = useTranslation();
   const { locale } = useFormat();
-  const { form, handleSubmit, cities, typeCity, pickCity, pickCountry, pickZone } = useLegForm(initial);
+  const { form, submit, cities, typeCity, pickCity, pickCountry, pickZone } = useLegForm(initial);
   const { problems } = form;
   const [isChoosingCountry, setIsChoosingCountry] = useState(false);
   const { city, countryCode, timezone, startDate, endDate } = form.values;
@@ -42,7 +42,7 @@ export function LegForm({ initial, today, hasEvents, children, ...frame }: Props
     );
 
   return (
-    <FormScreen {...frame} form={{ ...form, handleSubmit }}>
+    <FormScreen {...frame} form={{ ...form, ...submit }}>
       <Group>
         <FormTextField
           form={form}

@@ -13,7 +13,7 @@ import { Row } from "../ui/Layout";
 
 const LOOK = { kind: "outline", size: "small", grow: true } as const;
 
-export function DayActions({ itinerary, day, party, scope, showDate }: TourDay): ReactElement {
+export function DayActions({ itinerary, day, whose, showDate }: TourDay): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
@@ -21,7 +21,6 @@ export function DayActions({ itinerary, day, party, scope, showDate }: TourDay):
   // Midnight can turn the day while the sheet is open.
   const [dateToCopy, setDateToCopy] = useState<string | null>(null);
   const { tour, listed } = itinerary;
-  const whose = party?.id ?? scope;
   const share = () => shareText(dayText({ t, format }, itinerary, day.date, whose));
   const openSheet = () => navigation.navigate("DaySheet", { tourId: tour.id, date: day.date });
   return (

@@ -17,13 +17,12 @@ import { ENDS } from "@lobbycall/domain/handoff/place";
 import type { EventFields } from "@lobbycall/domain/inputs/event";
 import type { Flag } from "@lobbycall/domain/schemas/event";
 import type { Role } from "@lobbycall/domain/schemas/member";
-import { useCallback, useMemo, useState } from "react";
+import { useCallback, useMemo, useRef, useState } from "react";
 import type { Resolver } from "react-hook-form";
 
 import { toggled } from "../../utils/toggled";
 import { useFormat } from "../app/useFormat";
 import { type EditorForm, useEditorForm } from "../form/useEditorForm";
-import { waitForPlaces } from "../form/usePlaceSearch";
 
 export type EventFormState = EditorForm<EventFormValues, EventFields> &
   FormContext & {
@@ -33,6 +32,8 @@ export type EventFormState = EditorForm<EventFormValues, EventFields> &
     changeCount: number | null;
     /** For a type, leg, date, time, zone or place. `change` is for the fields that no other depends on. */
     act: (action: FormAction) => void;
+    /** From then on, the form is not valid with a new pin that lies far from its city. */
+    checkPinsWith: (measure: FormContext["measureFarPin"]) => void;
     shows: (field: keyof EventFields) => boolean;
     mayEdit: (field: keyof EventFields) => boolean;
     isFlagged: (flag: Flag) => boolean;
@@ -57,11 +58,14 @@ export function useEventForm(
     [opened, isNew, role, locale, legs, parties, members, events],
   );
   const schema = useMemo(() => eventFormSchema(context), [context]);
+  const measuring = useRef<FormContext["measureFarPin"]>(undefined);
+  const checkPinsWith = useCallback(
+    (measure: FormContext["measureFarPin"]) => void (measuring.current = measure),
+    [],
+  );
   const resolver: EventResolver = async (values, ...rest) => {
-    // Save waits for the cities, so that a quick tap does not keep a pin that would have been asked about.
-    const needsCities = ENDS.some((end) => hasUncheckedPin(values, end));
-    const places = needsCities && (await waitForPlaces());
-    const rules = places ? eventFormSchema({ ...context, measureFarPin: places.measureFarPin }) : schema;
+    const measureFarPin = ENDS.some((end) => hasUncheckedPin(values, end)) && measuring.current;
+    const rules = measureFarPin ? eventFormSchema({ ...context, measureFarPin }) : schema;
     return (zodResolver(rules) as EventResolver)(completeValues(values, context), ...rest);
   };
   const form = useEditorForm(openForm(context), resolver, { checksWhileTyping: true });
@@ -85,10 +89,11 @@ export function useEventForm(
       leg: context.tour.legs.find((leg) => leg.id === values.legId),
       changeCount: fields ? changedFields(context.opened, fields).length : null,
       act,
+      checkPinsWith,
       shows: (field) => !hidden.includes(field),
       mayEdit: (field) => mayEditField(context.role, field),
       isFlagged: (flag) => flags.includes(flag),
       toggleFlag: (flag) => form.change({ unconfirmedFields: toggled(values.unconfirmedFields, flag) }),
     };
-  }, [form, context, schema, act]);
+  }, [form, context, schema, act, checkPinsWith]);
 }

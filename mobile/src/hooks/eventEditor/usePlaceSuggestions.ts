@@ -11,7 +11,7 @@ import { startTransition, useMemo, useState } from "react";
 
 import type { EventFormState } from "./useEventForm";
 import { nameAt, placeMatches, type PlaceSources } from "../../utils/placeMatches";
-import { usePlaceSearch, waitForPlaces } from "../form/usePlaceSearch";
+import { usePlaceSearch } from "../form/usePlaceSearch";
 import { usePrepared } from "../ui/usePrepared";
 
 /** The tour's places that are searched at the first key. The rest join them once they have their keys. */
@@ -20,6 +20,7 @@ const NEAREST_PLACES = 200;
 const BARE_CODE = /^(?!tb[acd])[a-z]{3}$/i;
 
 export type PlaceSuggestions = {
+  search: PlaceSources["search"];
   /** The end whose name is being typed, and so has its matches listed. */
   typingAt: End | null;
   setTypingAt: (end: End | null) => void;
@@ -27,8 +28,8 @@ export type PlaceSuggestions = {
   fill: (end: End, place: KnownPlace) => void;
   /** For someone who taps no match: a flight's bare `ICN` is taken as that airport, and a city gives its zone. */
   finish: (end: End) => void;
-  /** The same at both ends before a save, which waits for the places if it has to. False if they do not come. */
-  finishBoth: () => Promise<boolean>;
+  /** The same at both ends before a save, which may have got the places before the form did. */
+  finishBoth: (search: PlaceSources["search"]) => void;
   /** The same when the focus leaves, but "los" may then be on its way to a tap on Los Angeles, and not the code of Lagos. */
   leave: (end: End) => void;
   /** Why a typed code fills nothing by itself. */
@@ -79,15 +80,12 @@ function suggestionsFor(
   }
 
   return {
+    search,
     at: (end) => placeMatches(end, form.values, sources),
     fill,
     finish,
-    async finishBoth() {
-      const { type, places } = form.getValues();
-      const needsPlaces = isJourney(type) && ENDS.some((end) => places[end].awaitsLookup);
-      const loaded = { ...sources, search: search ?? (needsPlaces ? await waitForPlaces() : null) };
-      for (const end of ENDS) suggestionsFor(form, loaded, onFilled).finish(end);
-      return !needsPlaces || loaded.search !== null;
+    finishBoth(loaded) {
+      for (const end of ENDS) suggestionsFor(form, { ...sources, search: loaded }, onFilled).finish(end);
     },
     leave(end) {
       const values = latestValues();

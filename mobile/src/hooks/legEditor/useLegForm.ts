@@ -8,8 +8,8 @@ import { Keyboard } from "react-native";
 
 import { cityName } from "../../utils/cityText";
 import { useEditorForm } from "../form/useEditorForm";
-import { usePlaceSearch, waitForPlaces } from "../form/usePlaceSearch";
-import { useUncheckedZone } from "../form/useUncheckedZone";
+import { usePlaceSearch } from "../form/usePlaceSearch";
+import { usePlacesForSave } from "../form/usePlacesForSave";
 
 const MOST_CITIES = 3;
 
@@ -41,7 +41,7 @@ export function useLegForm(initial: LegFields) {
   useEffect(() => {
     if (search && awaitsLookup.current) catchUp();
   }, [search]);
-  const maySaveUnchecked = useUncheckedZone();
+  const { waitForPlaces, maySaveUnchecked, ...lookup } = usePlacesForSave();
   const handleSubmit = (onValid: (fields: LegFields) => unknown) => async () => {
     const places = awaitsLookup.current && (await waitForPlaces());
     if (places && awaitsLookup.current) followCity(form.getValues("city"), places);
@@ -58,7 +58,7 @@ export function useLegForm(initial: LegFields) {
   const { countryCode, timezone } = form.values;
   return {
     form,
-    handleSubmit,
+    submit: { handleSubmit, ...lookup },
     cities: search && typed ? search.searchCities(typed, MOST_CITIES) : [],
     typeCity(city: string) {
       followCity(city);

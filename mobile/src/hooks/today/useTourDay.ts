@@ -18,6 +18,8 @@ export type TourDay = {
   party: Party | undefined;
   followed: Itinerary;
   scope: Scope;
+  /** The party's id, or else the scope. */
+  whose: string;
   setScope: (scopeOrPartyId: string) => void;
   showDate: (date: string) => void;
 };
@@ -25,9 +27,9 @@ export type TourDay = {
 /** The day that Today shows. Until a date is chosen, the screen follows today. */
 export function useTourDay(itinerary: Itinerary): TourDay {
   const [chosen, choose] = useChosenDate();
-  const [whose, setScope] = usePreference("scope");
-  const party = itinerary.parties.find(({ id }) => id === whose);
-  const scope = party || whose === "mine" ? "mine" : "everyone";
+  const [preferred, setScope] = usePreference("scope");
+  const party = itinerary.parties.find(({ id }) => id === preferred);
+  const scope = party || preferred === "mine" ? "mine" : "everyone";
   const followed = useMemo(
     () => (party ? itineraryOfParty(itinerary, party) : itinerary),
     [itinerary, party],
@@ -49,5 +51,16 @@ export function useTourDay(itinerary: Itinerary): TourDay {
   useEffect(() => void setPreference("lastOpenedTourId", tourId), [tourId, setPreference]);
 
   const showDate = useCallback((next: string) => choose(next === today ? undefined : next), [choose, today]);
-  return { itinerary, now, today, day, party, followed, scope, setScope, showDate };
+  return {
+    itinerary,
+    now,
+    today,
+    day,
+    party,
+    followed,
+    scope,
+    whose: party?.id ?? scope,
+    setScope,
+    showDate,
+  };
 }

@@ -3,6 +3,7 @@ export const editor = {
   optional: "Optional",
   untimed: "Time unconfirmed",
   notEditable: "This can’t be edited",
+  lookingUp: "Looking up the place…",
   zoneUnchecked: "The place could not be looked up. Check the time zone, then save again.",
   keys: {
     save: "Ctrl+Enter saves",

@@ -6,6 +6,7 @@ export const editor: Korean<typeof english> = {
   optional: "선택 사항",
   untimed: "시간 미확정",
   notEditable: "수정할 수 없어요",
+  lookingUp: "장소 정보를 불러오고 있어요…",
   zoneUnchecked: "장소 정보를 불러오지 못했어요. 시간대를 확인하고 다시 저장해 주세요.",
   keys: {
     save: "Ctrl+Enter 저장",
