@@ -116,6 +116,8 @@ test("the viewer draws pages as they come into view, zooms, reopens where I was,
 
   for (const name of ["IMG_0412.jpg", "sideways.jpg"]) {
     await openNext(name);
+    // The server converts a HEIC first, which can take longer than an assertion waits.
+    await frame.getByAltText(name).waitFor();
     const box = () => frame.getByAltText(name).boundingBox();
     await expect.poll(() => box().then((size) => (size ? size.height / size.width : 0))).toBeCloseTo(2, 1);
   }
