@@ -145,7 +145,8 @@ const results = await Promise.all(
 
 console.table(Object.fromEntries(results.map(({ name, ...row }) => [name, row])));
 const { passed, failed, skipped } = sum(results);
-if (asked.length === 0) console.log(`Left out for their length: npm test -- ${leftOut.join(" ")}`);
+if (asked.length === 0 && leftOut.length > 0)
+  console.log(`Left out for their length: npm test -- ${leftOut.join(" ")}`);
 if (skipped > 0) {
   if (!findProgram("postgres"))
     console.log("PostgreSQL is not installed, so the runs that need it were skipped.");

@@ -22,7 +22,8 @@ export async function paper(
   rows: Record<string, string>[],
   barcode?: string,
 ): Promise<Uint8Array> {
-  const pdf = await PDFDocument.create();
+  // Without the time of its making, the same text gives the same bytes.
+  const pdf = await PDFDocument.create({ updateMetadata: false });
   const page = pdf.addPage([WIDTH, HEIGHT]);
   const font = await pdf.embedFont(StandardFonts.HelveticaBold);
   page.drawRectangle({ x: 0, y: HEIGHT - 64, width: WIDTH, height: 64, color: BAND });

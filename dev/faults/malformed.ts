@@ -6,6 +6,7 @@ import sharp from "sharp";
 import { ApiError } from "../api";
 import { paper } from "../demo/papers";
 import { importFile } from "../enterTour";
+import { startReleasedServer } from "../releasedServer";
 import { type ServerProcess, startServerProcess } from "../serverProcess";
 import { type Fault, smallTour } from "./fault";
 import { damagedCopies, type Examples, type OpenApi, requestsFor } from "./requests";
@@ -53,7 +54,8 @@ export const malformedRequests: Fault = {
   needs: [],
   async run({ quick }) {
     const total = quick ? 1_000 : 10_000;
-    const server = await startServerProcess({ settings: { ADMIN_TOKEN } });
+    // Each export starts a process, which from source takes longer than a batch's other requests together.
+    const server = await startReleasedServer({ ADMIN_TOKEN });
     const openApi = await server.admin.get<OpenApi>("/openapi.json");
     const answers: Record<number, number> = {};
 

@@ -1,11 +1,9 @@
 import { eventsAfter } from "@lobbycall/domain/offers/plannedSave";
 import { aCopy, aLeg, anEvent, OWNER_ID, TOUR_ID, uuid } from "@lobbycall/domain/testing/records";
 import fc from "fast-check";
-import { expect, test, vi } from "vitest";
+import { expect, test } from "vitest";
 
 import { createSeededStore } from "./seededStore";
-
-vi.mock("../device/newId", () => ({ newId: () => crypto.randomUUID() }));
 
 const events = [31, 32, 33].map((number) => anEvent({ id: uuid(number) }));
 const aRevision = fc

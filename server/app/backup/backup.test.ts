@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
+import { gunzipSync, gzipSync } from "node:zlib";
 import { extract } from "tar";
 import { beforeAll, expect, onTestFinished, test } from "vitest";
 
@@ -111,10 +112,17 @@ test("a backup of the wrong folder is refused", async () => {
   await expect(backUp(at(scratchFolder()), `${file}.2`)).rejects.toThrow("There is no database in");
 });
 
+/** Under the old checksum, which ends the file. A packed byte would not do: changed, it can still unpack to the same. */
+function changeOneByte(bytes) {
+  const unpacked = gunzipSync(bytes);
+  unpacked[unpacked.indexOf("Van 1")] ^= 1;
+  return Buffer.concat([gzipSync(unpacked).subarray(0, -8), bytes.subarray(-8)]);
+}
+
 test.each([
   ["cut in half", (bytes) => bytes.subarray(0, bytes.length / 2)],
   ["cut near its end", (bytes) => bytes.subarray(0, -40)],
-  ["changed in one byte", (bytes) => bytes.with(-200, bytes.at(-200) ^ 1)],
+  ["changed in one byte", changeOneByte],
   ["no archive", () => "itinerary"],
 ])("a backup that is %s is refused", async (_, damage) => {
   writeFileSync(`${file}.damaged`, damage(readFileSync(file)));

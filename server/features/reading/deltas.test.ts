@@ -20,7 +20,7 @@ const server = setUpServer();
 const ROLES = ["editor", "member", "promoter", "promoter"];
 const SEED = Number(process.env.SEED ?? 1);
 const STEPS = Number(process.env.STEPS ?? 100);
-/** Ids are random, and with them what a throw picks, so the last sort of write may find its chance only later. */
+/** With some seeds, the last sort of write finds its chance only later. */
 const SPARE_STEPS = 500;
 
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id ?? record.userId, record]));
@@ -53,6 +53,16 @@ function allowedOf(whole, viewer) {
     members: byId(visibleMembers(viewer, whole.members, events)),
     documents: byId(whole.documents.filter((document) => maySeeDocument(viewer, document, eventIds))),
   };
+}
+
+/** Ids are random, so a throw picks the same in every run only if the records stand in the order that they came. */
+function inOrderOfArrival(whole, arrivals) {
+  const lists = ALL_KINDS.map((list) => {
+    const records = byId(whole[list]);
+    for (const id of Object.keys(records)) arrivals.add(id);
+    return [list, [...arrivals].flatMap((id) => records[id] ?? [])];
+  });
+  return { ...whole, ...Object.fromEntries(lists) };
 }
 
 /** Every sort of write, each with random values, for which it may well be refused. */
@@ -108,13 +118,14 @@ test("after any write, every role's old copy plus the answer equals a fresh read
   const people = [];
   for (const role of ROLES) people.push(await t.join(role));
   const copies = new Map();
+  const arrivals = new Set([t.owner, ...people].map(({ id }) => id));
   const throws = fc.noBias(fc.array(fc.nat(), { minLength: 12, maxLength: 12 }));
   let whole = await t.read();
   const untested = new Set(Object.keys(possibleWrites(t, people, whole, [])));
 
   for (const [step, dice] of fc.sample(throws, { seed: SEED, numRuns: STEPS + SPARE_STEPS }).entries()) {
     if (step >= STEPS && untested.size === 0) break;
-    const writes = possibleWrites(t, people, whole, dice);
+    const writes = possibleWrites(t, people, inOrderOfArrival(whole, arrivals), dice);
     // Every other step tries a sort of write that has yet to change the tour, so that none goes untested.
     const sorts = step % 2 === 0 && untested.size > 0 ? [...untested] : Object.keys(writes);
     const sort = sorts[dice.pop() % sorts.length];

@@ -20,9 +20,11 @@ const forDownloads = (network) => (request, send) =>
 
 function filesOn(app, fileStore = memoryFileStore()) {
   const files = createSavedFiles({ app: app.store, fileStore, sha256 });
-  onTestFinished(files.start());
+  const stopUpkeep = files.start();
+  onTestFinished(stopUpkeep);
   return {
     ...files,
+    stopUpkeep,
     fileStore,
     copies: async () => (await fileStore.list()).filter(({ name }) => !name.endsWith(".name")),
     status: (document) => statusOf(files.getState(), document),
@@ -132,6 +134,8 @@ test("a copy that was damaged on the device no longer counts as saved", async ()
 test("the copy of a replaced document is outdated, still opens, and is fetched again", async () => {
   const { tour, app, ticket, files } = await withTicket();
   await files.save([ticket]);
+  // Its timer could use up the three tries before downloads work again.
+  files.stopUpkeep();
   app.moveTo(forDownloads(noSignal));
   const { document } = await ok(
     tour.owner.put(`/documents/${ticket.id}/file`, aForm({ bytes: pdfSaying("12C") })),
