@@ -57,6 +57,10 @@ export function keepLedger(tourId: string) {
         verdict.lost.push(edit);
 
       if (!isLeft(edit) || !isTyped(entry?.oldValue) || entry.oldValue === edit.base[field]) return;
+      // An undo that was refused leaves its author's own text in place, which is not what their next edit saw.
+      const typedIt = (earlier) =>
+        earlier.user === user && !isUndo(earlier.change) && earlier.edit.set?.[field] === entry.oldValue;
+      if (edits.slice(0, index).some(typedIt)) return;
       verdict.overwritten++;
       if (!told.has(`${user} ${entry.oldValue}`)) verdict.overwrittenInSilence.push(entry);
     });

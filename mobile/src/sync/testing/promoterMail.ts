@@ -7,8 +7,8 @@ const textsIn = (value: unknown): string[] => JSON.stringify(value).match(/text 
 /** Sends the mail that is due. For each that goes to a promoter, gives the texts in it that are of no event of theirs. */
 export async function mailPromoters(server, tour, people): Promise<string[][]> {
   const first = server.mails.length;
-  // A phone's edit that is under way may take an event from a promoter just after their mail has left.
-  const { events: before } = await tour.read();
+  // A phone's edit that is under way may take an event from a promoter, or rename the tour, just after their mail has left.
+  const { events: before, tour: asItWas } = await tour.read();
   await server.runJobs(urgentMailJob);
   const leaks = [];
   for (const mail of server.mails.slice(first)) {
@@ -20,7 +20,7 @@ export async function mailPromoters(server, tour, people): Promise<string[][]> {
       ...before.filter(({ connectedUserIds }) => connectedUserIds.includes(person.id)),
     ];
     const histories = events.map(({ id }) => ok(tour.owner.get(`${tour.path}/changes?eventId=${id}`)));
-    const theirs = textsIn([read, events, await Promise.all(histories)]);
+    const theirs = textsIn([read, asItWas.name, events, await Promise.all(histories)]);
     leaks.push(textsIn(mail).filter((text) => !theirs.includes(text)));
   }
   return leaks;
