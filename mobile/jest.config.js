@@ -9,7 +9,7 @@ module.exports = {
     displayName: platform,
     roots: ["<rootDir>", "<rootDir>/../dev"],
     testMatch: ["**/*.test.tsx"],
-    setupFiles: ["<rootDir>/testing/nativeMocks.js"],
+    setupFiles: ["<rootDir>/testing/nativeMocks.js", "<rootDir>/testing/wholeRenders.js"],
     setupFilesAfterEnv: ["<rootDir>/testing/strayColors.js"],
     transformIgnorePatterns: [
       `/node_modules/(?!${ES_MODULES})`,
