@@ -61,7 +61,11 @@ function readRide(text: string, where: WrittenPlace | null): Pick<Activity, "pla
     .filter(typeOf)
     .flatMap((segment) => findRoute(segment) ?? []);
   const ends = (route?.to ? route : null) ?? findRoute(text.trim()) ?? route;
-  const [place, goal] = [groundPlace(ends?.from ?? ""), groundPlace(ends?.to ?? "")];
+  // "Walk to Chelsea" stays in town.
+  const isWalk = /\b(?:walk|subway|tube)\b/i.test(text);
+  const [place = null, goal = null] = [ends?.from, ends?.to]
+    .map((end) => groundPlace(end ?? ""))
+    .map((end) => (end && isWalk ? { ...end, town: null } : end));
   if (!where?.address) return { place, destination: goal };
   if (!goal && place) return { place: { ...where, name: place.name }, destination: null };
   return { place, destination: { ...where, name: goal?.name ?? null } };

@@ -42,13 +42,12 @@ export function leavingHome(entries: Entry[]): { count: number; isForHeading: bo
     [ride.heading?.venue?.name, ride.town?.name, "공연장"].some((name) =>
       name?.toLowerCase().includes(goal.toLowerCase().split(/[ ,]/)[0] ?? goal),
     );
-  // "Depart" with no goal, and then a show with no place: the heading's venue is where both lead.
-  const [venue, show] = [ride.heading?.venue, entries.slice(count).find(({ type }) => type !== "call_time")];
+  // "Depart" with no goal, and then a show or a check-in: the heading says where the ride leads.
+  const [venue, stop] = [ride.heading?.venue, entries.slice(count).find(({ type }) => type !== "call_time")];
   const wakesInHotel = Boolean(ride.heading?.hotel) || entries.some(({ title }) => /lobby|로비/i.test(title));
   const isOnlyGoal =
     !goal &&
-    show?.type === "show" &&
-    Boolean(venue?.name) &&
+    stop?.type === (venue?.name ? "show" : "hotel_checkin") &&
     !wakesInHotel &&
     !isCalled(venue?.name ?? "", ride.place?.name ?? "");
   return { count, isForHeading: isVenue || isOnlyGoal || regionsNamed(goal).length > 0 };

@@ -19,7 +19,9 @@ const townsOf = ({ town, place, destination }: Entry) =>
 const keyOf = ({ namesakes: [city] }: Town) => `${city?.name} ${city?.timezone}`;
 
 /** Each town has one vote for a country and a zone, which its namesakes share by their size. */
-function votesOf({ namesakes }: Town): [string, number][] {
+function votesOf({ namesakes, doubt }: Town): [string, number][] {
+  // "Van to Heathrow" casts no vote for Florida, which has a small town of that name.
+  if (doubt === "from_a_name" && namesakes.every(isSmallTown)) return [];
   const people = namesakes.reduce((sum, { population }) => sum + population + 1, 0);
   return namesakes.flatMap((city) =>
     [city.countryCode, city.timezone].map((key): [string, number] => [key, (city.population + 1) / people]),

@@ -120,3 +120,17 @@ test("a Korean sheet that names no town is on Korea's clocks until the reviewer 
     unconfirmedFields: expect.arrayContaining(["timezone"]),
   });
 });
+
+test.each(["Van to Camden", "Walk to Richmond"])("“%s” and a van to Heathrow do not leave London", (line) => {
+  const { legs } = draftOf(`London, 5 March 2027\n12:00 ${line}\n20:00 Show\n23:00 Van to Heathrow`);
+  expect(legs).toMatchObject([{ city: "London", timezone: "Europe/London" }]);
+});
+
+test("a trip that is headed by the town of its hotel does not set off from there", () => {
+  expect(
+    eventsIn("Orlando, Florida\n1 April 2027\n6:00 am Depart EHS\n6:00 pm Check in at Palm Inn"),
+  ).toEqual([
+    "04-01T06:00 journey_ground ? / EHS city:unknown_city",
+    "04-01T18:00 hotel_checkin Orlando / Palm Inn",
+  ]);
+});
