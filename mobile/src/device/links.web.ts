@@ -2,11 +2,6 @@ export function ownAppId(): string {
   return location.origin;
 }
 
-/** A page cannot tell, so it offers https links alone. */
-export function isInstalled(): Promise<boolean> {
-  return Promise.resolve(false);
-}
-
 /** Opens a new tab, so that the itinerary stays where it is. */
 export function openLink(url: string): Promise<boolean> {
   // The dialler opens over the page, and would leave a new tab empty.

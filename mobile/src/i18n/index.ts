@@ -1,5 +1,5 @@
 import type { Locale } from "@lobbycall/domain/schemas/user";
-import { createInstance, type i18n } from "i18next";
+import { type BackendModule, createInstance, type i18n } from "i18next";
 
 import { en } from "./en";
 import { ko } from "./ko";
@@ -10,11 +10,18 @@ declare module "i18next" {
   }
 }
 
+/** Hands i18next a language when it is first shown, so that a launch evaluates only one. */
+const dictionaries: BackendModule = {
+  type: "backend",
+  init() {},
+  read: (language, _namespace, done) => done(null, language === "ko" ? ko : en),
+};
+
 export function createTranslator(locale: Locale): i18n {
-  const translator = createInstance();
+  const translator = createInstance().use(dictionaries);
   void translator.init({
     lng: locale,
-    resources: { en: { translation: en }, ko: { translation: ko } },
+    fallbackLng: false,
     initAsync: false,
     // React shows a string as text, so escaping it here would only mangle names.
     interpolation: { escapeValue: false },

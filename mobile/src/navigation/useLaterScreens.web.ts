@@ -7,8 +7,10 @@ let arrived: LaterScreens | null = null;
 
 const load = async () => (arrived = (await import("./laterScreens")).laterScreens);
 
+export const fetchLaterScreens = (): void => void load().catch(logged("loading a part of the app"));
+
 // After a first visit that lost its signal, the next spell of it may be the only one before a tap.
-addEventListener("online", () => void load().catch(logged("loading a part of the app")));
+addEventListener("online", fetchLaterScreens);
 
 const RELOADED_FOR = "lobbycall.reloadedFor";
 
@@ -28,11 +30,8 @@ const loadOrStartAnew = () =>
     return new Promise<never>(() => location.reload());
   });
 
-/** `isAwaited`: someone has opened one of them, which is worth a reload. */
-export function useLaterScreens({ isAwaited }: { isAwaited: boolean }): {
-  screens: LaterScreens | null;
-  failed: boolean;
-} {
-  const { failed } = useLoaded(isAwaited ? loadOrStartAnew : load, !arrived);
+/** For someone who has opened one of them, which is worth a reload. */
+export function useLaterScreens(): { screens: LaterScreens | null; failed: boolean } {
+  const { failed } = useLoaded(loadOrStartAnew, !arrived);
   return { screens: arrived, failed };
 }

@@ -37,6 +37,20 @@ test.each([
   expect([other.state(), (await app.relaunch()).state()]).toMatchObject([signedOut, signedOut]);
 });
 
+test("a launch that brings no news keeps the user and the tours as they are, so no screen is drawn again", async () => {
+  const { app, tour, mina, copyOn } = await onTour();
+  await mina.put(`${tour.path}/changes/seen`, { changedAt: copyOn(app).cursor });
+  await app.refresh();
+  app.moveTo(noSignal);
+  const again = await app.relaunch();
+  const before = again.state();
+  again.moveTo(working);
+  await again.refresh();
+
+  expect(again.state().online).toBe(true);
+  for (const part of ["me", "tours", "copies", "preferences"]) expect(again.state()[part]).toBe(before[part]);
+});
+
 test("signing out ends the session on the server", async () => {
   const app = await appOf(await server.signIn());
   const { backend } = app.state();

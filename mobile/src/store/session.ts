@@ -8,7 +8,7 @@ import { type Core, NOBODY } from "./core";
 import { createPreferenceKeeper } from "./preferenceKeeper";
 import { DEFAULT_PREFERENCES, DEVICE_PREFERENCES } from "./preferences";
 import { createSignOutSender } from "./signOuts";
-import { changeSecrets, readSecrets, type StoredSession } from "./storedSession";
+import { changeSecrets, readSecrets, shortened, type StoredSession } from "./storedSession";
 import type { Connection } from "../../api/http";
 import { logged } from "../device/errorLog";
 import { createCopies } from "../sync/copies";
@@ -69,7 +69,9 @@ export function createSessionKeeper(core: Core) {
     return connection === getState().connection ? {} : { connection, backend: backendFor(connection) };
   }
 
-  function acceptMe(me: Me): void {
+  function acceptMe(told: Me): void {
+    // As it is stored, or each launch would take the server's answer for news.
+    const me = shortened(told);
     if (open.replica?.userId !== me.user.id) return;
     preferences.hearLocale(me.user.locale);
     if (keepIfEqual(getState().me, me) === getState().me) return;

@@ -32,7 +32,7 @@ const format = storedFormat(
 );
 
 /** The keychain is for short texts, so it goes without the seen marks, which each tour's copy holds too. */
-const shortened = (me: Me): Me => ({ ...me, user: { ...me.user, lastChangesSeenAt: {} } });
+export const shortened = (me: Me): Me => ({ ...me, user: { ...me.user, lastChangesSeenAt: {} } });
 
 function encode({ session, signOuts }: Secrets): string | null {
   if (!session && signOuts.length === 0) return null;

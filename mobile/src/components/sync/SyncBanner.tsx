@@ -13,25 +13,39 @@ const SLOW_SEND_MS = 2000;
 function useHasLasted(isSo: boolean, ms: number): boolean {
   const [hasLasted, setHasLasted] = useState(false);
   useEffect(() => {
+    if (isSo === hasLasted) return;
     const timer = setTimeout(() => setHasLasted(isSo), isSo ? ms : 0);
     return () => clearTimeout(timer);
-  }, [isSo, ms]);
+  }, [isSo, hasLasted, ms]);
   return isSo && hasLasted;
 }
 
 type Props = { tourId?: string };
 
+/** While all is well, an answer of the server redraws nothing, and so interrupts nothing that is being drawn. */
 function ConnectionBanner({ tourId }: Props): ReactElement | null {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const online = useAppState((state) => state.online);
-  const isExpired = useAppState((state) => state.session === "expired");
   const waiting = useAppState((state) => state.queue.length);
   const refused = useAppState((state) => state.refused.length + state.unreadableEdits.length);
   const needsUpdate = useAppState((state) => state.needsUpdate);
   const isSlow = useHasLasted(waiting > 0, SLOW_SEND_MS);
-  const lastUpdated = useLastUpdated(tourId) ?? t("sync.noConnection");
   if (online && !isSlow && refused === 0 && !needsUpdate) return null;
+  return <Trouble {...{ tourId, online, waiting, refused, needsUpdate, isSlow }} />;
+}
+
+type TroubleProps = Props & {
+  online: boolean;
+  waiting: number;
+  refused: number;
+  needsUpdate: boolean;
+  isSlow: boolean;
+};
+
+function Trouble({ tourId, online, waiting, refused, needsUpdate, isSlow }: TroubleProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isExpired = useAppState((state) => state.session === "expired");
+  const lastUpdated = useLastUpdated(tourId) ?? t("sync.noConnection");
 
   const onlineState = needsUpdate ? t("sync.needsUpdate") : isSlow && t("sync.sending");
   const state = online ? onlineState : lastUpdated;

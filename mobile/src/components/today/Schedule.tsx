@@ -29,9 +29,7 @@ import { Text } from "../ui/Text";
 type Props = TourDay & { heightInView: () => number };
 
 export function Schedule({ heightInView, ...tourDay }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { itinerary, day, today, showDate } = tourDay;
+  const { day, showDate } = tourDay;
   // A day that I have just turned to or edited starts with the rows that can be seen. Others' changes come whole.
   const drawn = useDeferredValue(day);
   const isSaving = useAppState(({ queue }) => queue.length > 0);
@@ -42,36 +40,48 @@ export function Schedule({ heightInView, ...tourDay }: Props): ReactElement {
     <DaySwipe date={day.date} onTurn={showDate} style={styles.page}>
       {!day.isEmpty && <PrintedDay {...tourDay} />}
       <DrawnLater>
-        <Vacancies tourId={itinerary.tour.id} />
-        <NobodysEvents tourId={itinerary.tour.id} />
-        <DayPage date={day.date}>
-          {(!day.isEmpty || day.hasOthers) && (
-            <Row spread wrap style={styles.heading}>
-              <Row wrap gap={2}>
-                <Text font="h3" heading={2}>
-                  {day.date === today ? t("today.schedule") : format.day(day.date)}
-                </Text>
-                {mayNow(itinerary.tour, "plan") && itinerary.listed.has(day.date) && (
-                  <SelectButton
-                    kind="link"
-                    icon={undefined}
-                    among={{ tourId: itinerary.tour.id, date: day.date }}
-                  />
-                )}
-              </Row>
-              <ScopeSwitch {...tourDay} />
-            </Row>
-          )}
-          {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} rowsToDraw={rowsToDraw} />}
-          <BelowView waits={rowsToDraw < day.rows.length} style={styles.underRows}>
-            <MovedEvents {...tourDay} />
-            <RemovedEvents key={day.date} {...tourDay} />
-            <HotelCard {...tourDay} itinerary={tourDay.followed} />
-            {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}
-          </BelowView>
-        </DayPage>
+        <WholeDay {...tourDay} rowsToDraw={rowsToDraw} />
       </DrawnLater>
     </DaySwipe>
+  );
+}
+
+/** A component of its own, since merely naming its parts would evaluate their modules before the first frame. */
+function WholeDay({ rowsToDraw, ...tourDay }: TourDay & { rowsToDraw: number }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { itinerary, day, today } = tourDay;
+  return (
+    <>
+      <Vacancies tourId={itinerary.tour.id} />
+      <NobodysEvents tourId={itinerary.tour.id} />
+      <DayPage date={day.date}>
+        {(!day.isEmpty || day.hasOthers) && (
+          <Row spread wrap style={styles.heading}>
+            <Row wrap gap={2}>
+              <Text font="h3" heading={2}>
+                {day.date === today ? t("today.schedule") : format.day(day.date)}
+              </Text>
+              {mayNow(itinerary.tour, "plan") && itinerary.listed.has(day.date) && (
+                <SelectButton
+                  kind="link"
+                  icon={undefined}
+                  among={{ tourId: itinerary.tour.id, date: day.date }}
+                />
+              )}
+            </Row>
+            <ScopeSwitch {...tourDay} />
+          </Row>
+        )}
+        {day.isEmpty ? <EmptyDay {...tourDay} /> : <DayTimeline {...tourDay} rowsToDraw={rowsToDraw} />}
+        <BelowView waits={rowsToDraw < day.rows.length} style={styles.underRows}>
+          <MovedEvents {...tourDay} />
+          <RemovedEvents key={day.date} {...tourDay} />
+          <HotelCard {...tourDay} itinerary={tourDay.followed} />
+          {!day.isEmpty && <DayActions {...tourDay} itinerary={tourDay.followed} />}
+        </BelowView>
+      </DayPage>
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { Platform } from "react-native";
 
+import { isWebPage } from "../../device/build";
 import { onForegroundChange } from "../../device/foreground";
 import { isInstalled, ownAppId } from "../../device/links";
 
@@ -15,8 +16,8 @@ async function findInstalled(): Promise<string[]> {
   return schemes.filter((_, index) => answers[index]);
 }
 
-/** This device, with the apps that it has. It asks again on coming back, perhaps from installing one. */
-export function useDevice(): HandoffDevice {
+/** Asks again on coming back, perhaps from installing one. */
+function useFoundSchemes(): string[] {
   const { data = [], refetch } = useQuery({
     queryKey: ["installed apps"],
     queryFn: findInstalled,
@@ -24,5 +25,13 @@ export function useDevice(): HandoffDevice {
     gcTime: Infinity,
   });
   useEffect(() => onForegroundChange(() => void refetch({ cancelRefetch: false })), [refetch]);
-  return { platform, appId: ownAppId(), installedSchemes: data };
+  return data;
+}
+
+/** A page cannot tell, so it offers https links alone. */
+const useInstalledSchemes = isWebPage ? () => [] : useFoundSchemes;
+
+/** This device, with the apps that it has. */
+export function useDevice(): HandoffDevice {
+  return { platform, appId: ownAppId(), installedSchemes: useInstalledSchemes() };
 }
