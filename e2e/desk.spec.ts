@@ -48,6 +48,12 @@ test("a day is entered beside the plan by keyboard alone", async ({ people }) =>
   await expect(type("Call time")).toBeFocused();
   await keyboard.press("ArrowLeft");
   await enter("Start time", "2000");
+  const doubt = page.getByRole("checkbox", { name: "Unconfirmed: Start time" });
+  await tabTo(page, doubt, 1);
+  await keyboard.press("Space");
+  await expect(doubt).toBeChecked();
+  await keyboard.press("Enter");
+  await expect(doubt).not.toBeChecked();
   await enter("Place", "Blue Room");
   await keyboard.press("Control+Enter");
   await expect(addToFriday).toBeFocused();
