@@ -119,6 +119,11 @@
         cursor: pointer;
         touch-action: manipulation;
       }
+      /* With a layer of its own from the start, dimming it needs no layout. */
+      :where(.button) {
+        position: relative;
+        z-index: 0;
+      }
       .button:active {
         opacity: 0.55;
       }

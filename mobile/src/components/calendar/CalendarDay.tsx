@@ -62,13 +62,7 @@ export function CalendarDay({ date, first, last, today, dayKinds, onPick }: Prop
 }
 
 const styles = StyleSheet.create({
-  cell: {
-    position: "relative",
-    alignSelf: "stretch",
-    height: sizes.touch,
-    alignItems: "center",
-    justifyContent: "center",
-  },
+  cell: { alignSelf: "stretch", height: sizes.touch, alignItems: "center", justifyContent: "center" },
   band: { position: "absolute", top: 2, bottom: 2, left: 0, right: 0, backgroundColor: colors.sky },
   opens: { left: "50%" },
   closes: { right: "50%" },

@@ -22,7 +22,6 @@ export const ChangesButton = memo(function ChangesButton({ tourId }: Props): Rea
       icon={isMine ? "notifications" : "notifications-outline"}
       label={count > 0 ? t(isMine ? "changes.buttonMine" : "changes.button", { count }) : t("changes.title")}
       onPress={() => navigation.navigate("Changes", { tourId })}
-      style={styles.button}
     >
       {count > 0 && (
         <View testID="changes-badge" style={[styles.badge, isMine && styles.urgent]}>
@@ -36,7 +35,6 @@ export const ChangesButton = memo(function ChangesButton({ tourId }: Props): Rea
 });
 
 const styles = StyleSheet.create({
-  button: { position: "relative" },
   badge: {
     position: "absolute",
     top: -5,
