@@ -97,8 +97,6 @@ export default defineConfig(
       ],
       // These directions hold for tests too.
       "import/no-restricted-paths": restrictPaths(onlyDownwards(TOOL_LAYERS)),
-      // The web build copies each export once: see scripts/lib/webBuild.js.
-      "import/no-mutable-exports": "error",
       // The type checker covers these, and they are the slowest rules by far.
       "import/namespace": "off",
       "import/default": "off",

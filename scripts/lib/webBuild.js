@@ -20,18 +20,13 @@ const SOURCES = [
 const NOT_SOURCE = /^(node_modules|\.expo|ios|android|testing)$|\.test\.tsx?$|\.tsbuildinfo$/;
 /** An older build stays this long, since a running server may still be serving it. */
 const KEEP_MS = 24 * 60 * 60 * 1000;
-/**
- * By default Expo wraps each export in a getter, which makes the script a tenth longer and a launch slower. Only an
- * export that changes later needs one, or one that is read too early in a circle of imports.
- */
-const PLAIN_EXPORTS = { EXPO_UNSTABLE_LIVE_BINDINGS: "false" };
 
 /**
  * The folder of the web app as built from the present source. Builds it if there is none.
  * @param {keyof typeof STAND_INS} kind
  */
 export async function ensureWebBuild(kind) {
-  const env = { ...STAND_INS[kind], ...PLAIN_EXPORTS };
+  const env = STAND_INS[kind];
   const sources = SOURCES.flatMap((source) => listFiles(inRoot(source), NOT_SOURCE));
   const folder = path.join(BUILDS, `${kind}-${fingerprint(sources, env)}`);
   if (existsSync(folder)) {
