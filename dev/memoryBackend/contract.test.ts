@@ -130,6 +130,30 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
     expect((await mina.tours.create({ ...SPRING, id })).id).toBe(id);
   });
 
+  test("an undo of which a move is refused leaves no trace, and its rest can follow", async () => {
+    const { mina, id, pickup, add, join, edit } = await plan();
+    const [show, theo] = [await add({ title: "Show" }), await join("editor")];
+    const { cursor } = await mina.tours.read(id);
+    await edit(theo, { startLocal: "2027-03-05T07:30" });
+    const { events, changes } = await mina.tours.read(id);
+    const deletion = { kind: "event", id: show.id, delete: true };
+    const move = { kind: "event", id: pickup.id, set: { startLocal: "2027-03-05T07:00" } };
+    async function undo(editId, edits) {
+      const { results } = await mina.batches.save(id, {
+        editId,
+        cursor,
+        ifUnchanged: true,
+        isUndo: true,
+        edits,
+      });
+      return results.map(({ error }) => error?.code);
+    }
+
+    expect(await undo("all", [deletion, move])).toEqual(["held_back", "changed_since"]);
+    expect(await mina.tours.read(id)).toMatchObject({ events, changes });
+    expect(await undo("rest", [deletion])).toEqual([undefined]);
+  });
+
   test("the badge counts other people's changes until they are seen", async () => {
     const { mina, id, join, edit } = await plan();
     const joon = await join("member");

@@ -2,7 +2,7 @@ import { eventEditing } from "./eventEditing";
 import { legEditing } from "./legEditing";
 import type { Paced } from "./paced";
 import { partyEditing } from "./partyEditing";
-import { rebooksFlight } from "./rebooking";
+import { tryingRebooking } from "./rebooking";
 import type { BatchStep } from "./steps";
 import { keepMoveWhole } from "./undoing";
 import { stagingWithinSize } from "./withinSize";
@@ -159,8 +159,9 @@ export function* decidingBatch(space: Workspace, steps: BatchStep[]): Paced<Edit
   const results: EditResult[] = [];
   const refusedIds = new Set<string>();
   for (const step of steps) {
-    if (rebooksFlight(space, step)) space.arrival = { ...space.arrival, rebooksFlight: true };
-    yield;
+    if (!(yield* tryingRebooking(space, step, stagingStep(space, step, refusedIds)))) continue;
+    space.arrival = { ...space.arrival, rebooksFlight: true };
+    break;
   }
   for (const step of steps) {
     try {

@@ -2,8 +2,9 @@ import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
 import { editOf, holdTour } from "./testing/holdTour";
-import { at, call, flight, pickup } from "../day/testing/tours";
+import { at, call, flight, pickup, PROMOTER } from "../day/testing/tours";
 import { moveByTime } from "../moves/move";
+import { aMember } from "../testing/records";
 import { HOUR, MINUTE } from "../time/dates";
 
 const NOW = at("5 19:00 Seoul");
@@ -106,5 +107,42 @@ describe("times that someone typed without having heard of a move", () => {
   test("win as the later edit if the flight was only put back by an hour", () => {
     const { tour, notices } = outcomeOf(movedBy(HOUR), 0, ["Mina", "Theo"]);
     expect([tour.events()[0].startLocal, notices]).toEqual(["2027-03-05T20:20", ["yours"]]);
+  });
+});
+
+describe("a rebooking that does not stand", () => {
+  const UNHEARD = { cursor: cursorAt(-60), ageMs: 20 * MINUTE };
+  const onKe17 = movedBy(10 * HOUR).with(2, { ...movedBy(10 * HOUR)[2], flightNumber: "KE17" });
+
+  test("leaves the call and the van that were entered one by one for a later rebooking", () => {
+    const tour = holdTour({ events: planned });
+    for (const edit of editsBetween(planned, onKe17)) tour.send("Theo", minute(-10), [edit]);
+    const results = tour.send("Mina", minute(0), editsBetween(planned, onKe15(movedBy(14 * HOUR))), UNHEARD);
+    expect([timesOf(tour.events()), results]).toEqual([timesOf(onKe17), Array(3).fill("theirs")]);
+  });
+
+  test.each([
+    ["Mina", "Theo"],
+    ["Theo", "Mina"],
+  ])("gives no other number the old flight's next departure, if %s's save comes before %s's", (...order) => {
+    const tour = holdTour({ events: planned });
+    const saves = { Mina: [onKe15(movedBy(12 * HOUR)), 20], Theo: [movedBy(24 * HOUR), 10] };
+    order.forEach((name, turn) => {
+      const [moved, age] = saves[name];
+      tour.send(name, minute(turn), editsBetween(planned, moved), { ...UNHEARD, ageMs: age * MINUTE });
+    });
+    expect([timesOf(tour.events()), tour.events()[2].flightNumber]).toEqual([timesOf(saves.Mina[0]), "KE15"]);
+  });
+
+  test("tells a promoter nothing of a flight that is not theirs", () => {
+    const van = { ...planned[1], connectedUserIds: [PROMOTER] };
+    const members = [aMember({ userId: PROMOTER, role: "promoter" })];
+    const answers = [HOUR, 12 * HOUR].map((shift) => {
+      const tour = holdTour({ members, events: [van, planned[2]] });
+      tour.send("Mina", minute(-10), [editOf(van, nudged(van))]);
+      const guess = { kind: "event", id: planned[2].id, set: moveByTime(planned[2], shift).set };
+      return tour.send(PROMOTER, minute(0), [guess, editOf(van, moveByTime(van, HOUR).set)], UNHEARD);
+    });
+    expect(answers).toEqual(Array(2).fill(["not_found", "theirs"]));
   });
 });

@@ -1,21 +1,23 @@
+import type { Paced } from "./paced";
 import type { BatchStep } from "./steps";
-import type { EditOf, Workspace } from "./workspace";
-import { withChanges } from "../edits/merge";
-import { isRebooked } from "../edits/mergeEvent";
-import type { EventFields } from "../inputs/event";
+import { stagedPartsOf, type Workspace } from "./workspace";
 import { Refusal } from "../refusal";
 
-/** Whether an edit is meant to rebook a flight. What moves in the same batch then moves with that flight. */
-export function rebooksFlight({ records }: Workspace, step: BatchStep): boolean {
-  if (step.action !== "save" || !step.fields.includes("startLocal")) return false;
-  const event = records.events.get(step.id)?.record;
-  if (event?.type !== "journey_flight") return false;
+/**
+ * Whether an edit rebooks a flight, and is neither refused nor beaten by another rebooking. That shows only once it is
+ * staged, so this tries its `staging` on a workspace that has nothing staged yet, and leaves it that way.
+ */
+export function* tryingRebooking(space: Workspace, step: BatchStep, staging: Paced<unknown>): Paced<boolean> {
+  const flight = space.records.events.get(step.id);
+  const setsStart = step.action === "save" && step.fields.includes("startLocal");
+  if (!setsStart || flight?.record.type !== "journey_flight") return false;
   try {
-    const { set, base } = step.validated() as EditOf<"events">;
-    const seen = withChanges<EventFields>(event, base);
-    return isRebooked(seen, withChanges(seen, set));
+    yield* staging;
+    return space.records.events.get(step.id)?.stamps.rebooked !== flight.stamps.rebooked;
   } catch (error) {
     if (error instanceof Refusal) return false;
     throw error;
+  } finally {
+    for (const part of stagedPartsOf(space)) part.discard();
   }
 }

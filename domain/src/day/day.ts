@@ -51,7 +51,11 @@ const EARLY_FLIGHTS_END = "09:00";
  * What is listed under an earlier day but has to be read on this one: the flights that a delay has brought here, at
  * their estimates, and the calls and journeys of its early morning.
  */
-function rowsCarriedTo({ listed }: Itinerary, date: string): DayRow[] {
+function rowsCarriedTo(
+  { listed }: Itinerary,
+  date: string,
+  isShown: (event: TourEvent) => boolean,
+): DayRow[] {
   const startingFrom = (days: number) =>
     (listed.get(shiftDate(date, days)) ?? []).flatMap((event) => {
       const local = (event.type === "call_time" || mayBeJourney(event)) && expectedStartLocal(event);
@@ -62,7 +66,8 @@ function rowsCarriedTo({ listed }: Itinerary, date: string): DayRow[] {
 
   const morning = `${date}T${MORNING_BEGINS}`;
   const fliesEarly = [...carried, ...startingFrom(0)].some(
-    ({ event, local }) => isFlight(event) && morning <= local && local < `${date}T${EARLY_FLIGHTS_END}`,
+    ({ event, local }) =>
+      isFlight(event) && isShown(event) && morning <= local && local < `${date}T${EARLY_FLIGHTS_END}`,
   );
   return carried
     .filter(
@@ -75,12 +80,12 @@ function rowsCarriedTo({ listed }: Itinerary, date: string): DayRow[] {
 
 export function dayOf(itinerary: Itinerary, date: string, scope: Scope = "everyone"): Day {
   const listed = itinerary.listed.get(date) ?? [];
-  const carried = rowsCarriedTo(itinerary, date);
+  const isShown = (event: TourEvent) => scope === "everyone" || itinerary.isMine(event);
+  const carried = rowsCarriedTo(itinerary, date, isShown);
   const hasLeftBefore = (event: TourEvent) => !carried.some((row) => row.event === event);
   const ending = (itinerary.ending.get(date) ?? []).filter(hasLeftBefore);
   const spanning = journeysSpanning(itinerary, date).filter(hasLeftBefore);
   const all = [...listed, ...ending, ...spanning, ...carried.map(({ event }) => event)];
-  const isShown = (event: TourEvent) => scope === "everyone" || itinerary.isMine(event);
   const rows = [
     ...carried,
     ...listed.flatMap((event) => rowOf("start", event)),

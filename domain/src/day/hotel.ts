@@ -3,7 +3,7 @@ import type { Timed } from "./order";
 import { firstNightOf, isLateWayIn, whichAreOutOfReach } from "./outOfReach";
 import { type Route, routeOn } from "./route";
 import { hasLeft, isCancelled, lastKnownStart } from "../flights/status";
-import { expectedDay, isFlight } from "../journey/delays";
+import { expectedDay, isFlight, isMissed } from "../journey/delays";
 import { isJourney, type TourEvent } from "../schemas/event";
 import { dateOf, HOUR, shiftDate } from "../time/dates";
 import { endInstant, endZone, startInstant } from "../time/eventTimes";
@@ -26,10 +26,10 @@ export function isBookedFor(tour: Legs, stay: TourEvent, night: string): boolean
   return night === stay.date || night <= (legOf(tour, stay)?.endDate ?? "");
 }
 
-/** In order, and without the cancelled ones. */
+/** In order, and without the cancelled ones or the connections that I miss. */
 function myFlights({ myJourneys, myUntimedJourneys }: Route): Timed[] {
   return [
-    ...myJourneys,
+    ...myJourneys.filter((journey) => !isMissed(journey)),
     ...myUntimedJourneys.map((event) => ({ event, start: lastKnownStart(event), end: null })),
   ]
     .filter(({ event }) => isFlight(event) && !isCancelled(event))
@@ -140,6 +140,7 @@ export function hotelOf(itinerary: Itinerary, date: string, now?: number): Hotel
     now !== undefined && now < Math.min(endInstant(stay) ?? Infinity, setsOffAt(route, stay, date, tonight));
 
   const stay = others.find(isStillIn) ?? tonight ?? others.find(({ endLocal }) => endLocal?.startsWith(date));
-  const isAfterFlight = now !== undefined && stay === tonight && !flownBy(date).every(isGone);
-  return stay ? { stay, isCheckOutDay: stay !== tonight, isAfterFlight } : null;
+  if (!stay) return null;
+  const toFly = now !== undefined && stay === tonight && flownBy(date).find((flight) => !isGone(flight));
+  return { stay, isCheckOutDay: stay !== tonight, isAfterFlight: !!toFly && !leadsAway(route, stay, toFly) };
 }

@@ -10,6 +10,7 @@ import {
   reachesFarEnd,
   startsOrEndsAt,
 } from "../journey/delays";
+import { isCutOff } from "../journey/steps";
 import { searchKey } from "../places/searchKey";
 import type { TourEvent } from "../schemas/event";
 import { daysBetween } from "../time/dates";
@@ -71,6 +72,8 @@ export function isLateWayIn(route: Route, stay: TourEvent, flight: TourEvent): b
   return before.every(({ type }) => type !== "journey_ground") && isInTownOfNextShow(route, stay, flight);
 }
 
+const isLostConnection = (journey: Timed) => isFlight(journey.event) && isCutOff(journey);
+
 /** One that leaves and lands in the small hours, or lands back across the date line, still gets me to that night's bed. */
 function isOfNight(journey: Timed, night: string): boolean {
   const { event, start, end } = journey;
@@ -89,7 +92,8 @@ export function whichAreOutOfReach(
   flown: Timed[],
 ): (stay: TourEvent) => boolean {
   const { myJourneys, myUntimedJourneys, myCancelledEvents } = route;
-  const isMade = (journey: Timed) => isOfNight(journey, night) || flown.includes(journey);
+  const isMade = (journey: Timed) =>
+    !isLostConnection(journey) && (isOfNight(journey, night) || flown.includes(journey));
   const wasForThisNight = (flight: TourEvent) =>
     flight.date <= night || inTimeOrder([flight]).some((planned) => isOfNight(planned, night));
   const missed = [

@@ -18,29 +18,38 @@ function isOnAnotherDay(a: EventFields, b: EventFields): boolean {
 /** A flight that moves by more than this is another flight, though it has the same number. */
 const LONGEST_RETIMING = 3 * HOUR;
 
-export function isRebooked(before: EventFields, after: EventFields): boolean {
-  if (before.type !== "journey_flight" || before.startLocal === after.startLocal) return false;
-  const hasOtherNumber =
-    !!before.flightNumber && !!after.flightNumber && before.flightNumber !== after.flightNumber;
-  return hasOtherNumber || Math.abs(shiftsBetween(before, after).startLocal) > LONGEST_RETIMING;
+/**
+ * Between authors who knew nothing of each other, times of a higher rank stand whichever were typed last. Those of
+ * another flight number are highest, or that number would end up with the times of the old one.
+ */
+const RANKS = { retimed: 0, rebooked: 1, withStandingRebooking: 2, renumbered: 3 };
+
+function rankBetween(before: EventFields, after: EventFields): number {
+  if (before.type !== "journey_flight" || before.startLocal === after.startLocal) return RANKS.retimed;
+  if (before.flightNumber && after.flightNumber && before.flightNumber !== after.flightNumber)
+    return RANKS.renumbered;
+  return Math.abs(shiftsBetween(before, after).startLocal) > LONGEST_RETIMING
+    ? RANKS.rebooked
+    : RANKS.retimed;
 }
 
-/** Whether an edit's author saw the times from before a rebooking: of this flight, or of one that this event moved with. */
-function missedRebooking({ current, seen, stamps: { rebooked }, stamp }: Contest<EventFields>): boolean {
+/** That of the change which an edit's author has missed: of this flight, or of one that this event moved with. */
+function rankOfMissed({ current, seen, stamps: { rebooked }, stamp }: Contest<EventFields>): number {
   const hasMoved = TIME_FIELDS.some((field) => seen[field] !== current[field]);
-  return isRebooked(seen, current) || (hasMoved && !!rebooked && isUnread(rebooked, stamp));
+  const movedWithFlight = hasMoved && rebooked && isUnread(rebooked, stamp);
+  return Math.max(rankBetween(seen, current), movedWithFlight ? RANKS.rebooked : RANKS.retimed);
 }
 
 /** One person's start and another's end both stand, unless the mix is something that neither meant. */
-function mergeTimes(set: Changes, contest: Contest<EventFields>, rebooks: boolean): Merged {
+function mergeTimes(set: Changes, contest: Contest<EventFields>, rank: number): Merged {
   const units = touchedUnits(TIME_UNITS, set);
   const mixed = mergeUnits(units, contest);
   if (units.length === 0) return mixed;
   const { current, seen, proposed, stamps, stamp } = contest;
-  if (rebooks !== missedRebooking(contest)) {
-    // Times that were typed for the old flight are wrong for the new one, whichever edit was made last.
+  const missed = rankOfMissed(contest);
+  if (rank !== missed) {
     const latest = Math.max(stamp.madeAt, ...TIME_FIELDS.map((field) => stamps[field]?.madeAt ?? 0));
-    return mergeUnits([TIME_FIELDS], { ...contest, stamp: { ...stamp, madeAt: rebooks ? latest : 0 } });
+    return mergeUnits([TIME_FIELDS], { ...contest, stamp: { ...stamp, madeAt: rank > missed ? latest : 0 } });
   }
   const wasMoved = isOnAnotherDay(seen, proposed) || isOnAnotherDay(seen, current);
   return wasMoved || timeProblem(mixed.fields) ? mergeUnits([TIME_FIELDS], contest) : mixed;
@@ -69,14 +78,15 @@ function mergeFlags(
 }
 
 export function mergeEvent(set: Changes, contest: Contest<EventFields>, goesWithRebooking = false): Merged {
-  const rebooks = goesWithRebooking || isRebooked(contest.seen, contest.proposed);
-  const times = mergeTimes(set, contest, rebooks);
+  const least = goesWithRebooking ? RANKS.withStandingRebooking : RANKS.retimed;
+  const rank = Math.max(least, rankBetween(contest.seen, contest.proposed));
+  const times = mergeTimes(set, contest, rank);
   const hasWonTimes = times.stamps !== contest.stamps;
   const { readUpTo, ...rebooked } = contest.stamp;
   const rest = mergeUnits(touchedUnits(UNITS_BESIDE_TIMES, set), {
     ...contest,
     current: times.fields,
-    stamps: rebooks && hasWonTimes ? { ...times.stamps, rebooked } : times.stamps,
+    stamps: rank >= RANKS.rebooked && hasWonTimes ? { ...times.stamps, rebooked } : times.stamps,
   });
   const flags = mergeFlags(set, contest, rest);
   const fields = { ...rest.fields, unconfirmedFields: flags.list };

@@ -87,12 +87,16 @@ export function notRebooked(mine: TourEvent[]): TourEvent[] {
 
 export const arrivalOf = ({ start, end }: Timed) => end ?? start;
 
+/** The same aircraft flies on, however late it has landed. */
+const isNextHop = (event: TourEvent, flight: TourEvent) =>
+  event.flightNumber !== null && event.flightNumber === flight.flightNumber;
+
 /** Whether its time comes while my flight has yet to bring me there. */
 export function isMissed({ event, start, behind }: Expected): boolean {
   if (!behind) return false;
   // A van waits for the landing. A connecting flight does not, so what lies in a third zone stays out of reach.
-  const hasFlown = isFlight(event) && lastKnownStart(event) < behind.start;
-  const liesFurtherOn = new Set([behind.event.timezone, endZone(behind.event), event.timezone]).size === 3;
+  const hasFlown = isFlight(event) && !isNextHop(event, behind.event);
+  const liesFurtherOn = ![behind.event.timezone, endZone(behind.event)].includes(event.timezone);
   return hasFlown || liesFurtherOn || isCancelled(behind.event) || start < arrivalOf(behind);
 }
 
@@ -114,6 +118,14 @@ export function withDelays(
 ): Expected[] {
   let late: Timed | undefined;
   let cancelled: Timed | undefined;
+  /** When the cancelled flight, or the last one that connects with it, was to land. */
+  let dueAt = 0;
+  /** My last journey to another zone. */
+  let crossing: Timed | undefined;
+
+  const isGrounded = ({ event, start }: Timed) =>
+    cancelledFlights.includes(event) &&
+    !(crossing && reachesFarEnd(crossing.event, event) && start - crossing.start <= REBOOKED_WITHIN);
 
   function expectOf(timed: Timed): Expected {
     const { event, start, end } = timed;
@@ -130,7 +142,7 @@ export function withDelays(
     // Within one zone, a train that nobody entered may still get me to a connecting flight.
     const connects = meets(event, cancelled.event) && event.timezone !== cancelled.event.timezone;
     if (isFlight(event) && !connects) return timed;
-    return start <= arrivalOf(cancelled) + MEETS_WITHIN ? { ...timed, behind: cancelled } : timed;
+    return start <= dueAt + MEETS_WITHIN ? { ...timed, behind: cancelled } : timed;
   }
 
   return planned
@@ -138,9 +150,11 @@ export function withDelays(
       const own = expectedTimes(timed);
       const expected = expectOf(own);
       if (own.start > timed.start) late = expected;
-      if (isFlight(timed.event) && !expected.behind)
-        cancelled = cancelledFlights.includes(timed.event) ? timed : undefined;
-      else if (cancelled && reachesFarEnd(timed.event, cancelled.event)) cancelled = undefined;
+      const { event } = timed;
+      if (isFlight(event)) dueAt = arrivalOf(timed);
+      if (isFlight(event) && !expected.behind) cancelled = isGrounded(timed) ? timed : undefined;
+      else if (cancelled && reachesFarEnd(event, cancelled.event)) cancelled = undefined;
+      if (endZone(event) !== event.timezone && !isCancelled(event)) crossing = timed;
       return expected;
     })
     .sort((a, b) => a.start - b.start || Number(!!a.behind) - Number(!!b.behind));

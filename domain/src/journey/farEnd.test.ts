@@ -3,7 +3,7 @@ import { describe, expect, test } from "vitest";
 import { journeyCardOf } from "./nextJourney";
 import { hotelOf } from "../day/hotel";
 import { flightBefore } from "../day/route";
-import { at, call, flight, ground, pickup, reported, show, stay, tourOf } from "../day/testing/tours";
+import { at, call, flight, ground, march, pickup, reported, show, stay, tourOf } from "../day/testing/tours";
 import { myZone, todayOf } from "../day/today";
 import { uuid } from "../testing/records";
 import { MINUTE } from "../time/dates";
@@ -55,6 +55,46 @@ describe("a connecting flight", () => {
     ["is cancelled", reported(first, "cancelled")],
   ])("is marked if the flight before it %s", (_, feeder) => {
     expect([first, feeder].map((one) => marked([lunch, one, onward]))).toEqual([[], ["onward"]]);
+  });
+
+  const domestic = (from, to) => flight("feeder", `${from} LA`, `${to} LA`, between("SFO", "LAX"));
+  test.each([
+    ["is delayed past it", reported(first, "delayed", "6 09:30 Seoul"), "6 09:00 LA", "America/Los_Angeles"],
+    ["is rebooked within one zone", domestic("6 12:00", "6 13:30"), "6 15:00 LA", "America/Los_Angeles"],
+    ["is cancelled", reported(first, "cancelled"), "6 20:00 Seoul", "Asia/Seoul"],
+  ])("does not take me on if the flight before it %s", (_, feeder, time, zone) => {
+    const tour = tourOf([
+      call("lunch", "5 09:00 Seoul", null, { timezone: feeder.timezone }),
+      feeder,
+      onward,
+      pickup("far van", "5 23:50 Honolulu"),
+    ]);
+    expect([myZone(tour, at(time)), journeyCardOf(tour, at(time)).underWay]).toEqual([zone, []]);
+  });
+
+  test("leaves me in my room if the flight before it is cancelled", () => {
+    const room = stay("room", "3 15:00 Seoul", "7 11:00 Seoul");
+    const farHotel = stay("far hotel", "5 23:55 Honolulu", "8 11:00 Honolulu");
+    const tour = tourOf([room, reported(first, "cancelled"), onward, farHotel]);
+    expect([5, 6].map((day) => hotelOf(tour, march(day)).stay)).toEqual([room, room]);
+  });
+
+  test("does not take me from the room where I wait after missing it", () => {
+    const inn = stay("airport inn", "5 15:00 LA", "7 11:00 LA");
+    const tour = tourOf([reported(first, "delayed", "6 09:30 Seoul"), onward, inn]);
+    expect(hotelOf(tour, march(6), at("6 04:30 LA"))?.stay).toBe(inn);
+  });
+
+  test("is not marked if an earlier flight from another airport takes the place of the cancelled one", () => {
+    const earlier = flight("earlier", "5 20:00 Seoul", "5 14:00 LA", between("GMP", "LAX"));
+    expect(marked([lunch, earlier, reported(first, "cancelled"), onward])).toEqual([]);
+  });
+
+  test.each([
+    ["no arrival", flight("out", "4 12:00 LA", null, between("LAX", "GMP"))],
+    ["an arrival in the wrong zone", flight("out", "4 12:00 LA", "4 23:00 LA", between("LAX", "ICN"))],
+  ])("is not seen in a flight out with %s, whose call has the next leg's zone", (_, out) => {
+    expect(marked([call("lobby call", "4 09:00 Seoul"), out, rebooked])).toEqual([]);
   });
 
   test.each([

@@ -51,6 +51,13 @@ function leftAtFarEnd(timed: Timed, { zone, since }: Visit, mine: TourEvent[]): 
   });
 }
 
+/** Whether a journey may end where a flight leaves from. A flight with no arrival could go anywhere. */
+function mayLeadTo(event: TourEvent, flight: TourEvent): boolean {
+  const endsInItsZone = endZone(event) === flight.timezone;
+  if (!isFlight(event)) return endsInItsZone && event.timezone !== flight.timezone;
+  return endsInItsZone || meets(flight, event) || !(event.endLocal ?? event.endTimezone);
+}
+
 /** The flight that was to bring me to a connecting one, but lands only after that has left. */
 function lateFlightTo(connection: Timed, planned: Timed[], { zone, since }: Visit): Timed | undefined {
   const { event, start } = expectedTimes(connection);
@@ -62,10 +69,9 @@ function lateFlightTo(connection: Timed, planned: Timed[], { zone, since }: Visi
 
   // The flight out on a round trip also leaves from where a later one lands.
   const here = late.event.timezone;
-  const leadsHere = (one: TourEvent) => endZone(one) === here && (isFlight(one) || one.timezone !== here);
   const isRoundTrip = planned
     .slice(planned.indexOf(connection), planned.indexOf(late))
-    .some((other) => isShow(other.event) || leadsHere(other.event));
+    .some((other) => isShow(other.event) || mayLeadTo(other.event, late.event));
   const wasHere = zone === here || since.some((other) => other.event.timezone === here);
   return wasHere && !isRoundTrip ? late : undefined;
 }

@@ -5,7 +5,18 @@ import { dayOf } from "../day/day";
 import { hotelOf } from "../day/hotel";
 import { flightBefore } from "../day/route";
 import { daySheetsOf } from "../day/sheet";
-import { at, call, flight, march, pickup, reported, show, stay, tourOf } from "../day/testing/tours";
+import {
+  at,
+  call,
+  COLLEAGUE,
+  flight,
+  march,
+  pickup,
+  reported,
+  show,
+  stay,
+  tourOf,
+} from "../day/testing/tours";
 import { myZone, todayOf } from "../day/today";
 import { expectedStartLocal } from "../flights/status";
 import { aLeg, uuid } from "../testing/records";
@@ -139,6 +150,16 @@ test("with no room for the wait, the far hotel is the one after my flight until 
   expect(hotels.map(({ isAfterFlight }) => isAfterFlight)).toEqual([true, true, false]);
 });
 
+test("on a day trip by air, my room is the hotel after my flight only once I have flown out", () => {
+  const tour = tourOf([
+    stay("room", "3 15:00 Seoul", "8 11:00 Seoul"),
+    flight("out", "5 09:00 Seoul", "5 11:00 Osaka"),
+    flight("back", "5 19:00 Osaka", "5 21:00 Seoul"),
+  ]);
+  const hotels = ["06:00", "12:00"].map((time) => hotelOf(tour, march(5), at(`5 ${time} Seoul`)));
+  expect(hotels.map(({ isAfterFlight }) => isAfterFlight)).toEqual([false, true]);
+});
+
 describe("what is listed under the night before", () => {
   const NIGHT = { date: march(5) };
   const morningOf = (events) =>
@@ -160,6 +181,14 @@ describe("what is listed under the night before", () => {
   test("keeps the date at yesterday for a bus call, and not for a call that I get up for", () => {
     const tour = tourOf(["01:30", "05:40"].map((time) => call("call", `6 ${time} Seoul`, null, NIGHT)));
     expect(["01:20", "05:30"].map((time) => todayOf(tour, at(`6 ${time} Seoul`)))).toEqual([5, 6].map(march));
+  });
+
+  test("is not in my own day for someone else's early flight", () => {
+    const tour = tourOf([
+      call("bus call", "6 01:30 Seoul", null, NIGHT),
+      flight("flight", "6 06:00 Seoul", null, { connectedUserIds: [COLLEAGUE] }),
+    ]);
+    expect(dayOf(tour, march(6), "mine")).toMatchObject({ rows: [], hasOthers: true });
   });
 
   test("is there from midnight on before an early flight, also one that was delayed until then", () => {

@@ -19,6 +19,8 @@ test.each([
   ["a flight in the air", false, toLA],
   ["a bus on the road", false, ground("bus", "5 20:00 Seoul", "6 02:00 Seoul", OURS)],
   ["a late flight that has departed", false, reported(toLA, "departed", "5 23:00 Seoul", "5 20:50 Seoul")],
+  ["a flight whose time was ten minutes ago", true, flight("flight", "5 20:50 Seoul", "5 14:50 LA", OURS)],
+  ["a short drive that has arrived", false, ground("cart", "5 20:45 Seoul", "5 20:55 Seoul", OURS)],
   ["a flight that is delayed until later", true, reported(toLA, "delayed", "5 23:00 Seoul")],
   ["a flight that waits with no estimate", true, reported(toLA, "delayed")],
   ["a cancelled flight", true, reported(toLA, "cancelled")],
@@ -37,7 +39,7 @@ test.each([
 
 function swappedAfterItsTime(event) {
   const tour = holdTour({ members, parties: [party], events: [event] });
-  tour.send("Mina", at("5 20:10 Seoul"), [{ kind: "party", id: party.id, set: { userIds: SWAPPED } }]);
+  tour.send("Mina", at("5 20:40 Seoul"), [{ kind: "party", id: party.id, set: { userIds: SWAPPED } }]);
   return (time, set) => {
     tour.send("Mina", at(`5 ${time} Seoul`), [editOf(tour.events()[0], set)]);
     return tour.events()[0].connectedUserIds;
@@ -49,13 +51,13 @@ test.each([{ notes: "Gate 12" }, { cancelled: true }])(
   "a flight that had not left after all catches up with its party when it is rebooked, after %j",
   (first) => {
     const edit = swappedAfterItsTime(toLA);
-    edit("20:30", first);
+    edit("20:50", first);
     expect(edit("21:00", { ...REBOOKED, cancelled: false })).toEqual(SWAPPED);
   },
 );
 
 test("a rebooking does not bring back someone who joined the party and was then taken off the flight", () => {
   const edit = swappedAfterItsTime(reported(toLA, "cancelled"));
-  edit("20:30", { connectedUserIds: [ME] });
+  edit("20:50", { connectedUserIds: [ME] });
   expect(edit("21:00", REBOOKED)).toEqual([ME]);
 });

@@ -1,5 +1,6 @@
 import { except, peopleIn, regroup, type Roster } from "./roster";
 import { overAt } from "../day/over";
+import { LATE_GRACE } from "../day/today";
 import { isSame, type Stamp, type Stamped } from "../edits/merge";
 import { hasLeft, lastKnownStart, unsettledUntil } from "../flights/status";
 import { isJourney, type TourEvent } from "../schemas/event";
@@ -38,10 +39,14 @@ export function whoMoved(
   });
 }
 
-/** From when on nobody gets on an event or off it: once it is over or, if it is a journey, has left. */
+/**
+ * From when on nobody gets on an event or off it: once it is over or, if it is a journey, has left.
+ * Just after its time, a van may still be waiting and a delay not yet reported.
+ */
 export function closesAt(event: TourEvent, legs: Leg[]): number {
   if (!isJourney(event.type)) return overAt(event, legs);
-  return hasLeft(event) ? -Infinity : Math.max(lastKnownStart(event), unsettledUntil(event));
+  if (hasLeft(event)) return -Infinity;
+  return Math.min(overAt(event, legs), Math.max(lastKnownStart(event) + LATE_GRACE, unsettledUntil(event)));
 }
 
 export const isClosed = (event: TourEvent, legs: Leg[], now: number) => closesAt(event, legs) <= now;

@@ -28,7 +28,7 @@ export function holdTour(records: Partial<TourCopy>) {
     const author = { userId: name, sessionId: name, name };
     const space: Workspace = {
       tour: copy.tour,
-      viewer: { userId: name, role: "editor" },
+      viewer: { userId: name, role: copy.members.find(({ userId }) => userId === name)?.role ?? "editor" },
       arrival: { author, arrivedAt, changedAt: new Date(arrivedAt).toISOString() },
       terms: batch,
       records: forEachKind((kind) => staged(stored[kind])),

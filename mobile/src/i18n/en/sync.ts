@@ -65,7 +65,7 @@ export const sync = {
   },
   conflict: {
     title: "{{name}} changed this too",
-    text: "You both edited the same detail. A flight’s rebooking is kept, and otherwise the later edit.",
+    text: "You both edited the same detail, and only one edit could be kept.",
     kept: "Kept",
     replaced: "Replaced",
     restSaved: "The rest of your edit was saved.",

@@ -58,7 +58,7 @@ export const sync: Korean<typeof english> = {
   },
   conflict: {
     title: "{{name}} 님도 수정했어요",
-    text: "두 사람이 같은 항목을 수정했어요. 항공편 재예약에 따른 변경이 우선하고, 그 밖에는 나중 수정이 반영돼요.",
+    text: "두 사람이 같은 항목을 수정해서, 한쪽만 반영됐어요.",
     kept: "반영됨",
     replaced: "대체됨",
     restSaved: "함께 수정한 다른 항목은 저장됐어요.",
