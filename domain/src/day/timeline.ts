@@ -1,7 +1,7 @@
 import type { Day, DayRow } from "./day";
 import { isStay, type Itinerary } from "./itinerary";
 import { type Route, routeOn } from "./route";
-import { expectedTimes, hasLanded, hasLeft, isCancelled } from "../flights/status";
+import { expectedEndLocal, expectedTimes, hasLanded, hasLeft, isCancelled } from "../flights/status";
 import { isJourney } from "../schemas/event";
 import { dateOf } from "../time/dates";
 import { endInstant, endZone, startInstant } from "../time/eventTimes";
@@ -31,7 +31,7 @@ function rowEndsAt({ myJourneys }: Route, { event, at }: DayRow): number {
 function clockChangeAfter({ isMine }: Itinerary, date: string, { event }: DayRow): number {
   const start = startInstant(event);
   const end = endInstant(event);
-  if (start === null || end === null || !event.endLocal?.startsWith(date)) return 0;
+  if (start === null || end === null || !expectedEndLocal(event)?.startsWith(date)) return 0;
   if (!isJourney(event.type) || !isMine(event) || isCancelled(event)) return 0;
   return offsetMinutes(end, endZone(event)) - offsetMinutes(start, event.timezone);
 }

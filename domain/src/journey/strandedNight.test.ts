@@ -17,6 +17,7 @@ import {
   stay,
   tourOf,
 } from "../day/testing/tours";
+import { timelineOf } from "../day/timeline";
 import { myZone, todayOf } from "../day/today";
 import { expectedStartLocal } from "../flights/status";
 import { aLeg, uuid } from "../testing/records";
@@ -133,6 +134,15 @@ describe("the day after a night flight's", () => {
     );
     expect(starts).toEqual(["2027-03-06T09:30", planned.startLocal]);
   });
+});
+
+test("the change of clocks is told on the day that a delayed flight lands", () => {
+  const tour = tourOf([
+    reported(flight("flight", "5 23:50 Seoul", "5 17:50 LA"), "delayed", "6 09:30 Seoul"),
+  ]);
+  const kindsOn = (day) =>
+    timelineOf(tour, dayOf(tour, march(day)), march(4), at("4 12:00 Seoul")).map(({ kind }) => kind);
+  expect([5, 6].map(kindsOn)).toEqual([["row"], ["row", "clockChange"]]);
 });
 
 test("with no room for the wait, the far hotel is the one after my flight until that has left", () => {
