@@ -31,6 +31,23 @@ test("acceptance 12: an address is copied whole, and opens in maps at that desti
     ]);
 });
 
+test("a link in the notes opens with Enter, and a double click selects no words of a choice", async ({
+  people,
+}) => {
+  const mina = await people.create("Mina");
+  const tour = await enterPacificTour(mina);
+  await tour.editEvent(tour.pickup.id, { notes: "Bags: https://example.com/bags" });
+  const page = await people.signIn(mina, { ...phone, path: `/tour/${tour.id}/event/${tour.pickup.id}` });
+  const links = await catchLinks(page);
+
+  await page.getByRole("link", { name: "example.com" }).press("Enter");
+  await expect.poll(() => links).toEqual(["https://example.com/bags"]);
+
+  await page.getByRole("button", { name: "Edit", exact: true }).click();
+  await page.getByRole("radio", { name: "Pickup" }).getByText("Pickup").dblclick();
+  expect(await page.evaluate(() => String(getSelection()))).toBe("");
+});
+
 test("the card hands over in one tap once an app was chosen for that country", async ({ people }) => {
   const mina = await people.create("Mina");
   await enterPacificTour(mina);

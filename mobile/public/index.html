@@ -124,6 +124,11 @@
         position: relative;
         z-index: 0;
       }
+      /* As on a real button, a mouse presses and never selects. Otherwise selecting a switch's words would flip it. */
+      div.button {
+        -webkit-user-select: none;
+        user-select: none;
+      }
       .button:active {
         opacity: 0.55;
       }

@@ -24,6 +24,13 @@ const clickFor = (onPress?: () => unknown) => (event: MouseEvent) => {
   onPress?.();
 };
 
+/** Only a real button or link answers keys by itself. */
+const keyDownFor = (keys: string[], onPress?: () => unknown) => (event: KeyboardEvent) => {
+  if (!keys.includes(event.key)) return;
+  event.preventDefault();
+  if (!event.repeat) onPress?.();
+};
+
 export function Box(props: BoxProps): ReactElement {
   return props.onLayout ? <View {...props} /> : draw("div", "box", props);
 }
@@ -47,7 +54,7 @@ export function Words({
     .join(" ");
   const own = {
     ...props,
-    ...(onPress && { tabIndex: 0, onClick: clickFor(onPress) }),
+    ...(onPress && { tabIndex: 0, onClick: clickFor(onPress), onKeyDown: keyDownFor(["Enter"], onPress) }),
     style: lines > 1 ? [style, { WebkitLineClamp: lines }] : style,
   };
   if (isInWords) return draw("span", kind, own);
@@ -64,12 +71,5 @@ export function PlainButton({ onPress, disabled, ...props }: PlainButtonProps): 
     ...props,
   };
   if (props.role === "button") return draw("button", "box button", { type: "button", disabled, ...own });
-
-  // Only a real button answers these keys by itself, and a switch or checkbox must too.
-  function onKeyDown(event: KeyboardEvent) {
-    if (event.key !== " " && event.key !== "Enter") return;
-    event.preventDefault();
-    if (!event.repeat) press?.();
-  }
-  return draw("div", "box button", { onKeyDown, ...own });
+  return draw("div", "box button", { onKeyDown: keyDownFor([" ", "Enter"], press), ...own });
 }
