@@ -7,6 +7,9 @@ const ROLES = {
     /^(?:by|with|attn|attention|contact|agent|booker|payer|cardholder|companion|(?:bill|billed|invoice|sent)to|(?:예약|결제|주문|동반)자|(?:담당|수신)자?)(?:name|person|명)?$/,
 };
 const LONGEST_LABEL = 4;
+const LONGEST_CODE = 3;
+/** JUNMR, but not the airport AMS. */
+const WITH_TITLE_RUN_ON = /..(?:MRS?|MS)$/;
 
 function joinsOn(words: Word[], edge: number, step: 1 | -1): boolean {
   const [own, neighbour] = [words[edge], words[edge + step]];
@@ -30,13 +33,15 @@ const isTitleAfterName = (word?: Word) => word?.gap === " " && TITLES.includes(w
 /** Whether the next line has the rest of a name, as in "KIM/MIN" over "JUN MR". Only the title tells it from an airport. */
 export function goesOnBelow(words: Word[], last: number): boolean {
   const below = words[last + 1];
-  return below?.gap === "\n" && mayBeName(below) && isTitleAfterName(words[last + 2]);
+  if (below?.gap !== "\n" || !mayBeName(below)) return false;
+  return isTitleAfterName(words[last + 2]) || WITH_TITLE_RUN_ON.test(below.text);
 }
 
-/** Whether nothing but a title follows a word in its line or column, so that JUN is not the month of "JUN 12". */
-export function endsItsCell(words: Word[], last: number): boolean {
-  const next = words[last + 1];
-  return !next || /[\n\t]/.test(next.gap) || isTitleAfterName(next);
+/** Whether a word on a name's second line ends it. Alone, HAN may be an airport, JUN a month and Y a class. */
+export function endsBrokenName(words: Word[], last: number): boolean {
+  const [own, next] = [words[last], words[last + 1]];
+  const endsItsCell = !next || /[\n\t]/.test(next.gap);
+  return isTitleAfterName(next) || (endsItsCell && !!own && own.text.length > LONGEST_CODE);
 }
 
 /** What the label before a name, such as "Booked by", makes of the person. */

@@ -57,7 +57,11 @@ test.each([
 test.each([
   ["a longer name", "Min Kim", "KIM/MIN JUN"],
   ["a longer name that is broken over two lines", "Min Kim", "KIM/MIN\nJUN MR"],
+  ["the same with its title run on", "Min Kim", "KIM/MIN\nJUNMR"],
+  ["a longer name that is broken over three lines", "Anne Smith", "SMITH/\nANNE\nMARIE MS"],
   ["a shorter name over a date", "Minjun Kim", "KIM/MIN\nJUN 12"],
+  ["a shorter name over an airport", "Jihan Kim", "KIM/JI\nHAN"],
+  ["a shorter name over its class", "Carly Smith", "SMITH/CARL\nY"],
   ["a longer Korean name", "김민준", "김민준호"],
   ["two lines of a list", "Mina Park", "LEE/MINA\nPARK/JISOO"],
   ["a name of one word", "Mina", "CHO/MINA"],
@@ -73,12 +77,16 @@ test.each([
   expect(pageOf(["", pass(written)], member, "Jiwoo Han")).toBe("unsure 2");
 });
 
-test.each(["KIM/MIN\nJUN MR", "KIM/\nMINJUN"])(
+test.each(["KIM/MIN\nJUN MR", "KIM/MIN\nJUNMR", "KIM/\nMINJUN"])(
   "a name that is broken over two lines, as in %j, is found",
   (written) => {
     expect(pageOf([pass("KIM/MIN"), pass(written)], "Minjun Kim", "Min Kim")).toBe("found 2");
   },
 );
+
+test("an airport under a name is not taken for the rest of it, though AMS ends in a title", () => {
+  expect(pageOf(["", pass("PARK/MINA\nAMS")], "Mina Park")).toBe("found 2");
+});
 
 test("of several pages, mine is the pass with this flight, and neither the list nor one that I booked", () => {
   const booked = (text) => `${text}\nBooked by Mina Park`;

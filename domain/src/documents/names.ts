@@ -1,4 +1,4 @@
-import { endsItsCell, goesOn, goesOnBelow, roleBefore } from "./nameContext";
+import { endsBrokenName, goesOn, goesOnBelow, roleBefore } from "./nameContext";
 import { splitIntoWords, TITLES, type Word } from "./nameWords";
 import type { Member } from "../schemas/member";
 
@@ -120,10 +120,9 @@ function mentionsFrom(words: Word[], from: number, { aliases, beginnings }: Inde
       const named = exact ?? aliases.get(run.replace(TITLE_AT_END, ""))?.filter(isFullName);
       if (!named) continue;
       // Without a slash before the break, the two lines may as well be two passengers.
-      const isBroken = gaps.includes("\n")
-        ? !(/^[^\n]*\//.test(gaps) && endsItsCell(words, to))
-        : exact && gaps.includes("/") && goesOnBelow(words, to);
-      const isOpen = goesOn(words, from, -1) || (exact && goesOn(words, to, 1)) || isBroken;
+      const mayBeTwo = gaps.includes("\n") && !(/^[^\n]*\//.test(gaps) && endsBrokenName(words, to));
+      const isLonger = exact && (goesOn(words, to, 1) || (gaps.includes("/") && goesOnBelow(words, to)));
+      const isOpen = goesOn(words, from, -1) || isLonger || mayBeTwo;
       const role = roleBefore(words, from) ?? (gaps.includes("/") ? "passenger" : null);
       const roles = { isPassenger: role === "passenger", isBystander: role === "bystander" };
       for (const { joints, ...alias } of named)
