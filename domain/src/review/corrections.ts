@@ -154,7 +154,8 @@ export function withNameMeaning<D extends Draft>(draft: D, name: string, meaning
   const events = draft.events.map((event): DraftEvent => {
     if (!event.row?.unknownNames.includes(name)) return event;
     const row = { ...event.row, unknownNames: except(event.row.unknownNames, [name]) };
-    if (!meaning) return { ...event, row };
+    const isEveryones = event.partyIds.length + event.connectedUserIds.length === 0;
+    if (!meaning || (isEveryones && row.stated.includes("partyIds"))) return { ...event, row };
     const who =
       meaning === "everyone"
         ? { partyIds: [], connectedUserIds: [] }

@@ -47,10 +47,12 @@ function detailsOf(row: DraftEvent, event: EventFields): Partial<EventFields> {
   const news = (row.row?.stated ?? []).filter(
     (field) => row[field] !== null && !saysTheSame(field, row, event),
   );
-  // An airport brings its address.
-  for (const { name, address, localAddress } of Object.values(END_FIELDS))
+  // An airport brings its address, and an exported address its pin.
+  for (const { name, address, localAddress, lat, lng } of Object.values(END_FIELDS)) {
     if (news.includes(name) && row[address] && row[address] !== event[address])
       news.push(address, ...(row.row?.isExact ? [] : [localAddress]));
+    if (news.includes(address) && row.row?.isExact && row[lat] !== null) news.push(lat, lng);
+  }
   return pick(
     row,
     [...news, ...(row.corrected ?? [])].filter((field) => !MERGED_APART.includes(field)),

@@ -119,7 +119,7 @@ test("a row for TBA, or for someone who left while it was under review, is nobod
   }
 });
 
-test.each(["locationName", "address", "city"])(
+test.each(["locationName", "address", "localAddress", "city"])(
   "an exported row whose %s is edited leaves its pin behind",
   (role) => {
     const [head, row] = exportRows(
@@ -130,3 +130,21 @@ test.each(["locationName", "address", "city"])(
     expect([row, edited].map((one) => saved([head, one]).events[0].lat)).toEqual([37.5, null]);
   },
 );
+
+test("the next export brings a new address to another tour with its pin", () => {
+  const exported = (place) => exportRows({ ...EMPTY_TOUR, legs: [aLeg()], events: [anEvent(place)] }, "en");
+  const other = saved(exported({ address: "1 Old St", lat: 37.5, lng: 127 }));
+  const moved = { address: "2 New St", lat: 37.6, lng: 127.1 };
+  expect(saved(exported(moved), other).events).toMatchObject([moved]);
+});
+
+test.each([
+  ["All, Dancers", []],
+  ["Company, Dancers", [["Company", "everyone"]]],
+])("a row for %s stays everyone's when Dancers turns out to be a party", (who, answers) => {
+  const review = [...answers, ["Dancers", BAND]].reduce(
+    (draft, [name, meaning]) => withNameMeaning(draft, name, meaning),
+    reviewOf(`Date|Time|Event|City|Party\n2027-04-02|16:00|Soundcheck|London|${who}`),
+  );
+  expect(compare(review, EMPTY_TOUR).verdicts[0].after).toMatchObject({ partyIds: [], connectedUserIds: [] });
+});

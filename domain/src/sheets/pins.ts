@@ -12,8 +12,8 @@ type Cells = Partial<Record<ColumnRole, string | null>>;
  * cell as it was, and a taxi would go to the old one.
  */
 function checksumOf(cells: Cells, end: End): string {
-  const { name, address } = END_FIELDS[end];
-  const place = [end, cells[name], cells[address], cells.city].map((text) =>
+  const { name, address, localAddress } = END_FIELDS[end];
+  const place = [end, cells[name], cells[address], cells[localAddress], cells.city].map((text) =>
     searchKey(cleanCell(text ?? "")),
   );
   return [...place.join()].reduce((sum, letter) => (31 * sum + letter.charCodeAt(0)) >>> 0, 0).toString(36);
