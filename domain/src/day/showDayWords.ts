@@ -4,6 +4,7 @@ import { wordsOf } from "../places/searchKey";
 
 const ENGLISH = new Set(
   wordsOf(`the and at in on off out up for of to with from all am pm early late first second last final main
+  morning afternoon evening night min minute hour 1st 2nd 3rd green
   load loadin loadout unload get set setup fit build strike rig rigging derig focus patch backline production prep
   sound soundcheck audio light lighting lx video monitor foh pa tech technical line check test tuning pyro camera
   rehearsal run through dress warm changeover change over standby call time start end finish arrive arrival depart departure
@@ -23,8 +24,8 @@ const KOREAN =
   아침 점심 저녁 조식 중식 석식 식사 케이터링 헤어 메이크업 분장 의상 팬 미팅 사인회 포토 사진 촬영 기자 라디오 인터뷰
   굿즈 판매 보안 안전 소방 회의 브리핑 정산 일정 팀 조 밴드 크루 아티스트 댄서 스태프 출연진`);
 
-const USUAL = new RegExp(`^(?:[a-d]|\\d\\d?)?(?:${KOREAN.join("|")})*$`);
+const USUAL = new RegExp(`^(?:[a-d]|\\d\\d?(?:[ap]m)?)?(?:${KOREAN.join("|")})*$`);
 
-/** For one of `wordsOf`. A party's letter and a small number count too. */
+/** For one of `wordsOf`. A party's letter, a small number and an hour count too. */
 export const isShowDayWord = (word: string): boolean =>
   ENGLISH.has(word) || ENGLISH.has(word.replace(/s$/, "")) || USUAL.test(word);

@@ -19,6 +19,7 @@ export function VenueTexts({ tickable, ticked = [], onChange }: Props): ReactEle
         {tickable.map((text) => (
           <Pill
             key={text}
+            wraps
             role="checkbox"
             label={text}
             icon={ticked.includes(text) ? "checkmark" : "add"}

@@ -12,12 +12,15 @@ type Props = Omit<TouchableProps, "children"> & {
   icon?: IconName;
   /** Given, the pill is one of a set of choices. Left out, it is a button, such as a suggestion. */
   selected?: boolean;
+  /** For a label that has to be read to its end. */
+  wraps?: boolean;
 };
 
 export const Pill = memoPressable(function Pill({
   label,
   icon,
   selected,
+  wraps,
   style,
   ...props
 }: Props): ReactElement {
@@ -26,11 +29,11 @@ export const Pill = memoPressable(function Pill({
     <Touchable
       role={selected === undefined ? "button" : "radio"}
       aria-checked={selected}
-      style={[styles.pill, selected && styles.selected, style]}
+      style={[styles.pill, selected && styles.selected, wraps && styles.wrapping, style]}
       {...props}
     >
       {icon && <Icon name={icon} size={15} color={color} />}
-      <Text font={selected ? "strong" : "label"} color={color} numberOfLines={1}>
+      <Text font={selected ? "strong" : "label"} color={color} numberOfLines={wraps ? undefined : 1}>
         {label}
       </Text>
     </Touchable>
@@ -51,4 +54,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fill,
   },
   selected: { paddingHorizontal: 16, backgroundColor: colors.primary, boxShadow: shadows.primary },
+  wrapping: { paddingVertical: 8, borderRadius: sizes.touch / 2 },
 });

@@ -154,7 +154,13 @@ test.each([
 });
 
 test("the venue's sheet keeps the usual titles of what happens there, and gives other events only a type and a time", () => {
-  const titles = ["Crew dinner", "오프닝 팀 사운드체크", "Meet in the hall", "Seoul press", "Line check"];
+  const titles = [
+    "Crew dinner",
+    "오프닝 팀 사운드체크",
+    "Meet in the hall",
+    "Seoul press",
+    "2nd night, doors 7pm",
+  ];
   const events = [
     ...titles.map(atVenue),
     ...["Hotel Seoul", "City Hall Inn", null].map((locationName) =>
