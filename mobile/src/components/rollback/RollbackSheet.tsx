@@ -10,6 +10,7 @@ import type { Losses } from "../../hooks/rollback/useLosses";
 import { useSendAgain } from "../../hooks/rollback/useSendAgain";
 import { useConfirm } from "../../hooks/ui/useFeedback";
 import { useFirstFew } from "../../hooks/ui/useFirstFew";
+import { joined } from "../../utils/eventText";
 import { Button } from "../ui/Button";
 import { Column } from "../ui/Layout";
 import { Note } from "../ui/Note";
@@ -22,7 +23,7 @@ export function RollbackSheet({ losses, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { dismissRollback } = useActions();
-  const { rollback, copy, time, toSend, isTourGone, erasures } = losses;
+  const { rollback, copy, time, toSend, isTourGone, erasures, count } = losses;
   // Erasing again comes after the sending.
   const sending = useSendAgain(losses, () => erasures.length === 0 && onClose());
   const [shown, more] = useFirstFew(toSend, 20);
@@ -38,8 +39,14 @@ export function RollbackSheet({ losses, onClose }: Props): ReactElement {
   async function dismiss(): Promise<void> {
     const isSure = await confirm({
       title: t("rollback.dismissTitle"),
-      text: t("rollback.dismissText"),
-      confirm: t("sync.outbox.discard"),
+      text: joined(
+        [
+          (isTourGone || count > erasures.length) && t("rollback.dismissText"),
+          erasures.length > 0 && t("rollback.erased.stays"),
+        ],
+        " ",
+      ),
+      confirm: t("rollback.dismissConfirm"),
       destructive: true,
     });
     if (isSure) await dismissRollback(tour.id);

@@ -38,6 +38,7 @@ export const rollback = {
     deletedEvent: "A deleted event",
     wait: "Put this event right first",
     again: "Erase again",
+    stays: "The erased values stay readable in the history.",
   },
   flight: "The flight’s status had been: {{status}}",
   send_one: "Send {{count}} change again",
@@ -46,5 +47,6 @@ export const rollback = {
   sent: "The changes are on their way to the crew",
   dismiss: "Discard this list",
   dismissTitle: "Discard this list?",
+  dismissConfirm: "Discard",
   dismissText: "The server doesn’t have these changes. This device may hold the only copy.",
 };
