@@ -164,11 +164,16 @@ export function createSessionKeeper(core: Core) {
   const load = () =>
     oneAtATime(async () => {
       await preferences.loadDevices().catch(logged("reading the preferences"));
-      const { session: stored } = await readSecrets(core);
+      const { session: stored, hasOldToken } = await readSecrets(core);
       // Compared by address: after a restore, the same person can have a new id, and keeps their saved files.
       if (open.replica && getState().me?.user.email !== stored?.me.user.email)
         await core.listeners.wipe.tell(null);
-      if (stored && !(await isNewInstall())) return enter(stored);
+      if (stored && !(await isNewInstall())) {
+        await enter(stored);
+        // Stored anew, the session stops a tab that still runs release 1.0.
+        if (hasOldToken) amendStored(stored.token, {});
+        return;
+      }
       if (stored) await forgetStored(stored).catch(logged("forgetting the session"));
       showSignedOut();
       update({ hydrated: true });
@@ -184,11 +189,7 @@ export function createSessionKeeper(core: Core) {
 
     start(): () => void {
       isRunning = true;
-      void load().then(() => {
-        // Stored anew, the session stops a tab that still runs release 1.0.
-        amendStored(getState().connection.token, {});
-        return followUpEndedSessions();
-      });
+      void load().then(followUpEndedSessions);
       return () => {
         isRunning = false;
         stopSync();

@@ -45,15 +45,17 @@ function encode({ session, signOuts }: Secrets): string | null {
   return format.encode({ ...ofSession, token: null, signOuts });
 }
 
-function decode(text: string | null): Secrets | undefined {
+/** `hasOldToken` is for a session as release 1.0 wrote it, with which a tab of that release still syncs. */
+function decode(text: string | null): (Secrets & { hasOldToken: boolean }) | undefined {
   const stored = format.decode(text);
   if (!stored) return undefined;
   const { serverUrl, me, token, liveToken, endedToken, signOuts } = stored;
   const hasSession = me && serverUrl !== undefined;
-  return { session: hasSession ? { serverUrl, me, token: liveToken ?? token, endedToken } : null, signOuts };
+  const session = hasSession ? { serverUrl, me, token: liveToken ?? token, endedToken } : null;
+  return { session, signOuts, hasOldToken: token !== null };
 }
 
-const NONE: Secrets = { session: null, signOuts: [] };
+const NONE = { session: null, signOuts: [], hasOldToken: false };
 const readText = ({ device }: Core) => device.secret.read().catch(logged("reading the session", null));
 
 export const readSecrets = async (core: Core) => decode(await readText(core)) ?? NONE;

@@ -62,3 +62,18 @@ test("a tab that still runs release 1.0 finds its own user's session ended, and 
     connection: { token: value.token },
   });
 });
+
+test("signing in again in that tab stops it again, and two later tabs then leave the session alone", async () => {
+  const app = await launchOnSample();
+  const { phone } = app;
+  const tabs = [app, await launch(phone)];
+  const wakeTabs = () => Promise.all(tabs.map(({ store }) => store.load()));
+  await wakeTabs();
+  await phone.secret.write(sample.secret);
+  const write = vi.spyOn(phone.secret, "write");
+  await wakeTabs();
+  await wakeTabs();
+  expect(write.mock.calls.map(([text]) => JSON.parse(text).value)).toMatchObject([
+    { token: null, liveToken: JSON.parse(sample.secret).value.token },
+  ]);
+});
