@@ -14,9 +14,11 @@ import { AIRPORT_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
 export type Activity = Pick<Item, "type" | "title" | "town" | "place" | "destination" | "notes">;
 
 const BEFORE_PLACE =
-  /@|\b(?:at|from|into|(?:report|go|move|transit|arriv(?:es?|al)) to|(?<sight>tour of|visit(?: to)?)|arriv(?:es?|al)(?: back)?(?! at| in| to| from)|(?<inside>in|on))\b/gi;
+  /@|\b(?:at|from|into|(?:report|go|move|transit|arriv(?:es?|al)) to|(?<sight>tour of|visit(?: to)?)|arriv(?:es?|al)(?: back)?(?! at| in| to| from| ?[/&+])|(?<inside>in|on))\b/gi;
 /** "Arrive in Sedbergh" and "Lunch at Mia's in Yakima" name a town, however small. */
-const ARRIVAL_IN = /\b(?:[Aa]rriv\w+(?: back)?|at \p{Lu}[^,.(]*) in (.+)/u;
+const ARRIVAL_IN = /\b(?:[Aa]rriv\w+(?: back)?|at \p{Lu}[^,.(]*) in(?:to)? (.+)/u;
+/** So does "Concert at St. Mary's Church, Killarney". */
+const AFTER_VENUE = /\bat (?:the )?\p{Lu}[^,(]*(?:,| in) ([^,(]+)(?:\(|$)/u;
 const KOREAN_PLACE = /(\S+?)에서|^(\S+(?: \S*터미널| 앞| 로비)?) (?:도착|집합|집결)/;
 
 /** "Carnegie Hall – rehearsal", "Museum of Art", "Band Hall opens", "교토 콘서트홀 공연" */
@@ -103,8 +105,12 @@ export function readActivity(words: string, isDated: boolean): Activity {
   const written =
     listed && (listed.isPlainPlace || isPlainTown) ? (listed.place?.name ?? null) : placeIn(text, type);
   // "Dinner at Paducah, KY" names a town and no place.
-  const name = found && words.slice(found.start, found.end).startsWith(`${written}, `) ? null : written;
-  const reached = openingPlace(ARRIVAL_IN.exec(words)?.[1] ?? "");
+  const isTownOnly = found && words.slice(found.start, found.end).startsWith(`${written}, `);
+  const reached = openingPlace(
+    (ARRIVAL_IN.exec(words) ?? (type === "show" ? AFTER_VENUE.exec(words) : null))?.[1] ?? "",
+  );
+  const reachedTown = reached ? smallTown(reached, "small_town") : null;
+  const name = isTownOnly ? null : written && reachedTown ? written.replace(` in ${reached}`, "") : written;
   return {
     type: isStay ? "hotel_checkin" : type,
     title: (type && listed?.activity) || title,
@@ -117,7 +123,7 @@ export function readActivity(words: string, isDated: boolean): Activity {
         : reached && !hasPlaceWord(reached) && regionsNamed(reached).length === 0
           ? found?.stands === "inSentence"
             ? found.town
-            : smallTown(reached, "small_town")
+            : reachedTown
           : null,
     place: name || where ? { address: null, town: null, ...where, name, doubt: listed?.place?.doubt } : null,
     destination: null,

@@ -2,6 +2,9 @@ import type { PlacedSheet } from "./days";
 import { townAtEdge, townNamed } from "../language/findTown";
 import { hasPlaceWord } from "../language/names";
 import { citiesNamed } from "../language/placeNames";
+import { isBritishCounty, liesIn, regionsNamed } from "../language/regions";
+import { isSmallTown, smallTownsNamed } from "../language/smallTowns";
+import { segmentsOf, tidy } from "../language/text";
 import { doubted, toTown, type Town, UNKNOWN_TOWN, unlistedTown, WELL_KNOWN } from "../language/towns";
 import { FESTIVAL_WORDS } from "../language/vocabulary";
 
@@ -28,7 +31,9 @@ function followList(day: PlacedSheet, leadsName: boolean, isTownFirst: boolean):
       venue: place && { ...place, doubt: "several_names" },
     });
   } else if (!leadsName && names.length === 2 && (!town || town.doubt === "from_a_name")) {
-    const [townName = "", venueName = ""] = isTownFirst ? names : [...names].reverse();
+    // The Mary of "Mary Ann Reserve, Mannum" is no town after all.
+    const whole = [`${listing.townWords} ${names[0]}`.trim(), names[1]];
+    const [townName = "", venueName = ""] = isTownFirst ? whole : whole.reverse();
     const own = listing.region ? unlistedTown(townName, [listing.region]) : townNamed(townName);
     const isVenue = listing.isPlainPlace && listing.place?.name === townName;
     if (!isVenue && !hasPlaceWord(townName))
@@ -55,20 +60,41 @@ function takeTownAt(edge: "start" | "end", day: PlacedSheet): boolean {
 }
 
 /** "Hitchin Folk Club" and "Nether Wallop Village Hall" need no town beside them. */
-function townOfVenue(name: string): Town | null {
+function townOfVenue({ venue, listing: { region } }: PlacedSheet): Town | null {
+  const [name, regions] = [venue?.name ?? "", region ? [region] : []];
   const own = townAtEdge(name, "start");
-  if (own && (hasPlaceWord(own.rest) || FESTIVAL_WORDS.test(own.rest))) return own.town;
+  if (own && (hasPlaceWord(own.rest) || FESTIVAL_WORDS.test(own.rest))) {
+    const within = own.town.namesakes.filter((city) => liesIn(city, regions));
+    return within.length > 0 ? toTown(within, name, "unknown_city") : own.town;
+  }
   const village = /^(.+) (?:village|parish) hall$/i.exec(name)?.[1];
-  return village && !/^the$/i.test(village) ? toTown([], village) : null;
+  return village && !/^the$/i.test(village) ? unlistedTown(village, regions) : null;
+}
+
+/** In a list with no British town, "The Boathouse, Norfolk" is a venue and a city, not a village and its county. */
+function takeCountyForCity(day: PlacedSheet): void {
+  const parts = segmentsOf(day.head.join("\t").replace(/[,@]/g, "\t")).map(tidy);
+  const county = parts.find(isBritishCounty) ?? "";
+  const cities = parts.length === 2 && !day.town?.namesakes[0]?.centre ? citiesNamed(county) : [];
+  if (cities.length === 0) return;
+  day.town = toTown(cities, county, "small_town");
+  day.venue = named(parts.find((part) => part !== county) ?? null);
 }
 
 /** "Exeter – Phoenix" names two towns. The venue is the one that stands where the list has its venues. */
 function swapTownAndVenue(day: PlacedSheet): void {
-  const { found, names } = day.listing;
+  const { found, names, townWords } = day.listing;
   const [name = "", another] = names;
   if (found?.stands !== "apart" || !name || another || day.venue?.address) return;
-  const venue = named(found.town.name);
-  if ((citiesNamed(name)[0]?.population ?? 0) >= WELL_KNOWN / 2)
+  const [written = "", region = ""] = townWords.split(/[,(]/).map(tidy);
+  const venue = named(written);
+  // "Lewes – Hope, UK": the country after the venue is the town's.
+  const inRegion = [...citiesNamed(name), ...smallTownsNamed(name)].filter((city) =>
+    liesIn(city, regionsNamed(region)),
+  );
+  if (inRegion.length > 0 && (found.town.doubt ?? found.town.namesakes.every(isSmallTown)))
+    Object.assign(day, { town: toTown(inRegion, name), venue });
+  else if ((citiesNamed(name)[0]?.population ?? 0) >= WELL_KNOWN / 2)
     Object.assign(day, { town: townNamed(name), venue });
   // In "Gosau – Alte Säge, Austria" only the country beside it made a town of the venue.
   else if (
@@ -77,6 +103,15 @@ function swapTownAndVenue(day: PlacedSheet): void {
     !FESTIVAL_WORDS.test(name)
   )
     Object.assign(day, { town: unlistedTown(name, found.town.namesakes), venue });
+}
+
+/** "August 29th – Field Day" and "September 2nd – Lido, Cork" both open as "a 9a –". */
+function isWrittenLike(day: PlacedSheet, other: PlacedSheet | undefined): boolean {
+  const [own, next] = [day, other].map(
+    (sheet) => /^\D*\d.*? [-–—|] /.exec(sheet?.rows.at(-1)?.source ?? "")?.[0],
+  );
+  const shapeOf = (opening = "") => opening.replace(/\p{L}+/gu, "a").replace(/\d+/g, "9");
+  return own !== undefined && shapeOf(own) === shapeOf(next);
 }
 
 export function readList(all: PlacedSheet[]): void {
@@ -90,8 +125,11 @@ export function readList(all: PlacedSheet[]): void {
     list,
     ({ listing: { found, place } }) => found?.stands === "inName" && townAtEdge(place?.name ?? "", "end"),
   );
-  if (list.filter(({ town }) => town ?? endsName).length < Math.max(2, (list.length + unplaced.length) / 2))
-    return;
+  const withTown = list.filter((day) => day.town ?? (endsName || (day.listing.region && townOfVenue(day))));
+  if (withTown.length < Math.max(2, (list.length + unplaced.length) / 2)) return;
+  const known = list.flatMap(({ town }) => town?.namesakes.slice(0, 1).filter(({ centre }) => centre) ?? []);
+  if (known.length > 0 && known.every(({ countryCode }) => countryCode !== "GB"))
+    list.forEach(takeCountyForCity);
   const leadsName = isMost(placed, ({ listing }) => listing.found?.stands === "beforeName");
   const isTownFirst = isMost(placed, ({ listing }) => listing.isTownFirst);
   const isTownLast = isMost(placed, ({ listing }) => listing.place && !listing.isTownFirst);
@@ -101,12 +139,12 @@ export function readList(all: PlacedSheet[]): void {
     const before = list[index - 1];
     if (day.listing.isTownFirst ? isTownLast : isTownFirst) swapTownAndVenue(day);
     if (!edge || !takeTownAt(edge, day)) followList(day, leadsName, isTownFirst);
-    day.town ??= townOfVenue(day.venue?.name ?? "");
+    day.town ??= townOfVenue(day);
     // Where the others have their venue, "l'usine" and "1720" are venues too.
     const odd = hasVenues && day.listing.found?.stands === "apart" ? named(day.listing.oddName) : null;
     day.venue ??= odd && { ...odd, doubt: "from_a_name" };
-    // What comes before the first town, such as the date and title of a post, is not part of the list.
-    day.isListed = Boolean(day.town ?? before?.isListed);
+    // What comes before the first town and is written otherwise, such as the date and title of a post, is no part of the list.
+    day.isListed = Boolean(day.town ?? (before?.isListed || isWrittenLike(day, list[index + 1])));
     if (day.isListed && !day.town && day.venue?.name !== before?.venue?.name)
       day.town = { ...UNKNOWN_TOWN, timezone: day.listing.region?.timezone ?? null };
   });

@@ -15,6 +15,8 @@ export type Listing = {
   /** The words that say what happens, if any do. */
   activity: string;
   found: TownFind | null;
+  /** The words that were taken out for the town, in case the list shows them to be the venue's. */
+  townWords: string;
   /** What a text without a town says instead: "Kilbi Festival, Switzerland". */
   region: Region | null;
   place: WrittenPlace | null;
@@ -35,6 +37,7 @@ const NO_VENUE =
   /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|mo|di|mi|do|fr|sa|so|on|venue|today|tomorrow)$|^\w+ day$|^the$| (?:choirs?|chorus|bands?|orchestra|ensemble|team|trip|department)$/i;
 const SIDE_ROOM =
   /^(?:(?:front|back|main|small|big|large) (?:room|hall|stage)|(?:room|hall) \w\d?|(?:up|down)stairs)$/i;
+const BRITISH_POSTCODE = /\b[A-Z]{1,2}\d\w? \d[A-Z]{2}\b(?<![AP]M)/;
 /** Two names whose merits differ by less are as likely as each other. */
 const CLEAR_LEAD = 1.5;
 
@@ -76,7 +79,8 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
     !hasHangul(text) &&
     (where.found?.stands !== "apart" || !hasWords(text.slice(0, where.found.start)));
   const found = isOwnName ? null : where.found;
-  const spans = [address, found && !isPartOfName(found, text) ? found : null].flatMap((span) => span ?? []);
+  const taken = found && !isPartOfName(found, text) ? found : null;
+  const spans = [address, taken].flatMap((span) => span ?? []);
   const marked = spans.reduce(
     (rest, { start }) => `${rest.slice(0, start + 1)}${WHERE}${rest.slice(start + 2)}`,
     blankedOut(text, spans),
@@ -100,7 +104,11 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
         ? words
         : (openingPlace(words) ?? (found && words));
     const isSetAsName = isPlace || isName(words) || (found && !/\p{Lu}/u.test(text));
-    const isOther = !isPlace && (isActivity(words) || NO_VENUE.test(words) || HEADING_WORDS.test(words));
+    const isOther =
+      !isPlace &&
+      (isActivity(words) ||
+        [NO_VENUE, HEADING_WORDS].some((other) => other.test(words)) ||
+        !words.replace(BRITISH_POSTCODE, ""));
     return kind === "plain" && isSetAsName && !isOther ? words : null;
   };
   const names = parts.flatMap((part, index) => {
@@ -130,10 +138,18 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
     (part) => part.kind === "plain" && part !== best?.part && isActivity(part.text),
   );
   const others = parts.filter((part) => part.kind !== "where" && part !== best?.part && part !== activity);
+  // "Lakeside Theatre @ Northfields"
+  const isOnGrounds =
+    best?.part.kind === "afterAt" &&
+    !hasPlaceWord(best.name) &&
+    second &&
+    hasPlaceWord(second.name) &&
+    !SIDE_ROOM.test(second.name);
   const isOpen =
     best &&
     !isPlace &&
-    (/ \+ (?!.*['’]s)/.test(best.name) ||
+    (isOnGrounds ||
+      / \+ (?!.*['’]s)/.test(best.name) ||
       (second ? best.merit - second.merit < CLEAR_LEAD : recurring?.has(best.name) && !best.marks));
   const [odd, another] = [...others, ...all.filter(({ kind }) => kind === "number")].filter(
     ({ kind }) => kind !== "aside",
@@ -146,18 +162,19 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
     /^\P{Lu}\S*(?: \S+){0,2}$/u.test(odd.text) &&
     !NO_VENUE.test(odd.text);
   const isAddressTown = address && found && found.start >= address.start && found.end <= address.end + 1;
+  const regionNames = [
+    BRITISH_POSTCODE.test(text) ? "GB" : "",
+    /, ([^,\t\n/]{2,})/.exec(text)?.[1],
+    all.find((part) => part.line === 0 && isOwnRegion(part))?.text,
+  ];
   return {
     activity:
-      activity && best?.part.kind === "afterAt" ? `${activity.text} at ${best.name}` : (activity?.text ?? ""),
+      activity && best?.part.kind === "afterAt" && !hasHangul(activity.text)
+        ? `${activity.text} at ${best.name}`
+        : (activity?.text ?? ""),
     found,
-    region:
-      regionsNamed(
-        tidy(
-          /, ([^,\t\n/]{2,})/.exec(text)?.[1] ??
-            all.find((part) => part.line === 0 && isOwnRegion(part))?.text ??
-            "",
-        ),
-      ).at(-1) ?? null,
+    townWords: taken ? text.slice(taken.start, taken.end) : "",
+    region: regionNames.flatMap((name) => regionsNamed(tidy(name ?? "")).slice(-1))[0] ?? null,
     place:
       best || address
         ? {

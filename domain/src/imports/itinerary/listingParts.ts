@@ -9,17 +9,21 @@ export const WHERE = "\0";
 /** "w/ Trees", "+ Night Ferry". The plus of "Sam + Ella's" joins two words of one name. */
 export const GUESTS =
   /(?:\bw\/|\b(?:with|feat|featuring|supporting|opening for|special guests?|presented by)\b|(?<=^|\s)(?!(?<=(?:^|[^\p{L} ]) ?\p{L}+ )\+ (?!support|guests?\b)\p{L}+(?:['’]s\b|(?= ?(?:$|[^\p{L} ]))))\+ (?=\p{L})).*?(?=[,\t\n@|(]| at | in | [-–—] |$)/giu;
-/** "Concert at the Lido" is two parts. "The Pavilion at Star Lake" is one name. */
+/** "Concert at the Lido", "Stay at Hotel Amano" and "한빛홀에서 음악회" are two parts. "The Pavilion at Star Lake" is one name. */
 function splitAtPlace(text: string, followsTown: boolean): [string, string] | [string] {
   const link = /@/.exec(text) ?? /(?:^| )(?:at|AT|At)\b/.exec(text) ?? / in (?=the |\p{Lu})/u.exec(text);
-  if (!link) return [text];
+  if (!link) {
+    const [, place = "", activity = ""] = /^\s*(?:부터 |에 )?(.+)에서 (.+)/.exec(text) ?? [];
+    return hasPlaceWord(place) ? [activity, place] : [text];
+  }
   const [before, after] = [text.slice(0, link.index), text.slice(link.index + link[0].length)];
   const lastWords = tidy(before.split(",").at(-1) ?? "");
   const isOneName =
     link[0] === " in "
       ? !isActivity(lastWords)
       : isName(lastWords) && !isActivity(lastWords) && (followsTown || hasPlaceWord(lastWords));
-  return link[0] !== "@" && isOneName ? [text] : [before, after.replace(/^ ?the /, "")];
+  const isStay = /\b(?:stay(?:ing)?|overnight)$/i.test(lastWords);
+  return link[0] !== "@" && isOneName && !isStay ? [text] : [before, after.replace(/^ ?the /, "")];
 }
 
 /** In brackets, "Sala Apolo" is a place. "Halle", "Pink Room" and "MS & HS Bands" only say more of another. */
@@ -32,7 +36,7 @@ function isOwnPlace(text: string): boolean {
 }
 
 export function partsOf(text: string, line: number): Part[] {
-  const brackets = /\([^()\0]*\)|\[[^[\]\0]*\]/g;
+  const brackets = /\([^()\0]*\)|\((?=[a-z])[^()\0]*$|\[[^[\]\0]*\]/g;
   const parts = (words: string, kind: Part["kind"]): Part[] =>
     words.split(/,|: /).map((part, index) => ({
       text: tidy(part.replace(/(?:^| )(?:in|located)\s*$/, "")),

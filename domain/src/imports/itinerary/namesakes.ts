@@ -1,9 +1,11 @@
 import type { Entry } from "./entry";
+import { withLocalRides } from "./localRides";
 import { distanceM } from "../../location/bearing";
 import type { City } from "../../places/cities";
+import { searchKey } from "../../places/searchKey";
 import type { WrittenPlace } from "../language/routes";
-import { isSmallTown } from "../language/smallTowns";
-import { RIVAL_SHARE, toTown, type Town, WELL_KNOWN } from "../language/towns";
+import { isSmallTown, LARGEST_VILLAGE } from "../language/smallTowns";
+import { RIVAL_SHARE, toTown, type Town, WELL_KNOWN, WORLD_FAMOUS } from "../language/towns";
 
 /** A city counts up to this many times as large if the whole tour is in its country, and more so in its zone. */
 const SAME_COUNTRY = 300;
@@ -13,6 +15,7 @@ const NEARER = 3.5;
 const DRIVE_M = 500_000;
 /** This far from three or more other towns, a town is off the tour's way. */
 const FAR_M = 1_500_000;
+const OVERSEAS_M = 5_000_000;
 
 const townsOf = ({ town, place, destination }: Entry) =>
   [town, place?.town, destination?.town].flatMap((own) => own ?? []);
@@ -38,7 +41,8 @@ const ranked = ({ namesakes }: Town, weight: (city: City) => number) =>
   [...namesakes].sort((a, b) => weight(b) - weight(a));
 
 /** Decides between towns of one name by the rest of the tour: Birmingham after Atlanta and Nashville is Alabama's. */
-export function settleNamesakes(entries: Entry[]): Entry[] {
+export function settleNamesakes(written: Entry[]): Entry[] {
+  const entries = withLocalRides(written);
   const distinct = new Map(entries.flatMap(townsOf).map((town) => [keyOf(town), town]));
   const votes = tally([...distinct.values()]);
 
@@ -51,8 +55,8 @@ export function settleNamesakes(entries: Entry[]): Entry[] {
   }
 
   const stops = [...distinct].flatMap(([key, town]) => {
-    const centre = ranked(town, byVotes(town).size)[0]?.centre;
-    return centre && town.doubt !== "from_a_name" ? { key, centre } : [];
+    const { centre, countryCode } = ranked(town, byVotes(town).size)[0] ?? {};
+    return centre && town.doubt !== "from_a_name" ? { key, centre, countryCode } : [];
   });
   const distances = new Map<City, number>();
   function distanceFromTour(city: City, town: Town): number {
@@ -64,6 +68,18 @@ export function settleNamesakes(entries: Entry[]): Entry[] {
       );
     distances.set(city, distance);
     return distance;
+  }
+
+  /** Ipswich, on a tour that is otherwise all in Australia, is not England's. Reykjavík names its zone, and is itself. */
+  function isStray(city: City, town: Town): boolean {
+    if (!town.lacksRegion || city.population > WORLD_FAMOUS || distanceFromTour(city, town) < OVERSEAS_M)
+      return false;
+    const others = stops.filter(({ key }) => key !== keyOf(town));
+    return (
+      others.length > 1 &&
+      others.every(({ countryCode }) => countryCode === others[0]?.countryCode) &&
+      !searchKey(city.timezone).endsWith(searchKey(city.name))
+    );
   }
 
   /** `isUnderstood`: in a line of no known type, a small town's name may be a team's or a person's. */
@@ -84,13 +100,14 @@ export function settleNamesakes(entries: Entry[]): Entry[] {
     // The Merton of "Merton College", on a tour that never comes near a town of that name.
     if (town.doubt === "from_a_name" && !isOnTour && city.population < (isFar ? 10 : 1) * WELL_KNOWN)
       return null;
+    if (town.doubt !== "from_a_name" && isStray(city, town)) return toTown([], town.name ?? "");
     const isOpen =
       city.population < largest.population / 2 ||
       rivals.some((rival) => rival.timezone !== city.timezone && weight(rival) > weight(city) * RIVAL_SHARE);
     const isSettled =
       !town.doubt ||
       town.doubt === "several_cities" ||
-      (town.doubt === "small_town" && isOnTour && isUnderstood);
+      (town.doubt === "small_town" && isOnTour && isUnderstood && city.population > LARGEST_VILLAGE);
     return {
       ...toTown([city, ...rivals], town.name ?? ""),
       doubt: isSettled ? (isOpen ? "several_cities" : null) : town.doubt,

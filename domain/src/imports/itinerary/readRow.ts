@@ -109,7 +109,9 @@ function toItem(clause: Clause, row: Row, isDated: boolean): Item {
   const remarks = `${clause.words} ${notes}`;
   // What follows a lone ~ is a rough time, or an end whose start we failed to read.
   const isRough = !clause.end && row.source.replaceAll("~ ", "~").includes(`~${clause.written}`);
-  const isTentative = isRough || UNDECIDED.test(remarks) || TENTATIVE.test(remarks);
+  // "8:30ish", "10:00?"
+  const isGuess = /ish$/i.test(clause.written) || row.source.includes(`${clause.written}?`);
+  const isTentative = isRough || isGuess || UNDECIDED.test(remarks) || TENTATIVE.test(remarks);
   const doubt = isDoubtful(row, clause.written) ? "hard_to_read" : isTentative && "tentative";
   return anItem(row.source, {
     ...activity,

@@ -10,6 +10,8 @@ import { FIXTURE, HOTEL_WORDS, NO_SHOW, TENTATIVE, UNDECIDED } from "../language
 export type FileKind = { speaksOfShows: boolean; hasSchedules: boolean };
 
 const DOORS = /^doors?\b/i;
+/** "Visit City Museum" */
+const OUTING = /^(?:visit|explore|tour of) /i;
 
 /** The event that a date with a place or a town is by itself, as on a poster. Null if the line is not understood. */
 function headline(day: PlacedSheet, { speaksOfShows, hasSchedules }: FileKind): Item | null {
@@ -27,7 +29,7 @@ function headline(day: PlacedSheet, { speaksOfShows, hasSchedules }: FileKind): 
     town?.doubt === "travel_day"
   )
     return null;
-  if (day.isProgramme && !told && !listing.isPlainPlace) return null;
+  if (!told && ((day.isProgramme && !listing.isPlainPlace) || OUTING.test(venue?.name ?? ""))) return null;
   const isLabelled = day.rows.some(({ fields }) =>
     fields.some(({ role }) => role === "venue" || role === "place"),
   );

@@ -46,7 +46,8 @@ function venueReached(located: Located[], index: number): WrittenPlace | null {
   for (let at = index - 1; located[at]?.entry.date === located[index]?.entry.date; at--) {
     const { type, title = "", place, destination } = located[at]?.entry ?? {};
     const isRide = type?.startsWith("journey");
-    if (!isRide && !(place && /arriv|도착/i.test(title))) continue;
+    // "Arrive at the stadium" is where the ride before it went.
+    if (!isRide && !(place && /arriv|도착/i.test(title) && !ITS_ROOM.test(place.name ?? ""))) continue;
     const goal = isRide ? destination : place;
     const name = goal?.name ?? "";
     const isVenue = /^\P{Ll}.* |[가-힣]{5}/u.test(name) && VENUE_WORDS.test(name) && !ON_THE_WAY.test(name);

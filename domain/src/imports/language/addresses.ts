@@ -15,8 +15,8 @@ const STREETS = [
   raw`\b\d+,? (?:[nsew]\.? )?(?:rue|avenue|boulevard|bd|quai|place|broadway|highway|hwy|route)\b[\p{L}\d'’ -]*`,
   // Rue Royale 236, Calle Alcalá 19
   raw`\b(?:via|viale|calle|carrer|rua|rue|avenida|piazza|travessa|paseo|ul\.) [\p{L}'’ ]+,? \d+\w?`,
-  // Revaler Str. 99, Lijnbaansgracht 234A
-  raw`(?:\p{L}+er |[\p{L}-]*)(?:stra(?:ss|ß)e|str\.|gasse|platz|allee|weg|damm|ufer|straat|gracht|plein|laan|kade|gatan|gade|vej|katu) \d+[\w/-]*`,
+  // Revaler Str. 99, Obere Marktgasse 4, Lijnbaansgracht 234A
+  raw`(?:\b(?:obere|untere|alte|neue|gro(?:ss|ß)e|kleine) )?(?:\p{L}+er |[\p{L}-]*)(?:stra(?:ss|ß)e|str\.|gasse|platz|allee|weg|damm|ufer|straat|gracht|plein|laan|kade|gatan|gade|vej|katu) \d+[\w/-]*`,
   // Any street before its postcode and town: Am Wriezener Bahnhof 1, 10243 Berlin
   raw`${OPENING}\p{L}[\p{L}.'’ -]{2,40} \d{1,3}[a-z]?(?=[,\n] ?(?:[a-z]-)?\d{4,5} \p{L})`,
   // Any street before its town and state: 27501 Mustang Run, Mission Viejo, CA

@@ -61,8 +61,11 @@ const PATTERNS = [
   raw`(?<=^${WEEKDAY},?\s(?:the )?)${DAY}${NO_TIME}`,
 ].map((pattern) => new RegExp(pattern, "gi"));
 
-/** 10.12 may as well be a time, so it counts only where the whole file says so. */
-export const DOTTED_PAIR = new RegExp(raw`${FREE}(?<a>\d\d?)\.(?<b>\d\d?)(?![\d.%]| ?[ap]\.?m\b)`, "gi");
+/** 10.12 may as well be a time, so it counts only where the whole file says so. "2.5 hours" is neither. */
+export const DOTTED_PAIR = new RegExp(
+  raw`${FREE}(?<a>\d\d?)\.(?<b>\d\d?)(?![\d.%]| ?(?:[ap]\.?m|hours?|hrs?|miles?|km)\b)`,
+  "gi",
+);
 /** The day that starts a line under a month's heading: "16 - Sofia", "26 Foundry, Torquay", but not "12 Hill Road". */
 export const BARE_DAY = new RegExp(
   raw`^${DAY}일?(?=\t|$|(?<=[a-z일]) | ${WEEKDAY}| ?[-–—:.|] | (?![ap]\.?m\b|[^,]* (?:st|street|road|rd|ave|avenue|lane)\b)[a-z].*[,–-])`,
@@ -73,7 +76,7 @@ export const LISTED_DAY =
   /^(?<day>[0-3]?\d)(?= (?![AP]M\b|.* (?:St|Street|Road|Rd|Ave|Avenue|Lane|Way|Place|Square|Drive)\b)\p{Lu}\S+ \S)/gu;
 /** "18th Stylus, Leeds" under "17th March Thekla, Bristol", but not "2nd Performance". */
 export const NEXT_ORDINAL =
-  /^(?<day>[0-3]?\d)(?:st|nd|rd|th)(?=[\s,:]+(?!(?:street|ave|avenue|grade|hour|period|performance|floor)\b)\S+\s\S)/gi;
+  /^(?<day>[0-3]?\d)(?:st|nd|rd|th)(?=[\s,:]+(?!(?:street|ave|avenue|grade|hour|period|performance|floor|half|set|show|act|call|bus|annual)\b)\S+\s\S)/gi;
 /** "Leeds Stylus (18)" under "Bristol Thekla (March 17)". */
 export const BRACKETED_DAY = /(?<=\()(?<day>[0-3]?\d)(?:st|nd|rd|th)?(?=\)\W*$)/g;
 

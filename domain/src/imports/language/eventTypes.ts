@@ -32,12 +32,15 @@ const TYPES: [EventType, RegExp][] = [
   ],
   [
     "journey_ground",
-    anyOf(`(?<!(arrive|report|be)\\s)(${ON_THE_WAY})s? (to|from|home)`, "(?<!비행기 |항공 )이 동"),
+    anyOf(
+      `(?<!(arrive|report|be)\\s)(${ON_THE_WAY}, on the road)s? (to|from|home)`,
+      "(?<!비행기 |항공 )이 동",
+    ),
   ],
   [
     "journey_flight",
     anyOf(
-      "(?<!^\\W*arriv.*)flight(?!\\s(arrives|lands)), fly, take off(?!\\s[a-z])",
+      "(?<!^\\W*arriv.*)flight(?!\\s(arrives|lands)), fly, plane (departs|leaves), take off(?!\\s[a-z])",
       "항공, 비행, 출국, 귀국",
     ),
   ],

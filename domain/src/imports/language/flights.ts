@@ -8,9 +8,9 @@ import { findCities } from "../../places/cities";
 import { searchKey } from "../../places/searchKey";
 import { readFlightNumber } from "../../schemas/flight";
 
-/** KE 017, 4U8462 and EZY8209, but not "Gate A36" or an Airbus A320. */
+/** KE 017, UA #144, 4U8462 and EZY8209, but not "Gate A36" or an Airbus A320. */
 const FLIGHT_NUMBER =
-  /(?<![A-Za-z\d/-]|(?:[Gg]ate|GATE|[Ss]eat|SEAT):? )(?!(?:AM|PM|NO|TO|AT|ON|IN|RS) |A3[1-8]\d\b|B7\d7\b|T\d\b|\dH \d)(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]|EZY|EJU|EZS)[ -]?\d{1,4}(?![A-Za-z\d]|[:.,-]\d)/;
+  /(?<![A-Za-z\d/-]|(?:[Gg]ate|GATE|[Ss]eat|SEAT):? )(?!(?:AM|PM|NO|TO|AT|ON|IN|RS) |A3[1-8]\d\b|B7\d7\b|T\d\b|\dH \d)(?:[A-Z]{2}|[A-Z]\d|\d[A-Z]|EZY|EJU|EZS)(?:[ -]| ?#)?\d{1,4}(?![A-Za-z\d]|[:.,-]\d)/;
 /** "Delta 1234" or "Southwest Flight #12" may stand in place of a code. */
 const AIRLINE_CODES: Record<string, string> = {
   "air canada": "AC",
@@ -31,7 +31,7 @@ const AIRLINE_CODES: Record<string, string> = {
   westjet: "WS",
 };
 const NAMED_FLIGHT = new RegExp(
-  String.raw`\b(${Object.keys(AIRLINE_CODES).join("|")})(?: air ?(?:lines|ways))?(?: flight)? #?(?!20\d\d)(\d{1,4})\b(?![:./])`,
+  String.raw`\b(${Object.keys(AIRLINE_CODES).join("|")})(?: air ?(?:lines|ways))?(?:,? flight)? (?:# ?)?(?!20\d\d)(\d{1,4})\b(?![:./])`,
   "i",
 );
 export const CARRIER =
@@ -46,7 +46,7 @@ const TERMINAL = /\bterminal:? \w{1,2}\b|\bT\d\b|제?\d ?터미널/i;
 export function findFlightNumber(text: string): { written: string; flightNumber: string } | null {
   const [written = "", airline, digits] = FLIGHT_NUMBER.exec(text) ?? NAMED_FLIGHT.exec(text) ?? [];
   const flightNumber = readFlightNumber(
-    airline ? `${AIRLINE_CODES[airline.toLowerCase()]}${digits}` : written,
+    airline ? `${AIRLINE_CODES[airline.toLowerCase()]}${digits}` : written.replace("#", ""),
   );
   return flightNumber ? { written, flightNumber } : null;
 }
@@ -111,7 +111,9 @@ function townServed(name: string): Town | null {
 
 /** One end of a flight. A city with several airports gives its zone, but no airport is chosen for it. */
 export function flightPlace(text: string, inKorean: boolean): WrittenPlace | null {
-  const name = tidy(tidy(text.replace(TRAVEL_WORDS, "")).replace(/^(?:in|at) |;.*| (?:on|with|via) .*/g, ""));
+  const name = tidy(
+    tidy(text.replace(TRAVEL_WORDS, "")).replace(/^(?:in|at) |;.*| (?:on|with|via)(?: .*|$)/g, ""),
+  );
   if (!name) return null;
   const town = townServed(name);
   // The RIO of "RIO DE JANEIRO" and the DEL of "MAR DEL PLATA" are no codes.

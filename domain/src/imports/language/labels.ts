@@ -1,15 +1,15 @@
 /** What a column's heading, or the word before a colon, says about its value. */
 const LABELS = {
-  date: "(event|show|tour|travel|flight|departure)?dates?|day|daydate|datetime|when|날짜|일자|요일|(공연|행사)?(일시|일자?|기간)|(출발|탑승)일자?",
+  date: "(event|show|tour|travel|flight|departure)?dates?|day|daydate|datetime|when|날짜|일자|요일|(공연|행사|연주회?)?(일시|일자?|기간)|(출발|탑승)일자?",
   time: "(local|start)?times?|starts?|begins?|시간|시각|시작(시간)?",
   end: "ends?|endtime|finish|until|종료(시간)?",
   city: "(event)?city|city(state|st|country)|town|market|(공연)?(도시|지역)",
   region: "(event)?country|state|st|국가",
-  venue: "(event)?venue(name|info|details)?|theat(re|er)|(공연|행사)장(소|명|정보)?",
+  venue: "(event)?venue(name|info(rmation)?|details)?|theat(re|er)|(공연|행사|연주회?)장(소|명|정보)?",
   place: "place|location|where|장소|위치",
   address: "(venue|hotel)?address1?|(공연장|숙소|호텔)?주소",
   hotel:
-    "(band|crew|tonights)?hotel(name|info|details)?|accommodation|lodging|property|(숙소|호텔|숙박)(명|정보)?",
+    "(band|crew|tonights)?hotel(name|info(rmation)?|details)?|accommodation|lodging|property|(숙소|호텔|숙박)(명|정보)?",
   title:
     "event(title)?|activity|item|description|details|what|schedule|program(me)?|type|(세부|주요)?(일정|내용)|구분|항목|공연명",
   notes: "notes?|remarks?|comments?|status|비고|메모|참고|상태",

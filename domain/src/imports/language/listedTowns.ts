@@ -8,10 +8,10 @@ import {
   regionBefore,
   regionsAfter,
 } from "./placeNames";
-import { liesIn } from "./regions";
+import { isBritishCounty, liesIn } from "./regions";
 import { LARGEST_VILLAGE, smallTownsNamed } from "./smallTowns";
 import { hasHangul } from "./text";
-import { toTown, type TownFind, WELL_KNOWN } from "./towns";
+import { toTown, type TownFind, WELL_KNOWN, WORLD_FAMOUS } from "./towns";
 import type { City } from "../../places/cities";
 
 /** South Orange is not Orange, and Pinarella di Cervia is not Cervia. */
@@ -25,10 +25,11 @@ const PART_OF_NAME_WEIGHT = 8;
 
 const isEuropean = ({ timezone }: City) => timezone.startsWith("Europe/");
 
-/** Where a country's home-made letters begin, if the venue follows the town: "SP Madrid @ Sala Sol". */
+/** Where a country's home-made letters begin, if the venue follows the town: "SP Madrid @ Sala Sol", "EST-Tartu, Klubi". */
 function madeUpCodeAt({ before, after, text }: Named, city: City): number | undefined {
-  const isListed = isEuropean(city) && /\p{Ll}/u.test(text) && /^ ?(?:@| [-–]) ?\S/.test(after);
-  return isListed ? /(?<=^\W*)[A-Z]{2,3} $/.exec(before)?.index : undefined;
+  if (!isEuropean(city) || !/\p{Ll}/u.test(text)) return undefined;
+  const letters = /^ ?(?:@| [-–]) ?\S/.test(after) ? /(?<=^\W*)[A-Z]{2,3}[ -]$/ : /(?<=^\W*)[A-Z]{3}-$/;
+  return letters.exec(before)?.index;
 }
 
 export function listedFind(name: Named, regions: Named[], text: string): TownFind | null {
@@ -57,15 +58,17 @@ export function listedFind(name: Named, regions: Named[], text: string): TownFin
   const isFamous = isEuropean(city) && city.population > 3 * WELL_KNOWN && after[0]?.text.length === 2;
   if (isContradicted && (!isLarge || (after[0]?.regions.some(({ state }) => state) && !isFamous)))
     return null;
-  // Holland and Ontario are towns too.
+  // Holland and Ontario are towns too. Norfolk all alone, as in a cell, is more likely the city than the county.
+  const mayBeCounty = name.text === text && isBritishCounty(text);
   if (
     name.regions.length > 0 &&
+    !mayBeCounty &&
     beside.length === 0 &&
-    !(liesIn(city, name.regions) || city.population > 5 * WELL_KNOWN)
+    !(liesIn(city, name.regions) || city.population > WORLD_FAMOUS)
   )
     return null;
 
-  const followsWord = /\b(?:in|to|arrives?) $/i.test(name.before);
+  const followsWord = /\b(?:in|to|arrives?(?: into)?) $/i.test(name.before);
   const start = prefix?.start ?? madeUpCodeAt(name, city) ?? name.start;
   const opens = opensPart(name) || start < name.start || followsWord || AFTER_AT.test(name.before);
   const closes =
@@ -77,7 +80,9 @@ export function listedFind(name: Named, regions: Named[], text: string): TownFin
   if (!closes && /^(?:st|saint)\b/i.test(name.text)) return null;
 
   const isWhole = (opens && closes) || beside.length > 0;
-  const isSure = isWhole ? isLarge || hasRegion : (opens && hasRegion) || (isLarge && hasHangul(name.text));
+  const isSure = isWhole
+    ? (isLarge && !mayBeCounty) || hasRegion
+    : (opens && hasRegion) || (isLarge && hasHangul(name.text));
   const doubt = isContradicted ? "several_cities" : isSure ? null : isWhole ? "small_town" : "from_a_name";
   // Georgia is part of the venue in "Athens, GA – Georgia Theatre", but not in "Athens, Georgia Caledonia Lounge".
   const opensVenue = (region: Named) =>
@@ -96,7 +101,7 @@ export function listedFind(name: Named, regions: Named[], text: string): TownFin
   return {
     start,
     end: own.at(-1)?.end ?? name.end,
-    town: toTown(namesakes, name.text, doubt),
+    town: { ...toTown(namesakes, name.text, doubt), lacksRegion: !hasRegion },
     stands: isWhole ? (followsWord ? "inSentence" : "apart") : opens ? "beforeName" : "inName",
     isFaint:
       doubt === "from_a_name" &&

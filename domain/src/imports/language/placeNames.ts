@@ -12,7 +12,7 @@ export type Named = Phrase & { cities: City[]; regions: Region[] };
 
 const BESIDE = /^\.?(?: ?[,(/[]? ?|,? ?\t| [-–] )$/;
 /** Spellings of towns that in an itinerary mean something else. */
-const NO_TOWN = /^(?:tour|sun|mon|mar|march|spring|central|union)$| st$/i;
+const NO_TOWN = /^(?:tour|home|sainte|sun|mon|mar|march|spring|central|union)$| st$/i;
 export const AFTER_AT = /(?:@|\bat) *$/i;
 const COMPASS = ["North", "South", "East", "West"];
 const NICKNAMES = new Map(
@@ -72,7 +72,9 @@ export function lookUp(phrase: Phrase): Named {
     regions: regionsNamed(phrase.text),
   };
   knownNames.set(phrase.text, known);
-  return { ...phrase, ...known };
+  // "Leeds, St. Mary's" is not in São Tomé, nor "Mr. Smalls" in Mauritania.
+  const isTitle = /^(?:st|mr)$/i.test(phrase.text) && /^\.? ?\p{Lu}/u.test(phrase.after);
+  return { ...phrase, ...known, ...(isTitle && { regions: [] }) };
 }
 
 /** The state and the country that follow a name, the longest reading of each: ", New York, USA". */

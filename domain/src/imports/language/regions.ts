@@ -86,6 +86,10 @@ for (const [code, list] of Object.entries(PREFIXED_COUNTIES))
     wholeCountry(code),
   );
 
+const COUNTY_KEYS = new Set(namesIn(BRITISH_COUNTIES).flat().map(searchKey));
+
+export const isBritishCounty = (text: string): boolean => COUNTY_KEYS.has(searchKey(text));
+
 /** All that the words may mean: "Minn." is one state, and "DE" is Delaware or Germany. */
 export function regionsNamed(text: string): Region[] {
   const country = findCountry(text);

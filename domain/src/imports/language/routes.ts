@@ -65,7 +65,11 @@ export function groundPlace(text: string): WrittenPlace | null {
   // "Coach to Venice" may as well name a school, so the rest of the tour decides.
   if (found?.town.doubt === "small_town" && found.start === 0 && found.end === name.length)
     return { name, address: null, town: { ...found.town, doubt: "from_a_name" } };
-  const isTown = found && found.town.doubt !== "from_a_name" && found.town.doubt !== "small_town";
+  // "Echo Stadium in Parker"
+  const isItsTown =
+    found && words.slice(name.length, found.start) === " in " && found.stands === "inSentence";
+  const isTown =
+    found && (isItsTown || (found.town.doubt !== "from_a_name" && found.town.doubt !== "small_town"));
   return {
     name,
     address: null,

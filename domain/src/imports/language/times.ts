@@ -43,7 +43,7 @@ const ZONE = raw`(?: \(?(?<zone>${ZONES_BY_LETTERS.map(([letters]) => letters).j
 /** Washington's 9:30 Club is no time, nor is the length of a drive: "215 miles / 4h30". */
 const pattern = (forms: string[]) =>
   new RegExp(
-    `(?!9:30 club|(?<=(?:miles|km)\\W{1,4})\\d\\d?h)(?<clock>${forms.join("|")})${ZONE}${ADDED_DAYS}`,
+    `(?!9:30 club|(?<=(?:miles|km)\\W{1,4})\\d\\d?h)(?<clock>${forms.join("|")})(?:-?ish\\b)?${ZONE}${ADDED_DAYS}`,
     "gi",
   );
 const PATTERNS = { usual: pattern(FORMS), military: pattern([...FORMS, FOUR_DIGITS]) };

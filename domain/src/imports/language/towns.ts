@@ -11,6 +11,8 @@ export type Town = {
   doubt: DoubtReason | null;
   /** Every city that the words may mean, the chosen one first. */
   namesakes: City[];
+  /** Whether it was written with no state or country, and so may be a namesake that our tables lack. */
+  lacksRegion?: boolean;
 };
 
 /** The span takes in the state or country beside the town. */
@@ -33,8 +35,17 @@ export const UNKNOWN_TOWN: Town = {
 
 /** Mobile, Reading and Deal are towns too, so only a larger one is known by its name alone. */
 export const WELL_KNOWN = 100_000;
+export const WORLD_FAMOUS = 5 * WELL_KNOWN;
 /** London, Ontario does not put London in doubt; Portland, Maine does so to Portland. */
 export const RIVAL_SHARE = 0.1;
+
+/** Where the table has a name that no itinerary uses. */
+const USUAL_NAMES = new Map([
+  ["Gaillimh", "Galway"],
+  ["Luimneach", "Limerick"],
+  ["Gasteiz / Vitoria", "Vitoria-Gasteiz"],
+  ["Donostia / San Sebastián", "San Sebastián"],
+]);
 
 /** The first of these cities, by its Korean name if that is how it was `written`. */
 export function toTown(namesakes: City[], written: string, doubt: DoubtReason | null = null): Town {
@@ -44,7 +55,7 @@ export function toTown(namesakes: City[], written: string, doubt: DoubtReason | 
     (rival) => rival.timezone !== city.timezone && rival.population > city.population * RIVAL_SHARE,
   );
   return {
-    name: city.koreanNames.find((name) => written.includes(name)) ?? city.name,
+    name: city.koreanNames.find((name) => written.includes(name)) ?? USUAL_NAMES.get(city.name) ?? city.name,
     countryCode: city.countryCode,
     timezone: city.timezone,
     doubt: doubt ?? (hasRival ? "several_cities" : null),

@@ -2,7 +2,7 @@ import { closesPart, opensPart } from "./phrases";
 import { AFTER_AT, isPlainRegion, type Named, regionBefore, regionsAfter } from "./placeNames";
 import { liesIn } from "./regions";
 import { hasWords } from "./text";
-import { type TownFind, unlistedTown, WELL_KNOWN } from "./towns";
+import { type TownFind, unlistedTown, WORLD_FAMOUS } from "./towns";
 import { FESTIVAL_WORDS, HEADING_WORDS, HOTEL_WORDS, UNDECIDED, VENUE_WORDS } from "./vocabulary";
 
 /** Between a known town with its state beside it, and a large one that merely stands apart. */
@@ -19,7 +19,7 @@ export function unlistedFind(name: Named, regions: Named[], text: string): TownF
   const isLinked =
     region.text.length < 2
       ? /\(/.test(link)
-      : /[,(]/.test(link) || (isState && /^[A-Z]{2}$/.test(region.text));
+      : /[,(]/.test(link) || (isState && /^(?:[A-Z]{2}|NSW|VIC|QLD|TAS)$/.test(region.text));
   const isWord = !/[,(]/.test(link) && /^(?:IN|ON|OR|OK|ME|HI|ID|PA|MS|MD)$/.test(region.text);
   // "Asbury Park, NJ" is a town, and "Wacken Open Air, Germany" is none.
   const ownWords = isState
@@ -30,7 +30,7 @@ export function unlistedFind(name: Named, regions: Named[], text: string): TownF
   );
   // In "Pianos, New York" the region is itself the city.
   const isCity = region.cities.some(
-    (city) => region.text.length > 3 && (city.population > 5 * WELL_KNOWN || liesIn(city, region.regions)),
+    (city) => region.text.length > 3 && (city.population > WORLD_FAMOUS || liesIn(city, region.regions)),
   );
   if (!isLinked || isWord || isOtherName || isCity || name.regions.length > 0 || AFTER_AT.test(name.before))
     return null;
@@ -47,14 +47,14 @@ export function unlistedFind(name: Named, regions: Named[], text: string): TownF
   };
 }
 
-/** "CH-Seewen", or "CH Seewen – Gaswerk" at the start of a line. "MS Connexion" is not in Montserrat. */
+/** "CH-Seewen", or "D-Oberdorf, Juz" and "CH Seewen – Gaswerk" at the start of a line. "MS Connexion" is not in Montserrat. */
 export function prefixedFind(name: Named, regions: Named[]): TownFind | null {
   const prefix = regionBefore(name, regions);
   const countries = prefix?.regions.filter(({ state }) => !state) ?? [];
   const opensLine = !hasWords(prefix?.before ?? "") && countries[0]?.timezone.startsWith("Europe/");
   if (
     !prefix ||
-    prefix.text.length < 2 ||
+    (prefix.text.length < 2 && !(opensLine && name.before.endsWith("-") && /^, \S/.test(name.after))) ||
     countries.length === 0 ||
     !(name.before.endsWith("-") || (opensLine && hasWords(name.after))) ||
     !closesPart(name)

@@ -50,7 +50,7 @@ export const NO_SHOW = anyOf(
 /** Dates and times beside these words are about the paper or the audience, not the touring party. */
 export const ASIDE_WORDS = anyOf(
   `issued?, printed, updated?, revised, rev(?=\\W+\\d), created, generated, posted, published, as of, sent(?=:), booked on,
-   (booking|confirmation|purchase|ticketing|print) date, date of (booking|change|birth), on sale, pre sale, deadline, due, valid, expir(e|y), cancellation,
+   (booking|confirmation|purchase|ticketing|print) date, date of (booking|change|birth), (on|pre|general|public) sale, vorverkauf, deadline, due, valid, expir(e|y), cancellation,
    invoice, copyright`,
   "작성, 발행, 발급, 수정일, 업데이트, 예약일, 예매, (인증|신청|응모|접수|판매) 기간, 배송, 발송, 티켓 오픈, 마감, 환불, 생년월일",
 );

@@ -1,5 +1,5 @@
 import { type Line, textOf } from "./lines";
-import { writesDottedDates } from "../language/dateHabits";
+import { isSchedule, writesDottedDates } from "../language/dateHabits";
 import { hasDate, opensWithDate } from "../language/sentences";
 
 // "24-10" may be a score, and the 27 of "5 Mar 27 Club Nord" part of a name. They are dates when a whole list opens
@@ -27,7 +27,7 @@ function habitOf(cells: string[], lines: string[]): ((text: string) => string) |
   const isHabit = ({ length }: string[]) => length >= Math.max(SHORTEST_LIST, dated.length * 0.8);
   const undated = (pattern: RegExp) => cells.filter((text) => pattern.test(text) && !hasDate(text));
   const dashed = undated(DASHED);
-  if (isHabit(dashed) && dashed.filter(mayBeHours).length < dashed.length * 0.7)
+  if (isHabit(dashed) && !isSchedule(dashed) && dashed.filter(mayBeHours).length < dashed.length * 0.7)
     return (text) => text.replace(DASHED, "$1/$2");
   if (isHabit(undated(DOTTED)) && writesDottedDates(lines)) return (text) => text.replace(DOTTED, "$1/$2");
   const years = dated.flatMap((text) => SHORT_YEAR.exec(text) ?? []);
