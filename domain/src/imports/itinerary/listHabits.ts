@@ -32,7 +32,9 @@ function followList(day: PlacedSheet, leadsName: boolean, isTownFirst: boolean):
     });
   } else if (!leadsName && names.length === 2 && (!town || town.doubt === "from_a_name")) {
     // The Mary of "Mary Ann Reserve, Mannum" is no town after all.
-    const whole = [`${listing.townWords} ${names[0]}`.trim(), names[1]];
+    const whole = names.map((name) =>
+      day.head.join().includes(`${listing.townWords} ${name}`) ? `${listing.townWords} ${name}`.trim() : name,
+    );
     const [townName = "", venueName = ""] = isTownFirst ? whole : whole.reverse();
     const own = listing.region ? unlistedTown(townName, [listing.region]) : townNamed(townName);
     const isVenue = listing.isPlainPlace && listing.place?.name === townName;

@@ -25,7 +25,7 @@ export type Listing = {
   isTownFirst: boolean;
   /** Every part that is set like a name, in their order. */
   names: string[];
-  /** The only part beside the town, if it does not look like a name: "l'usine", "1720", "Headliners". */
+  /** The only part beside the town, if it does not look like a name: "l'usine", "1720", "Quarry open air", "Headliners". */
   oddName: string | null;
   notes: string[];
   /** Whether there are words that no rule accounts for. */
@@ -159,7 +159,7 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
     !another &&
     !activity &&
     !UNDECIDED.test(text) &&
-    /^\P{Lu}\S*(?: \S+){0,2}$/u.test(odd.text) &&
+    /^\S+(?: \S+){0,2}$/.test(odd.text) &&
     !NO_VENUE.test(odd.text);
   const isAddressTown = address && found && found.start >= address.start && found.end <= address.end + 1;
   const regionNames = [

@@ -47,7 +47,7 @@ describe("a name that means something else elsewhere", () => {
   it("takes a town's country from letters, a name or a postcode beside it", () => {
     const german = ["D-Berlin, Blaue Tür", "D-Hamburg, Alte Mühle"];
     expect(lastOf(...german, "EST-Tartu, Kelder")).toMatch(/^Tartu \/ Kelder .*Europe\/Tallinn$/);
-    expect(lastOf(...german, "F-Sainte-Fable, La Grange")).toMatch(/^Sainte-Fable \/ La Grange .*Paris$/);
+    expect(lastOf(...german, "F-Sainte-Fable, Le Hangar")).toMatch(/^Sainte-Fable \/ Le Hangar .*Paris$/);
     expect(lastOf("Blue Door, Cairns QLD", "Old Mill, Bunbury WA", "Corn Hall, Wattlebank VIC")).toBe(
       "Wattlebank / Corn Hall city:unknown_city Australia/Melbourne",
     );
@@ -56,10 +56,19 @@ describe("a name that means something else elsewhere", () => {
     );
   });
 
-  it("calls Galway Galway", () => {
-    expect(lastOf("Blue Door, Dublin", "Old Mill, Cork", "Corn Hall, Galway")).toBe(
-      "Galway / Corn Hall Europe/Dublin",
-    );
+  it.each([
+    ["Corn Hall, Galway city", "Galway / Corn Hall"],
+    ["Corn Hall, Dublin 12", "Dublin / Corn Hall"],
+    ["Corn Hall, Baltimore, Co. Cork", "Baltimore / Corn Hall city:unknown_city"],
+  ])("reads %s as the Irish mean it", (line, event) => {
+    expect(lastOf("Blue Door, Dublin", "Old Mill, Cork", line)).toBe(`${event} Europe/Dublin`);
+  });
+
+  it.each([
+    ["Kiel, U.F.A. Club", "Kiel / U.F.A. Club"],
+    ["Kiel, Quarry open air", "Kiel / Quarry open air locationName:from_a_name"],
+  ])("finds the venue of %s", (line, event) => {
+    expect(lastOf("Berlin, Blaue Tür", "Hamburg, Alte Mühle", line)).toBe(`${event} Europe/Berlin`);
   });
 
   it("keeps a van to a venue that is named like a village in its town", () => {

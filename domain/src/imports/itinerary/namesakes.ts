@@ -5,7 +5,7 @@ import type { City } from "../../places/cities";
 import { searchKey } from "../../places/searchKey";
 import type { WrittenPlace } from "../language/routes";
 import { isSmallTown, LARGEST_VILLAGE } from "../language/smallTowns";
-import { RIVAL_SHARE, toTown, type Town, WELL_KNOWN, WORLD_FAMOUS } from "../language/towns";
+import { RIVAL_SHARE, toTown, type Town, WELL_KNOWN } from "../language/towns";
 
 /** A city counts up to this many times as large if the whole tour is in its country, and more so in its zone. */
 const SAME_COUNTRY = 300;
@@ -55,8 +55,8 @@ export function settleNamesakes(written: Entry[]): Entry[] {
   }
 
   const stops = [...distinct].flatMap(([key, town]) => {
-    const { centre, countryCode } = ranked(town, byVotes(town).size)[0] ?? {};
-    return centre && town.doubt !== "from_a_name" ? { key, centre, countryCode } : [];
+    const { centre, timezone } = ranked(town, byVotes(town).size)[0] ?? {};
+    return centre && town.doubt !== "from_a_name" ? { key, centre, continent: timezone?.split("/")[0] } : [];
   });
   const distances = new Map<City, number>();
   function distanceFromTour(city: City, town: Town): number {
@@ -72,12 +72,14 @@ export function settleNamesakes(written: Entry[]): Entry[] {
 
   /** Ipswich, on a tour that is otherwise all in Australia, is not England's. Reykjavík names its zone, and is itself. */
   function isStray(city: City, town: Town): boolean {
-    if (!town.lacksRegion || city.population > WORLD_FAMOUS || distanceFromTour(city, town) < OVERSEAS_M)
+    if (!town.lacksRegion || city.population > 2 * WELL_KNOWN || distanceFromTour(city, town) < OVERSEAS_M)
       return false;
     const others = stops.filter(({ key }) => key !== keyOf(town));
     return (
       others.length > 1 &&
-      others.every(({ countryCode }) => countryCode === others[0]?.countryCode) &&
+      // A tour abroad may open with a show at home.
+      others[0] === stops[0] &&
+      others.every(({ continent }) => continent === others[0]?.continent) &&
       !searchKey(city.timezone).endsWith(searchKey(city.name))
     );
   }

@@ -8,6 +8,8 @@ import { blankedOut, tidy } from "./text";
 import { isSameTown, toTown, type Town, type TownFind, unlistedTown } from "./towns";
 import { prefixedFind, unlistedFind } from "./unlistedTowns";
 
+/** "Galway city" */
+const PLAIN_CITY = /(?<=\p{Lu}\p{Ll}+) city(?= ?(?:$|[,(\t\n]))/gu;
 /** "경남 함양" */
 const KOREAN_PROVINCE = /^(?:경기|강원|[충전경][남북]|(?:충청|전라|경상)[남북])도? (.+)/;
 
@@ -15,7 +17,9 @@ const KOREAN_PROVINCE = /^(?:경기|강원|[충전경][남북]|(?:충청|전라|
 export function findTown(written: string): TownFind | null {
   // Some lists have no capitals at all: "new haven, ct".
   const isLowerCase = !/\p{Lu}/u.test(written) && /, [a-z]{2}(?: ?[^a-z ]|$)/.test(written);
-  const text = isLowerCase ? written.replace(/\b[a-z]/g, (letter) => letter.toUpperCase()) : written;
+  const text = isLowerCase
+    ? written.replace(/\b[a-z]/g, (letter) => letter.toUpperCase())
+    : written.replace(PLAIN_CITY, " City");
   const names = phrasesOf(text).map(lookUp);
   const regions = names.filter((name) => name.regions.length > 0);
   return names

@@ -56,7 +56,14 @@ export function listedFind(name: Named, regions: Named[], text: string): TownFin
     name.after.includes(`(${name.text[0]}`);
   const isContradicted = beside.length + agreeing.length === 0 && isPlainRegion(after) && !hasProvince;
   const isFamous = isEuropean(city) && city.population > 3 * WELL_KNOWN && after[0]?.text.length === 2;
-  if (isContradicted && (!isLarge || (after[0]?.regions.some(({ state }) => state) && !isFamous)))
+  // Nobody writes "Baltimore, Co. Cork" by mistake.
+  const hasCounty = after.some(
+    ({ text: region }) => /^co(?:\.|unty)? /i.test(region) || isBritishCounty(region),
+  );
+  if (
+    isContradicted &&
+    (!isLarge || hasCounty || (after[0]?.regions.some(({ state }) => state) && !isFamous))
+  )
     return null;
   // Holland and Ontario are towns too. Norfolk all alone, as in a cell, is more likely the city than the county.
   const mayBeCounty = name.text === text && isBritishCounty(text);

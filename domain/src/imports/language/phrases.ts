@@ -33,6 +33,7 @@ export const opensPart = ({ before }: Phrase): boolean =>
     before.slice(-12),
   );
 
-/** Before punctuation or a postcode: "Berlin, ", "Tokyo 160-8466", "London NW5 1JY". */
-export const closesPart = ({ after }: Phrase): boolean =>
+/** Before punctuation or a postcode: "Berlin, ", "Tokyo 160-8466", "London NW5 1JY", "Dublin 12". */
+export const closesPart = ({ text, after }: Phrase): boolean =>
+  (/^(?:dublin|paris|prague|praha)$/i.test(text) && /^ \d\d? ?(?:$|[,(\t\n])/.test(after)) ||
   /^\.? *(?:$|[^\p{L}\p{N} .'’&-]|-(?!\p{L})|(?<= )-|\d{3}|[A-Z]{1,2}\d\w? \d[A-Z])|^\. /u.test(after);

@@ -58,12 +58,17 @@ const withCompassPoint = (text: string) =>
 export function citiesNamed(text: string): City[] {
   const cities = [
     NICKNAMES.get(text) ?? withCompassPoint(text),
-    text.replace(/(?:에서|으로|로|행|(?<=^qu[eé]bec) city)$/i, ""),
+    text.replace(
+      /(?:에서|으로|로|행|(?<=^(?:qu[eé]bec|cork|derry|dublin|galway|kilkenny|limerick|waterford)) city)$/i,
+      "",
+    ),
   ]
     .map(searchKey)
     .map((key) => [...new Set([FULL_NAMES.get(key) ?? [], key].flat().flatMap(findCities))])
     .find(({ length }) => length);
-  return cities && !isEverydayWord(text) ? cities : [];
+  // "L.A." is short for a city. The "M.A.U." of a club only spells one.
+  const isSpelt = /^(?:\p{Lu}\.){2}/u.test(text) && searchKey(cities?.[0]?.name ?? "") === searchKey(text);
+  return cities && !isEverydayWord(text) && !isSpelt ? cities : [];
 }
 
 export function lookUp(phrase: Phrase): Named {

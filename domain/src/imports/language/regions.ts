@@ -57,7 +57,7 @@ const BRITISH_COUNTIES = `Aberdeenshire, Argyll, Ayrshire, Bedfordshire, Berkshi
 const PREFIXED_COUNTIES = {
   IE: `Carlow, Cavan, Clare, Cork, Donegal, Dublin, Galway, Kerry, Kildare, Kilkenny, Laois, Leitrim, Limerick, Longford,
     Louth, Mayo, Meath, Monaghan, Offaly, Roscommon, Sligo, Tipperary, Waterford, Westmeath, Wexford, Wicklow`,
-  GB: "Antrim, Armagh, Derry, Down, Durham, Fermanagh, Tyrone",
+  GB: "Antrim, Armagh, Derry, Down, Durham, Fermanagh, Londonderry, Tyrone",
 };
 
 const namesIn = (list: string) => list.split(/,\s*/).map((names) => names.split("/"));
