@@ -130,7 +130,7 @@ describe.each(setUpBackends())("%s", (_, { signedOut, signIn, plan }) => {
     expect((await mina.tours.create({ ...SPRING, id })).id).toBe(id);
   });
 
-  test("an undo of which a move is refused leaves no trace, and its rest can follow", async () => {
+  test("an undo with a refused move saves nothing, and its other edits can be sent alone", async () => {
     const { mina, id, pickup, add, join, edit } = await plan();
     const [show, theo] = [await add({ title: "Show" }), await join("editor")];
     const { cursor } = await mina.tours.read(id);

@@ -14,7 +14,7 @@ export async function expectToast(page: Page, text: string, job: () => Promise<u
   await expect.poll(() => said.evaluate((texts) => [...texts])).toContainEqual(expect.stringContaining(text));
 }
 
-/** Until the page is loaded again, no new toast goes by itself, no new request runs out and no poll is repeated. */
+/** Until the page is loaded again, no new toast disappears by itself, no new request times out and no poll is repeated. */
 export function stopLongTimers(page: Page): Promise<void> {
   return page.evaluate(() => {
     for (const name of ["setTimeout", "setInterval"]) {

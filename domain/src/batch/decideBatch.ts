@@ -54,7 +54,7 @@ function requirePlaceFor(space: Workspace, { kind, id }: Target): void {
   requireRoom(kind, space.counts[kind]);
 }
 
-/** Refuses if someone else's edit of one of these records, or only of these `fields`, `counts` against the batch. */
+/** Refuses if someone else made an edit of these records that `counts`. With `fields`, only edits of those are looked at. */
 function requireUnchanged(
   space: Workspace,
   targets: Target[],

@@ -128,8 +128,8 @@ export function withPartyPeople(
 }
 
 /**
- * An event that has not followed its parties `since` a moment, having been deleted or closed, follows them now.
- * By its `stamps`, someone may have been put on or taken off by hand after their move, and that stands.
+ * Applies the party moves that an event has missed `since` a moment, because it was deleted, was over or had left.
+ * Someone whom its `stamps` show to have been put on or taken off by hand after their move stays that way.
  */
 export function catchUpWithParties(
   space: Workspace,

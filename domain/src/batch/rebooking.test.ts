@@ -32,7 +32,7 @@ describe("the undo of a rebooking", () => {
     return tour;
   }
 
-  test("takes back the whole move and keeps what others wrote since, or none of it if they changed its times", () => {
+  test("goes back whole beside others' edits, and not at all if they changed the move's times", () => {
     const change = fc.constantFrom("nothing", "notes", "address", "title", "times");
     const holds = (changes) => {
       const tour = afterRebooking();
@@ -104,7 +104,7 @@ describe("times that someone typed without having heard of a move", () => {
     expect(tour.events()[0].startLocal).toBe("2027-03-06T08:30");
   });
 
-  test("win as the later edit if the flight was only put back by an hour", () => {
+  test("win as the later edit if the flight was only moved by an hour", () => {
     const { tour, notices } = outcomeOf(movedBy(HOUR), 0, ["Mina", "Theo"]);
     expect([tour.events()[0].startLocal, notices]).toEqual(["2027-03-05T20:20", ["yours"]]);
   });

@@ -4,8 +4,8 @@ import { stagedPartsOf, type Workspace } from "./workspace";
 import { Refusal } from "../refusal";
 
 /**
- * Whether an edit rebooks a flight, and is neither refused nor beaten by another rebooking. That shows only once it is
- * staged, so this tries its `staging` on a workspace that has nothing staged yet, and leaves it that way.
+ * Whether an edit rebooks a flight, and is neither refused nor beaten by another rebooking. Only running the edit
+ * tells, so this runs its `staging` and then discards the result. The workspace must have nothing staged yet.
  */
 export function* tryingRebooking(space: Workspace, step: BatchStep, staging: Paced<unknown>): Paced<boolean> {
   const flight = space.records.events.get(step.id);

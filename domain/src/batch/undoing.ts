@@ -10,8 +10,8 @@ const isMove = (step?: BatchStep) =>
   step?.action === "save" && step.fields.some((field) => MOVED_FIELDS.includes(field));
 
 /**
- * A lobby call that goes back without its flight would be a day early. So an undo of which a move was refused gives
- * up all that it has staged. Its author may then send the edits that were only held back.
+ * A lobby call that goes back without its flight would be a day early. So if one edit of times in an undo is
+ * refused, none of the undo is saved. Its author may then send the edits that were only held back.
  */
 export function keepMoveWhole(space: Workspace, steps: BatchStep[], results: EditResult[]): EditResult[] {
   if (!results.some((result, index) => "error" in result && isMove(steps[index]))) return results;

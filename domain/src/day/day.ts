@@ -44,7 +44,7 @@ function journeysSpanning({ farReaching }: Itinerary, date: string): TourEvent[]
   );
 }
 
-/** The call for a flight before this can be at any time after midnight. */
+/** A flight that leaves before this time can have its call at any hour after midnight. */
 const EARLY_FLIGHTS_END = "09:00";
 
 /**

@@ -30,7 +30,7 @@ export type DaySheet = {
   entries: SheetEntry[];
   /** Those to ring, planners first. */
   crew: Member[];
-  /** That of the party whose day it is, if it may be printed. */
+  /** The party whose day this is, if its name may be printed. */
   partyName: string | null;
   /** What people typed that the venue reads only once it is ticked, on this day and those before it. */
   tickable: string[];

@@ -26,6 +26,6 @@ const KOREAN =
 
 const USUAL = new RegExp(`^(?:[a-d]|\\d\\d?(?:[ap]m)?)?(?:${KOREAN.join("|")})*$`);
 
-/** For one of `wordsOf`. A party's letter, a small number and an hour count too. */
+/** Takes a word as `wordsOf` gives it. A party's letter, a small number and an hour count too. */
 export const isShowDayWord = (word: string): boolean =>
   ENGLISH.has(word) || ENGLISH.has(word.replace(/s$/, "")) || USUAL.test(word);

@@ -26,7 +26,7 @@ type Fields<Key extends string> = Record<Key, FieldValue>;
 /** One edit against the present record. `seen` is what its author saw, and `proposed` what they made of it. */
 export type Contest<F> = { current: F; seen: F; proposed: F; stamps: Stamps; stamp: NewStamp };
 
-/** `changedAt` is the tour's cursor after this write, and `rebooksFlight` whether any of its edits does that. */
+/** `changedAt` is the tour's cursor after this write, and `rebooksFlight` whether one of its edits rebooks a flight. */
 export type Arrival = { author: Author; arrivedAt: number; changedAt: string; rebooksFlight?: boolean };
 
 export function stampOf(
@@ -47,7 +47,7 @@ export function firstStamps({ readUpTo, ...stamp }: NewStamp): Stamps {
   return { created: { ...stamp, madeAt: 0 }, added: stamp };
 }
 
-/** Those of these fields, or else all. */
+/** The stamps of these fields, or of all fields if none are given. */
 export function stampsOn(stamps: Stamps, fields?: string[]): Stamp[] {
   return Object.entries(stamps).flatMap(([key, stamp]) =>
     !fields || fields.includes(key.split(":")[0] ?? key) ? stamp : [],

@@ -19,8 +19,8 @@ function isOnAnotherDay(a: EventFields, b: EventFields): boolean {
 const LONGEST_RETIMING = 3 * HOUR;
 
 /**
- * Between authors who knew nothing of each other, times of a higher rank stand whichever were typed last. Those of
- * another flight number are highest, or that number would end up with the times of the old one.
+ * Between authors who knew nothing of each other, the times of the higher rank win, even if they were typed first.
+ * A new flight number ranks highest, or it could end up with the old flight's times.
  */
 const RANKS = { retimed: 0, rebooked: 1, withStandingRebooking: 2, renumbered: 3 };
 
@@ -33,7 +33,7 @@ function rankBetween(before: EventFields, after: EventFields): number {
     : RANKS.retimed;
 }
 
-/** That of the change which an edit's author has missed: of this flight, or of one that this event moved with. */
+/** The rank of the change that an edit's author has missed: to this event, or to a flight that it moved with. */
 function rankOfMissed({ current, seen, stamps: { rebooked }, stamp }: Contest<EventFields>): number {
   const hasMoved = TIME_FIELDS.some((field) => seen[field] !== current[field]);
   const movedWithFlight = hasMoved && rebooked && isUnread(rebooked, stamp);

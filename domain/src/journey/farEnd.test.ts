@@ -120,7 +120,7 @@ describe("between near zones, with no ride from the arrival airport", () => {
   const flightOn = (day) =>
     flight("flight", `${day} 20:00 Seoul`, `${day} 22:00 Osaka`, between("ICN", "KIX"));
 
-  test("all that a flight has left on an earlier day is marked, and on its own day what is at the venue", () => {
+  test("far-end events before the flight's day are all marked, and on that day only those at the venue", () => {
     expect([6, 5].map((day) => marked([lastShow, ...farEnd, flightOn(day)]))).toEqual([
       ["radio", "soundcheck", "show"],
       ["soundcheck", "show"],

@@ -6,7 +6,7 @@ import { dateOf } from "../time/dates";
 import { endZone } from "../time/eventTimes";
 import { offsetMinutes, toLocal } from "../time/zones";
 
-/** Nobody overlooks an event that was given a zone this many minutes off. */
+/** In minutes. A zone that is wrong by this much would have been noticed, so it is taken as meant. */
 const FAR_CLOCKS = 180;
 
 /** The zone that my last journey brought me to, and my events since. */

@@ -40,8 +40,8 @@ export function whoMoved(
 }
 
 /**
- * From when on nobody gets on an event or off it: once it is over or, if it is a journey, has left.
- * Just after its time, a van may still be waiting and a delay not yet reported.
+ * When an event stops following its parties: once it is over or, if it is a journey, has left.
+ * A journey gets some grace after its time, since a van may still be waiting, or a delay not yet be reported.
  */
 export function closesAt(event: TourEvent, legs: Leg[]): number {
   if (!isJourney(event.type)) return overAt(event, legs);

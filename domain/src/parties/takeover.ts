@@ -21,7 +21,7 @@ export type Takeover = {
   date: string | null;
 };
 
-/** Those that name a person and are neither over nor have left. */
+/** The events that name a person, except those that are over or have left. */
 export function comingEventsOf({ events, legs }: Tour, userId: string, now: number): TourEvent[] {
   return events.filter((event) => event.connectedUserIds.includes(userId) && !isClosed(event, legs, now));
 }

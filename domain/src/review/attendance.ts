@@ -45,7 +45,7 @@ function withNamed(row: DraftEvent, event: Attendance, roster: DayRoster): Atten
   return { partyIds, connectedUserIds: regroup(grouped, { coming, going: [] }, roster) };
 }
 
-/** An event's people without these. Everyone's becomes that of all the others, and one that loses its last nobody's. */
+/** An event's people, less the `absent`. An event for everyone gets all the others, and one with no one left is nobody's. */
 export function peopleWithout(
   absent: string[],
   { partyIds, connectedUserIds }: Attendance,
@@ -71,7 +71,7 @@ export function attendanceOf(row: DraftEvent, event: Attendance | null, roster: 
   const absent = (leavesOut && row.row?.without?.userIds) || [];
   if (absent.length === 0) return named;
 
-  // A save would put on whole an added party of which nobody is listed.
+  // If an edit adds a party and lists none of its people, saving it puts them all on.
   const emptied = except(named.partyIds, before.partyIds).filter((id) => {
     const people = peopleIn([id], roster.travelling);
     return people.length > 0 && except(people, absent).length === 0;

@@ -19,7 +19,7 @@ export type LostErasure = z.infer<typeof lostErasureSchema>;
 
 /** The erasures among the entries that a backup lacks, with the `earlier` ones, each once. */
 export function erasuresAmong(lost: ChangeEntry[], earlier: LostErasure[] = []): LostErasure[] {
-  /** Null for an event that was added after the backup, which so holds nothing of it. */
+  /** Null for an event that was added after the backup, since the backup holds none of its values. */
   function idInBackup(eventId: string | null): string | null {
     const added = lost.find(
       (one) => one.eventId === eventId && one.field === "event" && one.oldValue === null,
@@ -39,7 +39,7 @@ export function erasuresAmong(lost: ChangeEntry[], earlier: LostErasure[] = []):
   return [...new Map([...earlier, ...found.reverse()].map((one) => [one.eventId + one.field, one])).values()];
 }
 
-/** Those that nobody has made again. Only a planner is told, since the list says where to look. */
+/** The erasures that nobody has repeated yet. Only a planner gets them, since they point to the private values. */
 export function erasuresToRepeat(erasures: LostErasure[], copy?: TourCopy): LostErasure[] {
   if (erasures.length === 0 || !copy || !may(copy.tour.role, "plan")) return [];
   const made = heldEntries(copy).filter(({ field }) => field === "erased");

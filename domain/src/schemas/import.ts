@@ -46,7 +46,7 @@ const draftEventSchema = eventSchema
         isExact: z.boolean(),
         /** Those on it who are neither a party nor a member of the tour. */
         unknownNames: z.array(z.string()),
-        /** Those whom it leaves out, and the names among them that the tour lacks. */
+        /** The people in the row's Without column, and the names there that the tour lacks. */
         without: z.object({ userIds: z.array(id), unknownNames: z.array(z.string()) }).optional(),
         /** The zones of an exported flight's airports, whatever its own cells say. */
         airportZones: z

@@ -59,7 +59,7 @@ function endDateOf(event: TourEvent): string | null {
   return fitsDayBefore || dateOf(event.endLocal) !== startDateOf(event) ? dateOf(event.endLocal) : null;
 }
 
-/** By the id of each party and person. Someone whose name is also another's, or a party's, goes by their address. */
+/** The name to write for each party's and person's id. Someone who shares a name goes by their email address. */
 function namesIn(tour: KnownTour): Map<string, string> {
   const readNames = createNameReader(tour);
   const names = new Map(tour.parties.map(({ id, name }) => [id, asOneName(name)]));

@@ -19,7 +19,7 @@ function checksumOf(cells: Cells, end: End): string {
   return [...place.join()].reduce((sum, letter) => (31 * sum + letter.charCodeAt(0)) >>> 0, 0).toString(36);
 }
 
-/** "1k3x9ab:37.5:127" for each pin of an event, whose row has these cells. */
+/** Each pin of an event as checksum, latitude and longitude: "1k3x9ab:37.5:127". `cells` is the event's row. */
 export function pinsText(event: EventFields, cells: Cells): string {
   return ENDS.flatMap((end) => {
     const pin = pinAt(end, event);

@@ -30,7 +30,7 @@ const loadOrStartAnew = () =>
     return new Promise<never>(() => location.reload());
   });
 
-/** For someone who has opened one of them, which is worth a reload. */
+/** Used once someone opens one of these screens. If a new release has replaced their script, the page reloads. */
 export function useLaterScreens(): { screens: LaterScreens | null; failed: boolean } {
   const { failed } = useLoaded(loadOrStartAnew, !arrived);
   return { screens: arrived, failed };

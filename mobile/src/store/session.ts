@@ -70,7 +70,7 @@ export function createSessionKeeper(core: Core) {
   }
 
   function acceptMe(told: Me): void {
-    // As it is stored, or each launch would take the server's answer for news.
+    // Shortened like the stored user, or the two would differ at every launch and redraw the screens.
     const me = shortened(told);
     if (open.replica?.userId !== me.user.id) return;
     preferences.hearLocale(me.user.locale);
@@ -170,7 +170,7 @@ export function createSessionKeeper(core: Core) {
         await core.listeners.wipe.tell(null);
       if (stored && !(await isNewInstall())) {
         await enter(stored);
-        // Stored anew, the session stops a tab that still runs release 1.0.
+        // Storing it again clears `token`, which stops the syncing of a tab that still runs release 1.0.
         if (hasOldToken) amendStored(stored.token, {});
         return;
       }

@@ -63,7 +63,7 @@ test("a tab that still runs release 1.0 finds its own user's session ended, and 
   });
 });
 
-test("signing in again in that tab stops it again, and two later tabs then leave the session alone", async () => {
+test("a 1.0 tab that signs in again is stopped again, and newer tabs then leave the session alone", async () => {
   const app = await launchOnSample();
   const { phone } = app;
   const tabs = [app, await launch(phone)];

@@ -112,7 +112,7 @@ test("a backup of the wrong folder is refused", async () => {
   await expect(backUp(at(scratchFolder()), `${file}.2`)).rejects.toThrow("There is no database in");
 });
 
-/** Under the old checksum, which ends the file. A packed byte would not do: changed, it can still unpack to the same. */
+/** Changes an unpacked byte, and keeps the old checksum. A changed packed byte could still unpack to the same data. */
 function changeOneByte(bytes) {
   const unpacked = gunzipSync(bytes);
   unpacked[unpacked.indexOf("Van 1")] ^= 1;

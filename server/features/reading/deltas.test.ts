@@ -20,7 +20,7 @@ const server = setUpServer();
 const ROLES = ["editor", "member", "promoter", "promoter"];
 const SEED = Number(process.env.SEED ?? 1);
 const STEPS = Number(process.env.STEPS ?? 100);
-/** With some seeds, the last sort of write finds its chance only later. */
+/** Further steps, for a seed that has not tried every sort of write within `STEPS`. */
 const SPARE_STEPS = 500;
 
 const byId = (records) => Object.fromEntries(records.map((record) => [record.id ?? record.userId, record]));
@@ -55,7 +55,7 @@ function allowedOf(whole, viewer) {
   };
 }
 
-/** Ids are random, so a throw picks the same in every run only if the records stand in the order that they came. */
+/** Ids are random, so a seed picks the same records in every run only if they are sorted by their arrival. */
 function inOrderOfArrival(whole, arrivals) {
   const lists = ALL_KINDS.map((list) => {
     const records = byId(whole[list]);

@@ -17,7 +17,7 @@ const CHECK_IN =
 const CHECK_OUT = /check(?:ing)?[ -]?out\b(?: date| time)?|depart(?:ure|ing)?\b(?: date)?|체크아웃|퇴실/i;
 const EITHER = new RegExp(`${CHECK_IN.source}|${CHECK_OUT.source}`, "i");
 const STAY_WORDS = /check[ -]?out|\bnights?\b|\brooms?\b|hotel|체크아웃|퇴실|\d박/i;
-/** In lines of its own. The columns beside it may put as many again between them. */
+/** The most lines that a value stacked under its label takes. Other columns' lines can lie between them. */
 const TALLEST_BOX = 5;
 
 type Labelled = { label: string; value: string; row: number };

@@ -17,7 +17,7 @@ const BEFORE_PLACE =
   /@|\b(?:at|from|into|(?:report|go|move|transit|arriv(?:es?|al)) to|(?<sight>tour of|visit(?: to)?)|arriv(?:es?|al)(?: back)?(?! at| in| to| from| ?[/&+])|(?<inside>in|on))\b/gi;
 /** "Arrive in Sedbergh" and "Lunch at Mia's in Yakima" name a town, however small. */
 const ARRIVAL_IN = /\b(?:[Aa]rriv\w+(?: back)?|at \p{Lu}[^,.(]*) in(?:to)? (.+)/u;
-/** So does "Concert at St. Mary's Church, Killarney". */
+/** "Concert at St. Mary's Church, Killarney" names a town after its venue. */
 const AFTER_VENUE = /\bat (?:the )?\p{Lu}[^,(]*(?:,| in) ([^,(]+)(?:\(|$)/u;
 const KOREAN_PLACE = /(\S+?)에서|^(\S+(?: \S*터미널| 앞| 로비)?) (?:도착|집합|집결)/;
 

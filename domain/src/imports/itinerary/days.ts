@@ -108,7 +108,7 @@ function applyHeadings(days: PlacedSheet[]): void {
       for (const day of within) if (heading.town || !day.town) inherit(day, heading, heading.town);
     } else if (!first && next) {
       const isLabelled = heading.rows.some(({ fields }) => fields[0]?.role);
-      // Over a day that sets off, "Garrett High School" may as well be whose trip it is.
+      // Above a day with a departure, "Garrett High School" may name the travellers' own school, and not a venue.
       if (heading.venue && !isLabelled && next.items.some(({ title }) => DEPARTURE_WORDS.test(title)))
         heading.venue = { ...heading.venue, doubt: "from_another_line" };
       if (isLabelled || !next.town || next.town.doubt === "from_a_name" || next.items.length > 0)

@@ -107,7 +107,7 @@ function swapTownAndVenue(day: PlacedSheet): void {
     Object.assign(day, { town: unlistedTown(name, found.town.namesakes), venue });
 }
 
-/** "August 29th – Field Day" and "September 2nd – Lido, Cork" both open as "a 9a –". */
+/** "August 29th – Field Day" and "September 2nd – Lido, Cork" open with the same pattern of words and numbers. */
 function isWrittenLike(day: PlacedSheet, other: PlacedSheet | undefined): boolean {
   const [own, next] = [day, other].map(
     (sheet) => /^\D*\d.*? [-–—|] /.exec(sheet?.rows.at(-1)?.source ?? "")?.[0],

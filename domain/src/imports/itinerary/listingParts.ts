@@ -4,7 +4,7 @@ import { hasHangul, hasWords, SEPARATOR, tidy } from "../language/text";
 
 export type Part = { text: string; line: number; kind: "where" | "afterAt" | "aside" | "number" | "plain" };
 
-/** Stands where the town or the address was. */
+/** Marks the spot in a line from which its town or address was cut. */
 export const WHERE = "\0";
 /** "w/ Trees", "+ Night Ferry". The plus of "Sam + Ella's" joins two words of one name. */
 export const GUESTS =

@@ -3,7 +3,7 @@ import type { WrittenPlace } from "../language/routes";
 
 const stayOf = ({ date, town }: Entry) => `${date} ${town?.name}`;
 
-/** A heading's town may have been left by then. That of a sheet's or a table's own row has not. */
+/** Whether a show's own line or row names its town. One from a heading may have been left before the show. */
 const isShowInOwnTown = ({ type, town, heading, source }: Entry) =>
   type === "show" && town?.name && (!heading || source.includes(town.name));
 

@@ -70,7 +70,7 @@ export function settleNamesakes(written: Entry[]): Entry[] {
     return distance;
   }
 
-  /** Ipswich, on a tour that is otherwise all in Australia, is not England's. Reykjavík names its zone, and is itself. */
+  /** Ipswich, on a tour that is otherwise all in Australia, is not England's. A city with a zone named after it is never in doubt. */
   function isStray(city: City, town: Town): boolean {
     if (!town.lacksRegion || city.population > 2 * WELL_KNOWN || distanceFromTour(city, town) < OVERSEAS_M)
       return false;

@@ -20,12 +20,12 @@ const LONGER_NAME =
 /** What is named after the town that it stands in. */
 const OF_A_TOWN =
   /^ (?:cathedral|abbey|minster|(?:town|city|civic) hall|civic cent|high school|hs\b|parish|airport|station)/i;
-/** Just less than a name that no table has, with its state beside it. */
+/** Just below `UNLISTED_WEIGHT`, so that the unknown "Laurel Hill, NH" beats the known Laurel. */
 const PART_OF_NAME_WEIGHT = 8;
 
 const isEuropean = ({ timezone }: City) => timezone.startsWith("Europe/");
 
-/** Where a country's home-made letters begin, if the venue follows the town: "SP Madrid @ Sala Sol", "EST-Tartu, Klubi". */
+/** Where a made-up country code begins, if the venue follows the town: "SP Madrid @ Sala Sol", "EST-Tartu, Klubi". */
 function madeUpCodeAt({ before, after, text }: Named, city: City): number | undefined {
   if (!isEuropean(city) || !/\p{Ll}/u.test(text)) return undefined;
   const letters = /^ ?(?:@| [-–]) ?\S/.test(after) ? /(?<=^\W*)[A-Z]{2,3}[ -]$/ : /(?<=^\W*)[A-Z]{3}-$/;

@@ -87,7 +87,7 @@ function fillMerged(lines: Placed[], rows: Placed[], column: number, isDate: boo
   });
 }
 
-/** A date under "Day 2" or "Friday", at the top of their cell, holds from that first line on. Says whether there are such. */
+/** A date under "Day 2" or "Friday", at the top of their cell, holds from that first line on. True if any was found. */
 function liftDates(lines: Placed[], rows: Placed[], column: number): boolean {
   const filled = lines.filter(({ values }) => values[column]);
   const isDayName = (placed?: Placed) => DAY_NAME.test(placed?.values[column] ?? "");

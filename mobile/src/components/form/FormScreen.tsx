@@ -48,9 +48,9 @@ export type FormFrame<Fields> = {
 type Props<Values extends FieldValues, Fields> = FormFrame<Fields> & {
   form: Pick<EditorForm<Values, Fields>, "control" | "isDirty"> & {
     handleSubmit: (onValid: (fields: Fields) => unknown) => () => Promise<unknown>;
-    /** A save is waiting for the places. */
+    /** A save is waiting for the tables of airports and cities. */
     isWaiting?: boolean;
-    /** They did not come. */
+    /** Those tables did not come, so no time zone was looked up. */
     isZoneUnchecked?: boolean;
   };
   /** For a form whose screen goes on to show what was made. */

@@ -149,7 +149,7 @@ const styles = StyleSheet.create({
   focusedAlone: { borderColor: colors.primary, boxShadow: `0 0 0 3px ${colors.sky}` },
   unconfirmed: { backgroundColor: colors.unconfirmedTint },
   wrong: { borderColor: colors.danger },
-  // It is positioned, so that it lies over the ground that a browser gives an input that it has filled in.
+  // Positioned, so that it lies over the background that a browser gives an autofilled input.
   caption: { position: "relative", paddingTop: 9, paddingHorizontal: 14, pointerEvents: "none" },
   // The input reaches up under its caption, so the whole row is its target.
   input: {

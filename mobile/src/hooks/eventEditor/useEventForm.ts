@@ -32,7 +32,7 @@ export type EventFormState = EditorForm<EventFormValues, EventFields> &
     changeCount: number | null;
     /** For a type, leg, date, time, zone or place. `change` is for the fields that no other depends on. */
     act: (action: FormAction) => void;
-    /** From then on, the form is not valid with a new pin that lies far from its city. */
+    /** After this call, a new pin that lies far from its city makes the form invalid. */
     checkPinsWith: (measure: FormContext["measureFarPin"]) => void;
     shows: (field: keyof EventFields) => boolean;
     mayEdit: (field: keyof EventFields) => boolean;

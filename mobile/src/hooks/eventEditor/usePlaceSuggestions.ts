@@ -28,9 +28,9 @@ export type PlaceSuggestions = {
   fill: (end: End, place: KnownPlace) => void;
   /** For someone who taps no match: a flight's bare `ICN` is taken as that airport, and a city gives its zone. */
   finish: (end: End) => void;
-  /** The same at both ends before a save, which may have got the places before the form did. */
+  /** `finish` at both ends, before a save. Save hands in its own `search`, which the form may not have yet. */
   finishBoth: (search: PlaceSources["search"]) => void;
-  /** The same when the focus leaves, but "los" may then be on its way to a tap on Los Angeles, and not the code of Lagos. */
+  /** `finish` when the focus leaves, but "los" may then be on its way to a tap on Los Angeles, and not the code of Lagos. */
   leave: (end: End) => void;
   /** Why a typed code fills nothing by itself. */
   doubtAt: (end: End) => { code: string; why: "unknownAirport" | "airfield" } | null;

@@ -7,10 +7,10 @@ import { pause } from "../../sync/pauses";
 
 /** On a signal that carries nothing, a browser takes minutes to give up on a script. */
 const PATIENCE_MS = 8000;
-/** A wait of this length is not noticed. A form that has waited in vain once waits no longer again. */
+/** A wait this short is not noticed. It is also all that a form waits once it has waited in vain. */
 const MOMENT_MS = 300;
 
-/** For a Save that is quicker than the places, and must give the same result as a slow one. */
+/** Lets Save wait for the tables of airports and cities, so that an early tap saves the same as a later one. */
 export function usePlacesForSave() {
   const [isWaiting, setIsWaiting] = useState(false);
   const patience = useRef(PATIENCE_MS);
@@ -29,7 +29,7 @@ export function usePlacesForSave() {
     return places ?? null;
   }
 
-  /** Whether a Save may go on without them: the first is held back, and says to check the zone. */
+  /** Whether a Save may go on without the tables. The first may not, and makes the form say to check the zone. */
   function maySaveUnchecked(): boolean {
     setIsZoneUnchecked(true);
     return isZoneUnchecked;

@@ -16,7 +16,7 @@ async function findInstalled(): Promise<string[]> {
   return schemes.filter((_, index) => answers[index]);
 }
 
-/** Asks again on coming back, perhaps from installing one. */
+/** Looks again whenever the app returns to the screen, since a maps or taxi app may have been installed meanwhile. */
 function useFoundSchemes(): string[] {
   const { data = [], refetch } = useQuery({
     queryKey: ["installed apps"],
@@ -28,7 +28,7 @@ function useFoundSchemes(): string[] {
   return data;
 }
 
-/** A page cannot tell, so it offers https links alone. */
+/** A web page cannot tell which apps are installed, so it offers only https links. */
 const useInstalledSchemes = isWebPage ? () => [] : useFoundSchemes;
 
 /** This device, with the apps that it has. */
