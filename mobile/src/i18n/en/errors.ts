@@ -65,7 +65,7 @@ export const errors = {
   not_found: "That is gone, or no longer shared with you.",
   invalid_invite: "That invite code is wrong, used or expired. Ask for a new one.",
   tour_archived: "The tour is archived. Unarchive it to make changes.",
-  held_back: "It was left too, so that the move stays whole.",
+  held_back: "It stays too, to keep it in step with the events that could not go back.",
   changed_since: "Someone else has changed it since, so it stays as it is.",
   not_deleted: "It is already back on the itinerary.",
   not_restorable: `It can’t be restored: it was removed over ${LIMITS.restorableDays} days ago, or its details were erased.`,
