@@ -11,6 +11,10 @@ export type Undo = { tourId: string; cursor: string; revisions: Revision[] };
 
 const byId = (records: RecordOf<EditedKind>[]) => new Map(records.map((record) => [record.id, record]));
 
+/** A save leaves nearly all of a list's records in their places, and those need no looking up. */
+const notInPlace = (records: RecordOf<EditedKind>[], others: RecordOf<EditedKind>[]) =>
+  records.filter((record, index) => record !== others[index]);
+
 /**
  * The revisions that lead from a copy back to how it was. What was deleted is restored, under a new id.
  * `copyAfter` gives the copy with some of them made: a party that is put back takes its events along, and only
@@ -32,8 +36,9 @@ export function revisionsBack(
   const deletions: Revision[] = [];
   for (const list of EDITED_KINDS) {
     const kind = KINDS[list].edits.name;
-    const added = byId(copyAfter(revisions)[list]);
-    for (const record of before[list]) {
+    const saved = copyAfter(revisions)[list];
+    const added = byId(notInPlace(saved, before[list]));
+    for (const record of notInPlace(before[list], saved)) {
       const { id } = record;
       const present = added.get(id);
       added.delete(id);
