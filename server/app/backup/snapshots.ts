@@ -2,7 +2,7 @@ import { DAY } from "@lobbycall/domain/time/dates";
 import { sql } from "drizzle-orm";
 import { randomUUID } from "node:crypto";
 import { constants, cpSync, existsSync } from "node:fs";
-import { readdir, readFile, rename, rm, stat, writeFile } from "node:fs/promises";
+import { readdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
 
@@ -15,11 +15,15 @@ import { OperatorError } from "../../platform/operatorError";
 
 // Only the server can open its embedded database, so `backup` asks it for a snapshot: a copy of the data folder as it
 // is at one moment. They talk through files in that folder, which needs no port and no password. `backup` writes
-// snapshot-ID.wanted; the server removes it, fills snapshot-ID/, and writes snapshot-ID.outcome.
+// snapshot-ID.wanted; the server renames it to .taken, fills snapshot-ID/, and renames it to .outcome with the result.
+// The ID begins with the time, since a file's own is by the disk's clock, which on a network share may be days off.
 
 const PREFIX = "snapshot-";
 const WANTED = ".wanted";
+const TAKEN = ".taken";
 const OUTCOME = ".outcome";
+/** In their order, so that a request which is renamed while they are looked for is still found. */
+const STAGES = [WANTED, TAKEN, OUTCOME];
 const LOOK_EVERY_MS = 500;
 const NOTICED_WITHIN_MS = 30_000;
 
@@ -30,11 +34,11 @@ export async function withSnapshotFolder<T>(
   dataDir: string,
   work: (folder: string) => Promise<T>,
 ): Promise<T> {
-  const folder = path.join(dataDir, PREFIX + randomUUID());
+  const folder = path.join(dataDir, `${PREFIX}${Date.now()}-${randomUUID()}`);
   try {
     return await work(folder);
   } finally {
-    for (const ending of [WANTED, OUTCOME, ""]) await rm(folder + ending, { recursive: true, force: true });
+    for (const ending of [...STAGES, ""]) await rm(folder + ending, { recursive: true, force: true });
   }
 }
 
@@ -45,6 +49,8 @@ export async function requestSnapshot(folder: string): Promise<string> {
   while (!existsSync(folder + OUTCOME)) {
     if (!isFolderLocked(path.dirname(folder)))
       throw new OperatorError("The server stopped during the backup. Try again.");
+    if (!STAGES.some((stage) => existsSync(folder + stage)))
+      throw new OperatorError("The server dropped the request for a backup. See its log, and try again.");
     if (Date.now() > deadline && existsSync(folder + WANTED))
       throw new OperatorError(
         "The program that is using DATA_DIR does not answer. Stop it first, or try again.",
@@ -73,17 +79,22 @@ function takeSnapshot({ db, settings: { dataDir }, now }: Context, folder: strin
 
 async function attendTo(ctx: Context, entry: string): Promise<void> {
   // What a backup that was killed has left behind.
-  if ((await stat(entry)).mtimeMs < Date.now() - DAY) return rm(entry, { recursive: true });
+  if (parseInt(path.basename(entry).slice(PREFIX.length)) < Date.now() - DAY)
+    return rm(entry, { recursive: true });
   if (!entry.endsWith(WANTED)) return;
   const folder = entry.slice(0, -WANTED.length);
-  await rm(entry);
-  const outcome = await takeSnapshot(ctx, folder).catch(async ({ message }: Error) => {
-    // The copy may have filled the disk.
-    await rm(folder, { recursive: true, force: true });
-    return { failure: message };
-  });
-  await writeFile(`${folder}.partial`, JSON.stringify(outcome));
-  await rename(`${folder}.partial`, folder + OUTCOME);
+  await rename(entry, folder + TAKEN);
+  try {
+    const outcome = await takeSnapshot(ctx, folder).catch(async ({ message }: Error) => {
+      // The copy may have filled the disk.
+      await rm(folder, { recursive: true, force: true });
+      return { failure: message };
+    });
+    await writeFile(folder + TAKEN, JSON.stringify(outcome));
+    await rename(folder + TAKEN, folder + OUTCOME);
+  } finally {
+    await rm(folder + TAKEN, { force: true });
+  }
 }
 
 /** Returns the way to stop. */
