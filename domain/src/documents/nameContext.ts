@@ -30,18 +30,34 @@ export function goesOn(words: Word[], edge: number, step: 1 | -1): boolean {
 
 const isTitleAfterName = (word?: Word) => word?.gap === " " && TITLES.includes(word.text.toLowerCase());
 
-/** Whether the next line has the rest of a name, as in "KIM/MIN" over "JUN MR". Only the title tells it from an airport. */
-export function goesOnBelow(words: Word[], last: number): boolean {
-  const below = words[last + 1];
-  if (below?.gap !== "\n" || !mayBeName(below)) return false;
-  return isTitleAfterName(words[last + 2]) || WITH_TITLE_RUN_ON.test(below.text);
+const beginsCell = (word?: Word) => !word || /[\n\t]/.test(word.gap);
+const isInCapitals = (word?: Word) => !!word && /^\p{Lu}+$/u.test(word.text);
+
+/** Whether a cell holds only what may be names in capitals, and `most` of them at most. A colon makes it a label. */
+function holdsOnlyNames(words: Word[], first: number, most: number): boolean {
+  const [word, next] = [words[first], words[first + 1]];
+  if (most === 0 || !word || !mayBeName(word) || !isInCapitals(word) || /[:/]/.test(next?.gap ?? ""))
+    return false;
+  return beginsCell(next) || isTitleAfterName(next) || holdsOnlyNames(words, first + 1, most - 1);
+}
+
+/**
+ * Whether the next line may have the rest of a name, as in "KIM/MIN" over "JUN". Under a name with no slash, two words
+ * are the next person of a list.
+ */
+export function goesOnBelow(words: Word[], last: number, hasSlash: boolean): boolean {
+  if (!beginsCell(words[last + 1])) return false;
+  const first = words.findIndex(({ gap }, at) => at > last && gap.includes("\n"));
+  const below = words[first];
+  if (!below || !mayBeName(below)) return false;
+  if (hasSlash && (isTitleAfterName(words[first + 1]) || WITH_TITLE_RUN_ON.test(below.text))) return true;
+  return isInCapitals(words[last]) && holdsOnlyNames(words, first, hasSlash ? 2 : 1);
 }
 
 /** Whether a word on a name's second line ends it. Alone, HAN may be an airport, JUN a month and Y a class. */
 export function endsBrokenName(words: Word[], last: number): boolean {
   const [own, next] = [words[last], words[last + 1]];
-  const endsItsCell = !next || /[\n\t]/.test(next.gap);
-  return isTitleAfterName(next) || (endsItsCell && !!own && own.text.length > LONGEST_CODE);
+  return isTitleAfterName(next) || (beginsCell(next) && !!own && own.text.length > LONGEST_CODE);
 }
 
 /** What the label before a name, such as "Booked by", makes of the person. */

@@ -23,6 +23,7 @@ const LABELS = new Set([
   ..."님 씨 name passenger pax guest traveller traveler adult adt dear for and".split(" "),
   ..."boarding pass passes ticket tickets eticket electronic receipt itinerary voucher".split(" "),
   ..."booking confirmation flight train hotel seat economy business class scan img copy final".split(" "),
+  ..."from date gate terminal departure origin destination room".split(" "),
 ]);
 
 export const isSyllable = ({ text }: Word) => /^\p{Lo}/u.test(text);

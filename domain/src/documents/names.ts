@@ -121,7 +121,7 @@ function mentionsFrom(words: Word[], from: number, { aliases, beginnings }: Inde
       if (!named) continue;
       // Without a slash before the break, the two lines may as well be two passengers.
       const mayBeTwo = gaps.includes("\n") && !(/^[^\n]*\//.test(gaps) && endsBrokenName(words, to));
-      const isLonger = exact && (goesOn(words, to, 1) || (gaps.includes("/") && goesOnBelow(words, to)));
+      const isLonger = exact && (goesOn(words, to, 1) || goesOnBelow(words, to, gaps.includes("/")));
       const isOpen = goesOn(words, from, -1) || isLonger || mayBeTwo;
       const role = roleBefore(words, from) ?? (gaps.includes("/") ? "passenger" : null);
       const roles = { isPassenger: role === "passenger", isBystander: role === "bystander" };
