@@ -1,13 +1,10 @@
 import type { BatchStep } from "./steps";
 import { stagedPartsOf, type Workspace } from "./workspace";
-import { LEG_DATES, TIME_FIELDS } from "../edits/units";
+import { isMovedField } from "../edits/units";
 import { Refusal } from "../refusal";
 import type { EditResult } from "../schemas/batch";
 
-const MOVED_FIELDS: string[] = [...TIME_FIELDS, ...LEG_DATES];
-
-const isMove = (step?: BatchStep) =>
-  step?.action === "save" && step.fields.some((field) => MOVED_FIELDS.includes(field));
+const isMove = (step?: BatchStep) => step?.action === "save" && step.fields.some(isMovedField);
 
 /**
  * A lobby call that goes back without its flight would be a day early. So if one edit of times in an undo is

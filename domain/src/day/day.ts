@@ -102,3 +102,11 @@ export function dayOf(itinerary: Itinerary, date: string, scope: Scope = "everyo
     hasOthers: !all.every(itinerary.isMine),
   };
 }
+
+/** What goes along when a day is moved: all that starts on it, but for a flight that only a delay has brought there. */
+export function eventsPlannedFor({ date, rows, untimed }: Day): TourEvent[] {
+  const timed = rows.filter(
+    ({ kind, event }) => kind === "start" && (event.date === date || event.startLocal?.startsWith(date)),
+  );
+  return [...timed.map(({ event }) => event), ...untimed];
+}

@@ -4,13 +4,14 @@ import { isCancelled, lastKnownStart } from "../flights/status";
 import {
   expectedDay,
   isFlight,
+  isMissed,
   isPlannedAround,
   isSameStop,
+  meets,
   nightOf,
   reachesFarEnd,
   startsOrEndsAt,
 } from "../journey/delays";
-import { isCutOff } from "../journey/steps";
 import { searchKey } from "../places/searchKey";
 import type { TourEvent } from "../schemas/event";
 import { daysBetween } from "../time/dates";
@@ -22,6 +23,7 @@ const MOST_DAYS_APART = 2;
 /** Whether a journey takes me where a flight did not: another flight, or a train or bus in its place. */
 function standsIn({ event, start }: Timed, flight: TourEvent): boolean {
   if (isCancelled(event) || daysBetween(event.date, flight.date) > MOST_DAYS_APART) return false;
+  if (meets(flight, event)) return false;
   if (reachesFarEnd(event, flight) || isSameStop(event.destinationName, flight.destinationName)) return true;
   if (isFlight(event)) return start >= lastKnownStart(flight);
   const isTransfer = [flight.locationName, flight.destinationName].some((port) =>
@@ -31,11 +33,21 @@ function standsIn({ event, start }: Timed, flight: TourEvent): boolean {
   return isWithinZone && event.type === "journey_ground" && event.date >= flight.date && !isTransfer;
 }
 
+/** The news of a missed connection is that of the flight before it: its report, or else its rebooking. */
+function isBookedAfterNews({ behind }: Route, stay: TourEvent, flight: TourEvent): boolean {
+  const cause = behind.get(flight.id)?.event;
+  return cause && !cause.flightStatus
+    ? stay.updatedAt >= cause.updatedAt
+    : isPlannedAround(stay, cause ?? flight);
+}
+
 /** Within one zone, a room that was booked after the news is taken to be for the wait. */
-function liesBeyond(stay: TourEvent, flight: TourEvent): boolean {
+function liesBeyond(route: Route, stay: TourEvent, flight: TourEvent): boolean {
   const days = daysBetween(flight.date, stay.date);
   if (stay.timezone !== endZone(flight) || days > MOST_DAYS_APART) return false;
-  return stay.timezone === flight.timezone ? days >= 0 && !isPlannedAround(stay, flight) : days >= -1;
+  return stay.timezone === flight.timezone
+    ? days >= 0 && !isBookedAfterNews(route, stay, flight)
+    : days >= -1;
 }
 
 /** A check-in at 00:30 is for the night that began the day before. */
@@ -72,7 +84,7 @@ export function isLateWayIn(route: Route, stay: TourEvent, flight: TourEvent): b
   return before.every(({ type }) => type !== "journey_ground") && isInTownOfNextShow(route, stay, flight);
 }
 
-const isLostConnection = (journey: Timed) => isFlight(journey.event) && isCutOff(journey);
+const isLostConnection = (journey: Timed) => isFlight(journey.event) && isMissed(journey);
 
 /** One that leaves and lands in the small hours, or lands back across the date line, still gets me to that night's bed. */
 function isOfNight(journey: Timed, night: string): boolean {
@@ -112,5 +124,6 @@ export function whichAreOutOfReach(
   const next = myJourneys.find(({ event }) => event.date > night && isFlight(event) && !isCancelled(event));
   const isTooLate = next !== undefined && !isMade(next);
   return (stay) =>
-    missed.some((flight) => liesBeyond(stay, flight)) || (isTooLate && isLateWayIn(route, stay, next.event));
+    missed.some((flight) => liesBeyond(route, stay, flight)) ||
+    (isTooLate && isLateWayIn(route, stay, next.event));
 }

@@ -26,3 +26,6 @@ export const ID_LISTS = fieldsWhere("mergesWith", null)
   .filter((field) => field !== "unconfirmedFields");
 
 export const LEG_DATES = ["startDate", "endDate"] as const;
+
+/** Whether to set it moves an event or a leg. */
+export const isMovedField = (field: string) => [...TIME_FIELDS, ...LEG_DATES].some((one) => one === field);

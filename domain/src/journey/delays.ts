@@ -14,6 +14,9 @@ const SMALL_HOURS = 6 * HOUR;
 /** `behind` is the flight that keeps me from being there at the planned time: late, moved or cancelled. */
 export type Expected = Timed & { behind?: Timed };
 
+/** A flight that has to land first. It `isGuess` if journeys that nobody entered could get me there without it. */
+export type WayThere = Timed & { isGuess?: boolean };
+
 export const isFlight = (event: TourEvent) => event.type === "journey_flight";
 
 /** A type that only a later version knows could be a ferry, so the card does not pass it over. */
@@ -114,7 +117,7 @@ export function withDelays(
   planned: Timed[],
   cancelledFlights: TourEvent[],
   mine: TourEvent[],
-  comesFirst: Map<TourEvent, Timed>,
+  comesFirst: Map<TourEvent, WayThere>,
 ): Expected[] {
   let late: Timed | undefined;
   let cancelled: Timed | undefined;
@@ -123,19 +126,21 @@ export function withDelays(
   /** My last journey to another zone. */
   let crossing: Timed | undefined;
 
-  const isGrounded = ({ event, start }: Timed) =>
-    cancelledFlights.includes(event) &&
-    !(crossing && reachesFarEnd(crossing.event, event) && start - crossing.start <= REBOOKED_WITHIN);
+  function isGrounded({ event, start }: Timed): boolean {
+    const isInItsZone =
+      crossing && reachesFarEnd(crossing.event, event) && start - crossing.start <= REBOOKED_WITHIN;
+    return cancelledFlights.includes(event) && (!isInItsZone || endZone(event) === event.timezone);
+  }
 
   function expectOf(timed: Timed): Expected {
     const { event, start, end } = timed;
     if (isCancelled(event) || hasLeft(event)) return timed;
     const isDelayed = late && start < arrivalOf(late) && !isOnThisSide(event, late.event, mine);
-    const behind = isDelayed ? late : comesFirst.get(event);
+    const behind: WayThere | undefined = isDelayed ? late : comesFirst.get(event);
     if (behind) {
       // A mistyped arrival must not take the countdown from the rides of the day after.
       const waits = isDelayed || start < behind.start || (!isFlight(event) && meets(event, behind.event));
-      const wait = waits && mayBeJourney(event) ? arrivalOf(behind) - start : 0;
+      const wait = waits && !behind.isGuess && mayBeJourney(event) ? arrivalOf(behind) - start : 0;
       return { event, start: start + wait, end: end === null ? null : end + wait, behind };
     }
     if (!cancelled || isOnThisSide(event, cancelled.event, mine)) return timed;

@@ -79,6 +79,45 @@ describe("a connecting flight", () => {
     expect([5, 6].map((day) => hotelOf(tour, march(day)).stay)).toEqual([room, room]);
   });
 
+  test.each(["LA", "Honolulu"])(
+    "to %s's zone leads to no hotel after a rebooking, until it is rebooked too",
+    (zone) => {
+      const LATER = { updatedAt: "2027-03-05T12:00:00.000Z" };
+      const feeder = flight("rebooked", "6 14:00 Seoul", "6 08:00 LA", {
+        ...between("ICN", "LAX"),
+        ...LATER,
+      });
+      const onwardOn = (day) =>
+        flight("onward", `${day} 20:00 LA`, `${day} 23:00 ${zone}`, between("LAX", "XYZ"));
+      const [left, moved] = [5, 6].map((day) => [
+        onwardOn(day),
+        stay("far hotel", `${day} 23:55 ${zone}`, `8 11:00 ${zone}`),
+      ]);
+      const inn = stay("airport inn", "6 16:00 LA", "7 11:00 LA", LATER);
+      const bedWith = (events) => hotelOf(tourOf([lunch, feeder, ...events]), march(6))?.stay.title;
+      expect([left, [...left, inn], moved].map(bedWith)).toEqual([undefined, "airport inn", "far hotel"]);
+    },
+  );
+
+  test("keeps the lead and its countdown, with its rides, if journeys that nobody entered could get me to it", () => {
+    const steps = [
+      pickup("van", "4 09:00 LA"),
+      flight("out", "4 12:00 LA", "5 17:00 Osaka", between("LAX", "KIX")),
+      pickup("far van", "5 18:00 Osaka"),
+    ];
+    const tour = tourOf([show("last trip", "1 20:00 Seoul"), ...steps, rebooked]);
+    const starts = ["4 09:00 LA", "4 12:00 LA", "5 18:00 Osaka"].map(at);
+    expect(starts.map((start) => journeyCardOf(tour, start - 20 * MINUTE).next)).toMatchObject(
+      steps.map((event, index) => ({ event, start: starts[index] })),
+    );
+  });
+
+  test("gives up the lead to a flight of two days later that replaces the cancelled one", () => {
+    const later = flight("later", "7 23:50 Seoul", "7 17:50 LA", between("ICN", "LAX"));
+    const tour = tourOf([lunch, { ...first, cancelled: true }, onward, later]);
+    expect(journeyCardOf(tour, at("6 10:00 Seoul")).next.event).toBe(later);
+  });
+
   test("does not take me from the room where I wait after missing it", () => {
     const inn = stay("airport inn", "5 15:00 LA", "7 11:00 LA");
     const tour = tourOf([reported(first, "delayed", "6 09:30 Seoul"), onward, inn]);
@@ -105,6 +144,15 @@ describe("a connecting flight", () => {
     const out = flight("out", "4 12:00 LA", `5 17:00 ${zone}`, between("LAX", "XYZ"));
     expect(marked([show("last trip", "1 20:00 Seoul"), out, ...rest, rebooked])).toEqual([]);
   });
+});
+
+test("the van for a cancelled flight within one zone is marked, also on the day after I flew into that zone", () => {
+  const events = [
+    flight("in", "4 20:00 Seoul", "4 14:00 LA", between("ICN", "LAX")),
+    reported(flight("hop", "5 12:00 LA", "5 13:30 LA", between("LAX", "SFO")), "cancelled"),
+    pickup("far van", "5 14:00 LA", null, { locationName: "Port (SFO)" }),
+  ];
+  expect(marked(events)).toEqual(["far van"]);
 });
 
 describe("between near zones, with no ride from the arrival airport", () => {

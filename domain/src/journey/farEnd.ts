@@ -1,4 +1,13 @@
-import { arrivalOf, isFlight, isSameStop, meets, nightOf, REBOOKED_WITHIN, startsOrEndsAt } from "./delays";
+import {
+  arrivalOf,
+  isFlight,
+  isSameStop,
+  meets,
+  nightOf,
+  REBOOKED_WITHIN,
+  startsOrEndsAt,
+  type WayThere,
+} from "./delays";
 import type { Timed } from "../day/order";
 import { expectedTimes, hasLeft, isCancelled } from "../flights/status";
 import type { TourEvent } from "../schemas/event";
@@ -59,13 +68,13 @@ function mayLeadTo(event: TourEvent, flight: TourEvent): boolean {
 }
 
 /** The flight that was to bring me to a connecting one, but lands only after that has left. */
-function lateFlightTo(connection: Timed, planned: Timed[], { zone, since }: Visit): Timed | undefined {
+function lateFlightTo(connection: Timed, planned: Timed[], { zone, since }: Visit): WayThere | undefined {
   const { event, start } = expectedTimes(connection);
   if (!isFlight(event) || isCancelled(event) || hasLeft(event)) return undefined;
   const late = planned
     .filter((other) => start < arrivalOf(other) && other.start - start <= REBOOKED_WITHIN)
     .find(({ event: one }) => one !== event && isFlight(one) && !isCancelled(one) && meets(event, one));
-  if (!late || late.start <= connection.start) return late;
+  if (!late || late.start <= connection.start) return late && expectedTimes(late);
 
   // The flight out on a round trip also leaves from where a later one lands.
   const here = late.event.timezone;
@@ -73,26 +82,32 @@ function lateFlightTo(connection: Timed, planned: Timed[], { zone, since }: Visi
     .slice(planned.indexOf(connection), planned.indexOf(late))
     .some((other) => isShow(other.event) || mayLeadTo(other.event, late.event));
   const wasHere = zone === here || since.some((other) => other.event.timezone === here);
-  return wasHere && !isRoundTrip ? late : undefined;
+  if (!wasHere || isRoundTrip) return undefined;
+
+  const couldBeBack = late.start - start >= arrivalOf(late) - late.start;
+  const wasCutOff = since.some((other) => isCancelled(other.event) && meets(event, other.event));
+  return { ...expectedTimes(late), isGuess: couldBeBack && !wasCutOff };
 }
 
 /** For each of one person's events that lies where a flight has yet to bring them, that flight. `mine` has their stays too. */
-export function flightsThatComeFirst(planned: Timed[], mine: TourEvent[]): Map<TourEvent, Timed> {
-  const flights = new Map<TourEvent, Timed>();
+export function flightsThatComeFirst(planned: Timed[], mine: TourEvent[]): Map<TourEvent, WayThere> {
+  const flights = new Map<TourEvent, WayThere>();
+  const guessed = new Map<TourEvent, WayThere>();
   /** By zone, the flight that I have to land with before I can be there. */
-  let ways = new Map<string, Timed>();
+  let ways = new Map<string, WayThere>();
   let visit: Visit = { since: [] };
   for (const timed of planned) {
     const { event, start } = timed;
     const late = lateFlightTo(timed, planned, visit);
     const way = ways.get(event.timezone);
     if (late) {
-      flights.set(event, expectedTimes(late));
-      if (endZone(event) !== late.event.timezone) ways.set(endZone(event), expectedTimes(late));
+      flights.set(event, late);
+      if (late.isGuess) guessed.set(late.event, late);
+      if (endZone(event) !== late.event.timezone) ways.set(endZone(event), late);
     } else if (endZone(event) !== event.timezone && !isCancelled(event)) {
       const own = expectedTimes(timed);
       for (const left of isFlight(event) ? leftAtFarEnd(timed, visit, mine) : [])
-        flights.set(left.event, own);
+        flights.set(left.event, guessed.get(event) ?? own);
       ways = new Map(isFlight(event) ? [[endZone(event), own]] : []);
       visit = { zone: endZone(event), since: [] };
     } else if (way && start < arrivalOf(way)) flights.set(event, way);

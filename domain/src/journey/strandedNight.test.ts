@@ -1,7 +1,7 @@
 import { describe, expect, test } from "vitest";
 
 import { journeyCardOf } from "./nextJourney";
-import { dayOf } from "../day/day";
+import { dayOf, eventsPlannedFor } from "../day/day";
 import { hotelOf } from "../day/hotel";
 import { flightBefore } from "../day/route";
 import { daySheetsOf } from "../day/sheet";
@@ -191,6 +191,21 @@ describe("what is listed under the night before", () => {
   test("keeps the date at yesterday for a bus call, and not for a call that I get up for", () => {
     const tour = tourOf(["01:30", "05:40"].map((time) => call("call", `6 ${time} Seoul`, null, NIGHT)));
     expect(["01:20", "05:30"].map((time) => todayOf(tour, at(`6 ${time} Seoul`)))).toEqual([5, 6].map(march));
+  });
+
+  test("can be selected with that morning, unlike a flight that only a delay has brought there", () => {
+    const tour = tourOf([
+      show("show", "6 ? Seoul"),
+      pickup("van", "6 05:00 Seoul"),
+      call("lobby call", "6 05:40 Seoul", null, NIGHT),
+      reported(flight("flight", "5 23:50 Seoul"), "delayed", "6 09:30 Seoul"),
+      stay("room", "3 15:00 Seoul", "6 11:00 Seoul"),
+    ]);
+    expect(eventsPlannedFor(dayOf(tour, march(6))).map(({ title }) => title)).toEqual([
+      "van",
+      "lobby call",
+      "show",
+    ]);
   });
 
   test("is not in my own day for someone else's early flight", () => {

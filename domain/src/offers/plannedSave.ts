@@ -15,6 +15,8 @@ export type PlannedSave = {
   copy: TourCopy;
   events: EventRevision[];
   leg?: LegRevision;
+  /** The tour's cursor when the form was opened, if `copy` has followed the news since. */
+  cursor?: string;
   /** Its events were picked one by one, so the others were left out on purpose. */
   isSelection?: boolean;
 };

@@ -1,4 +1,5 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
+import { dateInput } from "@lobbycall/domain/inputs/fields";
 import { type ReactElement, useDeferredValue } from "react";
 
 import { NotEditable } from "../components/form/NotEditable";
@@ -13,5 +14,5 @@ export function SelectionScreen({ route }: ScreenProps<"Selection">): ReactEleme
   const copy = useDeferredValue(useTourCopy(tourId));
   if (!copy) return <MissingTour tourId={tourId} />;
   if (!mayNow(copy.tour, "plan")) return <NotEditable tour={copy.tour} />;
-  return <EventSelection copy={copy} date={date} legId={legId} />;
+  return <EventSelection copy={copy} date={dateInput.safeParse(date).data} legId={legId} />;
 }

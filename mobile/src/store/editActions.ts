@@ -40,10 +40,10 @@ export function createEditActions({ device, getState }: Core, { open }: SessionK
     return revisions.length > 0 ? { tourId, cursor: before.cursor, revisions } : null;
   }
 
-  const save: EditActions["save"] = async (tourId, revisions, terms = {}) => {
+  const save: EditActions["save"] = async (tourId, revisions, { cursor, ...terms } = {}) => {
     const changes = changesOf(revisions, terms, tourId, getState().copies[tourId]);
     const undo = undoOf(tourId, changes);
-    await enqueue(tourId, changes);
+    await enqueue(tourId, changes, cursor);
     return undo;
   };
 

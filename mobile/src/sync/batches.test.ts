@@ -93,6 +93,47 @@ test("an undo that waited offline while someone moved one of its events takes ba
   expect(app.state().outbox).toEqual([]);
 });
 
+test("a time that was typed on top of an undo is set aside if that undo is held back, and a note is sent", async () => {
+  const { app, tour, day, revise, inOrder, editOn } = await offlineDay();
+  const late = "2027-03-05T18:00";
+  const undo = await app.save(tour.id, revise(day, { startLocal: late }));
+  (await reconnect(app)).moveTo(noSignal);
+  await tour.edit(tour.owner, day[2].id, { endLocal: "2027-03-05T20:00" });
+  server.clock.advance(MINUTE);
+  await app.undo(undo);
+  await editOn(app, { startLocal: "2027-03-05T07:50" });
+  await editOn(app, { notes: "Side door" }, day[1].id);
+  await reconnect(app);
+
+  const read = await tour.read();
+  expect([inOrder(read, "startLocal"), inOrder(read, "notes")[1]]).toEqual([[late, late, late], "Side door"]);
+  expect(app.state().refused).toMatchObject([
+    { isUntold: true },
+    { isUntold: true, change: { set: { startLocal: "2027-03-05T07:50" } } },
+  ]);
+});
+
+test("times from a form that was open while a rebooking arrived give way to it, with a notice", async () => {
+  const { app, tour, pickup, copyOn } = await onTour();
+  await tour.addEvent({ type: "journey_flight", startLocal: "2027-03-05T11:00" });
+  const [marcus] = [await appOf(tour.owner), await app.refresh()];
+  const { events, cursor } = copyOn(app);
+  const movedTo = (van, flight) =>
+    events.map((before) => {
+      const startLocal = `2027-03-05T${before.id === pickup.id ? van : flight}`;
+      return { kind: "event", id: before.id, before, after: { ...before, startLocal } };
+    });
+  await marcus.save(tour.id, movedTo("17:00", "20:00")).then(marcus.refresh).then(app.refresh);
+  server.clock.advance(MINUTE);
+  await app.save(tour.id, movedTo("08:20", "11:20"), { cursor }).then(app.refresh);
+
+  expect((await tour.read()).events.map(({ startLocal }) => startLocal.slice(11)).sort()).toEqual([
+    "17:00",
+    "20:00",
+  ]);
+  expect(app.state().conflicts.map(({ conflict }) => conflict.kept)).toEqual(["theirs", "theirs"]);
+});
+
 test("undoing the deletion of a leg offline shows it at once, and restores its events with their tickets", async () => {
   const { app, tour, day, inOrder, copyOn } = await offlineDay();
   await tour.upload({ eventId: day[0].id });

@@ -1,7 +1,8 @@
 import { pick } from "@lobbycall/domain/edits/merge";
+import { isMovedField } from "@lobbycall/domain/edits/units";
 
 import { rulesOf } from "./editedKinds";
-import { editsIn, type OutboxItem, restoredBy, type SingleEdit, withEdits } from "./outboxItems";
+import { editsIn, isUndo, type OutboxItem, restoredBy, type SingleEdit, withEdits } from "./outboxItems";
 import { haveSameElements } from "./records";
 
 const pointsTo = (edit: SingleEdit, side: "set" | "base") =>
@@ -27,6 +28,12 @@ const BY_MOVE: Link = {
   gives: (edit) => pointsTo(edit, "base").map((id) => `out of ${id}`),
   takes: (edit) => ("delete" in edit ? [`out of ${edit.id}`] : []),
 };
+
+const timesSetBy = (edit: SingleEdit) =>
+  "set" in edit && Object.keys(edit.set).some(isMovedField) ? [`times of ${edit.id}`] : [];
+
+/** A lobby call that was nudged after an undo would go back a day, though its flight does not. */
+const BY_UNDONE_TIMES: Link = { gives: timesSetBy, takes: timesSetBy };
 
 /** Says of later edits, asked in their order, whether they follow from the first, directly or through each other. */
 function followingFrom(first: OutboxItem, links: Link[]): (edits: SingleEdit[]) => boolean {
@@ -54,7 +61,11 @@ export function lostWithout(
   item: OutboxItem,
   later: OutboxItem[],
 ): { lost: OutboxItem[]; left: OutboxItem[] } {
-  const follows = followingFrom(item, [BY_RECORD, BY_MOVE]);
+  const follows = followingFrom(item, [
+    BY_RECORD,
+    BY_MOVE,
+    ...(isUndo(item.change) ? [BY_UNDONE_TIMES] : []),
+  ]);
   const lost: OutboxItem[] = [];
   const left: OutboxItem[] = [];
   for (const next of later) {

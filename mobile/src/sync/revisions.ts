@@ -29,6 +29,8 @@ export type SaveTerms = {
   reason?: string | null;
   tellPromoters?: boolean;
   ifUnchanged?: boolean;
+  /** How far its author had read the tour when they began, if a form has since hidden the news from them. */
+  cursor?: string;
   /** More than a batch holds then goes in several, and the crew may see one before the next. */
   maySplit?: boolean;
 };

@@ -32,6 +32,7 @@ export function CancelButton({ event, copy }: Props): ReactElement | null {
       {opened && (
         <StateSheet
           {...opened}
+          firstDate={event.date}
           action={event.cancelled ? "reinstate" : "cancel"}
           onSaved={close}
           onClose={close}

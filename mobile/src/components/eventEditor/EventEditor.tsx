@@ -39,6 +39,7 @@ export function EventEditor({ copy, opened, eventId, onLeave }: Props): ReactEle
   const goBack = useGoBack();
   const [copying, setCopying] = useState<EventFields | null>(null);
   const [added, setAdded] = useState<EventFields[]>([]);
+  const [cursor] = useState(eventId ? copy.cursor : undefined);
   const last = added.at(-1);
   const { id: tourId, role } = copy.tour;
   const isPlanner = may(role, "plan");
@@ -50,7 +51,11 @@ export function EventEditor({ copy, opened, eventId, onLeave }: Props): ReactEle
   function save(after: EventFields) {
     if (!copy.legs.some((leg) => leg.id === after.legId)) throw new Refusal("unknown_leg");
     const before = eventId ? opened : null;
-    return saving.save({ copy, events: [{ kind: "event", id: eventId ?? actions.newId(), before, after }] });
+    return saving.save({
+      copy,
+      cursor,
+      events: [{ kind: "event", id: eventId ?? actions.newId(), before, after }],
+    });
   }
 
   async function saveAndGoOn(fields: EventFields) {

@@ -1,3 +1,4 @@
+import { dayOf, eventsPlannedFor } from "@lobbycall/domain/day/day";
 import { itineraryOf } from "@lobbycall/domain/day/itinerary";
 import { compareEvents } from "@lobbycall/domain/day/order";
 import { citiesOf } from "@lobbycall/domain/day/tourDates";
@@ -32,11 +33,12 @@ export const EventSelection = memo(function EventSelection({ copy, date, legId }
   const itinerary = itineraryOf(copy, useMe().user.id);
   const events = useMemo(
     () =>
-      copy.events
-        .filter((event) => (!date || event.date === date) && (!legId || event.legId === legId))
-        .sort(compareEvents),
-    [copy.events, date, legId],
+      date
+        ? eventsPlannedFor(dayOf(itinerary, date))
+        : copy.events.filter((event) => !legId || event.legId === legId).sort(compareEvents),
+    [copy.events, itinerary, date, legId],
   );
+  const dayAt = (index: number) => events[index] && (date ?? events[index].date);
   const [ticks, setTicks] = useState<Record<string, boolean>>({});
   const select = useCallback(
     (some: TourEvent[], isSelected: boolean) =>
@@ -97,17 +99,22 @@ export const EventSelection = memo(function EventSelection({ copy, date, legId }
     </>
   );
   return (
-    <Screen fixed header={header} footer={<SelectionActions copy={copy} events={selected} />}>
+    <Screen
+      fixed
+      header={header}
+      footer={<SelectionActions copy={copy} events={selected} firstDate={date ?? selected[0]?.date ?? ""} />}
+    >
       <FlatList
         data={events}
         keyExtractor={idOf}
         contentContainerStyle={styles.list}
         renderItem={({ item: event, index }) => {
-          const isFirst = events[index - 1]?.date !== event.date;
-          const place = { isFirst, isLast: events[index + 1]?.date !== event.date };
+          const day = date ?? event.date;
+          const isFirst = dayAt(index - 1) !== day;
+          const place = { day, isFirst, isLast: dayAt(index + 1) !== day };
           return (
             <>
-              {isFirst && dayHeading(event.date)}
+              {isFirst && dayHeading(day)}
               <SelectableEvent
                 {...place}
                 event={event}

@@ -66,7 +66,11 @@ function DayChoice({
     <>
       <PickerField
         alone
-        label={t(events.at(-1)?.date === firstDate ? "selection.move.to" : "selection.move.firstDayTo")}
+        label={t(
+          events.every((event) => event.date <= firstDate)
+            ? "selection.move.to"
+            : "selection.move.firstDayTo",
+        )}
         value={format.day(date)}
         onPress={() => setDate(null)}
       />
@@ -77,7 +81,7 @@ function DayChoice({
 
 export function MoveSheet(selection: SelectionProps): ReactElement {
   const { t } = useTranslation();
-  const choice = useMoveChoice(selection.events);
+  const choice = useMoveChoice(selection.events, selection.firstDate);
   const { way, setWay, revisions } = choice;
   const Choice = way === "day" ? DayChoice : MinutesChoice;
   const leavesLeg = revisions.some(({ after }) => isOutsideItsLeg(after, selection.copy.legs));

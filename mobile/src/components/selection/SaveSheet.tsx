@@ -19,6 +19,8 @@ import { Sheet } from "../ui/Sheet";
 export type SelectionProps = {
   copy: TourCopy;
   events: TourEvent[];
+  /** The day that the first of them is shown under, from which a move or a copy counts. */
+  firstDate: string;
   onSaved: () => void;
   onClose: () => void;
 };

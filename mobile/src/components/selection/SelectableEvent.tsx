@@ -17,6 +17,8 @@ import { Tag } from "../ui/Tag";
 type Props = {
   event: TourEvent;
   itinerary: Itinerary;
+  /** The date that it is shown under. */
+  day: string;
   isFirst: boolean;
   isLast: boolean;
   isSelected: boolean;
@@ -24,10 +26,10 @@ type Props = {
 };
 
 export const SelectableEvent = memo(function SelectableEvent(props: Props): ReactElement {
-  const { event, itinerary, isFirst, isLast, isSelected, onSelect } = props;
+  const { event, itinerary, day, isFirst, isLast, isSelected, onSelect } = props;
   const { t } = useTranslation();
   const format = useFormat();
-  const { startLocal, timezone, date } = event;
+  const { startLocal, timezone } = event;
   return (
     <CardSlice isFirst={isFirst} isLast={isLast}>
       <ChoiceRow
@@ -35,7 +37,7 @@ export const SelectableEvent = memo(function SelectableEvent(props: Props): Reac
         leading={<Disc {...EVENT_LOOKS[event.type]} />}
         title={event.title}
         sub={joined([
-          startLocal ? timeText(startLocal, timezone, date) : t("editor.untimed"),
+          startLocal ? timeText(startLocal, timezone, day) : t("editor.untimed"),
           travellersText({ t, format }, itinerary, event),
         ])}
         trailing={event.cancelled && <Tag tone="danger" label={t("changes.cancelled")} />}

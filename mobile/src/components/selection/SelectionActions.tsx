@@ -1,5 +1,3 @@
-import type { TourEvent } from "@lobbycall/domain/schemas/event";
-import type { TourCopy } from "@lobbycall/domain/schemas/tourRead";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -33,12 +31,12 @@ function ActionSheet({ action, ...selection }: SelectionProps & { action: SheetA
   if (action === "move") return <MoveSheet {...selection} />;
   if (action === "people") return <PeopleSheet {...selection} />;
   if (action !== "copy") return <StateSheet {...selection} action={action} />;
-  const { copy, events, onSaved, onClose } = selection;
+  const { copy, events, firstDate, onSaved, onClose } = selection;
   return (
     <CopySheet
       title={t("editor.copy.event")}
       tour={copy}
-      date={events[0]?.date ?? ""}
+      date={firstDate}
       events={events}
       onCopied={onSaved}
       onClose={onClose}
@@ -46,10 +44,10 @@ function ActionSheet({ action, ...selection }: SelectionProps & { action: SheetA
   );
 }
 
-type Props = { copy: TourCopy; events: TourEvent[] };
+type Props = Pick<SelectionProps, "copy" | "events" | "firstDate">;
 
 /** What can be done with the selected events. Doing it leaves the screen. */
-export function SelectionActions({ copy, events }: Props): ReactElement {
+export function SelectionActions({ copy, events, firstDate }: Props): ReactElement {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const deleteEvents = useDeleteEvents(copy.tour.id);
@@ -98,7 +96,9 @@ export function SelectionActions({ copy, events }: Props): ReactElement {
             icon={ICONS[action]}
             label={t(`selection.actions.${action}`)}
             disabled={events.length === 0}
-            onPress={() => (action === "delete" ? deletion.run() : setOpened({ action, copy, events }))}
+            onPress={() =>
+              action === "delete" ? deletion.run() : setOpened({ action, copy, events, firstDate })
+            }
             style={styles.action}
           />
         ))}

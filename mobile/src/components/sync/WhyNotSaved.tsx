@@ -50,9 +50,10 @@ export function WhyNotSaved({ item, recordId }: Props): ReactElement {
   const dependency = item.setAsideWith && t("sync.outbox.dependent");
   const hasTour = useTourCopy(item.tourId) !== undefined;
   const needsUpdate = hasTour && !item.reasons[recordId] && !dependency && isUnknownToServer(item, reason);
-  const sentences = mayRetry(item)
-    ? [dependency ?? t("sync.outbox.failed")]
-    : [dependency, needsUpdate ? t("sync.outbox.olderServer") : errorText(t, reason)];
+  const sentences =
+    mayRetry(item) || (dependency && reason === "changed_since")
+      ? [dependency ?? t("sync.outbox.failed")]
+      : [dependency, needsUpdate ? t("sync.outbox.olderServer") : errorText(t, reason)];
   return (
     <Note tone="changed" text={sentences.filter(Boolean).join(" ")}>
       {reason === "changed_since" && <ChangesSince item={item} recordId={recordId} />}

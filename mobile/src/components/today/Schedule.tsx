@@ -1,4 +1,5 @@
 import { mayNow } from "@lobbycall/domain/access/permissions";
+import { eventsPlannedFor } from "@lobbycall/domain/day/day";
 import { type ReactElement, type ReactNode, useDeferredValue, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
@@ -62,13 +63,14 @@ function WholeDay({ rowsToDraw, ...tourDay }: TourDay & { rowsToDraw: number }):
               <Text font="h3" heading={2}>
                 {day.date === today ? t("today.schedule") : format.day(day.date)}
               </Text>
-              {mayNow(itinerary.tour, "plan") && itinerary.listed.has(day.date) && (
-                <SelectButton
-                  kind="link"
-                  icon={undefined}
-                  among={{ tourId: itinerary.tour.id, date: day.date }}
-                />
-              )}
+              {mayNow(itinerary.tour, "plan") &&
+                (itinerary.listed.has(day.date) || eventsPlannedFor(day).length > 0) && (
+                  <SelectButton
+                    kind="link"
+                    icon={undefined}
+                    among={{ tourId: itinerary.tour.id, date: day.date }}
+                  />
+                )}
             </Row>
             <ScopeSwitch {...tourDay} />
           </Row>

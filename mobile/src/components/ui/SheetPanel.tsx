@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -7,6 +7,7 @@ import { IconButton } from "./IconButton";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 import { Appear } from "../../device/Appear";
+import { rememberFocus } from "../../device/keys";
 import { useIsWide } from "../../hooks/ui/useIsWide";
 import { colors, column, radii } from "../../theme";
 
@@ -95,6 +96,9 @@ export function SheetWindow({
     // Only a modal takes the keyboard down by itself, and a panel does not notice one that was up before it.
     if (isInPlace) Keyboard.dismiss();
   }, [isInPlace]);
+  // A browser's Modal notes where the focus was only after a field with `autoFocus` has taken it.
+  const [returnFocus] = useState(rememberFocus);
+  useEffect(() => returnFocus, [returnFocus]);
   if (isInPlace) return children;
   return (
     <Modal

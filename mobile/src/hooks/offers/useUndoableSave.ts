@@ -23,7 +23,10 @@ export function useUndoableSave(): (save: PlannedSave, terms?: SaveTerms) => Pro
   }
 
   return async (save, terms) => {
-    const { copy, leg, events } = save;
-    sayDone(doneText(save), await actions.save(copy.tour.id, leg ? [leg, ...events] : events, terms));
+    const { copy, leg, events, cursor = copy.cursor } = save;
+    sayDone(
+      doneText(save),
+      await actions.save(copy.tour.id, leg ? [leg, ...events] : events, { ...terms, cursor }),
+    );
   };
 }

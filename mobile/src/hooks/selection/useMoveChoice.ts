@@ -12,12 +12,11 @@ function readMinutes(text: string): number | null {
   return minutes >= 1 && minutes <= MOST_MINUTES ? minutes : null;
 }
 
-/** How far to move some events, which are in order, and what that makes of them. */
-export function useMoveChoice(events: TourEvent[]) {
+/** How far to move some events from their first day, and what that makes of them. */
+export function useMoveChoice(events: TourEvent[], firstDate: string) {
   const [way, setWay] = useState<(typeof WAYS)[number]>("later");
   const [typed, setTyped] = useState("");
   const [date, setDate] = useState<string | null>(null);
-  const firstDate = events[0]?.date ?? "";
   const minutes = readMinutes(typed);
   const planned = useDeferredValue(minutes);
   const isBehind = planned !== minutes;
