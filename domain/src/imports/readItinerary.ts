@@ -1,6 +1,7 @@
 import { LIMITS } from "../limits";
 import type { Draft } from "../schemas/import";
 import { readConfirmation } from "./confirmation/readConfirmation";
+import { withoutDateline } from "./itinerary/dateline";
 import { dateDayHeadings } from "./itinerary/dayHeadings";
 import { toLegsAndEvents } from "./itinerary/draft";
 import { findEntries } from "./itinerary/entries";
@@ -48,7 +49,7 @@ export const isWorthListing = (line: string): boolean => hasWords(line) || /\d\D
 
 /** Turns statements into a draft, whether they were a page's lines or rows of cells. */
 export function readStatements(statements: Statement[], { today, fileName, newId }: Occasion): Draft {
-  const rows = joinParagraphs(dateDayHeadings(toRows(statements, today)));
+  const rows = joinParagraphs(withoutDateline(dateDayHeadings(toRows(statements, today))));
   const { entries, unread } = findEntries(rows);
   const heading = headingOf(rows, unread);
   return {

@@ -24,6 +24,8 @@ const TICKET_WORDS = anyOf(
 );
 /** Words that say what a place is, and not which: "Terminal 2", "Station". */
 const NO_NAME = /^(?:(?:terminal|station|airport|transfer|platform|no)\b\W*\w?\w?\W*)+$|^T\d$/i;
+/** "Washington, DC - Union Station" is one end. */
+const TOWN_AND_STATION = /^([^,]+, [A-Z]{2}) [-–] ([^,]+ (?:Station|Hall|Terminal|Depot|Center))$/;
 const LINK = new RegExp(
   `\\t|${ARROW.source}|(?<=\\([A-Z]{3}\\)) (?=.*\\([A-Z]{3}\\))|(?<=^[A-Z]{3}) (?=[A-Z]{3}$)| TO `,
 );
@@ -54,6 +56,9 @@ function mentionsIn(piece: Piece, isFlight: boolean): Mention[] {
   const words = isFlight
     ? piece.words.replace(findFlightNumber(piece.words)?.written ?? "", "\t").replace(CARRIER, "\t")
     : piece.words;
+  const [, town, station] = (!isFlight && TOWN_AND_STATION.exec(tidy(words.replace(LABEL, "")))) || [];
+  const inTown = town && station ? stationPlace(town, piece) : null;
+  if (inTown && station) return [{ place: { ...inTown, name: station }, piece }];
   const parts = words.split(LINK);
   return parts
     .flatMap((part) => (ARROW.test(words.trim().replace(LABEL, "")) ? part : part.split(DASH)))

@@ -4,14 +4,15 @@ import { findStays } from "./stays";
 import type { Entry } from "../itinerary/entry";
 import { typeOf } from "../language/eventTypes";
 import { roleOf } from "../language/labels";
-import { hasTime, isProse, opensWithDate, opensWithTime } from "../language/sentences";
+import { hasTime, isProse, opensWithDate, opensWithTime, undatedWords } from "../language/sentences";
+import { hasWords } from "../language/text";
 import { anyOf } from "../language/vocabulary";
 import { isHeader } from "../layout/header";
 import { type Line, textOf } from "../layout/lines";
 import { unfoldRoundTrip } from "../layout/panels";
 
 const BOOKING_WORDS = anyOf(
-  "booking, reservation, confirmation, voucher, receipt, pnr, record locator, passenger, (e|electronic|your) ticket, ticket (no|number), boarding pass, operated by, non stop, economy, guest name",
+  "booking, reservation, confirmation, voucher, receipt, pnr, record locator, passenger(?!\\s(motor|coach|bus|van)), (e|electronic|your) ticket, ticket (no|number), boarding pass, operated by, non stop, economy, guest name",
   "예약 (번호|확인|확정), 항공권, 탑승권, 승차권, 바우처, 투숙객",
 );
 const CALLS = anyOf(
@@ -21,7 +22,13 @@ const CALLS = anyOf(
 
 /** A tour book may quote a booking's number too. It has calls and shows, or a list of dates, which a confirmation lacks. */
 function isConfirmation(lines: Line[]): boolean {
-  const texts = lines.map(textOf).filter((text) => !isProse(text));
+  // "11:00 PM" over "Lights out" is one line of a schedule.
+  const texts = lines
+    .map(textOf)
+    .map((text, index, all) =>
+      opensWithTime(text) && !hasWords(undatedWords(text)) ? `${text}\t${all[index + 1] ?? ""}` : text,
+    )
+    .filter((text) => !isProse(text));
   const isCall = (text: string) =>
     opensWithTime(text) && typeOf(text) === "call_time" && !/arriv|board|check|change|도착/i.test(text);
   const listsHotels = lines.some(

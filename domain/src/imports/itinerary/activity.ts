@@ -7,9 +7,10 @@ import { findTown } from "../language/findTown";
 import { hasPlaceWord, isName, openingPlace } from "../language/names";
 import { regionsNamed } from "../language/regions";
 import { findRoute, groundPlace, type WrittenPlace } from "../language/routes";
+import { remarksAt } from "../language/sentences";
 import { smallTown } from "../language/smallTowns";
 import { blankedOut, segmentsOf, tidy } from "../language/text";
-import { AIRPORT_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
+import { AIRPORT_WORDS, HOTEL_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
 
 export type Activity = Pick<Item, "type" | "title" | "town" | "place" | "destination" | "notes">;
 
@@ -21,31 +22,45 @@ const ARRIVAL_IN = /\b(?:[Aa]rriv\w+(?: back)?|at \p{Lu}[^,.(]*) in(?:to)? (.+)/
 const AFTER_VENUE = /\bat (?:the )?\p{Lu}[^,(]*(?:,| in) ([^,(]+)(?:\(|$)/u;
 const KOREAN_PLACE = /(\S+?)에서|^(\S+(?: \S*터미널| 앞| 로비)?) (?:도착|집합|집결)/;
 
-/** "Carnegie Hall – rehearsal", "Museum of Art", "Band Hall opens", "교토 콘서트홀 공연" */
+/** "Carnegie Hall – rehearsal", "Museum of Art", "Band Hall opens", "Perform Elm Hall", "교토 콘서트홀 공연" */
 function leadingPlace(text: string): string | null {
   const [, korean = ""] = /^(\S+(?: \S+)?) (?:공연|연주회?|리허설|도착|집[합결])$/.exec(text) ?? [];
   if (hasPlaceWord(korean) || AIRPORT_WORDS.test(korean)) return korean;
-  const name = text.replace(/ (?:is )?open(?:s|ed)?(?:\. .*)?$/i, "");
+  const name = text
+    .replace(/^(?:perform(?:ance)?|warm[ -]?up|clinic|rehears(?:e|al)) (?=\S+ \S)/i, "")
+    .replace(/ (?:is )?open(?:s|ed)?(?:\. .*)?$/i, "");
   const noun = name.split(" of ")[0]?.split(" ").at(-1) ?? "";
   return hasPlaceWord(noun) && isName(name) && name === openingPlace(name) && !typeOf(name) ? name : null;
 }
 
 /** "Dinner at Mia's Table", "Meet in the band room", "Soundcheck – Thalia Hall", "Hotel check-in, The Ramble". */
 function placeIn(text: string, type: Item["type"]): string | null {
+  const [first = "", ...others] = segmentsOf(text.replace(/[,(]|: /g, "\t")).map(tidy);
   for (const { 0: word, index, groups } of matchesIn(text, BEFORE_PLACE)) {
     const name = openingPlace(text.slice(index + word.length));
     const isOrigin = /from/i.test(word) && type !== "pickup";
     // "Tour of Ryman Auditorium", but not "Tour of Dublin".
     const isTown = groups?.sight && name && findTown(name)?.stands === "apart";
+    // "Arrive at the hotel – Lakeside Inn"
+    const hotel =
+      /^hotel$/i.test(name ?? "") &&
+      !isOrigin &&
+      others.find((part) => isName(part) && HOTEL_WORDS.test(part) && !typeOf(part));
+    if (hotel) return hotel;
     if (name && !isOrigin && !isTown && (!groups?.inside || hasPlaceWord(name))) return name;
   }
-  const [first = "", ...others] = segmentsOf(text.replace(/[,(]|: /g, "\t")).map(tidy);
   const isExpected = type === "hotel_checkin" || type === "pickup";
   const named = others.find(
     (part) =>
       isName(part) && !isActivity(part) && part === openingPlace(part) && (isExpected || hasPlaceWord(part)),
   );
   return named ?? leadingPlace(first) ?? KOREAN_PLACE.exec(first)?.slice(1).find(Boolean) ?? null;
+}
+
+/** "Concert in the sanctuary of Grace Lutheran Church" names its venue with no "at" before it. */
+function venueWithin(text: string): string | null {
+  const names = text.match(/(?<= \p{Ll}+ )\p{Lu}[\p{L}'’.]*(?: \p{Lu}[\p{L}'’]*)+/gu) ?? [];
+  return names.findLast((name) => leadingPlace(name)) ?? null;
 }
 
 /** Of "Crew – Load-in – side door", the part with a touring word is the title, and the others are notes. */
@@ -73,12 +88,21 @@ function readRide(text: string, where: WrittenPlace | null): Pick<Activity, "pla
   return { place, destination: { ...where, name: goal?.name ?? null } };
 }
 
+/** In "Arrive at school. Luke, Tyler, and Sam unload", Tyler is no town. In "… We stay in Tyler" it is. */
+export function findOwnWhere(words: string): ReturnType<typeof findWhere> {
+  const { address, found } = findWhere(words);
+  const mayBePerson =
+    !address && found?.town.lacksRegion && found.stands !== "inSentence" && found.start > remarksAt(words);
+  return { address, found: mayBePerson ? null : found };
+}
+
 /**
  * Sorts the words that go with a time into what happens and where. In a schedule "Dinner with Austin" is no change
  * of city, so a town counts only if it is set apart, or if the line has a date of its own.
  */
 export function readActivity(words: string, isDated: boolean): Activity {
-  const { address, found } = findWhere(words);
+  const { address, found } = findOwnWhere(words);
+  const remarks = remarksAt(words);
   const text = address ? blankedOut(words, [address]) : words;
   // "Live Music Hall" and "Coach House" say nothing of what happens there.
   const isVenue = (part: string) =>
@@ -102,8 +126,15 @@ export function readActivity(words: string, isDated: boolean): Activity {
   const isStay = !type && /^\s*(?:hotel|호텔|숙소)\t+\S/i.test(text);
   const isListed = !isStay && (type ?? "show") === "show" && (isDated || found?.stands === "apart");
   const listed = isListed ? readListing(words) : null;
-  const written =
+  const marked =
     listed && (listed.isPlainPlace || isPlainTown) ? (listed.place?.name ?? null) : placeIn(text, type);
+  const written = marked ?? (type === "show" ? venueWithin(text.slice(0, remarks)) : null);
+  // A place in a remark, or the 거리 of "카페 거리에서", may be another's or only part of a name.
+  const isWeak =
+    written &&
+    (!marked ||
+      words.indexOf(written) > remarks ||
+      (words.includes(` ${written}에서`) && !hasPlaceWord(written)));
   // "Dinner at Paducah, KY" names a town and no place.
   const isTownOnly = found && words.slice(found.start, found.end).startsWith(`${written}, `);
   const reached = openingPlace(
@@ -125,7 +156,10 @@ export function readActivity(words: string, isDated: boolean): Activity {
             ? found.town
             : reachedTown
           : null,
-    place: name || where ? { address: null, town: null, ...where, name, doubt: listed?.place?.doubt } : null,
+    place:
+      name || where
+        ? { address: null, town: null, ...where, name, doubt: isWeak ? "from_a_name" : listed?.place?.doubt }
+        : null,
     destination: null,
     notes: notes.filter((note) => !name || !note.startsWith(name)),
   };

@@ -14,7 +14,7 @@ import { isDoubtful } from "../layout/lines";
 import type { Row } from "../layout/rows";
 
 /** As reservation systems print a flight: ICNLAX HK1 1430 0830. */
-const RESERVATION_LINE = /\b([A-Z]{3})([A-Z]{3})\W+[A-Z]{2}\d+\s+(\d\d)(\d\d)\s+(\d\d)(\d\d)/;
+const RESERVATION_LINE = /\b([A-Z]{3})([A-Z]{3})\W+[A-Z]{2}\d+\s+(\d\d)(\d\d)\s+#?(\d\d)(\d\d)/;
 const NOT_TRAVEL_TIME = /(?:boarding|check[ -]?in|duration|gate closes?|탑승|수속|소요)[\s:]*$/i;
 
 export function journeyTitle(vehicle: string, ...ends: (WrittenPlace | null)[]): string {
@@ -35,12 +35,20 @@ function takeTimes(row: Row, text: string) {
   };
 }
 
+/** Such a line pads a short flight number, which then stands apart from its airline: "KE   17". */
+const withPlainReservation = (text: string) =>
+  RESERVATION_LINE.test(text)
+    ? text
+        .replace(/\b([A-Z\d]{2})\t(?=\d{1,4} ?[A-Z]\b)/, "$1 ")
+        .replace(RESERVATION_LINE, "$1-$2 $3:$4-$5:$6")
+    : text;
+
 /** A flight, or another journey whose two ends are labelled. */
 export function readJourney(row: Row): Item | null {
   const ends = { from: textFor(row, "from"), to: textFor(row, "to") };
   const { rest, ...times } = takeTimes(
     row,
-    [freeTextOf(row).replace(RESERVATION_LINE, "$1-$2 $3:$4-$5:$6"), ends.from, ends.to].join("\0"),
+    [withPlainReservation(freeTextOf(row)), ends.from, ends.to].join("\0"),
   );
   const [words = "", from = "", to = ""] = rest.split("\0").map((part) => part.trim());
   const number = findFlightNumber(words);

@@ -13,6 +13,17 @@ const UNTIMED_LAST = /^(.*)[,;/|]([^\d,;/|]+)$/s;
 const IN_REMARK = /\((?:[^)]* by|(?:[^) ]+ ){3,}at) $/i;
 const LAST_PHRASE = /^(.*(?:[\t|·•,;(]|\s[-–—/]\s|\.\s))(.*\p{L}.*)$/su;
 
+/** Among a day's bullet points: "- Performance at Wigmore Hall", "• Afternoon rehearsal", but not "• Concert dress". */
+const BULLETED_EVENT =
+  /^[-•*]\s(?:(?:Morning|Afternoon|Evening) (?:[Rr]ehearsal|[Ss]ound.?check|[Cc]oncert|[Pp]erformance)\b|(?:Concert|Perform(?:ance)?|Rehearsal) at (?:the )?\p{Lu})/u;
+
+/** "Soundcheck TBC", "Evening: concert at St Mary's". */
+export const isUntimedEvent = (text: string): boolean =>
+  UNDECIDED.test(text)
+    ? typeOf(text) !== null
+    : BULLETED_EVENT.test(text) ||
+      (/^(?:morning|afternoon|evening|[ap]m)(?::|\t| [-–])/i.test(text) && typeOf(text) === "show");
+
 /** "Berlin, Lido – doors" is a place, and then the label of the time that follows. */
 function splitLead(lead: string): { heading: string; label: string } {
   const [, heading = "", phrase = lead] = LAST_PHRASE.exec(lead) ?? [];

@@ -64,7 +64,8 @@ function readHead(sheet: PrintedSheet, recurring: Set<string>): PlacedSheet {
   const goal = goalOf(head[0] ?? "", sheet.items.length > 0 || sheet.isProgramme);
   const isVenue = !goal && (listing.isPlainPlace || listing.found || sheet.items.length === 0);
   const isHotel = sheet.items.length > 0 && HOTEL_WORDS.test(listing.place?.name ?? "");
-  const isGuess = sheet.items.length > 0 && !listing.isPlainPlace;
+  // Over a schedule or above a date, the name in "Spring Fling – Paris" may as well be a title.
+  const isGuess = (sheet.items.length > 0 || sheet.days.length === 0) && !listing.isPlainPlace;
   const place =
     isVenue && listing.place
       ? { ...listing.place, doubt: isGuess ? "from_a_name" : listing.place.doubt }
@@ -105,7 +106,10 @@ function applyHeadings(days: PlacedSheet[]): void {
       const isWithin = ({ days: [day] }: PlacedSheet) => day && day.date >= first && day.date <= runsUntil;
       const within = days.slice(index + 1).filter(isWithin);
       heading.isHeading = heading.days.length === 1 || days.slice(index + 1, index + 3).some(isWithin);
-      for (const day of within) if (heading.town || !day.town) inherit(day, heading, heading.town);
+      // A trip's hotel may lie in a suburb of the town where its days are spent.
+      const town =
+        heading.town === heading.hotel?.town ? doubted(heading.town, "from_another_line") : heading.town;
+      for (const day of within) if (town || !day.town) inherit(day, heading, town);
     } else if (!first && next) {
       const isLabelled = heading.rows.some(({ fields }) => fields[0]?.role);
       // Above a day with a departure, "Garrett High School" may name the travellers' own school, and not a venue.

@@ -37,10 +37,13 @@ function entriesOf(day: PlacedSheet, items: Item[]): Entry[] {
     items.map((item) => {
       const town = townOf(item, day);
       const title = item.title || (item.type && (item.place?.name ?? town?.name)) || item.source;
+      // With no hotel in sight, "Final check-in" may be a count of heads.
+      const mayBeRollCall =
+        item.type === "hotel_checkin" && !day.hotel && !item.endDate && !HOTEL_WORDS.test(item.source);
       const doubts = doubtsWhere({
         date: doubt ?? (day.runsUntil && "one_of_several_days"),
         startLocal: isShifted && item.start && "unclear_layout",
-        type: !item.type && "by_default",
+        type: (!item.type || mayBeRollCall) && "by_default",
         title: !item.title && title === item.source ? "by_default" : misread(title),
         locationName: misread(item.place?.name),
         address: misread(item.place?.address),

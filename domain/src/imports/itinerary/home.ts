@@ -78,6 +78,9 @@ export function returnHome(stops: Stop[]): void {
     : after.findIndex(
         ({ entry: { title, place } }) => isArrival(title) && (HOME.test(title) || isOrigin(place?.name)),
       );
-  for (const stop of from < 0 ? [] : after.slice(from))
+  // "Arrive in Elmby" may be the only line that names home.
+  const namesTown = ({ entry: { title, town } }: Stop) =>
+    !home.name && town?.name && title.includes(` in ${town.name}`);
+  for (const stop of from < 0 || after.some(namesTown) ? [] : after.slice(from))
     stop.start = stop.leg = doubted(home, "travel_day") ?? home;
 }

@@ -1,7 +1,7 @@
 import type { Entry } from "./entry";
 import { daysBetween } from "../../time/dates";
 import { doubtsWhere } from "../doubts";
-import { DEPARTURE_WORDS } from "../language/eventTypes";
+import { DEPARTURE_WORDS, RIDE_WORDS } from "../language/eventTypes";
 import { findFlightNumber, flightPlace } from "../language/flights";
 import type { WrittenPlace } from "../language/routes";
 import { hasHangul } from "../language/text";
@@ -51,6 +51,15 @@ function withReturn(entry: Entry, index: number, entries: Entry[]): Entry {
   return { ...entry, type: "call_time", place: entry.destination, destination: null, doubts };
 }
 
+/** With no vehicle and no goal, "인천공항 출발" may be a flight, and "Return to front gate" a few steps. */
+function withOpenVehicle(entry: Entry): Entry {
+  const { type, title, destination } = entry;
+  const mayFly = AIRPORT_WORDS.test(title) && !RIDE_WORDS.test(entry.source);
+  const isOpen =
+    type === "journey_ground" && !destination && (mayFly || /^(?:return|back|head) to /i.test(title));
+  return { ...entry, doubts: [...entry.doubts, ...doubtsWhere({ type: isOpen && "by_default" })] };
+}
+
 /** "Flight AA 2345 departs ORD" goes to where the next line says: "Arrive DFW". */
 export function withLandings(entries: Entry[]): Entry[] {
   return entries
@@ -64,5 +73,6 @@ export function withLandings(entries: Entry[]): Entry[] {
       if (!destination?.town) return entry;
       if (entry.type === "journey_flight") return { ...entry, destination };
       return AIRPORT_WORDS.test(next.title) ? asTakeOff(entry, entries[index - 1], destination) : entry;
-    });
+    })
+    .map(withOpenVehicle);
 }

@@ -1,6 +1,6 @@
+import { findOwnWhere } from "./activity";
 import type { Entry } from "./entry";
 import { leavingHome } from "./home";
-import { findWhere } from "../language/addresses";
 import { findTown, townAtEdge } from "../language/findTown";
 import { isSameTown, type Town, WELL_KNOWN } from "../language/towns";
 import type { Row } from "../layout/rows";
@@ -30,7 +30,7 @@ export function withAnyTown(entries: Entry[], rows: Row[]): Entry[] {
   const goal = titleTown(rows);
   const [named = goal] = rows
     .flatMap(({ source }) => {
-      const { found } = findWhere(source);
+      const { found } = findOwnWhere(source);
       const isPlain =
         found &&
         (found.stands === "apart" || found.stands === "inSentence") &&

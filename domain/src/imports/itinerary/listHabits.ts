@@ -136,7 +136,10 @@ export function readList(all: PlacedSheet[]): void {
   const isTownFirst = isMost(placed, ({ listing }) => listing.isTownFirst);
   const isTownLast = isMost(placed, ({ listing }) => listing.place && !listing.isTownFirst);
   const edge = endsName ? "end" : leadsName && "start";
-  const hasVenues = isMost(placed, ({ venue }) => venue);
+  const hasVenues = isMost(
+    placed,
+    ({ venue, listing }) => venue ?? (listing.oddName && !listing.hasOtherWords),
+  );
   list.forEach((day, index) => {
     const before = list[index - 1];
     if (day.listing.isTownFirst ? isTownLast : isTownFirst) swapTownAndVenue(day);

@@ -1,14 +1,15 @@
-import { GUESTS, type Part, partsOf, WHERE } from "./listingParts";
+import { GUESTS, type Part, partsOf, WHERE, withPlainTowns } from "./listingParts";
+import { doubtOfName, weighName } from "./venueChoice";
 import { matchesIn } from "../../matchesIn";
-import { findWhere, isBareStreet } from "../language/addresses";
+import { findWhere } from "../language/addresses";
+import { monthOfHeading } from "../language/dateMentions";
 import { isActivity, typeOf } from "../language/eventTypes";
 import { hasPlaceWord, isName, openingPlace } from "../language/names";
-import { citiesNamed } from "../language/placeNames";
 import { type Region, regionsNamed } from "../language/regions";
 import type { WrittenPlace } from "../language/routes";
 import { blankedOut, hasHangul, hasWords, spanOf, tidy } from "../language/text";
 import type { TownFind } from "../language/towns";
-import { FESTIVAL_WORDS, HEADING_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
+import { HEADING_WORDS, SALES_TALK, UNDECIDED } from "../language/vocabulary";
 
 /** What the words beside a date say: "Lido, Berlin", "Austin, TX @ Mohawk w/ Trees", "Concert at St Mary's". */
 export type Listing = {
@@ -25,7 +26,7 @@ export type Listing = {
   isTownFirst: boolean;
   /** Every part that is set like a name, in their order. */
   names: string[];
-  /** The only part beside the town, if it does not look like a name: "l'usine", "1720", "Quarry open air", "Headliners". */
+  /** The only part beside the town, if it is in brackets or unlike a name: "l'usine", "1720", "Quarry open air", "Headliners". */
   oddName: string | null;
   notes: string[];
   /** Whether there are words that no rule accounts for. */
@@ -35,11 +36,9 @@ export type Listing = {
 const DAY_COUNT = /\b(?:day|show) #?\d+(?: of \d+)?\b:?|제? ?\d+ ?일차/gi;
 const NO_VENUE =
   /^(?:(?:mon|tues?|wed(?:nes)?|thu(?:rs)?|fri|sat(?:ur)?|sun)(?:day)?|mo|di|mi|do|fr|sa|so|on|venue|today|tomorrow)$|^\w+ day$|^the$| (?:choirs?|chorus|bands?|orchestra|ensemble|team|trip|department)$/i;
-const SIDE_ROOM =
-  /^(?:(?:front|back|main|small|big|large) (?:room|hall|stage)|(?:room|hall) \w\d?|(?:up|down)stairs)$/i;
+/** "Row F Seat 12", "B구역 3열 10번" */
+const SEAT = /\bseats? \d|\d열 ?\d+번/i;
 const BRITISH_POSTCODE = /\b[A-Z]{1,2}\d\w? \d[A-Z]{2}\b(?<![AP]M)/;
-/** Two names whose merits differ by less are as likely as each other. */
-const CLEAR_LEAD = 1.5;
 
 /** "Manchester Arena", "Roskilde Festival" and "at Ely Cathedral" keep their town. "Glasgow O2 Academy" does not. */
 function isPartOfName({ stands, isFaint, start, end }: TownFind, text: string): boolean {
@@ -70,7 +69,10 @@ type Hints = {
 };
 
 export function readListing(written: string, { recurring, isPlace = false }: Hints = {}): Listing {
-  const text = written.replace(SALES_TALK, "\t").replace(DAY_COUNT, "\t").replace(" w. ", " w/ ");
+  const text = withPlainTowns(written)
+    .replace(SALES_TALK, "\t")
+    .replace(DAY_COUNT, "\t")
+    .replace(" w. ", " w/ ");
   const where = findWhere(blankedOut(text, matchesIn(text, GUESTS).map(spanOf)));
   const { address } = where;
   const isOwnName =
@@ -107,50 +109,25 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
     const isOther =
       !isPlace &&
       (isActivity(words) ||
-        [NO_VENUE, HEADING_WORDS].some((other) => other.test(words)) ||
+        [NO_VENUE, HEADING_WORDS, SEAT].some((other) => other.test(words)) ||
+        (/\d/.test(words) && monthOfHeading(words)) ||
         !words.replace(BRITISH_POSTCODE, ""));
     return kind === "plain" && isSetAsName && !isOther ? words : null;
   };
   const names = parts.flatMap((part, index) => {
     const name = nameIn(part);
     if (!name) return [];
-    const marks =
-      6 * Number(part.kind === "afterAt") + 2.5 * Number(hasPlaceWord(name)) ||
-      Number(FESTIVAL_WORDS.test(name));
     const nearness =
       at < 0 || isPlace
         ? -index
         : 2 / Math.abs(index - at) + 0.3 * Number(index < at) + 2 * Number(part.line === parts[at]?.line);
-    // "Slowdown – Front Room", "Half Moon, Putney, London"
-    const isSideRoom = SIDE_ROOM.test(name);
-    const isDistrict = index === at - 1 && part.kind === "plain" && citiesNamed(name).length > 0;
-    const merit =
-      marks +
-      nearness -
-      3 * Number(isBareStreet(name)) -
-      2 * Number(isDistrict) -
-      4 * Number(isSideRoom) -
-      4 * Number(recurring?.has(name) ?? false);
-    return { part, index, name, marks, merit };
+    return weighName({ part, index, name, recurs: recurring?.has(name) ?? false }, nearness, at);
   });
   const [best, second] = [...names].sort((a, b) => b.merit - a.merit);
   const activity = parts.find(
     (part) => part.kind === "plain" && part !== best?.part && isActivity(part.text),
   );
   const others = parts.filter((part) => part.kind !== "where" && part !== best?.part && part !== activity);
-  // "Lakeside Theatre @ Northfields"
-  const isOnGrounds =
-    best?.part.kind === "afterAt" &&
-    !hasPlaceWord(best.name) &&
-    second &&
-    hasPlaceWord(second.name) &&
-    !SIDE_ROOM.test(second.name);
-  const isOpen =
-    best &&
-    !isPlace &&
-    (isOnGrounds ||
-      / \+ (?!.*['’]s)/.test(best.name) ||
-      (second ? best.merit - second.merit < CLEAR_LEAD : recurring?.has(best.name) && !best.marks));
   const [odd, another] = [...others, ...all.filter(({ kind }) => kind === "number")].filter(
     ({ kind }) => kind !== "aside",
   );
@@ -161,6 +138,17 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
     !UNDECIDED.test(text) &&
     /^\S+(?: \S+){0,2}$/.test(odd.text) &&
     !NO_VENUE.test(odd.text);
+  // "Buffalo, NY (Tin Roof)"
+  const [{ text: aside = "" } = {}] = odd || activity ? [] : others;
+  const isInBrackets =
+    text.includes(`(${aside})`) &&
+    isName(aside) &&
+    !typeOf(aside) &&
+    ![NO_VENUE, UNDECIDED].some((words) => words.test(aside)) &&
+    regionsNamed(aside).length === 0;
+  const showLikeName = !odd && activity && isNamedLikeShow(activity.text) ? activity.text : null;
+  // Under the heading Venue, "Pine Room @ The Foundry" is one name.
+  const inComplex = `${second?.name} @ ${best?.name}`;
   const isAddressTown = address && found && found.start >= address.start && found.end <= address.end + 1;
   const regionNames = [
     BRITISH_POSTCODE.test(text) ? "GB" : "",
@@ -178,16 +166,16 @@ export function readListing(written: string, { recurring, isPlace = false }: Hin
     place:
       best || address
         ? {
-            name: best?.name ?? null,
+            name: (isPlace && text.includes(inComplex) ? inComplex : best?.name) ?? null,
             address: address?.text ?? null,
             town: isAddressTown ? found.town : null,
-            doubt: isOpen ? "several_names" : null,
+            doubt: best && !isPlace ? doubtOfName(best, second) : null,
           }
         : null,
     isPlainPlace: Boolean(address ?? best?.marks),
     isTownFirst: at >= 0 && at < (best?.index ?? 0),
     names: names.map(({ name }) => name),
-    oddName: isOddName ? odd.text : !odd && activity && isNamedLikeShow(activity.text) ? activity.text : null,
+    oddName: isOddName ? odd.text : isInBrackets ? aside : showLikeName,
     notes: others.map((part) => part.text),
     hasOtherWords: others.some(({ kind }) => kind !== "aside"),
   };

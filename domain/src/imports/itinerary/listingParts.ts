@@ -1,5 +1,8 @@
 import { isActivity } from "../language/eventTypes";
 import { hasPlaceWord, isName } from "../language/names";
+import { citiesNamed } from "../language/placeNames";
+import { liesIn, regionsNamed } from "../language/regions";
+import { smallTownsNamed } from "../language/smallTowns";
 import { hasHangul, hasWords, SEPARATOR, tidy } from "../language/text";
 
 export type Part = { text: string; line: number; kind: "where" | "afterAt" | "aside" | "number" | "plain" };
@@ -8,7 +11,7 @@ export type Part = { text: string; line: number; kind: "where" | "afterAt" | "as
 export const WHERE = "\0";
 /** "w/ Trees", "+ Night Ferry". The plus of "Sam + Ella's" joins two words of one name. */
 export const GUESTS =
-  /(?:\bw\/|\b(?:with|feat|featuring|supporting|opening for|special guests?|presented by)\b|(?<=^|\s)(?!(?<=(?:^|[^\p{L} ]) ?\p{L}+ )\+ (?!support|guests?\b)\p{L}+(?:['’]s\b|(?= ?(?:$|[^\p{L} ]))))\+ (?=\p{L})).*?(?=[,\t\n@|(]| at | in | [-–—] |$)/giu;
+  /(?:\bw\/|\b(?:with|feat|featuring|supporting|opening for|special guests?|(?:presented|hosted|sponsored) by)\b|(?<=^|\s)(?!(?<=(?:^|[^\p{L} ]) ?\p{L}+ )\+ (?!support|guests?\b)\p{L}+(?:['’]s\b|(?= ?(?:$|[^\p{L} ]))))\+ (?=\p{L})).*?(?=[,\t\n@|(]| at | in | [-–—] |$)/giu;
 /** "Concert at the Lido", "Stay at Hotel Amano" and "한빛홀에서 음악회" are two parts. "The Pavilion at Star Lake" is one name. */
 function splitAtPlace(text: string, followsTown: boolean): [string, string] | [string] {
   const link = /@/.exec(text) ?? /(?:^| )(?:at|AT|At)\b/.exec(text) ?? / in (?=the |\p{Lu})/u.exec(text);
@@ -34,6 +37,32 @@ function isOwnPlace(text: string): boolean {
     /^(?:(?:in|main|small|big|large|upper|lower) |(?:halle?|club|studio|bar|\S+ room)$)/i.test(text);
   return !isPartOfOne && hasPlaceWord(`${words[0]} ${words.slice(-2).join(" ")}`);
 }
+
+/** "Waukegan (Chicago), IL" is in Waukegan. "Metro (Chicago), IL" is a venue and its town. */
+const withoutNearbyCity = (text: string): string =>
+  text.replace(
+    /(?<=^|[\t,@–-]) ?([\p{L}. ]{3,30}) \(([^()]+)\)(?=, ([A-Z]{2})\b)/gu,
+    (all, own: string, near: string, state: string) => {
+      const isTown = [...citiesNamed(own), ...smallTownsNamed(own)].some((town) =>
+        liesIn(town, regionsNamed(state)),
+      );
+      return isTown && citiesNamed(near).length > 0 ? all.replace(` (${near})`, "") : all;
+    },
+  );
+
+const STATE_IN_NAME =
+  /(?<=^|[\t,@–] ?|- | (of) )(\p{Lu}[\p{L}.]+(?: \p{Lu}\p{L}+){0,2}) \(([\p{L}. ]{2,14})\)((?: \p{Lu}[\p{L}'’-]+)*)(?=$|[\t\n,]| \()/gu;
+
+/** Newspapers put the state into the name: "Metamora (Ill.) Academy", "Mennonite Church of Normal (Ill.)". */
+const withTownAfterName = (text: string): string =>
+  text.replace(STATE_IN_NAME, (all, of: string | undefined, town: string, state: string, rest: string) =>
+    (of ?? (hasPlaceWord(rest) && /[a-z.]/.test(state))) &&
+    regionsNamed(state).some((region) => region.state && region.countryCode === "US")
+      ? `${town}${rest}, ${town}, ${state}`
+      : all,
+  );
+
+export const withPlainTowns = (text: string): string => withTownAfterName(withoutNearbyCity(text));
 
 export function partsOf(text: string, line: number): Part[] {
   const brackets = /\([^()\0]*\)|\((?=[a-z])[^()\0]*$|\[[^[\]\0]*\]/g;

@@ -94,8 +94,10 @@ export function settleNamesakes(written: Entry[]): Entry[] {
     const [city = largest, ...rivals] = ranked(town, weight);
     const distance = distanceFromTour(city, town);
     const isFar = stops.length >= 3 && distance > FAR_M;
+    // "Buses leave Burke", on a trip within Nebraska, names a school and not Virginia's Burke.
+    const isFarName = town.doubt === "from_a_name" && stops.length > 0 && distance > FAR_M;
     const isOnTour =
-      distance < DRIVE_M / 2 || (share(city.countryCode) > 0.1 && !isFar && !isSmallTown(city));
+      distance < DRIVE_M / 2 || (share(city.countryCode) > 0.1 && !isFar && !isFarName && !isSmallTown(city));
     // Laxford, between two nights in Scotland, is not a village of that name abroad.
     if (town.doubt === "small_town" && isSmallTown(city) && stops.length > 1 && distance > DRIVE_M)
       return toTown([], town.name ?? "");

@@ -6,7 +6,7 @@ import { findTown } from "../language/findTown";
 import { findFlightNumber } from "../language/flights";
 import type { LabelRole } from "../language/labels";
 import { hasPlaceWord, isName } from "../language/names";
-import { opensWithDate } from "../language/sentences";
+import { opensWithDate, opensWithTime } from "../language/sentences";
 import { hasWords, without } from "../language/text";
 import { findTimes } from "../language/times";
 import { HOTEL_WORDS } from "../language/vocabulary";
@@ -41,6 +41,19 @@ function extend(first: Row, second: Row, separator: string): Row {
   return join(first, second, fields);
 }
 
+/** "8:00 AM" on a line of its own belongs to the next, however long that is and whatever it says. */
+function isTimeOf(first: Row, second: Row): boolean {
+  const times = timesOf(first);
+  return (
+    times.length > 0 &&
+    !hasWords(`${first.fields.at(-1)?.label}${without(wholeText(first), times)}`) &&
+    datesOf(first).length + datesOf(second).length === 0 &&
+    second.fields.every(({ role }) => !role) &&
+    !opensWithTime(second.source) &&
+    !monthOfHeading(second.source)
+  );
+}
+
 /** The two rows as one, if the second only finishes the first. */
 function continued(first: Row, second: Row): Row | null {
   const last = first.fields.at(-1);
@@ -60,11 +73,8 @@ function continued(first: Row, second: Row): Row | null {
     return extend(first, second, "\t");
   if (isAddress(text) && (has(first, "venue", "place", "hotel") || timesOf(first).length > 0))
     return extend(first, second, "\t");
-  const isBareTime =
-    timesOf(first).length > 0 && !hasWords(last.label + without(wholeText(first), timesOf(first)));
   // "13.10 concert at the Abbey; 20.00"
-  if (/; [\d:.]+$/.test(last.text)) return extend(first, second, " ");
-  return isBareTime && datesOf(first).length === 0 ? extend(first, second, "\t") : null;
+  return /; [\d:.]+$/.test(last.text) ? extend(first, second, " ") : null;
 }
 
 /** "Depart 09:40 Oslo" means what "Departure: 09:40 Oslo" does. */
@@ -108,7 +118,9 @@ export function joinParagraphs(rows: Row[]): Row[] {
     const recent = mayJoin(row) ? joined.slice(-1 - LINES_BETWEEN).filter(mayJoin) : [];
     const [head, last] = [recent.findLast((other) => completes(other, detail)), joined.at(-1)];
     const whole = last && recent.includes(last) ? continued(last, row) : null;
-    if (head) joined[joined.lastIndexOf(head)] = join(head, detail);
+    if (last && recent.includes(last) && isTimeOf(last, row))
+      joined[joined.length - 1] = extend(last, row, "\t");
+    else if (head) joined[joined.lastIndexOf(head)] = join(head, detail);
     else if (whole) joined[joined.length - 1] = whole;
     else joined.push(row);
   }

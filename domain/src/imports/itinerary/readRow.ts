@@ -1,6 +1,6 @@
 import { readActivity } from "./activity";
 import { readJourney, readStay } from "./bookings";
-import { type Clause, splitClauses } from "./clauses";
+import { type Clause, isUntimedEvent, splitClauses } from "./clauses";
 import { anItem, type Item, mergePlaces } from "./entry";
 import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 import { readListing } from "./listing";
@@ -10,8 +10,9 @@ import { doubtsWhere } from "../doubts";
 import { findWhere } from "../language/addresses";
 import { typeOf } from "../language/eventTypes";
 import { townNamed } from "../language/findTown";
+import { airportCodesIn, findFlightNumber } from "../language/flights";
 import { findRoute, groundPlace, type WrittenPlace } from "../language/routes";
-import { hasTime, sentencesOf } from "../language/sentences";
+import { hasTime, remarksAt, sentencesOf } from "../language/sentences";
 import { hasWords, tidy, without } from "../language/text";
 import { findTimes } from "../language/times";
 import type { Town } from "../language/towns";
@@ -47,12 +48,6 @@ function daysOf(row: Row): WrittenDay[] {
     }));
   });
 }
-
-/** "Soundcheck TBC", "Evening: concert at St Mary's". */
-const isUntimedEvent = (text: string) =>
-  UNDECIDED.test(text)
-    ? typeOf(text) !== null
-    : /^(?:morning|afternoon|evening|[ap]m)(?::|\t| [-–])/i.test(text) && typeOf(text) === "show";
 
 /** "… followed by an evening concert in San Michele Church." */
 const TOLD_SHOW = /\b(?:[Cc]oncert|[Pp]erform(?:ance)?|[Ss]ing)(?: \p{L}+){0,2} (?:at|in) (?:the )?\p{Lu}.*/u;
@@ -113,6 +108,8 @@ function toItem(clause: Clause, row: Row, isDated: boolean): Item {
   const isGuess = /ish$/i.test(clause.written) || row.source.includes(`${clause.written}?`);
   const isTentative = isRough || isGuess || UNDECIDED.test(remarks) || TENTATIVE.test(remarks);
   const doubt = isDoubtful(row, clause.written) ? "hard_to_read" : isTentative && "tentative";
+  const opening = clause.words.slice(0, remarksAt(clause.words));
+  const isInRemark = opening !== clause.words && !typeOf(opening);
   return anItem(row.source, {
     ...activity,
     start: clause.start,
@@ -120,6 +117,8 @@ function toItem(clause: Clause, row: Row, isDated: boolean): Item {
     notes: [...activity.notes, notes],
     doubts: doubtsWhere({
       startLocal: clause.start && doubt,
+      // "Game begins. Be ready to perform": only a remark has a touring word.
+      type: activity.type && isInRemark && "by_default",
       // "18:00   18:30" may be two events as well as one.
       endLocal: clause.end && (doubt || (!row.inTable && /\w\t\d/.test(clause.written) && "unclear_layout")),
     }),
@@ -155,8 +154,14 @@ function withRowPlace(item: Item, row: Row, venue: WrittenPlace | null): Item {
   return { ...item, place: mergePlaces(venue?.name || venue?.address ? venue : null, own) };
 }
 
+/** "Our flight LH453 leaves Los Angeles (LAX) for Munich (MUC) at 5:20 pm" is as plain as a ticket. */
+const tellsOneFlight = ({ source }: Row) =>
+  findFlightNumber(source) &&
+  new Set(airportCodesIn(source)).size === 2 &&
+  [1, 2].includes(findTimes(source).length);
+
 export function readRow(row: Row): RowFacts {
-  const booking = row.isProse ? null : (readStay(row) ?? readJourney(row));
+  const booking = row.isProse && !tellsOneFlight(row) ? null : (readStay(row) ?? readJourney(row));
   const days = booking ? daysOf(row).slice(0, 1) : daysOf(row);
   const cityText = tidy(textFor(row, "city").replace(UNDECIDED, ""));
   const town = hasWords(cityText) && !NO_SHOW.test(cityText) ? townNamed(cityText) : null;

@@ -4,7 +4,7 @@ import { readListing } from "./listing";
 import { readRow, type RowFacts } from "./readRow";
 import { isAddress } from "../language/addresses";
 import { monthOfHeading } from "../language/dateMentions";
-import { isActivity } from "../language/eventTypes";
+import { isActivity, typeOf } from "../language/eventTypes";
 import { hasWords, without } from "../language/text";
 import { findTimes } from "../language/times";
 import { isSameTown } from "../language/towns";
@@ -171,6 +171,9 @@ export function toSheets(all: Row[]): PrintedSheet[] {
     }
     sheet.isProgramme ||= row.isProse ? PROGRAMME_WORDS.test(row.source) : /^day \d/i.test(row.source);
     const isOneLineList = [1, 2].every((back) => rows[index - back]?.facts.days.length);
+    // From "- Breakfast" on, the points are the day's programme, and do not say where the day is.
+    if (isLoose(row, facts) && /^[-•*] /.test(row.source) && typeOf(row.source) === "call_time")
+      skipped = Infinity;
     const isNear = sheet.days.length === 0 || skipped <= MOST_SKIPPED;
     const saysAnything =
       facts.days.length + facts.items.length > 0 || facts.town || facts.venue || facts.hotel;

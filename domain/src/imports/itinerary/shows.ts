@@ -10,8 +10,12 @@ import { FIXTURE, HOTEL_WORDS, NO_SHOW, TENTATIVE, UNDECIDED } from "../language
 export type FileKind = { speaksOfShows: boolean; hasSchedules: boolean };
 
 const DOORS = /^doors?\b/i;
+/** "3/02 – Release show and new tour dates" */
+const POST_TITLE = /\b(?:dates|announce(?:s|ment)|newsletter)\b/i;
 /** "Visit City Museum" */
 const OUTING = /^(?:visit|explore|tour of) /i;
+/** With no time to it, "Breakfast at the hotel" or "Morning arrival" only describes the day. */
+const PASSING = /^(?:\w+ )?(?:breakfast|lunch|arrival)\b/i;
 
 /** The event that a date with a place or a town is by itself, as on a poster. Null if the line is not understood. */
 function headline(day: PlacedSheet, { speaksOfShows, hasSchedules }: FileKind): Item | null {
@@ -26,6 +30,7 @@ function headline(day: PlacedSheet, { speaksOfShows, hasSchedules }: FileKind): 
   if (
     NO_SHOW.test(source.replaceAll("  ", "\t")) ||
     told?.startsWith("journey") ||
+    PASSING.test(activity) ||
     town?.doubt === "travel_day"
   )
     return null;
@@ -48,11 +53,15 @@ function headline(day: PlacedSheet, { speaksOfShows, hasSchedules }: FileKind): 
     HOTEL_WORDS.test(name) && !/(?:theat(?:er|re)|arena|casino|caf[eé]|ballroom|stadium)$/i.test(name);
   const isOdd = (typeOf(name) ?? "show") !== "show" || isHotel || FIXTURE.test(name);
   const isSure =
-    told ??
-    (!isOdd &&
-      (hasPlace
-        ? isListed || (speaksOfShows && (isLabelled || listing.isPlainPlace))
-        : isListed && speaksOfShows));
+    !POST_TITLE.test(day.head[0] ?? "") &&
+    (told ??
+      (!isOdd &&
+        (hasPlace
+          ? isListed || (speaksOfShows && (isLabelled || listing.isPlainPlace))
+          : isListed && speaksOfShows)));
+  // "Quarry Sessions, Cornwall" is taken for a town only because a region follows it.
+  const mayBeVenue =
+    !told && town?.doubt === "unknown_city" && !town.namesakes[0]?.centre && !UNDECIDED.test(source);
   return anItem(source, {
     type: told ?? "show",
     title: activity,
@@ -67,7 +76,7 @@ function headline(day: PlacedSheet, { speaksOfShows, hasSchedules }: FileKind): 
         !hasPlace &&
         (day.rows.some(({ scanned }) => scanned)
           ? "hard_to_read"
-          : listing.notes.some((note) => hasPlaceWord(note) || note.split(" ").length > 4) &&
+          : (mayBeVenue || listing.notes.some((note) => hasPlaceWord(note) || note.split(" ").length > 4)) &&
             "several_names"),
     }),
   });

@@ -24,6 +24,15 @@ function beforeTrip(stated: Town | null, trip: Entry, here: Town | null): Town |
   const origin = trip.place?.town ?? null;
   const isHeadedByGoal =
     isSameTown(stated, arrivalOf(trip)) || (origin && origin.timezone !== stated?.timezone);
+  // Before a first flight that names neither end, the heading may as well say where it goes.
+  if (
+    trip.type === "journey_flight" &&
+    !origin &&
+    !arrivalOf(trip) &&
+    (!here || here.doubt === "travel_day") &&
+    stated
+  )
+    return doubted(here ?? stated, "travel_day");
   if (stated && !isHeadedByGoal && (origin || arrivalOf(trip) || !here || isSameTown(here, stated)))
     return stated;
   return doubted(origin && origin.timezone !== here?.timezone ? origin : here, "travel_day");
@@ -40,6 +49,11 @@ function countToFirstRide(entries: Entry[]): number {
     ? count
     : 0;
 }
+
+/** With nothing else to go by, the party is in Topeka until "Buses leave Topeka for the hotel". */
+const townLeft = (entries: Entry[]): Town =>
+  doubted(entries.find(({ type }) => type.startsWith("journey"))?.place?.town ?? null, "travel_day") ??
+  UNKNOWN_TOWN;
 
 function locateDay(entries: Entry[], wokeIn: Town | null): Located[] {
   const home = wokeIn ? null : leavingHome(entries);
@@ -67,7 +81,10 @@ function locateDay(entries: Entry[], wokeIn: Town | null): Located[] {
       index < home.count &&
       (doubted(entries[home.count - 1]?.place?.town ?? null, "travel_day") ??
         (home.isForHeading ? UNKNOWN_TOWN : doubted(usual, "travel_day")));
-    const start = own ?? (index < setsOff ? doubted(wokeIn, "travel_day") : atHome || usual) ?? UNKNOWN_TOWN;
+    const start =
+      own ??
+      (index < setsOff ? doubted(wokeIn, "travel_day") : atHome || usual) ??
+      townLeft(entries.slice(index));
     here = entry === nextTrip ? (arrivalOf(entry) ?? doubted(entry.town, "travel_day") ?? start) : start;
     if (entry === nextTrip) lastTrip = entry;
     return { entry, start, leg: start.name || entry.type === "journey_flight" ? here : start };

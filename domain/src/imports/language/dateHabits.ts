@@ -76,7 +76,8 @@ export function mentionsIn(texts: string[]): Mention[][] {
     }
     return mentions.map((mention) => ({
       ...mention,
-      headingMonth: mentions.length > 1 ? undefined : heading?.month,
+      headingMonth:
+        mentions.length > 1 && mentions.some(({ read }) => read("dmy").month) ? undefined : heading?.month,
       hasStartedOver: goesBack || Boolean(monthless && heading?.hasStartedOver),
     }));
   });

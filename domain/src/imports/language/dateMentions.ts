@@ -66,9 +66,9 @@ export const DOTTED_PAIR = new RegExp(
   raw`${FREE}(?<a>\d\d?)\.(?<b>\d\d?)(?![\d.%]| ?(?:[ap]\.?m|hours?|hrs?|miles?|km)\b)`,
   "gi",
 );
-/** The day that starts a line under a month's heading: "16 - Sofia", "26 Foundry, Torquay", but not "12 Hill Road". */
+/** The day that starts a line under a month's heading: "16 - Sofia", "17–18 - Varna", "26 Foundry, Torquay", but not "12 Hill Road". */
 export const BARE_DAY = new RegExp(
-  raw`^${DAY}일?(?=\t|$|(?<=[a-z일]) | ${WEEKDAY}| ?[-–—:.|] | (?![ap]\.?m\b|[^,]* (?:st|street|road|rd|ave|avenue|lane)\b)[a-z].*[,–-])`,
+  raw`^${DAY}(?:(?<link>[-–]| ?& ?)(?<lastDay>[0-3]?\d)(?:st|nd|rd|th)?)?일?(?=\t|$|(?<=[a-z일]) | ${WEEKDAY}| ?[-–—:.|] | (?![ap]\.?m\b|[^,]* (?:st|street|road|rd|ave|avenue|lane)\b)[a-z].*[,–-])`,
   "gi",
 );
 /** "27 Leeds Stylus" has no punctuation to go by, so it counts only right under its month or another such day. */

@@ -9,7 +9,7 @@ const KOREAN_VEHICLES = "버스, 기차, 열차, 택시, 차량, 신칸센, 복�
 
 export const RIDE_WORDS = anyOf(ON_THE_WAY, KOREAN_VEHICLES);
 export const DEPARTURE_WORDS = anyOf(
-  "depart(ure|ing)?, leav(e|ing), wheels up, (wheels|bus(s?es)?) roll, (go|head) (for |back )?home",
+  "depart(ure|ing)?, leav(e|ing), wheels up, (wheels|bus(s?es)?) roll, (?<!(ready|dismissed|free)\\sto\\s)(go|head) (for |back )?home",
   "출 발",
 );
 const BOARDING_WORDS = anyOf("(re)?load(ing)?, board(ing)?, check out", "탑승, 체크 아웃");
@@ -49,7 +49,7 @@ const TYPES: [EventType, RegExp][] = [
     "call_time",
     anyOf(
       `load (in|out), get (in|out), (sound|line|bed|room) check, rehears(e|al), doors, (house|hall|room) opens, curfew, check out,
-       change over, set up, fit up, strike, focus, warm up, run through, m&g, meet(ing)?, greet, breakfast, brunch,
+       change over, set up, fit up, strike, focus, warm up, run (through|(the )?show), m&g, meet(ing)?, greet, breakfast, brunch,
        lunch, dinner, supper, meal, eat, banquet, catering, interview, press, promo, photo( shoot)?, picture, make up,
        report, practice, clinic, workshop, master class, briefing, (un|re)?load(ing)?, board(ing)?, pack, wake up,
        lights out, line up, assemble, gather, change, dress, award, attend, watch, listen, visit, sight seeing, free time,
@@ -72,7 +72,7 @@ const TYPES: [EventType, RegExp][] = [
   // "Snack on the bus" is no ride.
   [
     "journey_ground",
-    anyOf(`(?<!\\b(on|at|to|off)\\s(the\\s)?)(${VEHICLES}), ferry, travel`, KOREAN_VEHICLES),
+    anyOf(`(?<!\\b(on|at|to|off)\\s((the|y?our)\\s)?)(${VEHICLES}), ferry, travel`, KOREAN_VEHICLES),
   ],
 ];
 
@@ -87,15 +87,17 @@ const SHORT_WALK =
 /** "Tidy up. You may leave when all is stowed" is no departure. */
 const HOUSE_RULE =
   /(?<=\S )(?:you|they|students|parents|volunteers|everyone|anyone|no one) (?:may|must|should|can(?:not)?)\b[^.]*/gi;
-/** "Check in at the airport", "Check in with your chaperone", "Students check in at the band room" */
+/** "After the last performance, change out of uniform" is no show. */
+const WHEN_CLAUSE = /^\W*(?:after|before|following|during|once|when|if) [^,.\t]+,(?= \p{L})/iu;
+/** "Check in at the airport", "Luggage check-in", "Check in with your chaperone", "Students check in at the band room" */
 const OTHER_DESK =
-  /airport|flight|in with|(?:band|choir|orchestra|music) (?:room|hall)|school|\b(?:hs|gym)\b|cafeteria|stadium|contest|festival/i;
+  /airport|flight|luggage|baggage|in with|(?:band|choir|orchestra|music) (?:room|hall)|school|\b(?:hs|gym)\b|cafeteria|stadium|contest|festival/i;
 /** "High School Band Contest" is no school. */
 const ENDS_IN_EVENT = / (?:concert|contest|competition|recital|performance|banquet)$/i;
 
 /** The first phrase with a touring word decides: "Load bus – concert wear" is no show. */
 export function typeOf(written: string): EventType | null {
-  const text = written.replace(HOUSE_RULE, "");
+  const text = written.replace(HOUSE_RULE, "").replace(WHEN_CLAUSE, "");
   if (SHORT_WALK.test(text)) return "call_time";
   for (const phrase of text.split(NEXT_PHRASE)) {
     const type = TYPES.find(([, words]) => words.test(phrase))?.[0];

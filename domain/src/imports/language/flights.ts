@@ -152,5 +152,8 @@ export function findFlightRoute(text: string): Route | null {
     .flatMap((part) => (hasHangul(part) ? part.split(" ") : part))
     .filter((name) => name.length > 1 && isPlace(name));
   if (first && second) return { from: first, to: second };
-  return known.length > 0 && /depart|leav|출발/i.test(text) ? route : null;
+  if (known.length > 0 && /depart|leav|출발/i.test(text)) return route;
+  // "Flight leaves at 3:45 pm and arrives at Orlando Airport"
+  const goal = firstCell(/\barrives (?:at|in) (.+)/i.exec(text)?.[1]);
+  return goal && isPlace(goal) ? { from: "", to: goal } : null;
 }

@@ -87,9 +87,11 @@ export function listedFind(name: Named, regions: Named[], text: string): TownFin
   if (!closes && /^(?:st|saint)\b/i.test(name.text)) return null;
 
   const isWhole = (opens && closes) || beside.length > 0;
+  // In Korean, many Chinese cities are everyday words too: 성도, 동관, 한중.
+  const mayBeWord = city.countryCode === "CN" && name.text.length === 2;
   const isSure = isWhole
     ? (isLarge && !mayBeCounty) || hasRegion
-    : (opens && hasRegion) || (isLarge && hasHangul(name.text));
+    : (opens && hasRegion) || (isLarge && hasHangul(name.text) && !mayBeWord);
   const doubt = isContradicted ? "several_cities" : isSure ? null : isWhole ? "small_town" : "from_a_name";
   // Georgia is part of the venue in "Athens, GA – Georgia Theatre", but not in "Athens, Georgia Caledonia Lounge".
   const opensVenue = (region: Named) =>

@@ -49,6 +49,8 @@ export function openingPlace(text: string): string | null {
   const isPlace =
     /\p{L}/u.test(name) &&
     !UNDECIDED.test(name) &&
+    // "Be in your room", "Ends at 4pm"
+    !/^(?:rooms?|[\d:]+ ?[ap]m)$/i.test(name) &&
     (hasPlaceWord(name) || !(isActivity(name) || /warm[ -]?up$/i.test(name)));
   return isPlace ? name : null;
 }

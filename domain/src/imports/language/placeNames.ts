@@ -3,6 +3,7 @@ import { roleOf } from "./labels";
 import { closesPart, opensPart, type Phrase } from "./phrases";
 import { type Region, regionsNamed } from "./regions";
 import type { Span } from "./text";
+import { WORLD_FAMOUS } from "./towns";
 import { HOTEL_WORDS, VENUE_WORDS } from "./vocabulary";
 import { type City, findCities } from "../../places/cities";
 import { searchKey } from "../../places/searchKey";
@@ -68,7 +69,12 @@ export function citiesNamed(text: string): City[] {
     .find(({ length }) => length);
   // "L.A." is short for a city. The "M.A.U." of a club only spells one.
   const isSpelt = /^(?:\p{Lu}\.){2}/u.test(text) && searchKey(cities?.[0]?.name ?? "") === searchKey(text);
-  return cities && !isEverydayWord(text) && !isSpelt ? cities : [];
+  // "Wayland, Iowa" is not in Iowa City. Only New York is so large that its state's name means it.
+  const isState = ({ name, population }: City) =>
+    name.toLowerCase() === `${text.toLowerCase()} city` &&
+    population < 2 * WORLD_FAMOUS &&
+    regionsNamed(text).some(({ countryCode }) => countryCode === "US");
+  return cities && !isEverydayWord(text) && !isSpelt ? cities.filter((city) => !isState(city)) : [];
 }
 
 export function lookUp(phrase: Phrase): Named {
@@ -79,7 +85,9 @@ export function lookUp(phrase: Phrase): Named {
   knownNames.set(phrase.text, known);
   // "Leeds, St. Mary's" is not in São Tomé, nor "Mr. Smalls" in Mauritania.
   const isTitle = /^(?:st|mr)$/i.test(phrase.text) && /^\.? ?\p{Lu}/u.test(phrase.after);
-  return { ...phrase, ...known, ...(isTitle && { regions: [] }) };
+  // Nor is "Epcot (AM)" in Armenia.
+  const isOtherWord = isTitle || /^[AP]M$/.test(phrase.text);
+  return { ...phrase, ...known, ...(isOtherWord && { regions: [] }) };
 }
 
 /** The state and the country that follow a name, the longest reading of each: ", New York, USA". */

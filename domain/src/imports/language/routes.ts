@@ -25,6 +25,8 @@ export const DASH = /\s*[–—~]+\s*| - |(?<=\b[A-Z]{3}|[가-힣)])[-/](?=[A-Z]
 const KOREAN_ROUTE =
   /(?:(\S+)에서 )?(\S+?)(?:으로|로|(?<=호텔|숙소|공항|공연장)) (?:이동|복귀)|(\S+?)(?:으로|로) 출발|(\S+?)(?:에서)? 출발/;
 const LEAVING = /\b(?:depart(?:s|ure|ing)?|leav(?:es?|ing))\b:?(?: from\b)?(.*?)(?:\b(?:for|to) (.*))?$/is;
+/** "Go to the zoo" starts at no place called Go. */
+const GOING = /^\W*(?:go|move|proceed|continue)$/i;
 /** "Train IC 148", "Bus One", "KTX 101". */
 const VEHICLE = new RegExp(
   String.raw`^.*(?:${RIDE_WORDS.source})(?! (?:station|stop))(?: (?:[a-z]{1,3} ?)?#?\d+\b| (?:one|two|three)\b)?:?`,
@@ -46,7 +48,7 @@ export function findRoute(text: string): Route | null {
     return route.from || route.to ? route : null;
   }
   const before = text.slice(0, link.index).trimEnd().split("\t").at(-1) ?? "";
-  const from = /(?:\bfrom |: )(.*)/is.exec(before)?.[1] ?? before.replace(VEHICLE, "");
+  const from = /(?:\bfrom |: )(.*)/is.exec(before)?.[1] ?? before.replace(VEHICLE, "").replace(GOING, "");
   return { from, to: text.slice(link.index + link[0].length).replace(/ (?:이동|출발|도착).*/, "") };
 }
 

@@ -29,6 +29,12 @@ export function isProse(text: string): boolean {
   return plainWords >= 9 || (plainWords >= 6 && (text.match(GRAMMAR)?.length ?? 0) >= 2);
 }
 
+/** Where the remarks begin in "Perform. Keep your chin up" or "Grace Church (meets at Elm School)". */
+export const remarksAt = (text: string): number =>
+  /(?<=[\p{Ll})]{4}|\p{Lu}{3}|\bup)(?<!Calif)[.!]\s+(?=\p{Lu}.* \p{Ll})| \(\p{Ll}+ [^ ()]+ [^()]+\)\s*$/u.exec(
+    text,
+  )?.index ?? text.length;
+
 /** Cuts at semicolons and full stops, but not after "St." or "p.m.". */
 export const sentencesOf = (text: string): string[] =>
   text.split(/; |(?<=[\p{Ll}\d)]{4}|[AP]M)(?<!Calif)[.!] (?=\p{Lu})/u);

@@ -25,7 +25,8 @@ export function blankedOut(text: string, spans: Span[]): string {
 
 const EMPTY_BRACKETS = /\([^\p{L}\p{N}()]*\)|\[[^\p{L}\p{N}[\]]*\]/gu;
 const LEADING_MARKS = /^[^\p{L}\p{N}(["“‘'<]+/u;
-const TRAILING_MARKS = /(?:[^\p{L}\p{N})\]"”’'!?>]|(?:^|\s)(?:at|from|on|is|by|and))+$/u;
+/** The ! of "Tin Roof !" points to a footnote. */
+const TRAILING_MARKS = /(?:[^\p{L}\p{N})\]"”’'!?>]|(?:^|\s)(?:at|from|on|is|by|and|!))+$/u;
 
 /** One line, without the bullets, brackets and dashes that are left when a date or time is taken out. */
 export function tidy(text: string): string {

@@ -17,7 +17,7 @@ export const HOTEL_WORDS = anyOf(
   `h[oô]tel, hostel, motel, inn, suites, resort, lodge, guest house, apartment, residence, ryokan, marriott, hilton, hyatt,
    sheraton, westin, radisson, novotel, ibis, mercure, ramada, wyndham, double tree, crowne plaza, best western,
    travelodge, la quinta`,
-  "호텔, 숙소, 리조트, 게스트 하우스, 펜션, 레지던스",
+  "호텔(?!식), 숙소, 리조트, 게스트 하우스, 펜션, 레지던스",
 );
 export const AIRPORT_WORDS = anyOf("airport, intl, international, terminal, T\\d", "공항");
 export const STATION_WORDS = anyOf(
