@@ -24,6 +24,9 @@ const TICKET_WORDS = anyOf(
 );
 /** Words that say what a place is, and not which: "Terminal 2", "Station". */
 const NO_NAME = /^(?:(?:terminal|station|airport|transfer|platform|no)\b\W*\w?\w?\W*)+$|^T\d$/i;
+/** A form's labels, which can stand under From and To as values would: "Pickup Address", "Date of Travel", "Depart On". */
+const FORM_LABEL =
+  /\b(?:address|number|name|category|(?:pick[ -]?up|boarding|drop(?:ping|[ -]?off)?) (?:point|place|location))$|^(?:date|time|no\.?) of |^on$/i;
 /** "Washington, DC - Union Station" is one end. */
 const TOWN_AND_STATION = /^([^,]+, [A-Z]{2}) [-–] ([^,]+ (?:Station|Hall|Terminal|Depot|Center))$/;
 const LINK = new RegExp(
@@ -67,8 +70,7 @@ function mentionsIn(piece: Piece, isFlight: boolean): Mention[] {
       if (
         !hasWords(name) ||
         roleOf(name) ||
-        NO_NAME.test(name) ||
-        TICKET_WORDS.test(name) ||
+        [NO_NAME, FORM_LABEL, TICKET_WORDS].some((other) => other.test(name)) ||
         /^\p{Ll}/u.test(name)
       )
         return [];

@@ -16,6 +16,8 @@ const CHECK_IN =
   /check(?:ing)?[ -]?in\b(?: date| time)?|arriv(?:al|e|ing)\b(?: date)?|stay dates|(?:dates|period) of stay|체크인|입실|(?:이용|숙박|투숙) ?(?:기간|일[자정]?)/i;
 const CHECK_OUT = /check(?:ing)?[ -]?out\b(?: date| time)?|depart(?:ure|ing)?\b(?: date)?|체크아웃|퇴실/i;
 const EITHER = new RegExp(`${CHECK_IN.source}|${CHECK_OUT.source}`, "i");
+/** The end of the label "Check-in (local time)". */
+const LABELS_REMARK = /^ ?\([^\d()]*\)/;
 const STAY_WORDS = /check[ -]?out|\bnights?\b|\brooms?\b|hotel|체크아웃|퇴실|\d박/i;
 /** The most lines that a value stacked under its label takes. Other columns' lines can lie between them. */
 const TALLEST_BOX = 5;
@@ -33,7 +35,7 @@ function valuesOf(lines: Line[], labels: RegExp): Labelled[] {
       const stack = [cell.text, ...under].reduce(joinWrapped);
       const label = labels.exec(stack);
       if (!label || label.index >= cell.text.length) return [];
-      const after = (text: string) => text.slice(label.index + label[0].length);
+      const after = (text: string) => text.slice(label.index + label[0].length).replace(LABELS_REMARK, "");
       const upToNextLabel = (text: string) => text.replace(labels, "").split(EITHER)[0] ?? "";
       const beside = [after(cell.text), ...cells.slice(column + 1).map(({ text }) => text)].join("\t");
       const runOn = column === cells.length - 1 ? (lines[row + 1]?.cells[0]?.text ?? "") : "";

@@ -14,8 +14,9 @@ import { AIRPORT_WORDS, HOTEL_WORDS, SALES_TALK, UNDECIDED } from "../language/v
 
 export type Activity = Pick<Item, "type" | "title" | "town" | "place" | "destination" | "notes">;
 
+/** "Lunch in Elm Hall", but not "Poet in Residence". */
 const BEFORE_PLACE =
-  /@|\b(?:at|from|into|(?:report|go|move|transit|arriv(?:es?|al)) to|(?<sight>tour of|visit(?: to)?)|arriv(?:es?|al)(?: back)?(?! at| in| to| from| ?[/&+])|(?<inside>in|on))\b/gi;
+  /@|\b(?:at|from|into|(?:report|go|move|transit|arriv(?:es?|al)) to|(?<sight>tour of|visit(?: to)?)|arriv(?:es?|al)(?: back)?(?! at| in| to| from| ?[/&+])|(?<inside>in(?! residence(?! hall| inn))|on))\b/gi;
 /** "Arrive in Sedbergh" and "Lunch at Mia's in Yakima" name a town, however small. */
 const ARRIVAL_IN = /\b(?:[Aa]rriv\w+(?: back)?|at \p{Lu}[^,.(]*) in(?:to)? (.+)/u;
 /** "Concert at St. Mary's Church, Killarney" names a town after its venue. */

@@ -40,6 +40,24 @@ function isRemark(before: string): boolean {
   );
 }
 
+/** A Korean timetable's short word for a departure: "09:15발". */
+export const DEPARTS = /(?<=\d[시분]?) ?발(?![가-힣])/;
+
+/** "시청 앞 09:15발 (솔숲 온천 11:00착)" is one ride, with its start and its end. */
+export function timetableRide(text: string): Clause | null {
+  const [leaves, arrives, another] = DEPARTS.test(text) ? findTimes(text) : [];
+  if (!leaves || another || text.search(DEPARTS) !== leaves.end) return null;
+  if (arrives && !/^ ?도?착/.test(text.slice(arrives.end))) return null;
+  const from = tidy(text.slice(0, leaves.start));
+  const rest = tidy(text.slice(leaves.end, arrives?.start).replace("발", ""));
+  return {
+    words: arrives && rest ? `${from} → ${rest} 이동` : `${from} 출발\t${rest}`,
+    written: text.slice(leaves.start, (arrives ?? leaves).end),
+    start: leaves.from,
+    end: arrives?.from ?? null,
+  };
+}
+
 /**
  * Cuts "Doors 19:00 / Show 20:00" or "14:00 rehearsal, 19:00 show" into a clause for each time.
  * `heading` is what the line says besides.
@@ -52,7 +70,9 @@ export function splitClauses(text: string, military: boolean): { heading: string
       !isRemark(text.slice(0, start)),
   );
   const [, timed = "", untimed = ""] = UNTIMED_LAST.exec(text) ?? [];
-  if (times.length > 0 && typeOf(untimed) && UNDECIDED.test(untimed)) {
+  // In "16:00 Arrive, unload, go to supper (TBA)" the time holds for the whole list.
+  const endsList = untimed.includes("(") && opensWithTime(text) && typeOf(untimed) === "call_time";
+  if (times.length > 0 && !endsList && typeOf(untimed) && UNDECIDED.test(untimed)) {
     const { heading, clauses } = splitClauses(timed, military);
     return { heading, clauses: [...clauses, { words: untimed, written: "", start: null, end: null }] };
   }

@@ -14,7 +14,7 @@ import { withChecks } from "../checkDraft";
 import { doubtsWhere, withDoubts } from "../doubts";
 import { cut } from "../language/text";
 import { zoneOfLetters } from "../language/times";
-import { isSameTown, type Town } from "../language/towns";
+import { hasRival, isSameTown, type Town } from "../language/towns";
 
 /** Stands in, marked unconfirmed, until the reviewer names the city. */
 const UNKNOWN_ZONE = "UTC";
@@ -112,10 +112,22 @@ function toEvent(located: Located, id: string, legId: string, hasOneZone: boolea
   return withDoubts(event, [...entry.doubts, ...doubts]);
 }
 
+/** Where no line says which Auburn is meant, the reviewer must hear that there are several, since the clocks depend on it. */
+function withOpenNamesakes(all: Located[]): Located[] {
+  const sure = new Set(all.flatMap(({ leg }) => (leg.doubt ? [] : leg.name)));
+  return all.map((located) => {
+    const { start } = located;
+    const isGuess = start.doubt === "small_town" || start.doubt === "from_another_line";
+    return isGuess && !sure.has(start.name) && hasRival(start.namesakes)
+      ? { ...located, start: { ...start, doubt: "several_cities" } }
+      : located;
+  });
+}
+
 export function toLegsAndEvents(entries: Entry[], newId: () => string): Pick<Draft, "legs" | "events"> {
   if (entries.length === 0) throw new Refusal("nothing_found");
   const inOrder = settleNamesakes(entries).sort((a, b) => a.date.localeCompare(b.date));
-  return draftOfLocated(withUsualPlaces(locate(inOrder)), newId);
+  return draftOfLocated(withOpenNamesakes(withUsualPlaces(locate(inOrder))), newId);
 }
 
 /** Each entry becomes an event, in their order. A run of days in one town is a leg. */

@@ -3,6 +3,7 @@ import { townAtEdge, townNamed } from "../language/findTown";
 import { hasPlaceWord } from "../language/names";
 import { citiesNamed } from "../language/placeNames";
 import { isBritishCounty, liesIn, regionsNamed } from "../language/regions";
+import { hasDate, opensWithDate } from "../language/sentences";
 import { isSmallTown, smallTownsNamed } from "../language/smallTowns";
 import { segmentsOf, tidy } from "../language/text";
 import { doubted, toTown, type Town, UNKNOWN_TOWN, unlistedTown, WELL_KNOWN } from "../language/towns";
@@ -116,6 +117,13 @@ function isWrittenLike(day: PlacedSheet, other: PlacedSheet | undefined): boolea
   return own !== undefined && shapeOf(own) === shapeOf(next);
 }
 
+/** Where lines open with their date, the words before one may be a title printed beside the list: "ECHOES  7/19  Reno". */
+function doubtNameBeforeDate(day: PlacedSheet): void {
+  const { venue, rows } = day;
+  const leads = rows.some(({ source }) => venue?.name && source.startsWith(venue.name) && hasDate(source));
+  if (venue && leads) day.venue = { ...venue, doubt: venue.doubt ?? "unclear_layout" };
+}
+
 export function readList(all: PlacedSheet[]): void {
   const days = all.filter(({ isHeading }) => !isHeading);
   const list = days.filter((day) => day.days.length > 0 && day.items.length === 0 && (day.town ?? day.venue));
@@ -140,6 +148,7 @@ export function readList(all: PlacedSheet[]): void {
     placed,
     ({ venue, listing }) => venue ?? (listing.oddName && !listing.hasOtherWords),
   );
+  const isDateFirst = isMost(list, ({ rows }) => rows.some(({ source }) => opensWithDate(source)));
   list.forEach((day, index) => {
     const before = list[index - 1];
     if (day.listing.isTownFirst ? isTownLast : isTownFirst) swapTownAndVenue(day);
@@ -148,6 +157,7 @@ export function readList(all: PlacedSheet[]): void {
     // Where the others have their venue, "l'usine" and "1720" are venues too.
     const odd = hasVenues && day.listing.found?.stands === "apart" ? named(day.listing.oddName) : null;
     day.venue ??= odd && { ...odd, doubt: "from_a_name" };
+    if (isDateFirst) doubtNameBeforeDate(day);
     // What comes before the first town and is written otherwise, such as the date and title of a post, is no part of the list.
     day.isListed = Boolean(day.town ?? (before?.isListed || isWrittenLike(day, list[index + 1])));
     if (day.isListed && !day.town && day.venue?.name !== before?.venue?.name)

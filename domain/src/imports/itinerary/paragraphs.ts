@@ -1,7 +1,7 @@
 import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 import { isAddress } from "../language/addresses";
 import { monthOfHeading } from "../language/dateMentions";
-import { typeOf } from "../language/eventTypes";
+import { isActivity, typeOf } from "../language/eventTypes";
 import { findTown } from "../language/findTown";
 import { findFlightNumber } from "../language/flights";
 import type { LabelRole } from "../language/labels";
@@ -41,24 +41,59 @@ function extend(first: Row, second: Row, separator: string): Row {
   return join(first, second, fields);
 }
 
-/** "8:00 AM" on a line of its own belongs to the next, however long that is and whatever it says. */
-function isTimeOf(first: Row, second: Row): boolean {
-  const times = timesOf(first);
+function isLoneTime(row: Row): boolean {
+  const times = timesOf(row);
   return (
     times.length > 0 &&
-    !hasWords(`${first.fields.at(-1)?.label}${without(wholeText(first), times)}`) &&
-    datesOf(first).length + datesOf(second).length === 0 &&
+    datesOf(row).length === 0 &&
+    !hasWords(`${row.fields.at(-1)?.label}${without(wholeText(row), times)}`)
+  );
+}
+
+/** "8:00 AM" on a line of its own belongs to the next, however long that is and whatever it says. */
+function isTimeOf(first: Row | undefined, second: Row | undefined): boolean {
+  if (!first || !second || first.inTable) return false;
+  return (
+    isLoneTime(first) &&
+    datesOf(second).length === 0 &&
     second.fields.every(({ role }) => !role) &&
     !opensWithTime(second.source) &&
     !monthOfHeading(second.source)
   );
 }
 
+/**
+ * "Dinner", "18:00", "Show", "20:00" ends with a time, so each time stands under its line, and is put above it.
+ * Where such a run has an event at both ends, either reading may be right.
+ */
+function withTimesAbove(all: Row[]): Row[] {
+  const rows = [...all];
+  for (let start = 1; start < all.length; start++) {
+    const above = all[start - 1];
+    if (!above || !isTimeOf(all[start], above)) continue;
+    let end = start;
+    while (isTimeOf(all[end + 2], all[end + 1])) end += 2;
+    const isAboveFree = isPlain(above) && !above.isProse && !isTimeOf(all[start - 2], above);
+    const endsWithTime = !isTimeOf(all[end], all[end + 1]);
+    for (let at = start; isAboveFree && at <= end; at += 2) {
+      const [line, time] = all.slice(at - 1, at + 1);
+      if (line && time && endsWithTime) rows.splice(at - 1, 2, time, line);
+      else if (time && isActivity(above.source)) rows[at] = { ...time, sharesTime: true };
+    }
+    start = end;
+  }
+  return rows;
+}
+
 /** The two rows as one, if the second only finishes the first. */
 function continued(first: Row, second: Row): Row | null {
   const last = first.fields.at(-1);
-  if (!last || !isPlain(second) || second.isProse || monthOfHeading(second.source)) return null;
+  if (!last || !isPlain(second) || monthOfHeading(second.source)) return null;
   const text = wholeText(second);
+  // "19:00 We give a concert at the", then "Tin Roof, where our hosts will meet us".
+  if (/ (?:at|(?:at|in) the)$/.test(first.source) && timesOf(first).length > 0 && !second.opensParagraph)
+    return extend(first, second, " ");
+  if (second.isProse) return null;
   if (has(first, "venue", "place", "hotel", "address", "city") && !last.text)
     return extend(first, second, "");
   if (isAddress(last.text) || last.role === "address") {
@@ -113,7 +148,7 @@ function completes(head: Row, row: Row): boolean {
 export function joinParagraphs(rows: Row[]): Row[] {
   const joined: Row[] = [];
   const mayJoin = (row: Row) => !row.inTable && !row.isAside;
-  for (const row of rows) {
+  for (const row of withTimesAbove(rows)) {
     const detail = withTravelRole(row);
     const recent = mayJoin(row) ? joined.slice(-1 - LINES_BETWEEN).filter(mayJoin) : [];
     const [head, last] = [recent.findLast((other) => completes(other, detail)), joined.at(-1)];

@@ -1,6 +1,6 @@
 import { readActivity } from "./activity";
 import { readJourney, readStay } from "./bookings";
-import { type Clause, isUntimedEvent, splitClauses } from "./clauses";
+import { type Clause, DEPARTS, isUntimedEvent, splitClauses, timetableRide } from "./clauses";
 import { anItem, type Item, mergePlaces } from "./entry";
 import { datesOf, fieldsFor, freeTextOf, textFor } from "./fields";
 import { readListing } from "./listing";
@@ -8,13 +8,13 @@ import type { DoubtReason } from "../../schemas/doubt";
 import { daysBetween, shiftDate } from "../../time/dates";
 import { doubtsWhere } from "../doubts";
 import { findWhere } from "../language/addresses";
-import { typeOf } from "../language/eventTypes";
+import { endsInShow, RIDE_WORDS, typeOf } from "../language/eventTypes";
 import { townNamed } from "../language/findTown";
 import { airportCodesIn, findFlightNumber } from "../language/flights";
 import { findRoute, groundPlace, type WrittenPlace } from "../language/routes";
 import { hasTime, remarksAt, sentencesOf } from "../language/sentences";
 import { hasWords, tidy, without } from "../language/text";
-import { findTimes } from "../language/times";
+import { ABOUT, findTimes } from "../language/times";
 import type { Town } from "../language/towns";
 import { NO_SHOW, TENTATIVE, UNDECIDED } from "../language/vocabulary";
 import { isDoubtful } from "../layout/lines";
@@ -73,6 +73,8 @@ function clausesOf(row: Row, isDated: boolean): { words: string; clauses: Clause
     (UNDECIDED.test(textFor(row, "time")) || (!isDated && !row.isProse && isUntimedEvent(text)))
   )
     return { words: "", clauses: [untimed(text)] };
+  const ride = row.isProse ? null : timetableRide(text);
+  if (ride) return { words: "", clauses: [ride] };
   const [, listed, doors] = (isDated && ENDS_IN_DOORS.exec(text)) || [];
   if (listed && doors && !hasTime(listed))
     return { words: listed, clauses: splitClauses(doors, row.military).clauses };
@@ -105,20 +107,23 @@ function toItem(clause: Clause, row: Row, isDated: boolean): Item {
   // What follows a lone ~ is a rough time, or an end whose start we failed to read.
   const isRough = !clause.end && row.source.replaceAll("~ ", "~").includes(`~${clause.written}`);
   // "8:30ish", "10:00?"
-  const isGuess = /ish$/i.test(clause.written) || row.source.includes(`${clause.written}?`);
+  const isGuess = ABOUT.test(clause.written) || row.source.includes(`${clause.written}?`);
   const isTentative = isRough || isGuess || UNDECIDED.test(remarks) || TENTATIVE.test(remarks);
   const doubt = isDoubtful(row, clause.written) ? "hard_to_read" : isTentative && "tentative";
   const opening = clause.words.slice(0, remarksAt(clause.words));
   const isInRemark = opening !== clause.words && !typeOf(opening);
+  const mayBeShow = activity.type === "call_time" && endsInShow(opening);
+  // "김포 09:15발" names no vehicle.
+  const mayFly = DEPARTS.test(row.source) && !RIDE_WORDS.test(row.source);
   return anItem(row.source, {
     ...activity,
     start: clause.start,
     end: clause.end,
     notes: [...activity.notes, notes],
     doubts: doubtsWhere({
-      startLocal: clause.start && doubt,
+      startLocal: clause.start && (doubt || (row.sharesTime && "unclear_layout")),
       // "Game begins. Be ready to perform": only a remark has a touring word.
-      type: activity.type && isInRemark && "by_default",
+      type: activity.type && (isInRemark || mayBeShow || mayFly) && "by_default",
       // "18:00   18:30" may be two events as well as one.
       endLocal: clause.end && (doubt || (!row.inTable && /\w\t\d/.test(clause.written) && "unclear_layout")),
     }),

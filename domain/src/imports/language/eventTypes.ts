@@ -14,6 +14,9 @@ export const DEPARTURE_WORDS = anyOf(
 );
 const BOARDING_WORDS = anyOf("(re)?load(ing)?, board(ing)?, check out", "탑승, 체크 아웃");
 
+/** "Go to the performance area" and "Performance uniforms on" come before the show. */
+const FOR_THE_SHOW = "(area|site|field|gate|entrance|uniform|attire|outfit)";
+
 /** Within a phrase the first that matches wins: a bus call is a call, and a van to the show is a journey. */
 const TYPES: [EventType, RegExp][] = [
   [
@@ -63,7 +66,7 @@ const TYPES: [EventType, RegExp][] = [
   [
     "show",
     anyOf(
-      `show( time|case)?, concert, gig, perform(ance|ing(?!\\sarts))?, on stage, (?<=^\\s*)stage(?=\\s*$), stage time, set( time)?, festival, recital,
+      `show( time|case)?, concert, gig, perform(ance(?!\\s${FOR_THE_SHOW})|ing(?!\\sarts))?, on stage, (?<=^\\s*)stage(?=\\s*$), stage time, set( time)?, festival, recital,
        matin[eé]e, curtain, headlin(e|er), support, opener, live, evensong, vespers, eucharist, mass(?=\\s(at|in|participation)\\b), worship, sing, we play,
        parade(?!\\s(block|line|formation|rehears)), contest, compet(e|ition), half time, step off`,
       "공 연(?! 장), 콘서트, 페스티벌, 팬 미팅, 사인회, 쇼케이스, 연주회, 음악회, 축제, 본 무대, 라이브, 회차, 생방송",
@@ -115,6 +118,10 @@ export function typeOf(written: string): EventType | null {
   }
   return null;
 }
+
+/** "Speeches and final concert" opens as a call would, but may as well be the show. */
+export const endsInShow = (text: string): boolean =>
+  typeOf(/ (?:and|&) (.*)/i.exec(text)?.[1] ?? "") === "show";
 
 /** "Evening concert" and "Drive to Leeds" say what happens. "Live Music Hall" and "Roskilde Festival" are names. */
 export function isActivity(text: string): boolean {

@@ -40,10 +40,13 @@ const ADDED_DAYS = raw`(?: ?\(?\+ ?(?<days>[12])(?!\d)(?: ?(?:days?|일))?\)?| \
 
 const ZONE = raw`(?: \(?(?<zone>${ZONES_BY_LETTERS.map(([letters]) => letters).join("|")})\b(?![+-]\d)\)?)?`;
 
+/** What makes a time rough: "8:30ish", "15:00경", "3시쯤". The 경 of "15:00 경기" opens another word. */
+export const ABOUT = /-?ish\b| ?[경쯤](?=에|부터|까지|[^가-힣]|$)/i;
+
 /** Washington's 9:30 Club is no time, nor is the length of a drive: "215 miles / 4h30". */
 const pattern = (forms: string[]) =>
   new RegExp(
-    `(?!9:30 club|(?<=(?:miles|km)\\W{1,4})\\d\\d?h)(?<clock>${forms.join("|")})(?:-?ish\\b)?${ZONE}${ADDED_DAYS}`,
+    `(?!9:30 club|(?<=(?:miles|km)\\W{1,4})\\d\\d?h)(?<clock>${forms.join("|")})(?:${ABOUT.source})?${ZONE}${ADDED_DAYS}`,
     "gi",
   );
 const PATTERNS = { usual: pattern(FORMS), military: pattern([...FORMS, FOUR_DIGITS]) };

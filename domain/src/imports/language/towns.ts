@@ -47,18 +47,21 @@ const USUAL_NAMES = new Map([
   ["Donostia / San Sebastián", "San Sebastián"],
 ]);
 
+/** Whether the first of these cities has a namesake of some size in another zone. */
+export const hasRival = ([city, ...others]: City[]): boolean =>
+  others.some(
+    (rival) => city && rival.timezone !== city.timezone && rival.population > city.population * RIVAL_SHARE,
+  );
+
 /** The first of these cities, by its Korean name if that is how it was `written`. */
 export function toTown(namesakes: City[], written: string, doubt: DoubtReason | null = null): Town {
   const [city] = namesakes;
   if (!city) return { ...UNKNOWN_TOWN, name: written };
-  const hasRival = namesakes.some(
-    (rival) => rival.timezone !== city.timezone && rival.population > city.population * RIVAL_SHARE,
-  );
   return {
     name: city.koreanNames.find((name) => written.includes(name)) ?? USUAL_NAMES.get(city.name) ?? city.name,
     countryCode: city.countryCode,
     timezone: city.timezone,
-    doubt: doubt ?? (hasRival ? "several_cities" : null),
+    doubt: doubt ?? (hasRival(namesakes) ? "several_cities" : null),
     namesakes,
   };
 }

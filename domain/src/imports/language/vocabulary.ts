@@ -13,10 +13,11 @@ export const VENUE_WORDS = anyOf(
    college, school, h\\.?s, pac, mall, station, airport`,
   "홀(?![가-힣]), 센터, 극장, 회관, 문화관, 체육관, 경기장, 아레나, 돔, 클럽, 공원, 전당, 스타디움, 학교, 교회, 성당, 광장",
 );
+/** An "artist in residence" is no hotel. */
 export const HOTEL_WORDS = anyOf(
-  `h[oô]tel, hostel, motel, inn, suites, resort, lodge, guest house, apartment, residence, ryokan, marriott, hilton, hyatt,
+  `h[oô]tel, hostel, motel, inn, suites, resort, lodge, guest house, apartment, ryokan, marriott, hilton, hyatt,
    sheraton, westin, radisson, novotel, ibis, mercure, ramada, wyndham, double tree, crowne plaza, best western,
-   travelodge, la quinta`,
+   travelodge, la quinta, (?<!(?<!check)\\Win\\W)residence`,
   "호텔(?!식), 숙소, 리조트, 게스트 하우스, 펜션, 레지던스",
 );
 export const AIRPORT_WORDS = anyOf("airport, intl, international, terminal, T\\d", "공항");
@@ -47,12 +48,13 @@ export const NO_SHOW = anyOf(
   "휴무, 휴식, 자유 일정, 이동일",
 );
 
-/** Dates and times beside these words are about the paper or the audience, not the touring party. */
+/** Dates and times beside these words are about the paper or the audience, not the touring party: "Office hours", "단풍 시기:". */
 export const ASIDE_WORDS = anyOf(
   `issued?, printed, updated?, revised, rev(?=\\W+\\d), created, generated, posted, published, as of, sent(?=:), booked on,
    (booking|confirmation|purchase|ticketing|print) date, date of (booking|change|birth), (on|pre|general|public) sale, vorverkauf, deadline, due, valid, expir(e|y), cancellation,
-   invoice, copyright`,
-  "작성, 발행, 발급, 수정일, 업데이트, 예약일, 예매, (인증|신청|응모|접수|판매) 기간, 배송, 발송, 티켓 오픈, 마감, 환불, 생년월일",
+   invoice, copyright, (order|payment) (date|time), (opening|office|business) hours`,
+  `작성, 발행, 발급, 수정일, 업데이트, 예약일, 예매, (인증|신청|응모|접수|판매) 기간, 배송, 발송, 티켓 오픈, 마감, 환불, 생년월일,
+   (접수|주문|결제) (시간|일시), (영업|상담|업무) 시간, 시기(?=\\s?:)`,
 );
 
 /** Words of a heading over a list, which is no venue however it is set. */

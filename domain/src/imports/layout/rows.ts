@@ -5,7 +5,7 @@ import { findDateMentions } from "../language/dateMentions";
 import { typeOf } from "../language/eventTypes";
 import { findTown } from "../language/findTown";
 import type { LabelRole } from "../language/labels";
-import { hasDate, isProse, opensWithDate, opensWithTime } from "../language/sentences";
+import { hasDate, isProse, opensWithDate, opensWithTime, undatedWords } from "../language/sentences";
 import { blankedOut, hasWords, without } from "../language/text";
 import { findTimes, writesMilitaryTime } from "../language/times";
 import { ASIDE_WORDS, SALES_TALK } from "../language/vocabulary";
@@ -22,6 +22,8 @@ export type Row = Omit<Statement, "fields"> & {
   isProse: boolean;
   /** Whether four digits may be a time here. */
   military: boolean;
+  /** Whether its time stood alone between two lines, and may belong to either. */
+  sharesTime?: boolean;
 };
 
 /** Nobody plans to the second. */
@@ -31,6 +33,10 @@ const REMARK_AFTER_TIME = /(?<=\d ?[ap]\.?m\.? )\(.*/i;
 const MAIL_HEAD = /^(?:from|to|date|sent|(?:보낸 ?)?날짜) ?:/i;
 const MAIL_SUBJECT = /^(?:subject|제목) ?:/i;
 const MAIL_HEAD_LINES = 5;
+const WEEK_LINES = 7;
+const ASIDE_LABEL = new RegExp(`(?:${ASIDE_WORDS.source})\\s*:$`, "i");
+const WEEKLY_HOURS =
+  /^[^\p{L}\d]*(?:(?:(?:mon|tue|wed|thu|fri|sat|sun|week)[a-z]*|[월화수목금토일]요일|평일|주말|공휴일)[^\p{L}\d]+)+\d[\d:. apm]*[-–~][\d:. apm]+$/iu;
 const DATELESS_ROLES: (LabelRole | null)[] = ["notes", "address", "venue", "hotel", "other"];
 const BEFORE_ANOTHER_DATE =
   /\b(?:by|was|since|originally|(?:rescheduled|moved|postponed) from|instead of|replaces|sale)\W*$/i;
@@ -49,10 +55,18 @@ function joinColumns(fields: Labelled[]): Labelled[] {
   return joined;
 }
 
+/** The date under "Issued:", or "Saturday 10:00–14:00" under "Office hours". */
+function continuesAside(text: string, above: string[]): boolean {
+  if (WEEKLY_HOURS.test(text))
+    return ASIDE_WORDS.test(above.findLast((other) => !WEEKLY_HOURS.test(other)) ?? "");
+  return ASIDE_LABEL.test(above.at(-1) ?? "") && !hasWords(undatedWords(text));
+}
+
 /** The head of a printed mail, and lines such as "Issued 2 January", but not "5 March Lido, Berlin (on sale soon)". */
 export function isAside(text: string, index: number, texts: string[]): boolean {
   const neighbours = texts.slice(Math.max(0, index - MAIL_HEAD_LINES), index + MAIL_HEAD_LINES);
   if (MAIL_HEAD.test(text) && neighbours.some((other) => MAIL_SUBJECT.test(other))) return true;
+  if (continuesAside(text, texts.slice(Math.max(0, index - WEEK_LINES), index))) return true;
   if (!ASIDE_WORDS.test(text)) return TIMESTAMP.test(text);
   const lead = text.slice(0, text.search(ASIDE_WORDS)).replace(SALES_TALK, "");
   const undated = without(lead, findDateMentions(lead));
