@@ -47,12 +47,20 @@ const restrictPaths = (directions) => [
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/testing/**"];
 
-/** What passes every test in Node and Chromium, but fails on Hermes, the phones' engine. */
-const NOT_ON_HERMES = [
+const MISSING_ON_HERMES = [
   {
     selector: "MemberExpression[property.name='toSorted']",
     message: "Hermes has no toSorted: write [...list].sort().",
   },
+  {
+    selector: "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+    message: "Hermes has no groupBy: fill a Map in a loop.",
+  },
+];
+
+/** What passes every test in Node and Chromium, but fails on Hermes, the phones' engine. */
+const NOT_ON_HERMES = [
+  ...MISSING_ON_HERMES,
   {
     selector: "MemberExpression[property.name='matchAll']",
     message: "On Hermes, matchAll loses named groups: use matchesIn, from domain/.",
@@ -61,10 +69,6 @@ const NOT_ON_HERMES = [
     selector: "MemberExpression[object.name=/.Array$/][property.name='from']",
     message:
       "On Hermes, a typed array's from() is empty for a Set or an iterator: write new Uint8Array([...values]).",
-  },
-  {
-    selector: "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
-    message: "Hermes has no groupBy: fill a Map in a loop.",
   },
   {
     selector: String.raw`Literal[regex.pattern=/^(\\.|[^\\])*\[(\\.|[^\]\\])*\\P\{/]`,
@@ -128,6 +132,8 @@ export default defineConfig(
     plugins: { lobbycall: { rules: { "no-swallowed-error": noSwallowedError } } },
     rules: { "no-restricted-syntax": ["error", ...NOT_ON_HERMES], "lobbycall/no-swallowed-error": "error" },
   },
+  // The rules' tests run in Hermes too.
+  { files: ["domain/**/*.ts"], rules: { "no-restricted-syntax": ["error", ...MISSING_ON_HERMES] } },
   {
     files: ["domain/**/*.ts"],
     ignores: TESTS,

@@ -75,7 +75,7 @@ test("in another tour, an exported event has those of its people who are there, 
           (draft) => compare(draft, other).verdicts[0].after,
         );
         expect(answered).toEqual(unanswered);
-        return answered.connectedUserIds.toSorted();
+        return [...answered.connectedUserIds].sort();
       }
       const among = (ids) => {
         const people = ids.filter((id) => tour.events[0].connectedUserIds.includes(id));
