@@ -114,7 +114,7 @@ const PARTS = {
   hermes: async () => (await import("../dev/hermes/testRules")).testRulesInHermes(),
 };
 
-/** What is quick enough to run often. The other parts run in CI, and elsewhere when named. */
+/** What fits into five minutes on two cores. The other parts run in CI, and elsewhere when named. */
 const QUICK = ["lint", "unit", "ios", "acceptance"];
 
 /** An install from git repeats the whole install and build, and Hermes has to be built by hand. */
